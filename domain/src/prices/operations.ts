@@ -1,0 +1,5 @@
+import type { OperationContracts } from "../operation";
+
+export const PRICE_ERROR_CODES = [] as const;
+
+export const priceOperations = {} satisfies OperationContracts;

@@ -1,0 +1,5 @@
+import type { OperationContracts } from "../operation";
+
+export const PRODUCT_ERROR_CODES = [] as const;
+
+export const productOperations = {} satisfies OperationContracts;

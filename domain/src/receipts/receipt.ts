@@ -1,0 +1,89 @@
+import { z } from "zod";
+
+import {
+  centsSchema,
+  idSchema,
+  localDateSchema,
+  localTimeSchema,
+  monthSchema,
+  timestampSchema,
+} from "../primitives";
+import { productMatchSchema } from "../products/product";
+import {
+  lineReadingSchema,
+  readingFailReasonSchema,
+} from "../reading/receipt-reading";
+import { storeMatchSchema } from "../stores/store";
+
+export const MAX_RECEIPT_IMAGE_COUNT = 6;
+
+export const receiptStatusSchema = z.enum([
+  "queued",
+  "processing",
+  "ready",
+  "published",
+  "failed",
+  "discarded",
+]);
+export type ReceiptStatus = z.infer<typeof receiptStatusSchema>;
+
+export const PENDING_STATUSES: ReceiptStatus[] = [
+  "queued",
+  "processing",
+  "ready",
+  "failed",
+];
+
+export const failReasonSchema = z.enum([
+  ...readingFailReasonSchema.options,
+  "duplicate",
+  "processingError",
+]);
+export type FailReason = z.infer<typeof failReasonSchema>;
+
+/** `receipts/{id}`: what a row of My receipts shows. The lines are in `receiptDetails/{id}`. */
+export const receiptSchema = z.object({
+  id: idSchema,
+  userId: idSchema,
+  status: receiptStatusSchema,
+  failReason: failReasonSchema.nullable(),
+  imagePaths: z.array(z.string()).max(MAX_RECEIPT_IMAGE_COUNT),
+  /** Null until the store is read or chosen. */
+  store: storeMatchSchema.nullable(),
+  purchasedAt: localDateSchema.nullable(),
+  totalCents: centsSchema.nullable(),
+  lineCount: z.int(),
+  sharedLineCount: z.int(),
+  createdAt: timestampSchema,
+  publishedAt: timestampSchema.nullable(),
+  attemptCount: z.int(),
+  /** While queued or processing: when maintenance may start another attempt. */
+  leaseExpiresAt: timestampSchema.nullable(),
+  /** Hashes of the values as read, for duplicate detection. */
+  fingerprints: z.array(z.string()),
+});
+export type Receipt = z.infer<typeof receiptSchema>;
+
+export const receiptLineSchema = z.object({
+  id: idSchema,
+  ...lineReadingSchema.shape,
+  ...productMatchSchema.shape,
+  shared: z.boolean(),
+  /** Added or repriced by the user without reconciling with the total as read. */
+  edited: z.boolean(),
+});
+export type ReceiptLine = z.infer<typeof receiptLineSchema>;
+
+/** `receiptDetails/{id}`: exists for ready and published receipts. */
+export const receiptDetailSchema = z.object({
+  id: idSchema,
+  userId: idSchema,
+  taxId: z.string().nullable(),
+  purchaseTime: localTimeSchema.nullable(),
+  /** The month inside the access key, which the purchase date must be in. */
+  accessKeyMonth: monthSchema.nullable(),
+  adjustmentCents: z.int(),
+  hasMissingSection: z.boolean(),
+  lines: z.array(receiptLineSchema),
+});
+export type ReceiptDetail = z.infer<typeof receiptDetailSchema>;

@@ -1,0 +1,48 @@
+import { z } from "zod";
+
+import { coordinatesSchema } from "../geography/area";
+import { idSchema } from "../primitives";
+
+export const storeNameSchema = z.string().trim().min(1).max(80);
+export const storeAddressSchema = z.string().trim().max(200);
+
+export const locationPrecisionSchema = z.enum([
+  "exact",
+  "street",
+  "neighborhood",
+  "city",
+]);
+export type LocationPrecision = z.infer<typeof locationPrecisionSchema>;
+
+/** The public fields of a store. */
+export const storeSummarySchema = coordinatesSchema.extend({
+  id: idSchema,
+  name: storeNameSchema,
+  address: storeAddressSchema,
+  cityId: idSchema,
+  locationPrecision: locationPrecisionSchema,
+});
+export type StoreSummary = z.infer<typeof storeSummarySchema>;
+
+/** The store proposed for a receipt. `id` is null for a store that publishing would create. */
+export const storeMatchSchema = storeSummarySchema.extend({
+  id: idSchema.nullable(),
+});
+export type StoreMatch = z.infer<typeof storeMatchSchema>;
+
+/** The store that the user chose in Review. `pin` is a location that the user confirmed on the map. */
+export const storeChoiceSchema = z.discriminatedUnion("type", [
+  z.object({
+    type: z.literal("existing"),
+    storeId: idSchema,
+    pin: coordinatesSchema.nullable(),
+  }),
+  z.object({
+    type: z.literal("new"),
+    name: storeNameSchema,
+    address: storeAddressSchema,
+    cityId: idSchema,
+    pin: coordinatesSchema.nullable(),
+  }),
+]);
+export type StoreChoice = z.infer<typeof storeChoiceSchema>;

@@ -1,0 +1,5 @@
+export type AccountServices = object;
+
+export function createAccountServices(): AccountServices {
+  return {};
+}

@@ -1,0 +1,29 @@
+import type { Auth } from "firebase-admin/auth";
+import type { Firestore } from "firebase-admin/firestore";
+
+import type { AccountServices } from "../accounts/services";
+import type { MediaStorage } from "../media/media-storage";
+import type { ModerationServices } from "../moderation/services";
+import type { NotificationServices } from "../notifications/services";
+import type { PremiumServices } from "../premium/services";
+
+export type Clock = {
+  /** Returns milliseconds since the Unix epoch. */
+  getTime: () => number;
+};
+
+/** Everything outside the functions' own code. The entry point decides the implementations. */
+export type FunctionServices = AccountServices &
+  ModerationServices &
+  NotificationServices &
+  PremiumServices & {
+    firestore: Firestore;
+    auth: Auth;
+    clock: Clock;
+    mediaStorage: MediaStorage;
+    /** The public URL of `handleWebRequest`, without a trailing slash. */
+    webUrl: string;
+  };
+
+/** Deployment loads the code without its secrets, so services are created on first use. */
+export type GetServices = () => FunctionServices;

@@ -1,0 +1,45 @@
+import type { operations } from "@notinha/domain/operations";
+
+import type { Feature, OperationHandlers } from "./core/feature";
+import { accountFeature } from "./accounts/feature";
+import { alertFeature } from "./alerts/feature";
+import { listFeature } from "./lists/feature";
+import { moderationFeature } from "./moderation/feature";
+import { notificationFeature } from "./notifications/feature";
+import { premiumFeature } from "./premium/feature";
+import { priceFeature } from "./prices/feature";
+import { privacyFeature } from "./privacy/feature";
+import { productFeature } from "./products/feature";
+import { receiptFeature } from "./receipts/feature";
+import { spendingFeature } from "./spending/feature";
+import { storeFeature } from "./stores/feature";
+
+export const features: Omit<Feature<never>, "handlers">[] = [
+  accountFeature,
+  alertFeature,
+  listFeature,
+  moderationFeature,
+  notificationFeature,
+  premiumFeature,
+  priceFeature,
+  privacyFeature,
+  productFeature,
+  receiptFeature,
+  spendingFeature,
+  storeFeature,
+];
+
+export const operationHandlers: OperationHandlers<typeof operations> = {
+  ...accountFeature.handlers,
+  ...alertFeature.handlers,
+  ...listFeature.handlers,
+  ...moderationFeature.handlers,
+  ...notificationFeature.handlers,
+  ...premiumFeature.handlers,
+  ...priceFeature.handlers,
+  ...privacyFeature.handlers,
+  ...productFeature.handlers,
+  ...receiptFeature.handlers,
+  ...spendingFeature.handlers,
+  ...storeFeature.handlers,
+};

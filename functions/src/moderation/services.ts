@@ -1,0 +1,5 @@
+export type ModerationServices = object;
+
+export function createModerationServices(): ModerationServices {
+  return {};
+}

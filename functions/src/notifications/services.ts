@@ -1,0 +1,5 @@
+export type NotificationServices = object;
+
+export function createNotificationServices(): NotificationServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type PremiumServices = object;
+
+export function createPremiumServices(): PremiumServices {
+  return {};
+}

@@ -1,0 +1,110 @@
+import { randomUUID } from "node:crypto";
+import { mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+
+import { createUser, type User } from "@notinha/domain/accounts/user";
+import type {
+  OperationInput,
+  OperationName,
+  OperationOutput,
+} from "@notinha/domain/operations";
+import { getUserCollection } from "@notinha/functions/accounts/collections";
+import type { FunctionServices } from "@notinha/functions/core/services";
+import { runOperation } from "@notinha/functions/dispatch-operation";
+import { deleteApp, initializeApp } from "firebase-admin/app";
+import { getAuth } from "firebase-admin/auth";
+import { getFirestore } from "firebase-admin/firestore";
+
+import { createStandIns } from "@/dev/functions/create-stand-ins";
+
+export const TEST_TIME = Date.parse("2027-03-20T12:00:00-03:00");
+export const TEST_DATE = "2027-03-20";
+export const TEST_CITY = {
+  id: "4106902",
+  name: "Curitiba",
+  stateCode: "PR",
+  lat: -25.42778,
+  lng: -49.27306,
+};
+
+export type TestCaller = { id: string; isModerator?: boolean };
+
+export type TestBackend = {
+  services: FunctionServices;
+  dataDirectory: string;
+  setTime: (isoTime: string) => void;
+  addUser: (overrides?: Partial<User>) => Promise<User>;
+  callOperation: <Name extends OperationName>(
+    caller: TestCaller | null,
+    name: Name,
+    input: OperationInput<Name>,
+  ) => Promise<OperationOutput<Name>>;
+  dispose: () => Promise<void>;
+};
+
+/** Runs the functions' code in this process against an empty project of the emulators, where no trigger fires. */
+export function createTestBackend(): TestBackend {
+  const projectId = `demo-${randomUUID().slice(0, 18)}`;
+  const app = initializeApp({ projectId }, projectId);
+  const dataDirectory = mkdtempSync(join(tmpdir(), "notinha-"));
+  let currentTime = TEST_TIME;
+  const services: FunctionServices = {
+    ...createStandIns({
+      dataDirectory,
+      smtpPort: Number(process.env.NOTINHA_SMTP_PORT),
+    }),
+    firestore: getFirestore(app),
+    auth: getAuth(app),
+    clock: { getTime: () => currentTime },
+    webUrl: "https://notinha.example",
+  };
+
+  return {
+    services,
+    dataDirectory,
+    setTime(isoTime) {
+      currentTime = Date.parse(isoTime);
+    },
+    async addUser(overrides = {}) {
+      const id = overrides.id ?? randomUUID();
+      await services.auth.createUser({
+        uid: id,
+        email: `${id}@example.com`,
+        emailVerified: true,
+      });
+      const user = {
+        ...createUser(id, "Teste", "pt", currentTime),
+        homeCity: TEST_CITY,
+        ...overrides,
+      };
+      await getUserCollection(services.firestore).doc(id).set(user);
+      return user;
+    },
+    callOperation(caller, name, input) {
+      const identity = caller && {
+        id: caller.id,
+        isModerator: caller.isModerator ?? false,
+      };
+      return runOperation(services, identity, {
+        name,
+        input,
+      }) as Promise<never>;
+    },
+    async dispose() {
+      await services.firestore.terminate();
+      await deleteApp(app);
+      rmSync(dataDirectory, { recursive: true, force: true });
+    },
+  };
+}
+
+/** Gives each test of the file its own backend, through the returned object. */
+export function setUpTestBackend(): TestBackend {
+  const backend = {} as TestBackend;
+  beforeEach(() => {
+    Object.assign(backend, createTestBackend());
+  });
+  afterEach(() => backend.dispose());
+  return backend;
+}
