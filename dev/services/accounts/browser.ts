@@ -1,0 +1,8 @@
+import type { CoreServices } from "@/services/core/types";
+import type { AccountServices } from "@/services/accounts/types";
+
+export function createBrowserAccountServices(
+  _core: CoreServices,
+): AccountServices {
+  return {};
+}

@@ -1,0 +1,1 @@
+export { createAccountServices as createPhoneAccountServices } from "@/services/accounts/device";

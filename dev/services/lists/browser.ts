@@ -1,0 +1,6 @@
+import type { CoreServices } from "@/services/core/types";
+import type { ListServices } from "@/services/lists/types";
+
+export function createBrowserListServices(_core: CoreServices): ListServices {
+  return {};
+}

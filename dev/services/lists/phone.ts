@@ -1,0 +1,1 @@
+export { createListServices as createPhoneListServices } from "@/services/lists/device";

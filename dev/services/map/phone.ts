@@ -1,0 +1,1 @@
+export { createMapServices as createPhoneMapServices } from "@/services/map/device";

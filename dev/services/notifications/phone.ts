@@ -1,0 +1,1 @@
+export { createNotificationServices as createPhoneNotificationServices } from "@/services/notifications/device";

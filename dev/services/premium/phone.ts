@@ -1,0 +1,1 @@
+export { createPremiumServices as createPhonePremiumServices } from "@/services/premium/device";

@@ -1,0 +1,1 @@
+export { createPrivacyServices as createPhonePrivacyServices } from "@/services/privacy/device";

@@ -1,0 +1,1 @@
+export { createScanServices as createPhoneScanServices } from "@/services/scan/device";

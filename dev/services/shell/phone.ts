@@ -1,0 +1,1 @@
+export { createShellServices as createPhoneShellServices } from "@/services/shell/device";

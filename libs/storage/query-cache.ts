@@ -1,0 +1,51 @@
+import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
+import { QueryClient } from "@tanstack/react-query";
+import type { PersistQueryClientOptions } from "@tanstack/react-query-persist-client";
+import { getErrorCode } from "@notinha/domain/errors";
+
+import { STATE_FORMAT_VERSION, type StateDirectory } from "./state-file";
+
+const STALE_TIME_MS = 5 * 60_000;
+const CACHE_LIFETIME_MS = 14 * 24 * 60 * 60_000;
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      // "always" makes an offline request fail with `offline` at once, where the default would wait silently.
+      queries: {
+        networkMode: "always",
+        refetchOnReconnect: true,
+        staleTime: STALE_TIME_MS,
+        gcTime: CACHE_LIFETIME_MS,
+        retry: (failureCount, error) =>
+          failureCount === 0 && getErrorCode(error) === "internal",
+      },
+      mutations: { networkMode: "always" },
+    },
+  });
+}
+
+export function createPersistOptions({
+  fileStorage,
+  path,
+}: StateDirectory): Omit<PersistQueryClientOptions, "queryClient"> {
+  return {
+    buster: String(STATE_FORMAT_VERSION),
+    maxAge: CACHE_LIFETIME_MS,
+    // A failed refetch keeps its last data, which is what an offline screen shows.
+    dehydrateOptions: {
+      shouldDehydrateQuery: ({ state, gcTime }) =>
+        state.data !== undefined && gcTime >= CACHE_LIFETIME_MS,
+      shouldDehydrateMutation: () => false,
+    },
+    persister: createAsyncStoragePersister({
+      key: `${path}/query-cache.json`,
+      throttleTime: 2_000,
+      storage: {
+        getItem: fileStorage.readText,
+        setItem: fileStorage.writeText,
+        removeItem: fileStorage.delete,
+      },
+    }),
+  };
+}

@@ -1,0 +1,75 @@
+import { AppError } from "@notinha/domain/errors";
+import { attempt } from "es-toolkit";
+import { atom } from "jotai";
+import { z } from "zod";
+
+import type { FileStorage } from "@/services/core/types";
+
+export const STATE_FORMAT_VERSION = 1;
+
+/** Where one jotai store keeps its files: the device's directory, or one user's. */
+export type StateDirectory = {
+  fileStorage: FileStorage;
+  path: string;
+  onCorruptFile: (path: string) => void;
+};
+
+export const DEVICE_DIRECTORY = "device";
+
+export function getUserDirectory(userId: string): string {
+  return `users/${userId}`;
+}
+
+export const stateDirectoryAtom = atom<StateDirectory | null>(null);
+
+export const requiredStateDirectoryAtom = atom((get) => {
+  const directory = get(stateDirectoryAtom);
+  if (!directory)
+    throw new Error(
+      "Persisted state requires a store with stateDirectoryAtom set",
+    );
+  return directory;
+});
+
+/** Returns undefined for a missing file. An invalid file is moved to `corrupt/` and reported. */
+export function loadStateFile<Value>(
+  directory: StateDirectory,
+  fileName: string,
+  schema: z.ZodType<Value>,
+): Value | undefined {
+  const { fileStorage, path, onCorruptFile } = directory;
+  const content = fileStorage.readText(`${path}/${fileName}`);
+  if (content === null) return undefined;
+
+  const fileSchema = z.object({
+    formatVersion: z.literal(STATE_FORMAT_VERSION),
+    value: schema,
+  });
+  const [, file] = attempt(() => fileSchema.parse(JSON.parse(content)));
+  if (file) return file.value;
+
+  // On a full disk the copy fails, and the original stays where it is.
+  attempt(() => {
+    fileStorage.writeText(`${path}/corrupt/${fileName}`, content);
+    fileStorage.delete(`${path}/${fileName}`);
+  });
+  onCorruptFile(fileName);
+  return undefined;
+}
+
+export function saveStateFile(
+  { fileStorage, path }: StateDirectory,
+  fileName: string,
+  value: unknown,
+): void {
+  try {
+    fileStorage.writeText(
+      `${path}/${fileName}`,
+      JSON.stringify({ formatVersion: STATE_FORMAT_VERSION, value }),
+    );
+  } catch (cause) {
+    throw new AppError("deviceStorageFailed", `Could not write ${fileName}`, {
+      cause,
+    });
+  }
+}

@@ -1,0 +1,3 @@
+import type { accountsEn } from "./en";
+
+export const accountsPt: typeof accountsEn = { errors: {} };

@@ -1,0 +1,3 @@
+import type { alertsEn } from "./en";
+
+export const alertsPt: typeof alertsEn = { errors: {} };

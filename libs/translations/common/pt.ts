@@ -1,0 +1,3 @@
+import type { commonEn } from "./en";
+
+export const commonPt: typeof commonEn = { errors: {} };

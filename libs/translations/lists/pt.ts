@@ -1,0 +1,3 @@
+import type { listsEn } from "./en";
+
+export const listsPt: typeof listsEn = { errors: {} };

@@ -1,0 +1,3 @@
+import type { mapEn } from "./en";
+
+export const mapPt: typeof mapEn = { errors: {} };

@@ -1,0 +1,3 @@
+import type { notificationsEn } from "./en";
+
+export const notificationsPt: typeof notificationsEn = { errors: {} };

@@ -1,0 +1,3 @@
+import type { premiumEn } from "./en";
+
+export const premiumPt: typeof premiumEn = { errors: {} };

@@ -1,0 +1,3 @@
+import type { pricesEn } from "./en";
+
+export const pricesPt: typeof pricesEn = { errors: {} };

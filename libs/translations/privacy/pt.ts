@@ -1,0 +1,3 @@
+import type { privacyEn } from "./en";
+
+export const privacyPt: typeof privacyEn = { errors: {} };

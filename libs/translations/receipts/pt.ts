@@ -1,0 +1,3 @@
+import type { receiptsEn } from "./en";
+
+export const receiptsPt: typeof receiptsEn = { errors: {} };

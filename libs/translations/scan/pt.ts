@@ -1,0 +1,3 @@
+import type { scanEn } from "./en";
+
+export const scanPt: typeof scanEn = { errors: {} };

@@ -1,0 +1,3 @@
+import type { spendingEn } from "./en";
+
+export const spendingPt: typeof spendingEn = { errors: {} };

@@ -1,0 +1,6 @@
+import type { CoreServices } from "../core/types";
+import type { AccountServices } from "./types";
+
+export function createAccountServices(_core: CoreServices): AccountServices {
+  return {};
+}

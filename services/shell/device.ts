@@ -1,0 +1,6 @@
+import type { CoreServices } from "../core/types";
+import type { ShellServices } from "./types";
+
+export function createShellServices(_core: CoreServices): ShellServices {
+  return {};
+}
