@@ -1,0 +1,63 @@
+import sharp, { type Sharp } from "sharp";
+
+/** A stored image must fit in one Firestore document. */
+export const MAX_STORED_IMAGE_BYTES = 900_000;
+
+/** Keeps the text of a 150-line receipt about 16 px high. */
+const MAX_STORED_PIXEL_COUNT = 6_000_000;
+const MAX_WEBP_SIDE = 16_383;
+const THUMBNAIL_SIDE = 192;
+const WEBP_QUALITY = 80;
+/** Effort 1 encodes three times as fast as the default, for about 15% more bytes. */
+const WEBP_EFFORT = 1;
+const RETRY_SCALE = 0.8;
+
+function isHeif(bytes: Buffer): boolean {
+  return bytes.toString("latin1", 4, 8) === "ftyp";
+}
+
+/** The prebuilt sharp has no HEVC decoder. heic-decode applies the file's rotation itself. */
+async function openHeic(bytes: Buffer): Promise<Sharp> {
+  const { default: decodeHeic } = await import("heic-decode");
+  const { width, height, data } = await decodeHeic({ buffer: bytes });
+  return sharp(data, { raw: { width, height, channels: 4 } }).removeAlpha();
+}
+
+async function encodeWithinByteLimit(
+  source: Sharp,
+  width: number,
+): Promise<Buffer> {
+  const image = await source
+    .clone()
+    .resize({ width: Math.max(1, Math.floor(width)) })
+    .webp({ quality: WEBP_QUALITY, effort: WEBP_EFFORT })
+    .toBuffer();
+  return image.length < MAX_STORED_IMAGE_BYTES
+    ? image
+    : encodeWithinByteLimit(source, width * RETRY_SCALE);
+}
+
+/** Converts a JPEG or HEIC photo to an oriented WebP without metadata. Rejects undecodable `bytes`. */
+export async function normalizeImage(
+  bytes: Buffer,
+): Promise<{ image: Buffer; thumbnail: Buffer }> {
+  // Some cameras write JPEGs that raise decoder warnings and are otherwise intact.
+  const source = isHeif(bytes)
+    ? await openHeic(bytes)
+    : sharp(bytes, { autoOrient: true, failOn: "error" });
+  const { width, height } = (await source.metadata()).autoOrient;
+  const scale = Math.min(
+    1,
+    Math.sqrt(MAX_STORED_PIXEL_COUNT / (width * height)),
+    MAX_WEBP_SIDE / Math.max(width, height),
+  );
+  const [image, thumbnail] = await Promise.all([
+    encodeWithinByteLimit(source, width * scale),
+    source
+      .clone()
+      .resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE, { position: "top" })
+      .webp({ effort: WEBP_EFFORT })
+      .toBuffer(),
+  ]);
+  return { image, thumbnail };
+}
