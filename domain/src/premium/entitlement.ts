@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { idSchema, monthSchema, timestampSchema } from "../primitives";
+import { billingPlatformSchema, planIdSchema } from "./plans";
 
 export const entitlementSchema = z.object({
   id: idSchema,
@@ -8,7 +9,16 @@ export const entitlementSchema = z.object({
   source: z.enum(["subscription", "receiptReward"]),
   activeFrom: timestampSchema,
   activeUntil: timestampSchema,
+  /** The Brasília month of `activeFrom`. */
   period: monthSchema,
+  /** Null for a reward. */
+  subscription: z
+    .object({
+      platform: billingPlatformSchema,
+      planId: planIdSchema,
+      willRenew: z.boolean(),
+    })
+    .nullable(),
 });
 export type Entitlement = z.infer<typeof entitlementSchema>;
 

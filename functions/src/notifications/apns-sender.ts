@@ -1,0 +1,102 @@
+import { createPrivateKey } from "node:crypto";
+import { connect, type OutgoingHttpHeaders } from "node:http2";
+import { text } from "node:stream/consumers";
+
+import { millisecondsInMinute } from "date-fns/constants";
+import { SignJWT } from "jose";
+
+import type { Clock } from "../core/services";
+import { PUSH_TIMEOUT_MS, type PushSender } from "./push-sender";
+
+export type ApnsOptions = {
+  baseUrl: string;
+  bundleId: string;
+  teamId: string;
+  keyId: string;
+  /** The contents of the `.p8` file. */
+  privateKey: string;
+  clock: Clock;
+};
+
+/** APNs rejects a provider token that is older than 60 minutes or is replaced within 20. */
+const PROVIDER_TOKEN_LIFETIME_MS = 40 * millisecondsInMinute;
+
+const UNREGISTERED_STATUS = 410;
+
+function createProviderTokenCache({
+  teamId,
+  keyId,
+  privateKey,
+  clock,
+}: ApnsOptions): () => Promise<string> {
+  let cached: { token: Promise<string>; expiresAt: number } | null = null;
+  return function getProviderToken() {
+    const now = clock.getTime();
+    if (!cached || cached.expiresAt <= now) {
+      const token = new SignJWT()
+        .setProtectedHeader({ alg: "ES256", kid: keyId })
+        .setIssuer(teamId)
+        .setIssuedAt(new Date(now))
+        .sign(createPrivateKey(privateKey));
+      cached = { token, expiresAt: now + PROVIDER_TOKEN_LIFETIME_MS };
+    }
+    return cached.token;
+  };
+}
+
+/** Opens a connection per request, because a function's idle connections are dropped without notice. */
+async function postHttp2(
+  baseUrl: string,
+  headers: OutgoingHttpHeaders,
+  body: string,
+): Promise<{ status: number | undefined; body: string }> {
+  const session = connect(baseUrl);
+  try {
+    return await new Promise((resolve, reject) => {
+      session.on("error", reject);
+      let status: number | undefined;
+      const stream = session.request(
+        { ...headers, ":method": "POST" },
+        { signal: AbortSignal.timeout(PUSH_TIMEOUT_MS) },
+      );
+      stream.on("response", (responseHeaders) => {
+        status = responseHeaders[":status"];
+      });
+      text(stream).then((body) => resolve({ status, body }), reject);
+      stream.end(body);
+    });
+  } finally {
+    session.destroy();
+  }
+}
+
+export function createApnsSender(options: ApnsOptions): PushSender {
+  const getProviderToken = createProviderTokenCache(options);
+  return {
+    async send(token, { title, body, notificationId, link }) {
+      const response = await postHttp2(
+        options.baseUrl,
+        {
+          ":path": `/3/device/${token}`,
+          authorization: `bearer ${await getProviderToken()}`,
+          "apns-topic": options.bundleId,
+          "apns-push-type": "alert",
+        },
+        // expo-notifications reads a remote notification's data only from the top-level `body` key.
+        JSON.stringify({
+          aps: { alert: { title, body }, sound: "default" },
+          body: { notificationId, link },
+        }),
+      );
+      if (response.status === 200) return "sent";
+      if (
+        response.status === UNREGISTERED_STATUS ||
+        response.body.includes('"BadDeviceToken"')
+      )
+        return "invalidToken";
+      throw new Error(
+        `APNs returned status ${response.status} ${response.body}`,
+      );
+    },
+  };
+}

@@ -1,0 +1,47 @@
+import type { notificationOperations } from "@notinha/domain/notifications/operations";
+
+import { getUserCollection } from "../accounts/collections";
+import type { OperationHandler } from "../core/feature";
+import type { FunctionServices } from "../core/services";
+
+const NO_PUSH_TOKEN = { pushToken: null, pushPlatform: null };
+
+/** Takes the token from the account that last used the device, so that a token has one holder. */
+export const registerPushToken: OperationHandler<
+  typeof notificationOperations.registerPushToken
+> = async ({ firestore }, user, { platform, token }) => {
+  const users = getUserCollection(firestore);
+  await firestore.runTransaction(async (transaction) => {
+    const holders = await transaction.get(
+      users.where("pushToken", "==", token).limit(1),
+    );
+    const [holder] = holders.docs;
+    if (holder?.id === user.id) return;
+    if (holder) transaction.update(holder.ref, NO_PUSH_TOKEN);
+    transaction.update(users.doc(user.id), {
+      pushToken: token,
+      pushPlatform: platform,
+    });
+  });
+  return {};
+};
+
+/** Keeps a different token, which another device registered in the meantime. */
+export async function removePushToken(
+  { firestore }: FunctionServices,
+  userId: string,
+  token: string,
+): Promise<void> {
+  const reference = getUserCollection(firestore).doc(userId);
+  await firestore.runTransaction(async (transaction) => {
+    const user = (await transaction.get(reference)).data();
+    if (user?.pushToken === token) transaction.update(reference, NO_PUSH_TOKEN);
+  });
+}
+
+export const unregisterPushToken: OperationHandler<
+  typeof notificationOperations.unregisterPushToken
+> = async (services, user, { token }) => {
+  await removePushToken(services, user.id, token);
+  return {};
+};

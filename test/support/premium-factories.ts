@@ -1,0 +1,43 @@
+import type { Entitlement } from "@notinha/domain/premium/entitlement";
+import { getBrasiliaMonth } from "@notinha/domain/premium/reward";
+import type { FunctionServices } from "@notinha/functions/core/services";
+import {
+  getEntitlementCollection,
+  getRewardProgressCollection,
+} from "@notinha/functions/premium/collections";
+import { millisecondsInDay } from "date-fns/constants";
+
+type StorageServices = Pick<FunctionServices, "firestore" | "clock">;
+
+/** Makes the user Premium, by default with a monthly subscription that began yesterday. */
+export async function grantPremium(
+  { firestore, clock }: StorageServices,
+  userId: string,
+  overrides: Partial<Entitlement> = {},
+): Promise<Entitlement> {
+  const activeFrom = clock.getTime() - millisecondsInDay;
+  const entitlement: Entitlement = {
+    id: `granted_${userId}`,
+    userId,
+    source: "subscription",
+    activeFrom,
+    activeUntil: activeFrom + 30 * millisecondsInDay,
+    period: getBrasiliaMonth(activeFrom),
+    subscription: { platform: "appStore", planId: "monthly", willRenew: true },
+    ...overrides,
+  };
+  await getEntitlementCollection(firestore).doc(entitlement.id).set(entitlement);
+  return entitlement;
+}
+
+/** Sets the number of receipts that the user has published this month. */
+export async function setRewardProgress(
+  { firestore, clock }: StorageServices,
+  userId: string,
+  receiptCount: number,
+): Promise<void> {
+  const period = getBrasiliaMonth(clock.getTime());
+  await getRewardProgressCollection(firestore)
+    .doc(`${period}_${userId}`)
+    .set({ userId, period, receiptCount });
+}
