@@ -26,7 +26,9 @@ export async function grantPremium(
     subscription: { platform: "appStore", planId: "monthly", willRenew: true },
     ...overrides,
   };
-  await getEntitlementCollection(firestore).doc(entitlement.id).set(entitlement);
+  await getEntitlementCollection(firestore)
+    .doc(entitlement.id)
+    .set(entitlement);
   return entitlement;
 }
 

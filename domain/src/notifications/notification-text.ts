@@ -21,7 +21,9 @@ function formatPortugueseText(content: NotificationContent): NotificationText {
       };
     }
     case "priceDrop": {
-      const list = content.listName ? ` Está na lista ${content.listName}.` : "";
+      const list = content.listName
+        ? ` Está na lista ${content.listName}.`
+        : "";
       return {
         title: `Baixou: ${content.productName}`,
         body: `Agora por ${formatPrice(content.unitPriceCents, "pt-BR")} em ${content.storeName}.${list}`,
@@ -46,7 +48,9 @@ function formatEnglishText(content: NotificationContent): NotificationText {
       };
     }
     case "priceDrop": {
-      const list = content.listName ? ` It is on your list ${content.listName}.` : "";
+      const list = content.listName
+        ? ` It is on your list ${content.listName}.`
+        : "";
       return {
         title: `Price drop: ${content.productName}`,
         body: `Now ${formatPrice(content.unitPriceCents, "en-US")} at ${content.storeName}.${list}`,

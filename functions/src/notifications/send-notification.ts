@@ -83,7 +83,11 @@ export async function sendNotification(
 ): Promise<void> {
   const delivery = await services.firestore.runTransaction(
     async (transaction) => {
-      const prepared = await prepareNotification(services, transaction, request);
+      const prepared = await prepareNotification(
+        services,
+        transaction,
+        request,
+      );
       prepared?.write();
       return prepared?.result;
     },

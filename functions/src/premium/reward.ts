@@ -32,7 +32,10 @@ export async function prepareRewardProgress(
       transaction.set(reference, { userId, period, receiptCount });
       if (!rewardEarned) return;
       const reward = createRewardEntitlement(userId, period);
-      transaction.set(getEntitlementCollection(firestore).doc(reward.id), reward);
+      transaction.set(
+        getEntitlementCollection(firestore).doc(reward.id),
+        reward,
+      );
     },
   };
 }

@@ -1,0 +1,56 @@
+import { z } from "zod";
+
+import { idSchema, priceCentsSchema, timestampSchema } from "../primitives";
+
+export const MAX_ALERT_COUNT = 100;
+
+export const alertConditionSchema = z.discriminatedUnion("mode", [
+  z.object({
+    mode: z.literal("belowThreshold"),
+    thresholdPriceCents: priceCentsSchema,
+  }),
+  z.object({ mode: z.literal("anyDrop"), thresholdPriceCents: z.null() }),
+]);
+export type AlertCondition = z.infer<typeof alertConditionSchema>;
+
+export const ANY_DROP: AlertCondition = {
+  mode: "anyDrop",
+  thresholdPriceCents: null,
+};
+
+/** Where the centre of the user's area is. Evaluation selects alerts by it, then checks the radius. */
+export const alertLocationSchema = z.object({
+  cellId: z.string().nullable(),
+  cityId: idSchema.nullable(),
+});
+export type AlertLocation = z.infer<typeof alertLocationSchema>;
+
+/** Watches one product, or every product on a list. */
+export const alertSchema = alertLocationSchema.extend({
+  id: idSchema,
+  userId: idSchema,
+  targetType: z.enum(["product", "list"]),
+  targetId: idSchema,
+  /** The name of the product or the list. */
+  targetName: z.string(),
+  productIds: z.array(idSchema),
+  condition: alertConditionSchema,
+  /** The user's choice. A lapse of Premium pauses alerts without changing it. */
+  active: z.boolean(),
+  createdAt: timestampSchema,
+  lastNotifiedAt: timestampSchema.nullable(),
+});
+export type Alert = z.infer<typeof alertSchema>;
+
+/** `previousLowestCents` is null when the area had no current price, so that nothing can have dropped. */
+export function isConditionMet(
+  condition: AlertCondition,
+  unitPriceCents: number,
+  previousLowestCents: number | null,
+): boolean {
+  const limitCents =
+    condition.mode === "belowThreshold"
+      ? condition.thresholdPriceCents
+      : previousLowestCents;
+  return limitCents !== null && unitPriceCents < limitCents;
+}

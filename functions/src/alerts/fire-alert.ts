@@ -1,0 +1,55 @@
+import type { Alert } from "@notinha/domain/alerts/alert";
+import { millisecondsInDay } from "date-fns/constants";
+
+import { createHashId } from "../core/hash";
+import type { FunctionServices } from "../core/services";
+import {
+  prepareNotification,
+  pushNotification,
+} from "../notifications/send-notification";
+import { getAlertCollection, getAlertCooldownCollection } from "./collections";
+import type { PriceChange } from "./evaluate-alerts";
+
+const COOLDOWN_MS = millisecondsInDay;
+
+/** Notifies the alert's user, unless the product already did within 24 h or `change` did at any time. */
+export async function fireAlert(
+  services: FunctionServices,
+  alert: Alert,
+  change: PriceChange,
+  productName: string,
+): Promise<void> {
+  const { firestore, clock } = services;
+  const { userId } = alert;
+  const alertReference = getAlertCollection(firestore).doc(alert.id);
+  const cooldownReference = getAlertCooldownCollection(firestore).doc(
+    createHashId(userId, change.productId),
+  );
+
+  const delivery = await firestore.runTransaction(async (transaction) => {
+    const now = clock.getTime();
+    const cooldown = (await transaction.get(cooldownReference)).data();
+    if (cooldown && cooldown.expiresAt > now) return null;
+    if (!(await transaction.get(alertReference)).data()?.active) return null;
+    const notification = await prepareNotification(services, transaction, {
+      id: createHashId("priceDrop", userId, change.observationId),
+      userId,
+      type: "priceDrop",
+      targetId: change.productId,
+      productName,
+      storeName: change.store.name,
+      unitPriceCents: change.unitPriceCents,
+      listName: alert.targetType === "list" ? alert.targetName : null,
+    });
+    if (!notification) return null;
+
+    notification.write();
+    transaction.set(cooldownReference, {
+      userId,
+      expiresAt: now + COOLDOWN_MS,
+    });
+    transaction.update(alertReference, { lastNotifiedAt: now });
+    return notification.result;
+  });
+  if (delivery) await pushNotification(services, delivery);
+}
