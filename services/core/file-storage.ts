@@ -1,3 +1,4 @@
+import { uniq } from "es-toolkit";
 import { Directory, File, Paths } from "expo-file-system";
 
 import type { FileStorage } from "./types";
@@ -10,12 +11,24 @@ function createParentDirectory(file: File): void {
   file.parentDirectory.create({ intermediates: true, idempotent: true });
 }
 
+function deleteEntry(path: string): void {
+  const { exists, isDirectory } = Paths.info(getFile(path).uri);
+  if (!exists) return;
+  const entry = isDirectory
+    ? new Directory(Paths.document, path)
+    : getFile(path);
+  entry.delete();
+}
+
 const TEMPORARY_SUFFIX = ".tmp";
 
 export const deviceFileStorage: FileStorage = {
   readText(path) {
-    const file = getFile(path);
-    return file.exists ? file.textSync() : null;
+    // A move deletes its destination first, so a crash in between leaves only the temporary file.
+    const file = [getFile(path), getFile(path + TEMPORARY_SUFFIX)].find(
+      ({ exists }) => exists,
+    );
+    return file?.textSync() ?? null;
   },
   writeText(path, content) {
     const temporaryFile = getFile(path + TEMPORARY_SUFFIX);
@@ -28,7 +41,7 @@ export const deviceFileStorage: FileStorage = {
     const names = directory.exists
       ? directory.list().map(({ name }) => name)
       : [];
-    return names.filter((name) => !name.endsWith(TEMPORARY_SUFFIX));
+    return uniq(names.map((name) => name.replace(TEMPORARY_SUFFIX, "")));
   },
   async copyFile(sourceUri, path) {
     const file = getFile(path);
@@ -37,11 +50,7 @@ export const deviceFileStorage: FileStorage = {
   },
   getFileUri: async (path) => getFile(path).uri,
   delete(path) {
-    const { exists, isDirectory } = Paths.info(getFile(path).uri);
-    if (exists)
-      (isDirectory
-        ? new Directory(Paths.document, path)
-        : getFile(path)
-      ).delete();
+    deleteEntry(path + TEMPORARY_SUFFIX);
+    deleteEntry(path);
   },
 };

@@ -14,6 +14,7 @@ import {
   readingFailReasonSchema,
 } from "../reading/receipt-reading";
 import { storeMatchSchema } from "../stores/store";
+import { fingerprintsSchema } from "./fingerprints";
 
 export const MAX_RECEIPT_IMAGE_COUNT = 6;
 
@@ -57,10 +58,10 @@ export const receiptSchema = z.object({
   createdAt: timestampSchema,
   publishedAt: timestampSchema.nullable(),
   attemptCount: z.int(),
-  /** While queued or processing: when maintenance may start another attempt. */
+  /** While queued, processing or discarded: when maintenance takes over the unfinished work. */
   leaseExpiresAt: timestampSchema.nullable(),
-  /** Hashes of the values as read, for duplicate detection. */
-  fingerprints: z.array(z.string()),
+  /** Set for ready and published receipts. */
+  fingerprints: fingerprintsSchema.nullable(),
 });
 export type Receipt = z.infer<typeof receiptSchema>;
 

@@ -1,0 +1,20 @@
+import { getBrasiliaDate, getMonth } from "../calendar";
+import type { LocalDate } from "../primitives";
+
+/** Fernando de Noronha, Brazil's easternmost zone, starts its day one hour before Brasília. */
+const MAX_LEAD_OVER_BRASILIA_MS = 60 * 60_000;
+
+export type PurchaseDateError =
+  "purchaseDateInFuture" | "purchaseDateOutsideKeyMonth";
+
+export function getPurchaseDateError(
+  purchasedAt: LocalDate,
+  accessKeyMonth: string | null,
+  now: number,
+): PurchaseDateError | null {
+  if (purchasedAt > getBrasiliaDate(now + MAX_LEAD_OVER_BRASILIA_MS))
+    return "purchaseDateInFuture";
+  if (accessKeyMonth !== null && getMonth(purchasedAt) !== accessKeyMonth)
+    return "purchaseDateOutsideKeyMonth";
+  return null;
+}
