@@ -1,5 +1,17 @@
-import type { OperationContracts } from "../operation";
+import { z } from "zod";
+
+import { emptySchema, type OperationContracts } from "../operation";
+import { monthlySpendingSchema } from "./monthly-spending";
 
 export const SPENDING_ERROR_CODES = [] as const;
 
-export const spendingOperations = {} satisfies OperationContracts;
+export const MAX_SPENDING_MONTH_COUNT = 24;
+
+export const spendingOperations = {
+  getSpending: {
+    access: "user",
+    input: emptySchema,
+    /** The latest months that have a published receipt, newest first. */
+    output: z.object({ months: z.array(monthlySpendingSchema) }),
+  },
+} satisfies OperationContracts;

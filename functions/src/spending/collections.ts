@@ -1,0 +1,10 @@
+import { idSchema } from "@notinha/domain/primitives";
+import { monthlySpendingSchema } from "@notinha/domain/spending/monthly-spending";
+
+import { defineCollection } from "../core/collection";
+
+/** One document for each user and month, so that reads do not grow with the number of receipts. */
+export const getMonthlySpendingCollection = defineCollection(
+  "monthlySpending",
+  monthlySpendingSchema.extend({ userId: idSchema }),
+);
