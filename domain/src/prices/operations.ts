@@ -1,5 +1,103 @@
-import type { OperationContracts } from "../operation";
+import { z } from "zod";
 
-export const PRICE_ERROR_CODES = [] as const;
+import { areaSchema } from "../geography/area";
+import { emptySchema, type OperationContracts } from "../operation";
+import { idSchema, localDateSchema, priceCentsSchema } from "../primitives";
+import { productSummarySchema } from "../products/product";
+import { storeSummarySchema } from "../stores/store";
+import { historyDayCountSchema, historyPointSchema } from "./history";
+import { flagReasonSchema } from "./observation";
+import { areaPriceSchema, priceSchema } from "./price";
 
-export const priceOperations = {} satisfies OperationContracts;
+export const PRICE_ERROR_CODES = ["tooManyReports"] as const;
+
+export const MAX_SEARCH_QUERY_LENGTH = 100;
+const searchQuerySchema = z.string().trim().max(MAX_SEARCH_QUERY_LENGTH);
+
+const productAreaSchema = z.object({ productId: idSchema, area: areaSchema });
+
+const productOfferSchema = z.object({
+  product: productSummarySchema,
+  /** The cheapest current price nearby, or else the newest stale one. */
+  bestPrice: areaPriceSchema.nullable(),
+});
+export type ProductOffer = z.infer<typeof productOfferSchema>;
+
+const priceDropSchema = z.object({
+  product: productSummarySchema,
+  price: areaPriceSchema,
+  previousUnitPriceCents: priceCentsSchema,
+});
+export type PriceDrop = z.infer<typeof priceDropSchema>;
+
+const storeItemSchema = priceSchema.extend({ product: productSummarySchema });
+export type StoreItem = z.infer<typeof storeItemSchema>;
+
+const storeCursorSchema = z.object({
+  observedAt: localDateSchema,
+  productId: idSchema,
+});
+export type StoreCursor = z.infer<typeof storeCursorSchema>;
+
+/** A report names the price as the user saw it, so that no response needs an observation's id. */
+export const priceReportSchema = z.object({
+  productId: idSchema,
+  storeId: idSchema,
+  observedAt: localDateSchema,
+  unitPriceCents: priceCentsSchema,
+  reason: flagReasonSchema,
+});
+export type PriceReport = z.infer<typeof priceReportSchema>;
+
+export const priceOperations = {
+  searchProducts: {
+    access: "user",
+    input: z.object({ query: searchQuerySchema.min(1), area: areaSchema }),
+    output: z.object({ results: z.array(productOfferSchema) }),
+  },
+  getProductPrices: {
+    access: "user",
+    input: productAreaSchema,
+    output: z.object({
+      /** Its id differs from `productId` after a merge. */
+      product: productSummarySchema,
+      /** Every store's price, in the order of `sortPrices`, nearest first among equals. */
+      prices: z.array(priceSchema.extend({ storeId: idSchema })),
+      /** The stores of the first prices only. Map already has the others. */
+      stores: z.array(storeSummarySchema),
+    }),
+  },
+  getPriceHistory: {
+    access: "user",
+    input: productAreaSchema.extend({ dayCount: historyDayCountSchema }),
+    output: z.object({ points: z.array(historyPointSchema) }),
+  },
+  listCheaperEquivalents: {
+    access: "user",
+    input: productAreaSchema,
+    output: z.object({ equivalents: z.array(productOfferSchema) }),
+  },
+  listPriceDrops: {
+    access: "user",
+    input: z.object({ area: areaSchema }),
+    output: z.object({ drops: z.array(priceDropSchema) }),
+  },
+  listStorePrices: {
+    access: "user",
+    input: z.object({
+      storeId: idSchema,
+      query: searchQuerySchema,
+      cursor: storeCursorSchema.nullable(),
+    }),
+    output: z.object({
+      store: storeSummarySchema,
+      items: z.array(storeItemSchema),
+      nextCursor: storeCursorSchema.nullable(),
+    }),
+  },
+  reportPrice: {
+    access: "user",
+    input: priceReportSchema,
+    output: emptySchema,
+  },
+} satisfies OperationContracts;

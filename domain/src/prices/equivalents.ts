@@ -1,0 +1,36 @@
+import { sortBy } from "es-toolkit";
+
+import type { LocalDate } from "../primitives";
+import { getMeasurePrice, getMeasureUnit } from "./measure-price";
+import type { ProductOffer } from "./operations";
+import { isCurrentPrice } from "./price";
+
+/** Returns Infinity without a current price per kilogram or litre. */
+function getCurrentMeasureCents(
+  { product, bestPrice }: ProductOffer,
+  today: LocalDate,
+): number {
+  if (!bestPrice || !isCurrentPrice(bestPrice, today)) return Infinity;
+  return getMeasurePrice(product, bestPrice.unitPriceCents)?.cents ?? Infinity;
+}
+
+/**
+ * Returns the offers that cost less per kilogram or litre than `ownOffer`, cheapest first.
+ * When `ownOffer` has no current price, every comparable offer qualifies.
+ */
+export function listCheaperOffers(
+  ownOffer: ProductOffer,
+  offers: ProductOffer[],
+  today: LocalDate,
+): ProductOffer[] {
+  const unit = getMeasureUnit(ownOffer.product);
+  const ownCents = getCurrentMeasureCents(ownOffer, today);
+  const cheaperOffers = offers.filter(
+    (offer) =>
+      getMeasureUnit(offer.product) === unit &&
+      getCurrentMeasureCents(offer, today) < ownCents,
+  );
+  return sortBy(cheaperOffers, [
+    (offer) => getCurrentMeasureCents(offer, today),
+  ]);
+}

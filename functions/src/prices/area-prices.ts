@@ -1,0 +1,172 @@
+import { addLocalDays, getMonth } from "@notinha/domain/calendar";
+import type { Area } from "@notinha/domain/geography/area";
+import { getCellId } from "@notinha/domain/geography/cells";
+import { getDistanceMeters } from "@notinha/domain/geography/distance";
+import type { DayPrice } from "@notinha/domain/prices/history";
+import {
+  type AreaPrice,
+  getOldestCurrentDate,
+} from "@notinha/domain/prices/price";
+import type { LocalDate } from "@notinha/domain/primitives";
+import type { StoreSummary } from "@notinha/domain/stores/store";
+import { groupBy, sortBy, uniq, uniqBy } from "es-toolkit";
+import type { Firestore } from "firebase-admin/firestore";
+
+import type { FunctionServices } from "../core/services";
+import { listStoresInArea } from "../stores/store-cells";
+import { decodeDayPrices, decodeLatestPrice } from "./cell-entries";
+import {
+  type CellDocument,
+  getCellDocumentId,
+  getPriceCellCollection,
+  getPriceHistoryCollection,
+} from "./collections";
+import { findSparseDocuments } from "./queries";
+
+/** The stores of an area. Only the cells that hold one of them are ever read. */
+export type AreaStores = {
+  /** Nearest first. */
+  stores: StoreSummary[];
+  storesByCellId: Record<string, StoreSummary[]>;
+};
+
+export type StoreDayPrice = DayPrice & { store: StoreSummary };
+
+export async function loadAreaStores(
+  services: FunctionServices,
+  area: Area,
+): Promise<AreaStores> {
+  const storeDistances = (await listStoresInArea(services, area)).map(
+    (store) => ({ store, distanceMeters: getDistanceMeters(area, store) }),
+  );
+  const stores = sortBy(storeDistances, ["distanceMeters"]).map(
+    ({ store }) => store,
+  );
+  return { stores, storesByCellId: groupBy(stores, getCellId) };
+}
+
+function listDocumentIds(
+  { storesByCellId }: AreaStores,
+  productIds: string[],
+  months: (string | null)[],
+): string[] {
+  return uniq(productIds).flatMap((productId) =>
+    Object.keys(storesByCellId).flatMap((cellId) =>
+      months.map((month) => getCellDocumentId({ productId, cellId, month })),
+    ),
+  );
+}
+
+/** Returns each product's latest price at each store, nearest first, and the number of billed reads. */
+export async function readLatestPrices(
+  firestore: Firestore,
+  areaStores: AreaStores,
+  productIds: string[],
+): Promise<{ pricesByProductId: Map<string, AreaPrice[]>; readCount: number }> {
+  const { documents, readCount } = await findSparseDocuments(
+    getPriceCellCollection(firestore),
+    listDocumentIds(areaStores, productIds, [null]),
+  );
+  const documentsByProductId = groupBy(documents, ({ productId }) => productId);
+
+  function listPrices(productId: string): AreaPrice[] {
+    const entries: CellDocument["entries"] = Object.assign(
+      {},
+      ...(documentsByProductId[productId] ?? []).map(
+        (document) => document.entries,
+      ),
+    );
+    return areaStores.stores.flatMap((store) => {
+      const entry = entries[store.id];
+      return entry ? { ...decodeLatestPrice(entry), store } : [];
+    });
+  }
+
+  return {
+    pricesByProductId: new Map(productIds.map((id) => [id, listPrices(id)])),
+    readCount,
+  };
+}
+
+function listMonths(firstDate: LocalDate, lastDate: LocalDate): string[] {
+  const months = new Set<string>();
+  for (let date = firstDate; date <= lastDate; date = addLocalDays(date, 1))
+    months.add(getMonth(date));
+  return [...months];
+}
+
+/** Returns each product's price for every store and day from `firstDate` through `lastDate`. */
+export async function readDayPrices(
+  firestore: Firestore,
+  areaStores: AreaStores,
+  productIds: string[],
+  [firstDate, lastDate]: [LocalDate, LocalDate],
+): Promise<Map<string, StoreDayPrice[]>> {
+  const { documents } = await findSparseDocuments(
+    getPriceHistoryCollection(firestore),
+    listDocumentIds(areaStores, productIds, listMonths(firstDate, lastDate)),
+  );
+  const documentsByProductId = groupBy(documents, ({ productId }) => productId);
+
+  function listPrices({
+    cellId,
+    month,
+    entries,
+  }: CellDocument): StoreDayPrice[] {
+    return (areaStores.storesByCellId[cellId] ?? []).flatMap((store) => {
+      const entry = entries[store.id];
+      if (!entry || !month) return [];
+      return decodeDayPrices(entry, month)
+        .filter(
+          ({ observedAt }) => observedAt >= firstDate && observedAt <= lastDate,
+        )
+        .map((price) => ({ ...price, store }));
+    });
+  }
+
+  return new Map(
+    productIds.map((id) => [
+      id,
+      (documentsByProductId[id] ?? []).flatMap(listPrices),
+    ]),
+  );
+}
+
+/**
+ * Returns, for each of `productIds`, the latest visible price at each store of the area, nearest first.
+ * Stale prices are included. A merged product has none: resolve ids with `getProducts` first.
+ */
+export async function getAreaPrices(
+  services: FunctionServices,
+  productIds: string[],
+  area: Area,
+): Promise<Map<string, AreaPrice[]>> {
+  const areaStores = await loadAreaStores(services, area);
+  const { pricesByProductId } = await readLatestPrices(
+    services.firestore,
+    areaStores,
+    productIds,
+  );
+  return pricesByProductId;
+}
+
+/** Returns, for each of `productIds`, the price that was current on `date` at each store of the area. */
+export async function getAreaPricesOnDate(
+  services: FunctionServices,
+  productIds: string[],
+  area: Area,
+  date: LocalDate,
+): Promise<Map<string, StoreDayPrice[]>> {
+  const dayPrices = await readDayPrices(
+    services.firestore,
+    await loadAreaStores(services, area),
+    productIds,
+    [getOldestCurrentDate(date), date],
+  );
+  return new Map(
+    [...dayPrices].map(([productId, prices]) => [
+      productId,
+      uniqBy(sortBy(prices, ["observedAt"]).reverse(), ({ store }) => store.id),
+    ]),
+  );
+}

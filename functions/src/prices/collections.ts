@@ -1,0 +1,130 @@
+import {
+  flagReasonSchema,
+  observationSchema,
+} from "@notinha/domain/prices/observation";
+import { priceSchema } from "@notinha/domain/prices/price";
+import {
+  idSchema,
+  localDateSchema,
+  monthSchema,
+  priceCentsSchema,
+  timestampSchema,
+} from "@notinha/domain/primitives";
+import type {
+  CollectionReference,
+  DocumentReference,
+  Firestore,
+} from "firebase-admin/firestore";
+import { z } from "zod";
+
+import { defineCollection } from "../core/collection";
+import { getStoreCollection } from "../stores/collections";
+
+export const getObservationCollection = defineCollection(
+  "priceObservations",
+  observationSchema,
+);
+
+export const getFlagCollection = defineCollection(
+  "priceFlags",
+  z.object({
+    userId: idSchema,
+    observationId: idSchema,
+    reason: flagReasonSchema,
+    createdAt: timestampSchema,
+  }),
+);
+
+/** `entries` maps a store's id to a string of `cell-entries.ts`. */
+const cellDocumentSchema = z.object({
+  productId: idSchema,
+  cellId: z.string(),
+  /** Null in `priceCells`. */
+  month: monthSchema.nullable(),
+  entries: z.record(z.string(), z.string()),
+});
+export type CellDocument = z.infer<typeof cellDocumentSchema>;
+export type CellKey = Omit<CellDocument, "entries">;
+
+export const getPriceCellCollection = defineCollection(
+  "priceCells",
+  cellDocumentSchema,
+);
+export const getPriceHistoryCollection = defineCollection(
+  "priceHistory",
+  cellDocumentSchema,
+);
+
+export function getCellDocumentId({
+  productId,
+  cellId,
+  month,
+}: CellKey): string {
+  return month ? `${productId}_${cellId}_${month}` : `${productId}_${cellId}`;
+}
+
+export function getCellReference(
+  firestore: Firestore,
+  key: CellKey,
+): DocumentReference<CellDocument> {
+  const getCollection = key.month
+    ? getPriceHistoryCollection
+    : getPriceCellCollection;
+  return getCollection(firestore).doc(getCellDocumentId(key));
+}
+
+/** `stores/{storeId}/prices/{productId}`: exists while the pair has a visible observation. */
+export const storePriceSchema = priceSchema.extend({
+  productId: idSchema,
+  storeId: idSchema,
+  /** The cell whose documents hold the pair's entries. It lags behind a store's move until indexing. */
+  cellId: z.string(),
+  /** The higher price that this one replaced; null unless `isDrop`. */
+  previousUnitPriceCents: priceCentsSchema.nullable(),
+  isDrop: z.boolean(),
+});
+export type StorePrice = z.infer<typeof storePriceSchema>;
+
+const getPriceSubcollection = defineCollection("prices", storePriceSchema);
+export const STORE_PRICE_COLLECTION_ID = getPriceSubcollection.collectionId;
+
+export function getStorePriceCollection(
+  firestore: Firestore,
+  storeId: string,
+): CollectionReference<StorePrice> {
+  return getPriceSubcollection(getStoreCollection(firestore).doc(storeId));
+}
+
+const priceKeySchema = z.object({
+  productId: idSchema,
+  storeId: idSchema,
+  observedAt: localDateSchema,
+});
+export type PriceKey = z.infer<typeof priceKeySchema>;
+
+const indexingTaskSchema = z.discriminatedUnion("type", [
+  z.object({
+    type: z.literal("observations"),
+    observationIds: z.array(idSchema),
+    /** Where those observations were before a move or a merge. */
+    previousKeys: z.array(priceKeySchema),
+  }),
+  z.object({ type: z.literal("storeMove"), storeId: idSchema }),
+  z.object({
+    type: z.literal("productMerge"),
+    sourceProductId: idSchema,
+    targetProductId: idSchema,
+  }),
+]);
+export type IndexingTask = z.infer<typeof indexingTaskSchema>;
+
+/** A job is written with the change that needs it, and deleted when the index has caught up. */
+export const getIndexingJobCollection = defineCollection(
+  "indexingJobs",
+  z.object({
+    task: indexingTaskSchema,
+    /** When maintenance may resume the job. */
+    retryAt: timestampSchema,
+    retryCount: z.int().nonnegative(),
+  }),
+);

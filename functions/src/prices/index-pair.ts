@@ -1,0 +1,163 @@
+import { getMonth } from "@notinha/domain/calendar";
+import { getCellId } from "@notinha/domain/geography/cells";
+import {
+  getOrderKeyLimit,
+  type Observation,
+} from "@notinha/domain/prices/observation";
+import type { LocalDate } from "@notinha/domain/primitives";
+import type { StoreSummary } from "@notinha/domain/stores/store";
+import { cloneDeep, isEqual, uniq } from "es-toolkit";
+import type { Firestore, Transaction } from "firebase-admin/firestore";
+
+import { requireData } from "../core/collection";
+import { getStoreCollection } from "../stores/collections";
+import { limitEntries } from "./cell-entries";
+import {
+  type CellDocument,
+  getCellDocumentId,
+  getCellReference,
+  getPriceHistoryCollection,
+  getStorePriceCollection,
+} from "./collections";
+import {
+  type CellDocuments,
+  deriveIndex,
+  type PairState,
+  RECENT_OBSERVATION_COUNT,
+} from "./derive-index";
+import { type Pair, queryVisibleObservations } from "./queries";
+
+/** Twenty years of one product's history in one cell. */
+const MAX_RELOCATED_MONTH_COUNT = 240;
+
+export type IndexedPair = {
+  store: StoreSummary;
+  /** Visible, newest first. */
+  observations: Observation[];
+};
+
+async function readObservations(
+  firestore: Firestore,
+  transaction: Transaction,
+  pair: Pair,
+  dates: LocalDate[],
+): Promise<Observation[]> {
+  const query = queryVisibleObservations(firestore, pair);
+  const { docs } = await transaction.get(query.limit(RECENT_OBSERVATION_COUNT));
+  const recent = docs.map((doc) => doc.data());
+  if (recent.length < RECENT_OBSERVATION_COUNT) return recent;
+
+  const missingDates = dates.filter(
+    (date) => !recent.some(({ observedAt }) => observedAt === date),
+  );
+  const daySnapshots = await Promise.all(
+    missingDates.map((date) =>
+      transaction.get(
+        query
+          .where("orderKey", ">", date)
+          .where("orderKey", "<", getOrderKeyLimit(date))
+          .limit(1),
+      ),
+    ),
+  );
+  return [
+    ...recent,
+    ...daySnapshots.flatMap((day) => day.docs.map((doc) => doc.data())),
+  ];
+}
+
+/** Reads the documents that `deriveIndex` can change. After a move, that is every month of both cells. */
+async function readCellDocuments(
+  firestore: Firestore,
+  transaction: Transaction,
+  { productId, cellId, dates }: PairState,
+  indexedCellId: string,
+): Promise<CellDocument[]> {
+  const cellIds = uniq([cellId, indexedCellId]);
+  const latestKeys = cellIds.map((id) => ({
+    productId,
+    cellId: id,
+    month: null,
+  }));
+  const monthKeys = uniq(dates.map(getMonth)).map((month) => ({
+    productId,
+    cellId,
+    month,
+  }));
+  const references = [...latestKeys, ...monthKeys].map((key) =>
+    getCellReference(firestore, key),
+  );
+  const snapshots = await transaction.getAll(...references);
+  if (indexedCellId !== cellId) {
+    const history = await transaction.get(
+      getPriceHistoryCollection(firestore)
+        .where("productId", "==", productId)
+        .where("cellId", "in", cellIds)
+        .limit(MAX_RELOCATED_MONTH_COUNT * cellIds.length),
+    );
+    snapshots.push(...history.docs);
+  }
+  return snapshots.flatMap((snapshot) => snapshot.data() ?? []);
+}
+
+function writeChangedDocuments(
+  firestore: Firestore,
+  transaction: Transaction,
+  storedDocuments: CellDocuments,
+  documents: CellDocuments,
+): void {
+  for (const [id, document] of documents) {
+    if (isEqual(document.entries, storedDocuments.get(id)?.entries ?? {}))
+      continue;
+    const reference = getCellReference(firestore, document);
+    if (Object.keys(document.entries).length === 0)
+      transaction.delete(reference);
+    else transaction.set(reference, limitEntries(document));
+  }
+}
+
+/** Brings the index of one product at one store up to date, with the history of `dates`, in one transaction. */
+export function indexPair(
+  firestore: Firestore,
+  { productId, storeId }: Pair,
+  dates: LocalDate[],
+): Promise<IndexedPair> {
+  const priceReference = getStorePriceCollection(firestore, storeId).doc(
+    productId,
+  );
+  return firestore.runTransaction(async (transaction) => {
+    const [storeSnapshot, priceSnapshot, observations] = await Promise.all([
+      transaction.get(getStoreCollection(firestore).doc(storeId)),
+      transaction.get(priceReference),
+      readObservations(firestore, transaction, { productId, storeId }, dates),
+    ]);
+    const store = requireData(storeSnapshot);
+    const storedPrice = priceSnapshot.data() ?? null;
+    const pair = {
+      productId,
+      storeId,
+      cellId: getCellId(store),
+      dates,
+      observations,
+    };
+    const cellDocuments = await readCellDocuments(
+      firestore,
+      transaction,
+      pair,
+      storedPrice?.cellId ?? pair.cellId,
+    );
+    const storedDocuments = new Map(
+      cellDocuments.map((document) => [getCellDocumentId(document), document]),
+    );
+
+    const documents = cloneDeep(storedDocuments);
+    const price = deriveIndex(documents, pair);
+
+    writeChangedDocuments(firestore, transaction, storedDocuments, documents);
+    if (!isEqual(price, storedPrice)) {
+      if (price) transaction.set(priceReference, price);
+      else transaction.delete(priceReference);
+    }
+    return { store, observations };
+  });
+}

@@ -1,0 +1,52 @@
+import type { Observation } from "@notinha/domain/prices/observation";
+import type { Transaction } from "firebase-admin/firestore";
+
+import type { FunctionServices } from "../core/services";
+import { getIndexingJobCollection, type IndexingTask } from "./collections";
+
+/** The timeout of `indexReceiptPrices`: an older job is no longer running. */
+export const JOB_TIMEOUT_MS = 5 * 60_000;
+
+/** Returns the id of the new job. */
+export function writeIndexingJob(
+  { firestore, clock }: FunctionServices,
+  transaction: Transaction,
+  task: IndexingTask,
+): string {
+  const reference = getIndexingJobCollection(firestore).doc();
+  transaction.create(reference, {
+    task,
+    retryAt: clock.getTime() + JOB_TIMEOUT_MS,
+    retryCount: 0,
+  });
+  return reference.id;
+}
+
+/** `previousObservations` are the versions from before a change of product or store. */
+export function writeObservationJob(
+  services: FunctionServices,
+  transaction: Transaction,
+  observations: Observation[],
+  previousObservations: Observation[] = [],
+): string {
+  return writeIndexingJob(services, transaction, {
+    type: "observations",
+    observationIds: observations.map(({ id }) => id),
+    previousKeys: previousObservations.map(
+      ({ productId, storeId, observedAt }) => ({
+        productId,
+        storeId,
+        observedAt,
+      }),
+    ),
+  });
+}
+
+/** Call it in the transaction that moves the store to another cell. */
+export function writeStoreMoveJob(
+  services: FunctionServices,
+  transaction: Transaction,
+  storeId: string,
+): void {
+  writeIndexingJob(services, transaction, { type: "storeMove", storeId });
+}

@@ -1,0 +1,84 @@
+import type {
+  priceOperations,
+  StoreCursor,
+  StoreItem,
+} from "@notinha/domain/prices/operations";
+import { keyBy } from "es-toolkit";
+import { FieldPath } from "firebase-admin/firestore";
+
+import { requireData } from "../core/collection";
+import type { OperationHandler } from "../core/feature";
+import type { FunctionServices } from "../core/services";
+import { getProducts } from "../products/get-products";
+import { searchCatalog } from "../products/search-catalog";
+import { getStoreCollection } from "../stores/collections";
+import { getStorePriceCollection } from "./collections";
+import { findSparseDocuments } from "./queries";
+
+const PAGE_SIZE = 30;
+const MAX_SEARCH_CANDIDATE_COUNT = 600;
+
+type StorePage = { items: StoreItem[]; nextCursor: StoreCursor | null };
+
+async function readPage(
+  services: FunctionServices,
+  storeId: string,
+  cursor: StoreCursor | null,
+): Promise<StorePage> {
+  const query = getStorePriceCollection(services.firestore, storeId)
+    .orderBy("observedAt", "desc")
+    .orderBy(FieldPath.documentId(), "desc")
+    .limit(PAGE_SIZE);
+  const { docs } = await (
+    cursor ? query.startAfter(cursor.observedAt, cursor.productId) : query
+  ).get();
+  const prices = docs.map((doc) => doc.data());
+  const products = await getProducts(
+    services,
+    prices.map(({ productId }) => productId),
+  );
+  return {
+    items: prices.flatMap((price) => {
+      const product = products.get(price.productId);
+      return product ? { ...price, product } : [];
+    }),
+    nextCursor: prices[PAGE_SIZE - 1] ?? null,
+  };
+}
+
+/** Returns, as one page, the catalogue's best matches that the store has a price for. */
+async function searchStore(
+  services: FunctionServices,
+  storeId: string,
+  query: string,
+): Promise<StorePage> {
+  const products = await searchCatalog(
+    services,
+    query,
+    MAX_SEARCH_CANDIDATE_COUNT,
+  );
+  const { documents } = await findSparseDocuments(
+    getStorePriceCollection(services.firestore, storeId),
+    products.map(({ id }) => id),
+  );
+  const pricesByProductId = keyBy(documents, ({ productId }) => productId);
+  return {
+    items: products.flatMap((product) => {
+      const price = pricesByProductId[product.id];
+      return price ? { ...price, product } : [];
+    }),
+    nextCursor: null,
+  };
+}
+
+export const listStorePrices: OperationHandler<
+  typeof priceOperations.listStorePrices
+> = async (services, _user, { storeId, query, cursor }) => {
+  const [storeSnapshot, page] = await Promise.all([
+    getStoreCollection(services.firestore).doc(storeId).get(),
+    query
+      ? searchStore(services, storeId, query)
+      : readPage(services, storeId, cursor),
+  ]);
+  return { store: requireData(storeSnapshot), ...page };
+};

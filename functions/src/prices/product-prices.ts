@@ -1,0 +1,97 @@
+import { addLocalDays, getBrasiliaDate } from "@notinha/domain/calendar";
+import { AppError } from "@notinha/domain/errors";
+import { listCheaperOffers } from "@notinha/domain/prices/equivalents";
+import { getDailyMedians } from "@notinha/domain/prices/history";
+import type { priceOperations } from "@notinha/domain/prices/operations";
+import { sortPrices } from "@notinha/domain/prices/price";
+import type { ProductSummary } from "@notinha/domain/products/product";
+
+import type { OperationHandler } from "../core/feature";
+import type { FunctionServices } from "../core/services";
+import { getProducts } from "../products/get-products";
+import { listEquivalentProducts } from "../products/search-catalog";
+import { loadAreaStores, readDayPrices, readLatestPrices } from "./area-prices";
+import { listProductOffers } from "./product-offers";
+
+const MAX_LISTED_STORE_COUNT = 50;
+const MAX_EQUIVALENT_CANDIDATE_COUNT = 150;
+const MAX_EQUIVALENT_COUNT = 5;
+
+async function requireProduct(
+  services: FunctionServices,
+  productId: string,
+): Promise<ProductSummary> {
+  const product = (await getProducts(services, [productId])).get(productId);
+  if (!product)
+    throw new AppError("notFound", `No product has id ${productId}`);
+  return product;
+}
+
+export const getProductPrices: OperationHandler<
+  typeof priceOperations.getProductPrices
+> = async (services, _user, { productId, area }) => {
+  const [product, areaStores] = await Promise.all([
+    requireProduct(services, productId),
+    loadAreaStores(services, area),
+  ]);
+  const { pricesByProductId } = await readLatestPrices(
+    services.firestore,
+    areaStores,
+    [product.id],
+  );
+  const prices = sortPrices(
+    pricesByProductId.get(product.id) ?? [],
+    getBrasiliaDate(services.clock.getTime()),
+  );
+  return {
+    product,
+    prices: prices.map(({ store, ...price }) => ({
+      ...price,
+      storeId: store.id,
+    })),
+    stores: prices.slice(0, MAX_LISTED_STORE_COUNT).map(({ store }) => store),
+  };
+};
+
+export const getPriceHistory: OperationHandler<
+  typeof priceOperations.getPriceHistory
+> = async (services, _user, { productId, area, dayCount }) => {
+  const [product, areaStores] = await Promise.all([
+    requireProduct(services, productId),
+    loadAreaStores(services, area),
+  ]);
+  const today = getBrasiliaDate(services.clock.getTime());
+  const dayPrices = await readDayPrices(
+    services.firestore,
+    areaStores,
+    [product.id],
+    [addLocalDays(today, 1 - dayCount), today],
+  );
+  return { points: getDailyMedians(dayPrices.get(product.id) ?? []) };
+};
+
+export const listCheaperEquivalents: OperationHandler<
+  typeof priceOperations.listCheaperEquivalents
+> = async (services, _user, { productId, area }) => {
+  const product = await requireProduct(services, productId);
+  if (!product.kind) return { equivalents: [] };
+  const candidates = (
+    await listEquivalentProducts(services, { kind: product.kind, size: null })
+  )
+    .filter(({ id }) => id !== product.id)
+    .slice(0, MAX_EQUIVALENT_CANDIDATE_COUNT);
+  const [ownOffer, ...otherOffers] = await listProductOffers(
+    services,
+    [product, ...candidates],
+    area,
+    MAX_EQUIVALENT_CANDIDATE_COUNT,
+  );
+  if (!ownOffer) return { equivalents: [] };
+  const today = getBrasiliaDate(services.clock.getTime());
+  return {
+    equivalents: listCheaperOffers(ownOffer, otherOffers, today).slice(
+      0,
+      MAX_EQUIVALENT_COUNT,
+    ),
+  };
+};

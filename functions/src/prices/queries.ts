@@ -1,0 +1,70 @@
+import type { Observation } from "@notinha/domain/prices/observation";
+import { chunk, sumBy } from "es-toolkit";
+import {
+  type CollectionReference,
+  FieldPath,
+  type Firestore,
+  type Query,
+  type QueryDocumentSnapshot,
+} from "firebase-admin/firestore";
+
+import { getObservationCollection } from "./collections";
+
+/** Firestore's limit for the values of an `in` filter. */
+export const MAX_IN_VALUE_COUNT = 30;
+
+export type Pair = { productId: string; storeId: string };
+
+export function queryPairObservations(
+  firestore: Firestore,
+  { productId, storeId }: Pair,
+): Query<Observation> {
+  return getObservationCollection(firestore)
+    .where("productId", "==", productId)
+    .where("storeId", "==", storeId);
+}
+
+/** Returns the query for the pair's visible observations, newest first. */
+export function queryVisibleObservations(
+  firestore: Firestore,
+  pair: Pair,
+): Query<Observation> {
+  return queryPairObservations(firestore, pair)
+    .where("hidden", "==", false)
+    .orderBy("orderKey", "desc");
+}
+
+/**
+ * Reads the documents that exist among `ids`. Most do not, and a query is billed for its results
+ * (at least one), whereas `getAll` is billed for every id.
+ */
+export async function findSparseDocuments<Data>(
+  collection: CollectionReference<Data>,
+  ids: string[],
+): Promise<{ documents: Data[]; readCount: number }> {
+  const snapshots = await Promise.all(
+    chunk(ids, MAX_IN_VALUE_COUNT).map((chunkIds) =>
+      collection
+        .where(FieldPath.documentId(), "in", chunkIds)
+        .limit(chunkIds.length)
+        .get(),
+    ),
+  );
+  return {
+    documents: snapshots.flatMap(({ docs }) => docs.map((doc) => doc.data())),
+    readCount: sumBy(snapshots, ({ size }) => Math.max(size, 1)),
+  };
+}
+
+export async function* iteratePages<Data>(
+  query: Query<Data>,
+  pageSize: number,
+): AsyncGenerator<QueryDocumentSnapshot<Data>[]> {
+  let pageQuery = query.limit(pageSize);
+  while (true) {
+    const { docs } = await pageQuery.get();
+    yield docs;
+    if (docs.length < pageSize) return;
+    pageQuery = query.limit(pageSize).startAfter(docs.at(-1));
+  }
+}

@@ -1,0 +1,173 @@
+import { getCellId } from "@notinha/domain/geography/cells";
+import {
+  createObservation,
+  type Observation,
+  type ObservationInput,
+  setHiddenReason,
+} from "@notinha/domain/prices/observation";
+import { groupBy, memoize, uniq } from "es-toolkit";
+import type { DocumentReference, Firestore } from "firebase-admin/firestore";
+
+import { requireData } from "../core/collection";
+import { createHashId } from "../core/hash";
+import type { FunctionServices } from "../core/services";
+import { getStoreCollection } from "../stores/collections";
+import { createBatchWriter } from "./batch-writer";
+import { limitEntries } from "./cell-entries";
+import {
+  getCellReference,
+  getObservationCollection,
+  getPriceCellCollection,
+  getPriceHistoryCollection,
+  getStorePriceCollection,
+  STORE_PRICE_COLLECTION_ID,
+} from "./collections";
+import { type CellDocuments, deriveIndex } from "./derive-index";
+import { iteratePages } from "./queries";
+
+const PAGE_SIZE = 5000;
+
+export const INDEX_COLLECTION_IDS = [
+  getPriceCellCollection.collectionId,
+  getPriceHistoryCollection.collectionId,
+  STORE_PRICE_COLLECTION_ID,
+];
+
+/** Yields each product's id with its visible observations, newest first. */
+async function* iterateProducts(
+  firestore: Firestore,
+): AsyncGenerator<[string, Observation[]]> {
+  const query = getObservationCollection(firestore)
+    .where("hidden", "==", false)
+    .orderBy("productId")
+    .orderBy("orderKey", "desc");
+  let product: [string, Observation[]] | null = null;
+  for await (const page of iteratePages(query, PAGE_SIZE)) {
+    for (const observation of page.map((doc) => doc.data())) {
+      if (product && product[0] !== observation.productId) {
+        yield product;
+        product = null;
+      }
+      product ??= [observation.productId, []];
+      product[1].push(observation);
+    }
+  }
+  if (product) yield product;
+}
+
+/** Returns the index's documents by path, without their contents. */
+async function listIndexReferences(
+  firestore: Firestore,
+): Promise<Map<string, DocumentReference>> {
+  const references = new Map<string, DocumentReference>();
+  for (const collectionId of INDEX_COLLECTION_IDS) {
+    const query = firestore.collectionGroup(collectionId).select();
+    for await (const page of iteratePages(query, PAGE_SIZE))
+      for (const { ref } of page) references.set(ref.path, ref);
+  }
+  return references;
+}
+
+/**
+ * Derives the whole index from the observations and deletes every other index document.
+ * It uses no transactions, so a price that changes while it runs needs another run.
+ */
+export async function rebuildPriceIndex({
+  firestore,
+}: Pick<FunctionServices, "firestore">): Promise<void> {
+  const obsoleteReferences = await listIndexReferences(firestore);
+  const writer = createBatchWriter(firestore);
+  const getStoreCellId = memoize(async (storeId: string) =>
+    getCellId(
+      requireData(await getStoreCollection(firestore).doc(storeId).get()),
+    ),
+  );
+
+  async function writeDocument<Data extends object>(
+    reference: DocumentReference<Data>,
+    data: Data,
+  ): Promise<void> {
+    obsoleteReferences.delete(reference.path);
+    await writer.set(reference, data);
+  }
+
+  for await (const [productId, productObservations] of iterateProducts(
+    firestore,
+  )) {
+    const documents: CellDocuments = new Map();
+    const observationsByStoreId = groupBy(
+      productObservations,
+      ({ storeId }) => storeId,
+    );
+    for (const [storeId, observations] of Object.entries(
+      observationsByStoreId,
+    )) {
+      const price = deriveIndex(documents, {
+        productId,
+        storeId,
+        cellId: await getStoreCellId(storeId),
+        dates: uniq(observations.map(({ observedAt }) => observedAt)),
+        observations,
+      });
+      if (price)
+        await writeDocument(
+          getStorePriceCollection(firestore, storeId).doc(productId),
+          price,
+        );
+    }
+    for (const document of documents.values())
+      await writeDocument(
+        getCellReference(firestore, document),
+        limitEntries(document),
+      );
+  }
+
+  for (const reference of obsoleteReferences.values())
+    await writer.delete(reference);
+  await writer.flush();
+}
+
+export type ImportedPrice = Pick<
+  ObservationInput,
+  "productId" | "storeId" | "unitPriceCents" | "observedAt"
+> & { discountCents?: number };
+
+/**
+ * Stores trusted prices as visible observations without a contributor, then rebuilds the index.
+ * It skips the outlier check and alerts. Importing a product, store and date again replaces that price.
+ */
+export async function importPrices(
+  { firestore, clock }: Pick<FunctionServices, "firestore" | "clock">,
+  prices: Iterable<ImportedPrice>,
+): Promise<void> {
+  const collection = getObservationCollection(firestore);
+  const writer = createBatchWriter(firestore);
+  for (const {
+    productId,
+    storeId,
+    observedAt,
+    unitPriceCents,
+    discountCents = 0,
+  } of prices) {
+    const observation = createObservation({
+      id: createHashId("import", productId, storeId, observedAt),
+      productId,
+      storeId,
+      unitPriceCents,
+      discountCents,
+      observedAt,
+      observedTime: null,
+      publishedAt: clock.getTime(),
+      userId: null,
+      receiptId: null,
+      sourceLineId: null,
+      edited: false,
+    });
+    await writer.set(
+      collection.doc(observation.id),
+      setHiddenReason(observation, null),
+    );
+  }
+  await writer.flush();
+  await rebuildPriceIndex({ firestore });
+}

@@ -1,0 +1,124 @@
+import { AppError } from "@notinha/domain/errors";
+import {
+  applyModeratorDecision,
+  type Observation,
+  setHiddenReason,
+} from "@notinha/domain/prices/observation";
+import { isOutlier } from "@notinha/domain/prices/outliers";
+import type { StoreSummary } from "@notinha/domain/stores/store";
+
+import { requireData } from "../core/collection";
+import type { FunctionServices } from "../core/services";
+import { getFlagCollection, getObservationCollection } from "./collections";
+import { processIndexingJob } from "./indexing-jobs";
+import { writeIndexingJob, writeObservationJob } from "./job-writers";
+import { iteratePages } from "./queries";
+
+/** More than the lines of the longest receipt. */
+const PAGE_SIZE = 500;
+
+/** Applies a moderator's decision, and returns when the index shows it. */
+export async function setObservationHidden(
+  services: FunctionServices,
+  observationId: string,
+  hidden: boolean,
+): Promise<void> {
+  const reference = getObservationCollection(services.firestore).doc(
+    observationId,
+  );
+  const jobId = await services.firestore.runTransaction(async (transaction) => {
+    const observation = requireData(await transaction.get(reference));
+    transaction.set(reference, applyModeratorDecision(observation, hidden));
+    return writeObservationJob(services, transaction, [observation]);
+  });
+  await processIndexingJob(services, jobId);
+}
+
+/** A confirmation holds for one store, so an outlier is checked again at the new one. */
+function moveObservation(
+  observation: Observation,
+  storeId: string,
+): Observation {
+  const { unitPriceCents, medianCents, hiddenReason } = observation;
+  const needsCheck =
+    isOutlier(unitPriceCents, medianCents) &&
+    (hiddenReason === null || hiddenReason === "outlier");
+  const moved = { ...observation, storeId };
+  return needsCheck ? setHiddenReason(moved, "unchecked") : moved;
+}
+
+/** Moves a published receipt's prices to `store`, and returns when the index shows it. */
+export async function moveReceiptObservations(
+  services: FunctionServices,
+  receiptId: string,
+  store: StoreSummary,
+): Promise<void> {
+  const collection = getObservationCollection(services.firestore);
+  const jobId = await services.firestore.runTransaction(async (transaction) => {
+    const { docs } = await transaction.get(
+      collection.where("receiptId", "==", receiptId).limit(PAGE_SIZE),
+    );
+    const observations = docs
+      .map((doc) => doc.data())
+      .filter(({ storeId }) => storeId !== store.id);
+    if (observations.length === 0) return null;
+    for (const observation of observations)
+      transaction.set(
+        collection.doc(observation.id),
+        moveObservation(observation, store.id),
+      );
+    return writeObservationJob(
+      services,
+      transaction,
+      observations,
+      observations,
+    );
+  });
+  if (jobId) await processIndexingJob(services, jobId);
+}
+
+/** Gives the source product's observations to the target, and returns when the index shows it. */
+export async function mergeProductObservations(
+  services: FunctionServices,
+  sourceProductId: string,
+  targetProductId: string,
+): Promise<void> {
+  if (sourceProductId === targetProductId)
+    throw new AppError(
+      "invalidInput",
+      "sourceProductId equals targetProductId",
+    );
+  const jobId = await services.firestore.runTransaction(async (transaction) =>
+    writeIndexingJob(services, transaction, {
+      type: "productMerge",
+      sourceProductId,
+      targetProductId,
+    }),
+  );
+  await processIndexingJob(services, jobId);
+}
+
+/** Unlinks the user's observations and deletes the user's flags. Prices and flag counts stay. */
+export async function anonymizeUserObservations(
+  { firestore }: FunctionServices,
+  userId: string,
+): Promise<void> {
+  const observations = getObservationCollection(firestore).where(
+    "userId",
+    "==",
+    userId,
+  );
+  for await (const page of iteratePages(observations, PAGE_SIZE)) {
+    const batch = firestore.batch();
+    for (const { ref } of page)
+      batch.update(ref, { userId: null, receiptId: null, sourceLineId: null });
+    await batch.commit();
+  }
+
+  const flags = getFlagCollection(firestore).where("userId", "==", userId);
+  for await (const page of iteratePages(flags, PAGE_SIZE)) {
+    const batch = firestore.batch();
+    for (const { ref } of page) batch.delete(ref);
+    await batch.commit();
+  }
+}
