@@ -1,6 +1,15 @@
+import { Appearance, Linking } from "react-native";
+
 import type { CoreServices } from "../core/types";
+import { deviceLocation } from "./location";
+import { NativeTabNavigator } from "./native-tab-navigator";
 import type { ShellServices } from "./types";
 
 export function createShellServices(_core: CoreServices): ShellServices {
-  return {};
+  return {
+    TabNavigator: NativeTabNavigator,
+    location: deviceLocation,
+    setNativeAppearance: (appearance) => Appearance.setColorScheme(appearance === "system" ? "unspecified" : appearance),
+    openSettings: () => Linking.openSettings(),
+  };
 }

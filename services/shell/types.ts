@@ -1,1 +1,26 @@
-export type ShellServices = object;
+import type { Coordinates } from "@notinha/domain/geography/area";
+import type { ComponentType } from "react";
+
+export type TabName = "index" | "search" | "scan" | "lists" | "me";
+
+export type TabNavigatorProps = { tabs: { name: TabName; label: string }[] };
+
+export type LocationPermission = "granted" | "denied" | "undetermined";
+
+export type LocationService = {
+  getPermission: () => Promise<LocationPermission>;
+  /** Shows the system's prompt if it still can. */
+  requestPermission: () => Promise<LocationPermission>;
+  /** Rejects when the position cannot be found, as when location is switched off. */
+  getPosition: () => Promise<Coordinates>;
+};
+
+export type ShellServices = {
+  /** Inside a tab, the bottom safe-area inset includes whatever the tab bar covers. */
+  TabNavigator: ComponentType<TabNavigatorProps>;
+  location: LocationService;
+  /** Sets the scheme of the platform's own views: tab bar, sheets, dialogs and keyboard. */
+  setNativeAppearance: (appearance: "system" | "light" | "dark") => void;
+  /** Opens the app's page in the system's settings. */
+  openSettings: () => Promise<void>;
+};

@@ -1,0 +1,65 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { playSelectionHaptic } from "@/libs/haptics";
+import { useTheme } from "@/libs/theme/theme";
+import { RADII, SIZES, SPACING } from "@/libs/theme/tokens";
+
+import { Glass } from "./glass";
+import { Icon, type IconName } from "./icon";
+import { Text } from "./text";
+import { Touchable } from "./touchable";
+
+type ChipProps = {
+  label: string;
+  onPress: () => void;
+  icon?: IconName;
+  trailing?: ReactNode;
+  isSelected?: boolean;
+  /** `fill` sits on a card, `surface` on the background, and `glass` over a map or the camera. */
+  variant?: "fill" | "surface" | "glass";
+  accessibilityLabel?: string;
+};
+
+export function Chip({ label, onPress, icon, trailing, isSelected, variant = "fill", accessibilityLabel }: ChipProps): ReactNode {
+  const { colors } = useTheme();
+  const color = isSelected ? "primary" : "text";
+  const isGlass = variant === "glass" && !isSelected;
+  const Background = isGlass ? Glass : View;
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      aria-selected={isSelected}
+      style={styles.touchTarget}
+      onPress={() => {
+        playSelectionHaptic();
+        onPress();
+      }}
+    >
+      <Background style={[styles.chip, !isGlass && { backgroundColor: colors[isSelected ? "primaryContainer" : variant] }]}>
+        {icon && <Icon name={icon} size="sm" color={color} />}
+        <Text variant="label" color={color} style={styles.label}>{label}</Text>
+        {trailing}
+      </Background>
+    </Touchable>
+  );
+}
+
+export function ChipRow({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.row}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  touchTarget: { minHeight: SIZES.touchTarget, maxWidth: "100%", justifyContent: "center" },
+  chip: {
+    minHeight: SIZES.chip,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.xs + SPACING.xxs,
+    paddingHorizontal: SPACING.md + SPACING.xxs,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.full,
+  },
+  label: { flexShrink: 1 },
+  row: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.sm, pointerEvents: "box-none" },
+});

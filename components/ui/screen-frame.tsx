@@ -1,0 +1,74 @@
+import { type ReactElement, type ReactNode, useState } from "react";
+import { type NativeScrollEvent, type NativeSyntheticEvent, RefreshControl, type RefreshControlProps, View } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { usePullToRefresh } from "@/hooks/ui/use-pull-to-refresh";
+import { createStyleHook, useTheme } from "@/libs/theme/theme";
+import { SPACING, TYPOGRAPHY } from "@/libs/theme/tokens";
+
+import { type HeaderProps, LargeTitle, ScreenHeader } from "./screen-header";
+
+export type ScreenFrameProps = HeaderProps & {
+  /** Replaces the large title of a `stack` screen. */
+  hero?: ReactNode;
+  /** Stays under the header while the content scrolls: a search field or a segmented control. */
+  toolbar?: ReactNode;
+  /** Stays at the bottom, and above the keyboard. */
+  footer?: ReactNode;
+  onRefresh?: () => unknown;
+};
+
+type ScrollArea = {
+  largeTitle: ReactNode;
+  footerHeight: number;
+  scrollProps: {
+    onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+    scrollEventThrottle: number;
+    keyboardShouldPersistTaps: "handled";
+    refreshControl: ReactElement<RefreshControlProps> | undefined;
+    contentContainerStyle: { paddingHorizontal: number; paddingTop: number; paddingBottom: number };
+  };
+};
+
+/** What `Screen` and `ListScreen` share: everything around the scrolling area. */
+export function ScreenFrame({ variant = "stack", title, hero, toolbar, footer, onRefresh, renderScrollArea, ...headerProps }: ScreenFrameProps & { renderScrollArea: (area: ScrollArea) => ReactNode }): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const bottomInset = Math.max(useSafeAreaInsets().bottom, SPACING.lg);
+  const [isScrolledPastTitle, setIsScrolledPastTitle] = useState(false);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const pullToRefresh = usePullToRefresh(() => onRefresh?.());
+  const hasLargeTitle = variant === "stack";
+
+  return (
+    <View style={styles.screen}>
+      <ScreenHeader variant={variant} title={hasLargeTitle && !isScrolledPastTitle ? undefined : title} {...headerProps} />
+      {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
+      {renderScrollArea({
+        largeTitle: hasLargeTitle && (hero ?? (title ? <LargeTitle>{title}</LargeTitle> : null)),
+        footerHeight: footer ? footerHeight : 0,
+        scrollProps: {
+          onScroll: ({ nativeEvent }) => setIsScrolledPastTitle(nativeEvent.contentOffset.y > TYPOGRAPHY.title.lineHeight),
+          scrollEventThrottle: 32,
+          keyboardShouldPersistTaps: "handled",
+          refreshControl: onRefresh && <RefreshControl tintColor={colors.secondaryText} colors={[colors.brand]} {...pullToRefresh} />,
+          contentContainerStyle: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.xs, paddingBottom: SPACING.lg + (footer ? 0 : bottomInset) },
+        },
+      })}
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: bottomInset - SPACING.sm }}>
+          <View style={[styles.footer, { paddingBottom: bottomInset }]} onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+            {footer}
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  toolbar: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.sm, backgroundColor: colors.background },
+}));

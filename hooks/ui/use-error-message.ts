@@ -1,0 +1,23 @@
+import { useCallback } from "react";
+import { useTranslation } from "react-i18next";
+import { toast } from "sonner-native";
+
+import { convertToAppError } from "@/api/request";
+import { playErrorHaptic } from "@/libs/haptics";
+
+/** Returns a function that gives the translated message for any error, never its exception text. */
+export function useErrorMessage(): (error: unknown) => string {
+  const { t } = useTranslation("errors");
+  return useCallback((error) => t(convertToAppError(error).code), [t]);
+}
+
+export function useErrorToast(): (error: unknown) => void {
+  const getErrorMessage = useErrorMessage();
+  return useCallback(
+    (error) => {
+      playErrorHaptic();
+      toast.error(getErrorMessage(error));
+    },
+    [getErrorMessage],
+  );
+}

@@ -1,0 +1,20 @@
+import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType, selectionAsync } from "expo-haptics";
+import { noop } from "es-toolkit";
+
+// A device without a haptic engine rejects these calls, which must not fail the action that they accompany.
+
+export function playSelectionHaptic(): void {
+  selectionAsync().catch(noop);
+}
+
+export function playImpactHaptic(): void {
+  impactAsync(ImpactFeedbackStyle.Light).catch(noop);
+}
+
+export function playSuccessHaptic(): void {
+  notificationAsync(NotificationFeedbackType.Success).catch(noop);
+}
+
+export function playErrorHaptic(): void {
+  notificationAsync(NotificationFeedbackType.Error).catch(noop);
+}

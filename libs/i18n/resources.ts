@@ -1,0 +1,60 @@
+import type { ErrorCode } from "@notinha/domain/errors";
+
+import { accountsEn } from "../translations/accounts/en";
+import { accountsPt } from "../translations/accounts/pt";
+import { alertsEn } from "../translations/alerts/en";
+import { alertsPt } from "../translations/alerts/pt";
+import { commonEn } from "../translations/common/en";
+import { commonPt } from "../translations/common/pt";
+import { listsEn } from "../translations/lists/en";
+import { listsPt } from "../translations/lists/pt";
+import { mapEn } from "../translations/map/en";
+import { mapPt } from "../translations/map/pt";
+import { notificationsEn } from "../translations/notifications/en";
+import { notificationsPt } from "../translations/notifications/pt";
+import { premiumEn } from "../translations/premium/en";
+import { premiumPt } from "../translations/premium/pt";
+import { pricesEn } from "../translations/prices/en";
+import { pricesPt } from "../translations/prices/pt";
+import { privacyEn } from "../translations/privacy/en";
+import { privacyPt } from "../translations/privacy/pt";
+import { receiptsEn } from "../translations/receipts/en";
+import { receiptsPt } from "../translations/receipts/pt";
+import { scanEn } from "../translations/scan/en";
+import { scanPt } from "../translations/scan/pt";
+import { spendingEn } from "../translations/spending/en";
+import { spendingPt } from "../translations/spending/pt";
+
+const ENGLISH = {
+  accounts: accountsEn, alerts: alertsEn, common: commonEn, lists: listsEn, map: mapEn, notifications: notificationsEn,
+  premium: premiumEn, prices: pricesEn, privacy: privacyEn, receipts: receiptsEn, scan: scanEn, spending: spendingEn,
+};
+type Namespaces = typeof ENGLISH;
+
+const PORTUGUESE: Namespaces = {
+  accounts: accountsPt, alerts: alertsPt, common: commonPt, lists: listsPt, map: mapPt, notifications: notificationsPt,
+  premium: premiumPt, prices: pricesPt, privacy: privacyPt, receipts: receiptsPt, scan: scanPt, spending: spendingPt,
+};
+
+/** The return type makes an error code without a translation a compile error. */
+function mergeErrorMessages(namespaces: Namespaces): Record<ErrorCode, string> {
+  return {
+    ...namespaces.accounts.errors,
+    ...namespaces.alerts.errors,
+    ...namespaces.common.errors,
+    ...namespaces.lists.errors,
+    ...namespaces.map.errors,
+    ...namespaces.notifications.errors,
+    ...namespaces.premium.errors,
+    ...namespaces.prices.errors,
+    ...namespaces.privacy.errors,
+    ...namespaces.receipts.errors,
+    ...namespaces.scan.errors,
+    ...namespaces.spending.errors,
+  };
+}
+
+export const RESOURCES = {
+  en: { ...ENGLISH, errors: mergeErrorMessages(ENGLISH) },
+  pt: { ...PORTUGUESE, errors: mergeErrorMessages(PORTUGUESE) },
+};

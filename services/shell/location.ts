@@ -1,0 +1,16 @@
+import { Accuracy, getCurrentPositionAsync, getForegroundPermissionsAsync, getLastKnownPositionAsync, requestForegroundPermissionsAsync } from "expo-location";
+
+import type { LocationService } from "./types";
+
+const MAX_POSITION_AGE_MS = 2 * 60_000;
+
+export const deviceLocation: LocationService = {
+  getPermission: async () => (await getForegroundPermissionsAsync()).status,
+  requestPermission: async () => (await requestForegroundPermissionsAsync()).status,
+  async getPosition() {
+    const { coords } =
+      (await getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS })) ??
+      (await getCurrentPositionAsync({ accuracy: Accuracy.Balanced }));
+    return { lat: coords.latitude, lng: coords.longitude };
+  },
+};
