@@ -1,4 +1,10 @@
-import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType, selectionAsync } from "expo-haptics";
+import {
+  impactAsync,
+  ImpactFeedbackStyle,
+  notificationAsync,
+  NotificationFeedbackType,
+  selectionAsync,
+} from "expo-haptics";
 import { noop } from "es-toolkit";
 
 // A device without a haptic engine rejects these calls, which must not fail the action that they accompany.

@@ -17,25 +17,44 @@ export const TONES = {
 } satisfies Record<string, { background: ColorName; foreground: ColorName }>;
 export type Tone = keyof typeof TONES;
 
-type BadgeProps = { label: string; tone?: Tone; icon?: IconName; style?: StyleProp<ViewStyle> };
+type BadgeProps = {
+  label: string;
+  tone?: Tone;
+  icon?: IconName;
+  style?: StyleProp<ViewStyle>;
+};
 
 /** A status pill, as wide as its label. */
-export function Badge({ label, tone = "success", icon, style }: BadgeProps): ReactNode {
+export function Badge({
+  label,
+  tone = "success",
+  icon,
+  style,
+}: BadgeProps): ReactNode {
   const { colors } = useTheme();
   const { background, foreground } = TONES[tone];
   return (
     <View style={styles.wrapper}>
-      <View style={[styles.badge, { backgroundColor: colors[background] }, style]}>
+      <View
+        style={[styles.badge, { backgroundColor: colors[background] }, style]}
+      >
         {icon && <Icon name={icon} size="xs" color={foreground} />}
-        <Text variant="badge" color={foreground} style={styles.label}>{label}</Text>
+        <Text variant="badge" color={foreground} style={styles.label}>
+          {label}
+        </Text>
       </View>
     </View>
   );
 }
 
 /** The yellow shelf tag. */
-export function Tag({ label, icon }: Pick<BadgeProps, "label" | "icon">): ReactNode {
-  return <Badge label={label} icon={icon} tone="highlight" style={styles.tag} />;
+export function Tag({
+  label,
+  icon,
+}: Pick<BadgeProps, "label" | "icon">): ReactNode {
+  return (
+    <Badge label={label} icon={icon} tone="highlight" style={styles.tag} />
+  );
 }
 
 const styles = StyleSheet.create({

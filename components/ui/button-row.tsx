@@ -5,7 +5,14 @@ import { SPACING } from "@/libs/theme/tokens";
 
 /** Buttons side by side, which stack when their labels do not fit. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactNode {
-  return <View style={styles.row}>{Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}</View>;
+  return (
+    <View style={styles.row}>
+      {Children.map(
+        children,
+        (child) => child && <View style={styles.cell}>{child}</View>,
+      )}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

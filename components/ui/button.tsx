@@ -1,5 +1,10 @@
 import type { ReactNode } from "react";
-import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from "react-native";
+import {
+  ActivityIndicator,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from "react-native";
 
 import type { ColorName } from "@/libs/theme/palette";
 import { useTheme } from "@/libs/theme/theme";
@@ -17,7 +22,10 @@ const VARIANTS = {
   destructive: { background: "surface", foreground: "error" },
   danger: { background: "error", foreground: "surface" },
   text: { background: null, foreground: "primary" },
-} satisfies Record<string, { background: ColorName | null; foreground: ColorName }>;
+} satisfies Record<
+  string,
+  { background: ColorName | null; foreground: ColorName }
+>;
 
 export type ButtonProps = {
   label: string;
@@ -31,7 +39,17 @@ export type ButtonProps = {
   style?: StyleProp<ViewStyle>;
 };
 
-export function Button({ label, onPress, variant = "primary", size = "regular", icon, isLoading = false, isDisabled = false, accessibilityLabel, style }: ButtonProps): ReactNode {
+export function Button({
+  label,
+  onPress,
+  variant = "primary",
+  size = "regular",
+  icon,
+  isLoading = false,
+  isDisabled = false,
+  accessibilityLabel,
+  style,
+}: ButtonProps): ReactNode {
   const { colors } = useTheme();
   const { background, foreground } = VARIANTS[variant];
   return (
@@ -43,13 +61,26 @@ export function Button({ label, onPress, variant = "primary", size = "regular", 
       style={[
         styles.button,
         size === "compact" && styles.compact,
-        background ? { backgroundColor: colors[background] } : styles.withoutBackground,
+        background
+          ? { backgroundColor: colors[background] }
+          : styles.withoutBackground,
         isDisabled && styles.disabled,
         style,
       ]}
     >
-      {isLoading ? <ActivityIndicator aria-hidden color={colors[foreground]} /> : icon && <Icon name={icon} color={foreground} />}
-      <Text variant="row" color={foreground} align="center" style={styles.label}>{label}</Text>
+      {isLoading ? (
+        <ActivityIndicator aria-hidden color={colors[foreground]} />
+      ) : (
+        icon && <Icon name={icon} color={foreground} />
+      )}
+      <Text
+        variant="row"
+        color={foreground}
+        align="center"
+        style={styles.label}
+      >
+        {label}
+      </Text>
     </Touchable>
   );
 }
@@ -66,7 +97,11 @@ const styles = StyleSheet.create({
     borderRadius: RADII.full,
   },
   compact: { minHeight: SIZES.touchTarget },
-  withoutBackground: { minHeight: SIZES.touchTarget, minWidth: SIZES.touchTarget, paddingHorizontal: SPACING.xs },
+  withoutBackground: {
+    minHeight: SIZES.touchTarget,
+    minWidth: SIZES.touchTarget,
+    paddingHorizontal: SPACING.xs,
+  },
   disabled: { opacity: OPACITIES.disabled },
   label: { flexShrink: 1 },
 });

@@ -7,7 +7,11 @@ import { RADII, SIZES, SPACING } from "@/libs/theme/tokens";
 type CardProps = ViewProps & { tone?: "surface" | "brand" | "attention" };
 
 /** A padded card. For rows, use `RowGroup`. */
-export function Card({ tone = "surface", style, ...props }: CardProps): ReactNode {
+export function Card({
+  tone = "surface",
+  style,
+  ...props
+}: CardProps): ReactNode {
   const styles = useStyles();
   return <View style={[styles.card, styles[tone], style]} {...props} />;
 }
@@ -20,24 +24,43 @@ export function Separator(): ReactNode {
 export function RowGroup({ children, style, ...props }: ViewProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.cell, styles.firstCell, styles.lastCell, style]} {...props}>
-      {Children.toArray(children).filter(isValidElement).map((row, index) => (
-        <Fragment key={row.key}>
-          {index > 0 && <Separator />}
-          {row}
-        </Fragment>
-      ))}
+    <View
+      style={[styles.cell, styles.firstCell, styles.lastCell, style]}
+      {...props}
+    >
+      {Children.toArray(children)
+        .filter(isValidElement)
+        .map((row, index) => (
+          <Fragment key={row.key}>
+            {index > 0 && <Separator />}
+            {row}
+          </Fragment>
+        ))}
     </View>
   );
 }
 
-type GroupedCellProps = { isFirst: boolean; isLast: boolean; children: ReactNode };
+type GroupedCellProps = {
+  isFirst: boolean;
+  isLast: boolean;
+  children: ReactNode;
+};
 
 /** One row's part of a `RowGroup`, for a virtualised list. */
-export function GroupedCell({ isFirst, isLast, children }: GroupedCellProps): ReactNode {
+export function GroupedCell({
+  isFirst,
+  isLast,
+  children,
+}: GroupedCellProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.cell, isFirst && styles.firstCell, isLast && styles.lastCell]}>
+    <View
+      style={[
+        styles.cell,
+        isFirst && styles.firstCell,
+        isLast && styles.lastCell,
+      ]}
+    >
       {!isFirst && <Separator />}
       {children}
     </View>
@@ -45,12 +68,31 @@ export function GroupedCell({ isFirst, isLast, children }: GroupedCellProps): Re
 }
 
 const useStyles = createStyleHook((colors) => ({
-  card: { padding: SPACING.lg, gap: SPACING.sm, borderRadius: RADII.card, borderCurve: "continuous" },
+  card: {
+    padding: SPACING.lg,
+    gap: SPACING.sm,
+    borderRadius: RADII.card,
+    borderCurve: "continuous",
+  },
   surface: { backgroundColor: colors.surface },
   brand: { backgroundColor: colors.brand },
-  attention: { backgroundColor: colors.surface, borderWidth: SIZES.border, borderColor: colors.warningAccent },
-  separator: { height: SIZES.border, marginLeft: SPACING.lg, backgroundColor: colors.separator },
+  attention: {
+    backgroundColor: colors.surface,
+    borderWidth: SIZES.border,
+    borderColor: colors.warningAccent,
+  },
+  separator: {
+    height: SIZES.border,
+    marginLeft: SPACING.lg,
+    backgroundColor: colors.separator,
+  },
   cell: { backgroundColor: colors.surface, overflow: "hidden" },
-  firstCell: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
-  lastCell: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
+  firstCell: {
+    borderTopLeftRadius: RADII.card,
+    borderTopRightRadius: RADII.card,
+  },
+  lastCell: {
+    borderBottomLeftRadius: RADII.card,
+    borderBottomRightRadius: RADII.card,
+  },
 }));

@@ -21,7 +21,15 @@ type ChipProps = {
   accessibilityLabel?: string;
 };
 
-export function Chip({ label, onPress, icon, trailing, isSelected, variant = "fill", accessibilityLabel }: ChipProps): ReactNode {
+export function Chip({
+  label,
+  onPress,
+  icon,
+  trailing,
+  isSelected,
+  variant = "fill",
+  accessibilityLabel,
+}: ChipProps): ReactNode {
   const { colors } = useTheme();
   const color = isSelected ? "primary" : "text";
   const isGlass = variant === "glass" && !isSelected;
@@ -36,9 +44,18 @@ export function Chip({ label, onPress, icon, trailing, isSelected, variant = "fi
         onPress();
       }}
     >
-      <Background style={[styles.chip, !isGlass && { backgroundColor: colors[isSelected ? "primaryContainer" : variant] }]}>
+      <Background
+        style={[
+          styles.chip,
+          !isGlass && {
+            backgroundColor: colors[isSelected ? "primaryContainer" : variant],
+          },
+        ]}
+      >
         {icon && <Icon name={icon} size="sm" color={color} />}
-        <Text variant="label" color={color} style={styles.label}>{label}</Text>
+        <Text variant="label" color={color} style={styles.label}>
+          {label}
+        </Text>
         {trailing}
       </Background>
     </Touchable>
@@ -50,7 +67,11 @@ export function ChipRow({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  touchTarget: { minHeight: SIZES.touchTarget, maxWidth: "100%", justifyContent: "center" },
+  touchTarget: {
+    minHeight: SIZES.touchTarget,
+    maxWidth: "100%",
+    justifyContent: "center",
+  },
   chip: {
     minHeight: SIZES.chip,
     flexDirection: "row",
@@ -61,5 +82,10 @@ const styles = StyleSheet.create({
     borderRadius: RADII.full,
   },
   label: { flexShrink: 1 },
-  row: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.sm, pointerEvents: "box-none" },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: SPACING.sm,
+    pointerEvents: "box-none",
+  },
 });

@@ -5,10 +5,17 @@ import { playSelectionHaptic } from "@/libs/haptics";
 import { Icon } from "./icon";
 import { Row, type RowProps } from "./row";
 
-type ChoiceRowProps = Pick<RowProps, "title" | "subtitle" | "leading"> & { isSelected: boolean; onPress: () => void };
+type ChoiceRowProps = Pick<RowProps, "title" | "subtitle" | "leading"> & {
+  isSelected: boolean;
+  onPress: () => void;
+};
 
 /** One option of a single choice. */
-export function ChoiceRow({ isSelected, onPress, ...rowProps }: ChoiceRowProps): ReactNode {
+export function ChoiceRow({
+  isSelected,
+  onPress,
+  ...rowProps
+}: ChoiceRowProps): ReactNode {
   return (
     <Row
       isCompact

@@ -17,13 +17,24 @@ type EmptyStateProps = {
   secondaryAction?: ButtonProps;
 };
 
-export function EmptyState({ illustration, icon, title, message, action, secondaryAction }: EmptyStateProps): ReactNode {
+export function EmptyState({
+  illustration,
+  icon,
+  title,
+  message,
+  action,
+  secondaryAction,
+}: EmptyStateProps): ReactNode {
   return (
     <View style={styles.state}>
       <Illustration name={illustration} icon={icon} />
       <View style={styles.group}>
-        <Text role="heading" variant="heading" align="center">{title}</Text>
-        <Text color="secondaryText" align="center">{message}</Text>
+        <Text role="heading" variant="heading" align="center">
+          {title}
+        </Text>
+        <Text color="secondaryText" align="center">
+          {message}
+        </Text>
       </View>
       <View style={styles.group}>
         {action && <Button {...action} />}
@@ -34,6 +45,11 @@ export function EmptyState({ illustration, icon, title, message, action, seconda
 }
 
 const styles = StyleSheet.create({
-  state: { flexGrow: 1, justifyContent: "center", gap: SPACING.lg, padding: SPACING.xl },
+  state: {
+    flexGrow: 1,
+    justifyContent: "center",
+    gap: SPACING.lg,
+    padding: SPACING.xl,
+  },
   group: { gap: SPACING.sm },
 });

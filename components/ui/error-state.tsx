@@ -7,14 +7,33 @@ import { useGoBack } from "@/hooks/ui/use-go-back";
 
 import { EmptyState } from "./empty-state";
 
-export function NotFoundState({ title, message }: { title?: string; message?: string }): ReactNode {
+export function NotFoundState({
+  title,
+  message,
+}: {
+  title?: string;
+  message?: string;
+}): ReactNode {
   const { t } = useTranslation();
   const goBack = useGoBack();
-  return <EmptyState illustration="notFound" title={title ?? t("notFound.title")} message={message ?? t("notFound.message")} action={{ label: t("notFound.action"), onPress: goBack }} />;
+  return (
+    <EmptyState
+      illustration="notFound"
+      title={title ?? t("notFound.title")}
+      message={message ?? t("notFound.message")}
+      action={{ label: t("notFound.action"), onPress: goBack }}
+    />
+  );
 }
 
 /** Shows the offline, not-found or failure state that `error` calls for. */
-export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }): ReactNode {
+export function ErrorState({
+  error,
+  onRetry,
+}: {
+  error: unknown;
+  onRetry: () => unknown;
+}): ReactNode {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const code = getErrorCode(error);

@@ -1,9 +1,17 @@
 import type { ReactNode } from "react";
-import { type Control, type FieldPathByValue, type FieldValues, useController } from "react-hook-form";
+import {
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+  useController,
+} from "react-hook-form";
 
 import { TextField, type TextFieldProps } from "./text-field";
 
-type FormFieldProps<Values extends FieldValues, Output> = Omit<TextFieldProps, "value" | "onChangeText"> & {
+type FormFieldProps<Values extends FieldValues, Output> = Omit<
+  TextFieldProps,
+  "value" | "onChangeText"
+> & {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
   /** Shown while the value fails the form's schema, whose own messages are not translated. */
@@ -11,7 +19,25 @@ type FormFieldProps<Values extends FieldValues, Output> = Omit<TextFieldProps, "
 };
 
 /** A `TextField` bound to a react-hook-form field. */
-export function FormField<Values extends FieldValues, Output>({ control, name, invalidMessage, error, ...props }: FormFieldProps<Values, Output>): ReactNode {
-  const { field: { ref, value, onChange, onBlur }, fieldState } = useController({ control, name });
-  return <TextField ref={ref} value={value} onChangeText={onChange} onBlur={onBlur} error={fieldState.invalid ? invalidMessage : error} {...props} />;
+export function FormField<Values extends FieldValues, Output>({
+  control,
+  name,
+  invalidMessage,
+  error,
+  ...props
+}: FormFieldProps<Values, Output>): ReactNode {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <TextField
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={fieldState.invalid ? invalidMessage : error}
+      {...props}
+    />
+  );
 }

@@ -21,20 +21,45 @@ type IconButtonProps = {
   isDisabled?: boolean;
 };
 
-export function IconButton({ icon, label, onPress, variant = "glass", size = "regular", color = "text", isLoading = false, isDisabled = false }: IconButtonProps): ReactNode {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = "glass",
+  size = "regular",
+  color = "text",
+  isLoading = false,
+  isDisabled = false,
+}: IconButtonProps): ReactNode {
   const { colors } = useTheme();
   const Background = variant === "glass" ? Glass : View;
   return (
-    <Touchable aria-label={label} aria-busy={isLoading} disabled={isDisabled || isLoading} onPress={() => onPress()} style={isDisabled && styles.disabled}>
+    <Touchable
+      aria-label={label}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
+      onPress={() => onPress()}
+      style={isDisabled && styles.disabled}
+    >
       <Background style={[styles.circle, size === "large" && styles.large]}>
-        {isLoading ? <ActivityIndicator aria-hidden color={colors[color]} /> : <Icon name={icon} color={color} />}
+        {isLoading ? (
+          <ActivityIndicator aria-hidden color={colors[color]} />
+        ) : (
+          <Icon name={icon} color={color} />
+        )}
       </Background>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  circle: { width: SIZES.touchTarget, height: SIZES.touchTarget, borderRadius: RADII.full, alignItems: "center", justifyContent: "center" },
+  circle: {
+    width: SIZES.touchTarget,
+    height: SIZES.touchTarget,
+    borderRadius: RADII.full,
+    alignItems: "center",
+    justifyContent: "center",
+  },
   large: { width: SIZES.button, height: SIZES.button },
   disabled: { opacity: OPACITIES.disabled },
 });

@@ -11,20 +11,46 @@ import type { IconName } from "./icon";
 const GLYPH_RATIO = 0.58;
 const RADIUS_RATIO = 0.27;
 
-export function getTileShape(size: TileSize): Pick<ViewStyle, "width" | "height" | "borderRadius"> {
+export function getTileShape(
+  size: TileSize,
+): Pick<ViewStyle, "width" | "height" | "borderRadius"> {
   const side = TILE_SIZES[size];
   return { width: side, height: side, borderRadius: side * RADIUS_RATIO };
 }
 
-type IconTileProps = { icon: IconName; accent: AccentName; size?: TileSize; variant?: "tinted" | "solid" };
+type IconTileProps = {
+  icon: IconName;
+  accent: AccentName;
+  size?: TileSize;
+  variant?: "tinted" | "solid";
+};
 
-export function IconTile({ icon, accent, size = "md", variant = "tinted" }: IconTileProps): ReactNode {
+export function IconTile({
+  icon,
+  accent,
+  size = "md",
+  variant = "tinted",
+}: IconTileProps): ReactNode {
   const { colors, colorScheme } = useTheme();
   const { solid, glyph, tint } = getAccent(accent, colorScheme);
   const isSolid = variant === "solid";
   return (
-    <View aria-hidden style={[getTileShape(size), { alignItems: "center", justifyContent: "center", backgroundColor: isSolid ? solid : tint }]}>
-      <MaterialCommunityIcons name={icon} size={Math.round(TILE_SIZES[size] * GLYPH_RATIO)} color={isSolid ? colors.onAccent : glyph} />
+    <View
+      aria-hidden
+      style={[
+        getTileShape(size),
+        {
+          alignItems: "center",
+          justifyContent: "center",
+          backgroundColor: isSolid ? solid : tint,
+        },
+      ]}
+    >
+      <MaterialCommunityIcons
+        name={icon}
+        size={Math.round(TILE_SIZES[size] * GLYPH_RATIO)}
+        color={isSolid ? colors.onAccent : glyph}
+      />
     </View>
   );
 }

@@ -10,7 +10,18 @@ export type IconName = keyof typeof MaterialCommunityIcons.glyphMap;
 type IconProps = { name: IconName; size?: IconSize; color?: ColorName };
 
 /** Hidden from screen readers: the control that contains it carries the label. */
-export function Icon({ name, size = "md", color = "text" }: IconProps): ReactNode {
+export function Icon({
+  name,
+  size = "md",
+  color = "text",
+}: IconProps): ReactNode {
   const { colors } = useTheme();
-  return <MaterialCommunityIcons aria-hidden name={name} size={ICON_SIZES[size]} color={colors[color]} />;
+  return (
+    <MaterialCommunityIcons
+      aria-hidden
+      name={name}
+      size={ICON_SIZES[size]}
+      color={colors[color]}
+    />
+  );
 }

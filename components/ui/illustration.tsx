@@ -11,9 +11,22 @@ import { Icon, type IconName } from "./icon";
 function drawReceipt(colors: Palette): ReactNode {
   return (
     <>
-      <Path d={`M56 42a6 6 0 0 1 6 -6h76a6 6 0 0 1 6 6v118${"l-5.5 6l-5.5 -6".repeat(8)}z`} fill={colors.surface} />
-      <Path d="M82 56h36" stroke={colors.primary} strokeWidth={6} strokeLinecap="round" />
-      <Path d="M70 78h36m14 0h10M70 94h26m24 0h10M70 110h40m10 0h10M70 126h30m20 0h10M70 144h20" stroke={colors.separator} strokeWidth={6} strokeLinecap="round" />
+      <Path
+        d={`M56 42a6 6 0 0 1 6 -6h76a6 6 0 0 1 6 6v118${"l-5.5 6l-5.5 -6".repeat(8)}z`}
+        fill={colors.surface}
+      />
+      <Path
+        d="M82 56h36"
+        stroke={colors.primary}
+        strokeWidth={6}
+        strokeLinecap="round"
+      />
+      <Path
+        d="M70 78h36m14 0h10M70 94h26m24 0h10M70 110h40m10 0h10M70 126h30m20 0h10M70 144h20"
+        stroke={colors.separator}
+        strokeWidth={6}
+        strokeLinecap="round"
+      />
     </>
   );
 }
@@ -21,12 +34,38 @@ function drawReceipt(colors: Palette): ReactNode {
 function drawChecklist(colors: Palette): ReactNode {
   return (
     <>
-      <Rect x={36} y={42} width={128} height={118} rx={16} fill={colors.surface} />
+      <Rect
+        x={36}
+        y={42}
+        width={128}
+        height={118}
+        rx={16}
+        fill={colors.surface}
+      />
       <Circle cx={62} cy={70} r={10} fill={colors.primary} />
       <Circle cx={62} cy={101} r={10} fill={colors.primary} />
-      <Circle cx={62} cy={132} r={9} fill="none" stroke={colors.outline} strokeWidth={2} />
-      <Path d="M57 70l4 4l6 -8M57 101l4 4l6 -8" fill="none" stroke={colors.onPrimary} strokeWidth={2.5} strokeLinecap="round" strokeLinejoin="round" />
-      <Path d="M85 70h58M85 101h40M85 132h48" stroke={colors.separator} strokeWidth={7} strokeLinecap="round" />
+      <Circle
+        cx={62}
+        cy={132}
+        r={9}
+        fill="none"
+        stroke={colors.outline}
+        strokeWidth={2}
+      />
+      <Path
+        d="M57 70l4 4l6 -8M57 101l4 4l6 -8"
+        fill="none"
+        stroke={colors.onPrimary}
+        strokeWidth={2.5}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+      <Path
+        d="M85 70h58M85 101h40M85 132h48"
+        stroke={colors.separator}
+        strokeWidth={7}
+        strokeLinecap="round"
+      />
     </>
   );
 }
@@ -34,9 +73,23 @@ function drawChecklist(colors: Palette): ReactNode {
 function drawMap(colors: Palette): ReactNode {
   return (
     <>
-      <Rect x={36} y={46} width={128} height={112} rx={16} fill={colors.surface} />
-      <Path d="M36 84l128 -10M36 128l128 6M70 46l-6 112M128 46l8 112" stroke={colors.separator} strokeWidth={6} />
-      <Path d="M100 124c-14 -16 -22 -27 -22 -39a22 22 0 0 1 44 0c0 12 -8 23 -22 39z" fill={colors.primary} />
+      <Rect
+        x={36}
+        y={46}
+        width={128}
+        height={112}
+        rx={16}
+        fill={colors.surface}
+      />
+      <Path
+        d="M36 84l128 -10M36 128l128 6M70 46l-6 112M128 46l8 112"
+        stroke={colors.separator}
+        strokeWidth={6}
+      />
+      <Path
+        d="M100 124c-14 -16 -22 -27 -22 -39a22 22 0 0 1 44 0c0 12 -8 23 -22 39z"
+        fill={colors.primary}
+      />
       <Circle cx={100} cy={85} r={8} fill={colors.surface} />
     </>
   );
@@ -45,9 +98,27 @@ function drawMap(colors: Palette): ReactNode {
 function drawChart(colors: Palette): ReactNode {
   return (
     <>
-      <Rect x={36} y={46} width={128} height={112} rx={16} fill={colors.surface} />
-      <Path d="M52 76h96M52 104h96M52 132h96" stroke={colors.separator} strokeWidth={2} />
-      <Path d="M54 72l22 20l20 -10l22 30l24 10" fill="none" stroke={colors.primary} strokeWidth={5} strokeLinecap="round" strokeLinejoin="round" />
+      <Rect
+        x={36}
+        y={46}
+        width={128}
+        height={112}
+        rx={16}
+        fill={colors.surface}
+      />
+      <Path
+        d="M52 76h96M52 104h96M52 132h96"
+        stroke={colors.separator}
+        strokeWidth={2}
+      />
+      <Path
+        d="M54 72l22 20l20 -10l22 30l24 10"
+        fill="none"
+        stroke={colors.primary}
+        strokeWidth={5}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
     </>
   );
 }
@@ -64,11 +135,20 @@ const ILLUSTRATIONS = {
   offline: { draw: drawMap, icon: "cloud-off-outline" },
   error: { draw: drawReceipt, icon: "alert" },
   notFound: { draw: drawMap, icon: "help" },
-} satisfies Record<string, { draw: (colors: Palette) => ReactNode; icon: IconName }>;
+} satisfies Record<
+  string,
+  { draw: (colors: Palette) => ReactNode; icon: IconName }
+>;
 export type IllustrationName = keyof typeof ILLUSTRATIONS;
 
 /** A drawing on a green disc with a yellow tag. `icon` replaces the tag's own glyph. */
-export function Illustration({ name, icon }: { name: IllustrationName; icon?: IconName }): ReactNode {
+export function Illustration({
+  name,
+  icon,
+}: {
+  name: IllustrationName;
+  icon?: IconName;
+}): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
   const illustration = ILLUSTRATIONS[name];
@@ -86,7 +166,11 @@ export function Illustration({ name, icon }: { name: IllustrationName; icon?: Ic
 }
 
 const useStyles = createStyleHook((colors) => ({
-  illustration: { width: SIZES.illustration, height: SIZES.illustration, alignSelf: "center" },
+  illustration: {
+    width: SIZES.illustration,
+    height: SIZES.illustration,
+    alignSelf: "center",
+  },
   tag: {
     position: "absolute",
     right: SPACING.md,

@@ -6,22 +6,51 @@ import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { SPACING } from "@/libs/theme/tokens";
 
 import { GroupedCell } from "./card";
-import { CachedDataBanner, type Remote, RemoteFallback } from "./remote-content";
+import {
+  CachedDataBanner,
+  type Remote,
+  RemoteFallback,
+} from "./remote-content";
 import { ScreenFrame, type ScreenFrameProps } from "./screen-frame";
 import { SectionHeader } from "./section";
 
 export type ListSection<Item> = { key: string; title?: string; items: Item[] };
 
 type Cell<Item> =
-  | { type: "header"; key: string; title: string | undefined; isFirstSection: boolean }
-  | { type: "item"; key: string; item: Item; isFirst: boolean; isLast: boolean };
+  | {
+      type: "header";
+      key: string;
+      title: string | undefined;
+      isFirstSection: boolean;
+    }
+  | {
+      type: "item";
+      key: string;
+      item: Item;
+      isFirst: boolean;
+      isLast: boolean;
+    };
 
-function flattenSections<Item>(sections: ListSection<Item>[], getKey: (item: Item) => string): Cell<Item>[] {
+function flattenSections<Item>(
+  sections: ListSection<Item>[],
+  getKey: (item: Item) => string,
+): Cell<Item>[] {
   return sections
     .filter(({ items }) => items.length > 0)
     .flatMap(({ key, title, items }, sectionIndex): Cell<Item>[] => [
-      { type: "header", key: `section:${key}`, title, isFirstSection: sectionIndex === 0 },
-      ...items.map((item, index) => ({ type: "item" as const, key: `${key}:${getKey(item)}`, item, isFirst: index === 0, isLast: index === items.length - 1 })),
+      {
+        type: "header",
+        key: `section:${key}`,
+        title,
+        isFirstSection: sectionIndex === 0,
+      },
+      ...items.map((item, index) => ({
+        type: "item" as const,
+        key: `${key}:${getKey(item)}`,
+        item,
+        isFirst: index === 0,
+        isLast: index === items.length - 1,
+      })),
     ]);
 }
 
@@ -40,15 +69,48 @@ type ListScreenProps<Item> = ScreenFrameProps & {
 };
 
 /** A `Screen` whose rows are virtualised. */
-export function ListScreen<Item>({ sections, getKey, renderItem, remote, skeleton, empty, listHeader, listFooter, onEndReached, ...frameProps }: ListScreenProps<Item>): ReactNode {
-  const cells = useMemo(() => flattenSections(sections, getKey), [sections, getKey]);
-  const placeholder = remote && remote.data === undefined ? <RemoteFallback remote={remote} skeleton={skeleton} /> : empty;
+export function ListScreen<Item>({
+  sections,
+  getKey,
+  renderItem,
+  remote,
+  skeleton,
+  empty,
+  listHeader,
+  listFooter,
+  onEndReached,
+  ...frameProps
+}: ListScreenProps<Item>): ReactNode {
+  const cells = useMemo(
+    () => flattenSections(sections, getKey),
+    [sections, getKey],
+  );
+  const placeholder =
+    remote && remote.data === undefined ? (
+      <RemoteFallback remote={remote} skeleton={skeleton} />
+    ) : (
+      empty
+    );
 
   function renderCell(cell: Cell<Item>): ReactNode {
-    if (cell.type === "item") return <GroupedCell isFirst={cell.isFirst} isLast={cell.isLast}>{renderItem(cell.item)}</GroupedCell>;
+    if (cell.type === "item")
+      return (
+        <GroupedCell isFirst={cell.isFirst} isLast={cell.isLast}>
+          {renderItem(cell.item)}
+        </GroupedCell>
+      );
     return (
-      <View style={[styles.sectionHeader, !cell.isFirstSection && styles.afterSection]}>
-        {cell.title !== undefined && <View style={styles.sectionTitle}><SectionHeader title={cell.title} /></View>}
+      <View
+        style={[
+          styles.sectionHeader,
+          !cell.isFirstSection && styles.afterSection,
+        ]}
+      >
+        {cell.title !== undefined && (
+          <View style={styles.sectionTitle}>
+            <SectionHeader title={cell.title} />
+          </View>
+        )}
       </View>
     );
   }
@@ -77,7 +139,11 @@ export function ListScreen<Item>({ sections, getKey, renderItem, remote, skeleto
             </View>
           }
           ListEmptyComponent={<>{placeholder}</>}
-          ListFooterComponent={listFooter ? <View style={styles.listFooter}>{listFooter}</View> : null}
+          ListFooterComponent={
+            listFooter ? (
+              <View style={styles.listFooter}>{listFooter}</View>
+            ) : null
+          }
         />
       )}
     />

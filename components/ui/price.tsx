@@ -3,40 +3,87 @@ import type { ReactNode } from "react";
 import { StyleSheet, Text, View } from "react-native";
 
 import { useLanguage } from "@/hooks/ui/use-language";
-import { CURRENCY_SYMBOL, formatAmount, formatUnitPrice, formatUnitSuffix } from "@/libs/format/numbers";
+import {
+  CURRENCY_SYMBOL,
+  formatAmount,
+  formatUnitPrice,
+  formatUnitSuffix,
+} from "@/libs/format/numbers";
 import type { ColorName } from "@/libs/theme/palette";
 import { useTheme } from "@/libs/theme/theme";
-import { MAX_FONT_SCALES, PRICE_SIZES, type PriceSize, SPACING } from "@/libs/theme/tokens";
+import {
+  MAX_FONT_SCALES,
+  PRICE_SIZES,
+  type PriceSize,
+  SPACING,
+} from "@/libs/theme/tokens";
 
 /** The decimal separator and two digits. */
 const CENTAVOS_LENGTH = 3;
 const SMALL_PART_RATIO = 0.6;
 const CENTAVOS_RISE_RATIO = 0.28;
 
-type PriceProps = { cents: number; size?: PriceSize; color?: ColorName; unit?: SaleUnit };
+type PriceProps = {
+  cents: number;
+  size?: PriceSize;
+  color?: ColorName;
+  unit?: SaleUnit;
+};
 
 /** A shelf price: small symbol, large reais and raised centavos, which a screen reader speaks as one amount. */
-export function Price({ cents, size = "md", color = "text", unit = "un" }: PriceProps): ReactNode {
+export function Price({
+  cents,
+  size = "md",
+  color = "text",
+  unit = "un",
+}: PriceProps): ReactNode {
   const language = useLanguage();
   const { colors } = useTheme();
   const amount = formatAmount(language, cents);
   const fontSize = PRICE_SIZES[size];
   const largeStyle = [styles.digits, { color: colors[color], fontSize }];
-  const smallStyle = [styles.digits, { color: colors[color], fontSize: fontSize * SMALL_PART_RATIO }];
+  const smallStyle = [
+    styles.digits,
+    { color: colors[color], fontSize: fontSize * SMALL_PART_RATIO },
+  ];
   const textProps = { maxFontSizeMultiplier: MAX_FONT_SCALES.large };
   return (
-    <View accessible aria-label={formatUnitPrice(language, cents, unit)} style={styles.price}>
-      <Text {...textProps} style={[smallStyle, styles.symbol]}>{CURRENCY_SYMBOL}</Text>
-      <Text {...textProps} style={largeStyle}>{amount.slice(0, -CENTAVOS_LENGTH)}</Text>
-      <Text {...textProps} style={[smallStyle, { transform: [{ translateY: -fontSize * CENTAVOS_RISE_RATIO }] }]}>{amount.slice(-CENTAVOS_LENGTH)}</Text>
-      {unit !== "un" && <Text {...textProps} style={[smallStyle, styles.unit]}>{formatUnitSuffix(unit)}</Text>}
+    <View
+      accessible
+      aria-label={formatUnitPrice(language, cents, unit)}
+      style={styles.price}
+    >
+      <Text {...textProps} style={[smallStyle, styles.symbol]}>
+        {CURRENCY_SYMBOL}
+      </Text>
+      <Text {...textProps} style={largeStyle}>
+        {amount.slice(0, -CENTAVOS_LENGTH)}
+      </Text>
+      <Text
+        {...textProps}
+        style={[
+          smallStyle,
+          { transform: [{ translateY: -fontSize * CENTAVOS_RISE_RATIO }] },
+        ]}
+      >
+        {amount.slice(-CENTAVOS_LENGTH)}
+      </Text>
+      {unit !== "un" && (
+        <Text {...textProps} style={[smallStyle, styles.unit]}>
+          {formatUnitSuffix(unit)}
+        </Text>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   price: { flexDirection: "row", alignItems: "baseline" },
-  digits: { fontWeight: "800", fontVariant: ["tabular-nums"], letterSpacing: -0.3 },
+  digits: {
+    fontWeight: "800",
+    fontVariant: ["tabular-nums"],
+    letterSpacing: -0.3,
+  },
   symbol: { fontWeight: "700", marginRight: SPACING.xxs },
   unit: { fontWeight: "600" },
 });

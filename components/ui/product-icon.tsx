@@ -8,7 +8,10 @@ import type { TileSize } from "@/libs/theme/tokens";
 import type { IconName } from "./icon";
 import { getTileShape, IconTile } from "./icon-tile";
 
-const CATEGORY_TILES: Record<ProductCategory, { icon: IconName; accent: AccentName }> = {
+const CATEGORY_TILES: Record<
+  ProductCategory,
+  { icon: IconName; accent: AccentName }
+> = {
   produce: { icon: "food-apple", accent: "green" },
   meat: { icon: "food-steak", accent: "red" },
   fish: { icon: "fish", accent: "blue" },
@@ -35,10 +38,27 @@ const CATEGORY_TILES: Record<ProductCategory, { icon: IconName; accent: AccentNa
   other: { icon: "basket", accent: "teal" },
 };
 
-type ProductIconProps = { category: ProductCategory; imageUrl?: string | null; size?: TileSize };
+type ProductIconProps = {
+  category: ProductCategory;
+  imageUrl?: string | null;
+  size?: TileSize;
+};
 
-export function ProductIcon({ category, imageUrl, size = "md" }: ProductIconProps): ReactNode {
+export function ProductIcon({
+  category,
+  imageUrl,
+  size = "md",
+}: ProductIconProps): ReactNode {
   const [failedUrl, setFailedUrl] = useState<string | null>(null);
-  if (!imageUrl || imageUrl === failedUrl) return <IconTile {...CATEGORY_TILES[category]} size={size} />;
-  return <Image aria-hidden source={imageUrl} recyclingKey={imageUrl} style={getTileShape(size)} onError={() => setFailedUrl(imageUrl)} />;
+  if (!imageUrl || imageUrl === failedUrl)
+    return <IconTile {...CATEGORY_TILES[category]} size={size} />;
+  return (
+    <Image
+      aria-hidden
+      source={imageUrl}
+      recyclingKey={imageUrl}
+      style={getTileShape(size)}
+      onError={() => setFailedUrl(imageUrl)}
+    />
+  );
 }

@@ -14,18 +14,41 @@ type ProgressBarProps = {
   style?: StyleProp<ViewStyle>;
 };
 
-export function ProgressBar({ progress, label, color = "primary", style }: ProgressBarProps): ReactNode {
+export function ProgressBar({
+  progress,
+  label,
+  color = "primary",
+  style,
+}: ProgressBarProps): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
   const percent = Math.round(clamp(progress, 0, 1) * 100);
   return (
-    <View accessible role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} style={[styles.track, style]}>
-      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors[color] }]} />
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={[styles.track, style]}
+    >
+      <View
+        style={[
+          styles.bar,
+          { width: `${percent}%`, backgroundColor: colors[color] },
+        ]}
+      />
     </View>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
-  track: { height: SIZES.progressBar, borderRadius: RADII.full, backgroundColor: colors.fill, overflow: "hidden" },
+  track: {
+    height: SIZES.progressBar,
+    borderRadius: RADII.full,
+    backgroundColor: colors.fill,
+    overflow: "hidden",
+  },
   bar: { height: "100%", borderRadius: RADII.full },
 }));

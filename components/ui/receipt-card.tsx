@@ -16,11 +16,19 @@ export function ReceiptCard({ children }: { children: ReactNode }): ReactNode {
   return (
     <View>
       <RowGroup style={styles.rows}>{children}</RowGroup>
-      <Svg aria-hidden width="100%" height={SPACING.sm} viewBox={`0 0 ${TOOTH_COUNT * 2} 1`} preserveAspectRatio="none">
+      <Svg
+        aria-hidden
+        width="100%"
+        height={SPACING.sm}
+        viewBox={`0 0 ${TOOTH_COUNT * 2} 1`}
+        preserveAspectRatio="none"
+      >
         <Path d={EDGE_PATH} fill={colors.surface} />
       </Svg>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ rows: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 } });
+const styles = StyleSheet.create({
+  rows: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+});

@@ -12,7 +12,11 @@ import { SkeletonRows } from "./skeleton";
 export type Remote<Data> = RemoteData<Data> & { dataUpdatedAt?: number };
 
 /** Says that the data on screen is a saved copy, and from when. Renders nothing while the data is current. */
-export function CachedDataBanner({ remote }: { remote: Remote<unknown> }): ReactNode {
+export function CachedDataBanner({
+  remote,
+}: {
+  remote: Remote<unknown>;
+}): ReactNode {
   const { t } = useTranslation();
   const { formatTimestamp } = useFormat();
   const isOnline = useIsOnline();
@@ -21,8 +25,16 @@ export function CachedDataBanner({ remote }: { remote: Remote<unknown> }): React
     <Banner
       icon={isOnline ? "alert-circle-outline" : "cloud-off-outline"}
       title={t(isOnline ? "cachedData.failed" : "cachedData.offline")}
-      message={remote.dataUpdatedAt ? t("cachedData.savedAt", { time: formatTimestamp(remote.dataUpdatedAt) }) : t("cachedData.saved")}
-      action={isOnline ? { label: t("retry"), onPress: remote.refetch } : undefined}
+      message={
+        remote.dataUpdatedAt
+          ? t("cachedData.savedAt", {
+              time: formatTimestamp(remote.dataUpdatedAt),
+            })
+          : t("cachedData.saved")
+      }
+      action={
+        isOnline ? { label: t("retry"), onPress: remote.refetch } : undefined
+      }
     />
   );
 }
@@ -30,14 +42,30 @@ export function CachedDataBanner({ remote }: { remote: Remote<unknown> }): React
 type RemoteFallbackProps = { remote: Remote<unknown>; skeleton?: ReactNode };
 
 /** What stands in the place of data that has not loaded: its error, or else its skeleton. */
-export function RemoteFallback({ remote, skeleton = <SkeletonRows /> }: RemoteFallbackProps): ReactNode {
-  return remote.error ? <ErrorState error={remote.error} onRetry={remote.refetch} /> : skeleton;
+export function RemoteFallback({
+  remote,
+  skeleton = <SkeletonRows />,
+}: RemoteFallbackProps): ReactNode {
+  return remote.error ? (
+    <ErrorState error={remote.error} onRetry={remote.refetch} />
+  ) : (
+    skeleton
+  );
 }
 
-type RemoteContentProps<Data> = { remote: Remote<Data>; skeleton?: ReactNode; children: (data: Data) => ReactNode };
+type RemoteContentProps<Data> = {
+  remote: Remote<Data>;
+  skeleton?: ReactNode;
+  children: (data: Data) => ReactNode;
+};
 
-export function RemoteContent<Data>({ remote, skeleton, children }: RemoteContentProps<Data>): ReactNode {
-  if (remote.data === undefined) return <RemoteFallback remote={remote} skeleton={skeleton} />;
+export function RemoteContent<Data>({
+  remote,
+  skeleton,
+  children,
+}: RemoteContentProps<Data>): ReactNode {
+  if (remote.data === undefined)
+    return <RemoteFallback remote={remote} skeleton={skeleton} />;
   return (
     <>
       <CachedDataBanner remote={remote} />

@@ -8,7 +8,10 @@ import { SIZES, SPACING } from "@/libs/theme/tokens";
 import { Icon } from "./icon";
 import { Text } from "./text";
 
-export type RowProps = Pick<PressableProps, "role" | "aria-checked" | "accessibilityLabel" | "accessibilityHint"> & {
+export type RowProps = Pick<
+  PressableProps,
+  "role" | "aria-checked" | "accessibilityLabel" | "accessibilityHint"
+> & {
   /** A string gets the row's text style; an element is shown as it is. The same holds for `subtitle`. */
   title: ReactNode;
   subtitle?: ReactNode;
@@ -26,7 +29,21 @@ export type RowProps = Pick<PressableProps, "role" | "aria-checked" | "accessibi
   onLongPress?: () => void;
 };
 
-export function Row({ title, subtitle, titleColor = "text", leading, trailing, children, leadingControl, trailingControl, hasChevron = false, isCompact = false, onPress, onLongPress, ...accessibilityProps }: RowProps): ReactNode {
+export function Row({
+  title,
+  subtitle,
+  titleColor = "text",
+  leading,
+  trailing,
+  children,
+  leadingControl,
+  trailingControl,
+  hasChevron = false,
+  isCompact = false,
+  onPress,
+  onLongPress,
+  ...accessibilityProps
+}: RowProps): ReactNode {
   const styles = useStyles();
   const contentStyle = [
     styles.content,
@@ -38,25 +55,53 @@ export function Row({ title, subtitle, titleColor = "text", leading, trailing, c
     <>
       {leading}
       <View style={styles.texts}>
-        {typeof title === "string" ? <Text variant="row" color={titleColor}>{title}</Text> : title}
-        {typeof subtitle === "string" ? <Text variant="caption" color="secondaryText">{subtitle}</Text> : subtitle}
+        {typeof title === "string" ? (
+          <Text variant="row" color={titleColor}>
+            {title}
+          </Text>
+        ) : (
+          title
+        )}
+        {typeof subtitle === "string" ? (
+          <Text variant="caption" color="secondaryText">
+            {subtitle}
+          </Text>
+        ) : (
+          subtitle
+        )}
         {children ? <View style={styles.details}>{children}</View> : null}
       </View>
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
-      {hasChevron && <View style={styles.chevron}><Icon name="chevron-right" color="outline" /></View>}
+      {hasChevron && (
+        <View style={styles.chevron}>
+          <Icon name="chevron-right" color="outline" />
+        </View>
+      )}
     </>
   );
   return (
     <View style={styles.row}>
-      {leadingControl ? <View style={styles.leadingControl}>{leadingControl}</View> : null}
+      {leadingControl ? (
+        <View style={styles.leadingControl}>{leadingControl}</View>
+      ) : null}
       {onPress ? (
-        <Pressable role="button" onPress={() => onPress()} onLongPress={onLongPress} style={({ pressed }) => [contentStyle, pressed && styles.pressed]} {...accessibilityProps}>
+        <Pressable
+          role="button"
+          onPress={() => onPress()}
+          onLongPress={onLongPress}
+          style={({ pressed }) => [contentStyle, pressed && styles.pressed]}
+          {...accessibilityProps}
+        >
           {content}
         </Pressable>
       ) : (
-        <View style={contentStyle} {...accessibilityProps}>{content}</View>
+        <View style={contentStyle} {...accessibilityProps}>
+          {content}
+        </View>
       )}
-      {trailingControl ? <View style={styles.trailingControl}>{trailingControl}</View> : null}
+      {trailingControl ? (
+        <View style={styles.trailingControl}>{trailingControl}</View>
+      ) : null}
     </View>
   );
 }

@@ -1,5 +1,11 @@
 import { type ReactElement, type ReactNode, useState } from "react";
-import { type NativeScrollEvent, type NativeSyntheticEvent, RefreshControl, type RefreshControlProps, View } from "react-native";
+import {
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  RefreshControl,
+  type RefreshControlProps,
+  View,
+} from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -27,12 +33,27 @@ type ScrollArea = {
     scrollEventThrottle: number;
     keyboardShouldPersistTaps: "handled";
     refreshControl: ReactElement<RefreshControlProps> | undefined;
-    contentContainerStyle: { paddingHorizontal: number; paddingTop: number; paddingBottom: number };
+    contentContainerStyle: {
+      paddingHorizontal: number;
+      paddingTop: number;
+      paddingBottom: number;
+    };
   };
 };
 
 /** What `Screen` and `ListScreen` share: everything around the scrolling area. */
-export function ScreenFrame({ variant = "stack", title, hero, toolbar, footer, onRefresh, renderScrollArea, ...headerProps }: ScreenFrameProps & { renderScrollArea: (area: ScrollArea) => ReactNode }): ReactNode {
+export function ScreenFrame({
+  variant = "stack",
+  title,
+  hero,
+  toolbar,
+  footer,
+  onRefresh,
+  renderScrollArea,
+  ...headerProps
+}: ScreenFrameProps & {
+  renderScrollArea: (area: ScrollArea) => ReactNode;
+}): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const bottomInset = Math.max(useSafeAreaInsets().bottom, SPACING.lg);
@@ -43,22 +64,46 @@ export function ScreenFrame({ variant = "stack", title, hero, toolbar, footer, o
 
   return (
     <View style={styles.screen}>
-      <ScreenHeader variant={variant} title={hasLargeTitle && !isScrolledPastTitle ? undefined : title} {...headerProps} />
+      <ScreenHeader
+        variant={variant}
+        title={hasLargeTitle && !isScrolledPastTitle ? undefined : title}
+        {...headerProps}
+      />
       {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
       {renderScrollArea({
-        largeTitle: hasLargeTitle && (hero ?? (title ? <LargeTitle>{title}</LargeTitle> : null)),
+        largeTitle:
+          hasLargeTitle &&
+          (hero ?? (title ? <LargeTitle>{title}</LargeTitle> : null)),
         footerHeight: footer ? footerHeight : 0,
         scrollProps: {
-          onScroll: ({ nativeEvent }) => setIsScrolledPastTitle(nativeEvent.contentOffset.y > TYPOGRAPHY.title.lineHeight),
+          onScroll: ({ nativeEvent }) =>
+            setIsScrolledPastTitle(
+              nativeEvent.contentOffset.y > TYPOGRAPHY.title.lineHeight,
+            ),
           scrollEventThrottle: 32,
           keyboardShouldPersistTaps: "handled",
-          refreshControl: onRefresh && <RefreshControl tintColor={colors.secondaryText} colors={[colors.brand]} {...pullToRefresh} />,
-          contentContainerStyle: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.xs, paddingBottom: SPACING.lg + (footer ? 0 : bottomInset) },
+          refreshControl: onRefresh && (
+            <RefreshControl
+              tintColor={colors.secondaryText}
+              colors={[colors.brand]}
+              {...pullToRefresh}
+            />
+          ),
+          contentContainerStyle: {
+            paddingHorizontal: SPACING.gutter,
+            paddingTop: SPACING.xs,
+            paddingBottom: SPACING.lg + (footer ? 0 : bottomInset),
+          },
         },
       })}
       {footer ? (
         <KeyboardStickyView offset={{ opened: bottomInset - SPACING.sm }}>
-          <View style={[styles.footer, { paddingBottom: bottomInset }]} onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}>
+          <View
+            style={[styles.footer, { paddingBottom: bottomInset }]}
+            onLayout={({ nativeEvent }) =>
+              setFooterHeight(nativeEvent.layout.height)
+            }
+          >
             {footer}
           </View>
         </KeyboardStickyView>
@@ -69,6 +114,16 @@ export function ScreenFrame({ variant = "stack", title, hero, toolbar, footer, o
 
 const useStyles = createStyleHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  toolbar: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
-  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.sm, backgroundColor: colors.background },
+  toolbar: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.gutter,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.sm,
+  },
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.gutter,
+    paddingTop: SPACING.sm,
+    backgroundColor: colors.background,
+  },
 }));

@@ -14,7 +14,14 @@ export function Screen({ children, ...frameProps }: ScreenProps): ReactNode {
     <ScreenFrame
       {...frameProps}
       renderScrollArea={({ largeTitle, footerHeight, scrollProps }) => (
-        <KeyboardAwareScrollView {...scrollProps} bottomOffset={footerHeight + SPACING.xxl} contentContainerStyle={[scrollProps.contentContainerStyle, styles.content]}>
+        <KeyboardAwareScrollView
+          {...scrollProps}
+          bottomOffset={footerHeight + SPACING.xxl}
+          contentContainerStyle={[
+            scrollProps.contentContainerStyle,
+            styles.content,
+          ]}
+        >
           {largeTitle}
           {children}
         </KeyboardAwareScrollView>

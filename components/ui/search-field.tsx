@@ -21,23 +21,49 @@ type SearchFieldProps = InputProps & {
   variant?: "surface" | "glass";
 };
 
-export function SearchField({ leading, trailing, variant = "surface", ...inputProps }: SearchFieldProps): ReactNode {
+export function SearchField({
+  leading,
+  trailing,
+  variant = "surface",
+  ...inputProps
+}: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const Background = variant === "glass" ? Glass : View;
   return (
     <Background style={[styles.field, styles[variant]]}>
       {leading ?? <Icon name="magnify" color="secondaryText" />}
-      <Input role="searchbox" aria-label={inputProps.placeholder} autoCorrect={false} returnKeyType="search" {...inputProps} />
-      {inputProps.value === "" ? trailing : (
-        <IconButton variant="plain" icon="close-circle" color="secondaryText" label={t("clear")} onPress={() => inputProps.onChangeText("")} />
+      <Input
+        role="searchbox"
+        aria-label={inputProps.placeholder}
+        autoCorrect={false}
+        returnKeyType="search"
+        {...inputProps}
+      />
+      {inputProps.value === "" ? (
+        trailing
+      ) : (
+        <IconButton
+          variant="plain"
+          icon="close-circle"
+          color="secondaryText"
+          label={t("clear")}
+          onPress={() => inputProps.onChangeText("")}
+        />
       )}
     </Background>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
-  field: { minHeight: SIZES.touchTarget + SPACING.xs, flexDirection: "row", alignItems: "center", gap: SPACING.sm, paddingLeft: SPACING.md, paddingRight: SPACING.xs },
+  field: {
+    minHeight: SIZES.touchTarget + SPACING.xs,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.sm,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.xs,
+  },
   surface: { borderRadius: RADII.card, backgroundColor: colors.surface },
   glass: { borderRadius: RADII.full },
 }));

@@ -7,10 +7,20 @@ import { Text } from "./text";
 
 type SectionHeaderProps = { title: string; trailing?: ReactNode };
 
-export function SectionHeader({ title, trailing }: SectionHeaderProps): ReactNode {
+export function SectionHeader({
+  title,
+  trailing,
+}: SectionHeaderProps): ReactNode {
   return (
     <View style={styles.header}>
-      <Text role="heading" variant="label" color="secondaryText" style={styles.title}>{title}</Text>
+      <Text
+        role="heading"
+        variant="label"
+        color="secondaryText"
+        style={styles.title}
+      >
+        {title}
+      </Text>
       {trailing}
     </View>
   );
@@ -18,15 +28,29 @@ export function SectionHeader({ title, trailing }: SectionHeaderProps): ReactNod
 
 /** A note under a card. */
 export function Footnote({ children }: { children: ReactNode }): ReactNode {
-  return <Text variant="caption" color="secondaryText" style={styles.footnote}>{children}</Text>;
+  return (
+    <Text variant="caption" color="secondaryText" style={styles.footnote}>
+      {children}
+    </Text>
+  );
 }
 
-type SectionProps = Partial<SectionHeaderProps> & { footnote?: string; children: ReactNode };
+type SectionProps = Partial<SectionHeaderProps> & {
+  footnote?: string;
+  children: ReactNode;
+};
 
-export function Section({ title, trailing, footnote, children }: SectionProps): ReactNode {
+export function Section({
+  title,
+  trailing,
+  footnote,
+  children,
+}: SectionProps): ReactNode {
   return (
     <View style={styles.section}>
-      {title !== undefined && <SectionHeader title={title} trailing={trailing} />}
+      {title !== undefined && (
+        <SectionHeader title={title} trailing={trailing} />
+      )}
       {children}
       {footnote !== undefined && <Footnote>{footnote}</Footnote>}
     </View>
@@ -35,7 +59,13 @@ export function Section({ title, trailing, footnote, children }: SectionProps): 
 
 const styles = StyleSheet.create({
   section: { gap: SPACING.sm },
-  header: { flexDirection: "row", alignItems: "center", gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.xs,
+  },
   title: { flex: 1 },
   footnote: { paddingHorizontal: SPACING.lg },
 });

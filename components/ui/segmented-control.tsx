@@ -8,9 +8,17 @@ import { RADII, SHADOWS, SIZES, SPACING } from "@/libs/theme/tokens";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
-type SegmentedControlProps<Value> = { options: { value: Value; label: string }[]; value: Value; onValueChange: (value: Value) => void };
+type SegmentedControlProps<Value> = {
+  options: { value: Value; label: string }[];
+  value: Value;
+  onValueChange: (value: Value) => void;
+};
 
-export function SegmentedControl<Value extends string | number>({ options, value, onValueChange }: SegmentedControlProps<Value>): ReactNode {
+export function SegmentedControl<Value extends string | number>({
+  options,
+  value,
+  onValueChange,
+}: SegmentedControlProps<Value>): ReactNode {
   const styles = useStyles();
   return (
     <View role="tablist" style={styles.track}>
@@ -28,7 +36,13 @@ export function SegmentedControl<Value extends string | number>({ options, value
               onValueChange(option.value);
             }}
           >
-            <Text variant="label" color={isSelected ? "text" : "onFill"} align="center">{option.label}</Text>
+            <Text
+              variant="label"
+              color={isSelected ? "text" : "onFill"}
+              align="center"
+            >
+              {option.label}
+            </Text>
           </Touchable>
         );
       })}
@@ -37,7 +51,21 @@ export function SegmentedControl<Value extends string | number>({ options, value
 }
 
 const useStyles = createStyleHook((colors) => ({
-  track: { minHeight: SIZES.touchTarget, flexDirection: "row", padding: SPACING.xs, borderRadius: RADII.large, backgroundColor: colors.fill },
-  segment: { flex: 1, justifyContent: "center", padding: SPACING.xs, borderRadius: RADII.large },
-  selected: { backgroundColor: colors.selectedSegment, boxShadow: SHADOWS.control },
+  track: {
+    minHeight: SIZES.touchTarget,
+    flexDirection: "row",
+    padding: SPACING.xs,
+    borderRadius: RADII.large,
+    backgroundColor: colors.fill,
+  },
+  segment: {
+    flex: 1,
+    justifyContent: "center",
+    padding: SPACING.xs,
+    borderRadius: RADII.large,
+  },
+  selected: {
+    backgroundColor: colors.selectedSegment,
+    boxShadow: SHADOWS.control,
+  },
 }));

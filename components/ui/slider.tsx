@@ -6,9 +6,20 @@ import { playSelectionHaptic } from "@/libs/haptics";
 import { useTheme } from "@/libs/theme/theme";
 import { SIZES } from "@/libs/theme/tokens";
 
-type SliderProps = { label: string; value: number; min: number; max: number; step: number; onValueChange: (value: number) => void };
+type SliderProps = {
+  label: string;
+  value: number;
+  min: number;
+  max: number;
+  step: number;
+  onValueChange: (value: number) => void;
+};
 
-export function Slider({ label, onValueChange, ...range }: SliderProps): ReactNode {
+export function Slider({
+  label,
+  onValueChange,
+  ...range
+}: SliderProps): ReactNode {
   const { colors, colorScheme } = useTheme();
 
   function changeValue(position: number): void {
@@ -20,11 +31,18 @@ export function Slider({ label, onValueChange, ...range }: SliderProps): ReactNo
 
   return (
     <View role="group" aria-label={label}>
-      <Host colorScheme={colorScheme} seedColor={colors.primary} ignoreSafeArea="all" style={styles.host}>
+      <Host
+        colorScheme={colorScheme}
+        seedColor={colors.primary}
+        ignoreSafeArea="all"
+        style={styles.host}
+      >
         <NativeSlider {...range} onValueChange={changeValue} />
       </Host>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ host: { height: SIZES.touchTarget, justifyContent: "center" } });
+const styles = StyleSheet.create({
+  host: { height: SIZES.touchTarget, justifyContent: "center" },
+});

@@ -1,22 +1,48 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
+import Animated, {
+  useAnimatedStyle,
+  withTiming,
+} from "react-native-reanimated";
 
 import { playSelectionHaptic } from "@/libs/haptics";
 import { createStyleHook } from "@/libs/theme/theme";
-import { DURATIONS_MS, OPACITIES, RADII, SHADOWS, SIZES, SPACING } from "@/libs/theme/tokens";
+import {
+  DURATIONS_MS,
+  OPACITIES,
+  RADII,
+  SHADOWS,
+  SIZES,
+  SPACING,
+} from "@/libs/theme/tokens";
 
 import { Touchable } from "./touchable";
 
 const THUMB_TRAVEL = SIZES.switchWidth - SIZES.switchThumb - 2 * SPACING.xxs;
 
-type SwitchProps = { label: string; value: boolean; onValueChange: (value: boolean) => void; isDisabled?: boolean };
+type SwitchProps = {
+  label: string;
+  value: boolean;
+  onValueChange: (value: boolean) => void;
+  isDisabled?: boolean;
+};
 
 /** `label` is for screen readers. */
-export function Switch({ label, value, onValueChange, isDisabled = false }: SwitchProps): ReactNode {
+export function Switch({
+  label,
+  value,
+  onValueChange,
+  isDisabled = false,
+}: SwitchProps): ReactNode {
   const styles = useStyles();
   const thumbPosition = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: DURATIONS_MS.fast }) }],
+    transform: [
+      {
+        translateX: withTiming(value ? THUMB_TRAVEL : 0, {
+          duration: DURATIONS_MS.fast,
+        }),
+      },
+    ],
   }));
   return (
     <Touchable
@@ -40,7 +66,18 @@ export function Switch({ label, value, onValueChange, isDisabled = false }: Swit
 const useStyles = createStyleHook((colors) => ({
   touchTarget: { minHeight: SIZES.touchTarget, justifyContent: "center" },
   disabled: { opacity: OPACITIES.disabled },
-  track: { width: SIZES.switchWidth, padding: SPACING.xxs, borderRadius: RADII.full, backgroundColor: colors.separator },
+  track: {
+    width: SIZES.switchWidth,
+    padding: SPACING.xxs,
+    borderRadius: RADII.full,
+    backgroundColor: colors.separator,
+  },
   activeTrack: { backgroundColor: colors.primary },
-  thumb: { width: SIZES.switchThumb, height: SIZES.switchThumb, borderRadius: RADII.full, backgroundColor: colors.onAccent, boxShadow: SHADOWS.control },
+  thumb: {
+    width: SIZES.switchThumb,
+    height: SIZES.switchThumb,
+    borderRadius: RADII.full,
+    backgroundColor: colors.onAccent,
+    boxShadow: SHADOWS.control,
+  },
 }));

@@ -12,18 +12,55 @@ export type InputProps = TextInputProps & { ref?: Ref<TextInput> };
 export function Input({ style, ...props }: InputProps): ReactNode {
   const { colors, colorScheme } = useTheme();
   const styles = useStyles();
-  return <TextInput placeholderTextColor={colors.secondaryText} selectionColor={colors.primary} keyboardAppearance={colorScheme} style={[styles.input, style]} {...props} />;
+  return (
+    <TextInput
+      placeholderTextColor={colors.secondaryText}
+      selectionColor={colors.primary}
+      keyboardAppearance={colorScheme}
+      style={[styles.input, style]}
+      {...props}
+    />
+  );
 }
 
-export type TextFieldProps = InputProps & { label: string; error?: string | null; hint?: string; prefix?: string; trailing?: ReactNode };
+export type TextFieldProps = InputProps & {
+  label: string;
+  error?: string | null;
+  hint?: string;
+  prefix?: string;
+  trailing?: ReactNode;
+};
 
-export function TextField({ label, error, hint, prefix, trailing, onFocus, onBlur, ...inputProps }: TextFieldProps): ReactNode {
+export function TextField({
+  label,
+  error,
+  hint,
+  prefix,
+  trailing,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactNode {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={styles.field}>
-      <Text aria-hidden variant="label" color="secondaryText" style={styles.note}>{label}</Text>
-      <View style={[styles.frame, isFocused && styles.focused, Boolean(error) && styles.invalid, Boolean(trailing) && styles.withTrailing]}>
+      <Text
+        aria-hidden
+        variant="label"
+        color="secondaryText"
+        style={styles.note}
+      >
+        {label}
+      </Text>
+      <View
+        style={[
+          styles.frame,
+          isFocused && styles.focused,
+          Boolean(error) && styles.invalid,
+          Boolean(trailing) && styles.withTrailing,
+        ]}
+      >
         {prefix !== undefined && <Text color="secondaryText">{prefix}</Text>}
         <Input
           aria-label={label}
@@ -40,16 +77,31 @@ export function TextField({ label, error, hint, prefix, trailing, onFocus, onBlu
         {trailing}
       </View>
       {error ? (
-        <Text role="alert" variant="caption" color="error" style={styles.note}>{error}</Text>
+        <Text role="alert" variant="caption" color="error" style={styles.note}>
+          {error}
+        </Text>
       ) : (
-        hint !== undefined && <Text variant="caption" color="secondaryText" style={styles.note}>{hint}</Text>
+        hint !== undefined && (
+          <Text variant="caption" color="secondaryText" style={styles.note}>
+            {hint}
+          </Text>
+        )
       )}
     </View>
   );
 }
 
 const useStyles = createStyleHook((colors) => ({
-  input: { flex: 1, minWidth: 0, minHeight: SIZES.touchTarget, padding: 0, fontSize: TYPOGRAPHY.body.fontSize, color: colors.text, outlineWidth: 0, outlineStyle: "solid" },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: SIZES.touchTarget,
+    padding: 0,
+    fontSize: TYPOGRAPHY.body.fontSize,
+    color: colors.text,
+    outlineWidth: 0,
+    outlineStyle: "solid",
+  },
   field: { gap: SPACING.xs + SPACING.xxs },
   frame: {
     minHeight: SIZES.button,

@@ -1,20 +1,44 @@
 import type { ReactNode } from "react";
-import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from "react-native";
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from "react-native";
 
 import type { ColorName } from "@/libs/theme/palette";
 import { useTheme } from "@/libs/theme/theme";
-import { MAX_FONT_SCALES, type TextVariant, TYPOGRAPHY } from "@/libs/theme/tokens";
+import {
+  MAX_FONT_SCALES,
+  type TextVariant,
+  TYPOGRAPHY,
+} from "@/libs/theme/tokens";
 
 const LARGE_VARIANTS: TextVariant[] = ["display", "title", "heading"];
 
-type TextProps = NativeTextProps & { variant?: TextVariant; color?: ColorName; align?: TextStyle["textAlign"] };
+type TextProps = NativeTextProps & {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: TextStyle["textAlign"];
+};
 
-export function Text({ variant = "body", color = "text", align, style, ...props }: TextProps): ReactNode {
+export function Text({
+  variant = "body",
+  color = "text",
+  align,
+  style,
+  ...props
+}: TextProps): ReactNode {
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={LARGE_VARIANTS.includes(variant) ? MAX_FONT_SCALES.large : undefined}
-      style={[TYPOGRAPHY[variant], { color: colors[color], textAlign: align }, style]}
+      maxFontSizeMultiplier={
+        LARGE_VARIANTS.includes(variant) ? MAX_FONT_SCALES.large : undefined
+      }
+      style={[
+        TYPOGRAPHY[variant],
+        { color: colors[color], textAlign: align },
+        style,
+      ]}
       {...props}
     />
   );

@@ -1,11 +1,27 @@
 import type { ReactNode } from "react";
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
 
 import { OPACITIES } from "@/libs/theme/tokens";
 
-type TouchableProps = Omit<PressableProps, "style"> & { style?: StyleProp<ViewStyle> };
+type TouchableProps = Omit<PressableProps, "style"> & {
+  style?: StyleProp<ViewStyle>;
+};
 
 /** A button without a look of its own, which dims while pressed. */
 export function Touchable({ style, ...props }: TouchableProps): ReactNode {
-  return <Pressable role="button" style={({ pressed }) => [style, pressed && { opacity: OPACITIES.pressed }]} {...props} />;
+  return (
+    <Pressable
+      role="button"
+      style={({ pressed }) => [
+        style,
+        pressed && { opacity: OPACITIES.pressed },
+      ]}
+      {...props}
+    />
+  );
 }

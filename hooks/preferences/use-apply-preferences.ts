@@ -11,8 +11,11 @@ import { usePreferences } from "./use-preferences";
 
 export function useApplyLanguage(): void {
   const { preferences } = usePreferences();
-  const deviceLanguage = selectLanguage(useLocales().map(({ languageCode }) => languageCode));
-  const language = preferences.language === "system" ? deviceLanguage : preferences.language;
+  const deviceLanguage = selectLanguage(
+    useLocales().map(({ languageCode }) => languageCode),
+  );
+  const language =
+    preferences.language === "system" ? deviceLanguage : preferences.language;
   useLayoutEffect(() => {
     void i18n.changeLanguage(language);
   }, [language]);
@@ -23,6 +26,9 @@ export function useApplyAppearance(): ColorScheme {
   const { setNativeAppearance } = useServices();
   const { appearance } = usePreferences().preferences;
   const deviceScheme = useColorScheme() === "dark" ? "dark" : "light";
-  useLayoutEffect(() => setNativeAppearance(appearance), [setNativeAppearance, appearance]);
+  useLayoutEffect(
+    () => setNativeAppearance(appearance),
+    [setNativeAppearance, appearance],
+  );
   return appearance === "system" ? deviceScheme : appearance;
 }

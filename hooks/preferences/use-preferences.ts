@@ -16,9 +16,22 @@ export const preferencesSchema = z.object({
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
 
-const preferencesAtom = createPersistedAtom<Preferences>("preferences", preferencesSchema, { language: "system", appearance: "system" });
+const preferencesAtom = createPersistedAtom<Preferences>(
+  "preferences",
+  preferencesSchema,
+  { language: "system", appearance: "system" },
+);
 
-export function usePreferences(): { preferences: Preferences; updatePreferences: (changes: Partial<Preferences>) => void } {
-  const [preferences, setPreferences] = useAtom(preferencesAtom, { store: use(DeviceStoreContext) });
-  return { preferences, updatePreferences: (changes) => setPreferences({ ...preferences, ...changes }) };
+export function usePreferences(): {
+  preferences: Preferences;
+  updatePreferences: (changes: Partial<Preferences>) => void;
+} {
+  const [preferences, setPreferences] = useAtom(preferencesAtom, {
+    store: use(DeviceStoreContext),
+  });
+  return {
+    preferences,
+    updatePreferences: (changes) =>
+      setPreferences({ ...preferences, ...changes }),
+  };
 }

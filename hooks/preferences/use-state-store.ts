@@ -3,18 +3,26 @@ import { useState } from "react";
 import { toast } from "sonner-native";
 
 import { i18n } from "@/libs/i18n/i18n";
-import { type StateDirectory, stateDirectoryAtom } from "@/libs/storage/state-file";
+import {
+  type StateDirectory,
+  stateDirectoryAtom,
+} from "@/libs/storage/state-file";
 import { useServices } from "@/services/services-context";
 
 import type { Store } from "./use-preferences";
 
 function reportCorruptFile(): void {
   // A file loads during a render, when the toaster may be neither mounted nor updated.
-  setTimeout(() => toast.warning(i18n.t("corruptFile"), { id: "corrupt-file" }));
+  setTimeout(() =>
+    toast.warning(i18n.t("corruptFile"), { id: "corrupt-file" }),
+  );
 }
 
 /** Creates, once for the component, a jotai store whose persisted atoms are files in `path`. */
-export function useStateStore(path: string): { store: Store; directory: StateDirectory } {
+export function useStateStore(path: string): {
+  store: Store;
+  directory: StateDirectory;
+} {
   const { fileStorage } = useServices();
   const [state] = useState(() => {
     const directory = { fileStorage, path, onCorruptFile: reportCorruptFile };

@@ -3,14 +3,32 @@ import type { LocationPrecision } from "@notinha/domain/stores/store";
 import { partial } from "es-toolkit";
 import { useMemo } from "react";
 
-import { type DateStyle, formatAge, formatDate, formatTimestamp } from "@/libs/format/dates";
-import { formatAmount, formatDistance, formatNumber, formatPackSize, formatPrice, formatPricePerMeasure, formatQuantity, formatUnitPrice } from "@/libs/format/numbers";
+import {
+  type DateStyle,
+  formatAge,
+  formatDate,
+  formatTimestamp,
+} from "@/libs/format/dates";
+import {
+  formatAmount,
+  formatDistance,
+  formatNumber,
+  formatPackSize,
+  formatPrice,
+  formatPricePerMeasure,
+  formatQuantity,
+  formatUnitPrice,
+} from "@/libs/format/numbers";
 import { useServices } from "@/services/services-context";
 
 import { useToday } from "../core/use-today";
 import { useLanguage } from "./use-language";
 
-function createFormatters(language: Language, today: LocalDate, getTime: () => number) {
+function createFormatters(
+  language: Language,
+  today: LocalDate,
+  getTime: () => number,
+) {
   return {
     formatNumber: partial(formatNumber, language),
     formatAmount: partial(formatAmount, language),
@@ -19,10 +37,13 @@ function createFormatters(language: Language, today: LocalDate, getTime: () => n
     formatPricePerMeasure: partial(formatPricePerMeasure, language),
     formatQuantity: partial(formatQuantity, language),
     formatPackSize: partial(formatPackSize, language),
-    formatDistance: (meters: number, precision?: LocationPrecision) => formatDistance(language, meters, precision),
-    formatDate: (date: LocalDate, style?: DateStyle) => formatDate(language, date, style),
+    formatDistance: (meters: number, precision?: LocationPrecision) =>
+      formatDistance(language, meters, precision),
+    formatDate: (date: LocalDate, style?: DateStyle) =>
+      formatDate(language, date, style),
     formatAge: (date: LocalDate) => formatAge(language, date, today),
-    formatTimestamp: (timestamp: number) => formatTimestamp(language, timestamp, getTime()),
+    formatTimestamp: (timestamp: number) =>
+      formatTimestamp(language, timestamp, getTime()),
   };
 }
 
@@ -33,5 +54,8 @@ export function useFormat(): Formatters {
   const language = useLanguage();
   const today = useToday();
   const { clock } = useServices();
-  return useMemo(() => createFormatters(language, today, clock.getTime), [language, today, clock]);
+  return useMemo(
+    () => createFormatters(language, today, clock.getTime),
+    [language, today, clock],
+  );
 }

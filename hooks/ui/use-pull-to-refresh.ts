@@ -1,7 +1,10 @@
 import { useState } from "react";
 
 /** Shows the indicator only for the user's own pull, not for a background refetch. */
-export function usePullToRefresh(refetch: () => unknown): { refreshing: boolean; onRefresh: () => Promise<void> } {
+export function usePullToRefresh(refetch: () => unknown): {
+  refreshing: boolean;
+  onRefresh: () => Promise<void>;
+} {
   const [refreshing, setRefreshing] = useState(false);
   return {
     refreshing,

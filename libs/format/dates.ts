@@ -24,26 +24,44 @@ const MAX_AGE_IN_DAYS = 59;
 const DAYS_PER_MONTH = 30;
 
 /** `date` is `yyyy-MM-dd`, or `yyyy-MM` for the month styles. */
-export function formatDate(language: Language, date: LocalDate, style: DateStyle = "short"): string {
-  return format(parseISO(date), DATE_PATTERNS[style][language], { locale: LOCALES[language] });
+export function formatDate(
+  language: Language,
+  date: LocalDate,
+  style: DateStyle = "short",
+): string {
+  return format(parseISO(date), DATE_PATTERNS[style][language], {
+    locale: LOCALES[language],
+  });
 }
 
 /** "hoje", "ontem", "há 12 dias" or "há 3 meses". */
-export function formatAge(language: Language, date: LocalDate, today: LocalDate): string {
+export function formatAge(
+  language: Language,
+  date: LocalDate,
+  today: LocalDate,
+): string {
   const t = i18n.getFixedT(language);
   const dayCount = countDaysBetween(date, today);
   if (dayCount <= 0) return t("format.today");
   if (dayCount === 1) return t("format.yesterday");
   if (dayCount <= MAX_AGE_IN_DAYS) return t("format.daysAgo", { dayCount });
-  return t("format.monthsAgo", { monthCount: Math.floor(dayCount / DAYS_PER_MONTH) });
+  return t("format.monthsAgo", {
+    monthCount: Math.floor(dayCount / DAYS_PER_MONTH),
+  });
 }
 
 /** "Hoje, 09:40", "Ontem, 18:05" or "8 jan, 11:30", in the device's time zone. */
-export function formatTimestamp(language: Language, timestamp: number, now: number): string {
+export function formatTimestamp(
+  language: Language,
+  timestamp: number,
+  now: number,
+): string {
   const t = i18n.getFixedT(language);
   const options = { locale: LOCALES[language] };
   const time = format(timestamp, "p", options);
-  if (isSameDay(timestamp, now)) return `${upperFirst(t("format.today"))}, ${time}`;
-  if (isSameDay(timestamp, subDays(now, 1))) return `${upperFirst(t("format.yesterday"))}, ${time}`;
+  if (isSameDay(timestamp, now))
+    return `${upperFirst(t("format.today"))}, ${time}`;
+  if (isSameDay(timestamp, subDays(now, 1)))
+    return `${upperFirst(t("format.yesterday"))}, ${time}`;
   return `${format(timestamp, DATE_PATTERNS.short[language], options)}, ${time}`;
 }

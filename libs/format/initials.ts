@@ -9,14 +9,21 @@ function splitWords(name: string): string[] {
 /** "Ana Maria Souza" gives "AS". */
 export function getPersonInitials(name: string): string {
   const [firstWord = "", ...otherWords] = splitWords(name);
-  return (firstWord.charAt(0) + (otherWords.at(-1)?.charAt(0) ?? "")).toUpperCase();
+  return (
+    firstWord.charAt(0) + (otherWords.at(-1)?.charAt(0) ?? "")
+  ).toUpperCase();
 }
 
 /** Skips the words that most stores share: "Mercado Boa Vista" gives "BV", and "Supermercados BH" gives "BH". */
 export function getStoreInitials(name: string): string {
   const words = splitWords(name);
-  const distinctiveWords = words.filter((word) => !GENERIC_STORE_WORDS.test(normalizeText(word)));
-  const [firstWord = "", secondWord] = distinctiveWords.length > 0 ? distinctiveWords : words;
-  const initials = secondWord ? firstWord.charAt(0) + secondWord.charAt(0) : firstWord.slice(0, 2);
+  const distinctiveWords = words.filter(
+    (word) => !GENERIC_STORE_WORDS.test(normalizeText(word)),
+  );
+  const [firstWord = "", secondWord] =
+    distinctiveWords.length > 0 ? distinctiveWords : words;
+  const initials = secondWord
+    ? firstWord.charAt(0) + secondWord.charAt(0)
+    : firstWord.slice(0, 2);
   return initials.toUpperCase();
 }

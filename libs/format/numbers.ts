@@ -11,7 +11,10 @@ const UNIT_SYMBOLS = { un: "un", kg: "kg", l: "L", g: "g", ml: "ml" };
 
 // Constructing a NumberFormat takes milliseconds on Hermes, and a list formats hundreds of prices.
 const getNumberFormats = memoize((language: Language) => ({
-  amount: new Intl.NumberFormat(language, { minimumFractionDigits: 2, maximumFractionDigits: 2 }),
+  amount: new Intl.NumberFormat(language, {
+    minimumFractionDigits: 2,
+    maximumFractionDigits: 2,
+  }),
   decimal: new Intl.NumberFormat(language, { maximumFractionDigits: 3 }),
 }));
 
@@ -28,7 +31,12 @@ export function formatAmount(language: Language, cents: number): string {
 /** "R$ 17,89", or "−R$ 1,99" for a negative amount. */
 export function formatPrice(language: Language, cents: number): string {
   const sign = cents < 0 ? "−" : "";
-  return sign + CURRENCY_SYMBOL + NO_BREAK_SPACE + formatAmount(language, Math.abs(cents));
+  return (
+    sign +
+    CURRENCY_SYMBOL +
+    NO_BREAK_SPACE +
+    formatAmount(language, Math.abs(cents))
+  );
 }
 
 /** "/kg" or "/L", and nothing for a pack. */
@@ -37,35 +45,68 @@ export function formatUnitSuffix(unit: SaleUnit): string {
 }
 
 /** "R$ 9,98/kg", or "R$ 17,89" for a pack. */
-export function formatUnitPrice(language: Language, cents: number, unit: SaleUnit): string {
+export function formatUnitPrice(
+  language: Language,
+  cents: number,
+  unit: SaleUnit,
+): string {
   return formatPrice(language, cents) + formatUnitSuffix(unit);
 }
 
 /** The price of one kilogram, litre or piece of a pack: "R$ 35,78/kg". */
-export function formatPricePerMeasure(language: Language, packPriceCents: number, size: PackSize): string {
-  if (size.unit === "un") return `${formatPrice(language, packPriceCents / size.amount)}/${UNIT_SYMBOLS.un}`;
-  return formatUnitPrice(language, (packPriceCents * 1000) / size.amount, size.unit === "g" ? "kg" : "l");
+export function formatPricePerMeasure(
+  language: Language,
+  packPriceCents: number,
+  size: PackSize,
+): string {
+  if (size.unit === "un")
+    return `${formatPrice(language, packPriceCents / size.amount)}/${UNIT_SYMBOLS.un}`;
+  return formatUnitPrice(
+    language,
+    (packPriceCents * 1000) / size.amount,
+    size.unit === "g" ? "kg" : "l",
+  );
 }
 
-function formatMeasure(language: Language, value: number, symbol: string): string {
+function formatMeasure(
+  language: Language,
+  value: number,
+  symbol: string,
+): string {
   return formatNumber(language, value) + NO_BREAK_SPACE + symbol;
 }
 
 /** "2" for packs, and "1,235 kg" otherwise. */
-export function formatQuantity(language: Language, quantity: number, unit: SaleUnit): string {
-  return unit === "un" ? formatNumber(language, quantity) : formatMeasure(language, quantity, UNIT_SYMBOLS[unit]);
+export function formatQuantity(
+  language: Language,
+  quantity: number,
+  unit: SaleUnit,
+): string {
+  return unit === "un"
+    ? formatNumber(language, quantity)
+    : formatMeasure(language, quantity, UNIT_SYMBOLS[unit]);
 }
 
 /** "500 g", "1,5 L" or "12 un". */
-export function formatPackSize(language: Language, { amount, unit }: PackSize): string {
-  if (unit === "un" || amount < 1000) return formatMeasure(language, amount, UNIT_SYMBOLS[unit]);
+export function formatPackSize(
+  language: Language,
+  { amount, unit }: PackSize,
+): string {
+  if (unit === "un" || amount < 1000)
+    return formatMeasure(language, amount, UNIT_SYMBOLS[unit]);
   return formatQuantity(language, amount / 1000, unit === "g" ? "kg" : "l");
 }
 
 /** "850 m" or "2,1 km". An approximate location gives "~2 km", and one known only by its city gives no figure. */
-export function formatDistance(language: Language, meters: number, precision: LocationPrecision = "exact"): string {
-  if (precision === "city") return i18n.t("format.inTheCity", { lng: language });
-  if (precision !== "exact") return `~${formatMeasure(language, Math.max(1, Math.round(meters / 1000)), "km")}`;
+export function formatDistance(
+  language: Language,
+  meters: number,
+  precision: LocationPrecision = "exact",
+): string {
+  if (precision === "city")
+    return i18n.t("format.inTheCity", { lng: language });
+  if (precision !== "exact")
+    return `~${formatMeasure(language, Math.max(1, Math.round(meters / 1000)), "km")}`;
   const roundedMeters = Math.round(meters / 10) * 10;
   return roundedMeters < 1000
     ? formatMeasure(language, roundedMeters, "m")

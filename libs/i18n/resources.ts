@@ -26,14 +26,34 @@ import { spendingEn } from "../translations/spending/en";
 import { spendingPt } from "../translations/spending/pt";
 
 const ENGLISH = {
-  accounts: accountsEn, alerts: alertsEn, common: commonEn, lists: listsEn, map: mapEn, notifications: notificationsEn,
-  premium: premiumEn, prices: pricesEn, privacy: privacyEn, receipts: receiptsEn, scan: scanEn, spending: spendingEn,
+  accounts: accountsEn,
+  alerts: alertsEn,
+  common: commonEn,
+  lists: listsEn,
+  map: mapEn,
+  notifications: notificationsEn,
+  premium: premiumEn,
+  prices: pricesEn,
+  privacy: privacyEn,
+  receipts: receiptsEn,
+  scan: scanEn,
+  spending: spendingEn,
 };
 type Namespaces = typeof ENGLISH;
 
 const PORTUGUESE: Namespaces = {
-  accounts: accountsPt, alerts: alertsPt, common: commonPt, lists: listsPt, map: mapPt, notifications: notificationsPt,
-  premium: premiumPt, prices: pricesPt, privacy: privacyPt, receipts: receiptsPt, scan: scanPt, spending: spendingPt,
+  accounts: accountsPt,
+  alerts: alertsPt,
+  common: commonPt,
+  lists: listsPt,
+  map: mapPt,
+  notifications: notificationsPt,
+  premium: premiumPt,
+  prices: pricesPt,
+  privacy: privacyPt,
+  receipts: receiptsPt,
+  scan: scanPt,
+  spending: spendingPt,
 };
 
 /** The return type makes an error code without a translation a compile error. */

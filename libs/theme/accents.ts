@@ -16,7 +16,17 @@ const ACCENTS = {
 };
 export type AccentName = keyof typeof ACCENTS;
 
-const AVATAR_ACCENTS: AccentName[] = ["green", "teal", "blue", "indigo", "purple", "pink", "red", "orange", "amber"];
+const AVATAR_ACCENTS: AccentName[] = [
+  "green",
+  "teal",
+  "blue",
+  "indigo",
+  "purple",
+  "pink",
+  "red",
+  "orange",
+  "amber",
+];
 const TINT_ALPHA_HEX = "26";
 
 export type Accent = { solid: string; glyph: string; tint: string };
@@ -28,6 +38,9 @@ export function getAccent(name: AccentName, colorScheme: ColorScheme): Accent {
 
 /** The same `key` gives the same accent on every device. */
 export function selectAvatarAccent(key: string): AccentName {
-  const hash = [...key].reduce((sum, character) => (sum * 31 + character.charCodeAt(0)) % 65_521, 0);
+  const hash = [...key].reduce(
+    (sum, character) => (sum * 31 + character.charCodeAt(0)) % 65_521,
+    0,
+  );
   return AVATAR_ACCENTS[hash % AVATAR_ACCENTS.length] ?? "green";
 }

@@ -68,4 +68,7 @@ const DARK_PALETTE: Palette = {
   errorContainer: "#4A1111",
 };
 
-export const PALETTES: Record<ColorScheme, Palette> = { light: LIGHT_PALETTE, dark: DARK_PALETTE };
+export const PALETTES: Record<ColorScheme, Palette> = {
+  light: LIGHT_PALETTE,
+  dark: DARK_PALETTE,
+};

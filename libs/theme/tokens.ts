@@ -1,8 +1,24 @@
 import { Platform, type TextStyle } from "react-native";
 
-export const SPACING = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, gutter: 16 } as const;
+export const SPACING = {
+  xxs: 2,
+  xs: 4,
+  sm: 8,
+  md: 12,
+  lg: 16,
+  xl: 24,
+  xxl: 32,
+  gutter: 16,
+} as const;
 
-export const RADII = { tag: 6, thumbnail: 8, input: 12, card: 16, large: 24, full: 999 } as const;
+export const RADII = {
+  tag: 6,
+  thumbnail: 8,
+  input: 12,
+  card: 16,
+  large: 24,
+  full: 999,
+} as const;
 
 export const SIZES = {
   touchTarget: 44,
@@ -34,10 +50,30 @@ export const SHADOWS = {
 } as const;
 
 export const TYPOGRAPHY = {
-  display: { fontSize: 40, lineHeight: 46, fontWeight: "800", letterSpacing: -1 },
-  title: { fontSize: 34, lineHeight: 40, fontWeight: "800", letterSpacing: -0.8 },
-  heading: { fontSize: 22, lineHeight: 28, fontWeight: "700", letterSpacing: -0.4 },
-  headline: { fontSize: 17, lineHeight: 22, fontWeight: "700", letterSpacing: -0.2 },
+  display: {
+    fontSize: 40,
+    lineHeight: 46,
+    fontWeight: "800",
+    letterSpacing: -1,
+  },
+  title: {
+    fontSize: 34,
+    lineHeight: 40,
+    fontWeight: "800",
+    letterSpacing: -0.8,
+  },
+  heading: {
+    fontSize: 22,
+    lineHeight: 28,
+    fontWeight: "700",
+    letterSpacing: -0.4,
+  },
+  headline: {
+    fontSize: 17,
+    lineHeight: 22,
+    fontWeight: "700",
+    letterSpacing: -0.2,
+  },
   lead: { fontSize: 18, lineHeight: 25, fontWeight: "400" },
   row: { fontSize: 16, lineHeight: 21, fontWeight: "600", letterSpacing: -0.2 },
   body: { fontSize: 16, lineHeight: 22, fontWeight: "400" },
@@ -46,7 +82,11 @@ export const TYPOGRAPHY = {
   captionStrong: { fontSize: 13, lineHeight: 18, fontWeight: "600" },
   badge: { fontSize: 12, lineHeight: 16, fontWeight: "600" },
   footnote: { fontSize: 11, lineHeight: 14, fontWeight: "400" },
-  receipt: { fontSize: 12, lineHeight: 17, fontFamily: Platform.select({ ios: "Menlo", default: "monospace" }) },
+  receipt: {
+    fontSize: 12,
+    lineHeight: 17,
+    fontFamily: Platform.select({ ios: "Menlo", default: "monospace" }),
+  },
 } satisfies Record<string, TextStyle>;
 export type TextVariant = keyof typeof TYPOGRAPHY;
 

@@ -9,7 +9,10 @@ export function createShellServices(_core: CoreServices): ShellServices {
   return {
     TabNavigator: NativeTabNavigator,
     location: deviceLocation,
-    setNativeAppearance: (appearance) => Appearance.setColorScheme(appearance === "system" ? "unspecified" : appearance),
+    setNativeAppearance: (appearance) =>
+      Appearance.setColorScheme(
+        appearance === "system" ? "unspecified" : appearance,
+      ),
     openSettings: () => Linking.openSettings(),
   };
 }

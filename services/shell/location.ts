@@ -1,4 +1,10 @@
-import { Accuracy, getCurrentPositionAsync, getForegroundPermissionsAsync, getLastKnownPositionAsync, requestForegroundPermissionsAsync } from "expo-location";
+import {
+  Accuracy,
+  getCurrentPositionAsync,
+  getForegroundPermissionsAsync,
+  getLastKnownPositionAsync,
+  requestForegroundPermissionsAsync,
+} from "expo-location";
 
 import type { LocationService } from "./types";
 
@@ -6,7 +12,8 @@ const MAX_POSITION_AGE_MS = 2 * 60_000;
 
 export const deviceLocation: LocationService = {
   getPermission: async () => (await getForegroundPermissionsAsync()).status,
-  requestPermission: async () => (await requestForegroundPermissionsAsync()).status,
+  requestPermission: async () =>
+    (await requestForegroundPermissionsAsync()).status,
   async getPosition() {
     const { coords } =
       (await getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS })) ??

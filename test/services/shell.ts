@@ -1,6 +1,30 @@
+import { PillTabNavigator } from "@/dev/services/shell/pill-tab-navigator";
 import type { CoreServices } from "@/services/core/types";
-import type { ShellServices } from "@/services/shell/types";
+import type {
+  LocationPermission,
+  LocationService,
+  ShellServices,
+} from "@/services/shell/types";
+
+export const TEST_POSITION = { lat: -25.43721, lng: -49.26988 };
+
+/** A location service whose user gives `answer` to the permission prompt. */
+export function createTestLocation(
+  answer: LocationPermission,
+): LocationService {
+  let permission: LocationPermission = "undetermined";
+  return {
+    getPermission: async () => permission,
+    requestPermission: async () => (permission = answer),
+    getPosition: async () => TEST_POSITION,
+  };
+}
 
 export function createTestShellServices(_core: CoreServices): ShellServices {
-  return {};
+  return {
+    TabNavigator: PillTabNavigator,
+    location: createTestLocation("granted"),
+    setNativeAppearance: jest.fn(),
+    openSettings: jest.fn(async () => {}),
+  };
 }

@@ -1,7 +1,13 @@
 import type { commonEn } from "./en";
 
 export const commonPt: typeof commonEn = {
-  tabs: { map: "Mapa", search: "Buscar", scan: "Escanear", lists: "Listas", me: "Eu" },
+  tabs: {
+    map: "Mapa",
+    search: "Buscar",
+    scan: "Escanear",
+    lists: "Listas",
+    me: "Eu",
+  },
   back: "Voltar",
   close: "Fechar",
   cancel: "Cancelar",
@@ -14,10 +20,22 @@ export const commonPt: typeof commonEn = {
   openSettings: "Abrir Ajustes",
   loading: "Carregando",
   cheapest: "Mais barato",
-  corruptFile: "Alguns dados salvos neste celular estavam danificados e não puderam ser abertos.",
-  errorState: { title: "Não deu para carregar", offlineTitle: "Você está sem internet" },
-  notFound: { title: "Não encontramos isso", message: "Pode ter sido removido, ou o link está incompleto.", action: "Voltar ao app" },
-  crash: { title: "Algo deu errado", message: "Suas notas e listas estão a salvo. Tente abrir esta tela de novo." },
+  corruptFile:
+    "Alguns dados salvos neste celular estavam danificados e não puderam ser abertos.",
+  errorState: {
+    title: "Não deu para carregar",
+    offlineTitle: "Você está sem internet",
+  },
+  notFound: {
+    title: "Não encontramos isso",
+    message: "Pode ter sido removido, ou o link está incompleto.",
+    action: "Voltar ao app",
+  },
+  crash: {
+    title: "Algo deu errado",
+    message:
+      "Suas notas e listas estão a salvo. Tente abrir esta tela de novo.",
+  },
   cachedData: {
     offline: "Sem internet",
     failed: "Não deu para atualizar",
@@ -32,10 +50,30 @@ export const commonPt: typeof commonEn = {
     inTheCity: "na cidade",
   },
   categories: {
-    produce: "Hortifrúti", meat: "Carnes", fish: "Peixes", deli: "Frios", dairy: "Laticínios", eggs: "Ovos", bakery: "Padaria",
-    grains: "Arroz, feijão e grãos", pasta: "Massas", pantry: "Mercearia", condiments: "Molhos e temperos", coffee: "Café e chá",
-    snacks: "Biscoitos e salgadinhos", sweets: "Doces", frozen: "Congelados", beverages: "Bebidas", alcohol: "Bebidas alcoólicas",
-    cleaning: "Limpeza", personalCare: "Higiene e beleza", pharmacy: "Farmácia", baby: "Bebê", pet: "Pet", household: "Casa", other: "Outros",
+    produce: "Hortifrúti",
+    meat: "Carnes",
+    fish: "Peixes",
+    deli: "Frios",
+    dairy: "Laticínios",
+    eggs: "Ovos",
+    bakery: "Padaria",
+    grains: "Arroz, feijão e grãos",
+    pasta: "Massas",
+    pantry: "Mercearia",
+    condiments: "Molhos e temperos",
+    coffee: "Café e chá",
+    snacks: "Biscoitos e salgadinhos",
+    sweets: "Doces",
+    frozen: "Congelados",
+    beverages: "Bebidas",
+    alcohol: "Bebidas alcoólicas",
+    cleaning: "Limpeza",
+    personalCare: "Higiene e beleza",
+    pharmacy: "Farmácia",
+    baby: "Bebê",
+    pet: "Pet",
+    household: "Casa",
+    other: "Outros",
   },
   errors: {
     unauthenticated: "Sua sessão terminou. Entre de novo.",
@@ -47,6 +85,7 @@ export const commonPt: typeof commonEn = {
     offline: "Sem conexão. Confira sua internet e tente de novo.",
     timeout: "Demorou demais. Tente de novo.",
     internal: "Algo deu errado do nosso lado. Tente de novo.",
-    deviceStorageFailed: "Não deu para salvar no celular. Libere espaço e tente de novo.",
+    deviceStorageFailed:
+      "Não deu para salvar no celular. Libere espaço e tente de novo.",
   },
 };

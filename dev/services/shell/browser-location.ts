@@ -1,0 +1,1 @@
+export { deviceLocation as browserLocation } from "@/services/shell/location";
