@@ -1,5 +1,19 @@
 import type { listOperations } from "@notinha/domain/lists/operations";
 
 import type { Feature } from "../core/feature";
+import { acceptInvite } from "./accept-invite";
+import { createInvite } from "./create-invite";
+import { deleteOldInvites } from "./delete-old-invites";
+import { editList } from "./edit-list";
+import { describeInvite } from "./invite-records";
 
-export const listFeature: Feature<typeof listOperations> = { handlers: {} };
+export const listFeature: Feature<typeof listOperations> = {
+  handlers: {
+    editList,
+    createInvite,
+    getInvite: (services, user, link) =>
+      describeInvite(services, link, user.id),
+    acceptInvite,
+  },
+  maintenanceTasks: [deleteOldInvites],
+};

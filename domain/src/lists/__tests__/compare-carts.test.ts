@@ -1,0 +1,183 @@
+import { range } from "es-toolkit";
+
+import {
+  buildFreeTextItem,
+  buildItem,
+  buildItems,
+} from "@/test/support/list-factories";
+
+import { compareCarts, splitCart, type StoreOffers } from "../compare-carts";
+import {
+  type Comparison,
+  getComparisonItems,
+  getLineTotalCents,
+  RANKING_PAGE_SIZE,
+} from "../comparison";
+
+function buildStoreOffers(
+  id: string,
+  prices: (number | null)[],
+  distanceMeters = 1_000,
+): StoreOffers {
+  return {
+    store: {
+      id,
+      name: id,
+      address: "",
+      cityId: "4106902",
+      lat: 0,
+      lng: 0,
+      locationPrecision: "exact",
+    },
+    distanceMeters,
+    offers: prices.map((unitPriceCents, index) =>
+      unitPriceCents === null
+        ? null
+        : {
+            productId: `product-${index}`,
+            unitPriceCents,
+            observedAt: "2027-03-20",
+          },
+    ),
+  };
+}
+
+function compare(stores: StoreOffers[], pageIndex = 0): Comparison {
+  const items = buildItems(stores[0]?.offers.length ?? 0);
+  return compareCarts(getComparisonItems(items), stores, pageIndex);
+}
+
+function getStoreIds({ ranking }: Comparison): string[] {
+  return ranking.map(({ store }) => store.id);
+}
+
+describe("ranking", () => {
+  test("full coverage ranks above a lower partial total", () => {
+    const { ranking } = compare([
+      buildStoreOffers("partial", [1_000, 1_000, null]),
+      buildStoreOffers("full", [1_000, 1_000, 1_000]),
+    ]);
+
+    expect(ranking).toMatchObject([
+      { store: { id: "full" }, pricedItemCount: 3, totalCents: 3_000 },
+      { store: { id: "partial" }, pricedItemCount: 2, totalCents: 2_000 },
+    ]);
+  });
+
+  test("partial stores are ordered by coverage, then by total", () => {
+    const comparison = compare([
+      buildStoreOffers("one-item", [100, null, null]),
+      buildStoreOffers("two-dear", [900, 900, null]),
+      buildStoreOffers("two-cheap", [500, 500, null]),
+    ]);
+
+    expect(getStoreIds(comparison)).toEqual([
+      "two-cheap",
+      "two-dear",
+      "one-item",
+    ]);
+  });
+
+  test("the nearer store wins a tie", () => {
+    const comparison = compare([
+      buildStoreOffers("far", [100], 3_000),
+      buildStoreOffers("near", [100], 500),
+    ]);
+
+    expect(getStoreIds(comparison)).toEqual(["near", "far"]);
+  });
+
+  test("a store without prices is left out", () => {
+    expect(compare([buildStoreOffers("empty", [null])]).ranking).toEqual([]);
+  });
+
+  test("the last page has the remaining stores", () => {
+    const stores = range(RANKING_PAGE_SIZE + 1).map((index) =>
+      buildStoreOffers(`store-${index}`, [100 + index]),
+    );
+
+    expect(compare(stores).nextPageIndex).toBe(1);
+    expect(compare(stores, 1)).toMatchObject({
+      ranking: [{ store: { id: `store-${RANKING_PAGE_SIZE}` } }],
+      nextPageIndex: null,
+    });
+  });
+});
+
+describe("totals", () => {
+  test.each([
+    [0.125, 2_498, 312],
+    [0.145, 100, 15],
+    [3, 499, 1_497],
+  ])("%d at %d centavos costs %d", (qty, unitPriceCents, expected) => {
+    expect(getLineTotalCents(qty, unitPriceCents)).toBe(expected);
+  });
+
+  test("free-text items are excluded", () => {
+    const items = [buildItem("rice"), buildFreeTextItem("cheiro-verde")];
+
+    expect(getComparisonItems(items)).toMatchObject([
+      { subject: { productId: "rice" } },
+    ]);
+  });
+
+  test("the saving compares only stores that have the whole list", () => {
+    const { savingCents } = compare([
+      buildStoreOffers("cheap", [100, 100]),
+      buildStoreOffers("dear", [150, 200]),
+      buildStoreOffers("partial", [9_000, null]),
+    ]);
+
+    expect(savingCents).toBe(150);
+  });
+
+  test("one full-coverage store has no saving", () => {
+    expect(compare([buildStoreOffers("only", [100])]).savingCents).toBeNull();
+  });
+});
+
+describe("two stores", () => {
+  test("a pair that costs less is offered", () => {
+    const { bestPair } = compare([
+      buildStoreOffers("first", [100, 300]),
+      buildStoreOffers("second", [400, 200]),
+    ]);
+
+    expect(bestPair).toMatchObject({ totalCents: 300, pricedItemCount: 2 });
+  });
+
+  test("a pair that completes the list is offered", () => {
+    const { bestPair } = compare([
+      buildStoreOffers("first", [100, null]),
+      buildStoreOffers("second", [null, 200]),
+    ]);
+
+    expect(bestPair).toMatchObject({ totalCents: 300, pricedItemCount: 2 });
+  });
+
+  test("a partial pair that only costs less is not offered", () => {
+    const { bestPair } = compare([
+      buildStoreOffers("first", [100, 300, null]),
+      buildStoreOffers("second", [400, 200, null]),
+    ]);
+
+    expect(bestPair).toBeNull();
+  });
+
+  test("each item goes to the cheaper store, and a tie to the first", () => {
+    const stores = [
+      buildStoreOffers("first", [100, 300, 500]),
+      buildStoreOffers("second", [400, 200, 500]),
+    ];
+
+    const breakdowns = splitCart(
+      getComparisonItems(buildItems(3)),
+      stores,
+      new Map(),
+    );
+
+    expect(
+      breakdowns.map(({ lines }) => lines.map(({ productId }) => productId)),
+    ).toEqual([["product-0", "product-2"], ["product-1"]]);
+  });
+});

@@ -1,0 +1,86 @@
+import { z } from "zod";
+
+import {
+  centsSchema,
+  idSchema,
+  localDateSchema,
+  priceCentsSchema,
+  quantitySchema,
+} from "../primitives";
+import { storeSummarySchema } from "../stores/store";
+import { comparableSubjectSchema, type ItemContent } from "./list-item";
+
+/** About 20 KB, and 40 KB when every name and address has the maximum length. */
+export const RANKING_PAGE_SIZE = 50;
+
+export const comparisonItemSchema = z.object({
+  subject: comparableSubjectSchema,
+  qty: quantitySchema,
+});
+export type ComparisonItem = z.infer<typeof comparisonItemSchema>;
+
+/** A store's cheapest current price for an item. For an any-brand item, `productId` is the chosen product. */
+export const offerSchema = z.object({
+  productId: idSchema,
+  unitPriceCents: priceCentsSchema,
+  observedAt: localDateSchema,
+});
+export type Offer = z.infer<typeof offerSchema>;
+
+export const nearbyStoreSchema = z.object({
+  store: storeSummarySchema,
+  distanceMeters: z.number(),
+});
+export type NearbyStore = z.infer<typeof nearbyStoreSchema>;
+
+const cartSchema = z.object({
+  totalCents: centsSchema,
+  pricedItemCount: z.int(),
+});
+export type Cart = z.infer<typeof cartSchema>;
+
+export const rankedStoreSchema = nearbyStoreSchema.extend(cartSchema.shape);
+export type RankedStore = z.infer<typeof rankedStoreSchema>;
+
+export const storePairSchema = cartSchema.extend({
+  /** In ranking order. */
+  stores: z.tuple([nearbyStoreSchema, nearbyStoreSchema]),
+});
+export type StorePair = z.infer<typeof storePairSchema>;
+
+export const comparisonSchema = z.object({
+  itemCount: z.int(),
+  ranking: z.array(rankedStoreSchema),
+  nextPageIndex: z.int().nullable(),
+  /** The dearest full-coverage total minus the cheapest. Null with fewer than two such stores. */
+  savingCents: centsSchema.nullable(),
+  bestPair: storePairSchema.nullable(),
+});
+export type Comparison = z.infer<typeof comparisonSchema>;
+
+export const breakdownLineSchema = offerSchema.extend({
+  itemId: z.string(),
+  /** The product that was chosen for an any-brand item. */
+  productName: z.string().nullable(),
+  totalCents: centsSchema,
+});
+export type BreakdownLine = z.infer<typeof breakdownLineSchema>;
+
+/** What to buy at one store. */
+export const storeBreakdownSchema = nearbyStoreSchema.extend({
+  totalCents: centsSchema,
+  lines: z.array(breakdownLineSchema),
+});
+export type StoreBreakdown = z.infer<typeof storeBreakdownSchema>;
+
+/** Free-text items have no prices, so they count for neither total nor coverage. */
+export function getComparisonItems(items: ItemContent[]): ComparisonItem[] {
+  return items.flatMap(({ subject, qty }) =>
+    subject.type === "freeText" ? [] : [{ subject, qty }],
+  );
+}
+
+/** Rounds half a centavo up. `qty` is scaled to an integer first, because 0.145 × 100 is 14.4999… in floating point. */
+export function getLineTotalCents(qty: number, unitPriceCents: number): number {
+  return Math.round((Math.round(qty * 1000) * unitPriceCents) / 1000);
+}

@@ -1,0 +1,88 @@
+import { z } from "zod";
+
+import { idSchema, timestampSchema } from "../primitives";
+import {
+  isListMember,
+  MAX_LIST_MEMBER_COUNT,
+  type ShoppingList,
+} from "./shopping-list";
+
+export const INVITE_LIFETIME_MS = 7 * 24 * 60 * 60_000;
+
+export const inviteEmailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .pipe(z.email().max(254));
+
+/** Any text is accepted, so that a truncated link gets the answer of an unknown code. */
+export const inviteCodeSchema = z.string().max(200);
+
+/** `listInvites/{hash of the code}`. `userId` is the member who invited. */
+export const inviteSchema = z.object({
+  listId: idSchema,
+  userId: idSchema,
+  usedBy: idSchema.nullable(),
+  createdAt: timestampSchema,
+  expiresAt: timestampSchema,
+});
+export type Invite = z.infer<typeof inviteSchema>;
+
+export const inviteStatusSchema = z.enum([
+  "valid",
+  "expired",
+  "used",
+  "full",
+  "alreadyMember",
+]);
+export type InviteStatus = z.infer<typeof inviteStatusSchema>;
+
+/** What the holder of a code may know about the list before joining it. */
+export const invitePreviewSchema = z.object({
+  listName: z.string(),
+  inviterName: z.string(),
+  memberCount: z.int(),
+  itemCount: z.int(),
+});
+export type InvitePreview = z.infer<typeof invitePreviewSchema>;
+
+/**
+ * An unknown code reads as expired, because old invites are deleted. So does the invite of a
+ * former member, who could otherwise return with a code created before the removal.
+ * `userId` is null for a visitor of the landing page.
+ */
+export function getInviteStatus(
+  invite: Invite | null,
+  list: ShoppingList | null,
+  userId: string | null,
+  now: number,
+): InviteStatus {
+  if (invite?.usedBy) return "used";
+  if (list && userId && isListMember(list, userId)) return "alreadyMember";
+  if (
+    !invite ||
+    !list ||
+    invite.expiresAt <= now ||
+    !isListMember(list, invite.userId)
+  )
+    return "expired";
+  return list.members.length < MAX_LIST_MEMBER_COUNT ? "valid" : "full";
+}
+
+export function createInvitePreview(
+  invite: Invite,
+  list: ShoppingList,
+): InvitePreview {
+  const inviter = list.members.find(({ userId }) => userId === invite.userId);
+  return {
+    listName: list.name,
+    inviterName: inviter?.displayName ?? "",
+    memberCount: list.members.length,
+    itemCount: list.items.length,
+  };
+}
+
+/** The route of an invite, in the app and under the web URL. */
+export function getInvitePath(listId: string, code: string): string {
+  return `/list/${listId}?invite=${encodeURIComponent(code)}`;
+}

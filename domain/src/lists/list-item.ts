@@ -1,0 +1,137 @@
+import { z } from "zod";
+
+import {
+  idSchema,
+  MAX_QUANTITY,
+  quantitySchema,
+  roundQuantity,
+} from "../primitives";
+import {
+  packSizeSchema,
+  productCategorySchema,
+  productNameSchema,
+  type ProductSummary,
+  saleUnitSchema,
+} from "../products/product";
+import { normalizeText } from "../text";
+
+export const MAX_FREE_TEXT_LENGTH = 120;
+
+/** Stored with the item, so that a list needs no catalogue to be shown offline. */
+const displayFields = {
+  category: productCategorySchema,
+  unit: saleUnitSchema,
+};
+
+export const productSubjectSchema = z.object({
+  type: z.literal("product"),
+  productId: idSchema,
+  name: productNameSchema,
+  ...displayFields,
+});
+export type ProductSubject = z.infer<typeof productSubjectSchema>;
+
+/** Any product of one kind and size. `size` is null for a kind that is sold by weight or volume. */
+export const anyBrandSubjectSchema = z.object({
+  type: z.literal("anyBrand"),
+  kind: productNameSchema,
+  size: packSizeSchema.nullable(),
+  ...displayFields,
+});
+export type AnyBrandSubject = z.infer<typeof anyBrandSubjectSchema>;
+
+export const freeTextSubjectSchema = z.object({
+  type: z.literal("freeText"),
+  freeText: z.string().trim().min(1).max(MAX_FREE_TEXT_LENGTH),
+  ...displayFields,
+});
+
+/** A subject that has prices. */
+export const comparableSubjectSchema = z.discriminatedUnion("type", [
+  productSubjectSchema,
+  anyBrandSubjectSchema,
+]);
+export type ComparableSubject = z.infer<typeof comparableSubjectSchema>;
+
+/** What an item asks for. */
+export const listSubjectSchema = z.discriminatedUnion("type", [
+  productSubjectSchema,
+  anyBrandSubjectSchema,
+  freeTextSubjectSchema,
+]);
+export type ListSubject = z.infer<typeof listSubjectSchema>;
+
+/** The part of an item that a member writes. */
+export const itemContentSchema = z.object({
+  subject: listSubjectSchema,
+  qty: quantitySchema,
+  checked: z.boolean(),
+});
+export type ItemContent = z.infer<typeof itemContentSchema>;
+
+export const itemIdSchema = z.string().min(1).max(500);
+
+export function getProductItemId(productId: string): string {
+  return `product:${productId}`;
+}
+
+export function getAnyBrandItemId({
+  kind,
+  size,
+  unit,
+}: Pick<AnyBrandSubject, "kind" | "size" | "unit">): string {
+  const amount = size ? `${size.amount}${size.unit}` : unit;
+  return `anyBrand:${normalizeText(kind)}:${amount}`;
+}
+
+/** The id derives from the subject, so two members who add the same thing offline get one row. */
+export function getItemId(subject: ListSubject): string {
+  switch (subject.type) {
+    case "product":
+      return getProductItemId(subject.productId);
+    case "anyBrand":
+      return getAnyBrandItemId(subject);
+    case "freeText":
+      // Text without Latin letters or digits, such as an emoji, normalises to an empty string.
+      return `freeText:${normalizeText(subject.freeText) || subject.freeText}`;
+  }
+}
+
+export function createProductSubject({
+  id,
+  canonicalName,
+  category,
+  unit,
+}: Pick<
+  ProductSummary,
+  "id" | "canonicalName" | "category" | "unit"
+>): ProductSubject {
+  return {
+    type: "product",
+    productId: id,
+    name: canonicalName,
+    category,
+    unit,
+  };
+}
+
+export function addQuantities(first: number, second: number): number {
+  return Math.min(roundQuantity(first + second), MAX_QUANTITY);
+}
+
+/** Adding a subject that is still to buy raises its quantity. One that was already bought starts again. */
+export function createAddedItem(
+  items: ItemContent[],
+  subject: ListSubject,
+  qty: number,
+): ItemContent {
+  const itemId = getItemId(subject);
+  const existing = items.find(
+    (item) => !item.checked && getItemId(item.subject) === itemId,
+  );
+  return {
+    subject,
+    qty: addQuantities(existing?.qty ?? 0, qty),
+    checked: false,
+  };
+}

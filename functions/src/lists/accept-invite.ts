@@ -1,0 +1,40 @@
+import { AppError } from "@notinha/domain/errors";
+import { getInviteStatus } from "@notinha/domain/lists/invite";
+import { addListEditor } from "@notinha/domain/lists/membership";
+import type { listOperations } from "@notinha/domain/lists/operations";
+import { advanceRevision } from "@notinha/domain/lists/shopping-list";
+
+import type { OperationHandler } from "../core/feature";
+import { requireUser } from "../core/require-user";
+import { saveList } from "./collections";
+import { getInviteReference, readInviteRecords } from "./invite-records";
+import { requireListCapacity } from "./list-limit";
+
+export const acceptInvite: OperationHandler<
+  typeof listOperations.acceptInvite
+> = async ({ firestore, clock }, user, link) => {
+  await firestore.runTransaction(async (transaction) => {
+    const { invite, list } = await readInviteRecords(
+      firestore,
+      transaction,
+      link,
+    );
+    const now = clock.getTime();
+    const status = getInviteStatus(invite, list, user.id, now);
+    // The code stays unused, for the person that it was meant for.
+    if (status === "alreadyMember") return;
+    if (status === "used")
+      throw new AppError("inviteUsed", "The invite code was already used");
+    if (status === "expired" || !list)
+      throw new AppError("inviteExpired", "The code is unknown or expired");
+
+    const joinedList = addListEditor(list, user);
+    await requireUser(firestore, user.id, transaction);
+    await requireListCapacity(firestore, transaction, user.id);
+    saveList(firestore, transaction, advanceRevision(joinedList, now));
+    transaction.update(getInviteReference(firestore, link), {
+      usedBy: user.id,
+    });
+  });
+  return {};
+};

@@ -1,0 +1,43 @@
+import { inviteSchema } from "@notinha/domain/lists/invite";
+import {
+  type ShoppingList,
+  shoppingListSchema,
+} from "@notinha/domain/lists/shopping-list";
+import { idSchema } from "@notinha/domain/primitives";
+import type { Firestore, Query, Transaction } from "firebase-admin/firestore";
+import { z } from "zod";
+
+import { defineCollection } from "../core/collection";
+
+export const getListCollection = defineCollection(
+  "lists",
+  shoppingListSchema.extend({ memberIds: z.array(idSchema) }),
+);
+
+export const getInviteCollection = defineCollection(
+  "listInvites",
+  inviteSchema,
+);
+
+export function createUserListsQuery(
+  firestore: Firestore,
+  userId: string,
+): Query<ShoppingList> {
+  return getListCollection(firestore).where(
+    "memberIds",
+    "array-contains",
+    userId,
+  );
+}
+
+/** Adds `memberIds`, which the security rules and `createUserListsQuery` read. */
+export function saveList(
+  firestore: Firestore,
+  transaction: Transaction,
+  list: ShoppingList,
+): void {
+  transaction.set(getListCollection(firestore).doc(list.id), {
+    ...list,
+    memberIds: list.members.map(({ userId }) => userId),
+  });
+}

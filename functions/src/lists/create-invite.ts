@@ -1,0 +1,76 @@
+import { randomBytes } from "node:crypto";
+
+import { AppError } from "@notinha/domain/errors";
+import { INVITE_LIFETIME_MS } from "@notinha/domain/lists/invite";
+import { requireMemberCapacity } from "@notinha/domain/lists/membership";
+import type { listOperations } from "@notinha/domain/lists/operations";
+import { isListMember } from "@notinha/domain/lists/shopping-list";
+import { millisecondsInDay } from "date-fns/constants";
+import type { Auth } from "firebase-admin/auth";
+
+import type { OperationHandler } from "../core/feature";
+import { consumeRateLimit, type RateLimit } from "../core/rate-limit";
+import { requireUser } from "../core/require-user";
+import { sendNotification } from "../notifications/send-notification";
+import { getListCollection } from "./collections";
+import { getInviteReference } from "./invite-records";
+
+const CODE_BYTE_COUNT = 16;
+
+export const INVITE_RATE_LIMIT: RateLimit = {
+  name: "createInvite",
+  maxRequestCount: 30,
+  windowMs: millisecondsInDay,
+};
+
+async function findVerifiedUserId(
+  auth: Auth,
+  email: string,
+): Promise<string | null> {
+  const [account] = (await auth.getUsers([{ email }])).users;
+  return account?.emailVerified ? account.uid : null;
+}
+
+/** The response is the same whether or not `email` belongs to an account. */
+export const createInvite: OperationHandler<
+  typeof listOperations.createInvite
+> = async (services, user, { listId, email }) => {
+  const { firestore, auth, clock } = services;
+  await consumeRateLimit(services, INVITE_RATE_LIMIT, user.id);
+  const code = randomBytes(CODE_BYTE_COUNT).toString("hex");
+  const inviteReference = getInviteReference(firestore, { listId, code });
+
+  const list = await firestore.runTransaction(async (transaction) => {
+    await requireUser(firestore, user.id, transaction);
+    const storedList = (
+      await transaction.get(getListCollection(firestore).doc(listId))
+    ).data();
+    if (!storedList || !isListMember(storedList, user.id))
+      throw new AppError("listUnavailable", "Only a member can invite");
+    requireMemberCapacity(storedList);
+
+    const now = clock.getTime();
+    transaction.create(inviteReference, {
+      listId,
+      userId: user.id,
+      usedBy: null,
+      createdAt: now,
+      expiresAt: now + INVITE_LIFETIME_MS,
+    });
+    return storedList;
+  });
+
+  const recipientId = email && (await findVerifiedUserId(auth, email));
+  if (recipientId && !isListMember(list, recipientId)) {
+    await sendNotification(services, {
+      id: inviteReference.id,
+      userId: recipientId,
+      type: "listInvite",
+      targetId: listId,
+      inviteCode: code,
+      inviterName: user.displayName,
+      listName: list.name,
+    });
+  }
+  return { code };
+};
