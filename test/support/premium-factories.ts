@@ -43,3 +43,13 @@ export async function setRewardProgress(
     .doc(`${period}_${userId}`)
     .set({ userId, period, receiptCount });
 }
+
+export async function listEntitlements(
+  { firestore }: StorageServices,
+  userId: string,
+): Promise<Entitlement[]> {
+  const { docs } = await getEntitlementCollection(firestore)
+    .where("userId", "==", userId)
+    .get();
+  return docs.map((snapshot) => snapshot.data());
+}
