@@ -1,0 +1,82 @@
+import { requireUser } from "@notinha/functions/core/require-user";
+import { runOperation } from "@notinha/functions/dispatch-operation";
+import { runMaintenanceTasks } from "@notinha/functions/run-maintenance";
+
+import type { DevServices } from "../functions/dev-services";
+import { readClockOffset, writeClockOffset } from "../functions/file-clock";
+import { readMailbox } from "../functions/mailbox";
+import { photographSample } from "../samples/photograph-sample";
+import type { ReceiptSample } from "../samples/receipt-samples";
+import type { Scenarios } from "../scenarios/scenario";
+import { scenarios } from "../scenarios/scenarios";
+import { createTestUser } from "./test-users";
+
+const MAX_MAIL_COUNT = 20;
+
+const scenariosByName: Scenarios = scenarios;
+
+/** What the dev panel, the stand-ins and the tests can ask of the dev backend. Inputs and outputs are JSON. */
+const commands = {
+  createTestUser,
+
+  createSignInToken: async (
+    { auth }: DevServices,
+    { email }: { email: string },
+  ) => auth.createCustomToken((await auth.getUserByEmail(email)).uid),
+
+  listMail: ({ dataDirectory }: DevServices, { to }: { to: string | null }) =>
+    readMailbox(dataDirectory)
+      .filter((mail) => to === null || mail.to === to)
+      .slice(0, MAX_MAIL_COUNT),
+
+  getClockOffset: ({ dataDirectory }: DevServices) =>
+    readClockOffset(dataDirectory),
+
+  /** A null `time` returns to the real time. */
+  setClock({ dataDirectory }: DevServices, { time }: { time: number | null }) {
+    writeClockOffset(dataDirectory, time === null ? 0 : time - Date.now());
+  },
+
+  runMaintenance: runMaintenanceTasks,
+
+  /** Returns the photo as a data URI. */
+  async photographSample({ clock }: DevServices, sample: ReceiptSample) {
+    const photo = await photographSample(sample, clock.getTime());
+    return `data:image/jpeg;base64,${photo.toString("base64")}`;
+  },
+
+  listScenarios: () =>
+    Object.entries(scenariosByName).map(([name, { title }]) => ({
+      name,
+      title,
+    })),
+
+  async runScenario(
+    services: DevServices,
+    { name, userId }: { name: string; userId: string },
+  ) {
+    const scenario = scenariosByName[name];
+    if (!scenario) throw new Error(`No scenario is named "${name}"`);
+    return scenario.run(
+      services,
+      await requireUser(services.firestore, userId),
+    );
+  },
+
+  callOperation: (
+    services: DevServices,
+    { userId, ...request }: { userId: string; name: string; input: unknown },
+  ) => runOperation(services, { id: userId, isModerator: false }, request),
+};
+
+export type ControlCommands = typeof commands;
+
+export async function runControlCommand(
+  services: DevServices,
+  name: string,
+  input: unknown,
+): Promise<unknown> {
+  if (!Object.hasOwn(commands, name))
+    throw new Error(`No control command is named "${name}"`);
+  return commands[name as keyof ControlCommands](services, input as never);
+}

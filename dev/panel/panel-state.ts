@@ -1,0 +1,9 @@
+import { atom } from "jotai";
+
+import { devStore } from "../switches";
+
+export const isPanelOpenAtom = atom(false);
+
+export function closePanel(): void {
+  devStore.set(isPanelOpenAtom, false);
+}

@@ -1,0 +1,91 @@
+import type { ChildProcess } from "node:child_process";
+import { mkdir } from "node:fs/promises";
+import { join } from "node:path";
+
+import { context } from "esbuild";
+
+import {
+  getBundleOptions,
+  writeManifest,
+} from "../../functions/scripts/bundle-options";
+import {
+  type CallControl,
+  createControlClient,
+} from "../control/control-client";
+import { getPorts } from "./addresses";
+import { getStackDirectory, startEmulators } from "./emulators";
+import {
+  findFirebaseCli,
+  requireFreePorts,
+  requireJava,
+} from "./prerequisites";
+import { addCleanup, UsageError } from "./processes";
+import { startSmtpServer } from "./smtp-server";
+
+const MAINTENANCE_INTERVAL_MS = 60_000;
+const MAX_HEAP_MEGABYTES = 1536;
+
+export type BackendOptions = {
+  port: number;
+  dataDirectory: string;
+  /** Keeps the data, rebuilds on change and accepts connections from the network. */
+  isInteractive: boolean;
+};
+
+export type Backend = { emulators: ChildProcess; callControl: CallControl };
+
+export async function checkPrerequisites(port: number): Promise<void> {
+  findFirebaseCli();
+  requireJava();
+  await requireFreePorts(Object.values(getPorts(port)));
+}
+
+async function buildFunctions(
+  outputDirectory: string,
+  shouldWatch: boolean,
+): Promise<void> {
+  await writeManifest(outputDirectory, parseInt(process.versions.node));
+  const bundler = await context(
+    getBundleOptions("dev/functions/index.ts", outputDirectory),
+  );
+  addCleanup(() => bundler.dispose().catch(() => undefined));
+  await bundler.rebuild().catch(() => {
+    throw new UsageError("The functions did not build.");
+  });
+  if (shouldWatch) await bundler.watch();
+}
+
+/** Starts the SMTP server and the emulators with the dev functions, and stops them when the command ends. */
+export async function startBackend({
+  port,
+  dataDirectory,
+  isInteractive,
+}: BackendOptions): Promise<Backend> {
+  const standInDirectory = join(dataDirectory, "stand-ins");
+  await mkdir(standInDirectory, { recursive: true });
+  // The emulator passes its environment on to the functions.
+  process.env.NOTINHA_STACK_PORT = String(port);
+  process.env.NOTINHA_DATA_DIRECTORY = standInDirectory;
+
+  await buildFunctions(
+    join(getStackDirectory(port), "functions"),
+    isInteractive,
+  );
+  addCleanup(await startSmtpServer(getPorts(port).smtp, standInDirectory));
+  const emulators = await startEmulators({
+    port,
+    host: isInteractive ? "0.0.0.0" : "127.0.0.1",
+    functionsDirectory: "functions",
+    exportDirectory: isInteractive ? join(dataDirectory, "emulators") : null,
+    maxHeapMegabytes: MAX_HEAP_MEGABYTES,
+  });
+
+  // The emulator does not run scheduled functions.
+  const callControl = createControlClient({ host: "127.0.0.1", port });
+  const timer = setInterval(
+    () => callControl("runMaintenance").catch(console.error),
+    MAINTENANCE_INTERVAL_MS,
+  );
+  addCleanup(() => clearInterval(timer));
+  return { emulators, callControl };
+}

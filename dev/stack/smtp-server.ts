@@ -1,0 +1,30 @@
+import { once } from "node:events";
+
+import { simpleParser } from "mailparser";
+import { SMTPServer } from "smtp-server";
+
+import { appendMail } from "../functions/mailbox";
+
+/** Accepts every message, stores it in the mailbox of `dataDirectory`, and returns the function that stops the server. */
+export async function startSmtpServer(
+  port: number,
+  dataDirectory: string,
+): Promise<() => Promise<void>> {
+  const server = new SMTPServer({
+    authOptional: true,
+    disabledCommands: ["STARTTLS", "AUTH"],
+    disableReverseLookup: true,
+    closeTimeout: 500,
+    onData(stream, { envelope }, callback) {
+      simpleParser(stream)
+        .then(({ subject = "", text = "" }) => {
+          for (const { address } of envelope.rcptTo)
+            appendMail(dataDirectory, { to: address, subject, text });
+        })
+        .then(() => callback(), callback);
+    },
+  });
+  server.on("error", (error) => console.error(`SMTP: ${error.message}`));
+  await once(server.listen(port, "127.0.0.1"), "listening");
+  return () => new Promise((resolve) => server.close(resolve));
+}

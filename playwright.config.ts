@@ -1,0 +1,54 @@
+import { defineConfig } from "@playwright/test";
+
+import { findChromium } from "./dev/stack/prerequisites";
+import { getTestStackAddress } from "./test/support/stack-address";
+
+const { host, port } = getTestStackAddress();
+
+export default defineConfig({
+  reporter: "list",
+  // Tests share the backend's clock.
+  workers: 1,
+  timeout: 120_000,
+  expect: { timeout: 30_000 },
+  use: {
+    baseURL: `http://${host}:${port}`,
+    actionTimeout: 30_000,
+    viewport: { width: 390, height: 844 },
+    timezoneId: "America/Sao_Paulo",
+    screenshot: "only-on-failure",
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [
+        "--disable-background-networking",
+        "--disable-component-update",
+        "--disable-sync",
+        "--no-first-run",
+        "--disable-quic",
+      ],
+    },
+  },
+  projects: [
+    {
+      name: "acceptance",
+      testDir: "test/acceptance",
+      use: { locale: "en-US" },
+    },
+    {
+      name: "screenshots",
+      testDir: "test/screenshots",
+      timeout: 300_000,
+      use: { locale: "pt-BR", deviceScaleFactor: 2 },
+    },
+    {
+      name: "screenshots-narrow",
+      testDir: "test/screenshots",
+      timeout: 300_000,
+      use: {
+        locale: "en-US",
+        deviceScaleFactor: 2,
+        viewport: { width: 320, height: 640 },
+      },
+    },
+  ],
+});

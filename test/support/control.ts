@@ -1,0 +1,39 @@
+import type {
+  OperationInput,
+  OperationName,
+  OperationOutput,
+} from "@notinha/domain/operations";
+
+import { createControlClient } from "@/dev/control/control-client";
+import type { TestUser, TestUserOptions } from "@/dev/control/test-users";
+import type { ScenarioName, ScenarioResult } from "@/dev/scenarios/scenarios";
+
+import { getTestStackAddress } from "./stack-address";
+
+export const callControl = createControlClient(getTestStackAddress());
+
+/** Creates an account with a profile. Tests that create prices stay apart by each choosing a `homeCity`. */
+export function createUser(options: TestUserOptions = {}): Promise<TestUser> {
+  return callControl("createTestUser", options);
+}
+
+export function runScenario<Name extends ScenarioName>(
+  name: Name,
+  user: { id: string },
+): Promise<ScenarioResult<Name>> {
+  return callControl("runScenario", { name, userId: user.id }) as Promise<
+    ScenarioResult<Name>
+  >;
+}
+
+export function callOperation<Name extends OperationName>(
+  user: { id: string },
+  name: Name,
+  input: OperationInput<Name>,
+): Promise<OperationOutput<Name>> {
+  return callControl("callOperation", {
+    userId: user.id,
+    name,
+    input,
+  }) as Promise<OperationOutput<Name>>;
+}
