@@ -1,6 +1,34 @@
+import { createElement, useImperativeHandle } from "react";
+import { Pressable, View } from "react-native";
+
 import type { CoreServices } from "@/services/core/types";
-import type { MapServices } from "@/services/map/types";
+import type {
+  MapMarkerProps,
+  MapServices,
+  MapViewProps,
+} from "@/services/map/types";
+
+/** A test moves it with `fireEvent(screen.getByTestId("map"), "regionChange", region)`. */
+function MapView({ ref, onRegionChange, children }: MapViewProps) {
+  useImperativeHandle(ref, () => ({
+    moveTo: (region) => onRegionChange?.(region),
+  }));
+  return createElement(View, { testID: "map" }, children);
+}
+
+function MapMarker({ accessibilityLabel, onPress, children }: MapMarkerProps) {
+  return createElement(
+    Pressable,
+    { testID: "map-marker", role: "button", accessibilityLabel, onPress },
+    children,
+  );
+}
 
 export function createTestMapServices(_core: CoreServices): MapServices {
-  return {};
+  return {
+    MapView,
+    MapMarker,
+    mapboxLogoUrl: null,
+    openDirections: jest.fn(async () => {}),
+  };
 }

@@ -1,0 +1,28 @@
+import {
+  type Coordinates,
+  coordinatesSchema,
+} from "@notinha/domain/geography/area";
+import { z } from "zod";
+
+const KM_PER_LATITUDE_DEGREE = 111.32;
+
+/** A centre, and the degrees from one edge to the other. */
+export const mapRegionSchema = coordinatesSchema.extend({
+  latDelta: z.number().positive(),
+  lngDelta: z.number().positive(),
+});
+export type MapRegion = z.infer<typeof mapRegionSchema>;
+
+/** Returns the smallest region that contains the circle. */
+export function createRegion(
+  { lat, lng }: Coordinates,
+  radiusKm: number,
+): MapRegion {
+  const latDelta = (2 * radiusKm) / KM_PER_LATITUDE_DEGREE;
+  return {
+    lat,
+    lng,
+    latDelta,
+    lngDelta: latDelta / Math.cos((lat * Math.PI) / 180),
+  };
+}

@@ -1,0 +1,159 @@
+import type { Coordinates } from "@notinha/domain/geography/area";
+import {
+  type ReactNode,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from "react";
+import { Platform, StyleSheet, View } from "react-native";
+import NativeMap, {
+  Circle,
+  type LatLng,
+  Marker,
+  type Region,
+  UrlTile,
+} from "react-native-maps";
+import { useReducedMotion } from "react-native-reanimated";
+
+import type { MapRegion } from "@/libs/map/region";
+import { DURATIONS_MS } from "@/libs/theme/tokens";
+
+import { type MapboxSettings, TILE_SIZE } from "./mapbox-settings";
+import { getTileCacheUri } from "./tile-cache";
+import type { MapMarkerProps, MapViewProps } from "./types";
+
+/** After this long a cached tile is requested again; without a connection it is still shown. */
+const TILE_REFRESH_SECONDS = 7 * 24 * 60 * 60;
+/** Android copies a marker's view to a bitmap on every frame while it tracks changes. */
+const MARKER_TRACKING_MS = 500;
+
+function convertToLatLng({ lat, lng }: Coordinates): LatLng {
+  return { latitude: lat, longitude: lng };
+}
+
+function convertToNativeRegion(region: MapRegion): Region {
+  return {
+    ...convertToLatLng(region),
+    latitudeDelta: region.latDelta,
+    longitudeDelta: region.lngDelta,
+  };
+}
+
+export function NativeMapView({
+  ref,
+  mapbox,
+  initialRegion,
+  colorScheme,
+  circle,
+  insets,
+  onRegionChange,
+  children,
+}: MapViewProps & { mapbox: MapboxSettings | null }): ReactNode {
+  const mapRef = useRef<NativeMap>(null);
+  const [isReady, setIsReady] = useState(false);
+  const durationMs = useReducedMotion() ? 1 : DURATIONS_MS.medium;
+  useImperativeHandle(
+    ref,
+    () => ({
+      moveTo: (region) =>
+        mapRef.current?.animateToRegion(
+          convertToNativeRegion(region),
+          durationMs,
+        ),
+    }),
+    [durationMs],
+  );
+
+  return (
+    <NativeMap
+      ref={mapRef}
+      style={StyleSheet.absoluteFill}
+      initialRegion={convertToNativeRegion(initialRegion)}
+      mapType={mapbox && Platform.OS === "android" ? "none" : "standard"}
+      userInterfaceStyle={colorScheme}
+      // Google Maps rejects padding before it has loaded.
+      mapPadding={
+        isReady && insets ? { ...insets, left: 0, right: 0 } : undefined
+      }
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      showsPointsOfInterests={false}
+      onMapReady={() => setIsReady(true)}
+      onRegionChangeComplete={({
+        latitude,
+        longitude,
+        latitudeDelta,
+        longitudeDelta,
+      }) =>
+        onRegionChange?.({
+          lat: latitude,
+          lng: longitude,
+          latDelta: latitudeDelta,
+          lngDelta: longitudeDelta,
+        })
+      }
+    >
+      {mapbox && (
+        <UrlTile
+          key={colorScheme}
+          urlTemplate={mapbox.tileUrlTemplates[colorScheme]}
+          tileSize={TILE_SIZE}
+          tileCachePath={getTileCacheUri(colorScheme)}
+          tileCacheMaxAge={TILE_REFRESH_SECONDS}
+          shouldReplaceMapContent
+          zIndex={-1}
+        />
+      )}
+      {circle && (
+        <Circle
+          center={convertToLatLng(circle.center)}
+          radius={circle.radiusKm * 1000}
+          strokeColor={circle.strokeColor}
+          fillColor={circle.fillColor}
+        />
+      )}
+      {children}
+    </NativeMap>
+  );
+}
+
+export function NativeMapMarker({
+  coordinates,
+  anchor,
+  accessibilityLabel,
+  zIndex,
+  onPress,
+  children,
+}: MapMarkerProps): ReactNode {
+  const [height, setHeight] = useState(0);
+  const [isTracking, setIsTracking] = useState(true);
+  useEffect(() => {
+    const timeout = setTimeout(() => setIsTracking(false), MARKER_TRACKING_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+  const isCentered = anchor === "center";
+
+  return (
+    <Marker
+      coordinate={convertToLatLng(coordinates)}
+      // Google Maps reads `anchor`, and Apple Maps reads `centerOffset`.
+      anchor={{ x: 0.5, y: isCentered ? 0.5 : 1 }}
+      centerOffset={{ x: 0, y: isCentered ? 0 : -height / 2 }}
+      tracksViewChanges={isTracking}
+      zIndex={zIndex}
+      accessibilityLabel={accessibilityLabel}
+      accessibilityRole={onPress ? "button" : "image"}
+      onPress={onPress}
+    >
+      <View
+        collapsable={false}
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      >
+        {children}
+      </View>
+    </Marker>
+  );
+}
