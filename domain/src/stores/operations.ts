@@ -1,5 +1,35 @@
+import { z } from "zod";
+
+import { areaSchema } from "../geography/area";
 import type { OperationContracts } from "../operation";
+import { idSchema } from "../primitives";
+import { storeAddressSchema, storeNameSchema, storeSummarySchema } from "./store";
 
 export const STORE_ERROR_CODES = [] as const;
 
-export const storeOperations = {} satisfies OperationContracts;
+export const MAX_NEARBY_STORE_COUNT = 3000;
+export const MAX_STORE_RESULT_COUNT = 30;
+export const MAX_STORE_QUERY_LENGTH = 80;
+
+const storeListSchema = z.object({ stores: z.array(storeSummarySchema) });
+
+export const storeOperations = {
+  /** Nearest first. */
+  listNearbyStores: { access: "user", input: areaSchema, output: storeListSchema },
+  /** Searches names and addresses within the largest radius of `area`. An empty query returns the nearest stores. */
+  searchStores: {
+    access: "user",
+    input: z.object({ query: z.string().max(MAX_STORE_QUERY_LENGTH), area: areaSchema }),
+    output: storeListSchema,
+  },
+  /** Returns where the pin of a new store starts. */
+  geocodeStore: {
+    access: "user",
+    input: z.object({
+      name: storeNameSchema.nullable(),
+      address: storeAddressSchema,
+      cityId: idSchema,
+    }),
+    output: storeSummarySchema.pick({ lat: true, lng: true, locationPrecision: true }),
+  },
+} satisfies OperationContracts;

@@ -1,0 +1,68 @@
+import { maxBy, minBy, once } from "es-toolkit";
+
+import { type IndexedCity, listIndexedCities } from "../cities/cities";
+import type { City } from "../geography/area";
+import { getDistanceMeters } from "../geography/distance";
+import { getEditSimilarity } from "../search/word-similarity";
+import { normalizeText } from "../text";
+
+const MAX_CITY_WORD_COUNT = 6;
+const MIN_MISREAD_CITY_SIMILARITY = 0.8;
+const MAX_NEIGHBORING_CITY_METERS = 100_000;
+
+/** The city that ends an address, and the text before it. */
+export type CitySplit = { city: City; remainder: string };
+
+type Ending = { name: string; remainder: string };
+
+const getStateCodes = once(() => new Set(listIndexedCities().map(({ city }) => city.stateCode)));
+
+/** Returns the last word of `text`, the last two words and so on, longest first. */
+function listEndings(text: string): Ending[] {
+  return [...text.matchAll(/[\p{L}\d]+/gu)].slice(-MAX_CITY_WORD_COUNT).map(({ index }) => ({
+    name: normalizeText(text.slice(index)),
+    remainder: text.slice(0, index),
+  }));
+}
+
+function findCityInState(text: string, stateCode: string): CitySplit | null {
+  const stateCities = listIndexedCities().filter(({ city }) => city.stateCode === stateCode);
+  const candidates = listEndings(text).flatMap(({ name, remainder }) =>
+    stateCities.map(({ city, normalizedName }) => ({
+      city,
+      remainder,
+      similarity: getEditSimilarity(name, normalizedName),
+    })),
+  );
+  const best = maxBy(candidates, ({ similarity }) => similarity);
+  return best && best.similarity >= MIN_MISREAD_CITY_SIMILARITY ? best : null;
+}
+
+/**
+ * Many streets and neighbourhoods share a city's name. Without a state, the name counts only after the house number,
+ * and then only when the city is nearby or a neighbourhood precedes it.
+ */
+function findCityWithoutState(text: string, nearbyCity: City | null): CitySplit | null {
+  const getDistance = ({ city }: IndexedCity) => (nearbyCity ? getDistanceMeters(city, nearbyCity) : Infinity);
+  for (const { name, remainder } of listEndings(text)) {
+    const namesakes = listIndexedCities().filter(({ normalizedName }) => normalizedName === name);
+    const nearest = minBy(namesakes, getDistance);
+    if (!nearest || !/\d|\bs\/?n\b/i.test(remainder)) continue;
+    const followsNeighborhood = /\d.*\p{L}{3}\s*[,-]\s*$/u.test(remainder);
+    if (getDistance(nearest) <= MAX_NEIGHBORING_CITY_METERS || (followsNeighborhood && namesakes.length === 1) || !nearbyCity)
+      return { city: nearest.city, remainder };
+  }
+  return null;
+}
+
+/** Finds the city in a printed address. `nearbyCity` decides between cities of the same name. */
+export function splitCity(address: string, nearbyCity: City | null): CitySplit | null {
+  const stateMatches = [...address.matchAll(/(?<![\p{L}\d])[a-z]{2}(?![\p{L}\d])/giu)].filter(([code]) =>
+    getStateCodes().has(code.toUpperCase()),
+  );
+  for (const match of stateMatches.reverse()) {
+    const split = findCityInState(address.slice(0, match.index), match[0].toUpperCase());
+    if (split) return split;
+  }
+  return findCityWithoutState(address, nearbyCity);
+}

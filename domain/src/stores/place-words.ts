@@ -1,0 +1,26 @@
+import { deburr, upperFirst } from "es-toolkit";
+
+import { formatTitleWord, indexSpellings } from "../spelling";
+
+const PLACE_SPELLINGS = indexSpellings(`
+  São João José Antônio Getúlio Sebastião Inácio Júlio Lúcia Luís Mário Fábio Flávio Cândido Cícero Cláudio
+  Otávio Rogério Sérgio Vitória Glória Fátima Amélia Cecília Bárbara Mônica Ângelo Álvaro Álvares André Tomé
+  Araújo Gonçalves Magalhães Guimarães Corrêa Lourenço Mendonça França Graça Graças Esperança Aliança Praça
+  Brasília América Américas Amazônia Pará Paraná Amapá Ceará Goiás Piauí Paraíba Maringá Cuiabá Belém Nazaré
+  Itália República Indústria Indústrias Município Pátria Água Águas Três Ipê Iguaçu Tatuapé Butantã Maracanã
+  Jacarepaguá Méier Niterói Icaraí Jundiaí Itajaí Guará Tamandaré Nóbrega Bonifácio Epitácio Rebouças Chácara
+  Condomínio Núcleo Paraíso Saúde Área Comércio Farmácia Açougue Açúcar Pão Pães Café Família Irmãos Irmã
+  Econômico Preço Ótimo Único Líder Fácil Hortifrúti Assaí Atacadão Zé Pérola Gêneros Alimentícios
+`);
+
+export function formatPlaceName(text: string): string {
+  return upperFirst(text.replace(/[\p{L}\d]+/gu, (word) => formatTitleWord(word, PLACE_SPELLINGS)));
+}
+
+/** Replaces each word that `expansions` lists, with its full stop. */
+export function expandAbbreviations(text: string, expansions: Map<string, string>): string {
+  return text.replace(/([\p{L}\d]+)\.?/gu, (match, word: string) => {
+    const expansion = expansions.get(deburr(word).toLowerCase());
+    return expansion ? `${expansion} ` : match;
+  });
+}
