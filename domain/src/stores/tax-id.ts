@@ -1,6 +1,4 @@
-import { isValidCnpj } from "@brazilian-utils/brazilian-utils";
-
-const CHAIN_ID_LENGTH = 8;
+import { getCnpjRoot, isValidCnpj } from "../fiscal/cnpj";
 
 /** Two branches differ in a branch digit and, as a rule, in both check digits. */
 const MAX_MISREAD_CHARACTER_COUNT = 2;
@@ -8,12 +6,13 @@ const MAX_MISREAD_CHARACTER_COUNT = 2;
 /** Returns the 14 characters of a CNPJ whose check digits are right, or null. */
 export function parseTaxId(text: string | null): string | null {
   const taxId = text?.toUpperCase().replace(/[^0-9A-Z]/g, "");
-  return taxId && isValidCnpj(taxId, { version: 2 }) ? taxId : null;
+  return taxId && isValidCnpj(taxId) ? taxId : null;
 }
 
 /** Returns the CNPJ root, which all branches of a company share. */
 export function getChainId(text: string | null): string | null {
-  return parseTaxId(text)?.slice(0, CHAIN_ID_LENGTH) ?? null;
+  const taxId = parseTaxId(text);
+  return taxId && getCnpjRoot(taxId);
 }
 
 /** False when one tax id is unknown, or may be a misreading of the other that passed the check digits. */

@@ -1,0 +1,83 @@
+import { round } from "es-toolkit";
+
+import type { PackSize } from "./product";
+import { formatPackSize } from "./unit-price";
+
+/** A size as printed: `packCount` items of `item` each. */
+export type PrintedSize = { item: PackSize; packCount: number };
+
+const AMOUNT = String.raw`(\d+(?:[.,]\d+)?)`;
+const MEASURE_UNIT = String.raw`(kgs?|k|quilos?|gramas?|grs?|gms?|g|mls?|litros?|lts?|l)(?![\p{L}\d])`;
+const COUNT_UNIT = String.raw`(?:unidades?|unids?|und?s?|u|rolos|rls?|ovos|saches|sachês)(?![\p{L}\d])`;
+
+const MULTIPACK_PATTERN = new RegExp(String.raw`(?<![\d.,])(\d{1,3})\s*[x×]\s*${AMOUNT}\s*${MEASURE_UNIT}`, "iu");
+const MEASURE_PATTERN = new RegExp(String.raw`(?<![\d.,]\d|\d[.,]|\d)${AMOUNT}\s*${MEASURE_UNIT}`, "giu");
+const COUNT_PATTERN = new RegExp(
+  String.raw`(?:\b(?:c\s?/|com\s)\s*(\d{1,3})(?:\s*${COUNT_UNIT}|(?![\p{L}\d.,%]))|(?<![\d.,])(\d{1,3})\s*${COUNT_UNIT}|\b(d[uú]zia|dz)\b)`,
+  "iu",
+);
+
+/** Repairs "5OOG" and "IKG", and the comma that some printers drop from "1,5L". "T 1 5KG" is five kilograms. */
+function repairAmounts(text: string): string {
+  return text
+    .replace(/\b\d[\dO]*O[\dO]*(?=\s?(kg|gr?|ml)\b)/gi, (amount) => amount.replace(/o/gi, "0"))
+    .replace(/\b[Il](?=KG\b)/g, "1")
+    .replace(/(?<=\d)(M[I1]|[NH]L)\b/g, "ML")
+    .replace(/(?<!\b(?:t|tp|tipo)\s?)\b([1-3]) (\d(?=lt?\b)|[346-9](?=kg\b))/gi, "$1,$2");
+}
+
+function parseMeasure(amountText: string, unitText: string): PackSize | null {
+  const isLarge = /^[kql]/i.test(unitText);
+  const hasThousandsPoint = !isLarge && /^[1-9]\.\d{3}$/.test(amountText);
+  const amount = Number(hasThousandsPoint ? amountText.replace(".", "") : amountText.replace(",", "."));
+  // No can or bottle holds this many litres: in "350 LT", LT is the can and 350 its millilitres.
+  const isCan = /^lt/i.test(unitText) && amount >= 200;
+  const baseAmount = round(isLarge && !isCan ? amount * 1000 : amount, 1);
+  if (baseAmount <= 0 || baseAmount > 1_000_000) return null;
+  return { amount: baseAmount, unit: /^[lm]/i.test(unitText) ? "ml" : "g" };
+}
+
+function removeMatch(text: string, match: RegExpExecArray): string {
+  return `${text.slice(0, match.index)} ${text.slice(match.index + match[0].length)}`;
+}
+
+type SizeSplit = { size: PrintedSize | null; remainder: string };
+
+function splitMultipack(text: string): SizeSplit | null {
+  const match = MULTIPACK_PATTERN.exec(text);
+  const item = match && parseMeasure(match[2] ?? "", match[3] ?? "");
+  if (!match || !item) return null;
+  return { size: { item, packCount: Number(match[1]) || 1 }, remainder: removeMatch(text, match) };
+}
+
+function splitMeasure(text: string): SizeSplit {
+  const match = [...text.matchAll(MEASURE_PATTERN)].at(-1);
+  const item = match && parseMeasure(match[1] ?? "", match[2] ?? "");
+  if (!match || !item) return { size: null, remainder: text };
+  return { size: { item, packCount: 1 }, remainder: removeMatch(text, match) };
+}
+
+/**
+ * Takes the size out of a description. A count multiplies a volume ("350ML C/12") but not a weight,
+ * which is the whole pack's ("PAO 200G C/4").
+ */
+export function splitPrintedSize(description: string): SizeSplit {
+  const text = repairAmounts(description);
+  const { size, remainder } = splitMultipack(text) ?? splitMeasure(text);
+  const match = COUNT_PATTERN.exec(remainder);
+  const count = match?.[3] ? 12 : Number(match?.[1] ?? match?.[2]);
+  if (!match || !count) return { size, remainder };
+  const remainderWithoutCount = removeMatch(remainder, match);
+  if (!size) return { size: { item: { amount: count, unit: "un" }, packCount: 1 }, remainder: remainderWithoutCount };
+  if (size.packCount > 1 || count === 1) return { size, remainder: remainderWithoutCount };
+  if (size.item.unit === "ml") return { size: { ...size, packCount: count }, remainder: remainderWithoutCount };
+  return { size, remainder };
+}
+
+export function getTotalSize({ item, packCount }: PrintedSize): PackSize {
+  return { amount: round(item.amount * packCount, 1), unit: item.unit };
+}
+
+export function formatPrintedSize({ item, packCount }: PrintedSize): string {
+  return packCount > 1 ? `${packCount} × ${formatPackSize(item)}` : formatPackSize(item);
+}

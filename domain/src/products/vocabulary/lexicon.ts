@@ -1,0 +1,116 @@
+import { STOP_WORDS } from "../../search/filter-by-query";
+import { singularizeWord } from "../../search/word-similarity";
+import { normalizeText } from "../../text";
+import type { ProductCategory } from "../product";
+import { ABBREVIATIONS } from "./abbreviations";
+import { BRANDS_BY_KIND, OTHER_BRANDS } from "./brands";
+import { CONTAINER_WORDS, OPTIONAL_WORDS, VARIANT_GROUPS, type VariantGroup } from "./descriptors";
+import { KIND_NAMES } from "./kinds";
+
+/** What a word contributes to a product's identity. An unknown word is most often a brand or a product line. */
+export type WordRole = "kind" | "brand" | "variant" | "container" | "optional" | "connector" | "number" | "unknown";
+
+export type Kind = { label: string; category: ProductCategory };
+
+/** One of the names of a kind. */
+export type KindName = { kind: Kind; terms: string[] };
+
+/** A word, or several that are read as one. */
+export type Phrase = {
+  label: string;
+  /** The first spelling with this meaning, in the masculine. */
+  meaning: string;
+  role: WordRole;
+  group?: VariantGroup;
+  hasFeminineForm?: boolean;
+  impliedKind?: Kind;
+};
+
+/** Returns the singular, unaccented words of `text` that carry meaning. */
+export function getTerms(text: string): string[] {
+  return normalizeText(text.replaceAll("'", ""))
+    .split(" ")
+    .filter((word) => word !== "" && !STOP_WORDS.has(word))
+    .map(singularizeWord);
+}
+
+export function getPhraseKey(text: string): string {
+  return normalizeText(text).replaceAll(" ", "");
+}
+
+export function toFeminine(adjective: string): string {
+  return adjective.replace(/o$/, "a");
+}
+
+function splitEntries(text: string): string[] {
+  return text.split(",").map((entry) => entry.trim());
+}
+
+export const KINDS: KindName[] = Object.entries(KIND_NAMES).flatMap(([category, text]) =>
+  splitEntries(text).flatMap((entry) => {
+    const names = entry.split("|");
+    const kind = { label: names[0] ?? entry, category: category as ProductCategory };
+    return names.map((name) => ({ kind, terms: getTerms(name) }));
+  }),
+);
+
+function requireKind(label: string): Kind {
+  const name = KINDS.find(({ kind }) => kind.label === label);
+  if (!name) throw new Error(`KIND_NAMES has no kind "${label}"`);
+  return name.kind;
+}
+
+type PhraseEntry = { phrase: Phrase; spellings: string[]; abbreviations: string[] };
+
+function parsePhrases(text: string, fields: Pick<Phrase, "role" | "group" | "impliedKind">): PhraseEntry[] {
+  return splitEntries(text).flatMap((entry) => {
+    const meaning = entry.replace(/(\/a|[=|]).*/, "");
+    return entry.split("=").map((synonym) => {
+      const [spelling = "", ...abbreviations] = synonym.split("|");
+      const label = spelling.replace("/a", "");
+      const hasFeminineForm = label !== spelling;
+      return {
+        phrase: { ...fields, label, meaning, hasFeminineForm },
+        spellings: hasFeminineForm ? [label, toFeminine(label)] : [label],
+        abbreviations,
+      };
+    });
+  });
+}
+
+const PHRASE_ENTRIES = [
+  ...parsePhrases(OPTIONAL_WORDS, { role: "optional" }),
+  ...parsePhrases(CONTAINER_WORDS, { role: "container" }),
+  ...Object.entries(VARIANT_GROUPS).flatMap(([group, text]) =>
+    parsePhrases(text, { role: "variant", group: group as VariantGroup }),
+  ),
+  ...parsePhrases(OTHER_BRANDS, { role: "brand" }),
+  ...Object.entries(BRANDS_BY_KIND).flatMap(([label, text]) =>
+    parsePhrases(text, { role: "brand", impliedKind: requireKind(label) }),
+  ),
+];
+
+/** Phrases by their letters without spaces, so that "RED BULL" and "REDBULL" are one. */
+export const PHRASES_BY_SPELLING = new Map(
+  PHRASE_ENTRIES.flatMap(({ phrase, spellings }) => spellings.map((spelling) => [getPhraseKey(spelling), phrase] as const)),
+);
+
+/** Phrases by their abbreviations, whose spaces count: "s g" is "Sem Gás", and "sg" is nothing. */
+export const PHRASES_BY_ABBREVIATION = new Map(
+  PHRASE_ENTRIES.flatMap(({ phrase, abbreviations }) => abbreviations.map((abbreviation) => [abbreviation, phrase] as const)),
+);
+
+/** The words of kinds that an abbreviation can stand for, likeliest first. */
+export const KIND_WORD_READINGS = new Map(
+  ABBREVIATIONS.trim()
+    .split(/\s+/)
+    .map((entry) => {
+      const [abbreviation = "", readings = ""] = entry.split("=");
+      return [abbreviation, readings.split("/")];
+    }),
+);
+
+/** The accented spelling of each word in a kind's label. */
+export const KIND_WORD_SPELLINGS = new Map(
+  KINDS.flatMap(({ kind }) => kind.label.split(/[ -]/)).map((word) => [normalizeText(word), word]),
+);

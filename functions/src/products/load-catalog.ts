@@ -1,0 +1,79 @@
+import { CatalogIndex, type CatalogProduct } from "@notinha/domain/products/catalog-index";
+import { isEqual } from "es-toolkit";
+import { type Firestore, type QuerySnapshot, Timestamp } from "firebase-admin/firestore";
+
+import type { FunctionServices } from "../core/services";
+import { type CatalogSnapshot, getSnapshotTime, readCatalogSnapshot, writeCatalogSnapshot } from "./catalog-snapshot";
+import { getProductCollection } from "./collections";
+
+const CHANGE_PAGE_SIZE = 2000;
+
+/** `updatedAt` is taken shortly before its commit is visible, so each query repeats this much of the previous one. */
+export const COMMIT_DELAY_MS = 10_000;
+
+/** A cold start reads at most about this many products on top of the snapshot's pages. */
+const SNAPSHOT_CHANGE_COUNT = 100;
+
+type Catalog = { index: CatalogIndex; syncedAt: number };
+
+const catalogsByDatabase = new WeakMap<Firestore, Promise<Catalog>>();
+
+function queryChanges(firestore: Firestore, syncedAt: number) {
+  return getProductCollection(firestore).where("updatedAt", ">=", Timestamp.fromMillis(syncedAt)).orderBy("updatedAt");
+}
+
+async function readChanges(firestore: Firestore, syncedAt: number): Promise<CatalogSnapshot> {
+  const query = queryChanges(firestore, syncedAt).limit(CHANGE_PAGE_SIZE);
+  const products: CatalogProduct[] = [];
+  let page: QuerySnapshot<CatalogProduct> = await query.get();
+  const readTime = page.readTime.toMillis();
+  for (;;) {
+    products.push(...page.docs.map((snapshot) => snapshot.data()));
+    if (page.size < CHANGE_PAGE_SIZE) return { products, syncedAt: Math.max(syncedAt, readTime - COMMIT_DELAY_MS) };
+    page = await query.startAfter(page.docs.at(-1)).get();
+  }
+}
+
+async function openCatalog(firestore: Firestore): Promise<Catalog> {
+  try {
+    const { products, syncedAt } = await readCatalogSnapshot(firestore);
+    return { index: new CatalogIndex(products), syncedAt };
+  } catch (error) {
+    catalogsByDatabase.delete(firestore);
+    throw error;
+  }
+}
+
+async function syncCatalog(firestore: Firestore): Promise<Catalog> {
+  const pendingCatalog = catalogsByDatabase.get(firestore) ?? openCatalog(firestore);
+  catalogsByDatabase.set(firestore, pendingCatalog);
+  const catalog = await pendingCatalog;
+  const changes = await readChanges(firestore, catalog.syncedAt);
+  // A concurrent call may already have applied a later read.
+  if (changes.syncedAt < catalog.syncedAt) return catalog;
+  for (const product of changes.products)
+    if (!isEqual(catalog.index.getStoredProduct(product.id), product)) catalog.index.setProduct(product);
+  catalog.syncedAt = changes.syncedAt;
+  return catalog;
+}
+
+/** Returns this instance's index, with every product that was published before the call. */
+export async function loadCatalogIndex({ firestore }: FunctionServices): Promise<CatalogIndex> {
+  return (await syncCatalog(firestore)).index;
+}
+
+/** A maintenance task that keeps cold starts cheap. */
+export async function refreshCatalogSnapshot({ firestore }: FunctionServices): Promise<void> {
+  const changes = await queryChanges(firestore, await getSnapshotTime(firestore)).limit(SNAPSHOT_CHANGE_COUNT).count().get();
+  if (changes.data().count < SNAPSHOT_CHANGE_COUNT) return;
+  const { index, syncedAt } = await syncCatalog(firestore);
+  await writeCatalogSnapshot(firestore, { products: index.listProducts(), syncedAt });
+}
+
+/** Writes a snapshot from the product documents alone, and returns their number. */
+export async function rebuildSearchIndex({ firestore }: FunctionServices): Promise<number> {
+  const snapshot = await readChanges(firestore, 0);
+  await writeCatalogSnapshot(firestore, snapshot);
+  catalogsByDatabase.delete(firestore);
+  return snapshot.products.length;
+}
