@@ -39,7 +39,13 @@ function createCityRows({ code, name }: { code: string; name: string }) {
       meanBy(seatPlaces, (place) => Number(place[axis])),
       COORDINATE_DECIMAL_COUNT,
     );
-  const row: CityRow = [ibgeCode, name, state.code, getMean("lat"), getMean("lng")];
+  const row: CityRow = [
+    ibgeCode,
+    name,
+    state.code,
+    getMean("lat"),
+    getMean("lng"),
+  ];
   return [row];
 }
 

@@ -1,6 +1,18 @@
 import { capitalize, deburr } from "es-toolkit";
 
-const LOWER_CASE_WORDS = new Set(["de", "da", "do", "das", "dos", "e", "em", "ao", "com", "sem", "para"]);
+const LOWER_CASE_WORDS = new Set([
+  "de",
+  "da",
+  "do",
+  "das",
+  "dos",
+  "e",
+  "em",
+  "ao",
+  "com",
+  "sem",
+  "para",
+]);
 
 /** Endings that always carry an accent in Portuguese. */
 const ACCENTED_ENDINGS: [RegExp, string][] = [
@@ -26,12 +38,17 @@ export function indexSpellings(text: string): Map<string, string> {
 }
 
 /** Writes a word of an upper-case printout as it stands in a title. */
-export function formatTitleWord(word: string, spellings: Map<string, string>): string {
+export function formatTitleWord(
+  word: string,
+  spellings: Map<string, string>,
+): string {
   const lowerCaseWord = word.toLowerCase();
   if (LOWER_CASE_WORDS.has(lowerCaseWord)) return lowerCaseWord;
   const spelling = spellings.get(deburr(lowerCaseWord));
   if (spelling) return spelling;
-  const isInitialism = !/[aeiouy]/.test(deburr(lowerCaseWord)) || /^[ivx]{2,4}$/.test(lowerCaseWord);
+  const isInitialism =
+    !/[aeiouy]/.test(deburr(lowerCaseWord)) ||
+    /^[ivx]{2,4}$/.test(lowerCaseWord);
   if (isInitialism || /\d/.test(word)) return word.toUpperCase();
   const rule = ACCENTED_ENDINGS.find(([ending]) => ending.test(lowerCaseWord));
   return capitalize(rule ? lowerCaseWord.replace(...rule) : lowerCaseWord);

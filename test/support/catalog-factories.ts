@@ -11,13 +11,25 @@ import { prepareStoreSave } from "@notinha/functions/stores/save-store";
 import { TEST_CITY } from "./backend";
 
 /** The brand, category, size and kind follow `canonicalName` unless they are given. */
-export function buildProduct(overrides: Partial<ProductSummary> = {}): ProductSummary {
+export function buildProduct(
+  overrides: Partial<ProductSummary> = {},
+): ProductSummary {
   const { canonicalName = "Arroz Branco Camil 5 kg", unit = "un" } = overrides;
-  return { id: randomUUID(), canonicalName, unit, barcode: null, imageUrl: null, ...describeProduct(canonicalName, unit), ...overrides };
+  return {
+    id: randomUUID(),
+    canonicalName,
+    unit,
+    barcode: null,
+    imageUrl: null,
+    ...describeProduct(canonicalName, unit),
+    ...overrides,
+  };
 }
 
 /** A store with an exact location at the centre of TEST_CITY. */
-export function buildStore(overrides: Partial<StoreSummary> = {}): StoreSummary {
+export function buildStore(
+  overrides: Partial<StoreSummary> = {},
+): StoreSummary {
   return {
     id: randomUUID(),
     name: "Mercado Bom Dia",
@@ -30,7 +42,10 @@ export function buildStore(overrides: Partial<StoreSummary> = {}): StoreSummary 
   };
 }
 
-export async function addProduct({ firestore }: FunctionServices, overrides: Partial<ProductSummary> = {}): Promise<ProductSummary> {
+export async function addProduct(
+  { firestore }: FunctionServices,
+  overrides: Partial<ProductSummary> = {},
+): Promise<ProductSummary> {
   const product = buildProduct(overrides);
   const batch = firestore.batch();
   writeProduct(firestore, batch, { ...product, mergedIntoId: null });
@@ -39,7 +54,10 @@ export async function addProduct({ firestore }: FunctionServices, overrides: Par
 }
 
 /** Stores of one cell contend for its document, so add them one after another. */
-export function addStore(services: FunctionServices, overrides: Partial<Store> = {}): Promise<StoreSummary> {
+export function addStore(
+  services: FunctionServices,
+  overrides: Partial<Store> = {},
+): Promise<StoreSummary> {
   const store: Store = {
     ...buildStore(),
     taxId: null,

@@ -4,7 +4,13 @@ import type { City, Coordinates } from "../geography/area";
 import { normalizeText } from "../text";
 import cityRows from "./cities.generated.json";
 
-export type CityRow = [id: string, name: string, stateCode: string, lat: number, lng: number];
+export type CityRow = [
+  id: string,
+  name: string,
+  stateCode: string,
+  lat: number,
+  lng: number,
+];
 
 export type IndexedCity = { city: City; normalizedName: string };
 
@@ -34,7 +40,10 @@ export function getCity(id: string): City | null {
   return getCitiesById().get(id) ?? null;
 }
 
-function matchesWords({ city, normalizedName }: IndexedCity, queryWords: string[]): boolean {
+function matchesWords(
+  { city, normalizedName }: IndexedCity,
+  queryWords: string[],
+): boolean {
   const text = ` ${normalizedName} ${city.stateCode.toLowerCase()}`;
   return queryWords.every((word) => text.includes(` ${word}`));
 }
@@ -49,7 +58,9 @@ export function searchCities(query: string): City[] {
   const normalizedQuery = normalizeText(query);
   if (!normalizedQuery) return CAPITAL_IDS.flatMap((id) => getCity(id) ?? []);
   const queryWords = normalizedQuery.split(" ");
-  const matches = listIndexedCities().filter((entry) => matchesWords(entry, queryWords));
+  const matches = listIndexedCities().filter((entry) =>
+    matchesWords(entry, queryWords),
+  );
   return sortBy(matches, [
     ({ normalizedName }) => Number(!normalizedName.startsWith(normalizedQuery)),
     ({ city }) => getCapitalRank(city),

@@ -33,11 +33,17 @@ export class CatalogIndex {
     if (product.barcode) this.idsByBarcode.set(product.barcode, product.id);
 
     const { canonicalName, brand, kind, mergedIntoId } = product;
-    const terms = new Set(mergedIntoId ? [] : getQueryWords(`${canonicalName} ${brand ?? ""} ${kind ?? ""}`));
+    const terms = new Set(
+      mergedIntoId
+        ? []
+        : getQueryWords(`${canonicalName} ${brand ?? ""} ${kind ?? ""}`),
+    );
     this.termCounts.push(terms.size);
-    if (kind && !mergedIntoId) appendValue(this.positionsByKind, kind, position);
+    if (kind && !mergedIntoId)
+      appendValue(this.positionsByKind, kind, position);
     for (const term of terms) {
-      if (!this.positionsByTerm.has(term)) appendValue(this.termsByInitial, term.charAt(0), term);
+      if (!this.positionsByTerm.has(term))
+        appendValue(this.termsByInitial, term.charAt(0), term);
       appendValue(this.positionsByTerm, term, position);
     }
   }
@@ -59,7 +65,9 @@ export class CatalogIndex {
   /** Follows merges. */
   getProduct(id: string): CatalogProduct | null {
     const product = this.getStoredProduct(id);
-    return product?.mergedIntoId ? this.getProduct(product.mergedIntoId) : product;
+    return product?.mergedIntoId
+      ? this.getProduct(product.mergedIntoId)
+      : product;
   }
 
   getProductByBarcode(barcode: string): CatalogProduct | null {
@@ -76,7 +84,9 @@ export class CatalogIndex {
   }
 
   listProductsOfKind(kind: string): CatalogProduct[] {
-    return (this.positionsByKind.get(kind) ?? []).flatMap((position) => this.getProductAt(position) ?? []);
+    return (this.positionsByKind.get(kind) ?? []).flatMap(
+      (position) => this.getProductAt(position) ?? [],
+    );
   }
 
   listTerms(): string[] {
@@ -92,7 +102,11 @@ export class CatalogIndex {
   }
 }
 
-function appendValue<Value>(lists: Map<string, Value[]>, key: string, value: Value): void {
+function appendValue<Value>(
+  lists: Map<string, Value[]>,
+  key: string,
+  value: Value,
+): void {
   const list = lists.get(key);
   if (list) list.push(value);
   else lists.set(key, [value]);

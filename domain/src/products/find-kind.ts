@@ -2,7 +2,13 @@ import { groupBy, sortBy } from "es-toolkit";
 
 import { isTypoOf, singularizeWord } from "../search/word-similarity";
 import type { Word } from "./read-words";
-import { getTerms, type Kind, KIND_WORD_READINGS, type KindName, KINDS } from "./vocabulary/lexicon";
+import {
+  getTerms,
+  type Kind,
+  KIND_WORD_READINGS,
+  type KindName,
+  KINDS,
+} from "./vocabulary/lexicon";
 
 const MIN_TRUNCATED_HEAD_LENGTH = 5;
 const MIN_TRUNCATED_MODIFIER_LENGTH = 3;
@@ -10,7 +16,9 @@ const MIN_TRUNCATED_MODIFIER_LENGTH = 3;
 /** `words` are the description's words that name the kind; there are none when a brand implies it. */
 export type KindMatch = { kind: Kind; words: Word[] };
 
-const KIND_NAMES_BY_HEAD = new Map(Object.entries(groupBy(KINDS, ({ terms }) => terms[0] ?? "")));
+const KIND_NAMES_BY_HEAD = new Map(
+  Object.entries(groupBy(KINDS, ({ terms }) => terms[0] ?? "")),
+);
 const HEAD_TERMS = [...KIND_NAMES_BY_HEAD.keys()];
 
 /** Returns the first words of kinds that `word` can stand for, likeliest first. */
@@ -20,21 +28,40 @@ function listHeadTerms({ text, role }: Word): string[] {
   if (readings) return readings.map(singularizeWord);
   if (KIND_NAMES_BY_HEAD.has(term)) return [term];
   if (role !== "unknown" || text.length < MIN_TRUNCATED_HEAD_LENGTH) return [];
-  return HEAD_TERMS.filter((head) => head.startsWith(text) || (text.length > MIN_TRUNCATED_HEAD_LENGTH && isTypoOf(term, head)));
+  return HEAD_TERMS.filter(
+    (head) =>
+      head.startsWith(text) ||
+      (text.length > MIN_TRUNCATED_HEAD_LENGTH && isTypoOf(term, head)),
+  );
 }
 
 function isModifier({ text, role }: Word, term: string): boolean {
   if (role === "brand") return false;
-  if (singularizeWord(text) === term || KIND_WORD_READINGS.get(text)?.includes(term)) return true;
-  return role === "unknown" && text.length >= MIN_TRUNCATED_MODIFIER_LENGTH && (term.startsWith(text) || isTypoOf(text, term));
+  if (
+    singularizeWord(text) === term ||
+    KIND_WORD_READINGS.get(text)?.includes(term)
+  )
+    return true;
+  return (
+    role === "unknown" &&
+    text.length >= MIN_TRUNCATED_MODIFIER_LENGTH &&
+    (term.startsWith(text) || isTypoOf(text, term))
+  );
 }
 
-function matchKindName({ kind, terms }: KindName, head: Word, laterWords: Word[]): KindMatch | null {
+function matchKindName(
+  { kind, terms }: KindName,
+  head: Word,
+  laterWords: Word[],
+): KindMatch | null {
   const headTerms = getTerms(head.text);
-  if (headTerms.length > 1) return headTerms.join() === terms.join() ? { kind, words: [head] } : null;
+  if (headTerms.length > 1)
+    return headTerms.join() === terms.join() ? { kind, words: [head] } : null;
   const words = [head];
   for (const term of terms.slice(1)) {
-    const word = laterWords.find((laterWord) => !words.includes(laterWord) && isModifier(laterWord, term));
+    const word = laterWords.find(
+      (laterWord) => !words.includes(laterWord) && isModifier(laterWord, term),
+    );
     if (!word) return null;
     words.push(word);
   }
@@ -42,7 +69,11 @@ function matchKindName({ kind, terms }: KindName, head: Word, laterWords: Word[]
 }
 
 /** Prefers the kind that uses most words, then the nearest words, then one that a brand implies, then the likeliest reading. */
-function findKindAt(head: Word, laterWords: Word[], impliedKind: Kind | undefined): KindMatch | null {
+function findKindAt(
+  head: Word,
+  laterWords: Word[],
+  impliedKind: Kind | undefined,
+): KindMatch | null {
   const matches = listHeadTerms(head)
     .flatMap((term) => KIND_NAMES_BY_HEAD.get(term) ?? [])
     .flatMap((name) => matchKindName(name, head, laterWords) ?? []);
@@ -52,7 +83,10 @@ function findKindAt(head: Word, laterWords: Word[], impliedKind: Kind | undefine
     ({ kind }) => Number(kind !== impliedKind),
   ]);
   if (!best) return null;
-  const isNarrowedByBrand = best.words.length === 1 && impliedKind && listHeadTerms(head).includes(getTerms(impliedKind.label)[0] ?? "");
+  const isNarrowedByBrand =
+    best.words.length === 1 &&
+    impliedKind &&
+    listHeadTerms(head).includes(getTerms(impliedKind.label)[0] ?? "");
   return isNarrowedByBrand ? { ...best, kind: impliedKind } : best;
 }
 
@@ -64,7 +98,12 @@ export function findKind(words: Word[]): KindMatch | null {
     if (word.role === "brand" || word.role === "connector") continue;
     const match = findKindAt(word, words.slice(index + 1), impliedKind);
     // In "Fanta Laranja", the noun after the brand is a flavour.
-    const isFlavorOfBrand = impliedKind && index > brandIndex && word.role !== "kind" && word.role !== "unknown" && match?.words.length === 1;
+    const isFlavorOfBrand =
+      impliedKind &&
+      index > brandIndex &&
+      word.role !== "kind" &&
+      word.role !== "unknown" &&
+      match?.words.length === 1;
     if (match && !isFlavorOfBrand) return match;
   }
   return impliedKind ? { kind: impliedKind, words: [] } : null;

@@ -18,32 +18,66 @@ export const learnedMatchSchema = z.object({
 });
 export type LearnedMatch = z.infer<typeof learnedMatchSchema>;
 
-function withConfirmations(match: LearnedMatch, confirmations: LearnedMatch["confirmations"]): LearnedMatch {
-  return { ...match, confirmations, userIds: confirmations.map(({ userId }) => userId) };
+function withConfirmations(
+  match: LearnedMatch,
+  confirmations: LearnedMatch["confirmations"],
+): LearnedMatch {
+  return {
+    ...match,
+    confirmations,
+    userIds: confirmations.map(({ userId }) => userId),
+  };
 }
 
 export function createLearnedMatch(description: string): LearnedMatch {
   return { description, productId: null, confirmations: [], userIds: [] };
 }
 
-export function getConfirmedProductId(match: LearnedMatch, userId: string): string | null {
-  return match.confirmations.find((confirmation) => confirmation.userId === userId)?.productId ?? null;
+export function getConfirmedProductId(
+  match: LearnedMatch,
+  userId: string,
+): string | null {
+  return (
+    match.confirmations.find((confirmation) => confirmation.userId === userId)
+      ?.productId ?? null
+  );
 }
 
-export function removeConfirmation(match: LearnedMatch, userId: string): LearnedMatch {
-  return withConfirmations(match, match.confirmations.filter((confirmation) => confirmation.userId !== userId));
+export function removeConfirmation(
+  match: LearnedMatch,
+  userId: string,
+): LearnedMatch {
+  return withConfirmations(
+    match,
+    match.confirmations.filter(
+      (confirmation) => confirmation.userId !== userId,
+    ),
+  );
 }
 
 /** Records that a user published the key as `productId`. `isNewProduct` means that this line created the product. */
 export function confirmProduct(
   currentMatch: LearnedMatch,
-  { userId, productId, isNewProduct }: { userId: string; productId: string; isNewProduct: boolean },
+  {
+    userId,
+    productId,
+    isNewProduct,
+  }: { userId: string; productId: string; isNewProduct: boolean },
 ): LearnedMatch {
-  if (getConfirmedProductId(currentMatch, userId) === productId) return currentMatch;
+  if (getConfirmedProductId(currentMatch, userId) === productId)
+    return currentMatch;
   const match = removeConfirmation(currentMatch, userId);
   if (match.productId === productId) return match;
-  const dissenters = match.confirmations.filter((confirmation) => confirmation.productId !== productId);
+  const dissenters = match.confirmations.filter(
+    (confirmation) => confirmation.productId !== productId,
+  );
   const hasSecondUser = dissenters.length < match.confirmations.length;
-  if (hasSecondUser || (isNewProduct && match.productId === null)) return withConfirmations({ ...match, productId }, dissenters);
-  return withConfirmations(match, [...match.confirmations, { userId, productId }].slice(-MAX_CONFIRMATION_COUNT));
+  if (hasSecondUser || (isNewProduct && match.productId === null))
+    return withConfirmations({ ...match, productId }, dissenters);
+  return withConfirmations(
+    match,
+    [...match.confirmations, { userId, productId }].slice(
+      -MAX_CONFIRMATION_COUNT,
+    ),
+  );
 }

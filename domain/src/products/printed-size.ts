@@ -10,8 +10,14 @@ const AMOUNT = String.raw`(\d+(?:[.,]\d+)?)`;
 const MEASURE_UNIT = String.raw`(kgs?|k|quilos?|gramas?|grs?|gms?|g|mls?|litros?|lts?|l)(?![\p{L}\d])`;
 const COUNT_UNIT = String.raw`(?:unidades?|unids?|und?s?|u|rolos|rls?|ovos|saches|sachês)(?![\p{L}\d])`;
 
-const MULTIPACK_PATTERN = new RegExp(String.raw`(?<![\d.,])(\d{1,3})\s*[x×]\s*${AMOUNT}\s*${MEASURE_UNIT}`, "iu");
-const MEASURE_PATTERN = new RegExp(String.raw`(?<![\d.,]\d|\d[.,]|\d)${AMOUNT}\s*${MEASURE_UNIT}`, "giu");
+const MULTIPACK_PATTERN = new RegExp(
+  String.raw`(?<![\d.,])(\d{1,3})\s*[x×]\s*${AMOUNT}\s*${MEASURE_UNIT}`,
+  "iu",
+);
+const MEASURE_PATTERN = new RegExp(
+  String.raw`(?<![\d.,]\d|\d[.,]|\d)${AMOUNT}\s*${MEASURE_UNIT}`,
+  "giu",
+);
 const COUNT_PATTERN = new RegExp(
   String.raw`(?:\b(?:c\s?/|com\s)\s*(\d{1,3})(?:\s*${COUNT_UNIT}|(?![\p{L}\d.,%]))|(?<![\d.,])(\d{1,3})\s*${COUNT_UNIT}|\b(d[uú]zia|dz)\b)`,
   "iu",
@@ -20,16 +26,25 @@ const COUNT_PATTERN = new RegExp(
 /** Repairs "5OOG" and "IKG", and the comma that some printers drop from "1,5L". "T 1 5KG" is five kilograms. */
 function repairAmounts(text: string): string {
   return text
-    .replace(/\b\d[\dO]*O[\dO]*(?=\s?(kg|gr?|ml)\b)/gi, (amount) => amount.replace(/o/gi, "0"))
+    .replace(/\b\d[\dO]*O[\dO]*(?=\s?(kg|gr?|ml)\b)/gi, (amount) =>
+      amount.replace(/o/gi, "0"),
+    )
     .replace(/\b[Il](?=KG\b)/g, "1")
     .replace(/(?<=\d)(M[I1]|[NH]L)\b/g, "ML")
-    .replace(/(?<!\b(?:t|tp|tipo)\s?)\b([1-3]) (\d(?=lt?\b)|[346-9](?=kg\b))/gi, "$1,$2");
+    .replace(
+      /(?<!\b(?:t|tp|tipo)\s?)\b([1-3]) (\d(?=lt?\b)|[346-9](?=kg\b))/gi,
+      "$1,$2",
+    );
 }
 
 function parseMeasure(amountText: string, unitText: string): PackSize | null {
   const isLarge = /^[kql]/i.test(unitText);
   const hasThousandsPoint = !isLarge && /^[1-9]\.\d{3}$/.test(amountText);
-  const amount = Number(hasThousandsPoint ? amountText.replace(".", "") : amountText.replace(",", "."));
+  const amount = Number(
+    hasThousandsPoint
+      ? amountText.replace(".", "")
+      : amountText.replace(",", "."),
+  );
   // No can or bottle holds this many litres: in "350 LT", LT is the can and 350 its millilitres.
   const isCan = /^lt/i.test(unitText) && amount >= 200;
   const baseAmount = round(isLarge && !isCan ? amount * 1000 : amount, 1);
@@ -47,7 +62,10 @@ function splitMultipack(text: string): SizeSplit | null {
   const match = MULTIPACK_PATTERN.exec(text);
   const item = match && parseMeasure(match[2] ?? "", match[3] ?? "");
   if (!match || !item) return null;
-  return { size: { item, packCount: Number(match[1]) || 1 }, remainder: removeMatch(text, match) };
+  return {
+    size: { item, packCount: Number(match[1]) || 1 },
+    remainder: removeMatch(text, match),
+  };
 }
 
 function splitMeasure(text: string): SizeSplit {
@@ -68,9 +86,18 @@ export function splitPrintedSize(description: string): SizeSplit {
   const count = match?.[3] ? 12 : Number(match?.[1] ?? match?.[2]);
   if (!match || !count) return { size, remainder };
   const remainderWithoutCount = removeMatch(remainder, match);
-  if (!size) return { size: { item: { amount: count, unit: "un" }, packCount: 1 }, remainder: remainderWithoutCount };
-  if (size.packCount > 1 || count === 1) return { size, remainder: remainderWithoutCount };
-  if (size.item.unit === "ml") return { size: { ...size, packCount: count }, remainder: remainderWithoutCount };
+  if (!size)
+    return {
+      size: { item: { amount: count, unit: "un" }, packCount: 1 },
+      remainder: remainderWithoutCount,
+    };
+  if (size.packCount > 1 || count === 1)
+    return { size, remainder: remainderWithoutCount };
+  if (size.item.unit === "ml")
+    return {
+      size: { ...size, packCount: count },
+      remainder: remainderWithoutCount,
+    };
   return { size, remainder };
 }
 
@@ -79,5 +106,7 @@ export function getTotalSize({ item, packCount }: PrintedSize): PackSize {
 }
 
 export function formatPrintedSize({ item, packCount }: PrintedSize): string {
-  return packCount > 1 ? `${packCount} × ${formatPackSize(item)}` : formatPackSize(item);
+  return packCount > 1
+    ? `${packCount} × ${formatPackSize(item)}`
+    : formatPackSize(item);
 }

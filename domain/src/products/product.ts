@@ -76,4 +76,6 @@ export const productMatchSchema = z.object({
 export type ProductMatch = z.infer<typeof productMatchSchema>;
 
 /** A set of interchangeable products: one kind in one size, of any brand. */
-export type ProductKind = Pick<ProductSummary, "size" | "unit" | "category"> & { kind: string };
+export type ProductKind = Pick<ProductSummary, "size" | "unit" | "category"> & {
+  kind: string;
+};

@@ -9,7 +9,10 @@ import { formatPackSize } from "./unit-price";
 
 type KindOption = ProductKind & { productCount: number };
 
-function formatAmount({ size, unit }: Pick<ProductKind, "size" | "unit">): string {
+function formatAmount({
+  size,
+  unit,
+}: Pick<ProductKind, "size" | "unit">): string {
   return size ? formatPackSize(size) : unit;
 }
 
@@ -19,22 +22,46 @@ function hasKnownAmount({ size, unit, category }: CatalogProduct): boolean {
 }
 
 function listKindOptions(index: CatalogIndex, kind: string): KindOption[] {
-  const productsByAmount = groupBy(index.listProductsOfKind(kind).filter(hasKnownAmount), formatAmount);
+  const productsByAmount = groupBy(
+    index.listProductsOfKind(kind).filter(hasKnownAmount),
+    formatAmount,
+  );
   return Object.values(productsByAmount).flatMap((products) =>
-    products.slice(0, 1).map(({ size, unit, category }) => ({ kind, size, unit, category, productCount: products.length })),
+    products
+      .slice(0, 1)
+      .map(({ size, unit, category }) => ({
+        kind,
+        size,
+        unit,
+        category,
+        productCount: products.length,
+      })),
   );
 }
 
 /** Suggests kinds with their sizes: first those that begin with the query's first word, then those with most brands. */
-export function searchProductKinds(index: CatalogIndex, query: string, limit: number): ProductKind[] {
+export function searchProductKinds(
+  index: CatalogIndex,
+  query: string,
+  limit: number,
+): ProductKind[] {
   const normalizedQuery = normalizeQuerySize(query);
   const kindQuery = normalizedQuery.replace(/\d.*/, "");
   const [firstWord] = getQueryWords(kindQuery);
   if (!firstWord) return [];
-  const options = filterByQuery(index.listKinds(), kindQuery, (kind) => kind).flatMap((kind) => listKindOptions(index, kind));
-  const matches = filterByQuery(options, normalizedQuery, (option) => `${option.kind} ${formatAmount(option)}`);
+  const options = filterByQuery(
+    index.listKinds(),
+    kindQuery,
+    (kind) => kind,
+  ).flatMap((kind) => listKindOptions(index, kind));
+  const matches = filterByQuery(
+    options,
+    normalizedQuery,
+    (option) => `${option.kind} ${formatAmount(option)}`,
+  );
   return sortBy(matches, [
-    ({ kind }) => -getTypedWordSimilarity(firstWord, getQueryWords(kind)[0] ?? ""),
+    ({ kind }) =>
+      -getTypedWordSimilarity(firstWord, getQueryWords(kind)[0] ?? ""),
     ({ productCount }) => -productCount,
   ])
     .slice(0, limit)

@@ -15,10 +15,16 @@ const EXTRA_TERM_PENALTY = 0.02;
 const SHORTLIST_FACTOR = 20;
 
 function scoreTerms(index: CatalogIndex, typedWord: string): TermScores {
-  const termScores: TermScores = new Map(KIND_WORD_READINGS.get(typedWord)?.map((term) => [term, ABBREVIATION_SCORE]));
+  const termScores: TermScores = new Map(
+    KIND_WORD_READINGS.get(typedWord)?.map((term) => [
+      term,
+      ABBREVIATION_SCORE,
+    ]),
+  );
   for (const term of index.listTerms()) {
     const similarity = getTypedWordSimilarity(typedWord, term);
-    if (similarity > 0) termScores.set(term, Math.max(similarity, termScores.get(term) ?? 0));
+    if (similarity > 0)
+      termScores.set(term, Math.max(similarity, termScores.get(term) ?? 0));
   }
   return termScores;
 }
@@ -30,17 +36,46 @@ export function normalizeQuerySize(query: string): string {
 }
 
 /** Returns the products that have every word of `query`. "Leite" ranks milk above "Doce de Leite". */
-export function searchProductNames(index: CatalogIndex, query: string, limit: number): CatalogProduct[] {
-  const words = getQueryWords(normalizeQuerySize(query)).slice(0, MAX_QUERY_WORD_COUNT);
+export function searchProductNames(
+  index: CatalogIndex,
+  query: string,
+  limit: number,
+): CatalogProduct[] {
+  const words = getQueryWords(normalizeQuerySize(query)).slice(
+    0,
+    MAX_QUERY_WORD_COUNT,
+  );
   const wordTermScores = words.map((word) => scoreTerms(index, word));
-  const matches = scorePositions(index, wordTermScores).flatMap(({ position, score, matchedWordCount }) => {
-    const product = matchedWordCount === words.length && index.getProductAt(position);
-    return product ? [{ product, score: score - EXTRA_TERM_PENALTY * index.getTermCountAt(position) }] : [];
-  });
-  const shortlist = selectBest(matches, limit * SHORTLIST_FACTOR, ({ score }) => score);
+  const matches = scorePositions(index, wordTermScores).flatMap(
+    ({ position, score, matchedWordCount }) => {
+      const product =
+        matchedWordCount === words.length && index.getProductAt(position);
+      return product
+        ? [
+            {
+              product,
+              score:
+                score - EXTRA_TERM_PENALTY * index.getTermCountAt(position),
+            },
+          ]
+        : [];
+    },
+  );
+  const shortlist = selectBest(
+    matches,
+    limit * SHORTLIST_FACTOR,
+    ({ score }) => score,
+  );
   return selectBest(shortlist, limit, ({ product, score }) => {
     const [leadingTerm = ""] = getQueryWords(product.canonicalName);
-    return score + LEADING_WORD_BONUS * Math.max(...wordTermScores.map((termScores) => termScores.get(leadingTerm) ?? 0));
+    return (
+      score +
+      LEADING_WORD_BONUS *
+        Math.max(
+          ...wordTermScores.map(
+            (termScores) => termScores.get(leadingTerm) ?? 0,
+          ),
+        )
+    );
   }).map(({ product }) => product);
 }
-

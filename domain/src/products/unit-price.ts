@@ -5,17 +5,24 @@ const BASE_UNITS_PER_MEASURE = 1000;
 export type MeasurePrice = { cents: number; unit: "kg" | "l" | "un" };
 
 /** Returns the price per kilogram, litre or counted unit, or null when the content of the pack is unknown. */
-export function getMeasurePrice(unitPriceCents: number, { unit, size }: Pick<ProductSummary, "unit" | "size">): MeasurePrice | null {
+export function getMeasurePrice(
+  unitPriceCents: number,
+  { unit, size }: Pick<ProductSummary, "unit" | "size">,
+): MeasurePrice | null {
   if (unit !== "un") return { cents: unitPriceCents, unit };
   if (!size) return null;
-  if (size.unit === "un") return { cents: Math.round(unitPriceCents / size.amount), unit: "un" };
+  if (size.unit === "un")
+    return { cents: Math.round(unitPriceCents / size.amount), unit: "un" };
   return {
     cents: Math.round((unitPriceCents * BASE_UNITS_PER_MEASURE) / size.amount),
     unit: size.unit === "g" ? "kg" : "l",
   };
 }
 
-export function areSizesEqual(first: PackSize | null, second: PackSize | null): boolean {
+export function areSizesEqual(
+  first: PackSize | null,
+  second: PackSize | null,
+): boolean {
   return first?.unit === second?.unit && first?.amount === second?.amount;
 }
 

@@ -22,7 +22,9 @@ export function getEditSimilarity(first: string, second: string): number {
 
 function isTransposition(first: string, second: string): boolean {
   if (first.length !== second.length) return false;
-  const index = [...first].findIndex((letter, position) => letter !== second[position]);
+  const index = [...first].findIndex(
+    (letter, position) => letter !== second[position],
+  );
   return (
     first[index] === second[index + 1] &&
     first[index + 1] === second[index] &&
@@ -33,15 +35,25 @@ function isTransposition(first: string, second: string): boolean {
 /** Allows one wrong, missing, extra or swapped letter from four letters, and two from eight. */
 export function isTypoOf(typedWord: string, word: string): boolean {
   const maxDistance = Math.min(2, Math.floor(typedWord.length / 4));
-  if (maxDistance === 0 || Math.abs(typedWord.length - word.length) > maxDistance) return false;
+  if (
+    maxDistance === 0 ||
+    Math.abs(typedWord.length - word.length) > maxDistance
+  )
+    return false;
   const editDistance = distance(typedWord, word);
-  return editDistance <= maxDistance || (editDistance === 2 && isTransposition(typedWord, word));
+  return (
+    editDistance <= maxDistance ||
+    (editDistance === 2 && isTransposition(typedWord, word))
+  );
 }
 
 const MIN_MISTYPED_PREFIX_LENGTH = 5;
 
 /** Scores, from 0 to 1, how well a word that may be unfinished or mistyped names `word`. Both are singular and normalised. */
-export function getTypedWordSimilarity(typedWord: string, word: string): number {
+export function getTypedWordSimilarity(
+  typedWord: string,
+  word: string,
+): number {
   if (typedWord === word) return 1;
   if (word.startsWith(typedWord)) return 0.8;
   if (/\d/.test(typedWord)) return 0;

@@ -15,18 +15,24 @@ export type CitySplit = { city: City; remainder: string };
 
 type Ending = { name: string; remainder: string };
 
-const getStateCodes = once(() => new Set(listIndexedCities().map(({ city }) => city.stateCode)));
+const getStateCodes = once(
+  () => new Set(listIndexedCities().map(({ city }) => city.stateCode)),
+);
 
 /** Returns the last word of `text`, the last two words and so on, longest first. */
 function listEndings(text: string): Ending[] {
-  return [...text.matchAll(/[\p{L}\d]+/gu)].slice(-MAX_CITY_WORD_COUNT).map(({ index }) => ({
-    name: normalizeText(text.slice(index)),
-    remainder: text.slice(0, index),
-  }));
+  return [...text.matchAll(/[\p{L}\d]+/gu)]
+    .slice(-MAX_CITY_WORD_COUNT)
+    .map(({ index }) => ({
+      name: normalizeText(text.slice(index)),
+      remainder: text.slice(0, index),
+    }));
 }
 
 function findCityInState(text: string, stateCode: string): CitySplit | null {
-  const stateCities = listIndexedCities().filter(({ city }) => city.stateCode === stateCode);
+  const stateCities = listIndexedCities().filter(
+    ({ city }) => city.stateCode === stateCode,
+  );
   const candidates = listEndings(text).flatMap(({ name, remainder }) =>
     stateCities.map(({ city, normalizedName }) => ({
       city,
@@ -42,26 +48,42 @@ function findCityInState(text: string, stateCode: string): CitySplit | null {
  * Many streets and neighbourhoods share a city's name. Without a state, the name counts only after the house number,
  * and then only when the city is nearby or a neighbourhood precedes it.
  */
-function findCityWithoutState(text: string, nearbyCity: City | null): CitySplit | null {
-  const getDistance = ({ city }: IndexedCity) => (nearbyCity ? getDistanceMeters(city, nearbyCity) : Infinity);
+function findCityWithoutState(
+  text: string,
+  nearbyCity: City | null,
+): CitySplit | null {
+  const getDistance = ({ city }: IndexedCity) =>
+    nearbyCity ? getDistanceMeters(city, nearbyCity) : Infinity;
   for (const { name, remainder } of listEndings(text)) {
-    const namesakes = listIndexedCities().filter(({ normalizedName }) => normalizedName === name);
+    const namesakes = listIndexedCities().filter(
+      ({ normalizedName }) => normalizedName === name,
+    );
     const nearest = minBy(namesakes, getDistance);
     if (!nearest || !/\d|\bs\/?n\b/i.test(remainder)) continue;
     const followsNeighborhood = /\d.*\p{L}{3}\s*[,-]\s*$/u.test(remainder);
-    if (getDistance(nearest) <= MAX_NEIGHBORING_CITY_METERS || (followsNeighborhood && namesakes.length === 1) || !nearbyCity)
+    if (
+      getDistance(nearest) <= MAX_NEIGHBORING_CITY_METERS ||
+      (followsNeighborhood && namesakes.length === 1) ||
+      !nearbyCity
+    )
       return { city: nearest.city, remainder };
   }
   return null;
 }
 
 /** Finds the city in a printed address. `nearbyCity` decides between cities of the same name. */
-export function splitCity(address: string, nearbyCity: City | null): CitySplit | null {
-  const stateMatches = [...address.matchAll(/(?<![\p{L}\d])[a-z]{2}(?![\p{L}\d])/giu)].filter(([code]) =>
-    getStateCodes().has(code.toUpperCase()),
-  );
+export function splitCity(
+  address: string,
+  nearbyCity: City | null,
+): CitySplit | null {
+  const stateMatches = [
+    ...address.matchAll(/(?<![\p{L}\d])[a-z]{2}(?![\p{L}\d])/giu),
+  ].filter(([code]) => getStateCodes().has(code.toUpperCase()));
   for (const match of stateMatches.reverse()) {
-    const split = findCityInState(address.slice(0, match.index), match[0].toUpperCase());
+    const split = findCityInState(
+      address.slice(0, match.index),
+      match[0].toUpperCase(),
+    );
     if (split) return split;
   }
   return findCityWithoutState(address, nearbyCity);

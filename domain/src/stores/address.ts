@@ -79,23 +79,35 @@ function trimPunctuation(text: string): string {
 }
 
 function formatPlace(text: string): string {
-  return formatPlaceName(trimPunctuation(expandAbbreviations(text, ABBREVIATIONS)));
+  return formatPlaceName(
+    trimPunctuation(expandAbbreviations(text, ABBREVIATIONS)),
+  );
 }
 
 function findNeighborhood(text: string): string {
-  const segments = text.replace(COMPLEMENT_PATTERN, ",").split(SEPARATOR_PATTERN);
-  return formatPlace(segments.findLast((segment) => /\p{L}{3}/u.test(segment)) ?? "");
+  const segments = text
+    .replace(COMPLEMENT_PATTERN, ",")
+    .split(SEPARATOR_PATTERN);
+  return formatPlace(
+    segments.findLast((segment) => /\p{L}{3}/u.test(segment)) ?? "",
+  );
 }
 
 /** Splits an address that has no city, such as a store's. */
 export function parseAddress(text: string): Address {
   const address = trimPunctuation(
-    trimPunctuation(text).replace(/^\p{L}+\.?/u, (word) => expandAbbreviations(word, STREET_TYPES)),
+    trimPunctuation(text).replace(/^\p{L}+\.?/u, (word) =>
+      expandAbbreviations(word, STREET_TYPES),
+    ),
   );
   const match = HOUSE_NUMBER_PATTERN.exec(address);
   if (!match) {
     const [street = "", ...segments] = address.split(SEPARATOR_PATTERN);
-    return { street: formatPlace(street), houseNumber: null, neighborhood: findNeighborhood(segments.join(",")) };
+    return {
+      street: formatPlace(street),
+      houseNumber: null,
+      neighborhood: findNeighborhood(segments.join(",")),
+    };
   }
   const [, street = "", houseNumber = "", remainder = ""] = match;
   return {
@@ -107,30 +119,52 @@ export function parseAddress(text: string): Address {
 
 function formatAddress({ street, houseNumber, neighborhood }: Address): string {
   const streetLine = houseNumber ? `${street}, ${houseNumber}` : street;
-  return [streetLine, neighborhood].filter(Boolean).join(" - ").slice(0, MAX_ADDRESS_LENGTH);
+  return [streetLine, neighborhood]
+    .filter(Boolean)
+    .join(" - ")
+    .slice(0, MAX_ADDRESS_LENGTH);
 }
 
 /** Returns the readable street address of a receipt's header, and its city when one is printed. */
-export function readPrintedAddress(printedAddress: string, nearbyCity: City | null): { address: string; city: City | null } {
-  const text = trimPunctuation(collapseWhitespace(printedAddress).replace(CONTACT_PATTERN, " "));
+export function readPrintedAddress(
+  printedAddress: string,
+  nearbyCity: City | null,
+): { address: string; city: City | null } {
+  const text = trimPunctuation(
+    collapseWhitespace(printedAddress).replace(CONTACT_PATTERN, " "),
+  );
   const split = splitCity(text, nearbyCity);
-  return { address: formatAddress(parseAddress(split?.remainder ?? text)), city: split?.city ?? null };
+  return {
+    address: formatAddress(parseAddress(split?.remainder ?? text)),
+    city: split?.city ?? null,
+  };
 }
 
 function getPlaceKey(name: string): string {
-  return normalizeText(name).replace(/^(rua|avenida|alameda|rodovia|estrada|travessa)\b|\bd[aeo]s?\b| /g, "");
+  return normalizeText(name).replace(
+    /^(rua|avenida|alameda|rodovia|estrada|travessa)\b|\bd[aeo]s?\b| /g,
+    "",
+  );
 }
 
 /** Compares streets or neighbourhoods, allowing misread letters but no different number. */
 export function arePlacesAlike(first: string, second: string): boolean {
   const getNumbers = (name: string) => name.match(/\b\d+\b/g)?.join() ?? "";
-  if (!first || !second || getNumbers(first) !== getNumbers(second)) return false;
-  return getEditSimilarity(getPlaceKey(first), getPlaceKey(second)) >= MIN_PLACE_SIMILARITY;
+  if (!first || !second || getNumbers(first) !== getNumbers(second))
+    return false;
+  return (
+    getEditSimilarity(getPlaceKey(first), getPlaceKey(second)) >=
+    MIN_PLACE_SIMILARITY
+  );
 }
 
 export function areAddressesAlike(first: string, second: string): boolean {
-  const [firstAddress, secondAddress] = [parseAddress(first), parseAddress(second)];
+  const [firstAddress, secondAddress] = [
+    parseAddress(first),
+    parseAddress(second),
+  ];
   return (
-    firstAddress.houseNumber === secondAddress.houseNumber && arePlacesAlike(firstAddress.street, secondAddress.street)
+    firstAddress.houseNumber === secondAddress.houseNumber &&
+    arePlacesAlike(firstAddress.street, secondAddress.street)
   );
 }

@@ -3,7 +3,11 @@ import { z } from "zod";
 import { areaSchema } from "../geography/area";
 import type { OperationContracts } from "../operation";
 import { idSchema } from "../primitives";
-import { storeAddressSchema, storeNameSchema, storeSummarySchema } from "./store";
+import {
+  storeAddressSchema,
+  storeNameSchema,
+  storeSummarySchema,
+} from "./store";
 
 export const STORE_ERROR_CODES = [] as const;
 
@@ -15,11 +19,18 @@ const storeListSchema = z.object({ stores: z.array(storeSummarySchema) });
 
 export const storeOperations = {
   /** Nearest first. */
-  listNearbyStores: { access: "user", input: areaSchema, output: storeListSchema },
+  listNearbyStores: {
+    access: "user",
+    input: areaSchema,
+    output: storeListSchema,
+  },
   /** Searches names and addresses within the largest radius of `area`. An empty query returns the nearest stores. */
   searchStores: {
     access: "user",
-    input: z.object({ query: z.string().max(MAX_STORE_QUERY_LENGTH), area: areaSchema }),
+    input: z.object({
+      query: z.string().max(MAX_STORE_QUERY_LENGTH),
+      area: areaSchema,
+    }),
     output: storeListSchema,
   },
   /** Returns where the pin of a new store starts. */
@@ -30,6 +41,10 @@ export const storeOperations = {
       address: storeAddressSchema,
       cityId: idSchema,
     }),
-    output: storeSummarySchema.pick({ lat: true, lng: true, locationPrecision: true }),
+    output: storeSummarySchema.pick({
+      lat: true,
+      lng: true,
+      locationPrecision: true,
+    }),
   },
 } satisfies OperationContracts;

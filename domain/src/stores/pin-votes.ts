@@ -7,9 +7,14 @@ const MAX_AGREEMENT_METERS = 100;
 export type PinVote = Coordinates & { userId: string };
 
 /** The newest vote places an unconfirmed pin, and confirms it when another user's vote agrees. */
-export function applyPinVote(vote: PinVote, earlierVotes: PinVote[]): Coordinates & { isPinConfirmed: boolean } {
+export function applyPinVote(
+  vote: PinVote,
+  earlierVotes: PinVote[],
+): Coordinates & { isPinConfirmed: boolean } {
   const agreeingVote = earlierVotes.find(
-    (earlierVote) => earlierVote.userId !== vote.userId && getDistanceMeters(earlierVote, vote) <= MAX_AGREEMENT_METERS,
+    (earlierVote) =>
+      earlierVote.userId !== vote.userId &&
+      getDistanceMeters(earlierVote, vote) <= MAX_AGREEMENT_METERS,
   );
   const { lat, lng } = agreeingVote ?? vote;
   return { lat, lng, isPinConfirmed: agreeingVote !== undefined };

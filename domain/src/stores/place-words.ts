@@ -14,11 +14,18 @@ const PLACE_SPELLINGS = indexSpellings(`
 `);
 
 export function formatPlaceName(text: string): string {
-  return upperFirst(text.replace(/[\p{L}\d]+/gu, (word) => formatTitleWord(word, PLACE_SPELLINGS)));
+  return upperFirst(
+    text.replace(/[\p{L}\d]+/gu, (word) =>
+      formatTitleWord(word, PLACE_SPELLINGS),
+    ),
+  );
 }
 
 /** Replaces each word that `expansions` lists, with its full stop. */
-export function expandAbbreviations(text: string, expansions: Map<string, string>): string {
+export function expandAbbreviations(
+  text: string,
+  expansions: Map<string, string>,
+): string {
   return text.replace(/([\p{L}\d]+)\.?/gu, (match, word: string) => {
     const expansion = expansions.get(deburr(word).toLowerCase());
     return expansion ? `${expansion} ` : match;

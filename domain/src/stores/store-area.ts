@@ -9,15 +9,25 @@ import type { StoreSummary } from "./store";
 /** Includes the cell of the city's centre, which holds the stores that are known only by their city. */
 export function listAreaCellIds(area: Area): string[] {
   const city = area.cityId ? getCity(area.cityId) : null;
-  return uniq([...listCellIds(area, area.radiusKm), ...(city ? [getCellId(city)] : [])]);
+  return uniq([
+    ...listCellIds(area, area.radiusKm),
+    ...(city ? [getCellId(city)] : []),
+  ]);
 }
 
 export function isStoreInArea(store: StoreSummary, area: Area): boolean {
-  if (store.locationPrecision === "city" && store.cityId === area.cityId) return true;
+  if (store.locationPrecision === "city" && store.cityId === area.cityId)
+    return true;
   return getDistanceMeters(area, store) <= area.radiusKm * 1000;
 }
 
-export function sortStoresByDistance(stores: StoreSummary[], area: Area): StoreSummary[] {
-  const entries = stores.map((store) => ({ store, distanceMeters: getDistanceMeters(area, store) }));
+export function sortStoresByDistance(
+  stores: StoreSummary[],
+  area: Area,
+): StoreSummary[] {
+  const entries = stores.map((store) => ({
+    store,
+    distanceMeters: getDistanceMeters(area, store),
+  }));
   return sortBy(entries, ["distanceMeters"]).map(({ store }) => store);
 }

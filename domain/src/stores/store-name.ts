@@ -36,15 +36,27 @@ const GENERIC_WORD_PATTERN =
   /\b((super|hiper|mini)?mercados?|super|hiper|mercadinho|mercearia|atacadista|atacado|comercial|lojas?|rede|cia|companhia|d[aeo]s?|e)\b/g;
 
 function getDistinctiveText(name: string): string {
-  return normalizeText(name).replace(GENERIC_WORD_PATTERN, "").replaceAll(" ", "");
+  return normalizeText(name)
+    .replace(GENERIC_WORD_PATTERN, "")
+    .replaceAll(" ", "");
 }
 
 /** Turns a printed legal name into the name that a shopper uses. Returns null when it has no letters. */
 export function formatStoreName(printedName: string): string | null {
-  const companyName = collapseWhitespace(printedName).replace(LEGAL_FORM_PATTERN, "");
+  const companyName = collapseWhitespace(printedName).replace(
+    LEGAL_FORM_PATTERN,
+    "",
+  );
   const shortName = companyName.replace(ACTIVITY_PATTERN, "");
-  const isShortNameEnough = getDistinctiveText(shortName).length >= 2 && !/^(cia|companhia)\b/i.test(shortName);
-  const name = collapseWhitespace(expandAbbreviations(isShortNameEnough ? shortName : companyName, ABBREVIATIONS))
+  const isShortNameEnough =
+    getDistinctiveText(shortName).length >= 2 &&
+    !/^(cia|companhia)\b/i.test(shortName);
+  const name = collapseWhitespace(
+    expandAbbreviations(
+      isShortNameEnough ? shortName : companyName,
+      ABBREVIATIONS,
+    ),
+  )
     .slice(0, MAX_NAME_LENGTH)
     .replace(/^[^\p{L}\d]+|[^\p{L}\d]+$/gu, "");
   return /\p{L}/u.test(name) ? formatPlaceName(name) : null;
@@ -52,6 +64,9 @@ export function formatStoreName(printedName: string): string | null {
 
 /** Ignores the sort of shop, the legal form and misread letters. */
 export function areStoreNamesAlike(first: string, second: string): boolean {
-  const getKey = (name: string) => getDistinctiveText(formatStoreName(name) ?? name) || normalizeText(name);
-  return getEditSimilarity(getKey(first), getKey(second)) >= MIN_NAME_SIMILARITY;
+  const getKey = (name: string) =>
+    getDistinctiveText(formatStoreName(name) ?? name) || normalizeText(name);
+  return (
+    getEditSimilarity(getKey(first), getKey(second)) >= MIN_NAME_SIMILARITY
+  );
 }

@@ -16,8 +16,13 @@ export function getChainId(text: string | null): string | null {
 }
 
 /** False when one tax id is unknown, or may be a misreading of the other that passed the check digits. */
-export function areTaxIdsDifferent(first: string | null, second: string | null): boolean {
+export function areTaxIdsDifferent(
+  first: string | null,
+  second: string | null,
+): boolean {
   if (!first || !second) return false;
-  const differences = [...first].filter((character, index) => character !== second[index]);
+  const differences = [...first].filter(
+    (character, index) => character !== second[index],
+  );
   return differences.length > MAX_MISREAD_CHARACTER_COUNT;
 }

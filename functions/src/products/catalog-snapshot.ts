@@ -6,7 +6,10 @@ import { chunk, range } from "es-toolkit";
 import type { Firestore } from "firebase-admin/firestore";
 
 import { getDocumentsById } from "../core/collection";
-import { getCatalogManifestCollection, getCatalogPageCollection } from "./collections";
+import {
+  getCatalogManifestCollection,
+  getCatalogPageCollection,
+} from "./collections";
 
 /** About 100 KB a page, compressed. */
 const PRODUCTS_PER_PAGE = 2000;
@@ -24,31 +27,57 @@ export async function getSnapshotTime(firestore: Firestore): Promise<number> {
 }
 
 /** Returns an empty snapshot when there is none or a page is missing, so that the products themselves are read. */
-export async function readCatalogSnapshot(firestore: Firestore): Promise<CatalogSnapshot> {
+export async function readCatalogSnapshot(
+  firestore: Firestore,
+): Promise<CatalogSnapshot> {
   const emptySnapshot = { products: [], syncedAt: 0 };
   const manifest = (await getManifestReference(firestore).get()).data();
   if (!manifest) return emptySnapshot;
-  const pageIds = range(manifest.pageCount).map((pageIndex) => `${manifest.snapshotId}-${pageIndex}`);
-  const pages = await getDocumentsById(getCatalogPageCollection(firestore), pageIds);
+  const pageIds = range(manifest.pageCount).map(
+    (pageIndex) => `${manifest.snapshotId}-${pageIndex}`,
+  );
+  const pages = await getDocumentsById(
+    getCatalogPageCollection(firestore),
+    pageIds,
+  );
   if (pages.size < manifest.pageCount) return emptySnapshot;
   const products = [...pages.values()].flatMap(
-    (page) => JSON.parse(gunzipSync(Buffer.from(page.products, "base64")).toString()) as CatalogProduct[],
+    (page) =>
+      JSON.parse(
+        gunzipSync(Buffer.from(page.products, "base64")).toString(),
+      ) as CatalogProduct[],
   );
   return { products, syncedAt: manifest.syncedAt };
 }
 
 /** Writes the pages before the manifest, and keeps the previous snapshot for instances that are still loading it. */
-export async function writeCatalogSnapshot(firestore: Firestore, { products, syncedAt }: CatalogSnapshot): Promise<void> {
+export async function writeCatalogSnapshot(
+  firestore: Firestore,
+  { products, syncedAt }: CatalogSnapshot,
+): Promise<void> {
   const collection = getCatalogPageCollection(firestore);
   const previousSyncedAt = await getSnapshotTime(firestore);
   const snapshotId = randomUUID();
   const pages = chunk(products, PRODUCTS_PER_PAGE);
   for (const [pageIndex, pageProducts] of pages.entries())
-    await collection.doc(`${snapshotId}-${pageIndex}`).set({ syncedAt, products: gzipSync(JSON.stringify(pageProducts)).toString("base64") });
+    await collection
+      .doc(`${snapshotId}-${pageIndex}`)
+      .set({
+        syncedAt,
+        products: gzipSync(JSON.stringify(pageProducts)).toString("base64"),
+      });
 
-  const obsoletePages = await collection.where("syncedAt", "<", Math.min(previousSyncedAt, syncedAt)).select().limit(MAX_DELETED_PAGE_COUNT).get();
+  const obsoletePages = await collection
+    .where("syncedAt", "<", Math.min(previousSyncedAt, syncedAt))
+    .select()
+    .limit(MAX_DELETED_PAGE_COUNT)
+    .get();
   const batch = firestore.batch();
-  batch.set(getManifestReference(firestore), { snapshotId, pageCount: pages.length, syncedAt });
+  batch.set(getManifestReference(firestore), {
+    snapshotId,
+    pageCount: pages.length,
+    syncedAt,
+  });
   obsoletePages.forEach(({ ref }) => batch.delete(ref));
   await batch.commit();
 }

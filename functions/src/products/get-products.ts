@@ -6,21 +6,44 @@ import { getDocumentsById } from "../core/collection";
 import type { FunctionServices } from "../core/services";
 import { getProductCollection } from "./collections";
 
-export function toProductSummary({ mergedIntoId, ...summary }: CatalogProduct): ProductSummary {
+export function toProductSummary({
+  mergedIntoId,
+  ...summary
+}: CatalogProduct): ProductSummary {
   return summary;
 }
 
 /** Returns the products that exist, by requested id. A merged id gives the product that it was merged into. */
-export async function resolveProducts(firestore: Firestore, ids: string[], transaction?: Transaction): Promise<Map<string, CatalogProduct>> {
-  const products = await getDocumentsById(getProductCollection(firestore), ids, transaction);
-  const targetIds = [...products.values()].flatMap(({ mergedIntoId }) => mergedIntoId ?? []);
+export async function resolveProducts(
+  firestore: Firestore,
+  ids: string[],
+  transaction?: Transaction,
+): Promise<Map<string, CatalogProduct>> {
+  const products = await getDocumentsById(
+    getProductCollection(firestore),
+    ids,
+    transaction,
+  );
+  const targetIds = [...products.values()].flatMap(
+    ({ mergedIntoId }) => mergedIntoId ?? [],
+  );
   if (targetIds.length === 0) return products;
   const targets = await resolveProducts(firestore, targetIds, transaction);
-  return new Map([...products].map(([id, product]) => [id, targets.get(product.mergedIntoId ?? "") ?? product]));
+  return new Map(
+    [...products].map(([id, product]) => [
+      id,
+      targets.get(product.mergedIntoId ?? "") ?? product,
+    ]),
+  );
 }
 
 /** Reads one document for each id, and does not load the index. */
-export async function getProducts({ firestore }: FunctionServices, ids: string[]): Promise<Map<string, ProductSummary>> {
+export async function getProducts(
+  { firestore }: FunctionServices,
+  ids: string[],
+): Promise<Map<string, ProductSummary>> {
   const products = await resolveProducts(firestore, ids);
-  return new Map([...products].map(([id, product]) => [id, toProductSummary(product)]));
+  return new Map(
+    [...products].map(([id, product]) => [id, toProductSummary(product)]),
+  );
 }

@@ -1,4 +1,7 @@
-import { type LearnedMatch, removeConfirmation } from "@notinha/domain/products/learned-match";
+import {
+  type LearnedMatch,
+  removeConfirmation,
+} from "@notinha/domain/products/learned-match";
 import type { LineReading } from "@notinha/domain/reading/receipt-reading";
 import { getEditSimilarity } from "@notinha/domain/search/word-similarity";
 import { getChainId } from "@notinha/domain/stores/tax-id";
@@ -12,7 +15,10 @@ import { getLearnedMatchCollection } from "./collections";
 /** A misread or reused code belongs to another product, which shows in the description beside it. */
 const MIN_CODE_DESCRIPTION_SIMILARITY = 0.7;
 
-export type PrintedLine = Pick<LineReading, "rawText" | "code" | "barcode" | "unit">;
+export type PrintedLine = Pick<
+  LineReading,
+  "rawText" | "code" | "barcode" | "unit"
+>;
 
 export type MatchKey = { id: string; type: "barcode" | "code" | "description" };
 
@@ -24,25 +30,55 @@ export function getBarcodeKeyId(barcode: string): string {
  * Returns what a line is remembered by, most specific first. A barcode is the line's only key, because truncation
  * gives several barcodes one description. A code means something only in its own chain.
  */
-export function listMatchKeys({ rawText, code, barcode, unit }: PrintedLine, taxId: string | null): MatchKey[] {
+export function listMatchKeys(
+  { rawText, code, barcode, unit }: PrintedLine,
+  taxId: string | null,
+): MatchKey[] {
   if (barcode) return [{ type: "barcode", id: getBarcodeKeyId(barcode) }];
   const chainId = getChainId(taxId);
   const description = normalizeText(rawText);
   const keys: MatchKey[] = [];
-  if (chainId && code) keys.push({ type: "code", id: createHashId("code", chainId, code.replace(/^0+/, ""), unit) });
-  if (description) keys.push({ type: "description", id: createHashId("description", chainId, description, unit) });
+  if (chainId && code)
+    keys.push({
+      type: "code",
+      id: createHashId("code", chainId, code.replace(/^0+/, ""), unit),
+    });
+  if (description)
+    keys.push({
+      type: "description",
+      id: createHashId("description", chainId, description, unit),
+    });
   return keys;
 }
 
-export function appliesToLine(match: LearnedMatch, key: MatchKey, { rawText }: PrintedLine): boolean {
-  return key.type !== "code" || getEditSimilarity(match.description, normalizeText(rawText)) >= MIN_CODE_DESCRIPTION_SIMILARITY;
+export function appliesToLine(
+  match: LearnedMatch,
+  key: MatchKey,
+  { rawText }: PrintedLine,
+): boolean {
+  return (
+    key.type !== "code" ||
+    getEditSimilarity(match.description, normalizeText(rawText)) >=
+      MIN_CODE_DESCRIPTION_SIMILARITY
+  );
 }
 
 /** Removes the user's own confirmations. Products and the matches that apply to everyone link to no user. */
-export function anonymizeUserProducts({ firestore }: FunctionServices, userId: string): Promise<void> {
-  return drainQuery(getLearnedMatchCollection(firestore).where("userIds", "array-contains", userId), (transaction, snapshot) => {
-    const match = removeConfirmation(snapshot.data(), userId);
-    if (match.productId === null && match.confirmations.length === 0) transaction.delete(snapshot.ref);
-    else transaction.set(snapshot.ref, match);
-  });
+export function anonymizeUserProducts(
+  { firestore }: FunctionServices,
+  userId: string,
+): Promise<void> {
+  return drainQuery(
+    getLearnedMatchCollection(firestore).where(
+      "userIds",
+      "array-contains",
+      userId,
+    ),
+    (transaction, snapshot) => {
+      const match = removeConfirmation(snapshot.data(), userId);
+      if (match.productId === null && match.confirmations.length === 0)
+        transaction.delete(snapshot.ref);
+      else transaction.set(snapshot.ref, match);
+    },
+  );
 }

@@ -1,9 +1,21 @@
-import { CatalogIndex, type CatalogProduct } from "@notinha/domain/products/catalog-index";
+import {
+  CatalogIndex,
+  type CatalogProduct,
+} from "@notinha/domain/products/catalog-index";
 import { isEqual } from "es-toolkit";
-import { type Firestore, type QuerySnapshot, Timestamp } from "firebase-admin/firestore";
+import {
+  type Firestore,
+  type QuerySnapshot,
+  Timestamp,
+} from "firebase-admin/firestore";
 
 import type { FunctionServices } from "../core/services";
-import { type CatalogSnapshot, getSnapshotTime, readCatalogSnapshot, writeCatalogSnapshot } from "./catalog-snapshot";
+import {
+  type CatalogSnapshot,
+  getSnapshotTime,
+  readCatalogSnapshot,
+  writeCatalogSnapshot,
+} from "./catalog-snapshot";
 import { getProductCollection } from "./collections";
 
 const CHANGE_PAGE_SIZE = 2000;
@@ -19,17 +31,26 @@ type Catalog = { index: CatalogIndex; syncedAt: number };
 const catalogsByDatabase = new WeakMap<Firestore, Promise<Catalog>>();
 
 function queryChanges(firestore: Firestore, syncedAt: number) {
-  return getProductCollection(firestore).where("updatedAt", ">=", Timestamp.fromMillis(syncedAt)).orderBy("updatedAt");
+  return getProductCollection(firestore)
+    .where("updatedAt", ">=", Timestamp.fromMillis(syncedAt))
+    .orderBy("updatedAt");
 }
 
-async function readChanges(firestore: Firestore, syncedAt: number): Promise<CatalogSnapshot> {
+async function readChanges(
+  firestore: Firestore,
+  syncedAt: number,
+): Promise<CatalogSnapshot> {
   const query = queryChanges(firestore, syncedAt).limit(CHANGE_PAGE_SIZE);
   const products: CatalogProduct[] = [];
   let page: QuerySnapshot<CatalogProduct> = await query.get();
   const readTime = page.readTime.toMillis();
   for (;;) {
     products.push(...page.docs.map((snapshot) => snapshot.data()));
-    if (page.size < CHANGE_PAGE_SIZE) return { products, syncedAt: Math.max(syncedAt, readTime - COMMIT_DELAY_MS) };
+    if (page.size < CHANGE_PAGE_SIZE)
+      return {
+        products,
+        syncedAt: Math.max(syncedAt, readTime - COMMIT_DELAY_MS),
+      };
     page = await query.startAfter(page.docs.at(-1)).get();
   }
 }
@@ -45,33 +66,50 @@ async function openCatalog(firestore: Firestore): Promise<Catalog> {
 }
 
 async function syncCatalog(firestore: Firestore): Promise<Catalog> {
-  const pendingCatalog = catalogsByDatabase.get(firestore) ?? openCatalog(firestore);
+  const pendingCatalog =
+    catalogsByDatabase.get(firestore) ?? openCatalog(firestore);
   catalogsByDatabase.set(firestore, pendingCatalog);
   const catalog = await pendingCatalog;
   const changes = await readChanges(firestore, catalog.syncedAt);
   // A concurrent call may already have applied a later read.
   if (changes.syncedAt < catalog.syncedAt) return catalog;
   for (const product of changes.products)
-    if (!isEqual(catalog.index.getStoredProduct(product.id), product)) catalog.index.setProduct(product);
+    if (!isEqual(catalog.index.getStoredProduct(product.id), product))
+      catalog.index.setProduct(product);
   catalog.syncedAt = changes.syncedAt;
   return catalog;
 }
 
 /** Returns this instance's index, with every product that was published before the call. */
-export async function loadCatalogIndex({ firestore }: FunctionServices): Promise<CatalogIndex> {
+export async function loadCatalogIndex({
+  firestore,
+}: FunctionServices): Promise<CatalogIndex> {
   return (await syncCatalog(firestore)).index;
 }
 
 /** A maintenance task that keeps cold starts cheap. */
-export async function refreshCatalogSnapshot({ firestore }: FunctionServices): Promise<void> {
-  const changes = await queryChanges(firestore, await getSnapshotTime(firestore)).limit(SNAPSHOT_CHANGE_COUNT).count().get();
+export async function refreshCatalogSnapshot({
+  firestore,
+}: FunctionServices): Promise<void> {
+  const changes = await queryChanges(
+    firestore,
+    await getSnapshotTime(firestore),
+  )
+    .limit(SNAPSHOT_CHANGE_COUNT)
+    .count()
+    .get();
   if (changes.data().count < SNAPSHOT_CHANGE_COUNT) return;
   const { index, syncedAt } = await syncCatalog(firestore);
-  await writeCatalogSnapshot(firestore, { products: index.listProducts(), syncedAt });
+  await writeCatalogSnapshot(firestore, {
+    products: index.listProducts(),
+    syncedAt,
+  });
 }
 
 /** Writes a snapshot from the product documents alone, and returns their number. */
-export async function rebuildSearchIndex({ firestore }: FunctionServices): Promise<number> {
+export async function rebuildSearchIndex({
+  firestore,
+}: FunctionServices): Promise<number> {
   const snapshot = await readChanges(firestore, 0);
   await writeCatalogSnapshot(firestore, snapshot);
   catalogsByDatabase.delete(firestore);

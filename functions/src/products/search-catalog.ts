@@ -1,6 +1,12 @@
 import { parseGlobalGtin } from "@notinha/domain/fiscal/gtin";
-import type { CatalogIndex, CatalogProduct } from "@notinha/domain/products/catalog-index";
-import type { ProductKind, ProductSummary } from "@notinha/domain/products/product";
+import type {
+  CatalogIndex,
+  CatalogProduct,
+} from "@notinha/domain/products/catalog-index";
+import type {
+  ProductKind,
+  ProductSummary,
+} from "@notinha/domain/products/product";
 import { searchProductKinds } from "@notinha/domain/products/search-kinds";
 import { searchProductNames } from "@notinha/domain/products/search-names";
 import { areSizesEqual } from "@notinha/domain/products/unit-price";
@@ -15,31 +21,56 @@ const MAX_KIND_RESULT_COUNT = 5;
 const BARCODE_PATTERN = /^\d{8,14}$/;
 
 /** A product's other barcodes are those that two users confirmed. */
-async function findByBarcode({ firestore }: FunctionServices, index: CatalogIndex, digits: string): Promise<CatalogProduct | null> {
+async function findByBarcode(
+  { firestore }: FunctionServices,
+  index: CatalogIndex,
+  digits: string,
+): Promise<CatalogProduct | null> {
   const barcode = parseGlobalGtin(digits);
   if (!barcode) return null;
   const product = index.getProductByBarcode(barcode);
   if (product) return product;
-  const match = (await getLearnedMatchCollection(firestore).doc(getBarcodeKeyId(barcode)).get()).data();
+  const match = (
+    await getLearnedMatchCollection(firestore)
+      .doc(getBarcodeKeyId(barcode))
+      .get()
+  ).data();
   return match?.productId ? index.getProduct(match.productId) : null;
 }
 
 /** Searches by barcode or, as the user types, by name. Best first. */
-export async function searchCatalog(services: FunctionServices, query: string, limit: number): Promise<ProductSummary[]> {
+export async function searchCatalog(
+  services: FunctionServices,
+  query: string,
+  limit: number,
+): Promise<ProductSummary[]> {
   const index = await loadCatalogIndex(services);
   const digits = query.replace(/\s/g, "");
-  if (!BARCODE_PATTERN.test(digits)) return searchProductNames(index, query, limit).map(toProductSummary);
+  if (!BARCODE_PATTERN.test(digits))
+    return searchProductNames(index, query, limit).map(toProductSummary);
   const product = await findByBarcode(services, index, digits);
   return product ? [toProductSummary(product)] : [];
 }
 
-export async function searchKinds(services: FunctionServices, query: string): Promise<ProductKind[]> {
-  return searchProductKinds(await loadCatalogIndex(services), query, MAX_KIND_RESULT_COUNT);
+export async function searchKinds(
+  services: FunctionServices,
+  query: string,
+): Promise<ProductKind[]> {
+  return searchProductKinds(
+    await loadCatalogIndex(services),
+    query,
+    MAX_KIND_RESULT_COUNT,
+  );
 }
 
 /** Returns the kind's products in every size, from memory. */
-export async function listProductsOfKind(services: FunctionServices, kind: string): Promise<ProductSummary[]> {
-  return (await loadCatalogIndex(services)).listProductsOfKind(kind).map(toProductSummary);
+export async function listProductsOfKind(
+  services: FunctionServices,
+  kind: string,
+): Promise<ProductSummary[]> {
+  return (await loadCatalogIndex(services))
+    .listProductsOfKind(kind)
+    .map(toProductSummary);
 }
 
 /** Returns the products that can replace each other, from memory. */
@@ -48,5 +79,7 @@ export async function listEquivalentProducts(
   { kind, size, unit }: Pick<ProductKind, "kind" | "size" | "unit">,
 ): Promise<ProductSummary[]> {
   const products = await listProductsOfKind(services, kind);
-  return products.filter((product) => product.unit === unit && areSizesEqual(product.size, size));
+  return products.filter(
+    (product) => product.unit === unit && areSizesEqual(product.size, size),
+  );
 }

@@ -9,27 +9,47 @@ import { getProductCollection, writeProduct } from "./collections";
 import { toProductSummary } from "./get-products";
 
 /** The brand, category, size and kind follow the new name. */
-export function renameProduct({ firestore }: FunctionServices, productId: string, name: string): Promise<ProductSummary> {
+export function renameProduct(
+  { firestore }: FunctionServices,
+  productId: string,
+  name: string,
+): Promise<ProductSummary> {
   return firestore.runTransaction(async (transaction) => {
-    const product = requireData(await transaction.get(getProductCollection(firestore).doc(productId)));
+    const product = requireData(
+      await transaction.get(getProductCollection(firestore).doc(productId)),
+    );
     const canonicalName = collapseWhitespace(name);
-    const renamedProduct = { ...product, canonicalName, ...describeProduct(canonicalName, product.unit) };
+    const renamedProduct = {
+      ...product,
+      canonicalName,
+      ...describeProduct(canonicalName, product.unit),
+    };
     writeProduct(firestore, transaction, renamedProduct);
     return toProductSummary(renamedProduct);
   });
 }
 
 /** From now on the source's id, barcode and learned matches lead to the target. Repeating a merge changes nothing. */
-export function markProductMerged({ firestore }: FunctionServices, sourceId: string, targetId: string): Promise<void> {
+export function markProductMerged(
+  { firestore }: FunctionServices,
+  sourceId: string,
+  targetId: string,
+): Promise<void> {
   const collection = getProductCollection(firestore);
   return firestore.runTransaction(async (transaction) => {
     const source = requireData(await transaction.get(collection.doc(sourceId)));
     const target = requireData(await transaction.get(collection.doc(targetId)));
     if (source.mergedIntoId === targetId) return;
     if (sourceId === targetId || source.mergedIntoId || target.mergedIntoId)
-      throw new AppError("invalidInput", `sourceId ${sourceId} and targetId ${targetId} must be different unmerged products`);
+      throw new AppError(
+        "invalidInput",
+        `sourceId ${sourceId} and targetId ${targetId} must be different unmerged products`,
+      );
     if (source.unit !== target.unit)
-      throw new AppError("invalidInput", `Prices per ${source.unit} cannot be merged into prices per ${target.unit}`);
+      throw new AppError(
+        "invalidInput",
+        `Prices per ${source.unit} cannot be merged into prices per ${target.unit}`,
+      );
     writeProduct(firestore, transaction, { ...source, mergedIntoId: targetId });
   });
 }

@@ -3,11 +3,17 @@ import type { FunctionServices } from "../core/services";
 import { getPinVoteCollection, getStoreCollection } from "./collections";
 
 /** Keeps the stores and their pins, and removes their links to the user and the user's receipts. */
-export async function anonymizeUserStores({ firestore }: FunctionServices, userId: string): Promise<void> {
-  await drainQuery(getStoreCollection(firestore).where("creatorId", "==", userId), (transaction, { ref }) =>
-    transaction.update(ref, { creatorId: null, createdFrom: null }),
+export async function anonymizeUserStores(
+  { firestore }: FunctionServices,
+  userId: string,
+): Promise<void> {
+  await drainQuery(
+    getStoreCollection(firestore).where("creatorId", "==", userId),
+    (transaction, { ref }) =>
+      transaction.update(ref, { creatorId: null, createdFrom: null }),
   );
-  await drainQuery(getPinVoteCollection(firestore).where("userId", "==", userId), (transaction, { ref }) =>
-    transaction.delete(ref),
+  await drainQuery(
+    getPinVoteCollection(firestore).where("userId", "==", userId),
+    (transaction, { ref }) => transaction.delete(ref),
   );
 }

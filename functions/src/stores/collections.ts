@@ -32,5 +32,9 @@ export const getStoreCellCollection = defineCollection(
 /** Where a user last placed a store's pin. */
 export const getPinVoteCollection = defineCollection(
   "pinVotes",
-  coordinatesSchema.extend({ storeId: idSchema, userId: idSchema, createdAt: timestampSchema }),
+  coordinatesSchema.extend({
+    storeId: idSchema,
+    userId: idSchema,
+    createdAt: timestampSchema,
+  }),
 );

@@ -2,7 +2,10 @@ import { getCity } from "@notinha/domain/cities/cities";
 import { AppError } from "@notinha/domain/errors";
 import type { City } from "@notinha/domain/geography/area";
 import type { StoreSummary } from "@notinha/domain/stores/store";
-import { isSameStore, type StoreDescription } from "@notinha/domain/stores/store-identity";
+import {
+  isSameStore,
+  type StoreDescription,
+} from "@notinha/domain/stores/store-identity";
 import { areTaxIdsDifferent } from "@notinha/domain/stores/tax-id";
 import type { Firestore, Transaction } from "firebase-admin/firestore";
 
@@ -17,9 +20,15 @@ export function requireCity(cityId: string): City {
   return city;
 }
 
-export async function findStoreByTaxId(firestore: Firestore, taxId: string | null, transaction?: Transaction): Promise<Store | null> {
+export async function findStoreByTaxId(
+  firestore: Firestore,
+  taxId: string | null,
+  transaction?: Transaction,
+): Promise<Store | null> {
   if (!taxId) return null;
-  const query = getStoreCollection(firestore).where("taxId", "==", taxId).limit(1);
+  const query = getStoreCollection(firestore)
+    .where("taxId", "==", taxId)
+    .limit(1);
   const { docs } = await (transaction ? transaction.get(query) : query.get());
   return docs[0]?.data() ?? null;
 }
@@ -35,6 +44,14 @@ export async function findStoreByDescription(
     .filter((store) => isSameStore(store, description))
     .slice(-MAX_CANDIDATE_COUNT)
     .map(({ id }) => id);
-  const candidates = await getDocumentsById(getStoreCollection(firestore), candidateIds, transaction);
-  return [...candidates.values()].findLast(({ taxId }) => !areTaxIdsDifferent(taxId, description.taxId)) ?? null;
+  const candidates = await getDocumentsById(
+    getStoreCollection(firestore),
+    candidateIds,
+    transaction,
+  );
+  return (
+    [...candidates.values()].findLast(
+      ({ taxId }) => !areTaxIdsDifferent(taxId, description.taxId),
+    ) ?? null
+  );
 }

@@ -2,7 +2,10 @@ import { getCity } from "@notinha/domain/cities/cities";
 import type { ReceiptReading } from "@notinha/domain/reading/receipt-reading";
 import { readPrintedAddress } from "@notinha/domain/stores/address";
 import { geocodeAddress } from "@notinha/domain/stores/geocode-address";
-import { type StoreMatch, storeMatchSchema } from "@notinha/domain/stores/store";
+import {
+  type StoreMatch,
+  storeMatchSchema,
+} from "@notinha/domain/stores/store";
 import { formatStoreName } from "@notinha/domain/stores/store-name";
 import { parseTaxId } from "@notinha/domain/stores/tax-id";
 
@@ -22,12 +25,25 @@ export async function matchStore(
 
   const name = formatStoreName(header.storeName ?? "");
   const fallbackCity = fallbackCityId ? getCity(fallbackCityId) : null;
-  const { address, city: printedCity } = readPrintedAddress(header.address ?? "", fallbackCity);
+  const { address, city: printedCity } = readPrintedAddress(
+    header.address ?? "",
+    fallbackCity,
+  );
   const city = printedCity ?? fallbackCity;
   if (!name || !city) return null;
 
   const cityStores = await listStoresInCity(firestore, city.id);
-  const store = await findStoreByDescription(firestore, { name, address, pin: null, taxId }, cityStores);
+  const store = await findStoreByDescription(
+    firestore,
+    { name, address, pin: null, taxId },
+    cityStores,
+  );
   if (store) return storeMatchSchema.parse(store);
-  return { id: null, name, address, cityId: city.id, ...geocodeAddress(address, city, cityStores) };
+  return {
+    id: null,
+    name,
+    address,
+    cityId: city.id,
+    ...geocodeAddress(address, city, cityStores),
+  };
 }

@@ -1,12 +1,15 @@
 import { getCellId } from "@notinha/domain/geography/cells";
 import { collapseWhitespace } from "@notinha/domain/spelling";
-import { type StoreSummary, storeSummarySchema } from "@notinha/domain/stores/store";
+import {
+  type StoreSummary,
+  storeSummarySchema,
+} from "@notinha/domain/stores/store";
 import { round, uniq } from "es-toolkit";
 import type { Transaction } from "firebase-admin/firestore";
 
 import type { PreparedWrite } from "../core/collection";
 import type { FunctionServices } from "../core/services";
-import { writeStoreMoveJob } from "../prices/indexing-jobs";
+import { writeStoreMoveJob } from "../prices/job-writers";
 import { getStoreCollection, type Store } from "./collections";
 import { prepareCellUpdate } from "./store-cells";
 
@@ -34,14 +37,20 @@ export async function prepareStoreSave(
   const cellId = getCellId(store);
   const previousCellId = previousStore ? getCellId(previousStore) : cellId;
   const cellWriters = await Promise.all(
-    uniq([cellId, previousCellId]).map((id) => prepareCellUpdate(services.firestore, transaction, id, [store])),
+    uniq([cellId, previousCellId]).map((id) =>
+      prepareCellUpdate(services.firestore, transaction, id, [store]),
+    ),
   );
   return {
     result: storeSummarySchema.parse(store),
     write() {
-      transaction.set(getStoreCollection(services.firestore).doc(store.id), store);
+      transaction.set(
+        getStoreCollection(services.firestore).doc(store.id),
+        store,
+      );
       cellWriters.forEach((writeCell) => writeCell());
-      if (previousCellId !== cellId) writeStoreMoveJob(services, transaction, store.id, previousCellId);
+      if (previousCellId !== cellId)
+        writeStoreMoveJob(services, transaction, store.id);
     },
   };
 }

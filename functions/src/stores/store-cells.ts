@@ -1,9 +1,19 @@
 import type { Area } from "@notinha/domain/geography/area";
 import { getCellId } from "@notinha/domain/geography/cells";
-import type { LocationPrecision, StoreSummary } from "@notinha/domain/stores/store";
-import { isStoreInArea, listAreaCellIds } from "@notinha/domain/stores/store-area";
+import type {
+  LocationPrecision,
+  StoreSummary,
+} from "@notinha/domain/stores/store";
+import {
+  isStoreInArea,
+  listAreaCellIds,
+} from "@notinha/domain/stores/store-area";
 import { chunk, sortBy, uniq } from "es-toolkit";
-import type { Firestore, QuerySnapshot, Transaction } from "firebase-admin/firestore";
+import type {
+  Firestore,
+  QuerySnapshot,
+  Transaction,
+} from "firebase-admin/firestore";
 
 import type { FunctionServices } from "../core/services";
 import { getStoreCellCollection } from "./collections";
@@ -25,17 +35,41 @@ type StoreRow = [
 
 function encodeStores(stores: StoreSummary[]): string {
   return JSON.stringify(
-    stores.map((store): StoreRow => [store.id, store.name, store.address, store.cityId, store.lat, store.lng, store.locationPrecision]),
+    stores.map((store): StoreRow => [
+      store.id,
+      store.name,
+      store.address,
+      store.cityId,
+      store.lat,
+      store.lng,
+      store.locationPrecision,
+    ]),
   );
 }
 
-function decodePages(pages: QuerySnapshot<{ pageIndex: number; storesJson: string }>): StoreSummary[] {
-  return sortBy(pages.docs.map((page) => page.data()), ["pageIndex"])
+function decodePages(
+  pages: QuerySnapshot<{ pageIndex: number; storesJson: string }>,
+): StoreSummary[] {
+  return sortBy(
+    pages.docs.map((page) => page.data()),
+    ["pageIndex"],
+  )
     .flatMap(({ storesJson }) => JSON.parse(storesJson) as StoreRow[])
-    .map(([id, name, address, cityId, lat, lng, locationPrecision]) => ({ id, name, address, cityId, lat, lng, locationPrecision }));
+    .map(([id, name, address, cityId, lat, lng, locationPrecision]) => ({
+      id,
+      name,
+      address,
+      cityId,
+      lat,
+      lng,
+      locationPrecision,
+    }));
 }
 
-export async function listStoresInArea({ firestore }: FunctionServices, area: Area): Promise<StoreSummary[]> {
+export async function listStoresInArea(
+  { firestore }: FunctionServices,
+  area: Area,
+): Promise<StoreSummary[]> {
   const pages = await getStoreCellCollection(firestore)
     .where("cellId", "in", listAreaCellIds(area))
     .limit(MAX_PAGE_COUNT)
@@ -43,8 +77,14 @@ export async function listStoresInArea({ firestore }: FunctionServices, area: Ar
   return decodePages(pages).filter((store) => isStoreInArea(store, area));
 }
 
-export async function listStoresInCity(firestore: Firestore, cityId: string, transaction?: Transaction): Promise<StoreSummary[]> {
-  const query = getStoreCellCollection(firestore).where("cityIds", "array-contains", cityId).limit(MAX_PAGE_COUNT);
+export async function listStoresInCity(
+  firestore: Firestore,
+  cityId: string,
+  transaction?: Transaction,
+): Promise<StoreSummary[]> {
+  const query = getStoreCellCollection(firestore)
+    .where("cityIds", "array-contains", cityId)
+    .limit(MAX_PAGE_COUNT);
   const pages = await (transaction ? transaction.get(query) : query.get());
   return decodePages(pages).filter((store) => store.cityId === cityId);
 }
@@ -57,20 +97,32 @@ export async function prepareCellUpdate(
   stores: StoreSummary[],
 ): Promise<() => void> {
   const collection = getStoreCellCollection(firestore);
-  const oldPages = await transaction.get(collection.where("cellId", "==", cellId).limit(MAX_PAGE_COUNT));
-  const storesById = new Map([...decodePages(oldPages), ...stores].map((store) => [store.id, store]));
-  const cellStores = [...storesById.values()].filter((store) => getCellId(store) === cellId);
-  const newPages = chunk(cellStores, STORES_PER_PAGE).map((pageStores, pageIndex) => ({
-    cellId,
-    pageIndex,
-    cityIds: uniq(pageStores.map(({ cityId }) => cityId)),
-    storesJson: encodeStores(pageStores),
-  }));
+  const oldPages = await transaction.get(
+    collection.where("cellId", "==", cellId).limit(MAX_PAGE_COUNT),
+  );
+  const storesById = new Map(
+    [...decodePages(oldPages), ...stores].map((store) => [store.id, store]),
+  );
+  const cellStores = [...storesById.values()].filter(
+    (store) => getCellId(store) === cellId,
+  );
+  const newPages = chunk(cellStores, STORES_PER_PAGE).map(
+    (pageStores, pageIndex) => ({
+      cellId,
+      pageIndex,
+      cityIds: uniq(pageStores.map(({ cityId }) => cityId)),
+      storesJson: encodeStores(pageStores),
+    }),
+  );
 
   return function writeCell() {
     const oldPageTexts = oldPages.docs.map((page) => page.data().storesJson);
-    for (const page of newPages.filter(({ storesJson }) => !oldPageTexts.includes(storesJson)))
+    for (const page of newPages.filter(
+      ({ storesJson }) => !oldPageTexts.includes(storesJson),
+    ))
       transaction.set(collection.doc(`${cellId}-${page.pageIndex}`), page);
-    for (const page of oldPages.docs) if (page.data().pageIndex >= newPages.length) transaction.delete(page.ref);
+    for (const page of oldPages.docs)
+      if (page.data().pageIndex >= newPages.length)
+        transaction.delete(page.ref);
   };
 }

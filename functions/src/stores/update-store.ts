@@ -7,10 +7,18 @@ import { getStoreCollection, type Store } from "./collections";
 import { prepareStoreSave } from "./save-store";
 
 /** A null field stays as it is. */
-type StoreChanges = { name: string | null; address: string | null; pin: Coordinates | null };
+type StoreChanges = {
+  name: string | null;
+  address: string | null;
+  pin: Coordinates | null;
+};
 
 /** Applies a moderator's correction. The pin that a moderator places is confirmed. */
-export function updateStore(services: FunctionServices, storeId: string, { name, address, pin }: StoreChanges): Promise<StoreSummary> {
+export function updateStore(
+  services: FunctionServices,
+  storeId: string,
+  { name, address, pin }: StoreChanges,
+): Promise<StoreSummary> {
   const reference = getStoreCollection(services.firestore).doc(storeId);
   return services.firestore.runTransaction(async (transaction) => {
     const store = requireData(await transaction.get(reference));
@@ -20,7 +28,12 @@ export function updateStore(services: FunctionServices, storeId: string, { name,
       address: address ?? store.address,
       ...(pin && { ...pin, locationPrecision: "exact", isPinConfirmed: true }),
     };
-    const save = await prepareStoreSave(services, transaction, updatedStore, store);
+    const save = await prepareStoreSave(
+      services,
+      transaction,
+      updatedStore,
+      store,
+    );
     save.write();
     return save.result;
   });

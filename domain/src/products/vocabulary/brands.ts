@@ -23,7 +23,8 @@ export const BRANDS_BY_KIND: Record<string, string> = {
     "Amstel, Bohemia, Brahma, Budweiser, Corona, Devassa, Eisenbahn, Heineken, Itaipava, Kaiser, Skol, Spaten, Stella Artois",
   "Chá Mate": "Matte Leão",
   Chiclete: "Trident, Bubbaloo",
-  Chocolate: "Baton, Bis, Diamante Negro, Hershey's, Kinder, KitKat, Lacta, Laka, Lindt, M&M's, Snickers, Talento, Twix",
+  Chocolate:
+    "Baton, Bis, Diamante Negro, Hershey's, Kinder, KitKat, Lacta, Laka, Lindt, M&M's, Snickers, Talento, Twix",
   "Creme de Avelã": "Nutella",
   "Creme Dental": "Close-Up, Colgate, Sensodyne, Sorriso",
   Desinfetante: "Pinho Sol, Lysoform",
@@ -44,7 +45,8 @@ export const BRANDS_BY_KIND: Record<string, string> = {
   "Molho de Tomate": "Pomarola, Tarantella",
   Ração: "Pedigree, Whiskas, Friskies, Dog Chow",
   "Refresco em Pó": "Tang, Clight, Frisco",
-  Refrigerante: "Coca-Cola|coca, Fanta, Pepsi, Sprite, Sukita, Kuat, Schweppes, H2OH, Dolly, Itubaína",
+  Refrigerante:
+    "Coca-Cola|coca, Fanta, Pepsi, Sprite, Sukita, Kuat, Schweppes, H2OH, Dolly, Itubaína",
   "Lava-Roupas": "Omo, Ariel, Tixan, Brilhante",
   Sabonete: "Lux, Protex, Francis, Phebo",
   Salgadinho: "Cheetos, Doritos, Fandangos, Cebolitos, Torcida",

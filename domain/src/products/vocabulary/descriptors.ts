@@ -32,7 +32,8 @@ export const VARIANT_GROUPS = {
   bone: "Com Osso|c osso, Sem Osso|s osso",
   pit: "Com Caroço|c caroco|c car, Sem Caroço|s caroco|s car",
   wings: "Com Abas|c abas|c ab, Sem Abas|s abas|s ab",
-  audience: "Infantil|inf=Kids, Adulto|adt, Masculino|masc=Men, Feminino|fem=Women, Cães|cao, Gatos, Filhotes",
+  audience:
+    "Infantil|inf=Kids, Adulto|adt, Masculino|masc=Men, Feminino|fem=Women, Cães|cao, Gatos, Filhotes",
   /** These are always printed, so a description without them names the regular product. */
   diet: `
     Zero=Zero Açúcar|zero acuc=Sem Açúcar|s acucar|s acuc|s ac|sem acuc=Diet=Sugar Free, Light|ligth|lgt,
@@ -54,4 +55,14 @@ export const OPTIONAL_WORDS = `
   Promoção|promo, Oferta, Novo/a, Grande|gde, Pequeno/a|peq, Médio/a, Sortido/a|sort, Adoçado/a, Salgado/a, Sêmola, Comprimidos|cp|cpr|cpd|comp, Gotas|gts`;
 
 /** Sale units, which say nothing in a product's name. */
-export const OMITTED_WORDS = new Set(["un", "und", "unid", "unidade", "unidades", "kg", "pc", "pce", "cada"]);
+export const OMITTED_WORDS = new Set([
+  "un",
+  "und",
+  "unid",
+  "unidade",
+  "unidades",
+  "kg",
+  "pc",
+  "pce",
+  "cada",
+]);

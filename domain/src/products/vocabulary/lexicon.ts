@@ -4,11 +4,24 @@ import { normalizeText } from "../../text";
 import type { ProductCategory } from "../product";
 import { ABBREVIATIONS } from "./abbreviations";
 import { BRANDS_BY_KIND, OTHER_BRANDS } from "./brands";
-import { CONTAINER_WORDS, OPTIONAL_WORDS, VARIANT_GROUPS, type VariantGroup } from "./descriptors";
+import {
+  CONTAINER_WORDS,
+  OPTIONAL_WORDS,
+  VARIANT_GROUPS,
+  type VariantGroup,
+} from "./descriptors";
 import { KIND_NAMES } from "./kinds";
 
 /** What a word contributes to a product's identity. An unknown word is most often a brand or a product line. */
-export type WordRole = "kind" | "brand" | "variant" | "container" | "optional" | "connector" | "number" | "unknown";
+export type WordRole =
+  | "kind"
+  | "brand"
+  | "variant"
+  | "container"
+  | "optional"
+  | "connector"
+  | "number"
+  | "unknown";
 
 export type Kind = { label: string; category: ProductCategory };
 
@@ -46,12 +59,16 @@ function splitEntries(text: string): string[] {
   return text.split(",").map((entry) => entry.trim());
 }
 
-export const KINDS: KindName[] = Object.entries(KIND_NAMES).flatMap(([category, text]) =>
-  splitEntries(text).flatMap((entry) => {
-    const names = entry.split("|");
-    const kind = { label: names[0] ?? entry, category: category as ProductCategory };
-    return names.map((name) => ({ kind, terms: getTerms(name) }));
-  }),
+export const KINDS: KindName[] = Object.entries(KIND_NAMES).flatMap(
+  ([category, text]) =>
+    splitEntries(text).flatMap((entry) => {
+      const names = entry.split("|");
+      const kind = {
+        label: names[0] ?? entry,
+        category: category as ProductCategory,
+      };
+      return names.map((name) => ({ kind, terms: getTerms(name) }));
+    }),
 );
 
 function requireKind(label: string): Kind {
@@ -60,9 +77,16 @@ function requireKind(label: string): Kind {
   return name.kind;
 }
 
-type PhraseEntry = { phrase: Phrase; spellings: string[]; abbreviations: string[] };
+type PhraseEntry = {
+  phrase: Phrase;
+  spellings: string[];
+  abbreviations: string[];
+};
 
-function parsePhrases(text: string, fields: Pick<Phrase, "role" | "group" | "impliedKind">): PhraseEntry[] {
+function parsePhrases(
+  text: string,
+  fields: Pick<Phrase, "role" | "group" | "impliedKind">,
+): PhraseEntry[] {
   return splitEntries(text).flatMap((entry) => {
     const meaning = entry.replace(/(\/a|[=|]).*/, "");
     return entry.split("=").map((synonym) => {
@@ -92,12 +116,16 @@ const PHRASE_ENTRIES = [
 
 /** Phrases by their letters without spaces, so that "RED BULL" and "REDBULL" are one. */
 export const PHRASES_BY_SPELLING = new Map(
-  PHRASE_ENTRIES.flatMap(({ phrase, spellings }) => spellings.map((spelling) => [getPhraseKey(spelling), phrase] as const)),
+  PHRASE_ENTRIES.flatMap(({ phrase, spellings }) =>
+    spellings.map((spelling) => [getPhraseKey(spelling), phrase] as const),
+  ),
 );
 
 /** Phrases by their abbreviations, whose spaces count: "s g" is "Sem Gás", and "sg" is nothing. */
 export const PHRASES_BY_ABBREVIATION = new Map(
-  PHRASE_ENTRIES.flatMap(({ phrase, abbreviations }) => abbreviations.map((abbreviation) => [abbreviation, phrase] as const)),
+  PHRASE_ENTRIES.flatMap(({ phrase, abbreviations }) =>
+    abbreviations.map((abbreviation) => [abbreviation, phrase] as const),
+  ),
 );
 
 /** The words of kinds that an abbreviation can stand for, likeliest first. */
@@ -112,5 +140,8 @@ export const KIND_WORD_READINGS = new Map(
 
 /** The accented spelling of each word in a kind's label. */
 export const KIND_WORD_SPELLINGS = new Map(
-  KINDS.flatMap(({ kind }) => kind.label.split(/[ -]/)).map((word) => [normalizeText(word), word]),
+  KINDS.flatMap(({ kind }) => kind.label.split(/[ -]/)).map((word) => [
+    normalizeText(word),
+    word,
+  ]),
 );
