@@ -31,6 +31,11 @@ export const SIZES = {
   border: 1,
   thickBorder: 2,
   illustration: 200,
+  chart: 120,
+  chartAxis: 36,
+  chartDot: 5,
+  pinPointer: 10,
+  pinLabel: 110,
 } as const;
 
 export const ICON_SIZES = { xs: 14, sm: 18, md: 22, lg: 28, xl: 44 } as const;
@@ -40,7 +45,12 @@ export type IconSize = keyof typeof ICON_SIZES;
 export const TILE_SIZES = { sm: 30, md: 40, lg: 56, xl: 72 } as const;
 export type TileSize = keyof typeof TILE_SIZES;
 
-export const OPACITIES = { pressed: 0.6, disabled: 0.4, muted: 0.55 } as const;
+export const OPACITIES = {
+  pressed: 0.6,
+  disabled: 0.4,
+  muted: 0.55,
+  chartFill: 0.3,
+} as const;
 
 export const DURATIONS_MS = { fast: 160, medium: 300, pulse: 900 } as const;
 
@@ -77,6 +87,7 @@ export const TYPOGRAPHY = {
   lead: { fontSize: 18, lineHeight: 25, fontWeight: "400" },
   row: { fontSize: 16, lineHeight: 21, fontWeight: "600", letterSpacing: -0.2 },
   body: { fontSize: 16, lineHeight: 22, fontWeight: "400" },
+  subhead: { fontSize: 15, lineHeight: 20, fontWeight: "400" },
   label: { fontSize: 14, lineHeight: 19, fontWeight: "600" },
   caption: { fontSize: 13, lineHeight: 18, fontWeight: "400" },
   captionStrong: { fontSize: 13, lineHeight: 18, fontWeight: "600" },

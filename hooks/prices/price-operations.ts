@@ -1,0 +1,12 @@
+import type { OperationName } from "@notinha/domain/operations";
+
+/** The queries to invalidate when a price or a store changes. */
+export const PRICE_OPERATION_NAMES: OperationName[] = [
+  "getPriceHistory",
+  "getProductPrices",
+  "listCheaperEquivalents",
+  "listNearbyStores",
+  "listPriceDrops",
+  "listStorePrices",
+  "searchProducts",
+];

@@ -1,0 +1,4 @@
+/** "850 m · hoje". Absent parts are left out. */
+export function joinDetails(...parts: (string | null | false)[]): string {
+  return parts.filter(Boolean).join(" · ");
+}
