@@ -2,10 +2,12 @@ import { sumBy } from "es-toolkit";
 
 import type { MatchProfile, Term } from "./match-profile";
 import { getTotalSize, type PrintedSize } from "./printed-size";
-import { getPrintedTermSimilarity } from "./printed-term-similarity";
-import { areSizesEqual } from "./unit-price";
+import {
+  getPrintedTermSimilarity,
+  MIN_MATCHED_SIMILARITY,
+} from "./printed-term-similarity";
+import { areSizesEqual } from "./pack-size";
 
-const MIN_MATCHED_SIMILARITY = 0.5;
 const NEAR_SIZE_RATIO = 0.8;
 
 /** Returns how well a term tells products apart, from near 0 for a term in most names to 1. */

@@ -41,14 +41,12 @@ function listWordTerms({ text, meaning, role, group }: Word): Term[] {
   const texts = isSingleMeaning
     ? [getTerms(meaning).join("")]
     : getTerms(meaning);
-  return texts
-    .filter(Boolean)
-    .map((termText) => ({
-      text: termText,
-      printedText: texts.length === 1 ? getPhraseKey(text) : termText,
-      role,
-      group: group ?? null,
-    }));
+  return texts.filter(Boolean).map((termText) => ({
+    text: termText,
+    printedText: texts.length === 1 ? getPhraseKey(text) : termText,
+    role,
+    group: group ?? null,
+  }));
 }
 
 function createTerms(text: string, role: TermRole): Term[] {

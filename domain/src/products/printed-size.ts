@@ -1,7 +1,7 @@
 import { round } from "es-toolkit";
 
 import type { PackSize } from "./product";
-import { formatPackSize } from "./unit-price";
+import { formatPackSize } from "./pack-size";
 
 /** A size as printed: `packCount` items of `item` each. */
 export type PrintedSize = { item: PackSize; packCount: number };

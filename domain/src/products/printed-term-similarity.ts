@@ -1,5 +1,7 @@
 import { isTypoOf } from "../search/word-similarity";
 
+export const MIN_MATCHED_SIMILARITY = 0.5;
+
 function isSubsequence(letters: string, word: string): boolean {
   let letterIndex = 0;
   for (const letter of word)

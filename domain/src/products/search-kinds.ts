@@ -5,7 +5,7 @@ import { getTypedWordSimilarity } from "../search/word-similarity";
 import type { CatalogIndex, CatalogProduct } from "./catalog-index";
 import type { ProductKind } from "./product";
 import { normalizeQuerySize } from "./search-names";
-import { formatPackSize } from "./unit-price";
+import { formatPackSize } from "./pack-size";
 
 type KindOption = ProductKind & { productCount: number };
 
@@ -27,15 +27,13 @@ function listKindOptions(index: CatalogIndex, kind: string): KindOption[] {
     formatAmount,
   );
   return Object.values(productsByAmount).flatMap((products) =>
-    products
-      .slice(0, 1)
-      .map(({ size, unit, category }) => ({
-        kind,
-        size,
-        unit,
-        category,
-        productCount: products.length,
-      })),
+    products.slice(0, 1).map(({ size, unit, category }) => ({
+      kind,
+      size,
+      unit,
+      category,
+      productCount: products.length,
+    })),
   );
 }
 

@@ -2,8 +2,13 @@ import { getQueryWords } from "../search/filter-by-query";
 import { getTypedWordSimilarity } from "../search/word-similarity";
 import type { CatalogIndex, CatalogProduct } from "./catalog-index";
 import { splitPrintedSize } from "./printed-size";
-import { scorePositions, selectBest, type TermScores } from "./rank-positions";
-import { formatPackSize } from "./unit-price";
+import {
+  scoreProducts,
+  selectBest,
+  type ScoredProduct,
+  type TermScores,
+} from "./score-products";
+import { formatPackSize } from "./pack-size";
 import { KIND_WORD_READINGS } from "./vocabulary/lexicon";
 
 const MAX_QUERY_WORD_COUNT = 8;
@@ -11,8 +16,8 @@ const ABBREVIATION_SCORE = 0.8;
 const LEADING_WORD_BONUS = 0.5;
 const EXTRA_TERM_PENALTY = 0.02;
 
-/** Reordering by the leading word reads each name, so it is applied to this many times the limit. */
-const SHORTLIST_FACTOR = 20;
+/** Reordering by the leading word reads each name, so it is applied to the best matches only. */
+const SHORTLIST_SIZE = 1000;
 
 function scoreTerms(index: CatalogIndex, typedWord: string): TermScores {
   const termScores: TermScores = new Map(
@@ -46,36 +51,21 @@ export function searchProductNames(
     MAX_QUERY_WORD_COUNT,
   );
   const wordTermScores = words.map((word) => scoreTerms(index, word));
-  const matches = scorePositions(index, wordTermScores).flatMap(
-    ({ position, score, matchedWordCount }) => {
-      const product =
-        matchedWordCount === words.length && index.getProductAt(position);
-      return product
-        ? [
-            {
-              product,
-              score:
-                score - EXTRA_TERM_PENALTY * index.getTermCountAt(position),
-            },
-          ]
-        : [];
-    },
+  const matches = scoreProducts(index, wordTermScores).filter(
+    ({ matchedWordCount }) => matchedWordCount === words.length,
   );
+  const getScore = ({ score, termCount }: ScoredProduct) =>
+    score - EXTRA_TERM_PENALTY * termCount;
   const shortlist = selectBest(
     matches,
-    limit * SHORTLIST_FACTOR,
-    ({ score }) => score,
+    Math.max(limit, SHORTLIST_SIZE),
+    getScore,
   );
-  return selectBest(shortlist, limit, ({ product, score }) => {
-    const [leadingTerm = ""] = getQueryWords(product.canonicalName);
-    return (
-      score +
-      LEADING_WORD_BONUS *
-        Math.max(
-          ...wordTermScores.map(
-            (termScores) => termScores.get(leadingTerm) ?? 0,
-          ),
-        )
+  return selectBest(shortlist, limit, (match) => {
+    const [leadingTerm = ""] = getQueryWords(match.product.canonicalName);
+    const leadingScore = Math.max(
+      ...wordTermScores.map((termScores) => termScores.get(leadingTerm) ?? 0),
     );
+    return getScore(match) + LEADING_WORD_BONUS * leadingScore;
   }).map(({ product }) => product);
 }

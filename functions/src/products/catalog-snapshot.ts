@@ -60,12 +60,10 @@ export async function writeCatalogSnapshot(
   const snapshotId = randomUUID();
   const pages = chunk(products, PRODUCTS_PER_PAGE);
   for (const [pageIndex, pageProducts] of pages.entries())
-    await collection
-      .doc(`${snapshotId}-${pageIndex}`)
-      .set({
-        syncedAt,
-        products: gzipSync(JSON.stringify(pageProducts)).toString("base64"),
-      });
+    await collection.doc(`${snapshotId}-${pageIndex}`).set({
+      syncedAt,
+      products: gzipSync(JSON.stringify(pageProducts)).toString("base64"),
+    });
 
   const obsoletePages = await collection
     .where("syncedAt", "<", Math.min(previousSyncedAt, syncedAt))

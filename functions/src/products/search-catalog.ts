@@ -9,7 +9,7 @@ import type {
 } from "@notinha/domain/products/product";
 import { searchProductKinds } from "@notinha/domain/products/search-kinds";
 import { searchProductNames } from "@notinha/domain/products/search-names";
-import { areSizesEqual } from "@notinha/domain/products/unit-price";
+import { areSizesEqual } from "@notinha/domain/products/pack-size";
 
 import type { FunctionServices } from "../core/services";
 import { getLearnedMatchCollection } from "./collections";
