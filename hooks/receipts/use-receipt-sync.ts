@@ -1,1 +1,25 @@
-export function useReceiptSync(): void {}
+import { useStore } from "jotai";
+import { useMemo } from "react";
+
+import { submitReceipt } from "@/api/receipts";
+import { scanQueue } from "@/libs/scan/scan-queue";
+import { createScanSender } from "@/libs/scan/scan-sender";
+import { useServices } from "@/services/services-context";
+
+import { useQueueProcessor } from "../core/use-queue-processor";
+
+/** Uploads queued scans for as long as the user is signed in. */
+export function useReceiptSync(): void {
+  const { firebase, mediaStore } = useServices();
+  const store = useStore();
+  const sender = useMemo(
+    () =>
+      createScanSender(store, {
+        putImage: mediaStore.put,
+        submitReceipt: (receiptId, imagePaths) =>
+          submitReceipt(firebase, receiptId, imagePaths),
+      }),
+    [store, firebase, mediaStore],
+  );
+  useQueueProcessor(scanQueue, sender);
+}

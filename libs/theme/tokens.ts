@@ -107,3 +107,14 @@ export type PriceSize = keyof typeof PRICE_SIZES;
 
 /** Caps on the system's text scale, for text that is already large or sits in a shape of fixed size. */
 export const MAX_FONT_SCALES = { large: 1.4, fixed: 1.2 } as const;
+
+export const CAMERA_SIZES = {
+  shutter: 84,
+  frameCorner: 44,
+  stroke: 4,
+  barcodeFrame: 180,
+} as const;
+
+export const THUMBNAIL_SIZE = { width: 48, height: 62 } as const;
+
+export const BAR_CHART_SIZES = { height: 112, barWidth: 28 } as const;

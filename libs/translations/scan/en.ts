@@ -1,1 +1,65 @@
-export const scanEn = { errors: {} };
+export const scanEn = {
+  myReceipts: "My receipts",
+  myReceiptsPending: "My receipts, {{pendingCount}} pending",
+  takePhoto: "Take photo",
+  gallery: "Choose from gallery",
+  torchOn: "Turn on the torch",
+  torchOff: "Turn off the torch",
+  hints: {
+    frame: "Fit the whole receipt in the frame",
+    qrCodeFound: "Receipt QR code found",
+    checking: "Checking the photo…",
+    longFirst: "Start at the top of the receipt",
+    longNext: "Move down, repeating the last few lines",
+    longFull: "That's the limit of {{maxCount}} photos",
+  },
+  long: {
+    start: "Long receipt",
+    stop: "Back to a single photo",
+    photo: "Photo {{position}}",
+    send_one: "Send {{count}} photo",
+    send_other: "Send {{count}} photos as one receipt",
+    moveEarlier: "Move earlier",
+    moveLater: "Move later",
+    remove: "Remove photo",
+    discardTitle: "Discard these photos?",
+    discardMessage: "They haven't been sent yet.",
+    discard: "Discard",
+  },
+  blurry: {
+    title: "This photo looks blurry",
+    message:
+      "We may not be able to read every price. Hold the phone still, in good light, and try again.",
+    useAnyway: "Use anyway",
+    retake: "Try another",
+  },
+  permission: {
+    receiptTitle: "Photograph your receipt",
+    receiptMessage:
+      "We read the prices for you, so there's nothing to type. Your photos are never public.",
+    barcodeTitle: "Scan a barcode",
+    barcodeMessage: "Point the camera at a pack to find the product.",
+    allow: "Use the camera",
+    deniedTitle: "The camera is off",
+    receiptDenied:
+      "Allow the camera in Settings, or choose a photo from your gallery.",
+    barcodeDenied: "Allow the camera in Settings, or type the product's name.",
+    failedTitle: "The camera didn't start",
+    failedMessage: "Close other apps that use it and try again.",
+  },
+  barcodeHint: "Point at the barcode",
+  captureFailed: "The photo couldn't be taken. Try again.",
+  errors: {
+    imageFormatUnsupported:
+      "Only JPEG and HEIC photos are accepted. Photograph the receipt with the camera.",
+    imageTooSmall:
+      "This photo is too small to read. Its shorter side needs at least 800 pixels.",
+    imageFileTooLarge: "This photo is larger than 10 MB. Choose a smaller one.",
+    imageTooManyPixels:
+      "This photo has more than 50 megapixels. Choose a smaller one.",
+    imageCorrupt: "This photo is damaged and can't be opened. Take another.",
+    imageMissing: "The photo didn't reach us. Try sending it again.",
+    uploadLimitReached:
+      "You've reached today's limit of photos. Try again tomorrow.",
+  },
+};

@@ -1,3 +1,65 @@
 import type { scanEn } from "./en";
 
-export const scanPt: typeof scanEn = { errors: {} };
+export const scanPt: typeof scanEn = {
+  myReceipts: "Minhas notas",
+  myReceiptsPending: "Minhas notas, pendentes: {{pendingCount}}",
+  takePhoto: "Tirar foto",
+  gallery: "Escolher da galeria",
+  torchOn: "Ligar a lanterna",
+  torchOff: "Desligar a lanterna",
+  hints: {
+    frame: "Enquadre a nota inteira",
+    qrCodeFound: "QR code da nota encontrado",
+    checking: "Conferindo a foto…",
+    longFirst: "Comece pelo topo da nota",
+    longNext: "Desça, repetindo as últimas linhas",
+    longFull: "O limite é de {{maxCount}} fotos",
+  },
+  long: {
+    start: "Nota comprida",
+    stop: "Voltar para uma foto só",
+    photo: "Foto {{position}}",
+    send_one: "Enviar {{count}} foto",
+    send_other: "Enviar {{count}} fotos como uma nota",
+    moveEarlier: "Mover para antes",
+    moveLater: "Mover para depois",
+    remove: "Remover foto",
+    discardTitle: "Descartar estas fotos?",
+    discardMessage: "Elas ainda não foram enviadas.",
+    discard: "Descartar",
+  },
+  blurry: {
+    title: "A foto parece tremida",
+    message:
+      "Talvez não dê para ler todos os preços. Segure firme o celular, com boa luz, e tente de novo.",
+    useAnyway: "Usar assim mesmo",
+    retake: "Tentar outra",
+  },
+  permission: {
+    receiptTitle: "Fotografe a sua nota",
+    receiptMessage:
+      "A gente lê os preços e você não digita nada. Suas fotos nunca são públicas.",
+    barcodeTitle: "Leia um código de barras",
+    barcodeMessage: "Aponte a câmera para a embalagem e ache o produto.",
+    allow: "Usar a câmera",
+    deniedTitle: "A câmera está bloqueada",
+    receiptDenied:
+      "Libere a câmera nos Ajustes ou escolha uma foto da galeria.",
+    barcodeDenied: "Libere a câmera nos Ajustes ou digite o nome do produto.",
+    failedTitle: "A câmera não abriu",
+    failedMessage: "Feche outros apps que usam a câmera e tente de novo.",
+  },
+  barcodeHint: "Aponte para o código de barras",
+  captureFailed: "Não deu para tirar a foto. Tente de novo.",
+  errors: {
+    imageFormatUnsupported:
+      "Só aceitamos fotos JPEG e HEIC. Fotografe a nota com a câmera.",
+    imageTooSmall:
+      "A foto é pequena demais para ler. O lado menor precisa de pelo menos 800 pixels.",
+    imageFileTooLarge: "A foto tem mais de 10 MB. Escolha uma menor.",
+    imageTooManyPixels: "A foto tem mais de 50 megapixels. Escolha uma menor.",
+    imageCorrupt: "A foto está danificada e não abre. Tire outra.",
+    imageMissing: "A foto não chegou até nós. Tente enviar de novo.",
+    uploadLimitReached: "Você chegou ao limite de fotos de hoje. Tente amanhã.",
+  },
+};

@@ -1,0 +1,53 @@
+import { StatusBar } from "expo-status-bar";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { PALETTES } from "@/libs/theme/palette";
+import { ColorSchemeContext } from "@/libs/theme/theme";
+import { SPACING } from "@/libs/theme/tokens";
+
+type DarkSurfaceProps = {
+  /** False while another screen covers this one, which then decides the status bar's style. */
+  isActive?: boolean;
+  children: ReactNode;
+};
+
+/** The full-screen frame of a camera or a photo, dark in both schemes. An absolute child also fills the insets. */
+export function DarkSurface({
+  isActive = true,
+  children,
+}: DarkSurfaceProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const padding = {
+    paddingTop: Math.max(insets.top, SPACING.md) + SPACING.xs,
+    paddingBottom: insets.bottom + SPACING.lg,
+  };
+  return (
+    <ColorSchemeContext value="dark">
+      {isActive && <StatusBar style="light" />}
+      <View style={[styles.surface, padding]}>{children}</View>
+    </ColorSchemeContext>
+  );
+}
+
+/** Controls at both ends of a `DarkSurface`'s top edge. */
+export function ControlBar({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.bar}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  surface: {
+    flex: 1,
+    gap: SPACING.md,
+    backgroundColor: PALETTES.dark.background,
+  },
+  bar: {
+    zIndex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.gutter,
+  },
+});

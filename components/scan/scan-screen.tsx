@@ -1,0 +1,71 @@
+import { useIsFocused, useRouter } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Chip } from "@/components/ui/chip";
+import { usePendingReceipts } from "@/hooks/receipts/use-receipt-list";
+import { useScanSession } from "@/hooks/scan/use-scan-session";
+
+import { CameraGate } from "./camera-gate";
+import { CountBadge } from "./count-badge";
+import { DarkSurface } from "./dark-surface";
+import { ReceiptViewfinder } from "./receipt-viewfinder";
+import { SectionStrip } from "./section-strip";
+
+function MyReceiptsChip({ onPress }: { onPress: () => void }): ReactNode {
+  const { t } = useTranslation("scan");
+  const { scans, data: receipts = [], hasNextPage } = usePendingReceipts();
+  const pendingCount = scans.length + receipts.length;
+  const hasPending = pendingCount > 0;
+  return (
+    <Chip
+      variant="glass"
+      icon="receipt-text-outline"
+      label={t("myReceipts")}
+      accessibilityLabel={
+        hasPending ? t("myReceiptsPending", { pendingCount }) : undefined
+      }
+      trailing={
+        hasPending && <CountBadge count={pendingCount} hasMore={hasNextPage} />
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+export function ScanScreen(): ReactNode {
+  const { t } = useTranslation("scan");
+  const router = useRouter();
+  const isFocused = useIsFocused();
+  const openPendingReceipts = (): void => router.push("/receipts?tab=pending");
+  const session = useScanSession(openPendingReceipts);
+  const myReceiptsChip = <MyReceiptsChip onPress={openPendingReceipts} />;
+
+  return (
+    <DarkSurface isActive={isFocused}>
+      <CameraGate
+        subject="receipt"
+        barContent={myReceiptsChip}
+        alternativeAction={{
+          label: t("gallery"),
+          icon: "image-outline",
+          isLoading: session.isBusy,
+          isDisabled: session.isFull,
+          onPress: session.pickPhotos,
+        }}
+        footer={<SectionStrip session={session} />}
+      >
+        {(onCameraError) =>
+          // A tab stays mounted, and a mounted camera keeps running.
+          isFocused && (
+            <ReceiptViewfinder
+              session={session}
+              barContent={myReceiptsChip}
+              onCameraError={onCameraError}
+            />
+          )
+        }
+      </CameraGate>
+    </DarkSurface>
+  );
+}

@@ -1,0 +1,53 @@
+import type { Receipt } from "@notinha/domain/receipts/receipt";
+import { useState } from "react";
+
+import {
+  createReceiptListSubscription,
+  type ReceiptGroup,
+} from "@/api/receipts";
+import { useServices } from "@/services/services-context";
+
+import { type RemoteData, useSubscription } from "../core/use-subscription";
+import { useUser } from "../session/use-user";
+import { type UnsentScan, useUnsentScans } from "./use-scan-queue";
+
+const PAGE_SIZE = 30;
+
+export type ReceiptList = RemoteData<Receipt[]> & {
+  hasNextPage: boolean;
+  loadNextPage: () => void;
+};
+
+/** Follows the newest receipts of `group`. Each further page widens the same live query. */
+export function useReceiptList(group: ReceiptGroup): ReceiptList {
+  const { firebase } = useServices();
+  const user = useUser();
+  const [loadedReceipts, setLoadedReceipts] = useState<Receipt[]>();
+  const maxCount = (loadedReceipts?.length ?? 0) + PAGE_SIZE;
+  const receipts = useSubscription(
+    "receipts",
+    [group, maxCount],
+    createReceiptListSubscription(firebase, user.id, group, maxCount),
+  );
+  const isFull = receipts.data?.length === maxCount;
+
+  return {
+    ...receipts,
+    data: receipts.data ?? loadedReceipts,
+    hasNextPage: isFull || (!receipts.data && loadedReceipts !== undefined),
+    loadNextPage() {
+      if (isFull) setLoadedReceipts(receipts.data);
+    },
+  };
+}
+
+/** Adds the scans that are only on this phone, newest first. */
+export function usePendingReceipts(): ReceiptList & { scans: UnsentScan[] } {
+  const receipts = useReceiptList("pending");
+  // After a lost response, the server lists a receipt that is still in the queue.
+  const listedIds = new Set(receipts.data?.map(({ id }) => id));
+  const scans = useUnsentScans()
+    .filter(({ payload }) => !listedIds.has(payload.receiptId))
+    .reverse();
+  return { ...receipts, scans };
+}

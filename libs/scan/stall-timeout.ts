@@ -1,0 +1,33 @@
+import { AppError } from "@notinha/domain/errors";
+
+/** Also covers the wait after the last byte, when the server may start cold and decode a HEIC file. */
+export const STALL_TIMEOUT_MS = 30_000;
+
+export type TransferMonitor = { signal: AbortSignal; onProgress: () => void };
+
+/** Aborts the transfer when it stops reporting progress, so that a slow connection can take as long as it needs. */
+export async function runWithStallTimeout<Result>(
+  startTransfer: (monitor: TransferMonitor) => Promise<Result>,
+): Promise<Result> {
+  const controller = new AbortController();
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  function restartTimer(): void {
+    clearTimeout(timer);
+    timer = setTimeout(() => controller.abort(), STALL_TIMEOUT_MS);
+  }
+
+  restartTimer();
+  try {
+    return await startTransfer({
+      signal: controller.signal,
+      onProgress: restartTimer,
+    });
+  } catch (cause) {
+    if (cause instanceof AppError) throw cause;
+    throw controller.signal.aborted
+      ? new AppError("timeout", `No progress in ${STALL_TIMEOUT_MS} ms`)
+      : new AppError("offline", "The transfer failed", { cause });
+  } finally {
+    clearTimeout(timer);
+  }
+}
