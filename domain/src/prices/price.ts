@@ -1,3 +1,4 @@
+import { meanBy } from "es-toolkit";
 import { z } from "zod";
 
 import { addLocalDays } from "../calendar";
@@ -65,4 +66,17 @@ export function findCheapestPrice<Item extends DatedPrice>(
 ): Item | null {
   const [firstPrice] = sortPrices(prices, today);
   return firstPrice && isCurrentPrice(firstPrice, today) ? firstPrice : null;
+}
+
+/** Returns how far `price` is below the mean of the current `prices`. */
+export function getSavingCents(
+  price: DatedPrice,
+  prices: DatedPrice[],
+  today: LocalDate,
+): number {
+  const currentPrices = prices.filter((other) => isCurrentPrice(other, today));
+  return Math.round(
+    meanBy(currentPrices, ({ unitPriceCents }) => unitPriceCents) -
+      price.unitPriceCents,
+  );
 }

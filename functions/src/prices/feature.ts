@@ -1,5 +1,26 @@
 import type { priceOperations } from "@notinha/domain/prices/operations";
 
 import type { Feature } from "../core/feature";
+import { resumeIndexingJobs } from "./indexing-jobs";
+import { listPriceDrops } from "./list-price-drops";
+import { listStorePrices } from "./list-store-prices";
+import {
+  getPriceHistory,
+  getProductPrices,
+  listCheaperEquivalents,
+} from "./product-prices";
+import { reportPrice } from "./report-price";
+import { searchProducts } from "./search-products";
 
-export const priceFeature: Feature<typeof priceOperations> = { handlers: {} };
+export const priceFeature: Feature<typeof priceOperations> = {
+  handlers: {
+    getPriceHistory,
+    getProductPrices,
+    listCheaperEquivalents,
+    listPriceDrops,
+    listStorePrices,
+    reportPrice,
+    searchProducts,
+  },
+  maintenanceTasks: [resumeIndexingJobs],
+};

@@ -9,7 +9,7 @@ import type { ProductSummary } from "@notinha/domain/products/product";
 import type { OperationHandler } from "../core/feature";
 import type { FunctionServices } from "../core/services";
 import { getProducts } from "../products/get-products";
-import { listEquivalentProducts } from "../products/search-catalog";
+import { listProductsOfKind } from "../products/search-catalog";
 import { loadAreaStores, readDayPrices, readLatestPrices } from "./area-prices";
 import { listProductOffers } from "./product-offers";
 
@@ -75,9 +75,7 @@ export const listCheaperEquivalents: OperationHandler<
 > = async (services, _user, { productId, area }) => {
   const product = await requireProduct(services, productId);
   if (!product.kind) return { equivalents: [] };
-  const candidates = (
-    await listEquivalentProducts(services, { kind: product.kind, size: null })
-  )
+  const candidates = (await listProductsOfKind(services, product.kind))
     .filter(({ id }) => id !== product.id)
     .slice(0, MAX_EQUIVALENT_CANDIDATE_COUNT);
   const [ownOffer, ...otherOffers] = await listProductOffers(

@@ -8,14 +8,14 @@ import { isOutlier } from "@notinha/domain/prices/outliers";
 import type { StoreSummary } from "@notinha/domain/stores/store";
 
 import { requireData } from "../core/collection";
+import { drainQuery } from "../core/drain-query";
 import type { FunctionServices } from "../core/services";
 import { getFlagCollection, getObservationCollection } from "./collections";
 import { processIndexingJob } from "./indexing-jobs";
 import { writeIndexingJob, writeObservationJob } from "./job-writers";
-import { iteratePages } from "./queries";
 
 /** More than the lines of the longest receipt. */
-const PAGE_SIZE = 500;
+const MAX_RECEIPT_OBSERVATION_COUNT = 500;
 
 /** Applies a moderator's decision, and returns when the index shows it. */
 export async function setObservationHidden(
@@ -56,7 +56,9 @@ export async function moveReceiptObservations(
   const collection = getObservationCollection(services.firestore);
   const jobId = await services.firestore.runTransaction(async (transaction) => {
     const { docs } = await transaction.get(
-      collection.where("receiptId", "==", receiptId).limit(PAGE_SIZE),
+      collection
+        .where("receiptId", "==", receiptId)
+        .limit(MAX_RECEIPT_OBSERVATION_COUNT),
     );
     const observations = docs
       .map((doc) => doc.data())
@@ -103,22 +105,17 @@ export async function anonymizeUserObservations(
   { firestore }: FunctionServices,
   userId: string,
 ): Promise<void> {
-  const observations = getObservationCollection(firestore).where(
-    "userId",
-    "==",
-    userId,
+  await drainQuery(
+    getObservationCollection(firestore).where("userId", "==", userId),
+    (transaction, { ref }) =>
+      transaction.update(ref, {
+        userId: null,
+        receiptId: null,
+        sourceLineId: null,
+      }),
   );
-  for await (const page of iteratePages(observations, PAGE_SIZE)) {
-    const batch = firestore.batch();
-    for (const { ref } of page)
-      batch.update(ref, { userId: null, receiptId: null, sourceLineId: null });
-    await batch.commit();
-  }
-
-  const flags = getFlagCollection(firestore).where("userId", "==", userId);
-  for await (const page of iteratePages(flags, PAGE_SIZE)) {
-    const batch = firestore.batch();
-    for (const { ref } of page) batch.delete(ref);
-    await batch.commit();
-  }
+  await drainQuery(
+    getFlagCollection(firestore).where("userId", "==", userId),
+    (transaction, { ref }) => transaction.delete(ref),
+  );
 }

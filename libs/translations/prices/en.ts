@@ -24,7 +24,6 @@ export const pricesEn = {
   },
   product: {
     from: "from {{price}}",
-    soldBy: { kg: "Sold by the kilo", l: "Sold by the litre" },
     share: "Share",
     shareMessage:
       "{{product}}: {{price}} at {{store}}. Compare prices on Notinha: {{url}}",
@@ -41,10 +40,10 @@ export const pricesEn = {
     emptyMessage: "Nobody has shared this product within {{radius}}.",
     equivalents: "Cheaper alternatives",
     equivalentsNote: {
+      un: "The same kind of product, compared by the piece.",
       kg: "The same kind of product, compared by the kilo.",
       l: "The same kind of product, compared by the litre.",
     },
-    notFoundTitle: "Product not found",
   },
   history: {
     title: "History",
@@ -67,7 +66,6 @@ export const pricesEn = {
     emptyTitle: "No prices yet",
     emptyMessage: "Shopped here? Scan your receipt and be the first.",
     noMatchMessage: "Nobody has shared that product at this store yet.",
-    notFoundTitle: "Store not found",
   },
   report: {
     title: "Report this price",

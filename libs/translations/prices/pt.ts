@@ -26,7 +26,6 @@ export const pricesPt: typeof pricesEn = {
   },
   product: {
     from: "a partir de {{price}}",
-    soldBy: { kg: "Vendido por quilo", l: "Vendido por litro" },
     share: "Compartilhar",
     shareMessage:
       "{{product}}: {{price}} em {{store}}. Compare preços no Notinha: {{url}}",
@@ -43,10 +42,10 @@ export const pricesPt: typeof pricesEn = {
     emptyMessage: "Ninguém compartilhou este produto em até {{radius}}.",
     equivalents: "Opções mais em conta",
     equivalentsNote: {
+      un: "O mesmo tipo de produto, comparado por unidade.",
       kg: "O mesmo tipo de produto, comparado por quilo.",
       l: "O mesmo tipo de produto, comparado por litro.",
     },
-    notFoundTitle: "Produto não encontrado",
   },
   history: {
     title: "Histórico",
@@ -69,7 +68,6 @@ export const pricesPt: typeof pricesEn = {
     emptyTitle: "Ainda sem preços",
     emptyMessage: "Comprou aqui? Escaneie sua nota e inaugure a lista.",
     noMatchMessage: "Ninguém compartilhou esse produto neste mercado ainda.",
-    notFoundTitle: "Mercado não encontrado",
   },
   report: {
     title: "Denunciar este preço",

@@ -1,0 +1,115 @@
+import { randomUUID } from "node:crypto";
+
+import { addLocalDays, getBrasiliaDate } from "@notinha/domain/calendar";
+import type { Area } from "@notinha/domain/geography/area";
+import type { Observation } from "@notinha/domain/prices/observation";
+import type { ProductSummary } from "@notinha/domain/products/product";
+import type { StoreSummary } from "@notinha/domain/stores/store";
+import { requireData } from "@notinha/functions/core/collection";
+import type { FunctionServices } from "@notinha/functions/core/services";
+import {
+  getIndexingJobCollection,
+  getObservationCollection,
+} from "@notinha/functions/prices/collections";
+import { processIndexingJob } from "@notinha/functions/prices/indexing-jobs";
+import {
+  getObservationId,
+  writeReceiptObservations,
+} from "@notinha/functions/prices/write-observations";
+
+import { TEST_CITY } from "./backend";
+
+export const TEST_AREA: Area = {
+  lat: TEST_CITY.lat,
+  lng: TEST_CITY.lng,
+  radiusKm: 5,
+  cityId: TEST_CITY.id,
+};
+
+export type PriceOptions = {
+  product: Pick<ProductSummary, "id">;
+  store: StoreSummary;
+  unitPriceCents: number;
+  /** How many days before the clock's date the purchase was. */
+  ageInDays?: number;
+  observedTime?: string;
+  discountCents?: number;
+  edited?: boolean;
+  userId?: string;
+  receiptId?: string;
+};
+
+let publicationCount = 0;
+
+/** Publishes a one-line receipt of a new user, and leaves its indexing job pending. Returns the observation's id. */
+export async function publishPrice(
+  services: FunctionServices,
+  options: PriceOptions,
+): Promise<string> {
+  const {
+    product,
+    store,
+    unitPriceCents,
+    ageInDays = 0,
+    discountCents = 0,
+    edited = false,
+    receiptId = randomUUID(),
+  } = options;
+  const now = services.clock.getTime();
+  // A test's clock stands still, and publication time orders the prices of one day.
+  const publishedAt = now + publicationCount++;
+  await services.firestore.runTransaction(async (transaction) =>
+    writeReceiptObservations(
+      { ...services, clock: { getTime: () => publishedAt } },
+      transaction,
+      {
+        receiptId,
+        userId: options.userId ?? randomUUID(),
+        store,
+        observedAt: addLocalDays(getBrasiliaDate(now), -ageInDays),
+        observedTime: options.observedTime ?? null,
+        lines: [
+          {
+            lineId: randomUUID(),
+            productId: product.id,
+            unitPriceCents,
+            discountCents,
+            edited,
+          },
+        ],
+      },
+    ),
+  );
+  return getObservationId(receiptId, product.id);
+}
+
+/** Does the work of the `indexReceiptPrices` trigger, which does not fire in a test's project. */
+export async function processPendingJobs(
+  services: FunctionServices,
+): Promise<void> {
+  const query = getIndexingJobCollection(services.firestore)
+    .orderBy("retryAt")
+    .limit(1);
+  while (true) {
+    const [job] = (await query.get()).docs;
+    if (!job) return;
+    await processIndexingJob(services, job.id);
+  }
+}
+
+export async function getObservation(
+  { firestore }: FunctionServices,
+  id: string,
+): Promise<Observation> {
+  return requireData(await getObservationCollection(firestore).doc(id).get());
+}
+
+/** Gives a product a price at a store through publication, the outlier check, indexing and alerts. */
+export async function addPrice(
+  services: FunctionServices,
+  options: PriceOptions,
+): Promise<Observation> {
+  const observationId = await publishPrice(services, options);
+  await processPendingJobs(services);
+  return getObservation(services, observationId);
+}
