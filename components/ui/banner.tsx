@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useTheme } from "@/libs/theme/theme";
@@ -6,6 +7,7 @@ import { RADII, SIZES, SPACING } from "@/libs/theme/tokens";
 
 import { type Tone, TONES } from "./badge";
 import { Icon, type IconName } from "./icon";
+import { IconButton } from "./icon-button";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
@@ -15,7 +17,7 @@ type BannerProps = {
   message?: string;
   tone?: Tone;
   action?: { label: string; onPress: () => void };
-  trailing?: ReactNode;
+  onDismiss?: () => void;
 };
 
 export function Banner({
@@ -24,8 +26,9 @@ export function Banner({
   message,
   tone = "warning",
   action,
-  trailing,
+  onDismiss,
 }: BannerProps): ReactNode {
+  const { t } = useTranslation();
   const { colors } = useTheme();
   const { background, foreground } = TONES[tone];
   return (
@@ -57,7 +60,17 @@ export function Banner({
           </Text>
         </Touchable>
       )}
-      {trailing}
+      {onDismiss && (
+        <View style={styles.dismiss}>
+          <IconButton
+            variant="plain"
+            icon="close"
+            color={foreground}
+            label={t("close")}
+            onPress={onDismiss}
+          />
+        </View>
+      )}
     </View>
   );
 }
@@ -77,5 +90,6 @@ const styles = StyleSheet.create({
     maxWidth: "35%",
     justifyContent: "center",
   },
+  dismiss: { marginHorizontal: -SPACING.md },
   actionLabel: { textDecorationLine: "underline" },
 });

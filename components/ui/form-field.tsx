@@ -8,7 +8,7 @@ import {
 
 import { TextField, type TextFieldProps } from "./text-field";
 
-type FormFieldProps<Values extends FieldValues, Output> = Omit<
+export type FormFieldProps<Values extends FieldValues, Output> = Omit<
   TextFieldProps,
   "value" | "onChangeText"
 > & {

@@ -7,7 +7,7 @@ import {
   type StateDirectory,
   stateDirectoryAtom,
 } from "@/libs/storage/state-file";
-import { useServices } from "@/services/services-context";
+import type { FileStorage } from "@/services/core/types";
 
 import type { Store } from "./use-preferences";
 
@@ -19,11 +19,13 @@ function reportCorruptFile(): void {
 }
 
 /** Creates, once for the component, a jotai store whose persisted atoms are files in `path`. */
-export function useStateStore(path: string): {
+export function useStateStore(
+  path: string,
+  fileStorage: FileStorage,
+): {
   store: Store;
   directory: StateDirectory;
 } {
-  const { fileStorage } = useServices();
   const [state] = useState(() => {
     const directory = { fileStorage, path, onCorruptFile: reportCorruptFile };
     const store = createStore();

@@ -1,14 +1,56 @@
 import { z } from "zod";
 
 import { emptySchema, type OperationContracts } from "../operation";
-import { languageSchema } from "../primitives";
+import { idSchema, languageSchema } from "../primitives";
+import {
+  passkeyAttestationSchema,
+  passkeyCreationOptionsSchema,
+  passkeySummarySchema,
+} from "./passkey";
 
-export const ACCOUNT_ERROR_CODES = [] as const;
+export const ACCOUNT_ERROR_CODES = [
+  "codeIncorrect",
+  "codeExpired",
+  "codeAttemptsExceeded",
+  "codeDeliveryFailed",
+  "credentialsInvalid",
+  "providerFailed",
+  "passkeyRejected",
+  "passkeyLimitReached",
+  "passkeyUnavailable",
+  "locationUnavailable",
+  "locationOutsideBrazil",
+] as const;
 
 export const accountOperations = {
   createProfile: {
     access: "identity",
     input: z.object({ language: languageSchema }),
+    output: emptySchema,
+  },
+  saveAppleAuthorization: {
+    access: "identity",
+    input: z.object({ authorizationCode: z.string().min(1).max(1000) }),
+    output: emptySchema,
+  },
+  listPasskeys: {
+    access: "user",
+    input: emptySchema,
+    output: z.object({ passkeys: z.array(passkeySummarySchema) }),
+  },
+  startPasskeyRegistration: {
+    access: "user",
+    input: emptySchema,
+    output: passkeyCreationOptionsSchema,
+  },
+  finishPasskeyRegistration: {
+    access: "user",
+    input: passkeyAttestationSchema,
+    output: emptySchema,
+  },
+  removePasskey: {
+    access: "user",
+    input: z.object({ passkeyId: idSchema }),
     output: emptySchema,
   },
 } satisfies OperationContracts;

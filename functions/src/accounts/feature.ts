@@ -1,8 +1,33 @@
 import type { accountOperations } from "@notinha/domain/accounts/operations";
 
+import { createExpiryTask } from "../core/expiry";
 import type { Feature } from "../core/feature";
+import {
+  getPasskeyChallengeCollection,
+  getPasskeyHoldCollection,
+  getSignInCodeCollection,
+} from "./collections";
 import { createProfile } from "./create-profile";
+import {
+  finishPasskeyRegistration,
+  listPasskeys,
+  removePasskey,
+  startPasskeyRegistration,
+} from "./manage-passkeys";
+import { saveAppleAuthorization } from "./save-apple-authorization";
 
 export const accountFeature: Feature<typeof accountOperations> = {
-  handlers: { createProfile },
+  handlers: {
+    createProfile,
+    saveAppleAuthorization,
+    listPasskeys,
+    startPasskeyRegistration,
+    finishPasskeyRegistration,
+    removePasskey,
+  },
+  maintenanceTasks: [
+    createExpiryTask(getSignInCodeCollection),
+    createExpiryTask(getPasskeyChallengeCollection),
+    createExpiryTask(getPasskeyHoldCollection),
+  ],
 };

@@ -1,3 +1,191 @@
 import type { accountsEn } from "./en";
 
-export const accountsPt: typeof accountsEn = { errors: {} };
+export const accountsPt: typeof accountsEn = {
+  appName: "Notinha",
+  signIn: {
+    tagline:
+      "Fotografe a nota do mercado e descubra onde a sua compra sai mais barata.",
+    apple: "Continuar com a Apple",
+    google: "Continuar com o Google",
+    email: "Continuar com e-mail",
+    phone: "Usar celular",
+    passkey: "Usar passkey",
+    action: "Entrar",
+    legalNotice:
+      "Suas fotos nunca são públicas. Ao continuar, você aceita os <terms>Termos</terms> e a <privacy>Política de Privacidade</privacy>.",
+  },
+  email: {
+    title: "Qual é o seu e-mail?",
+    message:
+      "Vamos enviar um código para você entrar. Se é sua primeira vez, ele já cria a conta.",
+    label: "E-mail",
+    placeholder: "voce@exemplo.com",
+    invalid: "Digite um e-mail como voce@exemplo.com.",
+    usePassword: "Entrar com senha",
+  },
+  phone: {
+    title: "Qual é o seu celular?",
+    message:
+      "Vamos enviar um código por SMS. Se é sua primeira vez, ele já cria a conta.",
+    label: "Celular com DDD",
+    invalid: "Digite um celular do Brasil, com DDD.",
+  },
+  code: {
+    title: "Digite o código",
+    sentBy: {
+      email:
+        "Enviamos um código de 6 dígitos para {{address}}. Se não chegar, olhe o spam.",
+      phone: "Enviamos um código de 6 dígitos por SMS para {{address}}.",
+    },
+    label: "Código",
+    send: "Enviar código",
+    resend: "Enviar outro código",
+    resendIn: "Enviar outro código em {{secondsLeft}} s",
+  },
+  password: {
+    title: "Sua senha",
+    message: "Entre com seu e-mail e sua senha.",
+    label: "Senha",
+    missing: "Digite sua senha.",
+    show: "Mostrar senha",
+    hide: "Ocultar senha",
+    createOrReset: "Criar ou redefinir senha",
+  },
+  newPassword: {
+    title: "Escolha uma senha",
+    message:
+      "Vamos enviar um código para confirmar seu e-mail e depois salvar a senha.",
+    label: "Nova senha",
+    lengthRule: "Use pelo menos {{minLength}} caracteres.",
+  },
+  city: {
+    firstTitle: "Onde você compra?",
+    firstMessage:
+      "Vamos mostrar mercados e preços da região. Dá para trocar depois.",
+    title: "Minha cidade",
+    search: "Buscar cidade",
+    largest: "Maiores cidades",
+    noResults: "Nenhuma cidade com esse nome",
+    noResultsHint: "Confira o nome ou tente uma cidade vizinha.",
+  },
+  location: {
+    use: "Usar minha localização",
+    optional: "Opcional, e só enquanto você usa o app",
+    deniedTitle: "Localização desativada",
+    deniedWithCity: "Mostrando preços perto de {{city}}.",
+    deniedWithoutCity: "Escolha uma cidade abaixo. Tudo funciona sem ela.",
+    settings: "Ajustes",
+  },
+  radius: {
+    title: "Raio",
+    value: "{{radiusKm}} km",
+    message: "Até onde procurar no mapa, nas comparações e nos alertas",
+  },
+  me: {
+    addName: "Adicione seu nome",
+    editName: "Editar nome",
+    receipts: "Minhas notas",
+    spending: "Gastos",
+    alerts: "Alertas",
+    notifications: "Notificações",
+    unreadCount_one: "{{count}} nova",
+    unreadCount_other: "{{count}} novas",
+    nearby: "Por perto",
+    locationNote:
+      "Guardamos sua localização com precisão de uns 100 m, para o mapa e os alertas, e apagamos quando você desliga.",
+    sharing: "Compartilhamento",
+    defaultShare: "Compartilhar preços",
+    sharingNote:
+      "É o padrão das suas notas, e dá para mudar em cada uma. Os preços nunca mostram seu nome nem a foto.",
+    notifyMe: "Quero ser avisado",
+    notificationToggles: {
+      receiptReady: "Nota pronta",
+      priceDrop: "Queda de preço",
+      listInvite: "Convites para listas",
+    },
+    app: "App",
+    account: "Conta",
+    exportData: "Exportar meus dados",
+    deleteAccount: "Excluir conta",
+    about: "Sobre",
+    privacy: "Política de privacidade",
+    terms: "Termos de uso",
+    version: "Notinha {{version}}",
+  },
+  name: {
+    title: "Seu nome",
+    label: "Nome",
+    hint: "Só quem divide uma lista com você vê.",
+    tooLong: "Use no máximo {{maxLength}} caracteres.",
+  },
+  language: {
+    title: "Idioma",
+    system: "Automático",
+    pt: "Português",
+    en: "English",
+    note: "O automático segue o celular. E-mails e notificações usam o mesmo idioma.",
+  },
+  appearance: {
+    title: "Aparência",
+    system: "Automática",
+    light: "Clara",
+    dark: "Escura",
+    note: "A automática segue o celular.",
+  },
+  passkeys: {
+    title: "Passkeys",
+    emptyTitle: "Entre com um toque",
+    emptyMessage:
+      "A passkey usa seu rosto, sua digital ou o bloqueio de tela. Sem esperar código.",
+    add: "Adicionar passkey",
+    added: "Passkey adicionada",
+    createdOn: "Criada em {{date}}",
+    lastUsed: "Último uso: {{time}}",
+    neverUsed: "Ainda não usada",
+    remove: "Remover",
+    removeLabel: "Remover a passkey criada em {{date}}",
+    removeTitle: "Remover esta passkey?",
+    removeMessage:
+      "Ela deixa de servir para entrar. Você também pode apagá-la do gerenciador de senhas do celular.",
+    note: "As passkeys ficam no gerenciador de senhas do celular. O Notinha nunca vê seu rosto nem sua digital.",
+  },
+  credits: {
+    title: "Créditos dos dados",
+    message:
+      "Os preços vêm das notas que as pessoas compartilham. O Notinha também conta com estas fontes.",
+    cities: "Cidades, sob a CC BY 4.0",
+    mapTiles: "Imagens do mapa",
+    mapData: "Dados do mapa, sob a ODbL",
+    reading: "Modelos de leitura de texto, sob a Apache 2.0",
+    icons: "Ícones, sob a Apache 2.0",
+  },
+  signOut: {
+    action: "Sair",
+    title: "Sair da conta?",
+    message: "Suas notas e listas continuam na conta e saem deste celular.",
+    offlineMessage:
+      "Você está sem internet. As alterações que ainda não foram enviadas serão perdidas.",
+    unsentScans_one:
+      "{{count}} nota ainda não foi enviada. Se você sair agora, ela será apagada.",
+    unsentScans_other:
+      "{{count}} notas ainda não foram enviadas. Se você sair agora, elas serão apagadas.",
+  },
+  errors: {
+    codeIncorrect: "Código incorreto. Confira e tente de novo.",
+    codeExpired: "Este código expirou. Peça outro.",
+    codeAttemptsExceeded: "Muitos códigos errados. Peça outro.",
+    codeDeliveryFailed:
+      "Não conseguimos enviar o código. Confira o que você digitou e tente de novo.",
+    credentialsInvalid: "E-mail ou senha incorretos.",
+    providerFailed: "Não deu para entrar. Tente de novo ou use outra opção.",
+    passkeyRejected:
+      "A passkey não funcionou. Tente de novo ou use outra opção.",
+    passkeyLimitReached: "Você chegou ao limite de passkeys. Remova uma antes.",
+    passkeyUnavailable:
+      "Por segurança, só dá para criar uma passkey uma hora depois de confirmar seu e-mail com um código.",
+    locationUnavailable:
+      "Não achamos sua localização. Veja se ela está ligada ou escolha uma cidade.",
+    locationOutsideBrazil:
+      "O Notinha só funciona no Brasil. Escolha uma cidade.",
+  },
+};

@@ -1,0 +1,1 @@
+export { CitySheet as default } from "@/components/location/city-picker";

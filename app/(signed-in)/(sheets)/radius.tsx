@@ -1,0 +1,1 @@
+export { RadiusSheet as default } from "@/components/location/radius-sheet";

@@ -1,0 +1,2 @@
+export { CrashBoundary as ErrorBoundary } from "@/components/shell/crash-screen";
+export { RootLayout as default } from "@/components/shell/root-layout";

@@ -1,0 +1,1 @@
+export { EmailScreen as default } from "@/components/sign-in/email-screen";

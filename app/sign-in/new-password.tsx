@@ -1,0 +1,1 @@
+export { NewPasswordScreen as default } from "@/components/sign-in/new-password-screen";

@@ -1,0 +1,34 @@
+import { getUserArea } from "@notinha/domain/accounts/user-area";
+import type { ReactNode } from "react";
+
+import { useRequiredProfile } from "@/hooks/accounts/use-required-profile";
+import { useSignInRedirect } from "@/hooks/accounts/use-sign-in-redirect";
+import { useAuthUserId } from "@/hooks/session/use-auth-user-id";
+import { UserContext } from "@/hooks/session/use-user";
+
+import { FirstCityScreen } from "../location/city-picker";
+import { ProfileFallback } from "./profile-fallback";
+import { SessionProviders } from "./session-providers";
+import { SignedInStack } from "./signed-in-stack";
+
+function Session({ userId }: { userId: string }): ReactNode {
+  const { data: user, error, refetch } = useRequiredProfile(userId);
+  if (!user) return <ProfileFallback error={error} onRetry={refetch} />;
+  // The city choice stands in for the stack without navigating, so a link that led here opens right after it.
+  return (
+    <UserContext value={user}>
+      {getUserArea(user) ? <SignedInStack /> : <FirstCityScreen />}
+    </UserContext>
+  );
+}
+
+export function SignedInLayout(): ReactNode {
+  const userId = useAuthUserId();
+  useSignInRedirect(userId);
+  if (!userId) return null;
+  return (
+    <SessionProviders key={userId} userId={userId}>
+      <Session userId={userId} />
+    </SessionProviders>
+  );
+}

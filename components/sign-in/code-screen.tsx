@@ -1,0 +1,94 @@
+import {
+  CODE_LENGTH,
+  formatPhoneNumber,
+} from "@notinha/domain/accounts/sign-in-code";
+import { isTransientError } from "@notinha/domain/errors";
+import { Redirect } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import {
+  type SentCode,
+  useResendCountdown,
+  useSendCode,
+  useSentCode,
+  useVerifyCode,
+} from "@/hooks/accounts/use-code-sign-in";
+import { playErrorHaptic } from "@/libs/haptics";
+
+import { Button } from "../ui/button";
+import { CodeField } from "./code-field";
+import { SignInStep } from "./sign-in-step";
+
+function CodeForm({ sentCode }: { sentCode: SentCode }): ReactNode {
+  const { t } = useTranslation("accounts");
+  const [code, setCode] = useState("");
+  const verifyCode = useVerifyCode(sentCode);
+  const sendCode = useSendCode();
+  const secondsLeft = useResendCountdown(sentCode.sentAt);
+  const { channel, address } = sentCode.recipient;
+  const isVerifying = verifyCode.isPending || verifyCode.isSuccess;
+
+  function submitCode(completeCode: string): void {
+    sendCode.reset();
+    verifyCode.mutate(completeCode, {
+      onError(error) {
+        playErrorHaptic();
+        // After a network failure the same code is still good.
+        if (!isTransientError(error)) setCode("");
+      },
+    });
+  }
+
+  function changeCode(newCode: string): void {
+    if (isVerifying || newCode === code) return;
+    setCode(newCode);
+    if (newCode.length === CODE_LENGTH) submitCode(newCode);
+    else verifyCode.reset();
+  }
+
+  return (
+    <SignInStep
+      title={t("code.title")}
+      message={t(`code.sentBy.${channel}`, {
+        address: channel === "phone" ? formatPhoneNumber(address) : address,
+      })}
+      error={sendCode.error ?? verifyCode.error}
+      footer={
+        <>
+          <Button
+            label={t("signIn.action")}
+            isLoading={isVerifying}
+            isDisabled={code.length < CODE_LENGTH}
+            onPress={() => submitCode(code)}
+          />
+          <Button
+            variant="text"
+            label={
+              secondsLeft > 0
+                ? t("code.resendIn", { secondsLeft })
+                : t("code.resend")
+            }
+            isDisabled={secondsLeft > 0}
+            isLoading={sendCode.isPending}
+            onPress={() => sendCode.mutate(sentCode)}
+          />
+        </>
+      }
+    >
+      <CodeField
+        label={t("code.label")}
+        code={code}
+        isInvalid={verifyCode.isError && code === ""}
+        autoComplete={channel === "phone" ? "sms-otp" : "one-time-code"}
+        onChangeCode={changeCode}
+      />
+    </SignInStep>
+  );
+}
+
+export function CodeScreen(): ReactNode {
+  const sentCode = useSentCode();
+  if (!sentCode) return <Redirect href="/sign-in" />;
+  return <CodeForm key={sentCode.requestToken} sentCode={sentCode} />;
+}

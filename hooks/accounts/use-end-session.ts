@@ -1,0 +1,16 @@
+import { Image } from "expo-image";
+import { signOut } from "firebase/auth";
+
+import { getUserDirectory } from "@/libs/storage/state-file";
+import { useServices } from "@/services/services-context";
+
+/** Returns a function that signs out and erases what the user left on this phone. */
+export function useEndSession(): () => Promise<void> {
+  const { firebase, fileStorage } = useServices();
+  const userId = firebase.auth.currentUser?.uid;
+  return async () => {
+    await signOut(firebase.auth);
+    if (userId) fileStorage.delete(getUserDirectory(userId));
+    await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+  };
+}

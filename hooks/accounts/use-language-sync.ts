@@ -1,0 +1,19 @@
+import type { Language } from "@notinha/domain/primitives";
+import { useEffect, useEffectEvent } from "react";
+
+import { useUpdateSettings } from "../session/use-profile";
+import { useUser } from "../session/use-user";
+import { useLanguage } from "../ui/use-language";
+
+/** Makes mail and notifications follow the app's language. */
+export function useLanguageSync(): void {
+  const user = useUser();
+  const updateSettings = useUpdateSettings();
+  const appLanguage = useLanguage();
+
+  // Does not react to the profile: two phones in different languages would overwrite each other without end.
+  const saveLanguage = useEffectEvent((language: Language) => {
+    if (user.language !== language) updateSettings({ language });
+  });
+  useEffect(() => saveLanguage(appLanguage), [appLanguage]);
+}

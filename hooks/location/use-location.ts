@@ -1,0 +1,81 @@
+import {
+  createLocationSettings,
+  NO_LOCATION_SETTINGS,
+} from "@notinha/domain/accounts/location-settings";
+import { AppError } from "@notinha/domain/errors";
+import type { City, Coordinates } from "@notinha/domain/geography/area";
+import { useMutation } from "@tanstack/react-query";
+import { withTimeout } from "es-toolkit";
+import { useAtom } from "jotai";
+import { z } from "zod";
+
+import { REQUEST_TIMEOUT_MS } from "@/api/request";
+import { createPersistedAtom } from "@/libs/storage/persisted-atom";
+import { useServices } from "@/services/services-context";
+import type { LocationService } from "@/services/shell/types";
+
+import { useUpdateSettings } from "../session/use-profile";
+import { useUser } from "../session/use-user";
+import { useErrorToast } from "../ui/use-error-message";
+
+/** True from a refusal until the user grants the permission or dismisses the banner. */
+export const isLocationDeniedAtom = createPersistedAtom(
+  "location-denied",
+  z.boolean(),
+  false,
+);
+
+export async function findPosition(
+  location: LocationService,
+): Promise<Coordinates> {
+  try {
+    return await withTimeout(location.getPosition, REQUEST_TIMEOUT_MS);
+  } catch (cause) {
+    throw new AppError("locationUnavailable", "The device gave no position", {
+      cause,
+    });
+  }
+}
+
+type LocationControls = {
+  isDenied: boolean;
+  isLocating: boolean;
+  /** Asks for the permission and centres the user's area on the device. Resolves to whether it did. */
+  locateUser: () => Promise<boolean>;
+  /** Withdraws consent, which also erases the stored location. */
+  stopUsingLocation: () => void;
+  /** Centres the user's area on `city`, in place of the device. */
+  selectCity: (city: City) => void;
+  dismissDenial: () => void;
+};
+
+export function useLocation(): LocationControls {
+  const { location } = useServices();
+  const { homeCity } = useUser();
+  const updateSettings = useUpdateSettings();
+  const [isDenied, setIsDenied] = useAtom(isLocationDeniedAtom);
+
+  const locating = useMutation({
+    async mutationFn() {
+      const isGranted = (await location.requestPermission()) === "granted";
+      setIsDenied(!isGranted);
+      updateSettings(
+        isGranted
+          ? createLocationSettings(await findPosition(location), homeCity)
+          : NO_LOCATION_SETTINGS,
+      );
+      return isGranted;
+    },
+    onError: useErrorToast(),
+  });
+
+  return {
+    isDenied,
+    isLocating: locating.isPending,
+    locateUser: () => locating.mutateAsync().catch(() => false),
+    stopUsingLocation: () => updateSettings(NO_LOCATION_SETTINGS),
+    selectCity: (city) =>
+      updateSettings({ homeCity: city, ...NO_LOCATION_SETTINGS }),
+    dismissDenial: () => setIsDenied(false),
+  };
+}
