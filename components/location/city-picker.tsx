@@ -88,7 +88,7 @@ function CityPicker({
       sections={[
         {
           key: "cities",
-          title: isSearching ? undefined : t("city.largest"),
+          title: isSearching ? undefined : t("city.capitals"),
           items: cities,
         },
       ]}

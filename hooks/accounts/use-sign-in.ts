@@ -45,6 +45,7 @@ export function useCredentialSignIn(): UseMutationResult<
 > {
   const { firebase, requestAppleCredential, requestGoogleIdToken, passkeys } =
     useServices();
+  const showError = useErrorToast();
   return useMutation({
     async mutationFn(method) {
       if (method === "apple" && requestAppleCredential)
@@ -54,7 +55,7 @@ export function useCredentialSignIn(): UseMutationResult<
       if (method === "passkey" && passkeys)
         await signInWithPasskey(firebase, passkeys);
     },
-    onError: useErrorToast(),
+    onError: (error) => showError(error),
   });
 }
 

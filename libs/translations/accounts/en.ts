@@ -62,7 +62,7 @@ export const accountsEn = {
       "We'll show stores and prices around there. You can change it later.",
     title: "Home city",
     search: "Search for a city",
-    largest: "Largest cities",
+    capitals: "State capitals",
     noResults: "No city by that name",
     noResultsHint: "Check the spelling, or try a city nearby.",
   },

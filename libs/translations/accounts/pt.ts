@@ -64,7 +64,7 @@ export const accountsPt: typeof accountsEn = {
       "Vamos mostrar mercados e preços da região. Dá para trocar depois.",
     title: "Minha cidade",
     search: "Buscar cidade",
-    largest: "Maiores cidades",
+    capitals: "Capitais",
     noResults: "Nenhuma cidade com esse nome",
     noResultsHint: "Confira o nome ou tente uma cidade vizinha.",
   },
