@@ -2,5 +2,5 @@ import type { CoreServices } from "@/services/core/types";
 import type { ListServices } from "@/services/lists/types";
 
 export function createTestListServices(_core: CoreServices): ListServices {
-  return {};
+  return { shareText: jest.fn(async () => undefined) };
 }

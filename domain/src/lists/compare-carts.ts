@@ -113,7 +113,7 @@ export function splitCart(
         {
           ...offer,
           itemId: getItemId(subject),
-          productName: productNames.get(offer.productId) ?? null,
+          productName: productNames.get(offer.productId) ?? "",
           totalCents: getLineTotalCents(qty, offer.unitPriceCents),
         },
       ];

@@ -60,8 +60,7 @@ export type Comparison = z.infer<typeof comparisonSchema>;
 
 export const breakdownLineSchema = offerSchema.extend({
   itemId: z.string(),
-  /** The product that was chosen for an any-brand item. */
-  productName: z.string().nullable(),
+  productName: z.string(),
   totalCents: centsSchema,
 });
 export type BreakdownLine = z.infer<typeof breakdownLineSchema>;

@@ -1,6 +1,10 @@
 import type { User } from "../accounts/user";
 import { AppError } from "../errors";
-import { MAX_LIST_MEMBER_COUNT, type ShoppingList } from "./shopping-list";
+import {
+  MAX_LIST_MEMBER_COUNT,
+  MAX_USER_LIST_COUNT,
+  type ShoppingList,
+} from "./shopping-list";
 
 export type ListEditor = Pick<User, "id" | "displayName">;
 
@@ -34,4 +38,14 @@ export function removeListEditor(
     ...list,
     members: list.members.filter((member) => member.userId !== userId),
   };
+}
+
+/** Throws unless a user who is a member of `listCount` lists can create or join one more. */
+export function requireListCapacity(listCount: number): void {
+  if (listCount >= MAX_USER_LIST_COUNT) {
+    throw new AppError(
+      "listLimitReached",
+      `A user is a member of at most ${MAX_USER_LIST_COUNT} lists`,
+    );
+  }
 }

@@ -1,7 +1,14 @@
 import { z } from "zod";
 
+import { areaSchema } from "../geography/area";
 import { emptySchema, type OperationContracts } from "../operation";
-import { idSchema } from "../primitives";
+import { idSchema, priceCentsSchema } from "../primitives";
+import {
+  comparisonItemSchema,
+  comparisonSchema,
+  offerSchema,
+  storeBreakdownSchema,
+} from "./comparison";
 import {
   inviteCodeSchema,
   inviteEmailSchema,
@@ -9,6 +16,8 @@ import {
   inviteStatusSchema,
 } from "./invite";
 import { listEditSchema } from "./list-edit";
+import { comparableSubjectSchema, MAX_FREE_TEXT_LENGTH } from "./list-item";
+import { MAX_LIST_ITEM_COUNT } from "./shopping-list";
 
 export const LIST_ERROR_CODES = [
   "listUnavailable",
@@ -20,6 +29,18 @@ export const LIST_ERROR_CODES = [
 ] as const;
 
 const inviteLinkSchema = z.object({ listId: idSchema, code: inviteCodeSchema });
+
+const itemSuggestionSchema = z.object({
+  subject: comparableSubjectSchema,
+  lowestPriceCents: priceCentsSchema.nullable(),
+});
+export type ItemSuggestion = z.infer<typeof itemSuggestionSchema>;
+
+/** The request carries the items, so that edits which are still queued are compared too. */
+const comparisonInputSchema = z.object({
+  items: z.array(comparisonItemSchema).min(1).max(MAX_LIST_ITEM_COUNT),
+  area: areaSchema,
+});
 
 export const listOperations = {
   editList: {
@@ -45,5 +66,37 @@ export const listOperations = {
     access: "user",
     input: inviteLinkSchema,
     output: emptySchema,
+  },
+  suggestListItems: {
+    access: "user",
+    input: z.object({
+      query: z.string().trim().min(1).max(MAX_FREE_TEXT_LENGTH),
+      area: areaSchema,
+    }),
+    output: z.object({ suggestions: z.array(itemSuggestionSchema) }),
+  },
+  getLowestPrices: {
+    access: "user",
+    input: z.object({
+      subjects: z.array(comparableSubjectSchema).max(MAX_LIST_ITEM_COUNT),
+      area: areaSchema,
+    }),
+    output: z.object({
+      offersByItemId: z.record(z.string(), offerSchema.nullable()),
+    }),
+  },
+  compareStores: {
+    access: "premium",
+    input: comparisonInputSchema.extend({
+      pageIndex: z.int().min(0).max(1000),
+    }),
+    output: comparisonSchema,
+  },
+  getCartBreakdown: {
+    access: "premium",
+    input: comparisonInputSchema.extend({
+      storeIds: z.array(idSchema).min(1).max(2),
+    }),
+    output: z.object({ stores: z.array(storeBreakdownSchema) }),
   },
 } satisfies OperationContracts;

@@ -1,14 +1,16 @@
 import { AppError } from "@notinha/domain/errors";
 import { getInviteStatus } from "@notinha/domain/lists/invite";
-import { addListEditor } from "@notinha/domain/lists/membership";
+import {
+  addListEditor,
+  requireListCapacity,
+} from "@notinha/domain/lists/membership";
 import type { listOperations } from "@notinha/domain/lists/operations";
 import { advanceRevision } from "@notinha/domain/lists/shopping-list";
 
 import type { OperationHandler } from "../core/feature";
 import { requireUser } from "../core/require-user";
-import { saveList } from "./collections";
+import { countUserLists, saveList } from "./collections";
 import { getInviteReference, readInviteRecords } from "./invite-records";
-import { requireListCapacity } from "./list-limit";
 
 export const acceptInvite: OperationHandler<
   typeof listOperations.acceptInvite
@@ -30,7 +32,7 @@ export const acceptInvite: OperationHandler<
 
     const joinedList = addListEditor(list, user);
     await requireUser(firestore, user.id, transaction);
-    await requireListCapacity(firestore, transaction, user.id);
+    requireListCapacity(await countUserLists(firestore, transaction, user.id));
     saveList(firestore, transaction, advanceRevision(joinedList, now));
     transaction.update(getInviteReference(firestore, link), {
       usedBy: user.id,

@@ -1,5 +1,6 @@
 import { inviteSchema } from "@notinha/domain/lists/invite";
 import {
+  MAX_USER_LIST_COUNT,
   type ShoppingList,
   shoppingListSchema,
 } from "@notinha/domain/lists/shopping-list";
@@ -23,11 +24,9 @@ export function createUserListsQuery(
   firestore: Firestore,
   userId: string,
 ): Query<ShoppingList> {
-  return getListCollection(firestore).where(
-    "memberIds",
-    "array-contains",
-    userId,
-  );
+  return getListCollection(firestore)
+    .where("memberIds", "array-contains", userId)
+    .limit(MAX_USER_LIST_COUNT);
 }
 
 /** Adds `memberIds`, which the security rules and `createUserListsQuery` read. */
@@ -40,4 +39,13 @@ export function saveList(
     ...list,
     memberIds: list.members.map(({ userId }) => userId),
   });
+}
+
+export async function countUserLists(
+  firestore: Firestore,
+  transaction: Transaction,
+  userId: string,
+): Promise<number> {
+  const query = createUserListsQuery(firestore, userId).count();
+  return (await transaction.get(query)).data().count;
 }

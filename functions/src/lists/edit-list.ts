@@ -1,4 +1,5 @@
 import { applyListEdit } from "@notinha/domain/lists/apply-list-edit";
+import { requireListCapacity } from "@notinha/domain/lists/membership";
 import type { listOperations } from "@notinha/domain/lists/operations";
 import {
   advanceRevision,
@@ -7,8 +8,7 @@ import {
 
 import type { OperationHandler } from "../core/feature";
 import { requireUser } from "../core/require-user";
-import { getListCollection, saveList } from "./collections";
-import { requireListCapacity } from "./list-limit";
+import { countUserLists, getListCollection, saveList } from "./collections";
 
 export const editList: OperationHandler<
   typeof listOperations.editList
@@ -27,7 +27,9 @@ export const editList: OperationHandler<
       return list && isListMember(list, user.id) ? list.revision : null;
     if (!list) {
       await requireUser(firestore, user.id, transaction);
-      await requireListCapacity(firestore, transaction, user.id);
+      requireListCapacity(
+        await countUserLists(firestore, transaction, user.id),
+      );
     }
     if (editedList)
       saveList(firestore, transaction, advanceRevision(editedList, now));

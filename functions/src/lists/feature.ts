@@ -2,10 +2,14 @@ import type { listOperations } from "@notinha/domain/lists/operations";
 
 import type { Feature } from "../core/feature";
 import { acceptInvite } from "./accept-invite";
+import { compareStores } from "./compare-stores";
 import { createInvite } from "./create-invite";
 import { deleteOldInvites } from "./delete-old-invites";
 import { editList } from "./edit-list";
+import { getCartBreakdown } from "./get-cart-breakdown";
+import { getLowestPrices } from "./get-lowest-prices";
 import { describeInvite } from "./invite-records";
+import { suggestListItems } from "./suggest-list-items";
 
 export const listFeature: Feature<typeof listOperations> = {
   handlers: {
@@ -14,6 +18,10 @@ export const listFeature: Feature<typeof listOperations> = {
     getInvite: (services, user, link) =>
       describeInvite(services, link, user.id),
     acceptInvite,
+    suggestListItems,
+    getLowestPrices,
+    compareStores,
+    getCartBreakdown,
   },
   maintenanceTasks: [deleteOldInvites],
 };

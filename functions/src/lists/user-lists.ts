@@ -3,11 +3,10 @@ import { removeListEditor } from "@notinha/domain/lists/membership";
 import {
   advanceRevision,
   type ListItem,
-  MAX_USER_LIST_COUNT,
 } from "@notinha/domain/lists/shopping-list";
-import { chunk } from "es-toolkit";
 import type { Firestore, Query } from "firebase-admin/firestore";
 
+import { drainQuery } from "../core/drain-query";
 import type { FunctionServices } from "../core/services";
 import { getNotificationCollection } from "../notifications/collections";
 import {
@@ -18,7 +17,6 @@ import {
 
 /** Above the rate limit of 30 a day over the 90 days that an invite is kept. */
 const MAX_USER_INVITE_COUNT = 3_000;
-const DELETE_BATCH_SIZE = 250;
 
 export type ExportedLists = {
   lists: {
@@ -45,51 +43,29 @@ function createUserInvitesQuery(
     .limit(MAX_USER_INVITE_COUNT);
 }
 
-async function deleteMemberships(
+/** Deletes the user's own lists, memberships and invites. Items carry no author, so nothing else names the user. */
+export async function deleteUserLists(
   { firestore, clock }: FunctionServices,
   userId: string,
 ): Promise<void> {
-  await firestore.runTransaction(async (transaction) => {
-    const lists = await transaction.get(
-      createUserListsQuery(firestore, userId).limit(MAX_USER_LIST_COUNT),
-    );
-    for (const snapshot of lists.docs) {
+  await drainQuery(
+    createUserListsQuery(firestore, userId),
+    (transaction, snapshot) => {
       const list = advanceRevision(snapshot.data(), clock.getTime());
       if (list.ownerId === userId) transaction.delete(snapshot.ref);
       else saveList(firestore, transaction, removeListEditor(list, userId));
-    }
-  });
-}
-
-async function deleteInvites(
-  firestore: Firestore,
-  userId: string,
-): Promise<void> {
-  const [sent, accepted] = await Promise.all([
-    createUserInvitesQuery(firestore, "userId", userId).get(),
-    createUserInvitesQuery(firestore, "usedBy", userId).get(),
-  ]);
-  for (const invites of chunk(
-    [...sent.docs, ...accepted.docs],
-    DELETE_BATCH_SIZE,
-  )) {
-    const batch = firestore.batch();
-    for (const { id, ref } of invites) {
-      batch.delete(ref);
-      // An addressed invite's notification has the invite's id, and names the inviter.
-      batch.delete(getNotificationCollection(firestore).doc(id));
-    }
-    await batch.commit();
+    },
+  );
+  for (const field of ["userId", "usedBy"] as const) {
+    await drainQuery(
+      createUserInvitesQuery(firestore, field, userId),
+      (transaction, { id, ref }) => {
+        transaction.delete(ref);
+        // An addressed invite's notification has the invite's id, and names the inviter.
+        transaction.delete(getNotificationCollection(firestore).doc(id));
+      },
+    );
   }
-}
-
-/** Deletes the user's own lists, memberships and invites. Items carry no author, so nothing else names the user. */
-export async function deleteUserLists(
-  services: FunctionServices,
-  userId: string,
-): Promise<void> {
-  await deleteMemberships(services, userId);
-  await deleteInvites(services.firestore, userId);
 }
 
 /** Leaves out the other members' names and ids, which are their data. */
@@ -98,7 +74,7 @@ export async function exportUserLists(
   userId: string,
 ): Promise<ExportedLists> {
   const [lists, sent, accepted] = await Promise.all([
-    createUserListsQuery(firestore, userId).limit(MAX_USER_LIST_COUNT).get(),
+    createUserListsQuery(firestore, userId).get(),
     createUserInvitesQuery(firestore, "userId", userId).get(),
     createUserInvitesQuery(firestore, "usedBy", userId).get(),
   ]);

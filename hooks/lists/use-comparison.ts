@@ -1,0 +1,57 @@
+import type {
+  Comparison,
+  ComparisonItem,
+  StoreBreakdown,
+} from "@notinha/domain/lists/comparison";
+import { useInfiniteQuery } from "@tanstack/react-query";
+
+import { callOperation } from "@/api/operations";
+import { useServices } from "@/services/services-context";
+
+import { queryKeys } from "../core/query-keys";
+import { useOperationQuery } from "../core/use-operation";
+import type { RemoteData } from "../core/use-subscription";
+import { useArea } from "../session/use-user";
+
+type DatedRemoteData<Data> = RemoteData<Data> & { dataUpdatedAt: number };
+
+/** `data.ranking` has all the pages loaded so far. */
+export function useComparison(
+  items: ComparisonItem[],
+): DatedRemoteData<Comparison> & {
+  isLoadingNextPage: boolean;
+  loadNextPage: () => void;
+} {
+  const { firebase } = useServices();
+  const input = { items, area: useArea() };
+  const query = useInfiniteQuery({
+    queryKey: queryKeys.operationPages("compareStores", input),
+    queryFn: ({ pageParam: pageIndex }) =>
+      callOperation(firebase, "compareStores", { ...input, pageIndex }),
+    initialPageParam: 0,
+    getNextPageParam: ({ nextPageIndex }) => nextPageIndex,
+  });
+  const pages = query.data?.pages ?? [];
+
+  return {
+    data: pages[0] && {
+      ...pages[0],
+      ranking: pages.flatMap(({ ranking }) => ranking),
+    },
+    dataUpdatedAt: query.dataUpdatedAt,
+    error: query.error,
+    refetch: query.refetch,
+    isLoadingNextPage: query.isFetchingNextPage,
+    loadNextPage() {
+      if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+    },
+  };
+}
+
+export function useCartBreakdown(
+  items: ComparisonItem[],
+  storeIds: string[],
+): DatedRemoteData<{ stores: StoreBreakdown[] }> {
+  const area = useArea();
+  return useOperationQuery("getCartBreakdown", { items, area, storeIds });
+}

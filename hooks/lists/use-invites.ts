@@ -1,0 +1,87 @@
+import { getInvitePath } from "@notinha/domain/lists/invite";
+import type { ShoppingList } from "@notinha/domain/lists/shopping-list";
+import type { OperationOutput } from "@notinha/domain/operations";
+import { useTranslation } from "react-i18next";
+
+import { useServices } from "@/services/services-context";
+
+import { useOperationMutation, useOperationQuery } from "../core/use-operation";
+import type { RemoteData } from "../core/use-subscription";
+import { useErrorToast } from "../ui/use-error-message";
+
+export type InviteSender = {
+  shareInvite: () => void;
+  isSharing: boolean;
+  sendInvite: (email: string, onSent: () => void) => void;
+  isSending: boolean;
+  /** The address of the last invite that was sent. */
+  sentEmail: string | null;
+};
+
+export function useInviteSender(list: ShoppingList): InviteSender {
+  const { t } = useTranslation("lists");
+  const { shareText, webUrl } = useServices();
+  const showError = useErrorToast();
+  const linkInvite = useOperationMutation("createInvite");
+  const emailInvite = useOperationMutation("createInvite");
+
+  function shareCode({ code }: { code: string }): void {
+    const url = webUrl + getInvitePath(list.id, code);
+    shareText(t("invite.shareMessage", { name: list.name, url })).catch(
+      showError,
+    );
+  }
+
+  return {
+    shareInvite: () =>
+      linkInvite.mutate(
+        { listId: list.id, email: null },
+        { onSuccess: shareCode, onError: showError },
+      ),
+    isSharing: linkInvite.isPending,
+    sendInvite: (email, onSent) =>
+      emailInvite.mutate(
+        { listId: list.id, email },
+        { onSuccess: onSent, onError: showError },
+      ),
+    isSending: emailInvite.isPending,
+    sentEmail: emailInvite.isSuccess ? emailInvite.variables.email : null,
+  };
+}
+
+export type ReceivedInvite = {
+  invite: RemoteData<OperationOutput<"getInvite">>;
+  acceptInvite: () => void;
+  isAccepting: boolean;
+  isAccepted: boolean;
+};
+
+export function useReceivedInvite(
+  listId: string,
+  code: string,
+): ReceivedInvite {
+  const showError = useErrorToast();
+  // A code's status changes once, so a cached one would mislead.
+  const invite = useOperationQuery(
+    "getInvite",
+    { listId, code },
+    { gcTime: 0 },
+  );
+  const acceptance = useOperationMutation("acceptInvite");
+
+  return {
+    invite,
+    acceptInvite: () =>
+      acceptance.mutate(
+        { listId, code },
+        {
+          onError(error) {
+            showError(error);
+            void invite.refetch();
+          },
+        },
+      ),
+    isAccepting: acceptance.isPending,
+    isAccepted: acceptance.isSuccess,
+  };
+}

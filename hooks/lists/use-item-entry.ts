@@ -1,0 +1,39 @@
+import { useEffect, useState } from "react";
+import { Keyboard } from "react-native";
+
+export type ItemEntry = {
+  text: string;
+  /** True from the field's focus until the keyboard closes with no text left. */
+  isActive: boolean;
+  setText: (text: string) => void;
+  startEntry: () => void;
+  finishEntry: () => void;
+};
+
+/** The state of typing items, during which List detail gives its space to the suggestions. */
+export function useItemEntry(): ItemEntry {
+  const [text, setText] = useState("");
+  const [isKeyboardOpen, setIsKeyboardOpen] = useState(false);
+
+  useEffect(() => {
+    if (!isKeyboardOpen) return;
+    const subscription = Keyboard.addListener("keyboardDidHide", () => {
+      // Android's back button hides the keyboard but keeps the focus, so the next tap would report none.
+      Keyboard.dismiss();
+      setIsKeyboardOpen(false);
+    });
+    return () => subscription.remove();
+  }, [isKeyboardOpen]);
+
+  return {
+    text,
+    isActive: isKeyboardOpen || text !== "",
+    setText,
+    startEntry: () => setIsKeyboardOpen(true),
+    finishEntry() {
+      Keyboard.dismiss();
+      setIsKeyboardOpen(false);
+      setText("");
+    },
+  };
+}

@@ -1,0 +1,46 @@
+import type { ItemSuggestion } from "@notinha/domain/lists/operations";
+import { searchSavedSubjects } from "@notinha/domain/lists/saved-subjects";
+import { keepPreviousData } from "@tanstack/react-query";
+
+import { useIsOnline } from "../core/use-is-online";
+import { useOperationQuery } from "../core/use-operation";
+import { useArea } from "../session/use-user";
+import { useDebouncedValue } from "../ui/use-debounced-value";
+import { useLists } from "./use-lists";
+
+/** Shorter than the query cache's lifetime, so that typed prefixes are not saved to disk. */
+const CACHE_TIME_MS = 5 * 60_000;
+
+export type ItemSuggestions = {
+  suggestions: ItemSuggestion[];
+  /** `saved` are the matches in the user's own lists, which stand in until the server answers. */
+  source: "server" | "saved";
+  isLoading: boolean;
+  error: Error | null;
+  refetch: () => unknown;
+};
+
+export function useItemSuggestions(text: string): ItemSuggestions {
+  const area = useArea();
+  const lists = useLists().data ?? [];
+  const isOnline = useIsOnline();
+  const query = useDebouncedValue(text.trim());
+  const { data, error, refetch } = useOperationQuery(
+    "suggestListItems",
+    query === "" ? null : { query, area },
+    { placeholderData: keepPreviousData, gcTime: CACHE_TIME_MS },
+  );
+
+  if (data && query !== "")
+    return { ...data, source: "server", isLoading: false, error, refetch };
+  return {
+    suggestions: searchSavedSubjects(lists, text).map((subject) => ({
+      subject,
+      lowestPriceCents: null,
+    })),
+    source: "saved",
+    isLoading: text.trim() !== "" && isOnline && !error,
+    error,
+    refetch,
+  };
+}
