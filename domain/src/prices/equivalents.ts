@@ -1,17 +1,9 @@
 import { sortBy } from "es-toolkit";
 
 import type { LocalDate } from "../primitives";
-import type { ProductSummary } from "../products/product";
-import { getMeasurePrice, type MeasurePrice } from "../products/unit-price";
+import { getMeasurePrice, getMeasureUnit } from "./measure-price";
 import type { ProductOffer } from "./operations";
 import { isCurrentPrice } from "./price";
-
-/** Returns what the product is compared by, or null when the content of its pack is unknown. */
-export function getMeasureUnit(
-  product: ProductSummary,
-): MeasurePrice["unit"] | null {
-  return getMeasurePrice(0, product)?.unit ?? null;
-}
 
 /** Returns Infinity without a current price per measure. */
 function getCurrentMeasureCents(
@@ -19,7 +11,7 @@ function getCurrentMeasureCents(
   today: LocalDate,
 ): number {
   if (!bestPrice || !isCurrentPrice(bestPrice, today)) return Infinity;
-  return getMeasurePrice(bestPrice.unitPriceCents, product)?.cents ?? Infinity;
+  return getMeasurePrice(product, bestPrice.unitPriceCents)?.cents ?? Infinity;
 }
 
 /**
