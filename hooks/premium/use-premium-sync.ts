@@ -1,1 +1,26 @@
-export function usePremiumSync(): void {}
+import { getErrorCode } from "@notinha/domain/errors";
+import { useQueryClient } from "@tanstack/react-query";
+import { useEffect } from "react";
+
+import { useServices } from "@/services/services-context";
+
+import { useIsOnline } from "../core/use-is-online";
+import { usePremium } from "./use-premium";
+
+/** Keeps the entitlements loaded, and sends the server what the app store did outside a purchase. */
+export function usePremiumSync(): void {
+  const { billing } = useServices();
+  const queryClient = useQueryClient();
+  const isOnline = useIsOnline();
+  usePremium();
+
+  useEffect(() => {
+    if (!isOnline) return;
+    return billing.onEntitlementChange(() => {
+      void queryClient.invalidateQueries({
+        predicate: ({ state }) =>
+          getErrorCode(state.error) === "premiumRequired",
+      });
+    });
+  }, [billing, isOnline, queryClient]);
+}

@@ -2,6 +2,7 @@ import type { OperationName } from "@notinha/domain/operations";
 
 /** The queries to invalidate when a price or a store changes. */
 export const PRICE_OPERATION_NAMES: OperationName[] = [
+  "getAlertPrices",
   "getPriceHistory",
   "getProductPrices",
   "listCheaperEquivalents",

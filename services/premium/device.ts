@@ -1,6 +1,14 @@
+import { requireNativeModule } from "expo";
+
+import type { StoreBilling } from "@/modules/store-billing/store-billing";
+
 import type { CoreServices } from "../core/types";
+import { createBilling } from "./billing";
 import type { PremiumServices } from "./types";
 
-export function createPremiumServices(_core: CoreServices): PremiumServices {
-  return {};
+export function createPremiumServices({
+  firebase,
+}: CoreServices): PremiumServices {
+  const store = requireNativeModule<StoreBilling>("StoreBilling");
+  return { billing: createBilling(firebase, store) };
 }

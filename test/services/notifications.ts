@@ -1,8 +1,1 @@
-import type { CoreServices } from "@/services/core/types";
-import type { NotificationServices } from "@/services/notifications/types";
-
-export function createTestNotificationServices(
-  _core: CoreServices,
-): NotificationServices {
-  return {};
-}
+export { createFakeNotificationServices as createTestNotificationServices } from "@/dev/services/notifications/push-fake";

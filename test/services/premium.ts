@@ -1,8 +1,12 @@
 import type { CoreServices } from "@/services/core/types";
+import { createBilling } from "@/services/premium/billing";
 import type { PremiumServices } from "@/services/premium/types";
 
-export function createTestPremiumServices(
-  _core: CoreServices,
-): PremiumServices {
-  return {};
+import { createStoreBillingFake } from "./store-billing-fake";
+
+export function createTestPremiumServices({
+  firebase,
+  clock,
+}: CoreServices): PremiumServices {
+  return { billing: createBilling(firebase, createStoreBillingFake(clock)) };
 }

@@ -1,8 +1,1 @@
-import type { CoreServices } from "@/services/core/types";
-import type { NotificationServices } from "@/services/notifications/types";
-
-export function createBrowserNotificationServices(
-  _core: CoreServices,
-): NotificationServices {
-  return {};
-}
+export { createFakeNotificationServices as createBrowserNotificationServices } from "./push-fake";

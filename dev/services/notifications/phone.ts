@@ -1,1 +1,2 @@
-export { createNotificationServices as createPhoneNotificationServices } from "@/services/notifications/device";
+// The dev backend does not reach APNs or FCM, so a phone uses the fake too.
+export { createFakeNotificationServices as createPhoneNotificationServices } from "./push-fake";

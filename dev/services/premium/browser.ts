@@ -1,8 +1,1 @@
-import type { CoreServices } from "@/services/core/types";
-import type { PremiumServices } from "@/services/premium/types";
-
-export function createBrowserPremiumServices(
-  _core: CoreServices,
-): PremiumServices {
-  return {};
-}
+export { createTestPremiumServices as createBrowserPremiumServices } from "@/test/services/premium";

@@ -1,1 +1,2 @@
-export { createPremiumServices as createPhonePremiumServices } from "@/services/premium/device";
+// The dev backend cannot verify a real purchase, so a phone uses the fake too.
+export { createTestPremiumServices as createPhonePremiumServices } from "@/test/services/premium";

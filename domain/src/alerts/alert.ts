@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { idSchema, priceCentsSchema, timestampSchema } from "../primitives";
+import { productCategorySchema, saleUnitSchema } from "../products/product";
 
 export const MAX_ALERT_COUNT = 100;
 
@@ -25,14 +26,23 @@ export const alertLocationSchema = z.object({
 });
 export type AlertLocation = z.infer<typeof alertLocationSchema>;
 
+const alertTargetSchema = z.discriminatedUnion("type", [
+  z.object({
+    type: z.literal("product"),
+    id: idSchema,
+    name: z.string(),
+    category: productCategorySchema,
+    unit: saleUnitSchema,
+  }),
+  z.object({ type: z.literal("list"), id: idSchema, name: z.string() }),
+]);
+export type AlertTarget = z.infer<typeof alertTargetSchema>;
+
 /** Watches one product, or every product on a list. */
 export const alertSchema = alertLocationSchema.extend({
   id: idSchema,
   userId: idSchema,
-  targetType: z.enum(["product", "list"]),
-  targetId: idSchema,
-  /** The name of the product or the list. */
-  targetName: z.string(),
+  target: alertTargetSchema,
   productIds: z.array(idSchema),
   condition: alertConditionSchema,
   /** The user's choice. A lapse of Premium pauses alerts without changing it. */

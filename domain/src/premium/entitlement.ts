@@ -22,8 +22,17 @@ export const entitlementSchema = z.object({
 });
 export type Entitlement = z.infer<typeof entitlementSchema>;
 
-export function isPremium(entitlements: Entitlement[], now: number): boolean {
-  return entitlements.some(
-    ({ activeFrom, activeUntil }) => activeFrom <= now && now < activeUntil,
+export function findActiveEntitlement(
+  entitlements: Entitlement[],
+  now: number,
+): Entitlement | null {
+  return (
+    entitlements.find(
+      ({ activeFrom, activeUntil }) => activeFrom <= now && now < activeUntil,
+    ) ?? null
   );
+}
+
+export function isPremium(entitlements: Entitlement[], now: number): boolean {
+  return findActiveEntitlement(entitlements, now) !== null;
 }

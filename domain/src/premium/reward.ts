@@ -1,8 +1,13 @@
 import { addMonths, lightFormat, parseISO } from "date-fns";
 import { z } from "zod";
 
-import { getBrasiliaDate, getBrasiliaDayStart, getMonth } from "../calendar";
-import { idSchema, monthSchema } from "../primitives";
+import {
+  addLocalDays,
+  getBrasiliaDate,
+  getBrasiliaDayStart,
+  getMonth,
+} from "../calendar";
+import { idSchema, type LocalDate, monthSchema } from "../primitives";
 import type { Entitlement } from "./entitlement";
 
 export const REWARD_RECEIPT_GOAL = 15;
@@ -38,4 +43,8 @@ export function createRewardEntitlement(
     period,
     subscription: null,
   };
+}
+
+export function getLastDate(month: string): LocalDate {
+  return addLocalDays(`${getNextMonth(month)}-01`, -1);
 }

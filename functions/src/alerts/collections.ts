@@ -1,8 +1,19 @@
-import { alertSchema } from "@notinha/domain/alerts/alert";
+import {
+  type Alert,
+  alertSchema,
+  type AlertTarget,
+  MAX_ALERT_COUNT,
+} from "@notinha/domain/alerts/alert";
 import { idSchema, timestampSchema } from "@notinha/domain/primitives";
+import type {
+  DocumentReference,
+  Firestore,
+  Query,
+} from "firebase-admin/firestore";
 import { z } from "zod";
 
 import { defineCollection } from "../core/collection";
+import { createHashId } from "../core/hash";
 
 export const getAlertCollection = defineCollection("alerts", alertSchema);
 
@@ -11,3 +22,23 @@ export const getAlertCooldownCollection = defineCollection(
   "alertCooldowns",
   z.object({ userId: idSchema, expiresAt: timestampSchema }),
 );
+
+/** The id is derived, so that a user has one alert per product or list. */
+export function getAlertReference(
+  firestore: Firestore,
+  userId: string,
+  { type, id }: AlertTarget,
+): DocumentReference<Alert> {
+  return getAlertCollection(firestore).doc(
+    createHashId("alert", userId, type, id),
+  );
+}
+
+export function createUserAlertsQuery(
+  firestore: Firestore,
+  userId: string,
+): Query<Alert> {
+  return getAlertCollection(firestore)
+    .where("userId", "==", userId)
+    .limit(MAX_ALERT_COUNT);
+}

@@ -1,5 +1,19 @@
 import type { alertOperations } from "@notinha/domain/alerts/operations";
 
+import { createExpiryTask } from "../core/expiry";
 import type { Feature } from "../core/feature";
+import { getAlertCooldownCollection } from "./collections";
+import { setListAlert } from "./list-alerts";
+import { getAlertPrices, setProductAlert } from "./product-alerts";
+import { deleteAlert, setAlertActive } from "./update-alert";
 
-export const alertFeature: Feature<typeof alertOperations> = { handlers: {} };
+export const alertFeature: Feature<typeof alertOperations> = {
+  handlers: {
+    setProductAlert,
+    setListAlert,
+    setAlertActive,
+    deleteAlert,
+    getAlertPrices,
+  },
+  maintenanceTasks: [createExpiryTask(getAlertCooldownCollection)],
+};

@@ -8,7 +8,7 @@ import {
   pushNotification,
 } from "../notifications/send-notification";
 import { getAlertCollection, getAlertCooldownCollection } from "./collections";
-import type { PriceChange } from "./evaluate-alerts";
+import type { PriceChange } from "./price-change";
 
 const COOLDOWN_MS = millisecondsInDay;
 
@@ -39,7 +39,7 @@ export async function fireAlert(
       productName,
       storeName: change.store.name,
       unitPriceCents: change.unitPriceCents,
-      listName: alert.targetType === "list" ? alert.targetName : null,
+      listName: alert.target.type === "list" ? alert.target.name : null,
     });
     if (!notification) return null;
 

@@ -1,1 +1,56 @@
-export const alertsEn = { errors: {} };
+export const alertsEn = {
+  title: "Alerts",
+  products: "Products",
+  lists: "Lists",
+  recentTriggers: "Recent triggers",
+  belowPrice: "Below {{price}}",
+  anyDrop: "Any drop",
+  anyItemDrop: "Any item that gets cheaper",
+  bestPrice: "Best today",
+  noPrice: "No current price nearby",
+  paused: "Paused",
+  reached: "Below your price",
+  toggle: "Alert for {{name}}",
+  footnote:
+    "We watch stores within {{radius}} km, and tell you at most once a day per product.",
+  viewProduct: "View product",
+  viewList: "Open list",
+  edit: "Edit alert",
+  delete: "Delete alert",
+  deleteTitle: "Delete this alert?",
+  deleteMessage: "You'll no longer hear about price drops on {{name}}.",
+  lapsed: {
+    title: "Your alerts are paused",
+    message: "They resume by themselves when you have Premium again.",
+    action: "See plans",
+  },
+  empty: {
+    title: "No alerts yet",
+    message:
+      "Open a product and tap Set alert. We'll tell you when it gets cheaper near you.",
+    action: "Find a product",
+  },
+  form: {
+    title: "Set alert",
+    notifyWhen: "Tell me when",
+    belowThreshold: "It falls below a price",
+    belowThresholdDetail: "You choose how much",
+    anyDrop: "It drops by any amount",
+    anyDropDetail: "Cheaper than the best price nearby",
+    threshold: "Price",
+    thresholdInvalid: "Enter a price, such as 4.99.",
+    alreadyBelow: "It's already cheaper than that today.",
+    suggestion: "−{{percent}}%",
+    suggestionLabel: "{{price}}, {{percent}}% below today's best price",
+    save: "Save alert",
+    saved: "Alert saved",
+  },
+  listSwitch: {
+    title: "Price drop alerts",
+    subtitle: "When any item gets cheaper nearby",
+  },
+  errors: {
+    alertLimitReached:
+      "You have 100 alerts, which is the limit. Delete one to add another.",
+  },
+};

@@ -1,3 +1,58 @@
 import type { alertsEn } from "./en";
 
-export const alertsPt: typeof alertsEn = { errors: {} };
+export const alertsPt: typeof alertsEn = {
+  title: "Alertas",
+  products: "Produtos",
+  lists: "Listas",
+  recentTriggers: "Avisos recentes",
+  belowPrice: "Abaixo de {{price}}",
+  anyDrop: "Qualquer queda",
+  anyItemDrop: "Qualquer item que baixar",
+  bestPrice: "Melhor hoje",
+  noPrice: "Sem preço atual por perto",
+  paused: "Pausado",
+  reached: "Chegou no seu preço",
+  toggle: "Alerta de {{name}}",
+  footnote:
+    "Olhamos os mercados num raio de {{radius}} km e avisamos no máximo uma vez por dia por produto.",
+  viewProduct: "Ver produto",
+  viewList: "Abrir lista",
+  edit: "Editar alerta",
+  delete: "Excluir alerta",
+  deleteTitle: "Excluir este alerta?",
+  deleteMessage: "Você deixa de receber avisos de queda de preço de {{name}}.",
+  lapsed: {
+    title: "Seus alertas estão pausados",
+    message: "Eles voltam sozinhos quando você tiver o Premium de novo.",
+    action: "Ver planos",
+  },
+  empty: {
+    title: "Nenhum alerta ainda",
+    message:
+      "Abra um produto e toque em Criar alerta. A gente avisa quando baixar perto de você.",
+    action: "Buscar produto",
+  },
+  form: {
+    title: "Criar alerta",
+    notifyWhen: "Avisar quando",
+    belowThreshold: "Ficar abaixo de um preço",
+    belowThresholdDetail: "Você escolhe quanto",
+    anyDrop: "Baixar qualquer valor",
+    anyDropDetail: "Mais barato que o melhor preço por perto",
+    threshold: "Preço",
+    thresholdInvalid: "Digite um preço, como 4,99.",
+    alreadyBelow: "Hoje já está mais barato que isso.",
+    suggestion: "−{{percent}}%",
+    suggestionLabel: "{{price}}, {{percent}}% abaixo do melhor preço de hoje",
+    save: "Salvar alerta",
+    saved: "Alerta salvo",
+  },
+  listSwitch: {
+    title: "Avisar quando baixar",
+    subtitle: "Qualquer item da lista, perto de você",
+  },
+  errors: {
+    alertLimitReached:
+      "Você já tem 100 alertas, que é o limite. Exclua um para criar outro.",
+  },
+};

@@ -1,1 +1,20 @@
-export const notificationsEn = { errors: {} };
+export const notificationsEn = {
+  title: "Notifications",
+  channelName: "Receipts, prices and lists",
+  unread: "New",
+  earlier: "Earlier",
+  unreadCount_one: "Notifications, 1 unread",
+  unreadCount_other: "Notifications, {{count}} unread",
+  empty: {
+    title: "Nothing new",
+    message:
+      "Receipts that are ready, price drops and list invitations show up here.",
+    action: "Scan a receipt",
+  },
+  permission: {
+    title: "Notifications are off on this phone",
+    message: "For now you only see them in the app.",
+    enable: "Turn on",
+  },
+  errors: {},
+};

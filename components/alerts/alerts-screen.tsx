@@ -1,0 +1,118 @@
+import type { Alert } from "@notinha/domain/alerts/alert";
+import { partition } from "es-toolkit";
+import { useRouter } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useAlertPrices, useAlerts } from "@/hooks/alerts/use-alerts";
+import { usePremium } from "@/hooks/premium/use-premium";
+import { useArea } from "@/hooks/session/use-user";
+import { useFormat } from "@/hooks/ui/use-format";
+
+import { PushPermissionBanner } from "../notifications/push-permission-banner";
+import { Banner } from "../ui/banner";
+import { EmptyState } from "../ui/empty-state";
+import { ListScreen } from "../ui/list-screen";
+import { Footnote } from "../ui/section";
+import { AlertMenu } from "./alert-menu";
+import { AlertRow } from "./alert-row";
+import { RecentTriggers } from "./recent-triggers";
+
+/** Says why the user's alerts would not reach them, if anything stands in the way. */
+function DeliveryBanner(): ReactNode {
+  const { t } = useTranslation("alerts");
+  const router = useRouter();
+  const { isPremium, entitlements } = usePremium();
+  if (isPremium || entitlements.data === undefined)
+    return <PushPermissionBanner />;
+  return (
+    <Banner
+      icon="pause-circle-outline"
+      title={t("lapsed.title")}
+      message={t("lapsed.message")}
+      action={{
+        label: t("lapsed.action"),
+        onPress: () => router.push("/paywall"),
+      }}
+    />
+  );
+}
+
+export function AlertsScreen(): ReactNode {
+  const { t } = useTranslation("alerts");
+  const { formatNumber } = useFormat();
+  const router = useRouter();
+  const { radiusKm } = useArea();
+  const alerts = useAlerts();
+  const prices = useAlertPrices();
+  const [menu, setMenu] = useState<{ alert: Alert; isVisible: boolean } | null>(
+    null,
+  );
+
+  const hasAlerts = Boolean(alerts.data?.length);
+  const [productAlerts, listAlerts] = partition(
+    alerts.data ?? [],
+    ({ target }) => target.type === "product",
+  );
+  const remote = {
+    data: alerts.data,
+    // Without its prices the list is still usable, so their failure shows only once the alerts are there.
+    error: alerts.error ?? (hasAlerts ? prices.error : null),
+    dataUpdatedAt: prices.dataUpdatedAt,
+    refetch() {
+      alerts.refetch();
+      return prices.refetch();
+    },
+  };
+
+  return (
+    <>
+      <ListScreen
+        title={t("title")}
+        remote={remote}
+        listHeader={hasAlerts && <DeliveryBanner />}
+        sections={[
+          { key: "products", title: t("products"), items: productAlerts },
+          { key: "lists", title: t("lists"), items: listAlerts },
+        ]}
+        getKey={({ id }) => id}
+        renderItem={(alert) => (
+          <AlertRow
+            key={alert.id}
+            alert={alert}
+            bestPrice={prices.data?.prices[alert.target.id]}
+            onPress={() => setMenu({ alert, isVisible: true })}
+          />
+        )}
+        empty={
+          <EmptyState
+            illustration="alert"
+            title={t("empty.title")}
+            message={t("empty.message")}
+            action={{
+              label: t("empty.action"),
+              icon: "magnify",
+              onPress: () => router.dismissTo("/search"),
+            }}
+          />
+        }
+        listFooter={
+          <>
+            {hasAlerts && (
+              <Footnote>
+                {t("footnote", { radius: formatNumber(radiusKm) })}
+              </Footnote>
+            )}
+            <RecentTriggers />
+          </>
+        }
+      />
+      {menu && (
+        <AlertMenu
+          {...menu}
+          onClose={() => setMenu({ ...menu, isVisible: false })}
+        />
+      )}
+    </>
+  );
+}

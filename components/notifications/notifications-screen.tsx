@@ -1,0 +1,54 @@
+import { partition } from "es-toolkit";
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import {
+  useMarkReadOnLeave,
+  useNotifications,
+} from "@/hooks/notifications/use-notifications";
+
+import { EmptyState } from "../ui/empty-state";
+import { ListScreen } from "../ui/list-screen";
+import { NotificationRow } from "./notification-row";
+import { PushPermissionBanner } from "./push-permission-banner";
+
+export function NotificationsScreen(): ReactNode {
+  const { t } = useTranslation("notifications");
+  const router = useRouter();
+  const notifications = useNotifications();
+  useMarkReadOnLeave(notifications.data);
+  const [earlier, unread] = partition(
+    notifications.data ?? [],
+    ({ read }) => read,
+  );
+
+  return (
+    <ListScreen
+      title={t("title")}
+      remote={notifications}
+      listHeader={<PushPermissionBanner />}
+      sections={[
+        { key: "unread", title: t("unread"), items: unread },
+        { key: "earlier", title: t("earlier"), items: earlier },
+      ]}
+      getKey={({ id }) => id}
+      renderItem={(notification) => (
+        <NotificationRow notification={notification} />
+      )}
+      empty={
+        <EmptyState
+          illustration="receipt"
+          icon="bell"
+          title={t("empty.title")}
+          message={t("empty.message")}
+          action={{
+            label: t("empty.action"),
+            icon: "line-scan",
+            onPress: () => router.dismissTo("/scan"),
+          }}
+        />
+      }
+    />
+  );
+}

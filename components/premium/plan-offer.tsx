@@ -1,0 +1,112 @@
+import type { PlanId } from "@notinha/domain/premium/plans";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useBillingRequest, usePlans } from "@/hooks/premium/use-billing";
+import { usePlanPriceFormat } from "@/hooks/premium/use-plan-price-format";
+import { usePremium } from "@/hooks/premium/use-premium";
+import { useErrorMessage } from "@/hooks/ui/use-error-message";
+import { MAX_FONT_SCALES } from "@/libs/theme/tokens";
+
+import { Banner } from "../ui/banner";
+import { Button } from "../ui/button";
+import { RowGroup } from "../ui/card";
+import { Screen } from "../ui/screen";
+import { Section } from "../ui/section";
+import { Text } from "../ui/text";
+import { BillingOutcomeBanner } from "./billing-outcome-banner";
+import { LegalLinks } from "./legal-links";
+import { PaywallIntro } from "./paywall-intro";
+import { PlanPicker, PlanPickerSkeleton } from "./plan-picker";
+import { PlanStatusRow } from "./plan-status-card";
+import { RewardProgressCard } from "./reward-progress-card";
+
+/** The Paywall of a user who has no subscription. */
+export function PlanOffer(): ReactNode {
+  const { t } = useTranslation(["premium", "common"]);
+  const getErrorMessage = useErrorMessage();
+  const formatPlanPrice = usePlanPriceFormat();
+  const { isPremium } = usePremium();
+  const plansQuery = usePlans();
+  const request = useBillingRequest();
+  const [selectedId, setSelectedId] = useState<PlanId>("annual");
+
+  const plans = plansQuery.data;
+  const plan = plans?.find(({ id }) => id === selectedId) ?? plans?.[0];
+  const runningRequestType = request.isPending ? request.variables.type : null;
+
+  function renderPlans(): ReactNode {
+    if (plans)
+      return (
+        <PlanPicker
+          plans={plans}
+          selectedId={plan?.id}
+          onSelect={setSelectedId}
+        />
+      );
+    if (!plansQuery.error) return <PlanPickerSkeleton />;
+    return (
+      <Banner
+        icon="store-alert-outline"
+        title={getErrorMessage(plansQuery.error)}
+        action={{ label: t("common:retry"), onPress: plansQuery.refetch }}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      variant="modal"
+      actions={
+        <Button
+          variant="text"
+          label={t("paywall.restore")}
+          isLoading={runningRequestType === "restore"}
+          isDisabled={runningRequestType === "purchase"}
+          onPress={() => request.mutate({ type: "restore" })}
+        />
+      }
+      footer={
+        <>
+          <BillingOutcomeBanner outcome={request.data} error={request.error} />
+          {plan && (
+            <>
+              <Button
+                label={t(`paywall.subscribe.${plan.id}`, {
+                  price: formatPlanPrice(plan.priceCents, plan.currencyCode),
+                })}
+                isLoading={runningRequestType === "purchase"}
+                isDisabled={
+                  runningRequestType === "restore" || request.data === "pending"
+                }
+                onPress={() =>
+                  request.mutate({ type: "purchase", planId: plan.id })
+                }
+              />
+              <Text
+                variant="caption"
+                color="secondaryText"
+                align="center"
+                maxFontSizeMultiplier={MAX_FONT_SCALES.fixed}
+              >
+                {t("paywall.renewalTerms")}
+              </Text>
+            </>
+          )}
+          <LegalLinks />
+        </>
+      }
+    >
+      <PaywallIntro title={t("paywall.title")} />
+      {isPremium && (
+        <RowGroup>
+          <PlanStatusRow />
+        </RowGroup>
+      )}
+      {renderPlans()}
+      <Section title={t("paywall.earnIt")}>
+        <RewardProgressCard variant="offer" />
+      </Section>
+    </Screen>
+  );
+}

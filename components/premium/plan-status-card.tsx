@@ -1,0 +1,71 @@
+import { getBrasiliaDate } from "@notinha/domain/calendar";
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { usePremium } from "@/hooks/premium/use-premium";
+import { useFormat } from "@/hooks/ui/use-format";
+
+import { RowGroup } from "../ui/card";
+import { IconTile } from "../ui/icon-tile";
+import { Row } from "../ui/row";
+import { Skeleton } from "../ui/skeleton";
+import { RetryRow } from "./retry-row";
+import { RewardProgressRow } from "./reward-progress-card";
+
+export function PlanStatusRow({
+  onPress,
+}: {
+  onPress?: () => void;
+}): ReactNode {
+  const { t } = useTranslation("premium");
+  const { formatDate } = useFormat();
+  const { entitlement, entitlements } = usePremium();
+
+  if (entitlements.data === undefined) {
+    if (entitlements.error)
+      return (
+        <RetryRow title={t("status.unknown")} onRetry={entitlements.refetch} />
+      );
+    return <Row title={<Skeleton width="50%" />} />;
+  }
+
+  function getTexts(): { title: string; subtitle: string } {
+    if (!entitlement)
+      return { title: t("status.free"), subtitle: t("status.freeDetail") };
+    const { subscription, activeUntil } = entitlement;
+    // `activeUntil` is exclusive: a reward for April ends at 00:00 on 1 May.
+    const date = formatDate(getBrasiliaDate(activeUntil - 1), "full");
+    return {
+      title: t(`status.${subscription?.planId ?? "reward"}`),
+      subtitle: t(
+        subscription?.willRenew ? "status.renewsOn" : "status.activeUntil",
+        { date },
+      ),
+    };
+  }
+  return (
+    <Row
+      leading={
+        <IconTile
+          icon={entitlement ? "crown" : "crown-outline"}
+          accent="amber"
+        />
+      }
+      hasChevron={onPress !== undefined}
+      onPress={onPress}
+      {...getTexts()}
+    />
+  );
+}
+
+/** The user's plan, which opens the Paywall, and this month's reward progress. */
+export function PlanStatusCard(): ReactNode {
+  const router = useRouter();
+  return (
+    <RowGroup>
+      <PlanStatusRow onPress={() => router.push("/paywall")} />
+      <RewardProgressRow />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,48 @@
+import type { BillingPlatform } from "@notinha/domain/premium/plans";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useOpenSubscriptionSettings } from "@/hooks/premium/use-billing";
+
+import { Button } from "../ui/button";
+import { RowGroup } from "../ui/card";
+import { Screen } from "../ui/screen";
+import { Section } from "../ui/section";
+import { LegalLinks } from "./legal-links";
+import { PaywallIntro } from "./paywall-intro";
+import { PlanStatusRow } from "./plan-status-card";
+import { RewardProgressCard } from "./reward-progress-card";
+
+/** The Paywall of a subscriber, who changes or cancels the plan in the store that sold it. */
+export function SubscriptionOverview({
+  platform,
+}: {
+  platform: BillingPlatform;
+}): ReactNode {
+  const { t } = useTranslation("premium");
+  const openSubscriptionSettings = useOpenSubscriptionSettings();
+  return (
+    <Screen
+      variant="modal"
+      footer={
+        <>
+          <Button
+            variant="secondary"
+            icon="open-in-new"
+            label={t("paywall.manage")}
+            onPress={() => openSubscriptionSettings(platform)}
+          />
+          <LegalLinks />
+        </>
+      }
+    >
+      <PaywallIntro title={t("paywall.subscriberTitle")} />
+      <RowGroup>
+        <PlanStatusRow />
+      </RowGroup>
+      <Section footnote={t("paywall.rewardOverlap")}>
+        <RewardProgressCard variant="offer" />
+      </Section>
+    </Screen>
+  );
+}

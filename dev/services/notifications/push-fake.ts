@@ -1,0 +1,60 @@
+import { atom } from "jotai";
+
+import { createId } from "@/libs/id";
+import type { CoreServices } from "@/services/core/types";
+import type { NotificationServices } from "@/services/notifications/types";
+
+import {
+  createDevAtom,
+  devStore,
+  getSwitches,
+  requestPermission,
+} from "../../switches";
+
+type PushData = { notificationId: string; link: string };
+
+export const pushTokenAtom = createDevAtom<string | null>("pushToken", null);
+
+/** A tap that the app has not taken yet. It survives a reload, as a tap that launches the app does. */
+const pendingTapAtom = createDevAtom<PushData | null>("pendingPushTap", null);
+const receivedPushAtom = atom<PushData | null>(null);
+
+export function simulatePushArrival(data: PushData): void {
+  devStore.set(receivedPushAtom, data);
+}
+
+export function simulatePushTap(data: PushData): void {
+  devStore.set(pendingTapAtom, data);
+}
+
+export function createFakeNotificationServices(
+  _core: CoreServices,
+): NotificationServices {
+  return {
+    push: {
+      async register({ shouldPrompt }) {
+        if (shouldPrompt) requestPermission("pushPermission");
+        if (getSwitches().pushPermission !== "granted") return null;
+        const token = devStore.get(pushTokenAtom) ?? createId();
+        devStore.set(pushTokenAtom, token);
+        return { platform: "ios", token };
+      },
+      onReceive: (listener) =>
+        devStore.sub(receivedPushAtom, () =>
+          listener(devStore.get(receivedPushAtom)),
+        ),
+      onOpen(listener) {
+        function reportPendingTap(): void {
+          const data = devStore.get(pendingTapAtom);
+          if (!data) return;
+          devStore.set(pendingTapAtom, null);
+          listener(data);
+        }
+        reportPendingTap();
+        return devStore.sub(pendingTapAtom, reportPendingTap);
+      },
+    },
+    getPushPermission: async () => getSwitches().pushPermission,
+    revokePushToken: async () => devStore.set(pushTokenAtom, null),
+  };
+}

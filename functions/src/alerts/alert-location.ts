@@ -1,0 +1,35 @@
+import type { User } from "@notinha/domain/accounts/user";
+import { getUserArea } from "@notinha/domain/accounts/user-area";
+import type { AlertLocation } from "@notinha/domain/alerts/alert";
+import { getCellId } from "@notinha/domain/geography/cells";
+
+import { getUserCollection } from "../accounts/collections";
+import type { FunctionServices } from "../core/services";
+import { createUserAlertsQuery } from "./collections";
+
+export function getAlertLocation(user: User): AlertLocation {
+  const area = getUserArea(user);
+  return { cellId: area && getCellId(area), cityId: area?.cityId ?? null };
+}
+
+/** Moves the user's alerts to their current area. It reads the profile itself, so triggers may arrive in any order. */
+export async function syncAlertLocations(
+  { firestore }: FunctionServices,
+  userId: string,
+): Promise<void> {
+  await firestore.runTransaction(async (transaction) => {
+    const user = (
+      await transaction.get(getUserCollection(firestore).doc(userId))
+    ).data();
+    if (!user) return;
+    const location = getAlertLocation(user);
+    const alerts = await transaction.get(
+      createUserAlertsQuery(firestore, userId),
+    );
+    for (const snapshot of alerts.docs) {
+      const { cellId, cityId } = snapshot.data();
+      if (cellId !== location.cellId || cityId !== location.cityId)
+        transaction.update(snapshot.ref, location);
+    }
+  });
+}

@@ -1,0 +1,75 @@
+import { type Alert, ANY_DROP } from "@notinha/domain/alerts/alert";
+import type { alertOperations } from "@notinha/domain/alerts/operations";
+import { AppError } from "@notinha/domain/errors";
+import {
+  isListMember,
+  MAX_LIST_MEMBER_COUNT,
+  type ShoppingList,
+} from "@notinha/domain/lists/shopping-list";
+import { uniq } from "es-toolkit";
+
+import type { OperationHandler } from "../core/feature";
+import type { FunctionServices } from "../core/services";
+import { getListCollection } from "../lists/collections";
+import { listProductsBySubject } from "../lists/subject-products";
+import { getAlertCollection } from "./collections";
+import { saveAlert } from "./save-alert";
+
+async function getListAlertFields(
+  services: FunctionServices,
+  { id, name, items }: ShoppingList,
+): Promise<Pick<Alert, "target" | "productIds">> {
+  const subjects = items.flatMap(({ subject }) =>
+    subject.type === "freeText" ? [] : [subject],
+  );
+  const products = (await listProductsBySubject(services, subjects)).flat();
+  return {
+    target: { type: "list", id, name },
+    productIds: uniq(products.map((product) => product.id)),
+  };
+}
+
+export const setListAlert: OperationHandler<
+  typeof alertOperations.setListAlert
+> = async (services, user, { listId }) => {
+  const { firestore } = services;
+  await firestore.runTransaction(async (transaction) => {
+    const list = (
+      await transaction.get(getListCollection(firestore).doc(listId))
+    ).data();
+    if (!list || !isListMember(list, user.id))
+      throw new AppError("notFound", "The caller is not a member of listId");
+    const fields = await getListAlertFields(services, list);
+    await saveAlert(services, transaction, user.id, {
+      ...fields,
+      condition: ANY_DROP,
+    });
+  });
+  return {};
+};
+
+/** Copies the list's name and products to its members' alerts, and deletes the alerts of former members. */
+export async function syncListAlerts(
+  services: FunctionServices,
+  listId: string,
+): Promise<void> {
+  const { firestore } = services;
+  const query = getAlertCollection(firestore)
+    .where("target.type", "==", "list")
+    .where("target.id", "==", listId)
+    // Leaves room for the alerts of former members that an interrupted call left behind.
+    .limit(2 * MAX_LIST_MEMBER_COUNT);
+  await firestore.runTransaction(async (transaction) => {
+    const alerts = await transaction.get(query);
+    if (alerts.empty) return;
+    const list = (
+      await transaction.get(getListCollection(firestore).doc(listId))
+    ).data();
+    const fields = list && (await getListAlertFields(services, list));
+    for (const snapshot of alerts.docs) {
+      if (fields && isListMember(list, snapshot.data().userId))
+        transaction.update(snapshot.ref, fields);
+      else transaction.delete(snapshot.ref);
+    }
+  });
+}

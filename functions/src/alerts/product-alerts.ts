@@ -1,0 +1,70 @@
+import type { Alert } from "@notinha/domain/alerts/alert";
+import type { alertOperations } from "@notinha/domain/alerts/operations";
+import { getBrasiliaDate } from "@notinha/domain/calendar";
+import { AppError } from "@notinha/domain/errors";
+import { findCheapestPrice } from "@notinha/domain/prices/price";
+import type { ProductSummary } from "@notinha/domain/products/product";
+
+import type { OperationHandler } from "../core/feature";
+import type { FunctionServices } from "../core/services";
+import { getAreaPrices } from "../prices/area-prices";
+import { getProducts } from "../products/get-products";
+import { createUserAlertsQuery } from "./collections";
+import { saveAlert } from "./save-alert";
+
+/** A merged id gives the product that it was merged into. */
+export async function requireProduct(
+  services: FunctionServices,
+  productId: string,
+): Promise<ProductSummary> {
+  const product = (await getProducts(services, [productId])).get(productId);
+  if (!product)
+    throw new AppError("notFound", `No product has id ${productId}`);
+  return product;
+}
+
+export function getProductAlertFields({
+  id,
+  canonicalName,
+  category,
+  unit,
+}: ProductSummary): Pick<Alert, "target" | "productIds"> {
+  return {
+    target: { type: "product", id, name: canonicalName, category, unit },
+    productIds: [id],
+  };
+}
+
+export const setProductAlert: OperationHandler<
+  typeof alertOperations.setProductAlert
+> = async (services, user, { productId, condition }) => {
+  const fields = getProductAlertFields(
+    await requireProduct(services, productId),
+  );
+  await services.firestore.runTransaction((transaction) =>
+    saveAlert(services, transaction, user.id, { ...fields, condition }),
+  );
+  return {};
+};
+
+export const getAlertPrices: OperationHandler<
+  typeof alertOperations.getAlertPrices
+> = async (services, user, { area }) => {
+  const alerts = await createUserAlertsQuery(services.firestore, user.id).get();
+  const productIds = alerts.docs
+    .map((snapshot) => snapshot.data().target)
+    .filter(({ type }) => type === "product")
+    .map(({ id }) => id);
+  if (productIds.length === 0) return { prices: {} };
+
+  const today = getBrasiliaDate(services.clock.getTime());
+  const pricesByProductId = await getAreaPrices(services, productIds, area);
+  return {
+    prices: Object.fromEntries(
+      [...pricesByProductId].map(([id, prices]) => [
+        id,
+        findCheapestPrice(prices, today),
+      ]),
+    ),
+  };
+};

@@ -1,0 +1,39 @@
+import { type Alert, MAX_ALERT_COUNT } from "@notinha/domain/alerts/alert";
+import { AppError } from "@notinha/domain/errors";
+import type { Transaction } from "firebase-admin/firestore";
+
+import { requireUser } from "../core/require-user";
+import type { FunctionServices } from "../core/services";
+import { getAlertLocation } from "./alert-location";
+import { createUserAlertsQuery, getAlertReference } from "./collections";
+
+/** Creates the user's alert for `fields.target`, or replaces and resumes the existing one. */
+export async function saveAlert(
+  { firestore, clock }: FunctionServices,
+  transaction: Transaction,
+  userId: string,
+  fields: Pick<Alert, "target" | "productIds" | "condition">,
+): Promise<void> {
+  const user = await requireUser(firestore, userId, transaction);
+  const reference = getAlertReference(firestore, userId, fields.target);
+  const existing = (await transaction.get(reference)).data();
+  if (!existing) {
+    const alertCount = await transaction.get(
+      createUserAlertsQuery(firestore, userId).count(),
+    );
+    if (alertCount.data().count >= MAX_ALERT_COUNT)
+      throw new AppError(
+        "alertLimitReached",
+        `A user has at most ${MAX_ALERT_COUNT} alerts`,
+      );
+  }
+  transaction.set(reference, {
+    ...fields,
+    ...getAlertLocation(user),
+    id: reference.id,
+    userId,
+    active: true,
+    createdAt: existing?.createdAt ?? clock.getTime(),
+    lastNotifiedAt: existing?.lastNotifiedAt ?? null,
+  });
+}

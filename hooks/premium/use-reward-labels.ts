@@ -1,0 +1,30 @@
+import {
+  getLastDate,
+  getNextMonth,
+  REWARD_RECEIPT_GOAL,
+} from "@notinha/domain/premium/reward";
+
+import { useFormat } from "../ui/use-format";
+
+export type RewardLabels = {
+  goal: number;
+  month: string;
+  deadline: string;
+  nextMonth: string;
+  firstDate: string;
+  lastDate: string;
+};
+
+/** The values that the reward's texts interpolate, for receipts published in `month`. */
+export function useRewardLabels(month: string): RewardLabels {
+  const { formatDate } = useFormat();
+  const nextMonth = getNextMonth(month);
+  return {
+    goal: REWARD_RECEIPT_GOAL,
+    month: formatDate(month, "month"),
+    deadline: formatDate(getLastDate(month), "long"),
+    nextMonth: formatDate(nextMonth, "month"),
+    firstDate: formatDate(`${nextMonth}-01`, "long"),
+    lastDate: formatDate(getLastDate(nextMonth), "long"),
+  };
+}
