@@ -1,0 +1,150 @@
+import { sortBy, sumBy } from "es-toolkit";
+
+import {
+  isAmount,
+  listNumberTokens,
+  type NumberToken,
+  parseCents,
+} from "./number-tokens";
+import type { RecognizedText } from "./text-row";
+
+export type FieldToken = NumberToken & { rowIndex: number };
+
+/** One guess at which of an item's numbers are its fields. A null field was not printed or not read. */
+export type FieldAssignment = {
+  quantity: FieldToken | null;
+  price: FieldToken | null;
+  /** An amount between the price and the total, which may be a discount. */
+  middleAmount: FieldToken | null;
+  total: FieldToken | null;
+  /** How unusual the layout is, whatever the values. */
+  cost: number;
+};
+
+const MAX_ASSIGNMENT_COUNT = 8;
+/** Longer numbers are codes. */
+const MAX_FIELD_LENGTH = 9;
+const ABSENT_TOTAL_COST = 3;
+const ABSENT_PRICE_COST = 1.5;
+const ABSENT_QUANTITY_COST = 1.5;
+const UNUSED_FIELD_COST = 3;
+const UNUSUAL_POSITION_COST = 1;
+
+function canBeTotal(token: FieldToken): boolean {
+  return (
+    token.isRowEnd &&
+    (token.decimalCount > 0 || (token.text.length >= 3 && !token.isAfterLetter))
+  );
+}
+
+function canBePrice(token: FieldToken): boolean {
+  return (
+    token.decimalCount >= 2 ||
+    (token.isAfterTimesSign && token.text.length >= 2) ||
+    (token.text.length >= 3 &&
+      token.unit !== null &&
+      token.start < token.end - token.text.length)
+  );
+}
+
+/** Returns the numbers that can be the quantity: next to the price, or a tax code away from the total. */
+function listQuantityTokens(
+  tokens: FieldToken[],
+  price: FieldToken | null,
+  total: FieldToken | null,
+): FieldToken[] {
+  const anchor = price ?? total;
+  if (!anchor) return [];
+  const index = tokens.indexOf(anchor);
+  const neighbors = price
+    ? [tokens[index - 2], tokens[index - 1], tokens[index + 1]]
+    : tokens.slice(Math.max(0, index - 3), index);
+  return neighbors.filter(
+    (token): token is FieldToken =>
+      token !== undefined && token !== total && !token.isAfterLetter,
+  );
+}
+
+function getQuantityLayoutCost(
+  tokens: FieldToken[],
+  { quantity, price }: Omit<FieldAssignment, "cost">,
+): number {
+  if (!quantity) return ABSENT_QUANTITY_COST;
+  const isMarked = quantity.isBeforeTimesSign || quantity.unit !== null;
+  const isMisplaced =
+    price !== null && tokens[tokens.indexOf(price) - 1] !== quantity;
+  return (isMarked ? 0 : 0.5) + (isMisplaced ? 2 * UNUSUAL_POSITION_COST : 0);
+}
+
+function getLayoutCost(
+  tokens: FieldToken[],
+  fields: Omit<FieldAssignment, "cost">,
+): number {
+  const { quantity, price, middleAmount, total } = fields;
+  const unusedTokens = tokens.filter(
+    (token) => ![quantity, price, middleAmount, total].includes(token),
+  );
+  const looksLikeField = (token: FieldToken) =>
+    (isAmount(token) && parseCents(token) > 0) || token.isBeforeTimesSign;
+  const isTotalMisplaced =
+    total !== null &&
+    (total.isAfterTimesSign ||
+      total.rowIndex !== (price ?? quantity ?? total).rowIndex);
+  return (
+    sumBy(unusedTokens, (token) =>
+      looksLikeField(token) ? UNUSED_FIELD_COST : 0,
+    ) +
+    getQuantityLayoutCost(tokens, fields) +
+    (price ? 0 : ABSENT_PRICE_COST) +
+    (total ? 0 : ABSENT_TOTAL_COST) +
+    (middleAmount ? UNUSUAL_POSITION_COST : 0) +
+    (isTotalMisplaced ? UNUSUAL_POSITION_COST : 0)
+  );
+}
+
+/** Lists the plausible assignments for an item's cleaned rows, the most usual first. */
+export function listFieldAssignments(
+  rows: RecognizedText[],
+): FieldAssignment[] {
+  const tokens = rows.flatMap((row, rowIndex) =>
+    listNumberTokens(row)
+      // A row that goes on to a description begins with the item's number or code.
+      .filter(
+        (token) =>
+          token.text.length <= MAX_FIELD_LENGTH &&
+          !(
+            token.decimalCount === 0 &&
+            !token.isBeforeTimesSign &&
+            /^[\d\W]*$/.test(row.text.slice(0, token.end)) &&
+            /[A-Z]{4}/.test(row.text)
+          ),
+      )
+      .map((token) => ({ ...token, rowIndex })),
+  );
+  const assignments: FieldAssignment[] = [];
+  for (const total of [...tokens.filter(canBeTotal), null]) {
+    for (const price of [
+      ...tokens.filter((token) => token !== total && canBePrice(token)),
+      null,
+    ]) {
+      if (!total && !price) continue;
+      const betweenTokens =
+        price && total
+          ? tokens.slice(tokens.indexOf(price) + 1, tokens.indexOf(total))
+          : [];
+      for (const quantity of [
+        ...listQuantityTokens(tokens, price, total),
+        null,
+      ]) {
+        const middleAmount =
+          betweenTokens.findLast(
+            (token) =>
+              token !== quantity && isAmount(token) && parseCents(token) > 0,
+          ) ?? null;
+        const fields = { quantity, price, middleAmount, total };
+        assignments.push({ ...fields, cost: getLayoutCost(tokens, fields) });
+      }
+    }
+  }
+  return sortBy(assignments, ["cost"]).slice(0, MAX_ASSIGNMENT_COUNT);
+}

@@ -1,0 +1,123 @@
+import {
+  ACCESS_KEY_LENGTH,
+  getAccessKeyTaxId,
+  isValidAccessKey,
+} from "../fiscal/access-key";
+import { isValidCnpj } from "../fiscal/cnpj";
+import type { ClassifiedRow } from "./classify-row";
+import { countDigits, restoreDigits } from "./lookalikes";
+import { repairDigits } from "./repair-digits";
+import {
+  joinTexts,
+  type RecognizedText,
+  removeMatches,
+  sliceText,
+} from "./text-row";
+
+/** `/` is often read as 7 or 1. The lookahead lets matches overlap. */
+const CNPJ_PATTERN =
+  /(?=(\w{2})[.,:]?(\w{3})[.,:]?(\w{3})([/71.,]?)(\w{4})[-.,:]?(\w{2}))/dg;
+const CNPJ_LABEL_END = /(?:[NMH]P.?|PJ|MF)\W*$/;
+const KEY_FRAGMENT = /(?<![A-Z\d])(?:[A-Z\d]{4}[ .]*){4,}[A-Z\d]*/;
+const MIN_KEY_FRAGMENT_DIGIT_COUNT = 12;
+
+/** Letters are legal in positions 7 to 18, so they are replaced there only when the checksums confirm it. */
+function listKeySpellings(text: string): string[] {
+  return [
+    restoreDigits(text),
+    restoreDigits(text.slice(0, 6)) +
+      text.slice(6, 18) +
+      restoreDigits(text.slice(18)),
+  ];
+}
+
+/** Returns the rows that hold the access key or a part of it. */
+export function findKeyRows(rows: ClassifiedRow[]): ClassifiedRow[] {
+  return rows.filter(
+    (row) =>
+      !row.hasAmount &&
+      countDigits(KEY_FRAGMENT.exec(row.text)?.[0] ?? "") >=
+        MIN_KEY_FRAGMENT_DIGIT_COUNT + 8,
+  );
+}
+
+/** Lists the texts that start with an access key, which may continue on the next row. */
+function listKeyTexts(rows: ClassifiedRow[]): string[] {
+  return findKeyRows(rows).flatMap((row) => {
+    const nextText = rows[rows.indexOf(row) + 1]?.text ?? "";
+    return row.attempts.flatMap(({ text }) => {
+      const characters = (text + nextText).replace(/[^A-Z\d]/g, "");
+      const lastStart = Math.min(
+        characters.search(/\d{4}/) + 2,
+        characters.length,
+      );
+      return [0, lastStart - 2, lastStart - 1].flatMap((start) =>
+        listKeySpellings(characters.slice(start, start + ACCESS_KEY_LENGTH)),
+      );
+    });
+  });
+}
+
+export function findAccessKey(rows: ClassifiedRow[]): string | null {
+  return (
+    listKeyTexts(rows).find(
+      (key) => isValidAccessKey(key) && isValidCnpj(getAccessKeyTaxId(key)),
+    ) ?? null
+  );
+}
+
+/** Lists the runs of 14 characters that follow the label or are punctuated like a CNPJ. */
+function listCnpjTexts(attempt: RecognizedText): RecognizedText[] {
+  const compactText = removeMatches(attempt, / /g);
+  return [...compactText.text.matchAll(CNPJ_PATTERN)].flatMap((match) => {
+    const spans = [1, 2, 3, 5, 6]
+      .map((group) => match.indices?.[group])
+      .filter((span) => span !== undefined);
+    const printedText = compactText.text.slice(match.index, spans.at(-1)?.[1]);
+    const isPunctuated = /^\w\w\W\w{3}\W\w{3}.\w{4}\W|\/\w{4}-\w\w$/.test(
+      printedText,
+    );
+    const cnpjText = joinTexts(
+      spans.map((span) => sliceText(compactText, ...span)),
+      "",
+    );
+    return (isPunctuated ||
+      CNPJ_LABEL_END.test(compactText.text.slice(0, match.index))) &&
+      countDigits(cnpjText.text) >= 2
+      ? [cnpjText]
+      : [];
+  });
+}
+
+export function hasCnpj(row: ClassifiedRow): boolean {
+  return (
+    listCnpjTexts(row.attempts[0]).length > 0 || /C[NMH]P ?J/.test(row.text)
+  );
+}
+
+/**
+ * Returns the issuer's CNPJ from its own row or from a partly misread access key. `issuerRows`
+ * must not include the buyer's section. The result always passes both check digits.
+ */
+export function findTaxId(
+  issuerRows: ClassifiedRow[],
+  keySectionRows: ClassifiedRow[],
+): string | null {
+  const cnpjTexts = issuerRows.flatMap((row) =>
+    row.attempts.flatMap(listCnpjTexts),
+  );
+  const keyTaxIds = listKeyTexts(keySectionRows)
+    .filter((key) => /^\d{6}.{14}(55|59|65)/.test(key))
+    .map(getAccessKeyTaxId);
+  const spellings = [
+    ...cnpjTexts.flatMap(({ text }) => [restoreDigits(text), text]),
+    ...keyTaxIds,
+  ];
+  return (
+    spellings.find(isValidCnpj) ??
+    cnpjTexts
+      .map((text) => repairDigits(text, isValidCnpj))
+      .find((cnpj) => cnpj !== null) ??
+    null
+  );
+}

@@ -1,0 +1,154 @@
+import type { ClassifiedRow } from "./classify-row";
+import {
+  cleanNumbers,
+  findLastAmount,
+  isAmount,
+  listNumberTokens,
+  parseCents,
+  parseNumber,
+} from "./number-tokens";
+import { getMeanConfidence } from "./text-row";
+
+/** The rows of one item, with the discount and cancellation rows that follow it. */
+export type ItemBlock = {
+  rows: ClassifiedRow[];
+  adjustmentRows: ClassifiedRow[];
+};
+
+const MIN_TEXT_CONFIDENCE = 0.7;
+const MAX_DESCRIPTION_ROW_COUNT = 3;
+
+function isItemText(row: ClassifiedRow): boolean {
+  if (row.kind === "note" || row.kind === "heading" || row.kind === "subtotal")
+    return false;
+  if (row.hasAmount || row.startsWithCode) return true;
+  return (
+    row.kind !== "consumer" &&
+    row.kind !== "title" &&
+    /\w.*\w/.test(row.text) &&
+    getMeanConfidence(row.attempts[0]) >= MIN_TEXT_CONFIDENCE
+  );
+}
+
+function getLastAmountCents(row: ClassifiedRow | undefined): number | null {
+  const token = row && findLastAmount(row.attempts[0]);
+  return token ? parseCents(token) : null;
+}
+
+/** Unlabelled rows, such as a loyalty club's name, are discounts when their only amount is negative. */
+function isAdjustment(row: ClassifiedRow): boolean {
+  if (
+    row.kind === "discount" ||
+    row.kind === "surcharge" ||
+    row.kind === "cancellation"
+  )
+    return true;
+  return (
+    !row.startsWithCode &&
+    !row.hasUnitPrice &&
+    row.hasAmount &&
+    findLastAmount(row.attempts[0])?.isNegative === true
+  );
+}
+
+/** True when `followingRows` reach amounts that have no description of their own. */
+function leadsToBareAmounts(followingRows: ClassifiedRow[]): boolean {
+  const boundary = followingRows.find(
+    (row) => row.hasAmount || row.startsWithCode,
+  );
+  return (
+    boundary !== undefined &&
+    boundary.kind === "other" &&
+    !boundary.startsWithCode &&
+    !boundary.hasDescription
+  );
+}
+
+/** Some printers put `2 X 3,50` above the row that has the description and the total. */
+function isQuantityOfNextRow(
+  row: ClassifiedRow,
+  nextRow: ClassifiedRow | undefined,
+): boolean {
+  const [quantity, price, ...otherTokens] = listNumberTokens(
+    cleanNumbers(row.attempts[0]),
+  );
+  if (
+    row.hasDescription ||
+    !quantity ||
+    !price ||
+    otherTokens.some(isAmount) ||
+    !nextRow?.hasDescription ||
+    nextRow.hasUnitPrice
+  )
+    return false;
+  return (
+    Math.abs(
+      parseNumber(quantity) * parseCents(price) -
+        (getLastAmountCents(nextRow) ?? Infinity),
+    ) < 1
+  );
+}
+
+function startsNewItem(
+  row: ClassifiedRow,
+  followingRows: ClassifiedRow[],
+  block: ItemBlock,
+): boolean {
+  const [firstRow] = block.rows;
+  const isPriced = block.rows.some(({ hasAmount }) => hasAmount);
+  if (block.rows.length === 1 && firstRow && isQuantityOfNextRow(firstRow, row))
+    return false;
+  if (row.startsWithCode)
+    return (
+      isPriced ||
+      block.rows.some(({ startsWithCode }) => startsWithCode) ||
+      row.hasDescription
+    );
+  if (!isPriced) return false;
+  if (!row.hasAmount)
+    return row.hasDescription && leadsToBareAmounts(followingRows);
+  if (
+    row.hasDescription &&
+    block.rows.some(({ hasDescription }) => hasDescription) &&
+    !row.hasUnitPrice
+  )
+    return true;
+  const hasOwnUnitPrice = block.rows.some(({ hasUnitPrice }) => hasUnitPrice);
+  return (
+    (row.hasUnitPrice &&
+      (hasOwnUnitPrice || (row.hasDescription && !firstRow?.startsWithCode))) ||
+    (block.rows.at(-1)?.hasDescription === true &&
+      isQuantityOfNextRow(row, followingRows[0]))
+  );
+}
+
+export function groupItems(itemRows: ClassifiedRow[]): ItemBlock[] {
+  const rows = itemRows.filter((row) => isAdjustment(row) || isItemText(row));
+  const blocks: ItemBlock[] = [];
+  for (const [index, row] of rows.entries()) {
+    const block = blocks.at(-1);
+    const followingRows = rows.slice(
+      index + 1,
+      index + 1 + MAX_DESCRIPTION_ROW_COUNT,
+    );
+    if (isAdjustment(row)) block?.adjustmentRows.push(row);
+    else if (!block || startsNewItem(row, followingRows, block))
+      blocks.push({ rows: [row], adjustmentRows: [] });
+    // Whatever follows an adjustment without starting an item explains the adjustment.
+    else if (
+      block.adjustmentRows.length === 0 ||
+      !block.rows.some(({ hasAmount }) => hasAmount)
+    )
+      block.rows.push(row);
+    else if (
+      row.hasAmount &&
+      block.adjustmentRows.every(({ hasAmount }) => !hasAmount)
+    )
+      block.adjustmentRows.push(row);
+  }
+  return blocks.filter((block) =>
+    block.rows.some(
+      (row) => row.hasAmount || (row.startsWithCode && row.hasDescription),
+    ),
+  );
+}

@@ -1,0 +1,43 @@
+import { windowed } from "es-toolkit";
+
+import type { QrFields } from "../fiscal/qr-payload";
+import type { LocalDate } from "../primitives";
+import { type Interpretation, interpretRows } from "./interpret-rows";
+import { joinPhotos, listSeams } from "./merge-photos";
+import type { TextRow } from "./text-row";
+
+/**
+ * Interprets the rows of overlapping photos, given from top to bottom, as one receipt. Items that
+ * really repeat can make an overlap ambiguous, and then the total decides.
+ */
+export function interpretPhotos(
+  photos: TextRow[][],
+  qrFields: QrFields | null,
+  today: LocalDate,
+): Interpretation {
+  const photoRows = photos
+    .map((rows) => rows.filter((row) => row.attempts[0].text !== ""))
+    .filter((rows) => rows.length > 0);
+  const seamOptions = windowed(photoRows, 2).map(
+    ([upperRows = [], lowerRows = []]) => listSeams(upperRows, lowerRows),
+  );
+  const likelySeams = seamOptions.flatMap((seams) => seams.slice(0, 1));
+  const likelyInterpretation = interpretRows(
+    joinPhotos(photoRows, likelySeams),
+    qrFields,
+    today,
+  );
+  if (likelyInterpretation.isReconciled) return likelyInterpretation;
+
+  for (const [index, seams] of seamOptions.entries()) {
+    for (const seam of seams.slice(1)) {
+      const interpretation = interpretRows(
+        joinPhotos(photoRows, likelySeams.with(index, seam)),
+        qrFields,
+        today,
+      );
+      if (interpretation.isReconciled) return interpretation;
+    }
+  }
+  return likelyInterpretation;
+}

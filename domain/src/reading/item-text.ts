@@ -1,0 +1,103 @@
+import type { FieldAssignment } from "./assign-fields";
+import { countDigits, restoreDigits, restoreLetters } from "./lookalikes";
+import { MAX_LINE_TEXT_LENGTH } from "./receipt-reading";
+import {
+  joinTexts,
+  type RecognizedText,
+  removeMatches,
+  sliceText,
+} from "./text-row";
+import { UNIT } from "./units";
+
+export type ItemText = {
+  sequenceNumber: number | null;
+  code: RecognizedText | null;
+  description: string;
+};
+
+const SEQUENCE_NUMBER =
+  /^\W*([\dOUGDIL]{3}|\d{1,4}|[TIL](?= \d{4}))(?:[^\w,]+|(?=\d{13,14}\b))/;
+/** Tried in order. The first group is the code. */
+const CODE_PATTERNS = [
+  /\( ?C[O0]D(?:IG[O0])?\W*(\w+) ?\)?/d,
+  // A GTIN, possibly with stray spaces or joined to the description.
+  /^\W*((?:\d ?){12,13}\d)(?!\d|[A-Z]{1,2}\b)(?<! \d)/d,
+  /^\W*((?:\d ?){12}\d|\d{8,})(?![\dA-Z]{1,5} )/d,
+  /^\W*((?=(?:\S*?\d){6})\S{4,9} \d{5,9}|(?=(?:\S*?\d){6})\S+|[A-Z]*-?\d[\d-]*\d|\d{2,}|\d(?= [A-Z])|\dO)(?: |$)/d,
+  /(?<!\S)(\d{8,14})(?!\S)/d,
+];
+const TAX_CODES = /(?: +(?:[FIN][1I]|T\d\d?))+(?: +[AT])? *$/;
+const TRAILING_QUANTITY = new RegExp(` +1 ?${UNIT}? ?X? *$`);
+
+/** Returns the rows without the amounts, and without whatever follows them on a row. */
+function removeAmounts(
+  rows: RecognizedText[],
+  assignment: FieldAssignment | null,
+): RecognizedText {
+  const tokens = assignment
+    ? [assignment.quantity, assignment.price, assignment.total].filter(
+        (token) => token !== null,
+      )
+    : [];
+  const parts = rows.map((row, rowIndex) => {
+    const rowTokens = tokens.filter((token) => token.rowIndex === rowIndex);
+    if (rowTokens.length === 0)
+      return removeMatches(row, / {2}\d+[.,]\d\d\S?$/g);
+    const part = sliceText(
+      row,
+      0,
+      Math.min(...rowTokens.map((token) => token.start)),
+    );
+    return /[A-Z]{3}|\d{6}/.test(part.text) ? part : sliceText(part, 0, 0);
+  });
+  return removeMatches(joinTexts(parts, " "), /(?<= ) +/g);
+}
+
+export function parseSequenceNumber(text: string): number | null {
+  const digits = SEQUENCE_NUMBER.exec(text)?.[1];
+  return digits ? Number(restoreDigits(digits.replace(/^G/, "0"))) : null;
+}
+
+function extractCode(source: RecognizedText): {
+  code: RecognizedText | null;
+  remainder: string;
+} {
+  for (const pattern of CODE_PATTERNS) {
+    const match = pattern.exec(source.text);
+    const span = match?.indices?.[1];
+    if (!match || !span) continue;
+    return {
+      code: removeMatches(sliceText(source, ...span), / /g),
+      remainder: source.text.replace(match[0], " "),
+    };
+  }
+  return { code: null, remainder: source.text };
+}
+
+function tidyDescription(text: string, hasQuantity: boolean): string {
+  const description = text.replace(TAX_CODES, "");
+  return restoreLetters(
+    hasQuantity ? description : description.replace(TRAILING_QUANTITY, ""),
+  )
+    .replace(/^\W+|[^\w%)]+$/g, "")
+    .replace(/[\s_]+/g, " ")
+    .slice(0, MAX_LINE_TEXT_LENGTH);
+}
+
+/** Splits an item's cleaned rows into number, code and description. */
+export function parseItemText(
+  rows: RecognizedText[],
+  assignment: FieldAssignment | null,
+  isNumbered: boolean,
+): ItemText {
+  const source = removeAmounts(rows, assignment);
+  const prefix = isNumbered
+    ? (SEQUENCE_NUMBER.exec(source.text)?.[0] ?? "")
+    : "";
+  const { code, remainder } = extractCode(sliceText(source, prefix.length));
+  return {
+    sequenceNumber: parseSequenceNumber(prefix),
+    code: code && countDigits(code.text) > 0 ? code : null,
+    description: tidyDescription(remainder, Boolean(assignment?.quantity)),
+  };
+}

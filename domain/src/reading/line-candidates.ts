@@ -1,0 +1,256 @@
+import { meanBy, minBy, sortBy, uniqBy } from "es-toolkit";
+
+import { MAX_PRICE_CENTS, MAX_QUANTITY, roundQuantity } from "../primitives";
+import type { FieldAssignment } from "./assign-fields";
+import { getAmountCost, getQuantityCost } from "./misreading-cost";
+import { parseCents, parseNumber } from "./number-tokens";
+import { isWeightUnit } from "./units";
+
+export type Amounts = {
+  qty: number;
+  unitPriceCents: number;
+  lineTotalCents: number;
+};
+
+/** What was read of an item's amounts: the assignments of each attempt, and its discount rows' sum. */
+export type AmountEvidence = {
+  attempts: FieldAssignment[][];
+  discountCents: number;
+};
+
+/** Amounts that multiply correctly, with the cost of the misreadings that they imply. */
+export type LineCandidate = Amounts & {
+  cost: number;
+  /** The assignment that fits best, and the attempt that it is from. */
+  assignment: FieldAssignment;
+  attemptIndex: number;
+  /** A discount printed between the price and the total. */
+  inlineDiscountCents: number;
+  /** All three amounts were read as they are, so the multiplication confirms them. */
+  isVerified: boolean;
+};
+
+const ROUNDED_FACTOR_COST = 3;
+const UNREAD_FACTOR_COST = 4;
+const UNEXPECTED_FRACTION_COST = 2;
+const NET_TOTAL_COST = 1;
+/** The cost in an attempt that read no amounts. */
+const UNREAD_LINE_COST = 12;
+
+/** Returns the cost of the difference between the product and the total, or Infinity when no rounding explains it. */
+function getRoundingCost(
+  { qty, unitPriceCents, lineTotalCents }: Amounts,
+  quantityDecimalCount: number,
+): number {
+  const difference = Math.abs(qty * unitPriceCents - lineTotalCents);
+  if (Number.isInteger(qty)) {
+    if (difference === 0) return 0;
+    // The printer may have rounded a price with more decimals, as in 3 for 10,00.
+    return difference <= qty / 2 ? ROUNDED_FACTOR_COST : Infinity;
+  }
+  // Totals are rounded by some systems and truncated by others.
+  if (difference < 1) return 0;
+  const quantityError = 10 ** -Math.max(2, quantityDecimalCount) / 2;
+  return difference <= 1 + quantityError * unitPriceCents
+    ? ROUNDED_FACTOR_COST
+    : Infinity;
+}
+
+function listDiscounts(
+  { middleAmount }: FieldAssignment,
+  discountCents: number,
+): number[] {
+  return [
+    ...new Set([0, discountCents, middleAmount ? parseCents(middleAmount) : 0]),
+  ];
+}
+
+function fitAssignment(
+  amounts: Amounts,
+  assignment: FieldAssignment,
+  evidence: AmountEvidence,
+  attemptIndex: number,
+): LineCandidate {
+  const { qty, unitPriceCents, lineTotalCents } = amounts;
+  const { quantity, price, total } = assignment;
+  const impliedFactorCost = qty === 1 ? 0 : UNREAD_FACTOR_COST;
+  const quantityCost = quantity
+    ? getQuantityCost(quantity, qty)
+    : impliedFactorCost;
+  const priceCost = price
+    ? getAmountCost(price, unitPriceCents)
+    : impliedFactorCost;
+  // Some systems print the total after the item's discount.
+  const totalFits = listDiscounts(assignment, evidence.discountCents).map(
+    (discountCents) => ({
+      discountCents,
+      cost:
+        (total ? getAmountCost(total, lineTotalCents - discountCents) : 0) +
+        (discountCents > 0 ? NET_TOTAL_COST : 0),
+    }),
+  );
+  const totalFit = minBy(totalFits, ({ cost }) => cost) ?? {
+    discountCents: 0,
+    cost: 0,
+  };
+  const roundingCost = getRoundingCost(amounts, quantity?.decimalCount ?? 3);
+  const isFractionUnexpected =
+    !Number.isInteger(qty) &&
+    quantityCost > 0 &&
+    !isWeightUnit(quantity?.unit ?? null);
+  return {
+    ...amounts,
+    cost:
+      assignment.cost +
+      quantityCost +
+      priceCost +
+      totalFit.cost +
+      roundingCost +
+      (isFractionUnexpected ? UNEXPECTED_FRACTION_COST : 0),
+    assignment,
+    attemptIndex,
+    inlineDiscountCents:
+      totalFit.discountCents === evidence.discountCents
+        ? 0
+        : totalFit.discountCents,
+    isVerified:
+      price !== null &&
+      total !== null &&
+      roundingCost === 0 &&
+      Math.max(priceCost, totalFit.cost) <= 1 &&
+      (quantityCost <= 1 || qty === 1),
+  };
+}
+
+/** Every attempt votes, so one misreading does not outweigh two agreeing readings. */
+function evaluateAmounts(
+  amounts: Amounts,
+  evidence: AmountEvidence,
+): LineCandidate[] {
+  const fits = evidence.attempts.map((assignments, attemptIndex) =>
+    minBy(
+      assignments.map((assignment) =>
+        fitAssignment(amounts, assignment, evidence, attemptIndex),
+      ),
+      ({ cost }) => cost,
+    ),
+  );
+  const bestFit = minBy(
+    fits.filter((fit) => fit !== undefined),
+    ({ cost }) => cost,
+  );
+  if (!bestFit || bestFit.cost === Infinity) return [];
+  return [
+    {
+      ...bestFit,
+      cost: meanBy(fits, (fit) =>
+        Math.min(fit?.cost ?? Infinity, bestFit.cost + UNREAD_LINE_COST),
+      ),
+    },
+  ];
+}
+
+/** Completes each pair of amounts with the third. */
+function deriveAmounts(
+  { quantity, price }: FieldAssignment,
+  totals: number[],
+): Amounts[] {
+  const quantities = quantity ? [parseNumber(quantity), 1] : [1];
+  const prices = price
+    ? [parseCents(price), Math.round(parseNumber(price) * 100)].slice(
+        0,
+        price.decimalCount > 2 ? 2 : 1,
+      )
+    : [];
+  return [
+    ...quantities.flatMap((qty) => [
+      ...prices.flatMap((unitPriceCents) =>
+        [
+          Math.round(qty * unitPriceCents),
+          Math.floor(qty * unitPriceCents),
+          ...totals,
+        ].map((lineTotalCents) => ({ qty, unitPriceCents, lineTotalCents })),
+      ),
+      ...totals.map((lineTotalCents) => ({
+        qty,
+        unitPriceCents: Math.round(lineTotalCents / qty),
+        lineTotalCents,
+      })),
+    ]),
+    ...prices.flatMap((unitPriceCents) =>
+      totals.flatMap((lineTotalCents) => {
+        const qty = roundQuantity(lineTotalCents / unitPriceCents);
+        return [
+          qty,
+          roundQuantity(qty + 0.001),
+          roundQuantity(qty - 0.001),
+        ].map((value) => ({ qty: value, unitPriceCents, lineTotalCents }));
+      }),
+    ),
+  ];
+}
+
+function isWithinLimits({
+  qty,
+  unitPriceCents,
+  lineTotalCents,
+}: Amounts): boolean {
+  return (
+    qty >= 0.001 &&
+    qty <= MAX_QUANTITY &&
+    unitPriceCents > 0 &&
+    unitPriceCents <= MAX_PRICE_CENTS &&
+    lineTotalCents > 0
+  );
+}
+
+function rankAmounts(
+  amountsList: Amounts[],
+  evidence: AmountEvidence,
+): LineCandidate[] {
+  const plausibleAmounts = amountsList.filter(
+    (amounts) =>
+      isWithinLimits(amounts) && getRoundingCost(amounts, 2) < Infinity,
+  );
+  const distinctAmounts = uniqBy(
+    plausibleAmounts,
+    ({ qty, unitPriceCents, lineTotalCents }) =>
+      `${qty} ${unitPriceCents} ${lineTotalCents}`,
+  );
+  return sortBy(
+    distinctAmounts.flatMap((amounts) => evaluateAmounts(amounts, evidence)),
+    ["cost"],
+  );
+}
+
+/** Lists the readings of an item's amounts, the most likely first. */
+export function listLineCandidates(evidence: AmountEvidence): LineCandidate[] {
+  const amountsList = evidence.attempts.flat().flatMap((assignment) => {
+    const { total } = assignment;
+    const totals = total
+      ? listDiscounts(assignment, evidence.discountCents).map(
+          (discountCents) => parseCents(total) + discountCents,
+        )
+      : [];
+    return deriveAmounts(assignment, totals);
+  });
+  return rankAmounts(amountsList, evidence);
+}
+
+/** Returns the most likely reading of an item whose total is known from the rest of the receipt. */
+export function findCandidateWithTotal(
+  evidence: AmountEvidence,
+  lineTotalCents: number,
+): LineCandidate | null {
+  const amountsList = evidence.attempts
+    .flat()
+    .flatMap((assignment) => deriveAmounts(assignment, [lineTotalCents]));
+  return (
+    rankAmounts(
+      amountsList.filter(
+        (amounts) => amounts.lineTotalCents === lineTotalCents,
+      ),
+      evidence,
+    )[0] ?? null
+  );
+}

@@ -1,0 +1,65 @@
+import type { LineCandidate } from "./line-candidates";
+import { listCharacterConfidences } from "./text-row";
+
+/** `unknown` when the total or part of the items is in no photo. */
+export type SumCheck = "agrees" | "disagrees" | "unknown";
+
+/** How much costlier the next reading must be for the chosen one to be trusted. */
+const MIN_COST_MARGIN = 2;
+/** A costlier reading needed more than one digit changed. */
+const MAX_TRUSTED_COST = 7;
+const MIN_CLEAR_CONFIDENCE = 0.9;
+
+function getCostMargin(choice: LineCandidate, rivals: LineCandidate[]): number {
+  const isDifferent = (rival: LineCandidate) =>
+    rival.qty !== choice.qty ||
+    rival.unitPriceCents !== choice.unitPriceCents ||
+    rival.lineTotalCents !== choice.lineTotalCents;
+  return Math.min(
+    ...rivals.filter(isDifferent).map((rival) => rival.cost - choice.cost),
+  );
+}
+
+/** True for a single unit printed with only its total, read without doubt. */
+function isClearSingleAmount({
+  assignment: { price, total },
+  qty,
+}: LineCandidate): boolean {
+  return (
+    qty === 1 &&
+    price === null &&
+    total !== null &&
+    total.decimalCount >= 2 &&
+    Math.min(
+      ...listCharacterConfidences(total).slice(0, total.text.indexOf(",") + 3),
+    ) >= MIN_CLEAR_CONFIDENCE
+  );
+}
+
+/**
+ * Rates a line by the independent checks that it passes: its own multiplication, and the sum of
+ * the lines. With neither, it falls below the threshold at which the user is asked to check it,
+ * unless nothing on the receipt could check it and it was read clearly.
+ */
+export function rateLine(
+  choice: LineCandidate,
+  candidates: LineCandidate[],
+  sumCheck: SumCheck,
+): number {
+  if (sumCheck === "agrees") {
+    if (choice.isVerified) return 0.99;
+    const sameTotalRivals = candidates.filter(
+      (rival) => rival.lineTotalCents === choice.lineTotalCents,
+    );
+    return getCostMargin(choice, sameTotalRivals) >= MIN_COST_MARGIN
+      ? 0.9
+      : 0.5;
+  }
+  const isUnrivalled =
+    getCostMargin(choice, candidates) >= MIN_COST_MARGIN &&
+    choice.cost <= MAX_TRUSTED_COST;
+  if (choice.isVerified) return isUnrivalled ? 0.9 : 0.5;
+  return sumCheck === "unknown" && isUnrivalled && isClearSingleAmount(choice)
+    ? 0.7
+    : 0.4;
+}

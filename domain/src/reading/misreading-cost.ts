@@ -1,0 +1,94 @@
+import type { NumberToken } from "./number-tokens";
+import type { CharacterProbabilities } from "./text-row";
+
+// Costs throughout the reader approximate negative log probabilities: 0 is expected, 2 is unusual
+// and 5 is rare.
+const MIN_SUBSTITUTION_COST = 0.7;
+const MAX_SUBSTITUTION_COST = 5;
+const LOST_DIGIT_COST = 4.5;
+const LOST_SEPARATOR_COST = 1;
+const EXTRA_CHARACTER_COST = 4.5;
+const TRAILING_SYMBOL_COST = 0.7;
+/** The cost of a token that has nothing to do with the value. */
+export const UNRELATED_TOKEN_COST = 8;
+
+function getSubstitutionCost(
+  actual: string,
+  expected: string,
+  probabilities: CharacterProbabilities = {},
+): number {
+  if (actual === expected) return 0;
+  const odds =
+    Math.max(...Object.values(probabilities)) / (probabilities[expected] ?? 0);
+  // A doubtful character can be any other, even one that the recogniser did not list.
+  const doubt = 1 - (probabilities[actual] ?? 0);
+  return Math.min(
+    MAX_SUBSTITUTION_COST - 2 * doubt,
+    MIN_SUBSTITUTION_COST + 0.6 * Math.log(odds),
+  );
+}
+
+/** An edit distance from `token` to `expected`, weighted by the recogniser's alternatives. */
+function computeEditCost(token: NumberToken, expected: string): number {
+  if (token.text === expected) return 0;
+  const getLostCost = (character: string) =>
+    character === "," ? LOST_SEPARATOR_COST : LOST_DIGIT_COST;
+  let costs = [0];
+  for (const character of expected)
+    costs.push((costs.at(-1) ?? 0) + getLostCost(character));
+  for (const [tokenIndex, actual] of [...token.text].entries()) {
+    const previousCosts = costs;
+    const isTrailingSymbol =
+      token.isRowEnd &&
+      token.decimalCount === 3 &&
+      tokenIndex === token.text.length - 1;
+    const extraCost = isTrailingSymbol
+      ? TRAILING_SYMBOL_COST
+      : EXTRA_CHARACTER_COST;
+    costs = [(previousCosts[0] ?? 0) + extraCost];
+    for (const [index, character] of [...expected].entries()) {
+      costs.push(
+        Math.min(
+          (previousCosts[index] ?? 0) +
+            getSubstitutionCost(
+              actual,
+              character,
+              token.probabilities[tokenIndex],
+            ),
+          (previousCosts[index + 1] ?? 0) + extraCost,
+          (costs[index] ?? 0) + getLostCost(character),
+        ),
+      );
+    }
+  }
+  return Math.min(UNRELATED_TOKEN_COST, costs.at(-1) ?? 0);
+}
+
+function formatDecimal(value: number, decimalCount: number): string {
+  return value.toFixed(decimalCount).replace(".", ",");
+}
+
+/** Returns the cost of the printer having printed `cents` where the recogniser read `token`. */
+export function getAmountCost(token: NumberToken, cents: number): number {
+  // Unit prices can have more than two decimals.
+  if (
+    token.decimalCount > 2 &&
+    !token.isRowEnd &&
+    Math.abs(Number(token.text.replace(",", ".")) * 100 - cents) < 1
+  )
+    return 0;
+  const decimalCount = token.isRowEnd ? 2 : Math.max(2, token.decimalCount);
+  return computeEditCost(token, formatDecimal(cents / 100, decimalCount));
+}
+
+/** Returns the cost of the printer having printed `qty`, with any number of decimals, where the recogniser read `token`. */
+export function getQuantityCost(token: NumberToken, qty: number): number {
+  const spellings = [0, 1, 2, 3, 4]
+    .filter((decimalCount) => Number(qty.toFixed(decimalCount)) === qty)
+    .map((decimalCount) => formatDecimal(qty, decimalCount));
+  return spellings.includes(token.text)
+    ? 0
+    : Math.min(
+        ...spellings.map((spelling) => computeEditCost(token, spelling)),
+      );
+}

@@ -1,0 +1,131 @@
+import { countDigits, restoreDigits } from "./lookalikes";
+import { type RecognizedText, removeMatches, sliceText } from "./text-row";
+import { UNIT } from "./units";
+
+/** A number in a row, with the context that hints at its meaning. A comma is its only separator. */
+export type NumberToken = RecognizedText & {
+  /** The position in the cleaned text. `start` includes a unit that precedes the number. */
+  start: number;
+  end: number;
+  decimalCount: number;
+  unit: string | null;
+  isBeforeTimesSign: boolean;
+  isAfterTimesSign: boolean;
+  isAfterLetter: boolean;
+  isNegative: boolean;
+  /** The last number of its row, followed by no word. */
+  isRowEnd: boolean;
+};
+
+const SPACE_AT_SEPARATOR =
+  /(?<=\d[.,]) (?=\d{2})|(?<=\d) (?=[.,]\d{2})|(?<=\d[.,]\d) (?=\d(?![\d.,]))|(?<=\d[.,])[.,]/g;
+const THOUSANDS_SEPARATOR =
+  /(?<=(?<![\d.,])[1-9]\d{0,2})\.(?=\d{3},\d{2}(?!\d))/g;
+const NUMBER_WITH_LOOKALIKES =
+  /(?<![A-WYZ\d.,])[\dOISB]{1,4}[.,][\dOQDUCISBZ]{2,4}?(?=$|[^A-Z\d]|UN|K[G9]|X)/g;
+const MISREAD_SINGLE_UNIT = /(?<=^| )[IL](?= ?UN\b| X )/g;
+/** A space or a colon where the printer or the recogniser lost a decimal separator. */
+const LOST_SEPARATOR =
+  /(?<=(?:^| )0) (?=\d{2,3} ?K[G9])|(?<=X ?\d{1,3}) (?=\d{2}(?: |$))|(?<= \d{1,4}|\$\d{1,4})[ :;](?=\d{2}[^\d ]?$)/g;
+
+const IGNORED_FIELDS = [
+  // Tax rates: `T18,00%`, `06T03,20%`.
+  /(?<!\S)\d{0,2}T ?\d{1,2}[.,]\d{2}\S?|(?<![\d.,])\d{1,3}[.,]\d{2} ?%/g,
+  // A tax amount before the line total.
+  /\( ?\d*[.,]?\d+ ?\)\*?(?=.*\d)/g,
+  // `#CEST#NCM#`.
+  /#[\d. ]+#[\d. ]+#/g,
+  // The currency sign and field labels.
+  /R\$|\bRS(?= ?-?\d)|=|\bQ[TI]DE?\b\.?:|\bUN:|\b[VU][LI]\.? ?(?:UNIT|TOTAL)\b\.?:?/g,
+];
+
+const NUMBER = /\d+(?:[.,]\d+)?|(?<![A-Z\d])[.,]\d{3}/g;
+const UNIT_AFTER = new RegExp(`^ *(?:X *)?(${UNIT})(?![A-WYZ])`);
+const UNIT_BEFORE = new RegExp(`(?<![A-Z\\d])(${UNIT}) *$`);
+const TIMES_SIGN_AFTER =
+  /^ *(?:[A-Z][A-Z\d]{0,5}?[ .]*)?[X*](?![A-Z]{3})(?! *\d+ ?(?:G|ML|L|M|CM)\b)/;
+const TIMES_SIGN_BEFORE = new RegExp(
+  `(?:^|[ \\d.]|${UNIT})[X*][ -]*(?:${UNIT} +)?$`,
+);
+
+/** Repairs the spelling of numbers, and blanks the fields that are neither description nor amounts. */
+export function cleanNumbers(source: RecognizedText): RecognizedText {
+  const { text, probabilities } = removeMatches(
+    removeMatches(source, SPACE_AT_SEPARATOR),
+    THOUSANDS_SEPARATOR,
+  );
+  const blankedText = IGNORED_FIELDS.reduce(
+    (result, pattern) =>
+      result.replace(pattern, (match) => " ".repeat(match.length)),
+    text,
+  );
+  return {
+    text: blankedText
+      .replace(NUMBER_WITH_LOOKALIKES, (match) =>
+        countDigits(match) > 0 ? restoreDigits(match) : match,
+      )
+      .replace(MISREAD_SINGLE_UNIT, "1")
+      .replace(LOST_SEPARATOR, ","),
+    probabilities,
+  };
+}
+
+/** Lists the numbers of a row that `cleanNumbers` has cleaned. */
+export function listNumberTokens(row: RecognizedText): NumberToken[] {
+  return [...row.text.matchAll(NUMBER)].map(({ 0: digits, index }) => {
+    const end = index + digits.length;
+    const textBefore = row.text.slice(0, index);
+    const textAfter = row.text.slice(end);
+    const unitAfter = UNIT_AFTER.exec(textAfter)?.[1];
+    const unitBefore = unitAfter ? null : UNIT_BEFORE.exec(textBefore);
+    const isAfterTimesSign = TIMES_SIGN_BEFORE.test(textBefore);
+    const text = digits.replace(".", ",");
+    return {
+      text,
+      probabilities: sliceText(row, index, end).probabilities,
+      start: unitBefore?.index ?? index,
+      end,
+      decimalCount: text.split(",")[1]?.length ?? 0,
+      unit: unitAfter ?? unitBefore?.[1] ?? null,
+      isBeforeTimesSign:
+        TIMES_SIGN_AFTER.test(textAfter) && !/^X\d+(?![\d.,])/.test(textAfter),
+      isAfterTimesSign,
+      isAfterLetter:
+        /[A-Z/]$/.test(textBefore) && !isAfterTimesSign && !unitBefore,
+      isNegative: /(?:^| )- *$/.test(textBefore) || /^-(?: |$)/.test(textAfter),
+      // Printers add a symbol after the amount, and the paper's edge adds specks.
+      isRowEnd:
+        /^[^\d ]{0,2}(?: +\S)? *$/.test(textAfter) &&
+        !/^(?:K[G9]|ML|UN|LT?)/.test(textAfter),
+    };
+  });
+}
+
+/** True for a number printed like money: two decimals, or three at the end of a row (a stray symbol). */
+export function isAmount(token: NumberToken): boolean {
+  return (
+    token.decimalCount === 2 || (token.decimalCount === 3 && token.isRowEnd)
+  );
+}
+
+/** Reads `token` as money. A number without a separator is assumed to have lost it. */
+export function parseCents({ text }: NumberToken): number {
+  const [reais = "", decimals] = text.split(",");
+  return decimals === undefined
+    ? Number(reais)
+    : Number(reais + decimals.padEnd(2, "0").slice(0, 2));
+}
+
+export function parseNumber({ text }: NumberToken): number {
+  return Number(text.replace(",", "."));
+}
+
+/** Returns the amount that ends `row`, such as that of a total or a discount. */
+export function findLastAmount(row: RecognizedText): NumberToken | null {
+  const tokens = listNumberTokens(cleanNumbers(row));
+  return (
+    tokens.findLast(isAmount) ??
+    tokens.find((token) => token.isRowEnd && /^\d{3,6}$/.test(token.text)) ??
+    null
+  );
+}

@@ -1,0 +1,102 @@
+import { groupBy, maxBy, sumBy } from "es-toolkit";
+import { distance } from "fastest-levenshtein";
+
+import { addLocalDays, getMonth } from "../calendar";
+import {
+  type LocalDate,
+  localDateSchema,
+  localTimeSchema,
+} from "../primitives";
+import {
+  getMeanConfidence,
+  type RecognizedText,
+  removeMatches,
+  sliceText,
+  type TextRow,
+} from "./text-row";
+
+export type PurchaseTime = {
+  purchaseDate: LocalDate | null;
+  purchaseTime: string | null;
+};
+
+type Mention = { date: LocalDate; time: string | null; weight: number };
+
+/** Matched without spaces. `/` is often read as 7 or 1, and a dotted date needs its full year, unlike a version number. */
+const DATE_PATTERN =
+  /(\d\d)(?:\/(\d\d)[/71.]|[71](\d\d)\/|[.-](\d\d)[.-](?=20\d\d))(20[1-9]\d|\d\d)(?:[^\d]{0,6}(\d\d)[:.](\d\d)(?::(\d\d))?)?/g;
+const EXPIRY_LABEL = /VALID|VENC|\bATE\b|SORTEIO|CONSULTA:/;
+
+function listMentions(attempt: RecognizedText): Mention[] {
+  if (EXPIRY_LABEL.test(attempt.text)) return [];
+  const compactText = removeMatches(attempt, / /g);
+  return [
+    ...compactText.text.replaceAll("O", "0").matchAll(DATE_PATTERN),
+  ].flatMap((match) => {
+    const [matchedText, day, month1, month2, month3, year = "", ...timeParts] =
+      match;
+    const date = localDateSchema.safeParse(
+      `${year.padStart(4, "20")}-${month1 ?? month2 ?? month3}-${day}`,
+    ).data;
+    const time =
+      localTimeSchema.safeParse(timeParts.filter(Boolean).join(":")).data ??
+      null;
+    const confidence = getMeanConfidence(
+      sliceText(compactText, match.index, match.index + matchedText.length),
+    );
+    return date
+      ? [
+          {
+            date,
+            time,
+            weight:
+              confidence ** 4 * (time ? 2 : 1) * (year.length === 4 ? 2 : 1),
+          },
+        ]
+      : [];
+  });
+}
+
+export function hasDate(row: TextRow): boolean {
+  return row.attempts.some((attempt) => listMentions(attempt).length > 0);
+}
+
+/** The access key's month is protected by a check digit, so it corrects one misread digit. */
+function correctMonth(mention: Mention, keyMonth: string): Mention {
+  const date = localDateSchema.safeParse(
+    keyMonth + mention.date.slice(keyMonth.length),
+  ).data;
+  return date && distance(date, mention.date) === 1
+    ? { ...mention, date, weight: mention.weight / 4 }
+    : mention;
+}
+
+/** Chooses the date that the rows mention most clearly, preferring the key's month and the past. */
+export function findPurchaseTime(
+  rows: TextRow[],
+  keyMonth: string | null,
+  today: LocalDate,
+): PurchaseTime {
+  const mentions = rows
+    .flatMap((row) => row.attempts.flatMap(listMentions))
+    .map((mention) => (keyMonth ? correctMonth(mention, keyMonth) : mention));
+  // Fernando de Noronha is an hour ahead of Brasília.
+  const latestDate = addLocalDays(today, 1);
+  const plausibleMentions = mentions.filter(
+    ({ date }) =>
+      date <= latestDate && (keyMonth === null || getMonth(date) === keyMonth),
+  );
+  const mentionGroups = Object.values(
+    groupBy(
+      plausibleMentions.length > 0 ? plausibleMentions : mentions,
+      ({ date }) => date,
+    ),
+  );
+  const bestGroup =
+    maxBy(mentionGroups, (group) => sumBy(group, ({ weight }) => weight)) ?? [];
+  return {
+    purchaseDate: bestGroup[0]?.date ?? null,
+    purchaseTime:
+      maxBy(bestGroup, ({ time }) => time?.length ?? 0)?.time ?? null,
+  };
+}

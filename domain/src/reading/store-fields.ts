@@ -1,0 +1,120 @@
+import { maxBy, takeWhile } from "es-toolkit";
+
+import type { ClassifiedRow } from "./classify-row";
+import { defineKeywords, foldText } from "./keywords";
+import { countDigits, restoreLetters } from "./lookalikes";
+import { getMeanConfidence } from "./text-row";
+
+const MAX_NAME_LENGTH = 80;
+const MAX_ADDRESS_LENGTH = 200;
+const MAX_ADDRESS_ROW_COUNT = 3;
+const MIN_CONFIDENCE = 0.75;
+
+const TRADE_WORDS = defineKeywords(
+  "MERCADO",
+  "MERCEARIA",
+  "ATACAD",
+  "HORTIFRUTI",
+  "PADARIA",
+  "DROGARIA",
+  "EMPORIO",
+  "COMERCI",
+  "DISTRIBUI",
+  "ALIMENTOS",
+);
+const LEGAL_FORM = /\b(L[TI][DO]A|S[./] ?A|EIRELI|EPP|ME|CIA|COMPANHIA)\b/;
+const STREET_TYPE =
+  /(?:^|[,-] )\W*(RUA|R|A[VU]|A[VU]ENIDA|ROD|RODOVIA|[EI]ST|ESTR|ESTRADA|TV|TRAV|TRAVESSA|PRACA|PCA|AL|ALAMEDA|LARGO|QUADRA|QD|SITIO|BR)[ .:]/;
+const STREET_NUMBER = /[A-Z]{3}[, ]+(N\W? ?)?\d{1,5}\b|\bS\/N\b/;
+/** Registration numbers and phone numbers, which share rows with the name and the address. */
+const OTHER_FIELDS = [
+  /(C?[NMH]P ?J\W*)?\w\w[. ]+\w{3}[. ]+\w{3} ?[/7.] ?\w{3} ?\w ?- ?\w\w|C[NMH]P ?J\W*[\d\W]*/g,
+  /(\b[I1TL]\.? ?[EM]\b|INSC\w*\.?( EST\w*)?)[.: ]*(\d[\d. /-]{5,}|ISENTO)/g,
+  /\b(TEL\w*|F[O0]NE)\b.*|\(\d\d ?\) ?\d{4,5}-?\d{4}/g,
+];
+const TRANSACTION_FIELD =
+  /\d\d\/\d\d\/\d\d|\d\d:\d\d|\b(C[O0]{2}|PD[VU]|EXTRAT[O0]|CAIXA|OPERADOR)\b|L[O0]JA[=:-]|WWW|HTTP/;
+
+/** Returns the header rows that are about the issuer: those before the title, the buyer and the items. */
+export function selectIssuerRows(headerRows: ClassifiedRow[]): ClassifiedRow[] {
+  const firstTextIndex = headerRows.findIndex(
+    (row) => row.kind === "other" && countDigits(row.text) >= 8,
+  );
+  const rows = takeWhile(
+    headerRows,
+    (row, index) =>
+      row.kind !== "consumer" &&
+      row.kind !== "heading" &&
+      (row.kind !== "title" || index < firstTextIndex),
+  );
+  return rows.filter((row) => row.kind !== "title");
+}
+
+function cleanText(row: ClassifiedRow): string {
+  if (getMeanConfidence(row.attempts[0]) < MIN_CONFIDENCE) return "";
+  const text = OTHER_FIELDS.reduce(
+    (result, pattern) => result.replace(pattern, " "),
+    row.text,
+  );
+  return TRANSACTION_FIELD.test(text)
+    ? ""
+    : restoreLetters(text)
+        .replace(/^\W+|[^\w.]+$/g, "")
+        .replace(/\s+/g, " ");
+}
+
+function scoreName(text: string): number {
+  return (
+    (TRADE_WORDS.isFoundIn(foldText(text)) ? 2 : 0) +
+    (LEGAL_FORM.test(text) ? 2 : 0) +
+    (text.includes(" ") ? 1 : 0)
+  );
+}
+
+function findAddressStart(texts: string[]): number {
+  const streetIndex = texts.findIndex(
+    (text) => STREET_TYPE.test(text) && !LEGAL_FORM.test(text),
+  );
+  return streetIndex === -1
+    ? texts.findIndex(
+        (text, index) =>
+          index > 0 && STREET_NUMBER.test(text) && scoreName(text) < 2,
+      )
+    : streetIndex;
+}
+
+export function findStoreFields(issuerRows: ClassifiedRow[]): {
+  storeName: string | null;
+  address: string | null;
+} {
+  const texts = issuerRows.map(cleanText);
+  const addressStart = findAddressStart(texts);
+  const addressTexts =
+    addressStart === -1
+      ? []
+      : takeWhile(
+          texts.slice(addressStart, addressStart + MAX_ADDRESS_ROW_COUNT),
+          (text, index) =>
+            index === 0 || (/[A-Z]{2}/.test(text) && scoreName(text) < 2),
+        );
+  const nameTexts = texts.filter(
+    (text, index) =>
+      /[A-Z]{4}/.test(text) &&
+      !addressTexts.includes(text) &&
+      (addressStart === -1 || index < addressStart || scoreName(text) >= 2),
+  );
+  const name = maxBy(nameTexts, scoreName);
+  // A legal name can wrap just before its legal form.
+  const previousText =
+    name && /^(SOCIEDADE|LTDA|EIRELI|S[./]A|D[EOA]S? |E )/.test(name)
+      ? nameTexts[nameTexts.indexOf(name) - 1]
+      : undefined;
+  return {
+    storeName:
+      [previousText, name]
+        .filter(Boolean)
+        .join(" ")
+        .slice(0, MAX_NAME_LENGTH) || null,
+    address: addressTexts.join(", ").slice(0, MAX_ADDRESS_LENGTH) || null,
+  };
+}

@@ -1,0 +1,102 @@
+import { meanBy, sumBy } from "es-toolkit";
+
+/** The probability of each character that the recogniser considered at one position. */
+export type CharacterProbabilities = Readonly<Record<string, number>>;
+
+/** One attempt at recognising a row. `probabilities` has an entry for each character of `text`. */
+export type RecognizedText = {
+  text: string;
+  probabilities: CharacterProbabilities[];
+};
+
+/** A printed row, with every attempt at recognising it, the most confident first. */
+export type TextRow = {
+  attempts: [RecognizedText, ...RecognizedText[]];
+};
+
+/** Separates parts of a row that are printed far apart, such as columns. */
+export const COLUMN_GAP = "  ";
+
+export function createCertainText(text: string): RecognizedText {
+  return {
+    text,
+    probabilities: [...text].map((character) => ({ [character]: 1 })),
+  };
+}
+
+export function sliceText(
+  { text, probabilities }: RecognizedText,
+  start: number,
+  end?: number,
+): RecognizedText {
+  return {
+    text: text.slice(start, end),
+    probabilities: probabilities.slice(start, end),
+  };
+}
+
+export function joinTexts(
+  parts: RecognizedText[],
+  separator: string,
+): RecognizedText {
+  const pieces = parts.flatMap((part, index) =>
+    index === 0 ? [part] : [createCertainText(separator), part],
+  );
+  return {
+    text: pieces.map((piece) => piece.text).join(""),
+    probabilities: pieces.flatMap((piece) => piece.probabilities),
+  };
+}
+
+/** Returns the probability of each recognised character, except spaces. */
+export function listCharacterConfidences({
+  text,
+  probabilities,
+}: RecognizedText): number[] {
+  return [...text].flatMap((character, index) =>
+    character === " " ? [] : [probabilities[index]?.[character] ?? 0],
+  );
+}
+
+export function getMeanConfidence(recognizedText: RecognizedText): number {
+  return (
+    meanBy(
+      listCharacterConfidences(recognizedText),
+      (confidence) => confidence,
+    ) || 0
+  );
+}
+
+export function getRowText(row: TextRow): string {
+  return row.attempts[0].text;
+}
+
+export function createTextRow(text: string): TextRow {
+  return { attempts: [createCertainText(text)] };
+}
+
+/** Adds `attempt` to `row`, in place. A confident attempt that lost part of the row ranks low. */
+export function addAttempt(row: TextRow, attempt: RecognizedText): void {
+  const scoreAttempt = (text: RecognizedText) =>
+    sumBy(listCharacterConfidences(text), (confidence) => confidence - 0.7);
+  row.attempts.push(attempt);
+  row.attempts.sort(
+    (first, second) => scoreAttempt(second) - scoreAttempt(first),
+  );
+}
+
+/** Deletes every match of the global `pattern`, with its probabilities. */
+export function removeMatches(
+  source: RecognizedText,
+  pattern: RegExp,
+): RecognizedText {
+  const markedText = source.text.replace(pattern, (match) =>
+    "\0".repeat(match.length),
+  );
+  return {
+    text: markedText.replaceAll("\0", ""),
+    probabilities: source.probabilities.filter(
+      (_, index) => markedText[index] !== "\0",
+    ),
+  };
+}

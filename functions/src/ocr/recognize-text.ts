@@ -1,0 +1,47 @@
+import { readFileSync } from "node:fs";
+import path from "node:path";
+
+import {
+  COLUMN_GAP,
+  joinTexts,
+  type RecognizedText,
+} from "@notinha/domain/reading/text-row";
+import { once } from "es-toolkit";
+
+import { type CropStyle, cropText } from "./crop-text";
+import { createAlphabet, decodeText } from "./decode-text";
+import type { GrayImage } from "./gray-image";
+import type { BoxRow } from "./group-rows";
+import { MODEL_DIRECTORY, runModel } from "./inference-pool";
+import type { TextBox } from "./text-box";
+
+const loadAlphabet = once(() => {
+  const dictionary = readFileSync(
+    path.join(MODEL_DIRECTORY, "ppocr_keys_v1.txt"),
+    "utf8",
+  );
+  return createAlphabet(dictionary.replace(/\r?\n$/, "").split(/\r?\n/));
+});
+
+export async function recognizeBox(
+  page: GrayImage,
+  box: TextBox,
+  style: CropStyle,
+): Promise<RecognizedText> {
+  const output = await runModel("recognition", cropText(page, box, style));
+  return decodeText(output, loadAlphabet());
+}
+
+export async function recognizeRow(
+  page: GrayImage,
+  row: BoxRow,
+  style: CropStyle,
+): Promise<RecognizedText> {
+  const parts = await Promise.all(
+    row.map((box) => recognizeBox(page, box, style)),
+  );
+  return joinTexts(
+    parts.filter((part) => part.text !== ""),
+    COLUMN_GAP,
+  );
+}

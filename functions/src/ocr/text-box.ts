@@ -1,0 +1,83 @@
+import { meanBy, median } from "es-toolkit";
+
+import type { TextRegion } from "./detect-text";
+import type { GrayImage, Point } from "./gray-image";
+
+/** A run of text on a straightened page. It follows the paper's curl. */
+export type TextBox = {
+  left: number;
+  right: number;
+  /** The thickness of the detector's mask, which is about half the text's height. */
+  thickness: number;
+  /** From left to right, with at least one point. */
+  centerLine: Point[];
+};
+
+/** The length of one segment of a centre line, in pixels of the page. */
+const SEGMENT_LENGTH = 80;
+
+export function fitTextBox({ points, pixelSize }: TextRegion): TextBox {
+  const left =
+    points.reduce((minimum, { x }) => Math.min(minimum, x), Infinity) -
+    pixelSize / 2;
+  const right =
+    points.reduce((maximum, { x }) => Math.max(maximum, x), -Infinity) +
+    pixelSize / 2;
+  const segmentCount = Math.ceil((right - left) / SEGMENT_LENGTH);
+  const segmentLength = (right - left) / segmentCount;
+  const segments = Array.from({ length: segmentCount }, (): Point[] => []);
+  for (const point of points)
+    segments[Math.floor((point.x - left) / segmentLength)]?.push(point);
+  return {
+    left,
+    right,
+    thickness: median(
+      segments.map(
+        (segment) => (segment.length * pixelSize ** 2) / segmentLength,
+      ),
+    ),
+    centerLine: segments.map((segment) => ({
+      x: meanBy(segment, ({ x }) => x),
+      y: meanBy(segment, ({ y }) => y),
+    })),
+  };
+}
+
+/** Interpolates the centre line, and extends its first and last segments. */
+export function getCenterY({ centerLine }: TextBox, x: number): number {
+  const nextIndex = centerLine.findIndex((point) => point.x > x);
+  const endIndex =
+    nextIndex === -1 ? centerLine.length - 1 : Math.max(1, nextIndex);
+  const start = centerLine[endIndex - 1];
+  const end = centerLine[endIndex];
+  if (!start || !end) return centerLine[0]?.y ?? 0;
+  return start.y + ((x - start.x) * (end.y - start.y)) / (end.x - start.x);
+}
+
+export function mergeBoxes(leftBox: TextBox, rightBox: TextBox): TextBox {
+  const longerBox =
+    leftBox.right - leftBox.left > rightBox.right - rightBox.left
+      ? leftBox
+      : rightBox;
+  return {
+    left: leftBox.left,
+    right: Math.max(leftBox.right, rightBox.right),
+    thickness: longerBox.thickness,
+    centerLine: [
+      ...leftBox.centerLine,
+      ...rightBox.centerLine.filter(({ x }) => x > leftBox.right),
+    ],
+  };
+}
+
+/** Returns where `box` is after `page` is rotated by 180°. */
+export function flipBox(box: TextBox, { width, height }: GrayImage): TextBox {
+  return {
+    left: width - 1 - box.right,
+    right: width - 1 - box.left,
+    thickness: box.thickness,
+    centerLine: box.centerLine
+      .map(({ x, y }) => ({ x: width - 1 - x, y: height - 1 - y }))
+      .reverse(),
+  };
+}
