@@ -11,10 +11,6 @@ service cloud.firestore {
       return isUser(resource.data.userId);
     }
 
-    function isMember(list) {
-      return request.auth != null && request.auth.uid in list.memberIds;
-    }
-
     function isInRange(value, minimum, maximum) {
       return value is number && value >= minimum && value <= maximum;
     }
@@ -92,11 +88,7 @@ service cloud.firestore {
     }
 
     match /lists/{listId} {
-      allow read: if isMember(resource.data);
-
-      match /items/{itemId} {
-        allow read: if isMember(get(/databases/$(database)/documents/lists/$(listId)).data);
-      }
+      allow read: if request.auth != null && request.auth.uid in resource.data.memberIds;
     }
   }
 }

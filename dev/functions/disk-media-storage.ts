@@ -15,7 +15,7 @@ export function createDiskMediaStorage(directory: string): MediaStorage {
         ? readFile(join(directory, path))
         : null;
     },
-    delete: (path) =>
+    deleteDirectory: (path) =>
       rm(join(directory, path), { recursive: true, force: true }),
   };
 }

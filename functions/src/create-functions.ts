@@ -1,15 +1,22 @@
 import { FUNCTIONS_REGION } from "@notinha/domain/deployment";
 import { once } from "es-toolkit";
-import { onDocumentCreated } from "firebase-functions/firestore";
+import {
+  onDocumentCreated,
+  onDocumentUpdated,
+} from "firebase-functions/firestore";
 import { onCall, onRequest } from "firebase-functions/https";
 import { onSchedule } from "firebase-functions/scheduler";
 
 import { handleAuthenticationRequest } from "./accounts/authenticate-user";
+import { syncAlertLocations } from "./alerts/alert-location";
 import { createCallableHandler } from "./core/callable";
 import type { GetServices } from "./core/services";
 import { createWebApp } from "./create-web-app";
 import { runOperation } from "./dispatch-operation";
+import { createMediaApp } from "./media/create-media-app";
 import { processIndexingJob } from "./prices/indexing-jobs";
+import { processReadingJob } from "./receipts/process-receipt";
+import { PROCESSING_TIMEOUT_SECONDS } from "./receipts/reading-jobs";
 import { runMaintenanceTasks } from "./run-maintenance";
 
 const region = FUNCTIONS_REGION;
@@ -18,6 +25,7 @@ export function createFunctions(
   createServices: GetServices,
 ): Record<string, unknown> {
   const getServices = once(createServices);
+  const getMediaApp = once(() => createMediaApp(getServices()));
   const getWebApp = once(() => createWebApp(getServices()));
 
   return {
@@ -35,6 +43,32 @@ export function createFunctions(
       createCallableHandler((request) =>
         handleAuthenticationRequest(getServices(), request),
       ),
+    ),
+    // Decoding a 50 MP HEIC photo takes about 500 MB.
+    serveMedia: onRequest(
+      { region, memory: "2GiB", concurrency: 3, cors: true },
+      (request, response) => {
+        getMediaApp()(request, response);
+      },
+    ),
+    processReceipt: onDocumentCreated(
+      {
+        region,
+        document: "readingJobs/{jobId}",
+        memory: "2GiB",
+        cpu: 2,
+        concurrency: 1,
+        timeoutSeconds: PROCESSING_TIMEOUT_SECONDS,
+      },
+      async ({ params }) => {
+        // Imported here, so that no other function loads the OCR runtime.
+        const { readReceipt } = await import("./ocr/read-receipt");
+        await processReadingJob(getServices(), params.jobId, readReceipt);
+      },
+    ),
+    updateAlertLocations: onDocumentUpdated(
+      { region, document: "users/{userId}", retry: true },
+      ({ params }) => syncAlertLocations(getServices(), params.userId),
     ),
     indexReceiptPrices: onDocumentCreated(
       {

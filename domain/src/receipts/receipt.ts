@@ -88,3 +88,28 @@ export const receiptDetailSchema = z.object({
   lines: z.array(receiptLineSchema),
 });
 export type ReceiptDetail = z.infer<typeof receiptDetailSchema>;
+
+export function createQueuedReceipt(
+  id: string,
+  userId: string,
+  imagePaths: string[],
+  now: number,
+): Receipt {
+  return {
+    id,
+    userId,
+    status: "queued",
+    failReason: null,
+    imagePaths,
+    store: null,
+    purchasedAt: null,
+    totalCents: null,
+    lineCount: 0,
+    sharedLineCount: 0,
+    createdAt: now,
+    publishedAt: null,
+    attemptCount: 0,
+    leaseExpiresAt: null,
+    fingerprints: null,
+  };
+}

@@ -1,8 +1,8 @@
-/** Private storage for receipt images. A path has the form `{userId}/{receiptId}/{fileName}`. */
+/** Private storage for receipt images. A path starts with `{userId}/{receiptId}/`. */
 export type MediaStorage = {
   write: (path: string, content: Buffer) => Promise<void>;
   /** Returns null when there is no file at `path`. */
   read: (path: string) => Promise<Buffer | null>;
-  /** Deletes the file at `path`, or every file below it. */
-  delete: (path: string) => Promise<void>;
+  /** Deletes every file below `path`. */
+  deleteDirectory: (path: string) => Promise<void>;
 };

@@ -1,0 +1,140 @@
+import { createAccessKey } from "@/dev/receipt-generator/identifiers";
+import { setUpTestBackend, TEST_DATE } from "@/test/support/backend";
+import {
+  addPublishedReceipt,
+  addReadReceipt,
+  createReading,
+  createReview,
+  getReceipt,
+} from "@/test/support/receipt-factories";
+
+const backend = setUpTestBackend();
+const DUPLICATE = { status: "failed", failReason: "duplicate" };
+
+function createKeyedReading(receiptNumber: number) {
+  return createReading({
+    accessKey: createAccessKey("11222333000181", TEST_DATE, receiptNumber),
+  });
+}
+
+test("a receipt that another user published is a duplicate", async () => {
+  await addPublishedReceipt(backend, await backend.addUser());
+
+  const receiptId = await addReadReceipt(backend, await backend.addUser());
+
+  expect(await getReceipt(backend.services, receiptId)).toMatchObject(
+    DUPLICATE,
+  );
+});
+
+test("a receipt that the user already has pending is a duplicate", async () => {
+  const user = await backend.addUser();
+  await addReadReceipt(backend, user);
+
+  const receiptId = await addReadReceipt(backend, user);
+
+  expect(await getReceipt(backend.services, receiptId)).toMatchObject(
+    DUPLICATE,
+  );
+});
+
+test("a photo without the access key is a duplicate of the one with it", async () => {
+  await addPublishedReceipt(
+    backend,
+    await backend.addUser(),
+    createKeyedReading(1),
+  );
+
+  const receiptId = await addReadReceipt(
+    backend,
+    await backend.addUser(),
+    createReading(),
+  );
+
+  expect(await getReceipt(backend.services, receiptId)).toMatchObject(
+    DUPLICATE,
+  );
+});
+
+test("the user's own receipt cropped to its items is a duplicate", async () => {
+  const user = await backend.addUser();
+  await addPublishedReceipt(backend, user, createKeyedReading(1));
+
+  const cropped = createReading({
+    storeName: null,
+    taxId: null,
+    purchaseDate: null,
+    purchaseTime: null,
+    totalCents: null,
+  });
+  const receiptId = await addReadReceipt(backend, user, cropped);
+
+  expect(await getReceipt(backend.services, receiptId)).toMatchObject(
+    DUPLICATE,
+  );
+});
+
+test("editing a receipt before publishing does not let it be published again", async () => {
+  const user = await backend.addUser();
+  const review = await createReview(
+    backend.services,
+    await addReadReceipt(backend, user),
+    () => ({ unitPriceCents: 777 }),
+  );
+  await backend.callOperation(user, "publishReceipt", {
+    ...review,
+    purchasedAt: "2027-03-01",
+  });
+
+  const receiptId = await addReadReceipt(backend, user);
+
+  expect(await getReceipt(backend.services, receiptId)).toMatchObject(
+    DUPLICATE,
+  );
+});
+
+test("different access keys are different receipts", async () => {
+  const user = await backend.addUser();
+  await addPublishedReceipt(backend, user, createKeyedReading(1));
+
+  const receiptId = await addReadReceipt(backend, user, createKeyedReading(2));
+
+  expect(await getReceipt(backend.services, receiptId)).toMatchObject({
+    status: "ready",
+  });
+});
+
+test("discarding a receipt lets it be scanned again", async () => {
+  const user = await backend.addUser();
+  await backend.callOperation(user, "discardReceipt", {
+    receiptId: await addReadReceipt(backend, user),
+  });
+
+  const receiptId = await addReadReceipt(backend, user);
+
+  expect(await getReceipt(backend.services, receiptId)).toMatchObject({
+    status: "ready",
+  });
+});
+
+test("of two users who publish one receipt at once, exactly one succeeds", async () => {
+  const publishers = [];
+  for (const user of [await backend.addUser(), await backend.addUser()]) {
+    const review = await createReview(
+      backend.services,
+      await addReadReceipt(backend, user, createKeyedReading(1)),
+    );
+    publishers.push(() =>
+      backend.callOperation(user, "publishReceipt", review),
+    );
+  }
+
+  const results = await Promise.allSettled(
+    publishers.map((publishReview) => publishReview()),
+  );
+
+  const outcomes = results.map((result) =>
+    result.status === "fulfilled" ? "published" : result.reason.code,
+  );
+  expect(outcomes.sort()).toEqual(["duplicateReceipt", "published"]);
+});

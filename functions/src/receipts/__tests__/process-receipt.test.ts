@@ -1,0 +1,151 @@
+import { setUpTestBackend } from "@/test/support/backend";
+import { dumpDocuments } from "@/test/support/database-dump";
+import {
+  addQueuedReceipt,
+  addReadReceipt,
+  createReading,
+  getReceipt,
+  getReceiptDetail,
+  runReadingJobs,
+} from "@/test/support/receipt-factories";
+
+import { getReadingJobCollection } from "../collections";
+import { processReadingJob } from "../process-receipt";
+import { claimReceipt, recoverExpiredLeases } from "../receipt-attempts";
+
+jest.mock("firebase-functions/logger");
+
+const backend = setUpTestBackend();
+const throwReadingError = () =>
+  Promise.reject(new Error("The OCR runtime crashed"));
+
+test("a readable receipt becomes ready with its store, date and total", async () => {
+  const receiptId = await addReadReceipt(backend, await backend.addUser());
+
+  expect(await getReceipt(backend.services, receiptId)).toMatchObject({
+    status: "ready",
+    store: { id: null, name: "Mercado Boa Vista" },
+    purchasedAt: "2027-03-20",
+    totalCents: 2389,
+    lineCount: 2,
+  });
+});
+
+test("lines start from the user's default sharing", async () => {
+  const receiptId = await addReadReceipt(
+    backend,
+    await backend.addUser({ defaultShare: false }),
+  );
+
+  const { lines } = await getReceiptDetail(backend.services, receiptId);
+  expect(lines.map(({ shared }) => shared)).toEqual([false, false]);
+});
+
+test("reading writes only documents that are private to the user", async () => {
+  await addReadReceipt(backend, await backend.addUser());
+
+  const paths = Object.keys(await dumpDocuments(backend.services.firestore));
+  expect(new Set(paths.map((path) => path.split("/")[0]))).toEqual(
+    new Set([
+      "notifications",
+      "rateLimits",
+      "receiptDetails",
+      "receipts",
+      "users",
+    ]),
+  );
+});
+
+test.each(["unreadable", "notReceipt", "summaryOnly"] as const)(
+  "the reason %s fails the receipt on the first attempt",
+  async (failReason) => {
+    const receiptId = await addReadReceipt(backend, await backend.addUser(), {
+      failReason,
+    });
+
+    expect(await getReceipt(backend.services, receiptId)).toMatchObject({
+      status: "failed",
+      failReason,
+      attemptCount: 1,
+    });
+  },
+);
+
+test("an attempt that throws is followed by another", async () => {
+  const receiptId = await addQueuedReceipt(backend, await backend.addUser());
+
+  await runReadingJobs(backend.services, throwReadingError);
+  await runReadingJobs(backend.services, async () => createReading());
+
+  expect(await getReceipt(backend.services, receiptId)).toMatchObject({
+    status: "ready",
+    attemptCount: 2,
+  });
+});
+
+test("the third attempt that throws fails the receipt", async () => {
+  const receiptId = await addQueuedReceipt(backend, await backend.addUser());
+
+  for (let round = 0; round < 4; round++)
+    await runReadingJobs(backend.services, throwReadingError);
+
+  expect(await getReceipt(backend.services, receiptId)).toMatchObject({
+    status: "failed",
+    failReason: "processingError",
+    attemptCount: 3,
+  });
+});
+
+test("a trigger delivered twice at once reads the receipt once", async () => {
+  await addQueuedReceipt(backend, await backend.addUser());
+  const [job] = await getReadingJobCollection(
+    backend.services.firestore,
+  ).listDocuments();
+  const readReceipt = jest.fn(async () => createReading());
+
+  await Promise.all(
+    [1, 2].map(() => processReadingJob(backend.services, job.id, readReceipt)),
+  );
+
+  expect(readReceipt).toHaveBeenCalledTimes(1);
+});
+
+test("maintenance queues a receipt again after its worker was killed", async () => {
+  const receiptId = await addQueuedReceipt(backend, await backend.addUser());
+  await claimReceipt(backend.services, receiptId);
+  backend.setTime("2027-03-20T12:05:00-03:00");
+
+  await recoverExpiredLeases(backend.services);
+
+  expect(await getReceipt(backend.services, receiptId)).toMatchObject({
+    status: "queued",
+    attemptCount: 1,
+  });
+});
+
+test("a failed receipt can be retried", async () => {
+  const user = await backend.addUser();
+  const receiptId = await addReadReceipt(backend, user, {
+    failReason: "unreadable",
+  });
+
+  await backend.callOperation(user, "retryReceipt", { receiptId });
+  await runReadingJobs(backend.services, async () => createReading());
+
+  expect(await getReceipt(backend.services, receiptId)).toMatchObject({
+    status: "ready",
+    failReason: null,
+  });
+});
+
+test("a receipt discarded while it is being read stays deleted", async () => {
+  const user = await backend.addUser();
+  const receiptId = await addQueuedReceipt(backend, user);
+
+  await runReadingJobs(backend.services, async () => {
+    await backend.callOperation(user, "discardReceipt", { receiptId });
+    return createReading();
+  });
+
+  expect(await getReceipt(backend.services, receiptId)).toBeUndefined();
+});

@@ -1,0 +1,161 @@
+import type { User } from "@notinha/domain/accounts/user";
+
+import { createAccessKey } from "@/dev/receipt-generator/identifiers";
+import { setUpTestBackend, TEST_CITY, TEST_DATE } from "@/test/support/backend";
+import { addStore } from "@/test/support/catalog-factories";
+import {
+  dumpDocuments,
+  findDocumentsContaining,
+} from "@/test/support/database-dump";
+import { processPendingJobs } from "@/test/support/price-factories";
+import {
+  addPublishedReceipt,
+  addReadReceipt,
+  createReading,
+  createReview,
+  getReceipt,
+  getReceiptDetail,
+} from "@/test/support/receipt-factories";
+
+import { getAreaPrices } from "../../prices/area-prices";
+import { listStoresInArea } from "../../stores/store-cells";
+
+const backend = setUpTestBackend();
+const AREA = { ...TEST_CITY, radiusKm: 5, cityId: TEST_CITY.id };
+let user: User;
+
+beforeEach(async () => {
+  user = await backend.addUser();
+});
+
+async function listFirstLinePrices(receiptId: string) {
+  await processPendingJobs(backend.services);
+  const [{ productId }] = (await getReceiptDetail(backend.services, receiptId))
+    .lines;
+  return (await getAreaPrices(backend.services, [productId], AREA)).get(
+    productId,
+  );
+}
+
+test("publishing puts the receipt's store on the map", async () => {
+  await addPublishedReceipt(backend, user);
+
+  expect(await listStoresInArea(backend.services, AREA)).toMatchObject([
+    { name: "Mercado Boa Vista" },
+  ]);
+});
+
+test("a shared line becomes a price nearby", async () => {
+  const receiptId = await addPublishedReceipt(backend, user);
+
+  expect(await listFirstLinePrices(receiptId)).toMatchObject([
+    { unitPriceCents: 499, observedAt: TEST_DATE },
+  ]);
+});
+
+test("an unshared line leaves nothing outside the owner's receipt", async () => {
+  const receiptId = await addReadReceipt(backend, user);
+  const review = await createReview(
+    backend.services,
+    receiptId,
+    (_line, index) => ({ shared: index === 0 }),
+  );
+
+  await backend.callOperation(user, "publishReceipt", review);
+  await processPendingJobs(backend.services);
+
+  const traces = await findDocumentsContaining(backend.services.firestore, [
+    "antial",
+    review.lines[1].id,
+    '"unitPriceCents":1890',
+  ]);
+  expect(traces).toEqual([`receiptDetails/${receiptId}`]);
+});
+
+test("a receipt without shared lines creates no store", async () => {
+  const review = await createReview(
+    backend.services,
+    await addReadReceipt(backend, user),
+    () => ({ shared: false }),
+  );
+
+  await backend.callOperation(user, "publishReceipt", review);
+
+  expect(await listStoresInArea(backend.services, AREA)).toEqual([]);
+});
+
+test("a replayed publication changes nothing", async () => {
+  const review = await createReview(
+    backend.services,
+    await addReadReceipt(backend, user),
+  );
+  await backend.callOperation(user, "publishReceipt", review);
+  const documentsBefore = await dumpDocuments(backend.services.firestore);
+
+  await backend.callOperation(user, "publishReceipt", review);
+
+  expect(await dumpDocuments(backend.services.firestore)).toEqual(
+    documentsBefore,
+  );
+});
+
+test("a refused publication writes nothing", async () => {
+  const review = await createReview(
+    backend.services,
+    await addReadReceipt(backend, user),
+  );
+  const documentsBefore = await dumpDocuments(backend.services.firestore);
+
+  const result = backend.callOperation(user, "publishReceipt", {
+    ...review,
+    store: { type: "existing", storeId: "missing", pin: null },
+  });
+
+  await expect(result).rejects.toMatchObject({ code: "notFound" });
+  expect(await dumpDocuments(backend.services.firestore)).toEqual(
+    documentsBefore,
+  );
+});
+
+test.each([
+  ["2027-03-21", "purchaseDateInFuture"],
+  ["2027-02-20", "purchaseDateOutsideKeyMonth"],
+])("the purchase date %s is refused as %s", async (purchasedAt, code) => {
+  const reading = createReading({
+    accessKey: createAccessKey("11222333000181", TEST_DATE, 1),
+  });
+  const review = await createReview(
+    backend.services,
+    await addReadReceipt(backend, user, reading),
+  );
+
+  await expect(
+    backend.callOperation(user, "publishReceipt", { ...review, purchasedAt }),
+  ).rejects.toMatchObject({ code });
+});
+
+test("a published receipt cannot be discarded", async () => {
+  const receiptId = await addPublishedReceipt(backend, user);
+
+  await expect(
+    backend.callOperation(user, "discardReceipt", { receiptId }),
+  ).rejects.toMatchObject({ code: "receiptStatusConflict" });
+});
+
+test("correcting the store moves the receipt and its prices", async () => {
+  const receiptId = await addPublishedReceipt(backend, user);
+  await processPendingJobs(backend.services);
+  const store = await addStore(backend.services, { name: "Atacado Sul" });
+
+  await backend.callOperation(user, "changeReceiptStore", {
+    receiptId,
+    store: { type: "existing", storeId: store.id, pin: null },
+  });
+
+  expect(await getReceipt(backend.services, receiptId)).toMatchObject({
+    store: { id: store.id },
+  });
+  expect(await listFirstLinePrices(receiptId)).toMatchObject([
+    { store: { id: store.id } },
+  ]);
+});

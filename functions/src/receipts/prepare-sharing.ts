@@ -1,0 +1,68 @@
+import type { LocalDate } from "@notinha/domain/primitives";
+import type {
+  ReceiptDetail,
+  ReceiptLine,
+} from "@notinha/domain/receipts/receipt";
+import type { StoreChoice, StoreSummary } from "@notinha/domain/stores/store";
+import { zipWith } from "es-toolkit";
+import type { Transaction } from "firebase-admin/firestore";
+
+import type { PreparedWrite } from "../core/collection";
+import type { FunctionServices } from "../core/services";
+import { writeReceiptObservations } from "../prices/write-observations";
+import { prepareProducts } from "../products/prepare-products";
+import { prepareStore } from "../stores/prepare-store";
+
+type Sharing = {
+  detail: ReceiptDetail;
+  choice: StoreChoice;
+  purchasedAt: LocalDate;
+  sharedLines: ReceiptLine[];
+};
+
+/** Prepares everything public that a receipt creates: its store, its products and its observations. */
+export async function prepareSharing(
+  services: FunctionServices,
+  transaction: Transaction,
+  { detail, choice, purchasedAt, sharedLines }: Sharing,
+): Promise<PreparedWrite<{ store: StoreSummary; lines: ReceiptLine[] }>> {
+  const { id: receiptId, userId, taxId } = detail;
+  const [store, products] = await Promise.all([
+    prepareStore(services, transaction, { choice, taxId, receiptId, userId }),
+    prepareProducts(services, transaction, {
+      userId,
+      taxId,
+      lines: sharedLines,
+    }),
+  ]);
+  const lines = zipWith(sharedLines, products.result, (line, product) => ({
+    ...line,
+    productId: product.id,
+    productName: product.canonicalName,
+    category: product.category,
+  }));
+
+  return {
+    result: { store: store.result, lines },
+    write() {
+      store.write();
+      products.write();
+      writeReceiptObservations(services, transaction, {
+        receiptId,
+        userId,
+        store: store.result,
+        observedAt: purchasedAt,
+        observedTime: detail.purchaseTime,
+        lines: lines.map(
+          ({ id, productId, unitPriceCents, discountCents, edited }) => ({
+            lineId: id,
+            productId,
+            unitPriceCents,
+            discountCents,
+            edited,
+          }),
+        ),
+      });
+    },
+  };
+}

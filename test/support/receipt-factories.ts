@@ -1,0 +1,192 @@
+import { randomUUID } from "node:crypto";
+
+import type { OperationInput } from "@notinha/domain/operations";
+import type {
+  LineReading,
+  ReadingResult,
+  ReceiptReading,
+} from "@notinha/domain/reading/receipt-reading";
+import type {
+  Receipt,
+  ReceiptDetail,
+  ReceiptLine,
+} from "@notinha/domain/receipts/receipt";
+import { requireData } from "@notinha/functions/core/collection";
+import type { FunctionServices } from "@notinha/functions/core/services";
+import {
+  getReadingJobCollection,
+  getReceiptCollection,
+  getReceiptDetailCollection,
+} from "@notinha/functions/receipts/collections";
+import {
+  processReadingJob,
+  type ReadReceipt,
+} from "@notinha/functions/receipts/process-receipt";
+import { uploadImage } from "@notinha/functions/receipts/uploads";
+import { once, sumBy } from "es-toolkit";
+import sharp from "sharp";
+
+import {
+  TEST_CITY,
+  TEST_DATE,
+  type TestBackend,
+  type TestCaller,
+} from "./backend";
+
+export function createPhoto(width: number, height: number): Promise<Buffer> {
+  return sharp({ create: { width, height, channels: 3, background: "white" } })
+    .jpeg()
+    .toBuffer();
+}
+
+export const getSmallestPhoto = once(() => createPhoto(800, 800));
+
+export function createLineReading(
+  overrides: Partial<LineReading> = {},
+): LineReading {
+  const { qty = 1, unitPriceCents = 499 } = overrides;
+  return {
+    rawText: "ARROZ BRANCO SERRA 5KG",
+    code: null,
+    barcode: null,
+    qty,
+    unit: "un",
+    unitPriceCents,
+    lineTotalCents: Math.round(qty * unitPriceCents),
+    discountCents: 0,
+    confidence: 0.99,
+    ...overrides,
+  };
+}
+
+export function createReading(
+  overrides: Partial<ReceiptReading> = {},
+): ReceiptReading {
+  const {
+    lines = [
+      createLineReading(),
+      createLineReading({ rawText: "ANTIALERGICO 10MG", unitPriceCents: 1890 }),
+    ],
+  } = overrides;
+  return {
+    storeName: "MERCADO BOA VISTA LTDA",
+    taxId: "11222333000181",
+    address: "RUA DAS ARAUCARIAS, 410, CENTRO, CURITIBA - PR",
+    purchaseDate: TEST_DATE,
+    purchaseTime: "09:40:12",
+    totalCents: sumBy(
+      lines,
+      (line) => line.lineTotalCents - line.discountCents,
+    ),
+    adjustmentCents: 0,
+    accessKey: null,
+    hasMissingSection: false,
+    lines,
+    ...overrides,
+  };
+}
+
+export async function getReceipt(
+  { firestore }: FunctionServices,
+  receiptId: string,
+): Promise<Receipt | undefined> {
+  return (await getReceiptCollection(firestore).doc(receiptId).get()).data();
+}
+
+export async function getReceiptDetail(
+  { firestore }: FunctionServices,
+  receiptId: string,
+): Promise<ReceiptDetail> {
+  return requireData(
+    await getReceiptDetailCollection(firestore).doc(receiptId).get(),
+  );
+}
+
+export async function addQueuedReceipt(
+  backend: TestBackend,
+  user: TestCaller,
+): Promise<string> {
+  const receiptId = randomUUID();
+  const imagePath = await uploadImage(
+    backend.services,
+    user.id,
+    receiptId,
+    await getSmallestPhoto(),
+  );
+  await backend.callOperation(user, "submitReceipt", {
+    receiptId,
+    imagePaths: [imagePath],
+  });
+  return receiptId;
+}
+
+/** Does what the `processReceipt` trigger would for each job that exists now. */
+export async function runReadingJobs(
+  services: FunctionServices,
+  readReceipt: ReadReceipt,
+): Promise<void> {
+  for (const { id } of await getReadingJobCollection(
+    services.firestore,
+  ).listDocuments()) {
+    await processReadingJob(services, id, readReceipt);
+  }
+}
+
+/** Submits and processes a receipt whose photo reads as `result`. */
+export async function addReadReceipt(
+  backend: TestBackend,
+  user: TestCaller,
+  result: ReadingResult = createReading(),
+): Promise<string> {
+  const receiptId = await addQueuedReceipt(backend, user);
+  await runReadingJobs(backend.services, async () => result);
+  return receiptId;
+}
+
+type Review = OperationInput<"publishReceipt">;
+
+/** Returns the review of a user who accepts everything as read, except for `changeLine`'s changes. */
+export async function createReview(
+  services: FunctionServices,
+  receiptId: string,
+  changeLine: (
+    line: ReceiptLine,
+    index: number,
+  ) => Partial<Review["lines"][number]> = () => ({}),
+): Promise<Review> {
+  const { store = null, purchasedAt = null } =
+    (await getReceipt(services, receiptId)) ?? {};
+  const { lines } = await getReceiptDetail(services, receiptId);
+  return {
+    receiptId,
+    purchasedAt: purchasedAt ?? TEST_DATE,
+    store: store?.id
+      ? { type: "existing", storeId: store.id, pin: null }
+      : {
+          type: "new",
+          name: store?.name ?? "Mercado",
+          address: store?.address ?? "",
+          cityId: store?.cityId ?? TEST_CITY.id,
+          pin: null,
+        },
+    lines: lines.map((line, index) => ({
+      ...line,
+      amountsConfirmed: false,
+      ...changeLine(line, index),
+    })),
+  };
+}
+
+export async function addPublishedReceipt(
+  backend: TestBackend,
+  user: TestCaller,
+  reading = createReading(),
+): Promise<string> {
+  const receiptId = await addReadReceipt(backend, user, reading);
+  await backend.callOperation(
+    user,
+    "publishReceipt",
+    await createReview(backend.services, receiptId),
+  );
+  return receiptId;
+}
