@@ -11,7 +11,8 @@ import { useReceiptSync } from "@/hooks/receipts/use-receipt-sync";
 /** The part of the screen's height that a short sheet takes. Every other sheet takes all of it. */
 const SHEET_HEIGHTS: Record<string, number> = {
   "(sheets)/radius": 0.55,
-  "(sheets)/name": 0.55,
+  "(sheets)/language": 0.45,
+  "(sheets)/appearance": 0.45,
 };
 
 function getScreenOptions(routeName: string): NativeStackNavigationOptions {

@@ -123,7 +123,31 @@ function drawChart(colors: Palette): ReactNode {
   );
 }
 
+function drawPhone(colors: Palette): ReactNode {
+  return (
+    <>
+      <Rect
+        x={60}
+        y={30}
+        width={80}
+        height={140}
+        rx={16}
+        fill={colors.surface}
+      />
+      <Circle cx={100} cy={80} r={14} fill={colors.primary} />
+      <Path d="M76 120a24 20 0 0 1 48 0z" fill={colors.primary} />
+      <Path
+        d="M90 42h20M84 140h32"
+        stroke={colors.separator}
+        strokeWidth={6}
+        strokeLinecap="round"
+      />
+    </>
+  );
+}
+
 const ILLUSTRATIONS = {
+  passkey: { draw: drawPhone, icon: "key-variant" },
   receipt: { draw: drawReceipt, icon: "camera" },
   published: { draw: drawReceipt, icon: "check-bold" },
   list: { draw: drawChecklist, icon: "cart" },

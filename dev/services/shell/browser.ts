@@ -3,14 +3,27 @@ import { noop } from "es-toolkit";
 import type { CoreServices } from "@/services/core/types";
 import type { ShellServices } from "@/services/shell/types";
 
-import { browserLocation } from "./browser-location";
+import { SEED_CITY } from "../../control/test-logins";
+import { openPanel } from "../../panel/panel-state";
+import { getSwitches, requestPermission } from "../../switches";
 import { PillTabNavigator } from "./pill-tab-navigator";
+
+/** A few blocks from the seeded city's centre. */
+const BROWSER_POSITION = {
+  lat: SEED_CITY.lat - 0.006,
+  lng: SEED_CITY.lng + 0.004,
+};
 
 export function createBrowserShellServices(_core: CoreServices): ShellServices {
   return {
     TabNavigator: PillTabNavigator,
-    location: browserLocation,
+    location: {
+      getPermission: async () => getSwitches().locationPermission,
+      requestPermission: async () => requestPermission("locationPermission"),
+      getPosition: async () => BROWSER_POSITION,
+    },
     setNativeAppearance: noop,
-    openSettings: async () => {},
+    // The dev panel holds the simulated permissions.
+    openSettings: async () => openPanel(),
   };
 }

@@ -15,6 +15,7 @@ import {
   startPasskeyRegistration,
 } from "./manage-passkeys";
 import { saveAppleAuthorization } from "./save-apple-authorization";
+import { createAccountRouter } from "./web-router";
 
 export const accountFeature: Feature<typeof accountOperations> = {
   handlers: {
@@ -25,6 +26,7 @@ export const accountFeature: Feature<typeof accountOperations> = {
     finishPasskeyRegistration,
     removePasskey,
   },
+  createWebRouter: createAccountRouter,
   maintenanceTasks: [
     createExpiryTask(getSignInCodeCollection),
     createExpiryTask(getPasskeyChallengeCollection),

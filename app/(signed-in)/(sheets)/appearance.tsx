@@ -1,0 +1,1 @@
+export { AppearanceSheet as default } from "@/components/me/preference-sheets";

@@ -1,0 +1,1 @@
+export { LanguageSheet as default } from "@/components/me/preference-sheets";

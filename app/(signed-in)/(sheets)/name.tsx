@@ -1,0 +1,1 @@
+export { NameSheet as default } from "@/components/me/name-sheet";

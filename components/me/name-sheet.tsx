@@ -1,0 +1,52 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import {
+  MAX_DISPLAY_NAME_LENGTH,
+  userSettingsSchema,
+} from "@notinha/domain/accounts/user";
+import type { ReactNode } from "react";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { useUpdateSettings } from "@/hooks/session/use-profile";
+import { useUser } from "@/hooks/session/use-user";
+import { useGoBack } from "@/hooks/ui/use-go-back";
+
+import { Button } from "../ui/button";
+import { FormField } from "../ui/form-field";
+import { Sheet } from "../ui/screen";
+
+const formSchema = userSettingsSchema.pick({ displayName: true });
+
+export function NameSheet(): ReactNode {
+  const { t } = useTranslation(["accounts", "common"]);
+  const { displayName } = useUser();
+  const updateSettings = useUpdateSettings();
+  const goBack = useGoBack();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { displayName },
+  });
+  const submitForm = handleSubmit((changes) => {
+    updateSettings(changes);
+    goBack();
+  });
+  return (
+    <Sheet title={t("name.title")}>
+      <FormField
+        control={control}
+        name="displayName"
+        label={t("name.label")}
+        hint={t("name.hint")}
+        invalidMessage={t("name.tooLong", {
+          maxLength: MAX_DISPLAY_NAME_LENGTH,
+        })}
+        autoComplete="name"
+        autoCapitalize="words"
+        autoFocus
+        returnKeyType="done"
+        onSubmitEditing={submitForm}
+      />
+      <Button label={t("common:save")} onPress={submitForm} />
+    </Sheet>
+  );
+}

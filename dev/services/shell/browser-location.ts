@@ -1,1 +1,0 @@
-export { deviceLocation as browserLocation } from "@/services/shell/location";
