@@ -16,7 +16,7 @@ type SettingProps = {
 };
 
 type SettingsRowProps = SettingProps &
-  Pick<RowProps, "onPress" | "trailing" | "trailingControl"> & {
+  Pick<RowProps, "onPress" | "hasChevron" | "trailing" | "trailingControl"> & {
     value?: string;
     isDestructive?: boolean;
   };
@@ -54,12 +54,14 @@ export function SettingsRow({
 
 type SettingsSwitchRowProps = SettingProps & {
   value: boolean;
+  isDisabled?: boolean;
   onValueChange: (value: boolean) => void;
 };
 
 export function SettingsSwitchRow({
   value,
   onValueChange,
+  isDisabled,
   ...setting
 }: SettingsSwitchRowProps): ReactNode {
   return (
@@ -70,6 +72,7 @@ export function SettingsSwitchRow({
           label={setting.title}
           value={value}
           onValueChange={onValueChange}
+          isDisabled={isDisabled}
         />
       }
     />

@@ -7,3 +7,7 @@ export const isPanelOpenAtom = atom(false);
 export function closePanel(): void {
   devStore.set(isPanelOpenAtom, false);
 }
+
+export function openPanel(): void {
+  devStore.set(isPanelOpenAtom, true);
+}

@@ -85,9 +85,6 @@ export const accountsEn = {
     receipts: "My receipts",
     spending: "Spending",
     alerts: "Alerts",
-    notifications: "Notifications",
-    unreadCount_one: "{{count}} new",
-    unreadCount_other: "{{count}} new",
     nearby: "Nearby",
     locationNote:
       "We keep your location to about 100 m, for the map and your alerts, and erase it when you turn this off.",

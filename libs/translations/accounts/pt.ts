@@ -87,9 +87,6 @@ export const accountsPt: typeof accountsEn = {
     receipts: "Minhas notas",
     spending: "Gastos",
     alerts: "Alertas",
-    notifications: "Notificações",
-    unreadCount_one: "{{count}} nova",
-    unreadCount_other: "{{count}} novas",
     nearby: "Por perto",
     locationNote:
       "Guardamos sua localização com precisão de uns 100 m, para o mapa e os alertas, e apagamos quando você desliga.",

@@ -1,0 +1,51 @@
+import { useMutation } from "@tanstack/react-query";
+import { useTranslation } from "react-i18next";
+
+import { useServices } from "@/services/services-context";
+
+import { useIsOnline } from "../core/use-is-online";
+import { useUnregisterPushToken } from "../notifications/use-push-registration";
+import { useUnsentScanCount } from "../receipts/use-scan-queue";
+import { useErrorToast } from "../ui/use-error-message";
+import { useEndSession } from "./use-end-session";
+
+/** `confirmSignOut` first tells the user what would be lost. */
+export function useSignOut(): {
+  confirmSignOut: () => Promise<void>;
+  isSigningOut: boolean;
+} {
+  const { t } = useTranslation(["accounts", "common"]);
+  const { requestConfirmation } = useServices();
+  const unsentScanCount = useUnsentScanCount();
+  const isOnline = useIsOnline();
+  const unregisterPushToken = useUnregisterPushToken();
+  const endSession = useEndSession();
+
+  const signOut = useMutation({
+    async mutationFn() {
+      await unregisterPushToken();
+      await endSession();
+    },
+    onError: useErrorToast(),
+  });
+
+  function getWarning(): string {
+    if (unsentScanCount > 0)
+      return t("signOut.unsentScans", { count: unsentScanCount });
+    return t(isOnline ? "signOut.message" : "signOut.offlineMessage");
+  }
+
+  return {
+    isSigningOut: signOut.isPending,
+    async confirmSignOut() {
+      const isConfirmed = await requestConfirmation({
+        title: t("signOut.title"),
+        message: getWarning(),
+        confirmLabel: t("signOut.action"),
+        cancelLabel: t("common:cancel"),
+        isDestructive: true,
+      });
+      if (isConfirmed) signOut.mutate();
+    },
+  };
+}
