@@ -18,6 +18,8 @@ const FIXED_COLORS = {
   priceHigh: "#C4302B",
   priceStale: "#6E6E73",
   userLocation: "#0A84FF",
+  radiusStroke: "#1E9E6680",
+  radiusFill: "#1E9E660F",
 };
 
 const LIGHT_PALETTE = {

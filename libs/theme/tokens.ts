@@ -35,7 +35,7 @@ export const SIZES = {
   chartAxis: 36,
   chartDot: 5,
   pinPointer: 10,
-  pinLabel: 110,
+  pinLabel: 170,
 } as const;
 
 export const ICON_SIZES = { xs: 14, sm: 18, md: 22, lg: 28, xl: 44 } as const;
@@ -50,6 +50,7 @@ export const OPACITIES = {
   disabled: 0.4,
   muted: 0.55,
   chartFill: 0.3,
+  halo: 0.2,
 } as const;
 
 export const DURATIONS_MS = { fast: 160, medium: 300, pulse: 900 } as const;

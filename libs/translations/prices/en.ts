@@ -30,6 +30,7 @@ export const pricesEn = {
     shareMessageWithoutPrice: "{{product}}. Compare prices on Notinha: {{url}}",
     addToList: "Add to list",
     setAlert: "Set alert",
+    editAlert: "Edit alert",
     showAll: "Show {{storeCount}} stores",
     showFewer: "Show fewer",
     openStore: "Open store",
@@ -47,7 +48,7 @@ export const pricesEn = {
   },
   history: {
     title: "History",
-    periods: { 30: "30 days", 90: "90 days", 365: "1 year" },
+    periods: { days30: "30 days", days90: "90 days", days365: "1 year" },
     change: "{{percent}}% in {{period}}",
     fell: "Down {{percent}}% in {{period}}",
     rose: "Up {{percent}}% in {{period}}",

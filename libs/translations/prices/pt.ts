@@ -32,6 +32,7 @@ export const pricesPt: typeof pricesEn = {
     shareMessageWithoutPrice: "{{product}}. Compare preços no Notinha: {{url}}",
     addToList: "Pôr na lista",
     setAlert: "Criar alerta",
+    editAlert: "Editar alerta",
     showAll: "Ver {{storeCount}} mercados",
     showFewer: "Ver menos",
     openStore: "Ver mercado",
@@ -49,7 +50,7 @@ export const pricesPt: typeof pricesEn = {
   },
   history: {
     title: "Histórico",
-    periods: { 30: "30 dias", 90: "90 dias", 365: "1 ano" },
+    periods: { days30: "30 dias", days90: "90 dias", days365: "1 ano" },
     change: "{{percent}}% em {{period}}",
     fell: "Caiu {{percent}}% em {{period}}",
     rose: "Subiu {{percent}}% em {{period}}",

@@ -1,0 +1,95 @@
+import { MAX_SEARCH_QUERY_LENGTH } from "@notinha/domain/prices/operations";
+import type { ProductSummary } from "@notinha/domain/products/product";
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { Glass } from "@/components/ui/glass";
+import { IconButton } from "@/components/ui/icon-button";
+import { ProductIcon } from "@/components/ui/product-icon";
+import { SearchField } from "@/components/ui/search-field";
+import { Skeleton } from "@/components/ui/skeleton";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { RADII, SIZES, SPACING } from "@/libs/theme/tokens";
+
+export function FilterField({
+  text,
+  onChangeText,
+}: {
+  text: string;
+  onChangeText: (text: string) => void;
+}): ReactNode {
+  const { t } = useTranslation("map");
+  return (
+    <SearchField
+      variant="glass"
+      value={text}
+      onChangeText={onChangeText}
+      maxLength={MAX_SEARCH_QUERY_LENGTH}
+      placeholder={t("filterPlaceholder")}
+      aria-label={t("filterLabel")}
+    />
+  );
+}
+
+/** The product that the map is filtered by. `product` is null while it loads. */
+export function ActiveFilter({
+  product,
+  onClear,
+}: {
+  product: ProductSummary | null;
+  onClear: () => void;
+}): ReactNode {
+  const { t } = useTranslation("map");
+  const router = useRouter();
+  return (
+    <Glass style={styles.filter}>
+      {product ? (
+        <Touchable
+          style={styles.product}
+          onPress={() => router.push(`/product/${product.id}`)}
+        >
+          <ProductIcon
+            category={product.category}
+            imageUrl={product.imageUrl}
+            size="sm"
+          />
+          <Text variant="row" numberOfLines={1} style={styles.name}>
+            {product.canonicalName}
+          </Text>
+        </Touchable>
+      ) : (
+        <Skeleton width="60%" />
+      )}
+      <IconButton
+        variant="plain"
+        icon="close-circle"
+        color="secondaryText"
+        label={t("clearFilter")}
+        onPress={onClear}
+      />
+    </Glass>
+  );
+}
+
+const styles = StyleSheet.create({
+  filter: {
+    minHeight: SIZES.touchTarget + SPACING.xs,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.xs,
+    borderRadius: RADII.full,
+  },
+  product: {
+    flex: 1,
+    minHeight: SIZES.touchTarget,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.md,
+  },
+  name: { flex: 1 },
+});

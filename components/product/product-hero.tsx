@@ -1,0 +1,40 @@
+import { findCheapestPrice } from "@notinha/domain/prices/price";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Hero } from "@/components/prices/hero";
+import { ProductIcon } from "@/components/ui/product-icon";
+import { useToday } from "@/hooks/core/use-today";
+import { usePriceLabels } from "@/hooks/prices/use-price-labels";
+import type { ProductPrices } from "@/hooks/prices/use-prices";
+import { useFormat } from "@/hooks/ui/use-format";
+import { joinDetails } from "@/libs/format/join-details";
+
+export function ProductHero({ product, prices }: ProductPrices): ReactNode {
+  const { t } = useTranslation(["prices", "common"]);
+  const { formatPackSize, formatUnitPrice } = useFormat();
+  const { formatMeasurePrice } = usePriceLabels();
+  const cheapestPrice = findCheapestPrice(prices, useToday());
+  const startingPrice =
+    cheapestPrice &&
+    (formatMeasurePrice(product, cheapestPrice.unitPriceCents) ??
+      formatUnitPrice(cheapestPrice.unitPriceCents, product.unit));
+  return (
+    <Hero
+      leading={
+        <ProductIcon
+          category={product.category}
+          imageUrl={product.imageUrl}
+          size="xl"
+        />
+      }
+      title={product.canonicalName}
+      subtitle={joinDetails(
+        product.size
+          ? formatPackSize(product.size)
+          : t(`common:categories.${product.category}`),
+        startingPrice && t("product.from", { price: startingPrice }),
+      )}
+    />
+  );
+}

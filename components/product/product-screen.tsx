@@ -1,0 +1,117 @@
+import type { HistoryDayCount } from "@notinha/domain/prices/history";
+import { useRouter } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { HeroSkeleton } from "@/components/prices/hero";
+import { Button } from "@/components/ui/button";
+import { ButtonRow } from "@/components/ui/button-row";
+import { IconButton } from "@/components/ui/icon-button";
+import { RemoteContent } from "@/components/ui/remote-content";
+import { Screen } from "@/components/ui/screen";
+import { Skeleton, SkeletonRows } from "@/components/ui/skeleton";
+import { useAlert } from "@/hooks/alerts/use-alerts";
+import {
+  useCheaperEquivalents,
+  usePriceHistory,
+  useProductPrices,
+} from "@/hooks/prices/use-prices";
+import { useShareProduct } from "@/hooks/prices/use-share-product";
+import { useOpenTab } from "@/hooks/ui/use-open-tab";
+import { SIZES } from "@/libs/theme/tokens";
+
+import { CheaperEquivalents } from "./cheaper-equivalents";
+import { HistoryCard } from "./history-card";
+import { NearbyPrices } from "./nearby-prices";
+import { ProductHero } from "./product-hero";
+
+function ProductSkeleton(): ReactNode {
+  return (
+    <>
+      <HeroSkeleton radius="card" />
+      <SkeletonRows rowCount={3} leadingShape="circle" />
+      <Skeleton height={2 * SIZES.chart} radius="card" />
+    </>
+  );
+}
+
+function ProductFooter({ productId }: { productId: string }): ReactNode {
+  const { t } = useTranslation("prices");
+  const router = useRouter();
+  const hasAlert = useAlert("product", productId) !== null;
+  const params = { productId };
+  return (
+    <ButtonRow>
+      <Button
+        variant="secondary"
+        icon={hasAlert ? "bell-ring" : "bell-outline"}
+        label={t(hasAlert ? "product.editAlert" : "product.setAlert")}
+        onPress={() => router.push({ pathname: "/set-alert", params })}
+      />
+      <Button
+        icon="plus"
+        label={t("product.addToList")}
+        onPress={() => router.push({ pathname: "/add-to-list", params })}
+      />
+    </ButtonRow>
+  );
+}
+
+export function ProductScreen({ productId }: { productId: string }): ReactNode {
+  const { t } = useTranslation("prices");
+  const openTab = useOpenTab();
+  const shareProduct = useShareProduct();
+  const [dayCount, setDayCount] = useState<HistoryDayCount>(30);
+  const prices = useProductPrices(productId);
+  const history = usePriceHistory(productId, dayCount);
+  const equivalents = useCheaperEquivalents(productId);
+  const { data } = prices;
+
+  return (
+    <Screen
+      title={data?.product.canonicalName}
+      hero={data && <ProductHero {...data} />}
+      onRefresh={() =>
+        Promise.all([
+          prices.refetch(),
+          history.refetch(),
+          equivalents.refetch(),
+        ])
+      }
+      actions={
+        data && (
+          <>
+            <IconButton
+              icon="map-outline"
+              label={t("seeOnMap")}
+              onPress={() => openTab({ pathname: "/", params: { productId } })}
+            />
+            <IconButton
+              icon="export-variant"
+              label={t("product.share")}
+              onPress={() => shareProduct(data)}
+            />
+          </>
+        )
+      }
+      footer={data && <ProductFooter productId={data.product.id} />}
+    >
+      <RemoteContent remote={prices} skeleton={<ProductSkeleton />}>
+        {(productPrices) => (
+          <>
+            <NearbyPrices {...productPrices} />
+            <HistoryCard
+              history={history}
+              dayCount={dayCount}
+              onDayCountChange={setDayCount}
+            />
+            <CheaperEquivalents
+              product={productPrices.product}
+              equivalents={equivalents.data?.equivalents ?? []}
+            />
+          </>
+        )}
+      </RemoteContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,73 @@
+import type {
+  AreaPrice,
+  Price as PriceFields,
+} from "@notinha/domain/prices/price";
+import { getPriceLevel } from "@notinha/domain/prices/price-level";
+import type { ProductSummary } from "@notinha/domain/products/product";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { StoreAvatar } from "@/components/ui/avatar";
+import { Tag } from "@/components/ui/badge";
+import { Price } from "@/components/ui/price";
+import { Row } from "@/components/ui/row";
+import { Text } from "@/components/ui/text";
+import { useToday } from "@/hooks/core/use-today";
+import { usePriceLabels } from "@/hooks/prices/use-price-labels";
+import { useFormat } from "@/hooks/ui/use-format";
+import { joinDetails } from "@/libs/format/join-details";
+
+type StorePriceRowProps = {
+  product: ProductSummary;
+  price: AreaPrice;
+  cheapestPrice: PriceFields | null;
+  onPress: () => void;
+};
+
+export function StorePriceRow({
+  product,
+  price,
+  cheapestPrice,
+  onPress,
+}: StorePriceRowProps): ReactNode {
+  const { t } = useTranslation(["prices", "common"]);
+  const { formatAge, formatPrice } = useFormat();
+  const { formatStoreDistance, formatMeasurePrice } = usePriceLabels();
+  const { store, unitPriceCents, discountCents, observedAt } = price;
+  const level = getPriceLevel(price, cheapestPrice, useToday());
+  const isStale = level === "stale";
+  const color = isStale ? "secondaryText" : "text";
+  const extraCents = unitPriceCents - (cheapestPrice?.unitPriceCents ?? 0);
+
+  return (
+    <Row
+      title={store.name}
+      titleColor={color}
+      subtitle={joinDetails(
+        formatStoreDistance(store),
+        formatAge(observedAt),
+        !isStale && formatMeasurePrice(product, unitPriceCents),
+      )}
+      leading={<StoreAvatar name={store.name} isMuted={isStale} />}
+      trailing={
+        <>
+          <Price cents={unitPriceCents} unit={product.unit} color={color} />
+          {level === "cheapest" ? (
+            <Tag label={t("common:cheapest")} />
+          ) : (
+            <Text variant="caption" color="secondaryText">
+              {isStale ? t("stalePrice") : `+ ${formatPrice(extraCents)}`}
+            </Text>
+          )}
+        </>
+      }
+      onPress={onPress}
+    >
+      {discountCents > 0 && (
+        <Text variant="caption" color="primary">
+          {t("discount", { amount: formatPrice(discountCents) })}
+        </Text>
+      )}
+    </Row>
+  );
+}

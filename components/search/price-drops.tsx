@@ -1,0 +1,73 @@
+import type { PriceDrop } from "@notinha/domain/prices/operations";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ProductRow } from "@/components/prices/product-row";
+import { Badge } from "@/components/ui/badge";
+import { RowGroup } from "@/components/ui/card";
+import { EmptyState } from "@/components/ui/empty-state";
+import { type Remote, RemoteContent } from "@/components/ui/remote-content";
+import { Section } from "@/components/ui/section";
+import { useFormat } from "@/hooks/ui/use-format";
+
+type PriceDropsProps = {
+  drops: Remote<{ drops: PriceDrop[] }>;
+  onSelect: (productId: string) => void;
+  onScanBarcode: () => void;
+};
+
+/** What Search shows before the user types. */
+export function PriceDrops({
+  drops,
+  onSelect,
+  onScanBarcode,
+}: PriceDropsProps): ReactNode {
+  const { t } = useTranslation("prices");
+  const { formatPrice } = useFormat();
+
+  function renderDrop({
+    product,
+    price,
+    previousUnitPriceCents,
+  }: PriceDrop): ReactNode {
+    return (
+      <ProductRow
+        key={product.id}
+        product={product}
+        price={price}
+        priceNote={
+          <Badge
+            label={t("search.previousPrice", {
+              price: formatPrice(previousUnitPriceCents),
+            })}
+          />
+        }
+        onPress={() => onSelect(product.id)}
+      />
+    );
+  }
+
+  return (
+    <RemoteContent remote={drops}>
+      {(data) =>
+        data.drops.length > 0 ? (
+          <Section title={t("search.drops")}>
+            <RowGroup>{data.drops.map(renderDrop)}</RowGroup>
+          </Section>
+        ) : (
+          <EmptyState
+            illustration="search"
+            title={t("search.startTitle")}
+            message={t("search.startMessage")}
+            action={{
+              label: t("search.scanBarcode"),
+              icon: "barcode-scan",
+              variant: "secondary",
+              onPress: onScanBarcode,
+            }}
+          />
+        )
+      }
+    </RemoteContent>
+  );
+}

@@ -1,0 +1,76 @@
+import type { ProductOffer } from "@notinha/domain/prices/operations";
+import { isCurrentPrice } from "@notinha/domain/prices/price";
+import { partition } from "es-toolkit";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ProductRow } from "@/components/prices/product-row";
+import { RowGroup } from "@/components/ui/card";
+import { EmptyState } from "@/components/ui/empty-state";
+import { type Remote, RemoteContent } from "@/components/ui/remote-content";
+import { Section } from "@/components/ui/section";
+import { useToday } from "@/hooks/core/use-today";
+import { useOpenTab } from "@/hooks/ui/use-open-tab";
+
+type SearchResultsProps = {
+  text: string;
+  search: Remote<{ results: ProductOffer[] }>;
+  onSelect: (productId: string) => void;
+};
+
+export function SearchResults({
+  text,
+  search,
+  onSelect,
+}: SearchResultsProps): ReactNode {
+  const { t } = useTranslation("prices");
+  const today = useToday();
+  const openTab = useOpenTab();
+
+  function renderSection(title: string, offers: ProductOffer[]): ReactNode {
+    if (offers.length === 0) return null;
+    return (
+      <Section title={title}>
+        <RowGroup>
+          {offers.map(({ product, bestPrice }) => (
+            <ProductRow
+              key={product.id}
+              product={product}
+              price={bestPrice}
+              onPress={() => onSelect(product.id)}
+            />
+          ))}
+        </RowGroup>
+      </Section>
+    );
+  }
+
+  function renderResults({ results }: { results: ProductOffer[] }): ReactNode {
+    if (results.length === 0) {
+      return (
+        <EmptyState
+          illustration="search"
+          title={t("search.emptyTitle", { query: text.trim() })}
+          message={t("search.emptyMessage")}
+          action={{
+            label: t("scanReceipt"),
+            icon: "line-scan",
+            onPress: () => openTab("/scan"),
+          }}
+        />
+      );
+    }
+    const [currentOffers, otherOffers] = partition(
+      results,
+      ({ bestPrice }) => bestPrice !== null && isCurrentPrice(bestPrice, today),
+    );
+    return (
+      <>
+        {renderSection(t("search.nearby"), currentOffers)}
+        {renderSection(t("search.notNearby"), otherOffers)}
+      </>
+    );
+  }
+
+  return <RemoteContent remote={search}>{renderResults}</RemoteContent>;
+}

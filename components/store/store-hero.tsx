@@ -1,0 +1,49 @@
+import type { StoreSummary } from "@notinha/domain/stores/store";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Hero } from "@/components/prices/hero";
+import { StoreAvatar } from "@/components/ui/avatar";
+import { Button } from "@/components/ui/button";
+import { ButtonRow } from "@/components/ui/button-row";
+import { useOpenDirections } from "@/hooks/prices/use-open-directions";
+import { usePriceLabels } from "@/hooks/prices/use-price-labels";
+import { useOpenTab } from "@/hooks/ui/use-open-tab";
+import { joinDetails } from "@/libs/format/join-details";
+
+export function StoreHero({ store }: { store: StoreSummary }): ReactNode {
+  const { t } = useTranslation("prices");
+  const openTab = useOpenTab();
+  const openDirections = useOpenDirections();
+  const { formatStoreDistance } = usePriceLabels();
+  const isApproximate = store.locationPrecision !== "exact";
+  const mapParams = { storeId: store.id, lat: store.lat, lng: store.lng };
+  return (
+    <>
+      <Hero
+        leading={<StoreAvatar name={store.name} size="xl" />}
+        title={store.name}
+        subtitle={joinDetails(
+          store.address,
+          formatStoreDistance(store),
+          isApproximate && t("store.approximateLocation"),
+        )}
+      />
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          size="compact"
+          icon="map-outline"
+          label={t("seeOnMap")}
+          onPress={() => openTab({ pathname: "/", params: mapParams })}
+        />
+        <Button
+          size="compact"
+          icon="directions"
+          label={t("directions")}
+          onPress={() => openDirections(store)}
+        />
+      </ButtonRow>
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import type { OperationOutput } from "@notinha/domain/operations";
+import { type QueryClient, useQueryClient } from "@tanstack/react-query";
+import { maxBy } from "es-toolkit";
+
+import { queryKeys } from "../core/query-keys";
+import { useOperationQuery } from "../core/use-operation";
+import type { RemoteData } from "../core/use-subscription";
+import { useArea } from "../session/use-user";
+
+type StoreList = OperationOutput<"listNearbyStores">;
+
+export type NearbyStores = RemoteData<StoreList> & { dataUpdatedAt: number };
+
+function findLastResult(
+  queryClient: QueryClient,
+): Pick<NearbyStores, "data" | "dataUpdatedAt"> | null {
+  const queries = queryClient
+    .getQueryCache()
+    .findAll({ queryKey: queryKeys.operation("listNearbyStores") });
+  const state = maxBy(queries, (query) => query.state.dataUpdatedAt)?.state;
+  return state
+    ? {
+        data: state.data as StoreList | undefined,
+        dataUpdatedAt: state.dataUpdatedAt,
+      }
+    : null;
+}
+
+/** The area follows the device without a connection too, so a failed request shows the last area's stores. */
+export function useNearbyStores(): NearbyStores {
+  const queryClient = useQueryClient();
+  const { data, dataUpdatedAt, error, refetch } = useOperationQuery(
+    "listNearbyStores",
+    useArea(),
+  );
+  const lastResult = error && !data ? findLastResult(queryClient) : null;
+  return { data, dataUpdatedAt, error, refetch, ...lastResult };
+}

@@ -1,0 +1,35 @@
+import { getDistanceMeters } from "@notinha/domain/geography/distance";
+import type { ProductSummary } from "@notinha/domain/products/product";
+import { getMeasurePrice } from "@notinha/domain/prices/measure-price";
+import type { StoreSummary } from "@notinha/domain/stores/store";
+
+import { useArea } from "../session/use-user";
+import { useFormat } from "../ui/use-format";
+
+type PriceLabels = {
+  /** The user's radius: "5 km". */
+  radius: string;
+  formatStoreDistance: (store: StoreSummary) => string;
+  /** "R$ 35,78/kg". Null when the size is unknown, or when it would repeat the price. */
+  formatMeasurePrice: (
+    product: ProductSummary,
+    unitPriceCents: number,
+  ) => string | null;
+};
+
+export function usePriceLabels(): PriceLabels {
+  const area = useArea();
+  const { formatDistance, formatPricePerMeasure } = useFormat();
+  return {
+    radius: formatDistance(area.radiusKm * 1000),
+    formatStoreDistance: (store) =>
+      formatDistance(getDistanceMeters(area, store), store.locationPrecision),
+    formatMeasurePrice(product, unitPriceCents) {
+      const repeatsPrice =
+        getMeasurePrice(product, unitPriceCents)?.cents === unitPriceCents;
+      return product.size && !repeatsPrice
+        ? formatPricePerMeasure(unitPriceCents, product.size)
+        : null;
+    },
+  };
+}
