@@ -18,7 +18,7 @@ export function createDeviceServices(): Services {
     ...createMapServices(core),
     ...createNotificationServices(core),
     ...createPremiumServices(core),
-    ...createPrivacyServices(core),
+    ...createPrivacyServices(),
     ...createScanServices(core),
     ...createShellServices(core),
   };

@@ -19,7 +19,7 @@ export function createBrowserServices(): Services {
     ...createBrowserMapServices(core),
     ...createBrowserNotificationServices(core),
     ...createBrowserPremiumServices(core),
-    ...createBrowserPrivacyServices(core),
+    ...createBrowserPrivacyServices(),
     ...createBrowserScanServices(core),
     ...createBrowserShellServices(core),
   };

@@ -19,7 +19,7 @@ export function createPhoneServices(): Services {
     ...createPhoneMapServices(core),
     ...createPhoneNotificationServices(core),
     ...createPhonePremiumServices(core),
-    ...createPhonePrivacyServices(core),
+    ...createPhonePrivacyServices(),
     ...createPhoneScanServices(core),
     ...createPhoneShellServices(core),
   };

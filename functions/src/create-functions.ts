@@ -15,6 +15,7 @@ import { createWebApp } from "./create-web-app";
 import { runOperation } from "./dispatch-operation";
 import { createMediaApp } from "./media/create-media-app";
 import { processIndexingJob } from "./prices/indexing-jobs";
+import { eraseUserData } from "./privacy/delete-account";
 import { processReadingJob } from "./receipts/process-receipt";
 import { PROCESSING_TIMEOUT_SECONDS } from "./receipts/reading-jobs";
 import { runMaintenanceTasks } from "./run-maintenance";
@@ -78,6 +79,15 @@ export function createFunctions(
         timeoutSeconds: 300,
       },
       ({ params }) => processIndexingJob(getServices(), params.jobId),
+    ),
+    eraseAccount: onDocumentCreated(
+      {
+        region,
+        document: "accountDeletions/{userId}",
+        memory: "512MiB",
+        timeoutSeconds: 300,
+      },
+      ({ params }) => eraseUserData(getServices(), params.userId),
     ),
     runMaintenance: onSchedule(
       {

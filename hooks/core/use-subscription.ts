@@ -16,6 +16,8 @@ import { useIsOnline } from "./use-is-online";
 /** The fields that a screen needs from a query or a subscription. `data` is undefined until it has loaded. */
 export type RemoteData<Data> = {
   data: Data | undefined;
+  /** When `data` was last received. */
+  dataUpdatedAt?: number;
   error: Error | null;
   refetch: () => unknown;
 };
@@ -37,7 +39,10 @@ export function useSubscription<Data>(
   } | null>(null);
   const queryKey = queryKeys.subscription(name, parameters);
   const attemptKey = hashKey([queryKey, attemptCount]);
-  const { data } = useQuery<Data>({ queryKey, queryFn: skipToken });
+  const { data, dataUpdatedAt } = useQuery<Data>({
+    queryKey,
+    queryFn: skipToken,
+  });
 
   const startListening = useEffectEvent(() => {
     const timer = setTimeout(
@@ -70,6 +75,7 @@ export function useSubscription<Data>(
     failure?.attemptKey === attemptKey ? failure.error : null;
   return {
     data,
+    dataUpdatedAt,
     error: isOnline ? listenerError : OFFLINE_ERROR,
     refetch: () => setAttemptCount((count) => count + 1),
   };

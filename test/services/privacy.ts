@@ -1,8 +1,11 @@
-import type { CoreServices } from "@/services/core/types";
 import type { PrivacyServices } from "@/services/privacy/types";
 
-export function createTestPrivacyServices(
-  _core: CoreServices,
-): PrivacyServices {
-  return {};
+export function createTestPrivacyServices(): PrivacyServices {
+  return {
+    createArchiveFile: () => ({
+      append: jest.fn(),
+      share: jest.fn(),
+      delete: jest.fn(),
+    }),
+  };
 }

@@ -1,1 +1,39 @@
-export const privacyEn = { errors: {} };
+export const privacyEn = {
+  export: {
+    title: "Export my data",
+    introduction:
+      "Get one ZIP file with everything that Notinha holds about you.",
+    spreadsheet: "A spreadsheet of your purchases",
+    spreadsheetDetail: "Every item on your receipts, as CSV",
+    photos: "Your receipt photos",
+    photosDetail: "Each beside what was read from it",
+    records: "Everything else",
+    recordsDetail: "Profile, lists, alerts and plan, as JSON",
+    footnote: "The photos can show your CPF. Share the file with care.",
+    start: "Export",
+    preparing: "Gathering your data…",
+    progress: "{{exportedReceiptCount}} of {{totalReceiptCount}} receipts",
+    keepOpen: "Keep this screen open until it finishes.",
+    ready: "Your file is ready",
+    share: "Save or share",
+    failed: "The export did not finish",
+  },
+  deletion: {
+    title: "Delete account",
+    deleted: "Deleted for good",
+    deletedDetail:
+      "Your profile, receipts, photos, own lists, alerts and any Premium that you earned.",
+    kept: "The prices you shared stay",
+    keptDetail: "They keep helping other shoppers, with no link to you.",
+    subscription: "Cancel your subscription in the store",
+    subscriptionDetail:
+      "Deleting the account does not stop the charges. On iPhone: Settings › your name › Subscriptions. On Android: Play Store › Payments & subscriptions.",
+    manageSubscription: "Open my subscriptions",
+    exportFirst: "Export my data first",
+    confirmationWord: "DELETE",
+    confirmationLabel: "Type {{word}} to confirm",
+    confirm: "Delete my account",
+    done: "Your account was deleted",
+  },
+  errors: {},
+};

@@ -1,3 +1,43 @@
 import type { privacyEn } from "./en";
 
-export const privacyPt: typeof privacyEn = { errors: {} };
+export const privacyPt: typeof privacyEn = {
+  export: {
+    title: "Exportar meus dados",
+    introduction:
+      "Receba um arquivo ZIP com tudo o que o Notinha guarda sobre você.",
+    spreadsheet: "Planilha das suas compras",
+    spreadsheetDetail: "Todos os itens das suas notas, em CSV",
+    photos: "Fotos das suas notas",
+    photosDetail: "Cada uma com o que foi lido nela",
+    records: "Todo o resto",
+    recordsDetail: "Perfil, listas, alertas e plano, em JSON",
+    footnote:
+      "As fotos podem mostrar seu CPF. Cuidado ao compartilhar o arquivo.",
+    start: "Exportar",
+    preparing: "Juntando seus dados…",
+    progress: "{{exportedReceiptCount}} de {{totalReceiptCount}} notas",
+    keepOpen: "Deixe esta tela aberta até terminar.",
+    ready: "Seu arquivo está pronto",
+    share: "Salvar ou compartilhar",
+    failed: "A exportação não terminou",
+  },
+  deletion: {
+    title: "Excluir conta",
+    deleted: "Apagamos de vez",
+    deletedDetail:
+      "Seu perfil, suas notas, fotos, listas, alertas e o Premium que você ganhou.",
+    kept: "Os preços compartilhados ficam",
+    keptDetail:
+      "Eles seguem ajudando outras pessoas, sem nenhuma ligação com você.",
+    subscription: "Cancele a assinatura na loja",
+    subscriptionDetail:
+      "Excluir a conta não interrompe a cobrança. No iPhone: Ajustes › seu nome › Assinaturas. No Android: Play Store › Pagamentos e assinaturas.",
+    manageSubscription: "Abrir minhas assinaturas",
+    exportFirst: "Exportar meus dados antes",
+    confirmationWord: "EXCLUIR",
+    confirmationLabel: "Digite {{word}} para confirmar",
+    confirm: "Excluir minha conta",
+    done: "Sua conta foi excluída",
+  },
+  errors: {},
+};

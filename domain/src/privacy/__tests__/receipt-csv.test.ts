@@ -1,0 +1,47 @@
+import { createReceiptCsv } from "../receipt-csv";
+
+function createReceipt(lineOverrides = {}) {
+  const line = {
+    rawText: "MACA GALA",
+    productName: "Maçã Gala",
+    barcode: null,
+    qty: 1.235,
+    unit: "kg",
+    unitPriceCents: 998,
+    lineTotalCents: 1233,
+    discountCents: 0,
+    shared: true,
+    ...lineOverrides,
+  };
+  return {
+    status: "published",
+    store: { name: "Boa Vista" },
+    purchasedAt: "2027-01-10",
+    detail: { taxId: "11222333000181", lines: [line] },
+  };
+}
+
+test("a row has semicolons, decimal commas and a Brazilian date", () => {
+  expect(createReceiptCsv([createReceipt()], "pt", false)).toBe(
+    "10/01/2027;Boa Vista;11.222.333/0001-81;MACA GALA;Maçã Gala;;1,235;kg;9,98;12,33;0,00;sim\r\n",
+  );
+});
+
+test("the header follows a byte order mark, also without receipts", () => {
+  expect(createReceiptCsv([], "pt", true)).toMatch(/^\uFEFFData;Mercado;/);
+});
+
+test.each(["=1+1", "+1", "-1", "@SUM(A1)"])(
+  "the name %s cannot become a formula",
+  (productName) => {
+    expect(
+      createReceiptCsv([createReceipt({ productName })], "pt", false),
+    ).toContain(`;'${productName};`);
+  },
+);
+
+test.each(["a;b", "a\nb"])("the name %j stays in one cell", (productName) => {
+  expect(
+    createReceiptCsv([createReceipt({ productName })], "pt", false),
+  ).toContain(`;"${productName}";`);
+});

@@ -1,0 +1,92 @@
+import { stringify } from "csv-stringify/sync";
+
+import { formatCnpj } from "../fiscal/cnpj";
+import type { Language } from "../primitives";
+import type { Receipt, ReceiptDetail } from "../receipts/receipt";
+
+type ExportedReceipt = Pick<Receipt, "status" | "store" | "purchasedAt"> & {
+  detail: Pick<ReceiptDetail, "taxId" | "lines"> | null;
+};
+
+const TEXTS = {
+  pt: {
+    header: [
+      "Data",
+      "Mercado",
+      "CNPJ",
+      "Descrição na nota",
+      "Produto",
+      "Código de barras",
+      "Quantidade",
+      "Unidade",
+      "Preço unitário",
+      "Total",
+      "Desconto",
+      "Compartilhado",
+    ],
+    yes: "sim",
+    no: "não",
+  },
+  en: {
+    header: [
+      "Date",
+      "Store",
+      "CNPJ",
+      "Receipt description",
+      "Product",
+      "Barcode",
+      "Quantity",
+      "Unit",
+      "Unit price",
+      "Total",
+      "Discount",
+      "Shared",
+    ],
+    yes: "yes",
+    no: "no",
+  },
+};
+
+function formatDecimal(value: number, fractionDigitCount: number): string {
+  return value.toFixed(fractionDigitCount).replace(".", ",");
+}
+
+function createRows(
+  { status, store, purchasedAt, detail }: ExportedReceipt,
+  language: Language,
+): (string | null)[][] {
+  if (!detail) return [];
+  return detail.lines.map((line) => [
+    purchasedAt?.split("-").reverse().join("/") ?? null,
+    store?.name ?? null,
+    detail.taxId && formatCnpj(detail.taxId),
+    line.rawText,
+    line.productName,
+    // Without the prefix, a spreadsheet shows 13 digits as 7,89E+12.
+    line.barcode && `GTIN ${line.barcode}`,
+    formatDecimal(line.qty, 3),
+    line.unit,
+    ...[line.unitPriceCents, line.lineTotalCents, line.discountCents].map(
+      (cents) => formatDecimal(cents / 100, 2),
+    ),
+    status === "published" && line.shared
+      ? TEXTS[language].yes
+      : TEXTS[language].no,
+  ]);
+}
+
+/** Writes one row per receipt line as a Brazilian spreadsheet expects: semicolons, decimal commas and a byte order mark. */
+export function createReceiptCsv(
+  receipts: ExportedReceipt[],
+  language: Language,
+  hasHeader: boolean,
+): string {
+  const rows = receipts.flatMap((receipt) => createRows(receipt, language));
+  return stringify(hasHeader ? [TEXTS[language].header, ...rows] : rows, {
+    bom: hasHeader,
+    delimiter: ";",
+    record_delimiter: "windows",
+    quoted_match: /[\r\n]/,
+    escape_formulas: true,
+  });
+}

@@ -1,0 +1,149 @@
+import { AppError, isTransientError } from "@notinha/domain/errors";
+import type {
+  OperationInput,
+  OperationOutput,
+} from "@notinha/domain/operations";
+import { exportSectionSchema } from "@notinha/domain/privacy/operations";
+import { chunk, retry } from "es-toolkit";
+import { strToU8, Zip, ZipDeflate, ZipPassThrough } from "fflate";
+
+const PARALLEL_RECEIPT_COUNT = 4;
+
+/** An export makes thousands of requests, so one dropped request must not end it. */
+const RETRY_OPTIONS = {
+  retries: 3,
+  delay: 1_000,
+  shouldRetry: isTransientError,
+};
+
+export type ExportSource = {
+  fetchSection: (
+    input: OperationInput<"exportSection">,
+  ) => Promise<OperationOutput<"exportSection">>;
+  fetchReceipts: (
+    input: OperationInput<"exportReceipts">,
+  ) => Promise<OperationOutput<"exportReceipts">>;
+  fetchImage: (imagePath: string) => Promise<Uint8Array>;
+};
+
+export type ExportProgress = {
+  exportedReceiptCount: number;
+  totalReceiptCount: number;
+};
+
+type ExportOptions = {
+  source: ExportSource;
+  appendBytes: (bytes: Uint8Array<ArrayBuffer>) => void;
+  onProgress: (progress: ExportProgress) => void;
+  signal: AbortSignal;
+};
+
+type ExportedReceipt = OperationOutput<"exportReceipts">["receipts"][number];
+
+function addFile(
+  zip: Zip,
+  file: ZipDeflate | ZipPassThrough,
+  content: Uint8Array,
+): void {
+  zip.add(file);
+  file.push(content, true);
+}
+
+function addJsonFile(zip: Zip, path: string, value: unknown): void {
+  addFile(zip, new ZipDeflate(path), strToU8(JSON.stringify(value, null, 2)));
+}
+
+async function* fetchPages<Page extends { nextCursor: string | null }>(
+  fetchPage: (cursor: string | null) => Promise<Page>,
+  signal: AbortSignal,
+): AsyncGenerator<Page> {
+  let cursor: string | null = null;
+  do {
+    const page: Page = await retry(() => fetchPage(cursor), {
+      ...RETRY_OPTIONS,
+      signal,
+    });
+    yield page;
+    cursor = page.nextCursor;
+  } while (cursor !== null);
+}
+
+async function addSections(
+  zip: Zip,
+  { source, signal }: ExportOptions,
+): Promise<void> {
+  for (const section of exportSectionSchema.options) {
+    const records: unknown[] = [];
+    for await (const page of fetchPages(
+      (cursor) => source.fetchSection({ section, cursor }),
+      signal,
+    ))
+      records.push(...page.records);
+    addJsonFile(zip, `${section}.json`, records);
+  }
+}
+
+async function addReceipt(
+  zip: Zip,
+  receipt: ExportedReceipt,
+  { source, signal }: ExportOptions,
+): Promise<void> {
+  const directory = `receipts/${receipt.purchasedAt ?? "undated"}_${receipt.id}`;
+  addJsonFile(zip, `${directory}/receipt.json`, receipt);
+  if (receipt.status === "discarded") return;
+  for (const [index, imagePath] of receipt.imagePaths.entries()) {
+    const image = await retry(() => source.fetchImage(imagePath), {
+      ...RETRY_OPTIONS,
+      signal,
+    });
+    addFile(
+      zip,
+      new ZipPassThrough(`${directory}/photo-${index + 1}.webp`),
+      image,
+    );
+  }
+}
+
+async function addReceipts(zip: Zip, options: ExportOptions): Promise<void> {
+  let csv = "";
+  let exportedReceiptCount = 0;
+  for await (const page of fetchPages(
+    (cursor) => options.source.fetchReceipts({ cursor }),
+    options.signal,
+  )) {
+    csv += page.csv;
+    for (const receipts of chunk(page.receipts, PARALLEL_RECEIPT_COUNT)) {
+      await Promise.all(
+        receipts.map((receipt) => addReceipt(zip, receipt, options)),
+      );
+      exportedReceiptCount += receipts.length;
+      options.onProgress({
+        exportedReceiptCount,
+        totalReceiptCount: page.totalReceiptCount,
+      });
+    }
+  }
+  addFile(zip, new ZipDeflate("receipt-lines.csv"), strToU8(csv));
+}
+
+/** Streams a ZIP archive of the user's data to `appendBytes`. Only one page and a few photos are in memory at a time. */
+export async function writeExportArchive(
+  options: ExportOptions,
+): Promise<void> {
+  const zip = new Zip((error, bytes) => {
+    if (error) throw error;
+    if (options.signal.aborted) return;
+    try {
+      options.appendBytes(bytes);
+    } catch (cause) {
+      throw new AppError(
+        "deviceStorageFailed",
+        "Could not append to the archive",
+        { cause },
+      );
+    }
+  });
+  await addSections(zip, options);
+  await addReceipts(zip, options);
+  zip.end();
+}
