@@ -1,9 +1,16 @@
+import { join } from "node:path";
+
 import type { ModerationServices } from "@notinha/functions/moderation/services";
 
 import type { StandInOptions } from "./stand-in-options";
 
-export function createModerationStandIns(
-  _options: StandInOptions,
-): ModerationServices {
-  return {};
+/** The stack builds the page's dev entry into this directory. */
+export function getModeratorPageDirectory(dataDirectory: string): string {
+  return join(dataDirectory, "moderator-page");
+}
+
+export function createModerationStandIns({
+  dataDirectory,
+}: StandInOptions): ModerationServices {
+  return { moderatorPageDirectory: getModeratorPageDirectory(dataDirectory) };
 }

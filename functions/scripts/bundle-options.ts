@@ -64,3 +64,21 @@ export async function writeManifest(
     JSON.stringify(manifest, null, 2),
   );
 }
+
+export const VITE_SCRIPT = join(
+  REPOSITORY_DIRECTORY,
+  "node_modules/vite/bin/vite.js",
+);
+
+/** Returns the arguments with which Vite builds the moderator page whose `index.html` is in `rootDirectory`. */
+export function getPageBuildArguments(
+  rootDirectory: string,
+  outputDirectory: string,
+): string[] {
+  return [
+    "build",
+    join(REPOSITORY_DIRECTORY, rootDirectory),
+    `--config=${join(REPOSITORY_DIRECTORY, "admin/vite.config.ts")}`,
+    `--outDir=${outputDirectory}`,
+  ];
+}

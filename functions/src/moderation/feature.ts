@@ -1,7 +1,38 @@
 import type { moderationOperations } from "@notinha/domain/moderation/operations";
 
 import type { Feature } from "../core/feature";
+import { listModerationActions } from "./list-actions";
+import { createPageRouter } from "./page-router";
+import {
+  countQueuedPrices,
+  getPriceContext,
+  listQueuedPrices,
+  setPriceHidden,
+} from "./price-handlers";
+import { findProducts, mergeProducts, renameProduct } from "./product-handlers";
+import { resumeMerges } from "./run-action";
+import {
+  editStore,
+  findCities,
+  findStores,
+  listNeighboringStores,
+} from "./store-handlers";
 
 export const moderationFeature: Feature<typeof moderationOperations> = {
-  handlers: {},
+  handlers: {
+    countQueuedPrices,
+    listQueuedPrices,
+    getPriceContext,
+    setPriceHidden,
+    findCities,
+    findStores,
+    listNeighboringStores,
+    editStore,
+    findProducts,
+    renameProduct,
+    mergeProducts,
+    listModerationActions,
+  },
+  maintenanceTasks: [resumeMerges],
+  createWebRouter: createPageRouter,
 };

@@ -109,7 +109,7 @@ export async function refreshCatalogSnapshot({
 /** Writes a snapshot from the product documents alone, and returns their number. */
 export async function rebuildSearchIndex({
   firestore,
-}: FunctionServices): Promise<number> {
+}: Pick<FunctionServices, "firestore">): Promise<number> {
   const snapshot = await readChanges(firestore, 0);
   await writeCatalogSnapshot(firestore, snapshot);
   catalogsByDatabase.delete(firestore);

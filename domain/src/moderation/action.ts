@@ -1,0 +1,49 @@
+import { z } from "zod";
+
+import { coordinatesSchema } from "../geography/area";
+import { idSchema, priceCentsSchema, timestampSchema } from "../primitives";
+
+const namedEntitySchema = z.object({ id: idSchema, name: z.string() });
+
+const storeFieldsSchema = coordinatesSchema.extend({
+  name: z.string(),
+  address: z.string(),
+});
+
+/** What a moderator changed, with the names and values of that moment. */
+export const moderationChangeSchema = z.discriminatedUnion("type", [
+  z.object({
+    type: z.enum(["hidePrice", "showPrice"]),
+    observationId: idSchema,
+    productName: z.string(),
+    storeName: z.string(),
+    unitPriceCents: priceCentsSchema,
+  }),
+  z.object({
+    type: z.literal("editStore"),
+    storeId: idSchema,
+    before: storeFieldsSchema,
+    after: storeFieldsSchema,
+  }),
+  z.object({
+    type: z.literal("renameProduct"),
+    product: namedEntitySchema,
+    name: z.string(),
+  }),
+  z.object({
+    type: z.literal("mergeProducts"),
+    source: namedEntitySchema,
+    target: namedEntitySchema,
+  }),
+]);
+export type ModerationChange = z.infer<typeof moderationChangeSchema>;
+
+/** `moderationActions/{id}`: written before the change, so that no change lacks a record. */
+export const moderationActionSchema = z.object({
+  id: idSchema,
+  moderatorId: idSchema,
+  createdAt: timestampSchema,
+  change: moderationChangeSchema,
+  isCompleted: z.boolean(),
+});
+export type ModerationAction = z.infer<typeof moderationActionSchema>;

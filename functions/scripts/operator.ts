@@ -1,0 +1,61 @@
+import { parseArgs } from "node:util";
+
+import { emailSchema } from "@notinha/domain/accounts/sign-in-code";
+import { deleteApp, initializeApp } from "firebase-admin/app";
+import { getAuth } from "firebase-admin/auth";
+import { getFirestore } from "firebase-admin/firestore";
+
+import { setModeratorRole } from "../src/moderation/role";
+import { rebuildPriceIndex } from "../src/prices/rebuild-index";
+import { rebuildSearchIndex } from "../src/products/load-catalog";
+
+const USAGE = `Usage: npm run operator -- --project PROJECT_ID COMMAND
+
+  grant-moderator EMAIL    Gives an account the moderator role
+  revoke-moderator EMAIL   Takes the role away
+  rebuild-price-index      Derives the price index again from the observations
+  rebuild-search-index     Writes the search snapshot again from the products`;
+
+function parseEmail(text: string | undefined): string {
+  const { data: email } = emailSchema.safeParse(text);
+  if (!email) throw new Error(`EMAIL must be an e-mail address.\n\n${USAGE}`);
+  return email;
+}
+
+/** Runs the command against the default Firebase app, and returns its report. */
+async function runCommand([name, argument]: string[]): Promise<string> {
+  switch (name) {
+    case "grant-moderator":
+      await setModeratorRole(getAuth(), parseEmail(argument), true);
+      return "Granted. The role applies from the account's next sign-in.";
+    case "revoke-moderator":
+      await setModeratorRole(getAuth(), parseEmail(argument), false);
+      return "Revoked, with immediate effect.";
+    case "rebuild-price-index":
+      await rebuildPriceIndex({ firestore: getFirestore() });
+      return "Rebuilt the price index.";
+    case "rebuild-search-index":
+      return `Indexed ${await rebuildSearchIndex({ firestore: getFirestore() })} products.`;
+    default:
+      throw new Error(USAGE);
+  }
+}
+
+async function main(): Promise<void> {
+  const { values, positionals } = parseArgs({
+    options: { project: { type: "string" } },
+    allowPositionals: true,
+  });
+  if (!values.project) throw new Error(USAGE);
+  const app = initializeApp({ projectId: values.project });
+  try {
+    console.log(await runCommand(positionals));
+  } finally {
+    await deleteApp(app);
+  }
+}
+
+main().catch((error: Error) => {
+  console.error(error.message);
+  process.exitCode = 1;
+});

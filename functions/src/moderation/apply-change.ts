@@ -1,0 +1,42 @@
+import type { ModerationChange } from "@notinha/domain/moderation/action";
+
+import { mergeProductAlerts } from "../alerts/merge-product-alerts";
+import type { FunctionServices } from "../core/services";
+import {
+  mergeProductObservations,
+  setObservationHidden,
+} from "../prices/update-observations";
+import { markProductMerged, renameProduct } from "../products/update-product";
+import { updateStore } from "../stores/update-store";
+
+/** Applying a change twice has the effect of applying it once. */
+export async function applyChange(
+  services: FunctionServices,
+  change: ModerationChange,
+): Promise<void> {
+  switch (change.type) {
+    case "hidePrice":
+    case "showPrice": {
+      const hidden = change.type === "hidePrice";
+      await setObservationHidden(services, change.observationId, hidden);
+      return;
+    }
+    case "editStore": {
+      const { name, address, lat, lng } = change.after;
+      const isMoved = lat !== change.before.lat || lng !== change.before.lng;
+      const pin = isMoved ? { lat, lng } : null;
+      await updateStore(services, change.storeId, { name, address, pin });
+      return;
+    }
+    case "renameProduct":
+      await renameProduct(services, change.product.id, change.name);
+      return;
+    case "mergeProducts": {
+      const { source, target } = change;
+      // The mark comes first, so that no new price is published for the source while the others move.
+      await markProductMerged(services, source.id, target.id);
+      await mergeProductObservations(services, source.id, target.id);
+      await mergeProductAlerts(services, source.id, target.id);
+    }
+  }
+}
