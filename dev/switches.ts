@@ -59,3 +59,7 @@ export function requestPermission(name: PermissionName): "granted" | "denied" {
   setSwitches({ [name]: "granted" });
   return "granted";
 }
+
+export function resetSwitches(): void {
+  setSwitches(DEFAULT_SWITCHES);
+}

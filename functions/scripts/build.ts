@@ -1,0 +1,45 @@
+import { execFileSync, execSync } from "node:child_process";
+import { copyFile, rm } from "node:fs/promises";
+import { join } from "node:path";
+
+import { build } from "esbuild";
+
+import {
+  getBundleOptions,
+  getPageBuildArguments,
+  REPOSITORY_DIRECTORY,
+  VITE_SCRIPT,
+  writeManifest,
+} from "./bundle-options";
+
+/** The `source` and the `runtime` of `firebase.json`. */
+const OUTPUT_DIRECTORY = join(REPOSITORY_DIRECTORY, "build", "functions");
+const NODE_MAJOR_VERSION = 24;
+
+/** Builds a directory that installs and runs without the rest of the repository. */
+async function buildDeployment(): Promise<void> {
+  await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
+  await build(getBundleOptions("functions/src/index.ts", OUTPUT_DIRECTORY));
+  await writeManifest(OUTPUT_DIRECTORY, NODE_MAJOR_VERSION);
+  execFileSync(
+    process.execPath,
+    [
+      VITE_SCRIPT,
+      ...getPageBuildArguments("admin", join(OUTPUT_DIRECTORY, "admin")),
+    ],
+    { stdio: "inherit" },
+  );
+
+  // npm prunes the root lock file to the manifest's packages, which keeps the tested versions.
+  for (const fileName of ["package-lock.json", ".npmrc"])
+    await copyFile(
+      join(REPOSITORY_DIRECTORY, fileName),
+      join(OUTPUT_DIRECTORY, fileName),
+    );
+  execSync(
+    "npm install --package-lock-only --workspaces=false --ignore-scripts --loglevel=error",
+    { cwd: OUTPUT_DIRECTORY, stdio: "inherit" },
+  );
+}
+
+void buildDeployment();
