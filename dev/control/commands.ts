@@ -9,6 +9,7 @@ import { photographSample } from "../samples/photograph-sample";
 import type { ReceiptSample } from "../samples/receipt-samples";
 import type { Scenarios } from "../scenarios/scenario";
 import { scenarios } from "../scenarios/scenarios";
+import { seedData } from "../seed/seed-data";
 import { createTestUser } from "./test-users";
 
 const MAX_MAIL_COUNT = 20;
@@ -17,6 +18,8 @@ const scenariosByName: Scenarios = scenarios;
 
 /** What the dev panel, the stand-ins and the tests can ask of the dev backend. Inputs and outputs are JSON. */
 const commands = {
+  seedData,
+
   createTestUser,
 
   createSignInToken: async (
@@ -39,10 +42,12 @@ const commands = {
 
   runMaintenance: runMaintenanceTasks,
 
-  /** Returns the photo as a data URI. */
+  /** Returns the photos as data URIs, from the top of the receipt down. */
   async photographSample({ clock }: DevServices, sample: ReceiptSample) {
-    const photo = await photographSample(sample, clock.getTime());
-    return `data:image/jpeg;base64,${photo.toString("base64")}`;
+    const photos = await photographSample(sample, clock.getTime());
+    return photos.map(
+      (photo) => `data:image/jpeg;base64,${photo.toString("base64")}`,
+    );
   },
 
   listScenarios: () =>

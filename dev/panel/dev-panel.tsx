@@ -13,7 +13,6 @@ import {
 
 import { PANEL_BUTTON_ID } from "../preview/test-hooks";
 import { devStore } from "../switches";
-import { AccountSection } from "./accounts-section";
 import { ClockSection } from "./clock-section";
 import { ComposerSection } from "./composer-section";
 import { PANEL_COLORS, PanelButton } from "./controls";
@@ -23,7 +22,6 @@ import { MailSection } from "./mail-section";
 import { closePanel, isPanelOpenAtom } from "./panel-state";
 import { PremiumSection } from "./premium-section";
 import { PriceSection } from "./prices-section";
-import { ReceiptSection } from "./receipts-section";
 import { ScenarioSection } from "./scenario-section";
 import { SignInSection } from "./sign-in-section";
 
@@ -66,9 +64,8 @@ export function DevPanel(): ReactNode {
             <MailSection />
             <DeviceSection />
             <ScenarioSection />
-            <AccountSection />
             <ComposerSection />
-            <ReceiptSection />
+
             <PriceSection />
             <ListSection />
             <PremiumSection />

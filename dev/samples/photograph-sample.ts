@@ -9,17 +9,19 @@ import {
   BLURRY_PHOTO,
   renderPaymentSlip,
   renderReceipt,
+  renderReceiptSections,
   TABLE_PHOTO,
 } from "../receipt-generator/render-receipt";
 import type { ReceiptSample } from "./receipt-samples";
 
 const MAX_RECEIPT_NUMBER = 999_999_999;
+const SECTION_COUNT = 3;
 
-/** Returns a JPEG of `sample` as a purchase made at `now`, with a new access key. */
-export function photographSample(
+/** Returns the JPEGs of `sample` as a purchase made at `now`, with a new access key. */
+export async function photographSample(
   { store, items, photo, ...sample }: ReceiptSample,
   now: number,
-): Promise<Buffer> {
+): Promise<Buffer[]> {
   const date = sample.date ?? getBrasiliaDate(now);
   const receipt = {
     store,
@@ -34,12 +36,16 @@ export function photographSample(
   };
   switch (photo) {
     case "clear":
-      return renderReceipt(receipt, TABLE_PHOTO);
+      return [await renderReceipt(receipt, TABLE_PHOTO)];
+    case "sections":
+      return renderReceiptSections(receipt, SECTION_COUNT, TABLE_PHOTO);
     case "blurry":
-      return renderReceipt(receipt, BLURRY_PHOTO);
+      return [await renderReceipt(receipt, BLURRY_PHOTO)];
     case "summary":
-      return renderReceipt(receipt, { ...TABLE_PHOTO, isSummary: true });
+      return [
+        await renderReceipt(receipt, { ...TABLE_PHOTO, isSummary: true }),
+      ];
     case "paymentSlip":
-      return renderPaymentSlip(receipt, TABLE_PHOTO);
+      return [await renderPaymentSlip(receipt, TABLE_PHOTO)];
   }
 }

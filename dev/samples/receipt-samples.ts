@@ -14,7 +14,7 @@ export type ReceiptSample = {
   /** Null means today. */
   date: LocalDate | null;
   items: SampleItem[];
-  photo: "clear" | "blurry" | "summary" | "paymentSlip";
+  photo: "clear" | "sections" | "blurry" | "summary" | "paymentSlip";
 };
 
 const SAMPLE_WEIGHT_KG = 0.845;
@@ -51,6 +51,12 @@ export const RECEIPT_SAMPLES: ReceiptSample[] = [
   DEFAULT_RECEIPT_SAMPLE,
   createSample("Three items", 12, SEED_PRODUCTS.slice(12, 15)),
   createSample("Monthly shopping", 3, SEED_PRODUCTS.slice(10, 34)),
+  createSample(
+    "Long receipt (3 photos)",
+    4,
+    SEED_PRODUCTS.slice(34, 79),
+    "sections",
+  ),
   createSample("Blurry photo", 6, SEED_PRODUCTS.slice(0, 5), "blurry"),
   createSample(
     "Summary without items",

@@ -1,15 +1,15 @@
-import { accountScenarios } from "./accounts";
 import { listScenarios } from "./lists";
+import { moderationScenarios } from "./moderation";
 import { premiumScenarios } from "./premium";
 import { priceScenarios } from "./prices";
 import { receiptScenarios } from "./receipts";
 
 export const scenarios = {
-  ...accountScenarios,
   ...receiptScenarios,
   ...priceScenarios,
   ...listScenarios,
   ...premiumScenarios,
+  ...moderationScenarios,
 };
 
 export type ScenarioName = keyof typeof scenarios;

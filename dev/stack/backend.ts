@@ -6,12 +6,15 @@ import { context } from "esbuild";
 
 import {
   getBundleOptions,
+  getPageBuildArguments,
+  VITE_SCRIPT,
   writeManifest,
 } from "../../functions/scripts/bundle-options";
 import {
   type CallControl,
   createControlClient,
 } from "../control/control-client";
+import { getModeratorPageDirectory } from "../functions/moderation";
 import { getPorts } from "./addresses";
 import { getStackDirectory, startEmulators } from "./emulators";
 import {
@@ -19,7 +22,7 @@ import {
   requireFreePorts,
   requireJava,
 } from "./prerequisites";
-import { addCleanup, UsageError } from "./processes";
+import { addCleanup, runScript, UsageError } from "./processes";
 import { startSmtpServer } from "./smtp-server";
 
 const MAINTENANCE_INTERVAL_MS = 60_000;
@@ -71,14 +74,31 @@ export async function startBackend({
     join(getStackDirectory(port), "functions"),
     isInteractive,
   );
-  addCleanup(await startSmtpServer(getPorts(port).smtp, standInDirectory));
-  const emulators = await startEmulators({
-    port,
-    host: isInteractive ? "0.0.0.0" : "127.0.0.1",
-    functionsDirectory: "functions",
-    exportDirectory: isInteractive ? join(dataDirectory, "emulators") : null,
-    maxHeapMegabytes: MAX_HEAP_MEGABYTES,
-  });
+  addCleanup(
+    await startSmtpServer(
+      getPorts(port).smtp,
+      standInDirectory,
+      ({ to, subject, text }) => {
+        if (isInteractive) console.log(`Mail to ${to}: ${subject || text}`);
+      },
+    ),
+  );
+  const [emulators] = await Promise.all([
+    startEmulators({
+      port,
+      host: isInteractive ? "0.0.0.0" : "127.0.0.1",
+      functionsDirectory: "functions",
+      exportDirectory: isInteractive ? join(dataDirectory, "emulators") : null,
+      maxHeapMegabytes: MAX_HEAP_MEGABYTES,
+    }),
+    runScript(
+      VITE_SCRIPT,
+      getPageBuildArguments(
+        "dev/admin",
+        getModeratorPageDirectory(standInDirectory),
+      ),
+    ),
+  ]);
 
   // The emulator does not run scheduled functions.
   const callControl = createControlClient({ host: "127.0.0.1", port });

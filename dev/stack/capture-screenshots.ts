@@ -1,5 +1,6 @@
 import { resolve } from "node:path";
 
+import { createControlClient } from "../control/control-client";
 import { runCommand, runScript, UsageError } from "./processes";
 import { PLAYWRIGHT_SCRIPT, prepareTestStack } from "./test-stack";
 
@@ -15,7 +16,8 @@ runCommand(async () => {
       `Usage: npm run screenshots -- OUTPUT_DIRECTORY [${NARROW_OPTION}] [FILE...]`,
     );
 
-  await prepareTestStack();
+  const port = await prepareTestStack();
+  await createControlClient({ host: "127.0.0.1", port })("seedData");
   process.env.NOTINHA_SCREENSHOT_DIRECTORY = resolve(
     process.env.INIT_CWD ?? ".",
     outputDirectory,

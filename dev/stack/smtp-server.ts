@@ -3,12 +3,13 @@ import { once } from "node:events";
 import { simpleParser } from "mailparser";
 import { SMTPServer } from "smtp-server";
 
-import { appendMail } from "../functions/mailbox";
+import { appendMail, type Mail } from "../functions/mailbox";
 
 /** Accepts every message, stores it in the mailbox of `dataDirectory`, and returns the function that stops the server. */
 export async function startSmtpServer(
   port: number,
   dataDirectory: string,
+  onMail?: (mail: Mail) => void,
 ): Promise<() => Promise<void>> {
   const server = new SMTPServer({
     authOptional: true,
@@ -18,8 +19,11 @@ export async function startSmtpServer(
     onData(stream, { envelope }, callback) {
       simpleParser(stream)
         .then(({ subject = "", text = "" }) => {
-          for (const { address } of envelope.rcptTo)
-            appendMail(dataDirectory, { to: address, subject, text });
+          for (const { address } of envelope.rcptTo) {
+            const mail = { to: address, subject, text };
+            appendMail(dataDirectory, mail);
+            onMail?.(mail);
+          }
         })
         .then(() => callback(), callback);
     },

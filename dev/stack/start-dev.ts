@@ -1,12 +1,34 @@
+import { networkInterfaces } from "node:os";
 import { join } from "node:path";
 import { parseArgs } from "node:util";
 
 import { REPOSITORY_DIRECTORY } from "../../functions/scripts/bundle-options";
-import { DEFAULT_DEV_PORT } from "./addresses";
+import { TEST_LOGINS, TEST_PASSWORD } from "../control/test-logins";
+import { DEFAULT_DEV_PORT, getWebUrl } from "./addresses";
 import { checkPrerequisites, startBackend } from "./backend";
 import { EXPO_ENVIRONMENT, EXPO_SCRIPT } from "./expo";
 import { parsePort } from "./prerequisites";
 import { runCommand, startScript, waitForExit } from "./processes";
+
+function printSummary(port: number): void {
+  const lanAddress = Object.values(networkInterfaces())
+    .flat()
+    .find((entry) => entry?.family === "IPv4" && !entry.internal)?.address;
+  console.log(`
+Notinha is ready (process ${process.pid}). Ctrl-C stops it.
+
+  Browser preview   http://localhost:${port}
+  Phone             http://${lanAddress ?? "localhost"}:${port} in a development build
+  Moderator page    ${getWebUrl({ host: "localhost", port })}/admin/
+
+  Free              ${TEST_LOGINS.free.email}
+  Premium           ${TEST_LOGINS.premium.email}
+  Moderator         ${TEST_LOGINS.moderator.email}
+  Password          ${TEST_PASSWORD}
+
+Sign-in codes appear here, and in the panel that the app's DEV button opens.
+`);
+}
 
 runCommand(async () => {
   const { values } = parseArgs({
@@ -21,15 +43,14 @@ runCommand(async () => {
     dataDirectory: join(REPOSITORY_DIRECTORY, ".data", String(port)),
     isInteractive: true,
   });
-  await callControl("getClockOffset");
+  console.log("Seeding…");
+  await callControl("seedData");
 
   const expo = startScript(
     EXPO_SCRIPT,
     ["start", "dev", "--dev-client", "--port", String(port)],
     { cwd: REPOSITORY_DIRECTORY, env: EXPO_ENVIRONMENT },
   );
-  console.log(
-    `Notinha is ready: http://localhost:${port} (process ${process.pid})`,
-  );
+  printSummary(port);
   await Promise.race([waitForExit(expo), waitForExit(emulators)]);
 });

@@ -1,3 +1,0 @@
-import type { Scenarios } from "./scenario";
-
-export const accountScenarios = {} satisfies Scenarios;

@@ -1,0 +1,59 @@
+import type { Coordinates } from "@notinha/domain/geography/area";
+import type { ProductSummary } from "@notinha/domain/products/product";
+import type { StoreSummary } from "@notinha/domain/stores/store";
+import type { PreparedWrite } from "@notinha/functions/core/collection";
+import type { FunctionServices } from "@notinha/functions/core/services";
+import { prepareProducts } from "@notinha/functions/products/prepare-products";
+import { prepareStore } from "@notinha/functions/stores/prepare-store";
+import type { Transaction } from "firebase-admin/firestore";
+
+import type { SampleStore } from "../receipt-generator/sample-receipt";
+import type { SeedProduct } from "./products";
+
+/** Stands for the contributor and the receipt of whatever the seed creates. */
+const SEED_ID = "seed";
+
+function commitWrite<Result>(
+  { firestore }: FunctionServices,
+  prepareWrite: (transaction: Transaction) => Promise<PreparedWrite<Result>>,
+): Promise<Result> {
+  return firestore.runTransaction(async (transaction) => {
+    const { result, write } = await prepareWrite(transaction);
+    write();
+    return result;
+  });
+}
+
+export function addStore(
+  services: FunctionServices,
+  { name, address, taxId, lat, lng }: SampleStore & Coordinates,
+  cityId: string,
+): Promise<StoreSummary> {
+  return commitWrite(services, (transaction) =>
+    prepareStore(services, transaction, {
+      choice: { type: "new", name, address, cityId, pin: { lat, lng } },
+      taxId,
+      receiptId: SEED_ID,
+      userId: SEED_ID,
+    }),
+  );
+}
+
+/** Returns the products in the order of `products`, as if the store with `taxId` had printed them. */
+export function addProducts(
+  services: FunctionServices,
+  products: SeedProduct[],
+  taxId: string | null,
+): Promise<ProductSummary[]> {
+  const lines = products.map(({ name, description, code, unit }) => ({
+    rawText: description,
+    code,
+    barcode: unit === "kg" ? null : code,
+    unit,
+    productId: null,
+    productName: name,
+  }));
+  return commitWrite(services, (transaction) =>
+    prepareProducts(services, transaction, { userId: SEED_ID, taxId, lines }),
+  );
+}

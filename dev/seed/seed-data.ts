@@ -1,0 +1,81 @@
+import { countDaysBetween, getBrasiliaDate } from "@notinha/domain/calendar";
+import { idSchema, localDateSchema } from "@notinha/domain/primitives";
+import { defineCollection } from "@notinha/functions/core/collection";
+import { importPrices } from "@notinha/functions/prices/rebuild-index";
+import { getProducts } from "@notinha/functions/products/get-products";
+import { z } from "zod";
+
+import { SEED_CITY } from "../control/test-logins";
+import type { DevServices } from "../functions/dev-services";
+import { addProducts, addStore } from "./add-catalog";
+import { HISTORY_DAY_COUNT, listPrices, type SeedCatalog } from "./list-prices";
+import { SEED_PRODUCTS } from "./products";
+import { seedLogins } from "./seed-logins";
+import { seedReviewQueues } from "./seed-review-queues";
+import { SEED_STORES } from "./stores";
+
+const seedStateSchema = z.object({
+  /** In the order of `SEED_STORES` and `SEED_PRODUCTS`. */
+  storeIds: z.array(idSchema),
+  productIds: z.array(idSchema),
+  lastPriceDate: localDateSchema.nullable(),
+});
+type SeedState = z.infer<typeof seedStateSchema>;
+
+// The state is kept with the data that it describes, so that both are saved or lost together.
+const getSeedCollection = defineCollection("devSeed", seedStateSchema);
+
+async function seedCatalog(services: DevServices): Promise<SeedState> {
+  const storeIds = [];
+  for (const store of SEED_STORES) {
+    const address = store.address.replace(/, Curitiba - PR$/, "");
+    const { id } = await addStore(
+      services,
+      { ...store, address },
+      SEED_CITY.id,
+    );
+    storeIds.push(id);
+  }
+  const products = await addProducts(services, SEED_PRODUCTS, null);
+  return {
+    storeIds,
+    productIds: products.map(({ id }) => id),
+    lastPriceDate: null,
+  };
+}
+
+/** A moderator may have merged a seeded product since, so its id is resolved again. */
+async function loadCatalog(
+  services: DevServices,
+  { storeIds, productIds }: SeedState,
+): Promise<SeedCatalog> {
+  const productsById = await getProducts(services, productIds);
+  return {
+    stores: SEED_STORES.flatMap((store, index) => {
+      const id = storeIds[index];
+      return id ? { ...store, id } : [];
+    }),
+    products: SEED_PRODUCTS.flatMap((product, index) => {
+      const id = productsById.get(productIds[index] ?? "")?.id;
+      return id ? { ...product, id } : [];
+    }),
+  };
+}
+
+/** Creates the city's stores, products, prices and test logins, or adds the prices of the days since the last run. */
+export async function seedData(services: DevServices): Promise<void> {
+  const reference = getSeedCollection(services.firestore).doc("state");
+  const state = (await reference.get()).data() ?? (await seedCatalog(services));
+  const today = getBrasiliaDate(services.clock.getTime());
+  const dayCount = state.lastPriceDate
+    ? Math.min(countDaysBetween(state.lastPriceDate, today), HISTORY_DAY_COUNT)
+    : HISTORY_DAY_COUNT;
+  if (dayCount <= 0) return;
+
+  const catalog = await loadCatalog(services, state);
+  await importPrices(services, listPrices(catalog, today, dayCount));
+  const shopperIds = await seedLogins(services);
+  if (!state.lastPriceDate)
+    await seedReviewQueues(services, catalog, shopperIds);
+  await reference.set({ ...state, lastPriceDate: today });
+}
