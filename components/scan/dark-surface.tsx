@@ -1,23 +1,14 @@
-import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { LightStatusBar } from "@/components/ui/light-status-bar";
 import { PALETTES } from "@/libs/theme/palette";
 import { ColorSchemeContext } from "@/libs/theme/theme";
 import { SPACING } from "@/libs/theme/tokens";
 
-type DarkSurfaceProps = {
-  /** False while another screen covers this one, which then decides the status bar's style. */
-  isActive?: boolean;
-  children: ReactNode;
-};
-
 /** The full-screen frame of a camera or a photo, dark in both schemes. An absolute child also fills the insets. */
-export function DarkSurface({
-  isActive = true,
-  children,
-}: DarkSurfaceProps): ReactNode {
+export function DarkSurface({ children }: { children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
   const padding = {
     paddingTop: Math.max(insets.top, SPACING.md) + SPACING.xs,
@@ -25,7 +16,7 @@ export function DarkSurface({
   };
   return (
     <ColorSchemeContext value="dark">
-      {isActive && <StatusBar style="light" />}
+      <LightStatusBar />
       <View style={[styles.surface, padding]}>{children}</View>
     </ColorSchemeContext>
   );

@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Chip } from "@/components/ui/chip";
+import { useRequestPushPermission } from "@/hooks/notifications/use-push-registration";
 import { usePendingReceipts } from "@/hooks/receipts/use-receipt-list";
 import { useScanSession } from "@/hooks/scan/use-scan-session";
 
@@ -38,11 +39,15 @@ export function ScanScreen(): ReactNode {
   const router = useRouter();
   const isFocused = useIsFocused();
   const openPendingReceipts = (): void => router.push("/receipts?tab=pending");
-  const session = useScanSession(openPendingReceipts);
+  const requestPushPermission = useRequestPushPermission();
+  const session = useScanSession(() => {
+    openPendingReceipts();
+    requestPushPermission();
+  });
   const myReceiptsChip = <MyReceiptsChip onPress={openPendingReceipts} />;
 
   return (
-    <DarkSurface isActive={isFocused}>
+    <DarkSurface>
       <CameraGate
         subject="receipt"
         barContent={myReceiptsChip}

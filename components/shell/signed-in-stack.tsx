@@ -11,6 +11,7 @@ import { useReceiptSync } from "@/hooks/receipts/use-receipt-sync";
 /** The part of the screen's height that a short sheet takes. Every other sheet takes all of it. */
 const SHEET_HEIGHTS: Record<string, number> = {
   "(sheets)/radius": 0.55,
+  "(sheets)/receipt-date": 0.8,
   "(sheets)/language": 0.45,
   "(sheets)/appearance": 0.45,
 };

@@ -16,6 +16,7 @@ const DATE_PATTERNS = {
   full: { pt: "d 'de' MMMM 'de' yyyy", en: "MMMM d, yyyy" },
   month: { pt: "MMMM", en: "MMMM" },
   shortMonth: { pt: "MMM", en: "MMM" },
+  shortMonthYear: { pt: "MMM yyyy", en: "MMM yyyy" },
   monthYear: { pt: "MMMM 'de' yyyy", en: "MMMM yyyy" },
 };
 export type DateStyle = keyof typeof DATE_PATTERNS;

@@ -118,4 +118,8 @@ export const CAMERA_SIZES = {
 
 export const THUMBNAIL_SIZE = { width: 48, height: 62 } as const;
 
-export const BAR_CHART_SIZES = { height: 112, barWidth: 28 } as const;
+export const BAR_CHART_SIZES = {
+  height: 112,
+  barWidth: 28,
+  shareBarWidth: 160,
+} as const;

@@ -13,7 +13,7 @@ import {
 } from "./review-draft";
 
 export type DateProblem = "dateMissing" | PurchaseDateError;
-export type PublicationBlocker = "storeMissing" | DateProblem | "linesMissing";
+type PublicationBlocker = "storeMissing" | DateProblem | "linesMissing";
 
 export function getDateProblem(
   purchasedAt: ReviewDraft["purchasedAt"],

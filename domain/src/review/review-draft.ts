@@ -67,6 +67,14 @@ export function createReviewDraft(
   };
 }
 
+export function createProductChoice({
+  id,
+  canonicalName,
+  category,
+}: DraftLine["candidates"][number]): ProductChoice {
+  return { productId: id, productName: canonicalName, category };
+}
+
 export function needsAmountCheck(line: DraftLine): boolean {
   return line.isDoubtful && !line.amountsConfirmed;
 }

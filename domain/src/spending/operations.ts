@@ -1,7 +1,10 @@
 import { z } from "zod";
 
+import { radiusKmSchema } from "../geography/area";
 import { emptySchema, type OperationContracts } from "../operation";
+import { idSchema } from "../primitives";
 import { monthlySpendingSchema } from "./monthly-spending";
+import { receiptSavingsSchema } from "./receipt-savings";
 
 export const SPENDING_ERROR_CODES = [] as const;
 
@@ -13,5 +16,10 @@ export const spendingOperations = {
     input: emptySchema,
     /** The latest months that have a published receipt, newest first. */
     output: z.object({ months: z.array(monthlySpendingSchema) }),
+  },
+  getReceiptSavings: {
+    access: "user",
+    input: z.object({ receiptId: idSchema, radiusKm: radiusKmSchema }),
+    output: receiptSavingsSchema,
   },
 } satisfies OperationContracts;

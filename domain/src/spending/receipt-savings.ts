@@ -1,27 +1,22 @@
 import { groupBy, minBy, sumBy } from "es-toolkit";
 import { z } from "zod";
 
-import {
-  centsSchema,
-  idSchema,
-  localDateSchema,
-  roundQuantity,
-} from "../primitives";
+import { areaPriceSchema } from "../prices/price";
+import { centsSchema, idSchema, roundQuantity } from "../primitives";
 import { productCategorySchema, saleUnitSchema } from "../products/product";
 import type { ReceiptLine } from "../receipts/receipt";
-import { storeSummarySchema } from "../stores/store";
 import { getPaidCents } from "./monthly-spending";
 
 /** With a smaller share of the products compared, finding nothing cheaper says little about the purchase. */
 const MIN_COMPARED_SHARE = 1 / 3;
 
-const rivalPriceSchema = z.object({
-  store: storeSummarySchema,
-  unitPriceCents: centsSchema,
-  observedAt: localDateSchema,
+const competingPriceSchema = areaPriceSchema.pick({
+  store: true,
+  unitPriceCents: true,
+  observedAt: true,
 });
 /** A price at another store nearby that was current on the purchase date. */
-export type RivalPrice = z.infer<typeof rivalPriceSchema>;
+export type CompetingPrice = z.infer<typeof competingPriceSchema>;
 
 const savingsItemSchema = z.object({
   productId: idSchema,
@@ -31,7 +26,7 @@ const savingsItemSchema = z.object({
   unit: saleUnitSchema,
   /** After the lines' discounts. */
   paidUnitPriceCents: centsSchema,
-  cheapest: rivalPriceSchema,
+  cheapest: competingPriceSchema,
   savingsCents: centsSchema,
 });
 export type SavingsItem = z.infer<typeof savingsItemSchema>;
@@ -49,12 +44,12 @@ export type ReceiptSavings = z.infer<typeof receiptSavingsSchema>;
 /** Compares all the lines of one product. Returns null when no other store had its price. */
 function compareProduct(
   lines: ReceiptLine[],
-  rivalPrices: Map<string, RivalPrice[]>,
+  competingPrices: Map<string, CompetingPrice[]>,
 ): SavingsItem | null {
   const [line] = lines;
   if (!line?.productId) return null;
   const cheapest = minBy(
-    rivalPrices.get(line.productId) ?? [],
+    competingPrices.get(line.productId) ?? [],
     ({ unitPriceCents }) => unitPriceCents,
   );
   if (!cheapest) return null;
@@ -78,16 +73,16 @@ function compareProduct(
   };
 }
 
-/** `rivalPrices` is keyed by product id. */
+/** `competingPrices` is keyed by product id. */
 export function computeReceiptSavings(
   lines: ReceiptLine[],
-  rivalPrices: Map<string, RivalPrice[]>,
+  competingPrices: Map<string, CompetingPrice[]>,
 ): ReceiptSavings {
   const linesByProduct = Object.values(
     groupBy(lines, (line) => `${line.productId ?? line.rawText}/${line.unit}`),
   );
   const comparisons = linesByProduct.flatMap(
-    (productLines) => compareProduct(productLines, rivalPrices) ?? [],
+    (productLines) => compareProduct(productLines, competingPrices) ?? [],
   );
   const items = comparisons
     .filter(({ savingsCents }) => savingsCents > 0)

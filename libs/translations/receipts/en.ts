@@ -28,7 +28,7 @@ export const receiptsEn = {
     processing: "Processing the receipt…",
     ready: "Ready to review",
     failed: "Try again",
-    published: "Published",
+    notCounted: "Not counted again",
   },
   processingMessage:
     "This takes a few seconds. You can leave; we'll let you know when it's ready.",
@@ -79,6 +79,11 @@ export const receiptsEn = {
     message: "The photo and everything read from it will be deleted.",
     done: "Receipt discarded",
   },
+  unsaved: {
+    title: "Discard your changes?",
+    message: "What you typed hasn't been saved.",
+    keepEditing: "Keep editing",
+  },
   photo: {
     view: "View photo",
     label: "Receipt photo",
@@ -116,7 +121,6 @@ export const receiptsEn = {
       "Some items are in none of the photos. Add them here, publish the rest, or discard it and scan again.",
   },
   blockers: {
-    storeMissing: "Choose the store before publishing.",
     dateMissing: "We couldn't read the purchase date.",
     purchaseDateInFuture: "The purchase date is in the future.",
     purchaseDateOutsideKeyMonth: "This receipt was issued in another month.",
@@ -151,6 +155,7 @@ export const receiptsEn = {
     change: "Change",
     changeLabel: "Change store",
     choose: "Choose",
+    chooseLabel: "Choose store",
     missingTitle: "Where did you shop?",
     missingMessage: "We couldn't read the store",
     pickerTitle: "Which store?",
@@ -160,6 +165,7 @@ export const receiptsEn = {
     emptyTitle: "No store found",
     emptyMessage: "Add it, and it joins the map when you share a price.",
     add: "Add a store",
+    newTitle: "New store",
     edit: "Edit name or address",
     name: "Store name",
     nameInvalid: "Enter the store's name.",
@@ -167,6 +173,7 @@ export const receiptsEn = {
     addressHint: "Street, number and neighbourhood",
     addressInvalid: "Use at most 200 characters.",
     city: "City",
+    cityInvalid: "Pick a city from the list.",
     changed: "Store corrected",
   },
   pin: {
@@ -175,6 +182,7 @@ export const receiptsEn = {
     confirmed: "Location confirmed",
     title: "Where is the store?",
     hint: "Drag the map until the pin is on the store's entrance.",
+    locationUnavailable: "We couldn't get your location. Drag the map instead.",
     useMyLocation: "Use my location",
     confirm: "The store is here",
     zoomIn: "Zoom in to place the pin",

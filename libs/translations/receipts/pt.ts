@@ -30,7 +30,7 @@ export const receiptsPt: typeof receiptsEn = {
     processing: "Lendo a nota…",
     ready: "Pronta para revisar",
     failed: "Tentar de novo",
-    published: "Publicada",
+    notCounted: "Não conta de novo",
   },
   processingMessage:
     "Leva poucos segundos. Pode sair, a gente avisa quando ficar pronta.",
@@ -81,6 +81,11 @@ export const receiptsPt: typeof receiptsEn = {
     message: "A foto e tudo o que foi lido nela serão apagados.",
     done: "Nota descartada",
   },
+  unsaved: {
+    title: "Descartar as alterações?",
+    message: "O que você digitou ainda não foi salvo.",
+    keepEditing: "Continuar editando",
+  },
   photo: {
     view: "Ver foto",
     label: "Foto da nota",
@@ -118,7 +123,6 @@ export const receiptsPt: typeof receiptsEn = {
       "Alguns itens não aparecem em nenhuma foto. Adicione aqui, publique o resto ou descarte e escaneie de novo.",
   },
   blockers: {
-    storeMissing: "Escolha o mercado antes de publicar.",
     dateMissing: "Não deu para ler a data da compra.",
     purchaseDateInFuture: "A data da compra está no futuro.",
     purchaseDateOutsideKeyMonth: "Esta nota foi emitida em outro mês.",
@@ -153,6 +157,7 @@ export const receiptsPt: typeof receiptsEn = {
     change: "Trocar",
     changeLabel: "Trocar mercado",
     choose: "Escolher",
+    chooseLabel: "Escolher mercado",
     missingTitle: "Onde foi a compra?",
     missingMessage: "Não deu para ler o mercado",
     pickerTitle: "Qual mercado?",
@@ -163,6 +168,7 @@ export const receiptsPt: typeof receiptsEn = {
     emptyMessage:
       "Adicione o seu. Ele entra no mapa quando você compartilhar um preço.",
     add: "Adicionar mercado",
+    newTitle: "Novo mercado",
     edit: "Editar nome ou endereço",
     name: "Nome do mercado",
     nameInvalid: "Digite o nome do mercado.",
@@ -170,6 +176,7 @@ export const receiptsPt: typeof receiptsEn = {
     addressHint: "Rua, número e bairro",
     addressInvalid: "Use no máximo 200 caracteres.",
     city: "Cidade",
+    cityInvalid: "Escolha uma cidade da lista.",
     changed: "Mercado corrigido",
   },
   pin: {
@@ -178,6 +185,8 @@ export const receiptsPt: typeof receiptsEn = {
     confirmed: "Local confirmado",
     title: "Onde fica o mercado?",
     hint: "Arraste o mapa até o pino ficar na entrada do mercado.",
+    locationUnavailable:
+      "Não deu para achar você. Arraste o mapa até o mercado.",
     useMyLocation: "Usar minha localização",
     confirm: "O mercado fica aqui",
     zoomIn: "Aproxime para marcar o local",

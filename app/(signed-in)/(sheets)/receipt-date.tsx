@@ -1,0 +1,12 @@
+import type { ReactNode } from "react";
+
+import { ReadReceiptLoader } from "@/components/receipts/read-receipt-loader";
+import { DateSheet } from "@/components/review/date-sheet";
+
+export default function ReceiptDateRoute(): ReactNode {
+  return (
+    <ReadReceiptLoader>
+      {(content) => <DateSheet content={content} />}
+    </ReadReceiptLoader>
+  );
+}

@@ -1,0 +1,1 @@
+export { SpendingScreen as default } from "@/components/spending/spending-screen";

@@ -1,0 +1,56 @@
+import type { ReceiptLine } from "@notinha/domain/receipts/receipt";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { useFormat } from "@/hooks/ui/use-format";
+import { SPACING } from "@/libs/theme/tokens";
+
+type LineCaptionProps = {
+  line: Pick<ReceiptLine, "qty" | "unit" | "unitPriceCents">;
+  discountCents: number;
+  isPrivate: boolean;
+};
+
+/** "2 × R$ 17,89", followed by the line's discount and whether it is private. */
+export function LineCaption({
+  line,
+  discountCents,
+  isPrivate,
+}: LineCaptionProps): ReactNode {
+  const { t } = useTranslation("receipts");
+  const { formatPrice, formatQuantity, formatUnitPrice } = useFormat();
+  return (
+    <View style={styles.caption}>
+      <Text variant="caption" color="secondaryText">
+        {formatQuantity(line.qty, line.unit)} ×{" "}
+        {formatUnitPrice(line.unitPriceCents, line.unit)}
+      </Text>
+      {discountCents > 0 && (
+        <Text variant="caption" color="primary">
+          {t("review.discount", { amount: formatPrice(discountCents) })}
+        </Text>
+      )}
+      {isPrivate && (
+        <View style={styles.privateNote}>
+          <Icon name="lock" size="xs" color="secondaryText" />
+          <Text
+            variant="caption"
+            color="secondaryText"
+            style={styles.privateText}
+          >
+            {t("private")}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.sm },
+  privateNote: { flexDirection: "row", alignItems: "center", gap: SPACING.xxs },
+  privateText: { flexShrink: 1 },
+});

@@ -1,0 +1,162 @@
+import type { Receipt, ReceiptLine } from "@notinha/domain/receipts/receipt";
+import { getPaidCents } from "@notinha/domain/spending/monthly-spending";
+import { sumBy } from "es-toolkit";
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { RewardCelebration } from "@/components/premium/reward-celebration";
+import { ReceiptSavingsSection } from "@/components/spending/receipt-savings-section";
+import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
+import { ButtonRow } from "@/components/ui/button-row";
+import { ListScreen } from "@/components/ui/list-screen";
+import { Price } from "@/components/ui/price";
+import { ProductIcon } from "@/components/ui/product-icon";
+import { ReceiptCard } from "@/components/ui/receipt-card";
+import { Row } from "@/components/ui/row";
+import { Text } from "@/components/ui/text";
+import { useCreateListFromReceipt } from "@/hooks/lists/use-create-list-from-receipt";
+import { useFormatPurchaseDate } from "@/hooks/receipts/use-format-purchase-date";
+import type { ReadReceipt } from "@/hooks/receipts/use-receipt";
+import type { ReceiptActions } from "@/hooks/receipts/use-receipt-actions";
+import { useOpenTab } from "@/hooks/ui/use-open-tab";
+import { joinDetails } from "@/libs/format/join-details";
+
+import { CardStrip } from "./card-strip";
+import { LineCaption } from "./line-caption";
+import { PhotoButton } from "./photo-viewer";
+import { PinChip, ReceiptStoreRow } from "./store-rows";
+
+function PublishedLineRow({ line }: { line: ReceiptLine }): ReactNode {
+  const router = useRouter();
+  const { productId } = line;
+  return (
+    <Row
+      title={line.productName}
+      subtitle={
+        <LineCaption
+          line={line}
+          discountCents={line.discountCents}
+          isPrivate={!line.shared}
+        />
+      }
+      leading={<ProductIcon category={line.category} />}
+      trailing={<Price size="sm" cents={getPaidCents(line)} />}
+      onPress={
+        productId ? () => router.push(`/product/${productId}`) : undefined
+      }
+    />
+  );
+}
+
+function ThanksBanner({
+  receipt: { sharedLineCount },
+}: {
+  receipt: Receipt;
+}): ReactNode {
+  const { t } = useTranslation("receipts");
+  return (
+    <Banner
+      tone="success"
+      icon="check-circle"
+      title={t("published.thanks")}
+      message={
+        sharedLineCount > 0
+          ? t("published.sharedMessage", { count: sharedLineCount })
+          : t("published.privateMessage")
+      }
+    />
+  );
+}
+
+function SummaryCard({
+  content: { receipt, detail },
+}: {
+  content: ReadReceipt;
+}): ReactNode {
+  const { t } = useTranslation("receipts");
+  const formatPurchaseDate = useFormatPurchaseDate();
+  const { id, store, purchasedAt, lineCount, sharedLineCount, totalCents } =
+    receipt;
+  const details = joinDetails(
+    purchasedAt && formatPurchaseDate(purchasedAt),
+    t("itemCount", { count: lineCount }),
+  );
+  return (
+    <ReceiptCard>
+      <ReceiptStoreRow receiptId={id} store={store} />
+      {store && sharedLineCount > 0 && (
+        <CardStrip>
+          <PinChip receiptId={id} selection={{ store, pin: null }} />
+        </CardStrip>
+      )}
+      <CardStrip>
+        <Text variant="label" color="secondaryText">
+          {details}
+        </Text>
+        <Price
+          size="lg"
+          cents={totalCents ?? sumBy(detail.lines, getPaidCents)}
+        />
+      </CardStrip>
+    </ReceiptCard>
+  );
+}
+
+export function PublishedReceiptScreen({
+  content,
+  actions,
+}: {
+  content: ReadReceipt;
+  actions: ReceiptActions;
+}): ReactNode {
+  const { t } = useTranslation("receipts");
+  const openTab = useOpenTab();
+  const createList = useCreateListFromReceipt();
+  const { receipt, detail } = content;
+  const { store } = receipt;
+
+  return (
+    <ListScreen
+      variant="compact"
+      title={t("receipt")}
+      actions={<PhotoButton imagePaths={receipt.imagePaths} />}
+      sections={[
+        { key: "lines", title: t("published.items"), items: detail.lines },
+      ]}
+      getKey={({ id }) => id}
+      renderItem={(line) => <PublishedLineRow line={line} />}
+      listHeader={
+        <>
+          {actions.hasStartedPublishing && <ThanksBanner receipt={receipt} />}
+          {actions.isRewardEarned && <RewardCelebration />}
+          <SummaryCard content={content} />
+          <ReceiptSavingsSection receipt={receipt} />
+        </>
+      }
+      footer={
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            icon="playlist-plus"
+            label={t("published.createList")}
+            onPress={() => createList(receipt, detail.lines)}
+          />
+          {store?.id && (
+            <Button
+              icon="map"
+              label={t("published.seeOnMap")}
+              onPress={() =>
+                openTab({
+                  pathname: "/",
+                  params: { storeId: store.id, lat: store.lat, lng: store.lng },
+                })
+              }
+            />
+          )}
+        </ButtonRow>
+      }
+    />
+  );
+}

@@ -1,0 +1,94 @@
+import type { Receipt } from "@notinha/domain/receipts/receipt";
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Badge } from "@/components/ui/badge";
+import { Price } from "@/components/ui/price";
+import { Row } from "@/components/ui/row";
+import { useFormatPurchaseDate } from "@/hooks/receipts/use-format-purchase-date";
+import { useFormat } from "@/hooks/ui/use-format";
+
+import { ReadingBar } from "./reading-bar";
+import { ReceiptThumbnail } from "./receipt-thumbnail";
+
+function StatusIndicator({ receipt }: { receipt: Receipt }): ReactNode {
+  const { t } = useTranslation("receipts");
+  switch (receipt.status) {
+    case "queued":
+      return (
+        <Badge tone="neutral" icon="clock-outline" label={t("status.queued")} />
+      );
+    case "processing":
+      return <ReadingBar />;
+    case "ready":
+      return <Badge icon="check-circle" label={t("status.ready")} />;
+    case "failed":
+      return receipt.failReason === "duplicate" ? (
+        <Badge
+          tone="neutral"
+          icon="content-copy"
+          label={t("status.notCounted")}
+        />
+      ) : (
+        <Badge tone="error" icon="refresh" label={t("status.failed")} />
+      );
+    case "published":
+      return receipt.sharedLineCount > 0 ? (
+        <Badge
+          icon="check-circle"
+          label={t("sharedCount", { count: receipt.sharedLineCount })}
+        />
+      ) : (
+        <Badge tone="neutral" icon="lock" label={t("private")} />
+      );
+    case "discarded":
+      return null;
+  }
+}
+
+function useRowTexts(receipt: Receipt): { title: string; subtitle: string } {
+  const { t } = useTranslation("receipts");
+  const formatPurchaseDate = useFormatPurchaseDate();
+  const scanTime = useFormat().formatTimestamp(receipt.createdAt);
+  const { status, failReason, store, purchasedAt, lineCount } = receipt;
+
+  if (status === "queued")
+    return { title: t("newReceipt"), subtitle: scanTime };
+  if (status === "processing")
+    return { title: t("status.processing"), subtitle: scanTime };
+  if (failReason)
+    return {
+      title: t(`failures.${failReason}.title`),
+      subtitle: `${scanTime} · ${t(`failures.${failReason}.summary`)}`,
+    };
+  const date = purchasedAt ? formatPurchaseDate(purchasedAt) : scanTime;
+  return {
+    title: store?.name ?? t("unknownStore"),
+    subtitle: `${date} · ${t("itemCount", { count: lineCount })}`,
+  };
+}
+
+export function ReceiptRow({ receipt }: { receipt: Receipt }): ReactNode {
+  const router = useRouter();
+  const { id, status, imagePaths, totalCents } = receipt;
+  const [imagePath] = imagePaths;
+  const isRead = status === "ready" || status === "published";
+  return (
+    <Row
+      {...useRowTexts(receipt)}
+      leading={
+        <ReceiptThumbnail
+          source={imagePath ? { type: "thumbnail", imagePath } : undefined}
+        />
+      }
+      trailing={
+        isRead && totalCents !== null && <Price size="sm" cents={totalCents} />
+      }
+      hasChevron={isRead || status === "failed"}
+      onPress={() => router.push(`/receipt/${id}`)}
+    >
+      <StatusIndicator receipt={receipt} />
+    </Row>
+  );
+}

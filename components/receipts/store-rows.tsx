@@ -1,0 +1,69 @@
+import type { StoreSelection } from "@notinha/domain/review/review-draft";
+import type { StoreMatch } from "@notinha/domain/stores/store";
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { StoreAvatar } from "@/components/ui/avatar";
+import { Button } from "@/components/ui/button";
+import { Chip } from "@/components/ui/chip";
+import { IconTile } from "@/components/ui/icon-tile";
+import { Row } from "@/components/ui/row";
+import { formatStoreAddress } from "@/libs/format/store-address";
+
+/** The receipt's store, with the button that changes it. */
+export function ReceiptStoreRow({
+  receiptId,
+  store,
+}: {
+  receiptId: string;
+  store: StoreMatch | null;
+}): ReactNode {
+  const { t } = useTranslation("receipts");
+  const router = useRouter();
+  return (
+    <Row
+      title={store?.name ?? t("store.missingTitle")}
+      subtitle={store ? formatStoreAddress(store) : t("store.missingMessage")}
+      leading={
+        store ? (
+          <StoreAvatar name={store.name} />
+        ) : (
+          <IconTile icon="store-search" accent="orange" />
+        )
+      }
+      trailingControl={
+        <Button
+          variant="text"
+          label={t(store ? "store.change" : "store.choose")}
+          accessibilityLabel={t(
+            store ? "store.changeLabel" : "store.chooseLabel",
+          )}
+          onPress={() => router.push(`/receipt-store?receiptId=${receiptId}`)}
+        />
+      }
+    />
+  );
+}
+
+export function PinChip({
+  receiptId,
+  selection,
+}: {
+  receiptId: string;
+  selection: StoreSelection;
+}): ReactNode {
+  const { t } = useTranslation("receipts");
+  const router = useRouter();
+  const isConfirmed = selection.pin !== null;
+  const actionKey =
+    selection.store.locationPrecision === "exact" ? "pin.adjust" : "pin.place";
+  return (
+    <Chip
+      icon={isConfirmed ? "map-marker-check" : "map-marker-outline"}
+      label={t(isConfirmed ? "pin.confirmed" : actionKey)}
+      isSelected={isConfirmed}
+      onPress={() => router.push(`/store-pin?receiptId=${receiptId}`)}
+    />
+  );
+}

@@ -1,0 +1,116 @@
+import { MAX_RECEIPT_LINE_COUNT } from "@notinha/domain/reading/receipt-reading";
+import type { FailReason, Receipt } from "@notinha/domain/receipts/receipt";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { ButtonRow } from "@/components/ui/button-row";
+import { EmptyState } from "@/components/ui/empty-state";
+import type { IconName } from "@/components/ui/icon";
+import { Screen } from "@/components/ui/screen";
+import type { ReceiptActions } from "@/hooks/receipts/use-receipt-actions";
+import { useOpenTab } from "@/hooks/ui/use-open-tab";
+
+import { PhotoButton } from "./photo-viewer";
+import { ReadingBar } from "./reading-bar";
+
+const FAILURE_ICONS: Record<FailReason, IconName> = {
+  unreadable: "blur",
+  notReceipt: "help",
+  summaryOnly: "text-short",
+  tooManyLines: "format-list-numbered",
+  duplicate: "content-copy",
+  processingError: "alert",
+};
+
+function FailureNotice({ failReason }: { failReason: FailReason }): ReactNode {
+  const { t } = useTranslation("receipts");
+  const openTab = useOpenTab();
+  const canNewPhotoHelp =
+    failReason === "unreadable" || failReason === "notReceipt";
+  return (
+    <EmptyState
+      illustration="error"
+      icon={FAILURE_ICONS[failReason]}
+      title={t(`failures.${failReason}.title`)}
+      message={t(`failures.${failReason}.message`, {
+        maxLineCount: MAX_RECEIPT_LINE_COUNT,
+      })}
+      action={
+        canNewPhotoHelp
+          ? {
+              label: t("takeAnotherPhoto"),
+              icon: "camera",
+              onPress: () => openTab("/scan"),
+            }
+          : undefined
+      }
+    />
+  );
+}
+
+function ProgressNotice({ isQueued }: { isQueued: boolean }): ReactNode {
+  const { t } = useTranslation("receipts");
+  return (
+    <View style={styles.progress}>
+      <View>
+        <EmptyState
+          illustration="receipt"
+          icon="line-scan"
+          title={t(isQueued ? "status.queued" : "status.processing")}
+          message={t("processingMessage")}
+        />
+      </View>
+      <ReadingBar />
+    </View>
+  );
+}
+
+/** A receipt that is queued, processing or failed. */
+export function UnreadReceiptScreen({
+  receipt,
+  actions,
+}: {
+  receipt: Receipt;
+  actions: ReceiptActions;
+}): ReactNode {
+  const { t } = useTranslation(["receipts", "common"]);
+  const failReason = receipt.status === "failed" ? receipt.failReason : null;
+  return (
+    <Screen
+      variant="compact"
+      title={t("receipt")}
+      actions={<PhotoButton imagePaths={receipt.imagePaths} />}
+      footer={
+        <ButtonRow>
+          <Button
+            variant="destructive"
+            label={t("discard.action")}
+            isLoading={actions.hasStartedDiscarding}
+            onPress={actions.discard}
+          />
+          {failReason && (
+            <Button
+              variant={failReason === "processingError" ? "primary" : "surface"}
+              icon="refresh"
+              label={t("common:retry")}
+              isLoading={actions.isRetrying}
+              onPress={actions.retry}
+            />
+          )}
+        </ButtonRow>
+      }
+    >
+      {failReason ? (
+        <FailureNotice failReason={failReason} />
+      ) : (
+        <ProgressNotice isQueued={receipt.status === "queued"} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { flexGrow: 1, alignItems: "center", justifyContent: "center" },
+});

@@ -1,0 +1,89 @@
+import {
+  parsePriceInput,
+  parseQuantityInput,
+} from "@notinha/domain/decimal-input";
+import { saleUnitSchema } from "@notinha/domain/products/product";
+import type {
+  LineFormInput,
+  LineFormOutput,
+} from "@notinha/domain/review/line-form";
+import type { ReactNode } from "react";
+import { type Control, useController, useWatch } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { RowGroup } from "@/components/ui/card";
+import { FormField } from "@/components/ui/form-field";
+import { Price } from "@/components/ui/price";
+import { Row } from "@/components/ui/row";
+import { SegmentedControl } from "@/components/ui/segmented-control";
+import { CURRENCY_SYMBOL } from "@/libs/format/numbers";
+import { SPACING } from "@/libs/theme/tokens";
+
+/** A line's unit, quantity and unit price, with the total that they give. */
+export function AmountFields({
+  control,
+}: {
+  control: Control<LineFormInput, unknown, LineFormOutput>;
+}): ReactNode {
+  const { t } = useTranslation("receipts");
+  const { value: unit, onChange: setUnit } = useController({
+    control,
+    name: "unit",
+  }).field;
+  const [qtyText, priceText] = useWatch({
+    control,
+    name: ["qty", "unitPriceCents"],
+  });
+  const totalCents = Math.round(
+    (parseQuantityInput(qtyText) ?? 0) * (parsePriceInput(priceText) ?? 0),
+  );
+
+  return (
+    <>
+      <SegmentedControl
+        options={saleUnitSchema.options.map((value) => ({
+          value,
+          label: t(`line.units.${value}`),
+        }))}
+        value={unit}
+        onValueChange={setUnit}
+      />
+      <View style={styles.pair}>
+        <View style={styles.field}>
+          <FormField
+            control={control}
+            name="qty"
+            label={t("line.quantity")}
+            invalidMessage={t("line.quantityInvalid")}
+            inputMode="decimal"
+            selectTextOnFocus
+          />
+        </View>
+        <View style={styles.field}>
+          <FormField
+            control={control}
+            name="unitPriceCents"
+            label={t(`line.unitPrice.${unit}`)}
+            invalidMessage={t("line.unitPriceInvalid")}
+            prefix={CURRENCY_SYMBOL}
+            inputMode="decimal"
+            selectTextOnFocus
+          />
+        </View>
+      </View>
+      <RowGroup>
+        <Row
+          isCompact
+          title={t("line.total")}
+          trailing={<Price cents={totalCents} />}
+        />
+      </RowGroup>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: "row", gap: SPACING.md },
+  field: { flex: 1 },
+});

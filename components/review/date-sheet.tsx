@@ -1,0 +1,87 @@
+import { getMonth } from "@notinha/domain/calendar";
+import { getDateProblem } from "@notinha/domain/review/publication";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { PhotoButton } from "@/components/receipts/photo-viewer";
+import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { Sheet } from "@/components/ui/screen";
+import { useToday } from "@/hooks/core/use-today";
+import type { ReadReceipt } from "@/hooks/receipts/use-receipt";
+import { useReviewDraft } from "@/hooks/receipts/use-review-draft";
+import { useFormat } from "@/hooks/ui/use-format";
+import { useGoBack } from "@/hooks/ui/use-go-back";
+import { useLanguage } from "@/hooks/ui/use-language";
+import { useTheme } from "@/libs/theme/theme";
+import { useServices } from "@/services/services-context";
+
+export function DateSheet({ content }: { content: ReadReceipt }): ReactNode {
+  const { t } = useTranslation("receipts");
+  const { Calendar, clock } = useServices();
+  const { colors } = useTheme();
+  const { formatDate } = useFormat();
+  const language = useLanguage();
+  const today = useToday();
+  const goBack = useGoBack();
+  const { draft, updateDraft } = useReviewDraft(content);
+  const { accessKeyMonth } = content.detail;
+  const findProblem = (date: string | null) =>
+    getDateProblem(date, accessKeyMonth, clock.getTime());
+
+  const draftProblem = findProblem(draft.purchasedAt);
+  const fallbackDate =
+    accessKeyMonth && accessKeyMonth < getMonth(today)
+      ? `${accessKeyMonth}-01`
+      : today;
+  const [date, setDate] = useState(
+    draftProblem === null && draft.purchasedAt
+      ? draft.purchasedAt
+      : fallbackDate,
+  );
+  const problem = findProblem(date);
+  const shownProblem = problem ?? draftProblem;
+
+  function saveDate(): void {
+    if (updateDraft((current) => ({ ...current, purchasedAt: date }))) goBack();
+  }
+
+  return (
+    <Sheet
+      title={t("date.title")}
+      actions={<PhotoButton imagePaths={content.receipt.imagePaths} />}
+      footer={
+        <Button
+          label={t("date.confirm", { date: formatDate(date, "full") })}
+          isDisabled={problem !== null}
+          onPress={saveDate}
+        />
+      }
+    >
+      <Card>
+        <Calendar
+          date={date}
+          maximumDate={today}
+          language={language}
+          accentColor={colors.primary}
+          accessibilityLabel={t("date.title")}
+          onDateChange={setDate}
+        />
+      </Card>
+      {shownProblem && (
+        <Banner
+          icon="calendar-alert"
+          title={t(`blockers.${shownProblem}`)}
+          message={
+            accessKeyMonth
+              ? t("date.keyMonth", {
+                  month: formatDate(accessKeyMonth, "monthYear"),
+                })
+              : undefined
+          }
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,144 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { guessCategory } from "@notinha/domain/products/describe-product";
+import {
+  type LineFormInput,
+  type LineFormOutput,
+  lineFormSchema,
+} from "@notinha/domain/review/line-form";
+import {
+  createProductChoice,
+  type DraftLine,
+  insertLine,
+  type ProductChoice,
+  removeLine,
+  saveLine,
+} from "@notinha/domain/review/review-draft";
+import { type ReactNode, useState } from "react";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { toast } from "sonner-native";
+
+import { PhotoButton } from "@/components/receipts/photo-viewer";
+import { Button } from "@/components/ui/button";
+import { ButtonRow } from "@/components/ui/button-row";
+import { ReceiptCard } from "@/components/ui/receipt-card";
+import { Row } from "@/components/ui/row";
+import { Sheet } from "@/components/ui/screen";
+import { Text } from "@/components/ui/text";
+import type { ReadReceipt } from "@/hooks/receipts/use-receipt";
+import { useReviewDraft } from "@/hooks/receipts/use-review-draft";
+import { useUnsavedChangesGuard } from "@/hooks/receipts/use-unsaved-changes-guard";
+import { useFormat } from "@/hooks/ui/use-format";
+import { useLanguage } from "@/hooks/ui/use-language";
+
+import { AmountFields } from "./amount-fields";
+import { ProductField } from "./product-field";
+
+function useDefaultValues(line: DraftLine | undefined): LineFormInput {
+  const { formatAmount } = useFormat();
+  const decimalSeparator = useLanguage() === "pt" ? "," : ".";
+  if (!line)
+    return { productName: "", qty: "1", unit: "un", unitPriceCents: "" };
+  return {
+    productName: line.productName,
+    // Without digit grouping, because "1.000" would be parsed as one.
+    qty: String(line.qty).replace(".", decimalSeparator),
+    unit: line.unit,
+    unitPriceCents: formatAmount(line.unitPriceCents),
+  };
+}
+
+/** Edits the draft's line with `lineId`, or adds one under that id. */
+export function LineSheet({
+  content,
+  lineId,
+}: {
+  content: ReadReceipt;
+  lineId: string;
+}): ReactNode {
+  const { t } = useTranslation(["receipts", "common"]);
+  const { draft, updateDraft } = useReviewDraft(content);
+  // Held as it was on opening, so that the sheet does not change while it closes.
+  const [line] = useState(draft.lines.find(({ id }) => id === lineId));
+  const [product, setProduct] = useState<ProductChoice | null>(line ?? null);
+  const form = useForm({
+    resolver: zodResolver(lineFormSchema),
+    defaultValues: useDefaultValues(line),
+  });
+  const closeSheet = useUnsavedChangesGuard(form.formState.isDirty);
+
+  function saveValues(values: LineFormOutput): void {
+    const { productId, category } =
+      product?.productName === values.productName
+        ? product
+        : { productId: null, category: guessCategory(values.productName) };
+    if (
+      updateDraft((current) =>
+        saveLine(current, lineId, { ...values, productId, category }),
+      )
+    )
+      closeSheet();
+  }
+
+  function removeWithUndo(removedLine: DraftLine): void {
+    const index = draft.lines.findIndex(({ id }) => id === lineId);
+    if (!updateDraft((current) => removeLine(current, lineId))) return;
+    closeSheet();
+    const toastId = toast(t("line.removed"), {
+      action: {
+        label: t("common:undo"),
+        onClick() {
+          updateDraft((current) => insertLine(current, index, removedLine));
+          toast.dismiss(toastId);
+        },
+      },
+    });
+  }
+
+  return (
+    <Sheet
+      title={t(line ? "line.editTitle" : "line.addTitle")}
+      actions={<PhotoButton imagePaths={content.receipt.imagePaths} />}
+      footer={
+        <ButtonRow>
+          {line && (
+            <Button
+              variant="destructive"
+              label={t("line.remove")}
+              onPress={() => removeWithUndo(line)}
+            />
+          )}
+          <Button
+            label={t("common:save")}
+            onPress={form.handleSubmit(saveValues)}
+          />
+        </ButtonRow>
+      }
+    >
+      {line?.rawText ? (
+        <ReceiptCard>
+          <Row
+            isCompact
+            title={
+              <Text variant="badge" color="secondaryText">
+                {t("line.printed")}
+              </Text>
+            }
+            subtitle={
+              <Text selectable variant="receipt">
+                {line.rawText}
+              </Text>
+            }
+          />
+        </ReceiptCard>
+      ) : null}
+      <ProductField
+        form={form}
+        product={product}
+        candidates={line?.candidates.map(createProductChoice) ?? []}
+        onChoose={setProduct}
+      />
+      <AmountFields control={form.control} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,184 @@
+import {
+  chooseProduct,
+  confirmAmounts,
+  createProductChoice,
+  type DraftLine,
+  needsAmountCheck,
+  setLineShared,
+} from "@notinha/domain/review/review-draft";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { LineCaption } from "@/components/receipts/line-caption";
+import { Card } from "@/components/ui/card";
+import { Chip, ChipRow } from "@/components/ui/chip";
+import { Price } from "@/components/ui/price";
+import { ProductIcon } from "@/components/ui/product-icon";
+import { Row } from "@/components/ui/row";
+import { Switch } from "@/components/ui/switch";
+import { Text } from "@/components/ui/text";
+import type { UpdateDraft } from "@/hooks/receipts/use-review-draft";
+import { SPACING } from "@/libs/theme/tokens";
+
+export type ReviewLineProps = {
+  line: DraftLine;
+  discountCents: number;
+  isShared: boolean;
+  updateDraft: UpdateDraft;
+  onEdit: () => void;
+};
+
+function ShareSwitch({
+  line,
+  isShared,
+  updateDraft,
+}: ReviewLineProps): ReactNode {
+  const { t } = useTranslation("receipts");
+  return (
+    <Switch
+      label={t("review.shareLine", { productName: line.productName })}
+      value={isShared}
+      onValueChange={(shared) =>
+        updateDraft((draft) => setLineShared(draft, line.id, shared))
+      }
+    />
+  );
+}
+
+export function ReviewLineRow(props: ReviewLineProps): ReactNode {
+  const { t } = useTranslation("receipts");
+  const { line, discountCents, isShared, onEdit } = props;
+  return (
+    <Row
+      title={line.productName}
+      subtitle={
+        <LineCaption
+          line={line}
+          discountCents={discountCents}
+          isPrivate={!isShared}
+        />
+      }
+      leading={<ProductIcon category={line.category} />}
+      // The key keeps a recycled cell's switch from animating to the next line's value.
+      trailingControl={<ShareSwitch key={line.id} {...props} />}
+      accessibilityHint={t("line.editTitle")}
+      onPress={onEdit}
+    />
+  );
+}
+
+function QuestionHeader({
+  line,
+  question,
+}: {
+  line: DraftLine;
+  question: string;
+}): ReactNode {
+  return (
+    <View>
+      <Text variant="receipt" color="secondaryText">
+        {line.rawText}
+      </Text>
+      <View style={styles.spread}>
+        <Text variant="row" style={styles.flexible}>
+          {question}
+        </Text>
+        <Price size="sm" cents={line.unitPriceCents} unit={line.unit} />
+      </View>
+    </View>
+  );
+}
+
+function AmountQuestion({
+  line,
+  discountCents,
+  updateDraft,
+  onEdit,
+}: ReviewLineProps): ReactNode {
+  const { t } = useTranslation("receipts");
+  return (
+    <>
+      <QuestionHeader line={line} question={t("review.isAmountRight")} />
+      <View>
+        <LineCaption
+          line={line}
+          discountCents={discountCents}
+          isPrivate={false}
+        />
+        <Text variant="caption" color="warning">
+          {t("review.amountHint")}
+        </Text>
+      </View>
+      <ChipRow>
+        <Chip
+          isSelected
+          label={t("review.amountIsRight")}
+          onPress={() => updateDraft((draft) => confirmAmounts(draft, line.id))}
+        />
+        <Chip label={t("review.correct")} onPress={onEdit} />
+      </ChipRow>
+    </>
+  );
+}
+
+function ProductQuestion(props: ReviewLineProps): ReactNode {
+  const { t } = useTranslation("receipts");
+  const { line, updateDraft, onEdit } = props;
+  return (
+    <>
+      <QuestionHeader
+        line={line}
+        question={t(
+          line.candidates.length === 1
+            ? "review.isThisProduct"
+            : "review.isOneOfTheseProducts",
+        )}
+      />
+      <View style={styles.answers}>
+        <View style={styles.flexible}>
+          <ChipRow>
+            {line.candidates.map((candidate, index) => (
+              <Chip
+                key={candidate.id}
+                isSelected={index === 0}
+                label={candidate.canonicalName}
+                onPress={() =>
+                  updateDraft((draft) =>
+                    chooseProduct(
+                      draft,
+                      line.id,
+                      createProductChoice(candidate),
+                    ),
+                  )
+                }
+              />
+            ))}
+            <Chip label={t("review.otherProduct")} onPress={onEdit} />
+          </ChipRow>
+        </View>
+        <ShareSwitch {...props} />
+      </View>
+    </>
+  );
+}
+
+/** Asks about the amounts first, because they decide whether the line can be shared at all. */
+export function QuestionCard(props: ReviewLineProps): ReactNode {
+  return (
+    <Card tone="attention" style={styles.card}>
+      {needsAmountCheck(props.line) ? (
+        <AmountQuestion {...props} />
+      ) : (
+        <ProductQuestion {...props} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.xs, paddingTop: SPACING.md, paddingBottom: SPACING.sm },
+  spread: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  answers: { flexDirection: "row", alignItems: "flex-end", gap: SPACING.sm },
+  flexible: { flex: 1 },
+});

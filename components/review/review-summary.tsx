@@ -1,0 +1,136 @@
+import {
+  reconcileLines,
+  type Reconciliation,
+} from "@notinha/domain/receipts/reconciliation";
+import { getDateProblem } from "@notinha/domain/review/publication";
+import type { ReviewDraft } from "@notinha/domain/review/review-draft";
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { CardStrip } from "@/components/receipts/card-strip";
+import { PinChip, ReceiptStoreRow } from "@/components/receipts/store-rows";
+import { Badge } from "@/components/ui/badge";
+import { Banner } from "@/components/ui/banner";
+import { Chip, ChipRow } from "@/components/ui/chip";
+import { Price } from "@/components/ui/price";
+import { ReceiptCard } from "@/components/ui/receipt-card";
+import { useFormatPurchaseDate } from "@/hooks/receipts/use-format-purchase-date";
+import type { ReadReceipt } from "@/hooks/receipts/use-receipt";
+import { useFormat } from "@/hooks/ui/use-format";
+import { useServices } from "@/services/services-context";
+
+type TotalBadgeProps = {
+  reconciliation: Reconciliation;
+  totalCents: number | null;
+  lineCount: number;
+};
+
+function TotalBadge({
+  reconciliation,
+  totalCents,
+  lineCount,
+}: TotalBadgeProps): ReactNode {
+  const { t } = useTranslation("receipts");
+  const { formatPrice } = useFormat();
+  if (totalCents === null)
+    return <Badge tone="neutral" label={t("review.totalUnread")} />;
+  if (reconciliation.matchesTotal)
+    return (
+      <Badge
+        icon="check-circle"
+        label={t("review.matchesTotal", { count: lineCount })}
+      />
+    );
+
+  const excessCents = reconciliation.linesTotalCents - totalCents;
+  const amount = formatPrice(Math.abs(excessCents));
+  return (
+    <Badge
+      tone="warning"
+      icon="alert-circle"
+      label={t(excessCents > 0 ? "review.aboveTotal" : "review.belowTotal", {
+        amount,
+      })}
+    />
+  );
+}
+
+/** The store, the date and the total, followed by what is wrong with them. */
+export function ReviewSummary({
+  content: { receipt, detail },
+  draft,
+}: {
+  content: ReadReceipt;
+  draft: ReviewDraft;
+}): ReactNode {
+  const { t } = useTranslation("receipts");
+  const router = useRouter();
+  const { clock } = useServices();
+  const formatPurchaseDate = useFormatPurchaseDate();
+  const { storeSelection, purchasedAt, lines } = draft;
+  const reconciliation = reconcileLines(lines, detail, receipt.totalCents);
+  const dateProblem = getDateProblem(
+    purchasedAt,
+    detail.accessKeyMonth,
+    clock.getTime(),
+  );
+  const date = purchasedAt && formatPurchaseDate(purchasedAt);
+  const openDateSheet = (): void =>
+    router.push(`/receipt-date?receiptId=${receipt.id}`);
+
+  return (
+    <>
+      <ReceiptCard>
+        <ReceiptStoreRow
+          receiptId={receipt.id}
+          store={storeSelection?.store ?? null}
+        />
+        {(date ?? storeSelection) && (
+          <CardStrip>
+            <ChipRow>
+              {date && (
+                <Chip
+                  icon="calendar-blank-outline"
+                  label={date}
+                  accessibilityLabel={t("date.label", { date })}
+                  onPress={openDateSheet}
+                />
+              )}
+              {storeSelection && (
+                <PinChip receiptId={receipt.id} selection={storeSelection} />
+              )}
+            </ChipRow>
+          </CardStrip>
+        )}
+        <CardStrip>
+          <TotalBadge
+            reconciliation={reconciliation}
+            totalCents={receipt.totalCents}
+            lineCount={lines.length}
+          />
+          <Price
+            size="lg"
+            cents={
+              receipt.totalCents ?? Math.max(reconciliation.linesTotalCents, 0)
+            }
+          />
+        </CardStrip>
+      </ReceiptCard>
+      {dateProblem && (
+        <Banner
+          icon="calendar-alert"
+          title={t(`blockers.${dateProblem}`)}
+          action={{ label: t("date.choose"), onPress: openDateSheet }}
+        />
+      )}
+      {detail.hasMissingSection && !reconciliation.matchesTotal && (
+        <Banner
+          icon="content-cut"
+          title={t("review.missingSectionTitle")}
+          message={t("review.missingSectionMessage")}
+        />
+      )}
+    </>
+  );
+}

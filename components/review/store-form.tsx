@@ -1,0 +1,110 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { getCity } from "@notinha/domain/cities/cities";
+import { citySchema } from "@notinha/domain/geography/area";
+import {
+  storeAddressSchema,
+  type StoreMatch,
+  storeNameSchema,
+} from "@notinha/domain/stores/store";
+import type { ReactNode } from "react";
+import { Controller, useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+
+import { Button } from "@/components/ui/button";
+import { FormField } from "@/components/ui/form-field";
+import { Sheet } from "@/components/ui/screen";
+import {
+  type StoreSelector,
+  useGeocodeStore,
+} from "@/hooks/receipts/use-store-selection";
+import { useUnsavedChangesGuard } from "@/hooks/receipts/use-unsaved-changes-guard";
+
+import { CityField } from "./city-field";
+
+const storeFormSchema = z.object({
+  name: storeNameSchema,
+  address: storeAddressSchema,
+  city: citySchema.nullable().pipe(citySchema),
+});
+
+export type StoreFields = Pick<StoreMatch, "name" | "address"> & {
+  cityId: string | null;
+};
+
+/** Describes a store that is not in the picker. */
+export function StoreForm({
+  initialFields,
+  selector,
+}: {
+  initialFields: StoreFields;
+  selector: StoreSelector;
+}): ReactNode {
+  const { t } = useTranslation(["receipts", "common"]);
+  const geocoding = useGeocodeStore();
+  const { control, handleSubmit, setFocus, formState } = useForm({
+    resolver: zodResolver(storeFormSchema),
+    defaultValues: {
+      name: initialFields.name,
+      address: initialFields.address,
+      city: initialFields.cityId ? getCity(initialFields.cityId) : null,
+    },
+  });
+  const closeSheet = useUnsavedChangesGuard(formState.isDirty);
+
+  function saveStore({
+    name,
+    address,
+    city,
+  }: z.output<typeof storeFormSchema>): void {
+    geocoding.mutate(
+      { name, address, cityId: city.id },
+      {
+        onSuccess: (store) =>
+          selector.saveSelection({ store, pin: null }, closeSheet),
+      },
+    );
+  }
+
+  return (
+    <Sheet
+      title={t("store.newTitle")}
+      footer={
+        <Button
+          label={t("common:save")}
+          isLoading={geocoding.isPending || selector.isSaving}
+          onPress={handleSubmit(saveStore)}
+        />
+      }
+    >
+      <FormField
+        control={control}
+        name="name"
+        label={t("store.name")}
+        invalidMessage={t("store.nameInvalid")}
+        autoCapitalize="words"
+        returnKeyType="next"
+        onSubmitEditing={() => setFocus("address")}
+      />
+      <FormField
+        control={control}
+        name="address"
+        label={t("store.address")}
+        hint={t("store.addressHint")}
+        invalidMessage={t("store.addressInvalid")}
+        autoCapitalize="words"
+      />
+      <Controller
+        control={control}
+        name="city"
+        render={({ field, fieldState }) => (
+          <CityField
+            city={field.value}
+            isInvalid={fieldState.invalid}
+            onCityChange={field.onChange}
+          />
+        )}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,148 @@
+import { MAX_STORE_QUERY_LENGTH } from "@notinha/domain/stores/operations";
+import type { StoreSummary } from "@notinha/domain/stores/store";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator } from "react-native";
+
+import { StoreAvatar } from "@/components/ui/avatar";
+import { Button } from "@/components/ui/button";
+import { RowGroup } from "@/components/ui/card";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Icon } from "@/components/ui/icon";
+import { ListScreen } from "@/components/ui/list-screen";
+import { Row } from "@/components/ui/row";
+import { SearchField } from "@/components/ui/search-field";
+import { SkeletonRows } from "@/components/ui/skeleton";
+import type { ReadReceipt } from "@/hooks/receipts/use-receipt";
+import {
+  type StoreSelector,
+  useStoreSearch,
+  useStoreSelector,
+} from "@/hooks/receipts/use-store-selection";
+import { useArea } from "@/hooks/session/use-user";
+import { useGoBack } from "@/hooks/ui/use-go-back";
+import { formatStoreAddress } from "@/libs/format/store-address";
+
+import { type StoreFields, StoreForm } from "./store-form";
+
+function StorePicker({
+  selector,
+  onOpenForm,
+}: {
+  selector: StoreSelector;
+  onOpenForm: (fields: StoreFields) => void;
+}): ReactNode {
+  const { t } = useTranslation("receipts");
+  const goBack = useGoBack();
+  const userArea = useArea();
+  const [query, setQuery] = useState("");
+  const [tappedStoreId, setTappedStoreId] = useState<string | null>(null);
+  const current = selector.selection?.store;
+  // A receipt from a trip is searched around its own store, not around the user.
+  const area =
+    current && current.cityId !== userArea.cityId
+      ? {
+          ...userArea,
+          lat: current.lat,
+          lng: current.lng,
+          cityId: current.cityId,
+        }
+      : userArea;
+  const search = useStoreSearch(query, area);
+
+  function chooseStore(store: StoreSummary): void {
+    if (selector.isSaving) return;
+    setTappedStoreId(store.id);
+    if (store.id === current?.id) goBack();
+    else selector.saveSelection({ store, pin: null }, goBack);
+  }
+
+  function renderStore(store: StoreSummary): ReactNode {
+    const isCurrent = store.id === current?.id;
+    const isSaving = selector.isSaving && store.id === tappedStoreId;
+    return (
+      <Row
+        role="radio"
+        aria-checked={isCurrent}
+        title={store.name}
+        subtitle={formatStoreAddress(store)}
+        leading={<StoreAvatar name={store.name} />}
+        trailing={
+          isSaving ? (
+            <ActivityIndicator />
+          ) : (
+            isCurrent && <Icon name="check" color="primary" />
+          )
+        }
+        onPress={() => chooseStore(store)}
+      />
+    );
+  }
+
+  return (
+    <ListScreen
+      variant="sheet"
+      title={t("store.pickerTitle")}
+      toolbar={
+        <SearchField
+          value={query}
+          onChangeText={setQuery}
+          maxLength={MAX_STORE_QUERY_LENGTH}
+          placeholder={t("store.searchPlaceholder")}
+        />
+      }
+      remote={search}
+      skeleton={<SkeletonRows leadingShape="circle" />}
+      sections={[
+        {
+          key: "stores",
+          title: t(query ? "store.results" : "store.nearby"),
+          items: search.data?.stores ?? [],
+        },
+      ]}
+      getKey={({ id }) => id}
+      renderItem={renderStore}
+      listHeader={
+        current?.id === null && (
+          <RowGroup>
+            <Row
+              hasChevron
+              title={current.name}
+              subtitle={t("store.edit")}
+              leading={<StoreAvatar name={current.name} />}
+              onPress={() => onOpenForm(current)}
+            />
+          </RowGroup>
+        )
+      }
+      empty={
+        <EmptyState
+          illustration="map"
+          title={t("store.emptyTitle")}
+          message={t("store.emptyMessage")}
+        />
+      }
+      footer={
+        <Button
+          variant="secondary"
+          icon="plus"
+          label={t("store.add")}
+          onPress={() =>
+            onOpenForm({ name: query.trim(), address: "", cityId: area.cityId })
+          }
+        />
+      }
+    />
+  );
+}
+
+/** Changes the store of a ready or published receipt, to a known store or a new one. */
+export function StoreSheet({ content }: { content: ReadReceipt }): ReactNode {
+  const selector = useStoreSelector(content);
+  const [formFields, setFormFields] = useState<StoreFields | null>(null);
+  return formFields ? (
+    <StoreForm initialFields={formFields} selector={selector} />
+  ) : (
+    <StorePicker selector={selector} onOpenForm={setFormFields} />
+  );
+}

@@ -1,0 +1,178 @@
+import { getDistanceMeters } from "@notinha/domain/geography/distance";
+import type { Receipt } from "@notinha/domain/receipts/receipt";
+import type {
+  ReceiptSavings,
+  SavingsItem,
+} from "@notinha/domain/spending/receipt-savings";
+import type { StoreMatch } from "@notinha/domain/stores/store";
+
+import { useRouter } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
+import { Card, RowGroup } from "@/components/ui/card";
+import { IconTile } from "@/components/ui/icon-tile";
+import { Price } from "@/components/ui/price";
+import { ProductIcon } from "@/components/ui/product-icon";
+import { Row } from "@/components/ui/row";
+import { Footnote, Section } from "@/components/ui/section";
+import { SkeletonRows } from "@/components/ui/skeleton";
+import { Text } from "@/components/ui/text";
+import { useUser } from "@/hooks/session/use-user";
+import { useReceiptSavings } from "@/hooks/spending/use-spending";
+import { useErrorMessage } from "@/hooks/ui/use-error-message";
+import { useFormat } from "@/hooks/ui/use-format";
+import { joinDetails } from "@/libs/format/join-details";
+
+const COLLAPSED_ITEM_COUNT = 3;
+
+type Origin = StoreMatch | null;
+
+function SavingsRow({
+  item,
+  origin,
+}: {
+  item: SavingsItem;
+  origin: Origin;
+}): ReactNode {
+  const { t } = useTranslation("spending");
+  const router = useRouter();
+  const { formatDistance, formatPrice, formatUnitPrice } = useFormat();
+  const { store, unitPriceCents } = item.cheapest;
+  // A distance is only as exact as the less exact of its two ends.
+  const precision =
+    origin?.locationPrecision === "exact" || store.locationPrecision === "city"
+      ? store.locationPrecision
+      : origin?.locationPrecision;
+  const offer = joinDetails(
+    t("savings.cheapestAt", {
+      price: formatUnitPrice(unitPriceCents, item.unit),
+      storeName: store.name,
+    }),
+    origin && formatDistance(getDistanceMeters(origin, store), precision),
+  );
+  return (
+    <Row
+      title={item.productName}
+      subtitle={`${offer}\n${t("savings.paid", { price: formatUnitPrice(item.paidUnitPriceCents, item.unit) })}`}
+      leading={<ProductIcon category={item.category} />}
+      trailing={
+        <Text variant="row" color="primary">
+          {formatPrice(-item.savingsCents)}
+        </Text>
+      }
+      onPress={() => router.push(`/product/${item.productId}`)}
+    />
+  );
+}
+
+function CheaperItems({
+  savings: { savingsCents, items },
+  origin,
+}: {
+  savings: ReceiptSavings;
+  origin: Origin;
+}): ReactNode {
+  const { t } = useTranslation("spending");
+  const { radiusKm } = useUser();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const shownItems = isExpanded ? items : items.slice(0, COLLAPSED_ITEM_COUNT);
+  return (
+    <>
+      <Card tone="brand">
+        <View>
+          <Text variant="label" color="onBrandSecondary">
+            {t("savings.headline")}
+          </Text>
+          <Price size="xl" color="highlight" cents={savingsCents} />
+          <Text variant="label" color="onBrand">
+            {t("savings.cheaperCount", { count: items.length, radiusKm })}
+          </Text>
+        </View>
+      </Card>
+      <RowGroup>
+        {shownItems.map((item) => (
+          <SavingsRow key={item.productId} item={item} origin={origin} />
+        ))}
+        {shownItems.length < items.length && (
+          <Button
+            variant="text"
+            label={t("savings.showAll", { itemCount: items.length })}
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
+      </RowGroup>
+    </>
+  );
+}
+
+function SavingsReport({
+  savings,
+  origin,
+}: {
+  savings: ReceiptSavings;
+  origin: Origin;
+}): ReactNode {
+  const { t } = useTranslation("spending");
+  const { outcome, comparedProductCount, productCount } = savings;
+  return (
+    <>
+      {outcome === "cheaperNearby" ? (
+        <CheaperItems savings={savings} origin={origin} />
+      ) : (
+        <RowGroup>
+          <Row
+            title={t(`savings.${outcome}Title`)}
+            subtitle={t(`savings.${outcome}Message`)}
+            leading={
+              outcome === "nothingCheaper" ? (
+                <IconTile icon="crown" accent="amber" />
+              ) : (
+                <IconTile icon="tag-search-outline" accent="blue" />
+              )
+            }
+          />
+        </RowGroup>
+      )}
+      {comparedProductCount > 0 && (
+        <Footnote>
+          {t("savings.coverage", {
+            comparedCount: comparedProductCount,
+            productCount,
+          })}
+        </Footnote>
+      )}
+    </>
+  );
+}
+
+export function ReceiptSavingsSection({
+  receipt,
+}: {
+  receipt: Receipt;
+}): ReactNode {
+  const { t } = useTranslation(["spending", "common"]);
+  const getErrorMessage = useErrorMessage();
+  const { data: savings, error, refetch } = useReceiptSavings(receipt.id);
+  const fallback = error ? (
+    <Banner
+      icon="alert-circle-outline"
+      title={getErrorMessage(error)}
+      action={{ label: t("common:retry"), onPress: refetch }}
+    />
+  ) : (
+    <SkeletonRows rowCount={1} />
+  );
+  return (
+    <Section title={t("savings.title")}>
+      {savings ? (
+        <SavingsReport savings={savings} origin={receipt.store} />
+      ) : (
+        fallback
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,56 @@
+import type { Receipt, ReceiptDetail } from "@notinha/domain/receipts/receipt";
+
+import {
+  createReceiptDetailSubscription,
+  createReceiptSubscription,
+} from "@/api/receipts";
+import { useServices } from "@/services/services-context";
+
+import { type RemoteData, useSubscription } from "../core/use-subscription";
+
+/** A ready or published receipt with its lines. */
+export type ReadReceipt = { receipt: Receipt; detail: ReceiptDetail };
+
+type ReceiptContent = ReadReceipt | { receipt: Receipt; detail: null };
+
+function hasDetail({ status }: Receipt): boolean {
+  return status === "ready" || status === "published";
+}
+
+/** Follows a receipt and its lines. `data` is null for a receipt that was discarded or is not the user's. */
+export function useReceipt(
+  receiptId: string,
+): RemoteData<ReceiptContent | null> {
+  const { firebase } = useServices();
+  const remoteReceipt = useSubscription(
+    "receipt",
+    [receiptId],
+    createReceiptSubscription(firebase, receiptId),
+  );
+  const receipt = remoteReceipt.data;
+  // The rules end a listener on a document that does not exist yet, so it restarts when reading ends.
+  const isDetailAbsent = Boolean(receipt && !hasDetail(receipt));
+  const remoteDetail = useSubscription(
+    "receiptDetail",
+    [receiptId, isDetailAbsent],
+    createReceiptDetailSubscription(firebase, receiptId),
+  );
+
+  function getContent(): ReceiptContent | null | undefined {
+    if (!receipt) return receipt;
+    if (receipt.status === "discarded") return null;
+    if (isDetailAbsent) return { receipt, detail: null };
+    return remoteDetail.data
+      ? { receipt, detail: remoteDetail.data }
+      : undefined;
+  }
+
+  return {
+    data: getContent(),
+    error: remoteReceipt.error ?? remoteDetail.error,
+    refetch() {
+      remoteReceipt.refetch();
+      remoteDetail.refetch();
+    },
+  };
+}

@@ -1,0 +1,62 @@
+import {
+  createReviewDraft,
+  type ReviewDraft,
+  reviewDraftSchema,
+} from "@notinha/domain/review/review-draft";
+import { omit } from "es-toolkit";
+import { useAtom, useSetAtom } from "jotai";
+import { useMemo } from "react";
+import { z } from "zod";
+
+import { createPersistedAtom } from "@/libs/storage/persisted-atom";
+
+import { useUser } from "../session/use-user";
+import { useErrorToast } from "../ui/use-error-message";
+import type { ReadReceipt } from "./use-receipt";
+
+/** Keyed by receipt id. A receipt has an entry only after its first edit. */
+const reviewDraftsAtom = createPersistedAtom(
+  "review-drafts",
+  z.record(z.string(), reviewDraftSchema),
+  {},
+);
+
+/** Returns false, after telling the user, when the edit could not be saved. */
+export type UpdateDraft = (
+  edit: (draft: ReviewDraft) => ReviewDraft,
+) => boolean;
+
+/** Review and its sheets share the draft, and every edit is saved to disk. */
+export function useReviewDraft({ receipt, detail }: ReadReceipt): {
+  draft: ReviewDraft;
+  updateDraft: UpdateDraft;
+} {
+  const { defaultShare } = useUser();
+  const showError = useErrorToast();
+  const [drafts, setDrafts] = useAtom(reviewDraftsAtom);
+  const initialDraft = useMemo(
+    () => createReviewDraft(receipt, detail, defaultShare),
+    [receipt, detail, defaultShare],
+  );
+
+  return {
+    draft: drafts[receipt.id] ?? initialDraft,
+    updateDraft(edit) {
+      try {
+        setDrafts((stored) => ({
+          ...stored,
+          [receipt.id]: edit(stored[receipt.id] ?? initialDraft),
+        }));
+        return true;
+      } catch (error) {
+        showError(error);
+        return false;
+      }
+    },
+  };
+}
+
+export function useDeleteReviewDraft(): (receiptId: string) => void {
+  const setDrafts = useSetAtom(reviewDraftsAtom);
+  return (receiptId) => setDrafts((stored) => omit(stored, [receiptId]));
+}

@@ -1,0 +1,35 @@
+import { useNavigation } from "expo-router";
+import { usePreventRemove } from "expo-router/react-navigation";
+import { useRef } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useServices } from "@/services/services-context";
+
+import { useGoBack } from "../ui/use-go-back";
+
+/** Asks before a swipe or a back gesture loses typed text. The returned function closes the screen without asking. */
+export function useUnsavedChangesGuard(hasChanges: boolean): () => void {
+  const { t } = useTranslation("receipts");
+  const { requestConfirmation } = useServices();
+  const navigation = useNavigation();
+  const goBack = useGoBack();
+  const isSaved = useRef(false);
+
+  usePreventRemove(hasChanges, async ({ data }) => {
+    const mayLeave =
+      isSaved.current ||
+      (await requestConfirmation({
+        title: t("unsaved.title"),
+        message: t("unsaved.message"),
+        confirmLabel: t("discard.action"),
+        cancelLabel: t("unsaved.keepEditing"),
+        isDestructive: true,
+      }));
+    if (mayLeave) navigation.dispatch(data.action);
+  });
+
+  return () => {
+    isSaved.current = true;
+    goBack();
+  };
+}

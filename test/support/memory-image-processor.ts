@@ -1,0 +1,38 @@
+import { randomUUID } from "node:crypto";
+
+import sharp from "sharp";
+
+import type { ImageProcessor } from "@/services/scan/types";
+
+const files = new Map<string, Buffer>();
+
+/** Returns the URI under which `memoryImageProcessor` finds `content`. */
+export function addMemoryFile(content: Buffer): string {
+  const uri = `memory://${randomUUID()}`;
+  files.set(uri, content);
+  return uri;
+}
+
+export function readMemoryFile(uri: string): Buffer {
+  const content = files.get(uri);
+  if (!content) throw new Error(`No memory file has the uri ${uri}`);
+  return content;
+}
+
+/** Like a phone without a HEIC decoder. */
+export const memoryImageProcessor: ImageProcessor = {
+  async openFile(uri) {
+    const content = new Uint8Array(readMemoryFile(uri));
+    return { size: content.length, arrayBuffer: async () => content.buffer };
+  },
+  async convertToJpeg(uri, { getOutputSize, quality }) {
+    const image = sharp(readMemoryFile(uri)).autoOrient();
+    const { autoOrient } = await image.metadata();
+    return addMemoryFile(
+      await image
+        .resize({ ...getOutputSize(autoOrient), fit: "fill", kernel: "linear" })
+        .jpeg({ quality: quality * 100 })
+        .toBuffer(),
+    );
+  },
+};
