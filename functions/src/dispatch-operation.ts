@@ -12,6 +12,7 @@ import type { Identity } from "./core/feature";
 import { requireUser } from "./core/require-user";
 import type { FunctionServices } from "./core/services";
 import { operationHandlers } from "./features";
+import { requireModeratorRole } from "./moderation/role";
 import { requirePremium } from "./premium/premium-status";
 
 const requestSchema = z.object({
@@ -37,6 +38,7 @@ async function authorizeCaller(
     case "moderator":
       if (!identity.isModerator)
         throw new AppError("forbidden", "The ID token has no moderator claim");
+      await requireModeratorRole(services.auth, identity.id);
       return identity;
     case "user":
       return requireUser(services.firestore, identity.id);

@@ -1,0 +1,225 @@
+import { randomUUID } from "node:crypto";
+
+import { getAppleTokenCollection } from "@notinha/functions/accounts/collections";
+import { uploadImage } from "@notinha/functions/receipts/uploads";
+
+import { createSoftwareAuthenticator } from "@/dev/services/accounts/software-authenticator";
+
+import { TEST_CITY, TEST_DATE, TEST_TIME, type TestBackend } from "./backend";
+import { addProduct } from "./catalog-factories";
+import { addListMember, createInviteLink } from "./list-backend";
+import {
+  buildCreateEdit,
+  buildEdit,
+  buildItem,
+  LIST_ID,
+} from "./list-factories";
+import { addPrice, processPendingJobs } from "./price-factories";
+import {
+  addQueuedReceipt,
+  addReadReceipt,
+  createLineReading,
+  createReading,
+  createReview,
+  getSmallestPhoto,
+} from "./receipt-factories";
+
+const CONTACT = {
+  displayName: "Zuleica Ventura",
+  phoneNumber: "+5541999887766",
+};
+export const JOINED_LIST_ID = "joined-list";
+
+async function addCredentials(
+  backend: TestBackend,
+  user: { id: string },
+): Promise<string> {
+  await backend.services.auth.updateUser(user.id, CONTACT);
+  await backend.callOperation(user, "registerPushToken", {
+    platform: "android",
+    token: "push-token-of-the-user",
+  });
+  await getAppleTokenCollection(backend.services.firestore)
+    .doc(user.id)
+    .set({ userId: user.id, refreshToken: "apple-token" });
+
+  const authenticator = createSoftwareAuthenticator({
+    load: () => null,
+    save() {},
+  });
+  const options = await backend.callOperation(
+    user,
+    "startPasskeyRegistration",
+    {},
+  );
+  await backend.callOperation(
+    user,
+    "finishPasskeyRegistration",
+    await authenticator.createCredential(options),
+  );
+  return (await backend.callOperation(user, "listPasskeys", {})).passkeys[0].id;
+}
+
+async function addSubscription(
+  backend: TestBackend,
+  user: { id: string },
+): Promise<string> {
+  const { accountToken } = await backend.callOperation(
+    user,
+    "getBillingAccountToken",
+    {},
+  );
+  const token = JSON.stringify({
+    platform: "appStore",
+    purchaseKey: randomUUID(),
+    replacedPurchaseKey: null,
+    accountToken,
+    planId: "annual",
+    reportedAt: TEST_TIME,
+    purchasedAt: TEST_TIME,
+    paidUntil: Date.parse("2028-03-20"),
+    isRevoked: false,
+    renewal: { willRenew: true, graceUntil: null },
+    refreshAt: null,
+  });
+  await backend.callOperation(user, "verifyPurchase", {
+    platform: "appStore",
+    token,
+  });
+  return token;
+}
+
+/** Publishes a receipt that creates a store with a pin, confirms a product and keeps one line private. */
+async function publishReceipt(
+  backend: TestBackend,
+  user: { id: string },
+  productId: string,
+) {
+  const receiptId = await addReadReceipt(backend, user);
+  const review = await createReview(
+    backend.services,
+    receiptId,
+    (_line, index) => (index === 0 ? { productId } : { shared: false }),
+  );
+  const pin = { lat: TEST_CITY.lat + 0.01, lng: TEST_CITY.lng };
+  const { store } = await backend.callOperation(user, "publishReceipt", {
+    ...review,
+    store: { ...review.store, pin },
+  });
+  await processPendingJobs(backend.services);
+  return { receiptId, store, lineIds: review.lines.map(({ id }) => id) };
+}
+
+/** Adds a user who has used every feature, so that each collection holds something of theirs. */
+export async function addActiveAccount(backend: TestBackend) {
+  const { services } = backend;
+  const user = await backend.addUser({ displayName: CONTACT.displayName });
+  const product = await addProduct(services, {
+    canonicalName: "Arroz Agulhinha Vale 5 kg",
+  });
+  const passkeyId = await addCredentials(backend, user);
+  const purchaseToken = await addSubscription(backend, user);
+
+  const published = await publishReceipt(backend, user, product.id);
+  const readyReceiptId = await addReadReceipt(
+    backend,
+    user,
+    createReading({ purchaseTime: "18:00", lines: [createLineReading()] }),
+  );
+  const queuedReceiptId = await addQueuedReceipt(backend, user);
+  const unsubmittedReceiptId = randomUUID();
+  await uploadImage(
+    services,
+    user.id,
+    unsubmittedReceiptId,
+    await getSmallestPhoto(),
+  );
+
+  await backend.callOperation(
+    user,
+    "editList",
+    buildCreateEdit([buildItem(product.id)]),
+  );
+  await backend.callOperation(user, "setListAlert", { listId: LIST_ID });
+  const editor = await addListMember(backend, user);
+  await createInviteLink(backend, user, `${editor.id}@example.com`);
+
+  await backend.callOperation(
+    editor,
+    "editList",
+    buildCreateEdit([], JOINED_LIST_ID),
+  );
+  const { code } = await backend.callOperation(editor, "createInvite", {
+    listId: JOINED_LIST_ID,
+    email: `${user.id}@example.com`,
+  });
+  await backend.callOperation(user, "acceptInvite", {
+    listId: JOINED_LIST_ID,
+    code,
+  });
+  await backend.callOperation(
+    user,
+    "editList",
+    buildEdit(
+      {
+        type: "writeItems",
+        items: [buildItem(product.id)],
+        removedItemIds: [],
+      },
+      1_000,
+      JOINED_LIST_ID,
+    ),
+  );
+
+  await backend.callOperation(user, "setProductAlert", {
+    productId: product.id,
+    condition: { mode: "belowThreshold", thresholdPriceCents: 450 },
+  });
+  const lowerPrice = {
+    unitPriceCents: 399,
+    observedAt: TEST_DATE,
+    productId: product.id,
+    storeId: published.store.id,
+  };
+  await addPrice(services, {
+    product,
+    store: published.store,
+    unitPriceCents: lowerPrice.unitPriceCents,
+    observedTime: "11:00",
+    userId: editor.id,
+  });
+  await backend.callOperation(user, "reportPrice", {
+    ...lowerPrice,
+    reason: "wrongPrice",
+  });
+
+  const receiptIds = [
+    published.receiptId,
+    readyReceiptId,
+    queuedReceiptId,
+    unsubmittedReceiptId,
+  ];
+  return {
+    user,
+    editor,
+    product,
+    store: published.store,
+    lowerPrice,
+    passkeyId,
+    purchaseToken,
+    publishedReceiptId: published.receiptId,
+    readyReceiptId,
+    queuedReceiptId,
+    /** Values that identify the user or link data to them. The id is also part of the e-mail address. */
+    identifiers: [
+      user.id,
+      "Zuleica",
+      CONTACT.phoneNumber.slice(1),
+      "push-token-of-the-user",
+      ...receiptIds,
+      ...published.lineIds,
+    ],
+  };
+}
+
+export type ActiveAccount = Awaited<ReturnType<typeof addActiveAccount>>;

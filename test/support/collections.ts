@@ -1,0 +1,17 @@
+import { readdirSync, readFileSync } from "node:fs";
+import { join } from "node:path";
+
+const SOURCE_DIRECTORY = join(__dirname, "../../functions/src");
+
+/** Returns the id of every collection that the functions define. */
+export function listCollectionIds(): string[] {
+  return readdirSync(SOURCE_DIRECTORY, { recursive: true, encoding: "utf8" })
+    .filter((path) => path.endsWith(".ts"))
+    .flatMap((path) => [
+      ...readFileSync(join(SOURCE_DIRECTORY, path), "utf8").matchAll(
+        /defineCollection(?:<.+?>)?\(\s*"(\w+)"/g,
+      ),
+    ])
+    .map(([, collectionId]) => collectionId)
+    .sort();
+}
