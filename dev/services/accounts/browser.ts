@@ -1,12 +1,15 @@
 import type { AccountServices } from "@/services/accounts/types";
 import type { CoreServices } from "@/services/core/types";
 
+import { devStore } from "../../switches";
+import { providerEmailAtom } from "./provider-email";
 import { createSoftwareAuthenticator } from "./software-authenticator";
 
 const PASSKEY_PATH = "dev/passkey.json";
 
 /** The Auth emulator takes a provider's claims as plain JSON in place of a signed token. */
-function createEmulatorIdToken(email: string, name?: string): string {
+function createEmulatorIdToken(name?: string): string {
+  const email = devStore.get(providerEmailAtom);
   return JSON.stringify({ sub: email, email, email_verified: true, name });
 }
 
@@ -14,10 +17,9 @@ export function createBrowserAccountServices({
   fileStorage,
 }: CoreServices): AccountServices {
   return {
-    requestGoogleIdToken: async () =>
-      createEmulatorIdToken("gabriela.google@example.com", "Gabriela Nunes"),
+    requestGoogleIdToken: async () => createEmulatorIdToken("Gabriela Nunes"),
     requestAppleCredential: async () => ({
-      idToken: createEmulatorIdToken("andre.apple@example.com"),
+      idToken: createEmulatorIdToken(),
       rawNonce: "emulator-nonce",
       authorizationCode: "emulator-code",
       fullName: "André Prado",

@@ -1,3 +1,5 @@
+import { AppError } from "@notinha/domain/errors";
+import { logger } from "firebase-functions";
 import { importPKCS8, SignJWT } from "jose";
 import { z } from "zod";
 
@@ -50,7 +52,7 @@ export function createAppleTokenClient(
       }),
       signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
     });
-    if (!response.ok)
+    if (response.status >= 500 || response.status === 429)
       throw new Error(
         `Apple answered POST ${path} with status ${response.status}`,
       );
@@ -63,13 +65,20 @@ export function createAppleTokenClient(
         grant_type: "authorization_code",
         code: authorizationCode,
       });
+      if (!response.ok)
+        throw new AppError(
+          "providerFailed",
+          `Apple refused authorizationCode with status ${response.status}`,
+        );
       return tokenResponseSchema.parse(await response.json()).refresh_token;
     },
     async revokeToken(refreshToken) {
-      await postForm("/auth/revoke", {
+      const { ok, status } = await postForm("/auth/revoke", {
         token: refreshToken,
         token_type_hint: "refresh_token",
       });
+      // Another attempt would be refused too, and must not hold up the deletion of the account.
+      if (!ok) logger.error("Apple refused a token revocation", { status });
     },
   };
 }
