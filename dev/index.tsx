@@ -9,6 +9,7 @@ import type { Services } from "@/services/services";
 import { ServicesContext } from "@/services/services-context";
 
 import { DevPanel } from "./panel/dev-panel";
+import { PushBanner } from "./panel/push-banner";
 import { synchronizeClock } from "./services/core/clock";
 import { blockRequestsWhileOffline } from "./services/core/connectivity";
 
@@ -39,6 +40,7 @@ function DevApp(): ReactNode {
   return (
     <ServicesContext value={services}>
       <Root services={services} />
+      <PushBanner />
       <DevPanel />
     </ServicesContext>
   );

@@ -8,6 +8,7 @@ import { useAlertPrices, useAlerts } from "@/hooks/alerts/use-alerts";
 import { usePremium } from "@/hooks/premium/use-premium";
 import { useArea } from "@/hooks/session/use-user";
 import { useFormat } from "@/hooks/ui/use-format";
+import { useOpenTab } from "@/hooks/ui/use-open-tab";
 
 import { PushPermissionBanner } from "../notifications/push-permission-banner";
 import { Banner } from "../ui/banner";
@@ -41,7 +42,7 @@ function DeliveryBanner(): ReactNode {
 export function AlertsScreen(): ReactNode {
   const { t } = useTranslation("alerts");
   const { formatNumber } = useFormat();
-  const router = useRouter();
+  const openTab = useOpenTab();
   const { radiusKm } = useArea();
   const alerts = useAlerts();
   const prices = useAlertPrices();
@@ -72,7 +73,7 @@ export function AlertsScreen(): ReactNode {
         remote={remote}
         listHeader={hasAlerts && <DeliveryBanner />}
         sections={[
-          { key: "products", title: t("products"), items: productAlerts },
+          { key: "products", items: productAlerts },
           { key: "lists", title: t("lists"), items: listAlerts },
         ]}
         getKey={({ id }) => id}
@@ -92,7 +93,7 @@ export function AlertsScreen(): ReactNode {
             action={{
               label: t("empty.action"),
               icon: "magnify",
-              onPress: () => router.dismissTo("/search"),
+              onPress: () => openTab("/search"),
             }}
           />
         }

@@ -1,9 +1,10 @@
+import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { useRouter } from "expo-router";
 
 import { useNotifications } from "@/hooks/notifications/use-notifications";
 import { useFormat } from "@/hooks/ui/use-format";
+import { joinDetails } from "@/libs/format/join-details";
 
 import { RowGroup } from "../ui/card";
 import { IconTile } from "../ui/icon-tile";
@@ -29,7 +30,10 @@ export function RecentTriggers(): ReactNode {
             key={trigger.id}
             leading={<IconTile icon="trending-down" accent="green" />}
             title={trigger.productName}
-            subtitle={`${trigger.storeName} · ${formatTimestamp(trigger.sentAt)}`}
+            subtitle={joinDetails(
+              trigger.storeName,
+              formatTimestamp(trigger.sentAt),
+            )}
             trailing={<Price cents={trigger.unitPriceCents} />}
             onPress={() => router.push(`/product/${trigger.targetId}`)}
           />

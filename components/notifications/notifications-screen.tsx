@@ -1,5 +1,4 @@
 import { partition } from "es-toolkit";
-import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -7,6 +6,7 @@ import {
   useMarkReadOnLeave,
   useNotifications,
 } from "@/hooks/notifications/use-notifications";
+import { useOpenTab } from "@/hooks/ui/use-open-tab";
 
 import { EmptyState } from "../ui/empty-state";
 import { ListScreen } from "../ui/list-screen";
@@ -15,7 +15,7 @@ import { PushPermissionBanner } from "./push-permission-banner";
 
 export function NotificationsScreen(): ReactNode {
   const { t } = useTranslation("notifications");
-  const router = useRouter();
+  const openTab = useOpenTab();
   const notifications = useNotifications();
   useMarkReadOnLeave(notifications.data);
   const [earlier, unread] = partition(
@@ -45,7 +45,7 @@ export function NotificationsScreen(): ReactNode {
           action={{
             label: t("empty.action"),
             icon: "line-scan",
-            onPress: () => router.dismissTo("/scan"),
+            onPress: () => openTab("/scan"),
           }}
         />
       }

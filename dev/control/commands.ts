@@ -5,6 +5,7 @@ import { runMaintenanceTasks } from "@notinha/functions/run-maintenance";
 import type { DevServices } from "../functions/dev-services";
 import { readClockOffset, writeClockOffset } from "../functions/file-clock";
 import { readMailbox } from "../functions/mailbox";
+import { readRecordedPushes } from "../functions/notifications";
 import { photographSample } from "../samples/photograph-sample";
 import type { ReceiptSample } from "../samples/receipt-samples";
 import type { Scenarios } from "../scenarios/scenario";
@@ -31,6 +32,9 @@ const commands = {
     readMailbox(dataDirectory)
       .filter((mail) => to === null || mail.to === to)
       .slice(0, MAX_MAIL_COUNT),
+
+  listPushes: ({ dataDirectory }: DevServices, { token }: { token: string }) =>
+    readRecordedPushes(dataDirectory).filter((push) => push.token === token),
 
   getClockOffset: ({ dataDirectory }: DevServices) =>
     readClockOffset(dataDirectory),

@@ -26,7 +26,7 @@ function formatPortugueseText(content: NotificationContent): NotificationText {
         : "";
       return {
         title: `Baixou: ${content.productName}`,
-        body: `Agora por ${formatPrice(content.unitPriceCents, "pt-BR")} em ${content.storeName}.${list}`,
+        body: `${content.storeName} está vendendo por ${formatPrice(content.unitPriceCents, "pt-BR")}.${list}`,
       };
     }
     case "listInvite":

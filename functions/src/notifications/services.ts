@@ -13,7 +13,7 @@ export type NotificationServices = {
 
 const configurationSchema = z.object({
   GCLOUD_PROJECT: z.string().min(1),
-  IOS_BUNDLE_ID: z.string().min(1),
+  APPLICATION_ID: z.string().min(1),
   APPLE_TEAM_ID: z.string().min(1),
   APNS_KEY_ID: z.string().min(1),
   APNS_PRIVATE_KEY: z.string().min(1),
@@ -26,7 +26,7 @@ export function createNotificationServices(): NotificationServices {
     pushSenders: {
       ios: createApnsSender({
         baseUrl: configuration.APNS_URL,
-        bundleId: configuration.IOS_BUNDLE_ID,
+        bundleId: configuration.APPLICATION_ID,
         teamId: configuration.APPLE_TEAM_ID,
         keyId: configuration.APNS_KEY_ID,
         privateKey: configuration.APNS_PRIVATE_KEY,

@@ -12,21 +12,20 @@ export type PremiumServices = {
 };
 
 const configurationSchema = z.object({
-  IOS_BUNDLE_ID: z.string().min(1),
+  APPLICATION_ID: z.string().min(1),
   APPLE_ROOT_CERTIFICATE: z.string().includes("BEGIN CERTIFICATE"),
-  ANDROID_PACKAGE_NAME: z.string().min(1),
 });
 
 export function createPremiumServices(): PremiumServices {
   const configuration = loadConfiguration(configurationSchema);
   return {
     appStore: createAppStoreVerifier({
-      bundleId: configuration.IOS_BUNDLE_ID,
+      bundleId: configuration.APPLICATION_ID,
       rootCertificate: configuration.APPLE_ROOT_CERTIFICATE,
     }),
     googlePlay: createGooglePlayClient({
       baseUrl: "https://androidpublisher.googleapis.com",
-      packageName: configuration.ANDROID_PACKAGE_NAME,
+      packageName: configuration.APPLICATION_ID,
       getAccessToken: createAccessTokenProvider(
         "https://www.googleapis.com/auth/androidpublisher",
       ),

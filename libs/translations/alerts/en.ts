@@ -1,9 +1,8 @@
 export const alertsEn = {
   title: "Alerts",
-  products: "Products",
   lists: "Lists",
   recentTriggers: "Recent triggers",
-  belowPrice: "Below {{price}}",
+  conditionLabel: { belowThreshold: "Tell me below", anyDrop: "Tell me about" },
   anyDrop: "Any drop",
   anyItemDrop: "Any item that gets cheaper",
   bestPrice: "Best today",

@@ -2,10 +2,9 @@ import type { alertsEn } from "./en";
 
 export const alertsPt: typeof alertsEn = {
   title: "Alertas",
-  products: "Produtos",
   lists: "Listas",
   recentTriggers: "Avisos recentes",
-  belowPrice: "Abaixo de {{price}}",
+  conditionLabel: { belowThreshold: "Avisar abaixo de", anyDrop: "Avisar em" },
   anyDrop: "Qualquer queda",
   anyItemDrop: "Qualquer item que baixar",
   bestPrice: "Melhor hoje",

@@ -1,0 +1,104 @@
+import {
+  type AlertCondition,
+  isConditionMet,
+} from "@notinha/domain/alerts/alert";
+import type { SaleUnit } from "@notinha/domain/products/product";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { createStyleHook } from "@/libs/theme/theme";
+import { RADII, SPACING } from "@/libs/theme/tokens";
+
+import { Price } from "../ui/price";
+import { Text } from "../ui/text";
+
+type PriceCellProps = {
+  label: string;
+  cents: number | null;
+  /** Shown when `cents` is null. */
+  fallback: string;
+  unit: SaleUnit;
+  isHighlighted?: boolean;
+};
+
+function PriceCell({
+  label,
+  cents,
+  fallback,
+  unit,
+  isHighlighted = false,
+}: PriceCellProps): ReactNode {
+  const styles = useStyles();
+  const color = isHighlighted ? "onHighlight" : "text";
+  return (
+    <View accessible style={[styles.cell, isHighlighted && styles.highlighted]}>
+      <Text
+        variant="badge"
+        color={isHighlighted ? "onHighlight" : "secondaryText"}
+      >
+        {label}
+      </Text>
+      {cents === null ? (
+        <Text variant="row">{fallback}</Text>
+      ) : (
+        <Price cents={cents} unit={unit} color={color} />
+      )}
+    </View>
+  );
+}
+
+type AlertPricesProps = {
+  condition: AlertCondition;
+  bestPriceCents: number | null;
+  unit: SaleUnit;
+};
+
+/** The alert's threshold beside today's best price. */
+export function AlertPrices({
+  condition,
+  bestPriceCents,
+  unit,
+}: AlertPricesProps): ReactNode {
+  const { t } = useTranslation("alerts");
+  const styles = useStyles();
+  const isThresholdReached =
+    bestPriceCents !== null && isConditionMet(condition, bestPriceCents, null);
+  return (
+    <View style={styles.cells}>
+      <PriceCell
+        label={t(`conditionLabel.${condition.mode}`)}
+        cents={condition.thresholdPriceCents}
+        fallback={t("anyDrop")}
+        unit={unit}
+      />
+      <PriceCell
+        label={t(isThresholdReached ? "reached" : "bestPrice")}
+        cents={bestPriceCents}
+        fallback="—"
+        unit={unit}
+        isHighlighted={isThresholdReached}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  cells: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.md,
+  },
+  cell: {
+    flexGrow: 1,
+    minWidth: "48%",
+    justifyContent: "space-between",
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.input,
+    backgroundColor: colors.background,
+  },
+  highlighted: { backgroundColor: colors.highlight },
+}));

@@ -1,0 +1,136 @@
+import type { User } from "@notinha/domain/accounts/user";
+import type { ProductSummary } from "@notinha/domain/products/product";
+
+import {
+  buildThreshold,
+  listAlerts,
+  listNotifiedPrices,
+} from "@/test/support/alert-factories";
+import { addProduct } from "@/test/support/catalog-factories";
+import {
+  addListMember,
+  addListOwner,
+  readList,
+} from "@/test/support/list-backend";
+import {
+  buildEdit,
+  buildItem,
+  buildRemoveEdit,
+  buildWriteEdit,
+  LIST_ID,
+} from "@/test/support/list-factories";
+import { listNotifications } from "@/test/support/notification-factories";
+import { grantPremium } from "@/test/support/premium-factories";
+import { setUpPriceBackend } from "@/test/support/price-backend";
+
+import { mergeProductAlerts } from "../merge-product-alerts";
+
+const backend = setUpPriceBackend();
+let owner: User;
+
+beforeEach(async () => {
+  owner = await addListOwner(backend, [buildItem(backend.product.id)]);
+  await watchList(owner);
+});
+
+async function watchList(user: User): Promise<void> {
+  await grantPremium(backend.services, user.id);
+  await backend.callOperation(user, "setListAlert", { listId: LIST_ID });
+}
+
+async function lowerPrice(
+  product: ProductSummary = backend.product,
+): Promise<void> {
+  await backend.addPrice(499, { product });
+  await backend.addPrice(379, { product });
+}
+
+test("a cheaper item notifies with the list's name", async () => {
+  await lowerPrice();
+
+  expect(await listNotifications(backend.services, owner.id)).toMatchObject([
+    {
+      targetId: backend.product.id,
+      unitPriceCents: 379,
+      listName: "Compra do mês",
+    },
+  ]);
+});
+
+test("an item that another member adds later notifies", async () => {
+  const member = await addListMember(backend, owner);
+  const product = await addProduct(backend.services);
+  await backend.callOperation(
+    member,
+    "editList",
+    buildWriteEdit(buildItem(product.id)),
+  );
+
+  await lowerPrice(product);
+
+  expect(await listNotifiedPrices(backend.services, owner.id)).toEqual([379]);
+});
+
+test("a removed item does not notify", async () => {
+  const itemId = (await readList(backend))?.items[0]?.id ?? "";
+  await backend.callOperation(owner, "editList", buildRemoveEdit(itemId));
+
+  await lowerPrice();
+
+  expect(await listNotifiedPrices(backend.services, owner.id)).toEqual([]);
+});
+
+test("a product with its own alert and on a watched list notifies once", async () => {
+  await backend.callOperation(owner, "setProductAlert", {
+    productId: backend.product.id,
+    condition: buildThreshold(400),
+  });
+
+  await lowerPrice();
+
+  expect(await listNotifiedPrices(backend.services, owner.id)).toEqual([379]);
+});
+
+test("an item follows its product into a merge", async () => {
+  const target = await addProduct(backend.services);
+  await mergeProductAlerts(backend.services, backend.product.id, target.id);
+
+  await lowerPrice(target);
+
+  expect(await listNotifiedPrices(backend.services, owner.id)).toEqual([379]);
+});
+
+test("a free member cannot watch the list", async () => {
+  const member = await addListMember(backend, owner);
+
+  await expect(
+    backend.callOperation(member, "setListAlert", { listId: LIST_ID }),
+  ).rejects.toMatchObject({
+    code: "premiumRequired",
+  });
+});
+
+test("a user who is not a member cannot watch the list", async () => {
+  await expect(watchList(backend.user)).rejects.toMatchObject({
+    code: "notFound",
+  });
+});
+
+test("a removed member's alert is deleted", async () => {
+  const member = await addListMember(backend, owner);
+  await watchList(member);
+
+  await backend.callOperation(
+    owner,
+    "editList",
+    buildEdit({ type: "removeMember", userId: member.id }),
+  );
+
+  expect(await listAlerts(backend.services, member.id)).toEqual([]);
+});
+
+test("a deleted list's alert is deleted", async () => {
+  await backend.callOperation(owner, "editList", buildEdit({ type: "delete" }));
+
+  expect(await listAlerts(backend.services, owner.id)).toEqual([]);
+});

@@ -1,0 +1,32 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { simulatePushTap } from "@/dev/services/notifications/push-fake";
+
+import { createUser, runScenario } from "../support/control";
+import { renderApp } from "../support/render-app";
+
+test("a free user who buys a plan continues to the alert form", async () => {
+  const user = await createUser({ language: "en" });
+  const { productId } = await runScenario("rewardInProgress", user);
+  await renderApp({ user, path: `/set-alert?productId=${productId}` });
+
+  fireEvent.press(
+    await screen.findByRole("button", { name: /^Subscribe for/ }),
+  );
+
+  expect(
+    await screen.findByRole("button", { name: "Save alert" }),
+  ).toBeOnTheScreen();
+});
+
+test("a push that was tapped before launch opens its product", async () => {
+  const user = await createUser({ language: "en" });
+  const { productId } = await runScenario("rewardInProgress", user);
+  simulatePushTap({ notificationId: "n1", link: `product/${productId}` });
+
+  await renderApp({ user });
+
+  expect(
+    await screen.findByRole("button", { name: "Set alert" }),
+  ).toBeOnTheScreen();
+});
