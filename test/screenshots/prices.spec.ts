@@ -1,0 +1,182 @@
+import type { Page } from "@playwright/test";
+
+import { expect, test } from "../support/browser/fixtures";
+import { findCity } from "../support/cities";
+import { createUser, runScenario } from "../support/control";
+
+const SEEDED_PRODUCT_NAME = "Café Torrado e Moído Serra Alta 500 g";
+
+function clickButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole("button", { name }).last().click();
+}
+
+/** Makes the operations that start from now on hang, or fail as the server does. */
+async function interceptOperations(page: Page, outcome: "hang" | "fail"): Promise<void> {
+  await page.route("**/dispatchOperation", async (route) => {
+    if (outcome === "fail") await route.fulfill({ status: 500, headers: { "access-control-allow-origin": "*" }, json: { error: { status: "INTERNAL" } } });
+  });
+}
+
+test("Map and Store in the seeded city", async ({ app, page, capture }) => {
+  await app.signIn(await createUser());
+  await expect(page.getByText(/\d+ (mercados|stores) /)).toBeVisible();
+  await capture("map-stores");
+
+  await page.getByRole("searchbox").fill("cafe");
+  await expect(page.getByText(SEEDED_PRODUCT_NAME).first()).toBeVisible();
+  await capture("map-filter-results");
+
+  await page.getByText(SEEDED_PRODUCT_NAME).first().click();
+  await expect(page.getByTestId("cheapest-card")).toBeVisible();
+  await capture("map-filtered-clusters");
+
+  await page.getByTestId("cheapest-card").getByRole("button").click();
+  await expect(page.getByText(/^(Últimos preços|Latest prices)$/)).toBeVisible();
+  await capture("store");
+
+  await page.getByRole("searchbox").last().fill("leite");
+  await expect(page.getByRole("button", { name: /^Leite/ }).first()).toBeVisible();
+  await capture("store-search");
+
+  await page.getByRole("searchbox").last().fill("xyzzy");
+  await expect(page.getByText(/“xyzzy”/)).toBeVisible();
+  await capture("store-search-empty");
+
+  await clickButton(page, /Ver no mapa|See on map/);
+  await capture("map-focused-store");
+
+  await app.setSwitches({ locationPermission: "denied" });
+  await clickButton(page, /minha localização|my location/);
+  await capture("map-location-denied");
+});
+
+test("Search and Product in the seeded city", async ({ app, page, capture }) => {
+  await app.signIn(await createUser(), "/search");
+  await expect(page.getByText(/Baixou perto|Price drops/)).toBeVisible();
+  await capture("search-price-drops");
+
+  await page.getByRole("searchbox").fill("xyzzy");
+  await expect(page.getByText(/“xyzzy”/)).toBeVisible();
+  await capture("search-empty");
+
+  await page.getByRole("searchbox").fill("cafe");
+  await expect(page.getByText(SEEDED_PRODUCT_NAME).first()).toBeVisible();
+  await capture("search-results");
+
+  await page.getByText(SEEDED_PRODUCT_NAME).first().click();
+  const chart = page.getByRole("img", { name: /mediano|Median/ });
+  await expect(chart).toBeVisible();
+  await capture("product");
+
+  await page.getByRole("tab", { name: /1 (ano|year)/ }).click();
+  await chart.hover();
+  await page.mouse.down();
+  await capture("product-history-touched");
+  await page.mouse.up();
+
+  await clickButton(page, /^(Voltar|Back)$/);
+  await clickButton(page, /^(Limpar|Clear)$/);
+  await capture("search-recent");
+});
+
+test("every price level", async ({ app, page, capture }) => {
+  const homeCity = findCity("Londrina");
+  const user = await createUser({ homeCity, locationConsent: true, lastLocation: { lat: homeCity.lat, lng: homeCity.lng } });
+  const { path, productId } = await runScenario("everyPriceLevel", user);
+  await app.signIn(user, path);
+  await expect(page.getByTestId("cheapest-card")).toBeVisible();
+  await capture("map-filtered");
+
+  await app.navigate(`/product/${productId}`);
+  await clickButton(page, /6 (mercados|stores)$/);
+  await capture("product-all-prices");
+
+  await page.getByText(/comparado por quilo|compared by the kilo/).scrollIntoViewIfNeeded();
+  await capture("product-equivalents");
+
+  await clickButton(page, /^Super Ipê/);
+  await capture("product-price-menu");
+
+  await clickButton(page, /Denunciar|Report this/);
+  await capture("report-price");
+
+  await app.setSwitches({ isOnline: false });
+  await clickButton(page, /Enviar|Send/);
+  await capture("report-price-failed");
+
+  await clickButton(page, /^(Fechar|Close)$/);
+  await page.getByText(/Você está|You're offline/).last().scrollIntoViewIfNeeded();
+  await capture("product-offline");
+
+  await clickButton(page, /^(Voltar|Back)$/);
+  await capture("map-offline");
+});
+
+test("a product without a current price", async ({ app, page, capture }) => {
+  const user = await createUser({ homeCity: findCity("Maringá") });
+  const { path, productId } = await runScenario("onlyStalePrice", user);
+  await app.signIn(user, path);
+  await expect(page.getByText(/neste período|in this period/)).toBeVisible();
+  await capture("product-only-stale");
+
+  await app.navigate(`/?productId=${productId}`);
+  await expect(page.getByText(/Sem preço atual|No current price/)).toBeVisible();
+  await capture("map-no-current-price");
+});
+
+test("a city without stores", async ({ app, page, capture }) => {
+  const { path } = await runScenario("onlyStalePrice", await createUser({ homeCity: findCity("Maringá") }));
+  await app.signIn(await createUser({ homeCity: findCity("Parintins") }));
+  await expect(page.getByText(/Ainda sem mercados|No stores in/)).toBeVisible();
+  await capture("map-empty");
+
+  await app.navigate("/search");
+  await expect(page.getByText(/O que você procura|What do you need/)).toBeVisible();
+  await capture("search-start");
+
+  await app.navigate(path);
+  await expect(page.getByText(/neste período|in this period/)).toBeVisible();
+  await capture("product-empty");
+});
+
+test("stores at one spot", async ({ app, page, capture }) => {
+  const user = await createUser({ homeCity: findCity("Corumbá") });
+  await runScenario("storesAtOneSpot", user);
+  await app.signIn(user);
+  await clickButton(page, /^3 (mercados|stores)$/);
+  await capture("map-stores-at-one-spot");
+
+  await clickButton(page, /^Quitanda Central/);
+  await expect(page.getByText(/Ainda sem preços|No prices yet/)).toBeVisible();
+  await capture("store-empty");
+});
+
+test("2,000 stores", async ({ app, page, capture }) => {
+  const user = await createUser({ homeCity: findCity("Teresina") });
+  await runScenario("crowdedCity", user);
+  await app.signIn(user);
+  await expect(page.getByText(/2\D?000 (mercados|stores) /)).toBeVisible();
+  await capture("map-2000-stores");
+});
+
+test("not found", async ({ app, page, capture }) => {
+  await app.signIn(await createUser());
+  for (const name of ["product", "store"]) {
+    await app.navigate(`/${name}/removed`);
+    await expect(page.getByRole("heading", { name: /encontr|find/ }).last()).toBeVisible();
+    await capture(`${name}-not-found`);
+  }
+});
+
+for (const [outcome, state] of [["hang", "loading"], ["fail", "error"]] as const) {
+  test(`${state} states`, async ({ app, page, capture }) => {
+    await interceptOperations(page, outcome);
+    await app.signIn(await createUser());
+    await expect(page.getByTestId("map")).toBeVisible();
+    for (const [name, path] of Object.entries({ map: "/", search: "/search", product: "/product/any", store: "/store/any" })) {
+      await app.navigate(path);
+      if (outcome === "fail") await expect(page.locator('[aria-busy="true"]:visible')).toHaveCount(0);
+      await capture(`${name}-${state}`);
+    }
+  });
+}
