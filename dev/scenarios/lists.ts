@@ -1,3 +1,141 @@
+import { createFreeTextSubject } from "@notinha/domain/lists/free-text";
+import { getInvitePath } from "@notinha/domain/lists/invite";
+import type { ItemContent } from "@notinha/domain/lists/list-item";
+import { acceptInvite } from "@notinha/functions/lists/accept-invite";
+import { createInvite } from "@notinha/functions/lists/create-invite";
+
+import { grantPremium } from "@/test/support/premium-factories";
+
+import { createTestUser } from "../control/test-users";
+import { addList, addMarket, createItem } from "./list-market";
 import type { Scenarios } from "./scenario";
 
-export const listScenarios = {} satisfies Scenarios;
+const ANY_BRAND_RICE: ItemContent = {
+  subject: {
+    type: "anyBrand",
+    kind: "Arroz Branco",
+    size: { amount: 5_000, unit: "g" },
+    unit: "un",
+    category: "grains",
+  },
+  qty: 1,
+  checked: false,
+};
+
+function createNote(text: string): ItemContent {
+  return { subject: createFreeTextSubject(text), qty: 1, checked: false };
+}
+
+export const listScenarios = {
+  smartList: {
+    title: "Check 6: 3 items for 30.00 at one store, 2 for 20.00 at another",
+    async run(services, user) {
+      await grantPremium(services, user.id);
+      const products = await addMarket(
+        services,
+        user,
+        ["Mercado Completo", "Mercado Parcial"],
+        [
+          ["Feijão Carioca Três Rios 1 kg", [1_000, 1_000]],
+          ["Óleo de Milho Três Rios 900 ml", [1_000, 1_000]],
+          ["Açúcar Mascavo Três Rios 1 kg", [1_000, null]],
+        ],
+      );
+      const items = products.map((product) => createItem(product));
+      const listId = await addList(services, user, "Três itens", items);
+      return { path: `/list/${listId}`, listId };
+    },
+  },
+
+  listInvite: {
+    title: "Check 10: another user invites you to a list",
+    async run(services, user) {
+      const inviter = await createTestUser(services, {
+        displayName: "Bruno Lima",
+      });
+      const notes = ["carvão", "pão de alho", "picanha"].map(createNote);
+      const listId = await addList(services, inviter, "Churrasco", notes);
+      const { email = null } = await services.auth.getUser(user.id);
+      const { code } = await createInvite(services, inviter, { listId, email });
+      return { path: getInvitePath({ listId, code }), listId, code };
+    },
+  },
+
+  ricePrices: {
+    title: "Any brand: two stores that sell different brands of rice",
+    async run(services, user) {
+      await grantPremium(services, user.id);
+      await addMarket(
+        services,
+        user,
+        ["Mercado Vila Nova", "Atacado Sul"],
+        [
+          ["Arroz Branco Três Rios 5 kg", [2_690, null]],
+          ["Arroz Branco Pampa Verde 5 kg", [2_390, null]],
+          ["Arroz Branco Dona Cida 5 kg", [null, 2_490]],
+          ["Arroz Integral Dona Cida 5 kg", [null, 1_990]],
+        ],
+      );
+      const listId = await addList(services, user, "Básicos", []);
+      return { path: `/list/${listId}`, listId };
+    },
+  },
+
+  splitShopping: {
+    title: "Two stores: each is cheaper for one of two items",
+    async run(services, user) {
+      await grantPremium(services, user.id);
+      const products = await addMarket(
+        services,
+        user,
+        ["Mercado Vila Nova", "Atacado Sul"],
+        [
+          ["Café Solúvel Pico Azul 200 g", [1_500, 2_200]],
+          ["Azeite de Oliva Olival 500 ml", [4_000, 3_400]],
+        ],
+      );
+      const items = products.map((product) => createItem(product));
+      const listId = await addList(services, user, "Dois itens", items);
+      return { path: `/list/${listId}`, listId };
+    },
+  },
+
+  monthlyList: {
+    title: "A shared list with every kind of item, and four stores",
+    async run(services, user) {
+      await grantPremium(services, user.id);
+      const [, , coffee, apple, milk, oil, detergent] = await addMarket(
+        services,
+        user,
+        ["Mercado Vila Nova", "Atacado Sul", "Super Ipê", "Empório Primavera"],
+        [
+          ["Arroz Branco Pampa Verde 5 kg", [2_390, null, 2_890, null]],
+          ["Arroz Branco Dona Cida 5 kg", [2_590, 2_490, null, 2_990]],
+          ["Café Pico Azul 500 g", [1_789, 2_149, 2_290, 1_820]],
+          ["Maçã Fuji", [899, 949, 1_190, null], "kg"],
+          ["Leite Integral Pasto Bom 1 L", [489, 519, 579, 549]],
+          ["Azeite de Oliva Olival 500 ml", [4_290, 3_390, 4_490, null]],
+          ["Detergente Neutro Brilha 500 ml", [279, 239, 299, 319]],
+        ],
+      );
+      const listId = await addList(services, user, "Compra do mês", [
+        ANY_BRAND_RICE,
+        createItem(coffee, 2),
+        createItem(apple, 1.5),
+        createItem(milk, 12),
+        createItem(oil),
+        createNote("cheiro-verde"),
+        { ...createItem(detergent, 3), checked: true },
+      ]);
+      const partner = await createTestUser(services, {
+        displayName: "Bruno Lima",
+      });
+      const { code } = await createInvite(services, user, {
+        listId,
+        email: null,
+      });
+      await acceptInvite(services, partner, { listId, code });
+      return { path: `/list/${listId}`, listId };
+    },
+  },
+} satisfies Scenarios;

@@ -26,7 +26,7 @@ export function useInviteSender(list: ShoppingList): InviteSender {
   const emailInvite = useOperationMutation("createInvite");
 
   function shareCode({ code }: { code: string }): void {
-    const url = webUrl + getInvitePath(list.id, code);
+    const url = webUrl + getInvitePath({ listId: list.id, code });
     shareText(t("invite.shareMessage", { name: list.name, url })).catch(
       showError,
     );

@@ -4,12 +4,10 @@ import { keepPreviousData } from "@tanstack/react-query";
 
 import { useIsOnline } from "../core/use-is-online";
 import { useOperationQuery } from "../core/use-operation";
+import { SEARCH_CACHE_TIME_MS } from "../prices/use-product-search";
 import { useArea } from "../session/use-user";
 import { useDebouncedValue } from "../ui/use-debounced-value";
 import { useLists } from "./use-lists";
-
-/** Shorter than the query cache's lifetime, so that typed prefixes are not saved to disk. */
-const CACHE_TIME_MS = 5 * 60_000;
 
 export type ItemSuggestions = {
   suggestions: ItemSuggestion[];
@@ -28,7 +26,7 @@ export function useItemSuggestions(text: string): ItemSuggestions {
   const { data, error, refetch } = useOperationQuery(
     "suggestListItems",
     query === "" ? null : { query, area },
-    { placeholderData: keepPreviousData, gcTime: CACHE_TIME_MS },
+    { placeholderData: keepPreviousData, gcTime: SEARCH_CACHE_TIME_MS },
   );
 
   if (data && query !== "")

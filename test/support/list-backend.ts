@@ -1,8 +1,8 @@
 import type { User } from "@notinha/domain/accounts/user";
+import type { InviteLink } from "@notinha/domain/lists/invite";
 import type { ItemContent } from "@notinha/domain/lists/list-item";
 import type { ShoppingList } from "@notinha/domain/lists/shopping-list";
 import { getListCollection } from "@notinha/functions/lists/collections";
-import type { InviteLink } from "@notinha/functions/lists/invite-records";
 
 import type { TestBackend } from "./backend";
 import { buildCreateEdit, LIST_ID } from "./list-factories";

@@ -15,8 +15,12 @@ export const inviteEmailSchema = z
   .toLowerCase()
   .pipe(z.email().max(254));
 
-/** Any text is accepted, so that a truncated link gets the answer of an unknown code. */
-export const inviteCodeSchema = z.string().max(200);
+/** `code` can be any text, so that a truncated link gets the answer of an unknown code. */
+export const inviteLinkSchema = z.object({
+  listId: idSchema,
+  code: z.string().max(200),
+});
+export type InviteLink = z.infer<typeof inviteLinkSchema>;
 
 /** `listInvites/{hash of the code}`. `userId` is the member who invited. */
 export const inviteSchema = z.object({
@@ -83,6 +87,6 @@ export function createInvitePreview(
 }
 
 /** The route of an invite, in the app and under the web URL. */
-export function getInvitePath(listId: string, code: string): string {
+export function getInvitePath({ listId, code }: InviteLink): string {
   return `/list/${listId}?invite=${encodeURIComponent(code)}`;
 }

@@ -10,8 +10,8 @@ import {
   storeBreakdownSchema,
 } from "./comparison";
 import {
-  inviteCodeSchema,
   inviteEmailSchema,
+  inviteLinkSchema,
   invitePreviewSchema,
   inviteStatusSchema,
 } from "./invite";
@@ -27,8 +27,6 @@ export const LIST_ERROR_CODES = [
   "inviteExpired",
   "inviteUsed",
 ] as const;
-
-const inviteLinkSchema = z.object({ listId: idSchema, code: inviteCodeSchema });
 
 const itemSuggestionSchema = z.object({
   subject: comparableSubjectSchema,

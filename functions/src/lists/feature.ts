@@ -8,6 +8,7 @@ import { deleteOldInvites } from "./delete-old-invites";
 import { editList } from "./edit-list";
 import { getCartBreakdown } from "./get-cart-breakdown";
 import { getLowestPrices } from "./get-lowest-prices";
+import { createInviteRouter } from "./invite-page";
 import { describeInvite } from "./invite-records";
 import { suggestListItems } from "./suggest-list-items";
 
@@ -23,5 +24,6 @@ export const listFeature: Feature<typeof listOperations> = {
     compareStores,
     getCartBreakdown,
   },
+  createWebRouter: createInviteRouter,
   maintenanceTasks: [deleteOldInvites],
 };

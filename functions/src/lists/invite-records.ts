@@ -2,6 +2,7 @@ import {
   createInvitePreview,
   getInviteStatus,
   type Invite,
+  type InviteLink,
   type InvitePreview,
   type InviteStatus,
 } from "@notinha/domain/lists/invite";
@@ -15,8 +16,6 @@ import type {
 import { createHashId } from "../core/hash";
 import type { FunctionServices } from "../core/services";
 import { getInviteCollection, getListCollection } from "./collections";
-
-export type InviteLink = { listId: string; code: string };
 
 /** Only this hash is stored. It includes `listId`, so a code is unknown to every other list. */
 export function getInviteReference(

@@ -6,6 +6,7 @@ import {
 } from "@notinha/domain/lists/shopping-list";
 import type { Firestore, Query } from "firebase-admin/firestore";
 
+import { syncListAlerts } from "../alerts/list-alerts";
 import { drainQuery } from "../core/drain-query";
 import type { FunctionServices } from "../core/services";
 import { getNotificationCollection } from "../notifications/collections";
@@ -45,17 +46,22 @@ function createUserInvitesQuery(
 
 /** Deletes the user's own lists, memberships and invites. Items carry no author, so nothing else names the user. */
 export async function deleteUserLists(
-  { firestore, clock }: FunctionServices,
+  services: FunctionServices,
   userId: string,
 ): Promise<void> {
+  const { firestore, clock } = services;
+  const listIds = new Set<string>();
   await drainQuery(
     createUserListsQuery(firestore, userId),
     (transaction, snapshot) => {
       const list = advanceRevision(snapshot.data(), clock.getTime());
+      listIds.add(list.id);
       if (list.ownerId === userId) transaction.delete(snapshot.ref);
       else saveList(firestore, transaction, removeListEditor(list, userId));
     },
   );
+  for (const listId of listIds) await syncListAlerts(services, listId);
+
   for (const field of ["userId", "usedBy"] as const) {
     await drainQuery(
       createUserInvitesQuery(firestore, field, userId),

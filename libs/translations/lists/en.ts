@@ -63,7 +63,6 @@ export const listsEn = {
     inCart: "In the cart",
     chooseProduct: "Choose a product to compare",
     droppedTo: "Dropped to {{price}}",
-    quantityOf: "Quantity of {{name}}: {{quantity}}",
     unsent: "Not sent yet",
     emptyTitle: "What's missing at home?",
     emptyMessage:
@@ -82,13 +81,12 @@ export const listsEn = {
     unsent_other: "{{count}} changes are saved on this phone and will be sent.",
     rejected_one: "A change wasn't saved",
     rejected_other: "{{count}} changes weren't saved",
-    dismiss: "Dismiss",
   },
   item: {
     title: "Edit item",
     name: "Item",
     nameInvalid: "Type what you want to buy.",
-    quantity: "Quantity",
+    quantity: { un: "Quantity", kg: "Quantity (kg)", l: "Quantity (L)" },
     quantityInvalid: "Enter a quantity such as 2 or 1.5.",
     decrease: "Decrease quantity",
     increase: "Increase quantity",
@@ -106,6 +104,7 @@ export const listsEn = {
   },
   addToList: {
     title: "Add to list",
+    add: "Add",
     chooseList: "Which list?",
     alreadyListed: "Already has {{quantity}}",
     defaultName: "My list",
@@ -118,7 +117,8 @@ export const listsEn = {
     youUnnamed: "You",
     owner: "Owner",
     editor: "Editor",
-    capacity: "{{count}} of {{maxCount}} people. Everyone can edit the items.",
+    capacity:
+      "{{memberCount}} of {{maxCount}} people. Everyone can edit the items.",
     remove: "Remove",
     removeNamed: "Remove {{name}}",
     removeTitle: "Remove {{name}}?",
@@ -129,6 +129,7 @@ export const listsEn = {
     title: "Invite to the list",
     shareLink: "Share invite link",
     shareMessage: "Join my list “{{name}}” on Notinha: {{url}}",
+    offline: "Inviting needs a connection.",
     rules: "Each invite is for one person and lasts 7 days.",
     emailLabel: "Or invite by e-mail",
     emailPlaceholder: "name@example.com",
@@ -158,7 +159,6 @@ export const listsEn = {
     alreadyMemberMessage: "The invite still works for someone else.",
   },
   comparison: {
-    title: "Comparison",
     changeRadius: "Change radius",
     coverage: "{{pricedItemCount}}/{{itemCount}}",
     coverageLabel: "{{pricedItemCount}}/{{itemCount}} items",
@@ -190,7 +190,6 @@ export const listsEn = {
     premiumTitle: "Find where the whole list costs least",
     premiumMessage: "The comparison is part of Premium.",
     premiumAction: "See Premium",
-    loadMoreFailed: "Couldn't load more stores",
   },
   breakdown: {
     title: "Item by item",

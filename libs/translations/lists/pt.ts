@@ -65,7 +65,6 @@ export const listsPt: typeof listsEn = {
     inCart: "No carrinho",
     chooseProduct: "Escolher produto para comparar",
     droppedTo: "Baixou para {{price}}",
-    quantityOf: "Quantidade de {{name}}: {{quantity}}",
     unsent: "Ainda não enviado",
     emptyTitle: "O que falta em casa?",
     emptyMessage:
@@ -85,13 +84,12 @@ export const listsPt: typeof listsEn = {
       "{{count}} alterações estão salvas no celular e serão enviadas.",
     rejected_one: "Uma alteração não foi salva",
     rejected_other: "{{count}} alterações não foram salvas",
-    dismiss: "Dispensar",
   },
   item: {
     title: "Editar item",
     name: "Item",
     nameInvalid: "Escreva o que você quer comprar.",
-    quantity: "Quantidade",
+    quantity: { un: "Quantidade", kg: "Quantidade (kg)", l: "Quantidade (L)" },
     quantityInvalid: "Digite uma quantidade, como 2 ou 1,5.",
     decrease: "Diminuir quantidade",
     increase: "Aumentar quantidade",
@@ -109,6 +107,7 @@ export const listsPt: typeof listsEn = {
   },
   addToList: {
     title: "Pôr na lista",
+    add: "Adicionar",
     chooseList: "Em qual lista?",
     alreadyListed: "Já tem {{quantity}}",
     defaultName: "Minha lista",
@@ -121,7 +120,8 @@ export const listsPt: typeof listsEn = {
     youUnnamed: "Você",
     owner: "Criou a lista",
     editor: "Pode editar",
-    capacity: "{{count}} de {{maxCount}} pessoas. Todas podem editar os itens.",
+    capacity:
+      "{{memberCount}} de {{maxCount}} pessoas. Todas podem editar os itens.",
     remove: "Remover",
     removeNamed: "Remover {{name}}",
     removeTitle: "Remover {{name}}?",
@@ -132,6 +132,7 @@ export const listsPt: typeof listsEn = {
     title: "Convidar para a lista",
     shareLink: "Compartilhar link do convite",
     shareMessage: "Entre na minha lista “{{name}}” no Notinha: {{url}}",
+    offline: "Para convidar, você precisa de conexão.",
     rules: "Cada convite vale para uma pessoa, por 7 dias.",
     emailLabel: "Ou convide pelo e-mail",
     emailPlaceholder: "nome@exemplo.com",
@@ -161,7 +162,6 @@ export const listsPt: typeof listsEn = {
     alreadyMemberMessage: "O convite continua valendo para outra pessoa.",
   },
   comparison: {
-    title: "Comparação",
     changeRadius: "Mudar o raio",
     coverage: "{{pricedItemCount}}/{{itemCount}}",
     coverageLabel: "{{pricedItemCount}}/{{itemCount}} itens",
@@ -193,7 +193,6 @@ export const listsPt: typeof listsEn = {
     premiumTitle: "Descubra onde a lista toda sai mais barata",
     premiumMessage: "A comparação faz parte do Premium.",
     premiumAction: "Conhecer o Premium",
-    loadMoreFailed: "Não deu para carregar mais mercados",
   },
   breakdown: {
     title: "Item por item",

@@ -13,12 +13,13 @@ import type { ProductSummary } from "@notinha/domain/products/product";
 import { setUpTestBackend, TEST_CITY, TEST_DATE } from "@/test/support/backend";
 import { addProduct, addStore } from "@/test/support/catalog-factories";
 import { grantPremium } from "@/test/support/premium-factories";
+import { TEST_AREA } from "@/test/support/price-factories";
 
 import { importPrices } from "../../prices/rebuild-index";
 import { markProductMerged } from "../../products/update-product";
 
 const backend = setUpTestBackend();
-const area = { ...TEST_CITY, radiusKm: 5, cityId: TEST_CITY.id };
+const area = TEST_AREA;
 
 type PriceRow = [
   storeId: string,

@@ -1,0 +1,1 @@
+export { MembersSheet as default } from "@/components/lists/members-sheet";

@@ -1,0 +1,1 @@
+export { ListNameSheet as default } from "@/components/lists/list-name-sheet";

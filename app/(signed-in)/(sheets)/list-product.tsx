@@ -1,0 +1,1 @@
+export { ProductPickerSheet as default } from "@/components/lists/product-picker-sheet";

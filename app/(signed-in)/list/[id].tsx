@@ -1,0 +1,1 @@
+export { ListDetailScreen as default } from "@/components/lists/list-detail-screen";

@@ -1,0 +1,51 @@
+import type {
+  BreakdownLine,
+  ComparisonItem,
+} from "@notinha/domain/lists/comparison";
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useSubjectName } from "@/hooks/lists/use-subject-name";
+import { useFormat } from "@/hooks/ui/use-format";
+
+import { SubjectRow } from "../lists/subject-row";
+import { Price } from "../ui/price";
+import { ProductIcon } from "../ui/product-icon";
+import { Row } from "../ui/row";
+import { Text } from "../ui/text";
+
+/** `line` is null for an item that the stores have no current price for. */
+export type BreakdownEntry = {
+  item: ComparisonItem;
+  line: BreakdownLine | null;
+};
+
+export function BreakdownRow({
+  item: { subject, qty },
+  line,
+}: BreakdownEntry): ReactNode {
+  const { t } = useTranslation("lists");
+  const router = useRouter();
+  const { formatAge, formatQuantity, formatUnitPrice } = useFormat();
+  const getSubjectName = useSubjectName();
+  if (!line) return <SubjectRow subject={subject} titleColor="secondaryText" />;
+
+  const quantity = formatQuantity(qty, subject.unit);
+  const unitPrice = formatUnitPrice(line.unitPriceCents, subject.unit);
+  return (
+    <Row
+      leading={<ProductIcon category={subject.category} />}
+      title={line.productName}
+      subtitle={`${quantity} × ${unitPrice} · ${formatAge(line.observedAt)}`}
+      trailing={<Price cents={line.totalCents} size="sm" />}
+      onPress={() => router.push(`/product/${line.productId}`)}
+    >
+      {subject.type === "anyBrand" && (
+        <Text variant="captionStrong" color="primary">
+          {t("breakdown.chosenFor", { name: getSubjectName(subject) })}
+        </Text>
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,95 @@
+import type {
+  ComparisonItem,
+  StoreBreakdown,
+} from "@notinha/domain/lists/comparison";
+import { getItemId } from "@notinha/domain/lists/list-item";
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useCartBreakdown } from "@/hooks/lists/use-comparison";
+
+import { ListScreen } from "../ui/list-screen";
+import { type BreakdownEntry, BreakdownRow } from "./breakdown-row";
+import { BreakdownSummary } from "./breakdown-summary";
+import { type ComparedList, ComparisonGate } from "./comparison-gate";
+import { ExcludedItems } from "./excluded-items";
+
+function listStoreEntries(
+  items: ComparisonItem[],
+  { lines }: StoreBreakdown,
+): BreakdownEntry[] {
+  const linesByItemId = new Map(lines.map((line) => [line.itemId, line]));
+  return items.flatMap((item) => {
+    const line = linesByItemId.get(getItemId(item.subject));
+    return line ? { item, line } : [];
+  });
+}
+
+function listMissingEntries(
+  items: ComparisonItem[],
+  stores: StoreBreakdown[],
+): BreakdownEntry[] {
+  const pricedItemIds = new Set(
+    stores.flatMap(({ lines }) => lines.map(({ itemId }) => itemId)),
+  );
+  return items
+    .filter(({ subject }) => !pricedItemIds.has(getItemId(subject)))
+    .map((item) => ({ item, line: null }));
+}
+
+function Breakdown({
+  list,
+  items,
+  storeIds,
+}: ComparedList & { storeIds: string[] }): ReactNode {
+  const { t } = useTranslation("lists");
+  const breakdown = useCartBreakdown(items, storeIds);
+  const stores = breakdown.data?.stores;
+  const isPair = storeIds.length > 1;
+
+  const sections = stores && [
+    ...stores.map((storeBreakdown) => ({
+      key: storeBreakdown.store.id,
+      title: isPair
+        ? t("breakdown.buyAt", { storeName: storeBreakdown.store.name })
+        : t("breakdown.items"),
+      items: listStoreEntries(items, storeBreakdown),
+    })),
+    {
+      key: "missing",
+      title: t("breakdown.missing"),
+      items: listMissingEntries(items, stores),
+    },
+  ];
+
+  return (
+    <ListScreen
+      variant="compact"
+      title={t(isPair ? "breakdown.pairTitle" : "breakdown.title")}
+      remote={breakdown}
+      listHeader={
+        stores && <BreakdownSummary stores={stores} itemCount={items.length} />
+      }
+      sections={sections ?? []}
+      getKey={({ item }) => getItemId(item.subject)}
+      renderItem={(entry) => <BreakdownRow {...entry} />}
+      listFooter={stores && <ExcludedItems list={list} />}
+    />
+  );
+}
+
+/** Shows the list's prices at one store, or what to buy at each of two. */
+export function BreakdownScreen(): ReactNode {
+  const { id, storeIds = "" } = useLocalSearchParams<{
+    id: string;
+    storeIds?: string;
+  }>();
+  return (
+    <ComparisonGate listId={id}>
+      {(comparedList) => (
+        <Breakdown {...comparedList} storeIds={storeIds.split(",")} />
+      )}
+    </ComparisonGate>
+  );
+}

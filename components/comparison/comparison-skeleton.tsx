@@ -1,0 +1,17 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { SIZES, SPACING } from "@/libs/theme/tokens";
+
+import { Skeleton, SkeletonRows } from "../ui/skeleton";
+
+export function ComparisonSkeleton(): ReactNode {
+  return (
+    <View style={styles.skeleton}>
+      <Skeleton height={SIZES.illustration} radius="card" />
+      <SkeletonRows rowCount={4} leadingShape="circle" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ skeleton: { gap: SPACING.md } });

@@ -1,0 +1,81 @@
+import type { RankedStore } from "@notinha/domain/lists/comparison";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { useFormat } from "@/hooks/ui/use-format";
+import { SIZES, SPACING } from "@/libs/theme/tokens";
+
+import { StoreAvatar } from "../ui/avatar";
+import { Price } from "../ui/price";
+import { ProgressBar } from "../ui/progress-bar";
+import { Row } from "../ui/row";
+import { Text } from "../ui/text";
+
+type RankedStoreRowProps = {
+  rankedStore: RankedStore;
+  itemCount: number;
+  cheapestTotalCents: number;
+  onPress: () => void;
+};
+
+export function RankedStoreRow({
+  rankedStore: { store, distanceMeters, totalCents, pricedItemCount },
+  itemCount,
+  cheapestTotalCents,
+  onPress,
+}: RankedStoreRowProps): ReactNode {
+  const { t } = useTranslation("lists");
+  const { formatDistance, formatPrice } = useFormat();
+  const isComplete = pricedItemCount === itemCount;
+  const counts = { pricedItemCount, itemCount };
+
+  function describeTotal(): string {
+    if (!isComplete) return t("comparison.partialTotal");
+    if (totalCents === cheapestTotalCents) return t("comparison.sameTotal");
+    return `+ ${formatPrice(totalCents - cheapestTotalCents)}`;
+  }
+
+  return (
+    <Row
+      leading={<StoreAvatar name={store.name} />}
+      title={store.name}
+      subtitle={
+        <View style={styles.coverage}>
+          <ProgressBar
+            progress={pricedItemCount / itemCount}
+            label={t("comparison.coverageLabel", counts)}
+            color={isComplete ? "primary" : "warningAccent"}
+            style={styles.bar}
+          />
+          <Text variant="caption" color="secondaryText">
+            {t("comparison.coverage", counts)} ·{" "}
+            {formatDistance(distanceMeters, store.locationPrecision)}
+          </Text>
+        </View>
+      }
+      trailing={
+        <>
+          <Price
+            cents={totalCents}
+            color={isComplete ? "text" : "secondaryText"}
+          />
+          <Text variant="caption" color="secondaryText">
+            {describeTotal()}
+          </Text>
+        </>
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  coverage: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: SPACING.sm,
+  },
+  bar: { width: SIZES.touchTarget, marginVertical: SPACING.xs },
+});

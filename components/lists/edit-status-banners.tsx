@@ -1,0 +1,74 @@
+import { uniq } from "es-toolkit";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useIsOnline } from "@/hooks/core/use-is-online";
+import { useEditStatus } from "@/hooks/lists/use-edit-status";
+import { useSubjectName } from "@/hooks/lists/use-subject-name";
+
+import { Banner } from "../ui/banner";
+
+const MAX_NAMED_ITEM_COUNT = 5;
+
+/** `listId` is null for the edits of all lists. */
+type EditStatusProps = { listId: string | null };
+
+function ConnectionBanner({ listId }: EditStatusProps): ReactNode {
+  const { t } = useTranslation("lists");
+  const isOnline = useIsOnline();
+  const editCount = useEditStatus(listId).delayedEdits.length;
+  if (isOnline && editCount === 0) return null;
+  return (
+    <Banner
+      tone="neutral"
+      icon="cloud-off-outline"
+      title={t(isOnline ? "sync.weakSignal" : "sync.offline")}
+      message={
+        editCount > 0
+          ? t("sync.unsent", { count: editCount })
+          : t("sync.editable")
+      }
+    />
+  );
+}
+
+export function RejectedEditsBanner({ listId }: EditStatusProps): ReactNode {
+  const { t } = useTranslation(["lists", "common", "errors"]);
+  const getSubjectName = useSubjectName();
+  const { rejectedEdits, retryRejectedEdits, dismissRejectedEdits } =
+    useEditStatus(listId);
+  const [firstRejection] = rejectedEdits;
+  if (!firstRejection) return null;
+
+  const names = rejectedEdits.flatMap(({ edit: { change } }) => {
+    if ("name" in change) return [change.name];
+    if (change.type !== "writeItems") return [];
+    return change.items.map(({ subject }) => getSubjectName(subject));
+  });
+  const nameList = uniq(names).slice(0, MAX_NAMED_ITEM_COUNT).join(", ");
+  const title = t("sync.rejected", { count: rejectedEdits.length });
+  const canSucceedLater = firstRejection.code !== "listUnavailable";
+  return (
+    <Banner
+      tone="error"
+      icon="alert-circle-outline"
+      title={nameList ? `${title}: ${nameList}` : title}
+      message={t(`errors:${firstRejection.code}`)}
+      action={
+        canSucceedLater
+          ? { label: t("common:retry"), onPress: retryRejectedEdits }
+          : undefined
+      }
+      onDismiss={dismissRejectedEdits}
+    />
+  );
+}
+
+export function EditStatusBanners({ listId }: EditStatusProps): ReactNode {
+  return (
+    <>
+      <RejectedEditsBanner listId={listId} />
+      <ConnectionBanner listId={listId} />
+    </>
+  );
+}

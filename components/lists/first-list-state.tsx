@@ -1,0 +1,66 @@
+import type { Receipt } from "@notinha/domain/receipts/receipt";
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useCreateListFromReceipt } from "@/hooks/lists/use-create-list-from-receipt";
+import { useReceiptDetail } from "@/hooks/receipts/use-receipt";
+import { useReceiptList } from "@/hooks/receipts/use-receipt-list";
+import { useErrorToast } from "@/hooks/ui/use-error-message";
+
+import type { ButtonProps } from "../ui/button";
+import { EmptyState } from "../ui/empty-state";
+
+function CreateListState({
+  secondaryAction,
+}: {
+  secondaryAction?: ButtonProps;
+}): ReactNode {
+  const { t } = useTranslation("lists");
+  const router = useRouter();
+  return (
+    <EmptyState
+      illustration="list"
+      title={t("overview.emptyTitle")}
+      message={t("overview.emptyMessage")}
+      action={{
+        label: t("overview.create"),
+        icon: "plus",
+        onPress: () => router.push("/list-name"),
+      }}
+      secondaryAction={secondaryAction}
+    />
+  );
+}
+
+function CreateFromReceiptState({ receipt }: { receipt: Receipt }): ReactNode {
+  const { t } = useTranslation("lists");
+  const createListFromReceipt = useCreateListFromReceipt();
+  const showError = useErrorToast();
+  const { data: detail, error, refetch } = useReceiptDetail(receipt.id);
+
+  function startFromReceipt(): void {
+    if (detail) return createListFromReceipt(receipt, detail.lines);
+    showError(error);
+    refetch();
+  }
+
+  return (
+    <CreateListState
+      secondaryAction={{
+        label: t("overview.startFromReceipt"),
+        isLoading: detail === undefined && !error,
+        onPress: startFromReceipt,
+      }}
+    />
+  );
+}
+
+export function FirstListState(): ReactNode {
+  const lastReceipt = useReceiptList("published").data?.[0];
+  return lastReceipt ? (
+    <CreateFromReceiptState receipt={lastReceipt} />
+  ) : (
+    <CreateListState />
+  );
+}

@@ -1,0 +1,111 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { inviteEmailSchema } from "@notinha/domain/lists/invite";
+import {
+  MAX_LIST_MEMBER_COUNT,
+  type ShoppingList,
+} from "@notinha/domain/lists/shopping-list";
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { z } from "zod";
+
+import { useIsOnline } from "@/hooks/core/use-is-online";
+import { useInviteSender } from "@/hooks/lists/use-invites";
+import { useListProgress } from "@/hooks/lists/use-list-progress";
+
+import { Banner } from "../ui/banner";
+import { Button } from "../ui/button";
+import { RowGroup } from "../ui/card";
+import { FormField } from "../ui/form-field";
+import { Row } from "../ui/row";
+import { Sheet } from "../ui/screen";
+import { Section } from "../ui/section";
+import { ListIcon } from "./list-icon";
+import { ListLoader } from "./list-loader";
+
+const formSchema = z.object({ email: inviteEmailSchema });
+
+function InviteForm({ list }: { list: ShoppingList }): ReactNode {
+  const { t } = useTranslation(["lists", "common", "errors"]);
+  const isOnline = useIsOnline();
+  const sender = useInviteSender(list);
+  const { label } = useListProgress(list);
+  const { control, handleSubmit, reset } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { email: "" },
+  });
+  const submitEmail = handleSubmit(({ email }) =>
+    sender.sendInvite(email, () => reset()),
+  );
+  const isFull = list.members.length >= MAX_LIST_MEMBER_COUNT;
+  const isDisabled = isFull || !isOnline;
+
+  return (
+    <Sheet title={t("invite.title")}>
+      <RowGroup>
+        <Row
+          leading={<ListIcon list={list} />}
+          title={list.name}
+          subtitle={label}
+        />
+      </RowGroup>
+      {isFull && (
+        <Banner
+          icon="account-group"
+          title={t("errors:listMemberLimitReached")}
+        />
+      )}
+      {!isOnline && (
+        <Banner icon="cloud-off-outline" title={t("invite.offline")} />
+      )}
+      <Section footnote={t("invite.rules")}>
+        <Button
+          icon="share-variant"
+          label={t("invite.shareLink")}
+          isLoading={sender.isSharing}
+          isDisabled={isDisabled}
+          onPress={sender.shareInvite}
+        />
+      </Section>
+      <FormField
+        control={control}
+        name="email"
+        label={t("invite.emailLabel")}
+        placeholder={t("invite.emailPlaceholder")}
+        hint={t("invite.emailHint")}
+        invalidMessage={t("invite.emailInvalid")}
+        inputMode="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="send"
+        onSubmitEditing={() => submitEmail()}
+      />
+      <Button
+        variant="secondary"
+        icon="send"
+        label={t("invite.send")}
+        isLoading={sender.isSending}
+        isDisabled={isDisabled}
+        onPress={submitEmail}
+      />
+      {sender.sentEmail && (
+        <Banner
+          tone="success"
+          icon="check-circle"
+          title={t("invite.sentTitle")}
+          message={t("invite.sentMessage", { email: sender.sentEmail })}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+export function InviteSheet(): ReactNode {
+  const { listId } = useLocalSearchParams<{ listId: string }>();
+  return (
+    <ListLoader listId={listId} variant="sheet">
+      {(list) => <InviteForm list={list} />}
+    </ListLoader>
+  );
+}

@@ -1,0 +1,85 @@
+import type { ShoppingList } from "@notinha/domain/lists/shopping-list";
+import { compact } from "es-toolkit";
+import { useRouter } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useItemActions } from "@/hooks/lists/use-item-actions";
+import { useMembershipActions } from "@/hooks/lists/use-membership-actions";
+import { useUser } from "@/hooks/session/use-user";
+
+import { ActionMenu, type MenuAction } from "../ui/action-menu";
+import { IconButton } from "../ui/icon-button";
+
+type ListMenuProps = {
+  list: ShoppingList;
+  variant: "glass" | "plain";
+  /** Runs after the user has deleted or left the list. */
+  onListRemoved?: () => void;
+};
+
+/** The button that opens a list's actions, on its row and on its screen. */
+export function ListMenu({
+  list,
+  variant,
+  onListRemoved,
+}: ListMenuProps): ReactNode {
+  const { t } = useTranslation("lists");
+  const router = useRouter();
+  const isOwner = useUser().id === list.ownerId;
+  const { setItemsChecked, removeItems } = useItemActions();
+  const { deleteList, leaveList } = useMembershipActions(list);
+  const [isVisible, setIsVisible] = useState(false);
+  const checkedItems = list.items.filter(({ checked }) => checked);
+
+  async function removeList(): Promise<void> {
+    if (await (isOwner ? deleteList() : leaveList())) onListRemoved?.();
+  }
+
+  const actions = compact<MenuAction | false>([
+    {
+      label: t("menu.rename"),
+      icon: "pencil-outline",
+      onPress: () => router.push(`/list-name?listId=${list.id}`),
+    },
+    {
+      label: t("menu.members"),
+      icon: "account-multiple-outline",
+      onPress: () => router.push(`/list-members?listId=${list.id}`),
+    },
+    checkedItems.length > 0 && {
+      label: t("menu.uncheckAll"),
+      icon: "checkbox-multiple-blank-circle-outline",
+      onPress: () => setItemsChecked(list.id, checkedItems, false),
+    },
+    checkedItems.length > 0 && {
+      label: t("menu.removeChecked"),
+      icon: "cart-remove",
+      onPress: () => removeItems(list.id, checkedItems),
+    },
+    {
+      label: t(isOwner ? "menu.delete" : "menu.leave"),
+      icon: isOwner ? "trash-can-outline" : "exit-to-app",
+      isDestructive: true,
+      onPress: removeList,
+    },
+  ]);
+
+  return (
+    <>
+      <IconButton
+        icon="dots-horizontal"
+        label={t("menu.open", { name: list.name })}
+        variant={variant}
+        color={variant === "plain" ? "secondaryText" : "text"}
+        onPress={() => setIsVisible(true)}
+      />
+      <ActionMenu
+        isVisible={isVisible}
+        title={list.name}
+        actions={actions}
+        onClose={() => setIsVisible(false)}
+      />
+    </>
+  );
+}

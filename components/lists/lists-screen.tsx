@@ -1,0 +1,67 @@
+import { partition } from "es-toolkit";
+import { useRouter } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useLists } from "@/hooks/lists/use-lists";
+import { useUser } from "@/hooks/session/use-user";
+
+import { RowGroup } from "../ui/card";
+import { IconButton } from "../ui/icon-button";
+import { RemoteFallback } from "../ui/remote-content";
+import { Screen } from "../ui/screen";
+import { Section } from "../ui/section";
+import { SkeletonRows } from "../ui/skeleton";
+import { EditStatusBanners } from "./edit-status-banners";
+import { FirstListState } from "./first-list-state";
+import { ListRow } from "./list-row";
+
+export function ListsScreen(): ReactNode {
+  const { t } = useTranslation("lists");
+  const router = useRouter();
+  const user = useUser();
+  const lists = useLists();
+  const [ownLists, sharedLists] = partition(
+    lists.data ?? [],
+    ({ ownerId }) => ownerId === user.id,
+  );
+  const sections = [
+    { title: t("overview.ownLists"), lists: ownLists },
+    { title: t("overview.sharedLists"), lists: sharedLists },
+  ].filter((section) => section.lists.length > 0);
+
+  return (
+    <Screen
+      variant="tab"
+      title={t("title")}
+      onRefresh={lists.refetch}
+      actions={
+        <IconButton
+          icon="plus"
+          color="primary"
+          label={t("overview.newList")}
+          onPress={() => router.push("/list-name")}
+        />
+      }
+    >
+      {lists.data ? (
+        <EditStatusBanners listId={null} />
+      ) : (
+        <RemoteFallback
+          remote={lists}
+          skeleton={<SkeletonRows rowCount={3} />}
+        />
+      )}
+      {lists.data?.length === 0 && <FirstListState />}
+      {sections.map((section) => (
+        <Section key={section.title} title={section.title}>
+          <RowGroup>
+            {section.lists.map((list) => (
+              <ListRow key={list.id} list={list} />
+            ))}
+          </RowGroup>
+        </Section>
+      ))}
+    </Screen>
+  );
+}

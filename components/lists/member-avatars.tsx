@@ -1,0 +1,43 @@
+import type { ListMember } from "@notinha/domain/lists/shopping-list";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+
+import { createStyleHook } from "@/libs/theme/theme";
+import { RADII, SIZES, SPACING } from "@/libs/theme/tokens";
+
+import { PersonAvatar } from "../ui/avatar";
+
+const MAX_AVATAR_COUNT = 3;
+
+type MemberAvatarsProps = {
+  members: ListMember[];
+  /** The colour behind the avatars, which outlines each one. */
+  backdrop: "background" | "surface";
+};
+
+export function MemberAvatars({
+  members,
+  backdrop,
+}: MemberAvatarsProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.avatars}>
+      {members.slice(0, MAX_AVATAR_COUNT).map(({ userId, displayName }) => (
+        <View key={userId} style={[styles.avatar, styles[backdrop]]}>
+          <PersonAvatar name={displayName} size="sm" />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook((colors) => ({
+  avatars: { flexDirection: "row", paddingRight: SPACING.sm },
+  avatar: {
+    marginRight: -SPACING.sm,
+    padding: SIZES.thickBorder,
+    borderRadius: RADII.full,
+  },
+  background: { backgroundColor: colors.background },
+  surface: { backgroundColor: colors.surface },
+}));

@@ -1,0 +1,79 @@
+import {
+  type ComparableSubject,
+  MAX_FREE_TEXT_LENGTH,
+} from "@notinha/domain/lists/list-item";
+import { getSearchText } from "@notinha/domain/lists/free-text";
+import type { ListItem } from "@notinha/domain/lists/shopping-list";
+import { useLocalSearchParams } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useItemActions } from "@/hooks/lists/use-item-actions";
+import { useItemSuggestions } from "@/hooks/lists/use-item-suggestions";
+import { useGoBack } from "@/hooks/ui/use-go-back";
+import { playImpactHaptic } from "@/libs/haptics";
+
+import { EmptyState } from "../ui/empty-state";
+import { ErrorState } from "../ui/error-state";
+import { Sheet } from "../ui/screen";
+import { SearchField } from "../ui/search-field";
+import { ItemLoader, type ItemParams } from "./item-loader";
+import { SuggestionRows } from "./suggestion-rows";
+
+function ProductPicker({
+  listId,
+  item,
+}: {
+  listId: string;
+  item: ListItem;
+}): ReactNode {
+  const { t } = useTranslation("lists");
+  const goBack = useGoBack();
+  const { updateItem } = useItemActions();
+  const [text, setText] = useState(() => getSearchText(item.subject));
+  const search = useItemSuggestions(text);
+  const hasNoResult =
+    text.trim() !== "" && search.suggestions.length === 0 && !search.isLoading;
+
+  function selectSubject(subject: ComparableSubject): void {
+    if (!updateItem(listId, item, subject, item.qty)) return;
+    playImpactHaptic();
+    goBack();
+  }
+
+  return (
+    <Sheet
+      title={t("productPicker.title")}
+      toolbar={
+        <SearchField
+          value={text}
+          placeholder={t("productPicker.search")}
+          maxLength={MAX_FREE_TEXT_LENGTH}
+          onChangeText={setText}
+        />
+      }
+    >
+      <SuggestionRows {...search} onSelect={selectSubject} />
+      {hasNoResult &&
+        (search.error ? (
+          <ErrorState error={search.error} onRetry={search.refetch} />
+        ) : (
+          <EmptyState
+            illustration="search"
+            title={t("productPicker.emptyTitle")}
+            message={t("productPicker.emptyMessage")}
+          />
+        ))}
+    </Sheet>
+  );
+}
+
+/** Replaces an item by a product or an any-brand item, and keeps its quantity. */
+export function ProductPickerSheet(): ReactNode {
+  const { listId, itemId } = useLocalSearchParams<ItemParams>();
+  return (
+    <ItemLoader listId={listId} itemId={itemId}>
+      {(item) => <ProductPicker listId={listId} item={item} />}
+    </ItemLoader>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ListSubject } from "@notinha/domain/lists/list-item";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useSubjectName } from "@/hooks/lists/use-subject-name";
+
+import { ProductIcon } from "../ui/product-icon";
+import { Row, type RowProps } from "../ui/row";
+
+type SubjectRowProps = Omit<RowProps, "title" | "leading"> & {
+  subject: ListSubject;
+};
+
+export function SubjectRow({
+  subject,
+  ...rowProps
+}: SubjectRowProps): ReactNode {
+  const { t } = useTranslation("lists");
+  const getSubjectName = useSubjectName();
+  return (
+    <Row
+      leading={<ProductIcon category={subject.category} />}
+      title={getSubjectName(subject)}
+      subtitle={subject.type === "anyBrand" ? t("anyBrand") : undefined}
+      {...rowProps}
+    />
+  );
+}

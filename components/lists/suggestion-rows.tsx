@@ -1,0 +1,71 @@
+import {
+  type ComparableSubject,
+  getItemId,
+} from "@notinha/domain/lists/list-item";
+import type { ItemSuggestion } from "@notinha/domain/lists/operations";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { ItemSuggestions } from "@/hooks/lists/use-item-suggestions";
+import { useFormat } from "@/hooks/ui/use-format";
+
+import { Badge } from "../ui/badge";
+import { RowGroup } from "../ui/card";
+import { Icon } from "../ui/icon";
+import { Section } from "../ui/section";
+import { SkeletonRows } from "../ui/skeleton";
+import { SubjectRow } from "./subject-row";
+
+type SelectionProps = { onSelect: (subject: ComparableSubject) => void };
+
+function SuggestionRow({
+  suggestion: { subject, lowestPriceCents },
+  onSelect,
+}: SelectionProps & { suggestion: ItemSuggestion }): ReactNode {
+  const { t } = useTranslation("lists");
+  const { formatUnitPrice } = useFormat();
+  const price =
+    lowestPriceCents && formatUnitPrice(lowestPriceCents, subject.unit);
+  return (
+    <SubjectRow
+      subject={subject}
+      subtitle={price ? t("fromPrice", { price }) : undefined}
+      trailing={
+        subject.type === "anyBrand" ? (
+          <Badge label={t("anyBrand")} />
+        ) : (
+          <Icon name="plus" color="primary" />
+        )
+      }
+      onPress={() => onSelect(subject)}
+    />
+  );
+}
+
+export function SuggestionRows({
+  suggestions,
+  source,
+  isLoading,
+  onSelect,
+}: SelectionProps & ItemSuggestions): ReactNode {
+  const { t } = useTranslation("lists");
+  if (suggestions.length === 0)
+    return isLoading && <SkeletonRows rowCount={3} />;
+  return (
+    <Section
+      title={t(
+        source === "server" ? "detail.suggestions" : "detail.savedSuggestions",
+      )}
+    >
+      <RowGroup>
+        {suggestions.map((suggestion) => (
+          <SuggestionRow
+            key={getItemId(suggestion.subject)}
+            suggestion={suggestion}
+            onSelect={onSelect}
+          />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
