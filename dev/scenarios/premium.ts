@@ -106,6 +106,14 @@ export const premiumScenarios = {
     },
   },
 
+  twoReceiptsBeforeReward: {
+    title: "13 of 15 receipts, to try a duplicate of the 14th",
+    async run(services, user) {
+      await setRewardProgress(services, user.id, REWARD_RECEIPT_GOAL - 2);
+      return { path: "/receipts" };
+    },
+  },
+
   premiumWithAlerts: {
     title: "Premium, with an alert for milk below 4.00",
     async run(services, user) {

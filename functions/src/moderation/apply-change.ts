@@ -1,6 +1,6 @@
 import type { ModerationChange } from "@notinha/domain/moderation/action";
 
-import { mergeProductAlerts } from "../alerts/merge-product-alerts";
+import { syncProductAlerts } from "../alerts/sync-product-alerts";
 import type { FunctionServices } from "../core/services";
 import {
   mergeProductObservations,
@@ -30,13 +30,14 @@ export async function applyChange(
     }
     case "renameProduct":
       await renameProduct(services, change.product.id, change.name);
+      await syncProductAlerts(services, change.product.id);
       return;
     case "mergeProducts": {
       const { source, target } = change;
       // The mark comes first, so that no new price is published for the source while the others move.
       await markProductMerged(services, source.id, target.id);
       await mergeProductObservations(services, source.id, target.id);
-      await mergeProductAlerts(services, source.id, target.id);
+      await syncProductAlerts(services, source.id);
     }
   }
 }

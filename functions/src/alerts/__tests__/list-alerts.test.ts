@@ -23,7 +23,8 @@ import { listNotifications } from "@/test/support/notification-factories";
 import { grantPremium } from "@/test/support/premium-factories";
 import { setUpPriceBackend } from "@/test/support/price-backend";
 
-import { mergeProductAlerts } from "../merge-product-alerts";
+import { markProductMerged } from "../../products/update-product";
+import { syncProductAlerts } from "../sync-product-alerts";
 
 const backend = setUpPriceBackend();
 let owner: User;
@@ -93,7 +94,8 @@ test("a product with its own alert and on a watched list notifies once", async (
 
 test("an item follows its product into a merge", async () => {
   const target = await addProduct(backend.services);
-  await mergeProductAlerts(backend.services, backend.product.id, target.id);
+  await markProductMerged(backend.services, backend.product.id, target.id);
+  await syncProductAlerts(backend.services, backend.product.id);
 
   await lowerPrice(target);
 

@@ -16,8 +16,12 @@ import { grantPremium } from "@/test/support/premium-factories";
 import { setUpPriceBackend } from "@/test/support/price-backend";
 import { TEST_AREA } from "@/test/support/price-factories";
 
+import {
+  markProductMerged,
+  renameProduct,
+} from "../../products/update-product";
 import { getAlertCollection } from "../collections";
-import { mergeProductAlerts } from "../merge-product-alerts";
+import { syncProductAlerts } from "../sync-product-alerts";
 
 const backend = setUpPriceBackend();
 let alertId: string;
@@ -153,7 +157,8 @@ test("an alert's best price is the lowest current one", async () => {
 
 test("an alert follows its product into a merge", async () => {
   const target = await addProduct(backend.services);
-  await mergeProductAlerts(backend.services, backend.product.id, target.id);
+  await markProductMerged(backend.services, backend.product.id, target.id);
+  await syncProductAlerts(backend.services, backend.product.id);
 
   await backend.addPrice(379, { product: target });
 
@@ -166,9 +171,24 @@ test("a user who watches both merged products keeps the target's alert", async (
   const target = await addProduct(backend.services);
   await setAlert(target, ANY_DROP);
 
-  await mergeProductAlerts(backend.services, backend.product.id, target.id);
+  await markProductMerged(backend.services, backend.product.id, target.id);
+  await syncProductAlerts(backend.services, backend.product.id);
 
   expect(await getAlerts()).toMatchObject([
     { target: { id: target.id }, condition: ANY_DROP },
+  ]);
+});
+
+test("an alert shows its product's new name", async () => {
+  await renameProduct(
+    backend.services,
+    backend.product.id,
+    "Arroz Agulhinha Camil 5 kg",
+  );
+
+  await syncProductAlerts(backend.services, backend.product.id);
+
+  expect(await getAlerts()).toMatchObject([
+    { id: alertId, target: { name: "Arroz Agulhinha Camil 5 kg" } },
   ]);
 });

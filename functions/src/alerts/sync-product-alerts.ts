@@ -10,10 +10,9 @@ import { getProductAlertFields, requireProduct } from "./product-alerts";
 
 const PAGE_SIZE = 100;
 
-/** A user who watches both products keeps the alert that they set on `product`. */
-function moveAlert(
+function updateAlert(
   reference: DocumentReference<Alert>,
-  sourceId: string,
+  productId: string,
   product: ProductSummary,
 ): Promise<void> {
   const { firestore } = reference;
@@ -22,12 +21,17 @@ function moveAlert(
     if (!alert) return;
     if (alert.target.type === "list") {
       const productIds = alert.productIds.map((id) =>
-        id === sourceId ? product.id : id,
+        id === productId ? product.id : id,
       );
       transaction.update(reference, { productIds: uniq(productIds) });
       return;
     }
     const fields = getProductAlertFields(product);
+    if (product.id === productId) {
+      transaction.update(reference, fields);
+      return;
+    }
+    // A user who watches both merged products keeps the alert that they set on the remaining one.
     const destination = getAlertReference(
       firestore,
       alert.userId,
@@ -43,18 +47,19 @@ function moveAlert(
   });
 }
 
-/** Makes every alert that watches the product `sourceId` watch `targetId`. */
-export async function mergeProductAlerts(
+/** Updates the alerts of a product that was renamed or merged into another. */
+export async function syncProductAlerts(
   services: FunctionServices,
-  sourceId: string,
-  targetId: string,
+  productId: string,
 ): Promise<void> {
-  const product = await requireProduct(services, targetId);
+  const product = await requireProduct(services, productId);
   const query = getAlertCollection(services.firestore).where(
     "productIds",
     "array-contains",
-    sourceId,
+    productId,
   );
   for await (const page of iteratePages(query, PAGE_SIZE))
-    await Promise.all(page.map(({ ref }) => moveAlert(ref, sourceId, product)));
+    await Promise.all(
+      page.map(({ ref }) => updateAlert(ref, productId, product)),
+    );
 }
