@@ -24,15 +24,7 @@ import {
 
 import { TEST_CITY, TEST_TIME } from "../support/backend";
 import { listCollectionIds } from "../support/collections";
-
-const ROLES = [
-  "signedOut",
-  "otherUser",
-  "editor",
-  "owner",
-  "moderator",
-] as const;
-type Role = (typeof ROLES)[number];
+import { type Role, ROLES } from "../support/roles";
 
 const OWNER: Role[] = ["owner"];
 const NOBODY: Role[] = [];
