@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useCreateListFromReceipt } from "@/hooks/lists/use-create-list-from-receipt";
-import { useReceiptDetail } from "@/hooks/receipts/use-receipt";
+import { useReceipt } from "@/hooks/receipts/use-receipt";
 import { useReceiptList } from "@/hooks/receipts/use-receipt-list";
 import { useErrorToast } from "@/hooks/ui/use-error-message";
 
@@ -37,10 +37,10 @@ function CreateFromReceiptState({ receipt }: { receipt: Receipt }): ReactNode {
   const { t } = useTranslation("lists");
   const createListFromReceipt = useCreateListFromReceipt();
   const showError = useErrorToast();
-  const { data: detail, error, refetch } = useReceiptDetail(receipt.id);
+  const { data, error, refetch } = useReceipt(receipt.id);
 
   function startFromReceipt(): void {
-    if (detail) return createListFromReceipt(receipt, detail.lines);
+    if (data?.detail) return createListFromReceipt(receipt, data.detail.lines);
     showError(error);
     refetch();
   }
@@ -49,7 +49,7 @@ function CreateFromReceiptState({ receipt }: { receipt: Receipt }): ReactNode {
     <CreateListState
       secondaryAction={{
         label: t("overview.startFromReceipt"),
-        isLoading: detail === undefined && !error,
+        isLoading: data === undefined && !error,
         onPress: startFromReceipt,
       }}
     />

@@ -1,7 +1,6 @@
 import { maxBy, range, sortBy, sum, sumBy } from "es-toolkit";
 
-/** One store's line total for each item, in centavos. Null is an item that it has no price for. */
-export type LineTotals = (number | null)[];
+import { type BitSet, createBitSet, sharesMoreBits } from "./bit-set";
 
 /*
  * A missing item costs a penalty above any total, so one number orders pairs by coverage and then by total.
@@ -10,79 +9,77 @@ export type LineTotals = (number | null)[];
  *   Σ min(a, b) = gain(a) + gain(b) + overlap(a, b)
  *
  * where gain(a) = Σ min(a, 0), and overlap(a, b) = Σ (|a| + |b| − |a − b|) / 2 has no negative term.
- * So the gains alone are a lower bound, and the overlap's sum can stop as soon as the pair has lost.
+ * Three lower bounds reject almost every pair before its overlap is summed:
+ *
+ * 1. the gains alone;
+ * 2. the penalty for each item that both stores miss;
+ * 3. `threshold` for each item where both stores are at least that far on the same side of the median.
  */
+
+/** One store's line total for each item, in centavos. Null is an item that it has no price for. */
+export type LineTotals = (number | null)[];
+
+/** Any medians and any threshold keep the search exact: their values decide only its speed. */
+type Baseline = { penalty: number; medians: number[]; threshold: number };
+
 type Candidate = {
   storeIndex: number;
   deviations: Float64Array;
   gain: number;
-  /** One bit for each missing item. */
-  missingBits: Int32Array;
+  missingItems: BitSet;
+  /** Two bits for each item: at least `threshold` below its median, and at least `threshold` above. */
+  distantItems: BitSet;
 };
 
-const BITS_PER_WORD = 32;
-/** Any reference value keeps the search exact, so the median is estimated from a sample. */
-const MEDIAN_SAMPLE_SIZE = 101;
+const SAMPLE_STORE_COUNT = 101;
+/** For evenly spread prices, this quantile of the deviations gives the highest third bound. */
+const THRESHOLD_QUANTILE = 1 / 3;
 
-function countBits(word: number): number {
-  const pairs = word - ((word >>> 1) & 0x55555555);
-  const nibbles = (pairs & 0x33333333) + ((pairs >>> 2) & 0x33333333);
-  return Math.imul((nibbles + (nibbles >>> 4)) & 0x0f0f0f0f, 0x01010101) >>> 24;
+function getQuantile(values: number[], quantile: number): number {
+  const sortedValues = Float64Array.from(values).sort();
+  return sortedValues[Math.floor(values.length * quantile)] ?? 0;
 }
 
-function getMissingPenalty(stores: LineTotals[], itemCount: number): number {
+function createBaseline(stores: LineTotals[]): Baseline {
+  const itemIndexes = range(stores[0]?.length ?? 0);
   const getHighestTotal = (itemIndex: number): number =>
     maxBy(stores, (totals) => totals[itemIndex] ?? 0)?.[itemIndex] ?? 0;
-  return sumBy(range(itemCount), getHighestTotal) + 1;
-}
+  const penalty = sumBy(itemIndexes, getHighestTotal) + 1;
 
-function estimateMedians(
-  stores: LineTotals[],
-  itemCount: number,
-  penalty: number,
-): number[] {
-  const step = Math.ceil(stores.length / MEDIAN_SAMPLE_SIZE);
+  const step = Math.ceil(stores.length / SAMPLE_STORE_COUNT);
   const sample = stores.filter((_totals, index) => index % step === 0);
-  return range(itemCount).map((itemIndex) => {
-    const costs = sample.map((totals) => totals[itemIndex] ?? penalty);
-    return costs.sort((a, b) => a - b)[Math.floor(costs.length / 2)] ?? penalty;
-  });
+  const costsByItem = itemIndexes.map((itemIndex) =>
+    sample.map((totals) => totals[itemIndex] ?? penalty),
+  );
+  const medians = costsByItem.map((costs) => getQuantile(costs, 0.5));
+  const distances = costsByItem.flatMap((costs, itemIndex) =>
+    costs.map((cost) => Math.abs(cost - (medians[itemIndex] ?? 0))),
+  );
+  return {
+    penalty,
+    medians,
+    threshold: getQuantile(distances, THRESHOLD_QUANTILE),
+  };
 }
 
 function createCandidate(
   totals: LineTotals,
   storeIndex: number,
-  medians: number[],
-  penalty: number,
+  { penalty, medians, threshold }: Baseline,
 ): Candidate {
-  const deviations = new Float64Array(totals.length);
-  const missingBits = new Int32Array(Math.ceil(totals.length / BITS_PER_WORD));
-  let gain = 0;
-  totals.forEach((total, itemIndex) => {
-    const deviation = (total ?? penalty) - (medians[itemIndex] ?? 0);
-    deviations[itemIndex] = deviation;
-    gain += Math.min(deviation, 0);
-    if (total !== null) return;
-    const wordIndex = Math.floor(itemIndex / BITS_PER_WORD);
-    missingBits[wordIndex] =
-      (missingBits[wordIndex] ?? 0) | (1 << (itemIndex % BITS_PER_WORD));
-  });
-  return { storeIndex, deviations, gain, missingBits };
-}
-
-function missesMoreItems(
-  first: Candidate,
-  second: Candidate,
-  maxMissingCount: number,
-): boolean {
-  let missingCount = 0;
-  for (let index = 0; index < first.missingBits.length; index++) {
-    missingCount += countBits(
-      (first.missingBits[index] ?? 0) & (second.missingBits[index] ?? 0),
-    );
-    if (missingCount > maxMissingCount) return true;
-  }
-  return false;
+  const deviations = totals.map(
+    (total, index) => (total ?? penalty) - (medians[index] ?? 0),
+  );
+  return {
+    storeIndex,
+    deviations: new Float64Array(deviations),
+    gain: sumBy(deviations, (deviation) => Math.min(deviation, 0)),
+    missingItems: createBitSet(totals.length, (index) => totals[index] === null),
+    distantItems: createBitSet(2 * totals.length, (index) => {
+      const deviation = deviations[Math.floor(index / 2)] ?? 0;
+      return index % 2 === 0 ? deviation <= -threshold : deviation >= threshold;
+    }),
+  };
 }
 
 /** Returns the pair's cost, or a partial sum of at least `costLimit`. */
@@ -96,7 +93,7 @@ function getPairCost(
   for (let index = 0; index < itemCount && cost < costLimit; index++) {
     const a = first.deviations[index] ?? 0;
     const b = second.deviations[index] ?? 0;
-    cost += (Math.abs(a) + Math.abs(b) - Math.abs(a - b)) / 2;
+    cost += (Math.abs(a) + Math.abs(b) - Math.abs(a - b)) * 0.5;
   }
   return cost;
 }
@@ -107,13 +104,10 @@ function getPairCost(
  * identical prices, the first is chosen.
  */
 export function findBestPair(stores: LineTotals[]): [number, number] | null {
-  const itemCount = stores[0]?.length ?? 0;
-  const penalty = getMissingPenalty(stores, itemCount);
-  const medians = estimateMedians(stores, itemCount, penalty);
+  const baseline = createBaseline(stores);
+  const { penalty, medians, threshold } = baseline;
   const candidates = sortBy(
-    stores.map((totals, index) =>
-      createCandidate(totals, index, medians, penalty),
-    ),
+    stores.map((totals, index) => createCandidate(totals, index, baseline)),
     ["gain"],
   );
   const medianTotal = sum(medians);
@@ -125,10 +119,14 @@ export function findBestPair(stores: LineTotals[]): [number, number] | null {
   );
   for (const [firstIndex, first] of candidates.entries()) {
     const maxMissingCount = Math.floor((bestCost + medianTotal) / penalty);
-    for (let index = firstIndex + 1; index < candidates.length; index++) {
-      const second = candidates[index];
-      if (!second || first.gain + second.gain >= bestCost) break;
-      if (missesMoreItems(first, second, maxMissingCount)) continue;
+    for (const second of candidates.slice(firstIndex + 1)) {
+      const overlapLimit = bestCost - first.gain - second.gain;
+      if (overlapLimit <= 0) break;
+      if (
+        sharesMoreBits(first.distantItems, second.distantItems, overlapLimit / threshold) ||
+        sharesMoreBits(first.missingItems, second.missingItems, maxMissingCount)
+      )
+        continue;
       const cost = getPairCost(first, second, bestCost);
       if (cost >= bestCost) continue;
       bestCost = cost;
