@@ -22,6 +22,8 @@ export default defineConfig({
       args: [
         "--disable-background-networking",
         "--disable-component-update",
+        "--disable-gpu",
+        "--disable-software-rasterizer",
         "--disable-sync",
         "--no-first-run",
         "--disable-quic",
