@@ -1,9 +1,6 @@
+import type { GetRarity } from "./align-terms";
 import type { CatalogIndex, CatalogProduct } from "./catalog-index";
-import {
-  compareProfiles,
-  type Evidence,
-  type GetRarity,
-} from "./compare-profiles";
+import { compareProfiles, type Comparison } from "./compare-profiles";
 import {
   createLineProfile,
   createProductProfile,
@@ -27,7 +24,7 @@ const EXTRA_TERM_PENALTY = 0.02;
 /** A small catalogue makes every term look common, so rarity is measured against at least this many products. */
 const MIN_REFERENCE_PRODUCT_COUNT = 3000;
 
-export type Candidate = { product: CatalogProduct; evidence: Evidence };
+export type Candidate = { product: CatalogProduct; comparison: Comparison };
 
 function createRarityGetter(index: CatalogIndex): GetRarity {
   const logProductCount = Math.log(
@@ -95,6 +92,6 @@ export function findCandidates(
   const getRarity = createRarityGetter(index);
   return listShortlist(index, line, unit, getRarity).map((product) => ({
     product,
-    evidence: compareProfiles(line, createProductProfile(product), getRarity),
+    comparison: compareProfiles(line, createProductProfile(product), getRarity),
   }));
 }

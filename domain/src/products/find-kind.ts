@@ -1,6 +1,7 @@
 import { groupBy, sortBy } from "es-toolkit";
+import { distance } from "fastest-levenshtein";
 
-import { isTypoOf, singularizeWord } from "../search/word-similarity";
+import { singularizeWord } from "../search/word-similarity";
 import type { Word } from "./read-words";
 import {
   getTerms,
@@ -12,6 +13,7 @@ import {
 
 const MIN_TRUNCATED_HEAD_LENGTH = 5;
 const MIN_TRUNCATED_MODIFIER_LENGTH = 3;
+const MIN_MISREAD_LENGTH = 6;
 
 /** `words` are the description's words that name the kind; there are none when a brand implies it. */
 export type KindMatch = { kind: Kind; words: Word[] };
@@ -21,17 +23,19 @@ const KIND_NAMES_BY_HEAD = new Map(
 );
 const HEAD_TERMS = [...KIND_NAMES_BY_HEAD.keys()];
 
+function isMisreading(text: string, term: string): boolean {
+  return text.length >= MIN_MISREAD_LENGTH && distance(text, term) === 1;
+}
+
 /** Returns the first words of kinds that `word` can stand for, likeliest first. */
 function listHeadTerms({ text, role }: Word): string[] {
   const [term = ""] = getTerms(text);
   const readings = KIND_WORD_READINGS.get(text);
-  if (readings) return readings.map(singularizeWord);
+  if (readings) return readings;
   if (KIND_NAMES_BY_HEAD.has(term)) return [term];
   if (role !== "unknown" || text.length < MIN_TRUNCATED_HEAD_LENGTH) return [];
   return HEAD_TERMS.filter(
-    (head) =>
-      head.startsWith(text) ||
-      (text.length > MIN_TRUNCATED_HEAD_LENGTH && isTypoOf(term, head)),
+    (head) => head.startsWith(text) || isMisreading(term, head),
   );
 }
 
@@ -45,7 +49,7 @@ function isModifier({ text, role }: Word, term: string): boolean {
   return (
     role === "unknown" &&
     text.length >= MIN_TRUNCATED_MODIFIER_LENGTH &&
-    (term.startsWith(text) || isTypoOf(text, term))
+    (term.startsWith(text) || isMisreading(text, term))
   );
 }
 

@@ -5,10 +5,12 @@ import type { PrintedSize } from "./printed-size";
 import type { ProductSummary } from "./product";
 import type { Word } from "./read-words";
 import type { VariantGroup } from "./vocabulary/descriptors";
+import { DEFAULT_VARIANTS } from "./vocabulary/kinds";
 import {
   getPhraseKey,
   getTerms,
   type Kind,
+  PHRASES_BY_SPELLING,
   type WordRole,
 } from "./vocabulary/lexicon";
 
@@ -58,29 +60,53 @@ function createTerms(text: string, role: TermRole): Term[] {
   }));
 }
 
-export function createLineProfile(rawText: string): MatchProfile {
-  const { words, kind, size } = parseDescription(rawText);
-  const terms = [
-    ...words.flatMap(listWordTerms),
-    ...createTerms(kind?.label ?? "", "kind"),
-  ];
-  return { terms: uniqBy(terms, ({ text }) => text), kind, size };
+/** The kind's words count even when only a brand implies them, and its default variant says nothing. */
+function createProfile(
+  terms: Term[],
+  kind: Kind | null,
+  size: PrintedSize | null,
+): MatchProfile {
+  const [defaultVariant] = getTerms(
+    DEFAULT_VARIANTS.get(kind?.label ?? "") ?? "",
+  );
+  const allTerms = [...terms, ...createTerms(kind?.label ?? "", "kind")];
+  return {
+    terms: uniqBy(allTerms, ({ text }) => text).filter(
+      ({ text }) => text !== defaultVariant,
+    ),
+    kind,
+    size,
+  };
 }
 
+export function createLineProfile(rawText: string): MatchProfile {
+  const { words, kind, size } = parseDescription(rawText);
+  return createProfile(words.flatMap(listWordTerms), kind, size);
+}
+
+/** Adds the recorded brand to the name's terms: as the brand when the name has none, and otherwise as the manufacturer. */
 export function createProductProfile({
   canonicalName,
   brand,
-  size,
 }: ProductSummary): MatchProfile {
-  const profile = createLineProfile(canonicalName);
-  const hasBrandInName = profile.terms.some(({ role }) => role === "brand");
-  const brandTerms = createTerms(
-    brand ?? "",
-    hasBrandInName ? "manufacturer" : "brand",
+  const { words, kind, size } = parseDescription(canonicalName);
+  const brandTexts = getTerms(brand ?? "");
+  const nameTerms = words
+    .flatMap(listWordTerms)
+    .map((term): Term =>
+      term.role === "unknown" && brandTexts.includes(term.text)
+        ? { ...term, role: "brand" }
+        : term,
+    );
+  const brandRole = nameTerms.some(({ role }) => role === "brand")
+    ? "manufacturer"
+    : "brand";
+  const impliedKind = PHRASES_BY_SPELLING.get(
+    getPhraseKey(brand ?? ""),
+  )?.impliedKind;
+  return createProfile(
+    [...nameTerms, ...createTerms(brand ?? "", brandRole)],
+    kind ?? impliedKind ?? null,
+    size,
   );
-  return {
-    terms: uniqBy([...profile.terms, ...brandTerms], ({ text }) => text),
-    kind: profile.kind,
-    size: profile.size ?? (size && { item: size, packCount: 1 }),
-  };
 }

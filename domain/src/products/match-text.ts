@@ -1,43 +1,24 @@
-import { sortBy, sum, sumBy } from "es-toolkit";
+import { sortBy, sumBy } from "es-toolkit";
 
 import { CONFIDENCE_THRESHOLD } from "../reading/receipt-reading";
 import type { CatalogIndex, CatalogProduct } from "./catalog-index";
-import type { Evidence } from "./compare-profiles";
 import { findCandidates } from "./find-candidates";
+import { getOdds, measureEvidence } from "./match-evidence";
 import type { SaleUnit } from "./product";
+import { isSameDescription, showsAnotherProduct } from "./product-identity";
 
-const MAX_CANDIDATE_COUNT = 3;
+const MAX_MATCH_COUNT = 3;
+
+/** Keeps a product that differs in size, kind, variant or brand below the threshold. */
+const OTHER_PRODUCT_FACTOR = CONFIDENCE_THRESHOLD * 0.9;
+
+/** Short names such as "Cenoura" carry little evidence even when every word agrees. */
+const SAME_DESCRIPTION_CONFIDENCE = 0.8;
+
+/** The weights were fitted against odds of 1, before `showsAnotherProduct` removes many wrong matches. */
+const NEW_PRODUCT_ODDS = 0.7;
+
 export type TextMatch = { product: CatalogProduct; confidence: number };
-export const WEIGHTS: Partial<Record<keyof Evidence, number>> = {
-  lineCoverage: 6,
-  productCoverage: 4,
-  isSizeEqual: 2,
-  isSizeDifferent: -2,
-  hasBrandConflict: -3,
-  hasVariantConflict: -3,
-};
-const NEW_PRODUCT_SCORE = 8;
-
-function scoreEvidence(evidence: Evidence): number {
-  return sum(
-    Object.entries(WEIGHTS).map(
-      ([name, weight]) => weight * evidence[name as keyof Evidence],
-    ),
-  );
-}
-
-export function isDifferentProduct(evidence: Evidence): boolean {
-  return (
-    evidence.isSizeNear +
-      evidence.isSizeDifferent +
-      evidence.isPackDifferent +
-      evidence.hasVariantConflict +
-      evidence.hasDietConflict +
-      evidence.hasBrandConflict +
-      evidence.hasKindConflict >
-    0
-  );
-}
 
 /** Returns the products that a printed description may name, best first. */
 export function matchText(
@@ -45,17 +26,32 @@ export function matchText(
   rawText: string,
   unit: SaleUnit,
 ): TextMatch[] {
-  const candidates = findCandidates(index, rawText, unit).map((candidate) => ({
-    ...candidate,
-    odds: Math.exp(scoreEvidence(candidate.evidence) - NEW_PRODUCT_SCORE),
-  }));
-  const totalOdds = 1 + sumBy(candidates, ({ odds }) => odds);
-  return sortBy(candidates, [({ odds }) => -odds])
-    .slice(0, MAX_CANDIDATE_COUNT)
-    .map(({ product, evidence, odds }) => ({
+  const candidates = findCandidates(index, rawText, unit).map(
+    ({ product, comparison }) => ({
       product,
-      confidence:
-        (odds / totalOdds) *
-        (isDifferentProduct(evidence) ? CONFIDENCE_THRESHOLD * 0.9 : 1),
-    }));
+      odds: getOdds(measureEvidence(comparison)),
+      isOtherProduct: showsAnotherProduct(comparison),
+      isSame: isSameDescription(comparison),
+    }),
+  );
+  const totalOdds = NEW_PRODUCT_ODDS + sumBy(candidates, ({ odds }) => odds);
+  return sortBy(candidates, [
+    ({ isSame }) => Number(!isSame),
+    ({ odds }) => -odds,
+  ])
+    .slice(0, MAX_MATCH_COUNT)
+    .map(({ product, odds, isOtherProduct, isSame }, rank) => {
+      const probability = odds / totalOdds;
+      if (isSame && rank === 0)
+        return {
+          product,
+          confidence: Math.max(probability, SAME_DESCRIPTION_CONFIDENCE),
+        };
+      return {
+        product,
+        confidence: isOtherProduct
+          ? probability * OTHER_PRODUCT_FACTOR
+          : probability,
+      };
+    });
 }

@@ -1,84 +1,117 @@
 import { findKind, type KindMatch } from "./find-kind";
 import { type PrintedSize, splitPrintedSize } from "./printed-size";
 import { readWords, type Word } from "./read-words";
-import { getTerms, type Kind, toFeminine } from "./vocabulary/lexicon";
+import { TYPICAL_VARIANTS } from "./vocabulary/kinds";
+import {
+  getPhraseKey,
+  getTerms,
+  type Kind,
+  PHRASES_BY_SPELLING,
+} from "./vocabulary/lexicon";
+
+const MIN_TYPICAL_VARIANT_LENGTH = 3;
 
 /** A receipt line or a product's name, read with the vocabulary. The words that name the kind are merged into one. */
 export type Description = {
   words: Word[];
   kind: Kind | null;
-  /** False when an unknown word leaves the kind in doubt, as in "Leite de Búfala". */
+  /** False when another noun leaves the kind in doubt, as in "Leite de Búfala" and "Medalhão Gorgonzola". */
   isKindCertain: boolean;
   size: PrintedSize | null;
 };
 
-const FEMININE_NOUN_PATTERN =
-  /^(\S+[aã]|Alface|Carne|Couve|Maionese)(?!\p{L})/u;
-
-export function agreeWithKind(
-  word: Pick<Word, "label" | "hasFeminineForm">,
-  kind: Kind | null,
-): string {
-  const isFeminine =
-    word.hasFeminineForm && FEMININE_NOUN_PATTERN.test(kind?.label ?? "");
-  return isFeminine ? toFeminine(word.label) : word.label;
-}
-
 function createKindWord({ kind, words }: KindMatch): Word {
   const text = words.map((word) => word.text).join(" ");
-  const isPlural = text.split(" ")[0] === `${getTerms(kind.label)[0]}s`;
+  const isPlural =
+    words[0]?.text === `${getPhraseKey(kind.label.split(" ")[0] ?? "")}s`;
   const label = isPlural ? kind.label.replace(/^\p{L}+/u, "$&s") : kind.label;
+  const printed = words.map((word) => word.printed).join(" ");
   return {
     label,
     meaning: kind.label,
     role: "kind",
     text,
+    printed,
     isAbbreviated: false,
   };
 }
 
-/** Puts the kind's label in place of its words and of the prepositions before them. */
+/** Puts the kind's label in place of its words, of their repetitions and of the prepositions before them. */
 function mergeKindWords(words: Word[], match: KindMatch): Word[] {
   const [head, ...modifiers] = match.words;
+  if (!head) return words;
+  const isMerged = (word: Word | undefined) =>
+    word !== undefined &&
+    word !== head &&
+    (modifiers.includes(word) || word.label === match.kind.label);
   return words.flatMap((word, index) => {
     if (word === head) return [createKindWord(match)];
-    const nextWord = words[index + 1];
-    const introducesModifier =
-      word.role === "connector" && nextWord && modifiers.includes(nextWord);
-    return modifiers.includes(word) || introducesModifier ? [] : [word];
+    return isMerged(word) ||
+      (word.role === "connector" && isMerged(words[index + 1]))
+      ? []
+      : [word];
   });
 }
 
-function isKindCertain(
+/** "CAR" could be anything, but after "FEIJAO" it is "Carioca". */
+function completeTypicalVariant(word: Word, kind: Kind): Word {
+  if (
+    word.role === "brand" ||
+    word.role === "kind" ||
+    word.text.length < MIN_TYPICAL_VARIANT_LENGTH
+  )
+    return word;
+  const spelling = TYPICAL_VARIANTS.get(kind.label)
+    ?.map(getPhraseKey)
+    .find((key) => key.startsWith(word.text));
+  const phrase = PHRASES_BY_SPELLING.get(spelling ?? "");
+  return phrase && phrase.meaning !== word.meaning
+    ? { ...word, ...phrase, isAbbreviated: true }
+    : word;
+}
+
+function followsUnknownWord(
   words: Word[],
-  { words: [head], kind }: KindMatch,
+  { words: [head] }: KindMatch,
 ): boolean {
-  if (!head) return true;
-  const index = words.findIndex(({ meaning }) => meaning === kind.label);
-  const [nextWord, wordAfterNext] = words.slice(index + 1);
-  const followsUnknownWord = words
+  const index = words.findIndex((word) =>
+    head ? word === head : word.impliedKind,
+  );
+  return words
     .slice(0, index)
-    .some(({ role }) => role === "unknown" || role === "kind");
+    .some(({ role, text }) => role === "unknown" && text.length > 2);
+}
+
+function hasOtherNoun(words: Word[], kind: Kind): boolean {
+  const kindIndex = words.findIndex(({ meaning }) => meaning === kind.label);
   const hasUnknownComplement =
-    nextWord?.text === "de" &&
-    (wordAfterNext?.role === "unknown" || wordAfterNext?.role === "kind");
-  return !followsUnknownWord && !hasUnknownComplement;
+    words[kindIndex + 1]?.text === "de" &&
+    words[kindIndex + 2]?.role === "unknown";
+  const kindTerms = getTerms(kind.label);
+  const isOtherNoun = ({ role, meaning }: Word) =>
+    role === "kind" &&
+    getTerms(meaning).some((term) => !kindTerms.includes(term));
+  return hasUnknownComplement || words.some(isOtherNoun);
 }
 
 export function parseDescription(text: string): Description {
   const { size, remainder } = splitPrintedSize(text);
-  // Beside a size, LT is a can; otherwise it may be a litre.
+  // Beside a size, LT is a can, unless it leads and is "leite". Without a size it may be a litre.
   const printedWords = readWords(
-    size ? remainder.replace(/\blt\b/gi, "lata") : remainder,
+    size ? remainder.replace(/(?<=\p{L}.*)\blt\b/giu, "lata") : remainder,
   );
   const match = findKind(printedWords);
   if (!match)
     return { words: printedWords, kind: null, isKindCertain: false, size };
-  const words = mergeKindWords(printedWords, match);
+  const { kind } = match;
+  const isLeading = !followsUnknownWord(printedWords, match);
+  const words = (
+    isLeading ? mergeKindWords(printedWords, match) : printedWords
+  ).map((word) => completeTypicalVariant(word, kind));
   return {
     words,
-    kind: match.kind,
-    isKindCertain: isKindCertain(words, match),
+    kind,
+    isKindCertain: isLeading && !hasOtherNoun(words, kind),
     size,
   };
 }

@@ -3,11 +3,15 @@ import { round } from "es-toolkit";
 import type { PackSize } from "./product";
 import { formatPackSize } from "./pack-size";
 
-/** A size as printed: `packCount` items of `item` each. */
-export type PrintedSize = { item: PackSize; packCount: number };
+/** A size as printed: `packCount` items of `item` each, or one item in `pieceCount` pieces. */
+export type PrintedSize = {
+  item: PackSize;
+  packCount: number;
+  pieceCount?: number;
+};
 
 const AMOUNT = String.raw`(\d+(?:[.,]\d+)?)`;
-const MEASURE_UNIT = String.raw`(kgs?|k|quilos?|gramas?|grs?|gms?|g|mls?|litros?|lts?|l)(?![\p{L}\d])`;
+const MEASURE_UNIT = String.raw`(kgs?|k|quilos?|gramas?|grs?|gms?|g|mls?|litros?|lts?|l)(?![\p{L}\d+])`;
 const COUNT_UNIT = String.raw`(?:unidades?|unids?|und?s?|u|rolos|rls?|ovos|saches|sachês)(?![\p{L}\d])`;
 
 const MULTIPACK_PATTERN = new RegExp(
@@ -98,14 +102,22 @@ export function splitPrintedSize(description: string): SizeSplit {
       size: { ...size, packCount: count },
       remainder: remainderWithoutCount,
     };
-  return { size, remainder };
+  return {
+    size: { ...size, pieceCount: count },
+    remainder: remainderWithoutCount,
+  };
 }
 
 export function getTotalSize({ item, packCount }: PrintedSize): PackSize {
   return { amount: round(item.amount * packCount, 1), unit: item.unit };
 }
 
-export function formatPrintedSize({ item, packCount }: PrintedSize): string {
+export function formatPrintedSize({
+  item,
+  packCount,
+  pieceCount,
+}: PrintedSize): string {
+  if (pieceCount) return `${formatPackSize(item)} (${pieceCount} un)`;
   return packCount > 1
     ? `${packCount} × ${formatPackSize(item)}`
     : formatPackSize(item);

@@ -1,8 +1,8 @@
 import { STOP_WORDS } from "../search/filter-by-query";
 import { singularizeWord } from "../search/word-similarity";
-import { formatTitleWord } from "../spelling";
+import { formatTitleWord, indexSpellings } from "../spelling";
 import { normalizeText } from "../text";
-import { OMITTED_WORDS } from "./vocabulary/descriptors";
+import { ACCENTED_WORDS, OMITTED_WORDS } from "./vocabulary/descriptors";
 import {
   KIND_WORD_READINGS,
   KIND_WORD_SPELLINGS,
@@ -12,11 +12,15 @@ import {
   toFeminine,
 } from "./vocabulary/lexicon";
 
-const MAX_PHRASE_WORD_COUNT = 3;
-const MIN_COMPLETED_LENGTH = 4;
+const MAX_PHRASE_WORD_COUNT = 4;
+const MIN_COMPLETED_LENGTH = 5;
 
-/** `text` is the phrase as printed, normalised. `isAbbreviated` means that `label` adds letters to it. */
-export type Word = Phrase & { text: string; isAbbreviated: boolean };
+/** `printed` is the phrase as printed, in title case, and `text` is that normalised. `isAbbreviated` means that `label` adds letters. */
+export type Word = Phrase & {
+  printed: string;
+  text: string;
+  isAbbreviated: boolean;
+};
 
 type Token = { printed: string; text: string };
 
@@ -29,8 +33,16 @@ const LETTERS_BY_DIGIT: Record<string, string> = {
 };
 
 const COMPLETABLE_SPELLINGS = [...PHRASES_BY_SPELLING].filter(
-  ([, { role, label }]) => role !== "brand" && !label.includes(" "),
+  ([, { role, label }]) =>
+    role !== "brand" &&
+    label.length > MIN_COMPLETED_LENGTH + 1 &&
+    !label.includes(" "),
 );
+
+const SPELLINGS = new Map([
+  ...indexSpellings(ACCENTED_WORDS),
+  ...KIND_WORD_SPELLINGS,
+]);
 
 function isKnownWord(text: string): boolean {
   return (
@@ -67,19 +79,34 @@ function splitTokens(text: string): Token[] {
       .match(/\d+[.,]\d+\p{L}*%?|[\p{L}\d]+(?:%|(?<=\b[csp])\/)?/giu) ?? [];
   return printedWords
     .map(repairDigits)
-    .flatMap((printed) => printed.split(/(?<=\p{L}{3})(?=\d{2})/u))
+    .flatMap((printed) => printed.split(/(?<=\p{L}{3})(?=\d{2}|\d$)/u))
     .map((printed) => ({
       printed,
       text: normalizeText(printed) || printed.toLowerCase(),
     }));
 }
 
+function formatToken({ printed }: Token): string {
+  const dose = /^([\d.,]+)(mg|mcg|mm|cm)$/i.exec(printed);
+  if (dose) return `${dose[1]}${dose[2]?.toLowerCase()}`;
+  return formatTitleWord(printed.replace("/", ""), SPELLINGS);
+}
+
+function joinTexts(tokens: Token[]): string {
+  return tokens.map(({ text }) => text).join(" ");
+}
+
 function createWord(
   phrase: Phrase,
-  text: string,
+  tokens: Token[],
   isAbbreviated: boolean,
 ): Word {
-  return { ...phrase, text, isAbbreviated };
+  return {
+    ...phrase,
+    printed: tokens.map(formatToken).join(" "),
+    text: joinTexts(tokens),
+    isAbbreviated,
+  };
 }
 
 /** Keeps the gender and number in which a word was printed. */
@@ -95,60 +122,81 @@ function inflectLabel(
 }
 
 function findPhrase(tokens: Token[]): Word | null {
-  const text = tokens.map((token) => token.text).join(" ");
+  const text = joinTexts(tokens);
   const key = text.replaceAll(" ", "");
   const spelled =
     PHRASES_BY_SPELLING.get(key) ??
     PHRASES_BY_SPELLING.get(singularizeWord(key));
-  const isSplitWord =
+  // A stray letter can join its neighbour into another word: "C O CO" is not "Coco".
+  const isAccidental =
     tokens.length > 1 &&
     tokens.some((token) => token.text.length === 1) &&
-    !/\W/.test(spelled?.label ?? "");
-  if (spelled && !isSplitWord)
+    !/[ &'-]/.test(spelled?.label ?? "");
+  if (spelled && !isAccidental)
     return createWord(
       { ...spelled, label: inflectLabel(spelled, text) },
-      text,
+      tokens,
       false,
     );
-  const abbreviated = PHRASES_BY_ABBREVIATION.get(text);
-  return abbreviated ? createWord(abbreviated, text, true) : null;
+  const abbreviated =
+    PHRASES_BY_ABBREVIATION.get(text) ??
+    PHRASES_BY_ABBREVIATION.get(singularizeWord(text));
+  return abbreviated ? createWord(abbreviated, tokens, true) : null;
 }
 
 /** Completes a truncated descriptor when only one begins that way. A brand is never completed. */
-function completeWord(text: string): Word | null {
-  if (text.length < MIN_COMPLETED_LENGTH || isKnownWord(text)) return null;
+function completeWord(token: Token): Word | null {
+  if (token.text.length < MIN_COMPLETED_LENGTH || isKnownWord(token.text))
+    return null;
   const [first, ...others] = COMPLETABLE_SPELLINGS.filter(([spelling]) =>
-    spelling.startsWith(text),
+    spelling.startsWith(token.text),
   ).map(([, phrase]) => phrase);
   return first && others.every((phrase) => phrase === first)
-    ? createWord(first, text, true)
+    ? createWord(first, [token], true)
     : null;
 }
 
-function readSingleWord({ printed, text }: Token): Word {
-  const preposition = printed.endsWith("/") ? PREPOSITIONS[text] : undefined;
-  const label = preposition ?? formatTitleWord(printed, KIND_WORD_SPELLINGS);
-  const create = (role: Phrase["role"]) =>
-    createWord({ label, meaning: label, role }, text, false);
-  if (preposition || STOP_WORDS.has(text) || text === "sem")
-    return create("connector");
-  if (/^\d/.test(text)) return create("number");
-  if (KIND_WORD_SPELLINGS.has(singularizeWord(text))) return create("kind");
-  return completeWord(text) ?? create("unknown");
+function readSingleWord(token: Token, isLast: boolean): Word {
+  const { printed, text } = token;
+  const createPlainWord = (role: Phrase["role"], label = formatToken(token)) =>
+    createWord({ label, meaning: label, role }, [token], false);
+  // A last letter names a type, as in "Vitamina E".
+  if (isLast && /^[a-z]$/i.test(printed))
+    return createPlainWord("unknown", printed.toUpperCase());
+  if (printed.endsWith("/"))
+    return createPlainWord("connector", PREPOSITIONS[text]);
+  if (STOP_WORDS.has(text) || text === "sem")
+    return createPlainWord("connector", printed.toLowerCase());
+  if (/^\d/.test(text)) return createPlainWord("number");
+  if (KIND_WORD_SPELLINGS.has(singularizeWord(text)))
+    return createPlainWord("kind");
+  return completeWord(token) ?? createPlainWord("unknown");
+}
+
+function findLongestPhrase(
+  tokens: Token[],
+): { word: Word; tokenCount: number } | null {
+  for (
+    let tokenCount = Math.min(MAX_PHRASE_WORD_COUNT, tokens.length);
+    tokenCount > 0;
+    tokenCount -= 1
+  ) {
+    const word = findPhrase(tokens.slice(0, tokenCount));
+    if (word) return { word, tokenCount };
+  }
+  return null;
 }
 
 /** Splits a description without its size into words, reading the longest known phrase at each position. */
 export function readWords(text: string): Word[] {
   const words: Word[] = [];
-  let tokens = splitTokens(text);
+  let tokens = splitTokens(text).filter(
+    (token) => !OMITTED_WORDS.has(token.text),
+  );
   while (tokens[0]) {
-    let length = Math.min(MAX_PHRASE_WORD_COUNT, tokens.length);
-    let phrase = findPhrase(tokens.slice(0, length));
-    while (!phrase && length > 1)
-      phrase = findPhrase(tokens.slice(0, --length));
-    if (!OMITTED_WORDS.has(tokens[0].text))
-      words.push(phrase ?? readSingleWord(tokens[0]));
-    tokens = tokens.slice(length);
+    const phrase = findLongestPhrase(tokens);
+    words.push(phrase?.word ?? readSingleWord(tokens[0], tokens.length === 1));
+    tokens = tokens.slice(phrase?.tokenCount ?? 1);
   }
   return words;
 }

@@ -1,3 +1,5 @@
+import { uniq } from "es-toolkit";
+
 import { getQueryWords } from "../search/filter-by-query";
 import { getTypedWordSimilarity } from "../search/word-similarity";
 import type { CatalogIndex, CatalogProduct } from "./catalog-index";
@@ -8,11 +10,11 @@ import {
   type ScoredProduct,
   type TermScores,
 } from "./score-products";
+import { formatProductName } from "./describe-product";
 import { formatPackSize } from "./pack-size";
-import { KIND_WORD_READINGS } from "./vocabulary/lexicon";
 
 const MAX_QUERY_WORD_COUNT = 8;
-const ABBREVIATION_SCORE = 0.8;
+
 const LEADING_WORD_BONUS = 0.5;
 const EXTRA_TERM_PENALTY = 0.02;
 
@@ -20,16 +22,10 @@ const EXTRA_TERM_PENALTY = 0.02;
 const SHORTLIST_SIZE = 1000;
 
 function scoreTerms(index: CatalogIndex, typedWord: string): TermScores {
-  const termScores: TermScores = new Map(
-    KIND_WORD_READINGS.get(typedWord)?.map((term) => [
-      term,
-      ABBREVIATION_SCORE,
-    ]),
-  );
+  const termScores: TermScores = new Map();
   for (const term of index.listTerms()) {
     const similarity = getTypedWordSimilarity(typedWord, term);
-    if (similarity > 0)
-      termScores.set(term, Math.max(similarity, termScores.get(term) ?? 0));
+    if (similarity > 0) termScores.set(term, similarity);
   }
   return termScores;
 }
@@ -41,7 +37,7 @@ export function normalizeQuerySize(query: string): string {
 }
 
 /** Returns the products that have every word of `query`. "Leite" ranks milk above "Doce de Leite". */
-export function searchProductNames(
+function findProducts(
   index: CatalogIndex,
   query: string,
   limit: number,
@@ -68,4 +64,23 @@ export function searchProductNames(
     );
     return getScore(match) + LEADING_WORD_BONUS * leadingScore;
   }).map(({ product }) => product);
+}
+
+/** Searches for the query as typed, and then as a product would be named, so that "aipim" finds "Mandioca". */
+export function searchProductNames(
+  index: CatalogIndex,
+  query: string,
+  limit: number,
+): CatalogProduct[] {
+  const products = findProducts(index, query, limit);
+  const name = formatProductName(query);
+  const typedWords = getQueryWords(normalizeQuerySize(query));
+  const isRephrased =
+    typedWords.length > 0 &&
+    getQueryWords(name).some((word) => !typedWords.includes(word));
+  if (products.length === limit || !isRephrased) return products;
+  return uniq([...products, ...findProducts(index, name, limit)]).slice(
+    0,
+    limit,
+  );
 }

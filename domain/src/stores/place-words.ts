@@ -11,6 +11,7 @@ const PLACE_SPELLINGS = indexSpellings(`
   Jacarepaguá Méier Niterói Icaraí Jundiaí Itajaí Guará Tamandaré Nóbrega Bonifácio Epitácio Rebouças Chácara
   Condomínio Núcleo Paraíso Saúde Área Comércio Farmácia Açougue Açúcar Pão Pães Café Família Irmãos Irmã
   Econômico Preço Ótimo Único Líder Fácil Hortifrúti Assaí Atacadão Zé Pérola Gêneros Alimentícios
+  Depósito Comestíveis Mamãe Empório Açaí Março Armazém Conveniência Varejão Sacolão
 `);
 
 export function formatPlaceName(text: string): string {

@@ -8,11 +8,11 @@ const MIN_NAME_SIMILARITY = 0.8;
 
 /** The legal form, and the branch number or anything else after it. */
 const LEGAL_FORM_PATTERN =
-  /[\s,.-]+((e|&)\s*cia\b|ltda?\b|limitada\b|s\s?[./]\s?a\b|sa\W*$|eireli\b|epp\b|mei?\W*$|cnpj\b|(lj|loja|filial)\W*\d).*$/i;
+  /[\s,.-]+((e|&)\s*cia\b|sociedade\b|ltda?\b|limitada\b|s\s?[./]\s?a\b|sa\W*$|eireli\b|epp\b|mei?\W*$|cnpj\b|(lj|loja|filial)\W*\d).*$/i;
 
 /** The line of business that follows the name, as in "Comércio de Alimentos". */
 const ACTIVITY_PATTERN =
-  /\s(com|coml|com[eé]rcio|comercial|ind|ind[uú]stria|dist|distr|distrib|distribuidora|importa[cç][aã]o|empreendimentos|participa[cç][oõ]es)\b.*$/i;
+  /(?<!\bd[aeo])\s(com|coml|com[eé]rcio|comercial|ind|ind[uú]stria|dist|distr|distrib|distribuidora|importa[cç][aã]o|empreendimentos|participa[cç][oõ]es)\b.*$/i;
 
 const ABBREVIATIONS = new Map(
   Object.entries({
@@ -48,9 +48,7 @@ export function formatStoreName(printedName: string): string | null {
     "",
   );
   const shortName = companyName.replace(ACTIVITY_PATTERN, "");
-  const isShortNameEnough =
-    getDistinctiveText(shortName).length >= 2 &&
-    !/^(cia|companhia)\b/i.test(shortName);
+  const isShortNameEnough = getDistinctiveText(shortName).length >= 2;
   const name = collapseWhitespace(
     expandAbbreviations(
       isShortNameEnough ? shortName : companyName,

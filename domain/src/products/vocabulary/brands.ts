@@ -68,3 +68,12 @@ export const OTHER_BRANDS = `
   Predilecta, Président, Pullman, Quaker, Qualitá, Quatá, Quero, Renata, Richester, Rosa Branca, Royal, Sadia, Sakura, Salon Line,
   Santa Amália, Santa Clara, Santa Helena, Scotch-Brite, Seara, Seven Boys, Sinhá, Skala, Sococo, Soya, Swift, Tio João|t joao,
   Tio Urbano, Tirol, Tirolez, União, Urbano, Vanish, Verde Campo, Vigor, Vilma, Visconti, Vitao, Vitarella, Wickbold, Yoki, Ypê, Zaeli`;
+
+/** Soft drinks whose brand stands for their flavour. */
+export const FLAVORS_BY_BRAND = new Map([
+  ["Coca-Cola", "Cola"],
+  ["Pepsi", "Cola"],
+  ["Sprite", "Limão"],
+  ["Kuat", "Guaraná"],
+  ["Itubaína", "Tutti-Frutti"],
+]);

@@ -20,14 +20,14 @@ export const KIND_NAMES: Record<Exclude<ProductCategory, "other">, string> = {
   meat: `
     Acém, Alcatra, Asa de Frango, Bife, Bisteca, Carne, Carne Moída, Carne Seca|charque, Carne de Sol, Contrafilé|contra file,
     Coração de Frango, Costela, Costelinha, Coxa de Frango, Coxa e Sobrecoxa, Coxão Duro, Coxão Mole, Coxinha da Asa, Cupim,
-    Fígado, Filé, Filé de Frango, Filé de Peito, Filé Mignon, Fraldinha, Frango, Frango a Passarinho, Lagarto, Linguiça,
-    Linguiça Toscana, Lombo, Maminha, Moela, Músculo, Paleta, Patinho, Peito de Frango, Pernil, Peru, Picanha, Sassami,
+    Fígado, Filé, Filé de Frango, Filé de Peito|frango file peito, Filé Mignon, Fraldinha, Frango, Frango a Passarinho, Lagarto, Linguiça,
+    Linguiça Toscana, Lombo, Maminha, Moela, Músculo, Paleta, Patinho, Peito de Frango|frango peito, Pernil, Peru, Picanha, Sassami,
     Sobrecoxa, Toucinho`,
   fish: `
     Atum, Bacalhau, Camarão, Cação, Filé de Merluza, Filé de Peixe, Filé de Salmão, Filé de Tilápia, Kani, Lula, Merluza,
     Peixe, Pescada, Salmão, Sardinha, Tilápia`,
   deli: `
-    Apresuntado, Bacon, Mortadela, Paio, Patê, Peito de Peru, Presunto, Queijo, Queijo Mussarela|mussarela, Queijo Prato,
+    Apresuntado, Bacon, Mortadela, Paio, Patê, Peito de Peru|pto peru, Presunto, Queijo, Queijo Mussarela|mussarela, Queijo Prato,
     Queijo Minas, Queijo Minas Frescal|queijo frescal, Queijo Minas Padrão, Queijo Coalho, Queijo Parmesão|parmesao,
     Queijo Provolone|provolone, Queijo Gorgonzola|gorgonzola, Queijo Cottage, Ricota, Salame, Salsicha`,
   dairy: `
@@ -36,7 +36,7 @@ export const KIND_NAMES: Record<Exclude<ProductCategory, "other">, string> = {
     Leite de Soja, Leite Vegetal, Manteiga, Margarina, Mistura Láctea, Nata, Petit Suisse, Requeijão, Sobremesa Láctea`,
   eggs: "Ovo, Ovo de Codorna",
   bakery: `
-    Baguete, Bisnaguinha|bisnaga|pao bisnaguinha, Bolinho, Bolo, Broa, Chocotone, Croissant, Empada, Panetone, Pão,
+    Baguete, Bisnaguinha|bisnaga|pao bisnaguinha, Bolinho, Bolo, Broa, Chocotone, Croissant, Empada, Empanada, Panetone, Pão,
     Pão Francês|pao de sal, Pão de Forma, Pão de Hambúrguer, Pão de Hot Dog, Pão de Leite, Pão de Alho, Pão de Queijo,
     Pão de Mel, Pão Doce, Pão Sírio, Rosca, Sonho, Torrada, Torta, Tortilha`,
   grains: `
@@ -47,8 +47,8 @@ export const KIND_NAMES: Record<Exclude<ProductCategory, "other">, string> = {
     Macarrão Penne|penne|massa penne, Macarrão Instantâneo|miojo|lamen, Massa, Massa para Lasanha, Massa para Pastel,
     Massa para Pizza, Nhoque, Talharim`,
   pantry: `
-    Açúcar, Açúcar de Confeiteiro, Adoçante, Amido de Milho, Azeite|azeite de oliva, Azeitona, Banha, Bicarbonato de Sódio,
-    Champignon, Coco Ralado, Creme de Cebola, Ervilha, Extrato de Tomate, Farinha, Farinha de Arroz, Farinha de Aveia,
+    Açúcar, Açúcar de Confeiteiro, Adoçante, Amido de Milho, Azeite|azeite de oliva, Azeitona, Banha, Bicarbonato de Sódio|bicarbonato,
+    Champignon, Coco Ralado|coco r|coco ral, Creme de Cebola, Ervilha, Extrato de Tomate, Farinha, Farinha de Arroz, Farinha de Aveia,
     Farinha de Mandioca, Farinha de Milho, Farinha de Rosca, Farinha de Trigo, Farinha Láctea, Farofa, Feijoada, Fermento,
     Fermento Biológico, Flocão|flocao de milho|flocos de milho, Flocão de Arroz, Fubá, Leite de Coco, Mel,
     Milho Verde|milho em conserva, Mistura para Bolo, Molho de Tomate, Óleo, Óleo de Canola, Óleo de Coco, Óleo de Girassol,
@@ -60,22 +60,22 @@ export const KIND_NAMES: Record<Exclude<ProductCategory, "other">, string> = {
     Tempero, Vinagre`,
   coffee: `
     Achocolatado, Achocolatado em Pó, Cacau em Pó, Café, Café em Cápsula|capsula de cafe, Café em Grãos, Café Solúvel,
-    Cappuccino, Chá, Chá Mate, Chocolate em Pó, Erva-Mate, Filtro de Café|filtro de papel`,
+    Cappuccino, Chá, Chá Mate, Chocolate em Pó, Erva-Mate, Filtro de Café|filtro de papel|coador de papel`,
   snacks: `
-    Amêndoa, Amendoim, Barra de Cereal, Barra de Proteína, Batata Chips|batata frita, Batata Palha, Biscoito|bolacha,
+    Amêndoa, Amendoim, Barra de Cereal|barrinha de cereal, Barra de Proteína, Batata Chips|batata frita, Batata Palha, Biscoito|bolacha,
     Biscoito Cream Cracker|cream cracker, Biscoito Água e Sal, Biscoito Maisena, Biscoito Maria, Biscoito de Polvilho,
     Biscoito Recheado, Biscoito Wafer|wafer, Castanha, Castanha de Caju, Castanha-do-Pará, Cookie|biscoito cookie, Nozes,
-    Pipoca, Pipoca de Micro-ondas, Rosquinha, Salgadinho, Torresmo`,
+    Pipoca|popcorn, Pipoca de Micro-ondas, Rosquinha, Salgadinho, Torresmo`,
   sweets: `
     Alfajor, Arroz Doce, Bala, Bananada, Bombom, Chiclete|goma de mascar|chicle, Chocolate|barra de chocolate|tablete,
-    Cobertura, Cocada, Confeito, Creme de Avelã, Doce, Doce de Leite, Drops, Gelatina, Geleia, Goiabada, Granulado|chocolate granulado,
+    Cobertura, Cocada, Confeito, Creme de Avelã, Doce, Doce de Leite|dc leite, Drops, Gelatina, Geleia, Goiabada, Granulado|chocolate granulado,
     Marshmallow, Ovo de Páscoa, Paçoca, Pasta de Amendoim, Pastilha, Pé de Moleque, Pirulito, Pudim, Rapadura`,
   frozen: `
     Açaí, Almôndega, Batata Pré-Frita|batata congelada|batata palito, Empanado|nuggets|steak, Gelo, Hambúrguer, Lasanha,
     Picolé, Pizza, Polpa de Fruta|polpa, Quibe, Sorvete`,
   beverages: `
-    Água Mineral|agua, Água de Coco, Água Tônica, Água Saborizada, Bebida, Chá Gelado, Energético|bebida energetica, Groselha,
-    Isotônico, Néctar, Refresco, Refresco em Pó|suco em po, Refrigerante, Suco`,
+    Água Mineral|agua, Água de Coco, Água Tônica, Água Saborizada, Bebida, Chá Gelado, Energético|bebida energetica|energy drink, Groselha,
+    Isotônico, Néctar, Refresco, Refresco em Pó|suco em po, Refrigerante|bebida gaseificada, Suco`,
   alcohol: `
     Cachaça|aguardente, Cerveja, Chope|chopp, Conhaque, Espumante, Gin, Licor, Rum, Saquê, Sidra, Tequila, Vinho, Vodca|vodka,
     Uísque|whisky`,
@@ -106,3 +106,33 @@ export const KIND_NAMES: Record<Exclude<ProductCategory, "other">, string> = {
 
 /** The variant that a kind has when its description names none. */
 export const DEFAULT_VARIANTS = new Map([["Arroz", "Branco"]]);
+
+/** Variants that name their kind when nothing else does, as in "Guaraná Antarctica". */
+export const KINDS_BY_VARIANT = new Map([
+  ["Guaraná", "Refrigerante"],
+  ["Calabresa", "Linguiça"],
+  ["Cheddar", "Queijo"],
+]);
+
+/** Kinds that the law tells apart and that shops print for one another. */
+export const INTERCHANGEABLE_KINDS = [
+  ["Suco", "Néctar", "Refresco", "Refresco em Pó", "Bebida", "Bebida de Soja"],
+  ["Iogurte", "Leite Fermentado", "Bebida Láctea"],
+  ["Achocolatado", "Bebida Láctea"],
+  ["Leite em Pó", "Composto Lácteo", "Fórmula Infantil"],
+  ["Lava-Roupas", "Sabão em Pó", "Sabão Líquido"],
+  ["Cerveja", "Chope"],
+  ["Chocolate", "Bombom", "Confeito"],
+];
+
+/** The variants that a staple comes in, which three letters are enough to name. */
+export const TYPICAL_VARIANTS = new Map([
+  ["Açúcar", ["Cristal", "Refinado", "Demerara", "Mascavo"]],
+  ["Arroz", ["Branco", "Parboilizado", "Integral"]],
+  ["Feijão", ["Carioca", "Preto", "Branco", "Fradinho"]],
+  ["Leite", ["Integral", "Desnatado"]],
+  ["Leite em Pó", ["Integral", "Desnatado"]],
+  ["Linguiça", ["Calabresa", "Defumado", "Suíno"]],
+  ["Ovo", ["Branco", "Vermelho", "Caipira"]],
+  ["Vinho", ["Tinto", "Branco", "Seco", "Suave"]],
+]);

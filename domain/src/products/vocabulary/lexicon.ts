@@ -10,7 +10,7 @@ import {
   VARIANT_GROUPS,
   type VariantGroup,
 } from "./descriptors";
-import { KIND_NAMES } from "./kinds";
+import { KIND_NAMES, KINDS_BY_VARIANT } from "./kinds";
 
 /** What a word contributes to a product's identity. An unknown word is most often a brand or a product line. */
 export type WordRole =
@@ -93,8 +93,17 @@ function parsePhrases(
       const [spelling = "", ...abbreviations] = synonym.split("|");
       const label = spelling.replace("/a", "");
       const hasFeminineForm = label !== spelling;
+      const impliedKindLabel = KINDS_BY_VARIANT.get(label);
       return {
-        phrase: { ...fields, label, meaning, hasFeminineForm },
+        phrase: {
+          ...fields,
+          label,
+          meaning,
+          hasFeminineForm,
+          ...(impliedKindLabel && {
+            impliedKind: requireKind(impliedKindLabel),
+          }),
+        },
         spellings: hasFeminineForm ? [label, toFeminine(label)] : [label],
         abbreviations,
       };
@@ -134,7 +143,7 @@ export const KIND_WORD_READINGS = new Map(
     .split(/\s+/)
     .map((entry) => {
       const [abbreviation = "", readings = ""] = entry.split("=");
-      return [abbreviation, readings.split("/")];
+      return [abbreviation, readings.split("/").map(singularizeWord)];
     }),
 );
 
