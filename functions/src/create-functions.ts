@@ -23,9 +23,8 @@ import { runMaintenanceTasks } from "./run-maintenance";
 const region = FUNCTIONS_REGION;
 
 export function createFunctions(
-  createServices: GetServices,
+  getServices: GetServices,
 ): Record<string, unknown> {
-  const getServices = once(createServices);
   const getMediaApp = once(() => createMediaApp(getServices()));
   const getWebApp = once(() => createWebApp(getServices()));
 

@@ -1,3 +1,4 @@
+import { once } from "es-toolkit";
 import { initializeApp } from "firebase-admin/app";
 import { getAuth } from "firebase-admin/auth";
 import { getFirestore } from "firebase-admin/firestore";
@@ -14,7 +15,9 @@ import { createNotificationServices } from "./notifications/services";
 import { createPremiumServices } from "./premium/services";
 
 /** Secret Manager provides these as environment variables. */
-setGlobalOptions({ secrets: ["APNS_PRIVATE_KEY"] });
+setGlobalOptions({
+  secrets: ["APNS_PRIVATE_KEY", "APPLE_SIGN_IN_PRIVATE_KEY", "SMTP_URL"],
+});
 
 function createProductionServices(): FunctionServices {
   const { WEB_URL } = loadConfiguration(
@@ -35,5 +38,10 @@ function createProductionServices(): FunctionServices {
   };
 }
 
+const getServices = once(createProductionServices);
+
+// Cloud Run sets K_SERVICE. Checking the settings as an instance starts makes a bad deployment fail, not its first request.
+if (process.env.K_SERVICE) getServices();
+
 // Firebase deploys each property of the CommonJS exports as one function.
-module.exports = createFunctions(createProductionServices);
+module.exports = createFunctions(getServices);

@@ -25,5 +25,5 @@ export type FunctionServices = AccountServices &
     webUrl: string;
   };
 
-/** Deployment loads the code without its secrets, so services are created on first use. */
+/** Deployment loads the code without its secrets, so services are created on the first call and reused. */
 export type GetServices = () => FunctionServices;
