@@ -17,11 +17,9 @@ const ES_MODULE_PACKAGES = [
 /** Prefixes of the packages whose React Native build needs Babel. */
 const REACT_NATIVE_PACKAGES = [
   "@expo",
-  "@firebase",
   "@react-native",
   "@shopify/flash-list",
   "expo",
-  "firebase",
   "react-native",
   "sonner-native",
   "standard-navigation",
@@ -48,7 +46,7 @@ function createNodeProject(displayName, testMatch) {
 }
 
 function createScreenProject(platform) {
-  const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  const plainPackages = [...ES_MODULE_PACKAGES, "@firebase", "firebase"];
   return {
     ...SHARED_OPTIONS,
     displayName: platform,
@@ -58,9 +56,13 @@ function createScreenProject(platform) {
       "<rootDir>/test/screens/*.test.tsx",
     ],
     setupFilesAfterEnv: ["<rootDir>/test/setup/screen-tests.ts"],
-    transform: { "\\.mjs$": transform["\\.[jt]sx?$"] },
+    // SWC is many times faster than Babel, which only the React Native packages need.
+    transform: {
+      [`/node_modules/(${plainPackages.join("|")})`]: "@swc/jest",
+      "\\.mjs$": "@swc/jest",
+    },
     transformIgnorePatterns: createTransformIgnorePatterns([
-      ...ES_MODULE_PACKAGES,
+      ...plainPackages,
       ...REACT_NATIVE_PACKAGES,
     ]),
     moduleNameMapper: {

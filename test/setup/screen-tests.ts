@@ -1,7 +1,16 @@
+import { timeoutManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
 
 // The first call of a function waits for the emulator to start its process.
 configure({ asyncUtilTimeout: 30_000 });
+
+// The query cache's timers run for days, and would keep jest from exiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout,
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearInterval,
+});
 
 jest.mock("react-native-worklets", () =>
   jest.requireActual("react-native-worklets/src/mock"),
