@@ -9,11 +9,11 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import type { RemoteData } from "@/hooks/core/use-subscription";
 import { InlineError } from "@/components/prices/inline-error";
 import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
-import type { Remote } from "@/components/ui/remote-content";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { Skeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
@@ -61,7 +61,7 @@ function TrendBadge({
 }
 
 type HistoryCardProps = {
-  history: Remote<{ points: HistoryPoint[] }>;
+  history: RemoteData<{ points: HistoryPoint[] }>;
   dayCount: HistoryDayCount;
   onDayCountChange: (dayCount: HistoryDayCount) => void;
 };

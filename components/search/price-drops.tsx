@@ -2,16 +2,17 @@ import type { PriceDrop } from "@notinha/domain/prices/operations";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import type { RemoteData } from "@/hooks/core/use-subscription";
 import { ProductRow } from "@/components/prices/product-row";
 import { Badge } from "@/components/ui/badge";
 import { RowGroup } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
-import { type Remote, RemoteContent } from "@/components/ui/remote-content";
+import { RemoteContent } from "@/components/ui/remote-content";
 import { Section } from "@/components/ui/section";
 import { useFormat } from "@/hooks/ui/use-format";
 
 type PriceDropsProps = {
-  drops: Remote<{ drops: PriceDrop[] }>;
+  drops: RemoteData<{ drops: PriceDrop[] }>;
   onSelect: (productId: string) => void;
   onScanBarcode: () => void;
 };

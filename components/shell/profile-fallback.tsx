@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useEndSession } from "@/hooks/accounts/use-end-session";
+import { useSignOut } from "@/hooks/accounts/use-sign-out";
 
 import { Button } from "../ui/button";
 import { ErrorState } from "../ui/error-state";
@@ -17,7 +17,7 @@ export function ProfileFallback({
   onRetry: () => unknown;
 }): ReactNode {
   const { t } = useTranslation("accounts");
-  const endSession = useEndSession();
+  const { confirmSignOut, isSigningOut } = useSignOut();
   return (
     <Screen
       variant="tab"
@@ -27,7 +27,8 @@ export function ProfileFallback({
           <Button
             variant="text"
             label={t("signOut.action")}
-            onPress={endSession}
+            isLoading={isSigningOut}
+            onPress={confirmSignOut}
           />
         )
       }

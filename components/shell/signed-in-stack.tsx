@@ -1,4 +1,3 @@
-import { type NativeStackNavigationOptions, Stack } from "expo-router";
 import type { ReactNode } from "react";
 
 import { useLanguageSync } from "@/hooks/accounts/use-language-sync";
@@ -7,23 +6,21 @@ import { useLocationSync } from "@/hooks/location/use-location-sync";
 import { useNotificationSync } from "@/hooks/notifications/use-notification-sync";
 import { usePremiumSync } from "@/hooks/premium/use-premium-sync";
 import { useReceiptSync } from "@/hooks/receipts/use-receipt-sync";
+import { useServices } from "@/services/services-context";
+import type { Presentation } from "@/services/shell/types";
 
 /** The part of the screen's height that a short sheet takes. Every other sheet takes all of it. */
 const SHEET_HEIGHTS: Record<string, number> = {
-  "(sheets)/radius": 0.55,
+  "(sheets)/radius": 0.58,
   "(sheets)/receipt-date": 0.8,
   "(sheets)/language": 0.45,
   "(sheets)/appearance": 0.45,
 };
 
-function getScreenOptions(routeName: string): NativeStackNavigationOptions {
-  if (routeName === "paywall") return { presentation: "modal" };
-  if (!routeName.startsWith("(sheets)/")) return {};
-  return {
-    presentation: "formSheet",
-    sheetGrabberVisible: true,
-    sheetAllowedDetents: [SHEET_HEIGHTS[routeName] ?? 1],
-  };
+function getPresentation(routeName: string): Presentation {
+  if (routeName.startsWith("(sheets)/"))
+    return { type: "sheet", heightRatio: SHEET_HEIGHTS[routeName] ?? 1 };
+  return { type: routeName === "paywall" ? "modal" : "card" };
 }
 
 /** A component of its own, so that the background work does not render the stack again. */
@@ -38,14 +35,10 @@ function BackgroundSync(): ReactNode {
 }
 
 export function SignedInStack(): ReactNode {
+  const { StackNavigator } = useServices();
   return (
     <>
-      <Stack
-        screenOptions={({ route }) => ({
-          headerShown: false,
-          ...getScreenOptions(route.name),
-        })}
-      />
+      <StackNavigator getPresentation={getPresentation} />
       <BackgroundSync />
     </>
   );

@@ -3,14 +3,11 @@ import { type ReactNode, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
+import type { RemoteData } from "@/hooks/core/use-subscription";
 import { SPACING } from "@/libs/theme/tokens";
 
 import { GroupedCell } from "./card";
-import {
-  CachedDataBanner,
-  type Remote,
-  RemoteFallback,
-} from "./remote-content";
+import { CachedDataBanner, RemoteFallback } from "./remote-content";
 import { ScreenFrame, type ScreenFrameProps } from "./screen-frame";
 import { SectionHeader } from "./section";
 
@@ -60,7 +57,7 @@ type ListScreenProps<Item> = ScreenFrameProps & {
   getKey: (item: Item) => string;
   renderItem: (item: Item) => ReactNode;
   /** The source of `sections`. It adds the skeleton, the error state, the cached-data banner and pull to refresh. */
-  remote?: Remote<unknown>;
+  remote?: RemoteData<unknown>;
   skeleton?: ReactNode;
   empty?: ReactNode;
   listHeader?: ReactNode;

@@ -9,13 +9,11 @@ import { Banner } from "./banner";
 import { ErrorState } from "./error-state";
 import { SkeletonRows } from "./skeleton";
 
-export type Remote<Data> = RemoteData<Data> & { dataUpdatedAt?: number };
-
 /** Says that the data on screen is a saved copy, and from when. Renders nothing while the data is current. */
 export function CachedDataBanner({
   remote,
 }: {
-  remote: Remote<unknown>;
+  remote: RemoteData<unknown>;
 }): ReactNode {
   const { t } = useTranslation();
   const { formatTimestamp } = useFormat();
@@ -39,7 +37,10 @@ export function CachedDataBanner({
   );
 }
 
-type RemoteFallbackProps = { remote: Remote<unknown>; skeleton?: ReactNode };
+type RemoteFallbackProps = {
+  remote: RemoteData<unknown>;
+  skeleton?: ReactNode;
+};
 
 /** What stands in the place of data that has not loaded: its error, or else its skeleton. */
 export function RemoteFallback({
@@ -54,7 +55,7 @@ export function RemoteFallback({
 }
 
 type RemoteContentProps<Data> = {
-  remote: Remote<Data>;
+  remote: RemoteData<Data>;
   skeleton?: ReactNode;
   children: (data: Data) => ReactNode;
 };

@@ -26,7 +26,7 @@ const LIGHT_PALETTE = {
   ...FIXED_COLORS,
   background: "#F2F2F7",
   surface: "#FFFFFF",
-  glass: "#FFFFFFF2",
+  glass: "#FFFFFFFA",
   text: "#000000",
   secondaryText: "#6E6E73",
   /** Chevrons and empty checkboxes. Too light for text. */
@@ -52,7 +52,7 @@ const DARK_PALETTE: Palette = {
   ...FIXED_COLORS,
   background: "#000000",
   surface: "#1C1C1E",
-  glass: "#28282AF2",
+  glass: "#28282AFA",
   text: "#FFFFFF",
   secondaryText: "#AEAEB2",
   outline: "#7C7C82",

@@ -5,6 +5,14 @@ export type TabName = "index" | "search" | "scan" | "lists" | "me";
 
 export type TabNavigatorProps = { tabs: { name: TabName; label: string }[] };
 
+/** `heightRatio` is the part of the screen that the sheet covers. */
+export type Presentation =
+  { type: "card" | "modal" } | { type: "sheet"; heightRatio: number };
+
+export type StackNavigatorProps = {
+  getPresentation: (routeName: string) => Presentation;
+};
+
 export type LocationPermission = "granted" | "denied" | "undetermined";
 
 export type LocationService = {
@@ -18,6 +26,7 @@ export type LocationService = {
 export type ShellServices = {
   /** Inside a tab, the bottom safe-area inset includes whatever the tab bar covers. */
   TabNavigator: ComponentType<TabNavigatorProps>;
+  StackNavigator: ComponentType<StackNavigatorProps>;
   location: LocationService;
   /** Sets the scheme of the platform's own views: tab bar, sheets, dialogs and keyboard. */
   setNativeAppearance: (appearance: "system" | "light" | "dark") => void;

@@ -1,5 +1,6 @@
 import { PillTabNavigator } from "@/dev/services/shell/pill-tab-navigator";
 import type { CoreServices } from "@/services/core/types";
+import { NativeStackNavigator } from "@/services/shell/native-stack-navigator";
 import type {
   LocationPermission,
   LocationService,
@@ -23,6 +24,7 @@ export function createTestLocation(
 export function createTestShellServices(_core: CoreServices): ShellServices {
   return {
     TabNavigator: PillTabNavigator,
+    StackNavigator: NativeStackNavigator,
     location: createTestLocation("granted"),
     setNativeAppearance: jest.fn(),
     openSettings: jest.fn(async () => {}),

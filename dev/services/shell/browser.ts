@@ -7,6 +7,7 @@ import { SEED_CITY } from "../../control/test-logins";
 import { openPanel } from "../../panel/panel-state";
 import { getSwitches, requestPermission } from "../../switches";
 import { PillTabNavigator } from "./pill-tab-navigator";
+import { SheetStackNavigator } from "./sheet-stack-navigator";
 
 /** A few blocks from the seeded city's centre. */
 const BROWSER_POSITION = {
@@ -17,6 +18,7 @@ const BROWSER_POSITION = {
 export function createBrowserShellServices(_core: CoreServices): ShellServices {
   return {
     TabNavigator: PillTabNavigator,
+    StackNavigator: SheetStackNavigator,
     location: {
       getPermission: async () => getSwitches().locationPermission,
       requestPermission: async () => requestPermission("locationPermission"),

@@ -8,6 +8,7 @@ import type { CallableRequest } from "firebase-functions/https";
 import { z } from "zod";
 
 import { parseInput } from "../core/callable";
+import { getClientAddress } from "../core/client-address";
 import { consumeRateLimit, type RateLimit } from "../core/rate-limit";
 import type { FunctionServices } from "../core/services";
 import { sendCode, verifyCode } from "./code-sign-in";
@@ -79,8 +80,5 @@ export function handleAuthenticationRequest(
   services: FunctionServices,
   { rawRequest, data }: CallableRequest<unknown>,
 ): Promise<unknown> {
-  // Google's front end appends the address that it saw. A client can forge the entries before it.
-  const clientAddress =
-    rawRequest.get("x-forwarded-for")?.split(",").at(-1)?.trim() ?? null;
-  return runAuthentication(services, clientAddress, data);
+  return runAuthentication(services, getClientAddress(rawRequest), data);
 }

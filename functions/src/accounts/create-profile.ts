@@ -1,9 +1,9 @@
 import type { accountOperations } from "@notinha/domain/accounts/operations";
 import { createUser } from "@notinha/domain/accounts/user";
-import { AppError } from "@notinha/domain/errors";
 
 import type { OperationHandler } from "../core/feature";
 import { getUserCollection } from "./collections";
+import { requireAccount } from "./require-account";
 
 export const createProfile: OperationHandler<
   typeof accountOperations.createProfile
@@ -11,12 +11,7 @@ export const createProfile: OperationHandler<
   const reference = getUserCollection(firestore).doc(identity.id);
   await firestore.runTransaction(async (transaction) => {
     if ((await transaction.get(reference)).exists) return;
-    const [account] = (await auth.getUsers([{ uid: identity.id }])).users;
-    if (!account || account.disabled)
-      throw new AppError(
-        "unauthenticated",
-        "The ID token's account was deleted",
-      );
+    const account = await requireAccount(auth, identity.id);
     transaction.create(
       reference,
       createUser(

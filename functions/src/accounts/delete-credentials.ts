@@ -1,17 +1,15 @@
-import type { PasskeySummary } from "@notinha/domain/accounts/passkey";
-import { passkeySummarySchema } from "@notinha/domain/accounts/passkey";
-import { compact } from "es-toolkit";
+import {
+  type PasskeySummary,
+  passkeySummarySchema,
+} from "@notinha/domain/accounts/passkey";
 
-import { createHashId } from "../core/hash";
 import type { FunctionServices } from "../core/services";
 import {
   getAppleTokenCollection,
   getPasskeyChallengeCollection,
   getPasskeyHoldCollection,
-  getSignInCodeCollection,
   queryUserPasskeys,
 } from "./collections";
-import { findAccount } from "./require-account";
 
 /** Above the registrations that the rate limit allows between two maintenance runs. */
 const MAX_CHALLENGE_COUNT = 100;
@@ -30,23 +28,14 @@ export async function deletePasskeys(
   );
 }
 
-/**
- * Call it while the Auth account exists, since codes are found by its addresses.
- * It throws if Apple cannot be reached, and keeps only Apple's token for the next attempt.
- */
+/** Throws if Apple cannot be reached, and keeps only Apple's token for the next attempt. */
 export async function deleteCredentials(
   services: FunctionServices,
   userId: string,
 ): Promise<void> {
-  const { auth, firestore, appleTokenClient } = services;
+  const { firestore, appleTokenClient } = services;
   await deletePasskeys(services, userId);
   await getPasskeyHoldCollection(firestore).doc(userId).delete();
-
-  const account = await findAccount(auth, { uid: userId });
-  for (const address of compact([account?.email, account?.phoneNumber]))
-    await getSignInCodeCollection(firestore)
-      .doc(createHashId(address))
-      .delete();
 
   const tokenReference = getAppleTokenCollection(firestore).doc(userId);
   const appleToken = (await tokenReference.get()).data();

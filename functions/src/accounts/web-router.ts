@@ -52,6 +52,7 @@ function createAndroidAssetLinks({
 export function createAccountRouter({
   appIdentity,
   operator,
+  webUrl,
 }: FunctionServices): Router {
   const router = Router();
   router.get(
@@ -73,7 +74,11 @@ export function createAccountRouter({
       sendPage(response, {
         language,
         title: document.title,
-        bodyHtml: renderLegalDocument(document, operator),
+        bodyHtml: renderLegalDocument(
+          document,
+          operator,
+          `${webUrl}/account-deletion`,
+        ),
       });
     });
   }

@@ -94,7 +94,7 @@ export const accountsPt: typeof accountsEn = {
     defaultShare: "Compartilhar preços",
     sharingNote:
       "É o padrão das suas notas, e dá para mudar em cada uma. Os preços nunca mostram seu nome nem a foto.",
-    notifyMe: "Quero ser avisado",
+    notifyMe: "Avisos",
     notificationToggles: {
       receiptReady: "Nota pronta",
       priceDrop: "Queda de preço",

@@ -2,7 +2,7 @@ import escapeHtml from "escape-html";
 
 import type { AccountServices } from "../services";
 
-/** Paragraphs may contain `{operator}` and `{contact}`. */
+/** Paragraphs may contain `{operator}`, `{contact}` and `{deletionPage}`. */
 export type LegalDocument = {
   title: string;
   updated: string;
@@ -12,12 +12,17 @@ export type LegalDocument = {
 export function renderLegalDocument(
   { updated, sections }: LegalDocument,
   { name, contactEmail }: AccountServices["operator"],
+  deletionUrl: string,
 ): string {
   const address = escapeHtml(contactEmail);
 
   function renderParagraph(paragraph: string): string {
     const html = escapeHtml(paragraph)
       .replaceAll("{operator}", escapeHtml(name))
+      .replaceAll(
+        "{deletionPage}",
+        `<a href="${escapeHtml(deletionUrl)}">${escapeHtml(deletionUrl)}</a>`,
+      )
       .replaceAll("{contact}", `<a href="mailto:${address}">${address}</a>`);
     return `<p>${html}</p>`;
   }

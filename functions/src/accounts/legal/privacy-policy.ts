@@ -46,7 +46,7 @@ export const PRIVACY_POLICY: Record<Language, LegalDocument> = {
         paragraphs: [
           "Na aba Eu você corrige, exporta e exclui seus dados quando quiser. Nós os guardamos enquanto sua conta existir.",
           "Ao excluir a conta, apagamos seus dados em até 30 dias. Os preços já compartilhados continuam, sem nenhuma ligação com você.",
-          "Para qualquer outro pedido, escreva para {contact}. Você também pode recorrer à Autoridade Nacional de Proteção de Dados (ANPD).",
+          "Sem o app, exclua a conta em {deletionPage}. Para qualquer outro pedido, escreva para {contact}. Você também pode recorrer à Autoridade Nacional de Proteção de Dados (ANPD).",
         ],
       },
     ],
@@ -94,7 +94,7 @@ export const PRIVACY_POLICY: Record<Language, LegalDocument> = {
         paragraphs: [
           "In the Me tab you can correct, export and delete your data at any time. We keep it for as long as your account exists.",
           "When you delete your account, we erase your data within 30 days. The prices that you shared stay, with no link to you.",
-          "For any other request, write to {contact}. You can also complain to Brazil's data protection authority (ANPD).",
+          "Without the app, delete your account at {deletionPage}. For any other request, write to {contact}. You can also complain to Brazil's data protection authority (ANPD).",
         ],
       },
     ],
