@@ -13,6 +13,7 @@ import {
 
 import { PANEL_BUTTON_ID } from "../preview/test-hooks";
 import { devStore } from "../switches";
+import { AccountSection } from "./accounts-section";
 import { ClockSection } from "./clock-section";
 import { ComposerSection } from "./composer-section";
 import { PANEL_COLORS, PanelButton } from "./controls";
@@ -69,6 +70,7 @@ export function DevPanel(): ReactNode {
             <PriceSection />
             <ListSection />
             <PremiumSection />
+            <AccountSection />
             <ClockSection />
           </ScrollView>
         </View>
