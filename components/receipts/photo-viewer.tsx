@@ -51,7 +51,8 @@ function ZoomablePhoto({ uri }: { uri: string }): ReactNode {
     >
       <ResumableZoom ref={zoomRef} extendGestures maxScale={maxScale}>
         <Image
-          alt={t("photo.label")}
+          accessible
+          accessibilityLabel={t("photo.label")}
           source={uri}
           contentFit="contain"
           cachePolicy="none"

@@ -12,6 +12,31 @@ import { useFormat } from "@/hooks/ui/use-format";
 import { ReadingBar } from "./reading-bar";
 import { ReceiptThumbnail } from "./receipt-thumbnail";
 
+function FailureBadge({ failReason }: Pick<Receipt, "failReason">): ReactNode {
+  const { t } = useTranslation("receipts");
+  switch (failReason) {
+    case "duplicate":
+      return (
+        <Badge
+          tone="neutral"
+          icon="content-copy"
+          label={t("status.notCounted")}
+        />
+      );
+    case "summaryOnly":
+    case "tooManyLines":
+      return (
+        <Badge
+          tone="warning"
+          icon="alert-circle"
+          label={t("status.seeReason")}
+        />
+      );
+    default:
+      return <Badge tone="error" icon="refresh" label={t("status.failed")} />;
+  }
+}
+
 function StatusIndicator({ receipt }: { receipt: Receipt }): ReactNode {
   const { t } = useTranslation("receipts");
   switch (receipt.status) {
@@ -24,15 +49,7 @@ function StatusIndicator({ receipt }: { receipt: Receipt }): ReactNode {
     case "ready":
       return <Badge icon="check-circle" label={t("status.ready")} />;
     case "failed":
-      return receipt.failReason === "duplicate" ? (
-        <Badge
-          tone="neutral"
-          icon="content-copy"
-          label={t("status.notCounted")}
-        />
-      ) : (
-        <Badge tone="error" icon="refresh" label={t("status.failed")} />
-      );
+      return <FailureBadge failReason={receipt.failReason} />;
     case "published":
       return receipt.sharedLineCount > 0 ? (
         <Badge

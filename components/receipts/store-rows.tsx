@@ -9,7 +9,7 @@ import { Button } from "@/components/ui/button";
 import { Chip } from "@/components/ui/chip";
 import { IconTile } from "@/components/ui/icon-tile";
 import { Row } from "@/components/ui/row";
-import { formatStoreAddress } from "@/libs/format/store-address";
+import { useFormatStoreAddress } from "@/hooks/receipts/use-format-store-address";
 
 /** The receipt's store, with the button that changes it. */
 export function ReceiptStoreRow({
@@ -21,6 +21,7 @@ export function ReceiptStoreRow({
 }): ReactNode {
   const { t } = useTranslation("receipts");
   const router = useRouter();
+  const formatStoreAddress = useFormatStoreAddress();
   return (
     <Row
       title={store?.name ?? t("store.missingTitle")}

@@ -16,13 +16,13 @@ import { Screen } from "@/components/ui/screen";
 import { ScreenHeader } from "@/components/ui/screen-header";
 import { Footnote } from "@/components/ui/section";
 import { useDevicePosition } from "@/hooks/receipts/use-device-position";
+import { useFormatStoreAddress } from "@/hooks/receipts/use-format-store-address";
 import type { ReadReceipt } from "@/hooks/receipts/use-receipt";
 import {
   type StoreSelector,
   useStoreSelector,
 } from "@/hooks/receipts/use-store-selection";
 import { useGoBack } from "@/hooks/ui/use-go-back";
-import { formatStoreAddress } from "@/libs/format/store-address";
 import { createRegion } from "@/libs/map/region";
 import { createStyleHook } from "@/libs/theme/theme";
 import { ICON_SIZES, SPACING } from "@/libs/theme/tokens";
@@ -49,6 +49,7 @@ function PinEditor({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();
+  const formatStoreAddress = useFormatStoreAddress();
   const mapRef = useRef<MapHandle>(null);
   const [initialRegion] = useState(
     createRegion(

@@ -13,6 +13,7 @@ import { ListScreen } from "@/components/ui/list-screen";
 import { Row } from "@/components/ui/row";
 import { SearchField } from "@/components/ui/search-field";
 import { SkeletonRows } from "@/components/ui/skeleton";
+import { useFormatStoreAddress } from "@/hooks/receipts/use-format-store-address";
 import type { ReadReceipt } from "@/hooks/receipts/use-receipt";
 import {
   type StoreSelector,
@@ -21,7 +22,6 @@ import {
 } from "@/hooks/receipts/use-store-selection";
 import { useArea } from "@/hooks/session/use-user";
 import { useGoBack } from "@/hooks/ui/use-go-back";
-import { formatStoreAddress } from "@/libs/format/store-address";
 
 import { type StoreFields, StoreForm } from "./store-form";
 
@@ -35,6 +35,7 @@ function StorePicker({
   const { t } = useTranslation("receipts");
   const goBack = useGoBack();
   const userArea = useArea();
+  const formatStoreAddress = useFormatStoreAddress();
   const [query, setQuery] = useState("");
   const [tappedStoreId, setTappedStoreId] = useState<string | null>(null);
   const current = selector.selection?.store;

@@ -4,7 +4,11 @@ import type {
   ReceiptSavings,
   SavingsItem,
 } from "@notinha/domain/spending/receipt-savings";
-import type { StoreMatch } from "@notinha/domain/stores/store";
+import {
+  type LocationPrecision,
+  locationPrecisionSchema,
+  type StoreMatch,
+} from "@notinha/domain/stores/store";
 
 import { useRouter } from "expo-router";
 import { type ReactNode, useState } from "react";
@@ -31,6 +35,15 @@ const COLLAPSED_ITEM_COUNT = 3;
 
 type Origin = StoreMatch | null;
 
+/** A distance is only as exact as the less exact of its two ends. */
+function getCoarserPrecision(
+  ...stores: StoreMatch[]
+): LocationPrecision | undefined {
+  return locationPrecisionSchema.options.findLast((precision) =>
+    stores.some((store) => store.locationPrecision === precision),
+  );
+}
+
 function SavingsRow({
   item,
   origin,
@@ -42,25 +55,23 @@ function SavingsRow({
   const router = useRouter();
   const { formatDistance, formatPrice, formatUnitPrice } = useFormat();
   const { store, unitPriceCents } = item.cheapest;
-  // A distance is only as exact as the less exact of its two ends.
-  const precision =
-    origin?.locationPrecision === "exact" || store.locationPrecision === "city"
-      ? store.locationPrecision
-      : origin?.locationPrecision;
-  const offer = joinDetails(
-    t("savings.cheapestAt", {
-      price: formatUnitPrice(unitPriceCents, item.unit),
-      storeName: store.name,
-    }),
-    origin && formatDistance(getDistanceMeters(origin, store), precision),
-  );
+  const distance =
+    origin &&
+    formatDistance(
+      getDistanceMeters(origin, store),
+      getCoarserPrecision(origin, store),
+    );
+  const prices = t("savings.priceInstead", {
+    price: formatUnitPrice(unitPriceCents, item.unit),
+    paidPrice: formatPrice(item.paidUnitPriceCents),
+  });
   return (
     <Row
       title={item.productName}
-      subtitle={`${offer}\n${t("savings.paid", { price: formatUnitPrice(item.paidUnitPriceCents, item.unit) })}`}
+      subtitle={`${joinDetails(store.name, distance)}\n${prices}`}
       leading={<ProductIcon category={item.category} />}
       trailing={
-        <Text variant="row" color="primary">
+        <Text variant="label" color="primary">
           {formatPrice(-item.savingsCents)}
         </Text>
       }

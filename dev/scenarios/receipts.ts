@@ -1,3 +1,174 @@
+import type { User } from "@notinha/domain/accounts/user";
+import { addLocalDays, getBrasiliaDate } from "@notinha/domain/calendar";
+import { failReasonSchema } from "@notinha/domain/receipts/receipt";
+import type { FunctionServices } from "@notinha/functions/core/services";
+
+import { SEED_CITY } from "../control/test-logins";
+import { createTestUser } from "../control/test-users";
+import { createCnpj } from "../receipt-generator/identifiers";
+import type {
+  SampleItem,
+  SampleReceipt,
+  SampleStore,
+} from "../receipt-generator/sample-receipt";
+import { createSampleItem } from "../samples/receipt-samples";
+import { SEED_PRODUCTS } from "../seed/products";
+import {
+  addIdleReceipt,
+  addReadyReceipt,
+  createPurchase,
+  createSampleReading,
+  publishPurchase,
+} from "./sample-readings";
 import type { Scenarios } from "./scenario";
 
-export const receiptScenarios = {} satisfies Scenarios;
+const STORE_NAMES = ["Mercado Boa Vista", "Atacado Sul"] as const;
+
+/** Fits several seeded brands, so that Review offers candidates. */
+const UNCERTAIN_ITEM: SampleItem = {
+  code: "4410",
+  description: "CAFE TORR MOIDO 500G",
+  qty: 1,
+  unit: "UN",
+  unitPriceCents: 1849,
+};
+
+function getStore({ homeCity }: User, index: 0 | 1): SampleStore {
+  const { id, name, stateCode } = homeCity ?? SEED_CITY;
+  return {
+    name: STORE_NAMES[index],
+    taxId: createCnpj(Number(id) * 10 + index),
+    address: `Rua das Araucárias, ${410 + 300 * index}, Centro, ${name} - ${stateCode}`,
+  };
+}
+
+function listItems(startIndex: number, itemCount: number): SampleItem[] {
+  return SEED_PRODUCTS.slice(startIndex, startIndex + itemCount).map(
+    createSampleItem,
+  );
+}
+
+function createOwnPurchase(
+  { clock }: FunctionServices,
+  user: User,
+  items: SampleItem[],
+  ageInDays = 0,
+): SampleReceipt {
+  return createPurchase(
+    getStore(user, 0),
+    addLocalDays(getBrasiliaDate(clock.getTime()), -ageInDays),
+    items,
+  );
+}
+
+export const receiptScenarios = {
+  receiptStates: {
+    title: "Receipts: one in each state",
+    async run(services, user) {
+      const purchase = createOwnPurchase(services, user, listItems(0, 23));
+      const failedIds: Record<string, string> = {};
+      for (const failReason of failReasonSchema.options.toReversed())
+        failedIds[failReason] = (
+          await addIdleReceipt(services, user, { status: "failed", failReason })
+        ).id;
+      const processing = await addIdleReceipt(services, user, {
+        status: "processing",
+      });
+      await addReadyReceipt(
+        services,
+        user,
+        createSampleReading(purchase),
+        purchase,
+      );
+      return { path: "/receipts", failedIds, processingId: processing.id };
+    },
+  },
+
+  readyReceipt: {
+    title: "Review: an uncertain product and a doubtful price",
+    async run(services, user) {
+      const [rice, ...otherItems] = listItems(0, 9);
+      const discountedItems = rice ? [{ ...rice, discountCents: 199 }] : [];
+      const purchase = createOwnPurchase(services, user, [
+        UNCERTAIN_ITEM,
+        ...discountedItems,
+        ...otherItems,
+      ]);
+      const reading = createSampleReading(purchase);
+      const lines = reading.lines.map((line) =>
+        line.unit === "kg" ? { ...line, confidence: 0.4 } : line,
+      );
+      const receiptId = await addReadyReceipt(
+        services,
+        user,
+        { ...reading, lines },
+        purchase,
+      );
+      return { path: `/receipt/${receiptId}` };
+    },
+  },
+
+  incompleteReceipt: {
+    title: "Review: no store, no date and a missing section",
+    async run(services, user) {
+      const reading = createSampleReading(
+        createOwnPurchase(services, user, listItems(0, 6)),
+      );
+      const receiptId = await addReadyReceipt(services, user, {
+        ...reading,
+        storeName: null,
+        taxId: null,
+        address: null,
+        purchaseDate: null,
+        hasMissingSection: true,
+        lines: reading.lines.slice(0, 3),
+      });
+      return { path: `/receipt/${receiptId}` };
+    },
+  },
+
+  receiptSavings: {
+    title:
+      "Savings: a ready receipt with five items that were R$ 0,50 cheaper nearby",
+    async run(services, user) {
+      const purchase = createOwnPurchase(services, user, listItems(0, 7));
+      const cheaperItems = listItems(0, 5).map((item) => ({
+        ...item,
+        unitPriceCents: item.unitPriceCents - 50,
+      }));
+      const neighbor = await createTestUser(services, {
+        homeCity: user.homeCity,
+      });
+      await publishPurchase(
+        services,
+        neighbor,
+        createPurchase(getStore(user, 1), purchase.date, cheaperItems),
+        { isShared: true },
+      );
+      const receiptId = await addReadyReceipt(
+        services,
+        user,
+        createSampleReading(purchase),
+      );
+      return { path: `/receipt/${receiptId}`, receiptId };
+    },
+  },
+
+  spendingHistory: {
+    title: "Spending: five months of private receipts",
+    async run(services, user) {
+      for (const [index, ageInDays] of [
+        125, 95, 70, 62, 34, 26, 4, 0,
+      ].entries()) {
+        const purchase = createOwnPurchase(
+          services,
+          user,
+          listItems((index * 5) % 12, 12 + ((index * 7) % 11)),
+          ageInDays,
+        );
+        await publishPurchase(services, user, purchase, { isShared: false });
+      }
+      return { path: "/spending" };
+    },
+  },
+} satisfies Scenarios;

@@ -66,9 +66,7 @@ export function SampleReceiptView({
   useImperativeHandle(ref, () => ({
     async takePhoto() {
       if (remainingPhotos.current.length === 0)
-        remainingPhotos.current = [
-          await callControl("photographSample", sample),
-        ].flat();
+        remainingPhotos.current = await callControl("photographSample", sample);
       const photo = remainingPhotos.current.shift();
       if (!photo) throw new Error("photographSample returned no photo");
       return photo;

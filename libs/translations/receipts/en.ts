@@ -28,6 +28,7 @@ export const receiptsEn = {
     processing: "Processing the receipt…",
     ready: "Ready to review",
     failed: "Try again",
+    seeReason: "See why",
     notCounted: "Not counted again",
   },
   processingMessage:

@@ -30,6 +30,7 @@ export const receiptsPt: typeof receiptsEn = {
     processing: "Lendo a nota…",
     ready: "Pronta para revisar",
     failed: "Tentar de novo",
+    seeReason: "Ver motivo",
     notCounted: "Não conta de novo",
   },
   processingMessage:

@@ -1,0 +1,172 @@
+import type { Page } from "@playwright/test";
+import { kebabCase } from "es-toolkit";
+
+import { RECEIPT_SAMPLES } from "@/dev/samples/receipt-samples";
+
+import type { AppDriver } from "../support/browser/app-driver";
+import { expect, test } from "../support/browser/fixtures";
+import { pickFromGallery } from "../support/browser/receipt-steps";
+import { createUser, runScenario } from "../support/control";
+
+function pressButton(page: Page, name: RegExp): Promise<void> {
+  return page.getByRole("button", { name }).last().click();
+}
+
+function waitForText(page: Page, text: RegExp): Promise<void> {
+  return expect(
+    page.getByText(text).filter({ visible: true }).first(),
+  ).toBeVisible();
+}
+
+async function showSample(app: AppDriver, photo: string): Promise<void> {
+  const sample = RECEIPT_SAMPLES.find((preset) => preset.photo === photo);
+  if (!sample) throw new Error(`No sample has the photo ${photo}`);
+  await app.setReceiptSample(sample);
+}
+
+const SHUTTER = /^(Tirar foto|Take photo)$/;
+const CLOSE = /^(Fechar|Close)$/;
+
+test("scan", async ({ app, page, capture }) => {
+  await app.signIn(await createUser(), "/scan");
+  await waitForText(page, /Usar a câmera|Use the camera/);
+  await capture("scan-permission");
+
+  await pressButton(page, /Usar a câmera|Use the camera/);
+  await waitForText(page, /QR code/);
+  await capture("scan");
+
+  await pickFromGallery(page, [Buffer.from("not an image")]);
+  await waitForText(page, /JPEG/);
+  await capture("scan-refused");
+
+  await showSample(app, "blurry");
+  await pressButton(page, SHUTTER);
+  await waitForText(page, /tremida|blurry/);
+  await capture("scan-blurry");
+  await pressButton(page, /Tentar outra|Try another/);
+
+  await showSample(app, "sections");
+  await pressButton(page, /Nota comprida|Long receipt/);
+  await pressButton(page, SHUTTER);
+  await waitForText(page, /(Enviar|Send) 1/);
+  await pressButton(page, SHUTTER);
+  await waitForText(page, /(Enviar|Send) 2/);
+  await capture("scan-long-receipt");
+
+  await app.setSwitches({ isOnline: false });
+  await pressButton(page, /(Enviar|Send) 2/);
+  await waitForText(page, /Aguardando conexão|Waiting for connection/);
+  await capture("receipts-offline");
+
+  await app.setSwitches({ cameraPermission: "denied" });
+  await app.open("/scan");
+  await waitForText(page, /Ajustes|Settings/);
+  await capture("scan-denied");
+});
+
+test("my receipts", async ({ app, page, capture }) => {
+  const user = await createUser();
+  await app.signIn(user, "/receipts");
+  await waitForText(page, /Nada pendente|Nothing pending/);
+  await capture("receipts-empty");
+
+  const { failedIds, processingId } = await runScenario("receiptStates", user);
+  await waitForText(page, /Pronta para revisar|Ready to review/);
+  await capture("receipts-pending");
+
+  for (const [name, id] of Object.entries({
+    ...failedIds,
+    processing: processingId,
+  })) {
+    await app.navigate(`/receipt/${id}`);
+    await waitForText(page, /^(Descartar|Discard)$/);
+    await capture(`receipt-${kebabCase(name)}`);
+  }
+
+  await app.navigate("/receipt/removed");
+  await waitForText(page, /não existe mais|is gone/);
+  await capture("receipt-not-found");
+});
+
+test("review", async ({ app, page, capture }) => {
+  const user = await createUser();
+  await app.signIn(user, (await runScenario("readyReceipt", user)).path);
+  await waitForText(page, /Está certo|It's right/);
+  await capture("review");
+
+  await pressButton(page, /Ver foto|View photo/);
+  await expect(
+    page.getByRole("img", { name: /Foto da nota|Receipt photo/ }),
+  ).toBeVisible();
+  await capture("review-photo");
+  await pressButton(page, /Aproximar|Zoom in/);
+  await capture("review-photo-zoomed");
+  await pressButton(page, CLOSE);
+
+  await pressButton(page, /^(Outro|Another)$/);
+  await waitForText(page, /Total do item|Item total/);
+  await capture("review-line");
+  await pressButton(page, /^(Salvar|Save)$/);
+
+  await pressButton(page, /Está certo|It's right/);
+  await page.getByRole("switch", { name: /Arroz/ }).click();
+  await capture("review-confirmed");
+
+  await pressButton(
+    page,
+    /Marcar no mapa|Place on the map|Ajustar local|Adjust location/,
+  );
+  await waitForText(page, /Onde fica|Where is/);
+  await capture("review-pin");
+});
+
+test("incomplete review", async ({ app, page, capture }) => {
+  const user = await createUser();
+  await app.signIn(user, (await runScenario("incompleteReceipt", user)).path);
+  await waitForText(page, /Onde foi|Where did/);
+  await capture("review-incomplete");
+
+  await pressButton(page, /Escolher data|Choose date/);
+  await waitForText(page, /^(Usar|Use) /);
+  await capture("review-date");
+  await pressButton(page, /^(Usar|Use) /);
+
+  await pressButton(page, /Escolher mercado|Choose store/);
+  await expect(page.getByRole("radio").first()).toBeVisible();
+  await capture("review-store");
+
+  await pressButton(page, /Adicionar mercado|Add a store/);
+  await pressButton(page, /^(Salvar|Save)$/);
+  await waitForText(page, /Digite o nome|Enter the store/);
+  await capture("review-new-store");
+});
+
+test("published receipt", async ({ app, page, capture }) => {
+  const user = await createUser();
+  await app.signIn(user, (await runScenario("receiptSavings", user)).path);
+  await pressButton(page, /^(Publicar|Publish) 7/);
+  await waitForText(page, /custavam menos|were cheaper/);
+  await capture("receipt-published");
+
+  await page.mouse.move(160, 400);
+  await page.mouse.wheel(0, 600);
+  await capture("receipt-published-items");
+});
+
+test("spending", async ({ app, page, capture }) => {
+  const user = await createUser();
+  await app.signIn(user, "/spending");
+  await waitForText(page, /para onde vai|where your money/);
+  await capture("spending-empty");
+
+  const regularUser = await createUser();
+  await runScenario("spendingHistory", regularUser);
+  await app.signIn(regularUser, "/spending");
+  await waitForText(page, /Por categoria|By category/);
+  await capture("spending");
+
+  await app.navigate("/receipts?tab=published");
+  await waitForText(page, /Só você vê$|Only you see this$/);
+  await capture("receipts-published");
+});
