@@ -23,8 +23,13 @@ const KIND_NAMES_BY_HEAD = new Map(
 );
 const HEAD_TERMS = [...KIND_NAMES_BY_HEAD.keys()];
 
+/** Another last letter makes another word, as in "bolinha" and "bolinho". */
 function isMisreading(text: string, term: string): boolean {
-  return text.length >= MIN_MISREAD_LENGTH && distance(text, term) === 1;
+  return (
+    text.length >= MIN_MISREAD_LENGTH &&
+    text.at(-1) === term.at(-1) &&
+    distance(text, term) === 1
+  );
 }
 
 /** Returns the first words of kinds that `word` can stand for, likeliest first. */

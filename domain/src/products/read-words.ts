@@ -123,10 +123,10 @@ function inflectLabel(
 
 function findPhrase(tokens: Token[]): Word | null {
   const text = joinTexts(tokens);
-  const key = text.replaceAll(" ", "");
+
   const spelled =
-    PHRASES_BY_SPELLING.get(key) ??
-    PHRASES_BY_SPELLING.get(singularizeWord(key));
+    PHRASES_BY_SPELLING.get(text.replaceAll(" ", "")) ??
+    PHRASES_BY_SPELLING.get(singularizeWord(text).replaceAll(" ", ""));
   // A stray letter can join its neighbour into another word: "C O CO" is not "Coco".
   const isAccidental =
     tokens.length > 1 &&

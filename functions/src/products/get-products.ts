@@ -1,3 +1,4 @@
+import { AppError } from "@notinha/domain/errors";
 import type { CatalogProduct } from "@notinha/domain/products/catalog-index";
 import type { ProductSummary } from "@notinha/domain/products/product";
 import type { Firestore, Transaction } from "firebase-admin/firestore";
@@ -46,4 +47,15 @@ export async function getProducts(
   return new Map(
     [...products].map(([id, product]) => [id, toProductSummary(product)]),
   );
+}
+
+/** A merged id gives the product that it was merged into. */
+export async function requireProduct(
+  services: FunctionServices,
+  productId: string,
+): Promise<ProductSummary> {
+  const product = (await getProducts(services, [productId])).get(productId);
+  if (!product)
+    throw new AppError("notFound", `No product has id ${productId}`);
+  return product;
 }

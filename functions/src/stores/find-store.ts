@@ -9,7 +9,7 @@ import {
 import { areTaxIdsDifferent } from "@notinha/domain/stores/tax-id";
 import type { Firestore, Transaction } from "firebase-admin/firestore";
 
-import { getDocumentsById } from "../core/collection";
+import { getDocumentsById, requireData } from "../core/collection";
 import { getStoreCollection, type Store } from "./collections";
 
 const MAX_CANDIDATE_COUNT = 10;
@@ -18,6 +18,13 @@ export function requireCity(cityId: string): City {
   const city = getCity(cityId);
   if (!city) throw new AppError("invalidInput", `Unknown cityId ${cityId}`);
   return city;
+}
+
+export async function requireStore(
+  firestore: Firestore,
+  storeId: string,
+): Promise<Store> {
+  return requireData(await getStoreCollection(firestore).doc(storeId).get());
 }
 
 export async function findStoreByTaxId(

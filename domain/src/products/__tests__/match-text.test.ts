@@ -1,0 +1,82 @@
+import { CONFIDENCE_THRESHOLD } from "../../reading/receipt-reading";
+import { matchText } from "../match-text";
+import { createIndex } from "./create-index";
+
+const INDEX = createIndex([
+  "Leite Condensado Piracanjuba 395 g",
+  "Leite Integral Piracanjuba 1 L",
+  "Leite Desnatado Piracanjuba 1 L",
+  "Leite Integral Italac 1 L",
+  "Refrigerante Coca-Cola 2 L",
+  "Refrigerante Coca-Cola Zero 2 L",
+  "Refrigerante Coca-Cola Lata 350 ml",
+  "Arroz Branco Campo Sereno 5 kg",
+  "Energético Red Bull 250 ml",
+  "Coentro",
+]);
+
+function getAutomaticMatch(rawText: string, index = INDEX): string | null {
+  const [match] = matchText(index, rawText, "un");
+  return match && match.confidence >= CONFIDENCE_THRESHOLD
+    ? match.product.id
+    : null;
+}
+
+test.each([
+  [
+    "abbreviations",
+    "LTE COND PIRACANJUBA 395G",
+    "Leite Condensado Piracanjuba 395 g",
+  ],
+  [
+    "a truncated brand",
+    "LEITE UHT DESN PIRAC 1L",
+    "Leite Desnatado Piracanjuba 1 L",
+  ],
+  ["misread letters", "LE1TE 1NTEGRAL ITALAC 1L", "Leite Integral Italac 1 L"],
+  ["another unit", "COCA COLA PET 2000ML", "Refrigerante Coca-Cola 2 L"],
+  [
+    "a synonym",
+    "REFRIG COCA COLA S/ACUCAR 2LT",
+    "Refrigerante Coca-Cola Zero 2 L",
+  ],
+  ["LT as a can", "COCA COLA LT 350ML", "Refrigerante Coca-Cola Lata 350 ml"],
+  [
+    "an unsaid variant",
+    "ARROZ CAMPO SERENO T1 5KG",
+    "Arroz Branco Campo Sereno 5 kg",
+  ],
+  ["other spacing", "REDBULL 250ML", "Energético Red Bull 250 ml"],
+  ["a one-word name", "COENTRO UN", "Coentro"],
+])("matches through %s", (_case, rawText, expectedName) => {
+  expect(getAutomaticMatch(rawText)).toBe(expectedName);
+});
+
+test.each([
+  ["size", "CAFE PILAO 250G", "Café Pilão 500 g"],
+  ["pack", "CERV SKOL 12X350ML", "Cerveja Skol 350 ml"],
+  ["number of pieces", "SAB DOVE 90G C/6", "Sabonete Dove 90 g"],
+  ["unprinted size", "REFRIG COCA COLA", "Refrigerante Coca-Cola 2 L"],
+  ["flavour", "IOG BATAVO COCO 170G", "Iogurte Batavo Morango 170 g"],
+  ["diet", "COCA COLA 2L", "Coca-Cola Zero 2 L"],
+  ["kind", "CR LEITE ITALAC 200G", "Leite Condensado Italac 200 g"],
+  ["variety", "BANANA PRATA", "Banana Nanica"],
+  ["known brand", "LEITE INT ITALAC 1L", "Leite Integral Piracanjuba 1 L"],
+  ["unknown brand", "ARROZ SAFIRA 5KG", "Arroz Pileco 5 kg"],
+  ["product line", "SAB LUX LIRIO 85G", "Sabonete Lux Orquídea 85 g"],
+  ["stage", "APTAMIL 2 800G", "Aptamil 1 800 g"],
+])("another %s is offered but never matched", (_case, rawText, name) => {
+  const matches = matchText(createIndex([name]), rawText, "un");
+  expect(matches).toHaveLength(1);
+  expect(matches[0].confidence).toBeLessThan(CONFIDENCE_THRESHOLD);
+});
+
+test("a price per piece never matches a product sold by weight", () => {
+  expect(matchText(createIndex(["Abacaxi"], "kg"), "ABACAXI", "un")).toEqual(
+    [],
+  );
+});
+
+test("a line without words has no candidates", () => {
+  expect(matchText(INDEX, "***", "un")).toEqual([]);
+});

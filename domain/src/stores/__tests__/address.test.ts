@@ -1,0 +1,76 @@
+import fc from "fast-check";
+
+import { getCity } from "../../cities/cities";
+import { areAddressesAlike, readPrintedAddress } from "../address";
+import { storeAddressSchema } from "../store";
+
+const CURITIBA = getCity("4106902");
+
+test.each([
+  [
+    "AV. PRES. GETULIO VARGAS, 1.234 - AGUA VERDE - CURITIBA - PR",
+    "Avenida Presidente Getúlio Vargas, 1234 - Água Verde",
+    "Curitiba",
+  ],
+  [
+    "RUA 25 DE MARCO 100 CENTRO SAO PAULO SP CEP 01021-000 FONE (11) 3333-4444",
+    "Rua 25 de Março, 100 - Centro",
+    "São Paulo",
+  ],
+  ["R 7, 45, SETOR OESTE, GOIANIA/GO", "Rua 7, 45 - Setor Oeste", "Goiânia"],
+  [
+    "ROD BR 116 KM 12, S/N, PINHEIRINHO, CURITIBA-PR",
+    "Rodovia BR 116 KM 12 - Pinheirinho",
+    "Curitiba",
+  ],
+  [
+    "R. XV DE NOVEMBRO,N 300,CENTRO,SAO JOSE DOS PINHAIS",
+    "Rua XV de Novembro, 300 - Centro",
+    "São José dos Pinhais",
+  ],
+  [
+    "AV JOAO PESSOA 33 BAIRRO: JD AMERICA P0RTO ALEGRE RS",
+    "Avenida João Pessoa, 33 - Jardim América",
+    "Porto Alegre",
+  ],
+])("reads %s", (printedAddress, expectedAddress, expectedCityName) => {
+  expect(readPrintedAddress(printedAddress, CURITIBA)).toMatchObject({
+    address: expectedAddress,
+    city: { name: expectedCityName },
+  });
+});
+
+test.each(["AV BRASIL, 500 LOJA 2 - BOA VISTA", "Rua Sao Paulo, 12"])(
+  "%s names no city",
+  (printedAddress) => {
+    expect(readPrintedAddress(printedAddress, CURITIBA).city).toBeNull();
+  },
+);
+
+test("any text gives a valid address", () => {
+  fc.assert(
+    fc.property(fc.string({ unit: "grapheme", maxLength: 400 }), (text) => {
+      expect(
+        storeAddressSchema.safeParse(readPrintedAddress(text, CURITIBA).address)
+          .success,
+      ).toBe(true);
+    }),
+    { seed: 1 },
+  );
+});
+
+test("an abbreviated and misread address is the same address", () => {
+  expect(
+    areAddressesAlike(
+      "AV MAL FLORIAN0 PEIXOTO 150",
+      "Avenida Marechal Floriano Peixoto, 150 - Centro",
+    ),
+  ).toBe(true);
+});
+
+test.each([
+  ["house number", "Rua das Flores, 100", "Rua das Flores, 1000"],
+  ["street number", "Rua Projetada 12, 5", "Rua Projetada 13, 5"],
+])("another %s is another address", (_case, first, second) => {
+  expect(areAddressesAlike(first, second)).toBe(false);
+});

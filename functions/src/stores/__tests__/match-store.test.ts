@@ -1,0 +1,70 @@
+import { setUpTestBackend, TEST_CITY } from "@/test/support/backend";
+import { addStore } from "@/test/support/catalog-factories";
+
+import { matchStore } from "../match-store";
+import { OTHER_TAX_ID, TAX_ID } from "./publish-store";
+
+const backend = setUpTestBackend();
+
+const HEADER = {
+  storeName: "MERCADO BOM DIA LTDA",
+  taxId: TAX_ID,
+  address: "R DAS FLORES, 100, CENTRO, CURITIBA - PR",
+};
+
+function matchHeader(overrides = {}) {
+  return matchStore(backend.services, { ...HEADER, ...overrides }, null);
+}
+
+test("the tax id decides, whatever the name and address", async () => {
+  const store = await addStore(backend.services, { taxId: TAX_ID });
+  expect(await matchHeader({ storeName: null, address: null })).toEqual(store);
+});
+
+test.each([
+  ["is unread", null],
+  ["fails its check digits", "11222338000181"],
+  ["has two misread digits that pass the check", "41224333000181"],
+])("name and address decide when the tax id %s", async (_case, taxId) => {
+  const store = await addStore(backend.services, { taxId: TAX_ID });
+  expect(await matchHeader({ taxId })).toEqual(store);
+});
+
+test("a new business at an old address is a new store on that street", async () => {
+  await addStore(backend.services, { taxId: OTHER_TAX_ID });
+  expect(await matchHeader()).toMatchObject({
+    id: null,
+    locationPrecision: "street",
+  });
+});
+
+test("a branch with the same name at another address is a new store", async () => {
+  await addStore(backend.services, { address: "Avenida do Sol, 900 - Batel" });
+  expect(await matchHeader({ taxId: null })).toMatchObject({ id: null });
+});
+
+test("a store with no neighbours is proposed at its city's centre, under a readable name", async () => {
+  expect(await matchHeader()).toEqual({
+    id: null,
+    name: "Mercado Bom Dia",
+    address: "Rua das Flores, 100 - Centro",
+    cityId: TEST_CITY.id,
+    lat: TEST_CITY.lat,
+    lng: TEST_CITY.lng,
+    locationPrecision: "city",
+  });
+});
+
+test("the user's city stands in for one that is not printed", async () => {
+  expect(
+    await matchStore(
+      backend.services,
+      { ...HEADER, address: null },
+      TEST_CITY.id,
+    ),
+  ).toMatchObject({ cityId: TEST_CITY.id });
+});
+
+test("an unread name is not guessed", async () => {
+  expect(await matchHeader({ storeName: null })).toBeNull();
+});
