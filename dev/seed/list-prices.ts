@@ -11,6 +11,7 @@ export const HISTORY_DAY_COUNT = 365;
 const RECENT_DAY_COUNT = 12;
 /** The first products of the list are sold nearly everywhere, and have a price on most days of the year. */
 const STAPLE_COUNT = 12;
+const STAPLE_INTERVAL_DAYS = 3;
 const CURRENT_INTERVAL_DAYS = 7;
 const STALE_INTERVAL_DAYS = 16;
 const HISTORY_INTERVAL_DAYS = 14;
@@ -36,7 +37,11 @@ function isReportedRecently(
   const rank = getFraction("assortment", pairKey);
   const currentShare = isStaple ? 0.85 : 0.35;
   if (rank < currentShare)
-    return isDue(dayIndex, CURRENT_INTERVAL_DAYS, pairKey);
+    return isDue(
+      dayIndex,
+      isStaple ? STAPLE_INTERVAL_DAYS : CURRENT_INTERVAL_DAYS,
+      pairKey,
+    );
   return (
     rank < currentShare + 0.12 && isDue(dayIndex, STALE_INTERVAL_DAYS, pairKey)
   );
