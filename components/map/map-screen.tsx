@@ -14,7 +14,7 @@ import { useArea, useUser } from "@/hooks/session/use-user";
 import type { MapParams } from "@/libs/map/map-params";
 import { type PinCluster, zoomRegion } from "@/libs/map/pin-clusters";
 import { createStyleHook, useTheme } from "@/libs/theme/theme";
-import { RADII, SHADOWS, SPACING } from "@/libs/theme/tokens";
+import { RADII, SHADOWS, SIZES, SPACING } from "@/libs/theme/tokens";
 import { useServices } from "@/services/services-context";
 
 import { AreaChips } from "./area-chips";
@@ -24,6 +24,8 @@ import { MapCard, StackedStoresCard } from "./map-card";
 import { ActiveFilter, FilterField } from "./map-filter";
 import { UserLocationDot } from "./pins";
 import { StoreMarkers } from "./store-markers";
+
+const NO_FOCUS_PARAMS = { storeId: undefined, lat: undefined, lng: undefined };
 
 export function MapScreen({ productId, focus }: MapParams): ReactNode {
   const { t } = useTranslation("map");
@@ -38,7 +40,7 @@ export function MapScreen({ productId, focus }: MapParams): ReactNode {
   const { isLocating, locateUser } = useLocation();
   const remote = useMapContent(productId, focus?.storeId ?? null);
   const { mapRef, initialRegion, region, onRegionChange, showArea } =
-    useMapRegion(focus, productId);
+    useMapRegion({ productId, focus }, () => router.setParams(NO_FOCUS_PARAMS));
   const [filterText, setFilterText] = useState("");
   const [stackedCluster, setStackedCluster] = useState<PinCluster | null>(null);
   const isSearching = !productId && filterText.trim() !== "";
@@ -51,9 +53,7 @@ export function MapScreen({ productId, focus }: MapParams): ReactNode {
     setFilterText("");
     router.setParams({
       productId: newProductId,
-      storeId: undefined,
-      lat: undefined,
-      lng: undefined,
+      ...NO_FOCUS_PARAMS,
     });
   }
 
@@ -66,9 +66,7 @@ export function MapScreen({ productId, focus }: MapParams): ReactNode {
   }
 
   async function centerOnUser(): Promise<void> {
-    if (!(await locateUser())) return;
-    router.setParams({ storeId: undefined, lat: undefined, lng: undefined });
-    showArea();
+    if (await locateUser()) showArea();
   }
 
   return (
@@ -185,5 +183,11 @@ const useStyles = createStyleHook((colors) => ({
     pointerEvents: "box-none",
   },
   locateButton: { alignSelf: "flex-end" },
-  card: { borderRadius: RADII.card, boxShadow: SHADOWS.floating },
+  // A shadow does not show on the dark map, and the border does.
+  card: {
+    borderRadius: RADII.card + SIZES.border,
+    borderWidth: SIZES.border,
+    borderColor: colors.separator,
+    boxShadow: SHADOWS.floating,
+  },
 }));

@@ -51,18 +51,28 @@ function PinShape({ store, color, children }: PinShapeProps): ReactNode {
   const styles = useStyles();
   const backgroundColor = useTheme().colors[color];
   const isExact = store.locationPrecision === "exact";
+  const isNeutral = color === "surface";
   return (
     <View style={styles.pin}>
       <View
         style={[
           styles.pill,
           { backgroundColor },
+          isNeutral && styles.neutralPill,
           !isExact && styles.approximatePill,
+          !isExact && isNeutral && styles.approximateNeutralPill,
         ]}
       >
         {children}
       </View>
-      {isExact && <View style={[styles.pointer, { backgroundColor }]} />}
+      {isExact && (
+        <View
+          style={[
+            styles.pointer,
+            isNeutral ? styles.neutralPointer : { backgroundColor },
+          ]}
+        />
+      )}
     </View>
   );
 }
@@ -179,7 +189,14 @@ const useStyles = createStyleHook((colors) => ({
     borderColor: colors.onAccent,
     boxShadow: SHADOWS.control,
   },
-  approximatePill: { borderStyle: "dashed", borderColor: colors.outline },
+  // Above its pointer, which would otherwise cut into the avatar.
+  neutralPill: { zIndex: 1 },
+  neutralPointer: {
+    backgroundColor: colors.onAccent,
+    boxShadow: SHADOWS.control,
+  },
+  approximatePill: { borderStyle: "dashed" },
+  approximateNeutralPill: { padding: SPACING.xxs, borderColor: colors.outline },
   pointer: {
     width: SIZES.pinPointer,
     height: SIZES.pinPointer,

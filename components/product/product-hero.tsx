@@ -1,4 +1,5 @@
 import { findCheapestPrice } from "@notinha/domain/prices/price";
+import { upperFirst } from "es-toolkit";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -19,6 +20,15 @@ export function ProductHero({ product, prices }: ProductPrices): ReactNode {
     cheapestPrice &&
     (formatMeasurePrice(product, cheapestPrice.unitPriceCents) ??
       formatUnitPrice(cheapestPrice.unitPriceCents, product.unit));
+  // Most names end with the size, so it is given only when the name has no figure.
+  const unnamedSize =
+    product.size &&
+    !/\d/.test(product.canonicalName) &&
+    formatPackSize(product.size);
+  const details = joinDetails(
+    unnamedSize,
+    startingPrice && t("product.from", { price: startingPrice }),
+  );
   return (
     <Hero
       leading={
@@ -29,12 +39,9 @@ export function ProductHero({ product, prices }: ProductPrices): ReactNode {
         />
       }
       title={product.canonicalName}
-      subtitle={joinDetails(
-        product.size
-          ? formatPackSize(product.size)
-          : t(`common:categories.${product.category}`),
-        startingPrice && t("product.from", { price: startingPrice }),
-      )}
+      subtitle={
+        upperFirst(details) || t(`common:categories.${product.category}`)
+      }
     />
   );
 }

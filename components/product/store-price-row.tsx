@@ -36,6 +36,8 @@ export function StorePriceRow({
   const { store, unitPriceCents, discountCents, observedAt } = price;
   const level = getPriceLevel(price, cheapestPrice, useToday());
   const isStale = level === "stale";
+  // The screen's heading already gives the cheapest price per measure.
+  const showsMeasurePrice = !isStale && level !== "cheapest";
   const color = isStale ? "secondaryText" : "text";
   const extraCents = unitPriceCents - (cheapestPrice?.unitPriceCents ?? 0);
 
@@ -46,7 +48,7 @@ export function StorePriceRow({
       subtitle={joinDetails(
         formatStoreDistance(store),
         formatAge(observedAt),
-        !isStale && formatMeasurePrice(product, unitPriceCents),
+        showsMeasurePrice && formatMeasurePrice(product, unitPriceCents),
       )}
       leading={<StoreAvatar name={store.name} isMuted={isStale} />}
       trailing={

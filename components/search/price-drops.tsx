@@ -4,11 +4,11 @@ import { useTranslation } from "react-i18next";
 
 import type { RemoteData } from "@/hooks/core/use-subscription";
 import { ProductRow } from "@/components/prices/product-row";
-import { Badge } from "@/components/ui/badge";
 import { RowGroup } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
 import { RemoteContent } from "@/components/ui/remote-content";
 import { Section } from "@/components/ui/section";
+import { Text } from "@/components/ui/text";
 import { useFormat } from "@/hooks/ui/use-format";
 
 type PriceDropsProps = {
@@ -37,11 +37,11 @@ export function PriceDrops({
         product={product}
         price={price}
         priceNote={
-          <Badge
-            label={t("search.previousPrice", {
+          <Text variant="captionStrong" color="primary">
+            {t("search.previousPrice", {
               price: formatPrice(previousUnitPriceCents),
             })}
-          />
+          </Text>
         }
         onPress={() => onSelect(product.id)}
       />

@@ -16,9 +16,11 @@ import { z } from "zod";
 
 import {
   createRegion,
+  isInRegion,
   type MapRegion,
   mapRegionSchema,
 } from "@/libs/map/region";
+import type { MapParams } from "@/libs/map/map-params";
 import { createPersistedAtom } from "@/libs/storage/persisted-atom";
 import type { MapHandle } from "@/services/map/types";
 
@@ -39,6 +41,19 @@ function getHomeRegion(area: Area, focus: Coordinates | null): MapRegion {
     : createRegion(area, area.radiusKm);
 }
 
+/** Calls `listener` when the content of `value` changes, and not on mount. */
+function useOnChange<Value>(
+  value: Value,
+  listener: (value: Value) => void,
+): void {
+  const previousValueRef = useRef(value);
+  const notifyListener = useEffectEvent(listener);
+  useEffect(() => {
+    if (!isEqual(previousValueRef.current, value)) notifyListener(value);
+    previousValueRef.current = value;
+  }, [value]);
+}
+
 type MapRegionControls = {
   mapRef: RefObject<MapHandle | null>;
   initialRegion: MapRegion;
@@ -48,10 +63,13 @@ type MapRegionControls = {
   showArea: () => void;
 };
 
-/** Opens the map at its last view. It moves to `focus`, or else to the whole area, when either of them or the filter changes. */
+/**
+ * Opens the map at its last view, and moves it to a new area, filter or `focus`.
+ * `onFocusLeave` is called when the focus goes out of view.
+ */
 export function useMapRegion(
-  focus: Coordinates | null,
-  productId: string | null,
+  { focus, productId }: MapParams,
+  onFocusLeave: () => void,
 ): MapRegionControls {
   const area = useArea();
   const store = useStore();
@@ -63,26 +81,20 @@ export function useMapRegion(
     return isRestorable ? lastView.region : getHomeRegion(area, focus);
   });
   const [region, setRegion] = useState(initialRegion);
+  const showArea = () => mapRef.current?.moveTo(getHomeRegion(area, null));
 
-  const viewKey = JSON.stringify([area, focus, productId]);
-  const shownViewKeyRef = useRef(viewKey);
-  const showHomeRegion = useEffectEvent(() =>
-    mapRef.current?.moveTo(getHomeRegion(area, focus)),
-  );
-  useEffect(() => {
-    if (shownViewKeyRef.current !== viewKey) showHomeRegion();
-    shownViewKeyRef.current = viewKey;
-  }, [viewKey]);
+  useOnChange(area, showArea);
+  useOnChange(focus?.storeId ?? productId, (targetId) => {
+    if (targetId) mapRef.current?.moveTo(getHomeRegion(area, focus));
+  });
 
-  return {
-    mapRef,
-    initialRegion,
-    region,
-    onRegionChange(newRegion) {
-      setRegion(newRegion);
-      // A full disk must not interrupt panning.
-      attempt(() => store.set(lastViewAtom, { area, region: newRegion }));
-    },
-    showArea: () => mapRef.current?.moveTo(getHomeRegion(area, null)),
-  };
+  function onRegionChange(newRegion: MapRegion): void {
+    if (focus && isInRegion(focus, region) && !isInRegion(focus, newRegion))
+      onFocusLeave();
+    setRegion(newRegion);
+    // A full disk must not interrupt panning.
+    attempt(() => store.set(lastViewAtom, { area, region: newRegion }));
+  }
+
+  return { mapRef, initialRegion, region, onRegionChange, showArea };
 }

@@ -26,3 +26,13 @@ export function createRegion(
     lngDelta: latDelta / Math.cos((lat * Math.PI) / 180),
   };
 }
+
+export function isInRegion(
+  { lat, lng }: Coordinates,
+  region: MapRegion,
+): boolean {
+  return (
+    Math.abs(lat - region.lat) <= region.latDelta / 2 &&
+    Math.abs(lng - region.lng) <= region.lngDelta / 2
+  );
+}

@@ -1,4 +1,4 @@
-import { meanBy } from "es-toolkit";
+import { meanBy, memoize } from "es-toolkit";
 import { z } from "zod";
 
 import { addLocalDays } from "../calendar";
@@ -29,9 +29,10 @@ export type AreaPrice = z.infer<typeof areaPriceSchema>;
 
 type DatedPrice = Pick<Price, "unitPriceCents" | "observedAt">;
 
-export function getOldestCurrentDate(today: LocalDate): LocalDate {
-  return addLocalDays(today, -CURRENT_PRICE_DAY_COUNT);
-}
+// Memoised because Map grades thousands of prices against the same date.
+export const getOldestCurrentDate = memoize((today: LocalDate): LocalDate =>
+  addLocalDays(today, -CURRENT_PRICE_DAY_COUNT),
+);
 
 export function isCurrentPrice(
   { observedAt }: Pick<Price, "observedAt">,

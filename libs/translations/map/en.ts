@@ -16,7 +16,7 @@ export const mapEn = {
   summary: {
     title_one: "{{count}} store within {{radius}}",
     title_other: "{{count}} stores within {{radius}}",
-    message: "Search for a product to see where it's cheapest.",
+    message: "Search for a product to compare.",
   },
   cheapest: { belowAverage: "{{amount}} below average", seen: "seen {{age}}" },
   empty: {

@@ -18,7 +18,7 @@ export const mapPt: typeof mapEn = {
   summary: {
     title_one: "{{count}} mercado em até {{radius}}",
     title_other: "{{count}} mercados em até {{radius}}",
-    message: "Busque um produto e veja onde sai mais barato.",
+    message: "Busque um produto para comparar.",
   },
   cheapest: {
     belowAverage: "{{amount}} abaixo da média",
