@@ -33,10 +33,7 @@ function PriceCell({
   const color = isHighlighted ? "onHighlight" : "text";
   return (
     <View accessible style={[styles.cell, isHighlighted && styles.highlighted]}>
-      <Text
-        variant="badge"
-        color={isHighlighted ? "onHighlight" : "secondaryText"}
-      >
+      <Text variant="badge" color={isHighlighted ? "onHighlight" : "onFill"}>
         {label}
       </Text>
       {cents === null ? (
@@ -98,7 +95,7 @@ const useStyles = createStyleHook((colors) => ({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.input,
-    backgroundColor: colors.background,
+    backgroundColor: colors.fill,
   },
   highlighted: { backgroundColor: colors.highlight },
 }));

@@ -25,7 +25,7 @@ type WatchedProduct = {
 };
 
 const MILK: WatchedProduct = {
-  name: "Leite Integral Boa Fazenda 1 L",
+  name: "Leite Integral Aurea 1 L",
   unitPriceCents: 449,
   condition: buildThreshold(400),
 };
@@ -134,7 +134,7 @@ export const premiumScenarios = {
     async run(services, user) {
       const productId = createScenarioId(user, MILK.name);
       const alerts = await listAlerts(services, user.id);
-      if (!alerts.some(({ target }) => target.id === productId))
+      if (!alerts.some(({ productIds }) => productIds.includes(productId)))
         throw new Error(
           "Set an alert for the milk first, with one of the states above.",
         );

@@ -92,3 +92,16 @@ test("Alerts and notifications", async ({ app, page, capture }) => {
   await app.setSwitches({ isOnline: false });
   await capture("notifications-offline");
 });
+
+test("The 15th receipt", async ({ app, page, capture }) => {
+  const user = await createUser();
+  await runScenario("oneReceiptBeforeReward", user);
+  await app.signIn(user, (await runScenario("readyReceipt", user)).path);
+  await page.getByRole("button", { name: /^(Publicar|Publish) \d/ }).click();
+  await expect(page.getByText(/por nossa conta!|is on us!/)).toBeVisible();
+  await capture("reward-celebration");
+
+  await app.navigate("/me");
+  await expect(page.getByText(/Meta batida|Goal reached/)).toBeVisible();
+  await capture("reward-earned");
+});

@@ -13,10 +13,10 @@ import type { FunctionServices } from "../core/services";
 import { hasPremium } from "../premium/premium-status";
 import { getAreaPrices } from "../prices/area-prices";
 import { iteratePages } from "../prices/queries";
+import { requireProduct } from "../products/get-products";
 import { getAlertCollection } from "./collections";
 import { fireAlert } from "./fire-alert";
 import type { PriceChange } from "./price-change";
-import { requireProduct } from "./product-alerts";
 
 /** The alerts of one page are evaluated concurrently. */
 const PAGE_SIZE = 50;

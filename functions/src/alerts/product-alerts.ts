@@ -1,27 +1,14 @@
 import type { Alert } from "@notinha/domain/alerts/alert";
 import type { alertOperations } from "@notinha/domain/alerts/operations";
 import { getBrasiliaDate } from "@notinha/domain/calendar";
-import { AppError } from "@notinha/domain/errors";
 import { findCheapestPrice } from "@notinha/domain/prices/price";
 import type { ProductSummary } from "@notinha/domain/products/product";
 
 import type { OperationHandler } from "../core/feature";
-import type { FunctionServices } from "../core/services";
 import { getAreaPrices } from "../prices/area-prices";
-import { getProducts } from "../products/get-products";
+import { requireProduct } from "../products/get-products";
 import { createUserAlertsQuery } from "./collections";
 import { saveAlert } from "./save-alert";
-
-/** A merged id gives the product that it was merged into. */
-export async function requireProduct(
-  services: FunctionServices,
-  productId: string,
-): Promise<ProductSummary> {
-  const product = (await getProducts(services, [productId])).get(productId);
-  if (!product)
-    throw new AppError("notFound", `No product has id ${productId}`);
-  return product;
-}
 
 export function getProductAlertFields({
   id,

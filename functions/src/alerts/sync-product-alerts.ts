@@ -5,8 +5,9 @@ import type { DocumentReference } from "firebase-admin/firestore";
 
 import type { FunctionServices } from "../core/services";
 import { iteratePages } from "../prices/queries";
+import { requireProduct } from "../products/get-products";
 import { getAlertCollection, getAlertReference } from "./collections";
-import { getProductAlertFields, requireProduct } from "./product-alerts";
+import { getProductAlertFields } from "./product-alerts";
 
 const PAGE_SIZE = 100;
 

@@ -28,7 +28,7 @@ export const alertsPt: typeof alertsEn = {
   empty: {
     title: "Nenhum alerta ainda",
     message:
-      "Abra um produto e toque em Criar alerta. A gente avisa quando baixar perto de você.",
+      "Abra um produto e toque em Criar alerta. A gente avisa quando o preço baixar por perto.",
     action: "Buscar produto",
   },
   form: {
