@@ -15,6 +15,9 @@ const SHEET_HEIGHTS: Record<string, number> = {
   "(sheets)/radius": 0.55,
   "(sheets)/report-price": 0.8,
   "(sheets)/receipt-date": 0.8,
+  "(sheets)/list-item": 0.75,
+  "(sheets)/list-members": 0.75,
+  "(sheets)/add-to-list": 0.85,
   "(sheets)/language": 0.45,
   "(sheets)/appearance": 0.45,
 };

@@ -6,6 +6,7 @@ import { isTransientError } from "@notinha/domain/errors";
 import { Redirect } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import {
   type SentCode,
@@ -15,8 +16,10 @@ import {
   useVerifyCode,
 } from "@/hooks/accounts/use-code-sign-in";
 import { playErrorHaptic } from "@/libs/haptics";
+import { SIZES, SPACING } from "@/libs/theme/tokens";
 
 import { Button } from "../ui/button";
+import { Text } from "../ui/text";
 import { CodeField } from "./code-field";
 import { SignInStep } from "./sign-in-step";
 
@@ -62,17 +65,18 @@ function CodeForm({ sentCode }: { sentCode: SentCode }): ReactNode {
             isDisabled={code.length < CODE_LENGTH}
             onPress={() => submitCode(code)}
           />
-          <Button
-            variant="text"
-            label={
-              secondsLeft > 0
-                ? t("code.resendIn", { secondsLeft })
-                : t("code.resend")
-            }
-            isDisabled={secondsLeft > 0}
-            isLoading={sendCode.isPending}
-            onPress={() => sendCode.mutate(sentCode)}
-          />
+          {secondsLeft > 0 ? (
+            <Text color="secondaryText" align="center" style={styles.countdown}>
+              {t("code.resendIn", { secondsLeft })}
+            </Text>
+          ) : (
+            <Button
+              variant="text"
+              label={t("code.resend")}
+              isLoading={sendCode.isPending}
+              onPress={() => sendCode.mutate(sentCode)}
+            />
+          )}
         </>
       }
     >
@@ -92,3 +96,7 @@ export function CodeScreen(): ReactNode {
   if (!sentCode) return <Redirect href="/sign-in" />;
   return <CodeForm key={sentCode.requestToken} sentCode={sentCode} />;
 }
+
+const styles = StyleSheet.create({
+  countdown: { minHeight: SIZES.touchTarget, paddingTop: SPACING.md },
+});

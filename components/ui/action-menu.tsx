@@ -11,7 +11,7 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createStyleHook } from "@/libs/theme/theme";
-import { RADII, SPACING } from "@/libs/theme/tokens";
+import { RADII, SIZES, SPACING } from "@/libs/theme/tokens";
 
 import { Button } from "./button";
 import { RowGroup } from "./card";
@@ -114,6 +114,9 @@ const useStyles = createStyleHook((colors) => ({
     maxHeight: "85%",
     borderTopLeftRadius: RADII.large,
     borderTopRightRadius: RADII.large,
+    borderWidth: SIZES.border,
+    borderBottomWidth: 0,
+    borderColor: colors.separator,
     backgroundColor: colors.background,
   },
   content: { gap: SPACING.md, padding: SPACING.gutter },

@@ -43,7 +43,9 @@ export function ErrorState({
     <EmptyState
       illustration={isOffline ? "offline" : "error"}
       title={t(isOffline ? "errorState.offlineTitle" : "errorState.title")}
-      message={getErrorMessage(error)}
+      message={
+        isOffline ? t("errorState.offlineMessage") : getErrorMessage(error)
+      }
       action={{ label: t("retry"), icon: "refresh", onPress: onRetry }}
     />
   );

@@ -16,12 +16,15 @@ import {
   PRICE_SIZES,
   type PriceSize,
   SPACING,
+  TYPOGRAPHY,
 } from "@/libs/theme/tokens";
 
 /** The decimal separator and two digits. */
 const CENTAVOS_LENGTH = 3;
 const SMALL_PART_RATIO = 0.6;
-const CENTAVOS_RISE_RATIO = 0.28;
+const MIN_SMALL_PART_SIZE = TYPOGRAPHY.caption.fontSize;
+/** A digit's height as a part of its font size, which aligns the tops of the reais and the centavos. */
+const DIGIT_HEIGHT_RATIO = 0.72;
 
 type PriceProps = {
   cents: number;
@@ -41,10 +44,14 @@ export function Price({
   const { colors } = useTheme();
   const amount = formatAmount(language, cents);
   const fontSize = PRICE_SIZES[size];
+  const smallFontSize = Math.max(
+    MIN_SMALL_PART_SIZE,
+    fontSize * SMALL_PART_RATIO,
+  );
   const largeStyle = [styles.digits, { color: colors[color], fontSize }];
   const smallStyle = [
     styles.digits,
-    { color: colors[color], fontSize: fontSize * SMALL_PART_RATIO },
+    { color: colors[color], fontSize: smallFontSize },
   ];
   const textProps = { maxFontSizeMultiplier: MAX_FONT_SCALES.large };
   return (
@@ -63,7 +70,11 @@ export function Price({
         {...textProps}
         style={[
           smallStyle,
-          { transform: [{ translateY: -fontSize * CENTAVOS_RISE_RATIO }] },
+          {
+            transform: [
+              { translateY: (smallFontSize - fontSize) * DIGIT_HEIGHT_RATIO },
+            ],
+          },
         ]}
       >
         {amount.slice(-CENTAVOS_LENGTH)}

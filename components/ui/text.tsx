@@ -5,6 +5,7 @@ import {
   type TextStyle,
 } from "react-native";
 
+import { keepUnitsTogether } from "@/libs/format/keep-units-together";
 import type { ColorName } from "@/libs/theme/palette";
 import { useTheme } from "@/libs/theme/theme";
 import {
@@ -26,6 +27,7 @@ export function Text({
   color = "text",
   align,
   style,
+  children,
   ...props
 }: TextProps): ReactNode {
   const { colors } = useTheme();
@@ -40,6 +42,8 @@ export function Text({
         style,
       ]}
       {...props}
-    />
+    >
+      {typeof children === "string" ? keepUnitsTogether(children) : children}
+    </NativeText>
   );
 }

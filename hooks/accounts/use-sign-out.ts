@@ -32,7 +32,7 @@ export function useSignOut(): {
   function getWarning(): string {
     if (unsentScanCount > 0)
       return t("signOut.unsentScans", { count: unsentScanCount });
-    return t(isOnline ? "signOut.message" : "signOut.offlineMessage");
+    return t(isOnline ? "signOut.message" : "signOut.unsentChanges");
   }
 
   return {

@@ -70,7 +70,18 @@ const DARK_PALETTE: Palette = {
   errorContainer: "#4A1111",
 };
 
-export const PALETTES: Record<ColorScheme, Palette> = {
+const ELEVATED_DARK_PALETTE: Palette = {
+  ...DARK_PALETTE,
+  background: "#1C1C1E",
+  surface: "#2C2C2E",
+  glass: "#3A3A3CFA",
+  separator: "#404043",
+  fill: "#3A3A3C",
+  selectedSegment: "#5A5A5E",
+};
+
+export const PALETTES = {
   light: LIGHT_PALETTE,
   dark: DARK_PALETTE,
+  elevatedDark: ELEVATED_DARK_PALETTE,
 };

@@ -85,7 +85,12 @@ export const TYPOGRAPHY = {
     fontWeight: "700",
     letterSpacing: -0.2,
   },
-  lead: { fontSize: 18, lineHeight: 25, fontWeight: "400" },
+  lead: {
+    fontSize: 17,
+    lineHeight: 24,
+    letterSpacing: -0.2,
+    fontWeight: "400",
+  },
   row: { fontSize: 16, lineHeight: 21, fontWeight: "600", letterSpacing: -0.2 },
   body: { fontSize: 16, lineHeight: 22, fontWeight: "400" },
   subhead: { fontSize: 15, lineHeight: 20, fontWeight: "400" },
@@ -103,7 +108,7 @@ export const TYPOGRAPHY = {
 export type TextVariant = keyof typeof TYPOGRAPHY;
 
 /** The font size of the reais in a price. */
-export const PRICE_SIZES = { sm: 17, md: 20, lg: 28, xl: 46 } as const;
+export const PRICE_SIZES = { sm: 18, md: 21, lg: 28, xl: 46 } as const;
 export type PriceSize = keyof typeof PRICE_SIZES;
 
 /** Caps on the system's text scale, for text that is already large or sits in a shape of fixed size. */

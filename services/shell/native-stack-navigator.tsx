@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 
 import { Platform } from "react-native";
 
+import { ElevationContext } from "@/libs/theme/theme";
 import { RADII } from "@/libs/theme/tokens";
 
 import type { Presentation, StackNavigatorProps } from "./types";
@@ -24,6 +25,11 @@ export function NativeStackNavigator({
 }: StackNavigatorProps): ReactNode {
   return (
     <Stack
+      screenLayout={({ route, children }) => (
+        <ElevationContext value={getPresentation(route.name).type === "sheet"}>
+          {children}
+        </ElevationContext>
+      )}
       screenOptions={({ route }) => ({
         headerShown: false,
         ...getNativeOptions(getPresentation(route.name)),

@@ -70,6 +70,7 @@ test("Me and its sheets", async ({ app, page, capture }) => {
   ]) {
     await app.navigate(`/${path}`);
     await capture(`me-${path}`);
+    await page.goBack();
   }
 });
 

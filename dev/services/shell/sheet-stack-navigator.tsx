@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useGoBack } from "@/hooks/ui/use-go-back";
-import { createStyleHook } from "@/libs/theme/theme";
+import { createStyleHook, ElevationContext } from "@/libs/theme/theme";
 import { RADII, SIZES, SPACING } from "@/libs/theme/tokens";
 import type { Presentation, StackNavigatorProps } from "@/services/shell/types";
 
@@ -22,7 +22,7 @@ function SheetFrame({
     <View style={[styles.backdrop, { paddingTop: insets.top + SPACING.sm }]}>
       <Pressable aria-hidden style={StyleSheet.absoluteFill} onPress={goBack} />
       <View style={[styles.sheet, { height: `${heightRatio * 100}%` }]}>
-        {children}
+        <ElevationContext value>{children}</ElevationContext>
         <View style={styles.grabber} />
       </View>
     </View>
@@ -85,7 +85,6 @@ const useStyles = createStyleHook((colors) => ({
     overflow: "hidden",
     borderTopLeftRadius: RADII.large,
     borderTopRightRadius: RADII.large,
-    boxShadow: `0 0 0 1px ${colors.separator}`,
   },
   grabber: {
     position: "absolute",

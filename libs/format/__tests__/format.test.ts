@@ -1,5 +1,6 @@
 import { formatAge, formatDate, formatTimestamp } from "../dates";
 import { getPersonInitials, getStoreInitials } from "../initials";
+import { keepUnitsTogether } from "../keep-units-together";
 import {
   formatDistance,
   formatPackSize,
@@ -102,4 +103,12 @@ test.each([
   ["", ""],
 ])("the initials of the person %j are %j", (name, expected) => {
   expect(getPersonInitials(name)).toBe(expected);
+});
+
+test.each([
+  ["Café 500 g", "Café 500\u00A0g"],
+  ["Leite 1 L Integral", "Leite 1\u00A0L Integral"],
+  ["2 maçãs e 3 mães", "2 maçãs e 3 mães"],
+])("in %s, only a unit is joined to its number", (text, expected) => {
+  expect(keepUnitsTogether(text)).toBe(expected);
 });

@@ -77,7 +77,7 @@ export const accountsEn = {
   radius: {
     title: "Radius",
     value: "{{radiusKm}} km",
-    message: "How far to look for the map, comparisons and alerts",
+    message: "Applies to the map, comparisons and alerts",
   },
   me: {
     addName: "Add your name",
@@ -159,8 +159,8 @@ export const accountsEn = {
     title: "Sign out?",
     message:
       "Your receipts and lists stay in your account, and are removed from this phone.",
-    offlineMessage:
-      "You're offline. Changes that haven't been sent will be lost.",
+    unsentChanges:
+      "Changes to your lists and settings that haven't been sent yet will be lost.",
     unsentScans_one:
       "{{count}} receipt hasn't been sent yet. If you sign out now, it will be deleted.",
     unsentScans_other:

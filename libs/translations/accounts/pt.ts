@@ -79,7 +79,7 @@ export const accountsPt: typeof accountsEn = {
   radius: {
     title: "Raio",
     value: "{{radiusKm}} km",
-    message: "Até onde procurar no mapa, nas comparações e nos alertas",
+    message: "Vale para o mapa, as comparações e os alertas",
   },
   me: {
     addName: "Adicione seu nome",
@@ -160,8 +160,8 @@ export const accountsPt: typeof accountsEn = {
     action: "Sair",
     title: "Sair da conta?",
     message: "Suas notas e listas continuam na conta e saem deste celular.",
-    offlineMessage:
-      "Você está sem internet. As alterações que ainda não foram enviadas serão perdidas.",
+    unsentChanges:
+      "As alterações em listas e ajustes que ainda não foram enviadas serão perdidas.",
     unsentScans_one:
       "{{count}} nota ainda não foi enviada. Se você sair agora, ela será apagada.",
     unsentScans_other:

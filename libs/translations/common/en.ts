@@ -20,7 +20,12 @@ export const commonEn = {
   cheapest: "Cheapest",
   corruptFile:
     "Some data saved on this phone was damaged and couldn't be opened.",
-  errorState: { title: "That didn't load", offlineTitle: "You're offline" },
+  errorState: {
+    title: "That didn't load",
+    offlineMessage:
+      "This isn't saved on your phone yet. Connect and try again.",
+    offlineTitle: "You're offline",
+  },
   notFound: {
     title: "We couldn't find that",
     message: "It may have been removed, or the link is incomplete.",

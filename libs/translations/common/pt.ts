@@ -24,6 +24,8 @@ export const commonPt: typeof commonEn = {
     "Alguns dados salvos neste celular estavam danificados e não puderam ser abertos.",
   errorState: {
     title: "Não deu para carregar",
+    offlineMessage:
+      "Isto ainda não está salvo no celular. Conecte-se e tente de novo.",
     offlineTitle: "Você está sem internet",
   },
   notFound: {
