@@ -1,4 +1,4 @@
-import { AggregateQuery, Query, Transaction } from "firebase-admin/firestore";
+import { Query, Transaction } from "firebase-admin/firestore";
 
 import { findMissingIndex } from "../support/query-indexes";
 
@@ -22,8 +22,11 @@ function listFilterBranches(
   );
 }
 
-function checkQuery(target: unknown, callerFrame: string): void {
-  const query = target instanceof AggregateQuery ? target.query : target;
+function checkQuery(
+  query: unknown,
+  needsLimit: boolean,
+  callerFrame: string,
+): void {
   const isProductionCode = /functions[\\/]src[\\/](?!.*__tests__)/.test(
     callerFrame,
   );
@@ -35,8 +38,7 @@ function checkQuery(target: unknown, callerFrame: string): void {
     orderBy = [],
     limit,
   } = query.toProto().structuredQuery;
-  if (!limit && query === target)
-    problems.add(`No limit ${callerFrame.trim()}`);
+  if (!limit && needsLimit) problems.add(`No limit ${callerFrame.trim()}`);
   for (const filters of listFilterBranches(where)) {
     const missingIndex = findMissingIndex({
       collectionId: source.collectionId,
@@ -51,14 +53,16 @@ function checkQuery(target: unknown, callerFrame: string): void {
   }
 }
 
-for (const { prototype } of [Query, AggregateQuery, Transaction]) {
-  const originalGet = prototype.get;
-  prototype.get = function get(...parameters) {
-    checkQuery(
-      this instanceof Transaction ? parameters[0] : this,
-      new Error().stack.split("\n")[2],
-    );
-    return originalGet.apply(this, parameters);
+for (const [prototype, methodName] of [
+  [Query.prototype, "get"],
+  [Query.prototype, "count"],
+  [Transaction.prototype, "get"],
+] as const) {
+  const originalMethod = prototype[methodName];
+  prototype[methodName] = function runCheckedQuery(...parameters) {
+    const query = this instanceof Transaction ? parameters[0] : this;
+    checkQuery(query, methodName === "get", new Error().stack.split("\n")[2]);
+    return originalMethod.apply(this, parameters);
   };
 }
 
