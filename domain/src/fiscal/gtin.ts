@@ -5,6 +5,9 @@ const RESTRICTED_PREFIX_PATTERN = /^(2|02|04)/;
 /** Fewer significant digits than this indicate a zero-padded store code. */
 const MIN_LONG_GTIN_DIGIT_COUNT = 11;
 
+/** Some chains pad a store code with zeros after a prefix of their own. */
+const PADDED_CODE_PATTERN = /^\d{1,3}0{5}/;
+
 export function appendGtinCheckDigit(payload: string): string {
   const weightedSum = [...payload]
     .reverse()
@@ -35,7 +38,11 @@ export function isBrazilianGtin(code: string): boolean {
 export function parseGlobalGtin(code: string): string | null {
   const digits = code.replace(/^0+/, "");
   if (isBrazilianGtin(digits)) return digits;
-  if (digits.length < MIN_LONG_GTIN_DIGIT_COUNT) return null;
+  if (
+    digits.length < MIN_LONG_GTIN_DIGIT_COUNT ||
+    PADDED_CODE_PATTERN.test(digits)
+  )
+    return null;
   const gtin = digits.padStart(13, "0");
   return isValidGtin(gtin) && !RESTRICTED_PREFIX_PATTERN.test(gtin.slice(-13))
     ? gtin

@@ -30,6 +30,32 @@ const ABSENT_QUANTITY_COST = 1.5;
 const UNUSED_FIELD_COST = 3;
 const UNUSUAL_POSITION_COST = 1;
 
+function listFieldTokens(row: RecognizedText, rowIndex: number): FieldToken[] {
+  // The numbers before a description are the item's number and code.
+  const descriptionStart = row.text.search(/[A-Z]{4}/);
+  const isCode = (token: NumberToken) =>
+    token.end < descriptionStart &&
+    token.decimalCount === 0 &&
+    !token.isBeforeTimesSign &&
+    token.unit === null;
+  return listNumberTokens(row)
+    .filter(
+      (token) =>
+        token.text.length <= MAX_FIELD_LENGTH &&
+        !token.isSize &&
+        !isCode(token),
+    )
+    .map((token) => ({ ...token, rowIndex }));
+}
+
+function looksLikeField(token: FieldToken): boolean {
+  return (
+    (isAmount(token) && parseCents(token) > 0) ||
+    token.isBeforeTimesSign ||
+    (token.decimalCount >= 3 && token.unit !== null)
+  );
+}
+
 function canBeTotal(token: FieldToken): boolean {
   return (
     token.isRowEnd &&
@@ -40,10 +66,7 @@ function canBeTotal(token: FieldToken): boolean {
 function canBePrice(token: FieldToken): boolean {
   return (
     token.decimalCount >= 2 ||
-    (token.isAfterTimesSign && token.text.length >= 2) ||
-    (token.text.length >= 3 &&
-      token.unit !== null &&
-      token.start < token.end - token.text.length)
+    (token.isAfterTimesSign && token.text.length >= 2)
   );
 }
 
@@ -84,8 +107,7 @@ function getLayoutCost(
   const unusedTokens = tokens.filter(
     (token) => ![quantity, price, middleAmount, total].includes(token),
   );
-  const looksLikeField = (token: FieldToken) =>
-    (isAmount(token) && parseCents(token) > 0) || token.isBeforeTimesSign;
+
   const isTotalMisplaced =
     total !== null &&
     (total.isAfterTimesSign ||
@@ -106,21 +128,7 @@ function getLayoutCost(
 export function listFieldAssignments(
   rows: RecognizedText[],
 ): FieldAssignment[] {
-  const tokens = rows.flatMap((row, rowIndex) =>
-    listNumberTokens(row)
-      // A row that goes on to a description begins with the item's number or code.
-      .filter(
-        (token) =>
-          token.text.length <= MAX_FIELD_LENGTH &&
-          !(
-            token.decimalCount === 0 &&
-            !token.isBeforeTimesSign &&
-            /^[\d\W]*$/.test(row.text.slice(0, token.end)) &&
-            /[A-Z]{4}/.test(row.text)
-          ),
-      )
-      .map((token) => ({ ...token, rowIndex })),
-  );
+  const tokens = rows.flatMap(listFieldTokens);
   const assignments: FieldAssignment[] = [];
   for (const total of [...tokens.filter(canBeTotal), null]) {
     for (const price of [

@@ -1,5 +1,7 @@
+import { maxBy } from "es-toolkit";
+
 import { roundQuantity } from "../primitives";
-import { parseItemText } from "./item-text";
+import { type ItemText, parseItemText } from "./item-text";
 import type { LineCandidate } from "./line-candidates";
 import { rateLine, type SumCheck } from "./line-confidence";
 import { restoreDigits } from "./lookalikes";
@@ -7,44 +9,48 @@ import type { ParsedItem } from "./parse-items";
 import { readBarcode } from "./read-barcode";
 import type { LineReading } from "./receipt-reading";
 import { getSaleUnit } from "./units";
-import { minBy } from "es-toolkit";
 
 const MAX_CODE_LENGTH = 60;
+const MIN_LEGIBILITY = 0.72;
 /** Below the threshold, because the user must name the product. */
-const UNDESCRIBED_CONFIDENCE = 0.3;
+const ILLEGIBLE_CONFIDENCE = 0.3;
+
+function listItemTexts(item: ParsedItem, choice: LineCandidate): ItemText[] {
+  return item.attempts.map((rows, index) => {
+    const assignment =
+      index === choice.attemptIndex
+        ? choice.assignment
+        : item.evidence.attempts[index]?.[0];
+    return parseItemText(rows, assignment ?? null, item.isNumbered);
+  });
+}
+
+/** A single letter among digits is a misread digit. */
+function formatCode(code: string): string {
+  return (/^\d+[A-Z]\d*$/.test(code) ? restoreDigits(code) : code).slice(
+    0,
+    MAX_CODE_LENGTH,
+  );
+}
 
 export function buildLine(
   item: ParsedItem,
   choice: LineCandidate,
   sumCheck: SumCheck,
 ): LineReading {
-  const texts = item.attempts.map((rows, index) => {
-    const assignment =
-      index === choice.attemptIndex
-        ? choice.assignment
-        : minBy(item.evidence.attempts[index] ?? [], ({ cost }) => cost);
-    return parseItemText(
-      rows,
-      assignment ?? null,
-      item.sequenceNumber !== null,
-    );
-  });
+  const texts = listItemTexts(item, choice);
   const codes = texts.map(({ code }) => code).filter((code) => code !== null);
   const barcode = readBarcode(codes);
-  const printedCode = codes[0]?.text.slice(0, MAX_CODE_LENGTH) ?? null;
-  const rawText =
-    texts.find(({ description }) => /[A-Z]{2}/.test(description))
-      ?.description ?? "";
+  const bestText = maxBy(
+    texts.filter(({ description }) => /[A-Z]{2}/.test(description)),
+    ({ legibility }) => legibility,
+  );
+  const isLegible =
+    bestText !== undefined && bestText.legibility >= MIN_LEGIBILITY;
   const qty = roundQuantity(choice.qty);
   return {
-    rawText,
-    code:
-      barcode ??
-      (printedCode &&
-      /^\d*[A-Z]\d*$/.test(printedCode) &&
-      !/^[A-Z]/.test(printedCode)
-        ? restoreDigits(printedCode)
-        : printedCode),
+    rawText: bestText?.description ?? "",
+    code: barcode ?? (codes[0] ? formatCode(codes[0].text) : null),
     barcode,
     qty,
     unit: getSaleUnit(choice.assignment.quantity?.unit ?? null, qty),
@@ -54,9 +60,8 @@ export function buildLine(
       choice.lineTotalCents,
       item.evidence.discountCents + choice.inlineDiscountCents,
     ),
-    confidence:
-      rawText === ""
-        ? UNDESCRIBED_CONFIDENCE
-        : rateLine(choice, item.candidates, sumCheck),
+    confidence: isLegible
+      ? rateLine(choice, item.candidates, sumCheck)
+      : ILLEGIBLE_CONFIDENCE,
   };
 }

@@ -111,8 +111,10 @@ const PAYMENTS = defineKeywords(
   "DEBITO",
 );
 
+const FOLDED_TOTAL_LABEL = /^.?I[OU]IAI.?$/;
+const NUMBERED_CODE_START = /^\W*[0-3]\d\d +\d{2,}(?: |$)/;
 const CODE_START =
-  /^\W{0,3}(?:[\dOUGIL]{1,4}\W{1,4}(?=[A-Z]{0,4}-?\d)[\dA-Z-]{2,}(?: |$)|(?=\w*\d{3})\w{4,}(?<=\d|\w{12})(?: |$)|\d{8})/;
+  /^\W{0,3}(?:[\dOUGIL]{1,4}\W{1,4}(?=[A-Z]{0,4}-?\d)[\dA-Z(-]{2,}(?: |$)|(?=\w*\d{3})\w{4,}(?<=\d|\w{12})(?: |$)|\d{8})/;
 const QUANTITY_START = new RegExp(
   `^\\W*\\d{1,3}(?:[.,]\\d+)? *(?:${UNIT}[ .]*)?(?:X|\\d+[.,]\\d)`,
 );
@@ -123,6 +125,15 @@ function hasDescription(text: string): boolean {
   return words.some(
     (word) => countDigits(word) < word.length - 1 && !UNIT_WORD.test(word),
   );
+}
+
+export function mentionsCancellation(text: string): boolean {
+  return CANCELLATIONS.isFoundIn(foldText(text));
+}
+
+/** Returns `text` without the amount that ends it. */
+function removeAmount(text: string): string {
+  return text.replace(/(R[$S])?\W*\d[\d\W]*.?$/, "");
 }
 
 function isHeading(folded: string): boolean {
@@ -138,25 +149,27 @@ function findKind(
   startsWithCode: boolean,
 ): RowKind {
   const folded = foldText(text);
-  if (CANCELLATIONS.isFoundIn(folded)) return "cancellation";
   if (startsWithCode) return "other";
+  if (mentionsCancellation(text)) return "cancellation";
   if (NOTES.isFoundIn(folded) || /^\W*DE\b.*\d.*\bPOR\b/.test(text))
     return "note";
-  if (ITEM_COUNTS.isFoundIn(folded)) return "itemCount";
+  if (ITEM_COUNTS.isFoundIn(folded))
+    return hasAmount && TOTALS.isFoundIn(folded) && /[UV]ALOR/.test(text)
+      ? "total"
+      : "itemCount";
   if (PAYABLES.isFoundIn(folded)) return "payable";
-  if (!hasAmount && countDigits(text) < 6 && isHeading(folded))
+  if (!hasAmount && !/[2-9]\d|\d[2-9]/.test(text) && isHeading(folded))
     return "heading";
   if (DISCOUNTS.isFoundIn(folded) || (hasAmount && /^\W*DESC\b/.test(text)))
     return "discount";
   if (SURCHARGES.isPrefixOf(folded) || /\bACRESCIMO/.test(text))
     return "surcharge";
   if (SUBTOTALS.isPrefixOf(folded)) return "subtotal";
-  const label = foldText(
-    text.replace(/(R[$S])?[\d\W]*.?$/, (tail) =>
-      countDigits(tail) > 0 ? "" : tail,
-    ),
-  );
-  if (TOTALS.isPrefixOf(folded) || /^.?I[OU]IAI.?$/.test(label)) return "total";
+  if (
+    TOTALS.isPrefixOf(folded) ||
+    FOLDED_TOTAL_LABEL.test(foldText(removeAmount(text)))
+  )
+    return "total";
   if (PAYMENTS.isPrefixOf(folded) || /^\W*(TEF|PIX)\b/.test(text))
     return "payment";
   if (!hasAmount && TITLES.isFoundIn(folded)) return "title";
@@ -183,7 +196,9 @@ function describeText(
   const startsWithCode =
     CODE_START.test(cleanedText.text) &&
     !QUANTITY_START.test(cleanedText.text) &&
-    (isDescribed || (!hasAmount && countDigits(attempt.text) >= 8));
+    (isDescribed ||
+      NUMBERED_CODE_START.test(cleanedText.text) ||
+      (!hasAmount && countDigits(attempt.text) >= 8));
   return {
     text: attempt.text,
     kind: findKind(attempt.text, hasAmount, startsWithCode),

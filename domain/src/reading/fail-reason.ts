@@ -1,6 +1,5 @@
 import { meanBy } from "es-toolkit";
 
-import type { LineCandidate } from "./line-candidates";
 import type { Header } from "./read-header";
 import {
   MAX_RECEIPT_LINE_COUNT,
@@ -13,19 +12,15 @@ import { getMeanConfidence } from "./text-row";
 const MIN_LEGIBLE_CONFIDENCE = 0.85;
 
 /** Slips and tickets have amounts too, but no product codes and no multiplications. */
-function isItemized(
-  { rows }: ParsedItem,
-  choice: LineCandidate | null | undefined,
-): boolean {
-  if (!choice) return false;
-  const { quantity } = choice.assignment;
+function isItemized({ rows, candidates: [candidate] }: ParsedItem): boolean {
+  if (!candidate) return false;
+  const { quantity } = candidate.assignment;
   const hasMarkedQuantity =
     quantity !== null && (quantity.isBeforeTimesSign || quantity.unit !== null);
   return (
-    (choice.isVerified && hasMarkedQuantity) ||
-    rows.some(
-      (row) => row.startsWithCode && row.hasDescription && row.hasAmount,
-    )
+    (candidate.isVerified && hasMarkedQuantity) ||
+    (rows.some((row) => row.startsWithCode && row.hasDescription) &&
+      (hasMarkedQuantity || rows.length === 1))
   );
 }
 
@@ -34,18 +29,13 @@ export function findFailReason(
   sections: Sections,
   header: Header,
   items: ParsedItem[],
-  choices: (LineCandidate | null)[],
 ): ReadingFailReason | null {
   const { headerRows, itemRows, footerRows } = sections;
   if (items.length > MAX_RECEIPT_LINE_COUNT) return "tooManyLines";
   const hasTitle = headerRows.some((row) => row.kind === "title");
   const isFiscal = hasTitle || header.accessKey !== null;
-  const hasLines = choices.some((choice) => choice !== null);
-  if (
-    hasLines &&
-    (isFiscal || items.some((item, index) => isItemized(item, choices[index])))
-  )
-    return null;
+  const hasLines = items.some(({ candidates }) => candidates.length > 0);
+  if (hasLines && (isFiscal || items.some(isItemized))) return null;
 
   const textRows = [...headerRows, ...itemRows, ...footerRows].filter(
     (row) => row.text.length > 3,

@@ -1,3 +1,5 @@
+import { uniq } from "es-toolkit";
+
 import {
   ACCESS_KEY_LENGTH,
   getAccessKeyTaxId,
@@ -19,7 +21,8 @@ const CNPJ_PATTERN =
   /(?=(\w{2})[.,:]?(\w{3})[.,:]?(\w{3})([/71.,]?)(\w{4})[-.,:]?(\w{2}))/dg;
 const CNPJ_LABEL_END = /(?:[NMH]P.?|PJ|MF)\W*$/;
 const KEY_FRAGMENT = /(?<![A-Z\d])(?:[A-Z\d]{4}[ .]*){4,}[A-Z\d]*/;
-const MIN_KEY_FRAGMENT_DIGIT_COUNT = 12;
+const MAX_KEY_ROW_COUNT = 3;
+const MIN_KEY_FRAGMENT_DIGIT_COUNT = 16;
 
 /** Letters are legal in positions 7 to 18, so they are replaced there only when the checksums confirm it. */
 function listKeySpellings(text: string): string[] {
@@ -37,21 +40,23 @@ export function findKeyRows(rows: ClassifiedRow[]): ClassifiedRow[] {
     (row) =>
       !row.hasAmount &&
       countDigits(KEY_FRAGMENT.exec(row.text)?.[0] ?? "") >=
-        MIN_KEY_FRAGMENT_DIGIT_COUNT + 8,
+        MIN_KEY_FRAGMENT_DIGIT_COUNT,
   );
 }
 
 /** Lists the texts that start with an access key, which may continue on the next row. */
 function listKeyTexts(rows: ClassifiedRow[]): string[] {
   return findKeyRows(rows).flatMap((row) => {
-    const nextText = rows[rows.indexOf(row) + 1]?.text ?? "";
+    const rowIndex = rows.indexOf(row);
+    const continuation = rows
+      .slice(rowIndex + 1, rowIndex + MAX_KEY_ROW_COUNT)
+      .map(({ text }) => text)
+      .join("");
     return row.attempts.flatMap(({ text }) => {
-      const characters = (text + nextText).replace(/[^A-Z\d]/g, "");
-      const lastStart = Math.min(
-        characters.search(/\d{4}/) + 2,
-        characters.length,
-      );
-      return [0, lastStart - 2, lastStart - 1].flatMap((start) =>
+      const characters = (text + continuation).replace(/[^A-Z\d]/g, "");
+      // The key can follow a label or a speck that was read as a digit.
+      const firstDigitIndex = Math.max(0, characters.search(/\d{4}/));
+      return uniq([0, firstDigitIndex, firstDigitIndex + 1]).flatMap((start) =>
         listKeySpellings(characters.slice(start, start + ACCESS_KEY_LENGTH)),
       );
     });

@@ -64,10 +64,10 @@ function leadsToBareAmounts(followingRows: ClassifiedRow[]): boolean {
   );
 }
 
-/** Some printers put `2 X 3,50` above the row that has the description and the total. */
-function isQuantityOfNextRow(
+/** True when `row` is like `2 X 3,50` and `totalRow` has a description and the product. Either can be printed first. */
+function isQuantityOf(
   row: ClassifiedRow,
-  nextRow: ClassifiedRow | undefined,
+  totalRow: ClassifiedRow | undefined,
 ): boolean {
   const [quantity, price, ...otherTokens] = listNumberTokens(
     cleanNumbers(row.attempts[0]),
@@ -77,14 +77,14 @@ function isQuantityOfNextRow(
     !quantity ||
     !price ||
     otherTokens.some(isAmount) ||
-    !nextRow?.hasDescription ||
-    nextRow.hasUnitPrice
+    !totalRow?.hasDescription ||
+    totalRow.hasUnitPrice
   )
     return false;
   return (
     Math.abs(
       parseNumber(quantity) * parseCents(price) -
-        (getLastAmountCents(nextRow) ?? Infinity),
+        (getLastAmountCents(totalRow) ?? Infinity),
     ) < 1
   );
 }
@@ -92,33 +92,25 @@ function isQuantityOfNextRow(
 function startsNewItem(
   row: ClassifiedRow,
   followingRows: ClassifiedRow[],
-  block: ItemBlock,
+  { rows }: ItemBlock,
 ): boolean {
-  const [firstRow] = block.rows;
-  const isPriced = block.rows.some(({ hasAmount }) => hasAmount);
-  if (block.rows.length === 1 && firstRow && isQuantityOfNextRow(firstRow, row))
-    return false;
-  if (row.startsWithCode)
-    return (
-      isPriced ||
-      block.rows.some(({ startsWithCode }) => startsWithCode) ||
-      row.hasDescription
-    );
+  const isPriced = rows.some(({ hasAmount }) => hasAmount);
+  const isCoded = rows.some(({ startsWithCode }) => startsWithCode);
+  const isDescribed = rows.some(({ hasDescription }) => hasDescription);
+  const hasUnitPrice = rows.some((blockRow) => blockRow.hasUnitPrice);
+  if (rows.every((blockRow) => isQuantityOf(blockRow, row))) return false;
+  if (row.startsWithCode) return isPriced || isCoded || row.hasDescription;
   if (!isPriced) return false;
   if (!row.hasAmount)
-    return row.hasDescription && leadsToBareAmounts(followingRows);
-  if (
-    row.hasDescription &&
-    block.rows.some(({ hasDescription }) => hasDescription) &&
-    !row.hasUnitPrice
-  )
-    return true;
-  const hasOwnUnitPrice = block.rows.some(({ hasUnitPrice }) => hasUnitPrice);
+    return (
+      row.hasDescription && isDescribed && leadsToBareAmounts(followingRows)
+    );
+  if (row.hasDescription)
+    return isDescribed && (!row.hasUnitPrice || hasUnitPrice || !isCoded);
+  if (row.hasUnitPrice && hasUnitPrice) return true;
   return (
-    (row.hasUnitPrice &&
-      (hasOwnUnitPrice || (row.hasDescription && !firstRow?.startsWithCode))) ||
-    (block.rows.at(-1)?.hasDescription === true &&
-      isQuantityOfNextRow(row, followingRows[0]))
+    isQuantityOf(row, followingRows[0]) &&
+    !rows.some((blockRow) => isQuantityOf(row, blockRow))
   );
 }
 

@@ -1,65 +1,32 @@
-import { sumBy, windowed } from "es-toolkit";
-
 import type { QrFields } from "../fiscal/qr-payload";
 import type { LocalDate } from "../primitives";
 import { buildLine } from "./build-line";
-import { classifyRow, type ClassifiedRow } from "./classify-row";
+import { classifyRow } from "./classify-row";
+import { listDoubtfulItemRows } from "./doubtful-rows";
 import { findFailReason } from "./fail-reason";
 import type { SumCheck } from "./line-confidence";
-import { type ParsedItem, parseItems } from "./parse-items";
-import { resemblesBrazilianGtin } from "./read-barcode";
-import { listDoubtfulHeaderRows, readHeader } from "./read-header";
+import { parseItems } from "./parse-items";
 import {
-  CONFIDENCE_THRESHOLD,
-  type LineReading,
-  type ReadingResult,
-} from "./receipt-reading";
-import { reconcileLines, sumDiscounts, sumLineTotals } from "./reconcile-lines";
+  isAccessKeyExpected,
+  listDoubtfulHeaderRows,
+  readHeader,
+} from "./read-header";
+import type { ReadingResult } from "./receipt-reading";
+import { reconcileLines } from "./reconcile-lines";
+import { settleTotal } from "./settle-total";
 import { splitSections } from "./split-sections";
-import type { TextRow } from "./text-row";
-import { choosePayableCents, listAdjustments, parseTotals } from "./totals";
+import { getRowText, type TextRow } from "./text-row";
+import { parseTotals } from "./totals";
 
 export type Interpretation = {
   result: ReadingResult;
   /** The lines add up to the total. */
   isReconciled: boolean;
+  /** A QR code would add the access key, or may add the total. */
+  needsQrCode: boolean;
   /** The rows for which another attempt at recognition could improve the result. */
   doubtfulRows: TextRow[];
 };
-
-/** The cost of an amount payable that the lines do not lead to, by whether they add up to another printed amount. */
-const DISAGREEMENT_COSTS = { reconciled: 6, unreconciled: 3 };
-/** A larger share of the total without lines is a missing section rather than a misreading. */
-const MAX_MISREAD_SHARE = 0.15;
-
-/** A misread number breaks the sequence twice, so only a gap between two consecutive pairs counts. */
-function hasSequenceGap(sequenceNumbers: (number | null)[]): boolean {
-  return windowed(
-    [-1, 0, ...sequenceNumbers.map((number) => number ?? NaN)],
-    4,
-  ).some(
-    ([first = NaN, second = NaN, third = NaN, fourth = NaN]) =>
-      second === first + 1 && third > second + 1 && fourth === third + 1,
-  );
-}
-
-function listDoubtfulItemRows(
-  item: ParsedItem,
-  line: LineReading | null,
-  isReconciled: boolean,
-): ClassifiedRow[] {
-  if (!line || line.confidence < CONFIDENCE_THRESHOLD) return item.rows;
-  const isChecked = isReconciled || item.candidates[0]?.isVerified;
-  const hasBadBarcode =
-    line.barcode === null && resemblesBrazilianGtin(line.code ?? "");
-  return [
-    ...item.rows.filter(
-      (row) =>
-        (row.hasAmount && !isChecked) || (row.startsWithCode && hasBadBarcode),
-    ),
-    ...(isReconciled ? [] : item.adjustmentRows),
-  ];
-}
 
 /** Turns the recognised rows of a whole receipt into a reading. No row about the buyer or the payment is in the result. */
 export function interpretRows(
@@ -67,93 +34,66 @@ export function interpretRows(
   qrFields: QrFields | null,
   today: LocalDate,
 ): Interpretation {
-  const rows = textRows
-    .filter((row) => row.attempts[0].text !== "")
-    .map(classifyRow);
-  const sections = splitSections(rows);
+  const sections = splitSections(
+    textRows.filter((row) => getRowText(row) !== "").map(classifyRow),
+  );
   const header = readHeader(sections, qrFields, today);
-  const { items, sequenceNumbers, surchargeCents } = parseItems(
+  const { items, hasSequenceGap, surchargeCents } = parseItems(
     sections.itemRows,
   );
-  const printedTotals = parseTotals(
-    sections.footerRows,
-    qrFields?.totalCents ?? null,
-  );
-  const totals = {
-    ...printedTotals,
-    surchargeCents: printedTotals.surchargeCents || surchargeCents,
-  };
-  const { choices, isReconciled: matchesPrintedSum } = reconcileLines(
-    items,
-    totals,
-  );
-
-  const failReason = findFailReason(sections, header, items, choices);
-  if (failReason)
+  const failReason = findFailReason(sections, header, items);
+  if (failReason) {
     return {
       result: { failReason },
       isReconciled: false,
+      needsQrCode: false,
       doubtfulRows: failReason === "unreadable" ? sections.itemRows : [],
     };
+  }
 
-  const grossCents = sumLineTotals(choices);
-  const discountCents = sumDiscounts(items, choices);
-  const expectedCents = listAdjustments(totals, discountCents).map(
-    (adjustment) => grossCents + adjustment,
+  const totals = parseTotals(
+    sections.footerRows,
+    qrFields?.totalCents ?? null,
+    surchargeCents,
   );
-  const totalCents = choosePayableCents(
-    totals,
-    expectedCents,
-    DISAGREEMENT_COSTS[matchesPrintedSum ? "reconciled" : "unreconciled"],
-  );
-  const isReconciled = matchesPrintedSum;
-  const shortfallCents =
-    totalCents === null ? 0 : totalCents - Math.max(...expectedCents);
-  const hasShortfall =
-    shortfallCents >
-    (choices.every((choice) => choice?.isVerified)
-      ? 0
-      : MAX_MISREAD_SHARE * grossCents);
+  const reconciliation = reconcileLines(items, totals);
+  const { choices, isReconciled, isRepaired, unconfirmedIndexes } =
+    reconciliation;
+  const { totalCents, adjustmentCents, isConfirmed, hasShortfall } =
+    settleTotal(totals, items, reconciliation);
+
   const hasMissingSection =
     !isReconciled &&
-    (hasShortfall ||
-      hasSequenceGap(sequenceNumbers) ||
-      sections.footerRows.length === 0);
-  const failedSumCheck: SumCheck =
-    totalCents === null || hasMissingSection ? "unknown" : "disagrees";
+    (hasShortfall || hasSequenceGap || sections.footerRows.length === 0);
 
-  const itemLines = items.map((item, index) => {
+  const getSumCheck = (index: number): SumCheck => {
+    if (isReconciled)
+      return unconfirmedIndexes.includes(index) ? "disagrees" : "agrees";
+    return totalCents === null || hasMissingSection ? "unknown" : "disagrees";
+  };
+  const lines = items.map((item, index) => {
     const choice = choices[index];
-    return choice
-      ? buildLine(item, choice, isReconciled ? "agrees" : failedSumCheck)
-      : null;
+    return choice ? buildLine(item, choice, getSumCheck(index)) : null;
   });
-  const lines = itemLines.filter((line) => line !== null);
-  const netCents = sumBy(
-    lines,
-    (line) => line.lineTotalCents - line.discountCents,
-  );
-  const adjustmentCents =
-    (isReconciled && totalCents !== null
-      ? totalCents
-      : (expectedCents[0] ?? netCents)) - netCents;
-  const isTotalConfirmed =
-    totalCents !== null && expectedCents.includes(totalCents) && isReconciled;
+  const isSumConfirmed = isReconciled && isConfirmed && !isRepaired;
   return {
     result: {
       ...header,
       totalCents,
       adjustmentCents,
       hasMissingSection,
-      lines,
+      lines: lines.filter((line) => line !== null),
     },
     isReconciled,
+    needsQrCode:
+      isAccessKeyExpected(sections) &&
+      (header.accessKey === null || !isReconciled),
     doubtfulRows: [
       ...listDoubtfulHeaderRows(header, sections),
       ...items.flatMap((item, index) =>
-        listDoubtfulItemRows(item, itemLines[index] ?? null, isReconciled),
+        listDoubtfulItemRows(item, lines[index] ?? null, isSumConfirmed),
       ),
-      ...(isTotalConfirmed ? [] : totals.rows),
+      ...(isSumConfirmed ? [] : totals.rows),
     ],
   };
 }

@@ -2,6 +2,7 @@ import type { FieldAssignment } from "./assign-fields";
 import { countDigits, restoreDigits, restoreLetters } from "./lookalikes";
 import { MAX_LINE_TEXT_LENGTH } from "./receipt-reading";
 import {
+  getMeanConfidence,
   joinTexts,
   type RecognizedText,
   removeMatches,
@@ -10,9 +11,10 @@ import {
 import { UNIT } from "./units";
 
 export type ItemText = {
-  sequenceNumber: number | null;
   code: RecognizedText | null;
   description: string;
+  /** The mean probability of the description's letters. */
+  legibility: number;
 };
 
 const SEQUENCE_NUMBER =
@@ -22,10 +24,12 @@ const CODE_PATTERNS = [
   /\( ?C[O0]D(?:IG[O0])?\W*(\w+) ?\)?/d,
   // A GTIN, possibly with stray spaces or joined to the description.
   /^\W*((?:\d ?){12,13}\d)(?!\d|[A-Z]{1,2}\b)(?<! \d)/d,
-  /^\W*((?:\d ?){12}\d|\d{8,})(?![\dA-Z]{1,5} )/d,
+  /^\W*((?:\d ?){12}\d|\d{8,})(?![\dA-Z]{0,4}\d)/d,
   /^\W*((?=(?:\S*?\d){6})\S{4,9} \d{5,9}|(?=(?:\S*?\d){6})\S+|[A-Z]*-?\d[\d-]*\d|\d{2,}|\d(?= [A-Z])|\dO)(?: |$)/d,
   /(?<!\S)(\d{8,14})(?!\S)/d,
 ];
+/** Digits and punctuation, and the letters that have lookalikes even in clear print. */
+const ALWAYS_DOUBTFUL_CHARACTERS = /[^A-Z]|[OUVMNH]/g;
 const TAX_CODES = /(?: +(?:[FIN][1I]|T\d\d?))+(?: +[AT])? *$/;
 const TRAILING_QUANTITY = new RegExp(` +1 ?${UNIT}? ?X? *$`);
 
@@ -84,7 +88,7 @@ function tidyDescription(text: string, hasQuantity: boolean): string {
     .slice(0, MAX_LINE_TEXT_LENGTH);
 }
 
-/** Splits an item's cleaned rows into number, code and description. */
+/** Splits an item's cleaned rows into code and description. */
 export function parseItemText(
   rows: RecognizedText[],
   assignment: FieldAssignment | null,
@@ -96,8 +100,9 @@ export function parseItemText(
     : "";
   const { code, remainder } = extractCode(sliceText(source, prefix.length));
   return {
-    sequenceNumber: parseSequenceNumber(prefix),
     code: code && countDigits(code.text) > 0 ? code : null,
+    legibility:
+      getMeanConfidence(removeMatches(source, ALWAYS_DOUBTFUL_CHARACTERS)) || 1,
     description: tidyDescription(remainder, Boolean(assignment?.quantity)),
   };
 }

@@ -1,4 +1,4 @@
-import { meanBy, minBy, sortBy, uniqBy } from "es-toolkit";
+import { compact, meanBy, minBy, sortBy, uniqBy } from "es-toolkit";
 
 import { MAX_PRICE_CENTS, MAX_QUANTITY, roundQuantity } from "../primitives";
 import type { FieldAssignment } from "./assign-fields";
@@ -36,6 +36,13 @@ const UNEXPECTED_FRACTION_COST = 2;
 const NET_TOTAL_COST = 1;
 /** The cost in an attempt that read no amounts. */
 const UNREAD_LINE_COST = 12;
+const UNREAD_ASSIGNMENT: FieldAssignment = {
+  quantity: null,
+  price: null,
+  middleAmount: null,
+  total: null,
+  cost: 5,
+};
 
 /** Returns the cost of the difference between the product and the total, or Infinity when no rounding explains it. */
 function getRoundingCost(
@@ -122,24 +129,32 @@ function fitAssignment(
   };
 }
 
+function fitAttempt(
+  amounts: Amounts,
+  evidence: AmountEvidence,
+  attemptIndex: number,
+): LineCandidate | null {
+  let bestFit: LineCandidate | null = null;
+  for (const assignment of evidence.attempts[attemptIndex] ?? []) {
+    const bestCost: number = bestFit?.cost ?? Infinity;
+    // The assignments are sorted by cost, so no later one can fit better.
+    if (assignment.cost >= bestCost) break;
+    const fit = fitAssignment(amounts, assignment, evidence, attemptIndex);
+    if (fit.cost < bestCost) bestFit = fit;
+  }
+  return bestFit;
+}
+
 /** Every attempt votes, so one misreading does not outweigh two agreeing readings. */
 function evaluateAmounts(
   amounts: Amounts,
   evidence: AmountEvidence,
 ): LineCandidate[] {
-  const fits = evidence.attempts.map((assignments, attemptIndex) =>
-    minBy(
-      assignments.map((assignment) =>
-        fitAssignment(amounts, assignment, evidence, attemptIndex),
-      ),
-      ({ cost }) => cost,
-    ),
+  const fits = evidence.attempts.map((_, attemptIndex) =>
+    fitAttempt(amounts, evidence, attemptIndex),
   );
-  const bestFit = minBy(
-    fits.filter((fit) => fit !== undefined),
-    ({ cost }) => cost,
-  );
-  if (!bestFit || bestFit.cost === Infinity) return [];
+  const bestFit = minBy(compact(fits), ({ cost }) => cost);
+  if (!bestFit) return [];
   return [
     {
       ...bestFit,
@@ -223,18 +238,39 @@ function rankAmounts(
   );
 }
 
+function listGrossTotals(
+  assignment: FieldAssignment,
+  discountCents: number,
+): number[] {
+  const { total } = assignment;
+  return total
+    ? listDiscounts(assignment, discountCents).map(
+        (cents) => parseCents(total) + cents,
+      )
+    : [];
+}
+
 /** Lists the readings of an item's amounts, the most likely first. */
 export function listLineCandidates(evidence: AmountEvidence): LineCandidate[] {
-  const amountsList = evidence.attempts.flat().flatMap((assignment) => {
-    const { total } = assignment;
-    const totals = total
-      ? listDiscounts(assignment, evidence.discountCents).map(
-          (discountCents) => parseCents(total) + discountCents,
-        )
-      : [];
-    return deriveAmounts(assignment, totals);
-  });
-  return rankAmounts(amountsList, evidence);
+  const assignments = evidence.attempts.flat();
+  const rankFrom = (sources: FieldAssignment[]) =>
+    rankAmounts(
+      sources.flatMap((assignment) =>
+        deriveAmounts(
+          assignment,
+          listGrossTotals(assignment, evidence.discountCents),
+        ),
+      ),
+      evidence,
+    );
+  // Most items multiply as they were read, and need no search.
+  const usualCandidates = rankFrom(assignments.slice(0, 1));
+  const [best] = usualCandidates;
+  const isSettled =
+    evidence.attempts.length === 1 &&
+    best?.isVerified &&
+    best.assignment === assignments[0];
+  return isSettled ? usualCandidates : rankFrom(assignments);
 }
 
 /** Returns the most likely reading of an item whose total is known from the rest of the receipt. */
@@ -242,7 +278,11 @@ export function findCandidateWithTotal(
   evidence: AmountEvidence,
   lineTotalCents: number,
 ): LineCandidate | null {
-  const amountsList = evidence.attempts
+  const attempts =
+    evidence.attempts.flat().length > 0
+      ? evidence.attempts
+      : [[UNREAD_ASSIGNMENT]];
+  const amountsList = attempts
     .flat()
     .flatMap((assignment) => deriveAmounts(assignment, [lineTotalCents]));
   return (
@@ -250,7 +290,7 @@ export function findCandidateWithTotal(
       amountsList.filter(
         (amounts) => amounts.lineTotalCents === lineTotalCents,
       ),
-      evidence,
+      { ...evidence, attempts },
     )[0] ?? null
   );
 }

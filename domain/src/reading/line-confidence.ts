@@ -8,6 +8,8 @@ export type SumCheck = "agrees" | "disagrees" | "unknown";
 const MIN_COST_MARGIN = 2;
 /** A costlier reading needed more than one digit changed. */
 const MAX_TRUSTED_COST = 7;
+/** The same for a line whose total the sum confirms. */
+const MAX_CONFIRMED_COST = 10;
 const MIN_CLEAR_CONFIDENCE = 0.9;
 
 function getCostMargin(choice: LineCandidate, rivals: LineCandidate[]): number {
@@ -51,7 +53,8 @@ export function rateLine(
     const sameTotalRivals = candidates.filter(
       (rival) => rival.lineTotalCents === choice.lineTotalCents,
     );
-    return getCostMargin(choice, sameTotalRivals) >= MIN_COST_MARGIN
+    return getCostMargin(choice, sameTotalRivals) >= MIN_COST_MARGIN &&
+      choice.cost <= MAX_CONFIRMED_COST
       ? 0.9
       : 0.5;
   }

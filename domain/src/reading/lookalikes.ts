@@ -24,6 +24,8 @@ function restoreWordLetters(word: string): string {
   if (/^\d*K[96]$/.test(word)) return word.replace(/.$/, "G");
   if (/^[1-9]/.test(word) && !/^1[A-Z]{4}/.test(word))
     return word.replace(/(?<=\d)O(?=[O\d]*(G|ML)$)/g, "0");
+  if (/^[A-Z]{2,}[568][A-Z]{2,}$/.test(word))
+    return word.replace("5", "S").replace("6", "G").replace("8", "B");
   if (!/[A-Z]/.test(word) || /[2-9]|\d\d/.test(word)) return word;
   return word
     .replaceAll("0", "O")

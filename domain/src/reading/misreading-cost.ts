@@ -1,16 +1,22 @@
-import type { NumberToken } from "./number-tokens";
+import { distance } from "fastest-levenshtein";
+
+import { type NumberToken, parseNumber } from "./number-tokens";
 import type { CharacterProbabilities } from "./text-row";
 
 // Costs throughout the reader approximate negative log probabilities: 0 is expected, 2 is unusual
 // and 5 is rare.
 const MIN_SUBSTITUTION_COST = 0.7;
 const MAX_SUBSTITUTION_COST = 5;
+const DOUBT_DISCOUNT = 2;
+/** Below 1 because the recogniser is overconfident. */
+const ODDS_WEIGHT = 0.6;
 const LOST_DIGIT_COST = 4.5;
 const LOST_SEPARATOR_COST = 1;
 const EXTRA_CHARACTER_COST = 4.5;
 const TRAILING_SYMBOL_COST = 0.7;
 /** The cost of a token that has nothing to do with the value. */
-export const UNRELATED_TOKEN_COST = 8;
+const UNRELATED_TOKEN_COST = 8;
+const MAX_EDIT_COUNT = 2;
 
 function getSubstitutionCost(
   actual: string,
@@ -18,19 +24,25 @@ function getSubstitutionCost(
   probabilities: CharacterProbabilities = {},
 ): number {
   if (actual === expected) return 0;
-  const odds =
-    Math.max(...Object.values(probabilities)) / (probabilities[expected] ?? 0);
   // A doubtful character can be any other, even one that the recogniser did not list.
-  const doubt = 1 - (probabilities[actual] ?? 0);
+  const actualProbability = probabilities[actual] ?? 0;
+  const unlistedCost =
+    MAX_SUBSTITUTION_COST - DOUBT_DISCOUNT * (1 - actualProbability);
+  const expectedProbability = probabilities[expected];
+  if (!expectedProbability) return unlistedCost;
   return Math.min(
-    MAX_SUBSTITUTION_COST - 2 * doubt,
-    MIN_SUBSTITUTION_COST + 0.6 * Math.log(odds),
+    unlistedCost,
+    MIN_SUBSTITUTION_COST +
+      ODDS_WEIGHT *
+        Math.log(Math.max(1, actualProbability / expectedProbability)),
   );
 }
 
 /** An edit distance from `token` to `expected`, weighted by the recogniser's alternatives. */
 function computeEditCost(token: NumberToken, expected: string): number {
   if (token.text === expected) return 0;
+  if (distance(token.text, expected) > MAX_EDIT_COUNT)
+    return UNRELATED_TOKEN_COST;
   const getLostCost = (character: string) =>
     character === "," ? LOST_SEPARATOR_COST : LOST_DIGIT_COST;
   let costs = [0];
@@ -74,7 +86,7 @@ export function getAmountCost(token: NumberToken, cents: number): number {
   if (
     token.decimalCount > 2 &&
     !token.isRowEnd &&
-    Math.abs(Number(token.text.replace(",", ".")) * 100 - cents) < 1
+    Math.abs(parseNumber(token) * 100 - cents) < 1
   )
     return 0;
   const decimalCount = token.isRowEnd ? 2 : Math.max(2, token.decimalCount);

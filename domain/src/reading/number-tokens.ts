@@ -13,12 +13,14 @@ export type NumberToken = RecognizedText & {
   isAfterTimesSign: boolean;
   isAfterLetter: boolean;
   isNegative: boolean;
+  /** Part of a pack size, such as `1,25L` or `6X200ML`. */
+  isSize: boolean;
   /** The last number of its row, followed by no word. */
   isRowEnd: boolean;
 };
 
 const SPACE_AT_SEPARATOR =
-  /(?<=\d[.,]) (?=\d{2})|(?<=\d) (?=[.,]\d{2})|(?<=\d[.,]\d) (?=\d(?![\d.,]))|(?<=\d[.,])[.,]/g;
+  /(?<=\d[.,]) (?=\d{2})|(?<=\d) (?=[.,]\d{2})|(?<=\d[.,]\d) (?=\d(?:$| {2}))|(?<=\d[.,])[.,]/g;
 const THOUSANDS_SEPARATOR =
   /(?<=(?<![\d.,])[1-9]\d{0,2})\.(?=\d{3},\d{2}(?!\d))/g;
 const NUMBER_WITH_LOOKALIKES =
@@ -35,15 +37,19 @@ const IGNORED_FIELDS = [
   /\( ?\d*[.,]?\d+ ?\)\*?(?=.*\d)/g,
   // `#CEST#NCM#`.
   /#[\d. ]+#[\d. ]+#/g,
-  // The currency sign and field labels.
-  /R\$|\bRS(?= ?-?\d)|=|\bQ[TI]DE?\b\.?:|\bUN:|\b[VU][LI]\.? ?(?:UNIT|TOTAL)\b\.?:?/g,
+  // The currency sign, column separators and field labels.
+  /R\$|\bRS(?= ?-?\d)|[=|]|\bQ[TI]DE?\b\.?:|\bUN:|\b[VU][LI]\.? ?(?:UNIT|TOTAL)\b\.?:?/g,
 ];
 
 const NUMBER = /\d+(?:[.,]\d+)?|(?<![A-Z\d])[.,]\d{3}/g;
 const UNIT_AFTER = new RegExp(`^ *(?:X *)?(${UNIT})(?![A-WYZ])`);
 const UNIT_BEFORE = new RegExp(`(?<![A-Z\\d])(${UNIT}) *$`);
-const TIMES_SIGN_AFTER =
-  /^ *(?:[A-Z][A-Z\d]{0,5}?[ .]*)?[X*](?![A-Z]{3})(?! *\d+ ?(?:G|ML|L|M|CM)\b)/;
+const TIMES_SIGN_AFTER = new RegExp(
+  `^ *(?:[A-Z][A-Z\\d]{0,5}?[ .]*)?[X*](?:$| +$|[ -]*(?:${UNIT} *)?\\d+[.,]\\d| +\\d+(?: |$))`,
+);
+const SIZE_AFTER = /^(?:X\d+(?![\d.,])|(?:K?G|ML|L)\b)/;
+/** Printers add a symbol after the amount, and the paper's edge adds specks. */
+const ROW_END = /^(?!K[G9]|ML|UN|L)[^\d ]{0,2}(?: +\S)? *$/;
 const TIMES_SIGN_BEFORE = new RegExp(
   `(?:^|[ \\d.]|${UNIT})[X*][ -]*(?:${UNIT} +)?$`,
 );
@@ -76,27 +82,33 @@ export function listNumberTokens(row: RecognizedText): NumberToken[] {
     const end = index + digits.length;
     const textBefore = row.text.slice(0, index);
     const textAfter = row.text.slice(end);
+    const text = digits.replace(".", ",");
+    const decimalCount = text.split(",")[1]?.length ?? 0;
     const unitAfter = UNIT_AFTER.exec(textAfter)?.[1];
     const unitBefore = unitAfter ? null : UNIT_BEFORE.exec(textBefore);
     const isAfterTimesSign = TIMES_SIGN_BEFORE.test(textBefore);
-    const text = digits.replace(".", ",");
+    const isBeforeTimesSign = TIMES_SIGN_AFTER.test(textAfter);
+    const isRowEnd =
+      ROW_END.test(textAfter) &&
+      (decimalCount >= 2 || !SIZE_AFTER.test(textAfter));
     return {
       text,
       probabilities: sliceText(row, index, end).probabilities,
       start: unitBefore?.index ?? index,
       end,
-      decimalCount: text.split(",")[1]?.length ?? 0,
+      decimalCount,
       unit: unitAfter ?? unitBefore?.[1] ?? null,
-      isBeforeTimesSign:
-        TIMES_SIGN_AFTER.test(textAfter) && !/^X\d+(?![\d.,])/.test(textAfter),
+      isBeforeTimesSign,
       isAfterTimesSign,
       isAfterLetter:
         /[A-Z/]$/.test(textBefore) && !isAfterTimesSign && !unitBefore,
       isNegative: /(?:^| )- *$/.test(textBefore) || /^-(?: |$)/.test(textAfter),
-      // Printers add a symbol after the amount, and the paper's edge adds specks.
-      isRowEnd:
-        /^[^\d ]{0,2}(?: +\S)? *$/.test(textAfter) &&
-        !/^(?:K[G9]|ML|UN|LT?)/.test(textAfter),
+      isSize:
+        !isBeforeTimesSign &&
+        !isRowEnd &&
+        decimalCount < 3 &&
+        SIZE_AFTER.test(textAfter),
+      isRowEnd,
     };
   });
 }
@@ -104,7 +116,8 @@ export function listNumberTokens(row: RecognizedText): NumberToken[] {
 /** True for a number printed like money: two decimals, or three at the end of a row (a stray symbol). */
 export function isAmount(token: NumberToken): boolean {
   return (
-    token.decimalCount === 2 || (token.decimalCount === 3 && token.isRowEnd)
+    (token.decimalCount === 2 && !token.isSize) ||
+    (token.decimalCount === 3 && token.isRowEnd)
   );
 }
 

@@ -8,7 +8,7 @@ import {
   localTimeSchema,
 } from "../primitives";
 import {
-  getMeanConfidence,
+  listCharacterConfidences,
   type RecognizedText,
   removeMatches,
   sliceText,
@@ -20,11 +20,17 @@ export type PurchaseTime = {
   purchaseTime: string | null;
 };
 
-type Mention = { date: LocalDate; time: string | null; weight: number };
+type Mention = {
+  date: LocalDate;
+  time: string | null;
+  confidence: number;
+  weight: number;
+};
 
 /** Matched without spaces. `/` is often read as 7 or 1, and a dotted date needs its full year, unlike a version number. */
 const DATE_PATTERN =
   /(\d\d)(?:\/(\d\d)[/71.]|[71](\d\d)\/|[.-](\d\d)[.-](?=20\d\d))(20[1-9]\d|\d\d)(?:[^\d]{0,6}(\d\d)[:.](\d\d)(?::(\d\d))?)?/g;
+const DAY_AND_MONTH_LENGTH = "dd/MM/".length;
 const EXPIRY_LABEL = /VALID|VENC|\bATE\b|SORTEIO|CONSULTA:/;
 
 function listMentions(attempt: RecognizedText): Mention[] {
@@ -33,32 +39,42 @@ function listMentions(attempt: RecognizedText): Mention[] {
   return [
     ...compactText.text.replaceAll("O", "0").matchAll(DATE_PATTERN),
   ].flatMap((match) => {
-    const [matchedText, day, month1, month2, month3, year = "", ...timeParts] =
-      match;
+    const [, day, month1, month2, month3, year = "", ...timeParts] = match;
     const date = localDateSchema.safeParse(
       `${year.padStart(4, "20")}-${month1 ?? month2 ?? month3}-${day}`,
     ).data;
     const time =
       localTimeSchema.safeParse(timeParts.filter(Boolean).join(":")).data ??
       null;
-    const confidence = getMeanConfidence(
-      sliceText(compactText, match.index, match.index + matchedText.length),
+    const dateText = sliceText(
+      compactText,
+      match.index,
+      match.index + DAY_AND_MONTH_LENGTH + year.length,
+    );
+    const confidence = Math.min(
+      ...listCharacterConfidences(removeMatches(dateText, /\D/g)),
     );
     return date
       ? [
           {
             date,
             time,
-            weight:
-              confidence ** 4 * (time ? 2 : 1) * (year.length === 4 ? 2 : 1),
+            confidence,
+            weight: confidence * (time ? 2 : 1) * (year.length === 4 ? 2 : 1),
           },
         ]
       : [];
   });
 }
 
-export function hasDate(row: TextRow): boolean {
-  return row.attempts.some((attempt) => listMentions(attempt).length > 0);
+/** Returns 0 unless `row` has a date with a time. */
+export function getDateConfidence(row: TextRow): number {
+  return Math.max(
+    0,
+    ...row.attempts
+      .flatMap(listMentions)
+      .map(({ time, confidence }) => (time ? confidence : 0)),
+  );
 }
 
 /** The access key's month is protected by a check digit, so it corrects one misread digit. */

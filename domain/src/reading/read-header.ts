@@ -9,10 +9,11 @@ import {
   findTaxId,
   hasCnpj,
 } from "./fiscal-fields";
-import { findPurchaseTime, hasDate } from "./purchase-time";
+import { findPurchaseTime, getDateConfidence } from "./purchase-time";
 import type { ReceiptReading } from "./receipt-reading";
-import type { Sections } from "./split-sections";
+import { type Sections, splitSections } from "./split-sections";
 import { findStoreFields, selectIssuerRows } from "./store-fields";
+import { getMeanConfidence } from "./text-row";
 
 export type Header = Pick<
   ReceiptReading,
@@ -23,6 +24,13 @@ export type Header = Pick<
   | "purchaseDate"
   | "purchaseTime"
 >;
+
+/** The counters of an ECF, the fiscal printer that preceded the access key. */
+const ECF_COUNTER = /\bCCF ?:/;
+const MIN_DATE_CONFIDENCE = 0.9;
+const MIN_ISSUER_CONFIDENCE = 0.9;
+/** The totals end at a payment row, or after this many rows. */
+const MAX_TOTALS_ROW_COUNT = 8;
 
 /** Reads the fields that identify the store and the purchase, wherever they are printed. */
 export function readHeader(
@@ -51,19 +59,52 @@ export function readHeader(
   };
 }
 
-/** Returns the rows that could supply the fields missing from `header`. */
+export function isAccessKeyExpected({ headerRows }: Sections): boolean {
+  return !headerRows.some((row) => ECF_COUNTER.test(row.text));
+}
+
+function hasClearDate(rows: ClassifiedRow[]): boolean {
+  return rows.some((row) => getDateConfidence(row) >= MIN_DATE_CONFIDENCE);
+}
+
+/** True when `topRows` already include the totals, the date and the access key, so later rows are of no use. */
+export function hasEveryField(
+  topRows: ClassifiedRow[],
+  qrFields: QrFields | null,
+): boolean {
+  const sections = splitSections(topRows);
+  const { headerRows, footerRows } = sections;
+  const hasTotals =
+    footerRows.length >= MAX_TOTALS_ROW_COUNT ||
+    footerRows.slice(1).some((row) => row.kind === "payment" && row.hasAmount);
+  const rows = [...headerRows, ...footerRows];
+  return (
+    hasTotals &&
+    (Boolean(qrFields?.purchaseDate) || hasClearDate(rows)) &&
+    (qrFields !== null ||
+      !isAccessKeyExpected(sections) ||
+      findAccessKey(rows) !== null)
+  );
+}
+
+/** Returns the rows that could supply or correct the fields of `header`. */
 export function listDoubtfulHeaderRows(
   header: Header,
   { headerRows, footerRows }: Sections,
 ): ClassifiedRow[] {
   const rows = [...headerRows, ...footerRows];
   return [
+    ...selectIssuerRows(headerRows).filter(
+      (row) =>
+        row.text.length > 8 &&
+        getMeanConfidence(row.attempts[0]) < MIN_ISSUER_CONFIDENCE,
+    ),
     ...(header.taxId ? [] : headerRows.filter(hasCnpj)),
     ...(header.accessKey ? [] : findKeyRows(rows)),
-    ...(header.purchaseDate
+    ...(hasClearDate(rows)
       ? []
       : rows.filter(
-          (row) => /\d\d ?[/:] ?\d\d/.test(row.text) && !hasDate(row),
+          (row) => /\d\d ?[/:] ?\d\d/.test(row.text) && !hasCnpj(row),
         )),
   ];
 }

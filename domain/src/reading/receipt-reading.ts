@@ -43,7 +43,7 @@ export const receiptReadingSchema = z.object({
   /** Surcharges minus discounts that are printed on the whole receipt and on no line. */
   adjustmentCents: z.int(),
   accessKey: z.string().nullable(),
-  /** True when the total or the item numbers show that part of the receipt is in no photo. */
+  /** True when the total, its absence or the item numbers show that part of the receipt is in no photo. */
   hasMissingSection: z.boolean(),
   lines: z.array(lineReadingSchema).max(MAX_RECEIPT_LINE_COUNT),
 });

@@ -1,4 +1,4 @@
-import { minBy, sumBy, uniq } from "es-toolkit";
+import { sortBy, sumBy, uniq } from "es-toolkit";
 
 import { findCandidateWithTotal, type LineCandidate } from "./line-candidates";
 import { parseCents } from "./number-tokens";
@@ -10,6 +10,10 @@ export type Reconciliation = {
   choices: (LineCandidate | null)[];
   /** The line totals add up to an amount printed in the totals. */
   isReconciled: boolean;
+  /** Some choices are not their items' most likely readings. */
+  isRepaired: boolean;
+  /** The items that the sum does not confirm, because their repair was a guess. */
+  unconfirmedIndexes: number[];
 };
 
 /** Readings to use instead of the most likely ones, by item index. */
@@ -17,6 +21,9 @@ type Repair = { replacements: Map<number, LineCandidate>; cost: number };
 
 /** A costlier repair is more likely a coincidence than a misreading. */
 const MAX_REPAIR_COST = 5.5;
+/** A costlier repair changes a digit about which the recogniser had no doubt. */
+const MAX_TRUSTED_REPAIR_COST = 3.5;
+const MIN_REPAIR_MARGIN = 1.5;
 const MAX_REPAIR_COUNT = 2000;
 
 export function sumLineTotals(choices: (LineCandidate | null)[]): number {
@@ -55,7 +62,7 @@ function listRepairsBySumChange(items: ParsedItem[]): Map<number, Repair> {
   ]);
   for (const [itemIndex, { candidates }] of items.entries()) {
     const [best, ...alternatives] = candidates;
-    if (!best || repairs.size > MAX_REPAIR_COUNT) continue;
+    if (!best || best.isVerified || repairs.size > MAX_REPAIR_COUNT) continue;
     for (const [sumChange, repair] of [...repairs]) {
       for (const alternative of alternatives) {
         const cost = repair.cost + alternative.cost - best.cost;
@@ -84,21 +91,44 @@ function listSingleItemRepairs(
   items: ParsedItem[],
   sumChange: number,
 ): Repair[] {
+  const unpricedCount = items.filter(
+    ({ candidates }) => candidates.length === 0,
+  ).length;
   return items.flatMap(({ candidates: [best], evidence }, itemIndex) => {
-    if (!best || best.isVerified) return [];
+    if (best?.isVerified || unpricedCount > (best ? 0 : 1)) return [];
     const candidate = findCandidateWithTotal(
       evidence,
-      best.lineTotalCents + sumChange,
+      (best?.lineTotalCents ?? 0) + sumChange,
     );
     return candidate
       ? [
           {
             replacements: new Map([[itemIndex, candidate]]),
-            cost: candidate.cost - best.cost,
+            cost: candidate.cost - (best?.cost ?? 0),
           },
         ]
       : [];
   });
+}
+
+/** Lists the items that `repair` changes without strong evidence, or that a rival repair changes otherwise. */
+function listUnconfirmedIndexes(repair: Repair, rivals: Repair[]): number[] {
+  const closeRepairs = [
+    repair,
+    ...rivals.filter(({ cost }) => cost < repair.cost + MIN_REPAIR_MARGIN),
+  ];
+  const changedIndexes = uniq(
+    closeRepairs.flatMap(({ replacements }) => [...replacements.keys()]),
+  );
+  const isDisputed = (index: number) =>
+    new Set(
+      closeRepairs.map(
+        ({ replacements }) => replacements.get(index)?.lineTotalCents,
+      ),
+    ).size > 1;
+  return repair.cost > MAX_TRUSTED_REPAIR_COST
+    ? changedIndexes
+    : changedIndexes.filter(isDisputed);
 }
 
 /** Chooses the most likely readings of the items that add up to the receipt's total. */
@@ -107,16 +137,13 @@ export function reconcileLines(
   totals: Totals,
 ): Reconciliation {
   const choices = items.map(({ candidates }) => candidates[0] ?? null);
+  const unrepaired = { choices, isRepaired: false, unconfirmedIndexes: [] };
   const discountCents = sumDiscounts(items, choices);
   const sumCents = sumLineTotals(choices);
   const sumChanges = listTargetSums(totals, discountCents).map(
     (target) => target - sumCents,
   );
-  const paidCents = totals.paymentTokens.map(parseCents);
-  const isPaid = listAdjustments(totals, discountCents).some((adjustment) =>
-    paidCents.includes(sumCents + adjustment),
-  );
-  if (sumChanges.includes(0) || isPaid) return { choices, isReconciled: true };
+  if (sumChanges.includes(0)) return { ...unrepaired, isReconciled: true };
 
   const repairsBySumChange = listRepairsBySumChange(items);
   const repairs = sumChanges.flatMap((sumChange) =>
@@ -125,13 +152,22 @@ export function reconcileLines(
       listSingleItemRepairs(items, sumChange),
     ].flat(),
   );
-  const repair = minBy(repairs, ({ cost }) => cost);
-  if (!repair || repair.cost > MAX_REPAIR_COST)
-    return { choices, isReconciled: false };
+  const [repair, ...rivals] = sortBy(repairs, ["cost"]);
+  if (!repair || repair.cost > MAX_REPAIR_COST) {
+    const paidCents = totals.paymentTokens.map(parseCents);
+    return {
+      ...unrepaired,
+      isReconciled: listAdjustments(totals, discountCents).some((adjustment) =>
+        paidCents.includes(sumCents + adjustment),
+      ),
+    };
+  }
   return {
     choices: choices.map(
       (choice, index) => repair.replacements.get(index) ?? choice,
     ),
     isReconciled: true,
+    isRepaired: true,
+    unconfirmedIndexes: listUnconfirmedIndexes(repair, rivals),
   };
 }

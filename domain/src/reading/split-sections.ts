@@ -7,16 +7,19 @@ export type Sections = {
   footerRows: ClassifiedRow[];
 };
 
-const TOTAL_KINDS: RowKind[] = [
+/** Any of these after an amount ends the items. */
+const FOOTER_KINDS: RowKind[] = [
   "itemCount",
   "subtotal",
   "total",
   "payable",
   "payment",
+  "consumer",
 ];
 /** An item's amounts are at most this many rows after its first row. */
 const MAX_ITEM_ROW_COUNT = 4;
-const HEADER_FIELD = /C[NMH]P ?J|\d\d\/\d\d\/\d\d|\d\d:\d\d|\d{3}\/\d{4}/;
+const HEADER_FIELD =
+  /C[NMH]P ?J|\d\d\/\d\d\/\d\d|\d\d:\d\d|\d{3}\/\d{4}|\d{3}\.\d{3}\.\d/;
 
 function isPricedItemRow(row: ClassifiedRow): boolean {
   return row.kind === "other" && row.hasAmount && !HEADER_FIELD.test(row.text);
@@ -25,7 +28,7 @@ function isPricedItemRow(row: ClassifiedRow): boolean {
 /** A running subtotal, or a wrapped description that reads like a total, has more items after it. */
 function isTotalsStart(rows: ClassifiedRow[], index: number): boolean {
   const [row, ...nextRows] = rows.slice(index, index + MAX_ITEM_ROW_COUNT);
-  if (!row || !TOTAL_KINDS.includes(row.kind)) return false;
+  if (!row || !FOOTER_KINDS.includes(row.kind)) return false;
   const hasItemAfter =
     nextRows
       .slice(0, 2)
@@ -35,15 +38,14 @@ function isTotalsStart(rows: ClassifiedRow[], index: number): boolean {
 }
 
 function findItemsStart(rows: ClassifiedRow[]): number {
+  // A later heading belongs to the footer or to another slip.
   const headingIndex = rows.findIndex((row) => row.kind === "heading");
-  const isAfterHeading = (index: number) =>
-    rows.slice(0, headingIndex).filter(isPricedItemRow).length > 1 ||
-    index > headingIndex;
-  const pricedIndex = rows.findIndex(
-    (row, index) => isPricedItemRow(row) && isAfterHeading(index),
-  );
-  if (headingIndex !== -1 && (pricedIndex === -1 || pricedIndex > headingIndex))
+  if (
+    headingIndex !== -1 &&
+    rows.slice(0, headingIndex).filter(isPricedItemRow).length <= 1
+  )
     return headingIndex + 1;
+  const pricedIndex = rows.findIndex(isPricedItemRow);
   if (pricedIndex === -1) return rows.length;
   const windowStart = Math.max(0, pricedIndex + 1 - MAX_ITEM_ROW_COUNT);
   const codeOffset = rows
@@ -57,11 +59,17 @@ function findItemsStart(rows: ClassifiedRow[]): number {
 
 export function splitSections(rows: ClassifiedRow[]): Sections {
   const firstPricedIndex = rows.findIndex(
-    (row) => row.hasAmount || row.kind === "itemCount",
+    (row) =>
+      isPricedItemRow(row) ||
+      (row.kind !== "consumer" && row.kind !== "other" && row.hasAmount) ||
+      row.kind === "itemCount",
   );
-  const totalsIndex = rows.findIndex(
-    (_, index) => index >= firstPricedIndex && isTotalsStart(rows, index),
-  );
+  const totalsIndex =
+    firstPricedIndex === -1
+      ? -1
+      : rows.findIndex(
+          (_, index) => index >= firstPricedIndex && isTotalsStart(rows, index),
+        );
   const footerStart = totalsIndex === -1 ? rows.length : totalsIndex;
   const itemsStart = findItemsStart(rows.slice(0, footerStart));
   return {

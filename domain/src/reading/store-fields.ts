@@ -1,6 +1,7 @@
 import { maxBy, takeWhile } from "es-toolkit";
 
 import type { ClassifiedRow } from "./classify-row";
+import { respellHeaderWords } from "./header-words";
 import { defineKeywords, foldText } from "./keywords";
 import { countDigits, restoreLetters } from "./lookalikes";
 import { getMeanConfidence } from "./text-row";
@@ -8,6 +9,8 @@ import { getMeanConfidence } from "./text-row";
 const MAX_NAME_LENGTH = 80;
 const MAX_ADDRESS_LENGTH = 200;
 const MAX_ADDRESS_ROW_COUNT = 3;
+/** Enough for a postal code and a building number. */
+const MAX_LOCALITY_DIGIT_COUNT = 11;
 const MIN_CONFIDENCE = 0.75;
 
 const TRADE_WORDS = defineKeywords(
@@ -24,16 +27,16 @@ const TRADE_WORDS = defineKeywords(
 );
 const LEGAL_FORM = /\b(L[TI][DO]A|S[./] ?A|EIRELI|EPP|ME|CIA|COMPANHIA)\b/;
 const STREET_TYPE =
-  /(?:^|[,-] )\W*(RUA|R|A[VU]|A[VU]ENIDA|ROD|RODOVIA|[EI]ST|ESTR|ESTRADA|TV|TRAV|TRAVESSA|PRACA|PCA|AL|ALAMEDA|LARGO|QUADRA|QD|SITIO|BR)[ .:]/;
+  /(?:^|[,-] )\W*(RU[A8]|R|A[VUY]|A.ENIDA|ROD|RODOVIA|[EI]ST|ESTR|ESTRADA|TV|TRAV|TRAVESSA|PRACA|PCA|AL|ALAMEDA|LARGO|QUADRA|QD|SITIO|BR)[ .:]/;
 const STREET_NUMBER = /[A-Z]{3}[, ]+(N\W? ?)?\d{1,5}\b|\bS\/N\b/;
 /** Registration numbers and phone numbers, which share rows with the name and the address. */
 const OTHER_FIELDS = [
-  /(C?[NMH]P ?J\W*)?\w\w[. ]+\w{3}[. ]+\w{3} ?[/7.] ?\w{3} ?\w ?- ?\w\w|C[NMH]P ?J\W*[\d\W]*/g,
-  /(\b[I1TL]\.? ?[EM]\b|INSC\w*\.?( EST\w*)?)[.: ]*(\d[\d. /-]{5,}|ISENTO)/g,
+  /(C?[NMH]P ?J?\W*)?\w\w[. ]+\w{3}[. ]+\w{3} ?[/7.] ?\w{3} ?\w ?- ?\w\w|C[NMH]P ?J\W*[\d\W]*/g,
+  /(\b[I1TL]\.? ?[EFM]\b|INSC\w*\.?( EST\w*)?)[.: ]*(\d[\d. /-]{5,}|ISENTO)/g,
   /\b(TEL\w*|F[O0]NE)\b.*|\(\d\d ?\) ?\d{4,5}-?\d{4}/g,
 ];
 const TRANSACTION_FIELD =
-  /\d\d\/\d\d\/\d\d|\d\d:\d\d|\b(C[O0]{2}|PD[VU]|EXTRAT[O0]|CAIXA|OPERADOR)\b|L[O0]JA[=:-]|WWW|HTTP/;
+  /\d\d\/\d\d\/\d\d|\d\d:\d\d|\b(C[O0]{2}|PD[VU]|CAIXA|OPERADOR)\b|EX[TI]RA[TI][O0]|L[O0]JA[=:-]|WWW|HTTP/;
 
 /** Returns the header rows that are about the issuer: those before the title, the buyer and the items. */
 export function selectIssuerRows(headerRows: ClassifiedRow[]): ClassifiedRow[] {
@@ -58,7 +61,7 @@ function cleanText(row: ClassifiedRow): string {
   );
   return TRANSACTION_FIELD.test(text)
     ? ""
-    : restoreLetters(text)
+    : respellHeaderWords(restoreLetters(text))
         .replace(/^\W+|[^\w.]+$/g, "")
         .replace(/\s+/g, " ");
 }
@@ -78,7 +81,10 @@ function findAddressStart(texts: string[]): number {
   return streetIndex === -1
     ? texts.findIndex(
         (text, index) =>
-          index > 0 && STREET_NUMBER.test(text) && scoreName(text) < 2,
+          index > 0 &&
+          STREET_NUMBER.test(text) &&
+          scoreName(text) < 2 &&
+          !/^C?[NMH]P/.test(text),
       )
     : streetIndex;
 }
@@ -95,7 +101,10 @@ export function findStoreFields(issuerRows: ClassifiedRow[]): {
       : takeWhile(
           texts.slice(addressStart, addressStart + MAX_ADDRESS_ROW_COUNT),
           (text, index) =>
-            index === 0 || (/[A-Z]{2}/.test(text) && scoreName(text) < 2),
+            index === 0 ||
+            (/[A-Z]{2}/.test(text) &&
+              scoreName(text) < 2 &&
+              countDigits(text) <= MAX_LOCALITY_DIGIT_COUNT),
         );
   const nameTexts = texts.filter(
     (text, index) =>

@@ -1,7 +1,6 @@
-import { minBy, sumBy, takeWhile, uniq } from "es-toolkit";
+import { compact, sumBy, takeWhile, uniq } from "es-toolkit";
 
 import type { ClassifiedRow, RowKind } from "./classify-row";
-import { getAmountCost } from "./misreading-cost";
 import { findLastAmount, type NumberToken, parseCents } from "./number-tokens";
 
 /** What the totals section and the QR code say. */
@@ -22,8 +21,6 @@ export type Totals = {
 
 const MAX_TOTALS_ROW_COUNT = 10;
 const SUM_KINDS: RowKind[] = ["subtotal", "total", "payable"];
-/** Cash and split payments differ from the amount payable, so a payment is weak evidence. */
-const PAYMENT_WEIGHT = 0.4;
 
 function listAmounts(row: ClassifiedRow | undefined): NumberToken[] {
   return (row?.attempts ?? [])
@@ -39,20 +36,43 @@ function sumAmounts(rows: ClassifiedRow[], kind: RowKind): number {
   return sumBy(uniq(amounts), (cents) => cents);
 }
 
-export function parseTotals(
-  footerRows: ClassifiedRow[],
-  qrTotalCents: number | null,
-): Totals {
-  const sectionRows = footerRows.slice(0, MAX_TOTALS_ROW_COUNT);
-  const firstSumIndex = sectionRows.findIndex((row) =>
-    SUM_KINDS.includes(row.kind),
-  );
-  const sumRows = takeWhile(
-    sectionRows,
+/** An amount that is alone on the row after its label belongs to that label. */
+function joinStrayAmounts(rows: ClassifiedRow[]): ClassifiedRow[] {
+  const isStray = (row: ClassifiedRow | undefined) =>
+    row?.kind === "other" && row.hasAmount && !row.hasDescription;
+  return rows.map((row, index) => {
+    const previousRow = rows[index - 1];
+    return isStray(row) && previousRow && !previousRow.hasAmount
+      ? { ...row, kind: previousRow.kind }
+      : row;
+  });
+}
+
+/** Returns the rows up to the payments, whose amounts explain the amount payable. */
+function selectSumRows(rows: ClassifiedRow[]): ClassifiedRow[] {
+  const firstSumIndex = rows.findIndex((row) => SUM_KINDS.includes(row.kind));
+  return takeWhile(
+    rows,
     (row, index) =>
       index <= firstSumIndex ||
       (row.kind !== "payment" && row.kind !== "consumer"),
+  ).filter(
+    (row) =>
+      row.kind !== "note" &&
+      row.kind !== "itemCount" &&
+      (row.kind !== "other" || row.hasAmount),
   );
+}
+
+export function parseTotals(
+  footerRows: ClassifiedRow[],
+  qrTotalCents: number | null,
+  itemSurchargeCents: number,
+): Totals {
+  const sectionRows = joinStrayAmounts(
+    footerRows.slice(0, MAX_TOTALS_ROW_COUNT),
+  );
+  const sumRows = selectSumRows(sectionRows);
   const pricedRows = sumRows.filter((row) => listAmounts(row).length > 0);
   const paymentRow = sectionRows.find(
     (row) => row.kind === "payment" && row.hasAmount,
@@ -68,23 +88,15 @@ export function parseTotals(
     sumAmounts(laterRows, "surcharge") - sumAmounts(laterRows, "discount");
   const [finalAmount] = listAmounts(finalRow);
   const isImplied = finalAmount !== undefined && laterAdjustmentCents !== 0;
+  // A row whose label was misread can still be a total.
+  const printedAmounts = pricedRows
+    .filter((row) => SUM_KINDS.includes(row.kind) || row.kind === "other")
+    .flatMap(listAmounts);
   return {
-    rows: [
-      ...sumRows.filter(
-        (row) =>
-          row.kind !== "note" &&
-          row.kind !== "itemCount" &&
-          (row.kind !== "other" || row.hasAmount),
-      ),
-      ...(paymentRow ? [paymentRow] : []),
-    ],
-    printedCents: uniq([
-      ...pricedRows
-        .filter((row) => SUM_KINDS.includes(row.kind))
-        .flatMap(listAmounts)
-        .map(parseCents),
-      ...(qrTotalCents ? [qrTotalCents] : []),
-    ]),
+    rows: compact([...sumRows, paymentRow]),
+    printedCents: uniq(
+      compact([...printedAmounts.map(parseCents), qrTotalCents]),
+    ),
     payableTokens: isImplied ? [] : listAmounts(finalRow),
     paymentTokens: listAmounts(paymentRow),
     impliedPayableCents: isImplied
@@ -92,7 +104,7 @@ export function parseTotals(
       : null,
     qrTotalCents,
     discountCents: sumAmounts(pricedRows, "discount"),
-    surchargeCents: sumAmounts(pricedRows, "surcharge"),
+    surchargeCents: sumAmounts(pricedRows, "surcharge") || itemSurchargeCents,
   };
 }
 
@@ -107,39 +119,4 @@ export function listAdjustments(
       ? [discountCents, discountCents + itemDiscountCents]
       : [discountCents + itemDiscountCents];
   return uniq(discounts).map((cents) => surchargeCents - cents);
-}
-
-function getMeanCost(tokens: NumberToken[], cents: number): number {
-  return (
-    sumBy(tokens, (token) => getAmountCost(token, cents)) /
-    Math.max(1, tokens.length)
-  );
-}
-
-/**
- * Chooses the amount payable among its readings and `expectedCents`, the values that the lines
- * lead to. `disagreementCost` is the cost of choosing none of those.
- */
-export function choosePayableCents(
-  totals: Totals,
-  expectedCents: number[],
-  disagreementCost: number,
-): number | null {
-  const { payableTokens, paymentTokens, impliedPayableCents, qrTotalCents } =
-    totals;
-  if (qrTotalCents !== null) return qrTotalCents;
-  if (impliedPayableCents !== null) return impliedPayableCents;
-  const readCents = [...payableTokens, ...paymentTokens].map(parseCents);
-  if (payableTokens.length === 0)
-    return readCents.find((cents) => expectedCents.includes(cents)) ?? null;
-  const getCost = (cents: number) =>
-    getMeanCost(payableTokens, cents) +
-    PAYMENT_WEIGHT * getMeanCost(paymentTokens, cents) +
-    (expectedCents.includes(cents) ? 0 : disagreementCost);
-  return (
-    minBy(
-      [...readCents, ...expectedCents.filter((cents) => cents >= 0)],
-      getCost,
-    ) ?? null
-  );
 }

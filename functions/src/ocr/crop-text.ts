@@ -1,3 +1,5 @@
+import { clamp } from "es-toolkit";
+
 import { type GrayImage, samplePixel } from "./gray-image";
 import type { ModelInput } from "./inference-pool";
 import { getCenterY, type TextBox } from "./text-box";
@@ -7,44 +9,37 @@ export type CropStyle = {
   heightFactor: number;
   /** Widens the characters. Recognition time grows in proportion. */
   stretch: number;
+  /** Restores faded and shadowed text, but also amplifies noise. */
+  isContrastStretched: boolean;
 };
 
 const CROP_HEIGHT = 48;
 /** The recogniser emits one character or blank per step of this many pixels. */
-export const STEP_WIDTH = 8;
+const STEP_WIDTH = 8;
 const MAX_CROP_WIDTH = 2400;
-/** In mask thicknesses. */
-const SIDE_MARGIN = 1;
 const MIN_CONTRAST = 24;
-const PAPER_VALUE = 0.8;
 
-/** Maps the paper to `PAPER_VALUE` and the ink to its negative, which restores faded and shadowed text. */
-function stretchContrast(pixels: Float32Array): Float32Array {
+/** Returns the grey levels of the ink and of the paper. */
+function measureLevels(pixels: Float32Array): [number, number] {
   const sample = pixels.filter((_, index) => index % 7 === 0).sort();
   const ink = sample[Math.floor(sample.length * 0.02)] ?? 0;
   const paper = sample[Math.floor(sample.length * 0.9)] ?? 0;
-  const contrast = Math.max(MIN_CONTRAST, paper - ink);
-  return pixels.map((value) =>
-    Math.max(
-      -1,
-      Math.min(1, PAPER_VALUE * (1 - (2 * (paper - value)) / contrast)),
-    ),
-  );
+  return [Math.min(ink, paper - MIN_CONTRAST), paper];
 }
 
-/** Unrolls `box` along its centre line into an input of the recogniser. */
+/** Unrolls `box` along its centre line into an input of the recogniser, with values from -1 to 1. */
 export function cropText(
   page: GrayImage,
   box: TextBox,
-  { heightFactor, stretch }: CropStyle,
+  style: CropStyle,
 ): ModelInput {
-  const left = box.left - SIDE_MARGIN * box.thickness;
-  const sourceWidth = box.right + SIDE_MARGIN * box.thickness - left;
-  const pixelHeight = (heightFactor * box.thickness) / CROP_HEIGHT;
+  const left = box.left - box.thickness;
+  const sourceWidth = box.right + box.thickness - left;
+  const pixelHeight = (style.heightFactor * box.thickness) / CROP_HEIGHT;
   const stepCount = Math.ceil(
-    (sourceWidth * stretch) / pixelHeight / STEP_WIDTH,
+    (sourceWidth * style.stretch) / pixelHeight / STEP_WIDTH,
   );
-  const width = Math.min(MAX_CROP_WIDTH, Math.max(2, stepCount) * STEP_WIDTH);
+  const width = clamp(stepCount * STEP_WIDTH, 2 * STEP_WIDTH, MAX_CROP_WIDTH);
   const pixels = new Float32Array(width * CROP_HEIGHT);
   for (let column = 0; column < width; column++) {
     const x = left + (column * sourceWidth) / width;
@@ -56,5 +51,23 @@ export function cropText(
         top + row * pixelHeight,
       );
   }
-  return { data: stretchContrast(pixels), width, height: CROP_HEIGHT };
+  const [black, white] = style.isContrastStretched
+    ? measureLevels(pixels)
+    : [0, 255];
+  for (let index = 0; index < pixels.length; index++) {
+    pixels[index] = Math.max(
+      -1,
+      Math.min(1, (2 * ((pixels[index] ?? 0) - black)) / (white - black) - 1),
+    );
+  }
+  return { data: pixels, width, height: CROP_HEIGHT };
+}
+
+/** Returns the stretch that makes a character `pitch` pixels wide in the crop. `characterWidth` is in mask thicknesses. */
+export function computeStretch(
+  pitch: number,
+  characterWidth: number,
+  heightFactor: number,
+): number {
+  return (pitch * heightFactor) / (CROP_HEIGHT * characterWidth);
 }

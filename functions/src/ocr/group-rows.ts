@@ -1,7 +1,7 @@
 import { meanBy, median, minBy, sortBy } from "es-toolkit";
 
 import { createSlopeField, type SlopeField, traceRow } from "./slope-field";
-import { getCenterY, mergeBoxes, type TextBox } from "./text-box";
+import { getBoxWidth, getCenterY, mergeBoxes, type TextBox } from "./text-box";
 
 /** The boxes of one printed row, from left to right. */
 export type BoxRow = TextBox[];
@@ -54,7 +54,7 @@ export function groupRows(boxes: TextBox[]): BoxRow[] {
   );
   const rows: LevelledRow[] = [];
   // The longest boxes have the most reliable levels, so they start the rows.
-  for (const box of sortBy(boxes, [({ left, right }) => left - right])) {
+  for (const box of sortBy(boxes, [(other) => -getBoxWidth(other)])) {
     const level = computeLevel(box, field, middleX);
     const candidateRows = rows.filter(
       (row) =>

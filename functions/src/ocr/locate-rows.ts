@@ -1,77 +1,118 @@
 import { getMeanConfidence } from "@notinha/domain/reading/text-row";
-import { meanBy, sortBy, sumBy } from "es-toolkit";
+import { clamp, meanBy, median, sortBy, sumBy } from "es-toolkit";
 
-import { type CropStyle } from "./crop-text";
+import type { CropStyle } from "./crop-text";
 import { detectTextRegions } from "./detect-text";
 import type { GrayImage } from "./gray-image";
 import { type BoxRow, groupRows } from "./group-rows";
 import { recognizeBox } from "./recognize-text";
-import { straightenPage } from "./straighten-page";
-import { fitTextBox, flipBox, type TextBox } from "./text-box";
+import { fitTextBox, flipBox, getBoxWidth, type TextBox } from "./text-box";
 
 /** An upright image of a receipt's text, with the position of each row. */
-export type Page = { image: GrayImage; rows: BoxRow[]; characterWidth: number };
+export type Page = {
+  image: GrayImage;
+  rows: BoxRow[];
+  /** In mask thicknesses. */
+  characterWidth: number;
+};
 
-const DETECTION_SCALE = 0.5;
+type Probe = { confidence: number; characterWidth: number };
+
 const PROBE_COUNT = 4;
 /** In mask thicknesses. */
 const PROBE_LENGTH = 14;
-const PROBE_STYLE: CropStyle = { heightFactor: 2.4, stretch: 1 };
+const PROBE_STYLE: CropStyle = {
+  heightFactor: 2.6,
+  stretch: 1,
+  isContrastStretched: false,
+};
+/** Upright probes score 0.83 to 0.99 on real photos, and upside-down ones at most 0.60. */
+const MIN_UPRIGHT_CONFIDENCE = 0.8;
+const MIN_CHARACTER_WIDTH = 0.8;
+const MAX_CHARACTER_WIDTH = 1.7;
+/** The mask is too thin where the detector is unsure, and too thick where rows touch. Relative to the neighbours' median. */
+const MIN_RELATIVE_THICKNESS = 0.85;
+const MAX_RELATIVE_THICKNESS = 1.5;
+const NEIGHBOR_COUNT = 12;
 
-/** Picks short pieces of long boxes, spread over the page. */
-function selectProbes(boxes: TextBox[]): TextBox[] {
-  const longBoxes = sortBy(boxes, [({ left, right }) => left - right]).slice(
-    0,
-    3 * PROBE_COUNT,
-  );
-  return longBoxes
+/** `boxes` are from top to bottom. The comparison is local because perspective changes the text's size. */
+function smoothThicknesses(boxes: TextBox[]): TextBox[] {
+  return boxes.map((box, index) => {
+    const neighbors = boxes.slice(
+      Math.max(0, index - NEIGHBOR_COUNT),
+      index + NEIGHBOR_COUNT,
+    );
+    const usualThickness = median(
+      neighbors.flatMap(({ centerLine, thickness }) =>
+        centerLine.map(() => thickness),
+      ),
+    );
+    return {
+      ...box,
+      thickness: clamp(
+        box.thickness,
+        MIN_RELATIVE_THICKNESS * usualThickness,
+        MAX_RELATIVE_THICKNESS * usualThickness,
+      ),
+    };
+  });
+}
+
+/** Recognises the beginnings of a few long boxes. */
+async function probeText(image: GrayImage, boxes: TextBox[]): Promise<Probe> {
+  const samples = sortBy(boxes, [(box) => -getBoxWidth(box)])
     .filter((_, index) => index % 3 === 0)
+    .slice(0, PROBE_COUNT)
     .map((box) => ({
       ...box,
       right: Math.min(box.right, box.left + PROBE_LENGTH * box.thickness),
     }));
-}
-
-async function probeText(
-  image: GrayImage,
-  probes: TextBox[],
-): Promise<{ confidence: number; characterCount: number }> {
   const texts = await Promise.all(
-    probes.map((probe) => recognizeBox(image, probe, PROBE_STYLE)),
+    samples.map((box) => recognizeBox(image, box, PROBE_STYLE)),
   );
+  const characterWidth =
+    sumBy(samples, (box) => getBoxWidth(box) / box.thickness + 1) /
+    sumBy(texts, ({ text }) => text.length);
   return {
     confidence: meanBy(texts, getMeanConfidence),
-    characterCount: sumBy(texts, ({ text }) => text.length),
+    characterWidth: clamp(
+      characterWidth,
+      MIN_CHARACTER_WIDTH,
+      MAX_CHARACTER_WIDTH,
+    ),
   };
 }
 
-export async function locateRows(photo: GrayImage): Promise<Page | null> {
-  const image = await straightenPage(photo);
-  if (!image) return null;
-  const boxes = (await detectTextRegions(image, DETECTION_SCALE)).map(
-    fitTextBox,
+/** Finds the rows of a straightened image, and turns it over if it is upside down. Returns null when it has no text. */
+export async function locateRows(
+  image: GrayImage,
+  detectionScale: number,
+): Promise<Page | null> {
+  const boxes = smoothThicknesses(
+    (await detectTextRegions(image, detectionScale)).map(fitTextBox),
   );
   if (boxes.length === 0) return null;
-  const probes = selectProbes(boxes);
-  const flippedImage = {
-    ...image,
-    data: Uint8Array.from(image.data).reverse(),
-  };
-  const upright = await probeText(image, probes);
-  const flipped = await probeText(
-    flippedImage,
-    probes.map((probe) => flipBox(probe, image)),
-  );
-  const length = sumBy(probes, (p) => (p.right - p.left) / p.thickness + 1);
-  if (flipped.confidence > upright.confidence)
-    return {
-      image: flippedImage,
-      rows: groupRows(boxes.map((box) => flipBox(box, image))),
-      characterWidth: length / flipped.characterCount,
+  const probe = await probeText(image, boxes);
+  if (probe.confidence < MIN_UPRIGHT_CONFIDENCE) {
+    const flippedImage = {
+      ...image,
+      data: new Uint8Array(image.data).reverse(),
     };
+    const flippedBoxes = boxes.map((box) => flipBox(box, image));
+    const { confidence, characterWidth } = await probeText(
+      flippedImage,
+      flippedBoxes,
+    );
+    if (confidence > probe.confidence)
+      return {
+        image: flippedImage,
+        rows: groupRows(flippedBoxes),
+        characterWidth,
+      };
+  }
   return {
     image,
     rows: groupRows(boxes),
-    characterWidth: length / upright.characterCount,
+    characterWidth: probe.characterWidth,
   };
 }

@@ -7,7 +7,15 @@ import {
 import { once } from "es-toolkit";
 import { prepareZXingModule, readBarcodes } from "zxing-wasm/reader";
 
-import type { GrayImage } from "./gray-image";
+import {
+  type GrayImage,
+  openGrayImage,
+  renderGrayImage,
+  resizeGrayImage,
+} from "./gray-image";
+
+const QUICK_SHORT_SIDE = 1100;
+const ENLARGED_PIXEL_COUNT = 6_000_000;
 
 /** Without `wasmBinary`, the library downloads its WebAssembly from a CDN. */
 const prepareDecoder = once(() => {
@@ -24,10 +32,9 @@ function encodePgm({ data, width, height }: GrayImage): Buffer {
   return Buffer.concat([Buffer.from(`P5\n${width} ${height}\n255\n`), data]);
 }
 
-/** Returns the fields of the receipt's QR code. The payload, which can hold a CPF, is discarded. */
-export async function readQrCode(photo: GrayImage): Promise<QrFields | null> {
+async function decodeQrCode(image: GrayImage): Promise<QrFields | null> {
   prepareDecoder();
-  const barcodes = await readBarcodes(encodePgm(photo), {
+  const barcodes = await readBarcodes(encodePgm(image), {
     formats: ["QRCode"],
     tryInvert: false,
   });
@@ -36,4 +43,29 @@ export async function readQrCode(photo: GrayImage): Promise<QrFields | null> {
       .map(({ text }) => parseQrPayload(text))
       .find((fields) => fields !== null) ?? null
   );
+}
+
+/** Returns the fields of the receipt's QR code. The payload, which can hold a CPF, is discarded. */
+export async function readQrCode(photo: GrayImage): Promise<QrFields | null> {
+  const scale = Math.min(
+    1,
+    QUICK_SHORT_SIDE / Math.min(photo.width, photo.height),
+  );
+  return decodeQrCode(
+    await resizeGrayImage(photo, photo.width * scale, photo.height * scale),
+  );
+}
+
+/** Slower than `readQrCode`, and decodes smaller and softer codes. */
+export async function readEnlargedQrCode(
+  photo: GrayImage,
+): Promise<QrFields | null> {
+  const scale = Math.min(
+    2,
+    Math.sqrt(ENLARGED_PIXEL_COUNT / (photo.width * photo.height)),
+  );
+  const pipeline = openGrayImage(photo)
+    .resize({ width: Math.round(photo.width * scale) })
+    .sharpen({ sigma: 2 });
+  return decodeQrCode(await renderGrayImage(pipeline));
 }

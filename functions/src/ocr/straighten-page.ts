@@ -1,4 +1,4 @@
-import { clamp, meanBy, median, sumBy } from "es-toolkit";
+import { meanBy, median, sumBy } from "es-toolkit";
 
 import { detectTextRegions, type TextRegion } from "./detect-text";
 import {
@@ -9,10 +9,12 @@ import {
 } from "./gray-image";
 
 /** The thickness of the detector's mask on a straightened page, which is about half a row's height. */
-export const PAGE_MASK_THICKNESS = 16;
+const PAGE_MASK_THICKNESS = 16;
 
 /** A region's principal axis. `angle` is in radians from the x axis, towards y. */
 type Axis = { center: Point; angle: number; length: number; thickness: number };
+
+type Survey = { axes: Axis[]; scale: number };
 
 type Bounds = { left: number; top: number; width: number; height: number };
 
@@ -22,6 +24,9 @@ const MIN_SURVEY_SIDE = 352;
 const MAX_SURVEY_PIXEL_COUNT = 3_000_000;
 /** Below this thickness in the detector's pixels, the survey misses rows and is repeated larger. */
 const MIN_SURVEY_THICKNESS = 3;
+/** The survey overestimates thinner text, by up to 45% on real photos, so such a page is enlarged more. */
+const MIN_RELIABLE_THICKNESS = 5.6;
+const SMALL_TEXT_ENLARGEMENT = 1.3;
 const MIN_LINE_ASPECT_RATIO = 6;
 const MIN_LINE_COUNT = 3;
 /** In mask thicknesses. */
@@ -61,7 +66,7 @@ function getMedianThickness(axes: Axis[]): number {
 }
 
 /** Detects text at a low resolution, which is enough to find its direction, size and extent. */
-async function surveyText(image: GrayImage): Promise<Axis[]> {
+async function surveyText(image: GrayImage): Promise<Survey> {
   const pixelCount = image.width * image.height;
   const maxScale = Math.sqrt(MAX_SURVEY_PIXEL_COUNT / pixelCount);
   const scale = Math.min(
@@ -75,11 +80,12 @@ async function surveyText(image: GrayImage): Promise<Axis[]> {
   const isLegible =
     axes.filter(isLine).length >= 2 * MIN_LINE_COUNT &&
     getMedianThickness(axes) * scale >= MIN_SURVEY_THICKNESS;
-  return isLegible
-    ? axes
-    : (await detectTextRegions(image, Math.min(maxScale, 2 * scale))).map(
-        fitAxis,
-      );
+  if (isLegible) return { axes, scale };
+  const largerScale = Math.min(maxScale, 2 * scale);
+  return {
+    axes: (await detectTextRegions(image, largerScale)).map(fitAxis),
+    scale: largerScale,
+  };
 }
 
 /** Averages doubled angles, because an axis at 89° is almost parallel to one at -89°. */
@@ -151,11 +157,15 @@ function extractRotated(
 export async function straightenPage(
   photo: GrayImage,
 ): Promise<GrayImage | null> {
-  const axes = await surveyText(photo);
+  const { axes, scale: surveyScale } = await surveyText(photo);
   const lines = axes.filter(isLine);
   if (lines.length < MIN_LINE_COUNT) return null;
   const angle = getMeanAngle(lines);
   const thickness = getMedianThickness(axes);
+  const enlargement =
+    thickness * surveyScale < MIN_RELIABLE_THICKNESS
+      ? SMALL_TEXT_ENLARGEMENT
+      : 1;
   const endPoints = axes
     .flatMap(listEndPoints)
     .map((point) => rotatePoint(point, -angle));
@@ -164,7 +174,10 @@ export async function straightenPage(
     MAX_PAGE_PIXEL_COUNT /
       Math.max(photo.width * photo.height, bounds.width * bounds.height),
   );
-  const scale = clamp(PAGE_MASK_THICKNESS / thickness, maxScale);
+  const scale = Math.min(
+    maxScale,
+    (enlargement * PAGE_MASK_THICKNESS) / thickness,
+  );
   const scaledPhoto = await resizeGrayImage(
     photo,
     photo.width * scale,

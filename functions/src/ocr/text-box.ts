@@ -56,9 +56,7 @@ export function getCenterY({ centerLine }: TextBox, x: number): number {
 
 export function mergeBoxes(leftBox: TextBox, rightBox: TextBox): TextBox {
   const longerBox =
-    leftBox.right - leftBox.left > rightBox.right - rightBox.left
-      ? leftBox
-      : rightBox;
+    getBoxWidth(leftBox) > getBoxWidth(rightBox) ? leftBox : rightBox;
   return {
     left: leftBox.left,
     right: Math.max(leftBox.right, rightBox.right),
@@ -80,4 +78,8 @@ export function flipBox(box: TextBox, { width, height }: GrayImage): TextBox {
       .map(({ x, y }) => ({ x: width - 1 - x, y: height - 1 - y }))
       .reverse(),
   };
+}
+
+export function getBoxWidth({ left, right }: TextBox): number {
+  return right - left;
 }

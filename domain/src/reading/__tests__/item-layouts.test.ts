@@ -1,0 +1,303 @@
+import fc from "fast-check";
+
+import { formatReceipt } from "@/dev/receipt-generator/format-receipt";
+import { LAYOUT_NAMES } from "@/dev/receipt-generator/item-layouts";
+import { createRandomReceipt } from "@/dev/receipt-generator/random-receipt";
+import { getTotalCents } from "@/dev/receipt-generator/sample-receipt";
+import {
+  HEADER_ROWS,
+  interpretTexts,
+  listPrintedAmounts,
+  listReadAmounts,
+  READING_DATE,
+  readBody,
+  readTexts,
+} from "@/test/support/reading-factories";
+
+import {
+  readingFailReasonSchema,
+  receiptReadingSchema,
+} from "../receipt-reading";
+
+const PROPERTY_OPTIONS = { seed: 1, numRuns: 6 };
+const receiptArbitrary = fc
+  .tuple(fc.nat(100_000), fc.integer({ min: 1, max: 25 }))
+  .map(([seed, lineCount]) =>
+    createRandomReceipt(seed, lineCount, READING_DATE),
+  );
+
+/** Each prints 2 × 4,99 of rice and 0,586 kg × 6,99 of tomatoes. */
+const ITEM_ROWS = {
+  "quantity joined to the unit and the sign": [
+    "001 7891234567895 ARROZ BRANCO 1KG",
+    "2UNX4,99  9,98",
+    "002 421 TOMATE",
+    "0,586KGX6,99  4,10",
+  ],
+  "no unit": [
+    "7891234567895 ARROZ BRANCO 1KG",
+    "2X4,99  9,98",
+    "421 TOMATE",
+    "0,586X6,99  4,10",
+  ],
+  "unit before the quantity": [
+    "1 7891234567895 ARROZ BRANCO 1KG  UN 2,000  4,99  9,98",
+    "2 421 TOMATE  KG0.586  6,99  4,10",
+  ],
+  "sign before the unit": [
+    "001 7891234567895 ARROZ BRANCO 1KG",
+    "2 X UN 4,99  9,98",
+    "002 421 TOMATE",
+    "0,586 X KG 6,99  4,10",
+  ],
+  "units with a trailing digit": [
+    "7891234567895 ARROZ BRANCO 1KG",
+    "2 UND9 X 4,99  9,98",
+    "00000421 TOMATE",
+    "0,586 KG9 X 6,99  4,10",
+  ],
+  "code on the amounts row": [
+    "ARROZ BRANCO 1KG",
+    "7891234567895  2 UN X 4,99  9,98",
+    "TOMATE",
+    "421  0,586 KG X 6,99  4,10",
+  ],
+  "numbered, with the code on the amounts row": [
+    "001 ARROZ BRANCO 1KG",
+    "7891234567895  2 UN 4,99  9,98",
+    "002 TOMATE",
+    "421  0,586 KG 6,99  4,10",
+  ],
+  "code on a row of its own": [
+    "001 7891234567895",
+    "ARROZ BRANCO 1KG  2 UN 4,99  9,98",
+    "002 421",
+    "TOMATE  0,586 KG 6,99  4,10",
+  ],
+  "description after the amounts": [
+    "001 7891234567895  2 UN X 4,99  9,98",
+    "ARROZ BRANCO 1KG",
+    "002 421  0,586 KG X 6,99  4,10",
+    "TOMATE",
+  ],
+  "total on the description row": [
+    "7891234567895 ARROZ BRANCO 1KG  9,98",
+    "2 UN X 4,99",
+    "421 TOMATE  4,10",
+    "0,586 KG X 6,99",
+  ],
+  "total on a third row": [
+    "7891234567895 ARROZ BRANCO 1KG",
+    "2 UN X 4,99",
+    "9,98",
+    "421 TOMATE",
+    "0,586 KG X 6,99",
+    "4,10",
+  ],
+  "quantity above the description": [
+    "2 X 4,99",
+    "7891234567895 ARROZ BRANCO 1KG  9,98",
+    "0,586 X 6,99",
+    "421 TOMATE  4,10",
+  ],
+  "quantity on the description row": [
+    "001 7891234567895 ARROZ BRANCO 1KG  2 UN",
+    "X 4,99  9,98",
+    "002 421 TOMATE  0,586 KG",
+    "X 6,99  4,10",
+  ],
+  "currency signs": [
+    "7891234567895 ARROZ BRANCO 1KG",
+    "2 UN X R$ 4,99 = R$ 9,98",
+    "421 TOMATE",
+    "0,586 KG X R$6,99 = R$4,10",
+  ],
+  "prices with more decimals": [
+    "7891234567895 ARROZ BRANCO 1KG  2,0000 UN 4,9900  9,98",
+    "421 TOMATE  0,5860 KG 6,990  4,10",
+  ],
+  "a discount column of zeros": [
+    "7891234567895 ARROZ BRANCO 1KG  2 UN 4,99 0,00  9,98",
+    "421 TOMATE  0,586 KG 6,99 0,00  4,10",
+  ],
+  "column separators": [
+    "001|7891234567895|ARROZ BRANCO 1KG|2|UN|4,99|9,98",
+    "002|421|TOMATE|0,586|KG|6,99|4,10",
+  ],
+  "hyphens between fields": [
+    "001 - 7891234567895 - ARROZ BRANCO 1KG",
+    "2 UN * 4,99  9,98",
+    "002 - 421 - TOMATE",
+    "0,586 KG * 6,99  4,10",
+  ],
+  "tax classification prefixes": [
+    "001 7891234567895 #17.063.00#1905.32.00#ARROZ",
+    "BRANCO 1KG",
+    "2 UN X 4,99 F1 T  9,98)",
+    "002 421 *& TOMATE",
+    "0,586 KG X 6,99 I1 A  4,10G",
+  ],
+  "price per unit of sale": [
+    "7891234567895 ARROZ BRANCO 1KG",
+    "2 UN X 4,99/UN  9,98",
+    "421 TOMATE",
+    "0,586 KG X 6,99 R$/KG  4,10",
+  ],
+};
+
+describe.each(Object.entries(ITEM_ROWS))("items with %s", (_, itemRows) => {
+  it("gives their codes, descriptions and amounts", () => {
+    expect(
+      readBody([...itemRows, "VALOR TOTAL R$  14,08"]).lines,
+    ).toMatchObject([
+      {
+        rawText: "ARROZ BRANCO 1KG",
+        barcode: "7891234567895",
+        qty: 2,
+        unit: "un",
+        unitPriceCents: 499,
+        lineTotalCents: 998,
+      },
+      {
+        rawText: "TOMATE",
+        barcode: null,
+        qty: 0.586,
+        unit: "kg",
+        unitPriceCents: 699,
+        lineTotalCents: 410,
+      },
+    ]);
+  });
+});
+
+it("reads a quantity that is printed before the description", () => {
+  const reading = readBody([
+    "2 ARROZ BRANCO  4,99  9,98",
+    "3 LEITE  5,00  15,00",
+    "TOTAL  24,98",
+  ]);
+  expect(reading.lines).toMatchObject([
+    { rawText: "ARROZ BRANCO", code: null, qty: 2, unitPriceCents: 499 },
+    { rawText: "LEITE", code: null, qty: 3, unitPriceCents: 500 },
+  ]);
+});
+
+it.each([
+  "COPO DESCARTAVEL 40UN",
+  "AGUA MINERAL 1X500ML",
+  "REFRIG COLA 1,25L",
+  "OVOS BRANCOS C/12",
+])("does not take the size in %s for a quantity", (description) => {
+  const reading = readBody([
+    `7891234567895 ${description}  12,00`,
+    "TOTAL  12,00",
+  ]);
+  expect(reading.lines).toMatchObject([
+    { rawText: description, qty: 1, unitPriceCents: 1200 },
+  ]);
+});
+
+it.each([
+  ["3LT X 4,00  12,00", "un"],
+  ["LT10.474 X 5,99  62,74", "l"],
+  ["0,650 UN X 10,00  6,50", "kg"],
+])("reads the unit of %s as %s", (amountsRow, unit) => {
+  expect(readBody(["1234 PRODUTO", amountsRow]).lines).toMatchObject([
+    { unit },
+  ]);
+});
+
+it("finds the items of a receipt without column headings", () => {
+  const reading = readTexts([
+    ...HEADER_ROWS,
+    "1234 ARROZ",
+    "2 UN X 4,99  9,98",
+    "TOTAL  9,98",
+  ]);
+  expect(reading.lines).toMatchObject([{ rawText: "ARROZ", qty: 2 }]);
+});
+
+it("ignores an item that the footer repeats", () => {
+  const reading = readBody([
+    "1234 ARROZ 2 UN X 4,99  9,98",
+    "TOTAL  9,98",
+    "DINHEIRO  10,00",
+    "TROCO  0,02",
+    "OFERTAS DO CLUBE",
+    "1234 ARROZ 2 UN X 4,99  9,98",
+  ]);
+  expect(reading.lines).toHaveLength(1);
+});
+
+describe.each(LAYOUT_NAMES)(
+  "any generated receipt in the %s layout",
+  (layout) => {
+    it("gives its amounts and its total", () => {
+      fc.assert(
+        fc.property(receiptArbitrary, (receipt) => {
+          const reading = readTexts(formatReceipt(receipt, { layout }));
+          expect([listReadAmounts(reading), reading.totalCents]).toEqual([
+            listPrintedAmounts(receipt),
+            getTotalCents(receipt),
+          ]);
+        }),
+        PROPERTY_OPTIONS,
+      );
+    });
+
+    it("gives its descriptions as far as they are printed", () => {
+      fc.assert(
+        fc.property(receiptArbitrary, (receipt) => {
+          const descriptions = readTexts(
+            formatReceipt(receipt, { layout }),
+          ).lines.map((line) => line.rawText);
+          expect(descriptions).toEqual(
+            receipt.items.map((item, index) =>
+              item.description.slice(
+                0,
+                Math.max(12, descriptions[index].length),
+              ),
+            ),
+          );
+        }),
+        PROPERTY_OPTIONS,
+      );
+    });
+  },
+);
+
+it("returns a valid result for any rows", () => {
+  const rowArbitrary = fc.array(
+    fc.constantFrom(
+      "0",
+      "1",
+      "99999",
+      "7891234567895",
+      ",",
+      "0,00",
+      "4,99",
+      " ",
+      "-",
+      "X",
+      "KG",
+      "ARROZ",
+      "TOTAL",
+      "DESCONTO",
+    ),
+    { maxLength: 9 },
+  );
+  fc.assert(
+    fc.property(fc.array(rowArbitrary, { maxLength: 12 }), (rows) => {
+      const result = interpretTexts([
+        ...HEADER_ROWS,
+        ...rows.map((parts) => parts.join("")),
+      ]);
+      const validation =
+        "failReason" in result
+          ? readingFailReasonSchema.safeParse(result.failReason)
+          : receiptReadingSchema.safeParse(result);
+      expect(validation.error).toBeUndefined();
+    }),
+    { seed: 1, numRuns: 150 },
+  );
+});

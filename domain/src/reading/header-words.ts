@@ -1,0 +1,27 @@
+import { foldText } from "./keywords";
+
+/** Words of store names and addresses that have letters which the recogniser confuses. */
+const COMMON_WORDS = `
+  SUPERMERCADO SUPERMERCADOS HIPERMERCADO MINIMERCADO MERCADO MERCADINHO MERCEARIA ATACADISTA ATACADO
+  ALIMENTOS ALIMENTICIOS COMESTIVEIS COMERCIO COMERCIAL COMPANHIA COM DISTRIBUIDORA DISTRIBUICAO
+  DEPARTAMENTOS HORTIFRUTI IRMAOS VAREJO LTDA AV AVENIDA RODOVIA TRAVESSA ALAMEDA VILA JARDIM CENTRO
+  NOVA NOVO BOM BOA VISTA CAMPO SANTA SANTO SAO
+`;
+const WORDS_BY_FOLDED_TEXT = new Map(
+  COMMON_WORDS.trim()
+    .split(/\s+/)
+    .map((word) => [foldText(word), word]),
+);
+/** No state's code starts with N or H. */
+const MISREAD_STATE_CODE = /(?<=[-/,] ?)[NH](?=[AGST]\b(?:$| *[-,\d]))/;
+
+/** Respells the common words of a header row, such as `SUPERNERCADOS`, and a state code such as `NG`. */
+export function respellHeaderWords(text: string): string {
+  return text
+    .replace(
+      /\b[A-Z][A-Z\d]+\b/g,
+      (word) => WORDS_BY_FOLDED_TEXT.get(foldText(word)) ?? word,
+    )
+    .replace(/(?<=[AEIOU])[NH](?=[BP][AEIOULR])/g, "M")
+    .replace(MISREAD_STATE_CODE, "M");
+}

@@ -1,0 +1,92 @@
+import { meanBy, minBy } from "es-toolkit";
+
+import { getAmountCost } from "./misreading-cost";
+import { type NumberToken, parseCents } from "./number-tokens";
+import type { ParsedItem } from "./parse-items";
+import {
+  type Reconciliation,
+  sumDiscounts,
+  sumLineTotals,
+} from "./reconcile-lines";
+import { listAdjustments, type Totals } from "./totals";
+
+export type Settlement = {
+  totalCents: number | null;
+  adjustmentCents: number;
+  /** The lines, discounts and surcharges lead exactly to `totalCents`. */
+  isConfirmed: boolean;
+  /** `totalCents` exceeds the lines by more than a misreading explains. */
+  hasShortfall: boolean;
+};
+
+/** Cash and split payments differ from the amount payable, so a payment is weak evidence. */
+const PAYMENT_WEIGHT = 0.4;
+/** The cost of an amount payable that the lines do not lead to, by whether they add up to another printed amount. */
+const DISAGREEMENT_COSTS = { reconciled: 6, unreconciled: 3 };
+const MAX_MISREAD_SHARE = 0.15;
+
+function getMeanCost(tokens: NumberToken[], cents: number): number {
+  return meanBy(tokens, (token) => getAmountCost(token, cents)) || 0;
+}
+
+/** Chooses the amount payable among its readings and `expectedCents`, the values that the lines lead to. */
+function choosePayableCents(
+  totals: Totals,
+  expectedCents: number[],
+  disagreementCost: number,
+): number | null {
+  const { payableTokens, paymentTokens, impliedPayableCents, qrTotalCents } =
+    totals;
+  if (qrTotalCents !== null) return qrTotalCents;
+  if (impliedPayableCents !== null) return impliedPayableCents;
+  const readCents = [...payableTokens, ...paymentTokens].map(parseCents);
+  if (payableTokens.length === 0)
+    return (
+      [...readCents, ...totals.printedCents].find((cents) =>
+        expectedCents.includes(cents),
+      ) ?? null
+    );
+  const getCost = (cents: number) =>
+    getMeanCost(payableTokens, cents) +
+    PAYMENT_WEIGHT * getMeanCost(paymentTokens, cents) +
+    (expectedCents.includes(cents) ? 0 : disagreementCost);
+  return (
+    minBy(
+      [...readCents, ...expectedCents.filter((cents) => cents >= 0)],
+      getCost,
+    ) ?? null
+  );
+}
+
+/** Decides the amount payable, and compares it with the lines. */
+export function settleTotal(
+  totals: Totals,
+  items: ParsedItem[],
+  { choices, isReconciled }: Reconciliation,
+): Settlement {
+  const grossCents = sumLineTotals(choices);
+  const discountCents = sumDiscounts(items, choices);
+  const expectedCents = listAdjustments(totals, discountCents).map(
+    (adjustment) => grossCents + adjustment,
+  );
+  const totalCents = choosePayableCents(
+    totals,
+    expectedCents,
+    DISAGREEMENT_COSTS[isReconciled ? "reconciled" : "unreconciled"],
+  );
+  const isConfirmed = totalCents !== null && expectedCents.includes(totalCents);
+  const toleratedCents = choices.every((choice) => choice?.isVerified)
+    ? 0
+    : MAX_MISREAD_SHARE * grossCents;
+  const explainedCents =
+    isReconciled && totalCents !== null
+      ? totalCents
+      : Math.max(...expectedCents);
+  return {
+    totalCents,
+    adjustmentCents: explainedCents - (grossCents - discountCents),
+    isConfirmed,
+    hasShortfall:
+      totalCents !== null && totalCents - explainedCents > toleratedCents,
+  };
+}
