@@ -12,7 +12,6 @@ import type { Presentation } from "@/services/shell/types";
 /** The part of the screen's height that a short sheet takes. Every other sheet takes all of it. */
 const SHEET_HEIGHTS: Record<string, number> = {
   "(sheets)/radius": 0.58,
-  "(sheets)/radius": 0.55,
   "(sheets)/report-price": 0.8,
   "(sheets)/receipt-date": 0.8,
   "(sheets)/list-item": 0.75,
