@@ -16,7 +16,7 @@ import { getProductMedianCents } from "../prices/check-outlier";
 import { getObservationCollection } from "../prices/collections";
 import { queryVisibleObservations } from "../prices/queries";
 import { getProducts } from "../products/get-products";
-import { requireProduct } from "../alerts/product-alerts";
+import { requireProduct } from "../products/get-products";
 import { getStoreCollection } from "../stores/collections";
 import { readPage } from "./read-page";
 import { runAction } from "./run-action";

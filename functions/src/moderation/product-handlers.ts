@@ -2,7 +2,7 @@ import type { moderationOperations } from "@notinha/domain/moderation/operations
 
 import type { OperationHandlers } from "../core/feature";
 import type { FunctionServices } from "../core/services";
-import { requireProduct } from "../alerts/product-alerts";
+import { requireProduct } from "../products/get-products";
 import { searchCatalog } from "../products/search-catalog";
 import { runAction } from "./run-action";
 
