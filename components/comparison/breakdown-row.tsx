@@ -6,7 +6,6 @@ import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useSubjectName } from "@/hooks/lists/use-subject-name";
 import { useFormat } from "@/hooks/ui/use-format";
 
 import { SubjectRow } from "../lists/subject-row";
@@ -28,7 +27,6 @@ export function BreakdownRow({
   const { t } = useTranslation("lists");
   const router = useRouter();
   const { formatAge, formatQuantity, formatUnitPrice } = useFormat();
-  const getSubjectName = useSubjectName();
   if (!line) return <SubjectRow subject={subject} titleColor="secondaryText" />;
 
   const quantity = formatQuantity(qty, subject.unit);
@@ -43,7 +41,7 @@ export function BreakdownRow({
     >
       {subject.type === "anyBrand" && (
         <Text variant="captionStrong" color="primary">
-          {t("breakdown.chosenFor", { name: getSubjectName(subject) })}
+          {t("breakdown.cheapestBrand")}
         </Text>
       )}
     </Row>

@@ -11,6 +11,7 @@ import { StoreAvatar } from "../ui/avatar";
 import { RowGroup } from "../ui/card";
 import { Price } from "../ui/price";
 import { Row } from "../ui/row";
+import { Text } from "../ui/text";
 
 type BreakdownSummaryProps = { stores: StoreBreakdown[]; itemCount: number };
 
@@ -22,6 +23,7 @@ export function BreakdownSummary({
   const router = useRouter();
   const { formatDistance } = useFormat();
   const pricedItemCount = sumBy(stores, ({ lines }) => lines.length);
+  const isPair = stores.length > 1;
   const isComplete = pricedItemCount === itemCount;
 
   return (
@@ -31,11 +33,19 @@ export function BreakdownSummary({
           key={store.id}
           leading={<StoreAvatar name={store.name} />}
           title={store.name}
-          subtitle={joinDetails(
-            formatDistance(distanceMeters, store.locationPrecision),
-            store.address,
-          )}
-          trailing={stores.length > 1 && <Price cents={totalCents} size="sm" />}
+          subtitle={
+            <Text
+              variant="caption"
+              color="secondaryText"
+              numberOfLines={isPair ? 1 : undefined}
+            >
+              {joinDetails(
+                formatDistance(distanceMeters, store.locationPrecision),
+                store.address,
+              )}
+            </Text>
+          }
+          trailing={isPair && <Price cents={totalCents} size="sm" />}
           hasChevron
           onPress={() => router.push(`/store/${store.id}`)}
         />

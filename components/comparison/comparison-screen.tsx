@@ -83,7 +83,7 @@ function StoreRanking({ list, items }: ComparedList): ReactNode {
           onPress={() => openBreakdown(bestPair.stores)}
         />
       )}
-      <ExcludedItems list={list} />
+      <ExcludedItems list={list} isCollapsible />
     </>
   );
 

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { useIsOnline } from "@/hooks/core/use-is-online";
 import { useEditStatus } from "@/hooks/lists/use-edit-status";
+import { useLists } from "@/hooks/lists/use-lists";
 import { useSubjectName } from "@/hooks/lists/use-subject-name";
 
 import { Banner } from "../ui/banner";
@@ -14,10 +15,11 @@ const MAX_NAMED_ITEM_COUNT = 5;
 type EditStatusProps = { listId: string | null };
 
 function ConnectionBanner({ listId }: EditStatusProps): ReactNode {
-  const { t } = useTranslation("lists");
+  const { t } = useTranslation(["lists", "common"]);
+  const { error, refetch } = useLists();
   const isOnline = useIsOnline();
   const editCount = useEditStatus(listId).delayedEdits.length;
-  if (isOnline && editCount === 0) return null;
+  if (isOnline && !error && editCount === 0) return null;
   return (
     <Banner
       tone="neutral"
@@ -27,6 +29,11 @@ function ConnectionBanner({ listId }: EditStatusProps): ReactNode {
         editCount > 0
           ? t("sync.unsent", { count: editCount })
           : t("sync.editable")
+      }
+      action={
+        isOnline && error
+          ? { label: t("common:retry"), onPress: refetch }
+          : undefined
       }
     />
   );

@@ -6,10 +6,10 @@ import { View } from "react-native";
 
 import { useSubjectName } from "@/hooks/lists/use-subject-name";
 import { useFormat } from "@/hooks/ui/use-format";
-import { joinDetails } from "@/libs/format/join-details";
 import { createStyleHook } from "@/libs/theme/theme";
 import { RADII, SIZES, SPACING } from "@/libs/theme/tokens";
 
+import { Badge } from "../ui/badge";
 import { Icon } from "../ui/icon";
 import { ProductIcon } from "../ui/product-icon";
 import { Row } from "../ui/row";
@@ -26,7 +26,7 @@ type ItemRowProps = {
   onEdit: (item: ListItem) => void;
 };
 
-function ItemCaption({
+function PriceCaption({
   item: { subject },
   lowestPriceCents,
   hasPriceDropped,
@@ -36,24 +36,22 @@ function ItemCaption({
 >): ReactNode {
   const { t } = useTranslation("lists");
   const { formatUnitPrice } = useFormat();
-  const price =
-    lowestPriceCents && formatUnitPrice(lowestPriceCents, subject.unit);
 
-  if (price && hasPriceDropped)
-    return (
-      <Text variant="captionStrong" color="primary">
-        {t("detail.droppedTo", { price })}
-      </Text>
-    );
-  const caption = joinDetails(
-    subject.type === "freeText" && t("detail.chooseProduct"),
-    subject.type === "anyBrand" && t("anyBrand"),
-    price ? t("fromPrice", { price }) : null,
-    lowestPriceCents === null && t("noPrice"),
-  );
+  function formatCaption(): string | null {
+    if (subject.type === "freeText") return t("detail.noProduct");
+    if (lowestPriceCents === undefined) return null;
+    if (lowestPriceCents === null) return t("noPrice");
+    const price = formatUnitPrice(lowestPriceCents, subject.unit);
+    return t(hasPriceDropped ? "detail.droppedTo" : "fromPrice", { price });
+  }
+
+  const caption = formatCaption();
   return (
-    caption !== "" && (
-      <Text variant="caption" color="secondaryText">
+    caption !== null && (
+      <Text
+        variant={hasPriceDropped ? "captionStrong" : "caption"}
+        color={hasPriceDropped ? "primary" : "secondaryText"}
+      >
         {caption}
       </Text>
     )
@@ -101,7 +99,7 @@ export const ItemRow = memo(function ItemRow({
           {name}
         </Text>
       }
-      subtitle={!checked && <ItemCaption item={item} {...priceProps} />}
+      subtitle={!checked && <PriceCaption item={item} {...priceProps} />}
       trailing={
         <View style={styles.trailing}>
           {isUnsent && (
@@ -122,13 +120,17 @@ export const ItemRow = memo(function ItemRow({
       }
       accessibilityHint={t("item.title")}
       onPress={() => onEdit(item)}
-    />
+    >
+      {subject.type === "anyBrand" && !checked && (
+        <Badge label={t("anyBrand")} />
+      )}
+    </Row>
   );
 }, isEqual);
 
 const useStyles = createStyleHook((colors) => ({
   checkbox: {
-    width: SIZES.touchTarget + SPACING.xs,
+    width: SIZES.touchTarget,
     minHeight: SIZES.row,
     alignItems: "center",
     justifyContent: "center",

@@ -1,3 +1,4 @@
+import { getBrasiliaDate } from "@notinha/domain/calendar";
 import { createFreeTextSubject } from "@notinha/domain/lists/free-text";
 import { getInvitePath } from "@notinha/domain/lists/invite";
 import type { ItemContent } from "@notinha/domain/lists/list-item";
@@ -6,8 +7,13 @@ import { createInvite } from "@notinha/functions/lists/create-invite";
 
 import { grantPremium } from "@/test/support/premium-factories";
 
+import { SEED_CITY } from "../control/test-logins";
 import { createTestUser } from "../control/test-users";
+import { createCnpj } from "../receipt-generator/identifiers";
+import { createSampleItem } from "../samples/receipt-samples";
+import { SEED_PRODUCTS } from "../seed/products";
 import { addList, addMarket, createItem } from "./list-market";
+import { createPurchase, publishPurchase } from "./sample-readings";
 import type { Scenarios } from "./scenario";
 
 const ANY_BRAND_RICE: ItemContent = {
@@ -57,7 +63,7 @@ export const listScenarios = {
       const listId = await addList(services, inviter, "Churrasco", notes);
       const { email = null } = await services.auth.getUser(user.id);
       const { code } = await createInvite(services, inviter, { listId, email });
-      return { path: getInvitePath({ listId, code }), listId, code };
+      return { path: getInvitePath({ listId, code }), listId, code, inviter };
     },
   },
 
@@ -71,7 +77,7 @@ export const listScenarios = {
         ["Mercado Vila Nova", "Atacado Sul"],
         [
           ["Arroz Branco Três Rios 5 kg", [2_690, null]],
-          ["Arroz Branco Pampa Verde 5 kg", [2_390, null]],
+          ["Arroz Branco Pampeano 5 kg", [2_390, null]],
           ["Arroz Branco Dona Cida 5 kg", [null, 2_490]],
           ["Arroz Integral Dona Cida 5 kg", [null, 1_990]],
         ],
@@ -100,6 +106,44 @@ export const listScenarios = {
     },
   },
 
+  partialPrices: {
+    title: "Two stores: neither has the whole list",
+    async run(services, user) {
+      await grantPremium(services, user.id);
+      const products = await addMarket(
+        services,
+        user,
+        ["Supermercado e Panificadora Nossa Senhora Aparecida", "Super Ipê"],
+        [
+          ["Granola Tradicional Manhã Boa 800 g", [2_190, null]],
+          ["Iogurte Natural Pasto Bom 170 g", [349, 329]],
+          ["Mel Silvestre Manhã Boa 500 g", [null, 2_890]],
+        ],
+      );
+      const items = products.map((product) => createItem(product));
+      const listId = await addList(services, user, "Café da manhã", items);
+      return { path: `/comparison/${listId}`, listId };
+    },
+  },
+
+  lastReceipt: {
+    title: "A list from a receipt: a published receipt of three items",
+    async run(services, user) {
+      const { id, name, stateCode } = user.homeCity ?? SEED_CITY;
+      const purchase = createPurchase(
+        {
+          name: "Mercado do Bairro",
+          taxId: createCnpj(Number(id)),
+          address: `Rua do Comércio, 40, Centro, ${name} - ${stateCode}`,
+        },
+        getBrasiliaDate(services.clock.getTime()),
+        SEED_PRODUCTS.slice(0, 3).map(createSampleItem),
+      );
+      await publishPurchase(services, user, purchase, { isShared: true });
+      return { path: "/lists" };
+    },
+  },
+
   monthlyList: {
     title: "A shared list with every kind of item, and four stores",
     async run(services, user) {
@@ -109,7 +153,7 @@ export const listScenarios = {
         user,
         ["Mercado Vila Nova", "Atacado Sul", "Super Ipê", "Empório Primavera"],
         [
-          ["Arroz Branco Pampa Verde 5 kg", [2_390, null, 2_890, null]],
+          ["Arroz Branco Pampeano 5 kg", [2_390, null, 2_890, null]],
           ["Arroz Branco Dona Cida 5 kg", [2_590, 2_490, null, 2_990]],
           ["Café Pico Azul 500 g", [1_789, 2_149, 2_290, 1_820]],
           ["Maçã Fuji", [899, 949, 1_190, null], "kg"],

@@ -54,3 +54,10 @@ export function useUnsentItemIds(listId: string): Set<string> {
   );
   return new Set(itemIds);
 }
+
+/** The edits that signing out would erase. */
+export function useUnsentEditCount(): number {
+  return useAtomValue(listEditQueue.entriesAtom).filter(
+    ({ rejectionCode }) => rejectionCode === null,
+  ).length;
+}

@@ -1,6 +1,6 @@
 import { maxBy, range, sortBy, sum, sumBy } from "es-toolkit";
 
-import { type BitSet, createBitSet, sharesMoreBits } from "./bit-set";
+import { type BitSet, createBitSet, setBit, sharesMoreBits } from "./bit-set";
 
 /*
  * A missing item costs a penalty above any total, so one number orders pairs by coverage and then by total.
@@ -26,6 +26,7 @@ type Candidate = {
   storeIndex: number;
   deviations: Float64Array;
   gain: number;
+  missingCount: number;
   missingItems: BitSet;
   /** Two bits for each item: at least `threshold` below its median, and at least `threshold` above. */
   distantItems: BitSet;
@@ -67,18 +68,29 @@ function createCandidate(
   storeIndex: number,
   { penalty, medians, threshold }: Baseline,
 ): Candidate {
-  const deviations = totals.map(
-    (total, index) => (total ?? penalty) - (medians[index] ?? 0),
-  );
+  const deviations = new Float64Array(totals.length);
+  const missingItems = createBitSet(totals.length);
+  const distantItems = createBitSet(2 * totals.length);
+  let gain = 0;
+  let missingCount = 0;
+  for (let index = 0; index < totals.length; index++) {
+    const deviation = (totals[index] ?? penalty) - (medians[index] ?? 0);
+    deviations[index] = deviation;
+    gain += Math.min(deviation, 0);
+    if (Math.abs(deviation) >= threshold)
+      setBit(distantItems, 2 * index + Number(deviation > 0));
+    if (totals[index] === null) {
+      setBit(missingItems, index);
+      missingCount += 1;
+    }
+  }
   return {
     storeIndex,
-    deviations: new Float64Array(deviations),
-    gain: sumBy(deviations, (deviation) => Math.min(deviation, 0)),
-    missingItems: createBitSet(totals.length, (index) => totals[index] === null),
-    distantItems: createBitSet(2 * totals.length, (index) => {
-      const deviation = deviations[Math.floor(index / 2)] ?? 0;
-      return index % 2 === 0 ? deviation <= -threshold : deviation >= threshold;
-    }),
+    deviations,
+    gain,
+    missingCount,
+    missingItems,
+    distantItems,
   };
 }
 
@@ -123,8 +135,13 @@ export function findBestPair(stores: LineTotals[]): [number, number] | null {
       const overlapLimit = bestCost - first.gain - second.gain;
       if (overlapLimit <= 0) break;
       if (
-        sharesMoreBits(first.distantItems, second.distantItems, overlapLimit / threshold) ||
+        first.missingCount > maxMissingCount &&
         sharesMoreBits(first.missingItems, second.missingItems, maxMissingCount)
+      )
+        continue;
+      const maxDistantCount = overlapLimit / threshold;
+      if (
+        sharesMoreBits(first.distantItems, second.distantItems, maxDistantCount)
       )
         continue;
       const cost = getPairCost(first, second, bestCost);

@@ -2,17 +2,13 @@ const BITS_PER_WORD = 32;
 
 export type BitSet = Int32Array;
 
-export function createBitSet(
-  bitCount: number,
-  isSet: (index: number) => boolean,
-): BitSet {
-  const words = new Int32Array(Math.ceil(bitCount / BITS_PER_WORD));
-  for (let index = 0; index < bitCount; index++) {
-    const wordIndex = Math.floor(index / BITS_PER_WORD);
-    const bit = Number(isSet(index)) << (index % BITS_PER_WORD);
-    words[wordIndex] = (words[wordIndex] ?? 0) | bit;
-  }
-  return words;
+export function createBitSet(bitCount: number): BitSet {
+  return new Int32Array(Math.ceil(bitCount / BITS_PER_WORD));
+}
+
+export function setBit(words: BitSet, index: number): void {
+  const wordIndex = Math.floor(index / BITS_PER_WORD);
+  words[wordIndex] = (words[wordIndex] ?? 0) | (1 << (index % BITS_PER_WORD));
 }
 
 function countBits(word: number): number {

@@ -53,17 +53,34 @@ async function suggestProducts(
   }));
 }
 
+/** Loose produce has no brand: "Maçã Fuji" is both a kind and a product. */
+function isSameChoice(
+  anyBrand: ItemSuggestion,
+  product: ItemSuggestion,
+): boolean {
+  return (
+    anyBrand.subject.type === "anyBrand" &&
+    product.subject.type === "product" &&
+    anyBrand.subject.kind === product.subject.name &&
+    anyBrand.lowestPriceCents === product.lowestPriceCents
+  );
+}
+
 /** Any-brand items come before products, and whatever has a current price nearby before the rest. */
 export const suggestListItems: OperationHandler<
   typeof listOperations.suggestListItems
 > = async (services, user, input) => {
-  const suggestions = await Promise.all([
+  const [anyBrandItems, products] = await Promise.all([
     suggestAnyBrandItems(services, input),
     suggestProducts(services, user, input),
   ]);
+  const distinctItems = anyBrandItems.filter(
+    (item) => !products.some((product) => isSameChoice(item, product)),
+  );
   return {
-    suggestions: sortBy(suggestions.flat(), [
-      ({ lowestPriceCents }) => Number(lowestPriceCents === null),
-    ]),
+    suggestions: sortBy(
+      [...distinctItems, ...products],
+      [({ lowestPriceCents }) => Number(lowestPriceCents === null)],
+    ),
   };
 };

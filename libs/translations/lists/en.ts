@@ -10,7 +10,7 @@ export const listsEn = {
   allChecked: "Everything's in the cart",
   anyBrand: "Any brand",
   fromPrice: "from {{price}}",
-  noPrice: "No recent price nearby",
+  noPrice: "No recent price",
   overview: {
     newList: "New list",
     ownLists: "My lists",
@@ -62,6 +62,7 @@ export const listsEn = {
     added: "Added: {{name}} ({{quantity}})",
     inCart: "In the cart",
     chooseProduct: "Choose a product to compare",
+    noProduct: "Choose a product",
     droppedTo: "Dropped to {{price}}",
     unsent: "Not sent yet",
     emptyTitle: "What's missing at home?",
@@ -76,9 +77,9 @@ export const listsEn = {
   sync: {
     offline: "You're offline",
     weakSignal: "Weak connection",
-    editable: "You can keep using your lists.",
-    unsent_one: "{{count}} change is saved on this phone and will be sent.",
-    unsent_other: "{{count}} changes are saved on this phone and will be sent.",
+    editable: "Your lists keep working.",
+    unsent_one: "{{count}} change is waiting to be sent.",
+    unsent_other: "{{count}} changes are waiting to be sent.",
     rejected_one: "A change wasn't saved",
     rejected_other: "{{count}} changes weren't saved",
   },
@@ -142,7 +143,7 @@ export const listsEn = {
   },
   invitation: {
     from: "{{name}} invited you to the list",
-    benefit: "You'll all see and edit the same items, live.",
+    benefit: "You'll edit it together, live.",
     accept: "Accept",
     decline: "Not now",
     openList: "Open list",
@@ -179,7 +180,8 @@ export const listsEn = {
     basis: "Prices from the last 7 days, within {{radiusKm}} km.",
     savingBasis:
       "The saving is against the most expensive store that has the whole list.",
-    excluded: "Left out: no product chosen",
+    excluded: "Left out of the comparison",
+    excludedCount: "{{itemCount}} items were left out",
     noPricesTitle: "No recent prices nearby",
     noPricesMessage:
       "Nobody shared these items within {{radiusKm}} km in the last 7 days.",
@@ -199,7 +201,7 @@ export const listsEn = {
     items: "Items",
     buyAt: "Buy at {{storeName}}",
     missing: "No recent price",
-    chosenFor: "Cheapest for {{name}}",
+    cheapestBrand: "The cheapest brand here",
   },
   errors: {
     listUnavailable: "This list was deleted, or you're no longer part of it.",

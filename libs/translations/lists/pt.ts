@@ -12,7 +12,7 @@ export const listsPt: typeof listsEn = {
   allChecked: "Tudo no carrinho",
   anyBrand: "Qualquer marca",
   fromPrice: "a partir de {{price}}",
-  noPrice: "Sem preço recente por perto",
+  noPrice: "Sem preço recente",
   overview: {
     newList: "Nova lista",
     ownLists: "Minhas listas",
@@ -64,6 +64,7 @@ export const listsPt: typeof listsEn = {
     added: "Na lista: {{name}} ({{quantity}})",
     inCart: "No carrinho",
     chooseProduct: "Escolher produto para comparar",
+    noProduct: "Escolher produto",
     droppedTo: "Baixou para {{price}}",
     unsent: "Ainda não enviado",
     emptyTitle: "O que falta em casa?",
@@ -78,10 +79,9 @@ export const listsPt: typeof listsEn = {
   sync: {
     offline: "Sem conexão",
     weakSignal: "Conexão fraca",
-    editable: "Você pode continuar usando suas listas.",
-    unsent_one: "{{count}} alteração está salva no celular e será enviada.",
-    unsent_other:
-      "{{count}} alterações estão salvas no celular e serão enviadas.",
+    editable: "Suas listas continuam funcionando.",
+    unsent_one: "{{count}} alteração aguardando envio.",
+    unsent_other: "{{count}} alterações aguardando envio.",
     rejected_one: "Uma alteração não foi salva",
     rejected_other: "{{count}} alterações não foram salvas",
   },
@@ -145,7 +145,7 @@ export const listsPt: typeof listsEn = {
   },
   invitation: {
     from: "{{name}} convidou você para a lista",
-    benefit: "Vocês veem e editam os mesmos itens, na hora.",
+    benefit: "Vocês editam juntos, em tempo real.",
     accept: "Aceitar",
     decline: "Agora não",
     openList: "Abrir lista",
@@ -182,7 +182,8 @@ export const listsPt: typeof listsEn = {
     basis: "Preços dos últimos 7 dias, em até {{radiusKm}} km.",
     savingBasis:
       "A economia é em relação ao mercado mais caro que tem a lista toda.",
-    excluded: "Ficaram de fora: sem produto escolhido",
+    excluded: "Fora da comparação",
+    excludedCount: "{{itemCount}} itens ficaram de fora",
     noPricesTitle: "Sem preços recentes por perto",
     noPricesMessage:
       "Ninguém compartilhou esses itens em até {{radiusKm}} km nos últimos 7 dias.",
@@ -202,7 +203,7 @@ export const listsPt: typeof listsEn = {
     items: "Itens",
     buyAt: "Comprar em {{storeName}}",
     missing: "Sem preço recente",
-    chosenFor: "O mais barato para {{name}}",
+    cheapestBrand: "A marca mais barata aqui",
   },
   errors: {
     listUnavailable:

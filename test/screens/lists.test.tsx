@@ -1,0 +1,130 @@
+import { randomUUID } from "node:crypto";
+
+import type { ItemContent } from "@notinha/domain/lists/list-item";
+import { MAX_LIST_ITEM_COUNT } from "@notinha/domain/lists/shopping-list";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { range } from "es-toolkit";
+
+import { Touchable } from "@/components/ui/touchable";
+import type { Services } from "@/services/services";
+
+import { callOperation, createUser } from "../support/control";
+import {
+  buildCreateEdit,
+  buildEdit,
+  buildFreeTextItem,
+} from "../support/list-factories";
+import { renderApp } from "../support/render-app";
+
+// Each row renders one checkbox, so the calls of Touchable count the rows' renders.
+jest.mock("@/components/ui/touchable", () => ({
+  Touchable: jest.fn(jest.requireActual("@/components/ui/touchable").Touchable),
+}));
+
+async function renderList(items: ItemContent[], services?: Partial<Services>) {
+  const user = await createUser({ language: "en" });
+  const listId = randomUUID();
+  await callOperation(user, "editList", buildCreateEdit(items, listId));
+  const renderedServices = await renderApp({
+    user,
+    path: `/list/${listId}`,
+    services,
+  });
+  await screen.findByPlaceholderText("Add item");
+  return { user, listId, services: renderedServices };
+}
+
+function buildFullList(): ItemContent[] {
+  return range(MAX_LIST_ITEM_COUNT).map((index) =>
+    buildFreeTextItem(`note ${index}`),
+  );
+}
+
+function addNote(text: string): void {
+  fireEvent.changeText(screen.getByPlaceholderText("Add item"), text);
+  fireEvent(screen.getByPlaceholderText("Add item"), "submitEditing");
+}
+
+function listRenderedRowNames(): string[] {
+  return jest
+    .mocked(Touchable)
+    .mock.calls.filter(([props]) => props.role === "checkbox")
+    .map(([props]) => String(props["aria-label"]));
+}
+
+test("checking an item of a 200-item list re-renders no other row", async () => {
+  const { user, listId, services } = await renderList(buildFullList());
+  const checkbox = await screen.findByRole("checkbox", { name: "note 1" });
+  const otherNames = listRenderedRowNames().filter((name) => name !== "note 1");
+  jest.mocked(Touchable).mockClear();
+
+  fireEvent.press(checkbox);
+  await screen.findByText("1 of 200 in the cart");
+  // The snapshot of a later edit shows that the checked item's snapshot has been rendered too.
+  await waitFor(() =>
+    expect(
+      services.fileStorage.listFileNames(`users/${user.id}/list-edits`),
+    ).toEqual([]),
+  );
+  const rename = buildEdit({ type: "rename", name: "Renamed" }, 1, listId);
+  await callOperation(user, "editList", rename);
+  await screen.findByRole("heading", { name: "Renamed" });
+
+  expect(otherNames.length).toBeGreaterThan(3);
+  expect(
+    listRenderedRowNames().filter((name) => otherNames.includes(name)),
+  ).toEqual([]);
+});
+
+test("adding an item again raises its quantity", async () => {
+  await renderList([{ ...buildFreeTextItem("ice"), qty: 6 }]);
+
+  addNote("Ice");
+
+  expect(await screen.findByText("7")).toBeOnTheScreen();
+});
+
+test("a full list says why it refuses an item", async () => {
+  await renderList(buildFullList());
+
+  addNote("ice");
+
+  expect(await screen.findByText(/holds up to 200 items/)).toBeOnTheScreen();
+});
+
+test("a quantity can be typed with a comma", async () => {
+  await renderList([buildFreeTextItem("ice")]);
+  fireEvent.press(await screen.findByText("ice"));
+
+  fireEvent.changeText(await screen.findByLabelText("Quantity"), "1,5");
+  fireEvent.press(screen.getByRole("button", { name: "Save" }));
+
+  expect(await screen.findByText("1.5")).toBeOnTheScreen();
+});
+
+test("Undo brings a removed item back", async () => {
+  await renderList([buildFreeTextItem("ice")]);
+  fireEvent.press(await screen.findByText("ice"));
+  fireEvent.press(await screen.findByText("Remove from list"));
+  await screen.findByText("What's missing at home?");
+
+  fireEvent.press(await screen.findByText("Undo"));
+
+  expect(
+    await screen.findByRole("checkbox", { name: "ice" }),
+  ).toBeOnTheScreen();
+});
+
+test("the share sheet gets the invite's link", async () => {
+  const shareText = jest.fn(async () => undefined);
+  const { listId } = await renderList([], { shareText });
+  fireEvent.press(screen.getByRole("button", { name: "Invite" }));
+
+  fireEvent.press(await screen.findByText("Share invite link"));
+
+  await waitFor(() =>
+    expect(shareText).toHaveBeenCalledWith(
+      expect.stringMatching(`/list/${listId}\\?invite=[0-9a-f]{32}$`),
+    ),
+  );
+});

@@ -1,0 +1,194 @@
+import { getInvitePath } from "@notinha/domain/lists/invite";
+import { MAX_LIST_MEMBER_COUNT } from "@notinha/domain/lists/shopping-list";
+import type { Locator, Page } from "@playwright/test";
+
+import { getWebUrl } from "@/dev/stack/addresses";
+
+import { expect, test } from "../support/browser/fixtures";
+import { findCity } from "../support/cities";
+import { callOperation, createUser, runScenario } from "../support/control";
+import { buildEdit } from "../support/list-factories";
+import { getTestStackAddress } from "../support/stack-address";
+
+const homeCity = findCity("Londrina");
+
+function getButton(page: Page, name: RegExp): Locator {
+  return page.getByRole("button", { name }).last();
+}
+
+function waitForText(page: Page, text: RegExp): Promise<void> {
+  return expect(page.getByText(text).last()).toBeVisible();
+}
+
+function goBack(page: Page): Promise<void> {
+  return getButton(page, /^(Voltar|Back|Fechar|Close)$/).click();
+}
+
+test("the first list", async ({ app, page, capture }) => {
+  const user = await createUser({ homeCity });
+  await runScenario("lastReceipt", user);
+  await app.signIn(user, "/lists");
+  await expect(getButton(page, /última nota|last receipt/)).toBeEnabled();
+  await capture("lists-empty");
+
+  await getButton(page, /Criar lista|Create list/).click();
+  await getButton(page, /Churrasco|Barbecue/).click();
+  await capture("list-name");
+
+  await getButton(page, /Criar lista|Create list/).click();
+  await waitForText(page, /O que falta em casa\?|missing at home\?/);
+  await capture("list-empty");
+
+  await app.setSwitches({ cameraPermission: "granted" });
+  await getButton(page, /código de barras|barcode/).click();
+  await getButton(page, /^ARROZ/i).click();
+  await expect(page.getByRole("checkbox", { name: /Arroz/ })).toBeVisible();
+  await capture("list-scanned-item");
+
+  await app.navigate(
+    new URL(page.url()).pathname.replace("list", "comparison"),
+  );
+  await waitForText(page, /parte do Premium|part of Premium/);
+  await capture("comparison-free");
+
+  await app.navigate("/list/deleted");
+  await waitForText(page, /não está disponível|isn't available/);
+  await capture("list-not-found");
+});
+
+test("a shared list", async ({ app, page, capture }) => {
+  const user = await createUser({ homeCity });
+  const invite = await runScenario("listInvite", user);
+  await callOperation(user, "acceptInvite", invite);
+  await runScenario("monthlyList", user);
+  await app.signIn(user, "/lists");
+  await waitForText(page, /Compra do mês/);
+  await capture("lists");
+
+  await getButton(page, /^(?!Op).*Compra do mês/).click();
+  await waitForText(page, /a partir de|from R/);
+  await capture("list");
+
+  await page.getByRole("searchbox").last().fill("arroz");
+  await waitForText(page, /Sugestões|Suggestions/);
+  await capture("list-suggestions");
+  await getButton(page, /Concluir|Pronto|OK|Done/).click();
+
+  await getButton(page, /Maçã Fuji/).click();
+  await page.getByRole("textbox").fill("0");
+  await getButton(page, /Salvar|Save/).click();
+  await capture("list-item");
+  await page.getByRole("textbox").fill("2,5");
+  await getButton(page, /Trocar produto|Change product/).click();
+  await waitForText(page, /Sugestões|Suggestions/);
+  await capture("list-product");
+  await goBack(page);
+
+  await getButton(page, /Opções|Options/).click();
+  await capture("list-menu");
+  await getButton(page, /Pessoas|People/).click();
+  await capture("list-members");
+  await getButton(page, /Convidar|Invite/).click();
+  await page.getByRole("textbox").fill("rita@example.com");
+  await page.keyboard.press("Enter");
+  await waitForText(page, /Convite enviado|Invite sent/);
+  await capture("list-invite");
+  await goBack(page);
+
+  await page.getByRole("checkbox", { name: /Maçã/ }).hover();
+  await page.mouse.wheel(0, 2_000);
+  await capture("list-end");
+
+  await app.navigate(`/list/${invite.listId}`);
+  await app.setSwitches({ isOnline: false });
+  await page.getByRole("checkbox", { name: "picanha" }).click();
+  await capture("list-offline");
+
+  const removal = { type: "removeMember", userId: user.id } as const;
+  const edit = buildEdit(removal, 0, invite.listId);
+  await callOperation(invite.inviter, "editList", edit);
+  await app.setSwitches({ isOnline: true });
+  await waitForText(page, /não foi salva|wasn't saved/);
+  await capture("list-rejected");
+});
+
+test("the comparison", async ({ app, page, capture }) => {
+  const user = await createUser({ homeCity });
+  const { listId } = await runScenario("monthlyList", user);
+  await app.signIn(user, `/comparison/${listId}`);
+  await waitForText(page, /Você economiza|You save/);
+  await capture("comparison");
+
+  await getButton(page, /Em 2 mercados|At 2 stores/).click();
+  await waitForText(page, /Comprar em|Buy at/);
+  await capture("breakdown-pair");
+  await goBack(page);
+
+  await getButton(page, /Empório Primavera/).click();
+  await waitForText(page, /Total parcial|Partial total/);
+  await capture("breakdown-partial");
+
+  await getButton(page, /Café Pico Azul/).click();
+  await getButton(page, /Pôr na lista|Add to list/).click();
+  await waitForText(page, /Em qual lista|Which list/);
+  await capture("add-to-list");
+});
+
+test("comparisons without a winner", async ({ app, page, capture }) => {
+  const user = await createUser({ homeCity: findCity("Maringá") });
+  const { listId } = await runScenario("partialPrices", user);
+  await app.signIn(user, `/comparison/${listId}`);
+  await waitForText(page, /Nenhum mercado|No store has/);
+  await capture("comparison-partial");
+
+  await app.setSwitches({ isOnline: false });
+  await capture("comparison-offline");
+  await app.setSwitches({ isOnline: true });
+
+  const invite = await runScenario("listInvite", user);
+  await callOperation(user, "acceptInvite", invite);
+  await app.navigate(`/comparison/${invite.listId}`);
+  await waitForText(page, /o que comparar|Nothing to compare/);
+  await capture("comparison-no-products");
+
+  await getButton(page, /picanha/).click();
+  await page.getByRole("searchbox").last().fill("arroz branco");
+  await getButton(page, /Arroz Branco 5/).click();
+  await waitForText(page, /Sem preços recentes|No recent prices/);
+  await capture("comparison-no-prices");
+});
+
+test("invites", async ({ app, page, capture }) => {
+  const user = await createUser();
+  const { listId, code, path, inviter } = await runScenario("listInvite", user);
+  const createLink = async () => ({
+    listId,
+    ...(await callOperation(inviter, "createInvite", { listId, email: null })),
+  });
+  const spareLink = await createLink();
+  await page.goto(getWebUrl(getTestStackAddress()) + path);
+  await capture("invite-landing-page");
+
+  await app.signIn(user, path);
+  await waitForText(page, /convidou você|invited you/);
+  await capture("invite");
+
+  await app.navigate(getInvitePath({ listId, code: "unknown" }));
+  await waitForText(page, /venceu|has expired/);
+  await capture("invite-expired");
+
+  await callOperation(await createUser(), "acceptInvite", { listId, code });
+  await app.open(path);
+  await waitForText(page, /já foi usado|already used/);
+  await capture("invite-used");
+
+  for (let memberCount = 2; memberCount < MAX_LIST_MEMBER_COUNT; memberCount++)
+    await callOperation(await createUser(), "acceptInvite", await createLink());
+  await app.navigate(getInvitePath(spareLink));
+  await waitForText(page, /está cheia|is full/);
+  await capture("invite-full");
+
+  await app.signIn(inviter, getInvitePath(spareLink));
+  await waitForText(page, /já está nesta lista|already on this list/);
+  await capture("invite-already-member");
+});
