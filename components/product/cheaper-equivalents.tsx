@@ -9,7 +9,7 @@ import { ProductRow } from "@/components/prices/product-row";
 import { Badge } from "@/components/ui/badge";
 import { RowGroup } from "@/components/ui/card";
 import { Section } from "@/components/ui/section";
-import { usePriceLabels } from "@/hooks/prices/use-price-labels";
+import { useFormat } from "@/hooks/ui/use-format";
 
 type CheaperEquivalentsProps = {
   product: ProductSummary;
@@ -22,7 +22,7 @@ export function CheaperEquivalents({
 }: CheaperEquivalentsProps): ReactNode {
   const { t } = useTranslation("prices");
   const router = useRouter();
-  const { formatMeasurePrice } = usePriceLabels();
+  const { formatPricePerMeasure } = useFormat();
   const unit = getMeasureUnit(product);
   if (!unit || equivalents.length === 0) return null;
 
@@ -31,7 +31,9 @@ export function CheaperEquivalents({
     bestPrice,
   }: ProductOffer): ReactNode {
     const measurePrice =
-      bestPrice && formatMeasurePrice(equivalent, bestPrice.unitPriceCents);
+      bestPrice &&
+      equivalent.size &&
+      formatPricePerMeasure(bestPrice.unitPriceCents, equivalent.size);
     return (
       <ProductRow
         key={equivalent.id}

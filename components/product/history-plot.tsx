@@ -87,7 +87,7 @@ export function HistoryPlot({
           key={date}
           cx={x}
           cy={y}
-          r={SIZES.thickBorder}
+          r={SIZES.chartDot / 2}
           fill={colors.primary}
         />
       ))}

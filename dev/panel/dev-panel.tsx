@@ -22,7 +22,6 @@ import { ListSection } from "./lists-section";
 import { MailSection } from "./mail-section";
 import { closePanel, isPanelOpenAtom } from "./panel-state";
 import { PremiumSection } from "./premium-section";
-import { PriceSection } from "./prices-section";
 import { ScenarioSection } from "./scenario-section";
 import { SignInSection } from "./sign-in-section";
 
@@ -67,7 +66,6 @@ export function DevPanel(): ReactNode {
             <ScenarioSection />
             <ComposerSection />
 
-            <PriceSection />
             <ListSection />
             <PremiumSection />
             <AccountSection />

@@ -2,7 +2,10 @@ import type { OperationName } from "@notinha/domain/operations";
 
 /** The queries to invalidate when a price or a store changes. */
 export const PRICE_OPERATION_NAMES: OperationName[] = [
+  "compareStores",
   "getAlertPrices",
+  "getCartBreakdown",
+  "getLowestPrices",
   "getPriceHistory",
   "getProductPrices",
   "listCheaperEquivalents",
@@ -10,4 +13,5 @@ export const PRICE_OPERATION_NAMES: OperationName[] = [
   "listPriceDrops",
   "listStorePrices",
   "searchProducts",
+  "suggestListItems",
 ];

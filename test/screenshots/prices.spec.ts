@@ -11,9 +11,17 @@ function clickButton(page: Page, name: string | RegExp): Promise<void> {
 }
 
 /** Makes the operations that start from now on hang, or fail as the server does. */
-async function interceptOperations(page: Page, outcome: "hang" | "fail"): Promise<void> {
+async function interceptOperations(
+  page: Page,
+  outcome: "hang" | "fail",
+): Promise<void> {
   await page.route("**/dispatchOperation", async (route) => {
-    if (outcome === "fail") await route.fulfill({ status: 500, headers: { "access-control-allow-origin": "*" }, json: { error: { status: "INTERNAL" } } });
+    if (outcome === "fail")
+      await route.fulfill({
+        status: 500,
+        headers: { "access-control-allow-origin": "*" },
+        json: { error: { status: "INTERNAL" } },
+      });
   });
 }
 
@@ -31,11 +39,15 @@ test("Map and Store in the seeded city", async ({ app, page, capture }) => {
   await capture("map-filtered-clusters");
 
   await page.getByTestId("cheapest-card").getByRole("button").click();
-  await expect(page.getByText(/^(Últimos preços|Latest prices)$/)).toBeVisible();
+  await expect(
+    page.getByText(/^(Últimos preços|Latest prices)$/),
+  ).toBeVisible();
   await capture("store");
 
   await page.getByRole("searchbox").last().fill("leite");
-  await expect(page.getByRole("button", { name: /^Leite/ }).first()).toBeVisible();
+  await expect(
+    page.getByRole("button", { name: /^Leite/ }).first(),
+  ).toBeVisible();
   await capture("store-search");
 
   await page.getByRole("searchbox").last().fill("xyzzy");
@@ -50,7 +62,11 @@ test("Map and Store in the seeded city", async ({ app, page, capture }) => {
   await capture("map-location-denied");
 });
 
-test("Search and Product in the seeded city", async ({ app, page, capture }) => {
+test("Search and Product in the seeded city", async ({
+  app,
+  page,
+  capture,
+}) => {
   await app.signIn(await createUser(), "/search");
   await expect(page.getByText(/Baixou perto|Price drops/)).toBeVisible();
   await capture("search-price-drops");
@@ -81,7 +97,11 @@ test("Search and Product in the seeded city", async ({ app, page, capture }) => 
 
 test("every price level", async ({ app, page, capture }) => {
   const homeCity = findCity("Londrina");
-  const user = await createUser({ homeCity, locationConsent: true, lastLocation: { lat: homeCity.lat, lng: homeCity.lng } });
+  const user = await createUser({
+    homeCity,
+    locationConsent: true,
+    lastLocation: { lat: homeCity.lat, lng: homeCity.lng },
+  });
   const { path, productId } = await runScenario("everyPriceLevel", user);
   await app.signIn(user, path);
   await expect(page.getByTestId("cheapest-card")).toBeVisible();
@@ -91,7 +111,9 @@ test("every price level", async ({ app, page, capture }) => {
   await clickButton(page, /6 (mercados|stores)$/);
   await capture("product-all-prices");
 
-  await page.getByText(/comparado por quilo|compared by the kilo/).scrollIntoViewIfNeeded();
+  await page
+    .getByText(/comparado por quilo|compared by the kilo/)
+    .scrollIntoViewIfNeeded();
   await capture("product-equivalents");
 
   await clickButton(page, /^Super Ipê/);
@@ -105,7 +127,10 @@ test("every price level", async ({ app, page, capture }) => {
   await capture("report-price-failed");
 
   await clickButton(page, /^(Fechar|Close)$/);
-  await page.getByText(/Você está|You're offline/).last().scrollIntoViewIfNeeded();
+  await page
+    .getByText(/Sem internet|You're offline/)
+    .last()
+    .scrollIntoViewIfNeeded();
   await capture("product-offline");
 
   await clickButton(page, /^(Voltar|Back)$/);
@@ -120,18 +145,25 @@ test("a product without a current price", async ({ app, page, capture }) => {
   await capture("product-only-stale");
 
   await app.navigate(`/?productId=${productId}`);
-  await expect(page.getByText(/Sem preço atual|No current price/)).toBeVisible();
+  await expect(
+    page.getByText(/Sem preço atual|No current price/),
+  ).toBeVisible();
   await capture("map-no-current-price");
 });
 
 test("a city without stores", async ({ app, page, capture }) => {
-  const { path } = await runScenario("onlyStalePrice", await createUser({ homeCity: findCity("Maringá") }));
+  const { path } = await runScenario(
+    "onlyStalePrice",
+    await createUser({ homeCity: findCity("Maringá") }),
+  );
   await app.signIn(await createUser({ homeCity: findCity("Parintins") }));
   await expect(page.getByText(/Ainda sem mercados|No stores in/)).toBeVisible();
   await capture("map-empty");
 
   await app.navigate("/search");
-  await expect(page.getByText(/O que você procura|What do you need/)).toBeVisible();
+  await expect(
+    page.getByText(/O que você procura|What do you need/),
+  ).toBeVisible();
   await capture("search-start");
 
   await app.navigate(path);
@@ -163,19 +195,30 @@ test("not found", async ({ app, page, capture }) => {
   await app.signIn(await createUser());
   for (const name of ["product", "store"]) {
     await app.navigate(`/${name}/removed`);
-    await expect(page.getByRole("heading", { name: /encontr|find/ }).last()).toBeVisible();
+    await expect(
+      page.getByRole("heading", { name: /encontr|find/ }).last(),
+    ).toBeVisible();
     await capture(`${name}-not-found`);
   }
 });
 
-for (const [outcome, state] of [["hang", "loading"], ["fail", "error"]] as const) {
+for (const [outcome, state] of [
+  ["hang", "loading"],
+  ["fail", "error"],
+] as const) {
   test(`${state} states`, async ({ app, page, capture }) => {
     await interceptOperations(page, outcome);
     await app.signIn(await createUser());
     await expect(page.getByTestId("map")).toBeVisible();
-    for (const [name, path] of Object.entries({ map: "/", search: "/search", product: "/product/any", store: "/store/any" })) {
+    for (const [name, path] of Object.entries({
+      map: "/",
+      search: "/search",
+      product: "/product/any",
+      store: "/store/any",
+    })) {
       await app.navigate(path);
-      if (outcome === "fail") await expect(page.locator('[aria-busy="true"]:visible')).toHaveCount(0);
+      if (outcome === "fail")
+        await expect(page.locator('[aria-busy="true"]:visible')).toHaveCount(0);
       await capture(`${name}-${state}`);
     }
   });

@@ -22,7 +22,7 @@ export const reviewQueueSchema = z.enum(["flagged", "outlier", "edited"]);
 export type ReviewQueue = z.infer<typeof reviewQueueSchema>;
 
 /** `unchecked` lasts from publication until the outlier check. */
-export const hiddenReasonSchema = z.enum([
+const hiddenReasonSchema = z.enum([
   "unchecked",
   "outlier",
   "flags",

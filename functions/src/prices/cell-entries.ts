@@ -11,7 +11,7 @@ import type { CellDocument } from "./collections";
 const RADIX = 36;
 const MAX_DAYS_IN_MONTH = 31;
 /** Firestore's limit for a document is 1,048,576 bytes. */
-export const MAX_ENTRY_BYTES = 1_000_000;
+const MAX_ENTRY_BYTES = 1_000_000;
 
 /** Returns an entry of `priceCells`, such as `2027-03-20,f9,0`. */
 export function encodeLatestPrice(price: Price): string {

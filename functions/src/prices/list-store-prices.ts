@@ -6,12 +6,11 @@ import type {
 import { keyBy } from "es-toolkit";
 import { FieldPath } from "firebase-admin/firestore";
 
-import { requireData } from "../core/collection";
 import type { OperationHandler } from "../core/feature";
 import type { FunctionServices } from "../core/services";
 import { getProducts } from "../products/get-products";
 import { searchCatalog } from "../products/search-catalog";
-import { getStoreCollection } from "../stores/collections";
+import { requireStore } from "../stores/find-store";
 import { getStorePriceCollection } from "./collections";
 import { findSparseDocuments } from "./queries";
 
@@ -74,11 +73,11 @@ async function searchStore(
 export const listStorePrices: OperationHandler<
   typeof priceOperations.listStorePrices
 > = async (services, _user, { storeId, query, cursor }) => {
-  const [storeSnapshot, page] = await Promise.all([
-    getStoreCollection(services.firestore).doc(storeId).get(),
+  const [store, page] = await Promise.all([
+    requireStore(services.firestore, storeId),
     query
       ? searchStore(services, storeId, query)
       : readPage(services, storeId, cursor),
   ]);
-  return { store: requireData(storeSnapshot), ...page };
+  return { store, ...page };
 };

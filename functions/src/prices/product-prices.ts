@@ -1,14 +1,11 @@
 import { addLocalDays, getBrasiliaDate } from "@notinha/domain/calendar";
-import { AppError } from "@notinha/domain/errors";
 import { listCheaperOffers } from "@notinha/domain/prices/equivalents";
 import { getDailyMedians } from "@notinha/domain/prices/history";
 import type { priceOperations } from "@notinha/domain/prices/operations";
 import { sortPrices } from "@notinha/domain/prices/price";
-import type { ProductSummary } from "@notinha/domain/products/product";
 
 import type { OperationHandler } from "../core/feature";
-import type { FunctionServices } from "../core/services";
-import { getProducts } from "../products/get-products";
+import { requireProduct } from "../products/get-products";
 import { listProductsOfKind } from "../products/search-catalog";
 import { loadAreaStores, readDayPrices, readLatestPrices } from "./area-prices";
 import { listProductOffers } from "./product-offers";
@@ -16,16 +13,6 @@ import { listProductOffers } from "./product-offers";
 const MAX_LISTED_STORE_COUNT = 50;
 const MAX_EQUIVALENT_CANDIDATE_COUNT = 150;
 const MAX_EQUIVALENT_COUNT = 5;
-
-async function requireProduct(
-  services: FunctionServices,
-  productId: string,
-): Promise<ProductSummary> {
-  const product = (await getProducts(services, [productId])).get(productId);
-  if (!product)
-    throw new AppError("notFound", `No product has id ${productId}`);
-  return product;
-}
 
 export const getProductPrices: OperationHandler<
   typeof priceOperations.getProductPrices

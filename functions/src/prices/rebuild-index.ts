@@ -8,10 +8,9 @@ import {
 import { groupBy, memoize, uniq } from "es-toolkit";
 import type { DocumentReference, Firestore } from "firebase-admin/firestore";
 
-import { requireData } from "../core/collection";
 import { createHashId } from "../core/hash";
 import type { FunctionServices } from "../core/services";
-import { getStoreCollection } from "../stores/collections";
+import { requireStore } from "../stores/find-store";
 import { createBatchWriter } from "./batch-writer";
 import { limitEntries } from "./cell-entries";
 import {
@@ -78,9 +77,7 @@ export async function rebuildPriceIndex({
   const obsoleteReferences = await listIndexReferences(firestore);
   const writer = createBatchWriter(firestore);
   const getStoreCellId = memoize(async (storeId: string) =>
-    getCellId(
-      requireData(await getStoreCollection(firestore).doc(storeId).get()),
-    ),
+    getCellId(await requireStore(firestore, storeId)),
   );
 
   async function writeDocument<Data extends object>(

@@ -1,0 +1,25 @@
+import { useQueryClient } from "@tanstack/react-query";
+
+import { queryKeys } from "../core/query-keys";
+import { PRICE_OPERATION_NAMES } from "./price-operations";
+
+/** The first suits a warm `indexReceiptPrices`, and the second a cold start or a long receipt. */
+const REFRESH_DELAYS_MS = [3_000, 12_000];
+
+/**
+ * A trigger indexes a receipt's prices after `publishReceipt` returns, so a screen opened at once would
+ * cache the old ones. The returned function refetches later, also if its caller has unmounted by then.
+ */
+export function useRefreshAfterIndexing(): () => void {
+  const queryClient = useQueryClient();
+
+  function refreshPrices(): void {
+    for (const name of PRICE_OPERATION_NAMES)
+      void queryClient.invalidateQueries({
+        queryKey: queryKeys.operation(name),
+      });
+  }
+
+  return () =>
+    REFRESH_DELAYS_MS.forEach((delayMs) => setTimeout(refreshPrices, delayMs));
+}
