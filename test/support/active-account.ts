@@ -1,3 +1,4 @@
+import assert from "node:assert";
 import { randomUUID } from "node:crypto";
 
 import { getAppleTokenCollection } from "@notinha/functions/accounts/collections";
@@ -52,12 +53,14 @@ async function addCredentials(
     "startPasskeyRegistration",
     {},
   );
-  await backend.callOperation(
-    user,
-    "finishPasskeyRegistration",
-    await authenticator.createCredential(options),
-  );
-  return (await backend.callOperation(user, "listPasskeys", {})).passkeys[0].id;
+  const credential = await authenticator.createCredential(options);
+  assert(credential);
+  await backend.callOperation(user, "finishPasskeyRegistration", credential);
+  const {
+    passkeys: [passkey],
+  } = await backend.callOperation(user, "listPasskeys", {});
+  assert(passkey);
+  return passkey.id;
 }
 
 async function addSubscription(
@@ -107,6 +110,7 @@ async function publishReceipt(
     store: { ...review.store, pin },
   });
   await processPendingJobs(backend.services);
+  assert(store);
   return { receiptId, store, lineIds: review.lines.map(({ id }) => id) };
 }
 

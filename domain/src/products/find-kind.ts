@@ -21,6 +21,18 @@ export type KindMatch = { kind: Kind; words: Word[] };
 const KIND_NAMES_BY_HEAD = new Map(
   Object.entries(groupBy(KINDS, ({ terms }) => terms[0] ?? "")),
 );
+const BRAND_ADJECTIVES = new Set([
+  "bom",
+  "boa",
+  "belo",
+  "bela",
+  "dona",
+  "tio",
+  "tia",
+  "santa",
+  "sao",
+  "rei",
+]);
 const HEAD_TERMS = [...KIND_NAMES_BY_HEAD.keys()];
 
 /** Another last letter makes another word, as in "bolinha" and "bolinho". */
@@ -99,13 +111,27 @@ function findKindAt(
   return isNarrowedByBrand ? { ...best, kind: impliedKind } : best;
 }
 
+/** In "Café Vale do Sol" and "Café Bom Grão", the last noun ends a brand and says nothing of the kind. */
+export function omitBrandEndings(words: Word[]): Word[] {
+  return words.filter((_word, index) => {
+    const [secondLast, last] = [words[index - 2], words[index - 1]];
+    const followsPossessive =
+      secondLast?.role === "unknown" && /^d[ao]s?$/.test(last?.text ?? "");
+    return !followsPossessive && !BRAND_ADJECTIVES.has(last?.text ?? "");
+  });
+}
+
 /** Portuguese names the thing first, so the earliest noun decides: "Chocolate ao Leite" is chocolate. */
 export function findKind(words: Word[]): KindMatch | null {
   const brandIndex = words.findIndex(({ impliedKind }) => impliedKind);
   const impliedKind = words[brandIndex]?.impliedKind;
   for (const [index, word] of words.entries()) {
     if (word.role === "brand" || word.role === "connector") continue;
-    const match = findKindAt(word, words.slice(index + 1), impliedKind);
+    const match = findKindAt(
+      word,
+      omitBrandEndings(words.slice(index + 1)),
+      impliedKind,
+    );
     // In "Fanta Laranja", the noun after the brand is a flavour.
     const isFlavorOfBrand =
       impliedKind &&

@@ -1,4 +1,4 @@
-import { findKind, type KindMatch } from "./find-kind";
+import { findKind, type KindMatch, omitBrandEndings } from "./find-kind";
 import { type PrintedSize, splitPrintedSize } from "./printed-size";
 import { readWords, type Word } from "./read-words";
 import { TYPICAL_VARIANTS } from "./vocabulary/kinds";
@@ -91,7 +91,7 @@ function hasOtherNoun(words: Word[], kind: Kind): boolean {
   const isOtherNoun = ({ role, meaning }: Word) =>
     role === "kind" &&
     getTerms(meaning).some((term) => !kindTerms.includes(term));
-  return hasUnknownComplement || words.some(isOtherNoun);
+  return hasUnknownComplement || omitBrandEndings(words).some(isOtherNoun);
 }
 
 export function parseDescription(text: string): Description {

@@ -6,8 +6,7 @@ import { grantPremium } from "../../support/premium-factories";
 import type { Role } from "../../support/roles";
 
 /** The owner has used every feature, and the editor shares their list. Only the owner and the other user have Premium. */
-export async function createAccessFixture() {
-  const backend = createTestBackend();
+export async function createAccessFixture(backend = createTestBackend()) {
   const account = await addActiveAccount(backend);
   const [otherUser, moderator] = [
     await backend.addUser(),

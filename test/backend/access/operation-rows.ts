@@ -1,9 +1,11 @@
+import assert from "node:assert";
 import { randomUUID } from "node:crypto";
 
 import type { OperationName } from "@notinha/domain/operations";
 import { getAlertCollection } from "@notinha/functions/alerts/collections";
 import { getObservationCollection } from "@notinha/functions/prices/collections";
 import { uploadImage } from "@notinha/functions/receipts/uploads";
+import type { Query } from "firebase-admin/firestore";
 
 import { TEST_CITY } from "../../support/backend";
 import { addProduct } from "../../support/catalog-factories";
@@ -74,23 +76,30 @@ const cartInput = ({ product }: AccessFixture) => ({
 const inviteInput = ({ backend, user }: AccessFixture) =>
   createInviteLink(backend, user);
 
-async function getAlertId({ backend, user }: AccessFixture): Promise<string> {
-  return (
-    await getAlertCollection(backend.services.firestore)
-      .where("userId", "==", user.id)
-      .get()
-  ).docs[0].id;
+async function getFirstId(query: Query<unknown>): Promise<string> {
+  const [snapshot] = (await query.limit(1).get()).docs;
+  assert(snapshot);
+  return snapshot.id;
 }
 
-async function getObservationId({
-  backend,
-  user,
-}: AccessFixture): Promise<string> {
-  return (
-    await getObservationCollection(backend.services.firestore)
-      .where("userId", "==", user.id)
-      .get()
-  ).docs[0].id;
+function getAlertId({ backend, user }: AccessFixture): Promise<string> {
+  return getFirstId(
+    getAlertCollection(backend.services.firestore).where(
+      "userId",
+      "==",
+      user.id,
+    ),
+  );
+}
+
+function getObservationId({ backend, user }: AccessFixture): Promise<string> {
+  return getFirstId(
+    getObservationCollection(backend.services.firestore).where(
+      "userId",
+      "==",
+      user.id,
+    ),
+  );
 }
 
 async function createSubmission({ backend, user }: AccessFixture) {

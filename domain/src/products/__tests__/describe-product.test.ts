@@ -100,6 +100,7 @@ describe("kinds", () => {
     ["ARROZ TIO JOAO T1 5KG", "Arroz Branco", "grains"],
     ["ARR BCO CAMIL 5KG", "Arroz Branco", "grains"],
     ["ARROZ INT CAMIL 1KG", "Arroz Integral", "grains"],
+    ["CAFE TORRADO VALE DO SOL 500G", "Café", "coffee"],
     ["MUCILON ARROZ 400G", "Cereal Infantil Arroz", "baby"],
     ["COCA COLA 2L", "Refrigerante Cola", "beverages"],
     ["FANTA LARANJA 2L", "Refrigerante Laranja", "beverages"],
