@@ -3,9 +3,12 @@ import type { MatchProfile, Term } from "./match-profile";
 import { areSizesEqual } from "./pack-size";
 import { getTotalSize } from "./printed-size";
 import { MIN_MATCHED_SIMILARITY } from "./printed-term-similarity";
+import { INTERCHANGEABLE_KINDS } from "./vocabulary/kinds";
+import type { Kind } from "./vocabulary/lexicon";
 
 /** Shorter unknown words are mostly internal codes and the remains of truncated ones. */
 const MIN_SIGNIFICANT_LENGTH = 3;
+const INTERCHANGEABLE_KIND_SIMILARITY = 0.8;
 
 export type SizeRelation =
   "equal" | "different" | "otherPack" | "lineOnly" | "productOnly" | "unknown";
@@ -44,12 +47,33 @@ function compareSizes(line: MatchProfile, product: MatchProfile): SizeRelation {
   return line.size.packCount === product.size.packCount ? "equal" : "otherPack";
 }
 
+export function areKindsInterchangeable(
+  first: Kind | null,
+  second: Kind | null,
+): boolean {
+  if (!first || !second || first === second) return false;
+  return INTERCHANGEABLE_KINDS.some(
+    (labels) => labels.includes(first.label) && labels.includes(second.label),
+  );
+}
+
 function alignProfile(
   profile: MatchProfile,
   other: MatchProfile,
   getRarity: GetRarity,
 ): ComparedProfile {
-  const terms = alignTerms(profile.terms, other.terms, getRarity);
+  const hasEquivalentKind = areKindsInterchangeable(profile.kind, other.kind);
+  const terms = alignTerms(profile.terms, other.terms, getRarity).map((term) =>
+    hasEquivalentKind && term.role === "kind"
+      ? {
+          ...term,
+          similarity: Math.max(
+            term.similarity,
+            INTERCHANGEABLE_KIND_SIMILARITY,
+          ),
+        }
+      : term,
+  );
   return {
     ...profile,
     terms,

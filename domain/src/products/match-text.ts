@@ -16,7 +16,7 @@ const OTHER_PRODUCT_FACTOR = CONFIDENCE_THRESHOLD * 0.9;
 const SAME_DESCRIPTION_CONFIDENCE = 0.8;
 
 /** The weights were fitted against odds of 1, before `showsAnotherProduct` removes many wrong matches. */
-const NEW_PRODUCT_ODDS = 0.7;
+const NEW_PRODUCT_ODDS = 0.5;
 
 export type TextMatch = { product: CatalogProduct; confidence: number };
 
@@ -35,14 +35,15 @@ export function matchText(
     }),
   );
   const totalOdds = NEW_PRODUCT_ODDS + sumBy(candidates, ({ odds }) => odds);
+  const sameCount = candidates.filter(({ isSame }) => isSame).length;
   return sortBy(candidates, [
     ({ isSame }) => Number(!isSame),
     ({ odds }) => -odds,
   ])
     .slice(0, MAX_MATCH_COUNT)
-    .map(({ product, odds, isOtherProduct, isSame }, rank) => {
+    .map(({ product, odds, isOtherProduct, isSame }) => {
       const probability = odds / totalOdds;
-      if (isSame && rank === 0)
+      if (isSame && sameCount === 1)
         return {
           product,
           confidence: Math.max(probability, SAME_DESCRIPTION_CONFIDENCE),

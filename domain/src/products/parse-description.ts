@@ -1,5 +1,6 @@
 import { findKind, type KindMatch, omitBrandEndings } from "./find-kind";
 import { type PrintedSize, splitPrintedSize } from "./printed-size";
+import type { ProductCategory } from "./product";
 import { readWords, type Word } from "./read-words";
 import { TYPICAL_VARIANTS } from "./vocabulary/kinds";
 import {
@@ -10,6 +11,12 @@ import {
 } from "./vocabulary/lexicon";
 
 const MIN_TYPICAL_VARIANT_LENGTH = 3;
+const COLORED_CATEGORIES: ProductCategory[] = [
+  "produce",
+  "sweets",
+  "alcohol",
+  "condiments",
+];
 
 /** A receipt line or a product's name, read with the vocabulary. The words that name the kind are merged into one. */
 export type Description = {
@@ -65,9 +72,29 @@ function completeTypicalVariant(word: Word, kind: Kind): Word {
     ?.map(getPhraseKey)
     .find((key) => key.startsWith(word.text));
   const phrase = PHRASES_BY_SPELLING.get(spelling ?? "");
-  return phrase && phrase.meaning !== word.meaning
+  return phrase && word.role !== "variant"
     ? { ...word, ...phrase, isAbbreviated: true }
     : word;
+}
+
+/** In "Arroz Serra Azul" the colour ends a brand. In "Feijão Serra Preto" and "Uva Serra Verde" it is the variety. */
+function demoteBrandColor(
+  word: Word,
+  previousWord: Word | undefined,
+  kind: Kind,
+): Word {
+  if (
+    word.group !== "color" ||
+    word.isAbbreviated ||
+    previousWord?.role !== "unknown"
+  )
+    return word;
+  const isVariety =
+    COLORED_CATEGORIES.includes(kind.category) ||
+    TYPICAL_VARIANTS.get(kind.label)?.includes(word.meaning);
+  return isVariety
+    ? word
+    : { ...word, role: "unknown", group: undefined, meaning: word.label };
 }
 
 function followsUnknownWord(
@@ -107,7 +134,12 @@ export function parseDescription(text: string): Description {
   const isLeading = !followsUnknownWord(printedWords, match);
   const words = (
     isLeading ? mergeKindWords(printedWords, match) : printedWords
-  ).map((word) => completeTypicalVariant(word, kind));
+  ).map((word, index, allWords) =>
+    completeTypicalVariant(
+      demoteBrandColor(word, allWords[index - 1], kind),
+      kind,
+    ),
+  );
   return {
     words,
     kind,

@@ -1,4 +1,5 @@
 import {
+  areKindsInterchangeable,
   type Comparison,
   hasConflict,
   hasMissingTerm,
@@ -8,7 +9,7 @@ import {
 } from "./compare-profiles";
 import type { Term } from "./match-profile";
 import { USUAL_VARIANTS } from "./vocabulary/descriptors";
-import { INTERCHANGEABLE_KINDS } from "./vocabulary/kinds";
+
 import { getTerms, type Kind } from "./vocabulary/lexicon";
 
 const USUAL_VARIANT_TERMS = new Set(
@@ -19,18 +20,11 @@ function isUnusualVariant({ role, text }: Term): boolean {
   return role === "variant" && !USUAL_VARIANT_TERMS.has(text);
 }
 
-function areKindsRelated(
-  { label: first }: Kind,
-  { label: second }: Kind,
-): boolean {
-  const areInterchangeable = INTERCHANGEABLE_KINDS.some(
-    (labels) => labels.includes(first) && labels.includes(second),
-  );
-  return (
-    areInterchangeable ||
-    first.startsWith(`${second} `) ||
-    second.startsWith(`${first} `)
-  );
+function areKindsRelated(first: Kind, second: Kind): boolean {
+  const isNarrower =
+    first.label.startsWith(`${second.label} `) ||
+    second.label.startsWith(`${first.label} `);
+  return isNarrower || areKindsInterchangeable(first, second);
 }
 
 /** "Leite Moça 395 g" is "Leite Condensado Moça 395 g", but only its brand and size show that. */

@@ -187,6 +187,17 @@ function findLongestPhrase(
   return null;
 }
 
+function isNegation(word: Word | undefined): boolean {
+  return word?.role === "connector" && word.label === "sem";
+}
+
+/** "Sem Pimenta" is a variant of its own, and the opposite of "Pimenta". */
+function negateWord(word: Word): Word {
+  return word.role === "variant"
+    ? { ...word, meaning: `sem ${word.meaning}`, hasFeminineForm: false }
+    : word;
+}
+
 /** Splits a description without its size into words, reading the longest known phrase at each position. */
 export function readWords(text: string): Word[] {
   const words: Word[] = [];
@@ -198,5 +209,7 @@ export function readWords(text: string): Word[] {
     words.push(phrase?.word ?? readSingleWord(tokens[0], tokens.length === 1));
     tokens = tokens.slice(phrase?.tokenCount ?? 1);
   }
-  return words;
+  return words.map((word, index) =>
+    isNegation(words[index - 1]) ? negateWord(word) : word,
+  );
 }

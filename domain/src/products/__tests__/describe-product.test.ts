@@ -101,6 +101,8 @@ describe("kinds", () => {
     ["ARR BCO CAMIL 5KG", "Arroz Branco", "grains"],
     ["ARROZ INT CAMIL 1KG", "Arroz Integral", "grains"],
     ["CAFE TORRADO VALE DO SOL 500G", "Café", "coffee"],
+    ["ARROZ SERRA AZUL 5KG", "Arroz Branco", "grains"],
+    ["FEIJAO SERRA PRETO 1KG", "Feijão Preto", "grains"],
     ["MUCILON ARROZ 400G", "Cereal Infantil Arroz", "baby"],
     ["COCA COLA 2L", "Refrigerante Cola", "beverages"],
     ["FANTA LARANJA 2L", "Refrigerante Laranja", "beverages"],

@@ -58,6 +58,11 @@ test.each([
   ["number of pieces", "SAB DOVE 90G C/6", "Sabonete Dove 90 g"],
   ["unprinted size", "REFRIG COCA COLA", "Refrigerante Coca-Cola 2 L"],
   ["flavour", "IOG BATAVO COCO 170G", "Iogurte Batavo Morango 170 g"],
+  [
+    "ingredient",
+    "TEMPERO ARISCO S/PIMENTA 300G",
+    "Tempero Arisco com Pimenta 300 g",
+  ],
   ["diet", "COCA COLA 2L", "Coca-Cola Zero 2 L"],
   ["kind", "CR LEITE ITALAC 200G", "Leite Condensado Italac 200 g"],
   ["variety", "BANANA PRATA", "Banana Nanica"],
@@ -79,4 +84,9 @@ test("a price per piece never matches a product sold by weight", () => {
 
 test("a line without words has no candidates", () => {
   expect(matchText(INDEX, "***", "un")).toEqual([]);
+});
+
+test("two products that the line names equally well are left to the user", () => {
+  const index = createIndex(["Refresco Tang 25 g", "Tang Refresco 25 g"]);
+  expect(getAutomaticMatch("REFRESCO TANG 25G", index)).toBeNull();
 });

@@ -122,6 +122,8 @@ export const INTERCHANGEABLE_KINDS = [
   ["Leite em Pó", "Composto Lácteo", "Fórmula Infantil"],
   ["Lava-Roupas", "Sabão em Pó", "Sabão Líquido"],
   ["Cerveja", "Chope"],
+  ["Macarrão", "Massa"],
+  ["Cereal", "Cereal Matinal", "Barra de Cereal"],
   ["Chocolate", "Bombom", "Confeito"],
 ];
 
