@@ -9,6 +9,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { ListScreen } from "@/components/ui/list-screen";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { SkeletonRows } from "@/components/ui/skeleton";
+import { useIsOnline } from "@/hooks/core/use-is-online";
 import {
   usePendingReceipts,
   useReceiptList,
@@ -43,6 +44,7 @@ export function MyReceiptsScreen({
 }): ReactNode {
   const { t } = useTranslation("receipts");
   const openTab = useOpenTab();
+  const isOnline = useIsOnline();
   const [group, setGroup] = useState(initialGroup);
   const pending = usePendingReceipts();
   const published = useReceiptList("published");
@@ -68,11 +70,8 @@ export function MyReceiptsScreen({
             value={group}
             onValueChange={setGroup}
           />
-          {isPending ? (
-            <RewardProgressCard />
-          ) : (
-            items.length > 0 && <SpendingSummaryCard />
-          )}
+          {isPending && isOnline && <RewardProgressCard />}
+          {!isPending && items.length > 0 && <SpendingSummaryCard />}
         </>
       }
       listFooter={

@@ -129,7 +129,7 @@ export function PublishedReceiptScreen({
       renderItem={(line) => <PublishedLineRow line={line} />}
       listHeader={
         <>
-          {actions.hasStartedPublishing && <ThanksBanner receipt={receipt} />}
+          {actions.wasPublishRequested && <ThanksBanner receipt={receipt} />}
           {actions.isRewardEarned && <RewardCelebration />}
           <SummaryCard content={content} />
           <ReceiptSavingsSection receipt={receipt} />

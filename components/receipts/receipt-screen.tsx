@@ -11,8 +11,8 @@ import { UnreadReceiptScreen } from "./unread-receipt-screen";
 /** Shows the screen for the receipt's current status, and follows it as it changes. */
 export function ReceiptScreen({ receiptId }: { receiptId: string }): ReactNode {
   const remote = useReceipt(receiptId);
-  const actions = useReceiptActions(receiptId);
   const content = remote.data;
+  const actions = useReceiptActions(receiptId, content?.receipt);
 
   if (!content) {
     // The user's own discard removes the receipt just before the screen closes, which is not "not found".

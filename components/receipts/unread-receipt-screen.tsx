@@ -24,6 +24,12 @@ const FAILURE_ICONS: Record<FailReason, IconName> = {
   processingError: "alert",
 };
 
+const RETRYABLE_REASONS: FailReason[] = [
+  "processingError",
+  "unreadable",
+  "notReceipt",
+];
+
 function FailureNotice({ failReason }: { failReason: FailReason }): ReactNode {
   const { t } = useTranslation("receipts");
   const openTab = useOpenTab();
@@ -77,29 +83,41 @@ export function UnreadReceiptScreen({
 }): ReactNode {
   const { t } = useTranslation(["receipts", "common"]);
   const failReason = receipt.status === "failed" ? receipt.failReason : null;
+  const isRetryLikelyToHelp =
+    failReason !== null && RETRYABLE_REASONS.includes(failReason);
+  const retryProps = {
+    label: t("common:retry"),
+    isLoading: actions.isRetrying,
+    onPress: actions.retry,
+  };
   return (
     <Screen
       variant="compact"
       title={t("receipt")}
       actions={<PhotoButton imagePaths={receipt.imagePaths} />}
       footer={
-        <ButtonRow>
-          <Button
-            variant="destructive"
-            label={t("discard.action")}
-            isLoading={actions.hasStartedDiscarding}
-            onPress={actions.discard}
-          />
-          {failReason && (
+        <>
+          <ButtonRow>
             <Button
-              variant={failReason === "processingError" ? "primary" : "surface"}
-              icon="refresh"
-              label={t("common:retry")}
-              isLoading={actions.isRetrying}
-              onPress={actions.retry}
+              variant="destructive"
+              label={t("discard.action")}
+              isLoading={actions.hasStartedDiscarding}
+              onPress={actions.discard}
             />
+            {isRetryLikelyToHelp && (
+              <Button
+                variant={
+                  failReason === "processingError" ? "primary" : "surface"
+                }
+                icon="refresh"
+                {...retryProps}
+              />
+            )}
+          </ButtonRow>
+          {failReason && !isRetryLikelyToHelp && (
+            <Button variant="text" {...retryProps} label={t("readAgain")} />
           )}
-        </ButtonRow>
+        </>
       }
     >
       {failReason ? (

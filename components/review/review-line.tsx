@@ -135,30 +135,27 @@ function ProductQuestion(props: ReviewLineProps): ReactNode {
             : "review.isOneOfTheseProducts",
         )}
       />
-      <View style={styles.answers}>
-        <View style={styles.flexible}>
-          <ChipRow>
-            {line.candidates.map((candidate, index) => (
-              <Chip
-                key={candidate.id}
-                isSelected={index === 0}
-                label={candidate.canonicalName}
-                onPress={() =>
-                  updateDraft((draft) =>
-                    chooseProduct(
-                      draft,
-                      line.id,
-                      createProductChoice(candidate),
-                    ),
-                  )
-                }
-              />
-            ))}
-            <Chip label={t("review.otherProduct")} onPress={onEdit} />
-          </ChipRow>
+      <ChipRow>
+        {line.candidates.map((candidate, index) => (
+          <Chip
+            key={candidate.id}
+            isSelected={index === 0}
+            label={candidate.canonicalName}
+            onPress={() =>
+              updateDraft((draft) =>
+                chooseProduct(draft, line.id, createProductChoice(candidate)),
+              )
+            }
+          />
+        ))}
+        <Chip label={t("review.otherProduct")} onPress={onEdit} />
+        <View style={[styles.spread, styles.sharing]}>
+          <Text aria-hidden variant="caption" color="secondaryText">
+            {t("review.share")}
+          </Text>
+          <ShareSwitch {...props} />
         </View>
-        <ShareSwitch {...props} />
-      </View>
+      </ChipRow>
     </>
   );
 }
@@ -179,6 +176,6 @@ export function QuestionCard(props: ReviewLineProps): ReactNode {
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs, paddingTop: SPACING.md, paddingBottom: SPACING.sm },
   spread: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
-  answers: { flexDirection: "row", alignItems: "flex-end", gap: SPACING.sm },
+  sharing: { marginLeft: "auto" },
   flexible: { flex: 1 },
 });

@@ -57,11 +57,17 @@ export function StoreForm({
     address,
     city,
   }: z.output<typeof storeFormSchema>): void {
+    // Correcting only the name keeps the pin that the user placed.
+    const isSamePlace =
+      initialFields === selector.selection?.store &&
+      address === initialFields.address &&
+      city.id === initialFields.cityId;
+    const pin = isSamePlace ? (selector.selection?.pin ?? null) : null;
     geocoding.mutate(
       { name, address, cityId: city.id },
       {
         onSuccess: (store) =>
-          selector.saveSelection({ store, pin: null }, closeSheet),
+          selector.saveSelection({ store, pin }, closeSheet),
       },
     );
   }

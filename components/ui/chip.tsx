@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { playSelectionHaptic } from "@/libs/haptics";
 import { useTheme } from "@/libs/theme/theme";
-import { RADII, SIZES, SPACING } from "@/libs/theme/tokens";
+import { SIZES, SPACING } from "@/libs/theme/tokens";
 
 import { Glass } from "./glass";
 import { Icon, type IconName } from "./icon";
@@ -71,6 +71,7 @@ const styles = StyleSheet.create({
     minHeight: SIZES.touchTarget,
     maxWidth: "100%",
     justifyContent: "center",
+    paddingVertical: SPACING.xs,
   },
   chip: {
     minHeight: SIZES.chip,
@@ -79,7 +80,7 @@ const styles = StyleSheet.create({
     gap: SPACING.xs + SPACING.xxs,
     paddingHorizontal: SPACING.md + SPACING.xxs,
     paddingVertical: SPACING.xs,
-    borderRadius: RADII.full,
+    borderRadius: SIZES.chip / 2,
   },
   label: { flexShrink: 1 },
   row: {

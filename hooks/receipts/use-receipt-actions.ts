@@ -1,4 +1,6 @@
 import type { OperationInput } from "@notinha/domain/operations";
+import type { Receipt } from "@notinha/domain/receipts/receipt";
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { toast } from "sonner-native";
 
@@ -15,6 +17,8 @@ export type ReceiptActions = {
   publish: (input: OperationInput<"publishReceipt">) => void;
   /** True from the tap on, unless the request fails. */
   hasStartedPublishing: boolean;
+  /** Stays true after a timeout, because the server may still have published the receipt. */
+  wasPublishRequested: boolean;
   isRewardEarned: boolean;
   discard: () => Promise<void>;
   hasStartedDiscarding: boolean;
@@ -36,10 +40,14 @@ export function useConfirmDiscard(): () => Promise<boolean> {
 }
 
 /** Each action changes the receipt's status, so call this above the views that depend on the status. */
-export function useReceiptActions(receiptId: string): ReceiptActions {
+export function useReceiptActions(
+  receiptId: string,
+  receipt: Receipt | undefined,
+): ReceiptActions {
   const { t } = useTranslation("receipts");
   const showError = useErrorToast();
   const goBack = useGoBack();
+  const { mediaStore } = useServices();
   const confirmDiscard = useConfirmDiscard();
   const deleteDraft = useDeleteReviewDraft();
   const publication = useOperationMutation("publishReceipt", [
@@ -51,17 +59,19 @@ export function useReceiptActions(receiptId: string): ReceiptActions {
   const discarding = useOperationMutation("discardReceipt");
   const retrying = useOperationMutation("retryReceipt");
 
+  const isPublished = receipt?.status === "published";
+  useEffect(() => {
+    if (isPublished) deleteDraft(receiptId);
+  }, [isPublished, deleteDraft, receiptId]);
+
   return {
-    publish(input) {
-      publication
-        .mutateAsync(input)
-        .then(() => {
-          playSuccessHaptic();
-          deleteDraft(receiptId);
-        })
-        .catch(showError);
-    },
+    publish: (input) =>
+      publication.mutate(input, {
+        onSuccess: playSuccessHaptic,
+        onError: showError,
+      }),
     hasStartedPublishing: publication.isPending || publication.isSuccess,
+    wasPublishRequested: !publication.isIdle,
     isRewardEarned: publication.data?.rewardEarned ?? false,
     async discard() {
       if (!(await confirmDiscard())) return;
@@ -70,6 +80,7 @@ export function useReceiptActions(receiptId: string): ReceiptActions {
         .mutateAsync({ receiptId }, { onSuccess: goBack })
         .then(() => {
           deleteDraft(receiptId);
+          receipt?.imagePaths.forEach(mediaStore.deleteDownloads);
           toast(t("discard.done"));
         })
         .catch(showError);

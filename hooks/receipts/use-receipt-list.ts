@@ -11,7 +11,7 @@ import { type RemoteData, useSubscription } from "../core/use-subscription";
 import { useUser } from "../session/use-user";
 import { type UnsentScan, useUnsentScans } from "./use-scan-queue";
 
-const PAGE_SIZE = 30;
+const FIRST_PAGE_SIZE = 30;
 
 export type ReceiptList = RemoteData<Receipt[]> & {
   hasNextPage: boolean;
@@ -23,7 +23,8 @@ export function useReceiptList(group: ReceiptGroup): ReceiptList {
   const { firebase } = useServices();
   const user = useUser();
   const [loadedReceipts, setLoadedReceipts] = useState<Receipt[]>();
-  const maxCount = (loadedReceipts?.length ?? 0) + PAGE_SIZE;
+  // A wider query reads its earlier documents again, so doubling keeps the total linear.
+  const maxCount = loadedReceipts ? 2 * loadedReceipts.length : FIRST_PAGE_SIZE;
   const receipts = useSubscription(
     "receipts",
     [group, maxCount],

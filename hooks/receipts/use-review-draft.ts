@@ -3,8 +3,8 @@ import {
   type ReviewDraft,
   reviewDraftSchema,
 } from "@notinha/domain/review/review-draft";
-import { omit } from "es-toolkit";
-import { useAtom, useSetAtom } from "jotai";
+import { attempt, omit } from "es-toolkit";
+import { atom, useAtom, useSetAtom } from "jotai";
 import { useMemo } from "react";
 import { z } from "zod";
 
@@ -20,6 +20,13 @@ const reviewDraftsAtom = createPersistedAtom(
   z.record(z.string(), reviewDraftSchema),
   {},
 );
+
+const deleteDraftAtom = atom(null, (get, set, receiptId: string) => {
+  const drafts = get(reviewDraftsAtom);
+  // A draft that a full disk keeps is harmless: its receipt is never reviewed again.
+  if (receiptId in drafts)
+    attempt(() => set(reviewDraftsAtom, omit(drafts, [receiptId])));
+});
 
 /** Returns false, after telling the user, when the edit could not be saved. */
 export type UpdateDraft = (
@@ -57,6 +64,5 @@ export function useReviewDraft({ receipt, detail }: ReadReceipt): {
 }
 
 export function useDeleteReviewDraft(): (receiptId: string) => void {
-  const setDrafts = useSetAtom(reviewDraftsAtom);
-  return (receiptId) => setDrafts((stored) => omit(stored, [receiptId]));
+  return useSetAtom(deleteDraftAtom);
 }

@@ -44,6 +44,7 @@ export function useScanSession(onQueued: () => void): ScanSession {
   async function queueScan(photoUris: string[]): Promise<void> {
     await addScan(photoUris);
     setSectionUris(null);
+    photoUris.forEach(imageProcessor.deleteTemporaryFile);
     playSuccessHaptic();
     onQueued();
   }

@@ -37,6 +37,7 @@ async function downscalePhoto(
   const sample = decodeJpeg(await readImageFile(processor, sampleUri), {
     useTArray: true,
   });
+  [originalUri, sampleUri].forEach(processor.deleteTemporaryFile);
   return { uri, isBlurry: isBlurry(sample) };
 }
 

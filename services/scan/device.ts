@@ -1,4 +1,5 @@
-import { File } from "expo-file-system";
+import { attempt } from "es-toolkit";
+import { File, Paths } from "expo-file-system";
 
 import type { CoreServices } from "../core/types";
 import { DeviceCalendar } from "./calendar";
@@ -9,6 +10,11 @@ import { deviceGallery } from "./gallery";
 import { createMediaStore } from "./media-store";
 import type { ScanServices } from "./types";
 
+/** The check on the directory guarantees that a user's original is never deleted. */
+function deleteTemporaryFile(uri: string): void {
+  if (uri.startsWith(Paths.cache.uri)) attempt(() => new File(uri).delete());
+}
+
 export function createScanServices({ firebase }: CoreServices): ScanServices {
   return {
     camera: deviceCamera,
@@ -16,6 +22,7 @@ export function createScanServices({ firebase }: CoreServices): ScanServices {
     imageProcessor: {
       openFile: async (uri) => new File(uri),
       convertToJpeg,
+      deleteTemporaryFile,
     },
     mediaStore: createMediaStore(firebase, deviceFileTransfer),
     Calendar: DeviceCalendar,

@@ -32,7 +32,11 @@ export const deviceFileTransfer: FileTransfer = {
     const file = new File(getDownloadDirectory(), fileName);
     return file.exists ? file.uri : null;
   },
-  deleteDownloads() {
+  deleteDownload(fileName) {
+    const file = new File(getDownloadDirectory(), fileName);
+    if (file.exists) file.delete();
+  },
+  deleteAllDownloads() {
     const directory = getDownloadDirectory();
     if (directory.exists) directory.delete();
   },

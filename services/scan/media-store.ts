@@ -24,7 +24,8 @@ export type FileTransfer = {
   /** Returns the local URI. Rejects for a status other than 2xx. */
   download: (fileName: string, request: TransferRequest) => Promise<string>;
   findDownload: (fileName: string) => string | null;
-  deleteDownloads: () => void;
+  deleteDownload: (fileName: string) => void;
+  deleteAllDownloads: () => void;
 };
 
 const uploadResponseSchema = z.object({ imagePath: z.string() });
@@ -44,6 +45,14 @@ function createResponseError(body: string): AppError {
   return new AppError(code, `serveMedia answered with the code ${code}`);
 }
 
+function getThumbnailResource(imagePath: string): string {
+  return `${imagePath}?size=thumbnail`;
+}
+
+function getFileName(resource: string): string {
+  return `${resource.replace(/\W/g, "_")}.webp`;
+}
+
 export function createMediaStore(
   firebase: FirebaseClient,
   fileTransfer: FileTransfer,
@@ -52,7 +61,7 @@ export function createMediaStore(
 
   // The next person to use the phone must not find the previous user's receipts in the cache.
   onAuthStateChanged(firebase.auth, (user) => {
-    if (!user) fileTransfer.deleteDownloads();
+    if (!user) fileTransfer.deleteAllDownloads();
   });
 
   async function createHeaders(): Promise<Record<string, string>> {
@@ -62,7 +71,7 @@ export function createMediaStore(
 
   /** An `imagePath` is derived from the content, so a downloaded copy never becomes stale. */
   async function downloadOnce(resource: string): Promise<string> {
-    const fileName = `${resource.replace(/\W/g, "_")}.webp`;
+    const fileName = getFileName(resource);
     const localUri = fileTransfer.findDownload(fileName);
     if (localUri) return localUri;
     const request = {
@@ -101,7 +110,11 @@ export function createMediaStore(
         });
         if (!response.ok) throw createResponseError(await response.text());
       }),
-    getThumbnail: (imagePath) => downloadOnce(`${imagePath}?size=thumbnail`),
+    getThumbnail: (imagePath) => downloadOnce(getThumbnailResource(imagePath)),
     getImage: downloadOnce,
+    deleteDownloads(imagePath) {
+      fileTransfer.deleteDownload(getFileName(imagePath));
+      fileTransfer.deleteDownload(getFileName(getThumbnailResource(imagePath)));
+    },
   };
 }

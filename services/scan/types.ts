@@ -48,6 +48,8 @@ export type ImageProcessor = {
   openFile: (uri: string) => Promise<Pick<Blob, "size" | "arrayBuffer">>;
   /** Writes an upright temporary JPEG without metadata, and returns its URI. */
   convertToJpeg: (uri: string, options: JpegOptions) => Promise<string>;
+  /** Deletes a file made by the camera, the gallery or `convertToJpeg`. Never throws. */
+  deleteTemporaryFile: (uri: string) => void;
 };
 
 /** The signed-in user's receipt images. Every failure is an `AppError`. */
@@ -59,6 +61,8 @@ export type MediaStore = {
   getThumbnail: (imagePath: string) => Promise<string>;
   /** Returns a local URI. */
   getImage: (imagePath: string) => Promise<string>;
+  /** Deletes the phone's copies only. */
+  deleteDownloads: (imagePath: string) => void;
 };
 
 export type CalendarProps = {

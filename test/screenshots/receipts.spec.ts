@@ -3,14 +3,11 @@ import { kebabCase } from "es-toolkit";
 
 import { RECEIPT_SAMPLES } from "@/dev/samples/receipt-samples";
 
+import { pressButton } from "../support/browser/account-steps";
 import type { AppDriver } from "../support/browser/app-driver";
 import { expect, test } from "../support/browser/fixtures";
 import { pickFromGallery } from "../support/browser/receipt-steps";
 import { createUser, runScenario } from "../support/control";
-
-function pressButton(page: Page, name: RegExp): Promise<void> {
-  return page.getByRole("button", { name }).last().click();
-}
 
 function waitForText(page: Page, text: RegExp): Promise<void> {
   return expect(

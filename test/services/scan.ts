@@ -23,6 +23,7 @@ export function createTestScanServices({
     imageProcessor: {
       openFile: async (uri) => (await fetch(uri)).blob(),
       convertToJpeg: async (uri) => uri,
+      deleteTemporaryFile: jest.fn(),
     },
     mediaStore: createMediaStore(firebase, browserFileTransfer),
     Calendar: EmptyView,

@@ -25,6 +25,7 @@ export const memoryImageProcessor: ImageProcessor = {
     const content = new Uint8Array(readMemoryFile(uri));
     return { size: content.length, arrayBuffer: async () => content.buffer };
   },
+  deleteTemporaryFile: (uri) => files.delete(uri),
   async convertToJpeg(uri, { getOutputSize, quality }) {
     const image = sharp(readMemoryFile(uri)).autoOrient();
     const { autoOrient } = await image.metadata();

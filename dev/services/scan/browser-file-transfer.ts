@@ -17,5 +17,6 @@ export const browserFileTransfer: FileTransfer = {
     return uri;
   },
   findDownload: (fileName) => downloadUris.get(fileName) ?? null,
-  deleteDownloads: () => downloadUris.clear(),
+  deleteDownload: (fileName) => downloadUris.delete(fileName),
+  deleteAllDownloads: () => downloadUris.clear(),
 };

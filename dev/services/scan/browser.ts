@@ -38,6 +38,7 @@ export function createBrowserScanServices({
     imageProcessor: {
       openFile: async (uri) => (await fetch(uri)).blob(),
       convertToJpeg,
+      deleteTemporaryFile: (uri) => URL.revokeObjectURL(uri),
     },
     mediaStore: createMediaStore(firebase, browserFileTransfer),
     Calendar: BrowserCalendar,

@@ -1,4 +1,6 @@
+import { MaterialCommunityIcons } from "@expo/vector-icons";
 import { getBrasiliaDate } from "@notinha/domain/calendar";
+import { sumBy } from "es-toolkit";
 import { useAtomValue } from "jotai";
 import {
   type ReactNode,
@@ -9,9 +11,11 @@ import {
 } from "react";
 import { StyleSheet, Text, View } from "react-native";
 
+import { formatAmount } from "@/libs/format/numbers";
 import type { ReceiptCameraProps } from "@/services/scan/types";
 
 import { createAccessKey } from "../../receipt-generator/identifiers";
+import { getLineTotalCents } from "../../receipt-generator/sample-receipt";
 import type { ReceiptSample } from "../../samples/receipt-samples";
 import { receiptSampleAtom } from "../../samples/sample-state";
 import { devStore } from "../../switches";
@@ -20,7 +24,7 @@ import { callControl } from "../core/stack";
 import { TableScene } from "./table-scene";
 
 const FRAME_INTERVAL_MS = 600;
-const MAX_SHOWN_ITEM_COUNT = 16;
+const MAX_SHOWN_ITEM_COUNT = 11;
 
 function SamplePaper({ sample }: { sample: ReceiptSample }): ReactNode {
   const items =
@@ -36,18 +40,25 @@ function SamplePaper({ sample }: { sample: ReceiptSample }): ReactNode {
         {sample.store.name.toUpperCase()}
       </Text>
       <Text style={[styles.print, styles.address]}>{sample.store.address}</Text>
-      {items
-        .slice(0, MAX_SHOWN_ITEM_COUNT)
-        .map(({ description, unitPriceCents }, index) => (
-          <View key={index} style={styles.item}>
-            <Text numberOfLines={1} style={styles.print}>
-              {description}
-            </Text>
-            <Text style={[styles.print, styles.price]}>
-              {(unitPriceCents / 100).toFixed(2).replace(".", ",")}
-            </Text>
-          </View>
-        ))}
+      {items.slice(0, MAX_SHOWN_ITEM_COUNT).map((item, index) => (
+        <View key={index} style={styles.item}>
+          <Text numberOfLines={1} style={styles.print}>
+            {item.description}
+          </Text>
+          <Text style={[styles.print, styles.price]}>
+            {formatAmount("pt", getLineTotalCents(item))}
+          </Text>
+        </View>
+      ))}
+      <View style={[styles.item, styles.total]}>
+        <Text style={[styles.print, styles.heading]}>TOTAL R$</Text>
+        <Text style={[styles.print, styles.heading]}>
+          {formatAmount("pt", sumBy(sample.items, getLineTotalCents))}
+        </Text>
+      </View>
+      {sample.photo !== "paymentSlip" && (
+        <MaterialCommunityIcons name="qrcode" size={64} style={styles.qrCode} />
+      )}
     </View>
   );
 }
@@ -101,10 +112,10 @@ export function SampleReceiptView({
 const styles = StyleSheet.create({
   paper: {
     position: "absolute",
-    top: "12%",
+    top: "17%",
     left: "22%",
     width: "56%",
-    height: "56%",
+    height: "51.5%",
     gap: 9,
     padding: 16,
     overflow: "hidden",
@@ -125,4 +136,6 @@ const styles = StyleSheet.create({
   },
   item: { flexDirection: "row", justifyContent: "space-between", gap: 8 },
   price: { flexShrink: 0 },
+  total: { marginTop: "auto" },
+  qrCode: { alignSelf: "center", color: "#55534D" },
 });

@@ -8,7 +8,7 @@ import type { ReceiptLine } from "../receipts/receipt";
 import { getPaidCents } from "./monthly-spending";
 
 /** With a smaller share of the products compared, finding nothing cheaper says little about the purchase. */
-const MIN_COMPARED_SHARE = 1 / 3;
+const MIN_COMPARED_SHARE = 0.5;
 
 const competingPriceSchema = areaPriceSchema.pick({
   store: true,

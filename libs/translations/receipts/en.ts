@@ -69,6 +69,7 @@ export const receiptsEn = {
       message: "Your photo is fine and still saved. Try again.",
     },
   },
+  readAgain: "Read it again",
   takeAnotherPhoto: "Take another photo",
   notFound: {
     title: "This receipt is gone",
@@ -96,6 +97,7 @@ export const receiptsEn = {
     sharePrices: "Share prices",
     shareOn: "Without your name or the photo",
     shareOff: "This receipt stays private",
+    share: "Share",
     shareLine: "Share {{productName}}",
     questions_one: "Confirm {{count}} item",
     questions_other: "Confirm {{count}} items",

@@ -71,6 +71,7 @@ export const receiptsPt: typeof receiptsEn = {
       message: "A sua foto continua guardada. Tente de novo.",
     },
   },
+  readAgain: "Ler de novo",
   takeAnotherPhoto: "Tirar outra foto",
   notFound: {
     title: "Esta nota não existe mais",
@@ -98,6 +99,7 @@ export const receiptsPt: typeof receiptsEn = {
     sharePrices: "Compartilhar preços",
     shareOn: "Sem seu nome e sem a foto",
     shareOff: "Esta nota fica só com você",
+    share: "Compartilhar",
     shareLine: "Compartilhar {{productName}}",
     questions_one: "Confirme {{count}} item",
     questions_other: "Confirme {{count}} itens",
