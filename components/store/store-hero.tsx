@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { Hero } from "@/components/prices/hero";
 import { StoreAvatar } from "@/components/ui/avatar";
+import { Badge } from "@/components/ui/badge";
 import { Button } from "@/components/ui/button";
 import { ButtonRow } from "@/components/ui/button-row";
 import { useOpenDirections } from "@/hooks/prices/use-open-directions";
@@ -23,12 +24,15 @@ export function StoreHero({ store }: { store: StoreSummary }): ReactNode {
       <Hero
         leading={<StoreAvatar name={store.name} size="xl" />}
         title={store.name}
-        subtitle={joinDetails(
-          store.address,
-          formatStoreDistance(store),
-          isApproximate && t("store.approximateLocation"),
-        )}
+        subtitle={joinDetails(store.address, formatStoreDistance(store))}
       />
+      {isApproximate && (
+        <Badge
+          tone="neutral"
+          icon="map-marker-question-outline"
+          label={t("store.approximateLocation")}
+        />
+      )}
       <ButtonRow>
         <Button
           variant="secondary"

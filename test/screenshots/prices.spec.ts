@@ -4,7 +4,7 @@ import { expect, test } from "../support/browser/fixtures";
 import { findCity } from "../support/cities";
 import { createUser, runScenario } from "../support/control";
 
-const SEEDED_PRODUCT_NAME = "Café Torrado e Moído Serra Alta 500 g";
+const SEEDED_PRODUCT_NAME = /^Café Torrado e Moído Serra Alta 500\sg$/;
 
 function clickButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole("button", { name }).last().click();
@@ -36,7 +36,7 @@ test("Map and Store in the seeded city", async ({ app, page, capture }) => {
 
   await page.getByText(SEEDED_PRODUCT_NAME).first().click();
   await expect(page.getByTestId("cheapest-card")).toBeVisible();
-  await capture("map-filtered-clusters");
+  await capture("map-filtered-seeded");
 
   await page.getByTestId("cheapest-card").getByRole("button").click();
   await expect(
@@ -60,6 +60,17 @@ test("Map and Store in the seeded city", async ({ app, page, capture }) => {
   await app.setSwitches({ locationPermission: "denied" });
   await clickButton(page, /minha localização|my location/);
   await capture("map-location-denied");
+});
+
+test("price clusters at the widest radius", async ({ app, page, capture }) => {
+  await app.signIn(await createUser({ radiusKm: 20 }));
+  await page.getByRole("searchbox").fill("cafe");
+  await page.getByText(SEEDED_PRODUCT_NAME).first().click();
+  await expect(page.getByTestId("cheapest-card")).toBeVisible();
+  await capture("map-filtered-clusters");
+
+  await clickButton(page, /(mercados, a partir de|stores, from)/);
+  await capture("map-cluster-opened");
 });
 
 test("Search and Product in the seeded city", async ({

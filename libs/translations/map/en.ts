@@ -14,8 +14,8 @@ export const mapEn = {
     clusterFrom: "{{storeCount}} stores, from {{price}}",
   },
   summary: {
-    title_one: "{{count}} store within {{radius}}",
-    title_other: "{{count}} stores within {{radius}}",
+    title_one: "{{count, number}} store within {{radius}}",
+    title_other: "{{count, number}} stores within {{radius}}",
     message: "Search for a product to compare.",
   },
   cheapest: { belowAverage: "{{amount}} below average", seen: "seen {{age}}" },

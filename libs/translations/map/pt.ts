@@ -16,8 +16,8 @@ export const mapPt: typeof mapEn = {
     clusterFrom: "{{storeCount}} mercados, a partir de {{price}}",
   },
   summary: {
-    title_one: "{{count}} mercado em até {{radius}}",
-    title_other: "{{count}} mercados em até {{radius}}",
+    title_one: "{{count, number}} mercado em até {{radius}}",
+    title_other: "{{count, number}} mercados em até {{radius}}",
     message: "Busque um produto para comparar.",
   },
   cheapest: {
