@@ -28,6 +28,8 @@ export function useSignInMethods(): Record<
   const { data: serverMethods } = useQuery({
     queryKey: ["signInMethods"],
     queryFn: () => callAuthentication(firebase, "getSignInMethods", {}),
+    // Nothing on screen retries this, and a user whose account is a phone number has no other way in.
+    retry: true,
   });
   return {
     apple: requestAppleCredential !== null,
