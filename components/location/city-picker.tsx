@@ -55,22 +55,20 @@ function CityPicker({
       variant={variant}
       title={title}
       toolbar={
-        <>
-          {message !== undefined && (
-            <Text color="secondaryText">{message}</Text>
-          )}
-          <SearchField
-            value={text}
-            onChangeText={setText}
-            placeholder={t("city.search")}
-            autoCapitalize="words"
-            maxLength={100}
-          />
-        </>
+        <SearchField
+          value={text}
+          onChangeText={setText}
+          placeholder={t("city.search")}
+          autoCapitalize="words"
+          maxLength={100}
+        />
       }
       listHeader={
         !isSearching && (
           <>
+            {message !== undefined && (
+              <Text color="secondaryText">{message}</Text>
+            )}
             <LocationDeniedBanner />
             <RowGroup>
               <Row

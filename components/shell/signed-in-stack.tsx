@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { type ScaledSize, useWindowDimensions } from "react-native";
 
 import { useLanguageSync } from "@/hooks/accounts/use-language-sync";
 import { useListSync } from "@/hooks/lists/use-list-sync";
@@ -9,7 +10,9 @@ import { useReceiptSync } from "@/hooks/receipts/use-receipt-sync";
 import { useServices } from "@/services/services-context";
 import type { Presentation } from "@/services/shell/types";
 
-/** The part of the screen's height that a short sheet takes. Every other sheet takes all of it. */
+const REFERENCE_SCREEN_HEIGHT = 844;
+
+/** The part of `REFERENCE_SCREEN_HEIGHT` that a short sheet takes. Every other sheet takes all of it. */
 const SHEET_HEIGHTS: Record<string, number> = {
   "(sheets)/radius": 0.58,
   "(sheets)/report-price": 0.8,
@@ -21,10 +24,19 @@ const SHEET_HEIGHTS: Record<string, number> = {
   "(sheets)/appearance": 0.45,
 };
 
-function getPresentation(routeName: string): Presentation {
-  if (routeName.startsWith("(sheets)/"))
-    return { type: "sheet", heightRatio: SHEET_HEIGHTS[routeName] ?? 1 };
-  return { type: routeName === "paywall" ? "modal" : "card" };
+function getPresentation(
+  routeName: string,
+  { height, fontScale }: ScaledSize,
+): Presentation {
+  if (!routeName.startsWith("(sheets)/"))
+    return { type: routeName === "paywall" ? "modal" : "card" };
+  const referenceRatio = SHEET_HEIGHTS[routeName];
+  // The same content needs more of a smaller screen, and more with larger text.
+  const scale = (REFERENCE_SCREEN_HEIGHT / height) * Math.max(1, fontScale);
+  return {
+    type: "sheet",
+    heightRatio: referenceRatio ? Math.min(1, referenceRatio * scale) : 1,
+  };
 }
 
 /** A component of its own, so that the background work does not render the stack again. */
@@ -40,9 +52,12 @@ function BackgroundSync(): ReactNode {
 
 export function SignedInStack(): ReactNode {
   const { StackNavigator } = useServices();
+  const windowSize = useWindowDimensions();
   return (
     <>
-      <StackNavigator getPresentation={getPresentation} />
+      <StackNavigator
+        getPresentation={(routeName) => getPresentation(routeName, windowSize)}
+      />
       <BackgroundSync />
     </>
   );

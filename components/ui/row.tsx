@@ -1,5 +1,10 @@
 import type { ReactNode } from "react";
-import { Pressable, type PressableProps, View } from "react-native";
+import {
+  Pressable,
+  type PressableProps,
+  useWindowDimensions,
+  View,
+} from "react-native";
 
 import type { ColorName } from "@/libs/theme/palette";
 import { createStyleHook } from "@/libs/theme/theme";
@@ -7,6 +12,9 @@ import { SIZES, SPACING } from "@/libs/theme/tokens";
 
 import { Icon } from "./icon";
 import { Text } from "./text";
+
+/** From this text scale, a title and a price no longer fit side by side, so `trailing` moves under the title. */
+const STACKED_FONT_SCALE = 1.6;
 
 export type RowProps = Pick<
   PressableProps,
@@ -45,6 +53,7 @@ export function Row({
   ...accessibilityProps
 }: RowProps): ReactNode {
   const styles = useStyles();
+  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
   const contentStyle = [
     styles.content,
     isCompact && styles.compact,
@@ -70,8 +79,13 @@ export function Row({
           subtitle
         )}
         {children ? <View style={styles.details}>{children}</View> : null}
+        {trailing && isStacked ? (
+          <View style={styles.stackedTrailing}>{trailing}</View>
+        ) : null}
       </View>
-      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      {trailing && !isStacked ? (
+        <View style={styles.trailing}>{trailing}</View>
+      ) : null}
       {hasChevron && (
         <View style={styles.chevron}>
           <Icon name="chevron-right" color="outline" />
@@ -124,6 +138,7 @@ const useStyles = createStyleHook((colors) => ({
   texts: { flex: 1, gap: SPACING.xxs },
   details: { marginTop: SPACING.xxs, gap: SPACING.xs },
   trailing: { maxWidth: "50%", alignItems: "flex-end", gap: SPACING.xxs },
+  stackedTrailing: { alignItems: "flex-start", gap: SPACING.xxs },
   chevron: { marginHorizontal: -SPACING.xs },
   leadingControl: { paddingLeft: SPACING.xs },
   trailingControl: { paddingRight: SPACING.lg },

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useServices } from "@/services/services-context";
 
 import { useIsOnline } from "../core/use-is-online";
+import { useUnsentEditCount } from "../lists/use-edit-status";
 import { useUnregisterPushToken } from "../notifications/use-push-registration";
 import { useUnsentScanCount } from "../receipts/use-scan-queue";
 import { useErrorToast } from "../ui/use-error-message";
@@ -17,6 +18,7 @@ export function useSignOut(): {
   const { t } = useTranslation(["accounts", "common"]);
   const { requestConfirmation } = useServices();
   const unsentScanCount = useUnsentScanCount();
+  const unsentEditCount = useUnsentEditCount();
   const isOnline = useIsOnline();
   const unregisterPushToken = useUnregisterPushToken();
   const endSession = useEndSession();
@@ -32,7 +34,11 @@ export function useSignOut(): {
   function getWarning(): string {
     if (unsentScanCount > 0)
       return t("signOut.unsentScans", { count: unsentScanCount });
-    return t(isOnline ? "signOut.message" : "signOut.unsentChanges");
+    return t(
+      isOnline && unsentEditCount === 0
+        ? "signOut.message"
+        : "signOut.unsentChanges",
+    );
   }
 
   return {

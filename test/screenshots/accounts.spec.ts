@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto";
 
+import { createCodeMail } from "@notinha/functions/accounts/code-messages";
+
 import { expect, test } from "../support/browser/fixtures";
 import { createUser } from "../support/control";
 
@@ -43,9 +45,11 @@ test("first city choice", async ({ app, page, capture }) => {
   await capture("city-location-denied");
 
   await page.getByRole("searchbox").fill("sao jose");
+  await expect(page.getByText("São José dos Pinhais")).toBeVisible();
   await capture("city-search");
 
   await page.getByRole("searchbox").fill("xyz");
+  await expect(page.getByText(/Nenhuma cidade|No city/)).toBeVisible();
   await capture("city-no-results");
 });
 
@@ -99,4 +103,17 @@ test("an unknown link", async ({ app, page, capture }) => {
   await app.open("/unknown");
   await expect(page.getByRole("heading")).toBeVisible();
   await capture("not-found");
+});
+
+test("the sign-in mail", async ({ page, capture }) => {
+  await page.setContent(createCodeMail("482913", "pt").html ?? "");
+  await capture("mail-code");
+});
+
+test("the privacy policy", async ({ app, page, capture }) => {
+  await app.open("/sign-in");
+  const popup = page.waitForEvent("popup");
+  await page.getByRole("link", { name: /Privac/ }).click();
+  await expect((await popup).getByRole("heading", { level: 1 })).toBeVisible();
+  await capture("privacy-policy", await popup);
 });
