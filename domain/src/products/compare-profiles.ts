@@ -10,10 +10,10 @@ import type { Kind } from "./vocabulary/lexicon";
 const MIN_SIGNIFICANT_LENGTH = 3;
 const INTERCHANGEABLE_KIND_SIMILARITY = 0.8;
 
-export type SizeRelation =
+type SizeRelation =
   "equal" | "different" | "otherPack" | "lineOnly" | "productOnly" | "unknown";
 
-export type ComparedProfile = Omit<MatchProfile, "terms"> & {
+type ComparedProfile = Omit<MatchProfile, "terms"> & {
   terms: AlignedTerm[];
   missingTerms: AlignedTerm[];
 };

@@ -115,8 +115,14 @@ function hasOtherNoun(words: Word[], kind: Kind): boolean {
     words[kindIndex + 1]?.text === "de" &&
     words[kindIndex + 2]?.role === "unknown";
   const kindTerms = getTerms(kind.label);
-  const isOtherNoun = ({ role, meaning }: Word) =>
+  // A noun before an unknown word most often begins a brand, as in "Doce Brisa".
+  const isOtherNoun = (
+    { role, meaning }: Word,
+    index: number,
+    allWords: Word[],
+  ) =>
     role === "kind" &&
+    allWords[index + 1]?.role !== "unknown" &&
     getTerms(meaning).some((term) => !kindTerms.includes(term));
   return hasUnknownComplement || omitBrandEndings(words).some(isOtherNoun);
 }

@@ -69,6 +69,15 @@ export function showsAnotherProduct(comparison: Comparison): boolean {
   );
 }
 
+/** True when the two are different things that share a word, like "Pera" and "Laranja Pera". */
+export function isUnrelatedProduct(comparison: Comparison): boolean {
+  const { line, product } = comparison;
+  if (!line.kind || !product.kind || line.kind === product.kind) return false;
+  return (
+    !areKindsRelated(line.kind, product.kind) && !hasSharedName(comparison)
+  );
+}
+
 /** True when the two say the same, apart from spelling, order and optional words. */
 export function isSameDescription(comparison: Comparison): boolean {
   const hasSameSize =

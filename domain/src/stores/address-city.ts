@@ -9,9 +9,13 @@ import { normalizeText } from "../text";
 const MAX_CITY_WORD_COUNT = 6;
 const MIN_MISREAD_CITY_SIMILARITY = 0.8;
 const MAX_NEIGHBORING_CITY_METERS = 100_000;
+const HOUSE_NUMBER_PATTERN = /\d|\bs\/?n\b/i;
 
 /** The city that ends an address, and the text before it. */
-export type CitySplit = { city: City; remainder: string };
+type CitySplit = { city: City; remainder: string };
+
+/** `nearbyCity` decides between namesakes. `stateId` is the IBGE code that begins an access key and every city id of its state. */
+export type CityHints = { nearbyCity: City | null; stateId: string | null };
 
 type Ending = { name: string; remainder: string };
 
@@ -29,10 +33,11 @@ function listEndings(text: string): Ending[] {
     }));
 }
 
-function findCityInState(text: string, stateCode: string): CitySplit | null {
-  const stateCities = listIndexedCities().filter(
-    ({ city }) => city.stateCode === stateCode,
-  );
+function findCityInState(
+  text: string,
+  isInState: (city: City) => boolean,
+): CitySplit | null {
+  const stateCities = listIndexedCities().filter(({ city }) => isInState(city));
   const candidates = listEndings(text).flatMap(({ name, remainder }) =>
     stateCities.map(({ city, normalizedName }) => ({
       city,
@@ -59,8 +64,8 @@ function findCityWithoutState(
       ({ normalizedName }) => normalizedName === name,
     );
     const nearest = minBy(namesakes, getDistance);
-    if (!nearest || !/\d|\bs\/?n\b/i.test(remainder)) continue;
-    const followsNeighborhood = /\d.*\p{L}{3}\s*[,-]\s*$/u.test(remainder);
+    if (!nearest || !HOUSE_NUMBER_PATTERN.test(remainder)) continue;
+    const followsNeighborhood = /\d.*\p{L}{3}\s*[,-][\s,-]*$/u.test(remainder);
     if (
       getDistance(nearest) <= MAX_NEIGHBORING_CITY_METERS ||
       (followsNeighborhood && namesakes.length === 1) ||
@@ -71,10 +76,10 @@ function findCityWithoutState(
   return null;
 }
 
-/** Finds the city in a printed address. `nearbyCity` decides between cities of the same name. */
+/** Finds the city in a printed address. */
 export function splitCity(
   address: string,
-  nearbyCity: City | null,
+  { nearbyCity, stateId }: CityHints,
 ): CitySplit | null {
   const stateMatches = [
     ...address.matchAll(/(?<![\p{L}\d])[a-z]{2}(?![\p{L}\d])/giu),
@@ -82,9 +87,14 @@ export function splitCity(
   for (const match of stateMatches.reverse()) {
     const split = findCityInState(
       address.slice(0, match.index),
-      match[0].toUpperCase(),
+      ({ stateCode }) => stateCode === match[0].toUpperCase(),
     );
     if (split) return split;
   }
-  return findCityWithoutState(address, nearbyCity);
+  if (!stateId) return findCityWithoutState(address, nearbyCity);
+  const split = findCityInState(
+    address.replace(/\W+\p{L}{1,2}$/u, ""),
+    ({ id }) => id.startsWith(stateId),
+  );
+  return split && HOUSE_NUMBER_PATTERN.test(split.remainder) ? split : null;
 }

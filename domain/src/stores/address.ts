@@ -2,7 +2,7 @@ import type { City } from "../geography/area";
 import { getEditSimilarity } from "../search/word-similarity";
 import { collapseWhitespace } from "../spelling";
 import { normalizeText } from "../text";
-import { splitCity } from "./address-city";
+import { type CityHints, splitCity } from "./address-city";
 import { expandAbbreviations, formatPlaceName } from "./place-words";
 
 const MAX_ADDRESS_LENGTH = 200;
@@ -128,12 +128,12 @@ function formatAddress({ street, houseNumber, neighborhood }: Address): string {
 /** Returns the readable street address of a receipt's header, and its city when one is printed. */
 export function readPrintedAddress(
   printedAddress: string,
-  nearbyCity: City | null,
+  hints: CityHints,
 ): { address: string; city: City | null } {
   const text = trimPunctuation(
     collapseWhitespace(printedAddress).replace(CONTACT_PATTERN, " "),
   );
-  const split = splitCity(text, nearbyCity);
+  const split = splitCity(text, hints);
   return {
     address: formatAddress(parseAddress(split?.remainder ?? text)),
     city: split?.city ?? null,

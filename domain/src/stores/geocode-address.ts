@@ -4,7 +4,7 @@ import type { City, Coordinates } from "../geography/area";
 import { type Address, arePlacesAlike, parseAddress } from "./address";
 import type { LocationPrecision, StoreSummary } from "./store";
 
-export type StoreLocation = Coordinates & {
+type StoreLocation = Coordinates & {
   locationPrecision: LocationPrecision;
 };
 

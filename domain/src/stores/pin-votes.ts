@@ -4,7 +4,7 @@ import { getDistanceMeters } from "../geography/distance";
 /** About the length of a hypermarket, so that pins on its door and on its roof agree. */
 const MAX_AGREEMENT_METERS = 100;
 
-export type PinVote = Coordinates & { userId: string };
+type PinVote = Coordinates & { userId: string };
 
 /** The newest vote places an unconfirmed pin, and confirms it when another user's vote agrees. */
 export function applyPinVote(

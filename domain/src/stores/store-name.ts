@@ -12,7 +12,7 @@ const LEGAL_FORM_PATTERN =
 
 /** The line of business that follows the name, as in "Comércio de Alimentos". */
 const ACTIVITY_PATTERN =
-  /(?<!\bd[aeo])\s(com|coml|com[eé]rcio|comercial|ind|ind[uú]stria|dist|distr|distrib|distribuidora|importa[cç][aã]o|empreendimentos|participa[cç][oõ]es)\b.*$/i;
+  /(?<!\bd[aeo])\s(com|con(?=\.)|coml|com[eé]rcio|comercial|ind|ind[uú]stria|dist|distr|distrib|distribuidora|importa[cç][aã]o|empreendimentos|participa[cç][oõ]es)\b.*$/i;
 
 const ABBREVIATIONS = new Map(
   Object.entries({
@@ -35,6 +35,32 @@ const ABBREVIATIONS = new Map(
 const GENERIC_WORD_PATTERN =
   /\b((super|hiper|mini)?mercados?|super|hiper|mercadinho|mercearia|atacadista|atacado|comercial|lojas?|rede|cia|companhia|d[aeo]s?|e)\b/g;
 
+const SHOP_WORDS = [
+  "supermercado",
+  "supermercados",
+  "hipermercado",
+  "mercado",
+  "mercearia",
+  "comercio",
+  "comercial",
+  "alimentos",
+  "atacadista",
+  "distribuidora",
+  "farmacia",
+];
+
+/** Thermal print makes M look like N or H. */
+function repairShopWords(name: string): string {
+  return name.replace(/[a-z]{7,}/gi, (word) => {
+    const misreading = word.toLowerCase().replace(/[mh]/g, "n");
+    return (
+      SHOP_WORDS.find(
+        (shopWord) => shopWord.replace(/[mh]/g, "n") === misreading,
+      ) ?? word
+    );
+  });
+}
+
 function getDistinctiveText(name: string): string {
   return normalizeText(name)
     .replace(GENERIC_WORD_PATTERN, "")
@@ -43,7 +69,7 @@ function getDistinctiveText(name: string): string {
 
 /** Turns a printed legal name into the name that a shopper uses. Returns null when it has no letters. */
 export function formatStoreName(printedName: string): string | null {
-  const companyName = collapseWhitespace(printedName).replace(
+  const companyName = repairShopWords(collapseWhitespace(printedName)).replace(
     LEGAL_FORM_PATTERN,
     "",
   );

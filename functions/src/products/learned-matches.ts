@@ -20,7 +20,7 @@ export type PrintedLine = Pick<
   "rawText" | "code" | "barcode" | "unit"
 >;
 
-export type MatchKey = { id: string; type: "barcode" | "code" | "description" };
+type MatchKey = { id: string; type: "barcode" | "code" | "description" };
 
 export function getBarcodeKeyId(barcode: string): string {
   return createHashId("barcode", barcode);

@@ -16,7 +16,7 @@ import { listStoresInCity } from "./store-cells";
 /** Returns a known store, the store that publishing would create, or null when the user has to be asked. */
 export async function matchStore(
   { firestore }: FunctionServices,
-  header: Pick<ReceiptReading, "storeName" | "taxId" | "address">,
+  header: Pick<ReceiptReading, "storeName" | "taxId" | "address" | "accessKey">,
   fallbackCityId: string | null,
 ): Promise<StoreMatch | null> {
   const taxId = parseTaxId(header.taxId);
@@ -24,10 +24,13 @@ export async function matchStore(
   if (taxIdStore) return storeMatchSchema.parse(taxIdStore);
 
   const name = formatStoreName(header.storeName ?? "");
-  const fallbackCity = fallbackCityId ? getCity(fallbackCityId) : null;
+  const stateId = header.accessKey?.slice(0, 2) ?? null;
+  const isFallbackInState = fallbackCityId?.startsWith(stateId ?? "");
+  const fallbackCity =
+    fallbackCityId && isFallbackInState ? getCity(fallbackCityId) : null;
   const { address, city: printedCity } = readPrintedAddress(
     header.address ?? "",
-    fallbackCity,
+    { nearbyCity: fallbackCity, stateId },
   );
   const city = printedCity ?? fallbackCity;
   if (!name || !city) return null;

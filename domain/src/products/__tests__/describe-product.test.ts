@@ -103,6 +103,7 @@ describe("kinds", () => {
     ["CAFE TORRADO VALE DO SOL 500G", "Café", "coffee"],
     ["ARROZ SERRA AZUL 5KG", "Arroz Branco", "grains"],
     ["FEIJAO SERRA PRETO 1KG", "Feijão Preto", "grains"],
+    ["ACUCAR CRISTAL DOCE BRISA 5KG", "Açúcar Cristal", "pantry"],
     ["MUCILON ARROZ 400G", "Cereal Infantil Arroz", "baby"],
     ["COCA COLA 2L", "Refrigerante Cola", "beverages"],
     ["FANTA LARANJA 2L", "Refrigerante Laranja", "beverages"],

@@ -9,7 +9,7 @@ export const VARIANT_GROUPS = {
     Integral|int|integ|intg, Desnatado/a|desn|desnat, Semidesnatado/a|semi|semid|semidesn|semi desn|semi desnat,
     Parboilizado|parb|parbo|parbolizado, Arbóreo, Carioca|carioquinha, Fradinho, Refinado/a|refin, Cristal|crist, Demerara,
     Mascavo, Extra Virgem|ext virgem|ex virgem|ext virg|extra virg|e v, Virgem, Grego, Caipira, Bovino/a|bov, Suíno/a|suin,
-    Extra Forte|ext forte|ex forte|extra fort|e forte, Forte|fort, Meio Amargo|m amargo|meio amar|m amar, Amargo, Tinto|tto, Rosé,
+    Extra Forte|ext forte|ex forte|extra fort|e forte, Meio Amargo|m amargo|meio amar|m amar, Amargo, Tinto|tto, Rosé,
     Puro Malte|p malte, Malzbier, IPA, Azedo, Aerossol|aero|aer|aerosol, Roll-on, Folha Dupla|f dupla|fd dupla|fl dupla,
     Folha Simples|f simples, Folha Tripla|f tripla`,
   color: `
@@ -50,7 +50,7 @@ export const CONTAINER_WORDS = `
 export const OPTIONAL_WORDS = `
   Tradicional|trad|trd|tra=Original|orig=Clássico/a=Regular, Tipo 1|t1|tp1|t 1|tp 1, UHT=Longa Vida|l vida|lv|l v, Natural|nat, Sabor|sbr,
   Cremoso/a|crem, Líquido/a|liq, Pó, Instantâneo/a|inst|instant, Torrado/a|torr, Moído/a, Fresco/a, Congelado/a|cong, Resfriado/a|resf,
-  Gelado/a, Granel, Especial|esp, Extra|ext, Fino/a, Longo, Agulhinha, Inteiro/a, Pronto/a, Nacional|nac, Importado/a|imp, Pilsen,
+  Gelado/a, Granel, Especial|esp, Forte|fort, Extra|ext, Fino/a, Longo, Agulhinha, Inteiro/a, Pronto/a, Nacional|nac, Importado/a|imp, Pilsen,
   Pacote|pct|pac, Caixa|cx|cxa, Bandeja|bdj|bj|bd|band, Pote|pt, Frasco|fr, Tetra Pak|tp, Fardo|fd, Pack, Almofada|almof, Vácuo, Embalagem|emb,
   Promoção|promo, Oferta, Novo/a, Grande|gde, Pequeno/a|peq, Médio/a, Sortido/a|sort, Adoçado/a, Salgado/a, Sêmola, Comprimidos|cp|cpr|cpd|comp, Gotas|gts`;
 

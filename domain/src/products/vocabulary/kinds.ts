@@ -19,7 +19,7 @@ export const KIND_NAMES: Record<Exclude<ProductCategory, "other">, string> = {
     Uva, Vagem`,
   meat: `
     Acém, Alcatra, Asa de Frango, Bife, Bisteca, Carne, Carne Moída, Carne Seca|charque, Carne de Sol, Contrafilé|contra file,
-    Coração de Frango, Costela, Costelinha, Coxa de Frango, Coxa e Sobrecoxa, Coxão Duro, Coxão Mole, Coxinha da Asa, Cupim,
+    Coração de Frango, Costela, Costelinha, Coxa de Frango, Coxa e Sobrecoxa|coxa sobrecoxa frango, Coxão Duro, Coxão Mole, Coxinha da Asa, Cupim,
     Fígado, Filé, Filé de Frango, Filé de Peito|frango file peito, Filé Mignon, Fraldinha, Frango, Frango a Passarinho, Lagarto, Linguiça,
     Linguiça Toscana, Lombo, Maminha, Moela, Músculo, Paleta, Patinho, Peito de Frango|frango peito, Pernil, Peru, Picanha, Sassami,
     Sobrecoxa, Toucinho`,
@@ -40,7 +40,7 @@ export const KIND_NAMES: Record<Exclude<ProductCategory, "other">, string> = {
     Pão Francês|pao de sal, Pão de Forma, Pão de Hambúrguer, Pão de Hot Dog, Pão de Leite, Pão de Alho, Pão de Queijo,
     Pão de Mel, Pão Doce, Pão Sírio, Rosca, Sonho, Torrada, Torta, Tortilha`,
   grains: `
-    Arroz, Aveia, Canjica, Cereal, Cereal Matinal, Chia, Feijão, Granola, Grão-de-Bico, Lentilha, Linhaça,
+    Arroz, Aveia|aveia em flocos, Canjica, Cereal, Cereal Matinal, Chia, Feijão, Granola, Grão-de-Bico, Lentilha, Linhaça,
     Milho de Pipoca, Proteína de Soja, Quinoa, Semente, Trigo para Quibe`,
   pasta: `
     Macarrão, Macarrão Espaguete|espaguete|massa espaguete, Macarrão Parafuso|massa parafuso|fusilli,

@@ -4,7 +4,7 @@ import { getCity } from "../../cities/cities";
 import { areAddressesAlike, readPrintedAddress } from "../address";
 import { storeAddressSchema } from "../store";
 
-const CURITIBA = getCity("4106902");
+const HINTS = { nearbyCity: getCity("4106902"), stateId: null };
 
 test.each([
   [
@@ -16,6 +16,11 @@ test.each([
     "RUA 25 DE MARCO 100 CENTRO SAO PAULO SP CEP 01021-000 FONE (11) 3333-4444",
     "Rua 25 de Março, 100 - Centro",
     "São Paulo",
+  ],
+  [
+    "RUA DO OURO, 970 - SERRA, 30220000 - BELO HORIZONTE",
+    "Rua do Ouro, 970 - Serra",
+    "Belo Horizonte",
   ],
   ["R 7, 45, SETOR OESTE, GOIANIA/GO", "Rua 7, 45 - Setor Oeste", "Goiânia"],
   [
@@ -34,7 +39,7 @@ test.each([
     "Porto Alegre",
   ],
 ])("reads %s", (printedAddress, expectedAddress, expectedCityName) => {
-  expect(readPrintedAddress(printedAddress, CURITIBA)).toMatchObject({
+  expect(readPrintedAddress(printedAddress, HINTS)).toMatchObject({
     address: expectedAddress,
     city: { name: expectedCityName },
   });
@@ -43,15 +48,27 @@ test.each([
 test.each(["AV BRASIL, 500 LOJA 2 - BOA VISTA", "Rua Sao Paulo, 12"])(
   "%s names no city",
   (printedAddress) => {
-    expect(readPrintedAddress(printedAddress, CURITIBA).city).toBeNull();
+    expect(readPrintedAddress(printedAddress, HINTS).city).toBeNull();
   },
 );
+
+test.each([
+  "RUA BAHIA, 10, CENTRO - CANPO GRANDE",
+  "RUA BAHIA, 10, CENTRO - CAMPO GRANDE - NS",
+])("the access key's state places %s", (printedAddress) => {
+  expect(
+    readPrintedAddress(printedAddress, { ...HINTS, stateId: "50" }),
+  ).toMatchObject({
+    address: "Rua Bahia, 10 - Centro",
+    city: { name: "Campo Grande", stateCode: "MS" },
+  });
+});
 
 test("any text gives a valid address", () => {
   fc.assert(
     fc.property(fc.string({ unit: "grapheme", maxLength: 400 }), (text) => {
       expect(
-        storeAddressSchema.safeParse(readPrintedAddress(text, CURITIBA).address)
+        storeAddressSchema.safeParse(readPrintedAddress(text, HINTS).address)
           .success,
       ).toBe(true);
     }),

@@ -88,6 +88,14 @@ describe("matching", () => {
     });
   });
 
+  test("another thing that shares a word is not offered", async () => {
+    await addProduct(backend.services, { canonicalName: "Laranja Pera" });
+    expect(await matchLine({ ...LINE, rawText: "PERA" })).toMatchObject({
+      productId: null,
+      candidates: [],
+    });
+  });
+
   test("a doubtful text is offered for confirmation", async () => {
     const { id } = await addProduct(backend.services, {
       canonicalName: "Leite Condensado Camponesa Light 395 g",

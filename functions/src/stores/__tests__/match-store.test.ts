@@ -9,6 +9,7 @@ const backend = setUpTestBackend();
 const HEADER = {
   storeName: "MERCADO BOM DIA LTDA",
   taxId: TAX_ID,
+  accessKey: null,
   address: "R DAS FLORES, 100, CENTRO, CURITIBA - PR",
 };
 
@@ -63,6 +64,15 @@ test("the user's city stands in for one that is not printed", async () => {
       TEST_CITY.id,
     ),
   ).toMatchObject({ cityId: TEST_CITY.id });
+});
+
+test("the user's city does not stand in when the access key is from another state", async () => {
+  const header = {
+    ...HEADER,
+    address: null,
+    accessKey: "35270111222333000181650010000123451123456798",
+  };
+  expect(await matchStore(backend.services, header, TEST_CITY.id)).toBeNull();
 });
 
 test("an unread name is not guessed", async () => {
