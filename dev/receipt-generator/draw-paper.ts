@@ -4,7 +4,7 @@ import QRCode from "qrcode";
 import { COLUMN_COUNT } from "./columns";
 
 /** Each falls back to the system's monospace font when it is not installed. */
-export const FONTS = {
+const FONTS = {
   regular: { family: "DejaVu Sans Mono", weight: "normal", horizontalScale: 1 },
   condensed: {
     family: "DejaVu Sans Mono",

@@ -8,7 +8,7 @@ import {
 } from "./number-tokens";
 import type { RecognizedText } from "./text-row";
 
-export type FieldToken = NumberToken & { rowIndex: number };
+type FieldToken = NumberToken & { rowIndex: number };
 
 /** One guess at which of an item's numbers are its fields. A null field was not printed or not read. */
 export type FieldAssignment = {
@@ -65,8 +65,7 @@ function canBeTotal(token: FieldToken): boolean {
 
 function canBePrice(token: FieldToken): boolean {
   return (
-    token.decimalCount >= 2 ||
-    (token.isAfterTimesSign && token.text.length >= 2)
+    token.decimalCount > 0 || (token.isAfterTimesSign && token.text.length >= 2)
   );
 }
 
@@ -79,8 +78,13 @@ function listQuantityTokens(
   const anchor = price ?? total;
   if (!anchor) return [];
   const index = tokens.indexOf(anchor);
+  const nextToken = tokens[index + 1];
   const neighbors = price
-    ? [tokens[index - 2], tokens[index - 1], tokens[index + 1]]
+    ? [
+        tokens[index - 2],
+        tokens[index - 1],
+        nextToken?.decimalCount === 0 ? nextToken : undefined,
+      ]
     : tokens.slice(Math.max(0, index - 3), index);
   return neighbors.filter(
     (token): token is FieldToken =>

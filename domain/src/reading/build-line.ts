@@ -11,7 +11,7 @@ import type { LineReading } from "./receipt-reading";
 import { getSaleUnit } from "./units";
 
 const MAX_CODE_LENGTH = 60;
-const MIN_LEGIBILITY = 0.72;
+const MIN_LEGIBILITY = 0.78;
 /** Below the threshold, because the user must name the product. */
 const ILLEGIBLE_CONFIDENCE = 0.3;
 

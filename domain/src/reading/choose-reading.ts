@@ -15,15 +15,18 @@ export function isSatisfactory({
   const isStoreIncomplete =
     result.taxId !== null &&
     (result.storeName === null || result.address === null);
+  const endsBeforeTotals =
+    result.totalCents === null && result.hasMissingSection;
   return (
-    isReconciled &&
+    (isReconciled || endsBeforeTotals) &&
     !isStoreIncomplete &&
     result.lines.every((line) => line.confidence >= CONFIDENCE_THRESHOLD)
   );
 }
 
 function scoreInterpretation({ result, isReconciled }: Interpretation): number {
-  if ("failReason" in result) return -1;
+  if ("failReason" in result)
+    return result.failReason === "unreadable" ? -2 : -1;
   return (
     (isReconciled ? RECONCILED_SCORE : 0) +
     sumBy(result.lines, (line) => line.confidence ** 2)

@@ -1,23 +1,9 @@
-import { defineKeywords, foldText } from "./keywords";
 import { countDigits } from "./lookalikes";
-import { cleanNumbers, isAmount, listNumberTokens } from "./number-tokens";
+import { cleanNumbers } from "./clean-numbers";
+import { isAmount, listNumberTokens } from "./number-tokens";
+import { findRowKind, type RowKind } from "./row-kind";
 import { getRowText, type RecognizedText, type TextRow } from "./text-row";
 import { UNIT } from "./units";
-
-export type RowKind =
-  | "title"
-  | "heading"
-  | "consumer"
-  | "discount"
-  | "surcharge"
-  | "cancellation"
-  | "itemCount"
-  | "subtotal"
-  | "total"
-  | "payable"
-  | "payment"
-  | "note"
-  | "other";
 
 export type ClassifiedRow = TextRow & {
   text: string;
@@ -30,94 +16,21 @@ export type ClassifiedRow = TextRow & {
   hasUnitPrice: boolean;
 };
 
-const TITLES = defineKeywords(
-  "DOCUMENTO AUXILIAR",
-  "CUPOM FISCAL",
-  "NOTA FISCAL",
-  "CONSUMIDOR ELETRONICA",
-  "DANFE",
-  "NFCE",
-);
-const SECTION_HEADINGS = defineKeywords("DETALHE DA VENDA", "DETALHE VENDA");
-const COLUMN_HEADINGS = [
-  ["COD"],
-  ["DESC", "PRODUTO"],
-  ["QTD", "QUANT"],
-  ["UNIT", "VL UN", "PRECO"],
-  ["TOTAL", "VL TOT", "VL ITEM", "VALOR", "PESO"],
-].map((phrases) => defineKeywords(...phrases));
-const CONSUMER_LABELS = defineKeywords(
-  "CONSUMIDOR",
-  "CPF",
-  "CNPJ/CPF",
-  "CLIENTE",
-  "DESTINATARIO",
-  "NOME",
-);
-const CONSUMER_WORDS = defineKeywords("CONSUMIDOR");
-const NOTES = defineKeywords(
-  "ECONOMIZOU",
-  "ECONOMIA",
-  "TRIBUTOS",
-  "TRIB APROX",
-  "IMPOSTOS",
-  "VALOR LIQUIDO",
-  "VL LIQUIDO",
-);
-const CANCELLATIONS = defineKeywords("CANCELAMENTO", "CANCELADO", "ESTORNO");
-const DISCOUNTS = defineKeywords("DESCONTO");
-const SURCHARGES = defineKeywords(
-  "ACRESCIMO",
-  "OUTRAS DESPESAS",
-  "TAXA DE ENTREGA",
-  "TAXA DE SERVICO",
-  "FRETE",
-);
-const ITEM_COUNTS = defineKeywords(
-  "TOTAL DE ITENS",
-  "TOTAL ITENS",
-  "QTD ITENS",
-  "QTDE ITENS",
-  "QTD DE ITENS",
-  "ITENS COMPRADOS",
-);
-const PAYABLES = defineKeywords(
-  "VALOR A PAGAR",
-  "TOTAL A PAGAR",
-  "TOTAL LIQUIDO",
-);
-const SUBTOTALS = defineKeywords(
-  "SUBTOTAL",
-  "TOTAL BRUTO",
-  "VALOR DOS PRODUTOS",
-  "TOTAL DOS PRODUTOS",
-);
-const TOTALS = defineKeywords(
-  "VALOR TOTAL",
-  "VLR TOTAL",
-  "TOTAL R$",
-  "TOTAL GERAL",
-  "TOTAL DA",
-);
-const PAYMENTS = defineKeywords(
-  "FORMA DE PAGAMENTO",
-  "FORMA PAGAMENTO",
-  "VALOR PAGO",
-  "CARTAO",
-  "CART DEB",
-  "CART CRED",
-  "DINHEIRO",
-  "CREDITO",
-  "DEBITO",
-);
-
-const FOLDED_TOTAL_LABEL = /^.?I[OU]IAI.?$/;
-const NUMBERED_CODE_START = /^\W*[0-3]\d\d +\d{2,}(?: |$)/;
-const CODE_START =
-  /^\W{0,3}(?:[\dOUGIL]{1,4}\W{1,4}(?=[A-Z]{0,4}-?\d)[\dA-Z(-]{2,}(?: |$)|(?=\w*\d{3})\w{4,}(?<=\d|\w{12})(?: |$)|\d{8})/;
+/** `002 421`. */
+const NUMBER_AND_CODE = /^\W*[0-3]\d\d +\d{2,}(?: |$)/;
+const CODE_STARTS = [
+  // An item number, which may be misread, and a code: `[0O2] AB-123`.
+  /^\W{0,3}[\dOUGIL]{1,4}\W{1,4}(?=[A-Z]{0,4}-?\d)[\dA-Z(-]{2,}(?: |$)/,
+  // A code of four characters or more, unlike a size such as `500ML`.
+  /^\W{0,3}(?=\w*\d{3})\w{4,}(?<=\d|\w{12})(?: |$)/,
+  // A long code joined to the description.
+  /^\W{0,3}\d{8}/,
+];
+/** `26 UN X` or `26 36,90`. */
 const QUANTITY_START = new RegExp(
   `^\\W*\\d{1,3}(?:[.,]\\d+)? *(?:${UNIT}[ .]*)?(?:X|\\d+[.,]\\d)`,
 );
+const MIN_LONE_CODE_LENGTH = 8;
 const UNIT_WORD = new RegExp(`^${UNIT}X?$`);
 
 function hasDescription(text: string): boolean {
@@ -127,55 +40,17 @@ function hasDescription(text: string): boolean {
   );
 }
 
-export function mentionsCancellation(text: string): boolean {
-  return CANCELLATIONS.isFoundIn(foldText(text));
-}
-
-/** Returns `text` without the amount that ends it. */
-function removeAmount(text: string): string {
-  return text.replace(/(R[$S])?\W*\d[\d\W]*.?$/, "");
-}
-
-function isHeading(folded: string): boolean {
-  return (
-    SECTION_HEADINGS.isFoundIn(folded) ||
-    COLUMN_HEADINGS.filter((heading) => heading.isFoundIn(folded)).length >= 2
-  );
-}
-
-function findKind(
-  text: string,
-  hasAmount: boolean,
-  startsWithCode: boolean,
-): RowKind {
-  const folded = foldText(text);
-  if (startsWithCode) return "other";
-  if (mentionsCancellation(text)) return "cancellation";
-  if (NOTES.isFoundIn(folded) || /^\W*DE\b.*\d.*\bPOR\b/.test(text))
-    return "note";
-  if (ITEM_COUNTS.isFoundIn(folded))
-    return hasAmount && TOTALS.isFoundIn(folded) && /[UV]ALOR/.test(text)
-      ? "total"
-      : "itemCount";
-  if (PAYABLES.isFoundIn(folded)) return "payable";
-  if (!hasAmount && !/[2-9]\d|\d[2-9]/.test(text) && isHeading(folded))
-    return "heading";
-  if (DISCOUNTS.isFoundIn(folded) || (hasAmount && /^\W*DESC\b/.test(text)))
-    return "discount";
-  if (SURCHARGES.isPrefixOf(folded) || /\bACRESCIMO/.test(text))
-    return "surcharge";
-  if (SUBTOTALS.isPrefixOf(folded)) return "subtotal";
+function beginsWithCode(text: string, hasAmount: boolean): boolean {
   if (
-    TOTALS.isPrefixOf(folded) ||
-    FOLDED_TOTAL_LABEL.test(foldText(removeAmount(text)))
+    !CODE_STARTS.some((pattern) => pattern.test(text)) ||
+    QUANTITY_START.test(text)
   )
-    return "total";
-  if (PAYMENTS.isPrefixOf(folded) || /^\W*(TEF|PIX)\b/.test(text))
-    return "payment";
-  if (!hasAmount && TITLES.isFoundIn(folded)) return "title";
-  if (CONSUMER_LABELS.isPrefixOf(folded) || CONSUMER_WORDS.isFoundIn(folded))
-    return "consumer";
-  return "other";
+    return false;
+  return (
+    hasDescription(text) ||
+    NUMBER_AND_CODE.test(text) ||
+    (!hasAmount && countDigits(text) >= MIN_LONE_CODE_LENGTH)
+  );
 }
 
 function describeText(
@@ -192,18 +67,12 @@ function describeText(
     tokens.some(
       (token) => isAmount(token) && (token.isRowEnd || amountCount > 1),
     );
-  const isDescribed = hasDescription(cleanedText.text);
-  const startsWithCode =
-    CODE_START.test(cleanedText.text) &&
-    !QUANTITY_START.test(cleanedText.text) &&
-    (isDescribed ||
-      NUMBERED_CODE_START.test(cleanedText.text) ||
-      (!hasAmount && countDigits(attempt.text) >= 8));
+  const startsWithCode = beginsWithCode(cleanedText.text, hasAmount);
   return {
     text: attempt.text,
-    kind: findKind(attempt.text, hasAmount, startsWithCode),
+    kind: startsWithCode ? "other" : findRowKind(attempt.text, hasAmount),
     startsWithCode,
-    hasDescription: isDescribed,
+    hasDescription: hasDescription(cleanedText.text),
     hasAmount,
     hasUnitPrice: hasProduct || amountCount > 1,
   };

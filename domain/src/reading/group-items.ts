@@ -1,6 +1,6 @@
 import type { ClassifiedRow } from "./classify-row";
+import { cleanNumbers } from "./clean-numbers";
 import {
-  cleanNumbers,
   findLastAmount,
   isAmount,
   listNumberTokens,
@@ -17,6 +17,7 @@ export type ItemBlock = {
 
 const MIN_TEXT_CONFIDENCE = 0.7;
 const MAX_DESCRIPTION_ROW_COUNT = 3;
+const MIN_LAYOUT_SHARE = 0.6;
 
 function isItemText(row: ClassifiedRow): boolean {
   if (row.kind === "note" || row.kind === "heading" || row.kind === "subtotal")
@@ -114,8 +115,26 @@ function startsNewItem(
   );
 }
 
+/** Where the amounts have rows of their own, a word on such a row is a misread unit or label. */
+function ignoreStrayWords(rows: ClassifiedRow[]): ClassifiedRow[] {
+  const pricedRows = rows.filter((row) => row.hasUnitPrice);
+  if (
+    pricedRows.filter((row) => !row.hasDescription).length <
+    MIN_LAYOUT_SHARE * pricedRows.length
+  )
+    return rows;
+  return rows.map((row, index) => {
+    const followsText = rows[index - 1]?.hasAmount === false;
+    return row.hasUnitPrice && !row.startsWithCode && followsText
+      ? { ...row, hasDescription: false }
+      : row;
+  });
+}
+
 export function groupItems(itemRows: ClassifiedRow[]): ItemBlock[] {
-  const rows = itemRows.filter((row) => isAdjustment(row) || isItemText(row));
+  const rows = ignoreStrayWords(
+    itemRows.filter((row) => isAdjustment(row) || isItemText(row)),
+  );
   const blocks: ItemBlock[] = [];
   for (const [index, row] of rows.entries()) {
     const block = blocks.at(-1);

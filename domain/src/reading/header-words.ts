@@ -12,6 +12,7 @@ const WORDS_BY_FOLDED_TEXT = new Map(
     .split(/\s+/)
     .map((word) => [foldText(word), word]),
 );
+const MISREAD_LEGAL_FORM = /[ .]+L[TI][DOU][AR]?\b/;
 /** No state's code starts with N or H. */
 const MISREAD_STATE_CODE = /(?<=[-/,] ?)[NH](?=[AGST]\b(?:$| *[-,\d]))/;
 
@@ -23,5 +24,6 @@ export function respellHeaderWords(text: string): string {
       (word) => WORDS_BY_FOLDED_TEXT.get(foldText(word)) ?? word,
     )
     .replace(/(?<=[AEIOU])[NH](?=[BP][AEIOULR])/g, "M")
+    .replace(MISREAD_LEGAL_FORM, " LTDA")
     .replace(MISREAD_STATE_CODE, "M");
 }

@@ -1,16 +1,17 @@
 import { sumBy } from "es-toolkit";
 
-import { type ClassifiedRow, mentionsCancellation } from "./classify-row";
+import type { ClassifiedRow } from "./classify-row";
 import type { ItemBlock } from "./group-items";
+import { cleanNumbers } from "./clean-numbers";
 import {
-  cleanNumbers,
   findLastAmount,
   isAmount,
   listNumberTokens,
   parseCents,
 } from "./number-tokens";
+import { mentionsCancellation } from "./row-kind";
 
-export type Adjustment = { discountCents: number; isCancelled: boolean };
+type Adjustment = { discountCents: number; isCancelled: boolean };
 
 const ITEM_REFERENCE = /[I1T]TE[MNH]\W*(\d{1,3})(?![\d.,])/;
 

@@ -17,19 +17,27 @@ export type ItemText = {
   legibility: number;
 };
 
+/** `001 `, `[OO1] ` or `1 `, or the digits joined to the front of a GTIN. */
 const SEQUENCE_NUMBER =
   /^\W*([\dOUGDIL]{3}|\d{1,4}|[TIL](?= \d{4}))(?:[^\w,]+|(?=\d{13,14}\b))/;
 /** Tried in order. The first group is the code. */
 const CODE_PATTERNS = [
-  /\( ?C[O0]D(?:IG[O0])?\W*(\w+) ?\)?/d,
-  // A GTIN, possibly with stray spaces or joined to the description.
+  // `(Código: 123)`.
+  /\( ?C[O0]D(?:[I1]G[O0])?\W*(\w+) ?\)?/d,
+  // 13 or 14 digits with stray spaces, where the last is not the first of the description.
   /^\W*((?:\d ?){12,13}\d)(?!\d|[A-Z]{1,2}\b)(?<! \d)/d,
+  // A long code that may be joined to the description.
   /^\W*((?:\d ?){12}\d|\d{8,})(?![\dA-Z]{0,4}\d)/d,
-  /^\W*((?=(?:\S*?\d){6})\S{4,9} \d{5,9}|(?=(?:\S*?\d){6})\S+|[A-Z]*-?\d[\d-]*\d|\d{2,}|\d(?= [A-Z])|\dO)(?: |$)/d,
+  // A long code with misread digits, in two parts or in one.
+  /^\W*(?=(?:\S*?\d){6})(\S{4,9} \d{5,9}|\S+)(?: |$)/d,
+  // A short code: `421`, `AB-12-3`, `7`, or `3O` for 30.
+  /^\W*([A-Z]*-?\d[\d-]*\d|\d(?= [A-Z])|\dO)(?: |$)/d,
+  // A long code after the description.
   /(?<!\S)(\d{8,14})(?!\S)/d,
 ];
 /** Digits and punctuation, and the letters that have lookalikes even in clear print. */
 const ALWAYS_DOUBTFUL_CHARACTERS = /[^A-Z]|[OUVMNH]/g;
+/** `F1 A` or `T18`. */
 const TAX_CODES = /(?: +(?:[FIN][1I]|T\d\d?))+(?: +[AT])? *$/;
 const TRAILING_QUANTITY = new RegExp(` +1 ?${UNIT}? ?X? *$`);
 

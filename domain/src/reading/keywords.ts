@@ -43,7 +43,7 @@ function matchesAt(
 }
 
 /** Each method takes the result of `foldText`, and tolerates one error in seven characters. */
-export type Keywords = {
+type Keywords = {
   isPrefixOf: (foldedText: string) => boolean;
   isFoundIn: (foldedText: string) => boolean;
 };

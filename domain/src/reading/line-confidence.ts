@@ -9,7 +9,7 @@ const MIN_COST_MARGIN = 2;
 /** A costlier reading needed more than one digit changed. */
 const MAX_TRUSTED_COST = 7;
 /** The same for a line whose total the sum confirms. */
-const MAX_CONFIRMED_COST = 10;
+const MAX_CONFIRMED_COST = 9;
 const MIN_CLEAR_CONFIDENCE = 0.9;
 
 function getCostMargin(choice: LineCandidate, rivals: LineCandidate[]): number {

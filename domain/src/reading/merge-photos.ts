@@ -5,7 +5,7 @@ import { foldText } from "./keywords";
 import { getRowText, type TextRow } from "./text-row";
 
 /** Where to join two photos: the upper one's rows before `upperEnd`, then the lower one's from `lowerStart`. */
-export type Seam = { upperEnd: number; lowerStart: number };
+type Seam = { upperEnd: number; lowerStart: number };
 
 /** The best alignment that ends at a pair of rows. `matches` holds its well-matching pairs. */
 type Alignment = { score: number; matches: Seam[] };

@@ -82,9 +82,10 @@ function formatDecimal(value: number, decimalCount: number): string {
 
 /** Returns the cost of the printer having printed `cents` where the recogniser read `token`. */
 export function getAmountCost(token: NumberToken, cents: number): number {
-  // Unit prices can have more than two decimals.
+  // Unit prices can have fewer or more than two decimals.
   if (
-    token.decimalCount > 2 &&
+    token.decimalCount > 0 &&
+    token.decimalCount !== 2 &&
     !token.isRowEnd &&
     Math.abs(parseNumber(token) * 100 - cents) < 1
   )

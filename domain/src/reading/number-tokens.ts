@@ -1,5 +1,5 @@
-import { countDigits, restoreDigits } from "./lookalikes";
-import { type RecognizedText, removeMatches, sliceText } from "./text-row";
+import { cleanNumbers } from "./clean-numbers";
+import { type RecognizedText, sliceText } from "./text-row";
 import { UNIT } from "./units";
 
 /** A number in a row, with the context that hints at its meaning. A comma is its only separator. */
@@ -19,31 +19,10 @@ export type NumberToken = RecognizedText & {
   isRowEnd: boolean;
 };
 
-const SPACE_AT_SEPARATOR =
-  /(?<=\d[.,]) (?=\d{2})|(?<=\d) (?=[.,]\d{2})|(?<=\d[.,]\d) (?=\d(?:$| {2}))|(?<=\d[.,])[.,]/g;
-const THOUSANDS_SEPARATOR =
-  /(?<=(?<![\d.,])[1-9]\d{0,2})\.(?=\d{3},\d{2}(?!\d))/g;
-const NUMBER_WITH_LOOKALIKES =
-  /(?<![A-WYZ\d.,])[\dOISB]{1,4}[.,][\dOQDUCISBZ]{2,4}?(?=$|[^A-Z\d]|UN|K[G9]|X)/g;
-const MISREAD_SINGLE_UNIT = /(?<=^| )[IL](?= ?UN\b| X )/g;
-/** A space or a colon where the printer or the recogniser lost a decimal separator. */
-const LOST_SEPARATOR =
-  /(?<=(?:^| )0) (?=\d{2,3} ?K[G9])|(?<=X ?\d{1,3}) (?=\d{2}(?: |$))|(?<= \d{1,4}|\$\d{1,4})[ :;](?=\d{2}[^\d ]?$)/g;
-
-const IGNORED_FIELDS = [
-  // Tax rates: `T18,00%`, `06T03,20%`.
-  /(?<!\S)\d{0,2}T ?\d{1,2}[.,]\d{2}\S?|(?<![\d.,])\d{1,3}[.,]\d{2} ?%/g,
-  // A tax amount before the line total.
-  /\( ?\d*[.,]?\d+ ?\)\*?(?=.*\d)/g,
-  // `#CEST#NCM#`.
-  /#[\d. ]+#[\d. ]+#/g,
-  // The currency sign, column separators and field labels.
-  /R\$|\bRS(?= ?-?\d)|[=|]|\bQ[TI]DE?\b\.?:|\bUN:|\b[VU][LI]\.? ?(?:UNIT|TOTAL)\b\.?:?/g,
-];
-
 const NUMBER = /\d+(?:[.,]\d+)?|(?<![A-Z\d])[.,]\d{3}/g;
 const UNIT_AFTER = new RegExp(`^ *(?:X *)?(${UNIT})(?![A-WYZ])`);
 const UNIT_BEFORE = new RegExp(`(?<![A-Z\\d])(${UNIT}) *$`);
+/** An optional unit and an `X`, followed by a price or by the end of the row. */
 const TIMES_SIGN_AFTER = new RegExp(
   `^ *(?:[A-Z][A-Z\\d]{0,5}?[ .]*)?[X*](?:$| +$|[ -]*(?:${UNIT} *)?\\d+[.,]\\d| +\\d+(?: |$))`,
 );
@@ -53,28 +32,6 @@ const ROW_END = /^(?!K[G9]|ML|UN|L)[^\d ]{0,2}(?: +\S)? *$/;
 const TIMES_SIGN_BEFORE = new RegExp(
   `(?:^|[ \\d.]|${UNIT})[X*][ -]*(?:${UNIT} +)?$`,
 );
-
-/** Repairs the spelling of numbers, and blanks the fields that are neither description nor amounts. */
-export function cleanNumbers(source: RecognizedText): RecognizedText {
-  const { text, probabilities } = removeMatches(
-    removeMatches(source, SPACE_AT_SEPARATOR),
-    THOUSANDS_SEPARATOR,
-  );
-  const blankedText = IGNORED_FIELDS.reduce(
-    (result, pattern) =>
-      result.replace(pattern, (match) => " ".repeat(match.length)),
-    text,
-  );
-  return {
-    text: blankedText
-      .replace(NUMBER_WITH_LOOKALIKES, (match) =>
-        countDigits(match) > 0 ? restoreDigits(match) : match,
-      )
-      .replace(MISREAD_SINGLE_UNIT, "1")
-      .replace(LOST_SEPARATOR, ","),
-    probabilities,
-  };
-}
 
 /** Lists the numbers of a row that `cleanNumbers` has cleaned. */
 export function listNumberTokens(row: RecognizedText): NumberToken[] {

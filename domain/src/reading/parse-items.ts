@@ -10,7 +10,8 @@ import {
   type LineCandidate,
   listLineCandidates,
 } from "./line-candidates";
-import { cleanNumbers, findLastAmount, parseCents } from "./number-tokens";
+import { cleanNumbers } from "./clean-numbers";
+import { findLastAmount, parseCents } from "./number-tokens";
 import type { RecognizedText } from "./text-row";
 
 export type ParsedItem = ItemBlock & {
@@ -22,7 +23,7 @@ export type ParsedItem = ItemBlock & {
   candidates: LineCandidate[];
 };
 
-export type ParsedItems = {
+type ParsedItems = {
   /** Without the cancelled ones. */
   items: ParsedItem[];
   /** The item numbers skip some, so part of the list is in no photo or was not read. */

@@ -7,6 +7,7 @@ import {
   localDateSchema,
   localTimeSchema,
 } from "../primitives";
+import { repairDigits } from "./repair-digits";
 import {
   listCharacterConfidences,
   type RecognizedText,
@@ -15,7 +16,7 @@ import {
   type TextRow,
 } from "./text-row";
 
-export type PurchaseTime = {
+type PurchaseTime = {
   purchaseDate: LocalDate | null;
   purchaseTime: string | null;
 };
@@ -23,13 +24,14 @@ export type PurchaseTime = {
 type Mention = {
   date: LocalDate;
   time: string | null;
+  dayText: RecognizedText;
   confidence: number;
   weight: number;
 };
 
 /** Matched without spaces. `/` is often read as 7 or 1, and a dotted date needs its full year, unlike a version number. */
 const DATE_PATTERN =
-  /(\d\d)(?:\/(\d\d)[/71.]|[71](\d\d)\/|[.-](\d\d)[.-](?=20\d\d))(20[1-9]\d|\d\d)(?:[^\d]{0,6}(\d\d)[:.](\d\d)(?::(\d\d))?)?/g;
+  /(?<day>\d\d)(?:\/\d\d[/71.]|[71]\d\d\/|[.-]\d\d[.-](?=20\d\d))(?<year>20[1-9]\d|\d\d)(?:\D{0,6}(?<time>\d\d[:.]\d\d(?::\d\d)?))?/g;
 const DAY_AND_MONTH_LENGTH = "dd/MM/".length;
 const EXPIRY_LABEL = /VALID|VENC|\bATE\b|SORTEIO|CONSULTA:/;
 
@@ -39,13 +41,13 @@ function listMentions(attempt: RecognizedText): Mention[] {
   return [
     ...compactText.text.replaceAll("O", "0").matchAll(DATE_PATTERN),
   ].flatMap((match) => {
-    const [, day, month1, month2, month3, year = "", ...timeParts] = match;
+    const { day, year = "", time: printedTime = "" } = match.groups ?? {};
+    const month = match[0].slice(3, 5);
     const date = localDateSchema.safeParse(
-      `${year.padStart(4, "20")}-${month1 ?? month2 ?? month3}-${day}`,
+      `${year.padStart(4, "20")}-${month}-${day}`,
     ).data;
     const time =
-      localTimeSchema.safeParse(timeParts.filter(Boolean).join(":")).data ??
-      null;
+      localTimeSchema.safeParse(printedTime.replace(".", ":")).data ?? null;
     const dateText = sliceText(
       compactText,
       match.index,
@@ -54,15 +56,9 @@ function listMentions(attempt: RecognizedText): Mention[] {
     const confidence = Math.min(
       ...listCharacterConfidences(removeMatches(dateText, /\D/g)),
     );
+    const weight = confidence * (time ? 2 : 1) * (year.length === 4 ? 2 : 1);
     return date
-      ? [
-          {
-            date,
-            time,
-            confidence,
-            weight: confidence * (time ? 2 : 1) * (year.length === 4 ? 2 : 1),
-          },
-        ]
+      ? [{ date, time, dayText: sliceText(dateText, 0, 2), confidence, weight }]
       : [];
   });
 }
@@ -87,17 +83,37 @@ function correctMonth(mention: Mention, keyMonth: string): Mention {
     : mention;
 }
 
+/** A day that has not come yet is misread if the recogniser had an earlier one as its alternative. */
+function correctFutureDay(mention: Mention, latestDate: LocalDate): Mention {
+  if (mention.date <= latestDate) return mention;
+  const formatDate = (day: string) => `${getMonth(mention.date)}-${day}`;
+  const day = repairDigits(
+    mention.dayText,
+    (digits) =>
+      localDateSchema.safeParse(formatDate(digits)).success &&
+      formatDate(digits) <= latestDate,
+  );
+  return day
+    ? { ...mention, date: formatDate(day), weight: mention.weight / 4 }
+    : mention;
+}
+
 /** Chooses the date that the rows mention most clearly, preferring the key's month and the past. */
 export function findPurchaseTime(
   rows: TextRow[],
   keyMonth: string | null,
   today: LocalDate,
 ): PurchaseTime {
-  const mentions = rows
-    .flatMap((row) => row.attempts.flatMap(listMentions))
-    .map((mention) => (keyMonth ? correctMonth(mention, keyMonth) : mention));
   // Fernando de Noronha is an hour ahead of Brasília.
   const latestDate = addLocalDays(today, 1);
+  const mentions = rows
+    .flatMap((row) => row.attempts.flatMap(listMentions))
+    .map((mention) =>
+      correctFutureDay(
+        keyMonth ? correctMonth(mention, keyMonth) : mention,
+        latestDate,
+      ),
+    );
   const plausibleMentions = mentions.filter(
     ({ date }) =>
       date <= latestDate && (keyMonth === null || getMonth(date) === keyMonth),

@@ -8,9 +8,10 @@ import {
   sumDiscounts,
   sumLineTotals,
 } from "./reconcile-lines";
+import { getMeanConfidence } from "./text-row";
 import { listAdjustments, type Totals } from "./totals";
 
-export type Settlement = {
+type Settlement = {
   totalCents: number | null;
   adjustmentCents: number;
   /** The lines, discounts and surcharges lead exactly to `totalCents`. */
@@ -23,13 +24,15 @@ export type Settlement = {
 const PAYMENT_WEIGHT = 0.4;
 /** The cost of an amount payable that the lines do not lead to, by whether they add up to another printed amount. */
 const DISAGREEMENT_COSTS = { reconciled: 6, unreconciled: 3 };
+const MAX_CORRECTION_COST = 2;
+const MIN_LEGIBLE_CONFIDENCE = 0.75;
 const MAX_MISREAD_SHARE = 0.15;
 
 function getMeanCost(tokens: NumberToken[], cents: number): number {
   return meanBy(tokens, (token) => getAmountCost(token, cents)) || 0;
 }
 
-/** Chooses the amount payable among its readings and `expectedCents`, the values that the lines lead to. */
+/** Chooses the amount payable among its readings and `expectedCents`, the values that the lines lead to. An illegible total is null. */
 function choosePayableCents(
   totals: Totals,
   expectedCents: number[],
@@ -39,10 +42,10 @@ function choosePayableCents(
     totals;
   if (qrTotalCents !== null) return qrTotalCents;
   if (impliedPayableCents !== null) return impliedPayableCents;
-  const readCents = [...payableTokens, ...paymentTokens].map(parseCents);
+  const tokens = [...payableTokens, ...paymentTokens];
   if (payableTokens.length === 0)
     return (
-      [...readCents, ...totals.printedCents].find((cents) =>
+      [...tokens.map(parseCents), ...totals.printedCents].find((cents) =>
         expectedCents.includes(cents),
       ) ?? null
     );
@@ -50,12 +53,14 @@ function choosePayableCents(
     getMeanCost(payableTokens, cents) +
     PAYMENT_WEIGHT * getMeanCost(paymentTokens, cents) +
     (expectedCents.includes(cents) ? 0 : disagreementCost);
-  return (
-    minBy(
-      [...readCents, ...expectedCents.filter((cents) => cents >= 0)],
-      getCost,
-    ) ?? null
+  const legibleCents = tokens
+    .filter((token) => getMeanConfidence(token) >= MIN_LEGIBLE_CONFIDENCE)
+    .map(parseCents);
+  const similarCents = expectedCents.filter(
+    (cents) =>
+      cents >= 0 && getCost(cents) <= disagreementCost + MAX_CORRECTION_COST,
   );
+  return minBy([...legibleCents, ...similarCents], getCost) ?? null;
 }
 
 /** Decides the amount payable, and compares it with the lines. */

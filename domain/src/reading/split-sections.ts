@@ -1,4 +1,6 @@
-import type { ClassifiedRow, RowKind } from "./classify-row";
+import type { ClassifiedRow } from "./classify-row";
+import { findLastAmount } from "./number-tokens";
+import type { RowKind } from "./row-kind";
 
 export type Sections = {
   headerRows: ClassifiedRow[];
@@ -29,12 +31,16 @@ function isPricedItemRow(row: ClassifiedRow): boolean {
 function isTotalsStart(rows: ClassifiedRow[], index: number): boolean {
   const [row, ...nextRows] = rows.slice(index, index + MAX_ITEM_ROW_COUNT);
   if (!row || !FOOTER_KINDS.includes(row.kind)) return false;
+  const isLoyaltyDiscount =
+    row.kind === "consumer" &&
+    row.hasAmount &&
+    findLastAmount(row.attempts[0])?.isNegative;
+  const isItemStart = (next: ClassifiedRow) =>
+    (next.startsWithCode && next.hasDescription) ||
+    (!row.hasAmount && next.kind === "other" && next.hasUnitPrice);
   const hasItemAfter =
-    nextRows
-      .slice(0, 2)
-      .some((next) => next.startsWithCode && next.hasDescription) &&
-    nextRows.some(isPricedItemRow);
-  return !hasItemAfter;
+    nextRows.slice(0, 2).some(isItemStart) && nextRows.some(isPricedItemRow);
+  return !isLoyaltyDiscount && !hasItemAfter;
 }
 
 function findItemsStart(rows: ClassifiedRow[]): number {

@@ -25,7 +25,7 @@ const TRADE_WORDS = defineKeywords(
   "DISTRIBUI",
   "ALIMENTOS",
 );
-const LEGAL_FORM = /\b(L[TI][DO]A|S[./] ?A|EIRELI|EPP|ME|CIA|COMPANHIA)\b/;
+const LEGAL_FORM = /\b(L[TI][DO][AR]|S[./] ?A|EIRELI|EPP|ME|CIA|COMPANHIA)\b/;
 const STREET_TYPE =
   /(?:^|[,-] )\W*(RU[A8]|R|A[VUY]|A.ENIDA|ROD|RODOVIA|[EI]ST|ESTR|ESTRADA|TV|TRAV|TRAVESSA|PRACA|PCA|AL|ALAMEDA|LARGO|QUADRA|QD|SITIO|BR)[ .:]/;
 const STREET_NUMBER = /[A-Z]{3}[, ]+(N\W? ?)?\d{1,5}\b|\bS\/N\b/;
@@ -112,7 +112,17 @@ export function findStoreFields(issuerRows: ClassifiedRow[]): {
       !addressTexts.includes(text) &&
       (addressStart === -1 || index < addressStart || scoreName(text) >= 2),
   );
-  const name = maxBy(nameTexts, scoreName);
+  // Logos and advertisements come first, so the row above the address wins a tie.
+  const name = maxBy(
+    nameTexts,
+    (text) =>
+      scoreName(text) +
+      (texts
+        .slice(Math.max(0, addressStart - 2), Math.max(0, addressStart))
+        .includes(text)
+        ? 0.5
+        : 0),
+  );
   // A legal name can wrap just before its legal form.
   const previousText =
     name && /^(SOCIEDADE|LTDA|EIRELI|S[./]A|D[EOA]S? |E )/.test(name)

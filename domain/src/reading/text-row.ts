@@ -17,6 +17,9 @@ export type TextRow = {
 /** Separates parts of a row that are printed far apart, such as columns. */
 export const COLUMN_GAP = "  ";
 
+/** A character below this counts against its attempt. */
+const MIN_USEFUL_CONFIDENCE = 0.7;
+
 export function createCertainText(text: string): RecognizedText {
   return {
     text,
@@ -71,14 +74,13 @@ export function getRowText(row: TextRow): string {
   return row.attempts[0].text;
 }
 
-export function createTextRow(text: string): TextRow {
-  return { attempts: [createCertainText(text)] };
-}
-
 /** Adds `attempt` to `row`, in place. A confident attempt that lost part of the row ranks low. */
 export function addAttempt(row: TextRow, attempt: RecognizedText): void {
   const scoreAttempt = (text: RecognizedText) =>
-    sumBy(listCharacterConfidences(text), (confidence) => confidence - 0.7);
+    sumBy(
+      listCharacterConfidences(text),
+      (confidence) => confidence - MIN_USEFUL_CONFIDENCE,
+    );
   row.attempts.push(attempt);
   row.attempts.sort(
     (first, second) => scoreAttempt(second) - scoreAttempt(first),

@@ -1,7 +1,8 @@
 import { compact, sumBy, takeWhile, uniq } from "es-toolkit";
 
-import type { ClassifiedRow, RowKind } from "./classify-row";
+import type { ClassifiedRow } from "./classify-row";
 import { findLastAmount, type NumberToken, parseCents } from "./number-tokens";
+import type { RowKind } from "./row-kind";
 
 /** What the totals section and the QR code say. */
 export type Totals = {

@@ -1,18 +1,34 @@
-import type { RecognizedText } from "@notinha/domain/reading/text-row";
-import { deburr } from "es-toolkit";
+import {
+  createCertainText,
+  joinTexts,
+  type RecognizedText,
+} from "@notinha/domain/reading/text-row";
+import { deburr, mean } from "es-toolkit";
 
 /** The recogniser's output classes that can occur on a receipt. Class 0 is the CTC blank. */
-export type Alphabet = {
+type Alphabet = {
   classCount: number;
   characters: { classIndex: number; character: string }[];
 };
 
 type StepProbabilities = Record<string, number>;
 
+type Glyph = {
+  character: string;
+  probabilities: StepProbabilities;
+  /** In steps. */
+  position: number;
+  /** That of a space between the previous glyph and this one. */
+  spaceProbability: number;
+};
+
 const BLANK = "";
 const MIN_ALTERNATIVE_PROBABILITY = 0.001;
 /** The model underestimates spaces. */
 const MIN_SPACE_PROBABILITY = 0.05;
+const CERTAIN_SPACE_PROBABILITY = 0.7;
+/** Relative to the advance between the letters of a word. */
+const MIN_SPACE_ADVANCE = 1.3;
 
 /** Folds case, accents and full-width forms, so that equivalent classes pool their probability. */
 export function createAlphabet(dictionary: string[]): Alphabet {
@@ -55,33 +71,80 @@ function findBestCharacter(probabilities: StepProbabilities): string {
   );
 }
 
-/** Decodes by greedy CTC, keeping the alternatives of each character. */
+/** Decodes by greedy CTC, leaving out the spaces. */
+function listGlyphs(output: Float32Array, alphabet: Alphabet): Glyph[] {
+  const glyphs: Glyph[] = [];
+  let previousCharacter = BLANK;
+  let spaceProbability = 0;
+  for (
+    let stepIndex = 0;
+    stepIndex * alphabet.classCount < output.length;
+    stepIndex++
+  ) {
+    const probabilities = readStep(
+      output,
+      stepIndex * alphabet.classCount,
+      alphabet,
+    );
+    const character = findBestCharacter(probabilities);
+    const lastGlyph = glyphs.at(-1);
+    if (character === BLANK || character === " ") {
+      spaceProbability = Math.max(spaceProbability, probabilities[" "] ?? 0);
+    } else if (character !== previousCharacter || !lastGlyph) {
+      glyphs.push({
+        character,
+        probabilities,
+        position: stepIndex,
+        spaceProbability,
+      });
+      spaceProbability = 0;
+    } else {
+      // A character that spans several steps is centred on them, and judged at the clearest.
+      lastGlyph.position += 0.5;
+      if (
+        (probabilities[character] ?? 0) >
+        (lastGlyph.probabilities[character] ?? 0)
+      )
+        lastGlyph.probabilities = probabilities;
+    }
+    previousCharacter = character;
+  }
+  return glyphs;
+}
+
+/** The model sees a space beside a narrow letter of a monospace font, so the glyphs' positions must agree. */
+function isSpace(spaceProbability: number, relativeAdvance: number): boolean {
+  return (
+    spaceProbability > CERTAIN_SPACE_PROBABILITY ||
+    (spaceProbability > MIN_SPACE_PROBABILITY &&
+      relativeAdvance > MIN_SPACE_ADVANCE)
+  );
+}
+
+/** Decodes the recogniser's output, keeping the alternatives of each character. */
 export function decodeText(
   output: Float32Array,
   alphabet: Alphabet,
 ): RecognizedText {
-  const result: RecognizedText = { text: "", probabilities: [] };
-  let previousCharacter = BLANK;
-  let isSpacePending = false;
-  for (let offset = 0; offset < output.length; offset += alphabet.classCount) {
-    const step = readStep(output, offset, alphabet);
-    const character = findBestCharacter(step);
-    if (character === BLANK || character === " ") {
-      isSpacePending ||=
-        result.text !== "" && (step[" "] ?? 0) > MIN_SPACE_PROBABILITY;
-    } else if (character !== previousCharacter) {
-      result.text += isSpacePending ? ` ${character}` : character;
-      result.probabilities.push(
-        ...(isSpacePending ? [{ " ": 1 }, step] : [step]),
-      );
-      isSpacePending = false;
-    } else if (
-      (step[character] ?? 0) > (result.probabilities.at(-1)?.[character] ?? 0)
-    ) {
-      // A character that spans several steps is judged at its clearest.
-      result.probabilities.splice(-1, 1, step);
-    }
-    previousCharacter = character;
-  }
-  return result;
+  const glyphs = listGlyphs(output, alphabet);
+  const advances = glyphs.map(
+    ({ position }, index) =>
+      position - (glyphs[index - 1]?.position ?? position),
+  );
+  const letterAdvances = advances.filter(
+    (_, index) =>
+      index > 0 &&
+      (glyphs[index]?.spaceProbability ?? 0) <= MIN_SPACE_PROBABILITY,
+  );
+  const pitch = mean(letterAdvances) || 1;
+  const parts = glyphs.flatMap(
+    ({ character, probabilities, spaceProbability }, index) => {
+      const part = { text: character, probabilities: [probabilities] };
+      return index > 0 &&
+        isSpace(spaceProbability, (advances[index] ?? 0) / pitch)
+        ? [createCertainText(" "), part]
+        : [part];
+    },
+  );
+  return joinTexts(parts, "");
 }

@@ -1,18 +1,26 @@
-import { meanBy, median, minBy, sortBy } from "es-toolkit";
+import { meanBy, median, minBy, partition, sortBy } from "es-toolkit";
 
+import { alignAmounts } from "./align-amounts";
 import { createSlopeField, type SlopeField, traceRow } from "./slope-field";
-import { getBoxWidth, getCenterY, mergeBoxes, type TextBox } from "./text-box";
+import {
+  getBoxWidth,
+  getCenterY,
+  hasRoomFor,
+  type LevelledBox,
+  type LevelledRow,
+  mergeBoxes,
+  type TextBox,
+} from "./text-box";
 
 /** The boxes of one printed row, from left to right. */
 export type BoxRow = TextBox[];
 
-/** `level` is the y at which the row crosses the middle of the page. */
-type LevelledRow = { boxes: TextBox[]; level: number };
-
 /** All three are in mask thicknesses. */
 const MAX_LEVEL_DIFFERENCE = 1.15;
-const MAX_HORIZONTAL_OVERLAP = 1.5;
 const MAX_MERGED_GAP = 3;
+const NEIGHBORHOOD_HEIGHT = 20;
+/** The column of amounts begins after this share of the text's width. */
+const AMOUNT_COLUMN_START = 0.75;
 
 function computeLevel(
   box: TextBox,
@@ -23,10 +31,41 @@ function computeLevel(
   return traceRow(field, { x, y: getCenterY(box, x) }, middleX);
 }
 
-function getHorizontalOverlap(first: TextBox, second: TextBox): number {
-  return (
-    Math.min(first.right, second.right) - Math.max(first.left, second.left)
+/** The margins are local because perspective narrows the receipt. */
+function isInAmountColumn(
+  { box, level }: LevelledBox,
+  levelledBoxes: LevelledBox[],
+): boolean {
+  const neighbors = levelledBoxes.filter(
+    (other) =>
+      Math.abs(other.level - level) < NEIGHBORHOOD_HEIGHT * box.thickness,
   );
+  const left = Math.min(...neighbors.map((other) => other.box.left));
+  const right = Math.max(...neighbors.map((other) => other.box.right));
+  return box.left > left + AMOUNT_COLUMN_START * (right - left);
+}
+
+/** The longest boxes have the most reliable levels, so they start the rows. */
+function clusterBoxes(
+  levelledBoxes: LevelledBox[],
+  thickness: number,
+): LevelledRow[] {
+  const rows: LevelledRow[] = [];
+  for (const { box, level } of sortBy(levelledBoxes, [
+    (other) => -getBoxWidth(other.box),
+  ])) {
+    const candidateRows = rows.filter(
+      (row) =>
+        Math.abs(row.level - level) < MAX_LEVEL_DIFFERENCE * thickness &&
+        hasRoomFor(row.boxes, box),
+    );
+    const nearestRow = minBy(candidateRows, (row) =>
+      Math.abs(row.level - level),
+    );
+    if (nearestRow) nearestRow.boxes.push(box);
+    else rows.push({ boxes: [box], level });
+  }
+  return rows;
 }
 
 /** Neighbouring words are recognised better together than apart. */
@@ -52,23 +91,18 @@ export function groupRows(boxes: TextBox[]): BoxRow[] {
     boxes.flatMap((box) => box.centerLine),
     ({ x }) => x,
   );
-  const rows: LevelledRow[] = [];
-  // The longest boxes have the most reliable levels, so they start the rows.
-  for (const box of sortBy(boxes, [(other) => -getBoxWidth(other)])) {
-    const level = computeLevel(box, field, middleX);
-    const candidateRows = rows.filter(
-      (row) =>
-        Math.abs(row.level - level) < MAX_LEVEL_DIFFERENCE * thickness &&
-        row.boxes.every(
-          (other) =>
-            getHorizontalOverlap(box, other) <
-            MAX_HORIZONTAL_OVERLAP * thickness,
-        ),
-    );
-    const nearestRow = minBy(candidateRows, (row) =>
-      Math.abs(row.level - level),
-    );
-    if (nearestRow) nearestRow.boxes.push(box);
+  const levelledBoxes = sortBy(
+    boxes.map((box) => ({ box, level: computeLevel(box, field, middleX) })),
+    ["level"],
+  );
+  const [amounts, otherBoxes] = partition(levelledBoxes, (levelledBox) =>
+    isInAmountColumn(levelledBox, levelledBoxes),
+  );
+  const rows = clusterBoxes(otherBoxes, thickness);
+  const amountRows = alignAmounts(amounts, rows, thickness);
+  for (const [index, { box, level }] of amounts.entries()) {
+    const row = amountRows[index];
+    if (row) row.boxes.push(box);
     else rows.push({ boxes: [box], level });
   }
   return sortBy(rows, ["level"]).map((row) =>

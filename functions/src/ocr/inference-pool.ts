@@ -2,7 +2,7 @@ import { once } from "node:events";
 import path from "node:path";
 import { Worker } from "node:worker_threads";
 
-export type ModelName = "detection" | "recognition";
+type ModelName = "detection" | "recognition";
 
 /** A single-channel image, with values already normalised for the model. */
 export type ModelInput = { data: Float32Array; width: number; height: number };

@@ -3,12 +3,13 @@ import sharp, { type Sharp } from "sharp";
 /** A stored image must fit in one Firestore document. */
 export const MAX_STORED_IMAGE_BYTES = 900_000;
 
-/** Keeps the text of a 150-line receipt about 16 px high. */
-const MAX_STORED_PIXEL_COUNT = 6_000_000;
+/** Keeps the text of a 150-line receipt legible. */
+const MAX_STORED_PIXEL_COUNT = 8_000_000;
 const MAX_WEBP_SIDE = 16_383;
 const THUMBNAIL_SIDE = 192;
 const WEBP_QUALITY = 80;
-/** Effort 1 encodes three times as fast as the default, for about 15% more bytes. */
+const REDUCED_WEBP_QUALITY = 50;
+/** Encoding delays every upload, so speed matters more than the last few bytes. */
 const WEBP_EFFORT = 1;
 const RETRY_SCALE = 0.8;
 
@@ -23,18 +24,23 @@ async function openHeic(bytes: Buffer): Promise<Sharp> {
   return sharp(data, { raw: { width, height, channels: 4 } }).removeAlpha();
 }
 
+/** Gives up quality before size, because the reader needs pixels more than it needs quality. */
 async function encodeWithinByteLimit(
   source: Sharp,
   width: number,
+  quality = WEBP_QUALITY,
 ): Promise<Buffer> {
   const image = await source
     .clone()
     .resize({ width: Math.max(1, Math.floor(width)) })
-    .webp({ quality: WEBP_QUALITY, effort: WEBP_EFFORT })
+    .webp({ quality, effort: WEBP_EFFORT })
     .toBuffer();
-  return image.length < MAX_STORED_IMAGE_BYTES
-    ? image
-    : encodeWithinByteLimit(source, width * RETRY_SCALE);
+  if (image.length < MAX_STORED_IMAGE_BYTES) return image;
+  return encodeWithinByteLimit(
+    source,
+    quality === WEBP_QUALITY ? width : width * RETRY_SCALE,
+    REDUCED_WEBP_QUALITY,
+  );
 }
 
 /** Converts a JPEG or HEIC photo to an oriented WebP without metadata. Rejects undecodable `bytes`. */

@@ -19,9 +19,18 @@ import {
 } from "./recognize-page";
 import { straightenPage } from "./straighten-page";
 
-/** Relative to the straightened page. The second separates touching rows, at more than twice the cost. */
-const FIRST_DETECTION_SCALE = 0.56;
-const SECOND_DETECTION_SCALE = 0.85;
+/** `detectionScale` is relative to the straightened page. */
+type Resolution = { surveyPixelCount: number; detectionScale: number };
+
+const FIRST_RESOLUTION: Resolution = {
+  surveyPixelCount: 300_000,
+  detectionScale: 0.56,
+};
+/** Finds smaller text and separates touching rows, at three times the cost. */
+const SECOND_RESOLUTION: Resolution = {
+  surveyPixelCount: 1_000_000,
+  detectionScale: 0.72,
+};
 /** On sharp's scale. A photo without text is of something else when it is this sharp, and otherwise blurred. */
 const MIN_SHARPNESS = 1.5;
 
@@ -37,15 +46,17 @@ async function findQrFields(
   return null;
 }
 
+/** One photo at a time, which bounds memory. */
 async function recognizePages(
-  images: GrayImage[],
-  detectionScale: number,
-  qrFields: QrFields | null,
+  photos: GrayImage[],
+  resolution: Resolution,
+  pendingQrFields: Promise<QrFields | null>,
 ): Promise<RecognizedPage[]> {
   const pages: RecognizedPage[] = [];
-  for (const image of images) {
-    const page = await locateRows(image, detectionScale);
-    if (page) pages.push(await recognizePage(page, qrFields));
+  for (const photo of photos) {
+    const image = await straightenPage(photo, resolution.surveyPixelCount);
+    const page = image && (await locateRows(image, resolution.detectionScale));
+    if (page) pages.push(await recognizePage(page, await pendingQrFields));
   }
   return pages;
 }
@@ -86,18 +97,12 @@ export async function readReceipt(
   today: LocalDate,
 ): Promise<ReadingResult> {
   const photos = await Promise.all(images.map(decodeGrayImage));
-  const [straightenedPages, quickQrFields] = await Promise.all([
-    Promise.all(photos.map(straightenPage)),
-    findQrFields(photos, readQrCode),
+  // The QR code is decoded on this thread while the workers detect text.
+  const pendingQrFields = findQrFields(photos, readQrCode);
+  const [quickQrFields, pages] = await Promise.all([
+    pendingQrFields,
+    recognizePages(photos, FIRST_RESOLUTION, pendingQrFields),
   ]);
-  const pageImages = straightenedPages.filter((image) => image !== null);
-  if (pageImages.length === 0) return explainAbsentText(photos);
-
-  const pages = await recognizePages(
-    pageImages,
-    FIRST_DETECTION_SCALE,
-    quickQrFields,
-  );
   let interpretation = await interpretWithRetries(pages, quickQrFields, today);
   const qrFields =
     quickQrFields ??
@@ -105,14 +110,19 @@ export async function readReceipt(
       ? await findQrFields(photos, readEnlargedQrCode)
       : null);
   if (qrFields !== quickQrFields)
-    interpretation = await interpretWithRetries(pages, qrFields, today);
+    interpretation = interpretPhotos(
+      pages.map(({ rows }) => rows),
+      qrFields,
+      today,
+    );
   if (isSatisfactory(interpretation)) return interpretation.result;
 
   const secondPages = await recognizePages(
-    pageImages,
-    SECOND_DETECTION_SCALE,
-    qrFields,
+    photos,
+    SECOND_RESOLUTION,
+    Promise.resolve(qrFields),
   );
+  if (pages.length + secondPages.length === 0) return explainAbsentText(photos);
   return chooseReading(
     interpretation,
     await interpretWithRetries(secondPages, qrFields, today),

@@ -17,7 +17,7 @@ import type { Page } from "./locate-rows";
 import { recognizeRow } from "./recognize-text";
 
 /** `pitch` is a character's width in the crop, in pixels. */
-export type AttemptStyle = {
+type AttemptStyle = {
   heightFactor: number;
   pitch: number;
   isContrastStretched: boolean;

@@ -18,7 +18,6 @@ type Survey = { axes: Axis[]; scale: number };
 
 type Bounds = { left: number; top: number; width: number; height: number };
 
-const SURVEY_PIXEL_COUNT = 300_000;
 /** Keeps the text of a long, narrow image legible to the detector. */
 const MIN_SURVEY_SIDE = 352;
 const MAX_SURVEY_PIXEL_COUNT = 3_000_000;
@@ -66,13 +65,16 @@ function getMedianThickness(axes: Axis[]): number {
 }
 
 /** Detects text at a low resolution, which is enough to find its direction, size and extent. */
-async function surveyText(image: GrayImage): Promise<Survey> {
+async function surveyText(
+  image: GrayImage,
+  surveyPixelCount: number,
+): Promise<Survey> {
   const pixelCount = image.width * image.height;
   const maxScale = Math.sqrt(MAX_SURVEY_PIXEL_COUNT / pixelCount);
   const scale = Math.min(
     maxScale,
     Math.max(
-      Math.sqrt(SURVEY_PIXEL_COUNT / pixelCount),
+      Math.sqrt(surveyPixelCount / pixelCount),
       MIN_SURVEY_SIDE / Math.min(image.width, image.height),
     ),
   );
@@ -156,8 +158,12 @@ function extractRotated(
  */
 export async function straightenPage(
   photo: GrayImage,
+  surveyPixelCount: number,
 ): Promise<GrayImage | null> {
-  const { axes, scale: surveyScale } = await surveyText(photo);
+  const { axes, scale: surveyScale } = await surveyText(
+    photo,
+    surveyPixelCount,
+  );
   const lines = axes.filter(isLine);
   if (lines.length < MIN_LINE_COUNT) return null;
   const angle = getMeanAngle(lines);

@@ -13,6 +13,12 @@ export type TextBox = {
   centerLine: Point[];
 };
 
+/** `level` is the y at which the box's row crosses the middle of the page. */
+export type LevelledBox = { box: TextBox; level: number };
+export type LevelledRow = { boxes: TextBox[]; level: number };
+
+/** In mask thicknesses. */
+const MAX_HORIZONTAL_OVERLAP = 1.5;
 /** The length of one segment of a centre line, in pixels of the page. */
 const SEGMENT_LENGTH = 80;
 
@@ -82,4 +88,13 @@ export function flipBox(box: TextBox, { width, height }: GrayImage): TextBox {
 
 export function getBoxWidth({ left, right }: TextBox): number {
   return right - left;
+}
+
+/** True when `box` is beside all of `rowBoxes`, and above or below none. */
+export function hasRoomFor(rowBoxes: TextBox[], box: TextBox): boolean {
+  return rowBoxes.every(
+    (other) =>
+      Math.min(box.right, other.right) - Math.max(box.left, other.left) <
+      MAX_HORIZONTAL_OVERLAP * box.thickness,
+  );
 }

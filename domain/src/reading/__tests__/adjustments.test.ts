@@ -12,6 +12,7 @@ it.each([
   [["DESCONTO  1,99  8,90"]],
   [["DESCONTO  -1,99", "VALOR LIQUIDO  8,90"]],
   [["CLUBE DE VANTAGENS  -1,99"]],
+  [["CLIENTE FIEL  -1,99"]],
   [
     [
       "DE: 10,89 POR: 8,90",

@@ -141,6 +141,12 @@ describe("the date", () => {
     },
   );
 
+  it("is corrected when a doubtful digit puts it in the future", () => {
+    expect(
+      readWithRows(HEADER_ROWS, ["1[80]/01/2027 09:40"]).purchaseDate,
+    ).toBe("2027-01-10");
+  });
+
   it("is corrected by the access key's month", () => {
     expect(
       readWithRows(HEADER_ROWS, [ACCESS_KEY, "08/07/2027 09:40"]).purchaseDate,

@@ -207,6 +207,38 @@ it.each([
   ]);
 });
 
+it.each(["CANELA DO CEILAO", "SACO LIXO ECONOMICO", "HOME SPRAY", "TOTAL 12"])(
+  "does not take the product %s for a label",
+  (description) => {
+    const reading = readBody([
+      "LEITE",
+      "1 UN X 5,00  5,00",
+      description,
+      "2 UN X 4,99  9,98",
+      "VALOR A PAGAR  14,98",
+    ]);
+    expect(reading.lines.map((line) => line.rawText)).toEqual([
+      "LEITE",
+      description,
+    ]);
+  },
+);
+
+it("reads a unit price with one decimal", () => {
+  expect(
+    readBody([
+      "ARROZ (CODIGO: 12)  VL. TOTAL",
+      "QTDE.:2 UN: UN VL. UNIT.: 4,5  9,00",
+    ]).lines,
+  ).toMatchObject([{ rawText: "ARROZ", qty: 2, unitPriceCents: 450 }]);
+});
+
+it("does not join a truncated size to the quantity after it", () => {
+  expect(
+    readBody(["7891234567895 SUCO 6X2 12 CX X 3,00  36,00"]).lines,
+  ).toMatchObject([{ qty: 12, unitPriceCents: 300 }]);
+});
+
 it("finds the items of a receipt without column headings", () => {
   const reading = readTexts([
     ...HEADER_ROWS,

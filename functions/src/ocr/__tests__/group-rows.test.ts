@@ -48,3 +48,18 @@ it("merges the neighbouring words of a row", () => {
     listSpans([buildBox(0, 200, () => 50), buildBox(220, 400, () => 52)]),
   ).toEqual([[[0, 400]]]);
 });
+
+it("follows a column of amounts that drifts by more than half a row", () => {
+  const descriptions = range(12).map((index) =>
+    buildBox(0, 400, () => index * ROW_PITCH),
+  );
+  const amounts = range(12).map((index) =>
+    buildBox(820, 900, () => index * ROW_PITCH - 2.4 * index),
+  );
+  expect(listSpans([...descriptions, ...amounts])).toEqual(
+    Array(12).fill([
+      [0, 400],
+      [820, 900],
+    ]),
+  );
+});

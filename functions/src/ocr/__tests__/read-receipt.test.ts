@@ -1,6 +1,4 @@
-import { execFileSync } from "node:child_process";
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
-import { tmpdir } from "node:os";
+import { readFile } from "node:fs/promises";
 import path from "node:path";
 
 import type { ReadingResult } from "@notinha/domain/reading/receipt-reading";
@@ -34,22 +32,6 @@ async function readPhotos(...photos: Buffer[]): Promise<ReadingResult> {
     storedImages.map(({ image }) => image),
     READING_DATE,
   );
-}
-
-/** No npm package encodes HEVC, so this uses libheif's command. */
-function convertToHeic(photo: Buffer): Buffer {
-  const directory = mkdtempSync(path.join(tmpdir(), "heic-"));
-  try {
-    writeFileSync(path.join(directory, "photo.jpg"), photo);
-    execFileSync(
-      "heif-enc",
-      ["-p", "preset=ultrafast", "-o", "photo.heic", "photo.jpg"],
-      { cwd: directory, stdio: "ignore" },
-    );
-    return readFileSync(path.join(directory, "photo.heic"));
-  } finally {
-    rmSync(directory, { recursive: true });
-  }
 }
 
 it("reads every field of a photo on a table", async () => {
@@ -86,7 +68,7 @@ it("reads a skewed, shadowed and soft photo", async () => {
   );
 });
 
-it.each<[string, (photo: Buffer) => Promise<Buffer> | Buffer]>([
+it.each<[string, (photo: Buffer) => Promise<Buffer>]>([
   ["sideways", (photo) => sharp(photo).rotate(90).toBuffer()],
   ["upside down", (photo) => sharp(photo).rotate(180).toBuffer()],
   [
@@ -94,11 +76,18 @@ it.each<[string, (photo: Buffer) => Promise<Buffer> | Buffer]>([
     (photo) =>
       sharp(photo).rotate(270).withMetadata({ orientation: 6 }).toBuffer(),
   ],
-  ["as HEIC", convertToHeic],
 ])("reads the same lines from a photo %s", async (_, transformPhoto) => {
   const photo = await transformPhoto(
     await renderReceipt(receipt, { layout: "oneRow" }),
   );
+  expect(listReadAmounts(requireReading(await readPhotos(photo)))).toEqual(
+    listPrintedAmounts(receipt),
+  );
+});
+
+// No npm package encodes HEVC. The file is `receipt` in the oneRow layout, converted by heif-enc.
+it("reads the same lines from a HEIC photo", async () => {
+  const photo = await readFile(path.join(__dirname, "receipt.heic"));
   expect(listReadAmounts(requireReading(await readPhotos(photo)))).toEqual(
     listPrintedAmounts(receipt),
   );

@@ -1,0 +1,66 @@
+import { countDigits, restoreDigits } from "./lookalikes";
+import { type RecognizedText, removeMatches } from "./text-row";
+
+const SUPERFLUOUS_CHARACTERS = [
+  // The space in `2, 19` or `2 ,19`.
+  /(?<=\d[.,]) (?=\d{2})|(?<=\d) (?=[.,]\d{2})/g,
+  // The space in `2,1 9`, at the end of a column.
+  /(?<=\d[.,]\d) (?=\d(?:$| {2}))/g,
+  // The second separator in `2.,19`.
+  /(?<=\d[.,])[.,]/g,
+  // The point in `1.070,20`.
+  /(?<=(?<![\d.,])[1-9]\d{0,2})\.(?=\d{3},\d{2}(?!\d))/g,
+];
+
+const IGNORED_FIELDS = [
+  // A tax rate: `T18,00%`, `06T03,20%`, `12,00%`.
+  /(?<!\S)\d{0,2}T ?\d{1,2}[.,]\d{2}\S?|(?<![\d.,])\d{1,3}[.,]\d{2} ?%/g,
+  // A tax amount in parentheses, before the line total.
+  /\( ?\d*[.,]?\d+ ?\)\*?(?=.*\d)/g,
+  // `#CEST#NCM#`.
+  /#[\d. ]+#[\d. ]+#/g,
+  // The currency sign and column separators.
+  /R\$|\bRS(?= ?-?\d)|[=|]/g,
+  // The labels `Qtde.:`, `UN:`, `Vl. Unit.:` and `Vl. Total`.
+  /\b[QO0][TI]DE?\b[.:]*|\bUN:|\b[VU][LIT]?R?[. ]+(?:UNIT|TOTAL)\b[.,:]*/g,
+];
+
+const LOST_SEPARATORS = [
+  // A weight: `0 272KG`.
+  /(?<=(?:^| )0) (?=\d{2,3} ?K[G9])/g,
+  // A price: `X4 90`, but not a truncated size before the quantity, as in `6X2 12 CX X`.
+  /(?<=X ?\d{1,3}) (?=\d{2}(?: |$))(?!.* X )(?!\d\d [A-Z]{2} )/g,
+  // An amount at the end of the row: `4 74` or `4:74`.
+  /(?<=[ $]\d{1,4})[ :;](?=\d{2}[^\d ]?$)/g,
+];
+
+/** `1.OO0UN` or `1,S9`. */
+const NUMBER_WITH_LOOKALIKES =
+  /(?<![A-WYZ\d.,])[\dOISB]{1,4}[.,][\dOQDUCISBZ]{2,4}?(?=$|[^A-Z\d]|UN|K[G9]|X)/g;
+/** `IUN` or `I X`. */
+const MISREAD_ONE = /(?<=^| )[IL](?= ?UN\b| X )/g;
+
+/** Repairs the spelling of numbers, and blanks the fields that are neither description nor amounts. */
+export function cleanNumbers(source: RecognizedText): RecognizedText {
+  const { text, probabilities } = SUPERFLUOUS_CHARACTERS.reduce(
+    (result, pattern) => removeMatches(result, pattern),
+    source,
+  );
+  // The replacements keep the length, so that the probabilities stay aligned.
+  const respelledText = IGNORED_FIELDS.reduce(
+    (result, pattern) =>
+      result.replace(pattern, (match) => " ".repeat(match.length)),
+    text,
+  )
+    .replace(NUMBER_WITH_LOOKALIKES, (match) =>
+      countDigits(match) > 0 ? restoreDigits(match) : match,
+    )
+    .replace(MISREAD_ONE, "1");
+  return {
+    text: LOST_SEPARATORS.reduce(
+      (result, pattern) => result.replace(pattern, ","),
+      respelledText,
+    ),
+    probabilities,
+  };
+}

@@ -1,0 +1,174 @@
+import { defineKeywords, foldText } from "./keywords";
+
+export type RowKind =
+  | "title"
+  | "heading"
+  | "consumer"
+  | "discount"
+  | "surcharge"
+  | "cancellation"
+  | "itemCount"
+  | "subtotal"
+  | "total"
+  | "payable"
+  | "payment"
+  | "note"
+  | "other";
+
+type Row = { text: string; folded: string; hasAmount: boolean };
+
+const TITLES = defineKeywords(
+  "DOCUMENTO AUXILIAR",
+  "CUPOM FISCAL",
+  "NOTA FISCAL",
+  "CONSUMIDOR ELETRONICA",
+  "DANFE",
+  "NFCE",
+);
+const SECTION_HEADINGS = defineKeywords("DETALHE DA VENDA", "DETALHE VENDA");
+const COLUMN_HEADINGS = [
+  ["COD"],
+  ["DESC", "PRODUTO"],
+  ["QTD", "QUANT"],
+  ["UNIT", "VL UN", "PRECO"],
+  ["TOTAL", "VL TOT", "VL ITEM", "VALOR", "PESO"],
+].map((phrases) => defineKeywords(...phrases));
+const CONSUMER_LABELS = defineKeywords(
+  "CONSUMIDOR",
+  "CPF",
+  "CNPJ/CPF",
+  "CLIENTE",
+  "DESTINATARIO",
+);
+const CONSUMER_WORDS = defineKeywords("CONSUMIDOR");
+const NOTES = defineKeywords(
+  "ECONOMIZOU",
+  "TRIBUTOS",
+  "TRIB APROX",
+  "IMPOSTOS",
+  "VALOR LIQUIDO",
+  "VL LIQUIDO",
+);
+const DISCOUNTS = defineKeywords("DESCONTO");
+const SURCHARGES = defineKeywords(
+  "ACRESCIMO",
+  "OUTRAS DESPESAS",
+  "TAXA DE ENTREGA",
+  "TAXA DE SERVICO",
+  "FRETE",
+);
+const ITEM_COUNTS = defineKeywords(
+  "TOTAL DE ITENS",
+  "TOTAL ITENS",
+  "QTD ITENS",
+  "QTDE ITENS",
+  "QTD DE ITENS",
+  "ITENS COMPRADOS",
+);
+const PAYABLES = defineKeywords(
+  "VALOR A PAGAR",
+  "TOTAL A PAGAR",
+  "TOTAL LIQUIDO",
+);
+const SUBTOTALS = defineKeywords(
+  "SUBTOTAL",
+  "TOTAL BRUTO",
+  "VALOR DOS PRODUTOS",
+  "TOTAL DOS PRODUTOS",
+);
+const TOTALS = defineKeywords(
+  "VALOR TOTAL",
+  "VLR TOTAL",
+  "TOTAL R$",
+  "TOTAL GERAL",
+  "TOTAL DA",
+);
+const PAYMENTS = defineKeywords(
+  "FORMA DE PAGAMENTO",
+  "FORMA PAGAMENTO",
+  "VALOR PAGO",
+  "CARTAO",
+  "CART DEB",
+  "CART CRED",
+  "DINHEIRO",
+  "CREDITO",
+  "DEBITO",
+);
+
+/** Stricter than a keyword, because a false match would drop an item, and `CANELA` is close. */
+const CANCELLATION =
+  /\bCAN[CG]E[LI]A(?:[DO0]|[MNH]E)|\bCANC\b|\bES[TI][O0]RN[O0]/;
+/** `Economia de 1,00` or `De 5,99 por 4,99`. */
+const SAVINGS_NOTE = /\bECONOMIA\b|^\W*DE\b.*\d.*\bPOR\b/;
+const TRAILING_AMOUNT = /(R[$S])?\W*\d[\d\W]*.?$/;
+/** `TOTAL` as `foldText` returns it, with one stray character at either end. */
+const FOLDED_TOTAL_LABEL = /^.?I[OU]IAI.?$/;
+/** 0 and 1 are left out, because letters and column separators are read as them. */
+const NUMBER = /[2-9]\d|\d[2-9]/;
+
+export function mentionsCancellation(text: string): boolean {
+  return CANCELLATION.test(text);
+}
+
+function isHeading({ text, folded, hasAmount }: Row): boolean {
+  if (hasAmount || NUMBER.test(text)) return false;
+  return (
+    SECTION_HEADINGS.isFoundIn(folded) ||
+    COLUMN_HEADINGS.filter((heading) => heading.isFoundIn(folded)).length >= 2
+  );
+}
+
+function isTotal({ text, folded }: Row): boolean {
+  return (
+    TOTALS.isPrefixOf(folded) ||
+    /[UV]ALOR TOTAL/.test(text) ||
+    FOLDED_TOTAL_LABEL.test(foldText(text.replace(TRAILING_AMOUNT, "")))
+  );
+}
+
+/** The first rule that matches decides. */
+const RULES: [RowKind, (row: Row) => boolean][] = [
+  ["cancellation", ({ text }) => mentionsCancellation(text)],
+  [
+    "note",
+    ({ text, folded }) => NOTES.isFoundIn(folded) || SAVINGS_NOTE.test(text),
+  ],
+  [
+    "itemCount",
+    ({ text, folded }) =>
+      ITEM_COUNTS.isFoundIn(folded) && !/[UV]ALOR/.test(text),
+  ],
+  ["payable", ({ folded }) => PAYABLES.isFoundIn(folded)],
+  ["heading", isHeading],
+  [
+    "discount",
+    ({ text, folded, hasAmount }) =>
+      DISCOUNTS.isFoundIn(folded) || (hasAmount && /^\W*DESC\b/.test(text)),
+  ],
+  [
+    "surcharge",
+    ({ text, folded }) =>
+      SURCHARGES.isPrefixOf(folded) || /\bACRESCIMO/.test(text),
+  ],
+  ["subtotal", ({ folded }) => SUBTOTALS.isPrefixOf(folded)],
+  ["total", isTotal],
+  [
+    "payment",
+    ({ text, folded }) =>
+      PAYMENTS.isPrefixOf(folded) || /^\W*(TEF|PIX)\b/.test(text),
+  ],
+  ["title", ({ folded, hasAmount }) => !hasAmount && TITLES.isFoundIn(folded)],
+  [
+    "consumer",
+    ({ text, folded }) =>
+      CONSUMER_LABELS.isPrefixOf(folded) ||
+      CONSUMER_WORDS.isFoundIn(folded) ||
+      /^\W*N[O0][MNH]E ?:/.test(text),
+  ],
+];
+
+/** Classifies a row by its label. */
+export function findRowKind(text: string, hasAmount: boolean): RowKind {
+  const row = { text, folded: foldText(text), hasAmount };
+  return RULES.find(([, isMatch]) => isMatch(row))?.[0] ?? "other";
+}
