@@ -75,7 +75,7 @@ function createScreenProject(platform) {
 }
 
 module.exports = {
-  testTimeout: 120_000,
+  testTimeout: 180_000,
   projects: [
     createNodeProject("unit", [
       "<rootDir>/{admin,api,bench,components,dev,domain,hooks,libs,modules,services}/**/__tests__/*.test.ts",

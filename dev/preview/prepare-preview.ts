@@ -48,7 +48,7 @@ async function signInFromCookie(auth: Auth): Promise<void> {
 
 /** Makes the page resemble a phone, and connects it to the browser tests. */
 export async function preparePreview(auth: Auth): Promise<void> {
-  document.body.insertAdjacentHTML("beforeend", STATUS_BAR_HTML);
+  document.body.insertAdjacentHTML("beforeend", STATUS_BAR_HTML.repeat(2));
   await Promise.all([loadSystemFont(), signInFromCookie(auth)]);
   window.notinha = {
     setSwitches,

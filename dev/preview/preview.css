@@ -63,6 +63,11 @@ textarea:focus {
   pointer-events: none;
 }
 
+/* The first copy inverts what is behind it, and the second removes the hue. */
+.status-bar + .status-bar {
+  mix-blend-mode: color;
+}
+
 .confirmation {
   box-sizing: border-box;
   width: min(310px, 100vw - 32px);

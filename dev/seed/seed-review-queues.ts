@@ -1,5 +1,5 @@
 import type { FunctionServices } from "@notinha/functions/core/services";
-import { requireStore } from "@notinha/functions/moderation/store-handlers";
+import { requireStore } from "@notinha/functions/stores/find-store";
 
 import { addReviewPrice } from "./add-review-price";
 import type { SeedCatalog } from "./list-prices";

@@ -1,8 +1,15 @@
+import "expo-router/testing-library";
+
 import { timeoutManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
 
 // The first call of a function waits for the emulator to start its process.
-configure({ asyncUtilTimeout: 30_000 });
+configure({ asyncUtilTimeout: 60_000 });
+
+// The emulators' responses arrive at any time, so their updates cannot be wrapped in act().
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
 
 // The query cache's timers run for days, and would keep jest from exiting.
 timeoutManager.setTimeoutProvider({
@@ -15,6 +22,12 @@ timeoutManager.setTimeoutProvider({
 jest.mock("react-native-worklets", () =>
   jest.requireActual("react-native-worklets/src/mock"),
 );
+
+// expo-router's testing library installs this mock, which lacks the hook.
+jest.mock("react-native-reanimated/mock", () => ({
+  ...jest.requireActual("react-native-reanimated/mock"),
+  useReducedMotion: () => true,
+}));
 
 jest.mock("react-native-keyboard-controller", () =>
   jest.requireActual("react-native-keyboard-controller/jest"),

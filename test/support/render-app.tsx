@@ -1,5 +1,6 @@
-import { cleanup } from "@testing-library/react-native";
-import { renderRouter } from "expo-router/testing-library";
+import { cleanup, render } from "@testing-library/react-native";
+import { ExpoRoot } from "expo-router";
+import { getMockContext } from "expo-router/testing-library";
 import { deleteApp } from "firebase/app";
 import { signInWithCustomToken } from "firebase/auth";
 
@@ -18,6 +19,7 @@ type RenderOptions = {
   services?: Partial<Services>;
 };
 
+const routeContext = getMockContext("./app");
 const renderedServices: Services[] = [];
 
 afterEach(async () => {
@@ -42,13 +44,11 @@ export async function renderApp({
     const token = await callControl("createSignInToken", { email: user.email });
     await signInWithCustomToken(services.firebase.auth, token);
   }
-  renderRouter("./app", {
-    initialUrl: path,
-    wrapper: ({ children }) => (
-      <ServicesContext value={services}>{children}</ServicesContext>
-    ),
-  });
-  // renderRouter turns fake timers on, which would stall the requests.
-  jest.useRealTimers();
+  // renderRouter would turn fake timers on, which stall the requests.
+  render(
+    <ServicesContext value={services}>
+      <ExpoRoot context={routeContext} location={path} />
+    </ServicesContext>,
+  );
   return services;
 }

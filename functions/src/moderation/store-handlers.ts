@@ -3,11 +3,9 @@ import type { moderationOperations } from "@notinha/domain/moderation/operations
 import { filterByQuery } from "@notinha/domain/search/filter-by-query";
 import { sortStoresByDistance } from "@notinha/domain/stores/store-area";
 import { pick, sortBy } from "es-toolkit";
-import type { Firestore } from "firebase-admin/firestore";
 
-import { requireData } from "../core/collection";
 import type { OperationHandlers } from "../core/feature";
-import { getStoreCollection, type Store } from "../stores/collections";
+import { requireStore } from "../stores/find-store";
 import { listStoresInArea, listStoresInCity } from "../stores/store-cells";
 import { runAction } from "./run-action";
 
@@ -17,13 +15,6 @@ const MAX_NEIGHBOR_COUNT = 8;
 const NEIGHBOR_RADIUS_KM = 3;
 
 type Handlers = OperationHandlers<typeof moderationOperations>;
-
-export async function requireStore(
-  firestore: Firestore,
-  id: string,
-): Promise<Store> {
-  return requireData(await getStoreCollection(firestore).doc(id).get());
-}
 
 export const findCities: Handlers["findCities"] = async (
   _services,
