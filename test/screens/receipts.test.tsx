@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { setSwitches } from "@/dev/switches";
 import type { Services } from "@/services/services";
@@ -27,7 +27,9 @@ test("a gallery file that is not a JPEG is refused with its cause, even without 
 
   await pressButton("Choose from gallery");
 
-  expect(await screen.findByText(/^Only JPEG and HEIC/)).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(screen.getByText(/^Only JPEG and HEIC/)).toBeOnTheScreen(),
+  );
 });
 
 test("publishing a receipt whose store was not read asks for the store", async () => {

@@ -29,9 +29,16 @@ jest.mock("react-native-reanimated/mock", () => ({
   useReducedMotion: () => true,
 }));
 
-jest.mock("react-native-keyboard-controller", () =>
-  jest.requireActual("react-native-keyboard-controller/jest"),
-);
+jest.mock("react-native-keyboard-controller", () => {
+  const { createElement } = jest.requireActual("react");
+  const mock = jest.requireActual("react-native-keyboard-controller/jest");
+  return {
+    ...mock,
+    // The library's mock is a class, which FlashList would call as a function.
+    KeyboardAwareScrollView: (props: object) =>
+      createElement(mock.KeyboardAwareScrollView, props),
+  };
+});
 
 // FlashList renders no rows until it has measured a size.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
