@@ -1,7 +1,7 @@
 import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import {
@@ -18,10 +18,14 @@ import { Text } from "../ui/text";
 import { LegalNotice } from "./legal-notice";
 import { SignInArtwork } from "./sign-in-artwork";
 
+/** On a shorter screen the artwork would push the e-mail button out of view. */
+const MIN_HEIGHT_FOR_ARTWORK = 720;
+
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation("accounts");
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const router = useRouter();
   const methods = useSignInMethods();
   const signIn = useCredentialSignIn();
@@ -45,7 +49,7 @@ export function SignInScreen(): ReactNode {
       <LightStatusBar />
       <View style={[styles.hero, { paddingTop: insets.top + SPACING.lg }]}>
         <View style={styles.artwork}>
-          <SignInArtwork />
+          {height >= MIN_HEIGHT_FOR_ARTWORK && <SignInArtwork />}
         </View>
         <Text role="heading" variant="display" color="onBrand">
           {t("appName")}

@@ -16,7 +16,7 @@ export function Card({
   return <View style={[styles.card, styles[tone], style]} {...props} />;
 }
 
-export function Separator(): ReactNode {
+function Separator(): ReactNode {
   return <View style={useStyles().separator} />;
 }
 

@@ -14,7 +14,7 @@ export const preferencesSchema = z.object({
   language: z.enum(["system", ...languageSchema.options]),
   appearance: z.enum(["system", "light", "dark"]),
 });
-export type Preferences = z.infer<typeof preferencesSchema>;
+type Preferences = z.infer<typeof preferencesSchema>;
 
 const preferencesAtom = createPersistedAtom<Preferences>(
   "preferences",

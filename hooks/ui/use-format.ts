@@ -47,7 +47,7 @@ function createFormatters(
   };
 }
 
-export type Formatters = ReturnType<typeof createFormatters>;
+type Formatters = ReturnType<typeof createFormatters>;
 
 /** The functions of `libs/format`, bound to the current language and date. */
 export function useFormat(): Formatters {

@@ -29,7 +29,7 @@ const AVATAR_ACCENTS: AccentName[] = [
 ];
 const TINT_ALPHA_HEX = "26";
 
-export type Accent = { solid: string; glyph: string; tint: string };
+type Accent = { solid: string; glyph: string; tint: string };
 
 export function getAccent(name: AccentName, colorScheme: ColorScheme): Accent {
   const glyph = ACCENTS[name][colorScheme];

@@ -7,7 +7,7 @@ import type {
   ShellServices,
 } from "@/services/shell/types";
 
-export const TEST_POSITION = { lat: -25.43721, lng: -49.26988 };
+const TEST_POSITION = { lat: -25.43721, lng: -49.26988 };
 
 /** A location service whose user gives `answer` to the permission prompt. */
 export function createTestLocation(

@@ -7,7 +7,7 @@ export type SoftwareCredential = {
   relyingPartyId: string;
   privateKey: JsonWebKey;
 };
-export type CredentialStore = {
+type CredentialStore = {
   load: () => SoftwareCredential | null;
   save: (credential: SoftwareCredential) => void;
 };
