@@ -3,8 +3,6 @@ import { addLocalDays, getBrasiliaDate } from "@notinha/domain/calendar";
 import { failReasonSchema } from "@notinha/domain/receipts/receipt";
 import type { FunctionServices } from "@notinha/functions/core/services";
 
-import { processPendingJobs } from "@/test/support/price-factories";
-
 import { SEED_CITY } from "../control/test-logins";
 import { createTestUser } from "../control/test-users";
 import { createCnpj } from "../receipt-generator/identifiers";
@@ -147,7 +145,7 @@ export const receiptScenarios = {
         createPurchase(getStore(user, 1), purchase.date, cheaperItems),
         { isShared: true },
       );
-      await processPendingJobs(services);
+
       const receiptId = await addReadyReceipt(
         services,
         user,

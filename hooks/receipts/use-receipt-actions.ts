@@ -9,6 +9,7 @@ import { useServices } from "@/services/services-context";
 
 import { useOperationMutation } from "../core/use-operation";
 import { PRICE_OPERATION_NAMES } from "../prices/price-operations";
+import { useRefreshAfterIndexing } from "../prices/use-refresh-after-indexing";
 import { useErrorToast } from "../ui/use-error-message";
 import { useGoBack } from "../ui/use-go-back";
 import { useDeleteReviewDraft } from "./use-review-draft";
@@ -47,6 +48,7 @@ export function useReceiptActions(
   const { t } = useTranslation("receipts");
   const showError = useErrorToast();
   const goBack = useGoBack();
+  const refreshAfterIndexing = useRefreshAfterIndexing();
   const { mediaStore } = useServices();
   const confirmDiscard = useConfirmDiscard();
   const deleteDraft = useDeleteReviewDraft();
@@ -65,11 +67,13 @@ export function useReceiptActions(
   }, [isPublished, deleteDraft, receiptId]);
 
   return {
-    publish: (input) =>
-      publication.mutate(input, {
-        onSuccess: playSuccessHaptic,
-        onError: showError,
-      }),
+    publish(input) {
+      publication
+        .mutateAsync(input)
+        .then(playSuccessHaptic, showError)
+        // Also after a timeout, because the server may have published the receipt.
+        .finally(refreshAfterIndexing);
+    },
     hasStartedPublishing: publication.isPending || publication.isSuccess,
     wasPublishRequested: !publication.isIdle,
     isRewardEarned: publication.data?.rewardEarned ?? false,

@@ -17,6 +17,7 @@ import { useServices } from "@/services/services-context";
 import { useOperationMutation, useOperationQuery } from "../core/use-operation";
 import type { RemoteData } from "../core/use-subscription";
 import { PRICE_OPERATION_NAMES } from "../prices/price-operations";
+import { useRefreshAfterIndexing } from "../prices/use-refresh-after-indexing";
 import { useDebouncedValue } from "../ui/use-debounced-value";
 import { useErrorToast } from "../ui/use-error-message";
 import type { ReadReceipt } from "./use-receipt";
@@ -32,6 +33,7 @@ export type StoreSelector = {
 export function useStoreSelector(content: ReadReceipt): StoreSelector {
   const { t } = useTranslation("receipts");
   const showError = useErrorToast();
+  const refreshAfterIndexing = useRefreshAfterIndexing();
   const { draft, updateDraft } = useReviewDraft(content);
   const change = useOperationMutation("changeReceiptStore", [
     ...PRICE_OPERATION_NAMES,
@@ -58,6 +60,7 @@ export function useStoreSelector(content: ReadReceipt): StoreSelector {
         {
           onError: showError,
           onSuccess() {
+            refreshAfterIndexing();
             toast.success(t("store.changed"));
             onSaved();
           },
