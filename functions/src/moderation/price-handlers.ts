@@ -18,9 +18,9 @@ import { queryVisibleObservations } from "../prices/queries";
 import { getProducts } from "../products/get-products";
 import { requireProduct } from "../products/get-products";
 import { getStoreCollection } from "../stores/collections";
+import { requireStore } from "../stores/find-store";
 import { readPage } from "./read-page";
 import { runAction } from "./run-action";
-import { requireStore } from "./store-handlers";
 
 const HISTORY_DAY_COUNT = 90;
 /** The history extends this far past the purchase, to show whether later prices agree with it. */
