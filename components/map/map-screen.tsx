@@ -1,7 +1,7 @@
 import { useRouter } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, useWindowDimensions, View } from "react-native";
+import { Keyboard, ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { LocationDeniedBanner } from "@/components/location/location-denied-banner";
@@ -25,6 +25,8 @@ import { ActiveFilter, FilterField } from "./map-filter";
 import { UserLocationDot } from "./pins";
 import { StoreMarkers } from "./store-markers";
 
+/** With large text the card scrolls, so that some of the map stays visible. */
+const MAX_CARD_HEIGHT_RATIO = 0.42;
 const NO_FOCUS_PARAMS = { storeId: undefined, lat: undefined, lng: undefined };
 
 export function MapScreen({ productId, focus }: MapParams): ReactNode {
@@ -33,7 +35,7 @@ export function MapScreen({ productId, focus }: MapParams): ReactNode {
   const { colors } = useTheme();
   const router = useRouter();
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const { MapMarker } = useServices();
   const area = useArea();
   const { lastLocation } = useUser();
@@ -158,7 +160,12 @@ export function MapScreen({ productId, focus }: MapParams): ReactNode {
                   onClose={() => setStackedCluster(null)}
                 />
               ) : (
-                <MapCard remote={remote} />
+                <ScrollView
+                  bounces={false}
+                  style={{ maxHeight: height * MAX_CARD_HEIGHT_RATIO }}
+                >
+                  <MapCard remote={remote} />
+                </ScrollView>
               )}
             </View>
           </View>

@@ -1,6 +1,7 @@
 import { countDaysBetween, getMonth } from "@notinha/domain/calendar";
 import type { Observation } from "@notinha/domain/prices/observation";
 import type { LocalDate } from "@notinha/domain/primitives";
+import { omit } from "es-toolkit";
 
 import { encodeLatestPrice, setDayPrice } from "./cell-entries";
 import {
@@ -28,23 +29,24 @@ export type PairState = {
   observations: Observation[];
 };
 
-function getEntries(
+function getOrAddDocument(
   documents: CellDocuments,
   key: CellKey,
-): CellDocument["entries"] {
+): CellDocument {
   const id = getCellDocumentId(key);
   const document = documents.get(id) ?? { ...key, entries: {} };
   documents.set(id, document);
-  return document.entries;
+  return document;
 }
 
+/** An empty `entry` removes the store. */
 function setEntry(
-  entries: CellDocument["entries"],
+  document: CellDocument,
   storeId: string,
   entry: string,
 ): void {
-  if (entry === "") delete entries[storeId];
-  else entries[storeId] = entry;
+  if (entry === "") document.entries = omit(document.entries, [storeId]);
+  else document.entries[storeId] = entry;
 }
 
 /** Moves the store's entries out of the documents of any cell other than its own. */
@@ -56,8 +58,8 @@ function relocateEntries(
     const entry = document.entries[storeId];
     if (document.cellId === cellId || entry === undefined) continue;
     const key = { productId, cellId, month: document.month };
-    setEntry(getEntries(documents, key), storeId, entry);
-    setEntry(document.entries, storeId, "");
+    setEntry(getOrAddDocument(documents, key), storeId, entry);
+    setEntry(document, storeId, "");
   }
 }
 
@@ -89,21 +91,21 @@ export function deriveIndex(
 
   for (const date of dates) {
     const key = { productId, cellId, month: getMonth(date) };
-    const entries = getEntries(documents, key);
+    const document = getOrAddDocument(documents, key);
     const lastOfDay = observations.find(
       ({ observedAt }) => observedAt === date,
     );
     const cents = lastOfDay?.unitPriceCents ?? null;
     setEntry(
-      entries,
+      document,
       storeId,
-      setDayPrice(entries[storeId] ?? "", date, cents),
+      setDayPrice(document.entries[storeId] ?? "", date, cents),
     );
   }
 
   const [latest] = observations;
   setEntry(
-    getEntries(documents, { productId, cellId, month: null }),
+    getOrAddDocument(documents, { productId, cellId, month: null }),
     storeId,
     latest ? encodeLatestPrice(latest) : "",
   );

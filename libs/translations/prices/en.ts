@@ -6,7 +6,7 @@ export const pricesEn = {
   seeOnMap: "See on map",
   directions: "Directions",
   search: {
-    placeholder: "Product name or barcode",
+    placeholder: "Product or barcode",
     scanBarcode: "Scan a barcode",
     recent: "Recent searches",
     clearRecent: "Clear recent searches",

@@ -8,7 +8,7 @@ export const pricesPt: typeof pricesEn = {
   seeOnMap: "Ver no mapa",
   directions: "Como chegar",
   search: {
-    placeholder: "Produto ou código de barras",
+    placeholder: "Nome ou código de barras",
     scanBarcode: "Ler código de barras",
     recent: "Buscas recentes",
     clearRecent: "Limpar buscas recentes",

@@ -23,6 +23,11 @@ function reportPrice(user: User, unitPriceCents = 499): Promise<unknown> {
   });
 }
 
+async function repeatReport(reportCount: number): Promise<void> {
+  for (let index = 0; index < reportCount; index++)
+    await reportPrice(backend.user);
+}
+
 async function reportAsNewUsers(userCount: number): Promise<User[]> {
   const users = await Promise.all(
     range(userCount).map(() => backend.addUser()),
@@ -47,7 +52,7 @@ test("a report queues the price for moderators and leaves it visible", async () 
 test("one user's reports count once", async () => {
   const { id } = await backend.addPrice(499);
 
-  for (const _ of range(3)) await reportPrice(backend.user);
+  await repeatReport(3);
 
   expect(await getObservation(backend.services, id)).toMatchObject({
     hidden: false,
@@ -86,8 +91,7 @@ test("a report does not reach a newer price that the user has not seen", async (
 });
 
 test("reports past the daily limit are refused", async () => {
-  for (const _ of range(REPORT_RATE_LIMIT.maxRequestCount))
-    await reportPrice(backend.user);
+  await repeatReport(REPORT_RATE_LIMIT.maxRequestCount);
 
   await expect(reportPrice(backend.user)).rejects.toMatchObject({
     code: "tooManyReports",
