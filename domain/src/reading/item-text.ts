@@ -39,6 +39,8 @@ const CODE_PATTERNS = [
 const ALWAYS_DOUBTFUL_CHARACTERS = /[^A-Z]|[OUVMNH]/g;
 /** `F1 A` or `T18`. */
 const TAX_CODES = /(?: +(?:[FIN][1I]|T\d\d?))+(?: +[AT])? *$/;
+/** The 6 of `5006` or `3956`. */
+const MISREAD_GRAM_SIGN = /(?<= [1-9]\d?[05])6(?= |$)/;
 const TRAILING_QUANTITY = new RegExp(` +1 ?${UNIT}? ?X? *$`);
 
 /** Returns the rows without the amounts, and without whatever follows them on a row. */
@@ -93,6 +95,7 @@ function tidyDescription(text: string, hasQuantity: boolean): string {
   )
     .replace(/^\W+|[^\w%)]+$/g, "")
     .replace(/[\s_]+/g, " ")
+    .replace(MISREAD_GRAM_SIGN, "G")
     .slice(0, MAX_LINE_TEXT_LENGTH);
 }
 

@@ -36,7 +36,7 @@ const OTHER_FIELDS = [
   /\b(TEL\w*|F[O0]NE)\b.*|\(\d\d ?\) ?\d{4,5}-?\d{4}/g,
 ];
 const TRANSACTION_FIELD =
-  /\d\d\/\d\d\/\d\d|\d\d:\d\d|\b(C[O0]{2}|PD[VU]|CAIXA|OPERADOR)\b|EX[TI]RA[TI][O0]|L[O0]JA[=:-]|WWW|HTTP/;
+  /\d\d\/\d\d\/\d\d|\d\d:\d\d|\b(C[O0]{2}|PD[VU]|CAIXA|OPERADOR)\b|EX[TI]RA[TI][O0]|L[O0]JA[=:+-]|WWW|HTTP/;
 
 /** Returns the header rows that are about the issuer: those before the title, the buyer and the items. */
 export function selectIssuerRows(headerRows: ClassifiedRow[]): ClassifiedRow[] {

@@ -29,6 +29,7 @@ const MIN_SPACE_PROBABILITY = 0.05;
 const CERTAIN_SPACE_PROBABILITY = 0.7;
 /** Relative to the advance between the letters of a word. */
 const MIN_SPACE_ADVANCE = 1.3;
+const NARROW_CHARACTER = /[I1JL]/;
 
 /** Folds case, accents and full-width forms, so that equivalent classes pool their probability. */
 export function createAlphabet(dictionary: string[]): Alphabet {
@@ -113,11 +114,21 @@ function listGlyphs(output: Float32Array, alphabet: Alphabet): Glyph[] {
 }
 
 /** The model sees a space beside a narrow letter of a monospace font, so the glyphs' positions must agree. */
-function isSpace(spaceProbability: number, relativeAdvance: number): boolean {
+function hasSpaceBetween(
+  previous: Glyph,
+  glyph: Glyph,
+  pitch: number,
+): boolean {
+  const isBesideNarrowGlyph = NARROW_CHARACTER.test(
+    previous.character + glyph.character,
+  );
+  const isAdjacent =
+    glyph.position - previous.position <= MIN_SPACE_ADVANCE * pitch;
   return (
-    spaceProbability > CERTAIN_SPACE_PROBABILITY ||
-    (spaceProbability > MIN_SPACE_PROBABILITY &&
-      relativeAdvance > MIN_SPACE_ADVANCE)
+    glyph.spaceProbability >
+    (isBesideNarrowGlyph && isAdjacent
+      ? CERTAIN_SPACE_PROBABILITY
+      : MIN_SPACE_PROBABILITY)
   );
 }
 
@@ -127,24 +138,24 @@ export function decodeText(
   alphabet: Alphabet,
 ): RecognizedText {
   const glyphs = listGlyphs(output, alphabet);
-  const advances = glyphs.map(
-    ({ position }, index) =>
-      position - (glyphs[index - 1]?.position ?? position),
-  );
-  const letterAdvances = advances.filter(
-    (_, index) =>
-      index > 0 &&
-      (glyphs[index]?.spaceProbability ?? 0) <= MIN_SPACE_PROBABILITY,
-  );
-  const pitch = mean(letterAdvances) || 1;
-  const parts = glyphs.flatMap(
-    ({ character, probabilities, spaceProbability }, index) => {
-      const part = { text: character, probabilities: [probabilities] };
-      return index > 0 &&
-        isSpace(spaceProbability, (advances[index] ?? 0) / pitch)
-        ? [createCertainText(" "), part]
-        : [part];
+  const letterAdvances = glyphs.flatMap(
+    ({ position, spaceProbability }, index) => {
+      const previous = glyphs[index - 1];
+      return previous && spaceProbability <= MIN_SPACE_PROBABILITY
+        ? [position - previous.position]
+        : [];
     },
   );
+  const pitch = mean(letterAdvances) || 1;
+  const parts = glyphs.flatMap((glyph, index) => {
+    const previous = glyphs[index - 1];
+    const part = {
+      text: glyph.character,
+      probabilities: [glyph.probabilities],
+    };
+    return previous && hasSpaceBetween(previous, glyph, pitch)
+      ? [createCertainText(" "), part]
+      : [part];
+  });
   return joinTexts(parts, "");
 }

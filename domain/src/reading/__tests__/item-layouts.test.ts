@@ -224,6 +224,16 @@ it.each(["CANELA DO CEILAO", "SACO LIXO ECONOMICO", "HOME SPRAY", "TOTAL 12"])(
   },
 );
 
+it.each([
+  ["C0CA-C0LA 35OML", "COCA-COLA 350ML"],
+  ["MANTE1GA 5006 C/S", "MANTEIGA 500G C/S"],
+  ["ARROZ T1 5K9", "ARROZ T1 5KG"],
+])("respells the description %s as %s", (printedText, rawText) => {
+  expect(
+    readBody([`1234 ${printedText}`, "1 UN X 5,00  5,00"]).lines,
+  ).toMatchObject([{ rawText }]);
+});
+
 it("reads a unit price with one decimal", () => {
   expect(
     readBody([
