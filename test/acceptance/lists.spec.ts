@@ -1,5 +1,8 @@
+import { randomUUID } from "node:crypto";
+
 import type { Locator, Page } from "@playwright/test";
 
+import { signInWithCode } from "../support/browser/account-steps";
 import { expect, test } from "../support/browser/fixtures";
 import { findCity } from "../support/cities";
 import { callOperation, createUser, runScenario } from "../support/control";
@@ -58,13 +61,24 @@ test("check 10: an invited user joins from the notification, and the code works 
   await expect(
     guestPage.getByText("Ana invited you to the list", { exact: true }),
   ).toBeVisible();
-  const inviteUrl = guestPage.url();
+  const { pathname, search } = new URL(guestPage.url());
   await getButton(guestPage, "Accept").click();
 
   await getButton(guestPage, /2 people/).click();
   await expect(guestPage.getByText("Bruno (you)Editor")).toBeVisible();
-  await app.signIn(await createUser(), inviteUrl);
-  await expect(page.getByText("This invite was already used")).toBeVisible();
+  await secondApp.navigate(pathname + search);
+  await expect(guestPage.getByText("This invite was already used")).toBeVisible();
+});
+
+test("an invite link survives sign-up", async ({ app, page }) => {
+  const { path } = await runScenario("listInvite", await createUser());
+  await app.open(path);
+  await signInWithCode(page, `${randomUUID()}@notinha.test`);
+  await getButton(page, "Recife, PE").click();
+
+  await getButton(page, "Accept").click();
+
+  await expect(page.getByRole("checkbox", { name: "picanha" })).toBeVisible();
 });
 
 test("an editor's offline edit survives a restart and then reaches the owner", async ({
