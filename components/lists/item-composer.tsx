@@ -10,12 +10,14 @@ import { toast } from "sonner-native";
 
 import { useBarcodeLookup } from "@/hooks/lists/use-barcode-lookup";
 import { useItemActions } from "@/hooks/lists/use-item-actions";
+import type { ItemEntry } from "@/hooks/lists/use-item-entry";
 import { useItemSuggestions } from "@/hooks/lists/use-item-suggestions";
 import { useSubjectName } from "@/hooks/lists/use-subject-name";
 import { useFormat } from "@/hooks/ui/use-format";
 import { playImpactHaptic } from "@/libs/haptics";
 
 import { BarcodeScanner } from "../scan/barcode-scanner";
+import { Banner } from "../ui/banner";
 import { RowGroup } from "../ui/card";
 import { Icon } from "../ui/icon";
 import { IconButton } from "../ui/icon-button";
@@ -23,47 +25,39 @@ import { Row } from "../ui/row";
 import { SearchField } from "../ui/search-field";
 import { SuggestionRows } from "./suggestion-rows";
 
-/** One id makes each confirmation replace the last, so that quick additions do not pile up. */
-const ADDED_TOAST_ID = "list-item-added";
-
-type ItemComposerProps = {
-  listId: string;
-  text: string;
-  onChangeText: (text: string) => void;
-  onFocus: () => void;
-};
+type ItemComposerProps = { listId: string; entry: ItemEntry };
 
 /** Adds items by name or barcode. The keyboard stays open from one item to the next. */
-export function ItemComposer({
-  listId,
-  text,
-  onChangeText,
-  onFocus,
-}: ItemComposerProps): ReactNode {
+export function ItemComposer({ listId, entry }: ItemComposerProps): ReactNode {
   const { t } = useTranslation("lists");
   const { formatQuantity } = useFormat();
   const getSubjectName = useSubjectName();
   const { addItem } = useItemActions();
-  const suggestions = useItemSuggestions(text);
-  const barcodeLookup = useBarcodeLookup(addSubject);
+  const suggestions = useItemSuggestions(entry.text);
+  const barcodeLookup = useBarcodeLookup(addScannedSubject);
   const [isScanning, setIsScanning] = useState(false);
   const inputRef = useRef<TextInput>(null);
-  const freeText = text.trim();
+  const freeText = entry.text.trim();
 
-  function addSubject(subject: ListSubject): boolean {
+  function addSubject(
+    subject: ListSubject,
+    showConfirmation: (message: string) => void,
+  ): void {
     const item = addItem(listId, subject, 1);
-    if (!item) return false;
+    if (!item) return;
     playImpactHaptic();
     const name = getSubjectName(subject);
     const quantity = formatQuantity(item.qty, subject.unit);
-    toast.success(t("detail.added", { name, quantity }), {
-      id: ADDED_TOAST_ID,
-    });
-    return true;
+    showConfirmation(t("detail.added", { name, quantity }));
   }
 
+  function addScannedSubject(subject: ListSubject): void {
+    addSubject(subject, toast.success);
+  }
+
+  // A toast would cover the field that the next item is typed into.
   function addTypedSubject(subject: ListSubject): void {
-    if (addSubject(subject)) onChangeText("");
+    addSubject(subject, entry.confirmAddition);
     inputRef.current?.focus();
   }
 
@@ -75,7 +69,7 @@ export function ItemComposer({
     <>
       <SearchField
         ref={inputRef}
-        value={text}
+        value={entry.text}
         placeholder={t("detail.addItem")}
         maxLength={MAX_FREE_TEXT_LENGTH}
         returnKeyType="next"
@@ -91,10 +85,13 @@ export function ItemComposer({
             onPress={() => setIsScanning(true)}
           />
         }
-        onChangeText={onChangeText}
-        onFocus={onFocus}
+        onChangeText={entry.setText}
+        onFocus={entry.startEntry}
         onSubmitEditing={addFreeText}
       />
+      {freeText === "" && entry.confirmation !== null && (
+        <Banner tone="success" icon="check-circle" title={entry.confirmation} />
+      )}
       {freeText !== "" && (
         <>
           <RowGroup>

@@ -111,12 +111,7 @@ function ListDetail({ list }: { list: ShoppingList }): ReactNode {
       onRefresh={prices.refetch}
       listHeader={
         <>
-          <ItemComposer
-            listId={listId}
-            text={entry.text}
-            onChangeText={entry.setText}
-            onFocus={entry.startEntry}
-          />
+          <ItemComposer listId={listId} entry={entry} />
           {!isSuggesting && <EditStatusBanners listId={listId} />}
         </>
       }

@@ -72,7 +72,9 @@ test("a shared list", async ({ app, page, capture }) => {
   await page.getByRole("searchbox").last().fill("arroz");
   await waitForText(page, /Sugestões|Suggestions/);
   await capture("list-suggestions");
-  await getButton(page, /Concluir|Pronto|OK|Done/).click();
+  await getButton(page, /Arroz Branco Dona Cida/).click();
+  await capture("list-item-added");
+  await getButton(page, /Pronto|Done/).click();
 
   await getButton(page, /Maçã Fuji/).click();
   await page.getByRole("textbox").fill("0");

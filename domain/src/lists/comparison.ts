@@ -10,7 +10,7 @@ import {
 import { storeSummarySchema } from "../stores/store";
 import { comparableSubjectSchema, type ItemContent } from "./list-item";
 
-/** About 20 KB, and 40 KB when every name and address has the maximum length. */
+/** Keeps a response below 100 KB, even when every name and address has the maximum length. */
 export const RANKING_PAGE_SIZE = 50;
 
 export const comparisonItemSchema = z.object({
