@@ -18,6 +18,6 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     columnGap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.xs,
+    paddingVertical: SPACING.sm,
   },
 });

@@ -7,6 +7,7 @@ import type { ReviewDraft } from "@notinha/domain/review/review-draft";
 import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import { CardStrip } from "@/components/receipts/card-strip";
 import { PinChip, ReceiptStoreRow } from "@/components/receipts/store-rows";
@@ -18,6 +19,7 @@ import { ReceiptCard } from "@/components/ui/receipt-card";
 import { useFormatPurchaseDate } from "@/hooks/receipts/use-format-purchase-date";
 import type { ReadReceipt } from "@/hooks/receipts/use-receipt";
 import { useFormat } from "@/hooks/ui/use-format";
+import { SPACING } from "@/libs/theme/tokens";
 import { useServices } from "@/services/services-context";
 
 type TotalBadgeProps = {
@@ -87,7 +89,7 @@ export function ReviewSummary({
           store={storeSelection?.store ?? null}
         />
         {(date ?? storeSelection) && (
-          <CardStrip>
+          <View style={styles.chips}>
             <ChipRow>
               {date && (
                 <Chip
@@ -101,7 +103,7 @@ export function ReviewSummary({
                 <PinChip receiptId={receipt.id} selection={storeSelection} />
               )}
             </ChipRow>
-          </CardStrip>
+          </View>
         )}
         <CardStrip>
           <TotalBadge
@@ -134,3 +136,7 @@ export function ReviewSummary({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  chips: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+});

@@ -15,6 +15,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { Badge } from "@/components/ui/badge";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Card, RowGroup } from "@/components/ui/card";
@@ -70,13 +71,15 @@ function SavingsRow({
       title={item.productName}
       subtitle={`${joinDetails(store.name, distance)}\n${prices}`}
       leading={<ProductIcon category={item.category} />}
-      trailing={
-        <Text variant="label" color="primary">
-          {formatPrice(-item.savingsCents)}
-        </Text>
-      }
       onPress={() => router.push(`/product/${item.productId}`)}
-    />
+    >
+      <Badge
+        icon="trending-down"
+        label={t("savings.itemSavings", {
+          amount: formatPrice(item.savingsCents),
+        })}
+      />
+    </Row>
   );
 }
 

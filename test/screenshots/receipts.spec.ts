@@ -101,10 +101,10 @@ test("review", async ({ app, page, capture }) => {
   await capture("review-photo-zoomed");
   await pressButton(page, CLOSE);
 
-  await pressButton(page, /^(Outro|Another)$/);
+  await pressButton(page, /^(Corrigir|Correct it)$/);
   await waitForText(page, /Total do item|Item total/);
   await capture("review-line");
-  await pressButton(page, /^(Salvar|Save)$/);
+  await pressButton(page, CLOSE);
 
   await pressButton(page, /Está certo|It's right/);
   await page.getByRole("switch", { name: /Arroz/ }).click();

@@ -10,7 +10,7 @@ export const scanEn = {
     qrCodeFound: "Receipt QR code found",
     checking: "Checking the photo…",
     longFirst: "Start at the top of the receipt",
-    longNext: "Move down, repeating the last few lines",
+    longNext: "Move down, overlapping a little",
     longFull: "That's the limit of {{maxCount}} photos",
   },
   long: {

@@ -18,6 +18,7 @@ export const spendingEn = {
     headline: "Buying each item where it was cheapest",
     cheaperCount_one: "{{count}} item was cheaper within {{radiusKm}} km",
     cheaperCount_other: "{{count}} items were cheaper within {{radiusKm}} km",
+    itemSavings: "{{amount}} less",
     priceInstead: "{{price}} instead of {{paidPrice}}",
     showAll: "Show all {{itemCount}}",
     nothingCheaperTitle: "Good buy!",

@@ -20,6 +20,7 @@ export const spendingPt: typeof spendingEn = {
     headline: "Comprando cada item onde estava mais barato",
     cheaperCount_one: "{{count}} item custava menos em até {{radiusKm}} km",
     cheaperCount_other: "{{count}} itens custavam menos em até {{radiusKm}} km",
+    itemSavings: "{{amount}} a menos",
     priceInstead: "{{price}} em vez de {{paidPrice}}",
     showAll: "Ver todos os {{itemCount}}",
     nothingCheaperTitle: "Boa compra!",
