@@ -42,7 +42,9 @@ export function useLocationSync(): void {
   const refreshLocation = useEffectEvent(async () => {
     if (!isLocationRequested) return;
     const permission = await location.getPermission();
-    if (permission === "granted") savePosition(await findPosition(location));
+    // Closing Android's prompt returns the focus to the app, which would prompt again without end.
+    if (permission === "granted")
+      savePosition(await findPosition(location, { shouldPrompt: false }));
     if (permission === "denied" && locationConsent) {
       setIsDenied(true);
       updateSettings(NO_LOCATION_SETTINGS);

@@ -27,9 +27,13 @@ export const isLocationDeniedAtom = createPersistedAtom(
 
 export async function findPosition(
   location: LocationService,
+  options: { shouldPrompt: boolean },
 ): Promise<Coordinates> {
   try {
-    return await withTimeout(location.getPosition, REQUEST_TIMEOUT_MS);
+    return await withTimeout(
+      () => location.getPosition(options),
+      REQUEST_TIMEOUT_MS,
+    );
   } catch (cause) {
     throw new AppError("locationUnavailable", "The device gave no position", {
       cause,
@@ -61,7 +65,10 @@ export function useLocation(): LocationControls {
       setIsDenied(!isGranted);
       updateSettings(
         isGranted
-          ? createLocationSettings(await findPosition(location), homeCity)
+          ? createLocationSettings(
+              await findPosition(location, { shouldPrompt: true }),
+              homeCity,
+            )
           : NO_LOCATION_SETTINGS,
       );
       return isGranted;

@@ -17,7 +17,7 @@ export function useDevicePosition(onFound: (position: Coordinates) => void): {
       const permission = await location.requestPermission();
       if (permission !== "granted")
         throw new Error(`The location permission is ${permission}`);
-      return location.getPosition();
+      return location.getPosition({ shouldPrompt: true });
     },
     onSuccess: onFound,
     onError: () => toast.error(t("pin.locationUnavailable")),

@@ -14,10 +14,13 @@ export const deviceLocation: LocationService = {
   getPermission: async () => (await getForegroundPermissionsAsync()).status,
   requestPermission: async () =>
     (await requestForegroundPermissionsAsync()).status,
-  async getPosition() {
+  async getPosition({ shouldPrompt }) {
     const { coords } =
       (await getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS })) ??
-      (await getCurrentPositionAsync({ accuracy: Accuracy.Balanced }));
+      (await getCurrentPositionAsync({
+        accuracy: Accuracy.Balanced,
+        mayShowUserSettingsDialog: shouldPrompt,
+      }));
     return { lat: coords.latitude, lng: coords.longitude };
   },
 };

@@ -19,8 +19,8 @@ export type LocationService = {
   getPermission: () => Promise<LocationPermission>;
   /** Shows the system's prompt if it still can. */
   requestPermission: () => Promise<LocationPermission>;
-  /** Rejects when the position cannot be found, as when location is switched off. */
-  getPosition: () => Promise<Coordinates>;
+  /** Rejects when the position cannot be found. With `shouldPrompt`, Android offers to switch location on. */
+  getPosition: (options: { shouldPrompt: boolean }) => Promise<Coordinates>;
 };
 
 export type ShellServices = {
