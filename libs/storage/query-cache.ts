@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
-import { QueryClient } from "@tanstack/react-query";
+import { type Query, QueryClient } from "@tanstack/react-query";
 import type { PersistQueryClientOptions } from "@tanstack/react-query-persist-client";
 import { getErrorCode } from "@notinha/domain/errors";
 
@@ -25,6 +25,16 @@ export function createQueryClient(): QueryClient {
   });
 }
 
+/** `gcTime` restarts at every launch, so without the age limit the file would only grow. */
+function isPersistedQuery({ state, gcTime }: Query): boolean {
+  // A failed refetch keeps its last data, which is what an offline screen shows.
+  return (
+    state.data !== undefined &&
+    gcTime >= CACHE_LIFETIME_MS &&
+    Date.now() - state.dataUpdatedAt < CACHE_LIFETIME_MS
+  );
+}
+
 export function createPersistOptions({
   fileStorage,
   path,
@@ -32,10 +42,8 @@ export function createPersistOptions({
   return {
     buster: String(STATE_FORMAT_VERSION),
     maxAge: CACHE_LIFETIME_MS,
-    // A failed refetch keeps its last data, which is what an offline screen shows.
     dehydrateOptions: {
-      shouldDehydrateQuery: ({ state, gcTime }) =>
-        state.data !== undefined && gcTime >= CACHE_LIFETIME_MS,
+      shouldDehydrateQuery: isPersistedQuery,
       shouldDehydrateMutation: () => false,
     },
     persister: createAsyncStoragePersister({
