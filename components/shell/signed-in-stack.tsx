@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { type ScaledSize, useWindowDimensions } from "react-native";
+import { Platform, type ScaledSize, useWindowDimensions } from "react-native";
 
 import { useLanguageSync } from "@/hooks/accounts/use-language-sync";
 import { useListSync } from "@/hooks/lists/use-list-sync";
@@ -24,12 +24,17 @@ const SHEET_HEIGHTS: Record<string, number> = {
   "(sheets)/appearance": 0.45,
 };
 
+/** Android lifts a short sheet for the keyboard, and the sheet's footer would rise a second time. */
+const SHORT_SHEETS_WITH_FIELDS = ["(sheets)/list-item", "(sheets)/add-to-list"];
+
 function getPresentation(
   routeName: string,
   { height, fontScale }: ScaledSize,
 ): Presentation {
   if (!routeName.startsWith("(sheets)/"))
     return { type: routeName === "paywall" ? "modal" : "card" };
+  if (Platform.OS === "android" && SHORT_SHEETS_WITH_FIELDS.includes(routeName))
+    return { type: "sheet", heightRatio: 1 };
   const referenceRatio = SHEET_HEIGHTS[routeName];
   // The same content needs more of a smaller screen, and more with larger text.
   const scale = (REFERENCE_SCREEN_HEIGHT / height) * Math.max(1, fontScale);

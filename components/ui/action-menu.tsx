@@ -8,7 +8,10 @@ import {
   StyleSheet,
   View,
 } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import {
+  SafeAreaProvider,
+  useSafeAreaInsets,
+} from "react-native-safe-area-context";
 
 import { createStyleHook } from "@/libs/theme/theme";
 import { RADII, SIZES, SPACING } from "@/libs/theme/tokens";
@@ -33,6 +36,54 @@ type ActionMenuProps = {
   onClose: () => void;
 };
 
+function MenuPanel({
+  title,
+  actions,
+  onSelect,
+  onClose,
+}: Omit<ActionMenuProps, "isVisible"> & {
+  onSelect: (action: MenuAction) => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View style={styles.backdrop} onAccessibilityEscape={onClose}>
+      <Pressable
+        aria-hidden
+        style={StyleSheet.absoluteFill}
+        onPress={onClose}
+      />
+      <ScrollView
+        style={styles.panel}
+        contentContainerStyle={[
+          styles.content,
+          { paddingBottom: Math.max(insets.bottom, SPACING.lg) },
+        ]}
+      >
+        {title !== undefined && <SectionHeader title={title} />}
+        <RowGroup>
+          {actions.map((action) => {
+            const color = action.isDestructive ? "error" : "text";
+            return (
+              <Row
+                key={action.label}
+                isCompact
+                title={action.label}
+                titleColor={color}
+                leading={<Icon name={action.icon} color={color} />}
+                onPress={() => onSelect(action)}
+              />
+            );
+          })}
+        </RowGroup>
+        <Button variant="surface" label={t("cancel")} onPress={onClose} />
+      </ScrollView>
+    </View>
+  );
+}
+
 /** A short list of actions at the bottom of the screen. Keep it mounted, and toggle `isVisible`. */
 export function ActionMenu({
   isVisible,
@@ -40,9 +91,6 @@ export function ActionMenu({
   actions,
   onClose,
 }: ActionMenuProps): ReactNode {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const deferredAction = useRef<MenuAction | null>(null);
 
   function selectAction(action: MenuAction): void {
@@ -67,38 +115,15 @@ export function ActionMenu({
       onRequestClose={onClose}
       onDismiss={runDeferredAction}
     >
-      <View style={styles.backdrop}>
-        <Pressable
-          aria-hidden
-          style={StyleSheet.absoluteFill}
-          onPress={onClose}
+      {/* A modal is a separate native window, so the insets of the tab beneath do not apply. */}
+      <SafeAreaProvider>
+        <MenuPanel
+          title={title}
+          actions={actions}
+          onSelect={selectAction}
+          onClose={onClose}
         />
-        <ScrollView
-          style={styles.panel}
-          contentContainerStyle={[
-            styles.content,
-            { paddingBottom: Math.max(insets.bottom, SPACING.lg) },
-          ]}
-        >
-          {title !== undefined && <SectionHeader title={title} />}
-          <RowGroup>
-            {actions.map((action) => {
-              const color = action.isDestructive ? "error" : "text";
-              return (
-                <Row
-                  key={action.label}
-                  isCompact
-                  title={action.label}
-                  titleColor={color}
-                  leading={<Icon name={action.icon} color={color} />}
-                  onPress={() => selectAction(action)}
-                />
-              );
-            })}
-          </RowGroup>
-          <Button variant="surface" label={t("cancel")} onPress={onClose} />
-        </ScrollView>
-      </View>
+      </SafeAreaProvider>
     </Modal>
   );
 }

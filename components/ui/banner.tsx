@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { useAnnouncement } from "@/hooks/ui/use-announcement";
 import { useTheme } from "@/libs/theme/theme";
 import { RADII, SIZES, SPACING } from "@/libs/theme/tokens";
 
@@ -31,6 +32,7 @@ export function Banner({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { background, foreground } = TONES[tone];
+  useAnnouncement(tone === "error" ? title : null);
   return (
     <View
       role="status"

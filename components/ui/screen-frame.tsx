@@ -32,6 +32,8 @@ type ScrollArea = {
     onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
     scrollEventThrottle: number;
     keyboardShouldPersistTaps: "handled";
+    keyboardDismissMode: "interactive";
+    nestedScrollEnabled: boolean;
     refreshControl: ReactElement<RefreshControlProps> | undefined;
     contentContainerStyle: {
       paddingHorizontal: number;
@@ -61,6 +63,8 @@ export function ScreenFrame({
   const [footerHeight, setFooterHeight] = useState(0);
   const pullToRefresh = usePullToRefresh(() => onRefresh?.());
   const hasLargeTitle = variant === "stack";
+  // Pulling a sheet down closes it.
+  const canRefresh = onRefresh !== undefined && variant !== "sheet";
 
   return (
     <View style={styles.screen}>
@@ -82,13 +86,17 @@ export function ScreenFrame({
             ),
           scrollEventThrottle: 32,
           keyboardShouldPersistTaps: "handled",
-          refreshControl: onRefresh && (
+          // The numeric keypad of iOS has no key that closes it.
+          keyboardDismissMode: "interactive",
+          // Without this, a drag moves an Android sheet and not its content.
+          nestedScrollEnabled: true,
+          refreshControl: canRefresh ? (
             <RefreshControl
               tintColor={colors.secondaryText}
               colors={[colors.brand]}
               {...pullToRefresh}
             />
-          ),
+          ) : undefined,
           contentContainerStyle: {
             paddingHorizontal: SPACING.gutter,
             paddingTop: SPACING.xs,

@@ -1,8 +1,15 @@
 import { type ReactNode, type Ref, useState } from "react";
 import { TextInput, type TextInputProps, View } from "react-native";
 
+import { useAnnouncement } from "@/hooks/ui/use-announcement";
 import { createStyleHook, useTheme } from "@/libs/theme/theme";
-import { RADII, SIZES, SPACING, TYPOGRAPHY } from "@/libs/theme/tokens";
+import {
+  MAX_FONT_SCALES,
+  RADII,
+  SIZES,
+  SPACING,
+  TYPOGRAPHY,
+} from "@/libs/theme/tokens";
 
 import { Text } from "./text";
 
@@ -17,6 +24,7 @@ export function Input({ style, ...props }: InputProps): ReactNode {
       placeholderTextColor={colors.secondaryText}
       selectionColor={colors.primary}
       keyboardAppearance={colorScheme}
+      maxFontSizeMultiplier={MAX_FONT_SCALES.regular}
       style={[styles.input, style]}
       {...props}
     />
@@ -43,6 +51,7 @@ export function TextField({
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error ?? null);
   return (
     <View style={styles.field}>
       <Text
@@ -77,7 +86,13 @@ export function TextField({
         {trailing}
       </View>
       {error ? (
-        <Text role="alert" variant="caption" color="error" style={styles.note}>
+        <Text
+          role="alert"
+          aria-live="polite"
+          variant="caption"
+          color="error"
+          style={styles.note}
+        >
           {error}
         </Text>
       ) : (

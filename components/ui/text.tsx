@@ -34,7 +34,9 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={
-        LARGE_VARIANTS.includes(variant) ? MAX_FONT_SCALES.large : undefined
+        LARGE_VARIANTS.includes(variant)
+          ? MAX_FONT_SCALES.large
+          : MAX_FONT_SCALES.regular
       }
       style={[
         TYPOGRAPHY[variant],
