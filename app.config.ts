@@ -28,6 +28,13 @@ const PERMISSION_TEXTS = {
 const webUrl = process.env.EXPO_PUBLIC_WEB_URL;
 const webHost = webUrl ? new URL(webUrl).hostname : null;
 const googleIosClientId = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID;
+const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
+
+// Android draws even Mapbox's tiles through Google's map view, which crashes the app without a key.
+if (process.env.EAS_BUILD_PLATFORM === "android" && !androidGoogleMapsApiKey)
+  throw new Error(
+    "The setting GOOGLE_MAPS_ANDROID_API_KEY is missing. See docs/configuration.md.",
+  );
 
 const plugins: ExpoConfig["plugins"] = [
   "expo-router",
@@ -81,10 +88,7 @@ const plugins: ExpoConfig["plugins"] = [
       backgroundColor: BRAND_COLOR,
     },
   ],
-  [
-    "react-native-maps",
-    { androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY },
-  ],
+  ["react-native-maps", { androidGoogleMapsApiKey }],
 ];
 
 if (googleIosClientId) {
