@@ -12,7 +12,8 @@ function createParentDirectory(file: File): void {
 }
 
 function deleteEntry(path: string): void {
-  const { exists, isDirectory } = Paths.info(getFile(path).uri);
+  // On iOS, constructing a File for a directory's path can throw.
+  const { exists, isDirectory } = Paths.info(Paths.join(Paths.document, path));
   if (!exists) return;
   const entry = isDirectory
     ? new Directory(Paths.document, path)
