@@ -6,6 +6,7 @@ import { createCnpj, createGtin } from "@/dev/receipt-generator/identifiers";
 import { renderReceipt } from "@/dev/receipt-generator/render-receipt";
 import { createPurchase } from "@/dev/scenarios/sample-readings";
 
+import { pressButton } from "../support/browser/account-steps";
 import type { AppDriver } from "../support/browser/app-driver";
 import { expect, test } from "../support/browser/fixtures";
 import { pickFromGallery } from "../support/browser/receipt-steps";
@@ -25,12 +26,11 @@ const CITY_IDS = {
   portoVelho: "1100205",
 };
 
+/** The first receipt also waits for the function to start and load the OCR models. */
+const READING_TIMEOUT_MS = 120_000;
+
 function createShopper(cityId: string): Promise<TestUser> {
   return createUser({ homeCity: getCity(cityId), language: "en" });
-}
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole("button", { name }).click();
 }
 
 function photographMarchReceipt(unitPriceCents: number): Promise<Buffer> {
@@ -56,7 +56,9 @@ async function submitPhoto(app: AppDriver, photo: Buffer): Promise<void> {
 
 async function publishPhoto(app: AppDriver, photo: Buffer): Promise<void> {
   await submitPhoto(app, photo);
-  await pressButton(app.page, /Ready to review/);
+  await app.page
+    .getByRole("button", { name: /Ready to review/ })
+    .click({ timeout: READING_TIMEOUT_MS });
   await pressButton(app.page, "Publish 1 price");
   await expect(app.page.getByText("Published. Thank you!")).toBeVisible();
 }
@@ -113,7 +115,9 @@ test("check 8: the 15th receipt on 20 March gives Premium for April, and a dupli
   await publishPhoto(app, fourteenthPhoto);
 
   await submitPhoto(app, fourteenthPhoto);
-  await expect(page.getByText("Already submitted")).toBeVisible();
+  await expect(page.getByText("Already submitted")).toBeVisible({
+    timeout: READING_TIMEOUT_MS,
+  });
   await expect(page.getByText("1 receipt to go")).toBeVisible();
   await publishPhoto(app, await photographMarchReceipt(879));
   await expect(page.getByText("April is on us!")).toBeVisible();

@@ -1,6 +1,3 @@
-import { once } from "node:events";
-import type { AddressInfo } from "node:net";
-
 import type { User } from "@notinha/domain/accounts/user";
 import express from "express";
 
@@ -11,6 +8,7 @@ import {
   TEST_BUNDLE_ID,
 } from "@/test/support/app-store-signer";
 import { setUpTestBackend } from "@/test/support/backend";
+import { requestApp } from "@/test/support/http-server";
 import { listEntitlements } from "@/test/support/premium-factories";
 
 import { getUserCollection } from "../../accounts/collections";
@@ -70,20 +68,12 @@ async function verifyPurchase(user: User, overrides: Fields = {}) {
 }
 
 async function postSignedPayload(signedPayload: string): Promise<number> {
-  const server = express()
-    .use(createAppStoreRouter(backend.services))
-    .listen(0, "127.0.0.1");
-  await once(server, "listening");
-  const { port } = server.address() as AddressInfo;
-  const { status } = await fetch(
-    `http://127.0.0.1:${port}/app-store/notifications`,
-    {
-      method: "POST",
-      headers: { "content-type": "application/json" },
-      body: JSON.stringify({ signedPayload }),
-    },
-  );
-  server.close();
+  const app = express().use(createAppStoreRouter(backend.services));
+  const { status } = await requestApp(app, "/app-store/notifications", {
+    method: "POST",
+    headers: { "content-type": "application/json" },
+    body: JSON.stringify({ signedPayload }),
+  });
   return status;
 }
 
