@@ -2,6 +2,7 @@ import { getMonth } from "@notinha/domain/calendar";
 import { getDateProblem } from "@notinha/domain/review/publication";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { Platform, StyleSheet } from "react-native";
 
 import { PhotoButton } from "@/components/receipts/photo-viewer";
 import { Banner } from "@/components/ui/banner";
@@ -59,7 +60,7 @@ export function DateSheet({ content }: { content: ReadReceipt }): ReactNode {
         />
       }
     >
-      <Card>
+      <Card style={styles.calendarCard}>
         <Calendar
           date={date}
           maximumDate={today}
@@ -85,3 +86,9 @@ export function DateSheet({ content }: { content: ReadReceipt }): ReactNode {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  // Material's calendar has its own padding, and loses its last column in a narrower card.
+  calendarCard:
+    Platform.OS === "android" ? { padding: 0, overflow: "hidden" } : {},
+});

@@ -1,7 +1,7 @@
 import type { Notification } from "@notinha/domain/notifications/notification";
 import type { NotificationLink } from "@notinha/domain/notifications/notification-link";
 import { formatNotificationLink } from "@notinha/domain/notifications/notification-link";
-import { type Href, useFocusEffect, useRouter } from "expo-router";
+import { type Href, useFocusEffect, useRouter, useSegments } from "expo-router";
 import { useCallback, useEffect, useRef } from "react";
 
 import { createNotificationsSubscription } from "@/api/notifications";
@@ -53,5 +53,13 @@ export function useMarkReadOnLeave(
 
 export function useOpenNotificationLink(): (link: NotificationLink) => void {
   const router = useRouter();
-  return (link) => router.push(`/${formatNotificationLink(link)}` as Href);
+  const isModalOpen = useSegments().some(
+    (segment) => segment === "(sheets)" || segment === "paywall",
+  );
+  return (link) => {
+    const href = `/${formatNotificationLink(link)}` as Href;
+    // iOS would push the screen beneath the open sheet.
+    if (isModalOpen) router.replace(href);
+    else router.push(href);
+  };
 }

@@ -2,6 +2,7 @@ import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
 
 import { useServices } from "@/services/services-context";
 
@@ -16,8 +17,12 @@ export function useUnsavedChangesGuard(hasChanges: boolean): () => void {
   const isSaved = useRef(false);
 
   usePreventRemove(hasChanges, async ({ data }) => {
+    // Android cannot cancel a sheet's swipe: the POP comes after the sheet is gone. Its back gesture sends GO_BACK.
+    const isAlreadyDismissed =
+      Platform.OS === "android" && data.action.type === "POP";
     const mayLeave =
       isSaved.current ||
+      isAlreadyDismissed ||
       (await requestConfirmation({
         title: t("unsaved.title"),
         message: t("unsaved.message"),
