@@ -16,6 +16,7 @@ import {
   getObservationId,
   writeReceiptObservations,
 } from "@notinha/functions/prices/write-observations";
+import { delay } from "es-toolkit";
 
 import { TEST_CITY } from "./backend";
 
@@ -38,6 +39,8 @@ export type PriceOptions = {
   userId?: string;
   receiptId?: string;
 };
+
+const POLL_INTERVAL_MS = 50;
 
 let publicationCount = 0;
 
@@ -93,7 +96,9 @@ export async function processPendingJobs(
   while (true) {
     const [job] = (await query.get()).docs;
     if (!job) return;
-    await processIndexingJob(services, job.id);
+    // In the dev stack, the trigger may already be running the job.
+    if (job.data().isClaimed) await delay(POLL_INTERVAL_MS);
+    else await processIndexingJob(services, job.id);
   }
 }
 

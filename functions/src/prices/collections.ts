@@ -123,6 +123,8 @@ export const getIndexingJobCollection = defineCollection(
   "indexingJobs",
   z.object({
     task: indexingTaskSchema,
+    /** Keeps the trigger and the job's writer from running it at once and contending for the same locks. */
+    isClaimed: z.boolean().default(false),
     /** When maintenance may resume the job. */
     retryAt: timestampSchema,
     retryCount: z.int().nonnegative(),

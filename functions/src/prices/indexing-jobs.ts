@@ -2,6 +2,7 @@ import { getBrasiliaDate } from "@notinha/domain/calendar";
 import type { Observation } from "@notinha/domain/prices/observation";
 import { isCurrentPrice } from "@notinha/domain/prices/price";
 import { chunk, groupBy, uniq } from "es-toolkit";
+import { type DocumentSnapshot, GrpcStatus } from "firebase-admin/firestore";
 
 import { evaluateAlerts } from "../alerts/evaluate-alerts";
 import { getDocumentsById } from "../core/collection";
@@ -162,16 +163,42 @@ function runTask(
   }
 }
 
-/** Safe to repeat, and to run concurrently with itself: each step derives its result from the stored observations. */
+/** Returns false when another worker changed or deleted the job after `snapshot` was read. */
+async function claimJob({
+  ref,
+  updateTime,
+}: DocumentSnapshot): Promise<boolean> {
+  try {
+    await ref.update({ isClaimed: true }, { lastUpdateTime: updateTime });
+    return true;
+  } catch (error) {
+    const { code } = error as { code?: GrpcStatus };
+    if (
+      code === GrpcStatus.FAILED_PRECONDITION ||
+      code === GrpcStatus.NOT_FOUND
+    )
+      return false;
+    throw error;
+  }
+}
+
+/** Runs the job unless another worker has it. Repeating it is safe: each step derives its result from the stored observations. */
 export async function processIndexingJob(
   services: FunctionServices,
   jobId: string,
 ): Promise<void> {
-  const reference = getIndexingJobCollection(services.firestore).doc(jobId);
-  const job = (await reference.get()).data();
-  if (!job) return;
-  await runTask(services, job.task);
-  await reference.delete();
+  const snapshot = await getIndexingJobCollection(services.firestore)
+    .doc(jobId)
+    .get();
+  const job = snapshot.data();
+  if (!job || job.isClaimed || !(await claimJob(snapshot))) return;
+  try {
+    await runTask(services, job.task);
+  } catch (error) {
+    await snapshot.ref.update({ isClaimed: false });
+    throw error;
+  }
+  await snapshot.ref.delete();
 }
 
 /** Runs the jobs whose trigger failed or never arrived. A failing job backs off and does not block the others. */
@@ -192,7 +219,12 @@ export async function resumeIndexingJobs(
       MAX_RETRY_DELAY_MS,
     );
     try {
-      await doc.ref.set({ ...doc.data(), retryCount, retryAt: now + delayMs });
+      // A claim that is this old belongs to a worker that was stopped.
+      await doc.ref.update({
+        isClaimed: false,
+        retryCount,
+        retryAt: now + delayMs,
+      });
       await processIndexingJob(services, doc.id);
     } catch (error) {
       errors.push(error);

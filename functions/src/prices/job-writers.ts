@@ -18,6 +18,7 @@ export function writeIndexingJob(
     task,
     retryAt: clock.getTime() + JOB_TIMEOUT_MS,
     retryCount: 0,
+    isClaimed: false,
   });
   return reference.id;
 }

@@ -17,7 +17,7 @@ import { writeIndexingJob, writeObservationJob } from "./job-writers";
 /** More than the lines of the longest receipt. */
 const MAX_RECEIPT_OBSERVATION_COUNT = 500;
 
-/** Applies a moderator's decision, and returns when the index shows it. */
+/** Applies a moderator's decision, and indexes it without waiting for the trigger. */
 export async function setObservationHidden(
   services: FunctionServices,
   observationId: string,
@@ -47,14 +47,14 @@ function moveObservation(
   return needsCheck ? setHiddenReason(moved, "unchecked") : moved;
 }
 
-/** Moves a published receipt's prices to `store`, and returns when the index shows it. */
+/** Moves a published receipt's prices to `store`. Indexing a long receipt can outlast a request, so the trigger does it. */
 export async function moveReceiptObservations(
   services: FunctionServices,
   receiptId: string,
   store: StoreSummary,
 ): Promise<void> {
   const collection = getObservationCollection(services.firestore);
-  const jobId = await services.firestore.runTransaction(async (transaction) => {
+  await services.firestore.runTransaction(async (transaction) => {
     const { docs } = await transaction.get(
       collection
         .where("receiptId", "==", receiptId)
@@ -63,23 +63,17 @@ export async function moveReceiptObservations(
     const observations = docs
       .map((doc) => doc.data())
       .filter(({ storeId }) => storeId !== store.id);
-    if (observations.length === 0) return null;
+    if (observations.length === 0) return;
     for (const observation of observations)
       transaction.set(
         collection.doc(observation.id),
         moveObservation(observation, store.id),
       );
-    return writeObservationJob(
-      services,
-      transaction,
-      observations,
-      observations,
-    );
+    writeObservationJob(services, transaction, observations, observations);
   });
-  if (jobId) await processIndexingJob(services, jobId);
 }
 
-/** Gives the source product's observations to the target, and returns when the index shows it. */
+/** Gives the source product's observations to the target, and indexes them without waiting for the trigger. */
 export async function mergeProductObservations(
   services: FunctionServices,
   sourceProductId: string,

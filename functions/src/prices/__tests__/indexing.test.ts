@@ -14,7 +14,7 @@ import {
   getIndexingJobCollection,
   getObservationCollection,
 } from "../collections";
-import { resumeIndexingJobs } from "../indexing-jobs";
+import { processIndexingJob, resumeIndexingJobs } from "../indexing-jobs";
 import {
   mergeProductObservations,
   moveReceiptObservations,
@@ -113,6 +113,7 @@ test("moving a receipt moves its prices", async () => {
   await backend.addPrice(499, { receiptId: "receipt-1" });
 
   await moveReceiptObservations(backend.services, "receipt-1", otherStore);
+  await processPendingJobs(backend.services);
 
   const prices = await getAreaPrices(
     backend.services,
@@ -158,6 +159,22 @@ test("merging gives the target the newer price of the two products", async () =>
   expect(await backend.listShownPrices()).toEqual([499]);
 });
 
+test("two workers that receive one job at once run it once", async () => {
+  const { services, product, store } = backend;
+  await publishPrice(services, { product, store, unitPriceCents: 499 });
+  const { docs } = await getIndexingJobCollection(services.firestore)
+    .limit(1)
+    .get();
+  const runTransaction = jest.spyOn(services.firestore, "runTransaction");
+
+  await Promise.all(
+    [...docs, ...docs].map(({ id }) => processIndexingJob(services, id)),
+  );
+
+  // One transaction checks for an outlier, and one indexes the price.
+  expect(runTransaction).toHaveBeenCalledTimes(2);
+});
+
 describe("maintenance", () => {
   function publishWithoutTrigger(store = backend.store): Promise<string> {
     return publishPrice(backend.services, {
@@ -179,6 +196,19 @@ describe("maintenance", () => {
 
   test("finishes a job whose trigger never ran", async () => {
     await publishWithoutTrigger();
+    backend.setTime("2027-03-20T12:06:00-03:00");
+
+    await resumeIndexingJobs(backend.services);
+
+    expect(await backend.listShownPrices()).toEqual([499]);
+  });
+
+  test("takes over a job whose worker was stopped", async () => {
+    await publishWithoutTrigger();
+    const { docs } = await getIndexingJobCollection(backend.services.firestore)
+      .limit(1)
+      .get();
+    await docs[0]?.ref.update({ isClaimed: true });
     backend.setTime("2027-03-20T12:06:00-03:00");
 
     await resumeIndexingJobs(backend.services);

@@ -1,6 +1,9 @@
 import { addStore } from "@/test/support/catalog-factories";
 import { setUpPriceBackend } from "@/test/support/price-backend";
-import { getObservation } from "@/test/support/price-factories";
+import {
+  getObservation,
+  processPendingJobs,
+} from "@/test/support/price-factories";
 
 import {
   moveReceiptObservations,
@@ -97,6 +100,7 @@ describe("with a median of 10.00", () => {
       "receipt-1",
       await addStore(backend.services),
     );
+    await processPendingJobs(backend.services);
 
     expect(await getObservation(backend.services, id)).toMatchObject({
       hiddenReason: "outlier",
