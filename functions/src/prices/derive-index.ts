@@ -109,7 +109,11 @@ export function deriveIndex(
     storeId,
     latest ? encodeLatestPrice(latest) : "",
   );
-  if (!latest) return null;
+  if (!latest) {
+    // Without a price document nothing records the entries' cell, so none may outlive it.
+    for (const document of documents.values()) setEntry(document, storeId, "");
+    return null;
+  }
 
   const previousUnitPriceCents = findPriceBeforeDrop(latest, observations);
   return {

@@ -28,7 +28,7 @@ import {
 import { type Pair, queryVisibleObservations } from "./queries";
 
 /** Twenty years of one product's history in one cell. */
-const MAX_RELOCATED_MONTH_COUNT = 240;
+const MAX_MONTH_COUNT = 240;
 
 export type IndexedPair = {
   store: StoreSummary;
@@ -66,14 +66,17 @@ async function readObservations(
   ];
 }
 
-/** Reads the documents that `deriveIndex` can change. After a move, that is every month of both cells. */
+/**
+ * Reads the documents that `deriveIndex` can change. When the store has moved or has lost
+ * its last price, that includes every month.
+ */
 async function readCellDocuments(
   firestore: Firestore,
   transaction: Transaction,
-  { productId, cellId, dates }: PairState,
-  indexedCellId: string,
+  { productId, cellId, dates, observations }: PairState,
+  indexedCellId: string | null,
 ): Promise<CellDocument[]> {
-  const cellIds = uniq([cellId, indexedCellId]);
+  const cellIds = uniq([cellId, indexedCellId ?? cellId]);
   const latestKeys = cellIds.map((id) => ({
     productId,
     cellId: id,
@@ -88,12 +91,15 @@ async function readCellDocuments(
     getCellReference(firestore, key),
   );
   const snapshots = await transaction.getAll(...references);
-  if (indexedCellId !== cellId) {
+  if (
+    indexedCellId &&
+    (indexedCellId !== cellId || observations.length === 0)
+  ) {
     const history = await transaction.get(
       getPriceHistoryCollection(firestore)
         .where("productId", "==", productId)
         .where("cellId", "in", cellIds)
-        .limit(MAX_RELOCATED_MONTH_COUNT * cellIds.length),
+        .limit(MAX_MONTH_COUNT * cellIds.length),
     );
     snapshots.push(...history.docs);
   }
@@ -144,7 +150,7 @@ export function indexPair(
       firestore,
       transaction,
       pair,
-      storedPrice?.cellId ?? pair.cellId,
+      storedPrice?.cellId ?? null,
     );
     const storedDocuments = new Map(
       cellDocuments.map((document) => [getCellDocumentId(document), document]),
