@@ -11,6 +11,7 @@ import { useLocation } from "@/hooks/location/use-location";
 import { useMapContent } from "@/hooks/map/use-map-content";
 import { useMapRegion } from "@/hooks/map/use-map-region";
 import { useArea, useUser } from "@/hooks/session/use-user";
+import { useAndroidBackAction } from "@/hooks/ui/use-android-back-action";
 import type { MapParams } from "@/libs/map/map-params";
 import { type PinCluster, zoomRegion } from "@/libs/map/pin-clusters";
 import { createStyleHook, useTheme } from "@/libs/theme/theme";
@@ -46,6 +47,7 @@ export function MapScreen({ productId, focus }: MapParams): ReactNode {
   const [filterText, setFilterText] = useState("");
   const [stackedCluster, setStackedCluster] = useState<PinCluster | null>(null);
   const isSearching = !productId && filterText.trim() !== "";
+  useAndroidBackAction(isSearching, () => setFilterText(""));
   // A new filter or area replaces the pins, which closes the list.
   const stackedPins =
     stackedCluster?.pins.filter((pin) => remote.data?.pins.includes(pin)) ?? [];
