@@ -1,5 +1,4 @@
 import { findCheapestPrice } from "@notinha/domain/prices/price";
-import { createURL } from "expo-linking";
 import { useTranslation } from "react-i18next";
 
 import { useServices } from "@/services/services-context";
@@ -12,7 +11,7 @@ import type { ProductPrices } from "./use-prices";
 /** Shares the product's cheapest current price and its link. */
 export function useShareProduct(): (productPrices: ProductPrices) => void {
   const { t } = useTranslation("prices");
-  const { shareText } = useServices();
+  const { shareText, webUrl } = useServices();
   const { formatUnitPrice } = useFormat();
   const showError = useErrorToast();
   const today = useToday();
@@ -22,7 +21,7 @@ export function useShareProduct(): (productPrices: ProductPrices) => void {
     const store = stores.find(({ id }) => id === price?.storeId);
     const values = {
       product: product.canonicalName,
-      url: createURL(`product/${product.id}`),
+      url: `${webUrl}/product/${product.id}`,
     };
     const message =
       price && store

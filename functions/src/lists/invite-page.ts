@@ -5,19 +5,12 @@ import {
   type InvitePreview,
 } from "@notinha/domain/lists/invite";
 import type { Language } from "@notinha/domain/primitives";
-import escapeHtml from "escape-html";
 import { Router } from "express";
-import { z } from "zod";
 
-import { loadConfiguration } from "../core/configuration";
 import type { FunctionServices } from "../core/services";
+import { renderOpenButton, renderStoreLinks } from "../web/app-link";
 import { getPageLanguage, sendPage } from "../web/page";
 import { describeInvite } from "./invite-records";
-
-const APP_SCHEME = "notinha";
-
-/** Apple assigns the address when the app is first registered, so it cannot be derived like Google Play's. */
-const settingsSchema = z.object({ APP_STORE_URL: z.url().optional() });
 
 const TEXTS = {
   pt: {
@@ -25,7 +18,6 @@ const TEXTS = {
       `${inviter || "Alguém"} convidou você para a lista “${list}”`,
     pitch:
       "No Notinha, vocês editam a mesma lista de compras e descobrem onde ela sai mais barata.",
-    open: "Abrir no Notinha",
     install:
       "Ainda não tem o app? Instale, crie sua conta e toque no link do convite de novo.",
     unavailableTitle: "Este convite não está mais disponível",
@@ -37,7 +29,6 @@ const TEXTS = {
       `${inviter || "Someone"} invited you to the list “${list}”`,
     pitch:
       "On Notinha you edit one shopping list together and find where it costs least.",
-    open: "Open in Notinha",
     install:
       "Don't have the app yet? Install it, create your account and tap the invite link again.",
     unavailableTitle: "This invite is no longer available",
@@ -46,18 +37,6 @@ const TEXTS = {
   },
 };
 
-function renderStoreLinks({ appIdentity }: FunctionServices): string {
-  const stores = {
-    "App Store": loadConfiguration(settingsSchema).APP_STORE_URL,
-    "Google Play": `https://play.google.com/store/apps/details?id=${appIdentity.applicationId}`,
-  };
-  return Object.entries(stores)
-    .flatMap(([name, url]) =>
-      url ? `<a href="${escapeHtml(url)}">${name}</a>` : [],
-    )
-    .join(" · ");
-}
-
 function renderInvite(
   services: FunctionServices,
   language: Language,
@@ -65,11 +44,10 @@ function renderInvite(
   { inviterName, listName }: InvitePreview,
 ): { title: string; bodyHtml: string } {
   const texts = TEXTS[language];
-  const appUrl = `${APP_SCHEME}:/${getInvitePath(link)}`;
   return {
     title: texts.formatTitle(inviterName, listName),
     bodyHtml: `<p>${texts.pitch}</p>
-<a class="button" href="${escapeHtml(appUrl)}">${texts.open}</a>
+${renderOpenButton(language, getInvitePath(link))}
 <p class="note">${texts.install}</p>
 <p>${renderStoreLinks(services)}</p>`,
   };

@@ -4,6 +4,7 @@ import type { Feature } from "../core/feature";
 import { resumeIndexingJobs } from "./indexing-jobs";
 import { listPriceDrops } from "./list-price-drops";
 import { listStorePrices } from "./list-store-prices";
+import { createProductRouter } from "./product-page";
 import {
   getPriceHistory,
   getProductPrices,
@@ -22,5 +23,6 @@ export const priceFeature: Feature<typeof priceOperations> = {
     reportPrice,
     searchProducts,
   },
+  createWebRouter: createProductRouter,
   maintenanceTasks: [resumeIndexingJobs],
 };

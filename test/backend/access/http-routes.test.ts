@@ -69,6 +69,10 @@ const WEB_ROWS: Record<string, Row> = {
     forEveryone(404),
     () => ({ path: "/list/monthly-list?invite=guessed-code" }),
   ],
+  "GET /product/:productId": [
+    forEveryone(404),
+    () => ({ path: "/product/unknown-product" }),
+  ],
   "POST /app-store/notifications": [forEveryone(400)],
 };
 
