@@ -1,13 +1,14 @@
 import type { CollectionGetter } from "./collection";
+import { drainQuery } from "./drain-query";
 import type { MaintenanceTask } from "./feature";
-import { deleteMatchingDocuments } from "./delete-documents";
 
-/** Returns a task that deletes the collection's documents whose `expiresAt` has passed. */
+/** Returns a task that deletes the collection's documents whose `expiresAt` has passed. The transaction keeps one that is renewed meanwhile. */
 export function createExpiryTask<Data extends { expiresAt: number }>(
   getCollection: CollectionGetter<Data>,
 ): MaintenanceTask {
   return ({ firestore, clock }) =>
-    deleteMatchingDocuments(
+    drainQuery(
       getCollection(firestore).where("expiresAt", "<=", clock.getTime()),
+      (transaction, { ref }) => transaction.delete(ref),
     );
 }

@@ -1,3 +1,6 @@
+import { range } from "es-toolkit";
+import { WriteBatch } from "firebase-admin/firestore";
+
 import { setUpTestBackend } from "@/test/support/backend";
 
 import { createFirestoreMediaStorage } from "../firestore-media-storage";
@@ -29,4 +32,16 @@ test("deleting a directory keeps those whose names only start alike", async () =
     CONTENT,
     CONTENT,
   ]);
+});
+
+// The emulator does not enforce the limit of 10 MiB for a commit, which twelve images exceed.
+test("deleting a directory uses one commit for each file", async () => {
+  const storage = createFirestoreMediaStorage(backend.services.firestore);
+  for (const index of range(12))
+    await storage.write(`user/${index}/full.webp`, CONTENT);
+  const deleteInBatch = jest.spyOn(WriteBatch.prototype, "delete");
+
+  await storage.deleteDirectory("user");
+
+  expect(new Set(deleteInBatch.mock.contexts).size).toBe(12);
 });
