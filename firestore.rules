@@ -58,9 +58,15 @@ service cloud.firestore {
         && isToggleMap(user.notificationToggles);
     }
 
+    function isCurrentSession() {
+      return resource == null
+        || request.auth.token.auth_time * 1000 >= resource.data.get('sessionsValidFrom', 0);
+    }
+
     match /users/{userId} {
-      allow get: if isUser(userId);
-      allow update: if isUser(userId) && changesOnlyValidSettings(request.resource.data);
+      allow get: if isUser(userId) && isCurrentSession();
+      allow update: if isUser(userId) && isCurrentSession()
+        && changesOnlyValidSettings(request.resource.data);
     }
 
     match /receipts/{receiptId} {

@@ -75,7 +75,12 @@ const commands = {
   callOperation: (
     services: DevServices,
     { userId, ...request }: { userId: string; name: string; input: unknown },
-  ) => runOperation(services, { id: userId, isModerator: false }, request),
+  ) =>
+    runOperation(
+      services,
+      { id: userId, isModerator: false, signedInAt: Date.now() },
+      request,
+    ),
 };
 
 export type ControlCommands = typeof commands;

@@ -147,7 +147,7 @@ export async function publishPurchase(
     throw new Error(`Publication is blocked by ${publication.blocker}`);
   await runOperation(
     services,
-    { id: user.id, isModerator: false },
+    { id: user.id, isModerator: false, signedInAt: Date.now() },
     { name: "publishReceipt", input: publication.input },
   );
   return id;

@@ -41,7 +41,7 @@ export async function addReviewPrice(
   for (const id of reporterIds)
     await runOperation(
       services,
-      { id, isModerator: false },
+      { id, isModerator: false, signedInAt: Date.now() },
       { name: "reportPrice", input: report },
     );
 }

@@ -10,6 +10,7 @@ import { onSchedule } from "firebase-functions/scheduler";
 import { handleAuthenticationRequest } from "./accounts/authenticate-user";
 import { syncAlertLocations } from "./alerts/alert-location";
 import { createCallableHandler } from "./core/callable";
+import { getIdentity } from "./core/identity";
 import type { GetServices } from "./core/services";
 import { createWebApp } from "./create-web-app";
 import { runOperation } from "./dispatch-operation";
@@ -32,9 +33,7 @@ export function createFunctions(
     dispatchOperation: onCall(
       { region, memory: "1GiB" },
       createCallableHandler(({ auth, data }) => {
-        const identity = auth
-          ? { id: auth.uid, isModerator: auth.token.moderator === true }
-          : null;
+        const identity = auth ? getIdentity(auth.token) : null;
         return runOperation(getServices(), identity, data);
       }),
     ),

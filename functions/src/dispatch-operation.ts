@@ -8,8 +8,8 @@ import { type OperationName, operations } from "@notinha/domain/operations";
 import { z } from "zod";
 
 import { parseInput } from "./core/callable";
-import type { Identity } from "./core/feature";
-import { requireUser } from "./core/require-user";
+import { type Identity, requireCurrentSession } from "./core/identity";
+import { findUser, requireSignedInUser } from "./core/require-user";
 import type { FunctionServices } from "./core/services";
 import { operationHandlers } from "./features";
 import { requireModeratorRole } from "./moderation/role";
@@ -33,17 +33,20 @@ async function authorizeCaller(
   access: OperationAccess,
 ): Promise<Identity | User> {
   switch (access) {
-    case "identity":
+    case "identity": {
+      const user = await findUser(services.firestore, identity.id);
+      if (user) requireCurrentSession(identity, user);
       return identity;
+    }
     case "moderator":
       if (!identity.isModerator)
         throw new AppError("forbidden", "The ID token has no moderator claim");
       await requireModeratorRole(services.auth, identity.id);
       return identity;
     case "user":
-      return requireUser(services.firestore, identity.id);
+      return requireSignedInUser(services.firestore, identity);
     case "premium": {
-      const user = await requireUser(services.firestore, identity.id);
+      const user = await requireSignedInUser(services.firestore, identity);
       await requirePremium(services, user.id);
       return user;
     }

@@ -52,7 +52,6 @@ const READERS: Record<string, Role[]> = {
   moderationActions: NOBODY,
   monthlySpending: NOBODY,
   passkeyChallenges: NOBODY,
-  passkeyHolds: NOBODY,
   passkeys: NOBODY,
   pinVotes: NOBODY,
   priceCells: NOBODY,
@@ -177,6 +176,20 @@ test("only the owner queries their receipts", async () => {
   );
 
   expect(allowedRoles).toEqual(OWNER);
+});
+
+test("a revoked session does not read the profile", async () => {
+  await environment.withSecurityRulesDisabled((context) =>
+    setDoc(doc(context.firestore(), "users/revoked"), {
+      ...OWNED_DOCUMENT,
+      sessionsValidFrom: TEST_TIME,
+    }),
+  );
+  const client = environment
+    .authenticatedContext("revoked", { auth_time: TEST_TIME / 1000 - 1 })
+    .firestore();
+
+  await assertFails(getDoc(doc(client, "users/revoked")));
 });
 
 describe("profile settings", () => {

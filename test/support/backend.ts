@@ -28,7 +28,11 @@ export const TEST_CITY = {
   lng: -49.27306,
 };
 
-export type TestCaller = { id: string; isModerator?: boolean };
+export type TestCaller = {
+  id: string;
+  isModerator?: boolean;
+  signedInAt?: number;
+};
 
 export type TestBackend = {
   services: FunctionServices;
@@ -85,6 +89,7 @@ export function createTestBackend(): TestBackend {
       const identity = caller && {
         id: caller.id,
         isModerator: caller.isModerator ?? false,
+        signedInAt: caller.signedInAt ?? Date.now(),
       };
       return runOperation(services, identity, {
         name,

@@ -38,6 +38,8 @@ export const userSchema = userSettingsSchema.extend({
   id: idSchema,
   authSubject: z.string(),
   createdAt: timestampSchema,
+  /** A session that began earlier is revoked, although its last ID token has not expired. */
+  sessionsValidFrom: timestampSchema.default(0),
   pushToken: z.string().nullable(),
   pushPlatform: z.enum(["ios", "android"]).nullable(),
 });
@@ -65,6 +67,7 @@ export function createUser(
       priceDrop: true,
       listInvite: true,
     },
+    sessionsValidFrom: 0,
     pushToken: null,
     pushPlatform: null,
   };

@@ -9,6 +9,7 @@ import { consumeRateLimit, type RateLimit } from "../core/rate-limit";
 import type { FunctionServices } from "../core/services";
 import { createCodeMail, createCodeSms } from "./code-messages";
 import { resolveEmailAccount, resolvePhoneAccount } from "./resolve-account";
+import { revokeSessions } from "./revoke-sessions";
 import { issueCode, redeemCode } from "./sign-in-codes";
 
 /** With five attempts a code, these allow 100 guesses a day at one address, against a million codes. */
@@ -71,7 +72,9 @@ export async function verifyCode(
     channel === "email"
       ? await resolveEmailAccount(services, address)
       : await resolvePhoneAccount(services, address);
-  // Changing the password also ends the account's other sessions.
-  if (password !== null) await services.auth.updateUser(userId, { password });
+  if (password !== null) {
+    await services.auth.updateUser(userId, { password });
+    await revokeSessions(services, userId);
+  }
   return { customToken: await services.auth.createCustomToken(userId) };
 }

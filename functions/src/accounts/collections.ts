@@ -47,12 +47,6 @@ export const getPasskeyChallengeCollection = defineCollection(
   z.object({ userId: idSchema.nullable(), expiresAt: timestampSchema }),
 );
 
-/** Keeps an account from adding a passkey until `expiresAt`. Stored under the user's id. */
-export const getPasskeyHoldCollection = defineCollection(
-  "passkeyHolds",
-  z.object({ userId: idSchema, expiresAt: timestampSchema }),
-);
-
 /** Kept only to revoke the authorisation when the account is deleted. Stored under the user's id. */
 export const getAppleTokenCollection = defineCollection(
   "appleTokens",

@@ -7,7 +7,6 @@ import type { FunctionServices } from "../core/services";
 import {
   getAppleTokenCollection,
   getPasskeyChallengeCollection,
-  getPasskeyHoldCollection,
   queryUserPasskeys,
 } from "./collections";
 
@@ -35,7 +34,6 @@ export async function deleteCredentials(
 ): Promise<void> {
   const { firestore, appleTokenClient } = services;
   await deletePasskeys(services, userId);
-  await getPasskeyHoldCollection(firestore).doc(userId).delete();
 
   const tokenReference = getAppleTokenCollection(firestore).doc(userId);
   const appleToken = (await tokenReference.get()).data();

@@ -4,7 +4,6 @@ import { createExpiryTask } from "../core/expiry";
 import type { Feature } from "../core/feature";
 import {
   getPasskeyChallengeCollection,
-  getPasskeyHoldCollection,
   getSignInCodeCollection,
 } from "./collections";
 import { createProfile } from "./create-profile";
@@ -30,6 +29,5 @@ export const accountFeature: Feature<typeof accountOperations> = {
   maintenanceTasks: [
     createExpiryTask(getSignInCodeCollection),
     createExpiryTask(getPasskeyChallengeCollection),
-    createExpiryTask(getPasskeyHoldCollection),
   ],
 };

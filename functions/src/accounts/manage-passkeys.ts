@@ -9,11 +9,7 @@ import { createHashId } from "../core/hash";
 import { consumeRateLimit, type RateLimit } from "../core/rate-limit";
 import { requireUser } from "../core/require-user";
 import type { FunctionServices } from "../core/services";
-import {
-  getPasskeyCollection,
-  getPasskeyHoldCollection,
-  queryUserPasskeys,
-} from "./collections";
+import { getPasskeyCollection, queryUserPasskeys } from "./collections";
 import { issueChallenge, redeemChallenge } from "./passkey-challenges";
 import { getRelyingParty } from "./relying-party";
 import { requireAccount } from "./require-account";
@@ -29,20 +25,17 @@ const REGISTRATION_LIMIT: RateLimit = {
 
 /** A passkey outlives a password change, so only someone who has proved the account's address may add one. */
 async function requireVerifiedAccount(
-  { auth, firestore, clock }: FunctionServices,
+  { auth }: FunctionServices,
   userId: string,
 ): Promise<UserRecord> {
   const account = await requireAccount(auth, userId);
-  const hold = (
-    await getPasskeyHoldCollection(firestore).doc(userId).get()
-  ).data();
   const isVerified = account.email
     ? account.emailVerified
     : account.phoneNumber !== undefined;
-  if (!isVerified || (hold && hold.expiresAt > clock.getTime()))
+  if (!isVerified)
     throw new AppError(
       "passkeyUnavailable",
-      "The account's address is unverified, or was reclaimed within the hour",
+      "The account's address is unverified",
     );
   return account;
 }

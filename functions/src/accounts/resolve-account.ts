@@ -3,31 +3,25 @@ import { randomBytes } from "node:crypto";
 import type { UserRecord } from "firebase-admin/auth";
 
 import type { FunctionServices } from "../core/services";
-import { getPasskeyHoldCollection } from "./collections";
 import { deletePasskeys } from "./delete-credentials";
 import { findAccount } from "./require-account";
-
-const ID_TOKEN_LIFETIME_MS = 60 * 60_000;
+import { revokeSessions } from "./revoke-sessions";
 
 /** Anyone can register an address with Firebase without proving it. This locks that person out when its owner arrives. */
 async function reclaimAccount(
   services: FunctionServices,
   { uid, providerData }: UserRecord,
 ): Promise<void> {
-  const { auth, firestore, clock } = services;
-  // Their last ID token stays valid for an hour, and must not add a passkey in that time.
-  await getPasskeyHoldCollection(firestore)
-    .doc(uid)
-    .set({ userId: uid, expiresAt: clock.getTime() + ID_TOKEN_LIFETIME_MS });
-  await deletePasskeys(services, uid);
-  await auth.revokeRefreshTokens(uid);
-  await auth.updateUser(uid, {
-    emailVerified: true,
+  await services.auth.updateUser(uid, {
     password: randomBytes(32).toString("base64url"),
     providersToUnlink: providerData
       .map(({ providerId }) => providerId)
       .filter((providerId) => providerId !== "password"),
   });
+  await deletePasskeys(services, uid);
+  await revokeSessions(services, uid);
+  // Last, so that the next code repeats the steps after a failure.
+  await services.auth.updateUser(uid, { emailVerified: true });
 }
 
 /** Returns the id of the one account for an `email` that the caller has just proved, creating it if needed. */

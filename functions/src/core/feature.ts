@@ -6,10 +6,8 @@ import type {
 import type { Router } from "express";
 import type { z } from "zod";
 
+import type { Identity } from "./identity";
 import type { FunctionServices } from "./services";
-
-/** The claims of a verified ID token. */
-export type Identity = { id: string; isModerator: boolean };
 
 type Caller<Contract extends OperationContract> = Contract["access"] extends
   "user" | "premium"

@@ -3,6 +3,19 @@ import { AppError } from "@notinha/domain/errors";
 import type { Firestore, Transaction } from "firebase-admin/firestore";
 
 import { getUserCollection } from "../accounts/collections";
+import { type Identity, requireCurrentSession } from "./identity";
+
+export async function findUser(
+  firestore: Firestore,
+  userId: string,
+  transaction?: Transaction,
+): Promise<User | null> {
+  const reference = getUserCollection(firestore).doc(userId);
+  const snapshot = await (transaction
+    ? transaction.get(reference)
+    : reference.get());
+  return snapshot.data() ?? null;
+}
 
 /**
  * An ID token outlives its account by up to an hour, so the profile decides whether the account exists.
@@ -13,14 +26,20 @@ export async function requireUser(
   userId: string,
   transaction?: Transaction,
 ): Promise<User> {
-  const reference = getUserCollection(firestore).doc(userId);
-  const user = (
-    await (transaction ? transaction.get(reference) : reference.get())
-  ).data();
+  const user = await findUser(firestore, userId, transaction);
   if (!user)
     throw new AppError(
       "unauthenticated",
       "The ID token's account has no profile",
     );
+  return user;
+}
+
+export async function requireSignedInUser(
+  firestore: Firestore,
+  identity: Identity,
+): Promise<User> {
+  const user = await requireUser(firestore, identity.id);
+  requireCurrentSession(identity, user);
   return user;
 }

@@ -10,7 +10,8 @@ import * as logger from "firebase-functions/logger";
 import { z } from "zod";
 
 import { parseInput } from "../core/callable";
-import { requireUser } from "../core/require-user";
+import { getIdentity } from "../core/identity";
+import { requireSignedInUser } from "../core/require-user";
 import type { FunctionServices } from "../core/services";
 import { deleteUploadedImage, uploadImage } from "../receipts/uploads";
 import { getImageFilePath, getImagePath } from "./image-paths";
@@ -41,8 +42,8 @@ async function authenticateRequest(
   if (!idToken)
     throw new AppError("unauthenticated", "The request has no ID token");
   try {
-    const { uid } = await auth.verifyIdToken(idToken);
-    return (await requireUser(firestore, uid)).id;
+    const identity = getIdentity(await auth.verifyIdToken(idToken));
+    return (await requireSignedInUser(firestore, identity)).id;
   } catch (cause) {
     const isRefusal =
       cause instanceof FirebaseAuthError &&

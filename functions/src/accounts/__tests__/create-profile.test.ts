@@ -33,3 +33,16 @@ test("the token of a deleted account creates no profile", async () => {
 
   await expect(result).rejects.toMatchObject({ code: "unauthenticated" });
 });
+
+test("a password account with an unverified address gets no profile", async () => {
+  const { uid } = await backend.services.auth.createUser({
+    email: "ana@example.com",
+    password: "first-password",
+  });
+
+  const result = backend.callOperation({ id: uid }, "createProfile", {
+    language: "pt",
+  });
+
+  await expect(result).rejects.toMatchObject({ code: "unauthenticated" });
+});

@@ -1,0 +1,29 @@
+import type { UserRecord } from "firebase-admin/auth";
+
+import { findUser } from "../core/require-user";
+import type { FunctionServices } from "../core/services";
+import { getUserCollection } from "./collections";
+
+/** The time is Firebase Authentication's own, because it is compared with a token's `auth_time`. */
+export function getSessionsValidFrom({
+  tokensValidAfterTime,
+}: UserRecord): number {
+  return tokensValidAfterTime ? Date.parse(tokensValidAfterTime) : 0;
+}
+
+/** Ends every session of the account: its refresh token, its unexpired ID token and its push notifications. */
+export async function revokeSessions(
+  { auth, firestore }: FunctionServices,
+  userId: string,
+): Promise<void> {
+  await auth.revokeRefreshTokens(userId);
+  const sessionsValidFrom = getSessionsValidFrom(await auth.getUser(userId));
+  await firestore.runTransaction(async (transaction) => {
+    if (!(await findUser(firestore, userId, transaction))) return;
+    transaction.update(getUserCollection(firestore).doc(userId), {
+      sessionsValidFrom,
+      pushToken: null,
+      pushPlatform: null,
+    });
+  });
+}
