@@ -178,7 +178,7 @@ export const accountsEn = {
     passkeyLimitReached:
       "You have the most passkeys allowed. Remove one first.",
     passkeyUnavailable:
-      "For your safety, you can add a passkey an hour after confirming your e-mail with a code.",
+      "To add a passkey, first sign in with a code sent to your e-mail.",
     locationUnavailable:
       "We couldn't find your location. Check that it's on, or pick a city.",
     locationOutsideBrazil: "Notinha only covers Brazil. Pick a city instead.",

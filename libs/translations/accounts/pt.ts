@@ -179,7 +179,7 @@ export const accountsPt: typeof accountsEn = {
       "A passkey não funcionou. Tente de novo ou use outra opção.",
     passkeyLimitReached: "Você chegou ao limite de passkeys. Remova uma antes.",
     passkeyUnavailable:
-      "Por segurança, só dá para criar uma passkey uma hora depois de confirmar seu e-mail com um código.",
+      "Para criar uma passkey, entre antes com um código enviado para o seu e-mail.",
     locationUnavailable:
       "Não achamos sua localização. Veja se ela está ligada ou escolha uma cidade.",
     locationOutsideBrazil:
