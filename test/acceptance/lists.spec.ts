@@ -67,7 +67,9 @@ test("check 10: an invited user joins from the notification, and the code works 
   await getButton(guestPage, /2 people/).click();
   await expect(guestPage.getByText("Bruno (you)Editor")).toBeVisible();
   await secondApp.navigate(pathname + search);
-  await expect(guestPage.getByText("This invite was already used")).toBeVisible();
+  await expect(
+    guestPage.getByText("This invite was already used"),
+  ).toBeVisible();
 });
 
 test("an invite link survives sign-up", async ({ app, page }) => {

@@ -5,13 +5,22 @@ import { getDailyMedians, getTrendPercent } from "../history";
 import { getMeasurePrice } from "../measure-price";
 import { createObservation, type ObservationInput } from "../observation";
 import { isConfirmingPair, isOutlier } from "../outliers";
-import { findCheapestPrice, getSavingCents, isCurrentPrice, type Price } from "../price";
+import {
+  findCheapestPrice,
+  getSavingCents,
+  isCurrentPrice,
+  type Price,
+} from "../price";
 import { getPriceLevel } from "../price-level";
 
 const TODAY = "2027-03-20";
 
 function buildPrice(unitPriceCents: number, ageInDays = 0): Price {
-  return { unitPriceCents, discountCents: 0, observedAt: addLocalDays(TODAY, -ageInDays) };
+  return {
+    unitPriceCents,
+    discountCents: 0,
+    observedAt: addLocalDays(TODAY, -ageInDays),
+  };
 }
 
 test.each([
@@ -22,13 +31,22 @@ test.each([
 });
 
 test("the cheapest price is the lowest current one", () => {
-  const prices = fc.array(fc.tuple(fc.integer({ min: 1, max: 5000 }), fc.nat(15)));
+  const prices = fc.array(
+    fc.tuple(fc.integer({ min: 1, max: 5000 }), fc.nat(15)),
+  );
   const property = fc.property(prices, (pairs) => {
-    const currentAmounts = pairs.filter(([, ageInDays]) => ageInDays <= 7).map(([cents]) => cents);
+    const currentAmounts = pairs
+      .filter(([, ageInDays]) => ageInDays <= 7)
+      .map(([cents]) => cents);
 
-    const cheapest = findCheapestPrice(pairs.map(([cents, ageInDays]) => buildPrice(cents, ageInDays)), TODAY);
+    const cheapest = findCheapestPrice(
+      pairs.map(([cents, ageInDays]) => buildPrice(cents, ageInDays)),
+      TODAY,
+    );
 
-    expect(cheapest?.unitPriceCents ?? Infinity).toBe(Math.min(...currentAmounts));
+    expect(cheapest?.unitPriceCents ?? Infinity).toBe(
+      Math.min(...currentAmounts),
+    );
   });
   fc.assert(property, { seed: 1 });
 });
@@ -36,11 +54,19 @@ test("the cheapest price is the lowest current one", () => {
 test("a discount does not change which price is cheapest", () => {
   const discounted = { ...buildPrice(549), discountCents: 200 };
 
-  expect(findCheapestPrice([discounted, buildPrice(499)], TODAY)).toEqual(buildPrice(499));
+  expect(findCheapestPrice([discounted, buildPrice(499)], TODAY)).toEqual(
+    buildPrice(499),
+  );
 });
 
 test("the saving is measured against current prices only", () => {
-  expect(getSavingCents(buildPrice(400), [buildPrice(400), buildPrice(600), buildPrice(2000, 10)], TODAY)).toBe(100);
+  expect(
+    getSavingCents(
+      buildPrice(400),
+      [buildPrice(400), buildPrice(600), buildPrice(2000, 10)],
+      TODAY,
+    ),
+  ).toBe(100);
 });
 
 test.each([
@@ -49,23 +75,48 @@ test.each([
   [1250, 0, "medium"],
   [1251, 0, "high"],
   [900, 8, "stale"],
-])("against 10.00, %i centavos seen %i days ago is %s", (cents, ageInDays, expected) => {
-  expect(getPriceLevel(buildPrice(cents, ageInDays), buildPrice(1000), TODAY)).toBe(expected);
-});
+])(
+  "against 10.00, %i centavos seen %i days ago is %s",
+  (cents, ageInDays, expected) => {
+    expect(
+      getPriceLevel(buildPrice(cents, ageInDays), buildPrice(1000), TODAY),
+    ).toBe(expected);
+  },
+);
 
 test.each([
   [2700, false],
   [2701, true],
   [300, false],
   [299, true],
-])("against a median of 9.00, %i centavos is an outlier: %s", (cents, expected) => {
-  expect(isOutlier(cents, 900)).toBe(expected);
-});
+])(
+  "against a median of 9.00, %i centavos is an outlier: %s",
+  (cents, expected) => {
+    expect(isOutlier(cents, 900)).toBe(expected);
+  },
+);
 
 describe("isConfirmingPair", () => {
-  function buildObservation(userId: string, overrides: Partial<ObservationInput> = {}) {
-    const ids = { id: userId, productId: "product", storeId: "store", userId, receiptId: userId, sourceLineId: "line" };
-    return createObservation({ ...ids, ...buildPrice(1000), observedTime: null, publishedAt: 0, edited: false, ...overrides });
+  function buildObservation(
+    userId: string,
+    overrides: Partial<ObservationInput> = {},
+  ) {
+    const ids = {
+      id: userId,
+      productId: "product",
+      storeId: "store",
+      userId,
+      receiptId: userId,
+      sourceLineId: "line",
+    };
+    return createObservation({
+      ...ids,
+      ...buildPrice(1000),
+      observedTime: null,
+      publishedAt: 0,
+      edited: false,
+      ...overrides,
+    });
   }
 
   test.each([
@@ -74,26 +125,55 @@ describe("isConfirmingPair", () => {
     ["30 days apart", buildPrice(1000, 30), true],
     ["31 days apart", buildPrice(1000, 31), false],
   ])("two users' prices %s", (_name, price, expected) => {
-    expect(isConfirmingPair(buildObservation("ana"), buildObservation("bia", price))).toBe(expected);
+    expect(
+      isConfirmingPair(buildObservation("ana"), buildObservation("bia", price)),
+    ).toBe(expected);
   });
 });
 
 test.each([
-  ["500 g", { unit: "un", size: { amount: 500, unit: "g" } }, 1789, { cents: 3578, unit: "kg" }],
-  ["12 × 350 ml", { unit: "un", size: { amount: 4200, unit: "ml" } }, 4200, { cents: 1000, unit: "l" }],
-  ["12 pieces", { unit: "un", size: { amount: 12, unit: "un" } }, 1080, { cents: 90, unit: "un" }],
-  ["a product sold by weight", { unit: "kg", size: null }, 2498, { cents: 2498, unit: "kg" }],
+  [
+    "500 g",
+    { unit: "un", size: { amount: 500, unit: "g" } },
+    1789,
+    { cents: 3578, unit: "kg" },
+  ],
+  [
+    "12 × 350 ml",
+    { unit: "un", size: { amount: 4200, unit: "ml" } },
+    4200,
+    { cents: 1000, unit: "l" },
+  ],
+  [
+    "12 pieces",
+    { unit: "un", size: { amount: 12, unit: "un" } },
+    1080,
+    { cents: 90, unit: "un" },
+  ],
+  [
+    "a product sold by weight",
+    { unit: "kg", size: null },
+    2498,
+    { cents: 2498, unit: "kg" },
+  ],
   ["a pack of unknown size", { unit: "un", size: null }, 499, null],
-] as const)("the price per measure of %s", (_name, product, cents, expected) => {
-  expect(getMeasurePrice(product, cents)).toEqual(expected);
-});
+] as const)(
+  "the price per measure of %s",
+  (_name, product, cents, expected) => {
+    expect(getMeasurePrice(product, cents)).toEqual(expected);
+  },
+);
 
 test("the median of two stores is their mean in whole centavos", () => {
-  expect(getDailyMedians([buildPrice(499), buildPrice(550)])).toEqual([{ date: TODAY, medianCents: 525, storeCount: 2 }]);
+  expect(getDailyMedians([buildPrice(499), buildPrice(550)])).toEqual([
+    { date: TODAY, medianCents: 525, storeCount: 2 },
+  ]);
 });
 
 test("one unusual day at either end does not set the trend", () => {
-  const prices = [1500, 1000, 1000, 900, 900, 500].map((cents, index) => buildPrice(cents, 5 - index));
+  const prices = [1500, 1000, 1000, 900, 900, 500].map((cents, index) =>
+    buildPrice(cents, 5 - index),
+  );
 
   expect(getTrendPercent(getDailyMedians(prices))).toBe(-10);
 });
