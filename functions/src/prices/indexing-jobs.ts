@@ -59,13 +59,8 @@ async function indexProduct(
   services: FunctionServices,
   { productId, observations, previousKeys, evaluatesAlerts }: ProductChange,
 ): Promise<void> {
-  const changedObservations = [...observations];
-  for (const observation of observations) {
-    if (observation.hiddenReason === "unchecked")
-      changedObservations.push(...(await checkOutlier(services, observation)));
-  }
   const keysByStoreId = groupBy(
-    [...previousKeys, ...changedObservations],
+    [...previousKeys, ...observations],
     ({ storeId }) => storeId,
   );
   for (const [storeId, keys] of Object.entries(keysByStoreId)) {
@@ -75,9 +70,24 @@ async function indexProduct(
       { productId, storeId },
       dates,
     );
-    if (evaluatesAlerts)
-      await evaluateNewPrice(services, pair, changedObservations);
+    if (evaluatesAlerts) await evaluateNewPrice(services, pair, observations);
   }
+}
+
+/**
+ * Returns `observations` and the outliers that they confirm. The checks run one at a time: each queries the
+ * collection that it writes to, and concurrent ones time out on the emulator's locks.
+ */
+async function checkOutliers(
+  services: FunctionServices,
+  observations: Observation[],
+): Promise<Observation[]> {
+  const changedObservations = [...observations];
+  for (const observation of observations) {
+    if (observation.hiddenReason === "unchecked")
+      changedObservations.push(...(await checkOutlier(services, observation)));
+  }
+  return changedObservations;
 }
 
 async function indexObservations(
@@ -85,9 +95,10 @@ async function indexObservations(
   { observationIds, previousKeys }: TaskOf<"observations">,
 ): Promise<void> {
   const collection = getObservationCollection(services.firestore);
-  const observations = [
-    ...(await getDocumentsById(collection, observationIds)).values(),
-  ];
+  const storedObservations = await getDocumentsById(collection, observationIds);
+  const observations = await checkOutliers(services, [
+    ...storedObservations.values(),
+  ]);
   const productIds = uniq(
     [...previousKeys, ...observations].map(({ productId }) => productId),
   );
