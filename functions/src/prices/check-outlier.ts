@@ -33,7 +33,11 @@ export async function getProductMedianCents(
     .orderBy("orderKey", "desc")
     .limit(MAX_MEDIAN_SAMPLE_COUNT)
     .get();
-  return docs.length > 0 ? getMedianCents(docs.map((doc) => doc.data())) : null;
+  // With edited prices in the median, one account could make true prices outliers and its own outlier normal.
+  const printedPrices = docs
+    .map((doc) => doc.data())
+    .filter(({ edited }) => !edited);
+  return printedPrices.length > 0 ? getMedianCents(printedPrices) : null;
 }
 
 async function findConfirmingObservations(

@@ -122,3 +122,11 @@ test("an edited price is shown and queued for moderators", async () => {
     reviewQueues: ["edited"],
   });
 });
+
+test("an edited price cannot make a printed price an outlier", async () => {
+  await backend.addPrice(100, { ageInDays: 1, edited: true });
+
+  await backend.addPrice(1000);
+
+  expect(await backend.listShownPrices()).toEqual([1000]);
+});
