@@ -20,6 +20,15 @@ type Sharing = {
   sharedLines: ReceiptLine[];
 };
 
+/** A receipt prints the discount of the whole line, and it is shown beside the price of one unit. */
+function getUnitDiscountCents({
+  discountCents,
+  qty,
+  unitPriceCents,
+}: ReceiptLine): number {
+  return Math.min(Math.round(discountCents / qty), unitPriceCents);
+}
+
 /** Prepares everything public that a receipt creates: its store, its products and its observations. */
 export async function prepareSharing(
   services: FunctionServices,
@@ -53,15 +62,13 @@ export async function prepareSharing(
         store: store.result,
         observedAt: purchasedAt,
         observedTime: detail.purchaseTime,
-        lines: lines.map(
-          ({ id, productId, unitPriceCents, discountCents, edited }) => ({
-            lineId: id,
-            productId,
-            unitPriceCents,
-            discountCents,
-            edited,
-          }),
-        ),
+        lines: lines.map((line) => ({
+          lineId: line.id,
+          productId: line.productId,
+          unitPriceCents: line.unitPriceCents,
+          discountCents: getUnitDiscountCents(line),
+          edited: line.edited,
+        })),
       });
     },
   };

@@ -11,6 +11,7 @@ import { processPendingJobs } from "@/test/support/price-factories";
 import {
   addPublishedReceipt,
   addReadReceipt,
+  createLineReading,
   createReading,
   createReview,
   getReceipt,
@@ -50,6 +51,20 @@ test("a shared line becomes a price nearby", async () => {
 
   expect(await listFirstLinePrices(receiptId)).toMatchObject([
     { unitPriceCents: 499, observedAt: TEST_DATE },
+  ]);
+});
+
+test("the discount of a line is shared per unit", async () => {
+  const lines = [createLineReading({ qty: 12, discountCents: 600 })];
+
+  const receiptId = await addPublishedReceipt(
+    backend,
+    user,
+    createReading({ lines }),
+  );
+
+  expect(await listFirstLinePrices(receiptId)).toMatchObject([
+    { unitPriceCents: 499, discountCents: 50 },
   ]);
 });
 
