@@ -43,7 +43,7 @@ export function createFunctions(
         handleAuthenticationRequest(getServices(), request),
       ),
     ),
-    // Decoding a 50 MP HEIC photo takes about 500 MB.
+    // An instance decodes one photo at a time, which can take 700 MB.
     serveMedia: onRequest(
       { region, memory: "2GiB", concurrency: 3, cors: true },
       (request, response) => {

@@ -4,7 +4,7 @@ import { AppError } from "@notinha/domain/errors";
 import { checkImage } from "@notinha/domain/receipts/image-checks";
 import { MAX_RECEIPT_IMAGE_COUNT } from "@notinha/domain/receipts/receipt";
 import { milliseconds } from "date-fns";
-import { union, without } from "es-toolkit";
+import { Mutex, union, without } from "es-toolkit";
 
 import { consumeRateLimit, type RateLimit } from "../core/rate-limit";
 import { requireUser } from "../core/require-user";
@@ -26,16 +26,22 @@ export const UPLOAD_LIMIT: RateLimit = {
   errorCode: "uploadLimitReached",
 };
 
+/** A progressive JPEG at the pixel limit takes about 700 MB to decode, even when the file has 8 KB. */
+const decoderMutex = new Mutex();
+
 async function encodeImage(
   content: Buffer,
 ): Promise<{ image: Buffer; thumbnail: Buffer }> {
   const { normalizeImage } = await import("../ocr/normalize-image");
+  await decoderMutex.acquire();
   try {
     return await normalizeImage(content);
   } catch (cause) {
     throw new AppError("imageCorrupt", "The image could not be decoded", {
       cause,
     });
+  } finally {
+    decoderMutex.release();
   }
 }
 

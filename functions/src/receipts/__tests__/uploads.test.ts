@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import type { User } from "@notinha/domain/accounts/user";
+import { delay } from "es-toolkit";
 import sharp from "sharp";
 
 import { setUpTestBackend } from "@/test/support/backend";
@@ -12,8 +13,15 @@ import {
 } from "@/test/support/receipt-factories";
 
 import { getImageFilePath } from "../../media/image-paths";
+import { normalizeImage } from "../../ocr/normalize-image";
 import { getReadingJobCollection } from "../collections";
 import { deleteExpiredUploads, uploadImage } from "../uploads";
+
+jest.mock("../../ocr/normalize-image", () => ({
+  normalizeImage: jest.fn(
+    jest.requireActual("../../ocr/normalize-image").normalizeImage,
+  ),
+}));
 
 const backend = setUpTestBackend();
 const receiptId = randomUUID();
@@ -56,6 +64,30 @@ test.each([
   await expect(
     uploadImage(backend.services, user.id, receiptId, await createContent()),
   ).rejects.toMatchObject({ code });
+});
+
+test("concurrent uploads are decoded one at a time", async () => {
+  const photo = await getSmallestPhoto();
+  const users = [user, await backend.addUser()];
+  const events: string[] = [];
+  async function recordDecoding() {
+    events.push("start");
+    await delay(500);
+    events.push("end");
+    return { image: photo, thumbnail: photo };
+  }
+  jest
+    .mocked(normalizeImage)
+    .mockImplementationOnce(recordDecoding)
+    .mockImplementationOnce(recordDecoding);
+
+  await Promise.all(
+    users.map(({ id }) =>
+      uploadImage(backend.services, id, randomUUID(), photo),
+    ),
+  );
+
+  expect(events).toEqual(["start", "end", "start", "end"]);
 });
 
 test("the stored image has no metadata", async () => {
