@@ -76,6 +76,7 @@ export async function getDocumentsById<Data>(
 
 /**
  * The result of a step inside a transaction. Firestore requires all reads before the first write,
- * so the step reads when it is called, and writes when `write` is.
+ * so the step reads when it is called, and writes when `write` is. Await one step before the next:
+ * a read that is in flight when contention aborts the transaction can fail with an error that is not retried.
  */
 export type PreparedWrite<Result> = { result: Result; write: () => void };

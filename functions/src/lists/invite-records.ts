@@ -30,10 +30,10 @@ export async function readInviteRecords(
   transaction: Transaction,
   link: InviteLink,
 ): Promise<{ invite: Invite | null; list: ShoppingList | null }> {
-  const [invite, list] = await Promise.all([
-    transaction.get(getInviteReference(firestore, link)),
-    transaction.get(getListCollection(firestore).doc(link.listId)),
-  ]);
+  const invite = await transaction.get(getInviteReference(firestore, link));
+  const list = await transaction.get(
+    getListCollection(firestore).doc(link.listId),
+  );
   return { invite: invite.data() ?? null, list: list.data() ?? null };
 }
 

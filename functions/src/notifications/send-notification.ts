@@ -12,8 +12,8 @@ import { millisecondsInDay } from "date-fns/constants";
 import type { Transaction } from "firebase-admin/firestore";
 import { warn } from "firebase-functions/logger";
 
-import { getUserCollection } from "../accounts/collections";
 import type { PreparedWrite } from "../core/collection";
+import { findUser } from "../core/require-user";
 import type { FunctionServices } from "../core/services";
 import { getNotificationCollection } from "./collections";
 import { removePushToken } from "./push-tokens";
@@ -34,11 +34,8 @@ export async function prepareNotification(
   request: NotificationRequest,
 ): Promise<PreparedWrite<Delivery> | null> {
   const reference = getNotificationCollection(firestore).doc(request.id);
-  const [existing, userSnapshot] = await Promise.all([
-    transaction.get(reference),
-    transaction.get(getUserCollection(firestore).doc(request.userId)),
-  ]);
-  const user = userSnapshot.data();
+  const existing = await transaction.get(reference);
+  const user = await findUser(firestore, request.userId, transaction);
   if (existing.exists || !user) return null;
 
   const sentAt = clock.getTime();

@@ -50,20 +50,17 @@ async function readObservations(
   const missingDates = dates.filter(
     (date) => !recent.some(({ observedAt }) => observedAt === date),
   );
-  const daySnapshots = await Promise.all(
-    missingDates.map((date) =>
-      transaction.get(
-        query
-          .where("orderKey", ">", date)
-          .where("orderKey", "<", getOrderKeyLimit(date))
-          .limit(1),
-      ),
-    ),
-  );
-  return [
-    ...recent,
-    ...daySnapshots.flatMap((day) => day.docs.map((doc) => doc.data())),
-  ];
+  const observations = [...recent];
+  for (const date of missingDates) {
+    const lastOfDay = await transaction.get(
+      query
+        .where("orderKey", ">", date)
+        .where("orderKey", "<", getOrderKeyLimit(date))
+        .limit(1),
+    );
+    observations.push(...lastOfDay.docs.map((doc) => doc.data()));
+  }
+  return observations;
 }
 
 /**
@@ -132,13 +129,16 @@ export function indexPair(
     productId,
   );
   return firestore.runTransaction(async (transaction) => {
-    const [storeSnapshot, priceSnapshot, observations] = await Promise.all([
-      transaction.get(getStoreCollection(firestore).doc(storeId)),
-      transaction.get(priceReference),
-      readObservations(firestore, transaction, { productId, storeId }, dates),
-    ]);
-    const store = requireData(storeSnapshot);
-    const storedPrice = priceSnapshot.data() ?? null;
+    const store = requireData(
+      await transaction.get(getStoreCollection(firestore).doc(storeId)),
+    );
+    const storedPrice = (await transaction.get(priceReference)).data() ?? null;
+    const observations = await readObservations(
+      firestore,
+      transaction,
+      { productId, storeId },
+      dates,
+    );
     const pair = {
       productId,
       storeId,

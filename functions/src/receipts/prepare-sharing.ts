@@ -36,14 +36,17 @@ export async function prepareSharing(
   { detail, choice, purchasedAt, sharedLines }: Sharing,
 ): Promise<PreparedWrite<{ store: StoreSummary; lines: ReceiptLine[] }>> {
   const { id: receiptId, userId, taxId } = detail;
-  const [store, products] = await Promise.all([
-    prepareStore(services, transaction, { choice, taxId, receiptId, userId }),
-    prepareProducts(services, transaction, {
-      userId,
-      taxId,
-      lines: sharedLines,
-    }),
-  ]);
+  const store = await prepareStore(services, transaction, {
+    choice,
+    taxId,
+    receiptId,
+    userId,
+  });
+  const products = await prepareProducts(services, transaction, {
+    userId,
+    taxId,
+    lines: sharedLines,
+  });
   const lines = zipWith(sharedLines, products.result, (line, product) => ({
     ...line,
     productId: product.id,

@@ -82,16 +82,14 @@ async function publishReadyReceipt(
     (line) =>
       sharing?.result.lines.find((shared) => shared.id === line.id) ?? line,
   );
-  const [reward, spending] = await Promise.all([
-    prepareRewardProgress(services, transaction, userId),
-    prepareMonthlySpending(services, transaction, {
-      userId,
-      purchasedAt,
-      totalCents: receipt.totalCents,
-      lines,
-    }),
-    requireUser(firestore, userId, transaction),
-  ]);
+  const reward = await prepareRewardProgress(services, transaction, userId);
+  const spending = await prepareMonthlySpending(services, transaction, {
+    userId,
+    purchasedAt,
+    totalCents: receipt.totalCents,
+    lines,
+  });
+  await requireUser(firestore, userId, transaction);
 
   const published: Receipt = {
     ...receipt,

@@ -84,11 +84,15 @@ export async function saveReading(
     services,
     claimed,
     async (transaction) => {
-      const [isPublished, isSubmitted] = await Promise.all([
-        isPublishedByAnyone(firestore, transaction, fingerprints),
-        isSubmittedByUser(firestore, transaction, user.id, fingerprints),
-      ]);
-      if (isPublished || isSubmitted) {
+      const isDuplicate =
+        (await isPublishedByAnyone(firestore, transaction, fingerprints)) ||
+        (await isSubmittedByUser(
+          firestore,
+          transaction,
+          user.id,
+          fingerprints,
+        ));
+      if (isDuplicate) {
         failReceipt(services, transaction, receipt, "duplicate");
         return false;
       }
