@@ -3,7 +3,7 @@ import { getUserArea } from "@notinha/domain/accounts/user-area";
 import type { AlertLocation } from "@notinha/domain/alerts/alert";
 import { getCellId } from "@notinha/domain/geography/cells";
 
-import { getUserCollection } from "../accounts/collections";
+import { findUser } from "../core/require-user";
 import type { FunctionServices } from "../core/services";
 import { createUserAlertsQuery } from "./collections";
 
@@ -18,9 +18,7 @@ export async function syncAlertLocations(
   userId: string,
 ): Promise<void> {
   await firestore.runTransaction(async (transaction) => {
-    const user = (
-      await transaction.get(getUserCollection(firestore).doc(userId))
-    ).data();
+    const user = await findUser(firestore, userId, transaction);
     if (!user) return;
     const location = getAlertLocation(user);
     const alerts = await transaction.get(

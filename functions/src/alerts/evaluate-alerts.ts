@@ -8,7 +8,7 @@ import { isStoreInArea } from "@notinha/domain/stores/store-area";
 import { memoize, once } from "es-toolkit";
 import { Filter, type Firestore, type Query } from "firebase-admin/firestore";
 
-import { getUserCollection } from "../accounts/collections";
+import { findUser } from "../core/require-user";
 import type { FunctionServices } from "../core/services";
 import { hasPremium } from "../premium/premium-status";
 import { getAreaPrices } from "../prices/area-prices";
@@ -73,9 +73,7 @@ export async function evaluateAlerts(
   );
 
   async function evaluateAlert(alert: Alert): Promise<void> {
-    const user = (
-      await getUserCollection(firestore).doc(alert.userId).get()
-    ).data();
+    const user = await findUser(firestore, alert.userId);
     const area = user && getUserArea(user);
     if (!area || !isStoreInArea(change.store, area)) return;
     const previousLowestCents =

@@ -8,6 +8,7 @@ import { isListMember } from "@notinha/domain/lists/shopping-list";
 import { millisecondsInDay } from "date-fns/constants";
 import type { Auth } from "firebase-admin/auth";
 
+import { findAccount } from "../accounts/require-account";
 import type { OperationHandler } from "../core/feature";
 import { consumeRateLimit, type RateLimit } from "../core/rate-limit";
 import { requireUser } from "../core/require-user";
@@ -27,7 +28,7 @@ async function findVerifiedUserId(
   auth: Auth,
   email: string,
 ): Promise<string | null> {
-  const [account] = (await auth.getUsers([{ email }])).users;
+  const account = await findAccount(auth, { email });
   return account?.emailVerified ? account.uid : null;
 }
 

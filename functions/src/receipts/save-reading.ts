@@ -5,8 +5,8 @@ import { createFingerprints } from "@notinha/domain/receipts/fingerprints";
 import type { Receipt, ReceiptDetail } from "@notinha/domain/receipts/receipt";
 import { zipWith } from "es-toolkit";
 
-import { getUserCollection } from "../accounts/collections";
 import { createHashId } from "../core/hash";
+import { findUser } from "../core/require-user";
 import type { FunctionServices } from "../core/services";
 import { sendNotification } from "../notifications/send-notification";
 import { matchProducts } from "../products/match-products";
@@ -62,9 +62,7 @@ export async function saveReading(
   reading: ReceiptReading,
 ): Promise<void> {
   const { firestore } = services;
-  const user = (
-    await getUserCollection(firestore).doc(claimed.userId).get()
-  ).data();
+  const user = await findUser(firestore, claimed.userId);
   if (!user) return;
 
   const [store, detail] = await Promise.all([
