@@ -32,5 +32,10 @@ export const quantitySchema = z
   .max(MAX_QUANTITY)
   .overwrite(roundQuantity);
 
+/** Rounds half a centavo up. `qty` is scaled to an integer first, because 0.145 × 100 is 14.4999… in floating point. */
+export function multiplyPrice(qty: number, unitPriceCents: number): number {
+  return Math.round((Math.round(qty * 1000) * unitPriceCents) / 1000);
+}
+
 export const languageSchema = z.enum(["pt", "en"]);
 export type Language = z.infer<typeof languageSchema>;

@@ -1,12 +1,12 @@
 import { isNotNil, minBy, orderBy, sum, sumBy, zip } from "es-toolkit";
 
+import { multiplyPrice } from "../primitives";
 import { findBestPair, type LineTotals } from "./best-pair";
 import {
   type BreakdownLine,
   type Cart,
   type Comparison,
   type ComparisonItem,
-  getLineTotalCents,
   type NearbyStore,
   type Offer,
   type RankedStore,
@@ -37,7 +37,7 @@ function rankStores(
   const carts = stores.map(({ store, distanceMeters, offers }) => {
     const lineTotals = items.map(({ qty }, index) => {
       const offer = offers[index];
-      return offer ? getLineTotalCents(qty, offer.unitPriceCents) : null;
+      return offer ? multiplyPrice(qty, offer.unitPriceCents) : null;
     });
     return { store, distanceMeters, lineTotals, ...sumCart(lineTotals) };
   });
@@ -114,7 +114,7 @@ export function splitCart(
           ...offer,
           itemId: getItemId(subject),
           productName: productNames.get(offer.productId) ?? "",
-          totalCents: getLineTotalCents(qty, offer.unitPriceCents),
+          totalCents: multiplyPrice(qty, offer.unitPriceCents),
         },
       ];
     });

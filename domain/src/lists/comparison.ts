@@ -78,8 +78,3 @@ export function getComparisonItems(items: ItemContent[]): ComparisonItem[] {
     subject.type === "freeText" ? [] : [{ subject, qty }],
   );
 }
-
-/** Rounds half a centavo up. `qty` is scaled to an integer first, because 0.145 × 100 is 14.4999… in floating point. */
-export function getLineTotalCents(qty: number, unitPriceCents: number): number {
-  return Math.round((Math.round(qty * 1000) * unitPriceCents) / 1000);
-}

@@ -1,5 +1,6 @@
 import { sumBy } from "es-toolkit";
 
+import { multiplyPrice } from "../primitives";
 import type { ReviewedLine } from "./operations";
 import type { ReceiptDetail, ReceiptLine } from "./receipt";
 
@@ -23,7 +24,7 @@ export function getLineTotalCents(
 ): number {
   return readLine && !isRepriced(line, readLine)
     ? readLine.lineTotalCents
-    : Math.round(line.qty * line.unitPriceCents);
+    : multiplyPrice(line.qty, line.unitPriceCents);
 }
 
 export type Reconciliation = {

@@ -2,7 +2,12 @@ import { groupBy, minBy, sumBy } from "es-toolkit";
 import { z } from "zod";
 
 import { areaPriceSchema } from "../prices/price";
-import { centsSchema, idSchema, roundQuantity } from "../primitives";
+import {
+  centsSchema,
+  idSchema,
+  roundQuantity,
+  multiplyPrice,
+} from "../primitives";
 import { productCategorySchema, saleUnitSchema } from "../products/product";
 import type { ReceiptLine } from "../receipts/receipt";
 import { getPaidCents } from "./monthly-spending";
@@ -60,7 +65,8 @@ function compareProduct(
   const isCheaper = lines.some(
     ({ unitPriceCents }) => unitPriceCents > cheapest.unitPriceCents,
   );
-  const differenceCents = paidCents - Math.round(qty * cheapest.unitPriceCents);
+  const differenceCents =
+    paidCents - multiplyPrice(qty, cheapest.unitPriceCents);
   return {
     productId: line.productId,
     productName: line.productName,

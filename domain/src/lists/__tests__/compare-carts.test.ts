@@ -6,11 +6,11 @@ import {
   buildItems,
 } from "@/test/support/list-factories";
 
+import { multiplyPrice } from "../../primitives";
 import { compareCarts, splitCart, type StoreOffers } from "../compare-carts";
 import {
   type Comparison,
   getComparisonItems,
-  getLineTotalCents,
   RANKING_PAGE_SIZE,
 } from "../comparison";
 
@@ -110,7 +110,7 @@ describe("totals", () => {
     [0.145, 100, 15],
     [3, 499, 1_497],
   ])("%d at %d centavos costs %d", (qty, unitPriceCents, expected) => {
-    expect(getLineTotalCents(qty, unitPriceCents)).toBe(expected);
+    expect(multiplyPrice(qty, unitPriceCents)).toBe(expected);
   });
 
   test("free-text items are excluded", () => {
