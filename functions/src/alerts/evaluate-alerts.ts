@@ -9,10 +9,10 @@ import { memoize, once } from "es-toolkit";
 import { Filter, type Firestore, type Query } from "firebase-admin/firestore";
 
 import { findUser } from "../core/require-user";
+import { iteratePages } from "../core/iterate-pages";
 import type { FunctionServices } from "../core/services";
 import { hasPremium } from "../premium/premium-status";
 import { getAreaPrices } from "../prices/area-prices";
-import { iteratePages } from "../prices/queries";
 import { requireProduct } from "../products/get-products";
 import { getAlertCollection } from "./collections";
 import { fireAlert } from "./fire-alert";

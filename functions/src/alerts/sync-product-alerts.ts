@@ -3,8 +3,8 @@ import type { ProductSummary } from "@notinha/domain/products/product";
 import { uniq } from "es-toolkit";
 import type { DocumentReference } from "firebase-admin/firestore";
 
+import { iteratePages } from "../core/iterate-pages";
 import type { FunctionServices } from "../core/services";
-import { iteratePages } from "../prices/queries";
 import { requireProduct } from "../products/get-products";
 import { getAlertCollection, getAlertReference } from "./collections";
 import { getProductAlertFields } from "./product-alerts";

@@ -6,6 +6,7 @@ import { type DocumentSnapshot, GrpcStatus } from "firebase-admin/firestore";
 
 import { evaluateAlerts } from "../alerts/evaluate-alerts";
 import { getDocumentsById } from "../core/collection";
+import { iteratePages } from "../core/iterate-pages";
 import type { FunctionServices } from "../core/services";
 import { checkOutlier } from "./check-outlier";
 import {
@@ -17,7 +18,6 @@ import {
 } from "./collections";
 import { type IndexedPair, indexPair } from "./index-pair";
 import { JOB_TIMEOUT_MS, writeObservationJob } from "./job-writers";
-import { iteratePages } from "./queries";
 
 /** Different products share no index document, so their transactions do not contend. */
 const CONCURRENT_PRODUCT_COUNT = 10;

@@ -5,7 +5,6 @@ import {
   FieldPath,
   type Firestore,
   type Query,
-  type QueryDocumentSnapshot,
 } from "firebase-admin/firestore";
 
 import { getObservationCollection } from "./collections";
@@ -54,17 +53,4 @@ export async function findSparseDocuments<Data>(
     documents: snapshots.flatMap(({ docs }) => docs.map((doc) => doc.data())),
     readCount: sumBy(snapshots, ({ size }) => Math.max(size, 1)),
   };
-}
-
-export async function* iteratePages<Data>(
-  query: Query<Data>,
-  pageSize: number,
-): AsyncGenerator<QueryDocumentSnapshot<Data>[]> {
-  let pageQuery = query.limit(pageSize);
-  while (true) {
-    const { docs } = await pageQuery.get();
-    yield docs;
-    if (docs.length < pageSize) return;
-    pageQuery = query.limit(pageSize).startAfter(docs.at(-1));
-  }
 }

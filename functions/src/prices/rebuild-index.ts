@@ -9,6 +9,7 @@ import { groupBy, memoize, uniq } from "es-toolkit";
 import type { DocumentReference, Firestore } from "firebase-admin/firestore";
 
 import { createHashId } from "../core/hash";
+import { iteratePages } from "../core/iterate-pages";
 import type { FunctionServices } from "../core/services";
 import { requireStore } from "../stores/find-store";
 import { createBatchWriter } from "./batch-writer";
@@ -22,7 +23,6 @@ import {
   STORE_PRICE_COLLECTION_ID,
 } from "./collections";
 import { type CellDocuments, deriveIndex } from "./derive-index";
-import { iteratePages } from "./queries";
 
 const PAGE_SIZE = 5000;
 
