@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os");
+
 // Without this, Expo replaces `fetch` with a native module, which jest-expo only stubs.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = "1";
 
@@ -76,14 +78,20 @@ function createScreenProject(platform) {
 
 module.exports = {
   testTimeout: 180_000,
+  // A worker spends much of its time waiting for the emulators, so two cores keep two busy.
+  maxWorkers: Math.max(2, Math.floor(availableParallelism() / 2)),
+  workerIdleMemoryLimit: "1500MB",
   projects: [
     createNodeProject("unit", [
       "<rootDir>/{admin,api,bench,components,dev,domain,hooks,libs,modules,services}/**/__tests__/*.test.ts",
     ]),
-    createNodeProject("backend", [
-      "<rootDir>/functions/**/__tests__/*.test.ts",
-      "<rootDir>/test/{backend,rules}/**/*.test.ts",
-    ]),
+    {
+      ...createNodeProject("backend", [
+        "<rootDir>/functions/**/__tests__/*.test.ts",
+        "<rootDir>/test/{backend,rules}/**/*.test.ts",
+      ]),
+      setupFilesAfterEnv: ["<rootDir>/test/setup/query-checks.ts"],
+    },
     createScreenProject("ios"),
     createScreenProject("android"),
   ],

@@ -16,7 +16,7 @@ runCommand(async () => {
       `Usage: npm run screenshots -- OUTPUT_DIRECTORY [${NARROW_OPTION}] [FILE...]`,
     );
 
-  const port = await prepareTestStack();
+  const port = await prepareTestStack({ needsBrowser: true });
   await createControlClient({ host: "127.0.0.1", port })("seedData");
   process.env.NOTINHA_SCREENSHOT_DIRECTORY = resolve(
     process.env.INIT_CWD ?? ".",

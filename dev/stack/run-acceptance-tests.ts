@@ -2,7 +2,7 @@ import { runCommand, runScript } from "./processes";
 import { PLAYWRIGHT_SCRIPT, prepareTestStack } from "./test-stack";
 
 runCommand(async () => {
-  await prepareTestStack();
+  await prepareTestStack({ needsBrowser: true });
   await runScript(PLAYWRIGHT_SCRIPT, [
     "test",
     "--project=acceptance",

@@ -37,18 +37,22 @@ async function servePreviewExport(port: number): Promise<void> {
  * Starts an empty backend and the browser preview, unless `NOTINHA_STACK_PORT` names a running stack.
  * Either way, child processes find the stack through their environment.
  */
-export async function prepareTestStack(): Promise<number> {
+export async function prepareTestStack({
+  needsBrowser,
+}: {
+  needsBrowser: boolean;
+}): Promise<number> {
   const { NOTINHA_STACK_PORT, NOTINHA_TEST_PORT } = process.env;
   const port = parsePort(
     NOTINHA_STACK_PORT ?? NOTINHA_TEST_PORT ?? String(DEFAULT_TEST_PORT),
   );
-  findChromium();
+  if (needsBrowser) findChromium();
   if (!NOTINHA_STACK_PORT) {
     await checkPrerequisites(port);
     await rm(getStackDirectory(port), { recursive: true, force: true });
-    console.log("Exporting the browser preview and starting the emulators…");
+    console.log("Starting the test stack…");
     await Promise.all([
-      servePreviewExport(port),
+      needsBrowser && servePreviewExport(port),
       startBackend({
         port,
         dataDirectory: join(getStackDirectory(port), "data"),
