@@ -42,6 +42,8 @@ function createNodeProject(displayName, testMatch) {
     displayName,
     testMatch,
     testEnvironment: "<rootDir>/test/setup/node-environment.js",
+    // The sandbox's global lookup is slow, and the reader's pixel loops call Math millions of times.
+    sandboxInjectedGlobals: ["Math"],
     transform: { "\\.m?[jt]s$": "@swc/jest" },
     transformIgnorePatterns: createTransformIgnorePatterns(ES_MODULE_PACKAGES),
   };

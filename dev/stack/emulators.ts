@@ -23,7 +23,7 @@ export type EmulatorOptions = {
 
 const READY_MESSAGE = "All emulators ready";
 const ROUTINE_OUTPUT_PATTERN =
-  /Beginning execution of|Finished "|verification passed|Loaded functions definitions|function (initialized|ignored)|Emulator Hub host|reserved ports|Issues\? Report|Using node@|^[│┌├└]|^\s*$/;
+  /Beginning execution of|Finished "|verification passed|Loaded functions definitions|function (initialized|ignored)|Emulator Hub host|reserved ports|Issues\? Report|Using node@|Received SIGINT|clean shutdown|Shutting down|: Stopping |^[│┌├└]|^\s*$/;
 
 /** The stack's disposable files: configuration, bundles and logs. The emulator does not watch dot-directories. */
 export function getStackDirectory(port: number): string {

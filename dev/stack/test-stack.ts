@@ -5,6 +5,7 @@ import { join } from "node:path";
 
 import sirv from "sirv";
 
+import { REPOSITORY_DIRECTORY } from "../../functions/scripts/bundle-options";
 import { DEFAULT_TEST_PORT } from "./addresses";
 import { checkPrerequisites, startBackend } from "./backend";
 import { getEmulatorEnvironment, getStackDirectory } from "./emulators";
@@ -19,14 +20,12 @@ async function servePreviewExport(port: number): Promise<void> {
   const directory = join(getStackDirectory(port), "preview");
   await runScript(
     EXPO_SCRIPT,
-    [
-      "export",
-      "dev",
-      "--platform=web",
-      "--no-minify",
-      `--output-dir=${directory}`,
-    ],
-    { env: EXPO_ENVIRONMENT, stdio: ["ignore", "ignore", "inherit"] },
+    ["export", "--platform", "web", "--no-minify", "--output-dir", directory],
+    {
+      cwd: join(REPOSITORY_DIRECTORY, "dev"),
+      env: EXPO_ENVIRONMENT,
+      stdio: ["ignore", "ignore", "inherit"],
+    },
   );
   const server = createServer(sirv(directory, { single: true, maxAge: 3600 }));
   await once(server.listen(port, "127.0.0.1"), "listening");
