@@ -73,7 +73,8 @@ export const accountsPt: typeof accountsEn = {
     optional: "Opcional, e só enquanto você usa o app",
     deniedTitle: "Localização desativada",
     deniedWithCity: "Mostrando preços perto de {{city}}.",
-    deniedWithoutCity: "Escolha uma cidade abaixo. Tudo funciona sem ela.",
+    deniedWithoutCity:
+      "Escolha uma cidade abaixo. O app funciona sem a localização.",
     settings: "Ajustes",
   },
   radius: {
@@ -159,7 +160,8 @@ export const accountsPt: typeof accountsEn = {
   signOut: {
     action: "Sair",
     title: "Sair da conta?",
-    message: "Suas notas e listas continuam na conta e saem deste celular.",
+    message:
+      "Suas notas e listas ficam guardadas na sua conta, para quando você voltar.",
     unsentChanges:
       "As alterações em listas e ajustes que ainda não foram enviadas serão perdidas.",
     unsentScans_one:
@@ -170,7 +172,7 @@ export const accountsPt: typeof accountsEn = {
   errors: {
     codeIncorrect: "Código incorreto. Confira e tente de novo.",
     codeExpired: "Este código expirou. Peça outro.",
-    codeAttemptsExceeded: "Muitos códigos errados. Peça outro.",
+    codeAttemptsExceeded: "Você errou o código muitas vezes. Peça outro.",
     codeDeliveryFailed:
       "Não conseguimos enviar o código. Confira o que você digitou e tente de novo.",
     credentialsInvalid: "E-mail ou senha incorretos.",

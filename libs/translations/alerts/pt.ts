@@ -36,7 +36,7 @@ export const alertsPt: typeof alertsEn = {
     notifyWhen: "Avisar quando",
     belowThreshold: "Ficar abaixo de um preço",
     belowThresholdDetail: "Você escolhe quanto",
-    anyDrop: "Baixar qualquer valor",
+    anyDrop: "Tiver qualquer queda",
     anyDropDetail: "Mais barato que o melhor preço por perto",
     threshold: "Preço",
     thresholdInvalid: "Digite um preço, como 4,99.",

@@ -24,7 +24,7 @@ export const listsPt: typeof listsEn = {
     startFromReceipt: "Começar pela última nota",
   },
   fromReceipt: {
-    name: "Compra no {{storeName}}",
+    name: "Compra em {{storeName}}",
     defaultName: "Minha compra",
     truncated: "A lista ficou com os {{count}} primeiros itens da nota.",
   },
@@ -97,7 +97,7 @@ export const listsPt: typeof listsEn = {
     seePrices: "Ver preços por perto",
     remove: "Tirar da lista",
     notFoundTitle: "Este item não está mais na lista",
-    notFoundMessage: "Alguém o removeu ou trocou por outro produto.",
+    notFoundMessage: "Alguém tirou o item ou trocou por outro produto.",
   },
   productPicker: {
     title: "Escolher produto",
@@ -175,7 +175,7 @@ export const listsPt: typeof listsEn = {
     noCompleteStoreMessage:
       "Os totais abaixo são parciais. Tente itens de “qualquer marca” ou um raio maior.",
     pairTitle: "Em 2 mercados: {{price}}",
-    pairSaving: "Menos {{price}} com {{firstName}} e {{secondName}}",
+    pairSaving: "Economize {{price}} com {{firstName}} e {{secondName}}",
     pairCompletes: "A lista toda com {{firstName}} e {{secondName}}",
     pairPartial:
       "Parcial: {{pricedItemCount}} de {{itemCount}} itens com {{firstName}} e {{secondName}}",
@@ -209,7 +209,7 @@ export const listsPt: typeof listsEn = {
     listUnavailable:
       "Essa lista foi excluída, ou você não participa mais dela.",
     listLimitReached:
-      "Você pode ter até 50 listas. Exclua ou saia de uma para abrir espaço.",
+      "Você pode ter até 50 listas. Exclua uma ou saia de alguma para abrir espaço.",
     listItemLimitReached:
       "Cabem até 200 itens em uma lista. Tire alguns para abrir espaço.",
     listMemberLimitReached: "Esta lista já tem 10 pessoas, que é o limite.",

@@ -15,7 +15,7 @@ export const notificationsPt: typeof notificationsEn = {
   },
   permission: {
     title: "Notificações desligadas neste celular",
-    message: "Por enquanto, você só as vê no app.",
+    message: "Por enquanto, elas só aparecem no app.",
     enable: "Ativar",
   },
   errors: {},

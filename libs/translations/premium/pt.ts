@@ -23,7 +23,7 @@ export const premiumPt: typeof premiumEn = {
     manage: "Gerenciar assinatura",
     welcome: "Premium ativado",
     rewardOverlap:
-      "O mês que você ganha corre junto com a assinatura. Ele não a estende nem pausa a cobrança.",
+      "O mês que você ganha não se soma à assinatura nem pausa a cobrança.",
   },
   plan: {
     annual: "Anual",

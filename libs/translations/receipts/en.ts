@@ -29,7 +29,7 @@ export const receiptsEn = {
     ready: "Ready to review",
     failed: "Try again",
     seeReason: "See why",
-    notCounted: "Not counted again",
+    notCounted: "Doesn't count toward your goal",
   },
   processingMessage:
     "This takes a few seconds. You can leave; we'll let you know when it's ready.",

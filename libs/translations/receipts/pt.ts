@@ -31,7 +31,7 @@ export const receiptsPt: typeof receiptsEn = {
     ready: "Pronta para revisar",
     failed: "Tentar de novo",
     seeReason: "Ver motivo",
-    notCounted: "Não conta de novo",
+    notCounted: "Não conta para a meta",
   },
   processingMessage:
     "Leva poucos segundos. Pode sair, a gente avisa quando ficar pronta.",
