@@ -1,3 +1,4 @@
+import { isValidGtin } from "@notinha/domain/fiscal/gtin";
 import type { ProductOffer } from "@notinha/domain/prices/operations";
 import { isCurrentPrice } from "@notinha/domain/prices/price";
 import { partition } from "es-toolkit";
@@ -48,11 +49,18 @@ export function SearchResults({
 
   function renderResults({ results }: { results: ProductOffer[] }): ReactNode {
     if (results.length === 0) {
+      const isBarcode = isValidGtin(text.trim());
       return (
         <EmptyState
           illustration="search"
-          title={t("search.emptyTitle", { query: text.trim() })}
-          message={t("search.emptyMessage")}
+          title={
+            isBarcode
+              ? t("search.unknownBarcodeTitle")
+              : t("search.emptyTitle", { query: text.trim() })
+          }
+          message={t(
+            isBarcode ? "search.unknownBarcodeMessage" : "search.emptyMessage",
+          )}
           action={{
             label: t("scanReceipt"),
             icon: "line-scan",

@@ -21,6 +21,9 @@ export const pricesEn = {
     emptyTitle: "Nothing for “{{query}}”",
     emptyMessage:
       "Try fewer words. A product appears here as soon as someone shares a receipt with it.",
+    unknownBarcodeTitle: "No product with this barcode",
+    unknownBarcodeMessage:
+      "Some receipts don't print barcodes. Try searching by the product's name.",
   },
   product: {
     from: "from {{price}}",

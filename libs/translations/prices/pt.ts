@@ -23,6 +23,9 @@ export const pricesPt: typeof pricesEn = {
     emptyTitle: "Nada para “{{query}}”",
     emptyMessage:
       "Tente com menos palavras. Um produto aparece aqui assim que alguém compartilha uma nota com ele.",
+    unknownBarcodeTitle: "Nenhum produto com este código",
+    unknownBarcodeMessage:
+      "Nem toda nota traz o código de barras. Tente buscar pelo nome do produto.",
   },
   product: {
     from: "a partir de {{price}}",
