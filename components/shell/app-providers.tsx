@@ -5,7 +5,6 @@ import { I18nextProvider } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
-import { Toaster } from "sonner-native";
 
 import {
   useApplyAppearance,
@@ -18,6 +17,8 @@ import { DEVICE_DIRECTORY } from "@/libs/storage/state-file";
 import { PALETTES } from "@/libs/theme/palette";
 import { ColorSchemeContext } from "@/libs/theme/theme";
 import { useServices } from "@/services/services-context";
+
+import { AppToaster } from "./app-toaster";
 
 function ThemedApp({ children }: { children: ReactNode }): ReactNode {
   useApplyLanguage();
@@ -37,7 +38,7 @@ function ThemedApp({ children }: { children: ReactNode }): ReactNode {
         >
           <StatusBar style={colorScheme === "dark" ? "light" : "dark"} />
           <KeyboardProvider>{children}</KeyboardProvider>
-          <Toaster theme={colorScheme} />
+          <AppToaster />
         </GestureHandlerRootView>
       </ThemeProvider>
     </ColorSchemeContext>
