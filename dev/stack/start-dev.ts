@@ -2,6 +2,8 @@ import { networkInterfaces } from "node:os";
 import { join } from "node:path";
 import { parseArgs } from "node:util";
 
+import { retry } from "es-toolkit";
+
 import { REPOSITORY_DIRECTORY } from "../../functions/scripts/bundle-options";
 import { TEST_LOGINS, TEST_PASSWORD } from "../control/test-logins";
 import { DEFAULT_DEV_PORT, getWebUrl } from "./addresses";
@@ -9,6 +11,14 @@ import { checkPrerequisites, startBackend } from "./backend";
 import { EXPO_ENVIRONMENT, EXPO_SCRIPT } from "./expo";
 import { parsePort } from "./prerequisites";
 import { runCommand, startScript, waitForExit } from "./processes";
+
+const POLL_INTERVAL_MS = 500;
+
+function waitForExpo(port: number): Promise<unknown> {
+  return retry(() => fetch(`http://localhost:${port}/status`), {
+    delay: POLL_INTERVAL_MS,
+  });
+}
 
 function printSummary(port: number): void {
   const lanAddress = Object.values(networkInterfaces())
@@ -43,7 +53,9 @@ runCommand(async () => {
     dataDirectory: join(REPOSITORY_DIRECTORY, ".data", String(port)),
     isInteractive: true,
   });
-  console.log("Seeding…");
+  console.log(
+    "Seeding… The first start writes a year of prices and takes longer.",
+  );
   await callControl("seedData");
 
   const expo = startScript(
@@ -51,6 +63,6 @@ runCommand(async () => {
     ["start", "dev", "--dev-client", "--port", String(port)],
     { cwd: REPOSITORY_DIRECTORY, env: EXPO_ENVIRONMENT },
   );
-  printSummary(port);
+  void waitForExpo(port).then(() => printSummary(port));
   await Promise.race([waitForExit(expo), waitForExit(emulators)]);
 });
