@@ -9,10 +9,13 @@ export type PermissionName =
 /** The simulated device's state. The dev panel and the tests write it, and the stand-ins read it. */
 export type Switches = Record<PermissionName, PermissionStatus> & {
   isOnline: boolean;
+  /** The text size setting. The browser preview reads it at launch. */
+  fontScale: number;
 };
 
 const DEFAULT_SWITCHES: Switches = {
   isOnline: true,
+  fontScale: 1,
   locationPermission: "undetermined",
   cameraPermission: "undetermined",
   pushPermission: "undetermined",

@@ -86,7 +86,7 @@ const styles = StyleSheet.create({
     backgroundColor: PANEL_COLORS.control,
     // The preview's status bar is free, but a phone's takes no touches.
     ...Platform.select({
-      web: { top: 11, alignSelf: "center" },
+      web: { top: 11, left: "50%", transform: [{ translateX: "-50%" }] },
       default: { top: "40%", right: -6, opacity: 0.6 },
     }),
   },

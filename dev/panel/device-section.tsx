@@ -37,6 +37,17 @@ export function DeviceSection(): ReactNode {
           onChange={(status) => setSwitches({ [name]: status })}
         />
       ))}
+      {Platform.OS === "web" && (
+        <PanelChoice
+          label="Text size (restarts the app)"
+          options={["100%", "150%", "200%"]}
+          value={`${switches.fontScale * 100}%`}
+          onChange={(percentage) => {
+            setSwitches({ fontScale: Number.parseInt(percentage) / 100 });
+            window.location.reload();
+          }}
+        />
+      )}
     </PanelSection>
   );
 }

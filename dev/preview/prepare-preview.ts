@@ -9,7 +9,8 @@ import { router } from "expo-router";
 import { type Auth, signInWithCustomToken } from "firebase/auth";
 
 import { receiptSampleAtom } from "../samples/sample-state";
-import { devStore, setSwitches } from "../switches";
+import { devStore, getSwitches, setSwitches } from "../switches";
+import { simulateFontScale } from "./simulate-font-scale";
 import { SIGN_IN_COOKIE } from "./test-hooks";
 
 const FONTS_BY_WEIGHT = {
@@ -39,6 +40,17 @@ async function loadSystemFont(): Promise<void> {
   );
 }
 
+/**
+ * In a browser, react-native-svg passes `transform-origin` to the DOM under its CSS name, and React
+ * logs an error for it. The progress ring triggers this, and it draws correctly.
+ */
+function ignoreSvgOriginError(): void {
+  const logError = console.error;
+  console.error = (...values: unknown[]) => {
+    if (!values.includes("transform-origin")) logError(...values);
+  };
+}
+
 async function signInFromCookie(auth: Auth): Promise<void> {
   const token = document.cookie.match(`${SIGN_IN_COOKIE}=([^;]+)`)?.[1];
   if (!token) return;
@@ -49,6 +61,8 @@ async function signInFromCookie(auth: Auth): Promise<void> {
 /** Makes the page resemble a phone, and connects it to the browser tests. */
 export async function preparePreview(auth: Auth): Promise<void> {
   document.body.insertAdjacentHTML("beforeend", STATUS_BAR_HTML.repeat(2));
+  ignoreSvgOriginError();
+  simulateFontScale(getSwitches().fontScale);
   await Promise.all([loadSystemFont(), signInFromCookie(auth)]);
   window.notinha = {
     setSwitches,

@@ -53,6 +53,7 @@ function PillTabBar({
               variant="footnote"
               color={color}
               numberOfLines={1}
+              allowFontScaling={false}
               style={styles.label}
             >
               {label}
