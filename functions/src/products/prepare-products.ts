@@ -15,7 +15,7 @@ import { CONFIDENCE_THRESHOLD } from "@notinha/domain/reading/receipt-reading";
 import { collapseWhitespace } from "@notinha/domain/spelling";
 import { normalizeText } from "@notinha/domain/text";
 import { isEqual } from "es-toolkit";
-import type { Transaction } from "firebase-admin/firestore";
+import type { Firestore, Transaction } from "firebase-admin/firestore";
 
 import { getDocumentsById, type PreparedWrite } from "../core/collection";
 import { createHashId } from "../core/hash";
@@ -135,18 +135,46 @@ function learnMatches(
   );
 }
 
+/** A price per kilogram is not a price per pack, so a line in another unit than its product becomes its own product. */
+async function readLineProducts(
+  firestore: Firestore,
+  transaction: Transaction,
+  lines: PublishedLine[],
+): Promise<{
+  lines: PublishedLine[];
+  storedProducts: Map<string, CatalogProduct>;
+}> {
+  const storedProducts = await resolveProducts(
+    firestore,
+    lines.map(getProductId),
+    transaction,
+  );
+  const hasOtherUnit = ({ productId, unit }: PublishedLine): boolean => {
+    const product = productId ? storedProducts.get(productId) : undefined;
+    return product !== undefined && product.unit !== unit;
+  };
+  if (!lines.some(hasOtherUnit)) return { lines, storedProducts };
+  return readLineProducts(
+    firestore,
+    transaction,
+    lines.map((line) =>
+      hasOtherUnit(line) ? { ...line, productId: null } : line,
+    ),
+  );
+}
+
 /** Returns the product of each shared line, creating the new ones and remembering what each line meant. */
 export async function prepareProducts(
   { firestore }: FunctionServices,
   transaction: Transaction,
   request: ProductRequest,
 ): Promise<PreparedWrite<ProductSummary[]>> {
-  const { lines, taxId } = request;
+  const { taxId } = request;
   const matchCollection = getLearnedMatchCollection(firestore);
-  const storedProducts = await resolveProducts(
+  const { lines, storedProducts } = await readLineProducts(
     firestore,
-    lines.map(getProductId),
     transaction,
+    request.lines,
   );
   const { resolvedLines, changedProducts } = resolveLines(
     lines,

@@ -235,3 +235,15 @@ describe("a confirmation", () => {
     ).toBe(0);
   });
 });
+
+test("a line per kilogram that names a pack becomes its own product", async () => {
+  const pack = await addProduct(backend.services, { unit: "un" });
+
+  const product = await publishLine({
+    ...LINE,
+    unit: "kg",
+    productId: pack.id,
+  });
+
+  expect(product.unit).toBe("kg");
+});
