@@ -6,6 +6,7 @@ import { chunk, range } from "es-toolkit";
 import type { Firestore } from "firebase-admin/firestore";
 
 import { getDocumentsById } from "../core/collection";
+import { deleteMatchingDocuments } from "../core/delete-documents";
 import {
   getCatalogManifestCollection,
   getCatalogPageCollection,
@@ -13,7 +14,6 @@ import {
 
 /** About 100 KB a page, compressed. */
 const PRODUCTS_PER_PAGE = 2000;
-const MAX_DELETED_PAGE_COUNT = 400;
 
 /** `products` has every change that was committed before `syncedAt`. */
 export type CatalogSnapshot = { products: CatalogProduct[]; syncedAt: number };
@@ -65,17 +65,12 @@ export async function writeCatalogSnapshot(
       products: gzipSync(JSON.stringify(pageProducts)).toString("base64"),
     });
 
-  const obsoletePages = await collection
-    .where("syncedAt", "<", Math.min(previousSyncedAt, syncedAt))
-    .select()
-    .limit(MAX_DELETED_PAGE_COUNT)
-    .get();
-  const batch = firestore.batch();
-  batch.set(getManifestReference(firestore), {
+  await getManifestReference(firestore).set({
     snapshotId,
     pageCount: pages.length,
     syncedAt,
   });
-  obsoletePages.forEach(({ ref }) => batch.delete(ref));
-  await batch.commit();
+  await deleteMatchingDocuments(
+    collection.where("syncedAt", "<", Math.min(previousSyncedAt, syncedAt)),
+  );
 }
