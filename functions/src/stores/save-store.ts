@@ -36,11 +36,11 @@ export async function prepareStoreSave(
   const store = compactStore(newStore);
   const cellId = getCellId(store);
   const previousCellId = previousStore ? getCellId(previousStore) : cellId;
-  const cellWriters = await Promise.all(
-    uniq([cellId, previousCellId]).map((id) =>
-      prepareCellUpdate(services.firestore, transaction, id, [store]),
-    ),
-  );
+  const cellWriters: (() => void)[] = [];
+  for (const id of uniq([cellId, previousCellId]))
+    cellWriters.push(
+      await prepareCellUpdate(services.firestore, transaction, id, [store]),
+    );
   return {
     result: storeSummarySchema.parse(store),
     write() {
