@@ -56,7 +56,7 @@ export function CheapestStoreCard({
         <View style={styles.amounts}>
           <Price cents={totalCents} size="xl" color="onBrand" />
           {savingCents ? (
-            <View>
+            <View style={styles.saving}>
               <Text variant="caption" color="onBrand" align="right">
                 {t("comparison.saving")}
               </Text>
@@ -79,6 +79,7 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     gap: SPACING.sm,
   },
+  saving: { marginLeft: "auto" },
   link: { flexDirection: "row", alignItems: "center" },
   amounts: {
     flexDirection: "row",

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useAnnouncement } from "@/hooks/ui/use-announcement";
+import { useIsTextLarge } from "@/hooks/ui/use-is-text-large";
 import { useTheme } from "@/libs/theme/theme";
 import { RADII, SIZES, SPACING } from "@/libs/theme/tokens";
 
@@ -33,6 +34,22 @@ export function Banner({
   const { colors } = useTheme();
   const { background, foreground } = TONES[tone];
   useAnnouncement(tone === "error" ? title : null);
+  const isStacked = useIsTextLarge();
+  const actionButton = action && (
+    <Touchable
+      onPress={() => action.onPress()}
+      style={[styles.action, !isStacked && styles.sideAction]}
+    >
+      <Text
+        variant="label"
+        color={foreground}
+        align={isStacked ? "left" : "right"}
+        style={styles.actionLabel}
+      >
+        {action.label}
+      </Text>
+    </Touchable>
+  );
   return (
     <View
       role="status"
@@ -49,19 +66,9 @@ export function Banner({
             {message}
           </Text>
         )}
+        {isStacked && actionButton}
       </View>
-      {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
-          <Text
-            variant="label"
-            color={foreground}
-            align="right"
-            style={styles.actionLabel}
-          >
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
+      {!isStacked && actionButton}
       {onDismiss && (
         <View style={styles.dismiss}>
           <IconButton
@@ -89,9 +96,9 @@ const styles = StyleSheet.create({
   action: {
     minHeight: SIZES.touchTarget,
     minWidth: SIZES.touchTarget,
-    maxWidth: "35%",
     justifyContent: "center",
   },
+  sideAction: { maxWidth: "35%" },
   dismiss: { marginHorizontal: -SPACING.md },
   actionLabel: { textDecorationLine: "underline" },
 });

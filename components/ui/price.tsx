@@ -53,7 +53,12 @@ export function Price({
     styles.digits,
     { color: colors[color], fontSize: smallFontSize },
   ];
-  const textProps = { maxFontSizeMultiplier: MAX_FONT_SCALES.large };
+  const textProps = {
+    maxFontSizeMultiplier:
+      fontSize > PRICE_SIZES.md
+        ? MAX_FONT_SCALES.large
+        : MAX_FONT_SCALES.regular,
+  };
   return (
     <View
       accessible

@@ -1,20 +1,13 @@
 import type { ReactNode } from "react";
-import {
-  Pressable,
-  type PressableProps,
-  useWindowDimensions,
-  View,
-} from "react-native";
+import { Pressable, type PressableProps, View } from "react-native";
 
+import { useIsTextLarge } from "@/hooks/ui/use-is-text-large";
 import type { ColorName } from "@/libs/theme/palette";
 import { createStyleHook } from "@/libs/theme/theme";
 import { SIZES, SPACING } from "@/libs/theme/tokens";
 
 import { Icon } from "./icon";
 import { Text } from "./text";
-
-/** From this text scale, a title and a price no longer fit side by side, so `trailing` moves under the title. */
-const STACKED_FONT_SCALE = 1.6;
 
 export type RowProps = Pick<
   PressableProps,
@@ -53,7 +46,7 @@ export function Row({
   ...accessibilityProps
 }: RowProps): ReactNode {
   const styles = useStyles();
-  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
+  const isStacked = useIsTextLarge();
   const contentStyle = [
     styles.content,
     isCompact && styles.compact,

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { createStyleHook } from "@/libs/theme/theme";
-import { RADII, SIZES, SPACING } from "@/libs/theme/tokens";
+import { MAX_FONT_SCALES, RADII, SIZES, SPACING } from "@/libs/theme/tokens";
 
 import { Glass } from "./glass";
 import { Icon } from "./icon";
@@ -38,6 +38,7 @@ export function SearchField({
         aria-label={inputProps.placeholder}
         autoCorrect={false}
         returnKeyType="search"
+        maxFontSizeMultiplier={MAX_FONT_SCALES.large}
         {...inputProps}
       />
       {inputProps.value === "" ? (

@@ -36,23 +36,27 @@ function SamplePaper({ sample }: { sample: ReceiptSample }): ReactNode {
       aria-hidden
       style={[styles.paper, sample.photo === "blurry" && styles.blurry]}
     >
-      <Text style={[styles.print, styles.heading]}>
+      <Text allowFontScaling={false} style={[styles.print, styles.heading]}>
         {sample.store.name.toUpperCase()}
       </Text>
-      <Text style={[styles.print, styles.address]}>{sample.store.address}</Text>
+      <Text allowFontScaling={false} style={[styles.print, styles.address]}>
+        {sample.store.address}
+      </Text>
       {items.slice(0, MAX_SHOWN_ITEM_COUNT).map((item, index) => (
         <View key={index} style={styles.item}>
-          <Text numberOfLines={1} style={styles.print}>
+          <Text allowFontScaling={false} numberOfLines={1} style={styles.print}>
             {item.description}
           </Text>
-          <Text style={[styles.print, styles.price]}>
+          <Text allowFontScaling={false} style={[styles.print, styles.price]}>
             {formatAmount("pt", getLineTotalCents(item))}
           </Text>
         </View>
       ))}
       <View style={[styles.item, styles.total]}>
-        <Text style={[styles.print, styles.heading]}>TOTAL R$</Text>
-        <Text style={[styles.print, styles.heading]}>
+        <Text allowFontScaling={false} style={[styles.print, styles.heading]}>
+          TOTAL R$
+        </Text>
+        <Text allowFontScaling={false} style={[styles.print, styles.heading]}>
           {formatAmount("pt", sumBy(sample.items, getLineTotalCents))}
         </Text>
       </View>
