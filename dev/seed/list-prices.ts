@@ -1,6 +1,7 @@
 import { addLocalDays } from "@notinha/domain/calendar";
 import type { LocalDate } from "@notinha/domain/primitives";
 import type { ImportedPrice } from "@notinha/functions/prices/rebuild-index";
+import { sortBy } from "es-toolkit";
 
 import { getDayIndex, getFraction, getPriceCents } from "./price-model";
 import type { SeedProduct } from "./products";
@@ -33,15 +34,15 @@ function isReportedRecently(
   pairKey: string,
   isStaple: boolean,
   dayIndex: number,
+  priceRank: number,
 ): boolean {
   const rank = getFraction("assortment", pairKey);
   const currentShare = isStaple ? 0.85 : 0.35;
   if (rank < currentShare)
-    return isDue(
-      dayIndex,
-      isStaple ? STAPLE_INTERVAL_DAYS : CURRENT_INTERVAL_DAYS,
-      pairKey,
-    );
+    // Stores take turns in price order, so that a staple's daily median does not zigzag.
+    return isStaple
+      ? (dayIndex + priceRank) % STAPLE_INTERVAL_DAYS === 0
+      : isDue(dayIndex, CURRENT_INTERVAL_DAYS, pairKey);
   return (
     rank < currentShare + 0.12 && isDue(dayIndex, STALE_INTERVAL_DAYS, pairKey)
   );
@@ -64,14 +65,20 @@ export function* listPrices(
   dayCount: number,
 ): Generator<ImportedPrice> {
   const historyStore = stores.find(({ priceFactor }) => priceFactor === 1);
+  const storesByPrice = sortBy(stores, ["priceFactor"]);
   for (let age = 0; age < dayCount; age += 1) {
     const observedAt = addLocalDays(today, -age);
     const dayIndex = getDayIndex(observedAt);
     for (const [productIndex, product] of products.entries()) {
       const isStaple = productIndex < STAPLE_COUNT;
-      const reportingStores = stores.filter((store) =>
+      const reportingStores = storesByPrice.filter((store, priceRank) =>
         age < RECENT_DAY_COUNT
-          ? isReportedRecently(product.code + store.taxId, isStaple, dayIndex)
+          ? isReportedRecently(
+              product.code + store.taxId,
+              isStaple,
+              dayIndex,
+              priceRank,
+            )
           : store === historyStore &&
             hasHistoryPoint(product, isStaple, dayIndex),
       );
