@@ -1,3 +1,4 @@
+import { isFragment } from "@notinha/domain/receipts/fragment";
 import {
   reconcileLines,
   type Reconciliation,
@@ -131,6 +132,14 @@ export function ReviewSummary({
           icon="content-cut"
           title={t("review.missingSectionTitle")}
           message={t("review.missingSectionMessage")}
+        />
+      )}
+      {isFragment(receipt, detail) && (
+        <Banner
+          icon="information-outline"
+          tone="neutral"
+          title={t("review.fragmentTitle")}
+          message={t("review.fragmentMessage")}
         />
       )}
     </>

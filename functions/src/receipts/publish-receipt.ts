@@ -1,5 +1,6 @@
 import { AppError } from "@notinha/domain/errors";
 import type { OperationOutput } from "@notinha/domain/operations";
+import { isFragment } from "@notinha/domain/receipts/fragment";
 import type { receiptOperations } from "@notinha/domain/receipts/operations";
 import { getPurchaseDateError } from "@notinha/domain/receipts/purchase-date";
 import type { Receipt } from "@notinha/domain/receipts/receipt";
@@ -82,7 +83,9 @@ async function publishReadyReceipt(
     (line) =>
       sharing?.result.lines.find((shared) => shared.id === line.id) ?? line,
   );
-  const reward = await prepareRewardProgress(services, transaction, userId);
+  const reward = isFragment(receipt, detail)
+    ? null
+    : await prepareRewardProgress(services, transaction, userId);
   const spending = await prepareMonthlySpending(services, transaction, {
     userId,
     purchasedAt,
@@ -105,9 +108,9 @@ async function publishReadyReceipt(
   if (receipt.fingerprints)
     claimFingerprints(firestore, transaction, receipt.fingerprints);
   sharing?.write();
-  reward.write();
+  reward?.write();
   spending.write();
-  return describePublication(published, reward.result.rewardEarned);
+  return describePublication(published, reward?.result.rewardEarned ?? false);
 }
 
 export const publishReceipt: OperationHandler<

@@ -119,6 +119,9 @@ export const receiptsEn = {
     belowTotal: "{{amount}} short of the total",
     aboveTotal: "{{amount}} over the total",
     totalUnread: "Total not read; sum of the items",
+    fragmentTitle: "This one won't count toward your monthly goal",
+    fragmentMessage:
+      "To count, the photo needs to show the bottom of the receipt.",
     missingSectionTitle: "Part of the receipt is missing",
     missingSectionMessage:
       "Some items are in none of the photos. Add them here, publish the rest, or discard it and scan again.",

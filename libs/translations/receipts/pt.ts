@@ -121,6 +121,8 @@ export const receiptsPt: typeof receiptsEn = {
     belowTotal: "Faltam {{amount}} para o total",
     aboveTotal: "{{amount}} acima do total",
     totalUnread: "Total não lido; soma dos itens",
+    fragmentTitle: "Esta não conta para a meta do mês",
+    fragmentMessage: "Para contar, a foto precisa mostrar o final da nota.",
     missingSectionTitle: "Faltou um pedaço da nota",
     missingSectionMessage:
       "Alguns itens não aparecem em nenhuma foto. Adicione aqui, publique o resto ou descarte e escaneie de novo.",

@@ -8,6 +8,8 @@ import {
   getReceipt,
 } from "@/test/support/receipt-factories";
 
+import { getRewardProgressCollection } from "../../premium/collections";
+
 const backend = setUpTestBackend();
 const DUPLICATE = { status: "failed", failReason: "duplicate" };
 
@@ -72,6 +74,22 @@ test("the user's own receipt cropped to its items is a duplicate", async () => {
   expect(await getReceipt(backend.services, receiptId)).toMatchObject(
     DUPLICATE,
   );
+});
+
+test("a fragment without a key or a time does not count toward the reward", async () => {
+  const fragment = createReading({
+    purchaseTime: null,
+    totalCents: null,
+    hasMissingSection: true,
+  });
+
+  await addPublishedReceipt(backend, await backend.addUser(), fragment);
+
+  expect(
+    await getRewardProgressCollection(
+      backend.services.firestore,
+    ).listDocuments(),
+  ).toEqual([]);
 });
 
 test("editing a receipt before publishing does not let it be published again", async () => {
