@@ -2,6 +2,7 @@ import type { ChildProcess } from "node:child_process";
 import { mkdir } from "node:fs/promises";
 import { join } from "node:path";
 
+import { range } from "es-toolkit";
 import { context } from "esbuild";
 
 import {
@@ -15,7 +16,7 @@ import {
   createControlClient,
 } from "../control/control-client";
 import { getModeratorPageDirectory } from "../functions/moderation";
-import { getPorts } from "./addresses";
+import { getFunctionsUrl, getPorts } from "./addresses";
 import { getStackDirectory, startEmulators } from "./emulators";
 import {
   findFirebaseCli,
@@ -27,6 +28,8 @@ import { startSmtpServer } from "./smtp-server";
 
 const MAINTENANCE_INTERVAL_MS = 60_000;
 const MAX_HEAP_MEGABYTES = 1536;
+/** The number of requests that one screen sends at once. */
+const WARM_WORKER_COUNT = 4;
 
 export type BackendOptions = {
   port: number;
@@ -56,6 +59,20 @@ async function buildFunctions(
     throw new UsageError("The functions did not build.");
   });
   if (shouldWatch) await bundler.watch();
+}
+
+/** The emulator starts a process for each concurrent request, which on a busy machine outlasts the app's timeout. */
+async function startWorkers(port: number): Promise<void> {
+  const url = `${getFunctionsUrl({ host: "127.0.0.1", port })}/dispatchOperation`;
+  await Promise.all(
+    range(WARM_WORKER_COUNT).map(() =>
+      fetch(url, {
+        method: "POST",
+        headers: { "content-type": "application/json" },
+        body: JSON.stringify({ data: null }),
+      }),
+    ),
+  );
 }
 
 /** Starts the SMTP server and the emulators with the dev functions, and stops them when the command ends. */
@@ -99,6 +116,8 @@ export async function startBackend({
       ),
     ),
   ]);
+
+  await startWorkers(port);
 
   // The emulator does not run scheduled functions.
   const callControl = createControlClient({ host: "127.0.0.1", port });
