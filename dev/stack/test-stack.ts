@@ -41,12 +41,12 @@ export async function prepareTestStack({
 }: {
   needsBrowser: boolean;
 }): Promise<number> {
-  const { NOTINHA_STACK_PORT, NOTINHA_TEST_PORT } = process.env;
+  const runningPort = process.env.NOTINHA_STACK_PORT;
   const port = parsePort(
-    NOTINHA_STACK_PORT ?? NOTINHA_TEST_PORT ?? String(DEFAULT_TEST_PORT),
+    runningPort ?? process.env.NOTINHA_TEST_PORT ?? String(DEFAULT_TEST_PORT),
   );
   if (needsBrowser) findChromium();
-  if (!NOTINHA_STACK_PORT) {
+  if (!runningPort) {
     await checkPrerequisites(port);
     await rm(getStackDirectory(port), { recursive: true, force: true });
     console.log("Starting the test stack…");
