@@ -80,6 +80,7 @@ test("a reported price is queued with its reason, product and store", async () =
 });
 
 test("each queue counts only its own prices", async () => {
+  await addStorePrice(2550);
   await addStorePrice(2590, { edited: true });
   await addStorePrice(2490, { edited: true });
   await addStorePrice(25900);
