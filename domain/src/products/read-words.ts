@@ -14,6 +14,7 @@ import {
 
 const MAX_PHRASE_WORD_COUNT = 4;
 const MIN_COMPLETED_LENGTH = 5;
+const MIN_REPAIRED_LENGTH = 4;
 
 /** `printed` is the phrase as printed, in title case, and `text` is that normalised. `isAbbreviated` means that `label` adds letters. */
 export type Word = Phrase & {
@@ -72,6 +73,17 @@ function repairDigits(printed: string): string {
   return knownReading ?? (hasInnerDigitsOnly ? repaired : printed);
 }
 
+/** Thermal print makes V look like U, as in "OUOS". Only a word that names a kind of product is repaired. */
+function repairLetterV(printed: string): string {
+  const text = normalizeText(printed);
+  if (text.length < MIN_REPAIRED_LENGTH || isKnownWord(text)) return printed;
+  const reading = text.replace("u", "v");
+  const isKindWord =
+    KIND_WORD_READINGS.has(reading) ||
+    KIND_WORD_SPELLINGS.has(singularizeWord(reading));
+  return isKindWord ? printed.replace(/u/i, "V") : printed;
+}
+
 function splitTokens(text: string): Token[] {
   const printedWords =
     text
@@ -79,6 +91,7 @@ function splitTokens(text: string): Token[] {
       .match(/\d+[.,]\d+\p{L}*%?|[\p{L}\d]+(?:%|(?<=\b[csp])\/)?/giu) ?? [];
   return printedWords
     .map(repairDigits)
+    .map(repairLetterV)
     .flatMap((printed) => printed.split(/(?<=\p{L}{3})(?=\d{2}|\d$)/u))
     .map((printed) => ({
       printed,

@@ -18,6 +18,8 @@ describe("names", () => {
     ["REFRIG COCACOLA S/ACUC 1,5LT", "Refrigerante Coca-Cola Sem Açúcar 1,5 L"],
     ["OVO BCO C/30", "Ovo Branco 30 un"],
     ["PAO HAMB PANCO 200G C/4", "Pão de Hambúrguer Panco 200 g (4 un)"],
+    ["UINHO TTO 750ML", "Vinho Tinto 750 ml"],
+    ["SUCO UVA 1L", "Suco Uva 1 L"],
     ["JOGO CAMA INF", "Jogo Cama Inf"],
   ])("%s is named %s", (rawText, expectedName) => {
     expect(formatProductName(rawText)).toBe(expectedName);
