@@ -53,17 +53,25 @@ export function NativeMapView({
   const mapRef = useRef<NativeMap>(null);
   const [isReady, setIsReady] = useState(false);
   const durationMs = useReducedMotion() ? 1 : DURATIONS_MS.medium;
-  useImperativeHandle(
-    ref,
-    () => ({
-      moveTo: (region) =>
-        mapRef.current?.animateToRegion(
-          convertToNativeRegion(region),
-          durationMs,
-        ),
-    }),
-    [durationMs],
-  );
+  // A map that has been covered since launch may not have loaded, and would drop the move.
+  const pendingRegionRef = useRef<MapRegion | null>(null);
+
+  function animateTo(region: MapRegion): void {
+    mapRef.current?.animateToRegion(convertToNativeRegion(region), durationMs);
+  }
+
+  useImperativeHandle(ref, () => ({
+    moveTo(region) {
+      if (isReady) animateTo(region);
+      else pendingRegionRef.current = region;
+    },
+  }));
+
+  function handleMapReady(): void {
+    setIsReady(true);
+    if (pendingRegionRef.current) animateTo(pendingRegionRef.current);
+    pendingRegionRef.current = null;
+  }
 
   return (
     <NativeMap
@@ -81,7 +89,7 @@ export function NativeMapView({
       toolbarEnabled={false}
       moveOnMarkerPress={false}
       showsPointsOfInterests={false}
-      onMapReady={() => setIsReady(true)}
+      onMapReady={handleMapReady}
       onRegionChangeComplete={({
         latitude,
         longitude,

@@ -25,6 +25,7 @@ const CITY_IDS = {
   ilheus: "2913606",
   chapeco: "4204202",
   dourados: "5003702",
+  bage: "4301602",
 };
 
 const READING_TIMEOUT_MS = 90_000;
@@ -295,4 +296,27 @@ test("the owner corrects the store of a published receipt by adding the right on
 
   await expect(page.getByText("Store corrected")).toBeVisible();
   await expect(page.getByText("Empório Tereré")).toBeVisible();
+});
+
+test("See on map centres on a store in another city when the app was launched at the receipt", async ({
+  app,
+  page,
+}) => {
+  const { user } = await createShopper(CITY_IDS.bage);
+  const { path } = await runScenario("readyReceipt", user);
+  await app.signIn(user);
+  await pressButton(page, /^City: Bagé/);
+  await page.getByRole("searchbox").last().fill("Sobral");
+  await page.getByText("Sobral", { exact: true }).click();
+  await expect(
+    page.getByRole("button", { name: "City: Sobral" }),
+  ).toBeVisible();
+  await app.open(path);
+  await pressButton(page, "Publish 9 prices");
+
+  await pressButton(page, "See on map");
+
+  await expect(
+    page.getByTestId("map").getByRole("button", { name: /Mercado Boa Vista/ }),
+  ).toBeInViewport();
 });

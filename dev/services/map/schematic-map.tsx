@@ -6,12 +6,17 @@ import {
   useEffect,
   useEffectEvent,
   useImperativeHandle,
+  useRef,
   useState,
 } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 
 import { createRegion } from "@/libs/map/region";
-import type { MapMarkerProps, MapViewProps } from "@/services/map/types";
+import type {
+  MapHandle,
+  MapMarkerProps,
+  MapViewProps,
+} from "@/services/map/types";
 
 import {
   type Camera,
@@ -113,10 +118,16 @@ function SchematicCanvas({
 }
 
 /** The browser's stand-in for react-native-maps. It draws an invented street grid and positions its children. */
-export function SchematicMapView(props: MapViewProps): ReactNode {
+export function SchematicMapView({ ref, ...props }: MapViewProps): ReactNode {
   const [size, setSize] = useState<{ width: number; height: number } | null>(
     null,
   );
+  const canvasRef = useRef<MapHandle>(null);
+  // A map that has been covered since launch has no canvas to move yet.
+  const [startRegion, setStartRegion] = useState(props.initialRegion);
+  useImperativeHandle(ref, () => ({
+    moveTo: (region) => (canvasRef.current?.moveTo ?? setStartRegion)(region),
+  }));
   const { top, bottom } = props.insets ?? { top: 0, bottom: 0 };
   const frame = size && {
     width: size.width,
@@ -131,7 +142,14 @@ export function SchematicMapView(props: MapViewProps): ReactNode {
         layout.width > 0 && setSize(layout)
       }
     >
-      {frame && <SchematicCanvas {...props} frame={frame} />}
+      {frame && (
+        <SchematicCanvas
+          {...props}
+          ref={canvasRef}
+          initialRegion={startRegion}
+          frame={frame}
+        />
+      )}
     </View>
   );
 }
