@@ -34,12 +34,14 @@ export function FilterField({
   );
 }
 
-/** The product that the map is filtered by. `product` is null while it loads. */
+/** The product that the map is filtered by. `product` is null until it has loaded. */
 export function ActiveFilter({
   product,
+  hasError,
   onClear,
 }: {
   product: ProductSummary | null;
+  hasError: boolean;
   onClear: () => void;
 }): ReactNode {
   const { t } = useTranslation("map");
@@ -60,6 +62,10 @@ export function ActiveFilter({
             {product.canonicalName}
           </Text>
         </Touchable>
+      ) : hasError ? (
+        <Text color="secondaryText" numberOfLines={1} style={styles.name}>
+          {t("unloadedFilter")}
+        </Text>
       ) : (
         <Skeleton width="60%" />
       )}

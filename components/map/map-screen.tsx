@@ -120,6 +120,7 @@ export function MapScreen({ productId, focus }: MapParams): ReactNode {
           {productId ? (
             <ActiveFilter
               product={remote.data?.product ?? null}
+              hasError={remote.error !== null}
               onClear={() => setFilter()}
             />
           ) : (

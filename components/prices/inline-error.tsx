@@ -20,7 +20,9 @@ export function InlineError({
     <Banner
       icon={isOffline ? "cloud-off-outline" : "alert-circle-outline"}
       title={t(isOffline ? "errorState.offlineTitle" : "errorState.title")}
-      message={getErrorMessage(error)}
+      message={
+        isOffline ? t("errorState.offlineMessage") : getErrorMessage(error)
+      }
       action={{ label: t("retry"), onPress: onRetry }}
     />
   );

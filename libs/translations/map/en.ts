@@ -1,6 +1,7 @@
 export const mapEn = {
   filterPlaceholder: "Where is it cheapest?",
   filterLabel: "Filter the map by product",
+  unloadedFilter: "Product filter",
   clearFilter: "Clear product filter",
   radiusLabel: "Radius: {{radius}}",
   cityLabel: "City: {{city}}",

@@ -3,6 +3,7 @@ import type { mapEn } from "./en";
 export const mapPt: typeof mapEn = {
   filterPlaceholder: "Onde está mais barato?",
   filterLabel: "Filtrar o mapa por produto",
+  unloadedFilter: "Filtro de produto",
   clearFilter: "Tirar o filtro de produto",
   radiusLabel: "Raio: {{radius}}",
   cityLabel: "Cidade: {{city}}",

@@ -14,7 +14,7 @@ export const notificationsPt: typeof notificationsEn = {
     action: "Escanear nota",
   },
   permission: {
-    title: "Notificações desligadas neste celular",
+    title: "Notificações desligadas",
     message: "Por enquanto, elas só aparecem no app.",
     enable: "Ativar",
   },
