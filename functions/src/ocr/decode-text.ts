@@ -6,10 +6,7 @@ import {
 import { deburr, mean } from "es-toolkit";
 
 /** The recogniser's output classes that can occur on a receipt. Class 0 is the CTC blank. */
-type Alphabet = {
-  classCount: number;
-  characters: { classIndex: number; character: string }[];
-};
+type Alphabet = { classIndexes: number[]; characters: string[] };
 
 type StepProbabilities = Record<string, number>;
 
@@ -34,7 +31,7 @@ const NARROW_CHARACTER = /[I1JL]/;
 /** Folds case, accents and full-width forms, so that equivalent classes pool their probability. */
 export function createAlphabet(dictionary: string[]): Alphabet {
   const classes = [BLANK, ...dictionary, " "];
-  const characters = classes
+  const latinClasses = classes
     .map((entry, classIndex) => ({
       classIndex,
       character: deburr(entry.normalize("NFKC"))
@@ -45,7 +42,10 @@ export function createAlphabet(dictionary: string[]): Alphabet {
       ({ classIndex, character }) =>
         classIndex === 0 || /^[ -~]$/.test(character),
     );
-  return { classCount: classes.length, characters };
+  return {
+    classIndexes: latinClasses.map(({ classIndex }) => classIndex),
+    characters: latinClasses.map(({ character }) => character),
+  };
 }
 
 function readStep(
@@ -54,8 +54,8 @@ function readStep(
   alphabet: Alphabet,
 ): StepProbabilities {
   const probabilities: StepProbabilities = {};
-  for (const { classIndex, character } of alphabet.characters) {
-    const probability = output[offset + classIndex] ?? 0;
+  for (const [index, character] of alphabet.characters.entries()) {
+    const probability = output[offset + index] ?? 0;
     if (probability >= MIN_ALTERNATIVE_PROBABILITY)
       probabilities[character] = (probabilities[character] ?? 0) + probability;
   }
@@ -79,12 +79,12 @@ function listGlyphs(output: Float32Array, alphabet: Alphabet): Glyph[] {
   let spaceProbability = 0;
   for (
     let stepIndex = 0;
-    stepIndex * alphabet.classCount < output.length;
+    stepIndex * alphabet.characters.length < output.length;
     stepIndex++
   ) {
     const probabilities = readStep(
       output,
-      stepIndex * alphabet.classCount,
+      stepIndex * alphabet.characters.length,
       alphabet,
     );
     const character = findBestCharacter(probabilities);
@@ -132,7 +132,7 @@ function hasSpaceBetween(
   );
 }
 
-/** Decodes the recogniser's output, keeping the alternatives of each character. */
+/** Decodes the recogniser's output for the classes of `alphabet`, keeping the alternatives of each character. */
 export function decodeText(
   output: Float32Array,
   alphabet: Alphabet,

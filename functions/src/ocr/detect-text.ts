@@ -24,9 +24,10 @@ function roundSide(length: number): number {
 }
 
 function normalizePixels(pixels: Uint8Array): Float32Array {
-  return new Float32Array(pixels).map(
-    (value) => (value - PIXEL_MEAN) / PIXEL_DEVIATION,
-  );
+  const values = new Float32Array(pixels.length);
+  for (let index = 0; index < pixels.length; index++)
+    values[index] = ((pixels[index] ?? 0) - PIXEL_MEAN) / PIXEL_DEVIATION;
+  return values;
 }
 
 /** Runs the detector on overlapping horizontal tiles, so that memory is bounded and all workers are busy. */

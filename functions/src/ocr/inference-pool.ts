@@ -23,7 +23,14 @@ const WORKER_SOURCE = `
   const { parentPort, workerData } = require("node:worker_threads");
   const { InferenceSession, Tensor } = require(workerData.runtimePath);
   const sessions = {};
-  parentPort.on("message", async ({ modelName, data, width, height }) => {
+  function selectClasses({ data, dims: [, stepCount, classCount] }, classIndexes) {
+    const values = new Float32Array(stepCount * classIndexes.length);
+    let offset = 0;
+    for (let step = 0; step < stepCount; step++)
+      for (const classIndex of classIndexes) values[offset++] = data[step * classCount + classIndex];
+    return values;
+  }
+  parentPort.on("message", async ({ modelName, data, width, height, classIndexes }) => {
     sessions[modelName] ??= await InferenceSession.create(workerData.modelPaths[modelName], {
       intraOpNumThreads: 1,
       enableMemPattern: false,
@@ -31,7 +38,8 @@ const WORKER_SOURCE = `
     const channels = new Float32Array(3 * data.length);
     for (const index of [0, 1, 2]) channels.set(data, index * data.length);
     const outputs = await sessions[modelName].run({ x: new Tensor(channels, [1, 3, height, width]) });
-    parentPort.postMessage(Object.values(outputs)[0].data);
+    const [output] = Object.values(outputs);
+    parentPort.postMessage(classIndexes ? selectClasses(output, classIndexes) : output.data);
   });
 `;
 
@@ -74,16 +82,20 @@ function releaseSlot(slot: Slot): void {
   else idleSlots.push(slot);
 }
 
-/** Runs a PP-OCRv4 model on the first free worker, and returns its output tensor's values. */
+/**
+ * Runs a PP-OCRv4 model on the first free worker, and returns its output tensor's values. With
+ * `classIndexes`, each step has only those classes, which spares copying thousands of others.
+ */
 export async function runModel(
   modelName: ModelName,
   input: ModelInput,
+  classIndexes: number[] | null = null,
 ): Promise<Float32Array> {
   const slot = await acquireSlot();
   try {
     slot.worker ??= startWorker();
     slot.worker.ref();
-    slot.worker.postMessage({ modelName, ...input });
+    slot.worker.postMessage({ modelName, ...input, classIndexes });
     const [output] = await once(slot.worker, "message");
     return output;
   } catch (error) {

@@ -16,6 +16,12 @@ import {
 
 const QUICK_SHORT_SIDE = 1100;
 const ENLARGED_PIXEL_COUNT = 6_000_000;
+/** sharp's own `sharpen` converts to LAB, which makes the enlarged pass four times slower. */
+const SHARPENING_KERNEL = {
+  width: 3,
+  height: 3,
+  kernel: [-1, -1, -1, -1, 16, -1, -1, -1, -1],
+};
 
 /** Without `wasmBinary`, the library downloads its WebAssembly from a CDN. */
 const prepareDecoder = once(() => {
@@ -64,8 +70,14 @@ export async function readEnlargedQrCode(
     2,
     Math.sqrt(ENLARGED_PIXEL_COUNT / (photo.width * photo.height)),
   );
-  const pipeline = openGrayImage(photo)
-    .resize({ width: Math.round(photo.width * scale) })
-    .sharpen({ sigma: 2 });
-  return decodeQrCode(await renderGrayImage(pipeline));
+  const sharpenedPhoto = await renderGrayImage(
+    openGrayImage(photo).convolve(SHARPENING_KERNEL),
+  );
+  return decodeQrCode(
+    await resizeGrayImage(
+      sharpenedPhoto,
+      photo.width * scale,
+      photo.height * scale,
+    ),
+  );
 }

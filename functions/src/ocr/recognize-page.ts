@@ -9,10 +9,11 @@ import {
   type RecognizedText,
   type TextRow,
 } from "@notinha/domain/reading/text-row";
-import { chunk } from "es-toolkit";
+import { noop } from "es-toolkit";
 
 import { computeStretch } from "./crop-text";
 import type { BoxRow } from "./group-rows";
+import { WORKER_COUNT } from "./inference-pool";
 import type { Page } from "./locate-rows";
 import { recognizeRow } from "./recognize-text";
 
@@ -38,7 +39,8 @@ export const RETRY_STYLES: AttemptStyle[] = [
   { heightFactor: 3.3, pitch: 20, isContrastStretched: true },
 ];
 
-const BATCH_ROW_COUNT = 4;
+/** One more than the workers, so that none is idle while this thread crops and classifies. */
+const MAX_PENDING_ROW_COUNT = WORKER_COUNT + 1;
 
 function recognizeInStyle(
   page: Page,
@@ -60,14 +62,21 @@ export async function recognizePage(
   page: Page,
   qrFields: QrFields | null,
 ): Promise<RecognizedPage> {
-  const rows: ClassifiedRow[] = [];
-  for (const batch of chunk(page.rows, BATCH_ROW_COUNT)) {
-    const texts = await Promise.all(
-      batch.map((row) => recognizeInStyle(page, row, FIRST_STYLE)),
-    );
-    rows.push(...texts.map((text) => classifyRow({ attempts: [text] })));
-    if (hasEveryField(rows, qrFields)) break;
+  const recognizeFirstAttempt = async (row: BoxRow) =>
+    classifyRow({ attempts: [await recognizeInStyle(page, row, FIRST_STYLE)] });
+  const startedRows: Promise<ClassifiedRow>[] = [];
+  const finishedRows: ClassifiedRow[] = [];
+  for (const row of page.rows) {
+    const startedRow = recognizeFirstAttempt(row);
+    // A failure is thrown where the row is awaited, and must not count as unhandled until then.
+    startedRow.catch(noop);
+    startedRows.push(startedRow);
+    const oldestRow = startedRows.at(-MAX_PENDING_ROW_COUNT);
+    if (!oldestRow) continue;
+    finishedRows.push(await oldestRow);
+    if (hasEveryField(finishedRows, qrFields)) break;
   }
+  const rows = await Promise.all(startedRows);
   return { page, rows: rows.map(({ attempts }) => ({ attempts })) };
 }
 

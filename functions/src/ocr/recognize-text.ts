@@ -28,8 +28,13 @@ export async function recognizeBox(
   box: TextBox,
   style: CropStyle,
 ): Promise<RecognizedText> {
-  const output = await runModel("recognition", cropText(page, box, style));
-  return decodeText(output, loadAlphabet());
+  const alphabet = loadAlphabet();
+  const output = await runModel(
+    "recognition",
+    cropText(page, box, style),
+    alphabet.classIndexes,
+  );
+  return decodeText(output, alphabet);
 }
 
 export async function recognizeRow(
