@@ -24,6 +24,8 @@ export type FieldAssignment = {
 const MAX_ASSIGNMENT_COUNT = 8;
 /** Longer numbers are codes. */
 const MAX_FIELD_LENGTH = 9;
+/** A whole number, or a long one with a suffix, as in `1234567.0`. */
+const CODE_DIGITS = /^\d+$|^\d{5}/;
 const ABSENT_TOTAL_COST = 3;
 const ABSENT_PRICE_COST = 1.5;
 const ABSENT_QUANTITY_COST = 1.5;
@@ -35,7 +37,7 @@ function listFieldTokens(row: RecognizedText, rowIndex: number): FieldToken[] {
   const descriptionStart = row.text.search(/[A-Z]{4}/);
   const isCode = (token: NumberToken) =>
     token.end < descriptionStart &&
-    token.decimalCount === 0 &&
+    CODE_DIGITS.test(token.text) &&
     !token.isBeforeTimesSign &&
     token.unit === null;
   return listNumberTokens(row)

@@ -20,15 +20,17 @@ export type ClassifiedRow = TextRow & {
 const NUMBER_AND_CODE = /^\W*[0-3]\d\d +\d{2,}(?: |$)/;
 const CODE_STARTS = [
   // An item number, which may be misread, and a code: `[0O2] AB-123`.
-  /^\W{0,3}[\dOUGIL]{1,4}\W{1,4}(?=[A-Z]{0,4}-?\d)[\dA-Z(-]{2,}(?: |$)/,
+  /^\W{0,3}[\dOUGILJ]{1,4}\W{1,4}(?=[A-Z]{0,4}-?\d)[\dA-Z(-]{2,}(?: |$)/,
   // A code of four characters or more, unlike a size such as `500ML`.
   /^\W{0,3}(?=\w*\d{3})\w{4,}(?<=\d|\w{12})(?: |$)/,
+  // An item number and a code with a suffix: `4 1234567.0`.
+  /^\W{0,3}\d{1,4} +\d{5,}\.\d /,
   // A long code joined to the description.
   /^\W{0,3}\d{8}/,
 ];
 /** `26 UN X` or `26 36,90`. */
 const QUANTITY_START = new RegExp(
-  `^\\W*\\d{1,3}(?:[.,]\\d+)? *(?:${UNIT}[ .]*)?(?:X|\\d+[.,]\\d)`,
+  `^\\W*\\d{1,3}(?:[.,]\\d+)? *(?:${UNIT}[ .]*)?(?:X|\\d{1,4}[.,]\\d)`,
 );
 const MIN_LONE_CODE_LENGTH = 8;
 const UNIT_WORD = new RegExp(`^${UNIT}X?$`);

@@ -32,6 +32,8 @@ const LOST_SEPARATORS = [
   /(?<=X ?\d{1,3}) (?=\d{2}(?: |$))(?!.* X )(?!\d\d [A-Z]{2} )/g,
   // An amount at the end of the row: `4 74` or `4:74`.
   /(?<=[ $]\d{1,4})[ :;](?=\d{2}[^\d ]?$)/g,
+  // The same in a column of its own, with a symbol that was read as a digit: `4 746`.
+  /(?<= {2}\d{1,4})[ :;](?=\d{3}$)/g,
 ];
 
 /** `1.OO0UN` or `1,S9`. */

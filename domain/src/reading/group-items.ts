@@ -18,6 +18,8 @@ export type ItemBlock = {
 const MIN_TEXT_CONFIDENCE = 0.7;
 const MAX_DESCRIPTION_ROW_COUNT = 3;
 const MIN_LAYOUT_SHARE = 0.6;
+/** Between a description and its amounts, such a row is another code of the same item. */
+const LONE_CODE = /^\W*\d+\W*$/;
 
 function isItemText(row: ClassifiedRow): boolean {
   if (row.kind === "note" || row.kind === "heading" || row.kind === "subtotal")
@@ -100,6 +102,7 @@ function startsNewItem(
   const isDescribed = rows.some(({ hasDescription }) => hasDescription);
   const hasUnitPrice = rows.some((blockRow) => blockRow.hasUnitPrice);
   if (rows.every((blockRow) => isQuantityOf(blockRow, row))) return false;
+  if (isDescribed && !isPriced && LONE_CODE.test(row.text)) return false;
   if (row.startsWithCode) return isPriced || isCoded || row.hasDescription;
   if (!isPriced) return false;
   if (!row.hasAmount)

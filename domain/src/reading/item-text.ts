@@ -19,7 +19,7 @@ export type ItemText = {
 
 /** `001 `, `[OO1] ` or `1 `, or the digits joined to the front of a GTIN. */
 const SEQUENCE_NUMBER =
-  /^\W*([\dOUGDIL]{3}|\d{1,4}|[TIL](?= \d{4}))(?:[^\w,]+|(?=\d{13,14}\b))/;
+  /^\W*([\dOUGDILJ]{3}|\d{1,4}|[TIL](?= \d{4}))(?:[^\w,]+|(?=\d{13,14}\b))/;
 /** Tried in order. The first group is the code. */
 const CODE_PATTERNS = [
   // `(Código: 123)`.
@@ -39,6 +39,8 @@ const CODE_PATTERNS = [
 const ALWAYS_DOUBTFUL_CHARACTERS = /[^A-Z]|[OUVMNH]/g;
 /** `F1 A` or `T18`. */
 const TAX_CODES = /(?: +(?:[FIN][1I]|T\d\d?))+(?: +[AT])? *$/;
+/** `(1234567)`, a second code after the description. */
+const EXTRA_CODES = /\( ?\d{6,} ?\)/g;
 /** The 6 of `5006` or `3956`. */
 const MISREAD_GRAM_SIGN = /(?<= [1-9]\d?[05])6(?= |$)/;
 const TRAILING_QUANTITY = new RegExp(` +1 ?${UNIT}? ?X? *$`);
@@ -69,7 +71,7 @@ function removeAmounts(
 
 export function parseSequenceNumber(text: string): number | null {
   const digits = SEQUENCE_NUMBER.exec(text)?.[1];
-  return digits ? Number(restoreDigits(digits.replace(/^G/, "0"))) : null;
+  return digits ? Number(restoreDigits(digits.replace(/^[GJ]/, "0"))) : null;
 }
 
 function extractCode(source: RecognizedText): {
@@ -89,7 +91,7 @@ function extractCode(source: RecognizedText): {
 }
 
 function tidyDescription(text: string, hasQuantity: boolean): string {
-  const description = text.replace(TAX_CODES, "");
+  const description = text.replace(EXTRA_CODES, "").replace(TAX_CODES, "");
   return restoreLetters(
     hasQuantity ? description : description.replace(TRAILING_QUANTITY, ""),
   )

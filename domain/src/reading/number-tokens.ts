@@ -45,9 +45,10 @@ export function listNumberTokens(row: RecognizedText): NumberToken[] {
     const unitBefore = unitAfter ? null : UNIT_BEFORE.exec(textBefore);
     const isAfterTimesSign = TIMES_SIGN_BEFORE.test(textBefore);
     const isBeforeTimesSign = TIMES_SIGN_AFTER.test(textAfter);
+    // No size has a leading zero, so `075G` is an amount that lost its separator.
+    const canBeSize = decimalCount < 2 && !/^0\d/.test(digits);
     const isRowEnd =
-      ROW_END.test(textAfter) &&
-      (decimalCount >= 2 || !SIZE_AFTER.test(textAfter));
+      ROW_END.test(textAfter) && !(canBeSize && SIZE_AFTER.test(textAfter));
     return {
       text,
       probabilities: sliceText(row, index, end).probabilities,

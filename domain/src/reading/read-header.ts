@@ -90,9 +90,12 @@ export function hasEveryField(
 /** Returns the rows that could supply or correct the fields of `header`. */
 export function listDoubtfulHeaderRows(
   header: Header,
-  { headerRows, footerRows }: Sections,
+  sections: Sections,
 ): ClassifiedRow[] {
+  const { headerRows, footerRows } = sections;
   const rows = [...headerRows, ...footerRows];
+  const isKeyMissing =
+    header.accessKey === null && isAccessKeyExpected(sections);
   return [
     ...selectIssuerRows(headerRows).filter(
       (row) =>
@@ -100,7 +103,7 @@ export function listDoubtfulHeaderRows(
         getMeanConfidence(row.attempts[0]) < MIN_ISSUER_CONFIDENCE,
     ),
     ...(header.taxId ? [] : headerRows.filter(hasCnpj)),
-    ...(header.accessKey ? [] : findKeyRows(rows)),
+    ...(isKeyMissing ? findKeyRows(rows) : []),
     ...(hasClearDate(rows)
       ? []
       : rows.filter(

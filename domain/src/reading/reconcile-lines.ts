@@ -111,8 +111,19 @@ function listSingleItemRepairs(
   });
 }
 
-/** Lists the items that `repair` changes without strong evidence, or that a rival repair changes otherwise. */
-function listUnconfirmedIndexes(repair: Repair, rivals: Repair[]): number[] {
+/**
+ * Lists the items that a rival repair changes otherwise. A repair without strong evidence absorbs
+ * any other misreading, so after it the sum confirms no item that does not multiply as it was read.
+ */
+function listUnconfirmedIndexes(
+  items: ParsedItem[],
+  repair: Repair,
+  rivals: Repair[],
+): number[] {
+  if (repair.cost > MAX_TRUSTED_REPAIR_COST)
+    return items.flatMap(({ candidates: [best] }, index) =>
+      best?.isVerified ? [] : [index],
+    );
   const closeRepairs = [
     repair,
     ...rivals.filter(({ cost }) => cost < repair.cost + MIN_REPAIR_MARGIN),
@@ -126,9 +137,7 @@ function listUnconfirmedIndexes(repair: Repair, rivals: Repair[]): number[] {
         ({ replacements }) => replacements.get(index)?.lineTotalCents,
       ),
     ).size > 1;
-  return repair.cost > MAX_TRUSTED_REPAIR_COST
-    ? changedIndexes
-    : changedIndexes.filter(isDisputed);
+  return changedIndexes.filter(isDisputed);
 }
 
 /** Chooses the most likely readings of the items that add up to the receipt's total. */
@@ -168,6 +177,6 @@ export function reconcileLines(
     ),
     isReconciled: true,
     isRepaired: true,
-    unconfirmedIndexes: listUnconfirmedIndexes(repair, rivals),
+    unconfirmedIndexes: listUnconfirmedIndexes(items, repair, rivals),
   };
 }

@@ -230,3 +230,13 @@ it.each([
 ])("fails as %s", (failReason, rows) => {
   expect(interpretTexts(rows)).toEqual({ failReason });
 });
+
+it("reads an address after its label", () => {
+  const reading = readTexts([
+    "MERCADO BOA COMPRA LTDA",
+    "END.:RODOUIA ANTONIO ALUES, KM 12",
+    "CUPOM FISCAL",
+    "1234 ARROZ 2 UN X 4,99  9,98",
+  ]);
+  expect(reading.address).toBe("RODOVIA ANTONIO ALVES, KM 12");
+});

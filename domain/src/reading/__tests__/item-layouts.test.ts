@@ -249,6 +249,51 @@ it("does not join a truncated size to the quantity after it", () => {
   ).toMatchObject([{ qty: 12, unitPriceCents: 300 }]);
 });
 
+it("keeps extra codes on rows of their own with their item", () => {
+  const reading = readBody([
+    "001 7891234567895 ARROZ",
+    "(5550123)",
+    "(00055501230017)",
+    "2,000 PC X  4,99  9,98",
+    "TOTAL  9,98",
+  ]);
+  expect(reading.lines).toMatchObject([
+    { rawText: "ARROZ", barcode: "7891234567895", qty: 2, unitPriceCents: 499 },
+  ]);
+});
+
+it("starts an item at a code with a dotted suffix", () => {
+  const reading = readBody([
+    "1 5550123.0 ARROZ",
+    "2 5550456.0 LEITE",
+    "1 UN X 5,00  5,00",
+    "TOTAL  9,99",
+  ]);
+  expect(reading.lines.map((line) => line.rawText)).toEqual(["ARROZ", "LEITE"]);
+});
+
+it("starts an item at an item number whose zero was read as J", () => {
+  const reading = readBody([
+    "J01 1234 ARROZ",
+    "002 5678 LEITE",
+    "1 UN X 5,00  5,00",
+    "TOTAL  9,99",
+  ]);
+  expect(reading.lines.map((line) => line.rawText)).toEqual(["ARROZ", "LEITE"]);
+});
+
+it.each([
+  ["25 406", 2540],
+  ["075G", 75],
+])(
+  "reads the amount %s, which lost its separator before a symbol",
+  (amount, lineTotalCents) => {
+    expect(readBody([`1234 ARROZ 1UN  ${amount}`]).lines).toMatchObject([
+      { lineTotalCents },
+    ]);
+  },
+);
+
 it("finds the items of a receipt without column headings", () => {
   const reading = readTexts([
     ...HEADER_ROWS,

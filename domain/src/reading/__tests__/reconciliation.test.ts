@@ -96,6 +96,15 @@ it("keeps an item whose amounts were not read, marked and priced from the total"
   expect(reading.lines[0].confidence).toBeLessThan(CONFIDENCE_THRESHOLD);
 });
 
+it("marks a single amount when another item took whatever the total left", () => {
+  const reading = readBody([
+    "001 1234 ARROZ",
+    "002 5678 LEITE 1UN  5,00",
+    "TOTAL  9,99",
+  ]);
+  expect(reading.lines[1].confidence).toBeLessThan(CONFIDENCE_THRESHOLD);
+});
+
 it("corrects a misread total from the lines", () => {
   expect(
     readBody([
@@ -122,6 +131,18 @@ it("asks for another attempt at the rows that do not reconcile, and at no other 
   expect(
     interpretRows(rows, null, READING_DATE).doubtfulRows.map(getRowText),
   ).toEqual(["1234 ARROZ 3 UN X 7,11  14,52"]);
+});
+
+it("does not ask for another attempt at a long number on a receipt that has no access key", () => {
+  const rows = buildRows([
+    ...HEADER_ROWS,
+    "10/01/2027 09:40:12 CCF:000123 COO:000456",
+    HEADING_ROW,
+    "5678 LEITE 1 UN X 5,00  5,00",
+    "TOTAL  5,00",
+    "1234 5678 9012 3456 7890 1234",
+  ]);
+  expect(interpretRows(rows, null, READING_DATE).doubtfulRows).toEqual([]);
 });
 
 it("prefers the attempt whose amounts multiply", () => {
