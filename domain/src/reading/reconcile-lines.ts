@@ -96,8 +96,9 @@ function listSingleItemRepairs(
   ).length;
   return items.flatMap(({ candidates: [best], evidence }, itemIndex) => {
     if (best?.isVerified || unpricedCount > (best ? 0 : 1)) return [];
+    // Numbers that gave no reading, such as `000`, are no evidence against any total.
     const candidate = findCandidateWithTotal(
-      evidence,
+      best ? evidence : { ...evidence, attempts: [] },
       (best?.lineTotalCents ?? 0) + sumChange,
     );
     return candidate

@@ -96,6 +96,15 @@ it("keeps an item whose amounts were not read, marked and priced from the total"
   expect(reading.lines[0].confidence).toBeLessThan(CONFIDENCE_THRESHOLD);
 });
 
+it("prices an item from the total when only a fragment of its amount was read", () => {
+  const reading = readBody([
+    "001 1234 ARROZ 1UN  000",
+    "002 5678 LEITE 1 UN X 5,00  5,00",
+    "TOTAL  9,75",
+  ]);
+  expect(reading.lines.map((line) => line.lineTotalCents)).toEqual([475, 500]);
+});
+
 it("marks a single amount when another item took whatever the total left", () => {
   const reading = readBody([
     "001 1234 ARROZ",
