@@ -2,6 +2,7 @@ import { join } from "node:path";
 
 import type { ModerationServices } from "@notinha/functions/moderation/services";
 
+import { PROJECT_ID } from "../stack/addresses";
 import type { StandInOptions } from "./stand-in-options";
 
 /** The stack builds the page's dev entry into this directory. */
@@ -12,5 +13,8 @@ export function getModeratorPageDirectory(dataDirectory: string): string {
 export function createModerationStandIns({
   dataDirectory,
 }: StandInOptions): ModerationServices {
-  return { moderatorPageDirectory: getModeratorPageDirectory(dataDirectory) };
+  return {
+    moderatorPageDirectory: getModeratorPageDirectory(dataDirectory),
+    firebaseOptions: { apiKey: "emulator", projectId: PROJECT_ID },
+  };
 }

@@ -13,11 +13,15 @@ const SECURITY_HEADERS = {
 /** Serves the moderator page's static files. They hold no data, so they need no sign-in. */
 export function createPageRouter({
   moderatorPageDirectory,
+  firebaseOptions,
 }: FunctionServices): Router {
   return (
     Router({ strict: true })
       // The location is relative, because the function's own URL can have a path.
       .get("/admin", (_request, response) => response.redirect("admin/"))
+      .get("/admin/firebase-options.json", (_request, response) =>
+        response.json(firebaseOptions),
+      )
       .use(
         "/admin/",
         express.static(moderatorPageDirectory, {

@@ -64,6 +64,7 @@ const WEB_ROWS: Record<string, Row> = {
   "GET /terms": [forEveryone(200)],
   "GET /account-deletion": [forEveryone(200)],
   "POST /account-deletion": [forEveryone(200)],
+  "GET /admin/firebase-options.json": [forEveryone(200)],
   "GET /admin": [forEveryone(302)],
   "GET /list/:listId": [
     forEveryone(404),
