@@ -5,6 +5,7 @@ import { useWindowDimensions } from "react-native";
 
 import type { MapContent } from "@/hooks/map/use-map-content";
 import { useFormat } from "@/hooks/ui/use-format";
+import { getClusterPositions } from "@/libs/map/cluster-positions";
 import {
   createPinIndex,
   getZoom,
@@ -51,6 +52,12 @@ export function StoreMarkers({
     () => listVisibleMarkers(index, region, width),
     [index, region, width],
   );
+  const clusterPositions = getClusterPositions(
+    markers.clusters,
+    highlightedPin?.store ?? null,
+    region,
+    width,
+  );
 
   function describePin({ store, price }: Pin): string {
     return [
@@ -91,7 +98,7 @@ export function StoreMarkers({
     );
   }
 
-  function renderCluster(cluster: PinCluster): ReactNode {
+  function renderCluster(cluster: PinCluster, clusterIndex: number): ReactNode {
     const { lat, lng, lowestPrice } = cluster;
     const storeCount = cluster.pins.length;
     const label = lowestPrice
@@ -109,7 +116,7 @@ export function StoreMarkers({
           lowestPrice?.level,
           cluster.pins[0]?.price?.level,
         ].join()}
-        coordinates={cluster}
+        coordinates={clusterPositions[clusterIndex] ?? cluster}
         anchor="center"
         accessibilityLabel={label}
         zIndex={Z_INDEXES.cluster}
