@@ -4,15 +4,17 @@ import { useEffect } from "react";
 
 import { useServices } from "@/services/services-context";
 
+import { useAlerts } from "../alerts/use-alerts";
 import { useIsOnline } from "../core/use-is-online";
 import { usePremium } from "./use-premium";
 
-/** Keeps the entitlements loaded, and sends the server what the app store did outside a purchase. */
+/** Keeps the entitlements and the alerts loaded, and sends the server what the app store did outside a purchase. */
 export function usePremiumSync(): void {
   const { billing } = useServices();
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   usePremium();
+  useAlerts();
 
   useEffect(() => {
     if (!isOnline) return;

@@ -7,8 +7,9 @@ import { createScanSender } from "@/libs/scan/scan-sender";
 import { useServices } from "@/services/services-context";
 
 import { useQueueProcessor } from "../core/use-queue-processor";
+import { useReceiptList } from "./use-receipt-list";
 
-/** Uploads queued scans for as long as the user is signed in. */
+/** Uploads queued scans and keeps the pending receipts loaded, for as long as the user is signed in. */
 export function useReceiptSync(): void {
   const { firebase, mediaStore } = useServices();
   const store = useStore();
@@ -22,4 +23,5 @@ export function useReceiptSync(): void {
     [store, firebase, mediaStore],
   );
   useQueueProcessor(scanQueue, sender);
+  useReceiptList("pending");
 }

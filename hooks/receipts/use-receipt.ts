@@ -1,4 +1,5 @@
 import type { Receipt, ReceiptDetail } from "@notinha/domain/receipts/receipt";
+import { useEffect, useEffectEvent } from "react";
 
 import {
   createReceiptDetailSubscription,
@@ -7,6 +8,7 @@ import {
 import { useServices } from "@/services/services-context";
 
 import { type RemoteData, useSubscription } from "../core/use-subscription";
+import { useReceiptList } from "./use-receipt-list";
 
 /** A ready or published receipt with its lines. */
 export type ReadReceipt = { receipt: Receipt; detail: ReceiptDetail };
@@ -22,24 +24,35 @@ export function useReceipt(
   receiptId: string,
 ): RemoteData<ReceiptContent | null> {
   const { firebase } = useServices();
+  // A connection can send new listeners one at a time. The lines go first, since the pending list already has the receipt.
+  const remoteDetail = useSubscription(
+    "receiptDetail",
+    [receiptId],
+    createReceiptDetailSubscription(firebase, receiptId),
+  );
   const remoteReceipt = useSubscription(
     "receipt",
     [receiptId],
     createReceiptSubscription(firebase, receiptId),
   );
-  const receipt = remoteReceipt.data;
-  // The rules end a listener on a document that does not exist yet, so it restarts when reading ends.
-  const isDetailAbsent = Boolean(receipt && !hasDetail(receipt));
-  const remoteDetail = useSubscription(
-    "receiptDetail",
-    [receiptId, isDetailAbsent],
-    createReceiptDetailSubscription(firebase, receiptId),
+  const listedReceipt = useReceiptList("pending").data?.find(
+    ({ id }) => id === receiptId,
   );
+  const receipt =
+    remoteReceipt.data === undefined ? listedReceipt : remoteReceipt.data;
+
+  // The rules end a listener on a document that does not exist yet, so it restarts when reading ends.
+  const needsRestart =
+    Boolean(receipt && hasDetail(receipt)) && remoteDetail.data === null;
+  const restartDetail = useEffectEvent(remoteDetail.refetch);
+  useEffect(() => {
+    if (needsRestart) restartDetail();
+  }, [needsRestart]);
 
   function getContent(): ReceiptContent | null | undefined {
     if (!receipt) return receipt;
     if (receipt.status === "discarded") return null;
-    if (isDetailAbsent) return { receipt, detail: null };
+    if (!hasDetail(receipt)) return { receipt, detail: null };
     return remoteDetail.data
       ? { receipt, detail: remoteDetail.data }
       : undefined;

@@ -7,6 +7,10 @@ import {
 export function getTestStackAddress(): StackAddress {
   return {
     host: "127.0.0.1",
-    port: Number(process.env.NOTINHA_STACK_PORT ?? DEFAULT_TEST_PORT),
+    port: Number(
+      process.env.NOTINHA_STACK_PORT ??
+        process.env.NOTINHA_TEST_PORT ??
+        DEFAULT_TEST_PORT,
+    ),
   };
 }
