@@ -12,7 +12,8 @@ import { decode as decodeJpeg } from "jpeg-js";
 
 import type { ImageProcessor } from "@/services/scan/types";
 
-const UPLOAD_OPTIONS = { getOutputSize: getUploadSize, quality: 0.85 };
+// The server encodes the photo again. At quality 0.85, the two losses together garbled small print.
+const UPLOAD_OPTIONS = { getOutputSize: getUploadSize, quality: 0.95 };
 const SAMPLE_OPTIONS = { getOutputSize: getSharpnessSampleSize, quality: 0.9 };
 const JPEG_FIRST_BYTE = 0xff;
 
