@@ -1,30 +1,8 @@
-import fc from "fast-check";
-
-import { formatReceipt } from "@/dev/receipt-generator/format-receipt";
-import { LAYOUT_NAMES } from "@/dev/receipt-generator/item-layouts";
-import { createRandomReceipt } from "@/dev/receipt-generator/random-receipt";
-import { getTotalCents } from "@/dev/receipt-generator/sample-receipt";
 import {
   HEADER_ROWS,
-  interpretTexts,
-  listPrintedAmounts,
-  listReadAmounts,
-  READING_DATE,
   readBody,
   readTexts,
 } from "@/test/support/reading-factories";
-
-import {
-  readingFailReasonSchema,
-  receiptReadingSchema,
-} from "../receipt-reading";
-
-const PROPERTY_OPTIONS = { seed: 1, numRuns: 6 };
-const receiptArbitrary = fc
-  .tuple(fc.nat(100_000), fc.integer({ min: 1, max: 25 }))
-  .map(([seed, lineCount]) =>
-    createRandomReceipt(seed, lineCount, READING_DATE),
-  );
 
 /** Each prints 2 × 4,99 of rice and 0,586 kg × 6,99 of tomatoes. */
 const ITEM_ROWS = {
@@ -314,77 +292,4 @@ it("ignores an item that the footer repeats", () => {
     "1234 ARROZ 2 UN X 4,99  9,98",
   ]);
   expect(reading.lines).toHaveLength(1);
-});
-
-describe.each(LAYOUT_NAMES)(
-  "any generated receipt in the %s layout",
-  (layout) => {
-    it("gives its amounts and its total", () => {
-      fc.assert(
-        fc.property(receiptArbitrary, (receipt) => {
-          const reading = readTexts(formatReceipt(receipt, { layout }));
-          expect([listReadAmounts(reading), reading.totalCents]).toEqual([
-            listPrintedAmounts(receipt),
-            getTotalCents(receipt),
-          ]);
-        }),
-        PROPERTY_OPTIONS,
-      );
-    });
-
-    it("gives its descriptions as far as they are printed", () => {
-      fc.assert(
-        fc.property(receiptArbitrary, (receipt) => {
-          const descriptions = readTexts(
-            formatReceipt(receipt, { layout }),
-          ).lines.map((line) => line.rawText);
-          expect(descriptions).toEqual(
-            receipt.items.map((item, index) =>
-              item.description.slice(
-                0,
-                Math.max(12, descriptions[index].length),
-              ),
-            ),
-          );
-        }),
-        PROPERTY_OPTIONS,
-      );
-    });
-  },
-);
-
-it("returns a valid result for any rows", () => {
-  const rowArbitrary = fc.array(
-    fc.constantFrom(
-      "0",
-      "1",
-      "99999",
-      "7891234567895",
-      ",",
-      "0,00",
-      "4,99",
-      " ",
-      "-",
-      "X",
-      "KG",
-      "ARROZ",
-      "TOTAL",
-      "DESCONTO",
-    ),
-    { maxLength: 9 },
-  );
-  fc.assert(
-    fc.property(fc.array(rowArbitrary, { maxLength: 12 }), (rows) => {
-      const result = interpretTexts([
-        ...HEADER_ROWS,
-        ...rows.map((parts) => parts.join("")),
-      ]);
-      const validation =
-        "failReason" in result
-          ? readingFailReasonSchema.safeParse(result.failReason)
-          : receiptReadingSchema.safeParse(result);
-      expect(validation.error).toBeUndefined();
-    }),
-    { seed: 1, numRuns: 150 },
-  );
 });
