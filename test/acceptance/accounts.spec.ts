@@ -6,9 +6,9 @@ import { TEST_PASSWORD } from "@/dev/control/test-logins";
 
 import {
   enterReceivedCode,
-  pressButton,
   signInWithCode,
 } from "../support/browser/account-steps";
+import { pressButton } from "../support/browser/buttons";
 import { expect, test } from "../support/browser/fixtures";
 import { createUser } from "../support/control";
 

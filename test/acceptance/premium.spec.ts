@@ -6,7 +6,7 @@ import { createCnpj, createGtin } from "@/dev/receipt-generator/identifiers";
 import { renderReceipt } from "@/dev/receipt-generator/render-receipt";
 import { createPurchase } from "@/dev/scenarios/sample-readings";
 
-import { pressButton } from "../support/browser/account-steps";
+import { pressButton } from "../support/browser/buttons";
 import type { AppDriver } from "../support/browser/app-driver";
 import { expect, test } from "../support/browser/fixtures";
 import { pickFromGallery } from "../support/browser/receipt-steps";

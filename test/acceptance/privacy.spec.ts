@@ -5,7 +5,8 @@ import { strFromU8, unzipSync } from "fflate";
 
 import type { TestUser } from "@/dev/control/test-users";
 
-import { pressButton, signInWithCode } from "../support/browser/account-steps";
+import { signInWithCode } from "../support/browser/account-steps";
+import { pressButton } from "../support/browser/buttons";
 import type { AppDriver } from "../support/browser/app-driver";
 import { expect, test } from "../support/browser/fixtures";
 import { createUser, runScenario } from "../support/control";

@@ -12,7 +12,7 @@ import { createSampleItem } from "@/dev/samples/receipt-samples";
 import { createPurchase } from "@/dev/scenarios/sample-readings";
 import { SEED_PRODUCTS } from "@/dev/seed/products";
 
-import { pressButton } from "../support/browser/account-steps";
+import { pressButton } from "../support/browser/buttons";
 import type { AppDriver } from "../support/browser/app-driver";
 import { expect, test } from "../support/browser/fixtures";
 import { pickFromGallery } from "../support/browser/receipt-steps";

@@ -1,4 +1,4 @@
-import { pressButton } from "../support/browser/account-steps";
+import { pressButton } from "../support/browser/buttons";
 import { expect, test } from "../support/browser/fixtures";
 import { createUser } from "../support/control";
 

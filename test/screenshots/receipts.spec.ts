@@ -3,7 +3,7 @@ import { kebabCase } from "es-toolkit";
 
 import { RECEIPT_SAMPLES } from "@/dev/samples/receipt-samples";
 
-import { pressButton } from "../support/browser/account-steps";
+import { pressButton } from "../support/browser/buttons";
 import type { AppDriver } from "../support/browser/app-driver";
 import { expect, test } from "../support/browser/fixtures";
 import { pickFromGallery } from "../support/browser/receipt-steps";

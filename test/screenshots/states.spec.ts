@@ -4,7 +4,7 @@ import type { Page, Route } from "@playwright/test";
 
 import type { TestUser } from "@/dev/control/test-users";
 
-import { pressButton } from "../support/browser/account-steps";
+import { pressButton } from "../support/browser/buttons";
 import type { AppDriver } from "../support/browser/app-driver";
 import { expect, test } from "../support/browser/fixtures";
 import { findCity } from "../support/cities";

@@ -1,10 +1,7 @@
 import type { Page } from "@playwright/test";
 
+import { pressButton } from "./buttons";
 import { waitForMail } from "./fixtures";
-
-export function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole("button", { name, exact: true }).click();
-}
 
 /** Pastes the whole message into the code field, which finds the code in it. */
 export async function enterReceivedCode(
