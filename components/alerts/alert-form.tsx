@@ -15,7 +15,7 @@ import { useSaveProductAlert } from "@/hooks/alerts/use-alerts";
 import { useArea } from "@/hooks/session/use-user";
 import { useErrorMessage } from "@/hooks/ui/use-error-message";
 import { useFormat } from "@/hooks/ui/use-format";
-import { useGoBack } from "@/hooks/ui/use-go-back";
+import { useUnsavedChangesGuard } from "@/hooks/ui/use-unsaved-changes-guard";
 import { CURRENCY_SYMBOL, formatUnitSuffix } from "@/libs/format/numbers";
 import { playSuccessHaptic } from "@/libs/haptics";
 
@@ -85,20 +85,21 @@ export function AlertForm({
   const { t } = useTranslation("alerts");
   const { formatAmount, formatNumber } = useFormat();
   const getErrorMessage = useErrorMessage();
-  const goBack = useGoBack();
   const { radiusKm } = useArea();
   const { saveAlert, isSaving, error } = useSaveProductAlert(product.id);
 
   const initialCents =
     savedCondition?.thresholdPriceCents ??
     (bestPriceCents && suggestThresholdCents(bestPriceCents, DEFAULT_PERCENT));
-  const { control, handleSubmit, setValue } = useForm({
+  const form = useForm({
     resolver: zodResolver(alertFormSchema),
     defaultValues: {
       mode: savedCondition?.mode ?? "belowThreshold",
       threshold: initialCents === null ? "" : formatAmount(initialCents),
     },
   });
+  const { control, handleSubmit, setValue } = form;
+  const { closeSheet } = useUnsavedChangesGuard(form);
   const [mode, threshold] = useWatch({ control, name: ["mode", "threshold"] });
   const thresholdCents = parsePriceInput(threshold);
   const isAlreadyBelow =
@@ -110,7 +111,7 @@ export function AlertForm({
     saveAlert(condition, () => {
       playSuccessHaptic();
       toast.success(t("form.saved"));
-      goBack();
+      closeSheet();
     }),
   );
 

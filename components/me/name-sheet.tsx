@@ -9,7 +9,7 @@ import { useTranslation } from "react-i18next";
 
 import { useUpdateSettings } from "@/hooks/session/use-profile";
 import { useUser } from "@/hooks/session/use-user";
-import { useGoBack } from "@/hooks/ui/use-go-back";
+import { useUnsavedChangesGuard } from "@/hooks/ui/use-unsaved-changes-guard";
 
 import { Button } from "../ui/button";
 import { FormField } from "../ui/form-field";
@@ -21,19 +21,19 @@ export function NameSheet(): ReactNode {
   const { t } = useTranslation(["accounts", "common"]);
   const { displayName } = useUser();
   const updateSettings = useUpdateSettings();
-  const goBack = useGoBack();
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { displayName },
   });
-  const submitForm = handleSubmit((changes) => {
+  const { closeSheet } = useUnsavedChangesGuard(form);
+  const submitForm = form.handleSubmit((changes) => {
     updateSettings(changes);
-    goBack();
+    closeSheet();
   });
   return (
     <Sheet title={t("name.title")}>
       <FormField
-        control={control}
+        control={form.control}
         name="displayName"
         label={t("name.label")}
         hint={t("name.hint")}

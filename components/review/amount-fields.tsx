@@ -3,12 +3,8 @@ import {
   parseQuantityInput,
 } from "@notinha/domain/decimal-input";
 import { saleUnitSchema } from "@notinha/domain/products/product";
-import type {
-  LineFormInput,
-  LineFormOutput,
-} from "@notinha/domain/review/line-form";
 import type { ReactNode } from "react";
-import { type Control, useController, useWatch } from "react-hook-form";
+import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -20,11 +16,13 @@ import { SegmentedControl } from "@/components/ui/segmented-control";
 import { CURRENCY_SYMBOL } from "@/libs/format/numbers";
 import { SPACING } from "@/libs/theme/tokens";
 
+import type { LineForm } from "./line-form";
+
 /** A line's unit, quantity and unit price, with the total that they give. */
 export function AmountFields({
   control,
 }: {
-  control: Control<LineFormInput, unknown, LineFormOutput>;
+  control: LineForm["control"];
 }): ReactNode {
   const { t } = useTranslation("receipts");
   const { value: unit, onChange: setUnit } = useController({

@@ -1,15 +1,9 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { guessCategory } from "@notinha/domain/products/describe-product";
 import {
-  type LineFormInput,
-  type LineFormOutput,
-  lineFormSchema,
-} from "@notinha/domain/review/line-form";
-import {
   createProductChoice,
   type DraftLine,
   insertLine,
-  type ProductChoice,
   removeLine,
   saveLine,
 } from "@notinha/domain/review/review-draft";
@@ -27,20 +21,32 @@ import { Sheet } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
 import type { ReadReceipt } from "@/hooks/receipts/use-receipt";
 import { useReviewDraft } from "@/hooks/receipts/use-review-draft";
-import { useUnsavedChangesGuard } from "@/hooks/receipts/use-unsaved-changes-guard";
 import { useFormat } from "@/hooks/ui/use-format";
 import { useLanguage } from "@/hooks/ui/use-language";
+import { useUnsavedChangesGuard } from "@/hooks/ui/use-unsaved-changes-guard";
 
 import { AmountFields } from "./amount-fields";
+import {
+  type LineSheetInput,
+  type LineSheetOutput,
+  lineSheetSchema,
+} from "./line-form";
 import { ProductField } from "./product-field";
 
-function useDefaultValues(line: DraftLine | undefined): LineFormInput {
+function useDefaultValues(line: DraftLine | undefined): LineSheetInput {
   const { formatAmount } = useFormat();
   const decimalSeparator = useLanguage() === "pt" ? "," : ".";
   if (!line)
-    return { productName: "", qty: "1", unit: "un", unitPriceCents: "" };
+    return {
+      productName: "",
+      chosenProduct: null,
+      qty: "1",
+      unit: "un",
+      unitPriceCents: "",
+    };
   return {
     productName: line.productName,
+    chosenProduct: line,
     // Without digit grouping, because "1.000" would be parsed as one.
     qty: String(line.qty).replace(".", decimalSeparator),
     unit: line.unit,
@@ -60,17 +66,16 @@ export function LineSheet({
   const { draft, updateDraft } = useReviewDraft(content);
   // Held as it was on opening, so that the sheet does not change while it closes.
   const [line] = useState(draft.lines.find(({ id }) => id === lineId));
-  const [product, setProduct] = useState<ProductChoice | null>(line ?? null);
   const form = useForm({
-    resolver: zodResolver(lineFormSchema),
+    resolver: zodResolver(lineSheetSchema),
     defaultValues: useDefaultValues(line),
   });
-  const closeSheet = useUnsavedChangesGuard(form.formState.isDirty);
+  const { closeSheet } = useUnsavedChangesGuard(form);
 
-  function saveValues(values: LineFormOutput): void {
+  function saveValues({ chosenProduct, ...values }: LineSheetOutput): void {
     const { productId, category } =
-      product?.productName === values.productName
-        ? product
+      chosenProduct?.productName === values.productName
+        ? chosenProduct
         : { productId: null, category: guessCategory(values.productName) };
     if (
       updateDraft((current) =>
@@ -134,9 +139,7 @@ export function LineSheet({
       ) : null}
       <ProductField
         form={form}
-        product={product}
         candidates={line?.candidates.map(createProductChoice) ?? []}
-        onChoose={setProduct}
       />
       <AmountFields control={form.control} />
     </Sheet>

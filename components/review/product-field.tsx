@@ -1,11 +1,7 @@
-import type {
-  LineFormInput,
-  LineFormOutput,
-} from "@notinha/domain/review/line-form";
 import type { ProductChoice } from "@notinha/domain/review/review-draft";
 import { uniqBy } from "es-toolkit";
 import { type ReactNode, useState } from "react";
-import { type UseFormReturn, useWatch } from "react-hook-form";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
@@ -15,25 +11,22 @@ import { ProductIcon } from "@/components/ui/product-icon";
 import { Row } from "@/components/ui/row";
 import { useProductSuggestions } from "@/hooks/receipts/use-product-suggestions";
 
+import type { LineForm } from "./line-form";
+
 const MAX_SUGGESTION_COUNT = 4;
 
-type ProductFieldProps = {
-  form: UseFormReturn<LineFormInput, unknown, LineFormOutput>;
-  /** The product last chosen. It applies only while the field still has its name. */
-  product: ProductChoice | null;
-  candidates: ProductChoice[];
-  onChoose: (product: ProductChoice) => void;
-};
+type ProductFieldProps = { form: LineForm; candidates: ProductChoice[] };
 
 /** A product's name, with the catalogue's suggestions under it while the user is choosing. */
 export function ProductField({
   form,
-  product,
   candidates,
-  onChoose,
 }: ProductFieldProps): ReactNode {
   const { t } = useTranslation("receipts");
-  const name = useWatch({ control: form.control, name: "productName" });
+  const [name, product] = useWatch({
+    control: form.control,
+    name: ["productName", "chosenProduct"],
+  });
   const [isChoosing, setIsChoosing] = useState(candidates.length > 0);
   const searchResults = useProductSuggestions(isChoosing ? name : "");
   const isNameUnchanged = name === product?.productName;
@@ -50,7 +43,7 @@ export function ProductField({
       shouldDirty: true,
       shouldValidate: true,
     });
-    onChoose(suggestion);
+    form.setValue("chosenProduct", suggestion, { shouldDirty: true });
     setIsChoosing(false);
     Keyboard.dismiss();
   }

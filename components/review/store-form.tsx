@@ -18,7 +18,7 @@ import {
   type StoreSelector,
   useGeocodeStore,
 } from "@/hooks/receipts/use-store-selection";
-import { useUnsavedChangesGuard } from "@/hooks/receipts/use-unsaved-changes-guard";
+import { useUnsavedChangesGuard } from "@/hooks/ui/use-unsaved-changes-guard";
 
 import { CityField } from "./city-field";
 
@@ -28,7 +28,7 @@ const storeFormSchema = z.object({
   city: citySchema.nullable().pipe(citySchema),
 });
 
-export type StoreFields = Pick<StoreMatch, "name" | "address"> & {
+type StoreFields = Pick<StoreMatch, "name" | "address"> & {
   cityId: string | null;
 };
 
@@ -42,7 +42,7 @@ export function StoreForm({
 }): ReactNode {
   const { t } = useTranslation(["receipts", "common"]);
   const geocoding = useGeocodeStore();
-  const { control, handleSubmit, setFocus, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(storeFormSchema),
     defaultValues: {
       name: initialFields.name,
@@ -50,7 +50,8 @@ export function StoreForm({
       city: initialFields.cityId ? getCity(initialFields.cityId) : null,
     },
   });
-  const closeSheet = useUnsavedChangesGuard(formState.isDirty);
+  const { control, handleSubmit, setFocus } = form;
+  const { closeSheet } = useUnsavedChangesGuard(form);
 
   function saveStore({
     name,
@@ -58,11 +59,11 @@ export function StoreForm({
     city,
   }: z.output<typeof storeFormSchema>): void {
     // Correcting only the name keeps the pin that the user placed.
-    const isSamePlace =
+    const isSameLocation =
       initialFields === selector.selection?.store &&
       address === initialFields.address &&
       city.id === initialFields.cityId;
-    const pin = isSamePlace ? (selector.selection?.pin ?? null) : null;
+    const pin = isSameLocation ? (selector.selection?.pin ?? null) : null;
     geocoding.mutate(
       { name, address, cityId: city.id },
       {

@@ -1,5 +1,6 @@
 import { MAX_STORE_QUERY_LENGTH } from "@notinha/domain/stores/operations";
 import type { StoreSummary } from "@notinha/domain/stores/store";
+import { useLocalSearchParams, useRouter } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
@@ -23,16 +24,14 @@ import {
 import { useArea } from "@/hooks/session/use-user";
 import { useGoBack } from "@/hooks/ui/use-go-back";
 
-import { type StoreFields, StoreForm } from "./store-form";
+import { StoreForm } from "./store-form";
 
-function StorePicker({
-  selector,
-  onOpenForm,
-}: {
-  selector: StoreSelector;
-  onOpenForm: (fields: StoreFields) => void;
-}): ReactNode {
+/** The form is chosen by route parameters, so that a dismissed sheet can reopen on it. */
+type StoreSheetParams = { form?: "edit" | "new"; storeName?: string };
+
+function StorePicker({ selector }: { selector: StoreSelector }): ReactNode {
   const { t } = useTranslation("receipts");
+  const router = useRouter();
   const goBack = useGoBack();
   const userArea = useArea();
   const formatStoreAddress = useFormatStoreAddress();
@@ -50,6 +49,10 @@ function StorePicker({
         }
       : userArea;
   const search = useStoreSearch(query, area);
+
+  function openForm(params: StoreSheetParams): void {
+    router.setParams(params);
+  }
 
   function chooseStore(store: StoreSummary): void {
     if (selector.isSaving) return;
@@ -111,7 +114,7 @@ function StorePicker({
               title={current.name}
               subtitle={t("store.edit")}
               leading={<StoreAvatar name={current.name} />}
-              onPress={() => onOpenForm(current)}
+              onPress={() => openForm({ form: "edit" })}
             />
           </RowGroup>
         )
@@ -128,9 +131,7 @@ function StorePicker({
           variant="secondary"
           icon="plus"
           label={t("store.add")}
-          onPress={() =>
-            onOpenForm({ name: query.trim(), address: "", cityId: area.cityId })
-          }
+          onPress={() => openForm({ form: "new", storeName: query.trim() })}
         />
       }
     />
@@ -140,10 +141,20 @@ function StorePicker({
 /** Changes the store of a ready or published receipt, to a known store or a new one. */
 export function StoreSheet({ content }: { content: ReadReceipt }): ReactNode {
   const selector = useStoreSelector(content);
-  const [formFields, setFormFields] = useState<StoreFields | null>(null);
-  return formFields ? (
-    <StoreForm initialFields={formFields} selector={selector} />
-  ) : (
-    <StorePicker selector={selector} onOpenForm={setFormFields} />
+  const userArea = useArea();
+  const { form, storeName = "" } = useLocalSearchParams<StoreSheetParams>();
+  if (!form) return <StorePicker selector={selector} />;
+
+  const currentStore = selector.selection?.store;
+  const newStore = {
+    name: storeName,
+    address: "",
+    cityId: (currentStore ?? userArea).cityId,
+  };
+  return (
+    <StoreForm
+      initialFields={form === "edit" && currentStore ? currentStore : newStore}
+      selector={selector}
+    />
   );
 }

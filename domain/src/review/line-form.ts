@@ -10,5 +10,3 @@ export const lineFormSchema = z.object({
   unit: saleUnitSchema,
   unitPriceCents: z.string().transform(parsePriceInput).pipe(z.number()),
 });
-export type LineFormInput = z.input<typeof lineFormSchema>;
-export type LineFormOutput = z.output<typeof lineFormSchema>;

@@ -20,6 +20,12 @@ export const commonEn = {
   cheapest: "Cheapest",
   corruptFile:
     "Some data saved on this phone was damaged and couldn't be opened.",
+  unsavedChanges: {
+    title: "Discard your changes?",
+    message: "What you typed hasn't been saved.",
+    discard: "Discard",
+    keepEditing: "Keep editing",
+  },
   errorState: {
     title: "That didn't load",
     offlineMessage:

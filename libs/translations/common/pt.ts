@@ -22,6 +22,12 @@ export const commonPt: typeof commonEn = {
   cheapest: "Mais barato",
   corruptFile:
     "Alguns dados salvos neste celular estavam danificados e não puderam ser abertos.",
+  unsavedChanges: {
+    title: "Descartar as alterações?",
+    message: "O que você digitou ainda não foi salvo.",
+    discard: "Descartar",
+    keepEditing: "Continuar editando",
+  },
   errorState: {
     title: "Não deu para carregar",
     offlineMessage:

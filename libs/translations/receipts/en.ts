@@ -81,11 +81,6 @@ export const receiptsEn = {
     message: "The photo and everything read from it will be deleted.",
     done: "Receipt discarded",
   },
-  unsaved: {
-    title: "Discard your changes?",
-    message: "What you typed hasn't been saved.",
-    keepEditing: "Keep editing",
-  },
   photo: {
     view: "View photo",
     label: "Receipt photo",

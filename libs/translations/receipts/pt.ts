@@ -83,11 +83,6 @@ export const receiptsPt: typeof receiptsEn = {
     message: "A foto e tudo o que foi lido nela serão apagados.",
     done: "Nota descartada",
   },
-  unsaved: {
-    title: "Descartar as alterações?",
-    message: "O que você digitou ainda não foi salvo.",
-    keepEditing: "Continuar editando",
-  },
   photo: {
     view: "Ver foto",
     label: "Foto da nota",
