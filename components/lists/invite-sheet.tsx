@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { inviteEmailSchema } from "@notinha/domain/lists/invite";
+import { emailSchema } from "@notinha/domain/accounts/sign-in-code";
 import {
   MAX_LIST_MEMBER_COUNT,
   type ShoppingList,
@@ -24,7 +24,7 @@ import { Section } from "../ui/section";
 import { ListIcon } from "./list-icon";
 import { ListLoader } from "./list-loader";
 
-const formSchema = z.object({ email: inviteEmailSchema });
+const formSchema = z.object({ email: emailSchema });
 
 function InviteForm({ list }: { list: ShoppingList }): ReactNode {
   const { t } = useTranslation(["lists", "common", "errors"]);

@@ -1,5 +1,5 @@
 import { getMonth } from "@notinha/domain/calendar";
-import { getDateProblem } from "@notinha/domain/review/publication";
+import { getDraftDateError } from "@notinha/domain/review/publication";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet } from "react-native";
@@ -29,7 +29,7 @@ export function DateSheet({ content }: { content: ReadReceipt }): ReactNode {
   const { draft, updateDraft } = useReviewDraft(content);
   const { accessKeyMonth } = content.detail;
   const findProblem = (date: string | null) =>
-    getDateProblem(date, accessKeyMonth, clock.getTime());
+    getDraftDateError(date, accessKeyMonth, clock.getTime());
 
   const draftProblem = findProblem(draft.purchasedAt);
   const fallbackDate =

@@ -3,7 +3,7 @@ import {
   reconcileLines,
   type Reconciliation,
 } from "@notinha/domain/receipts/reconciliation";
-import { getDateProblem } from "@notinha/domain/review/publication";
+import { getDraftDateError } from "@notinha/domain/review/publication";
 import type { ReviewDraft } from "@notinha/domain/review/review-draft";
 import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
@@ -73,7 +73,7 @@ export function ReviewSummary({
   const formatPurchaseDate = useFormatPurchaseDate();
   const { storeSelection, purchasedAt, lines } = draft;
   const reconciliation = reconcileLines(lines, detail, receipt.totalCents);
-  const dateProblem = getDateProblem(
+  const dateError = getDraftDateError(
     purchasedAt,
     detail.accessKeyMonth,
     clock.getTime(),
@@ -120,10 +120,10 @@ export function ReviewSummary({
           />
         </CardStrip>
       </ReceiptCard>
-      {dateProblem && (
+      {dateError && (
         <Banner
           icon="calendar-alert"
-          title={t(`blockers.${dateProblem}`)}
+          title={t(`blockers.${dateError}`)}
           action={{ label: t("date.choose"), onPress: openDateSheet }}
         />
       )}

@@ -1,11 +1,9 @@
+import { shiftMonth } from "@notinha/domain/calendar";
 import {
   type MonthlySpending,
   sumCategories,
 } from "@notinha/domain/spending/monthly-spending";
-import {
-  getMonthTotalCents,
-  shiftMonth,
-} from "@notinha/domain/spending/spending-trend";
+import { getMonthTotalCents } from "@notinha/domain/spending/spending-trend";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";

@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { getBrasiliaDate } from "@notinha/domain/calendar";
 import { createFreeTextSubject } from "@notinha/domain/lists/free-text";
 import { getInvitePath } from "@notinha/domain/lists/invite";
@@ -62,7 +64,8 @@ export const listScenarios = {
       const notes = ["carvão", "pão de alho", "picanha"].map(createNote);
       const listId = await addList(services, inviter, "Churrasco", notes);
       const { email = null } = await services.auth.getUser(user.id);
-      const { code } = await createInvite(services, inviter, { listId, email });
+      const code = randomUUID();
+      await createInvite(services, inviter, { listId, code, email });
       return { path: getInvitePath({ listId, code }), listId, code, inviter };
     },
   },
@@ -174,10 +177,8 @@ export const listScenarios = {
       const partner = await createTestUser(services, {
         displayName: "Bruno Lima",
       });
-      const { code } = await createInvite(services, user, {
-        listId,
-        email: null,
-      });
+      const code = randomUUID();
+      await createInvite(services, user, { listId, code, email: null });
       await acceptInvite(services, partner, { listId, code });
       return { path: `/list/${listId}`, listId };
     },

@@ -1,8 +1,8 @@
 import { addLocalDays } from "@notinha/domain/calendar";
 import type { LocalDate } from "@notinha/domain/primitives";
-import type { ImportedPrice } from "@notinha/functions/prices/rebuild-index";
 import { sortBy } from "es-toolkit";
 
+import type { ImportedPrice } from "./import-prices";
 import { getDayIndex, getFraction, getPriceCents } from "./price-model";
 import type { SeedProduct } from "./products";
 import type { SeedStore } from "./stores";

@@ -1,12 +1,12 @@
 import { countDaysBetween, getBrasiliaDate } from "@notinha/domain/calendar";
 import { idSchema, localDateSchema } from "@notinha/domain/primitives";
 import { defineCollection } from "@notinha/functions/core/collection";
-import { importPrices } from "@notinha/functions/prices/rebuild-index";
 import { getProducts } from "@notinha/functions/products/get-products";
 import { z } from "zod";
 
 import { SEED_CITY } from "../control/test-logins";
 import type { DevServices } from "../functions/dev-services";
+import { importPrices } from "./import-prices";
 import { addProducts, addStore } from "./add-catalog";
 import { HISTORY_DAY_COUNT, listPrices, type SeedCatalog } from "./list-prices";
 import { SEED_PRODUCTS } from "./products";

@@ -1,5 +1,6 @@
 import {
   addDays,
+  addMonths,
   differenceInCalendarDays,
   lightFormat,
   parseISO,
@@ -24,6 +25,18 @@ export function getBrasiliaDayStart(date: LocalDate): number {
 
 export function getMonth(date: LocalDate): string {
   return date.slice(0, 7);
+}
+
+export function getBrasiliaMonth(timestamp: number): string {
+  return getMonth(getBrasiliaDate(timestamp));
+}
+
+export function shiftMonth(month: string, monthCount: number): string {
+  return lightFormat(addMonths(parseISO(month), monthCount), "yyyy-MM");
+}
+
+export function getLastDateOfMonth(month: string): LocalDate {
+  return addLocalDays(`${shiftMonth(month, 1)}-01`, -1);
 }
 
 export function addLocalDays(date: LocalDate, dayCount: number): LocalDate {

@@ -3,17 +3,11 @@ import { z } from "zod";
 import { ACCOUNT_ERROR_CODES } from "./accounts/operations";
 import { ALERT_ERROR_CODES } from "./alerts/operations";
 import { LIST_ERROR_CODES } from "./lists/operations";
-import { MODERATION_ERROR_CODES } from "./moderation/operations";
-import { NOTIFICATION_ERROR_CODES } from "./notifications/operations";
 import { PREMIUM_ERROR_CODES } from "./premium/operations";
 import { PRICE_ERROR_CODES } from "./prices/operations";
-import { PRIVACY_ERROR_CODES } from "./privacy/operations";
-import { PRODUCT_ERROR_CODES } from "./products/operations";
 import { RECEIPT_ERROR_CODES } from "./receipts/operations";
-import { SPENDING_ERROR_CODES } from "./spending/operations";
-import { STORE_ERROR_CODES } from "./stores/operations";
 
-export const COMMON_ERROR_CODES = [
+const COMMON_ERROR_CODES = [
   "unauthenticated",
   "forbidden",
   "premiumRequired",
@@ -31,15 +25,9 @@ export const errorCodeSchema = z.enum([
   ...ACCOUNT_ERROR_CODES,
   ...ALERT_ERROR_CODES,
   ...LIST_ERROR_CODES,
-  ...MODERATION_ERROR_CODES,
-  ...NOTIFICATION_ERROR_CODES,
   ...PREMIUM_ERROR_CODES,
   ...PRICE_ERROR_CODES,
-  ...PRIVACY_ERROR_CODES,
-  ...PRODUCT_ERROR_CODES,
   ...RECEIPT_ERROR_CODES,
-  ...SPENDING_ERROR_CODES,
-  ...STORE_ERROR_CODES,
 ]);
 export type ErrorCode = z.infer<typeof errorCodeSchema>;
 

@@ -1,8 +1,10 @@
 import { getInvitePath } from "@notinha/domain/lists/invite";
 import type { ShoppingList } from "@notinha/domain/lists/shopping-list";
 import type { OperationOutput } from "@notinha/domain/operations";
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 
+import { createId } from "@/libs/id";
 import { useServices } from "@/services/services-context";
 
 import { useOperationMutation, useOperationQuery } from "../core/use-operation";
@@ -24,8 +26,28 @@ export function useInviteSender(list: ShoppingList): InviteSender {
   const showError = useErrorToast();
   const linkInvite = useOperationMutation("createInvite");
   const emailInvite = useOperationMutation("createInvite");
+  // A retry reuses its recipient's code, so that a lost response creates no second invite.
+  const unconfirmedCodes = useRef(new Map<string | null, string>());
 
-  function shareCode({ code }: { code: string }): void {
+  function createInvite(
+    email: string | null,
+    onCreated: (code: string) => void,
+  ): void {
+    const code = unconfirmedCodes.current.get(email) ?? createId();
+    unconfirmedCodes.current.set(email, code);
+    (email === null ? linkInvite : emailInvite).mutate(
+      { listId: list.id, code, email },
+      {
+        onSuccess() {
+          unconfirmedCodes.current.delete(email);
+          onCreated(code);
+        },
+        onError: showError,
+      },
+    );
+  }
+
+  function shareCode(code: string): void {
     const url = webUrl + getInvitePath({ listId: list.id, code });
     shareText(t("invite.shareMessage", { name: list.name, url })).catch(
       showError,
@@ -33,17 +55,9 @@ export function useInviteSender(list: ShoppingList): InviteSender {
   }
 
   return {
-    shareInvite: () =>
-      linkInvite.mutate(
-        { listId: list.id, email: null },
-        { onSuccess: shareCode, onError: showError },
-      ),
+    shareInvite: () => createInvite(null, shareCode),
     isSharing: linkInvite.isPending,
-    sendInvite: (email, onSent) =>
-      emailInvite.mutate(
-        { listId: list.id, email },
-        { onSuccess: onSent, onError: showError },
-      ),
+    sendInvite: (email, onSent) => createInvite(email, () => onSent()),
     isSending: emailInvite.isPending,
     sentEmail: emailInvite.isSuccess ? emailInvite.variables.email : null,
   };

@@ -1,8 +1,5 @@
-import {
-  getLastDate,
-  getNextMonth,
-  REWARD_RECEIPT_GOAL,
-} from "@notinha/domain/premium/reward";
+import { getLastDateOfMonth, shiftMonth } from "@notinha/domain/calendar";
+import { REWARD_RECEIPT_GOAL } from "@notinha/domain/premium/reward";
 
 import { useFormat } from "../ui/use-format";
 
@@ -18,13 +15,13 @@ export type RewardLabels = {
 /** The values that the reward's texts interpolate, for receipts published in `month`. */
 export function useRewardLabels(month: string): RewardLabels {
   const { formatDate } = useFormat();
-  const nextMonth = getNextMonth(month);
+  const nextMonth = shiftMonth(month, 1);
   return {
     goal: REWARD_RECEIPT_GOAL,
     month: formatDate(month, "month"),
-    deadline: formatDate(getLastDate(month), "long"),
+    deadline: formatDate(getLastDateOfMonth(month), "long"),
     nextMonth: formatDate(nextMonth, "month"),
     firstDate: formatDate(`${nextMonth}-01`, "long"),
-    lastDate: formatDate(getLastDate(nextMonth), "long"),
+    lastDate: formatDate(getLastDateOfMonth(nextMonth), "long"),
   };
 }

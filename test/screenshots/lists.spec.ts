@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { getInvitePath } from "@notinha/domain/lists/invite";
 import { MAX_LIST_MEMBER_COUNT } from "@notinha/domain/lists/shopping-list";
 import type { Locator, Page } from "@playwright/test";
@@ -163,10 +165,11 @@ test("comparisons without a winner", async ({ app, page, capture }) => {
 test("invites", async ({ app, page, capture }) => {
   const user = await createUser();
   const { listId, code, path, inviter } = await runScenario("listInvite", user);
-  const createLink = async () => ({
-    listId,
-    ...(await callOperation(inviter, "createInvite", { listId, email: null })),
-  });
+  async function createLink() {
+    const link = { listId, code: randomUUID() };
+    await callOperation(inviter, "createInvite", { ...link, email: null });
+    return link;
+  }
   const spareLink = await createLink();
   await page.goto(getWebUrl(getTestStackAddress()) + path);
   await capture("invite-landing-page");

@@ -153,8 +153,10 @@ export async function addActiveAccount(backend: TestBackend) {
     "editList",
     buildCreateEdit([], JOINED_LIST_ID),
   );
-  const { code } = await backend.callOperation(editor, "createInvite", {
+  const code = randomUUID();
+  await backend.callOperation(editor, "createInvite", {
     listId: JOINED_LIST_ID,
+    code,
     email: `${user.id}@example.com`,
   });
   await backend.callOperation(user, "acceptInvite", {

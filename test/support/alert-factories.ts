@@ -1,5 +1,5 @@
 import type { Alert, AlertCondition } from "@notinha/domain/alerts/alert";
-import { createUserAlertsQuery } from "@notinha/functions/alerts/collections";
+import { queryUserAlerts } from "@notinha/functions/alerts/collections";
 import type { FunctionServices } from "@notinha/functions/core/services";
 
 import { listNotifications } from "./notification-factories";
@@ -12,7 +12,7 @@ export async function listAlerts(
   { firestore }: FunctionServices,
   userId: string,
 ): Promise<Alert[]> {
-  const { docs } = await createUserAlertsQuery(firestore, userId).get();
+  const { docs } = await queryUserAlerts(firestore, userId).get();
   return docs.map((snapshot) => snapshot.data());
 }
 

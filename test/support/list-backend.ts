@@ -1,8 +1,15 @@
+import { randomUUID } from "node:crypto";
+
 import type { User } from "@notinha/domain/accounts/user";
 import type { InviteLink } from "@notinha/domain/lists/invite";
 import type { ItemContent } from "@notinha/domain/lists/list-item";
+import { addListEditor } from "@notinha/domain/lists/membership";
 import type { ShoppingList } from "@notinha/domain/lists/shopping-list";
-import { getListCollection } from "@notinha/functions/lists/collections";
+import {
+  getListCollection,
+  saveList,
+} from "@notinha/functions/lists/collections";
+import { range } from "es-toolkit";
 
 import type { TestBackend } from "./backend";
 import { buildCreateEdit, LIST_ID } from "./list-factories";
@@ -22,11 +29,9 @@ export async function createInviteLink(
   inviter: User,
   email: string | null = null,
 ): Promise<InviteLink> {
-  const { code } = await backend.callOperation(inviter, "createInvite", {
-    listId: LIST_ID,
-    email,
-  });
-  return { listId: LIST_ID, code };
+  const link = { listId: LIST_ID, code: randomUUID() };
+  await backend.callOperation(inviter, "createInvite", { ...link, email });
+  return link;
 }
 
 /** Adds a user who joins the list `LIST_ID` through an invite. */
@@ -46,4 +51,21 @@ export async function readList({
   return (
     await getListCollection(services.firestore).doc(LIST_ID).get()
   ).data();
+}
+
+/** Adds editors without accounts to the list `LIST_ID` until it has `memberCount` members. */
+export async function setMemberCount(
+  backend: TestBackend,
+  memberCount: number,
+): Promise<void> {
+  const { firestore } = backend.services;
+  const list = (await readList(backend)) as ShoppingList;
+  const filledList = range(list.members.length, memberCount).reduce(
+    (current, index) =>
+      addListEditor(current, { id: `member-${index}`, displayName: "" }),
+    list,
+  );
+  await firestore.runTransaction(async (transaction) =>
+    saveList(firestore, transaction, filledList),
+  );
 }

@@ -1,5 +1,5 @@
 import type { Entitlement } from "@notinha/domain/premium/entitlement";
-import { getBrasiliaMonth } from "@notinha/domain/premium/reward";
+import { getBrasiliaMonth } from "@notinha/domain/calendar";
 import type { FunctionServices } from "@notinha/functions/core/services";
 import {
   getEntitlementCollection,

@@ -1,3 +1,4 @@
+import { milliseconds } from "date-fns";
 import { z } from "zod";
 
 import { idSchema, timestampSchema } from "../primitives";
@@ -7,13 +8,7 @@ import {
   type ShoppingList,
 } from "./shopping-list";
 
-export const INVITE_LIFETIME_MS = 7 * 24 * 60 * 60_000;
-
-export const inviteEmailSchema = z
-  .string()
-  .trim()
-  .toLowerCase()
-  .pipe(z.email().max(254));
+export const INVITE_LIFETIME_MS = milliseconds({ days: 7 });
 
 /** `code` can be any text, so that a truncated link gets the answer of an unknown code. */
 export const inviteLinkSchema = z.object({

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { emailSchema } from "../accounts/sign-in-code";
 import { areaSchema } from "../geography/area";
 import { emptySchema, type OperationContracts } from "../operation";
 import { idSchema, priceCentsSchema } from "../primitives";
@@ -10,7 +11,6 @@ import {
   storeBreakdownSchema,
 } from "./comparison";
 import {
-  inviteEmailSchema,
   inviteLinkSchema,
   invitePreviewSchema,
   inviteStatusSchema,
@@ -47,10 +47,15 @@ export const listOperations = {
     /** `revision` is the first one that contains the edit, or null when there was nothing to write. */
     output: z.object({ revision: z.int().nullable() }),
   },
+  /** The client generates `code`, so that a replayed request finds the same invite. */
   createInvite: {
     access: "user",
-    input: z.object({ listId: idSchema, email: inviteEmailSchema.nullable() }),
-    output: z.object({ code: z.string() }),
+    input: z.object({
+      listId: idSchema,
+      code: z.uuidv4(),
+      email: emailSchema.nullable(),
+    }),
+    output: emptySchema,
   },
   getInvite: {
     access: "user",

@@ -14,8 +14,6 @@ import {
 import { moderationActionSchema } from "./action";
 import { pinSchema } from "./pin";
 
-export const MODERATION_ERROR_CODES = [] as const;
-
 export const MAX_QUERY_LENGTH = 100;
 /** A queue is counted up to this size. */
 export const MAX_QUEUE_COUNT = 1000;

@@ -3,8 +3,6 @@ import { z } from "zod";
 import { emptySchema, type OperationContracts } from "../operation";
 import { idSchema } from "../primitives";
 
-export const NOTIFICATION_ERROR_CODES = [] as const;
-
 /** The length of the in-app list. */
 export const MAX_NOTIFICATION_COUNT = 100;
 

@@ -1,11 +1,14 @@
 import { z } from "zod";
 
-import { getBrasiliaDate, getBrasiliaDayStart } from "../calendar";
+import {
+  getBrasiliaDate,
+  getBrasiliaDayStart,
+  getBrasiliaMonth,
+} from "../calendar";
 import { timestampSchema } from "../primitives";
 import type { Entitlement } from "./entitlement";
 import type { SubscriptionStatus } from "./operations";
 import { billingPlatformSchema, planIdSchema } from "./plans";
-import { getBrasiliaMonth } from "./reward";
 
 /** What an app store said about a subscription at `reportedAt`. */
 export const subscriptionStateSchema = z.object({

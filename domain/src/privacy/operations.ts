@@ -4,8 +4,6 @@ import { emptySchema, type OperationContracts } from "../operation";
 import { idSchema } from "../primitives";
 import { receiptDetailSchema, receiptSchema } from "../receipts/receipt";
 
-export const PRIVACY_ERROR_CODES = [] as const;
-
 /** Each section becomes `{section}.json` in the archive. */
 export const exportSectionSchema = z.enum([
   "profile",

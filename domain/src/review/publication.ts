@@ -12,14 +12,14 @@ import {
   type StoreSelection,
 } from "./review-draft";
 
-export type DateProblem = "dateMissing" | PurchaseDateError;
-type PublicationBlocker = "storeMissing" | DateProblem | "linesMissing";
+export type DraftDateError = "dateMissing" | PurchaseDateError;
+type PublicationBlocker = "storeMissing" | DraftDateError | "linesMissing";
 
-export function getDateProblem(
+export function getDraftDateError(
   purchasedAt: ReviewDraft["purchasedAt"],
   accessKeyMonth: string | null,
   now: number,
-): DateProblem | null {
+): DraftDateError | null {
   return purchasedAt === null
     ? "dateMissing"
     : getPurchaseDateError(purchasedAt, accessKeyMonth, now);

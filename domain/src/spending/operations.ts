@@ -6,8 +6,6 @@ import { idSchema } from "../primitives";
 import { monthlySpendingSchema } from "./monthly-spending";
 import { receiptSavingsSchema } from "./receipt-savings";
 
-export const SPENDING_ERROR_CODES = [] as const;
-
 export const MAX_SPENDING_MONTH_COUNT = 24;
 
 export const spendingOperations = {

@@ -1,15 +1,11 @@
-import { addMonths, lightFormat, parseISO } from "date-fns";
 import { range } from "es-toolkit";
 
+import { shiftMonth } from "../calendar";
 import { type MonthlySpending, sumCategories } from "./monthly-spending";
 
 const TREND_MONTH_COUNT = 6;
 
 export type MonthTotal = { month: string; totalCents: number };
-
-export function shiftMonth(month: string, monthCount: number): string {
-  return lightFormat(addMonths(parseISO(month), monthCount), "yyyy-MM");
-}
 
 export function getMonthTotalCents(
   months: MonthlySpending[],

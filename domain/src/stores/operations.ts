@@ -9,8 +9,6 @@ import {
   storeSummarySchema,
 } from "./store";
 
-export const STORE_ERROR_CODES = [] as const;
-
 export const MAX_NEARBY_STORE_COUNT = 3000;
 export const MAX_STORE_RESULT_COUNT = 30;
 export const MAX_STORE_QUERY_LENGTH = 80;

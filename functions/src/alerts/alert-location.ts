@@ -5,7 +5,7 @@ import { getCellId } from "@notinha/domain/geography/cells";
 
 import { findUser } from "../core/require-user";
 import type { FunctionServices } from "../core/services";
-import { createUserAlertsQuery } from "./collections";
+import { queryUserAlerts } from "./collections";
 
 export function getAlertLocation(user: User): AlertLocation {
   const area = getUserArea(user);
@@ -21,9 +21,7 @@ export async function syncAlertLocations(
     const user = await findUser(firestore, userId, transaction);
     if (!user) return;
     const location = getAlertLocation(user);
-    const alerts = await transaction.get(
-      createUserAlertsQuery(firestore, userId),
-    );
+    const alerts = await transaction.get(queryUserAlerts(firestore, userId));
     for (const snapshot of alerts.docs) {
       const { cellId, cityId } = snapshot.data();
       if (cellId !== location.cellId || cityId !== location.cityId)

@@ -34,7 +34,7 @@ export function getAlertReference(
   );
 }
 
-export function createUserAlertsQuery(
+export function queryUserAlerts(
   firestore: Firestore,
   userId: string,
 ): Query<Alert> {

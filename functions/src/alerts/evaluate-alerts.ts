@@ -22,7 +22,7 @@ import type { PriceChange } from "./price-change";
 const PAGE_SIZE = 50;
 
 /** Selects the product's alerts whose users could have the store in their area, at any radius. */
-function createNearbyAlertsQuery(
+function queryNearbyAlerts(
   firestore: Firestore,
   { productId, store }: PriceChange,
 ): Query<Alert> {
@@ -96,7 +96,7 @@ export async function evaluateAlerts(
   }
 
   for await (const page of iteratePages(
-    createNearbyAlertsQuery(firestore, change),
+    queryNearbyAlerts(firestore, change),
     PAGE_SIZE,
   ))
     await Promise.all(page.map((snapshot) => evaluateAlert(snapshot.data())));

@@ -7,7 +7,7 @@ import type { ProductSummary } from "@notinha/domain/products/product";
 import type { OperationHandler } from "../core/feature";
 import { getAreaPrices } from "../prices/area-prices";
 import { requireProduct } from "../products/get-products";
-import { createUserAlertsQuery } from "./collections";
+import { queryUserAlerts } from "./collections";
 import { saveAlert } from "./save-alert";
 
 export function getProductAlertFields({
@@ -37,7 +37,7 @@ export const setProductAlert: OperationHandler<
 export const getAlertPrices: OperationHandler<
   typeof alertOperations.getAlertPrices
 > = async (services, user, { area }) => {
-  const alerts = await createUserAlertsQuery(services.firestore, user.id).get();
+  const alerts = await queryUserAlerts(services.firestore, user.id).get();
   const productIds = alerts.docs
     .map((snapshot) => snapshot.data().target)
     .filter(({ type }) => type === "product")

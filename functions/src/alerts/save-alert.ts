@@ -5,7 +5,7 @@ import type { Transaction } from "firebase-admin/firestore";
 import { requireUser } from "../core/require-user";
 import type { FunctionServices } from "../core/services";
 import { getAlertLocation } from "./alert-location";
-import { createUserAlertsQuery, getAlertReference } from "./collections";
+import { queryUserAlerts, getAlertReference } from "./collections";
 
 /** Creates the user's alert for `fields.target`, or replaces and resumes the existing one. */
 export async function saveAlert(
@@ -19,7 +19,7 @@ export async function saveAlert(
   const existing = (await transaction.get(reference)).data();
   if (!existing) {
     const alertCount = await transaction.get(
-      createUserAlertsQuery(firestore, userId).count(),
+      queryUserAlerts(firestore, userId).count(),
     );
     if (alertCount.data().count >= MAX_ALERT_COUNT)
       throw new AppError(

@@ -20,7 +20,7 @@ export const getInviteCollection = defineCollection(
   inviteSchema,
 );
 
-export function createUserListsQuery(
+export function queryUserLists(
   firestore: Firestore,
   userId: string,
 ): Query<ShoppingList> {
@@ -29,7 +29,7 @@ export function createUserListsQuery(
     .limit(MAX_USER_LIST_COUNT);
 }
 
-/** Adds `memberIds`, which the security rules and `createUserListsQuery` read. */
+/** Adds `memberIds`, which the security rules and `queryUserLists` read. */
 export function saveList(
   firestore: Firestore,
   transaction: Transaction,
@@ -46,6 +46,6 @@ export async function countUserLists(
   transaction: Transaction,
   userId: string,
 ): Promise<number> {
-  const query = createUserListsQuery(firestore, userId).count();
+  const query = queryUserLists(firestore, userId).count();
   return (await transaction.get(query)).data().count;
 }

@@ -1,11 +1,9 @@
-import { randomBytes } from "node:crypto";
-
 import { AppError } from "@notinha/domain/errors";
 import { INVITE_LIFETIME_MS } from "@notinha/domain/lists/invite";
 import { requireMemberCapacity } from "@notinha/domain/lists/membership";
 import type { listOperations } from "@notinha/domain/lists/operations";
 import { isListMember } from "@notinha/domain/lists/shopping-list";
-import { millisecondsInDay } from "date-fns/constants";
+import { milliseconds } from "date-fns";
 import type { Auth } from "firebase-admin/auth";
 
 import { findAccount } from "../accounts/require-account";
@@ -16,12 +14,10 @@ import { sendNotification } from "../notifications/send-notification";
 import { getListCollection } from "./collections";
 import { getInviteReference } from "./invite-records";
 
-const CODE_BYTE_COUNT = 16;
-
 export const INVITE_RATE_LIMIT: RateLimit = {
   name: "createInvite",
   maxRequestCount: 30,
-  windowMs: millisecondsInDay,
+  windowMs: milliseconds({ days: 1 }),
 };
 
 async function findVerifiedUserId(
@@ -35,10 +31,9 @@ async function findVerifiedUserId(
 /** The response is the same whether or not `email` belongs to an account. */
 export const createInvite: OperationHandler<
   typeof listOperations.createInvite
-> = async (services, user, { listId, email }) => {
+> = async (services, user, { listId, code, email }) => {
   const { firestore, auth, clock } = services;
   await consumeRateLimit(services, INVITE_RATE_LIMIT, user.id);
-  const code = randomBytes(CODE_BYTE_COUNT).toString("hex");
   const inviteReference = getInviteReference(firestore, { listId, code });
 
   const list = await firestore.runTransaction(async (transaction) => {
@@ -47,9 +42,13 @@ export const createInvite: OperationHandler<
       await transaction.get(getListCollection(firestore).doc(listId))
     ).data();
     if (!storedList || !isListMember(storedList, user.id))
-      throw new AppError("listUnavailable", "Only a member can invite");
-    requireMemberCapacity(storedList);
+      throw new AppError(
+        "listUnavailable",
+        "The caller is not a member of listId",
+      );
+    if ((await transaction.get(inviteReference)).exists) return storedList;
 
+    requireMemberCapacity(storedList);
     const now = clock.getTime();
     transaction.create(inviteReference, {
       listId,
@@ -73,5 +72,5 @@ export const createInvite: OperationHandler<
       listName: list.name,
     });
   }
-  return { code };
+  return {};
 };

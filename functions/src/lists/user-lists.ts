@@ -10,11 +10,7 @@ import { syncListAlerts } from "../alerts/list-alerts";
 import { drainQuery } from "../core/drain-query";
 import type { FunctionServices } from "../core/services";
 import { getNotificationCollection } from "../notifications/collections";
-import {
-  createUserListsQuery,
-  getInviteCollection,
-  saveList,
-} from "./collections";
+import { queryUserLists, getInviteCollection, saveList } from "./collections";
 
 /** Above the rate limit of 30 a day over the 90 days that an invite is kept. */
 const MAX_USER_INVITE_COUNT = 3_000;
@@ -34,7 +30,7 @@ export type ExportedLists = {
   })[];
 };
 
-function createUserInvitesQuery(
+function queryUserInvites(
   firestore: Firestore,
   field: "userId" | "usedBy",
   userId: string,
@@ -52,7 +48,7 @@ export async function deleteUserLists(
   const { firestore, clock } = services;
   const listIds = new Set<string>();
   await drainQuery(
-    createUserListsQuery(firestore, userId),
+    queryUserLists(firestore, userId),
     (transaction, snapshot) => {
       const list = advanceRevision(snapshot.data(), clock.getTime());
       listIds.add(list.id);
@@ -64,7 +60,7 @@ export async function deleteUserLists(
 
   for (const field of ["userId", "usedBy"] as const) {
     await drainQuery(
-      createUserInvitesQuery(firestore, field, userId),
+      queryUserInvites(firestore, field, userId),
       (transaction, { id, ref }) => {
         transaction.delete(ref);
         // An addressed invite's notification has the invite's id, and names the inviter.
@@ -80,9 +76,9 @@ export async function exportUserLists(
   userId: string,
 ): Promise<ExportedLists> {
   const [lists, sent, accepted] = await Promise.all([
-    createUserListsQuery(firestore, userId).get(),
-    createUserInvitesQuery(firestore, "userId", userId).get(),
-    createUserInvitesQuery(firestore, "usedBy", userId).get(),
+    queryUserLists(firestore, userId).get(),
+    queryUserInvites(firestore, "userId", userId).get(),
+    queryUserInvites(firestore, "usedBy", userId).get(),
   ]);
   return {
     lists: lists.docs.map((snapshot) => {

@@ -1,6 +1,6 @@
+import { getBrasiliaMonth } from "@notinha/domain/calendar";
 import {
   createRewardEntitlement,
-  getBrasiliaMonth,
   REWARD_RECEIPT_GOAL,
 } from "@notinha/domain/premium/reward";
 import type { Transaction } from "firebase-admin/firestore";

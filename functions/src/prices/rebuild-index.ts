@@ -1,14 +1,8 @@
 import { getCellId } from "@notinha/domain/geography/cells";
-import {
-  createObservation,
-  type Observation,
-  type ObservationInput,
-  setHiddenReason,
-} from "@notinha/domain/prices/observation";
+import type { Observation } from "@notinha/domain/prices/observation";
 import { groupBy, memoize, uniq } from "es-toolkit";
 import type { DocumentReference, Firestore } from "firebase-admin/firestore";
 
-import { createHashId } from "../core/hash";
 import { iteratePages } from "../core/iterate-pages";
 import type { FunctionServices } from "../core/services";
 import { requireStore } from "../stores/find-store";
@@ -122,49 +116,4 @@ export async function rebuildPriceIndex({
   for (const reference of obsoleteReferences.values())
     await writer.delete(reference);
   await writer.flush();
-}
-
-export type ImportedPrice = Pick<
-  ObservationInput,
-  "productId" | "storeId" | "unitPriceCents" | "observedAt"
-> & { discountCents?: number };
-
-/**
- * Stores trusted prices as visible observations without a contributor, then rebuilds the index.
- * It skips the outlier check and alerts. Importing a product, store and date again replaces that price.
- */
-export async function importPrices(
-  { firestore, clock }: Pick<FunctionServices, "firestore" | "clock">,
-  prices: Iterable<ImportedPrice>,
-): Promise<void> {
-  const collection = getObservationCollection(firestore);
-  const writer = createBatchWriter(firestore);
-  for (const {
-    productId,
-    storeId,
-    observedAt,
-    unitPriceCents,
-    discountCents = 0,
-  } of prices) {
-    const observation = createObservation({
-      id: createHashId("import", productId, storeId, observedAt),
-      productId,
-      storeId,
-      unitPriceCents,
-      discountCents,
-      observedAt,
-      observedTime: null,
-      publishedAt: clock.getTime(),
-      userId: null,
-      receiptId: null,
-      sourceLineId: null,
-      edited: false,
-    });
-    await writer.set(
-      collection.doc(observation.id),
-      setHiddenReason(observation, null),
-    );
-  }
-  await writer.flush();
-  await rebuildPriceIndex({ firestore });
 }

@@ -214,7 +214,10 @@ export const OPERATION_ROWS: Record<OperationName, Row> = {
         removedItemIds: [],
       }),
   ],
-  createInvite: [LIST_MEMBERS, () => ({ listId: LIST_ID, email: null })],
+  createInvite: [
+    LIST_MEMBERS,
+    () => ({ listId: LIST_ID, code: randomUUID(), email: null }),
+  ],
   getInvite: [ANY_USER, inviteInput],
   acceptInvite: [
     createOutcomes("inviteExpired", { editor: "ok", owner: "ok" }),

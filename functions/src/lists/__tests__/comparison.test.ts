@@ -10,12 +10,12 @@ import {
 } from "@notinha/domain/lists/list-item";
 import type { ProductSummary } from "@notinha/domain/products/product";
 
+import { importPrices } from "@/dev/seed/import-prices";
 import { setUpTestBackend, TEST_CITY, TEST_DATE } from "@/test/support/backend";
 import { addProduct, addStore } from "@/test/support/catalog-factories";
 import { grantPremium } from "@/test/support/premium-factories";
 import { TEST_AREA } from "@/test/support/price-factories";
 
-import { importPrices } from "../../prices/rebuild-index";
 import { markProductMerged } from "../../products/update-product";
 
 const backend = setUpTestBackend();

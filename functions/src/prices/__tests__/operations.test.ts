@@ -2,13 +2,13 @@ import type { StoreCursor } from "@notinha/domain/prices/operations";
 import type { StoreSummary } from "@notinha/domain/stores/store";
 import { range } from "es-toolkit";
 
+import { importPrices } from "@/dev/seed/import-prices";
 import { TEST_CITY, TEST_DATE } from "@/test/support/backend";
 import { addProduct, addStore } from "@/test/support/catalog-factories";
 import { setUpPriceBackend } from "@/test/support/price-backend";
 import { TEST_AREA as area } from "@/test/support/price-factories";
 
 import { getAreaPricesOnDate } from "../area-prices";
-import { importPrices } from "../rebuild-index";
 
 const backend = setUpPriceBackend();
 
