@@ -64,6 +64,7 @@ const READERS: Record<string, Role[]> = {
   readingJobs: NOBODY,
   receiptFingerprints: NOBODY,
   receiptUploads: NOBODY,
+  refunds: NOBODY,
   signInCodes: NOBODY,
   storeCells: NOBODY,
   stores: NOBODY,

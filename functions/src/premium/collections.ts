@@ -1,7 +1,7 @@
 import { entitlementSchema } from "@notinha/domain/premium/entitlement";
 import { rewardProgressSchema } from "@notinha/domain/premium/reward";
 import { subscriptionStateSchema } from "@notinha/domain/premium/subscription";
-import { idSchema } from "@notinha/domain/primitives";
+import { idSchema, timestampSchema } from "@notinha/domain/primitives";
 import { z } from "zod";
 
 import { defineCollection } from "../core/collection";
@@ -26,4 +26,10 @@ export const getSubscriptionCollection = defineCollection(
 export const getBillingAccountCollection = defineCollection(
   "billingAccounts",
   z.object({ userId: idSchema }),
+);
+
+/** A refunded App Store transaction, under its hash and without a link to a user, until its period ends. */
+export const getRefundCollection = defineCollection(
+  "refunds",
+  z.object({ reportedAt: timestampSchema, expiresAt: timestampSchema }),
 );

@@ -7,14 +7,15 @@ import {
 } from "@notinha/domain/premium/subscription";
 import type { Firestore, Transaction } from "firebase-admin/firestore";
 
-import { getUserCollection } from "../accounts/collections";
 import { createHashId } from "../core/hash";
+import { findUser } from "../core/require-user";
 import type { FunctionServices } from "../core/services";
 import {
   getBillingAccountCollection,
   getEntitlementCollection,
   getSubscriptionCollection,
 } from "./collections";
+import { prepareRefundRecord } from "./refunds";
 
 function getSubscriptionId(
   platform: BillingPlatform,
@@ -53,27 +54,26 @@ export function saveSubscription(
 
   return firestore.runTransaction(async (transaction) => {
     const stored = (await transaction.get(subscriptions.doc(id))).data();
+    const refund = await prepareRefundRecord(firestore, transaction, reported);
     const state = stored
-      ? mergeSubscriptionStates(stored.state, reported)
-      : reported;
+      ? mergeSubscriptionStates(stored.state, refund.result)
+      : refund.result;
     const userId =
       (await findBuyerId(firestore, transaction, state)) ??
       stored?.userId ??
       callerId;
-    if (userId === null) return null;
     if (callerId !== null && userId !== callerId) {
       throw new AppError(
         "purchaseOfAnotherUser",
         "The purchase is bound to another account",
       );
     }
-    const user = await transaction.get(
-      getUserCollection(firestore).doc(userId),
-    );
-    if (!user.exists) return null;
+    const user = userId && (await findUser(firestore, userId, transaction));
+    refund.write();
+    if (!user) return null;
 
-    transaction.set(subscriptions.doc(id), { userId, state });
-    const entitlement = createSubscriptionEntitlement(id, userId, state);
+    transaction.set(subscriptions.doc(id), { userId: user.id, state });
+    const entitlement = createSubscriptionEntitlement(id, user.id, state);
     if (entitlement) transaction.set(entitlements.doc(id), entitlement);
     else transaction.delete(entitlements.doc(id));
     if (entitlement && replacedPurchaseKey !== null) {
