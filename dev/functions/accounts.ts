@@ -21,6 +21,7 @@ export function createAccountStandIns({
     appIdentity: {
       applicationId: "br.com.notinha.app",
       appleTeamId: "DEVTEAM123",
+      appStoreUrl: null,
       androidCertificateFingerprints: [Array(32).fill("AB").join(":")],
     },
     operator: { name: "Notinha", contactEmail: "privacidade@notinha.example" },

@@ -1,9 +1,15 @@
 import { execFileSync, execSync } from "node:child_process";
-import { copyFile, rm } from "node:fs/promises";
+import { existsSync, readFileSync } from "node:fs";
+import { copyFile, rm, writeFile } from "node:fs/promises";
 import { join } from "node:path";
+import { parseEnv } from "node:util";
 
 import { build } from "esbuild";
 
+import {
+  listSecretNames,
+  SECRET_NAMES_FILE_NAME,
+} from "../src/production-configuration";
 import {
   getBundleOptions,
   getPageBuildArguments,
@@ -16,11 +22,28 @@ import {
 const OUTPUT_DIRECTORY = join(REPOSITORY_DIRECTORY, "build", "functions");
 const NODE_MAJOR_VERSION = 24;
 
+/**
+ * The Firebase CLI discovers the functions without their settings, so the build selects the secrets.
+ * The CLI sets `GCLOUD_PROJECT` when it runs the build before a deployment.
+ */
+async function writeSecretNames(): Promise<void> {
+  const settingsText = [".env", `.env.${process.env.GCLOUD_PROJECT}`]
+    .map((fileName) => join(REPOSITORY_DIRECTORY, "functions", fileName))
+    .filter((path) => existsSync(path))
+    .map((path) => readFileSync(path, "utf8"))
+    .join("\n");
+  await writeFile(
+    join(OUTPUT_DIRECTORY, SECRET_NAMES_FILE_NAME),
+    JSON.stringify(listSecretNames(parseEnv(settingsText))),
+  );
+}
+
 /** Builds a directory that installs and runs without the rest of the repository. */
 async function buildDeployment(): Promise<void> {
   await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
   await build(getBundleOptions("functions/src/index.ts", OUTPUT_DIRECTORY));
   await writeManifest(OUTPUT_DIRECTORY, NODE_MAJOR_VERSION);
+  await writeSecretNames();
   execFileSync(
     process.execPath,
     [

@@ -1,40 +1,45 @@
+import { readFileSync } from "node:fs";
+import { join } from "node:path";
+
 import { once } from "es-toolkit";
 import { initializeApp } from "firebase-admin/app";
 import { getAuth } from "firebase-admin/auth";
 import { getFirestore } from "firebase-admin/firestore";
 import { setGlobalOptions } from "firebase-functions/options";
-import { z } from "zod";
 
 import { createAccountServices } from "./accounts/services";
-import { loadConfiguration } from "./core/configuration";
 import type { FunctionServices } from "./core/services";
 import { createFunctions } from "./create-functions";
 import { createFirestoreMediaStorage } from "./media/firestore-media-storage";
 import { createModerationServices } from "./moderation/services";
 import { createNotificationServices } from "./notifications/services";
 import { createPremiumServices } from "./premium/services";
+import {
+  loadProductionConfiguration,
+  SECRET_NAMES_FILE_NAME,
+} from "./production-configuration";
 
-/** Secret Manager provides these as environment variables. */
+// Secret Manager provides these as environment variables.
 setGlobalOptions({
-  secrets: ["APNS_PRIVATE_KEY", "APPLE_SIGN_IN_PRIVATE_KEY", "SMTP_URL"],
+  secrets: JSON.parse(
+    readFileSync(join(__dirname, SECRET_NAMES_FILE_NAME), "utf8"),
+  ),
 });
 
 function createProductionServices(): FunctionServices {
-  const { WEB_URL } = loadConfiguration(
-    z.object({ WEB_URL: z.url({ protocol: /^https$/ }) }),
-  );
+  const configuration = loadProductionConfiguration(process.env);
   const app = initializeApp();
   const firestore = getFirestore(app);
   return {
-    ...createAccountServices(),
-    ...createModerationServices(),
-    ...createNotificationServices(),
-    ...createPremiumServices(),
+    ...createAccountServices(configuration),
+    ...createModerationServices(configuration),
+    ...createNotificationServices(configuration),
+    ...createPremiumServices(configuration),
     firestore,
     auth: getAuth(app),
     clock: { getTime: Date.now },
     mediaStorage: createFirestoreMediaStorage(firestore),
-    webUrl: new URL(WEB_URL).origin,
+    webUrl: new URL(configuration.WEB_URL).origin,
   };
 }
 

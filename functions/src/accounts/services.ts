@@ -1,6 +1,4 @@
-import { z } from "zod";
-
-import { loadConfiguration } from "../core/configuration";
+import type { ProductionConfiguration } from "../production-configuration";
 import {
   type AppleTokenClient,
   createAppleTokenClient,
@@ -15,10 +13,14 @@ export type SmsSender = {
   sendSms: (phoneNumber: string, text: string) => Promise<void>;
 };
 
-/** What proves to each platform that the app belongs to the web host, for passkeys and links. */
+/** Identifies the app to each platform, for passkeys and links. */
 export type AppIdentity = {
   applicationId: string;
+  /** Null in a deployment for Android only. */
   appleTeamId: string | null;
+  /** Apple assigns it when the app is registered, so it cannot be derived like Google Play's. */
+  appStoreUrl: string | null;
+  /** Empty in a deployment for iOS only. */
   androidCertificateFingerprints: string[];
 };
 
@@ -27,42 +29,14 @@ export type AccountServices = {
   smsSender: SmsSender | null;
   appleTokenClient: AppleTokenClient | null;
   appIdentity: AppIdentity;
-  /** Who runs the service, as the privacy policy and the terms name them. */
+  /** The operator that the privacy policy and the terms name. */
   operator: { name: string; contactEmail: string };
 };
 
-const fingerprintSchema = z
-  .string()
-  .trim()
-  .toUpperCase()
-  .regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/);
-
-const configurationSchema = z.object({
-  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
-  MAIL_FROM: z.string().min(1),
-  SMS_GATEWAY_ADDRESS: z.string().includes("{number}").optional(),
-  APPLICATION_ID: z.string().min(1),
-  APPLE_TEAM_ID: z.string().min(1).optional(),
-  APPLE_SIGN_IN_KEY_ID: z.string().min(1).optional(),
-  APPLE_SIGN_IN_PRIVATE_KEY: z.string().min(1).optional(),
-  ANDROID_CERTIFICATE_FINGERPRINTS: z
-    .string()
-    .transform((list) => list.split(","))
-    .pipe(z.array(fingerprintSchema))
-    .default([]),
-  OPERATOR_NAME: z.string().min(1),
-  CONTACT_EMAIL: z.email(),
-});
-
-export function createAccountServices(): AccountServices {
-  const configuration = loadConfiguration(configurationSchema);
-  const {
-    APPLICATION_ID: clientId,
-    APPLE_TEAM_ID: teamId,
-    APPLE_SIGN_IN_KEY_ID: keyId,
-    APPLE_SIGN_IN_PRIVATE_KEY: privateKey,
-    SMS_GATEWAY_ADDRESS: gatewayAddress,
-  } = configuration;
+export function createAccountServices(
+  configuration: ProductionConfiguration,
+): AccountServices {
+  const { ios, SMS_GATEWAY_ADDRESS: gatewayAddress } = configuration;
   const mailSender = createSmtpMailSender(
     configuration.SMTP_URL,
     configuration.MAIL_FROM,
@@ -73,18 +47,18 @@ export function createAccountServices(): AccountServices {
       ? createGatewaySmsSender(mailSender, gatewayAddress)
       : null,
     appleTokenClient:
-      teamId && keyId && privateKey
-        ? createAppleTokenClient({
-            baseUrl: "https://appleid.apple.com",
-            clientId,
-            teamId,
-            keyId,
-            privateKey,
-          })
-        : null,
+      ios &&
+      createAppleTokenClient({
+        baseUrl: "https://appleid.apple.com",
+        clientId: configuration.APPLICATION_ID,
+        teamId: ios.APPLE_TEAM_ID,
+        keyId: ios.APPLE_SIGN_IN_KEY_ID,
+        privateKey: ios.APPLE_SIGN_IN_PRIVATE_KEY,
+      }),
     appIdentity: {
-      applicationId: clientId,
-      appleTeamId: teamId ?? null,
+      applicationId: configuration.APPLICATION_ID,
+      appleTeamId: ios?.APPLE_TEAM_ID ?? null,
+      appStoreUrl: ios?.APP_STORE_URL ?? null,
       androidCertificateFingerprints:
         configuration.ANDROID_CERTIFICATE_FINGERPRINTS,
     },

@@ -1,8 +1,6 @@
 import { join } from "node:path";
 
-import { z } from "zod";
-
-import { loadConfiguration } from "../core/configuration";
+import type { ProductionConfiguration } from "../production-configuration";
 
 export type ModerationServices = {
   /** The built files of `admin/`. */
@@ -11,14 +9,10 @@ export type ModerationServices = {
   firebaseOptions: { apiKey: string; projectId: string };
 };
 
-const configurationSchema = z.object({
-  WEB_API_KEY: z.string().min(1),
-  GCLOUD_PROJECT: z.string().min(1),
-});
-
-export function createModerationServices(): ModerationServices {
-  const { WEB_API_KEY: apiKey, GCLOUD_PROJECT: projectId } =
-    loadConfiguration(configurationSchema);
+export function createModerationServices(
+  configuration: ProductionConfiguration,
+): ModerationServices {
+  const { WEB_API_KEY: apiKey, GCLOUD_PROJECT: projectId } = configuration;
   return {
     // The build puts the page beside the functions' bundle.
     moderatorPageDirectory: join(__dirname, "admin"),

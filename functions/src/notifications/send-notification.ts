@@ -61,7 +61,7 @@ export async function pushNotification(
   if (!pushToken || !pushPlatform || !notificationToggles[notification.type])
     return;
   try {
-    const result = await services.pushSenders[pushPlatform].send(pushToken, {
+    const result = await services.pushSenders[pushPlatform]?.send(pushToken, {
       ...formatNotificationText(notification, language),
       notificationId: notification.id,
       link: formatNotificationLink(getNotificationLink(notification)),

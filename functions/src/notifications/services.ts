@@ -1,37 +1,32 @@
 import type { PushPlatform } from "@notinha/domain/notifications/operations";
-import { z } from "zod";
 
-import { loadConfiguration } from "../core/configuration";
 import { createAccessTokenProvider } from "../core/google-access-token";
+import type { ProductionConfiguration } from "../production-configuration";
 import { createApnsSender } from "./apns-sender";
 import { createFcmSender } from "./fcm-sender";
 import type { PushSender } from "./push-sender";
 
 export type NotificationServices = {
-  pushSenders: Record<PushPlatform, PushSender>;
+  /** Null for a platform that is not configured. */
+  pushSenders: Record<PushPlatform, PushSender | null>;
 };
 
-const configurationSchema = z.object({
-  GCLOUD_PROJECT: z.string().min(1),
-  APPLICATION_ID: z.string().min(1),
-  APPLE_TEAM_ID: z.string().min(1),
-  APNS_KEY_ID: z.string().min(1),
-  APNS_PRIVATE_KEY: z.string().min(1),
-  APNS_URL: z.url().default("https://api.push.apple.com"),
-});
-
-export function createNotificationServices(): NotificationServices {
-  const configuration = loadConfiguration(configurationSchema);
+export function createNotificationServices(
+  configuration: ProductionConfiguration,
+): NotificationServices {
+  const { ios } = configuration;
   return {
     pushSenders: {
-      ios: createApnsSender({
-        baseUrl: configuration.APNS_URL,
-        bundleId: configuration.APPLICATION_ID,
-        teamId: configuration.APPLE_TEAM_ID,
-        keyId: configuration.APNS_KEY_ID,
-        privateKey: configuration.APNS_PRIVATE_KEY,
-        clock: { getTime: Date.now },
-      }),
+      ios:
+        ios &&
+        createApnsSender({
+          baseUrl: ios.APNS_URL,
+          bundleId: configuration.APPLICATION_ID,
+          teamId: ios.APPLE_TEAM_ID,
+          keyId: ios.APNS_KEY_ID,
+          privateKey: ios.APNS_PRIVATE_KEY,
+          clock: { getTime: Date.now },
+        }),
       android: createFcmSender({
         baseUrl: "https://fcm.googleapis.com",
         projectId: configuration.GCLOUD_PROJECT,

@@ -15,7 +15,7 @@ async function handleNotification(
   body: unknown,
 ): Promise<number> {
   const signedPayload = bodySchema.safeParse(body).data?.signedPayload;
-  if (!signedPayload) return 400;
+  if (!signedPayload || !services.appStore) return 400;
   try {
     const state = await services.appStore.verifyNotification(signedPayload);
     if (state) await saveSubscription(services, state, null);

@@ -1,28 +1,26 @@
-import { z } from "zod";
-
-import { loadConfiguration } from "../core/configuration";
 import { createAccessTokenProvider } from "../core/google-access-token";
+import type { ProductionConfiguration } from "../production-configuration";
 import { createAppStoreVerifier } from "./app-store-verifier";
 import { createGooglePlayClient } from "./google-play-client";
 import type { AppStoreVerifier, GooglePlayClient } from "./store-clients";
 
 export type PremiumServices = {
-  appStore: AppStoreVerifier;
+  /** Null in a deployment for Android only. */
+  appStore: AppStoreVerifier | null;
   googlePlay: GooglePlayClient;
 };
 
-const configurationSchema = z.object({
-  APPLICATION_ID: z.string().min(1),
-  APPLE_ROOT_CERTIFICATE: z.string().includes("BEGIN CERTIFICATE"),
-});
-
-export function createPremiumServices(): PremiumServices {
-  const configuration = loadConfiguration(configurationSchema);
+export function createPremiumServices(
+  configuration: ProductionConfiguration,
+): PremiumServices {
+  const { ios } = configuration;
   return {
-    appStore: createAppStoreVerifier({
-      bundleId: configuration.APPLICATION_ID,
-      rootCertificate: configuration.APPLE_ROOT_CERTIFICATE,
-    }),
+    appStore:
+      ios &&
+      createAppStoreVerifier({
+        bundleId: configuration.APPLICATION_ID,
+        rootCertificate: ios.APPLE_ROOT_CERTIFICATE,
+      }),
     googlePlay: createGooglePlayClient({
       baseUrl: "https://androidpublisher.googleapis.com",
       packageName: configuration.APPLICATION_ID,

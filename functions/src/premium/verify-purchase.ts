@@ -1,10 +1,14 @@
 import { AppError } from "@notinha/domain/errors";
 import type { premiumOperations } from "@notinha/domain/premium/operations";
-import { getSubscriptionStatus } from "@notinha/domain/premium/subscription";
+import {
+  getSubscriptionStatus,
+  type SubscriptionState,
+} from "@notinha/domain/premium/subscription";
 import { millisecondsInHour } from "date-fns/constants";
 
 import type { OperationHandler } from "../core/feature";
 import { consumeRateLimit, type RateLimit } from "../core/rate-limit";
+import type { FunctionServices } from "../core/services";
 import { saveSubscription } from "./save-subscription";
 import { syncPlaySubscription } from "./sync-play-subscription";
 
@@ -15,6 +19,20 @@ const VERIFICATION_LIMIT: RateLimit = {
   windowMs: millisecondsInHour,
 };
 
+async function syncAppStoreSubscription(
+  services: FunctionServices,
+  signedTransaction: string,
+  callerId: string,
+): Promise<SubscriptionState | null> {
+  if (!services.appStore)
+    throw new AppError(
+      "purchaseInvalid",
+      "App Store purchases require the iOS settings",
+    );
+  const state = await services.appStore.verifyTransaction(signedTransaction);
+  return saveSubscription(services, state, callerId);
+}
+
 export const verifyPurchase: OperationHandler<
   typeof premiumOperations.verifyPurchase
 > = async (services, user, { platform, token }) => {
@@ -22,11 +40,7 @@ export const verifyPurchase: OperationHandler<
   const state =
     platform === "googlePlay"
       ? await syncPlaySubscription(services, token, user.id)
-      : await saveSubscription(
-          services,
-          await services.appStore.verifyTransaction(token),
-          user.id,
-        );
+      : await syncAppStoreSubscription(services, token, user.id);
   if (!state)
     throw new AppError("unauthenticated", "The caller's account was deleted");
   return { status: getSubscriptionStatus(state, services.clock.getTime()) };

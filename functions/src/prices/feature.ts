@@ -4,7 +4,6 @@ import type { Feature } from "../core/feature";
 import { resumeIndexingJobs } from "./indexing-jobs";
 import { listPriceDrops } from "./list-price-drops";
 import { listStorePrices } from "./list-store-prices";
-import { createProductRouter } from "./product-page";
 import {
   getPriceHistory,
   getProductPrices,
@@ -23,6 +22,5 @@ export const priceFeature: Feature<typeof priceOperations> = {
     reportPrice,
     searchProducts,
   },
-  createWebRouter: createProductRouter,
   maintenanceTasks: [resumeIndexingJobs],
 };

@@ -29,7 +29,7 @@ export function getPageLanguage(request: Request): Language {
 type Page = {
   language: Language;
   title: string;
-  /** Inserted as it is, under the title: the caller escapes every value in it. It may use the classes `note` and `button`. */
+  /** Inserted unescaped, so the caller must escape every value in it. It may use the classes `note` and `button`. */
   bodyHtml: string;
 };
 

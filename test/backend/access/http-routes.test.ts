@@ -70,9 +70,17 @@ const WEB_ROWS: Record<string, Row> = {
     forEveryone(404),
     () => ({ path: "/list/monthly-list?invite=guessed-code" }),
   ],
-  "GET /product/:productId": [
-    forEveryone(404),
-    () => ({ path: "/product/unknown-product" }),
+  "GET /product/:id": [
+    forEveryone(200),
+    () => ({ path: `/product/${fixture.product.id}` }),
+  ],
+  "GET /store/:id": [
+    forEveryone(200),
+    () => ({ path: `/store/${fixture.store.id}` }),
+  ],
+  "GET /receipt/:id": [
+    forEveryone(200),
+    () => ({ path: `/receipt/${fixture.publishedReceiptId}` }),
   ],
   "POST /app-store/notifications": [forEveryone(400)],
 };

@@ -1,11 +1,7 @@
-import { once } from "node:events";
-import type { AddressInfo } from "node:net";
-
-import express from "express";
-
 import { setUpTestBackend } from "@/test/support/backend";
+import { requestApp } from "@/test/support/http-server";
 
-import { createAccountRouter } from "../web-router";
+import { createWebApp } from "../../create-web-app";
 
 const backend = setUpTestBackend();
 
@@ -13,19 +9,8 @@ async function fetchText(
   path: string,
   headers: Record<string, string> = {},
 ): Promise<string> {
-  const server = express()
-    .use(createAccountRouter(backend.services))
-    .listen(0, "127.0.0.1");
-  await once(server, "listening");
-  try {
-    const response = await fetch(
-      `http://127.0.0.1:${(server.address() as AddressInfo).port}${path}`,
-      { headers },
-    );
-    return await response.text();
-  } finally {
-    server.close();
-  }
+  const app = createWebApp(backend.services);
+  return (await requestApp(app, path, { headers })).text();
 }
 
 test("the Apple association claims passkeys and invite links", async () => {

@@ -1,9 +1,7 @@
-import { once } from "node:events";
-import type { AddressInfo } from "node:net";
-
 import { getInvitePath } from "@notinha/domain/lists/invite";
 
 import { setUpTestBackend } from "@/test/support/backend";
+import { requestApp } from "@/test/support/http-server";
 import { addListOwner, createInviteLink } from "@/test/support/list-backend";
 import { buildEdit, LIST_ID } from "@/test/support/list-factories";
 
@@ -14,13 +12,8 @@ const backend = setUpTestBackend();
 async function fetchPage(
   path: string,
 ): Promise<{ status: number; html: string }> {
-  const server = createWebApp(backend.services).listen(0, "127.0.0.1");
-  await once(server, "listening");
-  const { port } = server.address() as AddressInfo;
-  const response = await fetch(`http://127.0.0.1:${port}${path}`);
-  const html = await response.text();
-  server.close().closeAllConnections();
-  return { status: response.status, html };
+  const response = await requestApp(createWebApp(backend.services), path);
+  return { status: response.status, html: await response.text() };
 }
 
 test("the page names the inviter and the list, and links to the app", async () => {

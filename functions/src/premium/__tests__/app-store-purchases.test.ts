@@ -11,13 +11,9 @@ import { setUpTestBackend } from "@/test/support/backend";
 import { requestApp } from "@/test/support/http-server";
 import { listEntitlements } from "@/test/support/premium-factories";
 
-import { getUserCollection } from "../../accounts/collections";
+import { eraseUserData } from "../../privacy/delete-account";
 import { createAppStoreRouter } from "../app-store-router";
 import { createAppStoreVerifier } from "../app-store-verifier";
-import {
-  getBillingAccountCollection,
-  getSubscriptionCollection,
-} from "../collections";
 import { hasPremium } from "../premium-status";
 
 type Fields = Record<string, unknown>;
@@ -93,11 +89,8 @@ async function postNotification(
   return postSignedPayload(await signer.sign({ signedDate, data }));
 }
 
-async function deleteBuyer(): Promise<void> {
-  const { firestore } = backend.services;
-  await getUserCollection(firestore).doc(buyer.id).delete();
-  await getBillingAccountCollection(firestore).doc(appAccountToken).delete();
-  await firestore.recursiveDelete(getSubscriptionCollection(firestore));
+function deleteBuyer(): Promise<void> {
+  return eraseUserData(backend.services, buyer.id);
 }
 
 test("a user keeps one account token", async () => {
@@ -213,7 +206,50 @@ test("a purchase replayed after its refund grants nothing", async () => {
   expect(await hasPremium(backend.services, buyer.id)).toBe(false);
 });
 
-test("a notification for a deleted account creates no document", async () => {
+test("a refunded purchase cannot be restored after its account's deletion", async () => {
+  await verifyPurchase(buyer);
+  await postNotification(REFUND);
+  await deleteBuyer();
+
+  expect(await verifyPurchase(await backend.addUser())).toEqual({
+    status: "expired",
+  });
+});
+
+test("a purchase that is refunded after its account's deletion cannot be restored", async () => {
+  await verifyPurchase(buyer);
+  await deleteBuyer();
+  await postNotification(REFUND);
+
+  expect(await verifyPurchase(await backend.addUser())).toEqual({
+    status: "expired",
+  });
+});
+
+test("a reversed refund returns Premium", async () => {
+  await postNotification(REFUND);
+
+  await postNotification({ signedDate: MARCH_25 + 1 });
+
+  expect(await hasPremium(backend.services, buyer.id)).toBe(true);
+});
+
+test("a refund does not affect the next purchase", async () => {
+  await postNotification(REFUND);
+  backend.setTime("2027-04-21T12:00:00-03:00");
+
+  expect(await verifyPurchase(buyer, RENEWAL)).toEqual({ status: "active" });
+});
+
+test("a deployment for Android only refuses a purchase", async () => {
+  backend.services.appStore = null;
+
+  await expect(verifyPurchase(buyer)).rejects.toMatchObject({
+    code: "purchaseInvalid",
+  });
+});
+
+test("a renewal for a deleted account creates no document", async () => {
   await deleteBuyer();
 
   expect(await postNotification(RENEWAL)).toBe(200);
