@@ -1,9 +1,10 @@
-import { atom, createStore, useAtomValue } from "jotai";
-import { atomWithStorage } from "jotai/utils";
+import { atom, useAtomValue } from "jotai";
 
-export type PermissionStatus = "undetermined" | "granted" | "denied";
+import { createDevAtom, devStore } from "./dev-store";
 
-export type PermissionName =
+type PermissionStatus = "undetermined" | "granted" | "denied";
+
+type PermissionName =
   "locationPermission" | "cameraPermission" | "pushPermission";
 
 /** The simulated device's state. The dev panel and the tests write it, and the stand-ins read it. */
@@ -20,19 +21,6 @@ const DEFAULT_SWITCHES: Switches = {
   cameraPermission: "undetermined",
   pushPermission: "undetermined",
 };
-
-/** Holds the stand-ins' atoms, apart from the app's own stores. */
-export const devStore = createStore();
-
-/** An atom that survives a reload in the browser, and stays in memory elsewhere. */
-export function createDevAtom<Value>(
-  name: string,
-  defaultValue: Value,
-): ReturnType<typeof atomWithStorage<Value>> {
-  return atomWithStorage(`dev/${name}`, defaultValue, undefined, {
-    getOnInit: true,
-  });
-}
 
 const changedSwitchesAtom = createDevAtom<Partial<Switches>>("switches", {});
 const switchesAtom = atom((get) => ({

@@ -1,5 +1,4 @@
 import { requireUser } from "@notinha/functions/core/require-user";
-import { runOperation } from "@notinha/functions/dispatch-operation";
 import { runMaintenanceTasks } from "@notinha/functions/run-maintenance";
 
 import type { DevServices } from "../functions/dev-services";
@@ -11,17 +10,21 @@ import type { ReceiptSample } from "../samples/receipt-samples";
 import type { Scenarios } from "../scenarios/scenario";
 import { scenarios } from "../scenarios/scenarios";
 import { seedData } from "../seed/seed-data";
+import { reserveCity } from "./reserve-city";
+import { runUserOperation } from "./run-user-operation";
 import { createTestUser } from "./test-users";
 
 const MAX_MAIL_COUNT = 20;
 
 const scenariosByName: Scenarios = scenarios;
 
-/** What the dev panel, the stand-ins and the tests can ask of the dev backend. Inputs and outputs are JSON. */
+/** The commands that the dev panel, the stand-ins and the tests send to the dev backend. Inputs and outputs are JSON. */
 const commands = {
   seedData,
 
   createTestUser,
+
+  reserveCity,
 
   createSignInToken: async (
     { auth }: DevServices,
@@ -72,15 +75,7 @@ const commands = {
     );
   },
 
-  callOperation: (
-    services: DevServices,
-    { userId, ...request }: { userId: string; name: string; input: unknown },
-  ) =>
-    runOperation(
-      services,
-      { id: userId, isModerator: false, signedInAt: Date.now() },
-      request,
-    ),
+  callOperation: runUserOperation,
 };
 
 export type ControlCommands = typeof commands;

@@ -5,11 +5,3 @@ export const TEST_LOGINS = {
   premium: { email: "bruno@notinha.test", displayName: "Bruno Tavares" },
   moderator: { email: "marta@notinha.test", displayName: "Marta Siqueira" },
 };
-
-export const SEED_CITY = {
-  id: "4106902",
-  name: "Curitiba",
-  stateCode: "PR",
-  lat: -25.42778,
-  lng: -49.27306,
-};

@@ -8,7 +8,8 @@ import {
 import { getUserCollection } from "@notinha/functions/accounts/collections";
 import type { FunctionServices } from "@notinha/functions/core/services";
 
-import { SEED_CITY, TEST_PASSWORD } from "./test-logins";
+import { SEED_CITY } from "../seed/city";
+import { TEST_PASSWORD } from "./test-logins";
 
 export type TestUserOptions = Partial<UserSettings> & {
   email?: string;

@@ -1,19 +1,10 @@
-import type { AccountServices } from "@notinha/functions/accounts/services";
-import {
-  createGatewaySmsSender,
-  createSmtpMailSender,
-} from "@notinha/functions/accounts/smtp";
+import type {
+  AccountServices,
+  MailSender,
+} from "@notinha/functions/accounts/services";
+import { createGatewaySmsSender } from "@notinha/functions/accounts/smtp";
 
-import type { StandInOptions } from "./stand-in-options";
-
-/** Mail and SMS use the production senders, and arrive at the local SMTP server. */
-export function createAccountStandIns({
-  smtpPort,
-}: StandInOptions): AccountServices {
-  const mailSender = createSmtpMailSender(
-    `smtp://127.0.0.1:${smtpPort}?ignoreTLS=true`,
-    "Notinha <ola@notinha.example>",
-  );
+export function createAccountStandIns(mailSender: MailSender): AccountServices {
   return {
     mailSender,
     smsSender: createGatewaySmsSender(mailSender, "{number}@sms.example"),

@@ -1,5 +1,6 @@
 import { join } from "node:path";
 
+import type { MailSender } from "@notinha/functions/accounts/services";
 import type { FunctionServices } from "@notinha/functions/core/services";
 
 import { createAccountStandIns } from "./accounts";
@@ -7,16 +8,17 @@ import { createDiskMediaStorage } from "./disk-media-storage";
 import { createModerationStandIns } from "./moderation";
 import { createNotificationStandIns } from "./notifications";
 import { createPremiumStandIns } from "./premium";
-import type { StandInOptions } from "./stand-in-options";
 
+/** The stand-ins keep their state in `dataDirectory`, because each function runs in its own process. */
 export function createStandIns(
-  options: StandInOptions,
+  dataDirectory: string,
+  mailSender: MailSender,
 ): Omit<FunctionServices, "firestore" | "auth" | "clock" | "webUrl"> {
   return {
-    ...createAccountStandIns(options),
-    ...createModerationStandIns(options),
-    ...createNotificationStandIns(options),
-    ...createPremiumStandIns(options),
-    mediaStorage: createDiskMediaStorage(join(options.dataDirectory, "media")),
+    ...createAccountStandIns(mailSender),
+    ...createModerationStandIns(dataDirectory),
+    ...createNotificationStandIns(dataDirectory),
+    ...createPremiumStandIns(),
+    mediaStorage: createDiskMediaStorage(join(dataDirectory, "media")),
   };
 }

@@ -1,3 +1,4 @@
+import { createSmtpMailSender } from "@notinha/functions/accounts/smtp";
 import { loadConfiguration } from "@notinha/functions/core/configuration";
 import type { FunctionServices } from "@notinha/functions/core/services";
 import { initializeApp } from "firebase-admin/app";
@@ -23,8 +24,12 @@ export function createDevServices(): DevServices {
   const { NOTINHA_STACK_PORT: port, NOTINHA_DATA_DIRECTORY: dataDirectory } =
     loadConfiguration(configurationSchema);
   const app = initializeApp({ projectId: PROJECT_ID });
+  const mailSender = createSmtpMailSender(
+    `smtp://127.0.0.1:${getPorts(port).smtp}?ignoreTLS=true`,
+    "Notinha <ola@notinha.example>",
+  );
   return {
-    ...createStandIns({ dataDirectory, smtpPort: getPorts(port).smtp }),
+    ...createStandIns(dataDirectory, mailSender),
     firestore: getFirestore(app),
     auth: getAuth(app),
     clock: createFileClock(dataDirectory),

@@ -3,16 +3,15 @@ import { join } from "node:path";
 import type { ModerationServices } from "@notinha/functions/moderation/services";
 
 import { PROJECT_ID } from "../stack/addresses";
-import type { StandInOptions } from "./stand-in-options";
 
 /** The stack builds the page's dev entry into this directory. */
 export function getModeratorPageDirectory(dataDirectory: string): string {
   return join(dataDirectory, "moderator-page");
 }
 
-export function createModerationStandIns({
-  dataDirectory,
-}: StandInOptions): ModerationServices {
+export function createModerationStandIns(
+  dataDirectory: string,
+): ModerationServices {
   return {
     moderatorPageDirectory: getModeratorPageDirectory(dataDirectory),
     firebaseOptions: { apiKey: "emulator", projectId: PROJECT_ID },

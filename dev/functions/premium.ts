@@ -5,8 +5,6 @@ import {
 } from "@notinha/domain/premium/subscription";
 import type { PremiumServices } from "@notinha/functions/premium/services";
 
-import type { StandInOptions } from "./stand-in-options";
-
 /** The billing fake's token is the subscription's state as unsigned JSON. */
 async function parseFakeToken(token: string): Promise<SubscriptionState> {
   try {
@@ -15,16 +13,12 @@ async function parseFakeToken(token: string): Promise<SubscriptionState> {
     throw new AppError(
       "purchaseInvalid",
       "token is not from the billing fake",
-      {
-        cause,
-      },
+      { cause },
     );
   }
 }
 
-export function createPremiumStandIns(
-  _options: StandInOptions,
-): PremiumServices {
+export function createPremiumStandIns(): PremiumServices {
   return {
     appStore: {
       verifyTransaction: parseFakeToken,

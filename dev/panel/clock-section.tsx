@@ -1,5 +1,4 @@
-import { format, isValid, parse } from "date-fns";
-import { millisecondsInDay } from "date-fns/constants";
+import { format, isValid, milliseconds, parse } from "date-fns";
 import { reloadAppAsync } from "expo";
 import { type ReactNode, useState } from "react";
 
@@ -37,7 +36,9 @@ export function ClockSection(): ReactNode {
         <PanelButton label="Set" onPress={() => setClock(parseTime(text))} />
         <PanelButton
           label="+1 day"
-          onPress={() => setClock(devClock.getTime() + millisecondsInDay)}
+          onPress={() =>
+            setClock(devClock.getTime() + milliseconds({ days: 1 }))
+          }
         />
         <PanelButton label="Real time" onPress={() => setClock(null)} />
       </PanelRow>

@@ -3,6 +3,7 @@ import { sum } from "es-toolkit";
 import { useAtom } from "jotai";
 import { type ReactNode, useState } from "react";
 
+import { devStore } from "../dev-store";
 import { createCnpj } from "../receipt-generator/identifiers";
 import type { SampleStore } from "../receipt-generator/sample-receipt";
 import { formatItemRows, parseItemRows } from "../samples/item-rows";
@@ -12,7 +13,6 @@ import {
 } from "../samples/receipt-samples";
 import { receiptSampleAtom } from "../samples/sample-state";
 import { SEED_STORES } from "../seed/stores";
-import { devStore } from "../switches";
 import { PanelButton, PanelChoice, PanelInput, PanelSection } from "./controls";
 import { closePanel } from "./panel-state";
 

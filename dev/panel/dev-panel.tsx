@@ -11,18 +11,19 @@ import {
   View,
 } from "react-native";
 
+import { devStore } from "../dev-store";
 import { PANEL_BUTTON_ID } from "../preview/test-hooks";
-import { devStore } from "../switches";
-import { AccountSection } from "./accounts-section";
+import { AppStoreSection } from "./app-store-section";
 import { ClockSection } from "./clock-section";
 import { ComposerSection } from "./composer-section";
 import { PANEL_COLORS, PanelButton } from "./controls";
 import { DeviceSection } from "./device-section";
-import { ListSection } from "./lists-section";
 import { MailSection } from "./mail-section";
 import { closePanel, isPanelOpenAtom } from "./panel-state";
-import { PremiumSection } from "./premium-section";
+import { ProviderSection } from "./provider-section";
+import { PushSection } from "./push-section";
 import { ScenarioSection } from "./scenario-section";
+import { ShareSheetSection } from "./share-sheet-section";
 import { SignInSection } from "./sign-in-section";
 
 // The panel must work while the app is switched offline.
@@ -65,10 +66,10 @@ export function DevPanel(): ReactNode {
             <DeviceSection />
             <ScenarioSection />
             <ComposerSection />
-
-            <ListSection />
-            <PremiumSection />
-            <AccountSection />
+            <ShareSheetSection />
+            <AppStoreSection />
+            <PushSection />
+            <ProviderSection />
             <ClockSection />
           </ScrollView>
         </View>

@@ -3,15 +3,15 @@ import type { ReactNode } from "react";
 
 import { callControl } from "../services/core/stack";
 import { PanelSection, PanelText } from "./controls";
+import { POLL_INTERVAL_MS } from "./panel-state";
 
-const REFRESH_INTERVAL_MS = 3_000;
 const VISIBLE_MAIL_COUNT = 3;
 
 export function MailSection(): ReactNode {
   const { data: messages = [] } = useQuery({
     queryKey: ["mail"],
     queryFn: () => callControl("listMail", { to: null }),
-    refetchInterval: REFRESH_INTERVAL_MS,
+    refetchInterval: POLL_INTERVAL_MS,
   });
   return (
     <PanelSection title="Sent mail and SMS">

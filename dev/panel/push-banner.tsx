@@ -1,7 +1,9 @@
+import { milliseconds } from "date-fns";
 import { atom, useAtom, useAtomValue } from "jotai";
 import { type ReactNode, useEffect } from "react";
 import { Pressable, StyleSheet, Text } from "react-native";
 
+import { createDevAtom, devStore } from "../dev-store";
 import type { RecordedPush } from "../functions/notifications";
 import { callControl } from "../services/core/stack";
 import {
@@ -9,11 +11,10 @@ import {
   simulatePushArrival,
   simulatePushTap,
 } from "../services/notifications/push-fake";
-import { createDevAtom, devStore } from "../switches";
 import { PANEL_COLORS } from "./controls";
+import { POLL_INTERVAL_MS } from "./panel-state";
 
-const POLL_INTERVAL_MS = 2_000;
-const BANNER_DURATION_MS = 8_000;
+const BANNER_DURATION_MS = milliseconds({ seconds: 8 });
 
 const lastDeliveredIdAtom = createDevAtom<string | null>("lastPushId", null);
 const bannerAtom = atom<RecordedPush | null>(null);
@@ -34,7 +35,7 @@ export function PushBanner(): ReactNode {
 
   useEffect(() => {
     if (!token) return;
-    // A poll fails while the simulated device is offline, and the next one catches up.
+    // A poll fails while the functions reload, and the next one retries.
     const timer = setInterval(
       () => deliverNewestPush(token).catch(() => undefined),
       POLL_INTERVAL_MS,

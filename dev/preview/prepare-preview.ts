@@ -8,8 +8,9 @@ import extraBoldFont from "@fontsource/inter/files/inter-latin-800-normal.woff2"
 import { router } from "expo-router";
 import { type Auth, signInWithCustomToken } from "firebase/auth";
 
+import { devStore } from "../dev-store";
 import { receiptSampleAtom } from "../samples/sample-state";
-import { devStore, getSwitches, setSwitches } from "../switches";
+import { getSwitches, setSwitches } from "../switches";
 import { simulateFontScale } from "./simulate-font-scale";
 import { SIGN_IN_COOKIE } from "./test-hooks";
 

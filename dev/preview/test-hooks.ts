@@ -7,7 +7,7 @@ export const SIGN_IN_COOKIE = "notinhaSignInToken";
 /** The element that opens the dev panel, which screenshots hide. */
 export const PANEL_BUTTON_ID = "dev-panel-button";
 
-export type TestHooks = {
+type TestHooks = {
   setSwitches: (changes: Partial<Switches>) => void;
   setReceiptSample: (sample: ReceiptSample) => void;
   navigate: (path: string) => void;

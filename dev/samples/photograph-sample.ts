@@ -1,10 +1,7 @@
-import { randomInt } from "node:crypto";
-
 import { TZDate } from "@date-fns/tz";
 import { getBrasiliaDate } from "@notinha/domain/calendar";
 import { format } from "date-fns";
 
-import { createAccessKey } from "../receipt-generator/identifiers";
 import {
   BLURRY_PHOTO,
   renderPaymentSlip,
@@ -12,27 +9,19 @@ import {
   renderReceiptSections,
   TABLE_PHOTO,
 } from "../receipt-generator/render-receipt";
+import { createPurchase } from "./purchase";
 import type { ReceiptSample } from "./receipt-samples";
 
-const MAX_RECEIPT_NUMBER = 999_999_999;
 const SECTION_COUNT = 3;
 
-/** Returns the JPEGs of `sample` as a purchase made at `now`, with a new access key. */
+/** Returns the JPEGs of the sample as a purchase made at `now`, with a new access key. */
 export async function photographSample(
-  { store, items, photo, ...sample }: ReceiptSample,
+  { store, date, items, photo }: ReceiptSample,
   now: number,
 ): Promise<Buffer[]> {
-  const date = sample.date ?? getBrasiliaDate(now);
   const receipt = {
-    store,
-    items,
-    date,
+    ...createPurchase(store, date ?? getBrasiliaDate(now), items),
     time: format(new TZDate(now, "America/Sao_Paulo"), "HH:mm:ss"),
-    accessKey: createAccessKey(
-      store.taxId,
-      date,
-      randomInt(MAX_RECEIPT_NUMBER),
-    ),
   };
   switch (photo) {
     case "clear":

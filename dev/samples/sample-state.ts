@@ -1,4 +1,4 @@
-import { createDevAtom } from "../switches";
+import { createDevAtom } from "../dev-store";
 import { DEFAULT_RECEIPT_SAMPLE } from "./receipt-samples";
 
 /** The receipt in front of the camera stand-in. */

@@ -1,7 +1,6 @@
 import { randomUUID } from "node:crypto";
 
 import { getBrasiliaDate } from "@notinha/domain/calendar";
-import { createFreeTextSubject } from "@notinha/domain/lists/free-text";
 import { getInvitePath } from "@notinha/domain/lists/invite";
 import type { ItemContent } from "@notinha/domain/lists/list-item";
 import { acceptInvite } from "@notinha/functions/lists/accept-invite";
@@ -9,13 +8,13 @@ import { createInvite } from "@notinha/functions/lists/create-invite";
 
 import { grantPremium } from "@/test/support/premium-factories";
 
-import { SEED_CITY } from "../control/test-logins";
 import { createTestUser } from "../control/test-users";
-import { createCnpj } from "../receipt-generator/identifiers";
-import { createSampleItem } from "../samples/receipt-samples";
-import { SEED_PRODUCTS } from "../seed/products";
-import { addList, addMarket, createItem } from "./list-market";
-import { createPurchase, publishPurchase } from "./sample-readings";
+import { createPurchase, createSampleStore } from "../samples/purchase";
+import { listSampleItems } from "../samples/receipt-samples";
+import { SEED_CITY } from "../seed/city";
+import { addList, createItem, createNote } from "./add-list";
+import { publishPurchase } from "./add-receipts";
+import { addPriceTable } from "./price-table";
 import type { Scenarios } from "./scenario";
 
 const ANY_BRAND_RICE: ItemContent = {
@@ -30,16 +29,12 @@ const ANY_BRAND_RICE: ItemContent = {
   checked: false,
 };
 
-function createNote(text: string): ItemContent {
-  return { subject: createFreeTextSubject(text), qty: 1, checked: false };
-}
-
 export const listScenarios = {
   smartList: {
     title: "Check 6: 3 items for 30.00 at one store, 2 for 20.00 at another",
     async run(services, user) {
       await grantPremium(services, user.id);
-      const products = await addMarket(
+      const products = await addPriceTable(
         services,
         user,
         ["Mercado Completo", "Mercado Parcial"],
@@ -74,7 +69,7 @@ export const listScenarios = {
     title: "Any brand: two stores that sell different brands of rice",
     async run(services, user) {
       await grantPremium(services, user.id);
-      await addMarket(
+      await addPriceTable(
         services,
         user,
         ["Mercado Vila Nova", "Atacado Sul"],
@@ -94,7 +89,7 @@ export const listScenarios = {
     title: "Two stores: each is cheaper for one of two items",
     async run(services, user) {
       await grantPremium(services, user.id);
-      const products = await addMarket(
+      const products = await addPriceTable(
         services,
         user,
         ["Mercado Vila Nova", "Atacado Sul"],
@@ -113,7 +108,7 @@ export const listScenarios = {
     title: "Two stores: neither has the whole list",
     async run(services, user) {
       await grantPremium(services, user.id);
-      const products = await addMarket(
+      const products = await addPriceTable(
         services,
         user,
         ["Supermercado e Panificadora Nossa Senhora Aparecida", "Super Ipê"],
@@ -132,15 +127,10 @@ export const listScenarios = {
   lastReceipt: {
     title: "A list from a receipt: a published receipt of three items",
     async run(services, user) {
-      const { id, name, stateCode } = user.homeCity ?? SEED_CITY;
       const purchase = createPurchase(
-        {
-          name: "Mercado do Bairro",
-          taxId: createCnpj(Number(id)),
-          address: `Rua do Comércio, 40, Centro, ${name} - ${stateCode}`,
-        },
+        createSampleStore(user.homeCity ?? SEED_CITY, "Mercado do Bairro", 2),
         getBrasiliaDate(services.clock.getTime()),
-        SEED_PRODUCTS.slice(0, 3).map(createSampleItem),
+        listSampleItems(0, 3),
       );
       await publishPurchase(services, user, purchase, { isShared: true });
       return { path: "/lists" };
@@ -151,7 +141,7 @@ export const listScenarios = {
     title: "A shared list with every kind of item, and four stores",
     async run(services, user) {
       await grantPremium(services, user.id);
-      const [, , coffee, apple, milk, oil, detergent] = await addMarket(
+      const [, , coffee, apple, milk, oil, detergent] = await addPriceTable(
         services,
         user,
         ["Mercado Vila Nova", "Atacado Sul", "Super Ipê", "Empório Primavera"],

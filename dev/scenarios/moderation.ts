@@ -1,9 +1,10 @@
 import { faker } from "@faker-js/faker/locale/pt_BR";
 
-import { addProduct, addStore } from "../../test/support/catalog-factories";
-import { addPrice } from "../../test/support/price-factories";
-import { SEED_CITY } from "../control/test-logins";
+import { addProduct, addStore } from "@/test/support/catalog-factories";
+import { addPrice } from "@/test/support/price-factories";
+
 import { addReviewPrice } from "../seed/add-review-price";
+import { SEED_CITY } from "../seed/city";
 import type { Scenarios } from "./scenario";
 
 const TYPICAL_PRICE_CENTS = 1000;

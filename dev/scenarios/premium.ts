@@ -1,37 +1,38 @@
 import type { User } from "@notinha/domain/accounts/user";
-import { getUserArea } from "@notinha/domain/accounts/user-area";
 import { type AlertCondition, ANY_DROP } from "@notinha/domain/alerts/alert";
 import { REWARD_RECEIPT_GOAL } from "@notinha/domain/premium/reward";
-import type { StoreSummary } from "@notinha/domain/stores/store";
 import { setProductAlert } from "@notinha/functions/alerts/product-alerts";
-import { createHashId } from "@notinha/functions/core/hash";
-import { getStoreCollection } from "@notinha/functions/stores/collections";
+import type { FunctionServices } from "@notinha/functions/core/services";
+import { milliseconds } from "date-fns";
 
 import { buildThreshold, listAlerts } from "@/test/support/alert-factories";
-import { addProduct, addStore } from "@/test/support/catalog-factories";
 import {
   grantPremium,
   setRewardProgress,
 } from "@/test/support/premium-factories";
-import { addPrice, publishPrice } from "@/test/support/price-factories";
+import { publishPrice } from "@/test/support/price-factories";
 
-import type { DevServices } from "../functions/dev-services";
+import {
+  addNearbyStore,
+  addPricedProduct,
+  getScenarioProductId,
+} from "./nearby-prices";
 import type { Scenarios } from "./scenario";
 
-type WatchedProduct = {
+type AlertedProduct = {
   name: string;
   unitPriceCents: number;
   condition: AlertCondition;
 };
 
-const MILK: WatchedProduct = {
+const MILK: AlertedProduct = {
   name: "Leite Integral Aurea 1 L",
   unitPriceCents: 449,
   condition: buildThreshold(400),
 };
 const LOWER_MILK_PRICE_CENTS = 379;
 
-const WATCHED_PRODUCTS: WatchedProduct[] = [
+const ALERTED_PRODUCTS: AlertedProduct[] = [
   {
     name: "Arroz Integral Sol 1 kg",
     unitPriceCents: 789,
@@ -45,47 +46,16 @@ const WATCHED_PRODUCTS: WatchedProduct[] = [
   MILK,
 ];
 
-/** Ids derive from the name and the city, so that a repeated scenario reuses its store and products. */
-function createScenarioId(user: User, name: string): string {
-  return createHashId("premiumScenario", user.homeCity?.id ?? null, name);
-}
+const STORE_NAME = "Mercado Boa Vista";
 
-async function getNearbyStore(
-  services: DevServices,
+function addAlertedProduct(
+  services: FunctionServices,
   user: User,
-): Promise<StoreSummary> {
-  const area = getUserArea(user);
-  if (!area?.cityId) throw new Error("The user has no homeCity");
-  const name = "Mercado Boa Vista";
-  const id = createScenarioId(user, name);
-  const existing = await getStoreCollection(services.firestore).doc(id).get();
-  return (
-    existing.data() ??
-    addStore(services, {
-      id,
-      name,
-      cityId: area.cityId,
-      lat: area.lat + 0.005,
-      lng: area.lng,
-    })
-  );
-}
-
-async function addPricedProduct(
-  services: DevServices,
-  user: User,
-  { name, unitPriceCents }: WatchedProduct,
+  { name, unitPriceCents }: AlertedProduct,
 ): Promise<string> {
-  const product = await addProduct(services, {
-    id: createScenarioId(user, name),
-    canonicalName: name,
-  });
-  await addPrice(services, {
-    product,
-    store: await getNearbyStore(services, user),
-    unitPriceCents,
-  });
-  return product.id;
+  return addPricedProduct(services, user, name, [
+    { storeName: STORE_NAME, unitPriceCents },
+  ]);
 }
 
 export const premiumScenarios = {
@@ -93,7 +63,7 @@ export const premiumScenarios = {
     title: "11 of 15 receipts, on a product to set an alert for",
     async run(services, user) {
       await setRewardProgress(services, user.id, 11);
-      const productId = await addPricedProduct(services, user, MILK);
+      const productId = await addAlertedProduct(services, user, MILK);
       return { path: `/product/${productId}`, productId };
     },
   },
@@ -118,11 +88,11 @@ export const premiumScenarios = {
     title: "Premium, with an alert for milk below 4.00",
     async run(services, user) {
       await grantPremium(services, user.id);
-      for (const watched of WATCHED_PRODUCTS) {
-        const productId = await addPricedProduct(services, user, watched);
+      for (const product of ALERTED_PRODUCTS) {
+        const productId = await addAlertedProduct(services, user, product);
         await setProductAlert(services, user, {
           productId,
-          condition: watched.condition,
+          condition: product.condition,
         });
       }
       return { path: "/alerts" };
@@ -132,7 +102,7 @@ export const premiumScenarios = {
   lowerMilkPrice: {
     title: "A neighbour publishes that milk at 3.79",
     async run(services, user) {
-      const productId = createScenarioId(user, MILK.name);
+      const productId = getScenarioProductId(MILK.name);
       const alerts = await listAlerts(services, user.id);
       if (!alerts.some(({ productIds }) => productIds.includes(productId)))
         throw new Error(
@@ -140,7 +110,7 @@ export const premiumScenarios = {
         );
       await publishPrice(services, {
         product: { id: productId },
-        store: await getNearbyStore(services, user),
+        store: await addNearbyStore(services, user, STORE_NAME),
         unitPriceCents: LOWER_MILK_PRICE_CENTS,
       });
       return { path: null, productId };
@@ -151,7 +121,7 @@ export const premiumScenarios = {
     title: "That Premium lapses",
     async run(services, user) {
       await grantPremium(services, user.id, {
-        activeUntil: services.clock.getTime() - 60_000,
+        activeUntil: services.clock.getTime() - milliseconds({ minutes: 1 }),
       });
       return { path: "/alerts" };
     },

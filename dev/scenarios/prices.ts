@@ -1,139 +1,18 @@
-import type { User } from "@notinha/domain/accounts/user";
-import { getUserArea } from "@notinha/domain/accounts/user-area";
-import { getCellId } from "@notinha/domain/geography/cells";
-import type {
-  LocationPrecision,
-  StoreSummary,
-} from "@notinha/domain/stores/store";
-import { createHashId } from "@notinha/functions/core/hash";
-import { createBatchWriter } from "@notinha/functions/prices/batch-writer";
-import { getStoreCollection } from "@notinha/functions/stores/collections";
-import { prepareCellUpdate } from "@notinha/functions/stores/store-cells";
-import { groupBy, range } from "es-toolkit";
-import { computeDestinationPoint } from "geolib";
+import { range } from "es-toolkit";
+
+import { addStore, addStoresInBulk } from "@/test/support/catalog-factories";
 
 import {
-  addProduct,
-  addStore,
-  buildStore,
-} from "@/test/support/catalog-factories";
-import { addPrice } from "@/test/support/price-factories";
-
-import type { DevServices } from "../functions/dev-services";
+  addNearbyStore,
+  addPricedProduct,
+  buildNearbyStore,
+} from "./nearby-prices";
 import type { Scenarios } from "./scenario";
-
-type Location = {
-  distanceMeters: number;
-  bearing: number;
-  locationPrecision?: LocationPrecision;
-};
-
-const STORE_LOCATIONS = {
-  "Mercado Boa Vista": { distanceMeters: 850, bearing: 330 },
-  "Atacado Sul": { distanceMeters: 3400, bearing: 310 },
-  "Empório Primavera": { distanceMeters: 3900, bearing: 5 },
-  "Super Ipê": { distanceMeters: 3200, bearing: 115 },
-  "Mercearia do Lago": {
-    distanceMeters: 3700,
-    bearing: 220,
-    locationPrecision: "neighborhood",
-  },
-  "Armazém Estrela": { distanceMeters: 4100, bearing: 45 },
-} satisfies Record<string, Location>;
-
-type ScenarioPrice = {
-  storeName: keyof typeof STORE_LOCATIONS;
-  unitPriceCents: number;
-  ageInDays?: number;
-  discountCents?: number;
-};
 
 const CROWDED_STORE_COUNT = 2000;
 const CROWDED_RADIUS_METERS = 4900;
 /** Successive multiples of this angle spread points evenly over a disc. */
 const GOLDEN_ANGLE_DEGREES = 137.508;
-
-/** Ids derive from the name and the city, so that a repeated scenario reuses its stores and products. */
-function createScenarioId(user: User, name: string): string {
-  return createHashId("priceScenario", user.homeCity?.id ?? null, name);
-}
-
-function buildNearbyStore(
-  user: User,
-  name: string,
-  { distanceMeters, bearing, locationPrecision = "exact" }: Location,
-): StoreSummary {
-  const area = getUserArea(user);
-  if (!area?.cityId) throw new Error("The user has no homeCity");
-  const { latitude, longitude } = computeDestinationPoint(
-    area,
-    distanceMeters,
-    bearing,
-  );
-  return buildStore({
-    id: createScenarioId(user, name),
-    name,
-    cityId: area.cityId,
-    lat: latitude,
-    lng: longitude,
-    locationPrecision,
-  });
-}
-
-/** Returns the product's id. */
-async function addPricedProduct(
-  services: DevServices,
-  user: User,
-  canonicalName: string,
-  prices: ScenarioPrice[],
-): Promise<string> {
-  const product = await addProduct(services, {
-    id: createScenarioId(user, canonicalName),
-    canonicalName,
-  });
-  for (const { storeName, ...price } of prices) {
-    const store = await addStore(
-      services,
-      buildNearbyStore(user, storeName, STORE_LOCATIONS[storeName]),
-    );
-    await addPrice(services, { product, store, ...price });
-  }
-  return product.id;
-}
-
-/** `addStore` rewrites a cell for each store, which is too slow for thousands. */
-async function addStoresInBulk(
-  { firestore, clock }: DevServices,
-  stores: StoreSummary[],
-): Promise<void> {
-  const writer = createBatchWriter(firestore);
-  const privateFields = {
-    taxId: null,
-    isPinConfirmed: false,
-    createdFrom: null,
-    creatorId: null,
-    createdAt: clock.getTime(),
-  };
-  for (const store of stores)
-    await writer.set(getStoreCollection(firestore).doc(store.id), {
-      ...store,
-      ...privateFields,
-    });
-  await writer.flush();
-  for (const [cellId, cellStores] of Object.entries(
-    groupBy(stores, getCellId),
-  )) {
-    await firestore.runTransaction(async (transaction) => {
-      const writeCell = await prepareCellUpdate(
-        firestore,
-        transaction,
-        cellId,
-        cellStores,
-      );
-      writeCell();
-    });
-  }
-}
 
 export const priceScenarios = {
   twoCurrentPrices: {
@@ -227,10 +106,10 @@ export const priceScenarios = {
   storeWithoutPrices: {
     title: "A store without prices",
     async run(services, user) {
-      const name = "Armazém Estrela";
-      const { id, lat, lng } = await addStore(
+      const { id, lat, lng } = await addNearbyStore(
         services,
-        buildNearbyStore(user, name, STORE_LOCATIONS[name]),
+        user,
+        "Armazém Estrela",
       );
       return { path: `/store/${id}`, storeId: id, lat, lng };
     },

@@ -3,28 +3,27 @@ import { addLocalDays, getBrasiliaDate } from "@notinha/domain/calendar";
 import { failReasonSchema } from "@notinha/domain/receipts/receipt";
 import type { FunctionServices } from "@notinha/functions/core/services";
 
-import { SEED_CITY } from "../control/test-logins";
 import { createTestUser } from "../control/test-users";
-import { createCnpj } from "../receipt-generator/identifiers";
 import type {
   SampleItem,
   SampleReceipt,
   SampleStore,
 } from "../receipt-generator/sample-receipt";
-import { createSampleItem } from "../samples/receipt-samples";
-import { SEED_PRODUCTS } from "../seed/products";
 import {
-  addIdleReceipt,
-  addReadyReceipt,
   createPurchase,
   createSampleReading,
-  publishPurchase,
-} from "./sample-readings";
+  createSampleStore,
+} from "../samples/purchase";
+import { listSampleItems } from "../samples/receipt-samples";
+import { SEED_CITY } from "../seed/city";
+import { addReceipt, addReadyReceipt, publishPurchase } from "./add-receipts";
 import type { Scenarios } from "./scenario";
 
 const STORE_NAMES = ["Mercado Boa Vista", "Atacado Sul"] as const;
 
-/** Fits several seeded brands, so that Review offers candidates. */
+const SPENDING_AGES_IN_DAYS = [125, 95, 70, 62, 34, 26, 4, 0];
+
+/** Matches several seeded brands, so that Review offers candidates. */
 const UNCERTAIN_ITEM: SampleItem = {
   code: "4410",
   description: "CAFE TORR MOIDO 500G",
@@ -34,18 +33,7 @@ const UNCERTAIN_ITEM: SampleItem = {
 };
 
 function getStore({ homeCity }: User, index: 0 | 1): SampleStore {
-  const { id, name, stateCode } = homeCity ?? SEED_CITY;
-  return {
-    name: STORE_NAMES[index],
-    taxId: createCnpj(Number(id) * 10 + index),
-    address: `Rua das Araucárias, ${410 + 300 * index}, Centro, ${name} - ${stateCode}`,
-  };
-}
-
-function listItems(startIndex: number, itemCount: number): SampleItem[] {
-  return SEED_PRODUCTS.slice(startIndex, startIndex + itemCount).map(
-    createSampleItem,
-  );
+  return createSampleStore(homeCity ?? SEED_CITY, STORE_NAMES[index], index);
 }
 
 function createOwnPurchase(
@@ -65,13 +53,17 @@ export const receiptScenarios = {
   receiptStates: {
     title: "Receipts: one in each state",
     async run(services, user) {
-      const purchase = createOwnPurchase(services, user, listItems(0, 23));
+      const purchase = createOwnPurchase(
+        services,
+        user,
+        listSampleItems(0, 23),
+      );
       const failedIds: Record<string, string> = {};
       for (const failReason of failReasonSchema.options.toReversed())
         failedIds[failReason] = (
-          await addIdleReceipt(services, user, { status: "failed", failReason })
+          await addReceipt(services, user, { status: "failed", failReason })
         ).id;
-      const processing = await addIdleReceipt(services, user, {
+      const processing = await addReceipt(services, user, {
         status: "processing",
       });
       await addReadyReceipt(
@@ -87,7 +79,7 @@ export const receiptScenarios = {
   readyReceipt: {
     title: "Review: an uncertain product and a doubtful price",
     async run(services, user) {
-      const [rice, ...otherItems] = listItems(0, 9);
+      const [rice, ...otherItems] = listSampleItems(0, 9);
       const discountedItems = rice ? [{ ...rice, discountCents: 199 }] : [];
       const purchase = createOwnPurchase(services, user, [
         UNCERTAIN_ITEM,
@@ -112,7 +104,7 @@ export const receiptScenarios = {
     title: "Review: no store, no date and a missing section",
     async run(services, user) {
       const reading = createSampleReading(
-        createOwnPurchase(services, user, listItems(0, 6)),
+        createOwnPurchase(services, user, listSampleItems(0, 6)),
       );
       const receiptId = await addReadyReceipt(services, user, {
         ...reading,
@@ -131,8 +123,8 @@ export const receiptScenarios = {
     title:
       "Savings: a ready receipt with five items that were R$ 0,50 cheaper nearby",
     async run(services, user) {
-      const purchase = createOwnPurchase(services, user, listItems(0, 7));
-      const cheaperItems = listItems(0, 5).map((item) => ({
+      const purchase = createOwnPurchase(services, user, listSampleItems(0, 7));
+      const cheaperItems = listSampleItems(0, 5).map((item) => ({
         ...item,
         unitPriceCents: item.unitPriceCents - 50,
       }));
@@ -158,13 +150,11 @@ export const receiptScenarios = {
   spendingHistory: {
     title: "Spending: five months of private receipts",
     async run(services, user) {
-      for (const [index, ageInDays] of [
-        125, 95, 70, 62, 34, 26, 4, 0,
-      ].entries()) {
+      for (const [index, ageInDays] of SPENDING_AGES_IN_DAYS.entries()) {
         const purchase = createOwnPurchase(
           services,
           user,
-          listItems((index * 5) % 12, 12 + ((index * 7) % 11)),
+          listSampleItems((index * 5) % 12, 12 + ((index * 7) % 11)),
           ageInDays,
         );
         await publishPurchase(services, user, purchase, { isShared: false });

@@ -3,7 +3,7 @@ import type { User } from "@notinha/domain/accounts/user";
 import type { DevServices } from "../functions/dev-services";
 
 /** A server-side starting state, offered by the dev panel and used by acceptance tests and screenshots. */
-export type Scenario = {
+type Scenario = {
   title: string;
   /** Creates the state for `user`, in their city. The result is JSON; the panel opens its `path`. */
   run: (

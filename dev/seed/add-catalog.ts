@@ -1,4 +1,3 @@
-import type { Coordinates } from "@notinha/domain/geography/area";
 import type { ProductSummary } from "@notinha/domain/products/product";
 import type { StoreSummary } from "@notinha/domain/stores/store";
 import type { PreparedWrite } from "@notinha/functions/core/collection";
@@ -7,10 +6,11 @@ import { prepareProducts } from "@notinha/functions/products/prepare-products";
 import { prepareStore } from "@notinha/functions/stores/prepare-store";
 import type { Transaction } from "firebase-admin/firestore";
 
-import type { SampleStore } from "../receipt-generator/sample-receipt";
+import { SEED_CITY } from "./city";
 import type { SeedProduct } from "./products";
+import type { SeedStore } from "./stores";
 
-/** Stands for the contributor and the receipt of whatever the seed creates. */
+/** The `userId` and `receiptId` of the stores and products that the seed creates. */
 const SEED_ID = "seed";
 
 function commitWrite<Result>(
@@ -24,14 +24,19 @@ function commitWrite<Result>(
   });
 }
 
-export function addStore(
+export function addSeedStore(
   services: FunctionServices,
-  { name, address, taxId, lat, lng }: SampleStore & Coordinates,
-  cityId: string,
+  { name, streetAddress, taxId, lat, lng }: SeedStore,
 ): Promise<StoreSummary> {
   return commitWrite(services, (transaction) =>
     prepareStore(services, transaction, {
-      choice: { type: "new", name, address, cityId, pin: { lat, lng } },
+      choice: {
+        type: "new",
+        name,
+        address: streetAddress,
+        cityId: SEED_CITY.id,
+        pin: { lat, lng },
+      },
       taxId,
       receiptId: SEED_ID,
       userId: SEED_ID,
@@ -39,11 +44,10 @@ export function addStore(
   );
 }
 
-/** Returns the products in the order of `products`, as if the store with `taxId` had printed them. */
-export function addProducts(
+/** Returns the products in the order of `products`. */
+export function addSeedProducts(
   services: FunctionServices,
   products: SeedProduct[],
-  taxId: string | null,
 ): Promise<ProductSummary[]> {
   const lines = products.map(({ name, description, code, unit }) => ({
     rawText: description,
@@ -54,6 +58,10 @@ export function addProducts(
     productName: name,
   }));
   return commitWrite(services, (transaction) =>
-    prepareProducts(services, transaction, { userId: SEED_ID, taxId, lines }),
+    prepareProducts(services, transaction, {
+      userId: SEED_ID,
+      taxId: null,
+      lines,
+    }),
   );
 }

@@ -1,9 +1,10 @@
 import { getBrasiliaDate } from "@notinha/domain/calendar";
 import type { StoreSummary } from "@notinha/domain/stores/store";
 import type { FunctionServices } from "@notinha/functions/core/services";
-import { runOperation } from "@notinha/functions/dispatch-operation";
 
-import { addPrice } from "../../test/support/price-factories";
+import { addPrice } from "@/test/support/price-factories";
+
+import { runUserOperation } from "../control/run-user-operation";
 
 type ReviewPrice = {
   queue: "flagged" | "outlier" | "edited";
@@ -14,7 +15,7 @@ type ReviewPrice = {
 /** An outlier is a misread decimal point. The others are only suspicious. */
 const PRICE_FACTORS = { flagged: 1.6, outlier: 10, edited: 1.15 };
 
-/** Publishes a price that lands in the moderators' `queue`. Each of `reporterIds` reports a flagged one. */
+/** Publishes a price that enters the moderators' `queue`. Each of `reporterIds` reports a flagged one. */
 export async function addReviewPrice(
   services: FunctionServices,
   { queue, product, store }: ReviewPrice,
@@ -38,10 +39,10 @@ export async function addReviewPrice(
     unitPriceCents,
     reason: "wrongPrice",
   };
-  for (const id of reporterIds)
-    await runOperation(
-      services,
-      { id, isModerator: false, signedInAt: Date.now() },
-      { name: "reportPrice", input: report },
-    );
+  for (const userId of reporterIds)
+    await runUserOperation(services, {
+      userId,
+      name: "reportPrice",
+      input: report,
+    });
 }

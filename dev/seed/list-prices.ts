@@ -3,12 +3,12 @@ import type { LocalDate } from "@notinha/domain/primitives";
 import { sortBy } from "es-toolkit";
 
 import type { ImportedPrice } from "./import-prices";
-import { getDayIndex, getFraction, getPriceCents } from "./price-model";
+import { getDayIndex, getHashFraction, getPriceCents } from "./price-model";
 import type { SeedProduct } from "./products";
 import type { SeedStore } from "./stores";
 
 export const HISTORY_DAY_COUNT = 365;
-/** Within these days every store reports prices. Before them, one store stands for the city. */
+/** Within these days every store reports prices. Before them, only one store does. */
 const RECENT_DAY_COUNT = 12;
 /** The first products of the list are sold nearly everywhere, and have a price on most days of the year. */
 const STAPLE_COUNT = 12;
@@ -16,6 +16,9 @@ const STAPLE_INTERVAL_DAYS = 3;
 const CURRENT_INTERVAL_DAYS = 7;
 const STALE_INTERVAL_DAYS = 16;
 const HISTORY_INTERVAL_DAYS = 14;
+const STAPLE_HISTORY_DAY_SHARE = 0.9;
+/** The share of stores that have a current price of a product, and the share that have an older one. */
+const STORE_SHARES = { currentStaple: 0.85, currentOther: 0.35, stale: 0.12 };
 
 type WithId<Value> = Value & { id: string };
 
@@ -25,8 +28,12 @@ export type SeedCatalog = {
 };
 
 /** Whether a series that repeats every `intervalDays`, at an offset that depends on `key`, includes the day. */
-function isDue(dayIndex: number, intervalDays: number, key: string): boolean {
-  const offset = Math.floor(getFraction("offset", key) * intervalDays);
+function isScheduledDay(
+  dayIndex: number,
+  intervalDays: number,
+  key: string,
+): boolean {
+  const offset = Math.floor(getHashFraction("offset", key) * intervalDays);
   return (dayIndex + offset) % intervalDays === 0;
 }
 
@@ -36,15 +43,18 @@ function isReportedRecently(
   dayIndex: number,
   priceRank: number,
 ): boolean {
-  const rank = getFraction("assortment", pairKey);
-  const currentShare = isStaple ? 0.85 : 0.35;
-  if (rank < currentShare)
-    // Stores take turns in price order, so that a staple's daily median does not zigzag.
+  const fraction = getHashFraction("assortment", pairKey);
+  const currentShare = isStaple
+    ? STORE_SHARES.currentStaple
+    : STORE_SHARES.currentOther;
+  if (fraction < currentShare)
+    // Stores report round-robin in price order, which keeps a staple's daily median stable.
     return isStaple
       ? (dayIndex + priceRank) % STAPLE_INTERVAL_DAYS === 0
-      : isDue(dayIndex, CURRENT_INTERVAL_DAYS, pairKey);
+      : isScheduledDay(dayIndex, CURRENT_INTERVAL_DAYS, pairKey);
   return (
-    rank < currentShare + 0.12 && isDue(dayIndex, STALE_INTERVAL_DAYS, pairKey)
+    fraction < currentShare + STORE_SHARES.stale &&
+    isScheduledDay(dayIndex, STALE_INTERVAL_DAYS, pairKey)
   );
 }
 
@@ -54,8 +64,8 @@ function hasHistoryPoint(
   dayIndex: number,
 ): boolean {
   return isStaple
-    ? getFraction("gap", product.code, dayIndex) < 0.9
-    : isDue(dayIndex, HISTORY_INTERVAL_DAYS, product.code);
+    ? getHashFraction("gap", product.code, dayIndex) < STAPLE_HISTORY_DAY_SHARE
+    : isScheduledDay(dayIndex, HISTORY_INTERVAL_DAYS, product.code);
 }
 
 /** Yields the prices of the `dayCount` days that end with `today`. */

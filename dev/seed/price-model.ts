@@ -12,8 +12,8 @@ const WEEK_DAY_COUNT = 7;
 const PROMOTION_PROBABILITY = 0.08;
 const PROMOTION_FACTOR = 0.86;
 
-/** A deterministic number in [0, 1), so that a top-up continues the series of the first run. */
-export function getFraction(...keys: (string | number)[]): number {
+/** A deterministic number in [0, 1), so that a later run continues the series of the first. */
+export function getHashFraction(...keys: (string | number)[]): number {
   return (
     createHash("md5").update(keys.join()).digest().readUInt32BE() / 2 ** 32
   );
@@ -29,13 +29,14 @@ export function getPriceCents(
   store: SeedStore,
   dayIndex: number,
 ): number {
-  const phase = dayIndex / SEASON_DAY_COUNT + getFraction(product.code);
+  const phase = dayIndex / SEASON_DAY_COUNT + getHashFraction(product.code);
   const seasonalFactor =
     1 + (product.unit === "kg" ? 0.14 : 0.07) * Math.sin(2 * Math.PI * phase);
-  const marginFactor = 0.96 + 0.08 * getFraction(product.code, store.taxId);
+  const marginFactor = 0.96 + 0.08 * getHashFraction(product.code, store.taxId);
   const weekIndex = Math.floor(dayIndex / WEEK_DAY_COUNT);
   const isOnPromotion =
-    getFraction(product.code, store.taxId, weekIndex) < PROMOTION_PROBABILITY;
+    getHashFraction(product.code, store.taxId, weekIndex) <
+    PROMOTION_PROBABILITY;
   const cents =
     product.typicalPriceCents *
     seasonalFactor *

@@ -4,10 +4,9 @@ import { defineCollection } from "@notinha/functions/core/collection";
 import { getProducts } from "@notinha/functions/products/get-products";
 import { z } from "zod";
 
-import { SEED_CITY } from "../control/test-logins";
 import type { DevServices } from "../functions/dev-services";
+import { addSeedProducts, addSeedStore } from "./add-catalog";
 import { importPrices } from "./import-prices";
-import { addProducts, addStore } from "./add-catalog";
 import { HISTORY_DAY_COUNT, listPrices, type SeedCatalog } from "./list-prices";
 import { SEED_PRODUCTS } from "./products";
 import { seedLogins } from "./seed-logins";
@@ -28,15 +27,10 @@ const getSeedCollection = defineCollection("devSeed", seedStateSchema);
 async function seedCatalog(services: DevServices): Promise<SeedState> {
   const storeIds = [];
   for (const store of SEED_STORES) {
-    const address = store.address.replace(/, Curitiba - PR$/, "");
-    const { id } = await addStore(
-      services,
-      { ...store, address },
-      SEED_CITY.id,
-    );
+    const { id } = await addSeedStore(services, store);
     storeIds.push(id);
   }
-  const products = await addProducts(services, SEED_PRODUCTS, null);
+  const products = await addSeedProducts(services, SEED_PRODUCTS);
   return {
     storeIds,
     productIds: products.map(({ id }) => id),

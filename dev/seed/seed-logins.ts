@@ -1,4 +1,5 @@
-import { grantPremium } from "../../test/support/premium-factories";
+import { grantPremium } from "@/test/support/premium-factories";
+
 import { TEST_LOGINS } from "../control/test-logins";
 import { createTestUser, type TestUserOptions } from "../control/test-users";
 import type { DevServices } from "../functions/dev-services";

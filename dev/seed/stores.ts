@@ -2,6 +2,8 @@ import { createCnpj } from "../receipt-generator/identifiers";
 import type { SampleStore } from "../receipt-generator/sample-receipt";
 
 export type SeedStore = SampleStore & {
+  /** `address` without the city. */
+  streetAddress: string;
   lat: number;
   lng: number;
   /** The chain's prices relative to the city's average. */
@@ -101,6 +103,7 @@ export const SEED_STORES: SeedStore[] = CHAINS.flatMap(
       name,
       taxId: createCnpj(SEED_IDENTIFIER_OFFSET + chainIndex, branchIndex + 1),
       address: `${street}, ${neighborhood}, Curitiba - PR`,
+      streetAddress: `${street}, ${neighborhood}`,
       lat,
       lng,
       priceFactor,

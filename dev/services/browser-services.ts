@@ -1,11 +1,11 @@
 import type { Services } from "@/services/services";
+import { createFakePremiumServices } from "@/test/services/premium";
 
 import { createBrowserAccountServices } from "./accounts/browser";
 import { createBrowserCoreServices } from "./core/browser";
 import { createBrowserListServices } from "./lists/browser";
 import { createBrowserMapServices } from "./map/browser";
-import { createBrowserNotificationServices } from "./notifications/browser";
-import { createBrowserPremiumServices } from "./premium/browser";
+import { createFakeNotificationServices } from "./notifications/push-fake";
 import { createBrowserPrivacyServices } from "./privacy/browser";
 import { createBrowserScanServices } from "./scan/browser";
 import { createBrowserShellServices } from "./shell/browser";
@@ -15,12 +15,12 @@ export function createBrowserServices(): Services {
   return {
     ...core,
     ...createBrowserAccountServices(core),
-    ...createBrowserListServices(core),
-    ...createBrowserMapServices(core),
-    ...createBrowserNotificationServices(core),
-    ...createBrowserPremiumServices(core),
+    ...createBrowserListServices(),
+    ...createBrowserMapServices(),
+    ...createFakeNotificationServices(),
+    ...createFakePremiumServices(core),
     ...createBrowserPrivacyServices(),
     ...createBrowserScanServices(core),
-    ...createBrowserShellServices(core),
+    ...createBrowserShellServices(),
   };
 }

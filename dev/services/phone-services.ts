@@ -1,26 +1,27 @@
+import { createAccountServices } from "@/services/accounts/device";
+import { createListServices } from "@/services/lists/device";
+import { createMapServices } from "@/services/map/device";
+import { createPrivacyServices } from "@/services/privacy/device";
+import { createScanServices } from "@/services/scan/device";
 import type { Services } from "@/services/services";
+import { createShellServices } from "@/services/shell/device";
+import { createFakePremiumServices } from "@/test/services/premium";
 
-import { createPhoneAccountServices } from "./accounts/phone";
 import { createPhoneCoreServices } from "./core/phone";
-import { createPhoneListServices } from "./lists/phone";
-import { createPhoneMapServices } from "./map/phone";
-import { createPhoneNotificationServices } from "./notifications/phone";
-import { createPhonePremiumServices } from "./premium/phone";
-import { createPhonePrivacyServices } from "./privacy/phone";
-import { createPhoneScanServices } from "./scan/phone";
-import { createPhoneShellServices } from "./shell/phone";
+import { createFakeNotificationServices } from "./notifications/push-fake";
 
 export function createPhoneServices(): Services {
   const core = createPhoneCoreServices();
   return {
     ...core,
-    ...createPhoneAccountServices(core),
-    ...createPhoneListServices(core),
-    ...createPhoneMapServices(core),
-    ...createPhoneNotificationServices(core),
-    ...createPhonePremiumServices(core),
-    ...createPhonePrivacyServices(),
-    ...createPhoneScanServices(core),
-    ...createPhoneShellServices(core),
+    ...createAccountServices(core),
+    ...createListServices(core),
+    ...createMapServices(core),
+    ...createPrivacyServices(),
+    ...createScanServices(core),
+    ...createShellServices(core),
+    // The dev backend can neither send a real push nor verify a real purchase.
+    ...createFakeNotificationServices(),
+    ...createFakePremiumServices(core),
   };
 }

@@ -21,7 +21,7 @@ const PORT_OFFSETS = {
   tasks: 9,
 };
 
-export type Ports = Record<keyof typeof PORT_OFFSETS, number>;
+type Ports = Record<keyof typeof PORT_OFFSETS, number>;
 
 /** The address of the server that serves the app. The stack's other addresses are derived from it. */
 export type StackAddress = { host: string; port: number };

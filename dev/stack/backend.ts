@@ -2,6 +2,7 @@ import type { ChildProcess } from "node:child_process";
 import { mkdir } from "node:fs/promises";
 import { join } from "node:path";
 
+import { milliseconds } from "date-fns";
 import { range } from "es-toolkit";
 import { context } from "esbuild";
 
@@ -18,33 +19,22 @@ import {
 import { getModeratorPageDirectory } from "../functions/moderation";
 import { getFunctionsUrl, getPorts } from "./addresses";
 import { getStackDirectory, startEmulators } from "./emulators";
-import {
-  findFirebaseCli,
-  requireFreePorts,
-  requireJava,
-} from "./prerequisites";
 import { addCleanup, runScript, UsageError } from "./processes";
 import { startSmtpServer } from "./smtp-server";
 
-const MAINTENANCE_INTERVAL_MS = 60_000;
+const MAINTENANCE_INTERVAL_MS = milliseconds({ minutes: 1 });
 const MAX_HEAP_MEGABYTES = 1536;
 /** The number of requests that one screen sends at once. */
 const WARM_WORKER_COUNT = 4;
 
-export type BackendOptions = {
+type BackendOptions = {
   port: number;
   dataDirectory: string;
   /** Keeps the data, rebuilds on change and accepts connections from the network. */
   isInteractive: boolean;
 };
 
-export type Backend = { emulators: ChildProcess; callControl: CallControl };
-
-export async function checkPrerequisites(port: number): Promise<void> {
-  findFirebaseCli();
-  requireJava();
-  await requireFreePorts(Object.values(getPorts(port)));
-}
+type Backend = { emulators: ChildProcess; callControl: CallControl };
 
 async function buildFunctions(
   outputDirectory: string,
@@ -62,7 +52,7 @@ async function buildFunctions(
 }
 
 /** The emulator starts a process for each concurrent request, which on a busy machine outlasts the app's timeout. */
-async function startWorkers(port: number): Promise<void> {
+async function warmUpWorkers(port: number): Promise<void> {
   const url = `${getFunctionsUrl({ host: "127.0.0.1", port })}/dispatchOperation`;
   await Promise.all(
     range(WARM_WORKER_COUNT).map(() =>
@@ -117,7 +107,7 @@ export async function startBackend({
     ),
   ]);
 
-  await startWorkers(port);
+  await warmUpWorkers(port);
 
   // The emulator does not run scheduled functions.
   const callControl = createControlClient({ host: "127.0.0.1", port });

@@ -10,11 +10,11 @@ import { getPorts, PROJECT_ID } from "./addresses";
 import { findFirebaseCli } from "./prerequisites";
 import { addCleanup, stopProcess, UsageError } from "./processes";
 
-export type EmulatorOptions = {
+type EmulatorOptions = {
   port: number;
   /** `0.0.0.0` lets a phone on the same network connect. */
   host: string;
-  /** The bundled functions. With null, only Auth and Firestore start. */
+  /** The bundled functions, relative to the stack's directory. With null, only Auth and Firestore start. */
   functionsDirectory: string | null;
   /** Where data is imported from and exported to. With null, it is discarded. */
   exportDirectory: string | null;

@@ -2,7 +2,6 @@ export const EXPO_SCRIPT = "expo/bin/cli";
 
 /** Keeps the Expo CLI from using the network. */
 export const EXPO_ENVIRONMENT = {
-  ...process.env,
   EXPO_OFFLINE: "1",
   EXPO_NO_TELEMETRY: "1",
   EXPO_UNSTABLE_HEADLESS: "1",

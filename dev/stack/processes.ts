@@ -8,7 +8,7 @@ import { once } from "node:events";
 /** An error that the developer can correct, reported as one line without a stack trace. */
 export class UsageError extends Error {}
 
-export function isRunning(child: ChildProcess): boolean {
+function isRunning(child: ChildProcess): boolean {
   return child.exitCode === null && child.signalCode === null;
 }
 
@@ -32,7 +32,7 @@ export function addCleanup(cleanup: Cleanup): void {
   cleanups.push(cleanup);
 }
 
-export function exitAfterCleanup(exitCode: number): Promise<never> {
+function exitAfterCleanup(exitCode: number): Promise<never> {
   shutdown ??= (async () => {
     while (cleanups.length > 0)
       await Promise.resolve().then(cleanups.pop()).catch(console.error);
@@ -55,15 +55,20 @@ export function runCommand(main: () => Promise<unknown>): void {
   );
 }
 
+type ScriptOptions = Omit<SpawnOptions, "env"> & {
+  /** Added to this process's environment. */
+  env?: Record<string, string>;
+};
+
 /** Starts a package's command line script, such as `jest/bin/jest`, and stops it when the command ends. */
 export function startScript(
   modulePath: string,
-  args: string[],
-  { env, ...options }: SpawnOptions = {},
+  scriptArguments: string[],
+  { env, ...options }: ScriptOptions = {},
 ): ChildProcess {
   const child = spawn(
     process.execPath,
-    [require.resolve(modulePath), ...args],
+    [require.resolve(modulePath), ...scriptArguments],
     { stdio: "inherit", env: { ...process.env, ...env }, ...options },
   );
   addCleanup(() => stopProcess(child));

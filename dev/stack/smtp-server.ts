@@ -1,15 +1,16 @@
 import { once } from "node:events";
 
+import type { Mail } from "@notinha/functions/accounts/services";
 import { simpleParser } from "mailparser";
 import { SMTPServer } from "smtp-server";
 
-import { appendMail, type Mail } from "../functions/mailbox";
+import { appendMail } from "../functions/mailbox";
 
 /** Accepts every message, stores it in the mailbox of `dataDirectory`, and returns the function that stops the server. */
 export async function startSmtpServer(
   port: number,
   dataDirectory: string,
-  onMail?: (mail: Mail) => void,
+  onMail: (mail: Mail) => void,
 ): Promise<() => Promise<void>> {
   const server = new SMTPServer({
     authOptional: true,
@@ -22,7 +23,7 @@ export async function startSmtpServer(
           for (const { address } of envelope.rcptTo) {
             const mail = { to: address, subject, text };
             appendMail(dataDirectory, mail);
-            onMail?.(mail);
+            onMail(mail);
           }
         })
         .then(() => callback(), callback);

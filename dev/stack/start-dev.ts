@@ -7,10 +7,10 @@ import { retry } from "es-toolkit";
 import { REPOSITORY_DIRECTORY } from "../../functions/scripts/bundle-options";
 import { TEST_LOGINS, TEST_PASSWORD } from "../control/test-logins";
 import { DEFAULT_DEV_PORT, getWebUrl } from "./addresses";
-import { checkPrerequisites, startBackend } from "./backend";
+import { startBackend } from "./backend";
 import { EXPO_ENVIRONMENT, EXPO_SCRIPT } from "./expo";
-import { parsePort } from "./prerequisites";
-import { runCommand, startScript, waitForExit } from "./processes";
+import { checkPrerequisites, parsePort } from "./prerequisites";
+import { runCommand, startScript, UsageError, waitForExit } from "./processes";
 
 const POLL_INTERVAL_MS = 500;
 
@@ -64,5 +64,12 @@ runCommand(async () => {
     { cwd: REPOSITORY_DIRECTORY, env: EXPO_ENVIRONMENT },
   );
   void waitForExpo(port).then(() => printSummary(port));
-  await Promise.race([waitForExit(expo), waitForExit(emulators)]);
+  await Promise.race([
+    waitForExit(expo),
+    waitForExit(emulators).then((exitCode) => {
+      throw new UsageError(
+        `The Firebase emulators exited with code ${exitCode}.`,
+      );
+    }),
+  ]);
 });

@@ -7,10 +7,10 @@ import sirv from "sirv";
 
 import { REPOSITORY_DIRECTORY } from "../../functions/scripts/bundle-options";
 import { DEFAULT_TEST_PORT } from "./addresses";
-import { checkPrerequisites, startBackend } from "./backend";
+import { startBackend } from "./backend";
 import { getEmulatorEnvironment, getStackDirectory } from "./emulators";
 import { EXPO_ENVIRONMENT, EXPO_SCRIPT } from "./expo";
-import { findChromium, parsePort } from "./prerequisites";
+import { checkPrerequisites, findChromium, parsePort } from "./prerequisites";
 import { addCleanup, runScript } from "./processes";
 
 export const PLAYWRIGHT_SCRIPT = "@playwright/test/cli";

@@ -4,7 +4,7 @@ import type { Page } from "@playwright/test";
 import type { TestUser } from "@/dev/control/test-users";
 import { createCnpj, createGtin } from "@/dev/receipt-generator/identifiers";
 import { renderReceipt } from "@/dev/receipt-generator/render-receipt";
-import { createPurchase } from "@/dev/scenarios/sample-readings";
+import { createPurchase } from "@/dev/samples/purchase";
 
 import { pressButton } from "../support/browser/buttons";
 import type { AppDriver } from "../support/browser/app-driver";

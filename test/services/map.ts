@@ -1,7 +1,6 @@
 import { createElement, useImperativeHandle } from "react";
 import { Pressable, View } from "react-native";
 
-import type { CoreServices } from "@/services/core/types";
 import type {
   MapMarkerProps,
   MapServices,
@@ -24,7 +23,7 @@ function MapMarker({ accessibilityLabel, onPress, children }: MapMarkerProps) {
   );
 }
 
-export function createTestMapServices(_core: CoreServices): MapServices {
+export function createTestMapServices(): MapServices {
   return {
     MapView,
     MapMarker,

@@ -4,7 +4,7 @@ import type { PremiumServices } from "@/services/premium/types";
 
 import { createStoreBillingFake } from "./store-billing-fake";
 
-export function createTestPremiumServices({
+export function createFakePremiumServices({
   firebase,
   clock,
 }: CoreServices): PremiumServices {

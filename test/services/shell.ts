@@ -1,5 +1,4 @@
 import { PillTabNavigator } from "@/dev/services/shell/pill-tab-navigator";
-import type { CoreServices } from "@/services/core/types";
 import { NativeStackNavigator } from "@/services/shell/native-stack-navigator";
 import type {
   LocationPermission,
@@ -21,7 +20,7 @@ export function createTestLocation(
   };
 }
 
-export function createTestShellServices(_core: CoreServices): ShellServices {
+export function createTestShellServices(): ShellServices {
   return {
     TabNavigator: PillTabNavigator,
     StackNavigator: NativeStackNavigator,

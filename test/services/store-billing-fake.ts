@@ -2,7 +2,7 @@ import { findPlanId, PLAN_PRODUCT_IDS } from "@notinha/domain/premium/plans";
 import type { SubscriptionState } from "@notinha/domain/premium/subscription";
 import { addMonths } from "date-fns";
 
-import { createDevAtom, devStore } from "@/dev/switches";
+import { createDevAtom, devStore } from "@/dev/dev-store";
 import type {
   StoreBilling,
   StorePurchase,

@@ -1,11 +1,11 @@
+import { createBrowserAccountServices } from "@/dev/services/accounts/browser";
+import { createFakeNotificationServices } from "@/dev/services/notifications/push-fake";
 import type { Services } from "@/services/services";
 
-import { createTestAccountServices } from "./accounts";
 import { createTestCoreServices } from "./core";
 import { createTestListServices } from "./lists";
 import { createTestMapServices } from "./map";
-import { createTestNotificationServices } from "./notifications";
-import { createTestPremiumServices } from "./premium";
+import { createFakePremiumServices } from "./premium";
 import { createTestPrivacyServices } from "./privacy";
 import { createTestScanServices } from "./scan";
 import { createTestShellServices } from "./shell";
@@ -14,13 +14,13 @@ export function createTestServices(): Services {
   const core = createTestCoreServices();
   return {
     ...core,
-    ...createTestAccountServices(core),
-    ...createTestListServices(core),
-    ...createTestMapServices(core),
-    ...createTestNotificationServices(core),
-    ...createTestPremiumServices(core),
-    ...createTestPrivacyServices(core),
+    ...createBrowserAccountServices(core),
+    ...createTestListServices(),
+    ...createTestMapServices(),
+    ...createFakeNotificationServices(),
+    ...createFakePremiumServices(core),
+    ...createTestPrivacyServices(),
     ...createTestScanServices(core),
-    ...createTestShellServices(core),
+    ...createTestShellServices(),
   };
 }

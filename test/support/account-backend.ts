@@ -5,8 +5,6 @@ import type {
 } from "@notinha/domain/accounts/authentication";
 import type { CodeRecipient } from "@notinha/domain/accounts/sign-in-code";
 import { runAuthentication } from "@notinha/functions/accounts/authenticate-user";
-import type { Mail } from "@notinha/functions/accounts/services";
-import { createGatewaySmsSender } from "@notinha/functions/accounts/smtp";
 import { decodeJwt } from "jose";
 
 import {
@@ -15,30 +13,12 @@ import {
 } from "@/dev/services/accounts/software-authenticator";
 import type { PasskeyProvider } from "@/services/accounts/types";
 
-import { setUpTestBackend, type TestBackend } from "./backend";
+import type { TestBackend } from "./backend";
 
 export const EMAIL_RECIPIENT: CodeRecipient = {
   channel: "email",
   address: "ana@example.com",
 };
-
-export type AccountBackend = TestBackend & { sentMail: Mail[] };
-
-/** A backend that keeps the mail and SMS that it sends in `sentMail`. */
-export function setUpAccountBackend(): AccountBackend {
-  const backend = setUpTestBackend() as AccountBackend;
-  beforeEach(() => {
-    backend.sentMail = [];
-    backend.services.mailSender = {
-      sendMail: async (mail) => void backend.sentMail.push(mail),
-    };
-    backend.services.smsSender = createGatewaySmsSender(
-      backend.services.mailSender,
-      "{number}@sms.example",
-    );
-  });
-  return backend;
-}
 
 export function callAuthentication<Name extends AuthenticationName>(
   { services }: TestBackend,
@@ -54,7 +34,7 @@ export function callAuthentication<Name extends AuthenticationName>(
 
 /** Sends a code, and returns the request that verifies it. */
 export async function receiveCode(
-  backend: AccountBackend,
+  backend: TestBackend,
   recipient = EMAIL_RECIPIENT,
 ): Promise<AuthenticationInput<"verifyCode">> {
   const { requestToken } = await callAuthentication(backend, "sendCode", {
@@ -75,7 +55,7 @@ export function getTokenUserId({
 
 /** Returns the id of the account that a correct code signs in to. */
 export async function signInWithCode(
-  backend: AccountBackend,
+  backend: TestBackend,
   recipient = EMAIL_RECIPIENT,
 ): Promise<string> {
   return getTokenUserId(

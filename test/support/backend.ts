@@ -10,6 +10,7 @@ import type {
   OperationOutput,
 } from "@notinha/domain/operations";
 import { getUserCollection } from "@notinha/functions/accounts/collections";
+import type { Mail } from "@notinha/functions/accounts/services";
 import type { FunctionServices } from "@notinha/functions/core/services";
 import { runOperation } from "@notinha/functions/dispatch-operation";
 import { deleteApp, initializeApp } from "firebase-admin/app";
@@ -17,16 +18,11 @@ import { getAuth } from "firebase-admin/auth";
 import { getFirestore } from "firebase-admin/firestore";
 
 import { createStandIns } from "@/dev/functions/create-stand-ins";
+import { SEED_CITY } from "@/dev/seed/city";
 
 export const TEST_TIME = Date.parse("2027-03-20T12:00:00-03:00");
 export const TEST_DATE = "2027-03-20";
-export const TEST_CITY = {
-  id: "4106902",
-  name: "Curitiba",
-  stateCode: "PR",
-  lat: -25.42778,
-  lng: -49.27306,
-};
+export const TEST_CITY = SEED_CITY;
 
 export type TestCaller = {
   id: string;
@@ -37,6 +33,8 @@ export type TestCaller = {
 export type TestBackend = {
   services: FunctionServices;
   dataDirectory: string;
+  /** The e-mail and SMS messages that the functions sent, oldest first. */
+  sentMail: Mail[];
   setTime: (isoTime: string) => void;
   addUser: (overrides?: Partial<User>) => Promise<User>;
   callOperation: <Name extends OperationName>(
@@ -52,11 +50,11 @@ export function createTestBackend(): TestBackend {
   const projectId = `demo-${randomUUID().slice(0, 18)}`;
   const app = initializeApp({ projectId }, projectId);
   const dataDirectory = mkdtempSync(join(tmpdir(), "notinha-"));
+  const sentMail: Mail[] = [];
   let currentTime = TEST_TIME;
   const services: FunctionServices = {
-    ...createStandIns({
-      dataDirectory,
-      smtpPort: Number(process.env.NOTINHA_SMTP_PORT),
+    ...createStandIns(dataDirectory, {
+      sendMail: async (mail) => void sentMail.push(mail),
     }),
     firestore: getFirestore(app),
     auth: getAuth(app),
@@ -67,6 +65,7 @@ export function createTestBackend(): TestBackend {
   return {
     services,
     dataDirectory,
+    sentMail,
     setTime(isoTime) {
       currentTime = Date.parse(isoTime);
     },

@@ -1,12 +1,19 @@
 import { randomUUID } from "node:crypto";
 
+import { getCellId } from "@notinha/domain/geography/cells";
 import { describeProduct } from "@notinha/domain/products/describe-product";
 import type { ProductSummary } from "@notinha/domain/products/product";
 import type { StoreSummary } from "@notinha/domain/stores/store";
 import type { FunctionServices } from "@notinha/functions/core/services";
+import { createBatchWriter } from "@notinha/functions/prices/batch-writer";
 import { writeProduct } from "@notinha/functions/products/collections";
-import type { Store } from "@notinha/functions/stores/collections";
+import {
+  getStoreCollection,
+  type Store,
+} from "@notinha/functions/stores/collections";
 import { prepareStoreSave } from "@notinha/functions/stores/save-store";
+import { prepareCellUpdate } from "@notinha/functions/stores/store-cells";
+import { groupBy } from "es-toolkit";
 
 import { TEST_CITY } from "./backend";
 
@@ -53,23 +60,55 @@ export async function addProduct(
   return product;
 }
 
-/** Stores of one cell contend for its document, so add them one after another. */
-export function addStore(
-  services: FunctionServices,
-  overrides: Partial<Store> = {},
-): Promise<StoreSummary> {
-  const store: Store = {
+function buildStoreDocument(
+  { clock }: FunctionServices,
+  overrides: Partial<Store>,
+): Store {
+  return {
     ...buildStore(),
     taxId: null,
     isPinConfirmed: false,
     createdFrom: null,
     creatorId: null,
-    createdAt: services.clock.getTime(),
+    createdAt: clock.getTime(),
     ...overrides,
   };
+}
+
+/** Stores of one cell contend for its document, so add them one after another. */
+export function addStore(
+  services: FunctionServices,
+  overrides: Partial<Store> = {},
+): Promise<StoreSummary> {
+  const store = buildStoreDocument(services, overrides);
   return services.firestore.runTransaction(async (transaction) => {
     const save = await prepareStoreSave(services, transaction, store, null);
     save.write();
     return save.result;
   });
+}
+
+/** `addStore` rewrites a cell for each store, which is too slow for thousands. */
+export async function addStoresInBulk(
+  services: FunctionServices,
+  stores: StoreSummary[],
+): Promise<void> {
+  const { firestore } = services;
+  const writer = createBatchWriter(firestore);
+  for (const store of stores)
+    await writer.set(
+      getStoreCollection(firestore).doc(store.id),
+      buildStoreDocument(services, store),
+    );
+  await writer.flush();
+  for (const [cellId, cellStores] of Object.entries(groupBy(stores, getCellId)))
+    await firestore.runTransaction(async (transaction) => {
+      const writeCell = await prepareCellUpdate(
+        firestore,
+        transaction,
+        cellId,
+        cellStores,
+      );
+      writeCell();
+    });
 }

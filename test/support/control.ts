@@ -1,3 +1,4 @@
+import type { City } from "@notinha/domain/geography/area";
 import type {
   OperationInput,
   OperationName,
@@ -12,9 +13,19 @@ import { getTestStackAddress } from "./stack-address";
 
 export const callControl = createControlClient(getTestStackAddress());
 
-/** Creates an account with a profile. Tests that create prices stay apart by each choosing a `homeCity`. */
+/** Creates an account with a profile, by default in the seeded city. */
 export function createUser(options: TestUserOptions = {}): Promise<TestUser> {
   return callControl("createTestUser", options);
+}
+
+export type IsolatedUser = TestUser & { homeCity: City };
+
+/** Creates a user in a city that no other test uses, so that the nearby stores and prices are the test's own. */
+export async function createIsolatedUser(
+  options: TestUserOptions = {},
+): Promise<IsolatedUser> {
+  const homeCity = await callControl("reserveCity");
+  return { ...(await createUser({ ...options, homeCity })), homeCity };
 }
 
 export function runScenario<Name extends ScenarioName>(

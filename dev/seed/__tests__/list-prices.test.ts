@@ -27,7 +27,7 @@ test("every product and every store has a current price", () => {
   );
 });
 
-test("a top-up gives the last days the prices that a first run would", () => {
+test("an incremental run gives the last days the prices that a first run would", () => {
   expect([...listPrices(catalog, TODAY, 2)]).toEqual(
     yearPrices.filter(({ observedAt }) => observedAt >= "2027-03-19"),
   );

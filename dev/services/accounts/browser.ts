@@ -1,7 +1,7 @@
 import type { AccountServices } from "@/services/accounts/types";
 import type { CoreServices } from "@/services/core/types";
 
-import { devStore } from "../../switches";
+import { devStore } from "../../dev-store";
 import { providerEmailAtom } from "./provider-email";
 import { createSoftwareAuthenticator } from "./software-authenticator";
 

@@ -1,6 +1,6 @@
-import { createDevAtom } from "../../switches";
+import { createDevAtom } from "../../dev-store";
 
-/** The address that the Google and Apple stand-ins vouch for. */
+/** The verified e-mail address in the tokens of the Google and Apple stand-ins. */
 export const providerEmailAtom = createDevAtom(
   "provider-email",
   "gabriela@notinha.test",

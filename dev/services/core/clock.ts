@@ -1,9 +1,9 @@
 import type { CoreServices } from "@/services/core/types";
 
-import { createDevAtom, devStore } from "../../switches";
+import { createDevAtom, devStore } from "../../dev-store";
 import { callControl } from "./stack";
 
-export const clockOffsetAtom = createDevAtom("clockOffset", 0);
+const clockOffsetAtom = createDevAtom("clockOffset", 0);
 
 export const devClock: CoreServices["clock"] = {
   getTime: () => Date.now() + devStore.get(clockOffsetAtom),

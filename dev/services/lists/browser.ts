@@ -1,12 +1,11 @@
 import { toast } from "sonner-native";
 
-import type { CoreServices } from "@/services/core/types";
 import type { ListServices } from "@/services/lists/types";
 
-import { devStore } from "../../switches";
+import { devStore } from "../../dev-store";
 import { sharedTextAtom } from "./share-sheet";
 
-export function createBrowserListServices(_core: CoreServices): ListServices {
+export function createBrowserListServices(): ListServices {
   return {
     async shareText(text) {
       devStore.set(sharedTextAtom, text);

@@ -1,4 +1,4 @@
-import { createDevAtom } from "../../switches";
+import { createDevAtom } from "../../dev-store";
 
 /** What the app last handed to the share sheet, which the browser lacks. The dev panel shows it. */
 export const sharedTextAtom = createDevAtom<string | null>("sharedText", null);

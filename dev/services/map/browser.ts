@@ -1,12 +1,11 @@
 import { toast } from "sonner-native";
 
 import { getDirectionsUrl } from "@/libs/map/directions-url";
-import type { CoreServices } from "@/services/core/types";
 import type { MapServices } from "@/services/map/types";
 
 import { SchematicMapMarker, SchematicMapView } from "./schematic-map";
 
-export function createBrowserMapServices(_core: CoreServices): MapServices {
+export function createBrowserMapServices(): MapServices {
   return {
     MapView: SchematicMapView,
     MapMarker: SchematicMapMarker,

@@ -1,15 +1,10 @@
 import { atom } from "jotai";
 
 import { createId } from "@/libs/id";
-import type { CoreServices } from "@/services/core/types";
 import type { NotificationServices } from "@/services/notifications/types";
 
-import {
-  createDevAtom,
-  devStore,
-  getSwitches,
-  requestPermission,
-} from "../../switches";
+import { createDevAtom, devStore } from "../../dev-store";
+import { getSwitches, requestPermission } from "../../switches";
 
 type PushData = { notificationId: string; link: string };
 
@@ -27,9 +22,7 @@ export function simulatePushTap(data: PushData): void {
   devStore.set(pendingTapAtom, data);
 }
 
-export function createFakeNotificationServices(
-  _core: CoreServices,
-): NotificationServices {
+export function createFakeNotificationServices(): NotificationServices {
   return {
     push: {
       async register({ shouldPrompt }) {

@@ -12,7 +12,7 @@ const SAMPLE_PRODUCTS = SEED_PRODUCTS.filter(({ code }) =>
   parseGlobalGtin(code),
 ).slice(0, 2);
 
-/** "Scans" a sample product, or the digits that are typed. */
+/** Reports the barcode of a sample product, or the digits that are typed. */
 export function SampleBarcodeView({
   isTorchOn,
   onBarcodeScanned,

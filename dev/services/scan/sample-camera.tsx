@@ -14,11 +14,11 @@ import { StyleSheet, Text, View } from "react-native";
 import { formatAmount } from "@/libs/format/numbers";
 import type { ReceiptCameraProps } from "@/services/scan/types";
 
+import { devStore } from "../../dev-store";
 import { createAccessKey } from "../../receipt-generator/identifiers";
 import { getLineTotalCents } from "../../receipt-generator/sample-receipt";
 import type { ReceiptSample } from "../../samples/receipt-samples";
 import { receiptSampleAtom } from "../../samples/sample-state";
-import { devStore } from "../../switches";
 import { devClock } from "../core/clock";
 import { callControl } from "../core/stack";
 import { TableScene } from "./table-scene";

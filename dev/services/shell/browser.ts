@@ -1,10 +1,9 @@
 import { noop } from "es-toolkit";
 
-import type { CoreServices } from "@/services/core/types";
 import type { ShellServices } from "@/services/shell/types";
 
-import { SEED_CITY } from "../../control/test-logins";
 import { openPanel } from "../../panel/panel-state";
+import { SEED_CITY } from "../../seed/city";
 import { getSwitches, requestPermission } from "../../switches";
 import { PillTabNavigator } from "./pill-tab-navigator";
 import { SheetStackNavigator } from "./sheet-stack-navigator";
@@ -15,7 +14,7 @@ const BROWSER_POSITION = {
   lng: SEED_CITY.lng + 0.004,
 };
 
-export function createBrowserShellServices(_core: CoreServices): ShellServices {
+export function createBrowserShellServices(): ShellServices {
   return {
     TabNavigator: PillTabNavigator,
     StackNavigator: SheetStackNavigator,

@@ -37,7 +37,7 @@ function ScreenLayout({
   children: ReactNode;
 }): ReactNode {
   const styles = useStyles();
-  // As on a phone, the screen under a sheet is visible but out of a screen reader's reach.
+  // As on a phone, the screen under a sheet is visible, but hidden from screen readers.
   const isCovered = !useIsFocused();
   return (
     <View aria-hidden={isCovered} style={styles.screen}>

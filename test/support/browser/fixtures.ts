@@ -2,7 +2,7 @@ import { join } from "node:path";
 
 import { test as base, expect, type Page } from "@playwright/test";
 
-import type { Mail } from "@/dev/functions/mailbox";
+import type { Mail } from "@notinha/functions/accounts/services";
 import { PANEL_BUTTON_ID } from "@/dev/preview/test-hooks";
 
 import { callControl } from "../control";

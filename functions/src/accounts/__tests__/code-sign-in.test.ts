@@ -3,14 +3,14 @@ import {
   EMAIL_RECIPIENT,
   getTokenUserId,
   receiveCode,
-  setUpAccountBackend,
   signInWithCode,
 } from "@/test/support/account-backend";
+import { setUpTestBackend } from "@/test/support/backend";
 
 import { getSignInCodeCollection } from "../collections";
 import { MAX_CODE_ATTEMPT_COUNT } from "../sign-in-codes";
 
-const backend = setUpAccountBackend();
+const backend = setUpTestBackend();
 
 const PHONE_RECIPIENT = {
   channel: "phone",

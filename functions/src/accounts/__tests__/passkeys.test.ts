@@ -9,11 +9,10 @@ import {
   callAuthentication,
   createAuthenticator,
   getTokenUserId,
-  setUpAccountBackend,
 } from "@/test/support/account-backend";
-import { TEST_TIME } from "@/test/support/backend";
+import { setUpTestBackend, TEST_TIME } from "@/test/support/backend";
 
-const backend = setUpAccountBackend();
+const backend = setUpTestBackend();
 
 async function createAssertion(
   authenticator: PasskeyProvider,

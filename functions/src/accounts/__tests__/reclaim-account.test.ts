@@ -1,12 +1,9 @@
-import {
-  addPasskey,
-  setUpAccountBackend,
-  signInWithCode,
-} from "@/test/support/account-backend";
+import { addPasskey, signInWithCode } from "@/test/support/account-backend";
+import { setUpTestBackend } from "@/test/support/backend";
 
 import { requireUser } from "../../core/require-user";
 
-const backend = setUpAccountBackend();
+const backend = setUpTestBackend();
 
 /** An account that someone registered under ana@example.com without proving the address. */
 async function addUnverifiedUser(): Promise<{ id: string }> {

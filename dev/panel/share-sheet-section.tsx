@@ -2,12 +2,12 @@ import { type Href, router } from "expo-router";
 import { useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 
+import { devStore } from "../dev-store";
 import { sharedTextAtom } from "../services/lists/share-sheet";
-import { devStore } from "../switches";
 import { PanelButton, PanelRow, PanelSection, PanelText } from "./controls";
 import { closePanel } from "./panel-state";
 
-export function ListSection(): ReactNode {
+export function ShareSheetSection(): ReactNode {
   const sharedText = useAtomValue(sharedTextAtom, { store: devStore });
   const invitePath = sharedText?.match(/\/list\/\S+/)?.[0];
   if (!invitePath) return null;

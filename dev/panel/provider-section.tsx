@@ -1,11 +1,11 @@
 import { useAtom } from "jotai";
 import type { ReactNode } from "react";
 
+import { devStore } from "../dev-store";
 import { providerEmailAtom } from "../services/accounts/provider-email";
-import { devStore } from "../switches";
 import { PanelInput, PanelSection } from "./controls";
 
-export function AccountSection(): ReactNode {
+export function ProviderSection(): ReactNode {
   const [email, setEmail] = useAtom(providerEmailAtom, { store: devStore });
   return (
     <PanelSection title="Google and Apple (browser)">

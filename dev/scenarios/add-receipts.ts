@@ -1,8 +1,6 @@
-import { randomInt, randomUUID } from "node:crypto";
+import { randomUUID } from "node:crypto";
 
 import type { User } from "@notinha/domain/accounts/user";
-import { parseGlobalGtin } from "@notinha/domain/fiscal/gtin";
-import type { LocalDate } from "@notinha/domain/primitives";
 import type { ReceiptReading } from "@notinha/domain/reading/receipt-reading";
 import {
   createQueuedReceipt,
@@ -12,7 +10,6 @@ import { preparePublication } from "@notinha/domain/review/publication";
 import { createReviewDraft } from "@notinha/domain/review/review-draft";
 import { requireData } from "@notinha/functions/core/collection";
 import type { FunctionServices } from "@notinha/functions/core/services";
-import { runOperation } from "@notinha/functions/dispatch-operation";
 import {
   getReceiptCollection,
   getReceiptDetailCollection,
@@ -21,78 +18,35 @@ import {
 import { saveReading } from "@notinha/functions/receipts/save-reading";
 import { uploadImage } from "@notinha/functions/receipts/uploads";
 
-import { createAccessKey } from "../receipt-generator/identifiers";
+import { processPendingJobs } from "@/test/support/price-factories";
+
+import { runUserOperation } from "../control/run-user-operation";
 import {
   renderReceipt,
   TABLE_PHOTO,
 } from "../receipt-generator/render-receipt";
-import {
-  getLineTotalCents,
-  getTotalCents,
-  type SampleItem,
-  type SampleReceipt,
-  type SampleStore,
-} from "../receipt-generator/sample-receipt";
-
-const MAX_RECEIPT_NUMBER = 999_999_999;
-
-export function createPurchase(
-  store: SampleStore,
-  date: LocalDate,
-  items: SampleItem[],
-): SampleReceipt {
-  const accessKey = createAccessKey(
-    store.taxId,
-    date,
-    randomInt(MAX_RECEIPT_NUMBER),
-  );
-  return { store, date, time: "09:40:12", accessKey, items };
-}
-
-/** What a faultless reader would return for `purchase`. */
-export function createSampleReading(purchase: SampleReceipt): ReceiptReading {
-  return {
-    storeName: purchase.store.name,
-    taxId: purchase.store.taxId,
-    address: purchase.store.address,
-    purchaseDate: purchase.date,
-    purchaseTime: purchase.time,
-    totalCents: getTotalCents(purchase),
-    adjustmentCents: 0,
-    accessKey: purchase.accessKey,
-    hasMissingSection: false,
-    lines: purchase.items.map((item) => ({
-      rawText: item.description,
-      code: item.code,
-      barcode: parseGlobalGtin(item.code),
-      qty: item.qty,
-      unit: item.unit === "KG" ? "kg" : "un",
-      unitPriceCents: item.unitPriceCents,
-      lineTotalCents: getLineTotalCents(item),
-      discountCents: item.discountCents ?? 0,
-      confidence: 1,
-    })),
-  };
-}
+import type { SampleReceipt } from "../receipt-generator/sample-receipt";
+import { createSampleReading } from "../samples/purchase";
 
 /** Stores a receipt without a reading job, so that it keeps the status in `changes`. */
-export async function addIdleReceipt(
+export async function addReceipt(
   services: FunctionServices,
   user: User,
   changes: Partial<Receipt>,
-  photographed?: SampleReceipt,
+  photographedPurchase?: SampleReceipt,
 ): Promise<Receipt> {
   const id = randomUUID();
-  const imagePaths = photographed
+  const imagePaths = photographedPurchase
     ? [
         await uploadImage(
           services,
           user.id,
           id,
-          await renderReceipt(photographed, TABLE_PHOTO),
+          await renderReceipt(photographedPurchase, TABLE_PHOTO),
         ),
       ]
     : [];
+  // Submitting a receipt deletes its upload record, which would otherwise expire with the photo.
   await getUploadCollection(services.firestore).doc(id).delete();
   const receipt = {
     ...createQueuedReceipt(id, user.id, imagePaths, services.clock.getTime()),
@@ -107,25 +61,25 @@ export async function addReadyReceipt(
   services: FunctionServices,
   user: User,
   reading: ReceiptReading,
-  photographed?: SampleReceipt,
+  photographedPurchase?: SampleReceipt,
 ): Promise<string> {
-  const receipt = await addIdleReceipt(
+  const receipt = await addReceipt(
     services,
     user,
     { status: "processing" },
-    photographed,
+    photographedPurchase,
   );
   await saveReading(services, receipt, reading);
   return receipt.id;
 }
 
-/** Publishes `purchase` as its user would without any edit. Returns the receipt's id. */
+/** Publishes `purchase` without any edit, and waits until its prices are indexed. */
 export async function publishPurchase(
   services: FunctionServices,
   user: User,
   purchase: SampleReceipt,
   { isShared }: { isShared: boolean },
-): Promise<string> {
+): Promise<void> {
   const { firestore, clock } = services;
   const id = await addReadyReceipt(
     services,
@@ -145,10 +99,10 @@ export async function publishPurchase(
   );
   if ("blocker" in publication)
     throw new Error(`Publication is blocked by ${publication.blocker}`);
-  await runOperation(
-    services,
-    { id: user.id, isModerator: false, signedInAt: Date.now() },
-    { name: "publishReceipt", input: publication.input },
-  );
-  return id;
+  await runUserOperation(services, {
+    userId: user.id,
+    name: "publishReceipt",
+    input: publication.input,
+  });
+  await processPendingJobs(services);
 }

@@ -1,4 +1,3 @@
-import { useQuery } from "@tanstack/react-query";
 import { useAtom, useAtomValue } from "jotai";
 import type { ReactNode } from "react";
 
@@ -10,13 +9,8 @@ import {
   storeSubscriptionAtom,
 } from "@/test/services/store-billing-fake";
 
+import { devStore } from "../dev-store";
 import { devClock } from "../services/core/clock";
-import { callControl } from "../services/core/stack";
-import {
-  pushTokenAtom,
-  simulatePushTap,
-} from "../services/notifications/push-fake";
-import { devStore } from "../switches";
 import {
   PanelButton,
   PanelChoice,
@@ -24,9 +18,6 @@ import {
   PanelSection,
   PanelText,
 } from "./controls";
-import { closePanel } from "./panel-state";
-
-const MAX_PUSH_COUNT = 5;
 
 const STORE_EVENT_BUTTONS: { event: StoreEvent; label: string }[] = [
   { event: "completePayment", label: "Complete payment" },
@@ -35,7 +26,7 @@ const STORE_EVENT_BUTTONS: { event: StoreEvent; label: string }[] = [
   { event: "refund", label: "Refund" },
 ];
 
-function StoreSection(): ReactNode {
+export function AppStoreSection(): ReactNode {
   const [behavior, setBehavior] = useAtom(storeBehaviorAtom, {
     store: devStore,
   });
@@ -64,46 +55,5 @@ function StoreSection(): ReactNode {
         </PanelText>
       )}
     </PanelSection>
-  );
-}
-
-function PushSection(): ReactNode {
-  const token = useAtomValue(pushTokenAtom, { store: devStore });
-  const { data: pushes = [] } = useQuery({
-    queryKey: ["pushes", token],
-    queryFn: () => (token ? callControl("listPushes", { token }) : []),
-  });
-  return (
-    <PanelSection title="Pushes">
-      {pushes.length === 0 && (
-        <PanelText>
-          {token
-            ? "Nothing was pushed to this device."
-            : "This device has no token until the app gets push permission."}
-        </PanelText>
-      )}
-      {pushes
-        .slice(-MAX_PUSH_COUNT)
-        .reverse()
-        .map((push) => (
-          <PanelButton
-            key={push.notificationId}
-            label={`Tap "${push.title}"`}
-            onPress={() => {
-              closePanel();
-              simulatePushTap(push);
-            }}
-          />
-        ))}
-    </PanelSection>
-  );
-}
-
-export function PremiumSection(): ReactNode {
-  return (
-    <>
-      <StoreSection />
-      <PushSection />
-    </>
   );
 }

@@ -1,1 +1,0 @@
-export { createAccountServices as createPhoneAccountServices } from "@/services/accounts/device";

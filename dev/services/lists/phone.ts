@@ -1,1 +1,0 @@
-export { createListServices as createPhoneListServices } from "@/services/lists/device";

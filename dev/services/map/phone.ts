@@ -1,1 +1,0 @@
-export { createMapServices as createPhoneMapServices } from "@/services/map/device";

@@ -1,1 +1,0 @@
-export { createFakeNotificationServices as createBrowserNotificationServices } from "./push-fake";

@@ -1,1 +1,0 @@
-export { createTestPremiumServices as createBrowserPremiumServices } from "@/test/services/premium";

@@ -1,1 +1,0 @@
-export { createPrivacyServices as createPhonePrivacyServices } from "@/services/privacy/device";

@@ -1,1 +1,0 @@
-export { createScanServices as createPhoneScanServices } from "@/services/scan/device";

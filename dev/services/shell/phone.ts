@@ -1,1 +1,0 @@
-export { createShellServices as createPhoneShellServices } from "@/services/shell/device";

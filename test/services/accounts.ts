@@ -1,1 +1,0 @@
-export { createBrowserAccountServices as createTestAccountServices } from "@/dev/services/accounts/browser";

@@ -1,1 +1,0 @@
-export { createFakeNotificationServices as createTestNotificationServices } from "@/dev/services/notifications/push-fake";
