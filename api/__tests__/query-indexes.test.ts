@@ -1,4 +1,10 @@
-import { findMissingIndex } from "@/test/support/query-indexes";
+import { collection, limit, orderBy, where } from "firebase/firestore";
+
+import type { FirebaseClient } from "@/services/core/types";
+import {
+  findMissingIndex,
+  type QueryShape,
+} from "@/test/support/query-indexes";
 
 import { createAlertsSubscription } from "../alerts";
 import { createListsSubscription } from "../lists";
@@ -9,63 +15,68 @@ import {
 } from "../premium";
 import { createReceiptListSubscription } from "../receipts";
 
-const OPERATORS = {
+const API_OPERATORS: Record<string, string> = {
   "==": "EQUAL",
   in: "IN",
   "array-contains": "ARRAY_CONTAINS",
 };
 
-// Each builder returns its arguments, and a subscription returns its query in place of listening.
 jest.mock("firebase/firestore", () => ({
-  collection: (_firestore, collectionId) => collectionId,
-  query: (collectionId, ...constraints) => ({ collectionId, constraints }),
-  where: (fieldPath, operator) => ({ filter: { fieldPath, operator } }),
-  orderBy: (fieldPath, direction) => ({
-    order: {
-      fieldPath,
-      order: direction === "desc" ? "DESCENDING" : "ASCENDING",
-    },
-  }),
-  limit: (limit) => ({ limit }),
-  onSnapshot: (query) => query,
+  collection: jest.fn(),
+  query: jest.fn(),
+  where: jest.fn(),
+  orderBy: jest.fn(),
+  limit: jest.fn(),
+  onSnapshot: jest.fn(),
 }));
 
+const firebase = {} as FirebaseClient;
+
+/** Describes the one query that the test built, from the arguments of the mocked builders. */
+function getQueryShape(): QueryShape {
+  const [, collectionId = ""] = jest.mocked(collection).mock.lastCall ?? [];
+  return {
+    collectionId,
+    isCollectionGroup: false,
+    filters: jest.mocked(where).mock.calls.map(([fieldPath, operator]) => ({
+      fieldPath: String(fieldPath),
+      operator: API_OPERATORS[operator] ?? "RANGE",
+    })),
+    orders: jest.mocked(orderBy).mock.calls.map(([fieldPath, direction]) => ({
+      fieldPath: String(fieldPath),
+      order: direction === "desc" ? "DESCENDING" : "ASCENDING",
+    })),
+  };
+}
+
 describe.each([
-  ["alerts", createAlertsSubscription({}, "user")],
-  ["lists", createListsSubscription({}, "user")],
-  ["notifications", createNotificationsSubscription({}, "user")],
-  ["entitlements", createEntitlementsSubscription({}, "user")],
-  ["reward progress", createRewardProgressSubscription({}, "user", "2027-03")],
+  ["alerts", () => createAlertsSubscription(firebase, "user")],
+  ["lists", () => createListsSubscription(firebase, "user")],
+  ["notifications", () => createNotificationsSubscription(firebase, "user")],
+  ["entitlements", () => createEntitlementsSubscription(firebase, "user")],
+  [
+    "reward progress",
+    () => createRewardProgressSubscription(firebase, "user", "2027-03"),
+  ],
   [
     "pending receipts",
-    createReceiptListSubscription({}, "user", "pending", 20),
+    () => createReceiptListSubscription(firebase, "user", "pending", 20),
   ],
   [
     "published receipts",
-    createReceiptListSubscription({}, "user", "published", 20),
+    () => createReceiptListSubscription(firebase, "user", "published", 20),
   ],
-])("the query for %s", (_name, subscribe) => {
-  const { collectionId, constraints } = subscribe({});
+])("the query for %s", (_name, createSubscription) => {
+  beforeEach(() => {
+    jest.clearAllMocks();
+    createSubscription()({ onData: jest.fn(), onError: jest.fn() });
+  });
 
   test("has a limit", () => {
-    expect(constraints).toContainEqual({ limit: expect.any(Number) });
+    expect(limit).toHaveBeenCalledWith(expect.any(Number));
   });
 
   test("has its index", () => {
-    const filters = constraints.flatMap(({ filter }) =>
-      filter
-        ? { ...filter, operator: OPERATORS[filter.operator] ?? "RANGE" }
-        : [],
-    );
-    const orders = constraints.flatMap(({ order }) => order ?? []);
-
-    expect(
-      findMissingIndex({
-        collectionId,
-        isCollectionGroup: false,
-        filters,
-        orders,
-      }),
-    ).toBeNull();
+    expect(findMissingIndex(getQueryShape())).toBeNull();
   });
 });

@@ -12,7 +12,7 @@ beforeEach(() => {
 });
 
 // The query cache's timers run for days, and would keep jest from exiting.
-timeoutManager.setTimeoutProvider({
+timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
   setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
   clearTimeout,
   setInterval: (callback, delay) => setInterval(callback, delay).unref(),

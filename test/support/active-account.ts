@@ -1,11 +1,11 @@
 import assert from "node:assert";
 import { randomUUID } from "node:crypto";
 
+import type { User } from "@notinha/domain/accounts/user";
 import { getAppleTokenCollection } from "@notinha/functions/accounts/collections";
 import { uploadImage } from "@notinha/functions/receipts/uploads";
 
-import { createSoftwareAuthenticator } from "@/dev/services/accounts/software-authenticator";
-
+import { addPasskey } from "./account-backend";
 import { TEST_CITY, TEST_DATE, TEST_TIME, type TestBackend } from "./backend";
 import { addProduct } from "./catalog-factories";
 import { addListMember, createInviteLink } from "./list-backend";
@@ -29,33 +29,23 @@ const CONTACT = {
   displayName: "Zuleica Ventura",
   phoneNumber: "+5541999887766",
 };
+const PUSH_TOKEN = "push-token-of-the-user";
 export const JOINED_LIST_ID = "joined-list";
 
 async function addCredentials(
   backend: TestBackend,
-  user: { id: string },
+  user: User,
 ): Promise<string> {
   await backend.services.auth.updateUser(user.id, CONTACT);
   await backend.callOperation(user, "registerPushToken", {
     platform: "android",
-    token: "push-token-of-the-user",
+    token: PUSH_TOKEN,
   });
   await getAppleTokenCollection(backend.services.firestore)
     .doc(user.id)
     .set({ userId: user.id, refreshToken: "apple-token" });
 
-  const authenticator = createSoftwareAuthenticator({
-    load: () => null,
-    save() {},
-  });
-  const options = await backend.callOperation(
-    user,
-    "startPasskeyRegistration",
-    {},
-  );
-  const credential = await authenticator.createCredential(options);
-  assert(credential);
-  await backend.callOperation(user, "finishPasskeyRegistration", credential);
+  await addPasskey(backend, user);
   const {
     passkeys: [passkey],
   } = await backend.callOperation(user, "listPasskeys", {});
@@ -65,7 +55,7 @@ async function addCredentials(
 
 async function addSubscription(
   backend: TestBackend,
-  user: { id: string },
+  user: User,
 ): Promise<string> {
   const { accountToken } = await backend.callOperation(
     user,
@@ -95,7 +85,7 @@ async function addSubscription(
 /** Publishes a receipt that creates a store with a pin, confirms a product and keeps one line private. */
 async function publishReceipt(
   backend: TestBackend,
-  user: { id: string },
+  user: User,
   productId: string,
 ) {
   const receiptId = await addReadReceipt(backend, user);
@@ -114,17 +104,7 @@ async function publishReceipt(
   return { receiptId, store, lineIds: review.lines.map(({ id }) => id) };
 }
 
-/** Adds a user who has used every feature, so that each collection holds something of theirs. */
-export async function addActiveAccount(backend: TestBackend) {
-  const { services } = backend;
-  const user = await backend.addUser({ displayName: CONTACT.displayName });
-  const product = await addProduct(services, {
-    canonicalName: "Arroz Agulhinha Vale 5 kg",
-  });
-  const passkeyId = await addCredentials(backend, user);
-  const purchaseToken = await addSubscription(backend, user);
-
-  const published = await publishReceipt(backend, user, product.id);
+async function addPendingReceipts(backend: TestBackend, user: User) {
   const readyReceiptId = await addReadReceipt(
     backend,
     user,
@@ -133,16 +113,25 @@ export async function addActiveAccount(backend: TestBackend) {
   const queuedReceiptId = await addQueuedReceipt(backend, user);
   const unsubmittedReceiptId = randomUUID();
   await uploadImage(
-    services,
+    backend.services,
     user.id,
     unsubmittedReceiptId,
     await getSmallestPhoto(),
   );
 
+  return { readyReceiptId, queuedReceiptId, unsubmittedReceiptId };
+}
+
+/** Gives `user` an own list and a joined one, both shared with the returned user. */
+async function addSharedLists(
+  backend: TestBackend,
+  user: User,
+  productId: string,
+): Promise<User> {
   await backend.callOperation(
     user,
     "editList",
-    buildCreateEdit([buildItem(product.id)]),
+    buildCreateEdit([buildItem(productId)]),
   );
   await backend.callOperation(user, "setListAlert", { listId: LIST_ID });
   const editor = await addListMember(backend, user);
@@ -169,13 +158,30 @@ export async function addActiveAccount(backend: TestBackend) {
     buildEdit(
       {
         type: "writeItems",
-        items: [buildItem(product.id)],
+        items: [buildItem(productId)],
         removedItemIds: [],
       },
       1_000,
       JOINED_LIST_ID,
     ),
   );
+
+  return editor;
+}
+
+/** Adds a user who has used every feature, so that each collection holds something of theirs. */
+export async function addActiveAccount(backend: TestBackend) {
+  const { services } = backend;
+  const user = await backend.addUser({ displayName: CONTACT.displayName });
+  const product = await addProduct(services, {
+    canonicalName: "Arroz Agulhinha Vale 5 kg",
+  });
+  const passkeyId = await addCredentials(backend, user);
+  const purchaseToken = await addSubscription(backend, user);
+
+  const published = await publishReceipt(backend, user, product.id);
+  const pendingReceiptIds = await addPendingReceipts(backend, user);
+  const editor = await addSharedLists(backend, user, product.id);
 
   await backend.callOperation(user, "setProductAlert", {
     productId: product.id,
@@ -199,12 +205,6 @@ export async function addActiveAccount(backend: TestBackend) {
     reason: "wrongPrice",
   });
 
-  const receiptIds = [
-    published.receiptId,
-    readyReceiptId,
-    queuedReceiptId,
-    unsubmittedReceiptId,
-  ];
   return {
     user,
     editor,
@@ -214,18 +214,16 @@ export async function addActiveAccount(backend: TestBackend) {
     passkeyId,
     purchaseToken,
     publishedReceiptId: published.receiptId,
-    readyReceiptId,
-    queuedReceiptId,
+    ...pendingReceiptIds,
     /** Values that identify the user or link data to them. The id is also part of the e-mail address. */
     identifiers: [
       user.id,
       "Zuleica",
       CONTACT.phoneNumber.slice(1),
-      "push-token-of-the-user",
-      ...receiptIds,
+      PUSH_TOKEN,
+      published.receiptId,
+      ...Object.values(pendingReceiptIds),
       ...published.lineIds,
     ],
   };
 }
-
-export type ActiveAccount = Awaited<ReturnType<typeof addActiveAccount>>;

@@ -12,6 +12,6 @@ export function listCollectionIds(): string[] {
         /defineCollection(?:<.+?>)?\(\s*"(\w+)"/g,
       ),
     ])
-    .map(([, collectionId]) => collectionId)
+    .flatMap(([, collectionId]) => collectionId ?? [])
     .sort();
 }

@@ -2,7 +2,7 @@ import * as fs from "node:fs";
 import { tmpdir } from "node:os";
 import { basename, dirname, join } from "node:path";
 
-/** The part of expo-file-system that the services use, over a temporary directory. A `uri` is a plain path. */
+// The part of expo-file-system that the services use, over a temporary directory. A `uri` is a plain path.
 
 type PathPart = string | { uri: string };
 

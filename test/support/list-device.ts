@@ -42,7 +42,7 @@ export class ListDevice {
     queueListEdit(this.store, this.user, { ...edit, editedAt: this.getTime() });
   }
 
-  /** Does one step of the queue's processor. */
+  /** Runs one iteration of the queue's processor. */
   async sendFirstEntry(sendEdit: SendEdit): Promise<void> {
     const entry = this.getFirstEntry();
     if (!entry) return;

@@ -19,7 +19,7 @@ export function readMemoryFile(uri: string): Buffer {
   return content;
 }
 
-/** Like a phone without a HEIC decoder. */
+/** Cannot decode HEIC, like some Android phones. */
 export const memoryImageProcessor: ImageProcessor = {
   async openFile(uri) {
     const content = new Uint8Array(readMemoryFile(uri));

@@ -5,7 +5,7 @@ import type { AddressInfo, Server } from "node:net";
 import type { Readable } from "node:stream";
 import { text } from "node:stream/consumers";
 
-export type MockRequest = {
+type MockRequest = {
   method?: string;
   url?: string;
   headers: IncomingHttpHeaders;
@@ -13,7 +13,7 @@ export type MockRequest = {
 };
 type MockResponse = { status: number; body?: unknown };
 
-export type MockServer = {
+type MockServer = {
   url: string;
   requests: MockRequest[];
   getResponse: (request: MockRequest) => MockResponse;

@@ -5,7 +5,7 @@ import {
   getEntitlementCollection,
   getRewardProgressCollection,
 } from "@notinha/functions/premium/collections";
-import { millisecondsInDay } from "date-fns/constants";
+import { milliseconds } from "date-fns";
 
 type StorageServices = Pick<FunctionServices, "firestore" | "clock">;
 
@@ -15,13 +15,13 @@ export async function grantPremium(
   userId: string,
   overrides: Partial<Entitlement> = {},
 ): Promise<Entitlement> {
-  const activeFrom = clock.getTime() - millisecondsInDay;
+  const activeFrom = clock.getTime() - milliseconds({ days: 1 });
   const entitlement: Entitlement = {
     id: `granted_${userId}`,
     userId,
     source: "subscription",
     activeFrom,
-    activeUntil: activeFrom + 30 * millisecondsInDay,
+    activeUntil: activeFrom + milliseconds({ days: 30 }),
     period: getBrasiliaMonth(activeFrom),
     subscription: { platform: "appStore", planId: "monthly", willRenew: true },
     ...overrides,

@@ -59,7 +59,7 @@ export async function publishPrice(
     receiptId = randomUUID(),
   } = options;
   const now = services.clock.getTime();
-  // A test's clock stands still, and publication time orders the prices of one day.
+  // A test's clock does not advance, and publication time orders the prices of one day.
   const publishedAt = now + publicationCount++;
   await services.firestore.runTransaction(async (transaction) =>
     writeReceiptObservations(

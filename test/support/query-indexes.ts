@@ -28,9 +28,10 @@ function getIndexFields({ filters, orders }: QueryShape) {
       sortedFields.push({ fieldPath, order: "ASCENDING" });
   }
   // Every index ends with the document name, in the direction of its last field.
+  const lastField = sortedFields.at(-1);
   if (
-    sortedFields.at(-1)?.fieldPath === "__name__" &&
-    sortedFields.at(-1).order === sortedFields.at(-2)?.order
+    lastField?.fieldPath === "__name__" &&
+    lastField.order === sortedFields.at(-2)?.order
   )
     sortedFields.pop();
   return { matchedFields, sortedFields };

@@ -29,11 +29,11 @@ export const HEADING_ROW = "CODIGO DESCRICAO QTD UN VL UNIT VL TOTAL";
 /** Builds a text as the recogniser returns it. `[95]` is a 9 that may be a 5. */
 export function buildRecognizedText(printedText: string): RecognizedText {
   const text = deburr(printedText).toUpperCase().trim().replace(/ {3,}/g, "  ");
-  const probabilities = [...text.matchAll(/\[(\w)(\w)\]|./g)].map(
+  const probabilities = [...text.matchAll(/\[(\w)(\w)\]|./g)].flatMap(
     ([character, likely, alternative]) =>
-      likely
+      likely && alternative
         ? { [likely]: 0.6, [alternative]: 0.39 }
-        : createCertainText(character).probabilities[0],
+        : createCertainText(character).probabilities,
   );
   return { text: text.replace(/\[(\w)\w\]/g, "$1"), probabilities };
 }
