@@ -1,4 +1,5 @@
 import { defineConfig } from "@playwright/test";
+import { milliseconds } from "date-fns";
 
 import { findChromium } from "./dev/stack/prerequisites";
 import { getTestStackAddress } from "./test/support/stack-address";
@@ -7,13 +8,14 @@ const { host, port } = getTestStackAddress();
 
 export default defineConfig({
   reporter: "list",
+  forbidOnly: Boolean(process.env.CI),
   // Tests share the backend's clock.
   workers: 1,
-  timeout: 120_000,
-  expect: { timeout: 30_000 },
+  timeout: milliseconds({ minutes: 2 }),
+  expect: { timeout: milliseconds({ seconds: 30 }) },
   use: {
     baseURL: `http://${host}:${port}`,
-    actionTimeout: 30_000,
+    actionTimeout: milliseconds({ seconds: 30 }),
     viewport: { width: 390, height: 844 },
     timezoneId: "America/Sao_Paulo",
     screenshot: "only-on-failure",
@@ -39,13 +41,13 @@ export default defineConfig({
     {
       name: "screenshots",
       testDir: "test/screenshots",
-      timeout: 300_000,
+      timeout: milliseconds({ minutes: 5 }),
       use: { locale: "pt-BR", deviceScaleFactor: 2 },
     },
     {
       name: "screenshots-narrow",
       testDir: "test/screenshots",
-      timeout: 300_000,
+      timeout: milliseconds({ minutes: 5 }),
       use: {
         locale: "en-US",
         deviceScaleFactor: 2,

@@ -1,3 +1,4 @@
+import { pressButton } from "../support/browser/buttons";
 import { expect, test } from "../support/browser/fixtures";
 
 test("dev panel: a new account starts from a scenario", async ({
@@ -5,12 +6,12 @@ test("dev panel: a new account starts from a scenario", async ({
   page,
 }) => {
   await app.open();
-  await page.getByRole("button", { name: "Dev panel" }).click();
-  await page.getByRole("button", { name: "New account" }).click();
+  await pressButton(page, "Dev panel");
+  await pressButton(page, "New account");
   await expect(page.getByRole("tab", { name: "Map" })).toBeVisible();
 
-  await page.getByRole("button", { name: "Dev panel" }).click();
-  await page.getByRole("button", { name: /^Moderation: a reported/ }).click();
+  await pressButton(page, "Dev panel");
+  await pressButton(page, /^Moderation: a reported/);
 
   await expect(page.getByText(/Geleia de Amora/).first()).toBeVisible();
 });

@@ -1,18 +1,21 @@
-import { randomUUID } from "node:crypto";
+import type { Page } from "@playwright/test";
 
-import type { Locator, Page } from "@playwright/test";
-
-import { signInWithCode } from "../support/browser/account-steps";
+import { createEmail, signInWithCode } from "../support/browser/account-steps";
+import { getButton, pressButton } from "../support/browser/buttons";
 import { expect, test } from "../support/browser/fixtures";
-import { findCity } from "../support/cities";
-import { callOperation, createUser, runScenario } from "../support/control";
-
-function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole("button", { name });
-}
+import {
+  tapPush,
+  waitForPushRegistration,
+} from "../support/browser/push-steps";
+import {
+  callOperation,
+  createIsolatedUser,
+  createUser,
+  runScenario,
+} from "../support/control";
 
 async function createList(page: Page, name: string): Promise<void> {
-  await getButton(page, "Create list").click();
+  await pressButton(page, "Create list");
   await page.getByRole("textbox", { name: "List name" }).fill(name);
   await page.keyboard.press("Enter");
 }
@@ -20,18 +23,18 @@ async function createList(page: Page, name: string): Promise<void> {
 async function addNote(page: Page, text: string): Promise<void> {
   await page.getByRole("searchbox", { name: "Add item" }).fill(text);
   await page.keyboard.press("Enter");
-  await getButton(page, "Done").click();
+  await pressButton(page, "Done");
 }
 
 test("check 6: the store with the whole list ranks above a cheaper partial one", async ({
   app,
   page,
 }) => {
-  const user = await createUser({ homeCity: findCity("Sobral") });
+  const user = await createIsolatedUser();
   const { path } = await runScenario("smartList", user);
   await app.signIn(user, path);
 
-  await getButton(page, "Find cheapest store").click();
+  await pressButton(page, "Find cheapest store");
 
   await expect(getButton(page, /Mercado (Completo|Parcial)/)).toHaveText([
     /^Cheapest.*Mercado Completo.*3\/3 items.*30\.00/,
@@ -47,24 +50,26 @@ test("check 10: an invited user joins from the notification, and the code works 
   const owner = await createUser({ displayName: "Ana" });
   const guest = await createUser({ displayName: "Bruno", language: "en" });
   const guestPage = secondApp.page;
-  await secondApp.signIn(guest, "/lists");
+  await secondApp.open();
   await secondApp.setSwitches({ pushPermission: "granted" });
-  await secondApp.open("/lists");
+  await waitForPushRegistration(guestPage, () =>
+    secondApp.signIn(guest, "/lists"),
+  );
   await app.signIn(owner, "/lists");
   await createList(page, "Barbecue");
 
-  await getButton(page, "Invite").click();
+  await pressButton(page, "Invite");
   await page.getByRole("textbox", { name: /e-mail/ }).fill(guest.email);
-  await getButton(page, "Send invite").click();
+  await pressButton(page, "Send invite");
   await expect(page.getByText("Invite sent")).toBeVisible();
-  await getButton(guestPage, "Push: List invitation").click();
+  await tapPush(guestPage, "List invitation");
   await expect(
     guestPage.getByText("Ana invited you to the list", { exact: true }),
   ).toBeVisible();
   const { pathname, search } = new URL(guestPage.url());
-  await getButton(guestPage, "Accept").click();
+  await pressButton(guestPage, "Accept");
 
-  await getButton(guestPage, /2 people/).click();
+  await pressButton(guestPage, /2 people/);
   await expect(guestPage.getByText("Bruno (you)Editor")).toBeVisible();
   await secondApp.navigate(pathname + search);
   await expect(
@@ -75,10 +80,10 @@ test("check 10: an invited user joins from the notification, and the code works 
 test("an invite link survives sign-up", async ({ app, page }) => {
   const { path } = await runScenario("listInvite", await createUser());
   await app.open(path);
-  await signInWithCode(page, `${randomUUID()}@notinha.test`);
-  await getButton(page, "Recife, PE").click();
+  await signInWithCode(page, createEmail());
+  await pressButton(page, "Recife, PE");
 
-  await getButton(page, "Accept").click();
+  await pressButton(page, "Accept");
 
   await expect(page.getByRole("checkbox", { name: "picanha" })).toBeVisible();
 });
@@ -94,9 +99,11 @@ test("an editor's offline edit survives a restart and then reaches the owner", a
   await secondApp.signIn(inviter, `/list/${listId}`);
   await app.signIn(editor, `/list/${listId}`);
   await expect(page.getByRole("checkbox", { name: "picanha" })).toBeVisible();
+  await app.waitUntilCached(editor.displayName);
 
   await app.setSwitches({ isOnline: false });
   await addNote(page, "gelo");
+  await expect(page.getByRole("checkbox", { name: "gelo" })).toBeVisible();
   await app.open(`/list/${listId}`);
   await expect(page.getByRole("checkbox", { name: "gelo" })).toBeVisible();
   await expect(page.getByText(/1 change is waiting/).last()).toBeVisible();
@@ -107,30 +114,36 @@ test("an editor's offline edit survives a restart and then reaches the owner", a
   ).toBeVisible();
 });
 
-test("feature: any brand", async ({ app, page }) => {
-  const user = await createUser({ homeCity: findCity("Parnaíba") });
+test("feature: any brand prices an item with each store's cheapest brand", async ({
+  app,
+  page,
+}) => {
+  const user = await createIsolatedUser();
   const { path } = await runScenario("ricePrices", user);
   await app.signIn(user, path);
 
   await page.getByRole("searchbox", { name: "Add item" }).fill("arroz branco");
-  await getButton(page, /Arroz Branco 5\skg.*Any brand/).click();
+  await pressButton(page, /Arroz Branco 5\skg.*Any brand/);
   await expect(page.getByRole("searchbox", { name: "Add item" })).toBeFocused();
-  await getButton(page, "Done").click();
-  await getButton(page, "Find cheapest store").click();
+  await pressButton(page, "Done");
+  await pressButton(page, "Find cheapest store");
 
   await expect(getButton(page, /Atacado Sul.*1\/1.*24\.90/)).toBeVisible();
-  await getButton(page, /Cheapest.*Mercado Vila Nova/).click();
+  await pressButton(page, /Cheapest.*Mercado Vila Nova/);
   await expect(
     getButton(page, /Arroz Branco Pampeano 5\skg.*23\.90/),
   ).toBeVisible();
 });
 
-test("feature: two stores", async ({ app, page }) => {
-  const user = await createUser({ homeCity: findCity("Lages") });
+test("feature: two stores split a list when each is cheaper for one item", async ({
+  app,
+  page,
+}) => {
+  const user = await createIsolatedUser();
   const { listId } = await runScenario("splitShopping", user);
   await app.signIn(user, `/comparison/${listId}`);
 
-  await getButton(page, /At 2 stores: R\$\s49\.00.*R\$\s6\.00 less/).click();
+  await pressButton(page, /At 2 stores: R\$\s49\.00.*R\$\s6\.00 less/);
 
   await expect(page.getByRole("heading", { name: /^Buy at/ })).toHaveText([
     "Buy at Mercado Vila Nova",
@@ -140,12 +153,15 @@ test("feature: two stores", async ({ app, page }) => {
   await expect(getButton(page, /Azeite de Oliva.*34\.00/)).toBeVisible();
 });
 
-test("feature: list from receipt", async ({ app, page }) => {
-  const user = await createUser({ homeCity: findCity("Caruaru") });
+test("feature: list from receipt has its items with their lowest prices", async ({
+  app,
+  page,
+}) => {
+  const user = await createIsolatedUser();
   await runScenario("lastReceipt", user);
   await app.signIn(user, "/lists");
 
-  await getButton(page, "Start from my last receipt").click();
+  await pressButton(page, "Start from my last receipt");
 
   await expect(
     page.getByRole("heading", { name: "Shopping at Mercado do Bairro" }),

@@ -1,27 +1,28 @@
+import { getUserArea } from "@notinha/domain/accounts/user-area";
+import { areaSchema } from "@notinha/domain/geography/area";
 import type { Page } from "@playwright/test";
+import { round } from "es-toolkit";
 
 import type { TestUser } from "@/dev/control/test-users";
 
+import { pressButton } from "../support/browser/buttons";
 import { expect, test } from "../support/browser/fixtures";
 import {
   DESKTOP_VIEWPORT,
   openModeratorPage,
   signInWithCode,
 } from "../support/browser/moderator-page";
-import { callOperation, createUser, runScenario } from "../support/control";
-
-const PALMAS = {
-  id: "1721000",
-  name: "Palmas",
-  stateCode: "TO",
-  lat: -10.16745,
-  lng: -48.32766,
-};
+import {
+  callOperation,
+  createIsolatedUser,
+  createUser,
+  runScenario,
+} from "../support/control";
 
 test.use({ viewport: DESKTOP_VIEWPORT });
 
 async function signInAsModerator(page: Page) {
-  const shopper = await createUser({ homeCity: PALMAS });
+  const shopper = await createIsolatedUser();
   const moderator = await createUser({ isModerator: true });
   const scenario = await runScenario("reportedPrice", shopper);
   await openModeratorPage(page);
@@ -30,15 +31,11 @@ async function signInAsModerator(page: Page) {
 }
 
 function getProductPrices(shopper: TestUser, product: { id: string }) {
-  const area = { ...PALMAS, radiusKm: shopper.radiusKm, cityId: PALMAS.id };
+  const area = areaSchema.parse(getUserArea(shopper));
   return callOperation(shopper, "getProductPrices", {
     productId: product.id,
     area,
   });
-}
-
-function clickButton(page: Page, name: string) {
-  return page.getByRole("button", { name }).click();
 }
 
 test("moderation: an account without the role is turned away", async ({
@@ -56,18 +53,18 @@ test("moderation: a reported price is hidden and restored", async ({
   page,
 }) => {
   const { shopper, product } = await signInAsModerator(page);
-  await clickButton(page, product.canonicalName);
+  await pressButton(page, new RegExp(product.canonicalName));
   await expect(page.getByText("Wrong price × 1")).toBeVisible();
 
-  await clickButton(page, "Hide price");
+  await pressButton(page, "Hide price");
   await expect(page.getByRole("status")).toContainText("Price hidden");
   expect(await getProductPrices(shopper, product)).toMatchObject({
     prices: [{ unitPriceCents: 1000 }],
   });
 
-  await page.getByRole("button", { name: "Hidden", exact: true }).click();
-  await clickButton(page, product.canonicalName);
-  await clickButton(page, "Restore price");
+  await pressButton(page, "Hidden");
+  await pressButton(page, new RegExp(product.canonicalName));
+  await pressButton(page, "Restore price");
   await expect(page.getByRole("status")).toContainText("visible in the app");
   expect(await getProductPrices(shopper, product)).toMatchObject({
     prices: [{ unitPriceCents: 1600 }],
@@ -78,9 +75,11 @@ test("moderation: a store's name and pin are corrected, and the change is record
   page,
 }) => {
   const { shopper, moderator, product, store } = await signInAsModerator(page);
+  const { name, stateCode, lat, lng } = shopper.homeCity;
+  const pin = { lat: round(lat + 0.01, 4), lng: round(lng, 4) };
   await page.getByRole("link", { name: "Stores" }).click();
-  await page.getByLabel("Search for a city").fill("palmas");
-  await clickButton(page, "Palmas, TO");
+  await page.getByLabel("Search for a city").fill(name);
+  await pressButton(page, `${name}, ${stateCode}`);
   await page
     .getByRole("listitem")
     .filter({ hasText: store.name })
@@ -88,13 +87,18 @@ test("moderation: a store's name and pin are corrected, and the change is record
     .click();
 
   await page.getByLabel("Name", { exact: true }).fill("Mercearia Central");
-  await page.getByLabel("Pin (latitude, longitude)").fill("-10.18, -48.33");
-  await clickButton(page, "Save");
+  await page
+    .getByLabel("Pin (latitude, longitude)")
+    .fill(`${pin.lat}, ${pin.lng}`);
+  await pressButton(page, "Save");
 
   await expect(page.getByRole("status")).toContainText("Store saved");
-  expect(await getProductPrices(shopper, product)).toMatchObject({
-    stores: [{ name: "Mercearia Central", lat: -10.18, lng: -48.33 }],
-  });
+  // A trigger moves the prices if the new pin is in another cell.
+  await expect
+    .poll(() => getProductPrices(shopper, product))
+    .toMatchObject({
+      stores: [{ name: "Mercearia Central", ...pin }],
+    });
   await page.getByRole("link", { name: "Activity" }).click();
   await expect(page.getByRole("row", { name: moderator.email })).toContainText(
     `${store.name} → Mercearia Central`,
@@ -115,8 +119,8 @@ test("moderation: a duplicate product is merged", async ({ page }) => {
     .getByRole("dialog")
     .getByRole("searchbox")
     .fill(product.canonicalName);
-  await clickButton(page, product.canonicalName);
-  await clickButton(page, "Merge products");
+  await pressButton(page, new RegExp(product.canonicalName));
+  await pressButton(page, "Merge products");
 
   await expect(page.getByRole("status")).toContainText("Products merged");
   expect(await getProductPrices(shopper, duplicate)).toMatchObject({
@@ -129,17 +133,17 @@ test("moderation: a rename that fails offline keeps its text and can be retried"
   context,
 }) => {
   const { shopper, product } = await signInAsModerator(page);
-  await clickButton(page, product.canonicalName);
-  await clickButton(page, "Rename product");
+  await pressButton(page, new RegExp(product.canonicalName));
+  await pressButton(page, "Rename product");
   await page.getByLabel("Name", { exact: true }).fill("Geleia de Uva 230 g");
   await context.setOffline(true);
-  await clickButton(page, "Save");
+  await pressButton(page, "Save");
   await expect(page.getByRole("dialog").getByRole("alert")).toHaveText(
     "There is no connection.",
   );
 
   await context.setOffline(false);
-  await clickButton(page, "Save");
+  await pressButton(page, "Save");
 
   await expect(page.getByRole("status")).toContainText("Product renamed");
   expect(await getProductPrices(shopper, product)).toMatchObject({

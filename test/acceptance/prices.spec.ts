@@ -1,13 +1,35 @@
+import assert from "node:assert";
+
+import { getUserArea } from "@notinha/domain/accounts/user-area";
+import { areaSchema } from "@notinha/domain/geography/area";
 import type { Locator, Page } from "@playwright/test";
 
 import { PALETTES } from "@/libs/theme/palette";
 
+import type { AppDriver } from "../support/browser/app-driver";
+import { getButton, pressButton } from "../support/browser/buttons";
 import { expect, test } from "../support/browser/fixtures";
-import { findCity } from "../support/cities";
-import { callOperation, createUser, runScenario } from "../support/control";
+import {
+  callOperation,
+  createIsolatedUser,
+  createUser,
+  runScenario,
+} from "../support/control";
 
 function getRow(page: Page, text: string): Locator {
   return page.getByRole("button").filter({ hasText: text });
+}
+
+/** The schematic map's centre, as `lat,lng` with four decimals. */
+function getMapCenter(map: Locator): Promise<string | null> {
+  return map.getAttribute("data-center");
+}
+
+async function readSavedMapCenter(app: AppDriver): Promise<string | null> {
+  const content = await app.readFile("last-map-view.json");
+  if (!content) return null;
+  const { lat, lng } = JSON.parse(content).value.region;
+  return `${lat.toFixed(4)},${lng.toFixed(4)}`;
 }
 
 function convertToRgb(hexColor: string): string {
@@ -21,7 +43,7 @@ test("check 4: the map's product filter marks the 4.99 store as cheapest", async
   app,
   page,
 }) => {
-  const user = await createUser({ homeCity: findCity("Uberaba") });
+  const user = await createIsolatedUser();
   await runScenario("twoCurrentPrices", user);
   await app.signIn(user);
 
@@ -44,7 +66,7 @@ test("check 5: a price that is 10 days old is grey, shows its age and is not che
   app,
   page,
 }) => {
-  const user = await createUser({ homeCity: findCity("Piracicaba") });
+  const user = await createIsolatedUser();
   const { path } = await runScenario("stalePrice", user);
 
   await app.signIn(user, path);
@@ -63,7 +85,7 @@ test("a pin leads to its store, to a product, and back to the filtered map", asy
   app,
   page,
 }) => {
-  const user = await createUser({ homeCity: findCity("Dourados") });
+  const user = await createIsolatedUser();
   await runScenario("twoCurrentPrices", user);
   await app.signIn(user);
 
@@ -72,40 +94,30 @@ test("a pin leads to its store, to a product, and back to the filtered map", asy
     .getByRole("button", { name: "Mercado Boa Vista" })
     .click();
   await getRow(page, "Goiabada").click();
-  await page.getByRole("button", { name: "See on map" }).last().click();
+  await getButton(page, "See on map").last().click();
 
   await expect(page.getByTestId("cheapest-card")).toContainText("Super Ipê");
 });
 
 test("the third report hides a price", async ({ app, page }) => {
-  const homeCity = findCity("Itajubá");
-  const user = await createUser({ homeCity });
+  const user = await createIsolatedUser();
   const { productId } = await runScenario("twoCurrentPrices", user);
-  const area = { ...homeCity, cityId: homeCity.id, radiusKm: user.radiusKm };
+  const area = areaSchema.parse(getUserArea(user));
   const { prices } = await callOperation(user, "getProductPrices", {
     productId,
     area,
   });
-  for (const price of prices.filter(
-    ({ unitPriceCents }) => unitPriceCents === 499,
-  )) {
-    await callOperation(await createUser(), "reportPrice", {
-      ...price,
-      productId,
-      reason: "wrongPrice",
-    });
-    await callOperation(await createUser(), "reportPrice", {
-      ...price,
-      productId,
-      reason: "wrongPrice",
-    });
-  }
+  const price = prices.find(({ unitPriceCents }) => unitPriceCents === 499);
+  assert(price);
+  const report = { ...price, productId, reason: "wrongPrice" as const };
+  await callOperation(await createUser(), "reportPrice", report);
+  await callOperation(await createUser(), "reportPrice", report);
   await app.signIn(user, `/product/${productId}`);
 
   await getRow(page, "Super Ipê").click();
-  await page.getByRole("button", { name: "Report this price" }).click();
+  await pressButton(page, "Report this price");
   await page.getByRole("radio", { name: "It's a different product" }).click();
-  await page.getByRole("button", { name: "Send report" }).click();
+  await pressButton(page, "Send report");
 
   await expect(getRow(page, "Mercado Boa Vista")).toContainText("Cheapest");
   await expect(getRow(page, "Super Ipê")).toHaveCount(0);
@@ -115,25 +127,22 @@ test("the map opens at its last view without a connection", async ({
   app,
   page,
 }) => {
-  const user = await createUser({ homeCity: findCity("Garanhuns") });
+  const user = await createIsolatedUser();
   await runScenario("twoCurrentPrices", user);
   await app.signIn(user);
   const map = page.getByTestId("map");
+  await expect(getButton(map, /Mercado Boa Vista/)).toBeVisible();
+  const initialCenter = await getMapCenter(map);
   await map.dblclick({ position: { x: 150, y: 330 } });
-  await expect(
-    map.getByRole("button", { name: "Mercado Boa Vista" }),
-  ).toBeVisible();
-  const center = await map.getAttribute("data-center");
-  await page.waitForFunction(() =>
-    JSON.stringify({ ...localStorage }).includes("Mercado Boa Vista"),
-  );
+  await expect.poll(() => getMapCenter(map)).not.toBe(initialCenter);
+  const center = await getMapCenter(map);
+  await expect.poll(() => readSavedMapCenter(app)).toBe(center);
+  await app.waitUntilCached("Mercado Boa Vista");
 
   await app.setSwitches({ isOnline: false });
   await app.open();
 
   await expect(page.getByText("You're offline")).toBeVisible();
-  await expect(
-    map.getByRole("button", { name: "Mercado Boa Vista" }),
-  ).toBeVisible();
-  await expect(map).toHaveAttribute("data-center", center ?? "");
+  await expect(getButton(map, /Mercado Boa Vista/)).toBeVisible();
+  expect(await getMapCenter(map)).toBe(center);
 });

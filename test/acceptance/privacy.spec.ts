@@ -1,48 +1,39 @@
 import { readFile } from "node:fs/promises";
 
-import { getCity } from "@notinha/domain/cities/cities";
 import { strFromU8, unzipSync } from "fflate";
 
-import type { TestUser } from "@/dev/control/test-users";
-
-import { signInWithCode } from "../support/browser/account-steps";
-import { pressButton } from "../support/browser/buttons";
-import type { AppDriver } from "../support/browser/app-driver";
+import { expectMapTab, signInWithCode } from "../support/browser/account-steps";
+import { getButton, pressButton } from "../support/browser/buttons";
 import { expect, test } from "../support/browser/fixtures";
-import { createUser, runScenario } from "../support/control";
-
-const IMPERATRIZ = getCity("2105302");
-
-async function publishReceipt(app: AppDriver, user: TestUser): Promise<void> {
-  const { path } = await runScenario("receiptSavings", user);
-  await app.signIn(user, path);
-  await pressButton(app.page, "Publish 7 prices");
-  await expect(app.page.getByText("Published. Thank you!")).toBeVisible();
-}
+import {
+  publishPrices,
+  waitForIndexedPrices,
+} from "../support/browser/receipt-steps";
+import {
+  createIsolatedUser,
+  createUser,
+  runScenario,
+} from "../support/control";
 
 test("check 12: after deletion, signing in gives an empty account, and shared prices remain without a name", async ({
   app,
   page,
   secondApp,
 }) => {
-  const user = await createUser({
-    homeCity: IMPERATRIZ,
-    displayName: "Zuleica",
-  });
-  await publishReceipt(app, user);
+  const user = await createIsolatedUser({ displayName: "Zuleica" });
+  await app.signIn(user, (await runScenario("receiptSavings", user)).path);
+  await publishPrices(page, 7);
+  // The scenario's other store has five.
+  await waitForIndexedPrices(user, 7 + 5);
 
   await app.open("/me");
   await pressButton(page, "Delete account");
-  await expect(
-    page.getByRole("button", { name: "Delete my account" }),
-  ).toBeDisabled();
+  await expect(getButton(page, "Delete my account")).toBeDisabled();
   await page.getByLabel("Type DELETE to confirm").fill("delete ");
   await pressButton(page, "Delete my account");
   await signInWithCode(page, user.email);
   await pressButton(page, /^Curitiba/);
-  await expect(
-    page.getByRole("tab", { name: "Map", selected: true }),
-  ).toBeVisible();
+  await expectMapTab(page);
 
   await app.navigate("/receipts?tab=published");
   await expect(page.getByText("No receipts published yet")).toBeVisible();
@@ -50,12 +41,13 @@ test("check 12: after deletion, signing in gives an empty account, and shared pr
     await page.evaluate(() => Object.keys(localStorage).join()),
   ).not.toContain(user.id);
 
-  await secondApp.signIn(await createUser({ homeCity: IMPERATRIZ }), "/search");
+  await secondApp.signIn(
+    await createUser({ homeCity: user.homeCity }),
+    "/search",
+  );
   await secondApp.page.getByRole("searchbox").fill("campo sereno");
   await pressButton(secondApp.page, /^Feijão Preto Campo Sereno 1.kg/);
-  await expect(
-    secondApp.page.getByRole("button", { name: /Mercado Boa Vista/ }),
-  ).toBeVisible();
+  await expect(getButton(secondApp.page, /Mercado Boa Vista/)).toBeVisible();
   await expect(secondApp.page.getByText("Zuleica")).toHaveCount(0);
 });
 
@@ -71,10 +63,9 @@ test("the export is one archive with the profile, the receipt lines and the phot
   await pressButton(page, "Export");
 
   const files = unzipSync(await readFile(await (await download).path()));
-  expect(strFromU8(files["credentials.json"])).toContain(user.email);
-  expect(
-    strFromU8(files["receipt-lines.csv"]).trim().split("\r\n"),
-  ).toHaveLength(11);
+  const readText = (name: string) => strFromU8(files[name] ?? new Uint8Array());
+  expect(readText("credentials.json")).toContain(user.email);
+  expect(readText("receipt-lines.csv").trim().split("\r\n")).toHaveLength(11);
   expect(Object.keys(files)).toContainEqual(
     expect.stringMatching(/photo-1\.webp$/),
   );

@@ -1,4 +1,4 @@
-import type { Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
 
 import { SIGN_IN_COOKIE } from "@/dev/preview/test-hooks";
 import type { ReceiptSample } from "@/dev/samples/receipt-samples";
@@ -41,5 +41,22 @@ export class AppDriver {
   async setReceiptSample(sample: ReceiptSample): Promise<void> {
     const hooks = await this.page.waitForFunction(() => window.notinha);
     await hooks.evaluate((app, value) => app?.setReceiptSample(value), sample);
+  }
+
+  /** Returns the content of the device's file that is named `fileName`, in any directory. */
+  readFile(fileName: string): Promise<string | null> {
+    return this.page.evaluate((name) => {
+      const key = Object.keys(localStorage).find((path) =>
+        path.endsWith(`/${name}`),
+      );
+      return key ? localStorage.getItem(key) : null;
+    }, fileName);
+  }
+
+  /** The query cache is saved with a delay, and an offline launch finds only what was saved. */
+  waitUntilCached(text: string): Promise<void> {
+    return expect
+      .poll(async () => (await this.readFile("query-cache.json")) ?? "")
+      .toContain(text);
   }
 }

@@ -2,7 +2,6 @@ import { join } from "node:path";
 
 import { test as base, expect, type Page } from "@playwright/test";
 
-import type { Mail } from "@notinha/functions/accounts/services";
 import { PANEL_BUTTON_ID } from "@/dev/preview/test-hooks";
 
 import { callControl } from "../control";
@@ -66,11 +65,3 @@ export const test = base.extend<Fixtures>({
 });
 
 export { expect };
-
-/** Returns the newest message to `address`, once there is one. */
-export async function waitForMail(address: string): Promise<Mail> {
-  const getNewestMail = async () =>
-    (await callControl("listMail", { to: address }))[0];
-  await expect.poll(getNewestMail, `mail to ${address}`).toBeDefined();
-  return (await getNewestMail()) as Mail;
-}

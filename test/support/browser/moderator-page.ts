@@ -4,7 +4,7 @@ import type { Page } from "@playwright/test";
 import { getWebUrl } from "@/dev/stack/addresses";
 
 import { getTestStackAddress } from "../stack-address";
-import { waitForMail } from "./fixtures";
+import { waitForMailText } from "./mail-steps";
 
 export const DESKTOP_VIEWPORT = { width: 1280, height: 860 };
 
@@ -16,7 +16,7 @@ export async function openModeratorPage(page: Page): Promise<void> {
 export async function signInWithCode(page: Page, email: string): Promise<void> {
   await page.getByLabel("E-mail").fill(email);
   await page.keyboard.press("Enter");
-  const { text } = await waitForMail(email);
+  const text = await waitForMailText(email);
   await page.getByLabel(/^(Code|Código)$/).fill(extractCode(text));
   await page.keyboard.press("Enter");
 }

@@ -1,21 +1,70 @@
+import { getUserArea } from "@notinha/domain/accounts/user-area";
+import { areaSchema } from "@notinha/domain/geography/area";
 import type { Page } from "@playwright/test";
+import { milliseconds } from "date-fns";
+import { sum } from "es-toolkit";
+
+import type { TestUser } from "@/dev/control/test-users";
+
+import { callOperation } from "../control";
+import { getButton, pressButton } from "./buttons";
+import { expect } from "./fixtures";
+
+/** The first receipt also waits for its function to start and load the OCR models. */
+export const READING_TIMEOUT_MS = milliseconds({ minutes: 2 });
 
 /** Opens the gallery from Scan and picks the files, in order. */
 export async function pickFromGallery(
   page: Page,
   photos: Buffer[],
 ): Promise<void> {
-  const fileChooser = page.waitForEvent("filechooser");
-  await page
-    .getByRole("button", { name: /Choose from gallery|Escolher da galeria/ })
-    .click();
-  await (
-    await fileChooser
-  ).setFiles(
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent("filechooser"),
+    pressButton(page, /Choose from gallery|Escolher da galeria/),
+  ]);
+  await fileChooser.setFiles(
     photos.map((buffer, index) => ({
       name: `${index}.jpg`,
       mimeType: "image/jpeg",
       buffer,
     })),
   );
+}
+
+export function openReadyReceipt(page: Page, storeName: string): Promise<void> {
+  return getButton(page, new RegExp(`${storeName}.*Ready to review`)).click({
+    timeout: READING_TIMEOUT_MS,
+  });
+}
+
+/** Publishes the open review. */
+export async function publishPrices(
+  page: Page,
+  priceCount: number,
+): Promise<void> {
+  await pressButton(page, new RegExp(`^Publish ${priceCount} prices?$`));
+  await expect(page.getByText("Published. Thank you!")).toBeVisible();
+}
+
+async function countNearbyPrices(user: TestUser): Promise<number> {
+  const area = areaSchema.parse(getUserArea(user));
+  const { stores } = await callOperation(user, "listNearbyStores", area);
+  const pages = await Promise.all(
+    stores.map(({ id }) =>
+      callOperation(user, "listStorePrices", {
+        storeId: id,
+        query: "",
+        cursor: null,
+      }),
+    ),
+  );
+  return sum(pages.map(({ items }) => items.length));
+}
+
+/** A trigger indexes the prices after publication, and a screen that opens earlier caches their absence. */
+export function waitForIndexedPrices(
+  user: TestUser,
+  priceCount: number,
+): Promise<void> {
+  return expect.poll(() => countNearbyPrices(user)).toBe(priceCount);
 }

@@ -2,14 +2,16 @@ import type { Page } from "@playwright/test";
 
 import type { StoreBehavior } from "@/test/services/store-billing-fake";
 
+import { pressButton } from "./buttons";
+
 async function pressPanelControl(
   page: Page,
   role: "radio" | "button",
   name: string,
 ): Promise<void> {
-  await page.getByRole("button", { name: "Dev panel" }).click();
+  await pressButton(page, "Dev panel");
   await page.getByRole(role, { name, exact: true }).click();
-  await page.getByRole("button", { name: "Close panel" }).click();
+  await pressButton(page, "Close panel");
 }
 
 export function setStoreBehavior(

@@ -1,0 +1,196 @@
+import { getBrasiliaDate } from "@notinha/domain/calendar";
+import type { Page } from "@playwright/test";
+import { Mutex } from "es-toolkit";
+
+import { createGtin } from "@/dev/receipt-generator/identifiers";
+import { renderReceiptSections } from "@/dev/receipt-generator/render-receipt";
+import { createPurchase, createSampleStore } from "@/dev/samples/purchase";
+import { listSampleItems } from "@/dev/samples/receipt-samples";
+
+import type { AppDriver } from "../support/browser/app-driver";
+import { getButton, pressButton } from "../support/browser/buttons";
+import { expect, test } from "../support/browser/fixtures";
+import {
+  openReadyReceipt,
+  pickFromGallery,
+  publishPrices,
+  READING_TIMEOUT_MS,
+  waitForIndexedPrices,
+} from "../support/browser/receipt-steps";
+import {
+  createIsolatedUser,
+  createUser,
+  type IsolatedUser,
+} from "../support/control";
+
+const STORE_NAME = "Mercado Mandacaru";
+
+const ITEMS = [
+  {
+    code: createGtin(7101),
+    description: "TAPIOCA JANGADA 500G",
+    qty: 2,
+    unit: "UN",
+    unitPriceCents: 649,
+  },
+  {
+    code: createGtin(7102),
+    description: "RAPADURA ENGENHO 400G",
+    qty: 1,
+    unit: "UN",
+    unitPriceCents: 875,
+  },
+];
+
+// Each test waits for the OCR.
+test.slow();
+
+async function openCamera(app: AppDriver, user: IsolatedUser): Promise<void> {
+  await app.signIn(user, "/scan");
+  await app.setReceiptSample({
+    title: "Test",
+    store: createSampleStore(user.homeCity, STORE_NAME),
+    date: null,
+    items: ITEMS,
+    photo: "clear",
+  });
+  await pressButton(app.page, "Use the camera");
+}
+
+/** Holds the next upload until the returned function is called. */
+async function holdUpload(page: Page): Promise<() => void> {
+  const mutex = new Mutex();
+  await mutex.acquire();
+  await page.route(
+    "**/serveMedia/*",
+    async (route) => {
+      await mutex.acquire();
+      await route.continue();
+    },
+    { times: 1 },
+  );
+  return () => mutex.release();
+}
+
+async function scanLongReceipt(
+  app: AppDriver,
+  selectPhotos: (photos: Buffer[]) => Buffer[],
+): Promise<void> {
+  const user = await createIsolatedUser();
+  const purchase = createPurchase(
+    createSampleStore(user.homeCity, STORE_NAME),
+    getBrasiliaDate(Date.now()),
+    listSampleItems(0, 30),
+  );
+  const photos = selectPhotos(await renderReceiptSections(purchase, 3));
+  await app.signIn(user, "/scan");
+  await expect(app.page.getByText("Photograph your receipt")).toBeVisible();
+  await app.setSwitches({ isOnline: false });
+
+  await pickFromGallery(app.page, photos);
+  await pressButton(app.page, `Send ${photos.length} photos as one receipt`);
+  await expect(app.page.getByText("Waiting for connection")).toBeVisible();
+  await app.setSwitches({ isOnline: true });
+  await openReadyReceipt(app.page, STORE_NAME);
+}
+
+test("check 1: a scanned receipt is queued, then ready, and once published its store is on the map", async ({
+  app,
+  page,
+}) => {
+  const user = await createIsolatedUser();
+  await openCamera(app, user);
+  const releaseUpload = await holdUpload(page);
+
+  await pressButton(page, "Take photo");
+  await expect(
+    page.getByRole("tab", { name: "Pending", selected: true }),
+  ).toBeVisible();
+  await expect(page.getByText(/^Queued/)).toBeVisible();
+  releaseUpload();
+  await openReadyReceipt(page, STORE_NAME);
+  await expect(page.getByText("2 items match the total")).toBeVisible();
+  await pressButton(page, "Publish 2 prices");
+  await pressButton(page, "See on map");
+
+  await expect(
+    page.getByTestId("map").getByRole("button", { name: /Mercado Mandacaru/ }),
+  ).toBeVisible();
+  await app.navigate("/receipts?tab=published");
+  await expect(
+    getButton(page, /Mercado Mandacaru.*2 prices shared/),
+  ).toBeVisible();
+});
+
+test("check 2: an offline scan waits for a connection, survives a restart, and then is processed", async ({
+  app,
+  page,
+}) => {
+  const user = await createIsolatedUser();
+  await openCamera(app, user);
+  await app.waitUntilCached(user.displayName);
+  await app.setSwitches({ isOnline: false });
+
+  await pressButton(page, "Take photo");
+  await expect(page.getByText("Waiting for connection")).toBeVisible();
+  await app.open("/receipts");
+  await expect(page.getByText("Waiting for connection")).toBeVisible();
+  await app.setSwitches({ isOnline: true });
+
+  // This check runs on every frame, where a locator's polling could miss a short state.
+  await page.waitForFunction(
+    (text) => document.body.innerText.includes(text),
+    "Processing the receipt",
+    { timeout: READING_TIMEOUT_MS },
+  );
+  await expect(page.getByText("Ready to review")).toBeVisible({
+    timeout: READING_TIMEOUT_MS,
+  });
+});
+
+test("check 3: a second account finds no price for a line that was not shared", async ({
+  app,
+  page,
+  secondApp,
+}) => {
+  const user = await createIsolatedUser();
+  await openCamera(app, user);
+  await pressButton(page, "Take photo");
+  await openReadyReceipt(page, STORE_NAME);
+
+  await page.getByRole("switch", { name: /Share Rapadura/ }).click();
+  await publishPrices(page, 1);
+
+  // The shared line proves that the receipt's prices are indexed before the private one is looked for.
+  const neighbor = await createUser({ homeCity: user.homeCity });
+  await waitForIndexedPrices(neighbor, 1);
+  const neighborPage = secondApp.page;
+  await secondApp.signIn(neighbor, "/search");
+  await neighborPage.getByRole("searchbox").fill("tapioca jangada");
+  await expect(
+    getButton(neighborPage, /Tapioca.*Mercado Mandacaru/),
+  ).toBeVisible();
+  await neighborPage.getByRole("searchbox").fill("rapadura engenho");
+  await expect(
+    neighborPage.getByText(/Nothing for “rapadura|No price within/),
+  ).toBeVisible();
+  await expect(neighborPage.getByText(/Mercado Mandacaru/)).toHaveCount(0);
+});
+
+test("feature: long receipt in three overlapping photos, taken offline, has each item once", async ({
+  app,
+  page,
+}) => {
+  await scanLongReceipt(app, (photos) => photos);
+
+  await expect(page.getByText("30 items match the total")).toBeVisible();
+});
+
+test("feature: long receipt without its middle photo reports the missing section", async ({
+  app,
+  page,
+}) => {
+  await scanLongReceipt(app, (photos) => photos.toSpliced(1, 1));
+
+  await expect(page.getByText("Part of the receipt is missing")).toBeVisible();
+});

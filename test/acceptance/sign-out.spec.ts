@@ -1,0 +1,58 @@
+import { TEST_PASSWORD } from "@/dev/control/test-logins";
+
+import {
+  confirmSignOut,
+  expectMapTab,
+  requestSignOut,
+  signInWithPassword,
+  signOut,
+} from "../support/browser/account-steps";
+import { getButton, pressButton } from "../support/browser/buttons";
+import { expect, test } from "../support/browser/fixtures";
+import { createUser } from "../support/control";
+
+test("the next user of the phone gets nothing of an unsent change", async ({
+  app,
+  page,
+}) => {
+  const nextUser = await createUser({ displayName: "Segunda Pessoa" });
+  await app.signIn(await createUser(), "/me");
+  const sharingSwitch = page.getByRole("switch", {
+    name: "Share prices by default",
+  });
+  await expect(sharingSwitch).toBeChecked();
+  await app.setSwitches({ isOnline: false });
+  await sharingSwitch.click();
+  await signOut(page);
+  await app.setSwitches({ isOnline: true });
+
+  await signInWithPassword(page, nextUser.email, TEST_PASSWORD);
+  await page.getByRole("tab", { name: "Me" }).click();
+
+  await expect(page.getByText("Segunda Pessoa")).toBeVisible();
+  await expect(sharingSwitch).toBeChecked();
+});
+
+test("signing out warns about an unsent scan, which the next user does not get", async ({
+  app,
+  page,
+}) => {
+  const nextUser = await createUser();
+  await app.signIn(await createUser(), "/scan");
+  await app.setSwitches({ cameraPermission: "granted" });
+  await expect(getButton(page, "Take photo")).toBeVisible();
+  await app.setSwitches({ isOnline: false });
+  await pressButton(page, "Take photo");
+  await expect(page.getByText("Waiting for connection")).toBeVisible();
+  await pressButton(page, "Back");
+
+  const dialog = await requestSignOut(page);
+  await expect(dialog).toContainText("1 receipt hasn't been sent yet");
+  await confirmSignOut(dialog);
+  await app.setSwitches({ isOnline: true });
+  await signInWithPassword(page, nextUser.email, TEST_PASSWORD);
+  await expectMapTab(page);
+  await app.navigate("/receipts");
+
+  await expect(page.getByText("Nothing pending")).toBeVisible();
+});
