@@ -13,13 +13,12 @@ import { toast } from "sonner-native";
 
 import { useSaveProductAlert } from "@/hooks/alerts/use-alerts";
 import { useArea } from "@/hooks/session/use-user";
-import { useErrorMessage } from "@/hooks/ui/use-error-message";
 import { useFormat } from "@/hooks/ui/use-format";
 import { useUnsavedChangesGuard } from "@/hooks/ui/use-unsaved-changes-guard";
 import { CURRENCY_SYMBOL, formatUnitSuffix } from "@/libs/format/numbers";
 import { playSuccessHaptic } from "@/libs/haptics";
 
-import { Banner } from "../ui/banner";
+import { ErrorBanner } from "../ui/error-banner";
 import { Button } from "../ui/button";
 import { RowGroup } from "../ui/card";
 import { Chip, ChipRow } from "../ui/chip";
@@ -84,7 +83,6 @@ export function AlertForm({
 }: AlertFormProps): ReactNode {
   const { t } = useTranslation("alerts");
   const { formatAmount, formatNumber } = useFormat();
-  const getErrorMessage = useErrorMessage();
   const { radiusKm } = useArea();
   const { saveAlert, isSaving, error } = useSaveProductAlert(product.id);
 
@@ -120,13 +118,7 @@ export function AlertForm({
       title={t(savedCondition ? "edit" : "form.title")}
       footer={
         <>
-          {error && (
-            <Banner
-              tone="error"
-              icon="alert-circle-outline"
-              title={getErrorMessage(error)}
-            />
-          )}
+          <ErrorBanner error={error} />
           <Button
             icon="bell-ring-outline"
             label={t("form.save")}

@@ -30,7 +30,8 @@ export function AlertRow({
   const { isEnabled, setEnabled } = useAlertToggle(alert);
   const { target, condition } = alert;
 
-  function getDetail(): string | null {
+  function getSubtitle(): string | null {
+    if (!isEnabled) return t("paused");
     if (target.type === "list") return t("anyItemDrop");
     if (bestPrice)
       return joinDetails(bestPrice.store.name, formatAge(bestPrice.observedAt));
@@ -48,7 +49,7 @@ export function AlertRow({
           )
         }
         title={target.name}
-        subtitle={joinDetails(!isEnabled && t("paused"), getDetail())}
+        subtitle={getSubtitle()}
         trailingControl={
           <Switch
             label={t("toggle", { name: target.name })}

@@ -19,7 +19,7 @@ import { AlertMenu } from "./alert-menu";
 import { AlertRow } from "./alert-row";
 import { RecentTriggers } from "./recent-triggers";
 
-/** Says why the user's alerts would not reach them, if anything stands in the way. */
+/** Shows what blocks the delivery of alerts: a lapsed Premium or a missing push permission. */
 function DeliveryBanner(): ReactNode {
   const { t } = useTranslation("alerts");
   const router = useRouter();
@@ -57,7 +57,7 @@ export function AlertsScreen(): ReactNode {
   );
   const remote = {
     data: alerts.data,
-    // Without its prices the list is still usable, so their failure shows only once the alerts are there.
+    // The list is usable without prices, so `prices.error` is reported only beside loaded alerts.
     error: alerts.error ?? (hasAlerts ? prices.error : null),
     dataUpdatedAt: prices.dataUpdatedAt,
     refetch() {

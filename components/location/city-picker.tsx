@@ -19,6 +19,8 @@ import { SearchField } from "../ui/search-field";
 import { Text } from "../ui/text";
 import { LocationDeniedBanner } from "./location-denied-banner";
 
+const MAX_QUERY_LENGTH = 100;
+
 type CityPickerProps = {
   variant: "tab" | "sheet";
   title: string;
@@ -60,7 +62,7 @@ function CityPicker({
           onChangeText={setText}
           placeholder={t("city.search")}
           autoCapitalize="words"
-          maxLength={100}
+          maxLength={MAX_QUERY_LENGTH}
         />
       }
       listHeader={
@@ -110,7 +112,8 @@ function CityPicker({
       )}
       empty={
         <EmptyState
-          illustration="notFound"
+          illustration="map"
+          icon="help"
           title={t("city.noResults")}
           message={t("city.noResultsHint")}
         />

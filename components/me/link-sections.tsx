@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
 
 import { useSignOut } from "@/hooks/accounts/use-sign-out";
-import { useOpenWebPage } from "@/hooks/ui/use-web-page";
+import { useOpenWebPage } from "@/hooks/ui/use-open-web-page";
 import { useServices } from "@/services/services-context";
 
 import { RowGroup } from "../ui/card";

@@ -31,7 +31,10 @@ export function NameSheet(): ReactNode {
     closeSheet();
   });
   return (
-    <Sheet title={t("name.title")}>
+    <Sheet
+      title={t("name.title")}
+      footer={<Button label={t("common:save")} onPress={submitForm} />}
+    >
       <FormField
         control={form.control}
         name="displayName"
@@ -46,7 +49,6 @@ export function NameSheet(): ReactNode {
         returnKeyType="done"
         onSubmitEditing={submitForm}
       />
-      <Button label={t("common:save")} onPress={submitForm} />
     </Sheet>
   );
 }

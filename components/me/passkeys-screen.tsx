@@ -77,7 +77,7 @@ export function PasskeysScreen(): ReactNode {
   const showError = useErrorToast();
   const methods = useSignInMethods();
 
-  function startAdding(): void {
+  function registerPasskey(): void {
     addPasskey.mutate(undefined, {
       onSuccess: (isAdded) => isAdded && toast.success(t("passkeys.added")),
       onError: showError,
@@ -94,7 +94,7 @@ export function PasskeysScreen(): ReactNode {
             icon="plus"
             label={t("passkeys.add")}
             isLoading={addPasskey.isPending}
-            onPress={startAdding}
+            onPress={registerPasskey}
           />
         )
       }

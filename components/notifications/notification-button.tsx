@@ -1,24 +1,17 @@
 import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { useUnreadNotificationCount } from "@/hooks/notifications/use-notifications";
-import { createStyleHook } from "@/libs/theme/theme";
-import {
-  ICON_SIZES,
-  MAX_FONT_SCALES,
-  RADII,
-  SPACING,
-} from "@/libs/theme/tokens";
+import { SPACING } from "@/libs/theme/tokens";
 
+import { CountBadge } from "../ui/count-badge";
 import { IconButton } from "../ui/icon-button";
-import { Text } from "../ui/text";
 
 /** A bell with the unread count, which opens the notification list. */
 export function NotificationButton(): ReactNode {
   const { t } = useTranslation("notifications");
-  const styles = useStyles();
   const router = useRouter();
   const count = useUnreadNotificationCount();
   return (
@@ -30,31 +23,18 @@ export function NotificationButton(): ReactNode {
       />
       {count > 0 && (
         <View aria-hidden style={styles.badge}>
-          <Text
-            variant="badge"
-            color="onHighlight"
-            maxFontSizeMultiplier={MAX_FONT_SCALES.fixed}
-          >
-            {count}
-          </Text>
+          <CountBadge count={count} />
         </View>
       )}
     </View>
   );
 }
 
-const useStyles = createStyleHook((colors) => ({
+const styles = StyleSheet.create({
   badge: {
     position: "absolute",
-    top: -SPACING.xxs,
-    right: -SPACING.xxs,
-    minWidth: ICON_SIZES.sm,
-    minHeight: ICON_SIZES.sm,
-    alignItems: "center",
-    justifyContent: "center",
-    paddingHorizontal: SPACING.xs,
-    borderRadius: RADII.full,
-    backgroundColor: colors.highlight,
+    top: -SPACING.xs,
+    right: -SPACING.xs,
     pointerEvents: "none",
   },
-}));
+});

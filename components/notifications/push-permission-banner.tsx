@@ -11,7 +11,7 @@ import { Banner } from "../ui/banner";
 
 /** Renders nothing while this phone may show notifications. */
 export function PushPermissionBanner(): ReactNode {
-  const { t } = useTranslation(["notifications", "common"]);
+  const { t } = useTranslation("notifications");
   const { openSettings } = useServices();
   const permission = usePushPermission();
   const requestPushPermission = useRequestPushPermission();
@@ -21,11 +21,10 @@ export function PushPermissionBanner(): ReactNode {
       icon="bell-off-outline"
       title={t("permission.title")}
       message={t("permission.message")}
-      action={
-        permission === "denied"
-          ? { label: t("common:openSettings"), onPress: openSettings }
-          : { label: t("permission.enable"), onPress: requestPushPermission }
-      }
+      action={{
+        label: t("permission.enable"),
+        onPress: permission === "denied" ? openSettings : requestPushPermission,
+      }}
     />
   );
 }

@@ -2,10 +2,10 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { BillingOutcome } from "@/hooks/premium/use-billing";
-import { useErrorMessage } from "@/hooks/ui/use-error-message";
 
 import type { Tone } from "../ui/badge";
 import { Banner } from "../ui/banner";
+import { ErrorBanner } from "../ui/error-banner";
 import type { IconName } from "../ui/icon";
 
 const OUTCOME_STYLES: Record<BillingOutcome, { icon: IconName; tone: Tone }> = {
@@ -26,15 +26,7 @@ export function BillingOutcomeBanner({
   error,
 }: BillingOutcomeBannerProps): ReactNode {
   const { t } = useTranslation("premium");
-  const getErrorMessage = useErrorMessage();
-  if (error)
-    return (
-      <Banner
-        tone="error"
-        icon="alert-circle-outline"
-        title={getErrorMessage(error)}
-      />
-    );
+  if (error) return <ErrorBanner error={error} />;
   if (!outcome) return null;
   return (
     <Banner

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { useOpenWebPage } from "@/hooks/ui/use-web-page";
+import { useOpenWebPage } from "@/hooks/ui/use-open-web-page";
 import { SIZES, SPACING } from "@/libs/theme/tokens";
 
 import { Text } from "../ui/text";

@@ -5,11 +5,12 @@ import { useTranslation } from "react-i18next";
 
 import { usePremium } from "@/hooks/premium/use-premium";
 import { useFormat } from "@/hooks/ui/use-format";
+import { TILE_SIZES } from "@/libs/theme/tokens";
 
 import { RowGroup } from "../ui/card";
-import { IconTile } from "../ui/icon-tile";
 import { Row } from "../ui/row";
 import { Skeleton } from "../ui/skeleton";
+import { PremiumEmblem } from "./premium-emblem";
 import { RetryRow } from "./retry-row";
 import { RewardProgressRow } from "./reward-progress-card";
 
@@ -27,7 +28,18 @@ export function PlanStatusRow({
       return (
         <RetryRow title={t("status.unknown")} onRetry={entitlements.refetch} />
       );
-    return <Row title={<Skeleton width="50%" />} />;
+    return (
+      <Row
+        leading={
+          <Skeleton
+            width={TILE_SIZES.lg}
+            height={TILE_SIZES.lg}
+            radius="full"
+          />
+        }
+        title={<Skeleton width="50%" />}
+      />
+    );
   }
 
   function getTexts(): { title: string; subtitle: string } {
@@ -46,12 +58,7 @@ export function PlanStatusRow({
   }
   return (
     <Row
-      leading={
-        <IconTile
-          icon={entitlement ? "crown" : "crown-outline"}
-          accent="amber"
-        />
-      }
+      leading={<PremiumEmblem size="lg" isActive={entitlement !== null} />}
       hasChevron={onPress !== undefined}
       onPress={onPress}
       {...getTexts()}

@@ -5,7 +5,7 @@ import { Button } from "../ui/button";
 import { Row } from "../ui/row";
 import { Text } from "../ui/text";
 
-/** Stands in for a row whose data failed to load. */
+/** Replaces a row whose data failed to load. */
 export function RetryRow({
   title,
   onRetry,

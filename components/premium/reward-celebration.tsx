@@ -12,8 +12,8 @@ import { createStyleHook } from "@/libs/theme/theme";
 import { DURATIONS_MS, RADII, SPACING, TILE_SIZES } from "@/libs/theme/tokens";
 
 import { Card } from "../ui/card";
-import { Icon } from "../ui/icon";
 import { Text } from "../ui/text";
+import { PremiumEmblem } from "./premium-emblem";
 
 const RAY_COUNT = 12;
 const RAY_DISTANCE = TILE_SIZES.xl / 2 + SPACING.lg;
@@ -46,9 +46,7 @@ export function RewardCelebration(): ReactNode {
             ]}
           />
         ))}
-        <View style={styles.medal}>
-          <Icon name="crown" size="xl" color="onHighlight" />
-        </View>
+        <PremiumEmblem size="xl" />
       </Animated.View>
       <Text role="heading" variant="heading" color="onBrand" align="center">
         {upperFirst(t("reward.celebration", labels))}
@@ -69,14 +67,6 @@ const useStyles = createStyleHook((colors) => ({
     alignItems: "center",
     justifyContent: "center",
     padding: SPACING.xl,
-  },
-  medal: {
-    width: TILE_SIZES.xl,
-    height: TILE_SIZES.xl,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: RADII.full,
-    backgroundColor: colors.highlight,
   },
   ray: {
     position: "absolute",

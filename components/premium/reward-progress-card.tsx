@@ -11,7 +11,7 @@ import { Skeleton } from "../ui/skeleton";
 import { RetryRow } from "./retry-row";
 import { RewardRing } from "./reward-ring";
 
-/** `goal` leads with what is left to do, and `offer` with the count, as the Paywall's alternative to paying. */
+/** The title of `goal` is the remaining count. The title of `offer`, for the Paywall, is the published count. */
 type RewardProgressProps = { variant?: "goal" | "offer" };
 
 export function RewardProgressRow({
@@ -20,6 +20,7 @@ export function RewardProgressRow({
   const { t } = useTranslation("premium");
   const { data: receiptCount, month, error, refetch } = useRewardProgress();
   const labels = useRewardLabels(month);
+  const ringSize = variant === "offer" ? "xl" : "lg";
 
   if (receiptCount === undefined) {
     if (error)
@@ -28,8 +29,8 @@ export function RewardProgressRow({
       <Row
         leading={
           <Skeleton
-            width={TILE_SIZES.xl}
-            height={TILE_SIZES.xl}
+            width={TILE_SIZES[ringSize]}
+            height={TILE_SIZES[ringSize]}
             radius="full"
           />
         }
@@ -59,7 +60,10 @@ export function RewardProgressRow({
     };
   }
   return (
-    <Row leading={<RewardRing receiptCount={receiptCount} />} {...getTexts()} />
+    <Row
+      leading={<RewardRing receiptCount={receiptCount} size={ringSize} />}
+      {...getTexts()}
+    />
   );
 }
 

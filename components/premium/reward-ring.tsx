@@ -5,14 +5,16 @@ import { View } from "react-native";
 import { CircularProgress } from "react-native-circular-progress";
 
 import { useTheme } from "@/libs/theme/theme";
-import { MAX_FONT_SCALES, SIZES, TILE_SIZES } from "@/libs/theme/tokens";
+import { SIZES, TILE_SIZES } from "@/libs/theme/tokens";
 
 import { Text } from "../ui/text";
 
 export function RewardRing({
   receiptCount,
+  size,
 }: {
   receiptCount: number;
+  size: "lg" | "xl";
 }): ReactNode {
   const { t } = useTranslation("premium");
   const { colors } = useTheme();
@@ -25,7 +27,7 @@ export function RewardRing({
       aria-label={t("reward.progress", { receiptCount: count, goal })}
     >
       <CircularProgress
-        size={TILE_SIZES.xl}
+        size={TILE_SIZES[size]}
         width={SIZES.progressBar}
         fill={(100 * count) / goal}
         rotation={0}
@@ -35,8 +37,8 @@ export function RewardRing({
       >
         {() => (
           <Text
-            variant="headline"
-            maxFontSizeMultiplier={MAX_FONT_SCALES.fixed}
+            variant={size === "xl" ? "headline" : "captionStrong"}
+            allowFontScaling={false}
           >
             {count}/{goal}
           </Text>

@@ -11,7 +11,7 @@ import { Section } from "../ui/section";
 import { LegalLinks } from "./legal-links";
 import { PaywallIntro } from "./paywall-intro";
 import { PlanStatusRow } from "./plan-status-card";
-import { RewardProgressCard } from "./reward-progress-card";
+import { RewardProgressRow } from "./reward-progress-card";
 
 /** The Paywall of a subscriber, who changes or cancels the plan in the store that sold it. */
 export function SubscriptionOverview({
@@ -37,11 +37,11 @@ export function SubscriptionOverview({
       }
     >
       <PaywallIntro title={t("paywall.subscriberTitle")} />
-      <RowGroup>
-        <PlanStatusRow />
-      </RowGroup>
       <Section footnote={t("paywall.rewardOverlap")}>
-        <RewardProgressCard variant="offer" />
+        <RowGroup>
+          <PlanStatusRow />
+          <RewardProgressRow />
+        </RowGroup>
       </Section>
     </Screen>
   );

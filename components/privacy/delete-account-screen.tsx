@@ -1,49 +1,50 @@
 import { normalizeText } from "@notinha/domain/text";
-import { router } from "expo-router";
+import { useRouter } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
 
 import { useOpenSubscriptionSettings } from "@/hooks/premium/use-billing";
 import { usePremium } from "@/hooks/premium/use-premium";
 import { useDeleteAccount } from "@/hooks/privacy/use-delete-account";
-import { useErrorMessage } from "@/hooks/ui/use-error-message";
 
-import { Banner } from "../ui/banner";
+import { ErrorBanner } from "../ui/error-banner";
 import { Button } from "../ui/button";
 import { RowGroup } from "../ui/card";
 import { Screen } from "../ui/screen";
 import { SettingsRow } from "../ui/settings-row";
 import { TextField } from "../ui/text-field";
 
+const DEVICE_BILLING_PLATFORM =
+  Platform.OS === "ios" ? "appStore" : "googlePlay";
+
 export function DeleteAccountScreen(): ReactNode {
   const { t } = useTranslation("privacy");
+  const router = useRouter();
   const [typedWord, setTypedWord] = useState("");
   const { mutate: deleteAccount, isPending, error } = useDeleteAccount();
   const subscription = usePremium().entitlement?.subscription;
   const openSubscriptionSettings = useOpenSubscriptionSettings();
-  const getErrorMessage = useErrorMessage();
-  const word = t("deletion.confirmationWord");
+  const confirmationWord = t("deletion.confirmationWord");
 
   return (
     <Screen
       title={t("deletion.title")}
       footer={
-        <Button
-          label={t("deletion.confirm")}
-          variant="danger"
-          isDisabled={normalizeText(typedWord) !== normalizeText(word)}
-          isLoading={isPending}
-          onPress={() => deleteAccount()}
-        />
+        <>
+          <ErrorBanner error={error} />
+          <Button
+            label={t("deletion.confirm")}
+            variant="danger"
+            isDisabled={
+              normalizeText(typedWord) !== normalizeText(confirmationWord)
+            }
+            isLoading={isPending}
+            onPress={() => deleteAccount()}
+          />
+        </>
       }
     >
-      {error && (
-        <Banner
-          tone="error"
-          icon="alert-circle-outline"
-          title={getErrorMessage(error)}
-        />
-      )}
       <RowGroup>
         <SettingsRow
           icon="trash-can"
@@ -61,7 +62,9 @@ export function DeleteAccountScreen(): ReactNode {
           icon="credit-card"
           accent="amber"
           title={t("deletion.subscription")}
-          subtitle={t("deletion.subscriptionDetail")}
+          subtitle={t(
+            `deletion.subscriptionDetail.${subscription?.platform ?? DEVICE_BILLING_PLATFORM}`,
+          )}
         />
       </RowGroup>
       <RowGroup>
@@ -75,13 +78,13 @@ export function DeleteAccountScreen(): ReactNode {
         )}
         <SettingsRow
           icon="tray-arrow-down"
-          accent="blue"
+          accent="teal"
           title={t("deletion.exportFirst")}
           onPress={() => router.push("/export-data")}
         />
       </RowGroup>
       <TextField
-        label={t("deletion.confirmationLabel", { word })}
+        label={t("deletion.confirmationLabel", { word: confirmationWord })}
         value={typedWord}
         onChangeText={setTypedWord}
         autoCapitalize="characters"

@@ -1,15 +1,15 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { useDataExport } from "@/hooks/privacy/use-data-export";
-import { useErrorMessage, useErrorToast } from "@/hooks/ui/use-error-message";
+import { useErrorToast } from "@/hooks/ui/use-error-message";
 import type { ExportProgress } from "@/libs/privacy/write-export-archive";
-import { SPACING } from "@/libs/theme/tokens";
 
 import { Banner } from "../ui/banner";
 import { Button } from "../ui/button";
 import { Card, RowGroup } from "../ui/card";
+import { ErrorBanner } from "../ui/error-banner";
+import { Illustration } from "../ui/illustration";
 import { ProgressBar } from "../ui/progress-bar";
 import { Screen } from "../ui/screen";
 import { Section } from "../ui/section";
@@ -26,7 +26,7 @@ function ProgressCard({
     ? t("export.progress", progress)
     : t("export.preparing");
   return (
-    <Card style={styles.progressCard}>
+    <Card>
       <Text variant="row">{label}</Text>
       <ProgressBar
         label={label}
@@ -44,14 +44,12 @@ function ProgressCard({
 }
 
 export function ExportScreen(): ReactNode {
-  const { t } = useTranslation("privacy");
-  const { t: translateCommon } = useTranslation();
+  const { t } = useTranslation(["privacy", "common"]);
   const { status, error, progress, startExport, cancelExport, shareArchive } =
     useDataExport();
-  const getErrorMessage = useErrorMessage();
   const showError = useErrorToast();
 
-  const footerButtons = {
+  const footers = {
     idle: (
       <Button
         label={t("export.start")}
@@ -60,43 +58,41 @@ export function ExportScreen(): ReactNode {
       />
     ),
     pending: (
-      <Button
-        label={translateCommon("cancel")}
-        variant="surface"
-        onPress={cancelExport}
-      />
+      <>
+        <ProgressCard progress={progress} />
+        <Button
+          label={t("common:cancel")}
+          variant="surface"
+          onPress={cancelExport}
+        />
+      </>
     ),
     error: (
-      <Button
-        label={translateCommon("retry")}
-        icon="refresh"
-        onPress={startExport}
-      />
+      <>
+        <ErrorBanner error={error} title={t("export.failed")} />
+        <Button
+          label={t("common:retry")}
+          icon="refresh"
+          onPress={startExport}
+        />
+      </>
     ),
     success: (
-      <Button
-        label={t("export.share")}
-        icon="export-variant"
-        onPress={() => shareArchive().catch(showError)}
-      />
+      <>
+        <Banner tone="success" icon="check-circle" title={t("export.ready")} />
+        <Button
+          label={t("export.share")}
+          icon="export-variant"
+          onPress={() => shareArchive().catch(showError)}
+        />
+      </>
     ),
   };
 
   return (
-    <Screen title={t("export.title")} footer={footerButtons[status]}>
+    <Screen title={t("export.title")} footer={footers[status]}>
       <Text color="secondaryText">{t("export.introduction")}</Text>
-      {status === "pending" && <ProgressCard progress={progress} />}
-      {status === "success" && (
-        <Banner tone="success" icon="check-circle" title={t("export.ready")} />
-      )}
-      {status === "error" && (
-        <Banner
-          tone="error"
-          icon="alert-circle-outline"
-          title={t("export.failed")}
-          message={getErrorMessage(error)}
-        />
-      )}
+      <Illustration name="receipt" icon="tray-arrow-down" />
       <Section footnote={t("export.footnote")}>
         <RowGroup>
           <SettingsRow
@@ -122,5 +118,3 @@ export function ExportScreen(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ progressCard: { gap: SPACING.sm } });

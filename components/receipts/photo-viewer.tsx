@@ -9,8 +9,8 @@ import {
   type ResumableZoomRefType,
 } from "react-native-zoom-toolkit";
 
-import { DarkModal } from "@/components/scan/dark-modal";
-import { ControlBar } from "@/components/scan/dark-surface";
+import { DarkModal } from "@/components/ui/dark-modal";
+import { ControlBar } from "@/components/ui/dark-surface";
 import { ErrorState } from "@/components/ui/error-state";
 import { IconButton } from "@/components/ui/icon-button";
 import { SegmentedControl } from "@/components/ui/segmented-control";
@@ -20,7 +20,7 @@ import {
 } from "@/hooks/receipts/use-receipt-image";
 import { SPACING } from "@/libs/theme/tokens";
 
-const MIN_MAX_SCALE = 3;
+const DEFAULT_MAX_SCALE = 3;
 const ZOOM_STEP = 2;
 
 function ZoomablePhoto({ uri }: { uri: string }): ReactNode {
@@ -37,16 +37,16 @@ function ZoomablePhoto({ uri }: { uri: string }): ReactNode {
   // One point for each pixel makes the print of even a long receipt legible.
   const maxScale = Math.max(
     (resolution?.width ?? 0) / fittedSize.width,
-    MIN_MAX_SCALE,
+    DEFAULT_MAX_SCALE,
   );
 
-  function zoomBy(factor: number): void {
+  function multiplyScale(factor: number): void {
     zoomRef.current?.zoom(zoomRef.current.getState().scale * factor);
   }
 
   return (
     <View
-      style={styles.stage}
+      style={styles.viewport}
       onLayout={({ nativeEvent }) => setContainer(nativeEvent.layout)}
     >
       <ResumableZoom ref={zoomRef} extendGestures maxScale={maxScale}>
@@ -65,12 +65,12 @@ function ZoomablePhoto({ uri }: { uri: string }): ReactNode {
         <IconButton
           icon="plus"
           label={t("photo.zoomIn")}
-          onPress={() => zoomBy(ZOOM_STEP)}
+          onPress={() => multiplyScale(ZOOM_STEP)}
         />
         <IconButton
           icon="minus"
           label={t("photo.zoomOut")}
-          onPress={() => zoomBy(1 / ZOOM_STEP)}
+          onPress={() => multiplyScale(1 / ZOOM_STEP)}
         />
       </View>
     </View>
@@ -86,7 +86,7 @@ function PhotoPage({ source }: { source: ReceiptImageSource }): ReactNode {
     <ActivityIndicator
       size="large"
       aria-label={t("loading")}
-      style={styles.stage}
+      style={styles.viewport}
     />
   );
 }
@@ -153,7 +153,7 @@ export function PhotoButton({
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, overflow: "hidden" },
+  viewport: { flex: 1, overflow: "hidden" },
   pages: { flex: 1 },
   zoomButtons: {
     position: "absolute",

@@ -7,9 +7,11 @@ import { useTranslation } from "react-i18next";
 import { StoreAvatar } from "@/components/ui/avatar";
 import { Button } from "@/components/ui/button";
 import { Chip } from "@/components/ui/chip";
+import { IconButton } from "@/components/ui/icon-button";
 import { IconTile } from "@/components/ui/icon-tile";
 import { Row } from "@/components/ui/row";
 import { useFormatStoreAddress } from "@/hooks/receipts/use-format-store-address";
+import { useIsLayoutNarrow } from "@/hooks/ui/use-is-layout-narrow";
 
 /** The receipt's store, with the button that changes it. */
 export function ReceiptStoreRow({
@@ -22,6 +24,12 @@ export function ReceiptStoreRow({
   const { t } = useTranslation("receipts");
   const router = useRouter();
   const formatStoreAddress = useFormatStoreAddress();
+  const isLayoutNarrow = useIsLayoutNarrow();
+  const accessibilityLabel = t(
+    store ? "store.changeLabel" : "store.chooseLabel",
+  );
+  const openStoreSheet = (): void =>
+    router.push(`/receipt-store?receiptId=${receiptId}`);
   return (
     <Row
       title={store?.name ?? t("store.missingTitle")}
@@ -34,14 +42,22 @@ export function ReceiptStoreRow({
         )
       }
       trailingControl={
-        <Button
-          variant="text"
-          label={t(store ? "store.change" : "store.choose")}
-          accessibilityLabel={t(
-            store ? "store.changeLabel" : "store.chooseLabel",
-          )}
-          onPress={() => router.push(`/receipt-store?receiptId=${receiptId}`)}
-        />
+        isLayoutNarrow ? (
+          <IconButton
+            variant="plain"
+            icon="pencil-outline"
+            color="primary"
+            label={accessibilityLabel}
+            onPress={openStoreSheet}
+          />
+        ) : (
+          <Button
+            variant="text"
+            label={t(store ? "store.change" : "store.choose")}
+            accessibilityLabel={accessibilityLabel}
+            onPress={openStoreSheet}
+          />
+        )
       }
     />
   );

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Button } from "@/components/ui/button";
+import { Button, type ButtonProps } from "@/components/ui/button";
 import { ButtonRow } from "@/components/ui/button-row";
 import { EmptyState } from "@/components/ui/empty-state";
 import type { IconName } from "@/components/ui/icon";
@@ -24,17 +24,20 @@ const FAILURE_ICONS: Record<FailReason, IconName> = {
   processingError: "alert",
 };
 
-const RETRYABLE_REASONS: FailReason[] = [
-  "processingError",
-  "unreadable",
-  "notReceipt",
-];
+const PHOTO_FAIL_REASONS: FailReason[] = ["unreadable", "notReceipt"];
 
 function FailureNotice({ failReason }: { failReason: FailReason }): ReactNode {
   const { t } = useTranslation("receipts");
   const openTab = useOpenTab();
-  const canNewPhotoHelp =
-    failReason === "unreadable" || failReason === "notReceipt";
+  const scanAction: ButtonProps = {
+    label: t(
+      PHOTO_FAIL_REASONS.includes(failReason)
+        ? "takeAnotherPhoto"
+        : "scanAnotherReceipt",
+    ),
+    icon: "camera",
+    onPress: () => openTab("/scan"),
+  };
   return (
     <EmptyState
       illustration="error"
@@ -43,15 +46,7 @@ function FailureNotice({ failReason }: { failReason: FailReason }): ReactNode {
       message={t(`failures.${failReason}.message`, {
         maxLineCount: MAX_RECEIPT_LINE_COUNT,
       })}
-      action={
-        canNewPhotoHelp
-          ? {
-              label: t("takeAnotherPhoto"),
-              icon: "camera",
-              onPress: () => openTab("/scan"),
-            }
-          : undefined
-      }
+      action={failReason === "processingError" ? undefined : scanAction}
     />
   );
 }
@@ -81,43 +76,31 @@ export function UnreadReceiptScreen({
   receipt: Receipt;
   actions: ReceiptActions;
 }): ReactNode {
-  const { t } = useTranslation(["receipts", "common"]);
+  const { t } = useTranslation("receipts");
   const failReason = receipt.status === "failed" ? receipt.failReason : null;
-  const isRetryLikelyToHelp =
-    failReason !== null && RETRYABLE_REASONS.includes(failReason);
-  const retryProps = {
-    label: t("common:retry"),
-    isLoading: actions.isRetrying,
-    onPress: actions.retry,
-  };
   return (
     <Screen
       variant="compact"
       title={t("receipt")}
       actions={<PhotoButton imagePaths={receipt.imagePaths} />}
       footer={
-        <>
-          <ButtonRow>
+        <ButtonRow>
+          <Button
+            variant="destructive"
+            label={t("discard.action")}
+            isLoading={actions.hasStartedDiscarding}
+            onPress={actions.discardReceipt}
+          />
+          {failReason && (
             <Button
-              variant="destructive"
-              label={t("discard.action")}
-              isLoading={actions.hasStartedDiscarding}
-              onPress={actions.discard}
+              variant={failReason === "processingError" ? "primary" : "surface"}
+              icon="refresh"
+              label={t("readAgain")}
+              isLoading={actions.isRetrying}
+              onPress={actions.retryReceipt}
             />
-            {isRetryLikelyToHelp && (
-              <Button
-                variant={
-                  failReason === "processingError" ? "primary" : "surface"
-                }
-                icon="refresh"
-                {...retryProps}
-              />
-            )}
-          </ButtonRow>
-          {failReason && !isRetryLikelyToHelp && (
-            <Button variant="text" {...retryProps} label={t("readAgain")} />
           )}
-        </>
+        </ButtonRow>
       }
     >
       {failReason ? (

@@ -24,6 +24,7 @@ import { useReviewDraft } from "@/hooks/receipts/use-review-draft";
 import { useFormat } from "@/hooks/ui/use-format";
 import { useLanguage } from "@/hooks/ui/use-language";
 import { useUnsavedChangesGuard } from "@/hooks/ui/use-unsaved-changes-guard";
+import { formatQuantityInput } from "@/libs/lists/quantity-input";
 
 import { AmountFields } from "./amount-fields";
 import {
@@ -35,7 +36,7 @@ import { ProductField } from "./product-field";
 
 function useDefaultValues(line: DraftLine | undefined): LineSheetInput {
   const { formatAmount } = useFormat();
-  const decimalSeparator = useLanguage() === "pt" ? "," : ".";
+  const language = useLanguage();
   if (!line)
     return {
       productName: "",
@@ -47,8 +48,7 @@ function useDefaultValues(line: DraftLine | undefined): LineSheetInput {
   return {
     productName: line.productName,
     chosenProduct: line,
-    // Without digit grouping, because "1.000" would be parsed as one.
-    qty: String(line.qty).replace(".", decimalSeparator),
+    qty: formatQuantityInput(language, line.qty),
     unit: line.unit,
     unitPriceCents: formatAmount(line.unitPriceCents),
   };
@@ -64,7 +64,7 @@ export function LineSheet({
 }): ReactNode {
   const { t } = useTranslation(["receipts", "common"]);
   const { draft, updateDraft } = useReviewDraft(content);
-  // Held as it was on opening, so that the sheet does not change while it closes.
+  // A snapshot from the first render, so that the sheet does not change while it closes.
   const [line] = useState(draft.lines.find(({ id }) => id === lineId));
   const form = useForm({
     resolver: zodResolver(lineSheetSchema),

@@ -35,7 +35,7 @@ const VIEW_RADIUS_KM: Record<LocationPrecision, number> = {
   city: 3,
 };
 
-/** In a wider view the pin covers several blocks, which is not the exact location that confirming claims. */
+/** In a wider view the pin covers several blocks, too many for the precision `exact`. */
 const MAX_CONFIRMED_RADIUS_KM = 0.6;
 
 function PinEditor({
@@ -59,11 +59,11 @@ function PinEditor({
   );
   const [region, setRegion] = useState(initialRegion);
   const center = { lat: region.lat, lng: region.lng };
-  const isCloseEnough =
+  const isZoomedIn =
     region.lngDelta <= createRegion(center, MAX_CONFIRMED_RADIUS_KM).lngDelta;
-  const zoomTo = (position: typeof center): void =>
+  const zoomToPosition = (position: typeof center): void =>
     mapRef.current?.moveTo(createRegion(position, VIEW_RADIUS_KM.exact));
-  const { findPosition, isFinding } = useDevicePosition(zoomTo);
+  const { findPosition, isFinding } = useDevicePosition(zoomToPosition);
 
   return (
     <View style={styles.screen}>
@@ -98,7 +98,7 @@ function PinEditor({
           leading={<StoreAvatar name={store.name} />}
         />
         <Footnote>{t("pin.hint")}</Footnote>
-        {isCloseEnough ? (
+        {isZoomedIn ? (
           <Button
             label={t("pin.confirm")}
             isLoading={selector.isSaving}
@@ -113,7 +113,7 @@ function PinEditor({
             icon="magnify-plus-outline"
             label={t("pin.zoomIn")}
             style={styles.button}
-            onPress={() => zoomTo(center)}
+            onPress={() => zoomToPosition(center)}
           />
         )}
       </View>

@@ -80,8 +80,8 @@ function QuestionHeader({
       <Text variant="receipt" color="secondaryText">
         {line.rawText}
       </Text>
-      <View style={styles.spread}>
-        <Text variant="row" style={styles.flexible}>
+      <View style={styles.row}>
+        <Text variant="row" style={styles.question}>
           {question}
         </Text>
         <Price size="sm" cents={line.unitPriceCents} unit={line.unit} />
@@ -112,7 +112,7 @@ function AmountQuestion({
       </View>
       <ChipRow>
         <Chip
-          isSelected
+          isSuggested
           label={t("review.amountIsRight")}
           onPress={() => updateDraft((draft) => confirmAmounts(draft, line.id))}
         />
@@ -139,7 +139,7 @@ function ProductQuestion(props: ReviewLineProps): ReactNode {
         {line.candidates.map((candidate, index) => (
           <Chip
             key={candidate.id}
-            isSelected={index === 0}
+            isSuggested={index === 0}
             label={candidate.canonicalName}
             onPress={() =>
               updateDraft((draft) =>
@@ -149,7 +149,7 @@ function ProductQuestion(props: ReviewLineProps): ReactNode {
           />
         ))}
         <Chip label={t("review.otherProduct")} onPress={onEdit} />
-        <View style={[styles.spread, styles.sharing]}>
+        <View style={[styles.row, styles.sharing]}>
           <Text aria-hidden variant="caption" color="secondaryText">
             {t("review.share")}
           </Text>
@@ -175,7 +175,7 @@ export function QuestionCard(props: ReviewLineProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs, paddingTop: SPACING.md, paddingBottom: SPACING.sm },
-  spread: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
   sharing: { marginLeft: "auto" },
-  flexible: { flex: 1 },
+  question: { flex: 1 },
 });

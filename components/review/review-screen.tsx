@@ -81,7 +81,8 @@ function ReviewButtons({
 
   function publishDraft(): void {
     const publication = preparePublication(draft, detail, clock.getTime());
-    if ("input" in publication) return actions.publish(publication.input);
+    if ("input" in publication)
+      return actions.publishReceipt(publication.input);
 
     const { blocker } = publication;
     playErrorHaptic();
@@ -98,7 +99,7 @@ function ReviewButtons({
         label={t("discard.action")}
         isLoading={actions.hasStartedDiscarding}
         isDisabled={actions.hasStartedPublishing}
-        onPress={actions.discard}
+        onPress={actions.discardReceipt}
       />
       <Button
         label={
@@ -119,7 +120,10 @@ export function ReviewScreen({ content, actions }: ReviewProps): ReactNode {
   const router = useRouter();
   const { receipt, detail } = content;
   const { draft, updateDraft } = useReviewDraft(content);
-  const [questionLines, settledLines] = partition(draft.lines, hasOpenQuestion);
+  const [questionLines, confirmedLines] = partition(
+    draft.lines,
+    hasOpenQuestion,
+  );
 
   function openLineSheet(lineId: string): void {
     router.push(`/receipt-line?receiptId=${receipt.id}&lineId=${lineId}`);
@@ -142,7 +146,7 @@ export function ReviewScreen({ content, actions }: ReviewProps): ReactNode {
       title={t("review.title")}
       actions={<PhotoButton imagePaths={receipt.imagePaths} />}
       sections={[
-        { key: "lines", title: t("review.lines"), items: settledLines },
+        { key: "lines", title: t("review.lines"), items: confirmedLines },
       ]}
       getKey={({ id }) => id}
       renderItem={(line) => <ReviewLineRow {...getLineProps(line)} />}

@@ -41,7 +41,7 @@ export function StoreForm({
   selector: StoreSelector;
 }): ReactNode {
   const { t } = useTranslation(["receipts", "common"]);
-  const geocoding = useGeocodeStore();
+  const geocodeMutation = useGeocodeStore();
   const form = useForm({
     resolver: zodResolver(storeFormSchema),
     defaultValues: {
@@ -64,7 +64,7 @@ export function StoreForm({
       address === initialFields.address &&
       city.id === initialFields.cityId;
     const pin = isSameLocation ? (selector.selection?.pin ?? null) : null;
-    geocoding.mutate(
+    geocodeMutation.mutate(
       { name, address, cityId: city.id },
       {
         onSuccess: (store) =>
@@ -79,7 +79,7 @@ export function StoreForm({
       footer={
         <Button
           label={t("common:save")}
-          isLoading={geocoding.isPending || selector.isSaving}
+          isLoading={geocodeMutation.isPending || selector.isSaving}
           onPress={handleSubmit(saveStore)}
         />
       }

@@ -9,8 +9,8 @@ import { CAMERA_SIZES, SPACING } from "@/libs/theme/tokens";
 import { useServices } from "@/services/services-context";
 
 import { CameraGate } from "./camera-gate";
-import { DarkModal } from "./dark-modal";
-import { ControlBar } from "./dark-surface";
+import { DarkModal } from "@/components/ui/dark-modal";
+import { ControlBar } from "@/components/ui/dark-surface";
 import { CameraHint, FrameGuide, TorchButton } from "./viewfinder-parts";
 
 type ScannerCallbacks = {

@@ -6,9 +6,10 @@ import type { ButtonProps } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { useCameraPermission } from "@/hooks/scan/use-camera-permission";
 import { useErrorToast } from "@/hooks/ui/use-error-message";
+import { SPACING } from "@/libs/theme/tokens";
 import { useServices } from "@/services/services-context";
 
-import { ControlBar } from "./dark-surface";
+import { ControlBar } from "@/components/ui/dark-surface";
 
 type CameraGateProps = {
   subject: "receipt" | "barcode";
@@ -81,4 +82,6 @@ export function CameraGate({
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: SPACING.gutter },
+});

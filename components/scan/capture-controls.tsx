@@ -3,11 +3,39 @@ import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
 
 import { IconButton } from "@/components/ui/icon-button";
+import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import type { ScanSession } from "@/hooks/scan/use-scan-session";
 import { playImpactHaptic } from "@/libs/haptics";
 import { createStyleHook, useTheme } from "@/libs/theme/theme";
-import { CAMERA_SIZES, OPACITIES, RADII, SPACING } from "@/libs/theme/tokens";
+import {
+  CAMERA_SIZES,
+  MAX_FONT_SCALES,
+  OPACITIES,
+  RADII,
+  SPACING,
+} from "@/libs/theme/tokens";
+
+/** `caption` is visual only, because the button has its own accessibility label. */
+function SideControl({
+  caption,
+  children,
+}: {
+  caption: string;
+  children: ReactNode;
+}): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={styles.sideControl}>
+      {children}
+      <View aria-hidden style={styles.caption}>
+        <Text variant="badge" maxFontSizeMultiplier={MAX_FONT_SCALES.fixed}>
+          {caption}
+        </Text>
+      </View>
+    </View>
+  );
+}
 
 type CaptureControlsProps = {
   session: ScanSession;
@@ -20,7 +48,7 @@ export function CaptureControls({
   isCameraReady,
   onShutterPress,
 }: CaptureControlsProps): ReactNode {
-  const { t } = useTranslation("scan");
+  const { t } = useTranslation(["scan", "common"]);
   const { colors } = useTheme();
   const styles = useStyles();
   const { isBusy, isFull } = session;
@@ -29,13 +57,15 @@ export function CaptureControls({
 
   return (
     <View style={styles.controls}>
-      <IconButton
-        size="large"
-        icon="image-outline"
-        label={t("gallery")}
-        isDisabled={isBusy || isFull}
-        onPress={session.pickPhotos}
-      />
+      <SideControl caption={t("captions.gallery")}>
+        <IconButton
+          size="large"
+          icon="image-outline"
+          label={t("gallery")}
+          isDisabled={isBusy || isFull}
+          onPress={session.pickPhotos}
+        />
+      </SideControl>
       <Touchable
         aria-label={t("takePhoto")}
         aria-busy={isBusy}
@@ -52,13 +82,17 @@ export function CaptureControls({
           )}
         </View>
       </Touchable>
-      <IconButton
-        size="large"
-        icon={isLongReceipt ? "close" : "image-plus-outline"}
-        label={t(isLongReceipt ? "long.stop" : "long.start")}
-        isDisabled={isBusy}
-        onPress={session.toggleLongReceipt}
-      />
+      <SideControl
+        caption={t(isLongReceipt ? "common:cancel" : "captions.longReceipt")}
+      >
+        <IconButton
+          size="large"
+          icon={isLongReceipt ? "close" : "image-plus-outline"}
+          label={t(isLongReceipt ? "long.stop" : "long.start")}
+          isDisabled={isBusy}
+          onPress={session.toggleLongReceipt}
+        />
+      </SideControl>
     </View>
   );
 }
@@ -67,7 +101,14 @@ const useStyles = createStyleHook((colors) => ({
   controls: {
     flexDirection: "row",
     alignItems: "center",
-    justifyContent: "space-evenly",
+    paddingHorizontal: SPACING.sm,
+  },
+  sideControl: { flex: 1, alignItems: "center", gap: SPACING.xs },
+  caption: {
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xxs,
+    borderRadius: RADII.full,
+    backgroundColor: colors.scrim,
   },
   shutterRing: {
     width: CAMERA_SIZES.shutter,

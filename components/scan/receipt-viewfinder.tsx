@@ -11,7 +11,7 @@ import type { ReceiptCameraHandle } from "@/services/scan/types";
 import { useServices } from "@/services/services-context";
 
 import { CaptureControls } from "./capture-controls";
-import { ControlBar } from "./dark-surface";
+import { ControlBar } from "@/components/ui/dark-surface";
 import { SectionStrip } from "./section-strip";
 import { CameraHint, FrameGuide, TorchButton } from "./viewfinder-parts";
 

@@ -8,8 +8,8 @@ import { usePendingReceipts } from "@/hooks/receipts/use-receipt-list";
 import { useScanSession } from "@/hooks/scan/use-scan-session";
 
 import { CameraGate } from "./camera-gate";
-import { CountBadge } from "./count-badge";
-import { DarkSurface } from "./dark-surface";
+import { CountBadge } from "@/components/ui/count-badge";
+import { DarkSurface } from "@/components/ui/dark-surface";
 import { ReceiptViewfinder } from "./receipt-viewfinder";
 import { SectionStrip } from "./section-strip";
 

@@ -10,7 +10,7 @@ import type { ScanSession } from "@/hooks/scan/use-scan-session";
 import { createStyleHook } from "@/libs/theme/theme";
 import { RADII, SIZES, SPACING, THUMBNAIL_SIZE } from "@/libs/theme/tokens";
 
-import { CountBadge } from "./count-badge";
+import { CountBadge } from "@/components/ui/count-badge";
 
 /** The photos of a long receipt in reading order, and the button that sends them. */
 export function SectionStrip({ session }: { session: ScanSession }): ReactNode {

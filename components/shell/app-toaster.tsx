@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { FadeInUp, FadeOutUp } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Toaster } from "sonner-native";
 
 import { Icon } from "@/components/ui/icon";
@@ -15,6 +16,7 @@ import {
 const ICONS = {
   success: <Icon name="check-circle" color="primary" />,
   error: <Icon name="alert-circle" color="error" />,
+  warning: <Icon name="alert" color="warning" />,
   info: <Icon name="information" color="secondaryText" />,
 };
 
@@ -24,8 +26,14 @@ const ANIMATION = { enter: FadeInUp, exit: FadeOutUp };
 export function AppToaster(): ReactNode {
   const { colorScheme } = useTheme();
   const styles = useStyles();
+  // Below the header, so that a toast does not cover the back button.
+  const offset =
+    Math.max(useSafeAreaInsets().top, SPACING.md) +
+    SIZES.touchTarget +
+    SPACING.md;
   return (
     <Toaster
+      offset={offset}
       theme={colorScheme}
       icons={ICONS}
       animation={ANIMATION}
@@ -48,7 +56,7 @@ const useStyles = createStyleHook((colors) => ({
     paddingVertical: SPACING.sm,
     borderRadius: RADII.large,
     backgroundColor: colors.surface,
-    borderWidth: 1,
+    borderWidth: SIZES.border,
     borderColor: colors.separator,
   },
   content: { minHeight: SIZES.touchTarget, gap: SPACING.md },

@@ -20,7 +20,7 @@ function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
   );
 }
 
-/** Replaces the root layout after a render error, so it brings the providers with it. */
+/** Replaces the root layout after a render error, so it mounts its own providers. */
 export function CrashBoundary(props: ErrorBoundaryProps): ReactNode {
   return (
     <AppProviders>

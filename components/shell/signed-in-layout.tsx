@@ -14,7 +14,7 @@ import { SignedInStack } from "./signed-in-stack";
 function Session({ userId }: { userId: string }): ReactNode {
   const { data: user, error, refetch } = useRequiredProfile(userId);
   if (!user) return <ProfileFallback error={error} onRetry={refetch} />;
-  // The city choice stands in for the stack without navigating, so a link that led here opens right after it.
+  // FirstCityScreen replaces the stack without navigation, so a pending deep link opens after the choice.
   return (
     <UserContext value={user}>
       {getUserArea(user) ? <SignedInStack /> : <FirstCityScreen />}

@@ -28,7 +28,7 @@ function CodeForm({ sentCode }: { sentCode: SentCode }): ReactNode {
   const [code, setCode] = useState("");
   const verifyCode = useVerifyCode(sentCode);
   const sendCode = useSendCode();
-  const secondsLeft = useResendCountdown(sentCode.sentAt);
+  const remainingSeconds = useResendCountdown(sentCode.sentAt);
   const { channel, address } = sentCode.recipient;
   const isVerifying = verifyCode.isPending || verifyCode.isSuccess;
 
@@ -37,7 +37,7 @@ function CodeForm({ sentCode }: { sentCode: SentCode }): ReactNode {
     verifyCode.mutate(completeCode, {
       onError(error) {
         playErrorHaptic();
-        // After a network failure the same code is still good.
+        // After a network failure the code is still valid.
         if (!isTransientError(error)) setCode("");
       },
     });
@@ -65,9 +65,9 @@ function CodeForm({ sentCode }: { sentCode: SentCode }): ReactNode {
             isDisabled={code.length < CODE_LENGTH}
             onPress={() => submitCode(code)}
           />
-          {secondsLeft > 0 ? (
+          {remainingSeconds > 0 ? (
             <Text color="secondaryText" align="center" style={styles.countdown}>
-              {t("code.resendIn", { secondsLeft })}
+              {t("code.resendIn", { remainingSeconds })}
             </Text>
           ) : (
             <Button

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { Trans, useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { useOpenWebPage } from "@/hooks/ui/use-web-page";
+import { useOpenWebPage } from "@/hooks/ui/use-open-web-page";
 
 import { Text } from "../ui/text";
 

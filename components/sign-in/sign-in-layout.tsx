@@ -7,7 +7,7 @@ import { useSignedInRedirect } from "@/hooks/accounts/use-sign-in-redirect";
 import { useAuthUserId } from "@/hooks/session/use-auth-user-id";
 import { createQueryClient } from "@/libs/storage/query-cache";
 
-/** Gives the sign-in screens a store and a cache in memory, which end with them. */
+/** Provides an in-memory jotai store and query cache, which are discarded after sign-in. */
 export function SignInLayout(): ReactNode {
   const [queryClient] = useState(createQueryClient);
   const userId = useAuthUserId();

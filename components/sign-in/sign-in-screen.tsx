@@ -118,7 +118,7 @@ const useStyles = createStyleHook((colors) => ({
     paddingHorizontal: SPACING.xl,
     paddingTop: SPACING.xl,
   },
-  // Keeps its height while the server's methods load, so that nothing moves under the thumb.
+  // Keeps its height while the server's methods load, so that the buttons do not shift.
   otherMethods: {
     minHeight: SIZES.touchTarget,
     flexDirection: "row",

@@ -1,10 +1,9 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useErrorMessage } from "@/hooks/ui/use-error-message";
 import { SPACING } from "@/libs/theme/tokens";
 
-import { Banner } from "../ui/banner";
+import { ErrorBanner } from "../ui/error-banner";
 import { Screen } from "../ui/screen";
 import { Text } from "../ui/text";
 
@@ -24,18 +23,11 @@ export function SignInStep({
   footer,
   children,
 }: SignInStepProps): ReactNode {
-  const getErrorMessage = useErrorMessage();
   return (
     <Screen title={title} footer={footer}>
       <Text color="secondaryText">{message}</Text>
       <View style={styles.fields}>{children}</View>
-      {error && (
-        <Banner
-          tone="error"
-          icon="alert-circle-outline"
-          title={getErrorMessage(error)}
-        />
-      )}
+      <ErrorBanner error={error} />
     </Screen>
   );
 }

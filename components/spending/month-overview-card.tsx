@@ -14,9 +14,15 @@ import { Text } from "@/components/ui/text";
 import { useFormat } from "@/hooks/ui/use-format";
 import { SPACING } from "@/libs/theme/tokens";
 
-function Figure({ label, value }: { label: string; value: string }): ReactNode {
+function Statistic({
+  label,
+  value,
+}: {
+  label: string;
+  value: string;
+}): ReactNode {
   return (
-    <View accessible style={styles.figure}>
+    <View accessible style={styles.statistic}>
       <Text variant="caption" color="onBrandSecondary">
         {label}
       </Text>
@@ -57,12 +63,12 @@ export function MonthOverviewCard({
           </Text>
         )}
       </View>
-      <View style={styles.figures}>
-        <Figure
+      <View style={styles.statistics}>
+        <Statistic
           label={t("receipts")}
           value={formatNumber(spending.receiptCount)}
         />
-        <Figure
+        <Statistic
           label={t("average")}
           value={formatPrice(totalCents / spending.receiptCount)}
         />
@@ -73,6 +79,6 @@ export function MonthOverviewCard({
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.lg },
-  figures: { flexDirection: "row", gap: SPACING.lg },
-  figure: { flex: 1 },
+  statistics: { flexDirection: "row", gap: SPACING.lg },
+  statistic: { flex: 1 },
 });

@@ -34,9 +34,7 @@ import { joinDetails } from "@/libs/format/join-details";
 
 const COLLAPSED_ITEM_COUNT = 3;
 
-type Origin = StoreMatch | null;
-
-/** A distance is only as exact as the less exact of its two ends. */
+/** The precision of a distance is the coarser of its two stores' precisions. */
 function getCoarserPrecision(
   ...stores: StoreMatch[]
 ): LocationPrecision | undefined {
@@ -47,20 +45,20 @@ function getCoarserPrecision(
 
 function SavingsRow({
   item,
-  origin,
+  receiptStore,
 }: {
   item: SavingsItem;
-  origin: Origin;
+  receiptStore: StoreMatch | null;
 }): ReactNode {
   const { t } = useTranslation("spending");
   const router = useRouter();
   const { formatDistance, formatPrice, formatUnitPrice } = useFormat();
   const { store, unitPriceCents } = item.cheapest;
   const distance =
-    origin &&
+    receiptStore &&
     formatDistance(
-      getDistanceMeters(origin, store),
-      getCoarserPrecision(origin, store),
+      getDistanceMeters(receiptStore, store),
+      getCoarserPrecision(receiptStore, store),
     );
   const prices = t("savings.priceInstead", {
     price: formatUnitPrice(unitPriceCents, item.unit),
@@ -85,10 +83,10 @@ function SavingsRow({
 
 function CheaperItems({
   savings: { savingsCents, items },
-  origin,
+  receiptStore,
 }: {
   savings: ReceiptSavings;
-  origin: Origin;
+  receiptStore: StoreMatch | null;
 }): ReactNode {
   const { t } = useTranslation("spending");
   const { radiusKm } = useUser();
@@ -109,7 +107,11 @@ function CheaperItems({
       </Card>
       <RowGroup>
         {shownItems.map((item) => (
-          <SavingsRow key={item.productId} item={item} origin={origin} />
+          <SavingsRow
+            key={item.productId}
+            item={item}
+            receiptStore={receiptStore}
+          />
         ))}
         {shownItems.length < items.length && (
           <Button
@@ -125,17 +127,17 @@ function CheaperItems({
 
 function SavingsReport({
   savings,
-  origin,
+  receiptStore,
 }: {
   savings: ReceiptSavings;
-  origin: Origin;
+  receiptStore: StoreMatch | null;
 }): ReactNode {
   const { t } = useTranslation("spending");
   const { outcome, comparedProductCount, productCount } = savings;
   return (
     <>
       {outcome === "cheaperNearby" ? (
-        <CheaperItems savings={savings} origin={origin} />
+        <CheaperItems savings={savings} receiptStore={receiptStore} />
       ) : (
         <RowGroup>
           <Row
@@ -183,7 +185,7 @@ export function ReceiptSavingsSection({
   return (
     <Section title={t("savings.title")}>
       {savings ? (
-        <SavingsReport savings={savings} origin={receipt.store} />
+        <SavingsReport savings={savings} receiptStore={receipt.store} />
       ) : (
         fallback
       )}

@@ -13,8 +13,8 @@ import {
   useSafeAreaInsets,
 } from "react-native-safe-area-context";
 
-import { createStyleHook } from "@/libs/theme/theme";
-import { RADII, SIZES, SPACING } from "@/libs/theme/tokens";
+import { createStyleHook, ElevationContext } from "@/libs/theme/theme";
+import { RADII, SPACING } from "@/libs/theme/tokens";
 
 import { Button } from "./button";
 import { RowGroup } from "./card";
@@ -117,12 +117,14 @@ export function ActionMenu({
     >
       {/* A modal is a separate native window, so the insets of the tab beneath do not apply. */}
       <SafeAreaProvider>
-        <MenuPanel
-          title={title}
-          actions={actions}
-          onSelect={selectAction}
-          onClose={onClose}
-        />
+        <ElevationContext value>
+          <MenuPanel
+            title={title}
+            actions={actions}
+            onSelect={selectAction}
+            onClose={onClose}
+          />
+        </ElevationContext>
       </SafeAreaProvider>
     </Modal>
   );
@@ -132,16 +134,13 @@ const useStyles = createStyleHook((colors) => ({
   backdrop: {
     flex: 1,
     justifyContent: "flex-end",
-    backgroundColor: colors.scrim,
+    backgroundColor: colors.backdrop,
   },
   panel: {
     flexGrow: 0,
     maxHeight: "85%",
     borderTopLeftRadius: RADII.large,
     borderTopRightRadius: RADII.large,
-    borderWidth: SIZES.border,
-    borderBottomWidth: 0,
-    borderColor: colors.separator,
     backgroundColor: colors.background,
   },
   content: { gap: SPACING.md, padding: SPACING.gutter },

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useAnnouncement } from "@/hooks/ui/use-announcement";
-import { useIsTextLarge } from "@/hooks/ui/use-is-text-large";
+import { useIsLayoutNarrow } from "@/hooks/ui/use-is-layout-narrow";
 import { useTheme } from "@/libs/theme/theme";
 import { RADII, SIZES, SPACING } from "@/libs/theme/tokens";
 
@@ -34,20 +34,20 @@ export function Banner({
   const { colors } = useTheme();
   const { background, foreground } = TONES[tone];
   useAnnouncement(tone === "error" ? title : null);
-  const isStacked = useIsTextLarge();
+  const isStacked = useIsLayoutNarrow();
   const actionButton = action && (
     <Touchable
       onPress={() => action.onPress()}
-      style={[styles.action, !isStacked && styles.sideAction]}
+      style={[
+        styles.action,
+        isStacked ? styles.stackedAction : styles.sideAction,
+      ]}
     >
-      <Text
-        variant="label"
-        color={foreground}
-        align={isStacked ? "left" : "right"}
-        style={styles.actionLabel}
-      >
-        {action.label}
-      </Text>
+      <View style={[styles.actionPill, { backgroundColor: colors.surface }]}>
+        <Text variant="captionStrong" color={foreground} align="center">
+          {action.label}
+        </Text>
+      </View>
     </Touchable>
   );
   return (
@@ -98,7 +98,12 @@ const styles = StyleSheet.create({
     minWidth: SIZES.touchTarget,
     justifyContent: "center",
   },
-  sideAction: { maxWidth: "35%" },
+  sideAction: { maxWidth: "40%" },
+  stackedAction: { alignSelf: "flex-start", paddingTop: SPACING.sm },
   dismiss: { marginHorizontal: -SPACING.md },
-  actionLabel: { textDecorationLine: "underline" },
+  actionPill: {
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs + SPACING.xxs,
+    borderRadius: RADII.card,
+  },
 });

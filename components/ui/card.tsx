@@ -16,10 +16,6 @@ export function Card({
   return <View style={[styles.card, styles[tone], style]} {...props} />;
 }
 
-function Separator(): ReactNode {
-  return <View style={useStyles().separator} />;
-}
-
 /** Rows in one card, with a separator between each pair. */
 export function RowGroup({ children, style, ...props }: ViewProps): ReactNode {
   const styles = useStyles();
@@ -32,7 +28,7 @@ export function RowGroup({ children, style, ...props }: ViewProps): ReactNode {
         .filter(isValidElement)
         .map((row, index) => (
           <Fragment key={row.key}>
-            {index > 0 && <Separator />}
+            {index > 0 && <View style={styles.separator} />}
             {row}
           </Fragment>
         ))}
@@ -61,8 +57,10 @@ export function GroupedCell({
         isLast && styles.lastCell,
       ]}
     >
-      {!isFirst && <Separator />}
       {children}
+      {!isFirst && (
+        <View style={[styles.separator, styles.overlaidSeparator]} />
+      )}
     </View>
   );
 }
@@ -86,6 +84,8 @@ const useStyles = createStyleHook((colors) => ({
     marginLeft: SPACING.lg,
     backgroundColor: colors.separator,
   },
+  // FlashList ignores a height change of 1 pt, so a recycled cell's separator must not add to its height.
+  overlaidSeparator: { position: "absolute", top: 0, left: 0, right: 0 },
   cell: { backgroundColor: colors.surface, overflow: "hidden" },
   firstCell: {
     borderTopLeftRadius: RADII.card,

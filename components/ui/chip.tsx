@@ -16,6 +16,8 @@ type ChipProps = {
   icon?: IconName;
   trailing?: ReactNode;
   isSelected?: boolean;
+  /** Has the colours of a selected chip without its accessibility state. */
+  isSuggested?: boolean;
   /** `fill` sits on a card, `surface` on the background, and `glass` over a map or the camera. */
   variant?: "fill" | "surface" | "glass";
   accessibilityLabel?: string;
@@ -27,12 +29,14 @@ export function Chip({
   icon,
   trailing,
   isSelected,
+  isSuggested,
   variant = "fill",
   accessibilityLabel,
 }: ChipProps): ReactNode {
   const { colors } = useTheme();
-  const color = isSelected ? "primary" : "text";
-  const isGlass = variant === "glass" && !isSelected;
+  const isTinted = isSelected || isSuggested;
+  const color = isTinted ? "primary" : "text";
+  const isGlass = variant === "glass" && !isTinted;
   const Background = isGlass ? Glass : View;
   return (
     <Touchable
@@ -48,7 +52,7 @@ export function Chip({
         style={[
           styles.chip,
           !isGlass && {
-            backgroundColor: colors[isSelected ? "primaryContainer" : variant],
+            backgroundColor: colors[isTinted ? "primaryContainer" : variant],
           },
         ]}
       >

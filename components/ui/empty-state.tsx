@@ -36,10 +36,12 @@ export function EmptyState({
           {message}
         </Text>
       </View>
-      <View style={styles.group}>
-        {action && <Button {...action} />}
-        {secondaryAction && <Button variant="text" {...secondaryAction} />}
-      </View>
+      {(action ?? secondaryAction) && (
+        <View style={styles.group}>
+          {action && <Button {...action} />}
+          {secondaryAction && <Button variant="text" {...secondaryAction} />}
+        </View>
+      )}
     </View>
   );
 }
@@ -49,7 +51,8 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     justifyContent: "center",
     gap: SPACING.lg,
-    padding: SPACING.xl,
+    paddingHorizontal: SPACING.xl,
+    paddingVertical: SPACING.lg,
   },
   group: { gap: SPACING.sm },
 });

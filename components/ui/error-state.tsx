@@ -26,7 +26,7 @@ export function NotFoundState({
   );
 }
 
-/** Shows the offline, not-found or failure state that `error` calls for. */
+/** Selects the offline, not-found or failure state by the code of `error`. */
 export function ErrorState({
   error,
   onRetry,

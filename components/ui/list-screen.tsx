@@ -11,7 +11,7 @@ import { CachedDataBanner, RemoteFallback } from "./remote-content";
 import { ScreenFrame, type ScreenFrameProps } from "./screen-frame";
 import { SectionHeader } from "./section";
 
-export type ListSection<Item> = { key: string; title?: string; items: Item[] };
+type ListSection<Item> = { key: string; title?: string; items: Item[] };
 
 type Cell<Item> =
   | {
@@ -131,7 +131,7 @@ export function ListScreen<Item>({
               {largeTitle}
               {remote && <CachedDataBanner remote={remote} />}
               {listHeader}
-              {/* Takes the gap after the last element, and none when the header is empty. */}
+              {/* Adds a gap after the last element, and none when the header is empty. */}
               <View />
             </View>
           }
@@ -150,7 +150,7 @@ export function ListScreen<Item>({
 const styles = StyleSheet.create({
   listHeader: { gap: SPACING.md },
   listFooter: { gap: SPACING.md, paddingTop: SPACING.md },
-  // FlashList takes a cell of no height as not yet measured.
+  // FlashList treats a cell of height 0 as unmeasured.
   sectionHeader: { minHeight: StyleSheet.hairlineWidth },
   afterSection: { paddingTop: SPACING.md },
   sectionTitle: { paddingBottom: SPACING.sm },

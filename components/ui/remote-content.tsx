@@ -9,7 +9,7 @@ import { Banner } from "./banner";
 import { ErrorState } from "./error-state";
 import { SkeletonRows } from "./skeleton";
 
-/** Says that the data on screen is a saved copy, and from when. Renders nothing while the data is current. */
+/** Shows that the data is a cached copy, and its age. Renders nothing while the data is current. */
 export function CachedDataBanner({
   remote,
 }: {
@@ -42,7 +42,7 @@ type RemoteFallbackProps = {
   skeleton?: ReactNode;
 };
 
-/** What stands in the place of data that has not loaded: its error, or else its skeleton. */
+/** Renders the error of data that has not loaded, or else its skeleton. */
 export function RemoteFallback({
   remote,
   skeleton = <SkeletonRows />,

@@ -4,9 +4,14 @@ import {
   type NativeSyntheticEvent,
   RefreshControl,
   type RefreshControlProps,
+  StyleSheet,
   View,
+  type ViewStyle,
 } from "react-native";
-import { KeyboardStickyView } from "react-native-keyboard-controller";
+import {
+  KeyboardStickyView,
+  useKeyboardState,
+} from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { usePullToRefresh } from "@/hooks/ui/use-pull-to-refresh";
@@ -35,11 +40,7 @@ type ScrollArea = {
     keyboardDismissMode: "interactive";
     nestedScrollEnabled: boolean;
     refreshControl: ReactElement<RefreshControlProps> | undefined;
-    contentContainerStyle: {
-      paddingHorizontal: number;
-      paddingTop: number;
-      paddingBottom: number;
-    };
+    contentContainerStyle: ViewStyle;
   };
 };
 
@@ -61,6 +62,7 @@ export function ScreenFrame({
   const bottomInset = Math.max(useSafeAreaInsets().bottom, SPACING.lg);
   const [isScrolledPastTitle, setIsScrolledPastTitle] = useState(false);
   const [footerHeight, setFooterHeight] = useState(0);
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const pullToRefresh = usePullToRefresh(() => onRefresh?.());
   const hasLargeTitle = variant === "stack";
   // Pulling a sheet down closes it.
@@ -74,6 +76,9 @@ export function ScreenFrame({
         {...headerProps}
       />
       {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
+      <View
+        style={[styles.divider, isScrolledPastTitle && styles.visibleDivider]}
+      />
       {renderScrollArea({
         largeTitle:
           hasLargeTitle &&
@@ -98,6 +103,8 @@ export function ScreenFrame({
             />
           ) : undefined,
           contentContainerStyle: {
+            // An empty state is centred in the free space, except where the keyboard would cover it.
+            flexGrow: isKeyboardVisible ? 0 : 1,
             paddingHorizontal: SPACING.gutter,
             paddingTop: SPACING.xs,
             paddingBottom: SPACING.lg + (footer ? 0 : bottomInset),
@@ -128,6 +135,8 @@ const useStyles = createStyleHook((colors) => ({
     paddingTop: SPACING.xs,
     paddingBottom: SPACING.sm,
   },
+  divider: { height: StyleSheet.hairlineWidth },
+  visibleDivider: { backgroundColor: colors.separator },
   footer: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.gutter,

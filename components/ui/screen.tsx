@@ -35,4 +35,4 @@ export function Sheet(props: Omit<ScreenProps, "variant" | "hero">): ReactNode {
   return <Screen variant="sheet" {...props} />;
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1, gap: SPACING.md } });
+const styles = StyleSheet.create({ content: { gap: SPACING.md } });

@@ -27,7 +27,7 @@ type SkeletonProps = {
   radius?: keyof typeof RADII;
 };
 
-/** A pulsing block in the place of content. Reanimated holds it still when the system asks for reduced motion. */
+/** A pulsing placeholder. Reanimated disables the animation when the system asks for reduced motion. */
 export function Skeleton({
   width = "100%",
   height = SPACING.lg,
@@ -44,7 +44,7 @@ export function Skeleton({
       ),
     );
   }, [opacity]);
-  const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
     <Animated.View
       style={[
@@ -54,7 +54,7 @@ export function Skeleton({
           borderRadius: RADII[radius],
           backgroundColor: colors.separator,
         },
-        pulse,
+        pulseStyle,
       ]}
     />
   );

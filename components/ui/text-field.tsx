@@ -132,5 +132,5 @@ const useStyles = createStyleHook((colors) => ({
   focused: { borderColor: colors.primary },
   invalid: { borderColor: colors.error },
   withTrailing: { paddingRight: SPACING.xs },
-  note: { paddingHorizontal: SPACING.xs },
+  note: { paddingHorizontal: SPACING.lg },
 }));

@@ -12,7 +12,7 @@ type TouchableProps = Omit<PressableProps, "style"> & {
   style?: StyleProp<ViewStyle>;
 };
 
-/** A button without a look of its own, which dims while pressed. */
+/** An unstyled button whose opacity drops while it is pressed. */
 export function Touchable({ style, ...props }: TouchableProps): ReactNode {
   return (
     <Pressable

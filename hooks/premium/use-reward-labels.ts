@@ -1,15 +1,15 @@
 import { getLastDateOfMonth, shiftMonth } from "@notinha/domain/calendar";
 import { REWARD_RECEIPT_GOAL } from "@notinha/domain/premium/reward";
+import { getDaysInMonth, parseISO } from "date-fns";
 
 import { useFormat } from "../ui/use-format";
 
-export type RewardLabels = {
+type RewardLabels = {
   goal: number;
   month: string;
   deadline: string;
   nextMonth: string;
-  firstDate: string;
-  lastDate: string;
+  nextMonthLastDay: number;
 };
 
 /** The values that the reward's texts interpolate, for receipts published in `month`. */
@@ -21,7 +21,6 @@ export function useRewardLabels(month: string): RewardLabels {
     month: formatDate(month, "month"),
     deadline: formatDate(getLastDateOfMonth(month), "long"),
     nextMonth: formatDate(nextMonth, "month"),
-    firstDate: formatDate(`${nextMonth}-01`, "long"),
-    lastDate: formatDate(getLastDateOfMonth(nextMonth), "long"),
+    nextMonthLastDay: getDaysInMonth(parseISO(nextMonth)),
   };
 }

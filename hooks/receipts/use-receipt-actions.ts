@@ -15,15 +15,15 @@ import { useGoBack } from "../ui/use-go-back";
 import { useDeleteReviewDraft } from "./use-review-draft";
 
 export type ReceiptActions = {
-  publish: (input: OperationInput<"publishReceipt">) => void;
+  publishReceipt: (input: OperationInput<"publishReceipt">) => void;
   /** True from the tap on, unless the request fails. */
   hasStartedPublishing: boolean;
   /** Stays true after a timeout, because the server may still have published the receipt. */
   wasPublishRequested: boolean;
   isRewardEarned: boolean;
-  discard: () => Promise<void>;
+  discardReceipt: () => Promise<void>;
   hasStartedDiscarding: boolean;
-  retry: () => void;
+  retryReceipt: () => void;
   isRetrying: boolean;
 };
 
@@ -52,14 +52,14 @@ export function useReceiptActions(
   const { mediaStore } = useServices();
   const confirmDiscard = useConfirmDiscard();
   const deleteDraft = useDeleteReviewDraft();
-  const publication = useOperationMutation("publishReceipt", [
+  const publishMutation = useOperationMutation("publishReceipt", [
     ...PRICE_OPERATION_NAMES,
     "searchStores",
     "getSpending",
     "getReceiptSavings",
   ]);
-  const discarding = useOperationMutation("discardReceipt");
-  const retrying = useOperationMutation("retryReceipt");
+  const discardMutation = useOperationMutation("discardReceipt");
+  const retryMutation = useOperationMutation("retryReceipt");
 
   const isPublished = receipt?.status === "published";
   useEffect(() => {
@@ -67,19 +67,20 @@ export function useReceiptActions(
   }, [isPublished, deleteDraft, receiptId]);
 
   return {
-    publish(input) {
-      publication
+    publishReceipt(input) {
+      publishMutation
         .mutateAsync(input)
         .then(playSuccessHaptic, showError)
         // Also after a timeout, because the server may have published the receipt.
         .finally(refreshAfterIndexing);
     },
-    hasStartedPublishing: publication.isPending || publication.isSuccess,
-    wasPublishRequested: !publication.isIdle,
-    isRewardEarned: publication.data?.rewardEarned ?? false,
-    async discard() {
+    hasStartedPublishing:
+      publishMutation.isPending || publishMutation.isSuccess,
+    wasPublishRequested: !publishMutation.isIdle,
+    isRewardEarned: publishMutation.data?.rewardEarned ?? false,
+    async discardReceipt() {
       if (!(await confirmDiscard())) return;
-      await discarding
+      await discardMutation
         // Unlike the promise, this callback does not run once the user has left the screen.
         .mutateAsync({ receiptId }, { onSuccess: goBack })
         .then(() => {
@@ -89,8 +90,10 @@ export function useReceiptActions(
         })
         .catch(showError);
     },
-    hasStartedDiscarding: discarding.isPending || discarding.isSuccess,
-    retry: () => retrying.mutate({ receiptId }, { onError: showError }),
-    isRetrying: retrying.isPending,
+    hasStartedDiscarding:
+      discardMutation.isPending || discardMutation.isSuccess,
+    retryReceipt: () =>
+      retryMutation.mutate({ receiptId }, { onError: showError }),
+    isRetrying: retryMutation.isPending,
   };
 }

@@ -64,13 +64,10 @@ function mergeErrorMessages(namespaces: Namespaces): Record<ErrorCode, string> {
     ...namespaces.common.errors,
     ...namespaces.lists.errors,
     ...namespaces.map.errors,
-    ...namespaces.notifications.errors,
     ...namespaces.premium.errors,
     ...namespaces.prices.errors,
-    ...namespaces.privacy.errors,
     ...namespaces.receipts.errors,
     ...namespaces.scan.errors,
-    ...namespaces.spending.errors,
   };
 }
 

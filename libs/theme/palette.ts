@@ -9,7 +9,10 @@ const FIXED_COLORS = {
   onBrandSecondary: "#D5EBDF",
   /** Text and icons on a solid accent, a price pin or a photo. */
   onAccent: "#FFFFFF",
-  scrim: "#000000A6",
+  /** Behind text on a camera image. */
+  scrim: "#000000BF",
+  /** Over the screen beneath a menu. */
+  backdrop: "#00000066",
   paper: "#F8F6EE",
   paperLine: "#BDB9AE",
   paperInk: "#55534D",

@@ -31,6 +31,7 @@ export const SIZES = {
   border: 1,
   thickBorder: 2,
   illustration: 200,
+  compactIllustration: 120,
   chart: 120,
   chartAxis: 36,
   chartDot: 5,

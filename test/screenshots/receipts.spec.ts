@@ -44,7 +44,7 @@ test("scan", async ({ app, page, capture }) => {
   await pressButton(page, /Tentar outra|Try another/);
 
   await showSample(app, "sections");
-  await pressButton(page, /Nota comprida|Long receipt/);
+  await pressButton(page, /Nota longa|Long receipt/);
   await pressButton(page, SHUTTER);
   await waitForText(page, /(Enviar|Send) 1/);
   await pressButton(page, SHUTTER);
@@ -58,7 +58,7 @@ test("scan", async ({ app, page, capture }) => {
 
   await app.setSwitches({ cameraPermission: "denied" });
   await app.open("/scan");
-  await waitForText(page, /Ajustes|Settings/);
+  await waitForText(page, /configurações|Settings/);
   await capture("scan-denied");
 });
 

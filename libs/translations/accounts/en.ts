@@ -38,7 +38,7 @@ export const accountsEn = {
     label: "Code",
     send: "Send code",
     resend: "Send a new code",
-    resendIn: "Send a new code in {{secondsLeft}} s",
+    resendIn: "Send a new code in {{remainingSeconds}} s",
   },
   password: {
     title: "Your password",
@@ -148,11 +148,11 @@ export const accountsEn = {
     title: "Data credits",
     message:
       "Prices come from the receipts that shoppers share. Notinha also builds on these.",
-    cities: "Cities, under CC BY 4.0",
+    cities: "Cities · CC BY 4.0",
     mapTiles: "Map tiles",
-    mapData: "Map data, under the ODbL",
-    reading: "Text recognition models, under Apache 2.0",
-    icons: "Icons, under Apache 2.0",
+    mapData: "Map data · ODbL",
+    reading: "Text recognition · Apache 2.0",
+    icons: "Icons · Apache 2.0",
   },
   signOut: {
     action: "Sign out",

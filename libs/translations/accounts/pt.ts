@@ -17,7 +17,7 @@ export const accountsPt: typeof accountsEn = {
   email: {
     title: "Qual é o seu e-mail?",
     message:
-      "Vamos enviar um código para você entrar. Se é sua primeira vez, ele já cria a conta.",
+      "Vamos enviar um código para você entrar. Se for a sua primeira vez, a conta é criada na hora.",
     label: "E-mail",
     placeholder: "voce@exemplo.com",
     invalid: "Digite um e-mail como voce@exemplo.com.",
@@ -26,7 +26,7 @@ export const accountsPt: typeof accountsEn = {
   phone: {
     title: "Qual é o seu celular?",
     message:
-      "Vamos enviar um código por SMS. Se é sua primeira vez, ele já cria a conta.",
+      "Vamos enviar um código por SMS. Se for a sua primeira vez, a conta é criada na hora.",
     label: "Celular com DDD",
     invalid: "Digite um celular do Brasil, com DDD.",
   },
@@ -34,13 +34,13 @@ export const accountsPt: typeof accountsEn = {
     title: "Digite o código",
     sentBy: {
       email:
-        "Enviamos um código de 6 dígitos para {{address}}. Se não chegar, olhe o spam.",
+        "Enviamos um código de 6 dígitos para {{address}}. Se não chegar, confira a caixa de spam.",
       phone: "Enviamos um código de 6 dígitos por SMS para {{address}}.",
     },
     label: "Código",
     send: "Enviar código",
     resend: "Enviar outro código",
-    resendIn: "Enviar outro código em {{secondsLeft}} s",
+    resendIn: "Enviar outro código em {{remainingSeconds}} s",
   },
   password: {
     title: "Sua senha",
@@ -53,8 +53,7 @@ export const accountsPt: typeof accountsEn = {
   },
   newPassword: {
     title: "Escolha uma senha",
-    message:
-      "Vamos enviar um código para confirmar seu e-mail e depois salvar a senha.",
+    message: "Para salvar a senha, vamos confirmar o seu e-mail com um código.",
     label: "Nova senha",
     lengthRule: "Use pelo menos {{minLength}} caracteres.",
   },
@@ -65,7 +64,7 @@ export const accountsPt: typeof accountsEn = {
     title: "Minha cidade",
     search: "Buscar cidade",
     capitals: "Capitais",
-    noResults: "Nenhuma cidade com esse nome",
+    noResults: "Nenhuma cidade encontrada",
     noResultsHint: "Confira o nome ou tente uma cidade vizinha.",
   },
   location: {
@@ -75,10 +74,10 @@ export const accountsPt: typeof accountsEn = {
     deniedWithCity: "Mostrando preços perto de {{city}}.",
     deniedWithoutCity:
       "Escolha uma cidade abaixo. O app funciona sem a localização.",
-    settings: "Ajustes",
+    settings: "Ativar",
   },
   radius: {
-    title: "Raio",
+    title: "Raio de busca",
     value: "{{radiusKm}} km",
     message: "Vale para o mapa, as comparações e os alertas",
   },
@@ -86,16 +85,16 @@ export const accountsPt: typeof accountsEn = {
     addName: "Adicione seu nome",
     editName: "Editar nome",
     receipts: "Minhas notas",
-    spending: "Gastos",
+    spending: "Meus gastos",
     alerts: "Alertas",
     nearby: "Por perto",
     locationNote:
-      "Guardamos sua localização com precisão de uns 100 m, para o mapa e os alertas, e apagamos quando você desliga.",
+      "Guardamos sua localização com precisão de cerca de 100 m, para o mapa e os alertas, e apagamos quando você desliga.",
     sharing: "Compartilhamento",
     defaultShare: "Compartilhar preços",
     sharingNote:
       "É o padrão das suas notas, e dá para mudar em cada uma. Os preços nunca mostram seu nome nem a foto.",
-    notifyMe: "Avisos",
+    notifyMe: "Notificações",
     notificationToggles: {
       receiptReady: "Nota pronta",
       priceDrop: "Queda de preço",
@@ -113,7 +112,7 @@ export const accountsPt: typeof accountsEn = {
   name: {
     title: "Seu nome",
     label: "Nome",
-    hint: "Só quem divide uma lista com você vê.",
+    hint: "Aparece só para quem compartilha listas com você.",
     tooLong: "Use no máximo {{maxLength}} caracteres.",
   },
   language: {
@@ -151,11 +150,11 @@ export const accountsPt: typeof accountsEn = {
     title: "Créditos dos dados",
     message:
       "Os preços vêm das notas que as pessoas compartilham. O Notinha também conta com estas fontes.",
-    cities: "Cidades, sob a CC BY 4.0",
+    cities: "Cidades · CC BY 4.0",
     mapTiles: "Imagens do mapa",
-    mapData: "Dados do mapa, sob a ODbL",
-    reading: "Modelos de leitura de texto, sob a Apache 2.0",
-    icons: "Ícones, sob a Apache 2.0",
+    mapData: "Dados do mapa · ODbL",
+    reading: "Leitura de texto · Apache 2.0",
+    icons: "Ícones · Apache 2.0",
   },
   signOut: {
     action: "Sair",

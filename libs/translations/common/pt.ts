@@ -17,7 +17,7 @@ export const commonPt: typeof commonEn = {
   delete: "Excluir",
   undo: "Desfazer",
   retry: "Tentar de novo",
-  openSettings: "Abrir Ajustes",
+  openSettings: "Abrir configurações",
   loading: "Carregando",
   cheapest: "Mais barato",
   corruptFile:
@@ -31,13 +31,13 @@ export const commonPt: typeof commonEn = {
   errorState: {
     title: "Não deu para carregar",
     offlineMessage:
-      "Isto ainda não está salvo no celular. Conecte-se e tente de novo.",
+      "Esta tela ainda não foi salva no celular. Conecte-se e tente de novo.",
     offlineTitle: "Você está sem internet",
   },
   notFound: {
-    title: "Não encontramos isso",
+    title: "Não achamos o que você procura",
     message: "Pode ter sido removido, ou o link está incompleto.",
-    action: "Voltar ao app",
+    action: "Voltar",
   },
   crash: {
     title: "Algo deu errado",

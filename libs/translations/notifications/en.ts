@@ -12,9 +12,8 @@ export const notificationsEn = {
     action: "Scan a receipt",
   },
   permission: {
-    title: "Notifications are off on this phone",
-    message: "For now you only see them in the app.",
+    title: "Notifications are off",
+    message: "You only see them in the app.",
     enable: "Turn on",
   },
-  errors: {},
 };

@@ -15,8 +15,7 @@ export const notificationsPt: typeof notificationsEn = {
   },
   permission: {
     title: "Notificações desligadas",
-    message: "Por enquanto, elas só aparecem no app.",
+    message: "Elas só aparecem dentro do app.",
     enable: "Ativar",
   },
-  errors: {},
 };

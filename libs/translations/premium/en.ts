@@ -49,7 +49,7 @@ export const premiumEn = {
   },
   status: {
     free: "Free plan",
-    freeDetail: "Premium adds the smart list and price alerts",
+    freeDetail: "See what Premium adds",
     annual: "Premium annual",
     monthly: "Premium monthly",
     reward: "Premium, earned with receipts",
@@ -63,13 +63,14 @@ export const premiumEn = {
     remaining_other: "{{count}} receipts to go",
     start: "Earn a free month",
     goalDetail:
-      "Publish {{goal}} in {{month}} and get Premium for {{nextMonth}}.",
+      "Publish {{goal}} receipts in {{month}} and get Premium for {{nextMonth}}.",
     deadlineDetail_one:
       "1 more receipt by {{deadline}} and {{nextMonth}} is on us.",
     deadlineDetail_other:
       "{{count}} more receipts by {{deadline}} and {{nextMonth}} is on us.",
     earned: "Goal reached",
-    earnedDetail: "Your Premium runs from {{firstDate}} to {{lastDate}}.",
+    earnedDetail:
+      "Your Premium runs from {{nextMonth}} 1 to {{nextMonth}} {{nextMonthLastDay}}.",
     celebration: "{{nextMonth}} is on us!",
     celebrationDetail:
       "That's {{goal}} receipts this month. Thanks for helping your neighbours save.",

@@ -17,7 +17,7 @@ export const premiumPt: typeof premiumEn = {
       monthly: "Assinar por {{price}} ao mês",
     },
     renewalTerms:
-      "Renova sozinho. Cancele quando quiser na loja de apps, até 24 horas antes da renovação.",
+      "Renovação automática. Cancele quando quiser na loja de apps, até 24 horas antes de renovar.",
     terms: "Termos",
     privacy: "Privacidade",
     manage: "Gerenciar assinatura",
@@ -51,7 +51,7 @@ export const premiumPt: typeof premiumEn = {
   },
   status: {
     free: "Plano grátis",
-    freeDetail: "O Premium traz lista inteligente e alertas de preço",
+    freeDetail: "Conheça as vantagens do Premium",
     annual: "Premium anual",
     monthly: "Premium mensal",
     reward: "Premium ganho com notas",
@@ -65,13 +65,14 @@ export const premiumPt: typeof premiumEn = {
     remaining_other: "Faltam {{count}} notas",
     start: "Ganhe um mês grátis",
     goalDetail:
-      "Publique {{goal}} em {{month}} e ganhe o Premium de {{nextMonth}}.",
+      "Publique {{goal}} notas em {{month}} e ganhe o Premium de {{nextMonth}}.",
     deadlineDetail_one:
       "Mais 1 nota até {{deadline}} e {{nextMonth}} é por nossa conta.",
     deadlineDetail_other:
       "Mais {{count}} notas até {{deadline}} e {{nextMonth}} é por nossa conta.",
     earned: "Meta batida",
-    earnedDetail: "Seu Premium vale de {{firstDate}} a {{lastDate}}.",
+    earnedDetail:
+      "Seu Premium vale de 1º a {{nextMonthLastDay}} de {{nextMonth}}.",
     celebration: "{{nextMonth}} é por nossa conta!",
     celebrationDetail:
       "Foram {{goal}} notas neste mês. Obrigado por ajudar a vizinhança a economizar.",

@@ -26,8 +26,12 @@ export const privacyEn = {
     kept: "The prices you shared stay",
     keptDetail: "They keep helping other shoppers, with no link to you.",
     subscription: "Cancel your subscription in the store",
-    subscriptionDetail:
-      "Deleting the account does not stop the charges. On iPhone: Settings › your name › Subscriptions. On Android: Play Store › Payments & subscriptions.",
+    subscriptionDetail: {
+      appStore:
+        "Deleting the account does not stop the charges. On your iPhone, open Settings › your name › Subscriptions.",
+      googlePlay:
+        "Deleting the account does not stop the charges. In the Play Store, open your profile › Payments & subscriptions.",
+    },
     manageSubscription: "Open my subscriptions",
     exportFirst: "Export my data first",
     confirmationWord: "DELETE",
@@ -35,5 +39,4 @@ export const privacyEn = {
     confirm: "Delete my account",
     done: "Your account was deleted",
   },
-  errors: {},
 };

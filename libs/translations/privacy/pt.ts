@@ -30,8 +30,12 @@ export const privacyPt: typeof privacyEn = {
     keptDetail:
       "Eles seguem ajudando outras pessoas, sem nenhuma ligação com você.",
     subscription: "Cancele a assinatura na loja",
-    subscriptionDetail:
-      "Excluir a conta não interrompe a cobrança. No iPhone: Ajustes › seu nome › Assinaturas. No Android: Play Store › Pagamentos e assinaturas.",
+    subscriptionDetail: {
+      appStore:
+        "Excluir a conta não interrompe a cobrança. No iPhone, abra Ajustes › seu nome › Assinaturas.",
+      googlePlay:
+        "Excluir a conta não interrompe a cobrança. Na Play Store, abra seu perfil › Pagamentos e assinaturas.",
+    },
     manageSubscription: "Abrir minhas assinaturas",
     exportFirst: "Exportar meus dados antes",
     confirmationWord: "EXCLUIR",
@@ -39,5 +43,4 @@ export const privacyPt: typeof privacyEn = {
     confirm: "Excluir minha conta",
     done: "Sua conta foi excluída",
   },
-  errors: {},
 };

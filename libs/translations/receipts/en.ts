@@ -69,7 +69,8 @@ export const receiptsEn = {
       message: "Your photo is fine and still saved. Try again.",
     },
   },
-  readAgain: "Read it again",
+  readAgain: "Retry",
+  scanAnotherReceipt: "Scan another receipt",
   takeAnotherPhoto: "Take another photo",
   notFound: {
     title: "This receipt is gone",

@@ -57,7 +57,8 @@ export const receiptsPt: typeof receiptsEn = {
     tooManyLines: {
       title: "Itens demais",
       summary: "acima do limite",
-      message: "Lemos até {{maxLineCount}} itens por nota.",
+      message:
+        "Esta nota passa do limite de {{maxLineCount}} itens que conseguimos ler.",
     },
     duplicate: {
       title: "Nota já enviada",
@@ -68,10 +69,11 @@ export const receiptsPt: typeof receiptsEn = {
     processingError: {
       title: "A leitura falhou",
       summary: "problema nosso",
-      message: "A sua foto continua guardada. Tente de novo.",
+      message: "O problema foi nosso, e a sua foto continua guardada.",
     },
   },
   readAgain: "Ler de novo",
+  scanAnotherReceipt: "Escanear outra nota",
   takeAnotherPhoto: "Tirar outra foto",
   notFound: {
     title: "Esta nota não existe mais",
@@ -102,7 +104,7 @@ export const receiptsPt: typeof receiptsEn = {
     isOneOfTheseProducts: "É um destes?",
     otherProduct: "Outro",
     isAmountRight: "O preço está certo?",
-    amountHint: "Foi difícil de ler, então só você vê até conferir.",
+    amountHint: "Leitura incerta. Só será compartilhado se você conferir.",
     amountIsRight: "Está certo",
     correct: "Corrigir",
     lines: "Itens lidos",
@@ -116,7 +118,7 @@ export const receiptsPt: typeof receiptsEn = {
     belowTotal: "Faltam {{amount}} para o total",
     aboveTotal: "{{amount}} acima do total",
     totalUnread: "Total não lido; soma dos itens",
-    fragmentTitle: "Esta não conta para a meta do mês",
+    fragmentTitle: "Esta nota não conta para a meta do mês",
     fragmentMessage: "Para contar, a foto precisa mostrar o final da nota.",
     missingSectionTitle: "Faltou um pedaço da nota",
     missingSectionMessage:

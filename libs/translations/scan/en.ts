@@ -3,6 +3,7 @@ export const scanEn = {
   myReceiptsPending: "My receipts, {{pendingCount}} pending",
   takePhoto: "Take photo",
   gallery: "Choose from gallery",
+  captions: { gallery: "Gallery", longReceipt: "Long receipt" },
   torchOn: "Turn on the torch",
   torchOff: "Turn off the torch",
   hints: {

@@ -5,6 +5,7 @@ export const scanPt: typeof scanEn = {
   myReceiptsPending: "Minhas notas, pendentes: {{pendingCount}}",
   takePhoto: "Tirar foto",
   gallery: "Escolher da galeria",
+  captions: { gallery: "Galeria", longReceipt: "Nota longa" },
   torchOn: "Ligar a lanterna",
   torchOff: "Desligar a lanterna",
   hints: {
@@ -16,7 +17,7 @@ export const scanPt: typeof scanEn = {
     longFull: "O limite é de {{maxCount}} fotos",
   },
   long: {
-    start: "Nota comprida",
+    start: "Nota longa",
     stop: "Voltar para uma foto só",
     photo: "Foto {{position}}",
     send_one: "Enviar {{count}} foto",
@@ -44,8 +45,9 @@ export const scanPt: typeof scanEn = {
     allow: "Usar a câmera",
     deniedTitle: "A câmera está bloqueada",
     receiptDenied:
-      "Libere a câmera nos Ajustes ou escolha uma foto da galeria.",
-    barcodeDenied: "Libere a câmera nos Ajustes ou digite o nome do produto.",
+      "Libere a câmera nas configurações do celular ou escolha uma foto da galeria.",
+    barcodeDenied:
+      "Libere a câmera nas configurações do celular ou digite o nome do produto.",
     failedTitle: "A câmera não abriu",
     failedMessage: "Feche outros apps que usam a câmera e tente de novo.",
   },

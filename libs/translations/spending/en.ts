@@ -30,5 +30,4 @@ export const spendingEn = {
     coverage:
       "{{comparedCount}} of {{productCount}} products compared, with prices from the week of the purchase. Only you see this.",
   },
-  errors: {},
 };

@@ -32,5 +32,4 @@ export const spendingPt: typeof spendingEn = {
     coverage:
       "Comparamos {{comparedCount}} de {{productCount}} produtos, com preços da semana da compra. Só você vê.",
   },
-  errors: {},
 };

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { LightStatusBar } from "@/components/ui/light-status-bar";
+import { LightStatusBar } from "./light-status-bar";
 import { PALETTES } from "@/libs/theme/palette";
 import { ColorSchemeContext } from "@/libs/theme/theme";
 import { SPACING } from "@/libs/theme/tokens";

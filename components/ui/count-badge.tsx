@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { Text } from "@/components/ui/text";
+import { Text } from "./text";
 import { createStyleHook } from "@/libs/theme/theme";
 import {
   ICON_SIZES,
