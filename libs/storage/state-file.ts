@@ -16,6 +16,7 @@ export type StateDirectory = {
 
 export const DEVICE_DIRECTORY = "device";
 
+/** modules/backup-exclusion depends on the name of the parent directory. */
 export function getUserDirectory(userId: string): string {
   return `users/${userId}`;
 }
