@@ -4,13 +4,14 @@ import {
   errorCodeSchema,
 } from "@notinha/domain/errors";
 import { onlineManager } from "@tanstack/react-query";
+import { milliseconds } from "date-fns";
 import { FirebaseError } from "firebase/app";
 import { signOut } from "firebase/auth";
 import { z } from "zod";
 
 import type { FirebaseClient } from "@/services/core/types";
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+export const REQUEST_TIMEOUT_MS = milliseconds({ seconds: 15 });
 
 const FIREBASE_ERROR_CODES: Record<string, ErrorCode> = {
   "auth/network-request-failed": "offline",
@@ -42,7 +43,7 @@ export function convertToAppError(error: unknown): AppError {
   });
 }
 
-/** Runs `sendRequest` with the 15 s timeout. Every failure is an `AppError`, and a refused token ends the session. */
+/** Runs `sendRequest` with `REQUEST_TIMEOUT_MS`. Every failure is an `AppError`, and a refused token ends the session. */
 export async function runRequest<Result>(
   { auth }: FirebaseClient,
   sendRequest: () => Promise<Result>,

@@ -1,3 +1,4 @@
+import { noop } from "es-toolkit";
 import {
   impactAsync,
   ImpactFeedbackStyle,
@@ -5,7 +6,6 @@ import {
   NotificationFeedbackType,
   selectionAsync,
 } from "expo-haptics";
-import { noop } from "es-toolkit";
 
 // A device without a haptic engine rejects these calls, which must not fail the action that they accompany.
 

@@ -1,5 +1,5 @@
-import type { CoreServices } from "./core/types";
 import type { AccountServices } from "./accounts/types";
+import type { CoreServices } from "./core/types";
 import type { ListServices } from "./lists/types";
 import type { MapServices } from "./map/types";
 import type { NotificationServices } from "./notifications/types";

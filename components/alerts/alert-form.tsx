@@ -18,11 +18,11 @@ import { useUnsavedChangesGuard } from "@/hooks/ui/use-unsaved-changes-guard";
 import { CURRENCY_SYMBOL, formatUnitSuffix } from "@/libs/format/numbers";
 import { playSuccessHaptic } from "@/libs/haptics";
 
-import { ErrorBanner } from "../ui/error-banner";
 import { Button } from "../ui/button";
 import { RowGroup } from "../ui/card";
 import { Chip, ChipRow } from "../ui/chip";
 import { ChoiceRow } from "../ui/choice-row";
+import { ErrorBanner } from "../ui/error-banner";
 import { FormField } from "../ui/form-field";
 import { Price } from "../ui/price";
 import { ProductIcon } from "../ui/product-icon";

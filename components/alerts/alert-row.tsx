@@ -7,11 +7,11 @@ import { useAlertToggle } from "@/hooks/alerts/use-alerts";
 import { useFormat } from "@/hooks/ui/use-format";
 import { joinDetails } from "@/libs/format/join-details";
 
+import { AlertPrices } from "./alert-prices";
 import { IconTile } from "../ui/icon-tile";
 import { ProductIcon } from "../ui/product-icon";
 import { Row } from "../ui/row";
 import { Switch } from "../ui/switch";
-import { AlertPrices } from "./alert-prices";
 
 type AlertRowProps = {
   alert: Alert;

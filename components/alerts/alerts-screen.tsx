@@ -10,14 +10,14 @@ import { useArea } from "@/hooks/session/use-user";
 import { useFormat } from "@/hooks/ui/use-format";
 import { useOpenTab } from "@/hooks/ui/use-open-tab";
 
+import { AlertMenu } from "./alert-menu";
+import { AlertRow } from "./alert-row";
+import { RecentTriggers } from "./recent-triggers";
 import { PushPermissionBanner } from "../notifications/push-permission-banner";
 import { Banner } from "../ui/banner";
 import { EmptyState } from "../ui/empty-state";
 import { ListScreen } from "../ui/list-screen";
 import { Footnote } from "../ui/section";
-import { AlertMenu } from "./alert-menu";
-import { AlertRow } from "./alert-row";
-import { RecentTriggers } from "./recent-triggers";
 
 /** Shows what blocks the delivery of alerts: a lapsed Premium or a missing push permission. */
 function DeliveryBanner(): ReactNode {

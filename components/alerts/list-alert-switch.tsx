@@ -3,14 +3,14 @@ import { useTranslation } from "react-i18next";
 
 import { useListAlert } from "@/hooks/alerts/use-alerts";
 
-import { SettingsSwitchRow } from "../ui/settings-row";
+import { PreferenceSwitchRow } from "../ui/preference-row";
 
 /** A row for a `RowGroup`. */
 export function ListAlertSwitch({ listId }: { listId: string }): ReactNode {
   const { t } = useTranslation("alerts");
   const { isEnabled, setEnabled } = useListAlert(listId);
   return (
-    <SettingsSwitchRow
+    <PreferenceSwitchRow
       icon="bell-ring"
       accent="amber"
       title={t("listSwitch.title")}

@@ -6,10 +6,10 @@ import { useAlert } from "@/hooks/alerts/use-alerts";
 import { useToday } from "@/hooks/core/use-today";
 import { useProductPrices } from "@/hooks/prices/use-prices";
 
+import { AlertForm } from "./alert-form";
 import { RemoteFallback } from "../ui/remote-content";
 import { Sheet } from "../ui/screen";
 import { SkeletonRows } from "../ui/skeleton";
-import { AlertForm } from "./alert-form";
 
 export function SetAlertSheet({ productId }: { productId: string }): ReactNode {
   const { t } = useTranslation("alerts");

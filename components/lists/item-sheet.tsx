@@ -16,14 +16,14 @@ import { useGoBack } from "@/hooks/ui/use-go-back";
 import { useLanguage } from "@/hooks/ui/use-language";
 import { formatQuantityInput } from "@/libs/lists/quantity-input";
 
-import { Button } from "../ui/button";
-import { RowGroup } from "../ui/card";
-import { FormField } from "../ui/form-field";
-import { Sheet } from "../ui/screen";
-import { SettingsRow } from "../ui/settings-row";
 import { ItemLoader, type ItemParams } from "./item-loader";
 import { QuantityField } from "./quantity-field";
 import { SubjectRow } from "./subject-row";
+import { Button } from "../ui/button";
+import { RowGroup } from "../ui/card";
+import { FormField } from "../ui/form-field";
+import { PreferenceRow } from "../ui/preference-row";
+import { Sheet } from "../ui/screen";
 
 function ItemForm({
   listId,
@@ -92,7 +92,7 @@ function ItemForm({
       <QuantityField control={control} name="qty" unit={subject.unit} />
       <RowGroup>
         {subject.type === "product" && (
-          <SettingsRow
+          <PreferenceRow
             icon="tag"
             accent="green"
             title={t("item.seePrices")}
@@ -101,7 +101,7 @@ function ItemForm({
             }
           />
         )}
-        <SettingsRow
+        <PreferenceRow
           icon="swap-horizontal"
           accent="blue"
           title={t(
@@ -111,7 +111,7 @@ function ItemForm({
           )}
           onPress={() => saveItem(openProductPicker)}
         />
-        <SettingsRow
+        <PreferenceRow
           isDestructive
           icon="trash-can"
           accent="red"

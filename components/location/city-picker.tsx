@@ -9,6 +9,7 @@ import { useUser } from "@/hooks/session/use-user";
 import { useGoBack } from "@/hooks/ui/use-go-back";
 import { playSelectionHaptic } from "@/libs/haptics";
 
+import { LocationDeniedBanner } from "./location-denied-banner";
 import { RowGroup } from "../ui/card";
 import { EmptyState } from "../ui/empty-state";
 import { Icon } from "../ui/icon";
@@ -17,7 +18,6 @@ import { ListScreen } from "../ui/list-screen";
 import { Row } from "../ui/row";
 import { SearchField } from "../ui/search-field";
 import { Text } from "../ui/text";
-import { LocationDeniedBanner } from "./location-denied-banner";
 
 const MAX_QUERY_LENGTH = 100;
 

@@ -25,8 +25,7 @@ export function RadiusSheet(): ReactNode {
   const [radiusKm, setRadiusKm] = useState(user.radiusKm);
 
   function saveRadius(): void {
-    updateSettings({ radiusKm });
-    goBack();
+    if (updateSettings({ radiusKm })) goBack();
   }
 
   return (

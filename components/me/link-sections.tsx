@@ -8,27 +8,27 @@ import { useOpenWebPage } from "@/hooks/ui/use-open-web-page";
 import { useServices } from "@/services/services-context";
 
 import { RowGroup } from "../ui/card";
+import { PreferenceRow } from "../ui/preference-row";
 import { Section } from "../ui/section";
-import { SettingsRow } from "../ui/settings-row";
 
 export function ActivitySection(): ReactNode {
   const { t } = useTranslation("accounts");
   const router = useRouter();
   return (
     <RowGroup>
-      <SettingsRow
+      <PreferenceRow
         icon="receipt-text"
         accent="green"
         title={t("me.receipts")}
         onPress={() => router.push("/receipts")}
       />
-      <SettingsRow
+      <PreferenceRow
         icon="chart-bar"
         accent="blue"
         title={t("me.spending")}
         onPress={() => router.push("/spending")}
       />
-      <SettingsRow
+      <PreferenceRow
         icon="bell-ring"
         accent="orange"
         title={t("me.alerts")}
@@ -45,19 +45,19 @@ export function AboutSection(): ReactNode {
   return (
     <Section title={t("me.about")}>
       <RowGroup>
-        <SettingsRow
+        <PreferenceRow
           icon="shield-lock"
           accent="blue"
           title={t("me.privacy")}
           onPress={() => openWebPage("privacy")}
         />
-        <SettingsRow
+        <PreferenceRow
           icon="file-document"
           accent="gray"
           title={t("me.terms")}
           onPress={() => openWebPage("terms")}
         />
-        <SettingsRow
+        <PreferenceRow
           icon="heart"
           accent="pink"
           title={t("credits.title")}
@@ -77,20 +77,20 @@ export function AccountSection(): ReactNode {
     <Section title={t("me.account")}>
       <RowGroup>
         {passkeys && (
-          <SettingsRow
+          <PreferenceRow
             icon="key-variant"
             accent="indigo"
             title={t("passkeys.title")}
             onPress={() => router.push("/passkeys")}
           />
         )}
-        <SettingsRow
+        <PreferenceRow
           icon="tray-arrow-down"
           accent="teal"
           title={t("me.exportData")}
           onPress={() => router.push("/export-data")}
         />
-        <SettingsRow
+        <PreferenceRow
           icon="logout"
           accent="gray"
           title={t("signOut.action")}
@@ -98,7 +98,7 @@ export function AccountSection(): ReactNode {
           trailing={isSigningOut && <ActivityIndicator />}
           onPress={confirmSignOut}
         />
-        <SettingsRow
+        <PreferenceRow
           icon="trash-can"
           accent="red"
           title={t("me.deleteAccount")}

@@ -2,10 +2,6 @@ import Constants from "expo-constants";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { NotificationButton } from "../notifications/notification-button";
-import { PlanStatusCard } from "../premium/plan-status-card";
-import { Screen } from "../ui/screen";
-import { Text } from "../ui/text";
 import { AboutSection, AccountSection, ActivitySection } from "./link-sections";
 import { ProfileCard } from "./profile-card";
 import {
@@ -14,6 +10,10 @@ import {
   NotificationSection,
   SharingSection,
 } from "./setting-sections";
+import { NotificationButton } from "../notifications/notification-button";
+import { PlanStatusCard } from "../premium/plan-status-card";
+import { Screen } from "../ui/screen";
+import { Text } from "../ui/text";
 
 export function MeScreen(): ReactNode {
   const { t } = useTranslation(["accounts", "common"]);

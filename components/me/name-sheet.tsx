@@ -27,8 +27,7 @@ export function NameSheet(): ReactNode {
   });
   const { closeSheet } = useUnsavedChangesGuard(form);
   const submitForm = form.handleSubmit((changes) => {
-    updateSettings(changes);
-    closeSheet();
+    if (updateSettings(changes)) closeSheet();
   });
   return (
     <Sheet

@@ -10,8 +10,8 @@ import { useUser } from "@/hooks/session/use-user";
 import { LocationDeniedBanner } from "../location/location-denied-banner";
 import { PushPermissionBanner } from "../notifications/push-permission-banner";
 import { RowGroup } from "../ui/card";
+import { PreferenceRow, PreferenceSwitchRow } from "../ui/preference-row";
 import { Section } from "../ui/section";
-import { SettingsRow, SettingsSwitchRow } from "../ui/settings-row";
 
 const NOTIFICATION_TOGGLES = [
   { type: "receiptReady", icon: "receipt-text-check", accent: "green" },
@@ -28,21 +28,21 @@ export function NearbySection(): ReactNode {
     <Section title={t("me.nearby")} footnote={t("me.locationNote")}>
       <LocationDeniedBanner />
       <RowGroup>
-        <SettingsRow
+        <PreferenceRow
           icon="home-city"
           accent="teal"
           title={t("city.title")}
           value={homeCity?.name}
           onPress={() => router.push("/city")}
         />
-        <SettingsRow
+        <PreferenceRow
           icon="map-marker-radius"
           accent="indigo"
           title={t("radius.title")}
           value={t("radius.value", { radiusKm })}
           onPress={() => router.push("/radius")}
         />
-        <SettingsSwitchRow
+        <PreferenceSwitchRow
           icon="navigation-variant"
           accent="blue"
           title={t("location.use")}
@@ -62,7 +62,7 @@ export function SharingSection(): ReactNode {
   return (
     <Section title={t("me.sharing")} footnote={t("me.sharingNote")}>
       <RowGroup>
-        <SettingsSwitchRow
+        <PreferenceSwitchRow
           icon="tag"
           accent="green"
           title={t("me.defaultShare")}
@@ -83,7 +83,7 @@ export function NotificationSection(): ReactNode {
       <PushPermissionBanner />
       <RowGroup>
         {NOTIFICATION_TOGGLES.map(({ type, icon, accent }) => (
-          <SettingsSwitchRow
+          <PreferenceSwitchRow
             key={type}
             icon={icon}
             accent={accent}
@@ -108,14 +108,14 @@ export function AppSection(): ReactNode {
   return (
     <Section title={t("me.app")}>
       <RowGroup>
-        <SettingsRow
+        <PreferenceRow
           icon="translate"
           accent="blue"
           title={t("language.title")}
           value={t(`language.${language}`)}
           onPress={() => router.push("/language")}
         />
-        <SettingsRow
+        <PreferenceRow
           icon="theme-light-dark"
           accent="purple"
           title={t("appearance.title")}

@@ -8,10 +8,10 @@ import {
 } from "@/hooks/notifications/use-notifications";
 import { useOpenTab } from "@/hooks/ui/use-open-tab";
 
-import { EmptyState } from "../ui/empty-state";
-import { ListScreen } from "../ui/list-screen";
 import { NotificationRow } from "./notification-row";
 import { PushPermissionBanner } from "./push-permission-banner";
+import { EmptyState } from "../ui/empty-state";
+import { ListScreen } from "../ui/list-screen";
 
 export function NotificationsScreen(): ReactNode {
   const { t } = useTranslation("notifications");

@@ -8,18 +8,18 @@ import { usePremium } from "@/hooks/premium/use-premium";
 import { useErrorMessage } from "@/hooks/ui/use-error-message";
 import { MAX_FONT_SCALES } from "@/libs/theme/tokens";
 
-import { Banner } from "../ui/banner";
-import { Button } from "../ui/button";
-import { RowGroup } from "../ui/card";
-import { Screen } from "../ui/screen";
-import { Section } from "../ui/section";
-import { Text } from "../ui/text";
 import { BillingOutcomeBanner } from "./billing-outcome-banner";
 import { LegalLinks } from "./legal-links";
 import { PaywallIntro } from "./paywall-intro";
 import { PlanPicker, PlanPickerSkeleton } from "./plan-picker";
 import { PlanStatusRow } from "./plan-status-card";
 import { RewardProgressCard } from "./reward-progress-card";
+import { Banner } from "../ui/banner";
+import { Button } from "../ui/button";
+import { RowGroup } from "../ui/card";
+import { Screen } from "../ui/screen";
+import { Section } from "../ui/section";
+import { Text } from "../ui/text";
 
 /** The Paywall of a user who has no subscription. */
 export function PlanOffer(): ReactNode {

@@ -7,12 +7,12 @@ import { usePremium } from "@/hooks/premium/use-premium";
 import { useFormat } from "@/hooks/ui/use-format";
 import { TILE_SIZES } from "@/libs/theme/tokens";
 
-import { RowGroup } from "../ui/card";
-import { Row } from "../ui/row";
-import { Skeleton } from "../ui/skeleton";
 import { PremiumEmblem } from "./premium-emblem";
 import { RetryRow } from "./retry-row";
 import { RewardProgressRow } from "./reward-progress-card";
+import { RowGroup } from "../ui/card";
+import { Row } from "../ui/row";
+import { Skeleton } from "../ui/skeleton";
 
 export function PlanStatusRow({
   onPress,

@@ -11,9 +11,9 @@ import { playSuccessHaptic } from "@/libs/haptics";
 import { createStyleHook } from "@/libs/theme/theme";
 import { DURATIONS_MS, RADII, SPACING, TILE_SIZES } from "@/libs/theme/tokens";
 
+import { PremiumEmblem } from "./premium-emblem";
 import { Card } from "../ui/card";
 import { Text } from "../ui/text";
-import { PremiumEmblem } from "./premium-emblem";
 
 const RAY_COUNT = 12;
 const RAY_DISTANCE = TILE_SIZES.xl / 2 + SPACING.lg;

@@ -5,11 +5,11 @@ import { useRewardLabels } from "@/hooks/premium/use-reward-labels";
 import { useRewardProgress } from "@/hooks/premium/use-reward-progress";
 import { TILE_SIZES } from "@/libs/theme/tokens";
 
+import { RetryRow } from "./retry-row";
+import { RewardRing } from "./reward-ring";
 import { RowGroup } from "../ui/card";
 import { Row } from "../ui/row";
 import { Skeleton } from "../ui/skeleton";
-import { RetryRow } from "./retry-row";
-import { RewardRing } from "./reward-ring";
 
 /** The title of `goal` is the remaining count. The title of `offer`, for the Paywall, is the published count. */
 type RewardProgressProps = { variant?: "goal" | "offer" };

@@ -4,14 +4,14 @@ import { useTranslation } from "react-i18next";
 
 import { useOpenSubscriptionSettings } from "@/hooks/premium/use-billing";
 
-import { Button } from "../ui/button";
-import { RowGroup } from "../ui/card";
-import { Screen } from "../ui/screen";
-import { Section } from "../ui/section";
 import { LegalLinks } from "./legal-links";
 import { PaywallIntro } from "./paywall-intro";
 import { PlanStatusRow } from "./plan-status-card";
 import { RewardProgressRow } from "./reward-progress-card";
+import { Button } from "../ui/button";
+import { RowGroup } from "../ui/card";
+import { Screen } from "../ui/screen";
+import { Section } from "../ui/section";
 
 /** The Paywall of a subscriber, who changes or cancels the plan in the store that sold it. */
 export function SubscriptionOverview({

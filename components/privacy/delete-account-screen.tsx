@@ -8,11 +8,11 @@ import { useOpenSubscriptionSettings } from "@/hooks/premium/use-billing";
 import { usePremium } from "@/hooks/premium/use-premium";
 import { useDeleteAccount } from "@/hooks/privacy/use-delete-account";
 
-import { ErrorBanner } from "../ui/error-banner";
 import { Button } from "../ui/button";
 import { RowGroup } from "../ui/card";
+import { ErrorBanner } from "../ui/error-banner";
+import { PreferenceRow } from "../ui/preference-row";
 import { Screen } from "../ui/screen";
-import { SettingsRow } from "../ui/settings-row";
 import { TextField } from "../ui/text-field";
 
 const DEVICE_BILLING_PLATFORM =
@@ -46,19 +46,19 @@ export function DeleteAccountScreen(): ReactNode {
       }
     >
       <RowGroup>
-        <SettingsRow
+        <PreferenceRow
           icon="trash-can"
           accent="red"
           title={t("deletion.deleted")}
           subtitle={t("deletion.deletedDetail")}
         />
-        <SettingsRow
+        <PreferenceRow
           icon="tag"
           accent="green"
           title={t("deletion.kept")}
           subtitle={t("deletion.keptDetail")}
         />
-        <SettingsRow
+        <PreferenceRow
           icon="credit-card"
           accent="amber"
           title={t("deletion.subscription")}
@@ -69,14 +69,14 @@ export function DeleteAccountScreen(): ReactNode {
       </RowGroup>
       <RowGroup>
         {subscription && (
-          <SettingsRow
+          <PreferenceRow
             icon="crown"
             accent="amber"
             title={t("deletion.manageSubscription")}
             onPress={() => openSubscriptionSettings(subscription.platform)}
           />
         )}
-        <SettingsRow
+        <PreferenceRow
           icon="tray-arrow-down"
           accent="teal"
           title={t("deletion.exportFirst")}

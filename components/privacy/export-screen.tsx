@@ -10,10 +10,10 @@ import { Button } from "../ui/button";
 import { Card, RowGroup } from "../ui/card";
 import { ErrorBanner } from "../ui/error-banner";
 import { Illustration } from "../ui/illustration";
+import { PreferenceRow } from "../ui/preference-row";
 import { ProgressBar } from "../ui/progress-bar";
 import { Screen } from "../ui/screen";
 import { Section } from "../ui/section";
-import { SettingsRow } from "../ui/settings-row";
 import { Text } from "../ui/text";
 
 function ProgressCard({
@@ -95,19 +95,19 @@ export function ExportScreen(): ReactNode {
       <Illustration name="receipt" icon="tray-arrow-down" />
       <Section footnote={t("export.footnote")}>
         <RowGroup>
-          <SettingsRow
+          <PreferenceRow
             icon="table-large"
             accent="green"
             title={t("export.spreadsheet")}
             subtitle={t("export.spreadsheetDetail")}
           />
-          <SettingsRow
+          <PreferenceRow
             icon="image-multiple"
             accent="blue"
             title={t("export.photos")}
             subtitle={t("export.photosDetail")}
           />
-          <SettingsRow
+          <PreferenceRow
             icon="folder-account"
             accent="indigo"
             title={t("export.records")}

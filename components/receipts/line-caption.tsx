@@ -3,10 +3,11 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Icon } from "@/components/ui/icon";
-import { Text } from "@/components/ui/text";
 import { useFormat } from "@/hooks/ui/use-format";
 import { SPACING } from "@/libs/theme/tokens";
+
+import { Icon } from "../ui/icon";
+import { Text } from "../ui/text";
 
 type LineCaptionProps = {
   line: Pick<ReceiptLine, "qty" | "unit" | "unitPriceCents">;

@@ -3,12 +3,6 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { ReceiptGroup } from "@/api/receipts";
-import { RewardProgressCard } from "@/components/premium/reward-progress-card";
-import { SpendingSummaryCard } from "@/components/spending/spending-summary-card";
-import { EmptyState } from "@/components/ui/empty-state";
-import { ListScreen } from "@/components/ui/list-screen";
-import { SegmentedControl } from "@/components/ui/segmented-control";
-import { SkeletonRows } from "@/components/ui/skeleton";
 import { useIsOnline } from "@/hooks/core/use-is-online";
 import {
   usePendingReceipts,
@@ -19,6 +13,12 @@ import { useOpenTab } from "@/hooks/ui/use-open-tab";
 
 import { ReceiptRow } from "./receipt-row";
 import { UnsentScanRow } from "./unsent-scan-row";
+import { RewardProgressCard } from "../premium/reward-progress-card";
+import { SpendingSummaryCard } from "../spending/spending-summary-card";
+import { EmptyState } from "../ui/empty-state";
+import { ListScreen } from "../ui/list-screen";
+import { SegmentedControl } from "../ui/segmented-control";
+import { SkeletonRows } from "../ui/skeleton";
 
 const GROUPS: ReceiptGroup[] = ["pending", "published"];
 

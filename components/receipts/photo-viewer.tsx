@@ -9,16 +9,17 @@ import {
   type ResumableZoomRefType,
 } from "react-native-zoom-toolkit";
 
-import { DarkModal } from "@/components/ui/dark-modal";
-import { ControlBar } from "@/components/ui/dark-surface";
-import { ErrorState } from "@/components/ui/error-state";
-import { IconButton } from "@/components/ui/icon-button";
-import { SegmentedControl } from "@/components/ui/segmented-control";
 import {
   type ReceiptImageSource,
   useReceiptImageUri,
 } from "@/hooks/receipts/use-receipt-image";
 import { SPACING } from "@/libs/theme/tokens";
+
+import { DarkModal } from "../ui/dark-modal";
+import { ControlBar } from "../ui/dark-surface";
+import { ErrorState } from "../ui/error-state";
+import { IconButton } from "../ui/icon-button";
+import { SegmentedControl } from "../ui/segmented-control";
 
 const DEFAULT_MAX_SCALE = 3;
 const ZOOM_STEP = 2;

@@ -5,17 +5,6 @@ import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { RewardCelebration } from "@/components/premium/reward-celebration";
-import { ReceiptSavingsSection } from "@/components/spending/receipt-savings-section";
-import { Banner } from "@/components/ui/banner";
-import { Button } from "@/components/ui/button";
-import { ButtonRow } from "@/components/ui/button-row";
-import { ListScreen } from "@/components/ui/list-screen";
-import { Price } from "@/components/ui/price";
-import { ProductIcon } from "@/components/ui/product-icon";
-import { ReceiptCard } from "@/components/ui/receipt-card";
-import { Row } from "@/components/ui/row";
-import { Text } from "@/components/ui/text";
 import { useCreateListFromReceipt } from "@/hooks/lists/use-create-list-from-receipt";
 import { useFormatPurchaseDate } from "@/hooks/receipts/use-format-purchase-date";
 import type { ReadReceipt } from "@/hooks/receipts/use-receipt";
@@ -27,6 +16,17 @@ import { CardStrip } from "./card-strip";
 import { LineCaption } from "./line-caption";
 import { PhotoButton } from "./photo-viewer";
 import { PinChip, ReceiptStoreRow } from "./store-rows";
+import { RewardCelebration } from "../premium/reward-celebration";
+import { ReceiptSavingsSection } from "../spending/receipt-savings-section";
+import { Banner } from "../ui/banner";
+import { Button } from "../ui/button";
+import { ButtonRow } from "../ui/button-row";
+import { ListScreen } from "../ui/list-screen";
+import { Price } from "../ui/price";
+import { ProductIcon } from "../ui/product-icon";
+import { ReceiptCard } from "../ui/receipt-card";
+import { Row } from "../ui/row";
+import { Text } from "../ui/text";
 
 function PublishedLineRow({ line }: { line: ReceiptLine }): ReactNode {
   const router = useRouter();

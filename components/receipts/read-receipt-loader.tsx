@@ -2,10 +2,10 @@ import { idSchema } from "@notinha/domain/primitives";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
-import { NotFoundScreen } from "@/components/shell/not-found-screen";
 import { type ReadReceipt, useReceipt } from "@/hooks/receipts/use-receipt";
 
 import { ReceiptFallback } from "./receipt-fallback";
+import { NotFoundScreen } from "../shell/not-found-screen";
 
 type LoaderProps = {
   variant?: "compact" | "sheet";

@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { NotFoundState } from "@/components/ui/error-state";
-import { RemoteFallback } from "@/components/ui/remote-content";
-import { Screen } from "@/components/ui/screen";
-import { SkeletonRows } from "@/components/ui/skeleton";
 import type { RemoteData } from "@/hooks/core/use-subscription";
+
+import { NotFoundState } from "../ui/error-state";
+import { RemoteFallback } from "../ui/remote-content";
+import { Screen } from "../ui/screen";
+import { SkeletonRows } from "../ui/skeleton";
 
 /** The loading, error or not-found state of a screen that needs a receipt. */
 export function ReceiptFallback({

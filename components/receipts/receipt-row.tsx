@@ -3,14 +3,14 @@ import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Badge } from "@/components/ui/badge";
-import { Price } from "@/components/ui/price";
-import { Row } from "@/components/ui/row";
 import { useFormatPurchaseDate } from "@/hooks/receipts/use-format-purchase-date";
 import { useFormat } from "@/hooks/ui/use-format";
 
 import { ReadingBar } from "./reading-bar";
 import { ReceiptThumbnail } from "./receipt-thumbnail";
+import { Badge } from "../ui/badge";
+import { Price } from "../ui/price";
+import { Row } from "../ui/row";
 
 function FailureBadge({ failReason }: Pick<Receipt, "failReason">): ReactNode {
   const { t } = useTranslation("receipts");

@@ -4,14 +4,15 @@ import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { StoreAvatar } from "@/components/ui/avatar";
-import { Button } from "@/components/ui/button";
-import { Chip } from "@/components/ui/chip";
-import { IconButton } from "@/components/ui/icon-button";
-import { IconTile } from "@/components/ui/icon-tile";
-import { Row } from "@/components/ui/row";
 import { useFormatStoreAddress } from "@/hooks/receipts/use-format-store-address";
 import { useIsLayoutNarrow } from "@/hooks/ui/use-is-layout-narrow";
+
+import { StoreAvatar } from "../ui/avatar";
+import { Button } from "../ui/button";
+import { Chip } from "../ui/chip";
+import { IconButton } from "../ui/icon-button";
+import { IconTile } from "../ui/icon-tile";
+import { Row } from "../ui/row";
 
 /** The receipt's store, with the button that changes it. */
 export function ReceiptStoreRow({

@@ -4,16 +4,16 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Button, type ButtonProps } from "@/components/ui/button";
-import { ButtonRow } from "@/components/ui/button-row";
-import { EmptyState } from "@/components/ui/empty-state";
-import type { IconName } from "@/components/ui/icon";
-import { Screen } from "@/components/ui/screen";
 import type { ReceiptActions } from "@/hooks/receipts/use-receipt-actions";
 import { useOpenTab } from "@/hooks/ui/use-open-tab";
 
 import { PhotoButton } from "./photo-viewer";
 import { ReadingBar } from "./reading-bar";
+import { Button, type ButtonProps } from "../ui/button";
+import { ButtonRow } from "../ui/button-row";
+import { EmptyState } from "../ui/empty-state";
+import type { IconName } from "../ui/icon";
+import { Screen } from "../ui/screen";
 
 const FAILURE_ICONS: Record<FailReason, IconName> = {
   unreadable: "blur",

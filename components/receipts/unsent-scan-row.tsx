@@ -1,11 +1,7 @@
 import { AppError } from "@notinha/domain/errors";
-
 import { type ComponentProps, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ActionMenu, type MenuAction } from "@/components/ui/action-menu";
-import { Badge } from "@/components/ui/badge";
-import { Row } from "@/components/ui/row";
 import { useConfirmDiscard } from "@/hooks/receipts/use-receipt-actions";
 import type { ReceiptImageSource } from "@/hooks/receipts/use-receipt-image";
 import {
@@ -20,6 +16,9 @@ import { joinDetails } from "@/libs/format/join-details";
 
 import { PhotoViewer } from "./photo-viewer";
 import { ReceiptThumbnail } from "./receipt-thumbnail";
+import { ActionMenu, type MenuAction } from "../ui/action-menu";
+import { Badge } from "../ui/badge";
+import { Row } from "../ui/row";
 
 const BADGES: Record<
   ScanStatus,

@@ -8,15 +8,15 @@ import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { RowGroup } from "@/components/ui/card";
-import { FormField } from "@/components/ui/form-field";
-import { Price } from "@/components/ui/price";
-import { Row } from "@/components/ui/row";
-import { SegmentedControl } from "@/components/ui/segmented-control";
 import { CURRENCY_SYMBOL } from "@/libs/format/numbers";
 import { SPACING } from "@/libs/theme/tokens";
 
 import type { LineForm } from "./line-form";
+import { RowGroup } from "../ui/card";
+import { FormField } from "../ui/form-field";
+import { Price } from "../ui/price";
+import { Row } from "../ui/row";
+import { SegmentedControl } from "../ui/segmented-control";
 
 /** A line's unit, quantity and unit price, with the total that they give. */
 export function AmountFields({

@@ -4,9 +4,9 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
-import { RowGroup } from "@/components/ui/card";
-import { Row } from "@/components/ui/row";
-import { TextField } from "@/components/ui/text-field";
+import { RowGroup } from "../ui/card";
+import { Row } from "../ui/row";
+import { TextField } from "../ui/text-field";
 
 const MAX_SUGGESTION_COUNT = 4;
 

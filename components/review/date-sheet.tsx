@@ -4,11 +4,6 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet } from "react-native";
 
-import { PhotoButton } from "@/components/receipts/photo-viewer";
-import { Banner } from "@/components/ui/banner";
-import { Button } from "@/components/ui/button";
-import { Card } from "@/components/ui/card";
-import { Sheet } from "@/components/ui/screen";
 import { useToday } from "@/hooks/core/use-today";
 import type { ReadReceipt } from "@/hooks/receipts/use-receipt";
 import { useReviewDraft } from "@/hooks/receipts/use-review-draft";
@@ -17,6 +12,12 @@ import { useGoBack } from "@/hooks/ui/use-go-back";
 import { useLanguage } from "@/hooks/ui/use-language";
 import { useTheme } from "@/libs/theme/theme";
 import { useServices } from "@/services/services-context";
+
+import { PhotoButton } from "../receipts/photo-viewer";
+import { Banner } from "../ui/banner";
+import { Button } from "../ui/button";
+import { Card } from "../ui/card";
+import { Sheet } from "../ui/screen";
 
 export function DateSheet({ content }: { content: ReadReceipt }): ReactNode {
   const { t } = useTranslation("receipts");

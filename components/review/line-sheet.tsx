@@ -12,13 +12,6 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { toast } from "sonner-native";
 
-import { PhotoButton } from "@/components/receipts/photo-viewer";
-import { Button } from "@/components/ui/button";
-import { ButtonRow } from "@/components/ui/button-row";
-import { ReceiptCard } from "@/components/ui/receipt-card";
-import { Row } from "@/components/ui/row";
-import { Sheet } from "@/components/ui/screen";
-import { Text } from "@/components/ui/text";
 import type { ReadReceipt } from "@/hooks/receipts/use-receipt";
 import { useReviewDraft } from "@/hooks/receipts/use-review-draft";
 import { useFormat } from "@/hooks/ui/use-format";
@@ -33,6 +26,13 @@ import {
   lineSheetSchema,
 } from "./line-form";
 import { ProductField } from "./product-field";
+import { PhotoButton } from "../receipts/photo-viewer";
+import { Button } from "../ui/button";
+import { ButtonRow } from "../ui/button-row";
+import { ReceiptCard } from "../ui/receipt-card";
+import { Row } from "../ui/row";
+import { Sheet } from "../ui/screen";
+import { Text } from "../ui/text";
 
 function useDefaultValues(line: DraftLine | undefined): LineSheetInput {
   const { formatAmount } = useFormat();

@@ -5,16 +5,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { BaseMap } from "@/components/map/base-map";
-import { StoreAvatar } from "@/components/ui/avatar";
-import { Button } from "@/components/ui/button";
-import { Chip } from "@/components/ui/chip";
-import { NotFoundState } from "@/components/ui/error-state";
-import { Icon } from "@/components/ui/icon";
-import { Row } from "@/components/ui/row";
-import { Screen } from "@/components/ui/screen";
-import { ScreenHeader } from "@/components/ui/screen-header";
-import { Footnote } from "@/components/ui/section";
 import { useDevicePosition } from "@/hooks/receipts/use-device-position";
 import { useFormatStoreAddress } from "@/hooks/receipts/use-format-store-address";
 import type { ReadReceipt } from "@/hooks/receipts/use-receipt";
@@ -27,6 +17,17 @@ import { createRegion } from "@/libs/map/region";
 import { createStyleHook } from "@/libs/theme/theme";
 import { ICON_SIZES, SPACING } from "@/libs/theme/tokens";
 import type { MapHandle } from "@/services/map/types";
+
+import { BaseMap } from "../map/base-map";
+import { StoreAvatar } from "../ui/avatar";
+import { Button } from "../ui/button";
+import { Chip } from "../ui/chip";
+import { NotFoundState } from "../ui/error-state";
+import { Icon } from "../ui/icon";
+import { Row } from "../ui/row";
+import { Screen } from "../ui/screen";
+import { ScreenHeader } from "../ui/screen-header";
+import { Footnote } from "../ui/section";
 
 const VIEW_RADIUS_KM: Record<LocationPrecision, number> = {
   exact: 0.2,
@@ -63,7 +64,7 @@ function PinEditor({
     region.lngDelta <= createRegion(center, MAX_CONFIRMED_RADIUS_KM).lngDelta;
   const zoomToPosition = (position: typeof center): void =>
     mapRef.current?.moveTo(createRegion(position, VIEW_RADIUS_KM.exact));
-  const { findPosition, isFinding } = useDevicePosition(zoomToPosition);
+  const { locateDevice, isLocating } = useDevicePosition(zoomToPosition);
 
   return (
     <View style={styles.screen}>
@@ -80,9 +81,9 @@ function PinEditor({
         <View style={styles.locateButton}>
           <Chip
             variant="glass"
-            icon={isFinding ? "crosshairs" : "crosshairs-gps"}
+            icon={isLocating ? "crosshairs" : "crosshairs-gps"}
             label={t("pin.useMyLocation")}
-            onPress={findPosition}
+            onPress={locateDevice}
           />
         </View>
       </View>

@@ -5,13 +5,13 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
-import { RowGroup } from "@/components/ui/card";
-import { FormField } from "@/components/ui/form-field";
-import { ProductIcon } from "@/components/ui/product-icon";
-import { Row } from "@/components/ui/row";
 import { useProductSuggestions } from "@/hooks/receipts/use-product-suggestions";
 
 import type { LineForm } from "./line-form";
+import { RowGroup } from "../ui/card";
+import { FormField } from "../ui/form-field";
+import { ProductIcon } from "../ui/product-icon";
+import { Row } from "../ui/row";
 
 const MAX_SUGGESTION_COUNT = 4;
 

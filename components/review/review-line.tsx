@@ -10,16 +10,17 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { LineCaption } from "@/components/receipts/line-caption";
-import { Card } from "@/components/ui/card";
-import { Chip, ChipRow } from "@/components/ui/chip";
-import { Price } from "@/components/ui/price";
-import { ProductIcon } from "@/components/ui/product-icon";
-import { Row } from "@/components/ui/row";
-import { Switch } from "@/components/ui/switch";
-import { Text } from "@/components/ui/text";
 import type { UpdateDraft } from "@/hooks/receipts/use-review-draft";
 import { SPACING } from "@/libs/theme/tokens";
+
+import { LineCaption } from "../receipts/line-caption";
+import { Card } from "../ui/card";
+import { Chip, ChipRow } from "../ui/chip";
+import { Price } from "../ui/price";
+import { ProductIcon } from "../ui/product-icon";
+import { Row } from "../ui/row";
+import { Switch } from "../ui/switch";
+import { Text } from "../ui/text";
 
 export type ReviewLineProps = {
   line: DraftLine;

@@ -13,14 +13,6 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { toast } from "sonner-native";
 
-import { PhotoButton } from "@/components/receipts/photo-viewer";
-import { Button } from "@/components/ui/button";
-import { ButtonRow } from "@/components/ui/button-row";
-import { RowGroup } from "@/components/ui/card";
-import { ListScreen } from "@/components/ui/list-screen";
-import { Row } from "@/components/ui/row";
-import { Section } from "@/components/ui/section";
-import { Switch } from "@/components/ui/switch";
 import type { ReadReceipt } from "@/hooks/receipts/use-receipt";
 import type { ReceiptActions } from "@/hooks/receipts/use-receipt-actions";
 import {
@@ -28,7 +20,7 @@ import {
   useReviewDraft,
 } from "@/hooks/receipts/use-review-draft";
 import { playErrorHaptic } from "@/libs/haptics";
-import { createId } from "@/libs/id";
+import { generateId } from "@/libs/id";
 import { useServices } from "@/services/services-context";
 
 import {
@@ -37,6 +29,14 @@ import {
   ReviewLineRow,
 } from "./review-line";
 import { ReviewSummary } from "./review-summary";
+import { PhotoButton } from "../receipts/photo-viewer";
+import { Button } from "../ui/button";
+import { ButtonRow } from "../ui/button-row";
+import { RowGroup } from "../ui/card";
+import { ListScreen } from "../ui/list-screen";
+import { Row } from "../ui/row";
+import { Section } from "../ui/section";
+import { Switch } from "../ui/switch";
 
 type ReviewProps = { content: ReadReceipt; actions: ReceiptActions };
 
@@ -174,7 +174,7 @@ export function ReviewScreen({ content, actions }: ReviewProps): ReactNode {
             variant="text"
             icon="plus"
             label={t("review.addLine")}
-            onPress={() => openLineSheet(createId())}
+            onPress={() => openLineSheet(generateId())}
           />
         )
       }

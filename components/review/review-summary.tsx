@@ -10,18 +10,19 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { CardStrip } from "@/components/receipts/card-strip";
-import { PinChip, ReceiptStoreRow } from "@/components/receipts/store-rows";
-import { Badge } from "@/components/ui/badge";
-import { Banner } from "@/components/ui/banner";
-import { Chip, ChipRow } from "@/components/ui/chip";
-import { Price } from "@/components/ui/price";
-import { ReceiptCard } from "@/components/ui/receipt-card";
 import { useFormatPurchaseDate } from "@/hooks/receipts/use-format-purchase-date";
 import type { ReadReceipt } from "@/hooks/receipts/use-receipt";
 import { useFormat } from "@/hooks/ui/use-format";
 import { SPACING } from "@/libs/theme/tokens";
 import { useServices } from "@/services/services-context";
+
+import { CardStrip } from "../receipts/card-strip";
+import { PinChip, ReceiptStoreRow } from "../receipts/store-rows";
+import { Badge } from "../ui/badge";
+import { Banner } from "../ui/banner";
+import { Chip, ChipRow } from "../ui/chip";
+import { Price } from "../ui/price";
+import { ReceiptCard } from "../ui/receipt-card";
 
 type TotalBadgeProps = {
   reconciliation: Reconciliation;

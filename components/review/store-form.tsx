@@ -11,9 +11,6 @@ import { Controller, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
-import { Button } from "@/components/ui/button";
-import { FormField } from "@/components/ui/form-field";
-import { Sheet } from "@/components/ui/screen";
 import {
   type StoreSelector,
   useGeocodeStore,
@@ -21,6 +18,9 @@ import {
 import { useUnsavedChangesGuard } from "@/hooks/ui/use-unsaved-changes-guard";
 
 import { CityField } from "./city-field";
+import { Button } from "../ui/button";
+import { FormField } from "../ui/form-field";
+import { Sheet } from "../ui/screen";
 
 const storeFormSchema = z.object({
   name: storeNameSchema,

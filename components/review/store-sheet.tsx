@@ -5,15 +5,6 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
 
-import { StoreAvatar } from "@/components/ui/avatar";
-import { Button } from "@/components/ui/button";
-import { RowGroup } from "@/components/ui/card";
-import { EmptyState } from "@/components/ui/empty-state";
-import { Icon } from "@/components/ui/icon";
-import { ListScreen } from "@/components/ui/list-screen";
-import { Row } from "@/components/ui/row";
-import { SearchField } from "@/components/ui/search-field";
-import { SkeletonRows } from "@/components/ui/skeleton";
 import { useFormatStoreAddress } from "@/hooks/receipts/use-format-store-address";
 import type { ReadReceipt } from "@/hooks/receipts/use-receipt";
 import {
@@ -25,6 +16,15 @@ import { useArea } from "@/hooks/session/use-user";
 import { useGoBack } from "@/hooks/ui/use-go-back";
 
 import { StoreForm } from "./store-form";
+import { StoreAvatar } from "../ui/avatar";
+import { Button } from "../ui/button";
+import { RowGroup } from "../ui/card";
+import { EmptyState } from "../ui/empty-state";
+import { Icon } from "../ui/icon";
+import { ListScreen } from "../ui/list-screen";
+import { Row } from "../ui/row";
+import { SearchField } from "../ui/search-field";
+import { SkeletonRows } from "../ui/skeleton";
 
 /** The form is chosen by route parameters, so that a dismissed sheet can reopen on it. */
 type StoreSheetParams = { form?: "edit" | "new"; storeName?: string };

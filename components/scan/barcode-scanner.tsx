@@ -3,15 +3,15 @@ import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { IconButton } from "@/components/ui/icon-button";
 import { playSuccessHaptic } from "@/libs/haptics";
 import { CAMERA_SIZES, SPACING } from "@/libs/theme/tokens";
 import { useServices } from "@/services/services-context";
 
 import { CameraGate } from "./camera-gate";
-import { DarkModal } from "@/components/ui/dark-modal";
-import { ControlBar } from "@/components/ui/dark-surface";
 import { CameraHint, FrameGuide, TorchButton } from "./viewfinder-parts";
+import { DarkModal } from "../ui/dark-modal";
+import { ControlBar } from "../ui/dark-surface";
+import { IconButton } from "../ui/icon-button";
 
 type ScannerCallbacks = {
   onBarcodeScanned: (barcode: string) => void;

@@ -2,14 +2,14 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 
-import type { ButtonProps } from "@/components/ui/button";
-import { EmptyState } from "@/components/ui/empty-state";
 import { useCameraPermission } from "@/hooks/scan/use-camera-permission";
 import { useErrorToast } from "@/hooks/ui/use-error-message";
 import { SPACING } from "@/libs/theme/tokens";
 import { useServices } from "@/services/services-context";
 
-import { ControlBar } from "@/components/ui/dark-surface";
+import type { ButtonProps } from "../ui/button";
+import { ControlBar } from "../ui/dark-surface";
+import { EmptyState } from "../ui/empty-state";
 
 type CameraGateProps = {
   subject: "receipt" | "barcode";

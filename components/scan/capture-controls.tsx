@@ -2,9 +2,6 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
 
-import { IconButton } from "@/components/ui/icon-button";
-import { Text } from "@/components/ui/text";
-import { Touchable } from "@/components/ui/touchable";
 import type { ScanSession } from "@/hooks/scan/use-scan-session";
 import { playImpactHaptic } from "@/libs/haptics";
 import { createStyleHook, useTheme } from "@/libs/theme/theme";
@@ -15,6 +12,10 @@ import {
   RADII,
   SPACING,
 } from "@/libs/theme/tokens";
+
+import { IconButton } from "../ui/icon-button";
+import { Text } from "../ui/text";
+import { Touchable } from "../ui/touchable";
 
 /** `caption` is visual only, because the button has its own accessibility label. */
 function SideControl({

@@ -1,5 +1,6 @@
 import { MAX_RECEIPT_IMAGE_COUNT } from "@notinha/domain/receipts/receipt";
 import { isReceiptQrCode } from "@notinha/domain/scan/receipt-qr-code";
+import { milliseconds } from "date-fns";
 import { debounce } from "es-toolkit";
 import { type ReactNode, useEffect, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,12 +12,12 @@ import type { ReceiptCameraHandle } from "@/services/scan/types";
 import { useServices } from "@/services/services-context";
 
 import { CaptureControls } from "./capture-controls";
-import { ControlBar } from "@/components/ui/dark-surface";
 import { SectionStrip } from "./section-strip";
 import { CameraHint, FrameGuide, TorchButton } from "./viewfinder-parts";
+import { ControlBar } from "../ui/dark-surface";
 
 /** The camera reports a code while it is in view, and nothing when it leaves. */
-const QR_CODE_TIMEOUT_MS = 2_000;
+const QR_CODE_TIMEOUT_MS = milliseconds({ seconds: 2 });
 
 function useQrCodeVisibility(): [boolean, (payload: string) => void] {
   const [isVisible, setIsVisible] = useState(false);

@@ -2,16 +2,16 @@ import { useIsFocused, useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Chip } from "@/components/ui/chip";
 import { useRequestPushPermission } from "@/hooks/notifications/use-push-registration";
 import { usePendingReceipts } from "@/hooks/receipts/use-receipt-list";
 import { useScanSession } from "@/hooks/scan/use-scan-session";
 
 import { CameraGate } from "./camera-gate";
-import { CountBadge } from "@/components/ui/count-badge";
-import { DarkSurface } from "@/components/ui/dark-surface";
 import { ReceiptViewfinder } from "./receipt-viewfinder";
 import { SectionStrip } from "./section-strip";
+import { Chip } from "../ui/chip";
+import { CountBadge } from "../ui/count-badge";
+import { DarkSurface } from "../ui/dark-surface";
 
 function MyReceiptsChip({ onPress }: { onPress: () => void }): ReactNode {
   const { t } = useTranslation("scan");

@@ -3,14 +3,14 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 
-import { ActionMenu, type MenuAction } from "@/components/ui/action-menu";
-import { Button } from "@/components/ui/button";
-import { Touchable } from "@/components/ui/touchable";
 import type { ScanSession } from "@/hooks/scan/use-scan-session";
 import { createStyleHook } from "@/libs/theme/theme";
 import { RADII, SIZES, SPACING, THUMBNAIL_SIZE } from "@/libs/theme/tokens";
 
-import { CountBadge } from "@/components/ui/count-badge";
+import { ActionMenu, type MenuAction } from "../ui/action-menu";
+import { Button } from "../ui/button";
+import { CountBadge } from "../ui/count-badge";
+import { Touchable } from "../ui/touchable";
 
 /** The photos of a long receipt in reading order, and the button that sends them. */
 export function SectionStrip({ session }: { session: ScanSession }): ReactNode {

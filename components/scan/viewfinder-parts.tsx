@@ -2,9 +2,6 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { type StyleProp, View, type ViewStyle } from "react-native";
 
-import { Icon } from "@/components/ui/icon";
-import { IconButton } from "@/components/ui/icon-button";
-import { Text } from "@/components/ui/text";
 import { createStyleHook } from "@/libs/theme/theme";
 import {
   CAMERA_SIZES,
@@ -13,6 +10,10 @@ import {
   SIZES,
   SPACING,
 } from "@/libs/theme/tokens";
+
+import { Icon } from "../ui/icon";
+import { IconButton } from "../ui/icon-button";
+import { Text } from "../ui/text";
 
 const CORNERS = ["topLeft", "topRight", "bottomLeft", "bottomRight"] as const;
 

@@ -3,7 +3,6 @@ import { FadeInUp, FadeOutUp } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Toaster } from "sonner-native";
 
-import { Icon } from "@/components/ui/icon";
 import { createStyleHook, useTheme } from "@/libs/theme/theme";
 import {
   MAX_FONT_SCALES,
@@ -12,6 +11,8 @@ import {
   SPACING,
   TYPOGRAPHY,
 } from "@/libs/theme/tokens";
+
+import { Icon } from "../ui/icon";
 
 const ICONS = {
   success: <Icon name="check-circle" color="primary" />,

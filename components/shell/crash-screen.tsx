@@ -2,9 +2,9 @@ import type { ErrorBoundaryProps } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { AppProviders } from "./app-providers";
 import { EmptyState } from "../ui/empty-state";
 import { Screen } from "../ui/screen";
-import { AppProviders } from "./app-providers";
 
 function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
   const { t } = useTranslation();

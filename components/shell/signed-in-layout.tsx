@@ -6,10 +6,10 @@ import { useSignInRedirect } from "@/hooks/accounts/use-sign-in-redirect";
 import { useAuthUserId } from "@/hooks/session/use-auth-user-id";
 import { UserContext } from "@/hooks/session/use-user";
 
-import { FirstCityScreen } from "../location/city-picker";
 import { ProfileFallback } from "./profile-fallback";
 import { SessionProviders } from "./session-providers";
 import { SignedInStack } from "./signed-in-stack";
+import { FirstCityScreen } from "../location/city-picker";
 
 function Session({ userId }: { userId: string }): ReactNode {
   const { data: user, error, refetch } = useRequiredProfile(userId);

@@ -18,10 +18,10 @@ import {
 import { playErrorHaptic } from "@/libs/haptics";
 import { SIZES, SPACING } from "@/libs/theme/tokens";
 
-import { Button } from "../ui/button";
-import { Text } from "../ui/text";
 import { CodeField } from "./code-field";
 import { SignInStep } from "./sign-in-step";
+import { Button } from "../ui/button";
+import { Text } from "../ui/text";
 
 function CodeForm({ sentCode }: { sentCode: SentCode }): ReactNode {
   const { t } = useTranslation("accounts");

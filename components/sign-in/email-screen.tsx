@@ -8,9 +8,9 @@ import { z } from "zod";
 
 import { useSendCode } from "@/hooks/accounts/use-code-sign-in";
 
-import { Button } from "../ui/button";
 import { EmailField } from "./credential-fields";
 import { SignInStep } from "./sign-in-step";
+import { Button } from "../ui/button";
 
 const formSchema = z.object({ email: emailSchema });
 

@@ -8,9 +8,9 @@ import { z } from "zod";
 
 import { usePasswordSignIn } from "@/hooks/accounts/use-sign-in";
 
-import { Button } from "../ui/button";
 import { EmailField, PasswordField } from "./credential-fields";
 import { SignInStep } from "./sign-in-step";
+import { Button } from "../ui/button";
 
 const formSchema = z.object({
   email: emailSchema,

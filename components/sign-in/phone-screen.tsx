@@ -7,9 +7,9 @@ import { z } from "zod";
 
 import { useSendCode } from "@/hooks/accounts/use-code-sign-in";
 
+import { SignInStep } from "./sign-in-step";
 import { Button } from "../ui/button";
 import { FormField } from "../ui/form-field";
-import { SignInStep } from "./sign-in-step";
 
 const formSchema = z.object({ phoneNumber: phoneNumberSchema });
 

@@ -12,11 +12,11 @@ import {
 import { createStyleHook } from "@/libs/theme/theme";
 import { SIZES, SPACING } from "@/libs/theme/tokens";
 
+import { LegalNotice } from "./legal-notice";
+import { SignInArtwork } from "./sign-in-artwork";
 import { Button, type ButtonProps } from "../ui/button";
 import { LightStatusBar } from "../ui/light-status-bar";
 import { Text } from "../ui/text";
-import { LegalNotice } from "./legal-notice";
-import { SignInArtwork } from "./sign-in-artwork";
 
 /** On a shorter screen the artwork would push the e-mail button out of view. */
 const MIN_HEIGHT_FOR_ARTWORK = 720;

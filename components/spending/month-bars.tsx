@@ -2,9 +2,6 @@ import type { MonthTotal } from "@notinha/domain/spending/spending-trend";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { Card } from "@/components/ui/card";
-import { Text } from "@/components/ui/text";
-import { Touchable } from "@/components/ui/touchable";
 import { useFormat } from "@/hooks/ui/use-format";
 import { playSelectionHaptic } from "@/libs/haptics";
 import { createStyleHook } from "@/libs/theme/theme";
@@ -15,6 +12,10 @@ import {
   RADII,
   SPACING,
 } from "@/libs/theme/tokens";
+
+import { Card } from "../ui/card";
+import { Text } from "../ui/text";
+import { Touchable } from "../ui/touchable";
 
 type MonthBarsProps = {
   totals: MonthTotal[];

@@ -8,11 +8,12 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Card } from "@/components/ui/card";
-import { Price } from "@/components/ui/price";
-import { Text } from "@/components/ui/text";
 import { useFormat } from "@/hooks/ui/use-format";
 import { SPACING } from "@/libs/theme/tokens";
+
+import { Card } from "../ui/card";
+import { Price } from "../ui/price";
+import { Text } from "../ui/text";
 
 function Statistic({
   label,

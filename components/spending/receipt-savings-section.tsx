@@ -9,28 +9,28 @@ import {
   locationPrecisionSchema,
   type StoreMatch,
 } from "@notinha/domain/stores/store";
-
 import { useRouter } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Badge } from "@/components/ui/badge";
-import { Banner } from "@/components/ui/banner";
-import { Button } from "@/components/ui/button";
-import { Card, RowGroup } from "@/components/ui/card";
-import { IconTile } from "@/components/ui/icon-tile";
-import { Price } from "@/components/ui/price";
-import { ProductIcon } from "@/components/ui/product-icon";
-import { Row } from "@/components/ui/row";
-import { Footnote, Section } from "@/components/ui/section";
-import { SkeletonRows } from "@/components/ui/skeleton";
-import { Text } from "@/components/ui/text";
 import { useUser } from "@/hooks/session/use-user";
 import { useReceiptSavings } from "@/hooks/spending/use-spending";
 import { useErrorMessage } from "@/hooks/ui/use-error-message";
 import { useFormat } from "@/hooks/ui/use-format";
 import { joinDetails } from "@/libs/format/join-details";
+
+import { Badge } from "../ui/badge";
+import { Banner } from "../ui/banner";
+import { Button } from "../ui/button";
+import { Card, RowGroup } from "../ui/card";
+import { IconTile } from "../ui/icon-tile";
+import { Price } from "../ui/price";
+import { ProductIcon } from "../ui/product-icon";
+import { Row } from "../ui/row";
+import { Footnote, Section } from "../ui/section";
+import { SkeletonRows } from "../ui/skeleton";
+import { Text } from "../ui/text";
 
 const COLLAPSED_ITEM_COUNT = 3;
 

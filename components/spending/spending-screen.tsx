@@ -5,20 +5,20 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 
-import { Chip } from "@/components/ui/chip";
-import { EmptyState } from "@/components/ui/empty-state";
-import { RemoteContent } from "@/components/ui/remote-content";
-import { Screen } from "@/components/ui/screen";
-import { Section } from "@/components/ui/section";
-import { Skeleton, SkeletonRows } from "@/components/ui/skeleton";
 import { useSpending } from "@/hooks/spending/use-spending";
 import { useFormat } from "@/hooks/ui/use-format";
 import { useOpenTab } from "@/hooks/ui/use-open-tab";
 import { SIZES, SPACING } from "@/libs/theme/tokens";
 
-import { CategoryBreakdown } from "./category-breakdown";
+import { CategorySpendingList } from "./category-spending-list";
 import { MonthBars } from "./month-bars";
 import { MonthOverviewCard } from "./month-overview-card";
+import { Chip } from "../ui/chip";
+import { EmptyState } from "../ui/empty-state";
+import { RemoteContent } from "../ui/remote-content";
+import { Screen } from "../ui/screen";
+import { Section } from "../ui/section";
+import { Skeleton, SkeletonRows } from "../ui/skeleton";
 
 function SpendingReport({ months }: { months: MonthlySpending[] }): ReactNode {
   const { t } = useTranslation(["spending", "receipts"]);
@@ -71,7 +71,7 @@ function SpendingReport({ months }: { months: MonthlySpending[] }): ReactNode {
         />
       </Section>
       <Section title={t("byCategory")} footnote={t("footnote")}>
-        <CategoryBreakdown categoryCents={selected.categoryCents} />
+        <CategorySpendingList categoryCents={selected.categoryCents} />
       </Section>
     </>
   );

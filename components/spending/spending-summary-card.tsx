@@ -4,12 +4,13 @@ import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { RowGroup } from "@/components/ui/card";
-import { IconTile } from "@/components/ui/icon-tile";
-import { Price } from "@/components/ui/price";
-import { Row } from "@/components/ui/row";
 import { useSpending } from "@/hooks/spending/use-spending";
 import { useFormat } from "@/hooks/ui/use-format";
+
+import { RowGroup } from "../ui/card";
+import { IconTile } from "../ui/icon-tile";
+import { Price } from "../ui/price";
+import { Row } from "../ui/row";
 
 /** The newest month's total, which opens Spending. */
 export function SpendingSummaryCard(): ReactNode {

@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { Text } from "./text";
 import { createStyleHook } from "@/libs/theme/theme";
 import {
   ICON_SIZES,
@@ -9,6 +8,8 @@ import {
   RADII,
   SPACING,
 } from "@/libs/theme/tokens";
+
+import { Text } from "./text";
 
 export function CountBadge({
   count,

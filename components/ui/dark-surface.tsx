@@ -2,10 +2,11 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { LightStatusBar } from "./light-status-bar";
 import { PALETTES } from "@/libs/theme/palette";
 import { ColorSchemeContext } from "@/libs/theme/theme";
 import { SPACING } from "@/libs/theme/tokens";
+
+import { LightStatusBar } from "./light-status-bar";
 
 /** The full-screen frame of a camera or a photo, dark in both schemes. An absolute child also fills the insets. */
 export function DarkSurface({ children }: { children: ReactNode }): ReactNode {

@@ -14,12 +14,12 @@ export function createPhoneServices(): Services {
   const core = createPhoneCoreServices();
   return {
     ...core,
-    ...createAccountServices(core),
+    ...createAccountServices(),
     ...createListServices(core),
     ...createMapServices(core),
     ...createPrivacyServices(),
     ...createScanServices(core),
-    ...createShellServices(core),
+    ...createShellServices(),
     // The dev backend can neither send a real push nor verify a real purchase.
     ...createFakeNotificationServices(),
     ...createFakePremiumServices(core),

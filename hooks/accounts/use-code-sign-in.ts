@@ -3,6 +3,8 @@ import {
   type CodeRecipient,
 } from "@notinha/domain/accounts/sign-in-code";
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
+import { differenceInSeconds } from "date-fns";
+import { millisecondsInSecond } from "date-fns/constants";
 import { useRouter } from "expo-router";
 import { atom, useAtomValue, useSetAtom } from "jotai";
 import { useEffect, useState } from "react";
@@ -58,14 +60,17 @@ export function useVerifyCode({
   });
 }
 
-/** Seconds until another code may be sent. It follows the clock, because timers stop while the user reads their mail. */
+/** Seconds until another code may be sent. It reads the clock, because timers pause while the app is in the background. */
 export function useResendCountdown(sentAt: number): number {
   const { clock } = useServices();
   const [now, setNow] = useState(clock.getTime);
   useEffect(() => {
-    const timer = setInterval(() => setNow(clock.getTime()), 1000);
+    const timer = setInterval(
+      () => setNow(clock.getTime()),
+      millisecondsInSecond,
+    );
     return () => clearInterval(timer);
   }, [clock]);
-  const elapsedSeconds = Math.max(0, Math.floor((now - sentAt) / 1000));
+  const elapsedSeconds = Math.max(0, differenceInSeconds(now, sentAt));
   return Math.max(0, RESEND_DELAY_SECONDS - elapsedSeconds);
 }

@@ -4,7 +4,7 @@ import { signOut } from "firebase/auth";
 import { getUserDirectory } from "@/libs/storage/state-file";
 import { useServices } from "@/services/services-context";
 
-/** Returns a function that signs out and erases what the user left on this phone. */
+/** Returns a function that signs out and deletes the user's files and cached images. */
 export function useEndSession(): () => Promise<void> {
   const { firebase, fileStorage } = useServices();
   const userId = firebase.auth.currentUser?.uid;

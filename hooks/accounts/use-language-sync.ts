@@ -5,13 +5,13 @@ import { useUpdateSettings } from "../session/use-profile";
 import { useUser } from "../session/use-user";
 import { useLanguage } from "../ui/use-language";
 
-/** Makes mail and notifications follow the app's language. */
+/** Saves the app's language to the profile, which mail and notifications use. */
 export function useLanguageSync(): void {
   const user = useUser();
   const updateSettings = useUpdateSettings();
   const appLanguage = useLanguage();
 
-  // Does not react to the profile: two phones in different languages would overwrite each other without end.
+  // Does not react to the profile: two phones in different languages would overwrite each other in a loop.
   const saveLanguage = useEffectEvent((language: Language) => {
     if (user.language !== language) updateSettings({ language });
   });

@@ -9,7 +9,7 @@ import {
 import { callOperation } from "@/api/operations";
 import { useServices } from "@/services/services-context";
 
-import { queryKeys } from "../core/query-keys";
+import { cacheKeys } from "../core/cache-keys";
 import { useOperationMutation, useOperationQuery } from "../core/use-operation";
 
 export function usePasskeys(): UseQueryResult<OperationOutput<"listPasskeys">> {
@@ -28,7 +28,7 @@ export function useAddPasskey(): UseMutationResult<boolean, Error, void> {
       if (!attestation) return false;
       await callOperation(firebase, "finishPasskeyRegistration", attestation);
       await queryClient.invalidateQueries({
-        queryKey: queryKeys.operation("listPasskeys"),
+        queryKey: cacheKeys.operation("listPasskeys"),
       });
       return true;
     },

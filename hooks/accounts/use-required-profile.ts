@@ -11,7 +11,7 @@ import type { RemoteData } from "../core/use-subscription";
 import { useProfile } from "../session/use-profile";
 import { useLanguage } from "../ui/use-language";
 
-/** Follows the profile, and creates it for a new account. */
+/** Subscribes to the profile, and creates it for a new account. */
 export function useRequiredProfile(userId: string): RemoteData<User> {
   const { firebase, fileStorage } = useServices();
   const language = useLanguage();

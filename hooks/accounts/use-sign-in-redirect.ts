@@ -10,7 +10,7 @@ import { use, useEffect, useEffectEvent, useRef } from "react";
 
 import { DeviceStoreContext } from "../preferences/use-preferences";
 
-/** Where a signed-out user was going. */
+/** The route that a signed-out user requested, which opens after sign-in. */
 const pendingLinkAtom = atom<Href | null>(null);
 
 /** Sends a signed-out user to Sign-in. `userId` is undefined while the session is being restored. */
@@ -25,7 +25,7 @@ export function useSignInRedirect(userId: string | null | undefined): void {
   const wasSignedIn = useRef(false);
 
   const openSignIn = useEffectEvent(() => {
-    // The screen on which a session ended is not a link for the next user.
+    // The route on which a session ended must not open for the next user.
     setPendingLink(
       wasSignedIn.current
         ? null

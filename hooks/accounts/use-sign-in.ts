@@ -18,7 +18,7 @@ import { useErrorToast } from "../ui/use-error-message";
 
 export type CredentialMethod = "apple" | "google" | "passkey";
 
-/** The optional methods that both this phone and the server support. Asking also warms the function for the sign-in. */
+/** The optional methods that both this phone and the server support. The request also triggers the function's cold start before the sign-in. */
 export function useSignInMethods(): Record<
   CredentialMethod | "phone",
   boolean
@@ -28,7 +28,7 @@ export function useSignInMethods(): Record<
   const { data: serverMethods } = useQuery({
     queryKey: ["signInMethods"],
     queryFn: () => callAuthentication(firebase, "getSignInMethods", {}),
-    // Nothing on screen retries this, and a user whose account is a phone number has no other way in.
+    // Nothing on screen retries this, and an account with only a phone number has no other sign-in method.
     retry: true,
   });
   return {

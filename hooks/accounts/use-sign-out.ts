@@ -3,12 +3,12 @@ import { useTranslation } from "react-i18next";
 
 import { useServices } from "@/services/services-context";
 
+import { useEndSession } from "./use-end-session";
 import { useIsOnline } from "../core/use-is-online";
 import { useUnsentEditCount } from "../lists/use-edit-status";
 import { useUnregisterPushToken } from "../notifications/use-push-registration";
 import { useUnsentScanCount } from "../receipts/use-scan-queue";
 import { useErrorToast } from "../ui/use-error-message";
-import { useEndSession } from "./use-end-session";
 
 /** `confirmSignOut` first tells the user what would be lost. */
 export function useSignOut(): {
@@ -23,7 +23,7 @@ export function useSignOut(): {
   const unregisterPushToken = useUnregisterPushToken();
   const endSession = useEndSession();
 
-  const signOut = useMutation({
+  const signOutMutation = useMutation({
     async mutationFn() {
       await unregisterPushToken();
       await endSession();
@@ -42,7 +42,7 @@ export function useSignOut(): {
   }
 
   return {
-    isSigningOut: signOut.isPending,
+    isSigningOut: signOutMutation.isPending,
     async confirmSignOut() {
       const isConfirmed = await requestConfirmation({
         title: t("signOut.title"),
@@ -51,7 +51,7 @@ export function useSignOut(): {
         cancelLabel: t("common:cancel"),
         isDestructive: true,
       });
-      if (isConfirmed) signOut.mutate();
+      if (isConfirmed) signOutMutation.mutate();
     },
   };
 }

@@ -68,7 +68,7 @@ export function useSaveProductAlert(productId: string): {
   };
 }
 
-export type AlertToggle = {
+type AlertToggle = {
   isEnabled: boolean;
   setEnabled: (isEnabled: boolean) => void;
 };
@@ -103,14 +103,15 @@ export function useListAlert(listId: string): AlertToggle {
   const runWithPremium = usePremiumAction();
   const requestPushPermission = useRequestPushPermission();
   const showError = useErrorToast();
-  const creation = useOperationMutation("setListAlert");
+  const createMutation = useOperationMutation("setListAlert");
   const deleteAlert = useDeleteAlert();
   return {
-    isEnabled: isPremium && (creation.isPending || alert?.active === true),
+    isEnabled:
+      isPremium && (createMutation.isPending || alert?.active === true),
     setEnabled(isEnabled) {
       if (isEnabled) {
         runWithPremium(() =>
-          creation.mutate(
+          createMutation.mutate(
             { listId },
             { onSuccess: requestPushPermission, onError: showError },
           ),

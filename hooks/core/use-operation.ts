@@ -16,7 +16,7 @@ import {
 import { callOperation } from "@/api/operations";
 import { useServices } from "@/services/services-context";
 
-import { queryKeys } from "./query-keys";
+import { cacheKeys } from "./cache-keys";
 
 type QueryOptions<Data> = Pick<
   UseQueryOptions<Data>,
@@ -31,7 +31,7 @@ export function useOperationQuery<Name extends OperationName>(
 ): UseQueryResult<OperationOutput<Name>> {
   const { firebase } = useServices();
   return useQuery({
-    queryKey: queryKeys.operationCall(name, input),
+    queryKey: cacheKeys.operationCall(name, input),
     queryFn:
       input === null ? skipToken : () => callOperation(firebase, name, input),
     ...options,
@@ -50,7 +50,7 @@ export function useOperationMutation<Name extends OperationName>(
     onSuccess() {
       for (const operationName of invalidatedOperations) {
         void queryClient.invalidateQueries({
-          queryKey: queryKeys.operation(operationName),
+          queryKey: cacheKeys.operation(operationName),
         });
       }
     },

@@ -10,7 +10,7 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { REQUEST_TIMEOUT_MS } from "@/api/request";
 import type { Observer, Subscription } from "@/api/subscriptions";
 
-import { queryKeys } from "./query-keys";
+import { cacheKeys } from "./cache-keys";
 import { useIsOnline } from "./use-is-online";
 
 /** The fields that a screen needs from a query or a subscription. `data` is undefined until it has loaded. */
@@ -37,7 +37,7 @@ export function useSubscription<Data>(
     attemptKey: string;
     error: Error;
   } | null>(null);
-  const queryKey = queryKeys.subscription(name, parameters);
+  const queryKey = cacheKeys.subscription(name, parameters);
   const attemptKey = hashKey([queryKey, attemptCount]);
   const { data, dataUpdatedAt } = useQuery<Data>({
     queryKey,

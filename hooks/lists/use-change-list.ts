@@ -3,7 +3,7 @@ import type { ItemContent } from "@notinha/domain/lists/list-item";
 import { useStore } from "jotai";
 import { useCallback } from "react";
 
-import { createId } from "@/libs/id";
+import { generateId } from "@/libs/id";
 import { queueListEdit } from "@/libs/lists/queue-list-edit";
 import { useServices } from "@/services/services-context";
 
@@ -23,7 +23,7 @@ export function useChangeList(): (
   return useCallback(
     (listId, change) => {
       const edit = {
-        id: createId(),
+        id: generateId(),
         listId,
         editedAt: clock.getTime(),
         change,
@@ -47,7 +47,7 @@ export function useCreateList(): (
 ) => string | null {
   const changeList = useChangeList();
   return (name, items = []) => {
-    const listId = createId();
+    const listId = generateId();
     return changeList(listId, { type: "create", name, items }) ? listId : null;
   };
 }

@@ -8,7 +8,7 @@ import { useInfiniteQuery } from "@tanstack/react-query";
 import { callOperation } from "@/api/operations";
 import { useServices } from "@/services/services-context";
 
-import { queryKeys } from "../core/query-keys";
+import { cacheKeys } from "../core/cache-keys";
 import { useOperationQuery } from "../core/use-operation";
 import type { RemoteData } from "../core/use-subscription";
 import { useArea } from "../session/use-user";
@@ -25,7 +25,7 @@ export function useComparison(
   const { firebase } = useServices();
   const input = { items, area: useArea() };
   const query = useInfiniteQuery({
-    queryKey: queryKeys.operationPages("compareStores", input),
+    queryKey: cacheKeys.operationPages("compareStores", input),
     queryFn: ({ pageParam: pageIndex }) =>
       callOperation(firebase, "compareStores", { ...input, pageIndex }),
     initialPageParam: 0,

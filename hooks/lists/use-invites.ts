@@ -4,7 +4,7 @@ import type { OperationOutput } from "@notinha/domain/operations";
 import { useRef } from "react";
 import { useTranslation } from "react-i18next";
 
-import { createId } from "@/libs/id";
+import { generateId } from "@/libs/id";
 import { useServices } from "@/services/services-context";
 
 import { useOperationMutation, useOperationQuery } from "../core/use-operation";
@@ -33,7 +33,7 @@ export function useInviteSender(list: ShoppingList): InviteSender {
     email: string | null,
     onCreated: (code: string) => void,
   ): void {
-    const code = unconfirmedCodes.current.get(email) ?? createId();
+    const code = unconfirmedCodes.current.get(email) ?? generateId();
     unconfirmedCodes.current.set(email, code);
     (email === null ? linkInvite : emailInvite).mutate(
       { listId: list.id, code, email },

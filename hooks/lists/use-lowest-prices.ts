@@ -14,7 +14,7 @@ import { useEffect, useEffectEvent } from "react";
 import { callOperation } from "@/api/operations";
 import { useServices } from "@/services/services-context";
 
-import { queryKeys } from "../core/query-keys";
+import { cacheKeys } from "../core/cache-keys";
 import { useToday } from "../core/use-today";
 import { useArea } from "../session/use-user";
 
@@ -32,7 +32,7 @@ export function useLowestPrices(list: ShoppingList): LowestPrices {
   const queryClient = useQueryClient();
   const area = useArea();
   const today = useToday();
-  const queryKey = queryKeys.operationCall("getLowestPrices", [list.id, area]);
+  const queryKey = cacheKeys.operationCall("getLowestPrices", [list.id, area]);
   const listSubjects = getComparisonItems(list.items).map(
     ({ subject }) => subject,
   );

@@ -11,21 +11,21 @@ import { useEffect, useEffectEvent } from "react";
 
 import { useServices } from "@/services/services-context";
 
+import { findPosition, isLocationDeniedAtom } from "./use-location";
 import { useUpdateSettings } from "../session/use-profile";
 import { useUser } from "../session/use-user";
-import { findPosition, isLocationDeniedAtom } from "./use-location";
 
 /** A new centre misses every cached query, so a short move keeps the old one. */
 const MIN_MOVE_METERS = 250;
 
-/** At launch and on each return to the app, follows the device and its permission. It never prompts. */
+/** At launch and on each return to the app, updates the stored location and checks the permission. It never prompts. */
 export function useLocationSync(): void {
   const { location } = useServices();
   const { locationConsent, lastLocation, homeCity } = useUser();
   const updateSettings = useUpdateSettings();
   const [isDenied, setIsDenied] = useAtom(isLocationDeniedAtom);
 
-  // A user who was refused and then granted the permission in Settings still wants what they tapped.
+  // A denied request is completed once the user grants the permission in Settings.
   const isLocationRequested = locationConsent || isDenied;
 
   const savePosition = useEffectEvent((position: Coordinates) => {
@@ -42,7 +42,7 @@ export function useLocationSync(): void {
   const refreshLocation = useEffectEvent(async () => {
     if (!isLocationRequested) return;
     const permission = await location.getPermission();
-    // Closing Android's prompt returns the focus to the app, which would prompt again without end.
+    // Closing Android's prompt returns the focus to the app, which would prompt again in a loop.
     if (permission === "granted")
       savePosition(await findPosition(location, { shouldPrompt: false }));
     if (permission === "denied" && locationConsent) {

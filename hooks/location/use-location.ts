@@ -16,7 +16,7 @@ import type { LocationService } from "@/services/shell/types";
 
 import { useUpdateSettings } from "../session/use-profile";
 import { useUser } from "../session/use-user";
-import { useErrorToast } from "../ui/use-error-message";
+import { useErrorToast, useRunWithErrorToast } from "../ui/use-error-message";
 
 /** True from a refusal until the user grants the permission or dismisses the banner. */
 export const isLocationDeniedAtom = createPersistedAtom(
@@ -58,8 +58,9 @@ export function useLocation(): LocationControls {
   const { homeCity } = useUser();
   const updateSettings = useUpdateSettings();
   const [isDenied, setIsDenied] = useAtom(isLocationDeniedAtom);
+  const runWithErrorToast = useRunWithErrorToast();
 
-  const locating = useMutation({
+  const locateMutation = useMutation({
     async mutationFn() {
       const isGranted = (await location.requestPermission()) === "granted";
       setIsDenied(!isGranted);
@@ -78,11 +79,11 @@ export function useLocation(): LocationControls {
 
   return {
     isDenied,
-    isLocating: locating.isPending,
-    locateUser: () => locating.mutateAsync().catch(() => false),
+    isLocating: locateMutation.isPending,
+    locateUser: () => locateMutation.mutateAsync().catch(() => false),
     stopUsingLocation: () => updateSettings(NO_LOCATION_SETTINGS),
     selectCity: (city) =>
       updateSettings({ homeCity: city, ...NO_LOCATION_SETTINGS }),
-    dismissDenial: () => setIsDenied(false),
+    dismissDenial: () => runWithErrorToast(() => setIsDenied(false)),
   };
 }

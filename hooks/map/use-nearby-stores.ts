@@ -2,7 +2,7 @@ import type { OperationOutput } from "@notinha/domain/operations";
 import { type QueryClient, useQueryClient } from "@tanstack/react-query";
 import { maxBy } from "es-toolkit";
 
-import { queryKeys } from "../core/query-keys";
+import { cacheKeys } from "../core/cache-keys";
 import { useOperationQuery } from "../core/use-operation";
 import type { RemoteData } from "../core/use-subscription";
 import { useArea } from "../session/use-user";
@@ -16,7 +16,7 @@ function findLastResult(
 ): Pick<NearbyStores, "data" | "dataUpdatedAt"> | null {
   const queries = queryClient
     .getQueryCache()
-    .findAll({ queryKey: queryKeys.operation("listNearbyStores") });
+    .findAll({ queryKey: cacheKeys.operation("listNearbyStores") });
   const state = maxBy(queries, (query) => query.state.dataUpdatedAt)?.state;
   return state
     ? {

@@ -6,12 +6,12 @@ import { z } from "zod";
 
 import { useServices } from "@/services/services-context";
 
-import { queryKeys } from "../core/query-keys";
+import { useOpenNotificationLink } from "./use-notifications";
+import { useRegisterPushToken } from "./use-push-registration";
+import { cacheKeys } from "../core/cache-keys";
 import { useIsOnline } from "../core/use-is-online";
 import { useOperationMutation } from "../core/use-operation";
 import { PRICE_OPERATION_NAMES } from "../prices/price-operations";
-import { useOpenNotificationLink } from "./use-notifications";
-import { useRegisterPushToken } from "./use-push-registration";
 
 const pushDataSchema = z.object({
   notificationId: idSchema,
@@ -42,7 +42,7 @@ function usePushListeners(): void {
     if (pushDataSchema.safeParse(data).data?.link?.screen !== "product") return;
     for (const name of PRICE_OPERATION_NAMES)
       void queryClient.invalidateQueries({
-        queryKey: queryKeys.operation(name),
+        queryKey: cacheKeys.operation(name),
       });
   });
 

@@ -1,4 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { milliseconds } from "date-fns";
 import { noop, withTimeout } from "es-toolkit";
 import { useCallback } from "react";
 
@@ -11,7 +12,7 @@ import { useUser } from "../session/use-user";
 const PERMISSION_QUERY_KEY = ["pushPermission"];
 
 /** Offline, iOS holds the request for a device token open. */
-const SIGN_OUT_TIMEOUT_MS = 3_000;
+const SIGN_OUT_TIMEOUT_MS = milliseconds({ seconds: 3 });
 
 /** Undefined until the system has answered. Read again when the user returns from Settings. */
 export function usePushPermission(): PushPermission | undefined {
@@ -43,7 +44,7 @@ export function useRegisterPushToken(): (options: {
   }).mutate;
 }
 
-/** Returns the function to call after a tap that makes notifications matter. It prompts only while the system allows. */
+/** Returns a function that requests the permission, for use after a scan or a new alert. The system limits its prompts. */
 export function useRequestPushPermission(): () => void {
   const registerPushToken = useRegisterPushToken();
   return useCallback(

@@ -5,6 +5,8 @@ import { z } from "zod";
 
 import { createPersistedAtom } from "@/libs/storage/persisted-atom";
 
+import { useRunWithErrorToast } from "../ui/use-error-message";
+
 export type Store = ReturnType<typeof createStore>;
 
 /** The store that outlives a session. Signed-in screens reach it here, because their default store is the user's. */
@@ -29,9 +31,10 @@ export function usePreferences(): {
   const [preferences, setPreferences] = useAtom(preferencesAtom, {
     store: use(DeviceStoreContext),
   });
+  const runWithErrorToast = useRunWithErrorToast();
   return {
     preferences,
     updatePreferences: (changes) =>
-      setPreferences({ ...preferences, ...changes }),
+      runWithErrorToast(() => setPreferences({ ...preferences, ...changes })),
   };
 }

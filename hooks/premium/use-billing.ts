@@ -30,7 +30,7 @@ export function usePlans(): UseQueryResult<Plan[]> {
   });
 }
 
-export type BillingRequest =
+type BillingRequest =
   { type: "purchase"; planId: PlanId } | { type: "restore" };
 export type BillingOutcome = PurchaseOutcome | RestoreOutcome;
 

@@ -4,9 +4,9 @@ import { useEffect } from "react";
 
 import { useServices } from "@/services/services-context";
 
+import { usePremium } from "./use-premium";
 import { useAlerts } from "../alerts/use-alerts";
 import { useIsOnline } from "../core/use-is-online";
-import { usePremium } from "./use-premium";
 
 /** Keeps the entitlements and the alerts loaded, and sends the server what the app store did outside a purchase. */
 export function usePremiumSync(): void {

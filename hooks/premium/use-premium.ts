@@ -11,7 +11,7 @@ import { useServices } from "@/services/services-context";
 import { type RemoteData, useSubscription } from "../core/use-subscription";
 import { useUser } from "../session/use-user";
 
-export type PremiumStatus = {
+type PremiumStatus = {
   /** False until `entitlements` has loaded. */
   isPremium: boolean;
   /** The active subscription, or else the active reward. */

@@ -1,7 +1,7 @@
 import { useQueryClient } from "@tanstack/react-query";
 
-import { queryKeys } from "../core/query-keys";
 import { PRICE_OPERATION_NAMES } from "./price-operations";
+import { cacheKeys } from "../core/cache-keys";
 
 /** The first suits a warm `indexReceiptPrices`, and the second a cold start or a long receipt. */
 const REFRESH_DELAYS_MS = [3_000, 12_000];
@@ -16,7 +16,7 @@ export function useRefreshAfterIndexing(): () => void {
   function refreshPrices(): void {
     for (const name of PRICE_OPERATION_NAMES)
       void queryClient.invalidateQueries({
-        queryKey: queryKeys.operation(name),
+        queryKey: cacheKeys.operation(name),
       });
   }
 

@@ -11,8 +11,8 @@ import { uniqBy } from "es-toolkit";
 import { callOperation } from "@/api/operations";
 import { useServices } from "@/services/services-context";
 
-import { queryKeys } from "../core/query-keys";
 import { SEARCH_CACHE_TIME_MS } from "./use-product-search";
+import { cacheKeys } from "../core/cache-keys";
 
 export type StorePrices = {
   store: StoreSummary | undefined;
@@ -26,7 +26,7 @@ export function useStorePrices(
 ): UseInfiniteQueryResult<StorePrices> {
   const { firebase } = useServices();
   return useInfiniteQuery({
-    queryKey: queryKeys.operationPages("listStorePrices", { storeId, query }),
+    queryKey: cacheKeys.operationPages("listStorePrices", { storeId, query }),
     queryFn:
       storeId === null
         ? skipToken

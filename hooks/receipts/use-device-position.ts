@@ -5,10 +5,12 @@ import { toast } from "sonner-native";
 
 import { useServices } from "@/services/services-context";
 
+import { findPosition } from "../location/use-location";
+
 /** Finds the device once, without storing its position or changing the user's location consent. */
 export function useDevicePosition(onFound: (position: Coordinates) => void): {
-  findPosition: () => void;
-  isFinding: boolean;
+  locateDevice: () => void;
+  isLocating: boolean;
 } {
   const { t } = useTranslation("receipts");
   const { location } = useServices();
@@ -17,10 +19,10 @@ export function useDevicePosition(onFound: (position: Coordinates) => void): {
       const permission = await location.requestPermission();
       if (permission !== "granted")
         throw new Error(`The location permission is ${permission}`);
-      return location.getPosition({ shouldPrompt: true });
+      return findPosition(location, { shouldPrompt: true });
     },
     onSuccess: onFound,
     onError: () => toast.error(t("pin.locationUnavailable")),
   });
-  return { findPosition: () => mutate(), isFinding: isPending };
+  return { locateDevice: () => mutate(), isLocating: isPending };
 }

@@ -7,12 +7,12 @@ import { toast } from "sonner-native";
 import { playSuccessHaptic } from "@/libs/haptics";
 import { useServices } from "@/services/services-context";
 
+import { useDeleteReviewDraft } from "./use-review-draft";
 import { useOperationMutation } from "../core/use-operation";
 import { PRICE_OPERATION_NAMES } from "../prices/price-operations";
 import { useRefreshAfterIndexing } from "../prices/use-refresh-after-indexing";
 import { useErrorToast } from "../ui/use-error-message";
 import { useGoBack } from "../ui/use-go-back";
-import { useDeleteReviewDraft } from "./use-review-draft";
 
 export type ReceiptActions = {
   publishReceipt: (input: OperationInput<"publishReceipt">) => void;

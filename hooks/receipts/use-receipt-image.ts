@@ -1,4 +1,5 @@
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import { milliseconds } from "date-fns";
 
 import { useServices } from "@/services/services-context";
 
@@ -6,8 +7,8 @@ export type ReceiptImageSource =
   | { type: "thumbnail" | "image"; imagePath: string }
   | { type: "queued"; filePath: string };
 
-/** A local URI does not outlive the launch, and a lifetime this short keeps it out of the persisted cache. */
-const URI_LIFETIME_MS = 10 * 60_000;
+/** A local URI can change between launches, and a `gcTime` this short excludes the query from the persisted cache. */
+const URI_LIFETIME_MS = milliseconds({ minutes: 10 });
 
 export function useReceiptImageUri(
   source: ReceiptImageSource,

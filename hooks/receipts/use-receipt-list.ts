@@ -7,23 +7,23 @@ import {
 } from "@/api/receipts";
 import { useServices } from "@/services/services-context";
 
+import { type UnsentScan, useUnsentScans } from "./use-scan-queue";
 import { type RemoteData, useSubscription } from "../core/use-subscription";
 import { useUser } from "../session/use-user";
-import { type UnsentScan, useUnsentScans } from "./use-scan-queue";
 
 const FIRST_PAGE_SIZE = 30;
 
-export type ReceiptList = RemoteData<Receipt[]> & {
+type ReceiptList = RemoteData<Receipt[]> & {
   hasNextPage: boolean;
   loadNextPage: () => void;
 };
 
-/** Follows the newest receipts of `group`. Each further page widens the same live query. */
+/** Subscribes to the newest receipts of `group`. Each further page raises the limit of the same query. */
 export function useReceiptList(group: ReceiptGroup): ReceiptList {
   const { firebase } = useServices();
   const user = useUser();
   const [loadedReceipts, setLoadedReceipts] = useState<Receipt[]>();
-  // A wider query reads its earlier documents again, so doubling keeps the total linear.
+  // A query with a higher limit reads its earlier documents again, so doubling keeps the total reads linear.
   const maxCount = loadedReceipts ? 2 * loadedReceipts.length : FIRST_PAGE_SIZE;
   const receipts = useSubscription(
     "receipts",

@@ -6,8 +6,8 @@ import { scanQueue } from "@/libs/scan/scan-queue";
 import { createScanSender } from "@/libs/scan/scan-sender";
 import { useServices } from "@/services/services-context";
 
-import { useQueueProcessor } from "../core/use-queue-processor";
 import { useReceiptList } from "./use-receipt-list";
+import { useQueueProcessor } from "../core/use-queue-processor";
 
 /** Uploads queued scans and keeps the pending receipts loaded, for as long as the user is signed in. */
 export function useReceiptSync(): void {

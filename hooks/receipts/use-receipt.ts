@@ -7,8 +7,8 @@ import {
 } from "@/api/receipts";
 import { useServices } from "@/services/services-context";
 
-import { type RemoteData, useSubscription } from "../core/use-subscription";
 import { useReceiptList } from "./use-receipt-list";
+import { type RemoteData, useSubscription } from "../core/use-subscription";
 
 /** A ready or published receipt with its lines. */
 export type ReadReceipt = { receipt: Receipt; detail: ReceiptDetail };
@@ -19,12 +19,12 @@ function hasDetail({ status }: Receipt): boolean {
   return status === "ready" || status === "published";
 }
 
-/** Follows a receipt and its lines. `data` is null for a receipt that was discarded or is not the user's. */
+/** Subscribes to a receipt and its lines. `data` is null for a receipt that was discarded or is not the user's. */
 export function useReceipt(
   receiptId: string,
 ): RemoteData<ReceiptContent | null> {
   const { firebase } = useServices();
-  // A connection can send new listeners one at a time. The lines go first, since the pending list already has the receipt.
+  // Firestore can register new listeners serially. The detail is first, because the pending list already has the receipt.
   const remoteDetail = useSubscription(
     "receiptDetail",
     [receiptId],

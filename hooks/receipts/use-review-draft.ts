@@ -10,9 +10,9 @@ import { z } from "zod";
 
 import { createPersistedAtom } from "@/libs/storage/persisted-atom";
 
-import { useUser } from "../session/use-user";
-import { useErrorToast } from "../ui/use-error-message";
 import type { ReadReceipt } from "./use-receipt";
+import { useUser } from "../session/use-user";
+import { useRunWithErrorToast } from "../ui/use-error-message";
 
 /** Keyed by receipt id. A receipt has an entry only after its first edit. */
 const reviewDraftsAtom = createPersistedAtom(
@@ -23,7 +23,7 @@ const reviewDraftsAtom = createPersistedAtom(
 
 const deleteDraftAtom = atom(null, (get, set, receiptId: string) => {
   const drafts = get(reviewDraftsAtom);
-  // A draft that a full disk keeps is harmless: its receipt is never reviewed again.
+  // A failed write is ignored, because the receipt is never reviewed again.
   if (receiptId in drafts)
     attempt(() => set(reviewDraftsAtom, omit(drafts, [receiptId])));
 });
@@ -39,7 +39,7 @@ export function useReviewDraft({ receipt, detail }: ReadReceipt): {
   updateDraft: UpdateDraft;
 } {
   const { defaultShare } = useUser();
-  const showError = useErrorToast();
+  const runWithErrorToast = useRunWithErrorToast();
   const [drafts, setDrafts] = useAtom(reviewDraftsAtom);
   const initialDraft = useMemo(
     () => createReviewDraft(receipt, detail, defaultShare),
@@ -48,18 +48,13 @@ export function useReviewDraft({ receipt, detail }: ReadReceipt): {
 
   return {
     draft: drafts[receipt.id] ?? initialDraft,
-    updateDraft(edit) {
-      try {
+    updateDraft: (edit) =>
+      runWithErrorToast(() =>
         setDrafts((stored) => ({
           ...stored,
           [receipt.id]: edit(stored[receipt.id] ?? initialDraft),
-        }));
-        return true;
-      } catch (error) {
-        showError(error);
-        return false;
-      }
-    },
+        })),
+      ),
   };
 }
 

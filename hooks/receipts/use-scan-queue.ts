@@ -1,7 +1,7 @@
 import { noop } from "es-toolkit";
 import { useAtomValue, useSetAtom } from "jotai";
 
-import { createId } from "@/libs/id";
+import { generateId } from "@/libs/id";
 import {
   addScanAtom,
   removeScanAtom,
@@ -11,6 +11,7 @@ import {
 import { useServices } from "@/services/services-context";
 
 import { useIsOnline } from "../core/use-is-online";
+import { useRunWithErrorToast } from "../ui/use-error-message";
 
 export type ScanStatus =
   "waitingForConnection" | "retrying" | "uploading" | "queued" | "rejected";
@@ -43,12 +44,14 @@ export function useAddScan(): (photoUris: string[]) => Promise<void> {
   const { clock } = useServices();
   const addScan = useSetAtom(addScanAtom);
   return (photoUris) =>
-    addScan({ receiptId: createId(), createdAt: clock.getTime(), photoUris });
+    addScan({ receiptId: generateId(), createdAt: clock.getTime(), photoUris });
 }
 
 export function useRetryScan(): (entry: ScanEntry) => void {
   const updateEntry = useSetAtom(scanQueue.updateEntryAtom);
-  return ({ sequence }) => updateEntry(sequence, { rejectionCode: null });
+  const runWithErrorToast = useRunWithErrorToast();
+  return ({ sequence }) =>
+    runWithErrorToast(() => updateEntry(sequence, { rejectionCode: null }));
 }
 
 export function useDiscardScan(): (entry: ScanEntry) => void {

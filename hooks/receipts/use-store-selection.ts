@@ -14,14 +14,14 @@ import { toast } from "sonner-native";
 import { callOperation } from "@/api/operations";
 import { useServices } from "@/services/services-context";
 
+import type { ReadReceipt } from "./use-receipt";
+import { useReviewDraft } from "./use-review-draft";
 import { useOperationMutation, useOperationQuery } from "../core/use-operation";
 import type { RemoteData } from "../core/use-subscription";
 import { PRICE_OPERATION_NAMES } from "../prices/price-operations";
 import { useRefreshAfterIndexing } from "../prices/use-refresh-after-indexing";
 import { useDebouncedValue } from "../ui/use-debounced-value";
 import { useErrorToast } from "../ui/use-error-message";
-import type { ReadReceipt } from "./use-receipt";
-import { useReviewDraft } from "./use-review-draft";
 
 export type StoreSelector = {
   selection: StoreSelection | null;
@@ -35,7 +35,7 @@ export function useStoreSelector(content: ReadReceipt): StoreSelector {
   const showError = useErrorToast();
   const refreshAfterIndexing = useRefreshAfterIndexing();
   const { draft, updateDraft } = useReviewDraft(content);
-  const change = useOperationMutation("changeReceiptStore", [
+  const changeMutation = useOperationMutation("changeReceiptStore", [
     ...PRICE_OPERATION_NAMES,
     "searchStores",
     "getReceiptSavings",
@@ -55,7 +55,7 @@ export function useStoreSelector(content: ReadReceipt): StoreSelector {
   return {
     selection: store && { store, pin: null },
     saveSelection: (selection, onSaved) =>
-      change.mutate(
+      changeMutation.mutate(
         { receiptId, store: createStoreChoice(selection) },
         {
           onError: showError,
@@ -66,7 +66,7 @@ export function useStoreSelector(content: ReadReceipt): StoreSelector {
           },
         },
       ),
-    isSaving: change.isPending,
+    isSaving: changeMutation.isPending,
   };
 }
 

@@ -35,7 +35,8 @@ export function useScanSession(onQueued: () => void): ScanSession {
   const addScan = useAddScan();
   const showError = useErrorToast();
   const [sectionUris, setSectionUris] = useState<string[] | null>(null);
-  const freeSlotCount = MAX_RECEIPT_IMAGE_COUNT - (sectionUris?.length ?? 0);
+  const remainingPhotoCount =
+    MAX_RECEIPT_IMAGE_COUNT - (sectionUris?.length ?? 0);
   const { mutate: runStep, isPending } = useMutation({
     mutationFn: (step: () => Promise<void>) => step(),
     onError: showError,
@@ -60,9 +61,10 @@ export function useScanSession(onQueued: () => void): ScanSession {
 
   async function addPhotos(photos: PreparedPhoto[]): Promise<void> {
     const hasBlurryPhoto = photos.some(({ isBlurry }) => isBlurry);
-    if (hasBlurryPhoto && !(await confirmBlurryPhoto())) return;
     const uris = photos.map(({ uri }) => uri);
-    if (sectionUris === null && uris.length === 1) await queueScan(uris);
+    if (hasBlurryPhoto && !(await confirmBlurryPhoto()))
+      uris.forEach(imageProcessor.deleteTemporaryFile);
+    else if (sectionUris === null && uris.length === 1) await queueScan(uris);
     else setSectionUris([...(sectionUris ?? []), ...uris]);
   }
 
@@ -74,10 +76,10 @@ export function useScanSession(onQueued: () => void): ScanSession {
   }
 
   async function pickPhotos(): Promise<void> {
-    const uris = await gallery.pickPhotos(freeSlotCount);
+    const uris = await gallery.pickPhotos(remainingPhotoCount);
     const photos: PreparedPhoto[] = [];
     // One at a time, because each holds a full-size bitmap. Older Android pickers ignore the limit.
-    for (const uri of uris.slice(0, freeSlotCount))
+    for (const uri of uris.slice(0, remainingPhotoCount))
       photos.push(await prepareGalleryPhoto(imageProcessor, uri));
     if (photos.length > 0) await addPhotos(photos);
   }
@@ -94,13 +96,15 @@ export function useScanSession(onQueued: () => void): ScanSession {
 
   async function toggleLongReceipt(): Promise<void> {
     if (sectionUris === null) setSectionUris([]);
-    else if (sectionUris.length === 0 || (await confirmDiscard()))
+    else if (sectionUris.length === 0 || (await confirmDiscard())) {
+      sectionUris.forEach(imageProcessor.deleteTemporaryFile);
       setSectionUris(null);
+    }
   }
 
   return {
     sectionUris,
-    isFull: freeSlotCount === 0,
+    isFull: remainingPhotoCount === 0,
     isBusy: isPending,
     takePhoto: (camera) => runStep(() => takePhoto(camera)),
     pickPhotos: () => runStep(pickPhotos),

@@ -15,13 +15,14 @@ import { useServices } from "@/services/services-context";
 
 import { useQueueProcessor } from "../core/use-queue-processor";
 import { type RemoteData, useSubscription } from "../core/use-subscription";
+import { useRunWithErrorToast } from "../ui/use-error-message";
 
 const settingsQueue = createOfflineQueue(
   "settings-queue",
   userSettingsSchema.partial(),
 );
 
-/** Follows the profile and sends queued settings. `data` is null for an account that has no profile yet. */
+/** Subscribes to the profile and sends queued settings. `data` is null for an account that has no profile yet. */
 export function useProfile(userId: string): RemoteData<User | null> {
   const { firebase } = useServices();
   const profile = useSubscription(
@@ -55,7 +56,11 @@ export function useProfile(userId: string): RemoteData<User | null> {
   return { ...profile, data };
 }
 
-/** The change shows at once, works offline and survives a restart. */
-export function useUpdateSettings(): (changes: Partial<UserSettings>) => void {
-  return useSetAtom(settingsQueue.addEntryAtom);
+/** The change shows at once, works offline and survives a restart. Returns false, after showing the error, when it was not saved. */
+export function useUpdateSettings(): (
+  changes: Partial<UserSettings>,
+) => boolean {
+  const runWithErrorToast = useRunWithErrorToast();
+  const addEntry = useSetAtom(settingsQueue.addEntryAtom);
+  return (changes) => runWithErrorToast(() => addEntry(changes));
 }

@@ -2,7 +2,7 @@ import { useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 import { BackHandler, Platform } from "react-native";
 
-/** While `isEnabled` and the screen is in front, Android's back gesture calls `onBack` and does not leave the screen. */
+/** While `isEnabled` and the screen is focused, Android's back gesture calls `onBack` and does not leave the screen. */
 export function useAndroidBackAction(
   isEnabled: boolean,
   onBack: () => void,

@@ -21,3 +21,20 @@ export function useErrorToast(): (error: unknown) => void {
     [getErrorMessage],
   );
 }
+
+/** Returns a function that runs a synchronous `action`, such as a write to disk. If it throws, the function shows the error and returns false. */
+export function useRunWithErrorToast(): (action: () => void) => boolean {
+  const showError = useErrorToast();
+  return useCallback(
+    (action) => {
+      try {
+        action();
+        return true;
+      } catch (error) {
+        showError(error);
+        return false;
+      }
+    },
+    [showError],
+  );
+}

@@ -21,8 +21,8 @@ import {
 } from "@/libs/format/numbers";
 import { useServices } from "@/services/services-context";
 
-import { useToday } from "../core/use-today";
 import { useLanguage } from "./use-language";
+import { useToday } from "../core/use-today";
 
 function createFormatters(
   language: Language,

@@ -4,6 +4,7 @@ import type {
   OperationOutput,
 } from "@notinha/domain/operations";
 import { exportSectionSchema } from "@notinha/domain/privacy/operations";
+import { milliseconds } from "date-fns";
 import { chunk, retry } from "es-toolkit";
 import { strToU8, Zip, ZipDeflate, ZipPassThrough } from "fflate";
 
@@ -12,7 +13,7 @@ const PARALLEL_RECEIPT_COUNT = 4;
 /** An export makes thousands of requests, so one dropped request must not end it. */
 const RETRY_OPTIONS = {
   retries: 3,
-  delay: 1_000,
+  delay: milliseconds({ seconds: 1 }),
   shouldRetry: isTransientError,
 };
 

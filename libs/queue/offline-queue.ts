@@ -19,7 +19,7 @@ export type QueueEntry<Payload> = {
 
 export type OfflineQueue<Payload> = {
   entriesAtom: Atom<QueueEntry<Payload>[]>;
-  /** The transient failure that the first waiting entry last met, or null. */
+  /** The code of the first pending entry's last transient failure, or null. */
   failureCodeAtom: WritableAtom<ErrorCode | null, [ErrorCode | null], void>;
   /** Throws `deviceStorageFailed` when the entry cannot be saved. */
   addEntryAtom: WritableAtom<null, [Payload], void>;

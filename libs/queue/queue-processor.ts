@@ -1,11 +1,12 @@
 import { getErrorCode, isTransientError } from "@notinha/domain/errors";
 import { focusManager, onlineManager } from "@tanstack/react-query";
+import { milliseconds } from "date-fns";
 import type { Store } from "jotai/vanilla/store";
 
 import type { OfflineQueue, QueueEntry } from "./offline-queue";
 
-const INITIAL_BACKOFF_MS = 1_000;
-const MAX_BACKOFF_MS = 60_000;
+const INITIAL_BACKOFF_MS = milliseconds({ seconds: 1 });
+const MAX_BACKOFF_MS = milliseconds({ minutes: 1 });
 
 export type QueueSender<Payload> = {
   /**
@@ -38,7 +39,7 @@ export function startQueueProcessor<Payload>(
       await sendEntry(entry, controller.signal);
     } catch (error) {
       const rejectionCode = getErrorCode(error);
-      // An entry outlives a refused token: it is sent when its user signs in again.
+      // After a refused token the entry stays queued, and is sent when its user signs in again.
       if (isTransientError(error) || rejectionCode === "unauthenticated")
         throw error;
       if (!controller.signal.aborted)

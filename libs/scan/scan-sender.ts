@@ -3,14 +3,14 @@ import type { Store } from "jotai/vanilla/store";
 
 import type { MediaStore } from "@/services/scan/types";
 
-import type { QueueSender } from "../queue/queue-processor";
-import { requiredStateDirectoryAtom } from "../storage/state-file";
 import {
   deleteScanPhotosAtom,
   type QueuedScan,
   type ScanEntry,
   scanQueue,
 } from "./scan-queue";
+import type { QueueSender } from "../queue/queue-processor";
+import { requiredStateDirectoryAtom } from "../storage/state-file";
 
 export type ScanServer = {
   putImage: MediaStore["put"];

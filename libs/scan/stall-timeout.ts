@@ -1,7 +1,8 @@
 import { AppError } from "@notinha/domain/errors";
+import { milliseconds } from "date-fns";
 
 /** Also covers the wait after the last byte, when the server may start cold and decode a HEIC file. */
-export const STALL_TIMEOUT_MS = 30_000;
+export const STALL_TIMEOUT_MS = milliseconds({ seconds: 30 });
 
 export type TransferMonitor = { signal: AbortSignal; onProgress: () => void };
 

@@ -9,7 +9,7 @@ import {
 
 type Update<Value> = Value | ((previous: Value) => Value);
 
-export type PersistedAtom<Value> = WritableAtom<Value, [Update<Value>], void>;
+type PersistedAtom<Value> = WritableAtom<Value, [Update<Value>], void>;
 
 /** An atom that is loaded from `{name}.json` on first read. A write that cannot be saved throws and changes nothing. */
 export function createPersistedAtom<Value>(

@@ -1,12 +1,13 @@
+import { getErrorCode } from "@notinha/domain/errors";
 import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persister";
 import { type Query, QueryClient } from "@tanstack/react-query";
 import type { PersistQueryClientOptions } from "@tanstack/react-query-persist-client";
-import { getErrorCode } from "@notinha/domain/errors";
+import { milliseconds } from "date-fns";
 
 import { STATE_FORMAT_VERSION, type StateDirectory } from "./state-file";
 
-const STALE_TIME_MS = 5 * 60_000;
-const CACHE_LIFETIME_MS = 14 * 24 * 60 * 60_000;
+const STALE_TIME_MS = milliseconds({ minutes: 5 });
+const CACHE_LIFETIME_MS = milliseconds({ days: 14 });
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -48,7 +49,7 @@ export function createPersistOptions({
     },
     persister: createAsyncStoragePersister({
       key: `${path}/query-cache.json`,
-      throttleTime: 2_000,
+      throttleTime: milliseconds({ seconds: 2 }),
       storage: {
         getItem: fileStorage.readText,
         setItem: fileStorage.writeText,

@@ -4,7 +4,6 @@ import * as Notifications from "expo-notifications";
 
 import { i18n } from "@/libs/i18n/i18n";
 
-import type { CoreServices } from "../core/types";
 import type { NotificationServices, Push, PushPermission } from "./types";
 
 /** Android reports a permission that it has never asked for as denied, but still lets the app ask. */
@@ -60,9 +59,7 @@ async function revokePushToken(): Promise<void> {
   await Notifications.unregisterForNotificationsAsync();
 }
 
-export function createNotificationServices(
-  _core: CoreServices,
-): NotificationServices {
+export function createNotificationServices(): NotificationServices {
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
       shouldShowBanner: true,

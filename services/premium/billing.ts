@@ -9,8 +9,8 @@ import type {
   StorePurchase,
 } from "@/modules/store-billing/store-billing";
 
-import type { FirebaseClient } from "../core/types";
 import type { Billing } from "./types";
+import type { FirebaseClient } from "../core/types";
 
 const STATUS_PRECEDENCE: SubscriptionStatus[] = [
   "active",
@@ -96,7 +96,7 @@ export function createBilling(
     },
 
     onEntitlementChange(listener) {
-      // Nobody is waiting for these calls, and the next launch or reconnection repeats them.
+      // Failures are ignored, because the next launch or reconnection repeats these calls.
       function verifyInBackground(purchase: StorePurchase): void {
         verifyPurchase(purchase).then(() => listener(), noop);
       }

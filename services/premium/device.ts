@@ -2,9 +2,9 @@ import { requireNativeModule } from "expo";
 
 import type { StoreBilling } from "@/modules/store-billing/store-billing";
 
-import type { CoreServices } from "../core/types";
 import { createBilling } from "./billing";
 import type { PremiumServices } from "./types";
+import type { CoreServices } from "../core/types";
 
 export function createPremiumServices({
   firebase,

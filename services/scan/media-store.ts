@@ -9,8 +9,8 @@ import {
   type TransferMonitor,
 } from "@/libs/scan/stall-timeout";
 
-import type { FirebaseClient } from "../core/types";
 import type { MediaStore } from "./types";
+import type { FirebaseClient } from "../core/types";
 
 export type TransferRequest = TransferMonitor & {
   url: string;

@@ -1,3 +1,4 @@
+import { milliseconds } from "date-fns";
 import {
   Accuracy,
   getCurrentPositionAsync,
@@ -8,7 +9,7 @@ import {
 
 import type { LocationService } from "./types";
 
-const MAX_POSITION_AGE_MS = 2 * 60_000;
+const MAX_POSITION_AGE_MS = milliseconds({ minutes: 2 });
 
 export const deviceLocation: LocationService = {
   getPermission: async () => (await getForegroundPermissionsAsync()).status,

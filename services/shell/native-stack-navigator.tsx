@@ -1,6 +1,5 @@
 import { type NativeStackNavigationOptions, Stack } from "expo-router";
 import type { ReactNode } from "react";
-
 import { Platform } from "react-native";
 
 import { ElevationContext } from "@/libs/theme/theme";

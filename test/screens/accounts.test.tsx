@@ -4,6 +4,7 @@ import { getUserDirectory } from "@/libs/storage/state-file";
 
 import { createTestLocation } from "../services/shell";
 import { createUser } from "../support/control";
+import { createMemoryFileStorage } from "../support/memory-file-storage";
 import { renderApp } from "../support/render-app";
 
 test("Sign-in offers only the methods that the phone supports", async () => {
@@ -24,7 +25,7 @@ test("an invalid e-mail is explained beside its field", async () => {
 
   expect(
     await screen.findByText("Enter an e-mail like you@example.com."),
-  ).toBeTruthy();
+  ).toBeOnTheScreen();
 });
 
 test("the city choice does not ask for the location before the tap", async () => {
@@ -66,4 +67,23 @@ test("signing out erases the user's files", async () => {
   await waitFor(() =>
     expect(fileStorage.listFileNames(getUserDirectory(user.id))).toEqual([]),
   );
+});
+
+test("a setting that a full disk cannot store shows the error", async () => {
+  const fileStorage = createMemoryFileStorage();
+  await renderApp({
+    user: await createUser(),
+    path: "/me",
+    services: { fileStorage },
+  });
+  const shareSwitch = await screen.findByRole("switch", {
+    name: "Share prices by default",
+  });
+  fileStorage.isFull = true;
+
+  fireEvent.press(shareSwitch);
+
+  expect(
+    await screen.findByText(/^Couldn't save on this phone/),
+  ).toBeOnTheScreen();
 });

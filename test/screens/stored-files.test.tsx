@@ -22,59 +22,56 @@ jest.mock("@/libs/storage/persisted-atom", () => ({
   ),
 }));
 
-/** Loads every module that declares persisted state, and returns each declaration's result by its name. */
-function loadDeclarations(declareState: jest.Mock): [string, unknown][] {
-  for (const directory of ["hooks", "libs"].map((name) =>
-    join(__dirname, "../..", name),
-  )) {
-    for (const path of readdirSync(directory, {
-      recursive: true,
-      encoding: "utf8",
-    })) {
-      const isSource = path.endsWith(".ts") && !path.includes("__tests__");
-      if (
-        isSource &&
-        /= create(PersistedAtom|OfflineQueue)/.test(
-          readFileSync(join(directory, path), "utf8"),
-        )
-      ) {
-        jest.requireActual(join(directory, path));
-      }
-    }
-  }
-  return declareState.mock.calls.map(([name], index) => [
-    name,
-    declareState.mock.results[index].value,
-  ]);
+const samplesByFileName: Record<string, { value: unknown }> = samples;
+
+/** Loads every module that declares persisted state, so that the mocks record the declarations. */
+function loadStateModules(directory: string): void {
+  readdirSync(directory, { recursive: true, encoding: "utf8" })
+    .filter((path) => path.endsWith(".ts") && !path.includes("__tests__"))
+    .map((path) => join(directory, path))
+    .filter((path) =>
+      /= create(PersistedAtom|OfflineQueue)/.test(readFileSync(path, "utf8")),
+    )
+    .forEach((path) => jest.requireActual(path));
 }
+
+function listDeclarations<State>(
+  declareState: (name: string, ...options: never[]) => State,
+): [name: string, state: State][] {
+  const { mock } = jest.mocked(declareState);
+  return mock.calls.map(([name], index) => [name, mock.results[index]?.value]);
+}
+
+loadStateModules(join(__dirname, "../../hooks"));
+loadStateModules(join(__dirname, "../../libs"));
 
 function createStoreWithSample(fileName: string) {
   const fileStorage = createMemoryFileStorage();
   fileStorage.writeText(
     `users/test/${fileName}`,
-    JSON.stringify(samples[fileName]),
+    JSON.stringify(samplesByFileName[fileName]),
   );
   return createStateStore(fileStorage);
 }
 
-test.each(loadDeclarations(jest.mocked(createPersistedAtom)))(
+test.each(listDeclarations(createPersistedAtom))(
   "a version 1 file of %s opens whole",
   (name, atom) => {
     const fileName = `${name}.json`;
 
     expect([createStoreWithSample(fileName).get(atom)]).toMatchObject([
-      samples[fileName].value,
+      samplesByFileName[fileName]?.value,
     ]);
   },
 );
 
-test.each(loadDeclarations(jest.mocked(createOfflineQueue)))(
+test.each(listDeclarations(createOfflineQueue))(
   "a version 1 entry of %s opens whole",
   (name, queue) => {
     const fileName = `${name}/1.json`;
 
     expect(
       createStoreWithSample(fileName).get(queue.entriesAtom),
-    ).toMatchObject([samples[fileName].value]);
+    ).toMatchObject([samplesByFileName[fileName]?.value]);
   },
 );

@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 
+import { getButton } from "../support/browser/buttons";
 import { expect, test } from "../support/browser/fixtures";
 import {
   DESKTOP_VIEWPORT,
@@ -10,10 +11,6 @@ import { createUser } from "../support/control";
 
 function openSection(page: Page, name: string) {
   return page.locator(`nav a[href="#${name}"]`).click();
-}
-
-function clickButton(page: Page, name: RegExp) {
-  return page.getByRole("button", { name }).first().click();
 }
 
 test("moderator page", async ({ page, capture }, { project }) => {
@@ -28,11 +25,15 @@ test("moderator page", async ({ page, capture }, { project }) => {
   await expect(page.locator(".chart")).toBeVisible();
   await capture("moderation-reported");
 
-  await clickButton(page, /Outliers|Fora da curva/);
+  await getButton(page, /Outliers|Fora da curva/)
+    .first()
+    .click();
   await expect(page.locator(".chart")).toBeVisible();
   await capture("moderation-outliers");
 
-  await clickButton(page, /Keep hidden|Manter oculto/);
+  await getButton(page, /Keep hidden|Manter oculto/)
+    .first()
+    .click();
   await expect(page.getByRole("status")).not.toBeEmpty();
   await openSection(page, "activity");
   await expect(page.getByRole("table")).toBeVisible();
@@ -41,11 +42,15 @@ test("moderator page", async ({ page, capture }, { project }) => {
   await openSection(page, "stores");
   await capture("moderation-stores-empty");
   await page.getByRole("searchbox").fill("curitiba");
-  await clickButton(page, /Curitiba, PR/);
+  await getButton(page, /Curitiba, PR/)
+    .first()
+    .click();
   await expect(page.getByText("Empório Manacá").first()).toBeVisible();
   await capture("moderation-stores");
 
-  await clickButton(page, /Edit store|Editar mercado/);
+  await getButton(page, /Edit store|Editar mercado/)
+    .first()
+    .click();
   await expect(page.locator(".series-point").first()).toBeAttached();
   await capture("moderation-edit-store");
   await page.keyboard.press("Escape");
@@ -55,7 +60,9 @@ test("moderator page", async ({ page, capture }, { project }) => {
   await expect(page.getByRole("listitem").first()).toBeVisible();
   await capture("moderation-products");
 
-  await clickButton(page, /Merge duplicate|Juntar duplicado/);
+  await getButton(page, /Merge duplicate|Juntar duplicado/)
+    .first()
+    .click();
   await page.getByRole("dialog").getByRole("listitem").first().click();
   await capture("moderation-merge");
   await page.keyboard.press("Escape");

@@ -25,8 +25,8 @@ test("Delete account", async ({ app, page, capture }) => {
   await capture("delete-account");
 
   await app.setSwitches({ isOnline: false });
-  const label = await page.getByText(/EXCLUIR|DELETE/).textContent();
-  await page.getByRole("textbox").fill(label.split(" ")[1]);
+  const isEnglish = await page.getByText("DELETE to confirm").isVisible();
+  await page.getByRole("textbox").fill(isEnglish ? "DELETE" : "EXCLUIR");
   await pressButton(page, /Excluir minha|Delete my/);
   await capture("delete-account-offline");
 });

@@ -3,8 +3,8 @@ import { kebabCase } from "es-toolkit";
 
 import { RECEIPT_SAMPLES } from "@/dev/samples/receipt-samples";
 
-import { pressButton } from "../support/browser/buttons";
 import type { AppDriver } from "../support/browser/app-driver";
+import { pressButton } from "../support/browser/buttons";
 import { expect, test } from "../support/browser/fixtures";
 import { pickFromGallery } from "../support/browser/receipt-steps";
 import { createUser, runScenario } from "../support/control";
@@ -15,7 +15,7 @@ function waitForText(page: Page, text: RegExp): Promise<void> {
   ).toBeVisible();
 }
 
-async function showSample(app: AppDriver, photo: string): Promise<void> {
+async function selectSample(app: AppDriver, photo: string): Promise<void> {
   const sample = RECEIPT_SAMPLES.find((preset) => preset.photo === photo);
   if (!sample) throw new Error(`No sample has the photo ${photo}`);
   await app.setReceiptSample(sample);
@@ -37,13 +37,13 @@ test("scan", async ({ app, page, capture }) => {
   await waitForText(page, /JPEG/);
   await capture("scan-refused");
 
-  await showSample(app, "blurry");
+  await selectSample(app, "blurry");
   await pressButton(page, SHUTTER);
   await waitForText(page, /tremida|blurry/);
   await capture("scan-blurry");
   await pressButton(page, /Tentar outra|Try another/);
 
-  await showSample(app, "sections");
+  await selectSample(app, "sections");
   await pressButton(page, /Nota longa|Long receipt/);
   await pressButton(page, SHUTTER);
   await waitForText(page, /(Enviar|Send) 1/);

@@ -4,8 +4,8 @@ import type { Page, Route } from "@playwright/test";
 
 import type { TestUser } from "@/dev/control/test-users";
 
-import { pressButton } from "../support/browser/buttons";
 import type { AppDriver } from "../support/browser/app-driver";
+import { pressButton } from "../support/browser/buttons";
 import { expect, test } from "../support/browser/fixtures";
 import { findCity } from "../support/cities";
 import { callOperation, createUser, runScenario } from "../support/control";
@@ -13,10 +13,10 @@ import { callOperation, createUser, runScenario } from "../support/control";
 const OPERATION_URL = "**/dispatchOperation";
 const FIRESTORE_URL = "**/google.firestore.v1.Firestore/**";
 
-type Shopper = { user: TestUser; screenPaths: Record<string, string> };
+type PopulatedUser = { user: TestUser; screenPaths: Record<string, string> };
 
 /** Creates a Premium user who has content on every main screen. */
-async function createShopper(): Promise<Shopper> {
+async function createPopulatedUser(): Promise<PopulatedUser> {
   const user = await createUser({ homeCity: findCity("Cascavel") });
   const { productId } = await runScenario("everyPriceLevel", user);
   const { listId } = await runScenario("monthlyList", user);
@@ -71,14 +71,14 @@ const STATES: Record<string, (app: AppDriver) => Promise<unknown>> = {
 };
 
 test.describe("main screens", () => {
-  let shopper: Shopper;
+  let populatedUser: PopulatedUser;
   test.beforeAll(async () => {
-    shopper = await createShopper();
+    populatedUser = await createPopulatedUser();
   });
 
   for (const [state, enterState] of Object.entries(STATES)) {
     test(state, async ({ app, page, capture }) => {
-      const { user, screenPaths } = shopper;
+      const { user, screenPaths } = populatedUser;
       // This screen requests nothing, so the others start without cached data. Only lists load at launch.
       await app.signIn(user, "/credits");
       await expect(page.getByText("GeoNames")).toBeVisible();

@@ -2,8 +2,8 @@ import { idSchema } from "@notinha/domain/primitives";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
-import { NotFoundScreen } from "@/components/shell/not-found-screen";
 import { ProductScreen } from "@/components/product/product-screen";
+import { NotFoundScreen } from "@/components/shell/not-found-screen";
 
 export default function ProductRoute(): ReactNode {
   const { data: id } = idSchema.safeParse(useLocalSearchParams().id);

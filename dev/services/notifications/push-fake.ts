@@ -1,6 +1,6 @@
 import { atom } from "jotai";
 
-import { createId } from "@/libs/id";
+import { generateId } from "@/libs/id";
 import type { NotificationServices } from "@/services/notifications/types";
 
 import { createDevAtom, devStore } from "../../dev-store";
@@ -28,7 +28,7 @@ export function createFakeNotificationServices(): NotificationServices {
       async register({ shouldPrompt }) {
         if (shouldPrompt) requestPermission("pushPermission");
         if (getSwitches().pushPermission !== "granted") return null;
-        const token = devStore.get(pushTokenAtom) ?? createId();
+        const token = devStore.get(pushTokenAtom) ?? generateId();
         devStore.set(pushTokenAtom, token);
         return { platform: "ios", token };
       },

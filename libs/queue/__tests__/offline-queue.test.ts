@@ -1,5 +1,6 @@
 import { AppError } from "@notinha/domain/errors";
 import { onlineManager } from "@tanstack/react-query";
+import type { Store } from "jotai/vanilla/store";
 import { z } from "zod";
 
 import {
@@ -11,6 +12,7 @@ import { createOfflineQueue } from "../offline-queue";
 import { startQueueProcessor } from "../queue-processor";
 
 const queue = createOfflineQueue("test-queue", z.string());
+const stopFunctions: (() => void)[] = [];
 
 function createQueuedStore(
   payloads: string[],
@@ -22,7 +24,7 @@ function createQueuedStore(
 }
 
 /** Starts a processor whose server answers the first requests with `errors`, and accepts the rest. */
-function startSending(store, errors: Error[] = []) {
+function startSending(store: Store, errors: Error[] = []) {
   const requests: string[] = [];
   const stop = startQueueProcessor(store, queue, {
     async sendEntry({ payload }) {
@@ -33,8 +35,6 @@ function startSending(store, errors: Error[] = []) {
   stopFunctions.push(stop);
   return { requests, stop };
 }
-
-const stopFunctions: (() => void)[] = [];
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -75,7 +75,7 @@ test("nothing is sent until the device is online", async () => {
   expect(requests).toEqual(["a"]);
 });
 
-test("a timeout holds back later entries", async () => {
+test("a timeout blocks later entries", async () => {
   const { requests } = startSending(createQueuedStore(["a", "b"]), [
     new AppError("timeout", ""),
   ]);

@@ -1,6 +1,5 @@
 import { AppError } from "@notinha/domain/errors";
 import { onlineManager } from "@tanstack/react-query";
-
 import type { Store } from "jotai/vanilla/store";
 
 import {
@@ -10,7 +9,6 @@ import {
 } from "@/test/support/memory-file-storage";
 
 import { startQueueProcessor } from "../../queue/queue-processor";
-
 import { addScanAtom, removeScanAtom, scanQueue } from "../scan-queue";
 import { createScanSender, type ScanServer } from "../scan-sender";
 
@@ -19,7 +17,7 @@ let store: Store;
 let server: jest.Mocked<ScanServer>;
 let stopProcessor: () => void;
 
-/** Starts the app's state afresh on the same files. */
+/** Creates a new store and processor over the same files. */
 function launchApp(): void {
   store = createStateStore(fileStorage);
   stopProcessor = startQueueProcessor(

@@ -29,7 +29,7 @@ test("a write to a full disk throws and keeps the previous value", () => {
   expect(store.get(searchesAtom)).toEqual(["feijão"]);
 });
 
-test("a corrupt file is reported and kept aside", () => {
+test("a corrupt file is reported and moved to corrupt/", () => {
   const fileStorage = createMemoryFileStorage();
   fileStorage.writeText("users/test/searches.json", '{"formatVer');
   const onCorruptFile = jest.fn();

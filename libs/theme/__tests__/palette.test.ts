@@ -42,11 +42,11 @@ function getContrast(...colors: string[]): number {
 test.each(Object.entries(PALETTES))(
   "text in the %s palette has a contrast of at least 4.5",
   (_name, colors) => {
-    const faintPairs = TEXT_PAIRS.filter(
+    const lowContrastPairs = TEXT_PAIRS.filter(
       ([text, background]) =>
         getContrast(colors[text], colors[background]) < 4.5,
     );
 
-    expect(faintPairs).toEqual([]);
+    expect(lowContrastPairs).toEqual([]);
   },
 );

@@ -1,12 +1,14 @@
 import * as Notifications from "expo-notifications";
 
-import type { CoreServices } from "../../core/types";
 import { createNotificationServices } from "../device";
 
 jest.mock("@/libs/i18n/i18n", () => ({ i18n: { t: (key: string) => key } }));
 jest.mock("expo-notifications", () => ({
   AndroidImportance: { HIGH: 6 },
+  addNotificationReceivedListener: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
+  unregisterForNotificationsAsync: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   getDevicePushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
@@ -17,9 +19,8 @@ jest.mock("expo-notifications", () => ({
 }));
 
 const native = jest.mocked(Notifications);
-const { push, getPushPermission } = createNotificationServices(
-  {} as CoreServices,
-);
+const { push, getPushPermission, revokePushToken } =
+  createNotificationServices();
 
 const DATA = { notificationId: "n1", link: "product/milk" };
 const RESPONSE = {
@@ -98,4 +99,22 @@ test("a tap that is both the last response and an event is reported once", () =>
   native.addNotificationResponseReceivedListener.mock.lastCall?.[0](RESPONSE);
 
   expect(listener).toHaveBeenCalledTimes(1);
+});
+
+test("a push that arrives in the foreground is reported with its data", () => {
+  const listener = jest.fn();
+  push.onReceive(listener);
+
+  native.addNotificationReceivedListener.mock.lastCall?.[0](
+    RESPONSE.notification,
+  );
+
+  expect(listener).toHaveBeenCalledWith(DATA);
+});
+
+test("revoking the token unregisters the device and clears its notifications", async () => {
+  await revokePushToken();
+
+  expect(native.unregisterForNotificationsAsync).toHaveBeenCalled();
+  expect(native.dismissAllNotificationsAsync).toHaveBeenCalled();
 });

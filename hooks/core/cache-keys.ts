@@ -1,6 +1,6 @@
 import type { OperationName } from "@notinha/domain/operations";
 
-export const queryKeys = {
+export const cacheKeys = {
   operation: (name: OperationName) => ["operation", name] as const,
   operationCall: (name: OperationName, input: unknown) =>
     ["operation", name, input] as const,

@@ -7,15 +7,16 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { RowGroup } from "@/components/ui/card";
-import { Price } from "@/components/ui/price";
-import { ProductIcon } from "@/components/ui/product-icon";
-import { ProgressBar } from "@/components/ui/progress-bar";
-import { Row } from "@/components/ui/row";
-import { Text } from "@/components/ui/text";
 import { BAR_CHART_SIZES } from "@/libs/theme/tokens";
 
-export function CategoryBreakdown({
+import { RowGroup } from "../ui/card";
+import { Price } from "../ui/price";
+import { ProductIcon } from "../ui/product-icon";
+import { ProgressBar } from "../ui/progress-bar";
+import { Row } from "../ui/row";
+import { Text } from "../ui/text";
+
+export function CategorySpendingList({
   categoryCents,
 }: {
   categoryCents: CategoryCents;

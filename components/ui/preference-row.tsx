@@ -8,20 +8,20 @@ import { Row, type RowProps } from "./row";
 import { Switch } from "./switch";
 import { Text } from "./text";
 
-type SettingProps = {
+type PreferenceProps = {
   icon: IconName;
   accent: AccentName;
   title: string;
   subtitle?: string;
 };
 
-type SettingsRowProps = SettingProps &
+type PreferenceRowProps = PreferenceProps &
   Pick<RowProps, "onPress" | "hasChevron" | "trailing" | "trailingControl"> & {
     value?: string;
     isDestructive?: boolean;
   };
 
-export function SettingsRow({
+export function PreferenceRow({
   icon,
   accent,
   title,
@@ -29,7 +29,7 @@ export function SettingsRow({
   trailing,
   isDestructive = false,
   ...rowProps
-}: SettingsRowProps): ReactNode {
+}: PreferenceRowProps): ReactNode {
   return (
     <Row
       isCompact
@@ -52,24 +52,24 @@ export function SettingsRow({
   );
 }
 
-type SettingsSwitchRowProps = SettingProps & {
+type PreferenceSwitchRowProps = PreferenceProps & {
   value: boolean;
   isDisabled?: boolean;
   onValueChange: (value: boolean) => void;
 };
 
-export function SettingsSwitchRow({
+export function PreferenceSwitchRow({
   value,
   onValueChange,
   isDisabled,
-  ...setting
-}: SettingsSwitchRowProps): ReactNode {
+  ...preference
+}: PreferenceSwitchRowProps): ReactNode {
   return (
-    <SettingsRow
-      {...setting}
+    <PreferenceRow
+      {...preference}
       trailingControl={
         <Switch
-          label={setting.title}
+          label={preference.title}
           value={value}
           onValueChange={onValueChange}
           isDisabled={isDisabled}
