@@ -1,3 +1,5 @@
+import assert from "node:assert";
+
 import { AppError } from "@notinha/domain/errors";
 import { exportSectionSchema } from "@notinha/domain/privacy/operations";
 import { createQueuedReceipt } from "@notinha/domain/receipts/receipt";
@@ -26,8 +28,13 @@ function createSource(user: TestCaller): ExportSource {
       backend.callOperation(user, "exportSection", input),
     fetchReceipts: (input) =>
       backend.callOperation(user, "exportReceipts", input),
-    fetchImage: (imagePath) =>
-      backend.services.mediaStorage.read(getImageFilePath(imagePath, "full")),
+    async fetchImage(imagePath) {
+      const image = await backend.services.mediaStorage.read(
+        getImageFilePath(imagePath, "full"),
+      );
+      assert(image);
+      return image;
+    },
   };
 }
 
@@ -67,7 +74,7 @@ test("the archive names no other user", async () => {
   const files = await exportFiles(createSource(user));
 
   expect(
-    Object.keys(files).filter((path) => files[path].includes(editor.id)),
+    Object.keys(files).filter((path) => files[path]?.includes(editor.id)),
   ).toEqual([]);
 });
 
@@ -78,10 +85,10 @@ test("a receipt has its data, its photo and its CSV rows", async () => {
   const files = await exportFiles(createSource(user));
 
   expect(
-    JSON.parse(files[`${directory}/receipt.json`]).detail.lines,
+    JSON.parse(files[`${directory}/receipt.json`] ?? "").detail.lines,
   ).toHaveLength(2);
   expect(files[`${directory}/photo-1.webp`]).toMatch(/^RIFF/);
-  expect(files["receipt-lines.csv"].trim().split("\r\n")).toHaveLength(3);
+  expect(files["receipt-lines.csv"]?.trim().split("\r\n")).toHaveLength(3);
 });
 
 test("1,000 receipts are each exported once", async () => {

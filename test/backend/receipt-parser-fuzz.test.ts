@@ -51,8 +51,8 @@ const corruptedRows = fc
     });
     for (const { rowIndex, start, length, text } of replacements) {
       const index = rowIndex % rows.length;
-      rows[index] =
-        rows[index].slice(0, start) + text + rows[index].slice(start + length);
+      const row = rows[index] ?? "";
+      rows[index] = row.slice(0, start) + text + row.slice(start + length);
     }
     return rows;
   });

@@ -34,7 +34,7 @@ test.each(Object.keys(samples))(
     const { formatVersion, ...fields } = samples[collectionId];
 
     expect(
-      schemas.get(collectionId).parse({ formatVersion, ...fields }),
+      schemas.get(collectionId)?.parse({ formatVersion, ...fields }),
     ).toMatchObject(fields);
   },
 );

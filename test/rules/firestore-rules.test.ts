@@ -6,6 +6,7 @@ import {
   assertFails,
   assertSucceeds,
   initializeTestEnvironment,
+  type RulesTestContext,
   type RulesTestEnvironment,
 } from "@firebase/rules-unit-testing";
 import { createUser } from "@notinha/domain/accounts/user";
@@ -78,20 +79,17 @@ const OWNED_DOCUMENT = {
   memberIds: ["owner", "editor"],
 };
 
+type Client = ReturnType<RulesTestContext["firestore"]>;
+
 let environment: RulesTestEnvironment;
-let clients: Record<
-  Role,
-  ReturnType<
-    ReturnType<RulesTestEnvironment["unauthenticatedContext"]>["firestore"]
-  >
->;
+let clients: Record<Role, Client>;
 
 function getCollectionPath(collectionId: string): string {
   return collectionId === "prices" ? "stores/owner/prices" : collectionId;
 }
 
 async function listAllowedRoles(
-  sendRequest: (client) => Promise<unknown>,
+  sendRequest: (client: Client) => Promise<unknown>,
 ): Promise<Role[]> {
   const errorCodes = await Promise.all(
     ROLES.map((role) =>

@@ -3,6 +3,8 @@ import { randomUUID } from "node:crypto";
 import { createWebApp } from "@notinha/functions/create-web-app";
 import { createMediaApp } from "@notinha/functions/media/create-media-app";
 import { uploadImage } from "@notinha/functions/receipts/uploads";
+import { uniq } from "es-toolkit";
+import type { Router } from "express";
 import { UnsecuredJWT } from "jose";
 
 import { requestApp } from "../../support/http-server";
@@ -18,13 +20,13 @@ beforeAll(async () => {
 
 afterAll(() => fixture.backend.dispose());
 
-type RouteRequest = { path: string; body?: Buffer };
+type RouteRequest = { path: string; body?: BodyInit };
 type Row = [
   statuses: Record<Role, number>,
   createRequest?: () => Promise<RouteRequest> | RouteRequest,
 ];
 
-function forEveryone(status: number): Record<Role, number> {
+function createStatuses(status: number): Record<Role, number> {
   return {
     signedOut: status,
     otherUser: status,
@@ -34,7 +36,7 @@ function forEveryone(status: number): Record<Role, number> {
   };
 }
 
-const OWNER = { ...forEveryone(404), signedOut: 401, owner: 200 };
+const OWNER = { ...createStatuses(404), signedOut: 401, owner: 200 };
 
 async function createImageRequest(): Promise<RouteRequest> {
   return {
@@ -44,12 +46,15 @@ async function createImageRequest(): Promise<RouteRequest> {
 
 async function createUploadRequest(): Promise<RouteRequest> {
   const [, , receiptId] = (await createImageRequest()).path.split("/");
-  return { path: `/${receiptId}`, body: await getSmallestPhoto() };
+  return {
+    path: `/${receiptId}`,
+    body: new Uint8Array(await getSmallestPhoto()),
+  };
 }
 
 const MEDIA_ROWS: Record<string, Row> = {
   "POST /:receiptId": [
-    { ...forEveryone(409), signedOut: 401, owner: 200 },
+    { ...createStatuses(409), signedOut: 401, owner: 200 },
     createUploadRequest,
   ],
   "GET /:userId/:receiptId/:imageId": [OWNER, createImageRequest],
@@ -58,36 +63,36 @@ const MEDIA_ROWS: Record<string, Row> = {
 
 /** These routes ignore ID tokens. Each is public, or checks a code or a signature of its own. */
 const WEB_ROWS: Record<string, Row> = {
-  "GET /.well-known/apple-app-site-association": [forEveryone(200)],
-  "GET /.well-known/assetlinks.json": [forEveryone(200)],
-  "GET /privacy": [forEveryone(200)],
-  "GET /terms": [forEveryone(200)],
-  "GET /account-deletion": [forEveryone(200)],
-  "POST /account-deletion": [forEveryone(200)],
-  "GET /admin/firebase-options.json": [forEveryone(200)],
-  "GET /admin": [forEveryone(302)],
+  "GET /.well-known/apple-app-site-association": [createStatuses(200)],
+  "GET /.well-known/assetlinks.json": [createStatuses(200)],
+  "GET /privacy": [createStatuses(200)],
+  "GET /terms": [createStatuses(200)],
+  "GET /account-deletion": [createStatuses(200)],
+  "POST /account-deletion": [createStatuses(200)],
+  "GET /admin/firebase-options.json": [createStatuses(200)],
+  "GET /admin": [createStatuses(302)],
   "GET /list/:listId": [
-    forEveryone(404),
+    createStatuses(404),
     () => ({ path: "/list/monthly-list?invite=guessed-code" }),
   ],
   "GET /product/:id": [
-    forEveryone(200),
+    createStatuses(200),
     () => ({ path: `/product/${fixture.product.id}` }),
   ],
   "GET /store/:id": [
-    forEveryone(200),
+    createStatuses(200),
     () => ({ path: `/store/${fixture.store.id}` }),
   ],
   "GET /receipt/:id": [
-    forEveryone(200),
+    createStatuses(200),
     () => ({ path: `/receipt/${fixture.publishedReceiptId}` }),
   ],
-  "POST /app-store/notifications": [forEveryone(400)],
+  "POST /app-store/notifications": [createStatuses(400)],
 };
 
 /** The Auth emulator's tokens are unsigned. */
 function createIdToken(userId: string, isModerator = false): string {
-  const { projectId } = fixture.backend.services.auth.app.options;
+  const { projectId = "" } = fixture.backend.services.auth.app.options;
   return new UnsecuredJWT({
     moderator: isModerator,
     auth_time: Math.floor(Date.now() / 1000),
@@ -100,13 +105,15 @@ function createIdToken(userId: string, isModerator = false): string {
     .encode();
 }
 
-function listRoutes(router): string[] {
+function listRoutes(router: Router): string[] {
   return router.stack.flatMap(({ route, handle }) => {
     if (route)
-      return Object.keys(route.methods).map(
-        (method) => `${method.toUpperCase()} ${route.path}`,
+      return uniq(
+        route.stack.map(
+          ({ method }) => `${method.toUpperCase()} ${route.path}`,
+        ),
       );
-    return handle.stack ? listRoutes(handle) : [];
+    return "stack" in handle ? listRoutes(handle as Router) : [];
   });
 }
 
@@ -120,14 +127,16 @@ describe.each([
     ).toEqual(Object.keys(rows).sort());
   });
 
-  test.each(Object.keys(rows))(
+  test.each(Object.entries(rows))(
     "%s answers each role as the table says",
-    async (route) => {
-      const [method, routePath] = route.split(" ");
-      const [expectedStatuses, createRequest] = rows[route];
-      const { path, body } = (await createRequest?.()) ?? { path: routePath };
+    async (route, [expectedStatuses, createRequest]) => {
+      const [method, routePath = ""] = route.split(" ");
+      const { path, body } = (await createRequest?.()) ?? {
+        path: routePath,
+        body: undefined,
+      };
 
-      const statuses = {};
+      const statuses: Partial<Record<Role, number>> = {};
       for (const role of ROLES) {
         const caller = fixture.callers[role];
         const headers = {

@@ -1,7 +1,11 @@
 import { getErrorCode } from "@notinha/domain/errors";
-import { operations } from "@notinha/domain/operations";
+import {
+  type OperationInput,
+  type OperationName,
+  operations,
+} from "@notinha/domain/operations";
 
-import { ROLES } from "../../support/roles";
+import { type Role, ROLES } from "../../support/roles";
 import { type AccessFixture, createAccessFixture } from "./access-fixture";
 import { OPERATION_ROWS } from "./operation-rows";
 
@@ -32,7 +36,7 @@ async function readOwnerData() {
     firestore
       .collection("alerts")
       .where("userId", "==", user.id)
-      .select("active", "mode", "thresholdPriceCents")
+      .select("active", "condition")
       .get(),
     ...PRIVATE_COLLECTION_IDS.map((id) =>
       firestore.collection(id).where("userId", "==", user.id).get(),
@@ -49,48 +53,46 @@ test("every operation has a row", () => {
   );
 });
 
-describe.each(Object.entries(OPERATION_ROWS))(
-  "%s",
-  (name, [expectedOutcomes, createInput]) => {
-    const outcomes = {};
-    const responses = {};
-    let ownerDataBefore: unknown;
-    let ownerDataAfterOthers: unknown;
+describe.each(Object.keys(OPERATION_ROWS) as OperationName[])("%s", (name) => {
+  const [expectedOutcomes, createInput] = OPERATION_ROWS[name];
+  const outcomes: Partial<Record<Role, string>> = {};
+  const responses: Partial<Record<Role, unknown>> = {};
+  let ownerDataBefore: unknown;
+  let ownerDataAfterOthers: unknown;
 
-    beforeAll(async () => {
-      const input = await createInput(fixture);
-      ownerDataBefore = await readOwnerData();
-      for (const role of ROLES) {
-        if (role === "owner") ownerDataAfterOthers = await readOwnerData();
-        try {
-          responses[role] = await fixture.backend.callOperation(
-            fixture.callers[role],
-            name,
-            input,
-          );
-          outcomes[role] = "ok";
-        } catch (error) {
-          outcomes[role] = getErrorCode(error);
-        }
+  beforeAll(async () => {
+    const input = await createInput(fixture);
+    ownerDataBefore = await readOwnerData();
+    for (const role of ROLES) {
+      if (role === "owner") ownerDataAfterOthers = await readOwnerData();
+      try {
+        responses[role] = await fixture.backend.callOperation(
+          fixture.callers[role],
+          name,
+          input as OperationInput<typeof name>,
+        );
+        outcomes[role] = "ok";
+      } catch (error) {
+        outcomes[role] = getErrorCode(error);
       }
-    });
+    }
+  });
 
-    test("answers each role as the table says", () => {
-      expect(outcomes).toEqual(expectedOutcomes);
-    });
+  test("answers each role as the table says", () => {
+    expect(outcomes).toEqual(expectedOutcomes);
+  });
 
-    test("lets nobody else change the owner's data", () => {
-      expect(ownerDataAfterOthers).toEqual(ownerDataBefore);
-    });
+  test("lets nobody else change the owner's data", () => {
+    expect(ownerDataAfterOthers).toEqual(ownerDataBefore);
+  });
 
-    test("tells nobody else the owner's ids", () => {
-      const text = JSON.stringify({ ...responses, owner: null });
+  test("tells nobody else the owner's ids", () => {
+    const text = JSON.stringify({ ...responses, owner: null });
 
-      expect(
-        [fixture.user.id, fixture.passkeyId, fixture.publishedReceiptId].filter(
-          (id) => text.includes(id),
-        ),
-      ).toEqual([]);
-    });
-  },
-);
+    expect(
+      [fixture.user.id, fixture.passkeyId, fixture.publishedReceiptId].filter(
+        (id) => text.includes(id),
+      ),
+    ).toEqual([]);
+  });
+});

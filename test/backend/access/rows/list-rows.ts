@@ -1,0 +1,64 @@
+import { randomUUID } from "node:crypto";
+
+import { createInviteLink } from "@/test/support/list-backend";
+import {
+  buildEdit,
+  buildItem,
+  buildProductSubject,
+  LIST_ID,
+} from "@/test/support/list-factories";
+import { TEST_AREA as area } from "@/test/support/price-factories";
+
+import type { AccessFixture } from "../access-fixture";
+import {
+  ANY_USER,
+  createOutcomes,
+  LIST_MEMBERS,
+  type OperationRows,
+  PREMIUM,
+} from "./row";
+
+const createCartInput = ({ product }: AccessFixture) => ({
+  items: [buildItem(product.id)],
+  area,
+});
+
+const createInviteInput = ({ backend, user }: AccessFixture) =>
+  createInviteLink(backend, user);
+
+export const LIST_ROWS = {
+  editList: [
+    LIST_MEMBERS,
+    () =>
+      buildEdit({
+        type: "writeItems",
+        items: [buildItem("coffee")],
+        removedItemIds: [],
+      }),
+  ],
+  createInvite: [
+    LIST_MEMBERS,
+    () => ({ listId: LIST_ID, code: randomUUID(), email: null }),
+  ],
+  getInvite: [ANY_USER, createInviteInput],
+  acceptInvite: [
+    createOutcomes("inviteExpired", { editor: "ok", owner: "ok" }),
+    () => ({ listId: LIST_ID, code: "guessed-code" }),
+  ],
+  suggestListItems: [ANY_USER, () => ({ query: "arroz", area })],
+  getLowestPrices: [
+    ANY_USER,
+    ({ product }) => ({ subjects: [buildProductSubject(product.id)], area }),
+  ],
+  compareStores: [
+    PREMIUM,
+    (fixture) => ({ ...createCartInput(fixture), pageIndex: 0 }),
+  ],
+  getCartBreakdown: [
+    PREMIUM,
+    (fixture) => ({
+      ...createCartInput(fixture),
+      storeIds: [fixture.store.id],
+    }),
+  ],
+} satisfies OperationRows;

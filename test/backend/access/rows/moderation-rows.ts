@@ -1,0 +1,73 @@
+import { randomUUID } from "node:crypto";
+
+import { getObservationCollection } from "@notinha/functions/prices/collections";
+
+import { TEST_CITY } from "@/test/support/backend";
+import { addProduct } from "@/test/support/catalog-factories";
+
+import type { AccessFixture } from "../access-fixture";
+import {
+  createEmptyInput,
+  findUserDocumentId,
+  MODERATOR,
+  type OperationRows,
+} from "./row";
+
+function getObservationId({ backend, user }: AccessFixture): Promise<string> {
+  return findUserDocumentId(
+    getObservationCollection(backend.services.firestore),
+    user.id,
+  );
+}
+
+async function createMerge({ backend, product }: AccessFixture) {
+  const source = await addProduct(backend.services, {
+    canonicalName: "Arroz Agulh Vale 5 kg",
+  });
+  return {
+    actionId: randomUUID(),
+    sourceProductId: source.id,
+    targetProductId: product.id,
+  };
+}
+
+export const MODERATION_ROWS = {
+  countQueuedPrices: [MODERATOR, createEmptyInput],
+  listQueuedPrices: [MODERATOR, () => ({ queue: "flagged", cursor: null })],
+  getPriceContext: [
+    MODERATOR,
+    async (fixture) => ({ observationId: await getObservationId(fixture) }),
+  ],
+  setPriceHidden: [
+    MODERATOR,
+    async (fixture) => ({
+      actionId: randomUUID(),
+      observationId: await getObservationId(fixture),
+      hidden: true,
+    }),
+  ],
+  findCities: [MODERATOR, () => ({ query: "curitiba" })],
+  findStores: [MODERATOR, () => ({ cityId: TEST_CITY.id, query: "" })],
+  listNeighboringStores: [MODERATOR, ({ store }) => ({ storeId: store.id })],
+  editStore: [
+    MODERATOR,
+    ({ store }) => ({
+      actionId: randomUUID(),
+      storeId: store.id,
+      name: "Boa Vista",
+      address: store.address,
+      pin: null,
+    }),
+  ],
+  findProducts: [MODERATOR, () => ({ query: "arroz" })],
+  renameProduct: [
+    MODERATOR,
+    ({ product }) => ({
+      actionId: randomUUID(),
+      productId: product.id,
+      name: "Arroz Vale 5 kg",
+    }),
+  ],
+  mergeProducts: [MODERATOR, createMerge],
+  listModerationActions: [MODERATOR, () => ({ cursor: null })],
+} satisfies OperationRows;
