@@ -16,6 +16,7 @@ import { createWebApp } from "./create-web-app";
 import { runOperation } from "./dispatch-operation";
 import { createMediaApp } from "./media/create-media-app";
 import { processIndexingJob } from "./prices/indexing-jobs";
+import { INDEXING_TIMEOUT_SECONDS } from "./prices/job-writers";
 import { eraseUserData } from "./privacy/delete-account";
 import { processReadingJob } from "./receipts/process-receipt";
 import { PROCESSING_TIMEOUT_SECONDS } from "./receipts/reading-jobs";
@@ -73,8 +74,9 @@ export function createFunctions(
       {
         region,
         document: "indexingJobs/{jobId}",
-        memory: "512MiB",
-        timeoutSeconds: 300,
+        // An any-brand alert loads the catalogue.
+        memory: "1GiB",
+        timeoutSeconds: INDEXING_TIMEOUT_SECONDS,
       },
       ({ params }) => processIndexingJob(getServices(), params.jobId),
     ),

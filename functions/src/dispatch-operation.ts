@@ -35,13 +35,13 @@ async function authorizeCaller(
   switch (access) {
     case "identity": {
       const user = await findUser(services.firestore, identity.id);
-      if (user) requireCurrentSession(identity, user);
+      if (user) requireCurrentSession(identity, user.sessionsValidFrom);
       return identity;
     }
     case "moderator":
       if (!identity.isModerator)
         throw new AppError("forbidden", "The ID token has no moderator claim");
-      await requireModeratorRole(services.auth, identity.id);
+      await requireModeratorRole(services.auth, identity);
       return identity;
     case "user":
       return requireSignedInUser(services.firestore, identity);

@@ -1,8 +1,8 @@
 import type { operations } from "@notinha/domain/operations";
 
-import type { Feature, OperationHandlers } from "./core/feature";
 import { accountFeature } from "./accounts/feature";
 import { alertFeature } from "./alerts/feature";
+import type { Feature, OperationHandlers } from "./core/feature";
 import { listFeature } from "./lists/feature";
 import { moderationFeature } from "./moderation/feature";
 import { notificationFeature } from "./notifications/feature";

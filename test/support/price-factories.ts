@@ -12,6 +12,7 @@ import {
   getObservationCollection,
 } from "@notinha/functions/prices/collections";
 import { processIndexingJob } from "@notinha/functions/prices/indexing-jobs";
+import { prepareObservationMove } from "@notinha/functions/prices/update-observations";
 import {
   getObservationId,
   writeReceiptObservations,
@@ -117,4 +118,21 @@ export async function addPrice(
   const observationId = await publishPrice(services, options);
   await processPendingJobs(services);
   return getObservation(services, observationId);
+}
+
+/** Moves a receipt's prices to `store`, and leaves the indexing job pending. */
+export function moveReceiptObservations(
+  services: FunctionServices,
+  receiptId: string,
+  store: StoreSummary,
+): Promise<void> {
+  return services.firestore.runTransaction(async (transaction) => {
+    const move = await prepareObservationMove(
+      services,
+      transaction,
+      receiptId,
+      store.id,
+    );
+    move.write();
+  });
 }

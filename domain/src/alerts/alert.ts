@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { itemIdSchema } from "../lists/list-item";
 import { idSchema, priceCentsSchema, timestampSchema } from "../primitives";
 import { productCategorySchema, saleUnitSchema } from "../products/product";
 
@@ -19,7 +20,7 @@ export const ANY_DROP: AlertCondition = {
   thresholdPriceCents: null,
 };
 
-/** Where the centre of the user's area is. Evaluation selects alerts by it, then checks the radius. */
+/** The location of the centre of the user's area. Evaluation selects alerts by it, then checks the radius. */
 export const alertLocationSchema = z.object({
   cellId: z.string().nullable(),
   cityId: idSchema.nullable(),
@@ -38,12 +39,14 @@ const alertTargetSchema = z.discriminatedUnion("type", [
 ]);
 export type AlertTarget = z.infer<typeof alertTargetSchema>;
 
-/** Watches one product, or every product on a list. */
+/** Watches one product, or every item of a list. */
 export const alertSchema = alertLocationSchema.extend({
   id: idSchema,
   userId: idSchema,
   target: alertTargetSchema,
   productIds: z.array(idSchema),
+  /** A list's any-brand items, which also match the products that are created later. */
+  anyBrandItemIds: z.array(itemIdSchema).default([]),
   condition: alertConditionSchema,
   /** The user's choice. A lapse of Premium pauses alerts without changing it. */
   active: z.boolean(),
@@ -51,6 +54,12 @@ export const alertSchema = alertLocationSchema.extend({
   lastNotifiedAt: timestampSchema.nullable(),
 });
 export type Alert = z.infer<typeof alertSchema>;
+
+/** The fields that copy the watched product or list. */
+export type AlertTargetFields = Pick<
+  Alert,
+  "target" | "productIds" | "anyBrandItemIds"
+>;
 
 /** `previousLowestCents` is null when the area had no current price, so that nothing can have dropped. */
 export function isConditionMet(

@@ -16,7 +16,7 @@ export type IndexedCity = { city: City; normalizedName: string };
 
 const MAX_CITY_RESULT_COUNT = 30;
 
-/** The data has no population, so the state capitals, largest first, stand for the likely choices. */
+/** The state capitals, most populous first. They rank before other cities, because the data has no population. */
 const CAPITAL_IDS = `
   3550308 3304557 5300108 2304400 2927408 3106200 1302603 4106902 2611606
   5208707 4314902 1501402 2111300 2704302 5002704 2211001 2507507 2408102

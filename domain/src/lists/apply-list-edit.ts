@@ -82,7 +82,7 @@ function recordEdit(
 }
 
 /**
- * Returns the list after `edit`, where null is a list that does not exist, or throws the refusal.
+ * Returns the list after `edit`, where null is a list that does not exist, or throws an `AppError`.
  * A replay returns `list` itself. The server and the phone's optimistic view both use this function.
  */
 export function applyListEdit(

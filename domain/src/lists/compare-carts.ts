@@ -74,8 +74,10 @@ function getSavingCents(
   const [cheapest, ...others] = ranking.filter(
     ({ pricedItemCount }) => pricedItemCount === itemCount,
   );
-  const dearest = others.at(-1);
-  return cheapest && dearest ? dearest.totalCents - cheapest.totalCents : null;
+  const mostExpensive = others.at(-1);
+  return cheapest && mostExpensive
+    ? mostExpensive.totalCents - cheapest.totalCents
+    : null;
 }
 
 /** Returns one page of the ranking. Only the first page has `bestPair`. */

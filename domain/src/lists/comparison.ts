@@ -52,7 +52,7 @@ export const comparisonSchema = z.object({
   itemCount: z.int(),
   ranking: z.array(rankedStoreSchema),
   nextPageIndex: z.int().nullable(),
-  /** The dearest full-coverage total minus the cheapest. Null with fewer than two such stores. */
+  /** The highest full-coverage total minus the lowest. Null with fewer than two such stores. */
   savingCents: centsSchema.nullable(),
   bestPair: storePairSchema.nullable(),
 });

@@ -53,7 +53,7 @@ export const comparableSubjectSchema = z.discriminatedUnion("type", [
 ]);
 export type ComparableSubject = z.infer<typeof comparableSubjectSchema>;
 
-/** What an item asks for. */
+/** What an item refers to. */
 export const listSubjectSchema = z.discriminatedUnion("type", [
   productSubjectSchema,
   anyBrandSubjectSchema,

@@ -1,3 +1,4 @@
+import { milliseconds } from "date-fns";
 import { attempt } from "es-toolkit";
 import { z } from "zod";
 
@@ -8,7 +9,7 @@ import type { ListEditor } from "./membership";
 import { isListMember, type ShoppingList } from "./shopping-list";
 
 /** After this long, a snapshot that lacks a confirmed edit's list means that the list is gone. */
-const MAX_SNAPSHOT_DELAY_MS = 60_000;
+const MAX_SNAPSHOT_DELAY_MS = milliseconds({ minutes: 1 });
 
 /** An edit that the server wrote as `revision`. The response can arrive before the snapshot that contains it. */
 export const confirmedEditSchema = z.object({
@@ -40,10 +41,10 @@ export function applyLocalEdits(
 ): ShoppingList[] {
   const lists = new Map(serverLists.map((list) => [list.id, list]));
   for (const edit of edits) {
-    const [refusal, list] = attempt(() =>
+    const [error, list] = attempt(() =>
       applyListEdit(lists.get(edit.listId) ?? null, edit, editor),
     );
-    if (refusal) continue;
+    if (error) continue;
     if (list && isListMember(list, editor.id)) lists.set(list.id, list);
     else lists.delete(edit.listId);
   }

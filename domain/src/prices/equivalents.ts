@@ -2,16 +2,14 @@ import { sortBy } from "es-toolkit";
 
 import type { LocalDate } from "../primitives";
 import { getMeasurePrice, getMeasureUnit } from "./measure-price";
+import { getCurrentPriceCents } from "./offer";
 import type { ProductOffer } from "./operations";
-import { isCurrentPrice } from "./price";
 
 /** Returns Infinity without a current price per measure. */
-function getCurrentMeasureCents(
-  { product, bestPrice }: ProductOffer,
-  today: LocalDate,
-): number {
-  if (!bestPrice || !isCurrentPrice(bestPrice, today)) return Infinity;
-  return getMeasurePrice(product, bestPrice.unitPriceCents)?.cents ?? Infinity;
+function getCurrentMeasureCents(offer: ProductOffer, today: LocalDate): number {
+  const unitPriceCents = getCurrentPriceCents(offer, today);
+  if (unitPriceCents === null) return Infinity;
+  return getMeasurePrice(offer.product, unitPriceCents)?.cents ?? Infinity;
 }
 
 /**

@@ -2,7 +2,7 @@ import { groupBy, median } from "es-toolkit";
 import { z } from "zod";
 
 import { localDateSchema, priceCentsSchema } from "../primitives";
-import type { Price } from "./price";
+import type { DatedPrice, Price } from "./price";
 
 export const HISTORY_DAY_COUNTS = [30, 90, 365] as const;
 export const historyDayCountSchema = z.literal(HISTORY_DAY_COUNTS);
@@ -15,17 +15,14 @@ export const historyPointSchema = z.object({
 });
 export type HistoryPoint = z.infer<typeof historyPointSchema>;
 
-/** The last visible price of one day at one store. */
-export type DayPrice = Pick<Price, "unitPriceCents" | "observedAt">;
-
 export function getMedianCents(
   prices: Pick<Price, "unitPriceCents">[],
 ): number {
   return Math.round(median(prices.map(({ unitPriceCents }) => unitPriceCents)));
 }
 
-/** Returns one point for each date that has a price, oldest first. */
-export function getDailyMedians(dayPrices: DayPrice[]): HistoryPoint[] {
+/** `dayPrices` has each store's last visible price of each day. Returns one point for each date, oldest first. */
+export function getDailyMedians(dayPrices: DatedPrice[]): HistoryPoint[] {
   return Object.entries(groupBy(dayPrices, ({ observedAt }) => observedAt))
     .map(([date, prices]) => ({
       date,

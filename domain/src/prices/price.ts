@@ -27,7 +27,7 @@ export const areaPriceSchema = priceSchema.extend({
 });
 export type AreaPrice = z.infer<typeof areaPriceSchema>;
 
-type DatedPrice = Pick<Price, "unitPriceCents" | "observedAt">;
+export type DatedPrice = Pick<Price, "unitPriceCents" | "observedAt">;
 
 // Memoised because Map grades thousands of prices against the same date.
 export const getOldestCurrentDate = memoize((today: LocalDate): LocalDate =>

@@ -1,8 +1,10 @@
+import { milliseconds } from "date-fns";
+
 import { getBrasiliaDate, getMonth } from "../calendar";
 import type { LocalDate } from "../primitives";
 
 /** Fernando de Noronha, Brazil's easternmost zone, starts its day one hour before Brasília. */
-const MAX_LEAD_OVER_BRASILIA_MS = 60 * 60_000;
+const MAX_LEAD_OVER_BRASILIA_MS = milliseconds({ hours: 1 });
 
 export type PurchaseDateError =
   "purchaseDateInFuture" | "purchaseDateOutsideKeyMonth";

@@ -49,7 +49,7 @@ export function reconcileLines(
         getLineTotalCents(line, readLinesById.get(line.id)) -
         (readLinesById.get(line.id)?.discountCents ?? 0),
     );
-  // Some tills truncate a weighed line where others round it, so each recomputed one may differ by a centavo.
+  // Some registers truncate a weighed line where others round it, so each recomputed one may differ by a centavo.
   const toleranceCents = lines.filter(
     (line) =>
       isRepriced(line, readLinesById.get(line.id)) &&

@@ -1,5 +1,6 @@
 import { AppError } from "@notinha/domain/errors";
-import { logger } from "firebase-functions";
+import { milliseconds } from "date-fns";
+import * as logger from "firebase-functions/logger";
 import { importPKCS8, SignJWT } from "jose";
 import { z } from "zod";
 
@@ -17,7 +18,7 @@ type AppleClientOptions = {
   privateKey: string;
 };
 
-const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = milliseconds({ seconds: 10 });
 const tokenResponseSchema = z.object({ refresh_token: z.string() });
 
 async function createClientSecret({
@@ -77,7 +78,7 @@ export function createAppleTokenClient(
         token: refreshToken,
         token_type_hint: "refresh_token",
       });
-      // Another attempt would be refused too, and must not hold up the deletion of the account.
+      // Another attempt would be refused too, and must not block the deletion of the account.
       if (!ok) logger.error("Apple refused a token revocation", { status });
     },
   };

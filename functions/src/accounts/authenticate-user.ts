@@ -4,6 +4,7 @@ import {
   type AuthenticationName,
   type AuthenticationOutput,
 } from "@notinha/domain/accounts/authentication";
+import { milliseconds } from "date-fns";
 import type { CallableRequest } from "firebase-functions/https";
 import { z } from "zod";
 
@@ -33,11 +34,11 @@ const handlers: AuthenticationHandlers = {
   finishPasskeySignIn,
 };
 
-/** For the requests that store or send something. It is generous, because mobile carriers put many phones behind one IP address. */
+/** For the requests that store or send something. It is high, because mobile carriers put many phones behind one IP address. */
 const CLIENT_LIMIT: RateLimit = {
   name: "signInClient",
   maxRequestCount: 100,
-  windowMs: 60 * 60_000,
+  windowMs: milliseconds({ hours: 1 }),
 };
 const CLIENT_LIMITED_REQUESTS: AuthenticationName[] = [
   "sendCode",

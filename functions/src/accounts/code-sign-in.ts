@@ -3,7 +3,8 @@ import type {
   AuthenticationOutput,
 } from "@notinha/domain/accounts/authentication";
 import { AppError } from "@notinha/domain/errors";
-import { logger } from "firebase-functions";
+import { milliseconds } from "date-fns";
+import * as logger from "firebase-functions/logger";
 
 import { consumeRateLimit, type RateLimit } from "../core/rate-limit";
 import type { FunctionServices } from "../core/services";
@@ -14,8 +15,16 @@ import { issueCode, redeemCode } from "./sign-in-codes";
 
 /** With five attempts a code, these allow 100 guesses a day at one address, against a million codes. */
 const RECIPIENT_LIMITS: RateLimit[] = [
-  { name: "codeBurst", maxRequestCount: 5, windowMs: 15 * 60_000 },
-  { name: "codeDaily", maxRequestCount: 20, windowMs: 24 * 60 * 60_000 },
+  {
+    name: "codeBurst",
+    maxRequestCount: 5,
+    windowMs: milliseconds({ minutes: 15 }),
+  },
+  {
+    name: "codeDaily",
+    maxRequestCount: 20,
+    windowMs: milliseconds({ days: 1 }),
+  },
 ];
 
 /** Never looks the account up, so neither its response nor its duration tells whether one exists. */

@@ -1,8 +1,3 @@
-import {
-  type PasskeySummary,
-  passkeySummarySchema,
-} from "@notinha/domain/accounts/passkey";
-
 import type { FunctionServices } from "../core/services";
 import {
   getAppleTokenCollection,
@@ -39,28 +34,4 @@ export async function deleteCredentials(
   const appleToken = (await tokenReference.get()).data();
   if (appleToken) await appleTokenClient?.revokeToken(appleToken.refreshToken);
   await tokenReference.delete();
-}
-
-type ExportedCredentials = {
-  email: string | null;
-  phoneNumber: string | null;
-  providers: string[];
-  passkeys: PasskeySummary[];
-};
-
-/** How the user signs in, without any key or token. */
-export async function exportCredentials(
-  { auth, firestore }: FunctionServices,
-  userId: string,
-): Promise<ExportedCredentials> {
-  const account = await auth.getUser(userId);
-  const passkeys = await queryUserPasskeys(firestore, userId).get();
-  return {
-    email: account.email ?? null,
-    phoneNumber: account.phoneNumber ?? null,
-    providers: account.providerData.map(({ providerId }) => providerId),
-    passkeys: passkeys.docs.map((document) =>
-      passkeySummarySchema.parse(document.data()),
-    ),
-  };
 }

@@ -1,6 +1,7 @@
 import type { accountOperations } from "@notinha/domain/accounts/operations";
 import { MAX_PASSKEY_COUNT } from "@notinha/domain/accounts/passkey";
 import { AppError } from "@notinha/domain/errors";
+import { milliseconds } from "date-fns";
 import { sortBy } from "es-toolkit";
 import type { UserRecord } from "firebase-admin/auth";
 
@@ -20,10 +21,10 @@ type Handlers = OperationHandlers<typeof accountOperations>;
 const REGISTRATION_LIMIT: RateLimit = {
   name: "passkeyRegistration",
   maxRequestCount: 20,
-  windowMs: 60 * 60_000,
+  windowMs: milliseconds({ hours: 1 }),
 };
 
-/** A passkey outlives a password change, so only someone who has proved the account's address may add one. */
+/** A passkey outlives a password change, so only an account with a verified address may add one. */
 async function requireVerifiedAccount(
   { auth }: FunctionServices,
   userId: string,

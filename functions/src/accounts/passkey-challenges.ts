@@ -1,6 +1,7 @@
 import { randomBytes } from "node:crypto";
 
 import { AppError } from "@notinha/domain/errors";
+import { milliseconds } from "date-fns";
 import { attempt } from "es-toolkit";
 import { z } from "zod";
 
@@ -8,7 +9,7 @@ import { createHashId } from "../core/hash";
 import type { FunctionServices } from "../core/services";
 import { getPasskeyChallengeCollection } from "./collections";
 
-const CHALLENGE_LIFETIME_MS = 5 * 60_000;
+const CHALLENGE_LIFETIME_MS = milliseconds({ minutes: 5 });
 const clientDataSchema = z.object({ challenge: z.string() });
 
 /** `userId` is the registering user, or null for a sign-in. */
@@ -23,7 +24,7 @@ export async function issueChallenge(
   return challenge;
 }
 
-/** Uses up the challenge that `clientDataJson` names, and returns it. A challenge gets one attempt, valid or not. */
+/** Consumes the challenge that `clientDataJson` names, and returns it. A challenge gets one attempt, valid or not. */
 export async function redeemChallenge(
   { firestore, clock }: FunctionServices,
   userId: string | null,

@@ -7,7 +7,7 @@ import { deletePasskeys } from "./delete-credentials";
 import { findAccount } from "./require-account";
 import { revokeSessions } from "./revoke-sessions";
 
-/** Anyone can register an address with Firebase without proving it. This locks that person out when its owner arrives. */
+/** Anyone can register an address with Firebase without verifying it, so the credentials from before the verification are revoked. */
 async function reclaimAccount(
   services: FunctionServices,
   { uid, providerData }: UserRecord,
@@ -24,7 +24,7 @@ async function reclaimAccount(
   await services.auth.updateUser(uid, { emailVerified: true });
 }
 
-/** Returns the id of the one account for an `email` that the caller has just proved, creating it if needed. */
+/** Returns the id of the one account for an `email` that the caller has just verified, creating it if needed. */
 export async function resolveEmailAccount(
   services: FunctionServices,
   email: string,

@@ -2,6 +2,7 @@ import type { UserRecord } from "firebase-admin/auth";
 
 import { findUser } from "../core/require-user";
 import type { FunctionServices } from "../core/services";
+import { NO_PUSH_TOKEN } from "../notifications/push-tokens";
 import { getUserCollection } from "./collections";
 
 /** The time is Firebase Authentication's own, because it is compared with a token's `auth_time`. */
@@ -22,8 +23,7 @@ export async function revokeSessions(
     if (!(await findUser(firestore, userId, transaction))) return;
     transaction.update(getUserCollection(firestore).doc(userId), {
       sessionsValidFrom,
-      pushToken: null,
-      pushPlatform: null,
+      ...NO_PUSH_TOKEN,
     });
   });
 }

@@ -5,6 +5,7 @@ import {
   CODE_LIFETIME_MINUTES,
 } from "@notinha/domain/accounts/sign-in-code";
 import { AppError, type ErrorCode } from "@notinha/domain/errors";
+import { milliseconds } from "date-fns";
 
 import { createHashId } from "../core/hash";
 import type { FunctionServices } from "../core/services";
@@ -33,12 +34,13 @@ export async function issueCode(
       requestTokenHash: createHashId(issuedCode.requestToken),
       codeHash: hashCode(issuedCode),
       attemptCount: 0,
-      expiresAt: clock.getTime() + CODE_LIFETIME_MINUTES * 60_000,
+      expiresAt:
+        clock.getTime() + milliseconds({ minutes: CODE_LIFETIME_MINUTES }),
     });
   return issuedCode;
 }
 
-/** Uses up the code, or counts a wrong attempt and throws. */
+/** Consumes the code, or counts a wrong attempt and throws. */
 export async function redeemCode(
   { firestore, clock }: FunctionServices,
   address: string,

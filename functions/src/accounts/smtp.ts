@@ -1,7 +1,9 @@
+import { milliseconds } from "date-fns";
+
 import type { MailSender, SmsSender } from "./services";
 
 /** Below the app's 15 s limit, so that the user is told that the code was not sent. */
-const SMTP_TIMEOUT_MS = 10_000;
+const SMTP_TIMEOUT_MS = milliseconds({ seconds: 10 });
 
 export function createSmtpMailSender(url: string, from: string): MailSender {
   return {

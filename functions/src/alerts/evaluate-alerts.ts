@@ -1,60 +1,49 @@
 import { getUserArea } from "@notinha/domain/accounts/user-area";
 import { type Alert, isConditionMet } from "@notinha/domain/alerts/alert";
-import { getBrasiliaDate } from "@notinha/domain/calendar";
-import { type Area, MAX_RADIUS_KM } from "@notinha/domain/geography/area";
+import { MAX_RADIUS_KM } from "@notinha/domain/geography/area";
 import { listCellIds } from "@notinha/domain/geography/cells";
-import { findCheapestPrice } from "@notinha/domain/prices/price";
+import { getAnyBrandItemId } from "@notinha/domain/lists/list-item";
+import type { ProductSummary } from "@notinha/domain/products/product";
+import type { StoreSummary } from "@notinha/domain/stores/store";
 import { isStoreInArea } from "@notinha/domain/stores/store-area";
-import { memoize, once } from "es-toolkit";
-import { Filter, type Firestore, type Query } from "firebase-admin/firestore";
+import { compact } from "es-toolkit";
+import { Filter } from "firebase-admin/firestore";
 
-import { findUser } from "../core/require-user";
 import { iteratePages } from "../core/iterate-pages";
+import { findUser } from "../core/require-user";
 import type { FunctionServices } from "../core/services";
 import { hasPremium } from "../premium/premium-status";
-import { getAreaPrices } from "../prices/area-prices";
 import { requireProduct } from "../products/get-products";
 import { getAlertCollection } from "./collections";
+import { createDropLimitReader } from "./drop-limit";
 import { fireAlert } from "./fire-alert";
 import type { PriceChange } from "./price-change";
 
 /** The alerts of one page are evaluated concurrently. */
 const PAGE_SIZE = 50;
 
-/** Selects the product's alerts whose users could have the store in their area, at any radius. */
-function queryNearbyAlerts(
-  firestore: Firestore,
-  { productId, store }: PriceChange,
-): Query<Alert> {
+/** One filter for the alerts that watch the product itself, and one for those that watch any brand of it. */
+function listProductFilters(
+  productId: string,
+  { kind, size, unit }: ProductSummary,
+): Filter[] {
+  const itemId = kind && getAnyBrandItemId({ kind, size, unit });
+  return compact([
+    Filter.where("productIds", "array-contains", productId),
+    itemId && Filter.where("anyBrandItemIds", "array-contains", itemId),
+  ]);
+}
+
+/** Selects the alerts whose users could have the store in their area, at any radius. */
+function createLocationFilter(store: StoreSummary): Filter {
   const isNear = Filter.where(
     "cellId",
     "in",
     listCellIds(store, MAX_RADIUS_KM),
   );
-  return getAlertCollection(firestore)
-    .where("productIds", "array-contains", productId)
-    .where("active", "==", true)
-    .where(
-      store.locationPrecision === "city"
-        ? Filter.or(isNear, Filter.where("cityId", "==", store.cityId))
-        : isNear,
-    );
-}
-
-/** The index already holds `change`, so the store's entry is replaced with the price that it had before. */
-async function getPreviousLowestCents(
-  services: FunctionServices,
-  { productId, store, previousPrice }: PriceChange,
-  area: Area,
-): Promise<number | null> {
-  const prices =
-    (await getAreaPrices(services, [productId], area)).get(productId) ?? [];
-  const otherPrices = prices.filter((price) => price.store.id !== store.id);
-  const previousPrices = previousPrice
-    ? [previousPrice, ...otherPrices]
-    : otherPrices;
-  const today = getBrasiliaDate(services.clock.getTime());
-  return findCheapestPrice(previousPrices, today)?.unitPriceCents ?? null;
+  return store.locationPrecision === "city"
+    ? Filter.or(isNear, Filter.where("cityId", "==", store.cityId))
+    : isNear;
 }
 
 /** Notifies the users whose alerts `change` meets. Replayed and concurrent calls notify once. */
@@ -63,41 +52,32 @@ export async function evaluateAlerts(
   change: PriceChange,
 ): Promise<void> {
   const { firestore } = services;
-  const getProduct = once(() => requireProduct(services, change.productId));
-  // Most users of a city have the same area: its centre and the default radius.
-  const getLowestCents = memoize(
-    (area: Area) => getPreviousLowestCents(services, change, area),
-    {
-      getCacheKey: JSON.stringify,
-    },
-  );
+  const { productId, store, unitPriceCents } = change;
+  const product = await requireProduct(services, productId);
+  const readDropLimitCents = createDropLimitReader(services, change, product);
 
   async function evaluateAlert(alert: Alert): Promise<void> {
-    const user = await findUser(firestore, alert.userId);
+    const { userId, condition } = alert;
+    const user = await findUser(firestore, userId);
     const area = user && getUserArea(user);
-    if (!area || !isStoreInArea(change.store, area)) return;
-    const previousLowestCents =
-      alert.condition.mode === "anyDrop" ? await getLowestCents(area) : null;
-    if (
-      !isConditionMet(
-        alert.condition,
-        change.unitPriceCents,
-        previousLowestCents,
-      )
-    )
-      return;
-    if (!(await hasPremium(services, alert.userId))) return;
-    await fireAlert(
-      services,
-      alert,
-      change,
-      (await getProduct()).canonicalName,
-    );
+    if (!area || !isStoreInArea(store, area)) return;
+    const dropLimitCents =
+      condition.mode === "anyDrop"
+        ? await readDropLimitCents(alert, area)
+        : null;
+    if (!isConditionMet(condition, unitPriceCents, dropLimitCents)) return;
+    if (!(await hasPremium(services, userId))) return;
+    await fireAlert(services, alert, change, product.canonicalName);
   }
 
-  for await (const page of iteratePages(
-    queryNearbyAlerts(firestore, change),
-    PAGE_SIZE,
-  ))
-    await Promise.all(page.map((snapshot) => evaluateAlert(snapshot.data())));
+  const nearbyAlerts = getAlertCollection(firestore)
+    .where("active", "==", true)
+    .where(createLocationFilter(store));
+  for (const filter of listProductFilters(productId, product)) {
+    for await (const page of iteratePages(
+      nearbyAlerts.where(filter),
+      PAGE_SIZE,
+    ))
+      await Promise.all(page.map((snapshot) => evaluateAlert(snapshot.data())));
+  }
 }

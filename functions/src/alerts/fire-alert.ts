@@ -1,5 +1,5 @@
 import type { Alert } from "@notinha/domain/alerts/alert";
-import { millisecondsInDay } from "date-fns/constants";
+import { milliseconds } from "date-fns";
 
 import { createHashId } from "../core/hash";
 import type { FunctionServices } from "../core/services";
@@ -10,9 +10,9 @@ import {
 import { getAlertCollection, getAlertCooldownCollection } from "./collections";
 import type { PriceChange } from "./price-change";
 
-const COOLDOWN_MS = millisecondsInDay;
+const COOLDOWN_MS = milliseconds({ hours: 24 });
 
-/** Notifies the alert's user, unless the product already did within 24 h or `change` did at any time. */
+/** Notifies the alert's user, unless they were notified of the product within 24 h, or of `change` at any time. */
 export async function fireAlert(
   services: FunctionServices,
   alert: Alert,

@@ -1,4 +1,4 @@
-import { type Alert, ANY_DROP } from "@notinha/domain/alerts/alert";
+import { type AlertTargetFields, ANY_DROP } from "@notinha/domain/alerts/alert";
 import type { alertOperations } from "@notinha/domain/alerts/operations";
 import { AppError } from "@notinha/domain/errors";
 import {
@@ -11,21 +11,26 @@ import { uniq } from "es-toolkit";
 import type { OperationHandler } from "../core/feature";
 import type { FunctionServices } from "../core/services";
 import { getListCollection } from "../lists/collections";
-import { listProductsBySubject } from "../lists/subject-products";
+import { getProducts } from "../products/get-products";
 import { getAlertCollection } from "./collections";
 import { saveAlert } from "./save-alert";
 
 async function getListAlertFields(
   services: FunctionServices,
   { id, name, items }: ShoppingList,
-): Promise<Pick<Alert, "target" | "productIds">> {
-  const subjects = items.flatMap(({ subject }) =>
-    subject.type === "freeText" ? [] : [subject],
+): Promise<AlertTargetFields> {
+  const products = await getProducts(
+    services,
+    items.flatMap(({ subject }) =>
+      subject.type === "product" ? subject.productId : [],
+    ),
   );
-  const products = (await listProductsBySubject(services, subjects)).flat();
   return {
     target: { type: "list", id, name },
-    productIds: uniq(products.map((product) => product.id)),
+    productIds: uniq([...products.values()].map((product) => product.id)),
+    anyBrandItemIds: items
+      .filter(({ subject }) => subject.type === "anyBrand")
+      .map((item) => item.id),
   };
 }
 
@@ -48,7 +53,7 @@ export const setListAlert: OperationHandler<
   return {};
 };
 
-/** Copies the list's name and products to its members' alerts, and deletes the alerts of former members. */
+/** Copies the list's name and items to its members' alerts, and deletes the alerts of former members. */
 export async function syncListAlerts(
   services: FunctionServices,
   listId: string,
@@ -57,7 +62,7 @@ export async function syncListAlerts(
   const query = getAlertCollection(firestore)
     .where("target.type", "==", "list")
     .where("target.id", "==", listId)
-    // Leaves room for the alerts of former members that an interrupted call left behind.
+    // Includes former members' alerts that an interrupted call did not delete.
     .limit(2 * MAX_LIST_MEMBER_COUNT);
   await firestore.runTransaction(async (transaction) => {
     const alerts = await transaction.get(query);

@@ -1,7 +1,5 @@
-import type { Price } from "@notinha/domain/prices/price";
+import type { DatedPrice } from "@notinha/domain/prices/price";
 import type { StoreSummary } from "@notinha/domain/stores/store";
-
-type DatedPrice = Pick<Price, "unitPriceCents" | "observedAt">;
 
 /** A visible, current observation that became the latest price of a product at a store. */
 export type PriceChange = DatedPrice & {

@@ -1,4 +1,4 @@
-import type { Alert } from "@notinha/domain/alerts/alert";
+import type { AlertTargetFields } from "@notinha/domain/alerts/alert";
 import type { alertOperations } from "@notinha/domain/alerts/operations";
 import { getBrasiliaDate } from "@notinha/domain/calendar";
 import { findCheapestPrice } from "@notinha/domain/prices/price";
@@ -15,10 +15,11 @@ export function getProductAlertFields({
   canonicalName,
   category,
   unit,
-}: ProductSummary): Pick<Alert, "target" | "productIds"> {
+}: ProductSummary): AlertTargetFields {
   return {
     target: { type: "product", id, name: canonicalName, category, unit },
     productIds: [id],
+    anyBrandItemIds: [],
   };
 }
 

@@ -1,4 +1,8 @@
-import { type Alert, MAX_ALERT_COUNT } from "@notinha/domain/alerts/alert";
+import {
+  type Alert,
+  type AlertTargetFields,
+  MAX_ALERT_COUNT,
+} from "@notinha/domain/alerts/alert";
 import { AppError } from "@notinha/domain/errors";
 import type { Transaction } from "firebase-admin/firestore";
 
@@ -12,7 +16,7 @@ export async function saveAlert(
   { firestore, clock }: FunctionServices,
   transaction: Transaction,
   userId: string,
-  fields: Pick<Alert, "target" | "productIds" | "condition">,
+  fields: AlertTargetFields & Pick<Alert, "condition">,
 ): Promise<void> {
   const user = await requireUser(firestore, userId, transaction);
   const reference = getAlertReference(firestore, userId, fields.target);

@@ -32,13 +32,13 @@ export function defineCollection<Data extends object>(
   return Object.assign(getCollection, { collectionId });
 }
 
+function createNotFoundError({ ref }: DocumentSnapshot<unknown>): AppError {
+  return new AppError("notFound", `No such document in ${ref.parent.id}`);
+}
+
 export function requireData<Data>(snapshot: DocumentSnapshot<Data>): Data {
   const data = snapshot.data();
-  if (!data)
-    throw new AppError(
-      "notFound",
-      `No such document in ${snapshot.ref.parent.id}`,
-    );
+  if (!data) throw createNotFoundError(snapshot);
   return data;
 }
 
@@ -48,11 +48,7 @@ export function requireOwnData<Data extends { userId: string }>(
   userId: string,
 ): Data {
   const data = snapshot.data();
-  if (data?.userId !== userId)
-    throw new AppError(
-      "notFound",
-      `No such document in ${snapshot.ref.parent.id}`,
-    );
+  if (data?.userId !== userId) throw createNotFoundError(snapshot);
   return data;
 }
 

@@ -1,4 +1,3 @@
-import type { User } from "@notinha/domain/accounts/user";
 import { AppError } from "@notinha/domain/errors";
 import type { DecodedIdToken } from "firebase-admin/auth";
 
@@ -15,7 +14,7 @@ export function getIdentity(token: DecodedIdToken): Identity {
 
 export function requireCurrentSession(
   { signedInAt }: Identity,
-  { sessionsValidFrom }: User,
+  sessionsValidFrom: number,
 ): void {
   if (signedInAt < sessionsValidFrom)
     throw new AppError("unauthenticated", "The ID token's session was revoked");

@@ -40,6 +40,6 @@ export async function requireSignedInUser(
   identity: Identity,
 ): Promise<User> {
   const user = await requireUser(firestore, identity.id);
-  requireCurrentSession(identity, user);
+  requireCurrentSession(identity, user.sessionsValidFrom);
   return user;
 }

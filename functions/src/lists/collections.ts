@@ -1,4 +1,4 @@
-import { inviteSchema } from "@notinha/domain/lists/invite";
+import { type Invite, inviteSchema } from "@notinha/domain/lists/invite";
 import {
   MAX_USER_LIST_COUNT,
   type ShoppingList,
@@ -9,6 +9,9 @@ import type { Firestore, Query, Transaction } from "firebase-admin/firestore";
 import { z } from "zod";
 
 import { defineCollection } from "../core/collection";
+
+/** Above the rate limit of 30 a day over the 90 days that an invite is kept. */
+const MAX_USER_INVITE_COUNT = 3_000;
 
 export const getListCollection = defineCollection(
   "lists",
@@ -27,6 +30,16 @@ export function queryUserLists(
   return getListCollection(firestore)
     .where("memberIds", "array-contains", userId)
     .limit(MAX_USER_LIST_COUNT);
+}
+
+export function queryUserInvites(
+  firestore: Firestore,
+  field: "userId" | "usedBy",
+  userId: string,
+): Query<Invite> {
+  return getInviteCollection(firestore)
+    .where(field, "==", userId)
+    .limit(MAX_USER_INVITE_COUNT);
 }
 
 /** Adds `memberIds`, which the security rules and `queryUserLists` read. */

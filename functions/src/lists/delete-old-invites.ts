@@ -1,11 +1,11 @@
-import { millisecondsInDay } from "date-fns/constants";
+import { milliseconds } from "date-fns";
 
 import { deleteMatchingDocuments } from "../core/delete-documents";
 import type { MaintenanceTask } from "../core/feature";
 import { getInviteCollection } from "./collections";
 
-/** As long as its notification, which account deletion finds through the invite. */
-const INVITE_RETENTION_MS = 90 * millisecondsInDay;
+/** Equals a notification's retention, because account deletion finds an invite's notification through the invite. */
+const INVITE_RETENTION_MS = milliseconds({ days: 90 });
 
 export const deleteOldInvites: MaintenanceTask = ({ firestore, clock }) =>
   deleteMatchingDocuments(

@@ -37,7 +37,7 @@ function findCheapestOffers(
   return offers;
 }
 
-/** Returns what each of `areaStores` asks for each item. `productsByItem` comes from `listProductsBySubject`. */
+/** Returns each store's offer for each item. `productsByItem` comes from `listProductsBySubject`. */
 export async function readStoreOffers(
   { firestore, clock }: FunctionServices,
   area: Area,

@@ -1,6 +1,4 @@
-import type { User } from "@notinha/domain/accounts/user";
 import { getBrasiliaDate } from "@notinha/domain/calendar";
-import type { Area } from "@notinha/domain/geography/area";
 import {
   type AnyBrandSubject,
   createProductSubject,
@@ -9,48 +7,63 @@ import type {
   ItemSuggestion,
   listOperations,
 } from "@notinha/domain/lists/operations";
-import { isCurrentPrice } from "@notinha/domain/prices/price";
-import { sortBy } from "es-toolkit";
+import { getCurrentPriceCents, sortOffers } from "@notinha/domain/prices/offer";
+import type { ProductOffer } from "@notinha/domain/prices/operations";
+import type { LocalDate } from "@notinha/domain/primitives";
+import type { ProductSummary } from "@notinha/domain/products/product";
+import { compact, keyBy, partition, uniqBy, zipWith } from "es-toolkit";
 
 import type { OperationHandler } from "../core/feature";
-import type { FunctionServices } from "../core/services";
-import { searchProducts } from "../prices/search-products";
-import { searchKinds } from "../products/search-catalog";
-import { findLowestOffers } from "./get-lowest-prices";
+import { listProductOffers } from "../prices/product-offers";
+import { searchCatalog, searchKinds } from "../products/search-catalog";
+import { listProductsBySubject } from "./subject-products";
 
 const MAX_ANY_BRAND_COUNT = 3;
 const MAX_PRODUCT_COUNT = 10;
+const MAX_CANDIDATE_COUNT = 150;
 
-type SuggestionQuery = { query: string; area: Area };
+type OffersByProductId = Record<string, ProductOffer>;
 
-async function suggestAnyBrandItems(
-  services: FunctionServices,
-  { query, area }: SuggestionQuery,
-): Promise<ItemSuggestion[]> {
-  const subjects = (await searchKinds(services, query))
-    .slice(0, MAX_ANY_BRAND_COUNT)
-    .map((kind): AnyBrandSubject => ({ type: "anyBrand", ...kind }));
-  const offers = await findLowestOffers(services, subjects, area);
-  return subjects.map((subject, index) => ({
+/** `isUnpriced` is true when the subject is known to have no current price nearby. */
+type RankedSuggestion = ItemSuggestion & { isUnpriced: boolean };
+
+/** The price is left out unless the read budget reached every brand, since it might not be the lowest. */
+function suggestAnyBrandItem(
+  subject: AnyBrandSubject,
+  equivalents: ProductSummary[],
+  offersByProductId: OffersByProductId,
+  today: LocalDate,
+): RankedSuggestion {
+  const offers = compact(equivalents.map(({ id }) => offersByProductId[id]));
+  if (offers.length < equivalents.length)
+    return { subject, lowestPriceCents: null, isUnpriced: false };
+  const prices = compact(
+    offers.map((offer) => getCurrentPriceCents(offer, today)),
+  );
+  const isUnpriced = prices.length === 0;
+  return {
     subject,
-    lowestPriceCents: offers[index]?.unitPriceCents ?? null,
-  }));
+    lowestPriceCents: isUnpriced ? null : Math.min(...prices),
+    isUnpriced,
+  };
 }
 
-async function suggestProducts(
-  services: FunctionServices,
-  user: User,
-  input: SuggestionQuery,
-): Promise<ItemSuggestion[]> {
-  const today = getBrasiliaDate(services.clock.getTime());
-  const { results } = await searchProducts(services, user, input);
-  return results.slice(0, MAX_PRODUCT_COUNT).map(({ product, bestPrice }) => ({
-    subject: createProductSubject(product),
-    lowestPriceCents:
-      bestPrice && isCurrentPrice(bestPrice, today)
-        ? bestPrice.unitPriceCents
-        : null,
-  }));
+function suggestProducts(
+  candidates: ProductSummary[],
+  offersByProductId: OffersByProductId,
+  today: LocalDate,
+): RankedSuggestion[] {
+  const offers = compact(candidates.map(({ id }) => offersByProductId[id]));
+  return sortOffers(offers, today)
+    .slice(0, MAX_PRODUCT_COUNT)
+    .map((offer) => {
+      const lowestPriceCents = getCurrentPriceCents(offer, today);
+      return {
+        subject: createProductSubject(offer.product),
+        lowestPriceCents,
+        isUnpriced: lowestPriceCents === null,
+      };
+    });
 }
 
 /** Loose produce has no brand: "Maçã Fuji" is both a kind and a product. */
@@ -66,21 +79,44 @@ function isSameChoice(
   );
 }
 
-/** Any-brand items come before products, and whatever has a current price nearby before the rest. */
+/** Any-brand items come before products, and unpriced suggestions last. All share one budget of price reads. */
 export const suggestListItems: OperationHandler<
   typeof listOperations.suggestListItems
-> = async (services, user, input) => {
-  const [anyBrandItems, products] = await Promise.all([
-    suggestAnyBrandItems(services, input),
-    suggestProducts(services, user, input),
+> = async (services, _user, { query, area }) => {
+  const [kinds, candidates] = await Promise.all([
+    searchKinds(services, query),
+    searchCatalog(services, query, MAX_CANDIDATE_COUNT),
   ]);
-  const distinctItems = anyBrandItems.filter(
-    (item) => !products.some((product) => isSameChoice(item, product)),
+  const subjects = kinds
+    .slice(0, MAX_ANY_BRAND_COUNT)
+    .map((kind): AnyBrandSubject => ({ type: "anyBrand", ...kind }));
+  const equivalentsBySubject = await listProductsBySubject(services, subjects);
+  const priorityProducts = uniqBy(
+    [
+      ...candidates.slice(0, MAX_PRODUCT_COUNT),
+      ...equivalentsBySubject.flat().slice(0, MAX_CANDIDATE_COUNT),
+    ],
+    ({ id }) => id,
   );
-  return {
-    suggestions: sortBy(
-      [...distinctItems, ...products],
-      [({ lowestPriceCents }) => Number(lowestPriceCents === null)],
-    ),
-  };
+  const offers = await listProductOffers(
+    services,
+    uniqBy([...priorityProducts, ...candidates], ({ id }) => id),
+    area,
+    priorityProducts.length,
+  );
+
+  const offersByProductId = keyBy(offers, ({ product }) => product.id);
+  const today = getBrasiliaDate(services.clock.getTime());
+  const products = suggestProducts(candidates, offersByProductId, today);
+  const anyBrandItems = zipWith(
+    subjects,
+    equivalentsBySubject,
+    (subject, equivalents) =>
+      suggestAnyBrandItem(subject, equivalents, offersByProductId, today),
+  ).filter((item) => !products.some((product) => isSameChoice(item, product)));
+  const [unpriced, others] = partition(
+    [...anyBrandItems, ...products],
+    ({ isUnpriced }) => isUnpriced,
+  );
+  return { suggestions: [...others, ...unpriced] };
 };

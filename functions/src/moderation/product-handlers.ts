@@ -49,7 +49,7 @@ export const mergeProducts: Handlers["mergeProducts"] = (
     { id: actionId, moderatorId: moderator.id },
     async () => ({
       type: "mergeProducts",
-      // The source's id is not resolved: if it was merged meanwhile, the product that replaced it must stay.
+      // The source's id is not resolved: if it was merged meanwhile, its replacement must not be merged in its place.
       source: {
         ...(await getNamedProduct(services, sourceProductId)),
         id: sourceProductId,

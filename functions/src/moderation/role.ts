@@ -1,14 +1,19 @@
 import { AppError } from "@notinha/domain/errors";
 import type { Auth } from "firebase-admin/auth";
 
-/** An ID token keeps its claim for up to an hour after revocation, so the account decides. */
+import { findAccount } from "../accounts/require-account";
+import { getSessionsValidFrom } from "../accounts/revoke-sessions";
+import { type Identity, requireCurrentSession } from "../core/identity";
+
+/** An ID token stays valid for up to an hour after its role or its session is revoked, so the account is read. */
 export async function requireModeratorRole(
   auth: Auth,
-  userId: string,
+  identity: Identity,
 ): Promise<void> {
-  const [account] = (await auth.getUsers([{ uid: userId }])).users;
+  const account = await findAccount(auth, { uid: identity.id });
   if (account?.customClaims?.moderator !== true || account.disabled)
     throw new AppError("forbidden", "The account has no moderator claim");
+  requireCurrentSession(identity, getSessionsValidFrom(account));
 }
 
 /** Grants or revokes the role of the account with `email`, and keeps its other claims. */
@@ -17,7 +22,7 @@ export async function setModeratorRole(
   email: string,
   isModerator: boolean,
 ): Promise<void> {
-  const [account] = (await auth.getUsers([{ email }])).users;
+  const account = await findAccount(auth, { email });
   if (!account)
     throw new AppError("notFound", "No account has this e-mail address");
   // Anyone can register an address that is not theirs, until it is verified.

@@ -3,6 +3,7 @@ import type {
   ModerationAction,
   ModerationChange,
 } from "@notinha/domain/moderation/action";
+import { milliseconds } from "date-fns";
 
 import type { MaintenanceTask } from "../core/feature";
 import type { FunctionServices } from "../core/services";
@@ -10,7 +11,7 @@ import { applyChange } from "./apply-change";
 import { getActionCollection } from "./collections";
 
 /** Longer than a request can run. */
-export const RESUME_DELAY_MS = 5 * 60_000;
+export const RESUME_DELAY_MS = milliseconds({ minutes: 5 });
 const MAX_RESUMED_ACTION_COUNT = 10;
 
 async function completeAction(

@@ -2,7 +2,7 @@ import { createPrivateKey } from "node:crypto";
 import { connect, type OutgoingHttpHeaders } from "node:http2";
 import { text } from "node:stream/consumers";
 
-import { millisecondsInMinute } from "date-fns/constants";
+import { milliseconds } from "date-fns";
 import { SignJWT } from "jose";
 
 import type { Clock } from "../core/services";
@@ -19,7 +19,7 @@ export type ApnsOptions = {
 };
 
 /** APNs rejects a provider token that is older than 60 minutes or is replaced within 20. */
-const PROVIDER_TOKEN_LIFETIME_MS = 40 * millisecondsInMinute;
+const PROVIDER_TOKEN_LIFETIME_MS = milliseconds({ minutes: 40 });
 
 const UNREGISTERED_STATUS = 410;
 

@@ -1,6 +1,7 @@
 import type { NotificationText } from "@notinha/domain/notifications/notification-text";
+import { milliseconds } from "date-fns";
 
-export const PUSH_TIMEOUT_MS = 10_000;
+export const PUSH_TIMEOUT_MS = milliseconds({ seconds: 10 });
 
 export type PushMessage = NotificationText & {
   notificationId: string;

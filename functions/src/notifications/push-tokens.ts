@@ -2,9 +2,10 @@ import type { notificationOperations } from "@notinha/domain/notifications/opera
 
 import { getUserCollection } from "../accounts/collections";
 import type { OperationHandler } from "../core/feature";
+import { findUser } from "../core/require-user";
 import type { FunctionServices } from "../core/services";
 
-const NO_PUSH_TOKEN = { pushToken: null, pushPlatform: null };
+export const NO_PUSH_TOKEN = { pushToken: null, pushPlatform: null };
 
 /** Takes the token from the account that last used the device, so that a token has one holder. */
 export const registerPushToken: OperationHandler<
@@ -34,7 +35,7 @@ export async function removePushToken(
 ): Promise<void> {
   const reference = getUserCollection(firestore).doc(userId);
   await firestore.runTransaction(async (transaction) => {
-    const user = (await transaction.get(reference)).data();
+    const user = await findUser(firestore, userId, transaction);
     if (user?.pushToken === token) transaction.update(reference, NO_PUSH_TOKEN);
   });
 }

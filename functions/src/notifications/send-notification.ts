@@ -8,9 +8,9 @@ import {
   getNotificationLink,
 } from "@notinha/domain/notifications/notification-link";
 import { formatNotificationText } from "@notinha/domain/notifications/notification-text";
-import { millisecondsInDay } from "date-fns/constants";
+import { milliseconds } from "date-fns";
 import type { Transaction } from "firebase-admin/firestore";
-import { warn } from "firebase-functions/logger";
+import * as logger from "firebase-functions/logger";
 
 import type { PreparedWrite } from "../core/collection";
 import { findUser } from "../core/require-user";
@@ -18,7 +18,7 @@ import type { FunctionServices } from "../core/services";
 import { getNotificationCollection } from "./collections";
 import { removePushToken } from "./push-tokens";
 
-const RETENTION_MS = 90 * millisecondsInDay;
+const RETENTION_MS = milliseconds({ days: 90 });
 
 export type NotificationRequest = NotificationContent & {
   id: string;
@@ -69,7 +69,10 @@ export async function pushNotification(
     if (result === "invalidToken")
       await removePushToken(services, user.id, pushToken);
   } catch (error) {
-    warn("Push delivery failed", { pushPlatform, reason: String(error) });
+    logger.warn("Push delivery failed", {
+      pushPlatform,
+      reason: String(error),
+    });
   }
 }
 

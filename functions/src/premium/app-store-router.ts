@@ -1,6 +1,6 @@
 import { getErrorCode } from "@notinha/domain/errors";
 import { json, Router } from "express";
-import { error as logError } from "firebase-functions/logger";
+import * as logger from "firebase-functions/logger";
 import { z } from "zod";
 
 import type { FunctionServices } from "../core/services";
@@ -22,7 +22,7 @@ async function handleNotification(
     return 200;
   } catch (error) {
     if (getErrorCode(error) === "purchaseInvalid") return 400;
-    logError("App Store notification failed", error);
+    logger.error("App Store notification failed", error);
     return 500;
   }
 }

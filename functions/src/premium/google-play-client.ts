@@ -1,5 +1,6 @@
 import { AppError } from "@notinha/domain/errors";
 import { PLAN_PRODUCT_IDS } from "@notinha/domain/premium/plans";
+import { milliseconds } from "date-fns";
 
 import type { GetAccessToken } from "../core/google-access-token";
 import {
@@ -15,7 +16,7 @@ export type GooglePlayOptions = {
   getAccessToken: GetAccessToken;
 };
 
-const REQUEST_TIMEOUT_MS = 6_000;
+const REQUEST_TIMEOUT_MS = milliseconds({ seconds: 6 });
 
 /** The token is malformed, belongs to another app, or expired over 60 days ago. */
 const INVALID_TOKEN_STATUSES = [400, 404, 410];

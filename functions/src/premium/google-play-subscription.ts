@@ -1,5 +1,5 @@
 import type { SubscriptionState } from "@notinha/domain/premium/subscription";
-import { millisecondsInDay, millisecondsInHour } from "date-fns/constants";
+import { milliseconds } from "date-fns";
 import { z } from "zod";
 
 import { requirePlanId } from "./plan-id";
@@ -41,7 +41,7 @@ const FINAL_STATES = [
 ];
 
 /** A renewal is seen only by the refresh after expiry, and Premium must not lapse until then. */
-const RENEWAL_MARGIN_MS = millisecondsInHour;
+const RENEWAL_MARGIN_MS = milliseconds({ hours: 1 });
 
 export function needsAcknowledgement(subscription: PlaySubscription): boolean {
   return (
@@ -57,8 +57,8 @@ function getRefreshTime(
   const { subscriptionState, lineItems } = subscription;
   if (FINAL_STATES.includes(subscriptionState)) return null;
   if (subscriptionState === PENDING_STATE || needsAcknowledgement(subscription))
-    return now + millisecondsInHour;
-  const tomorrow = now + millisecondsInDay;
+    return now + milliseconds({ hours: 1 });
+  const tomorrow = now + milliseconds({ days: 1 });
   if (!ENTITLED_STATES.includes(subscriptionState)) return tomorrow;
   return Math.min(tomorrow, lineItems[0].expiryTime ?? tomorrow);
 }

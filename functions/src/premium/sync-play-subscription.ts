@@ -1,7 +1,7 @@
 import { getErrorCode } from "@notinha/domain/errors";
 import type { SubscriptionState } from "@notinha/domain/premium/subscription";
-import { millisecondsInMinute } from "date-fns/constants";
-import { warn } from "firebase-functions/logger";
+import { milliseconds } from "date-fns";
+import * as logger from "firebase-functions/logger";
 
 import type { MaintenanceTask } from "../core/feature";
 import type { FunctionServices } from "../core/services";
@@ -10,7 +10,7 @@ import { saveSubscription } from "./save-subscription";
 
 /** At one run every five minutes, this serves about 28,000 daily refreshes. */
 const REFRESH_BATCH_SIZE = 100;
-const RETRY_DELAY_MS = 15 * millisecondsInMinute;
+const RETRY_DELAY_MS = milliseconds({ minutes: 15 });
 
 /** Reads the subscription from Google, saves it, and acknowledges it once an account holds it. */
 export async function syncPlaySubscription(
@@ -27,7 +27,7 @@ export async function syncPlaySubscription(
   if (saved && needsAcknowledgement) {
     // The user has paid, so a failure is left to the refresh. Google allows three days.
     await googlePlay.acknowledgeSubscription(state).catch((error) => {
-      warn("Acknowledgement failed", { reason: String(error) });
+      logger.warn("Acknowledgement failed", { reason: String(error) });
     });
   }
   return saved;
@@ -48,7 +48,7 @@ export const refreshPlaySubscriptions: MaintenanceTask = async (services) => {
         const { purchaseKey } = snapshot.data().state;
         await syncPlaySubscription(services, purchaseKey, null);
       } catch (error) {
-        warn("Subscription refresh failed", { reason: String(error) });
+        logger.warn("Subscription refresh failed", { reason: String(error) });
         const isTokenInvalid = getErrorCode(error) === "purchaseInvalid";
         await snapshot.ref.update({
           "state.refreshAt": isTokenInvalid ? null : now + RETRY_DELAY_MS,

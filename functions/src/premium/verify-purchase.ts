@@ -4,7 +4,7 @@ import {
   getSubscriptionStatus,
   type SubscriptionState,
 } from "@notinha/domain/premium/subscription";
-import { millisecondsInHour } from "date-fns/constants";
+import { milliseconds } from "date-fns";
 
 import type { OperationHandler } from "../core/feature";
 import { consumeRateLimit, type RateLimit } from "../core/rate-limit";
@@ -16,7 +16,7 @@ import { syncPlaySubscription } from "./sync-play-subscription";
 const VERIFICATION_LIMIT: RateLimit = {
   name: "verifyPurchase",
   maxRequestCount: 60,
-  windowMs: millisecondsInHour,
+  windowMs: milliseconds({ hours: 1 }),
 };
 
 async function syncAppStoreSubscription(

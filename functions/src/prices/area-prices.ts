@@ -2,9 +2,9 @@ import { addLocalDays, getMonth } from "@notinha/domain/calendar";
 import type { Area } from "@notinha/domain/geography/area";
 import { getCellId } from "@notinha/domain/geography/cells";
 import { getDistanceMeters } from "@notinha/domain/geography/distance";
-import type { DayPrice } from "@notinha/domain/prices/history";
 import {
   type AreaPrice,
+  type DatedPrice,
   getOldestCurrentDate,
 } from "@notinha/domain/prices/price";
 import type { LocalDate } from "@notinha/domain/primitives";
@@ -30,7 +30,7 @@ export type AreaStores = {
   storesByCellId: Record<string, StoreSummary[]>;
 };
 
-export type StoreDayPrice = DayPrice & { store: StoreSummary };
+export type StoreDayPrice = DatedPrice & { store: StoreSummary };
 
 export async function loadAreaStores(
   services: FunctionServices,

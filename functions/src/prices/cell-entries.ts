@@ -1,5 +1,4 @@
-import type { DayPrice } from "@notinha/domain/prices/history";
-import type { Price } from "@notinha/domain/prices/price";
+import type { DatedPrice, Price } from "@notinha/domain/prices/price";
 import type { LocalDate } from "@notinha/domain/primitives";
 import { dropRightWhile, sumBy } from "es-toolkit";
 
@@ -50,7 +49,7 @@ export function setDayPrice(
 }
 
 /** Returns the prices of a `priceHistory` entry, oldest first. */
-export function decodeDayPrices(entry: string, month: string): DayPrice[] {
+export function decodeDayPrices(entry: string, month: string): DatedPrice[] {
   return entry.split(",").flatMap((field, dayIndex) =>
     field === ""
       ? []

@@ -117,8 +117,9 @@ const indexingTaskSchema = z.discriminatedUnion("type", [
   }),
 ]);
 export type IndexingTask = z.infer<typeof indexingTaskSchema>;
+export type IndexingTaskOf<Type> = Extract<IndexingTask, { type: Type }>;
 
-/** A job is written with the change that needs it, and deleted when the index has caught up. */
+/** A job is written with the change that needs it, and deleted when the index is up to date. */
 export const getIndexingJobCollection = defineCollection(
   "indexingJobs",
   z.object({

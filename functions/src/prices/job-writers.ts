@@ -1,11 +1,16 @@
 import type { Observation } from "@notinha/domain/prices/observation";
+import { milliseconds } from "date-fns";
 import type { Transaction } from "firebase-admin/firestore";
 
 import type { FunctionServices } from "../core/services";
 import { getIndexingJobCollection, type IndexingTask } from "./collections";
 
-/** The timeout of `indexReceiptPrices`: an older job is no longer running. */
-export const JOB_TIMEOUT_MS = 5 * 60_000;
+export const INDEXING_TIMEOUT_SECONDS = 300;
+
+/** A job that is older than its function's timeout is no longer running. */
+export const JOB_TIMEOUT_MS = milliseconds({
+  seconds: INDEXING_TIMEOUT_SECONDS,
+});
 
 /** Returns the id of the new job. */
 export function writeIndexingJob(

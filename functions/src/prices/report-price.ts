@@ -1,5 +1,6 @@
 import { addFlag } from "@notinha/domain/prices/observation";
 import type { priceOperations } from "@notinha/domain/prices/operations";
+import { milliseconds } from "date-fns";
 
 import type { OperationHandler } from "../core/feature";
 import { createHashId } from "../core/hash";
@@ -13,7 +14,7 @@ import { queryVisibleObservations } from "./queries";
 export const REPORT_RATE_LIMIT: RateLimit = {
   name: "reportPrice",
   maxRequestCount: 30,
-  windowMs: 24 * 60 * 60_000,
+  windowMs: milliseconds({ days: 1 }),
   errorCode: "tooManyReports",
 };
 

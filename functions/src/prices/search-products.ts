@@ -1,11 +1,6 @@
 import { getBrasiliaDate } from "@notinha/domain/calendar";
-import type {
-  priceOperations,
-  ProductOffer,
-} from "@notinha/domain/prices/operations";
-import { isCurrentPrice } from "@notinha/domain/prices/price";
-import type { LocalDate } from "@notinha/domain/primitives";
-import { sortBy } from "es-toolkit";
+import { sortOffers } from "@notinha/domain/prices/offer";
+import type { priceOperations } from "@notinha/domain/prices/operations";
 
 import type { OperationHandler } from "../core/feature";
 import { searchCatalog } from "../products/search-catalog";
@@ -13,12 +8,6 @@ import { listProductOffers } from "./product-offers";
 
 const MAX_CANDIDATE_COUNT = 150;
 const MAX_RESULT_COUNT = 20;
-
-/** Current prices rank before stale ones, and those before none. Relevance orders each group. */
-function getPriceRank({ bestPrice }: ProductOffer, today: LocalDate): number {
-  if (!bestPrice) return 2;
-  return isCurrentPrice(bestPrice, today) ? 0 : 1;
-}
 
 export const searchProducts: OperationHandler<
   typeof priceOperations.searchProducts
@@ -31,10 +20,5 @@ export const searchProducts: OperationHandler<
     area,
     MAX_RESULT_COUNT,
   );
-  return {
-    results: sortBy(offers, [(offer) => getPriceRank(offer, today)]).slice(
-      0,
-      MAX_RESULT_COUNT,
-    ),
-  };
+  return { results: sortOffers(offers, today).slice(0, MAX_RESULT_COUNT) };
 };

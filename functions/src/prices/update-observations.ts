@@ -5,17 +5,15 @@ import {
   setHiddenReason,
 } from "@notinha/domain/prices/observation";
 import { isOutlier } from "@notinha/domain/prices/outliers";
-import type { StoreSummary } from "@notinha/domain/stores/store";
+import { MAX_RECEIPT_LINE_COUNT } from "@notinha/domain/reading/receipt-reading";
+import type { Transaction } from "firebase-admin/firestore";
 
-import { requireData } from "../core/collection";
+import { type PreparedWrite, requireData } from "../core/collection";
 import { drainQuery } from "../core/drain-query";
 import type { FunctionServices } from "../core/services";
 import { getFlagCollection, getObservationCollection } from "./collections";
 import { processIndexingJob } from "./indexing-jobs";
 import { writeIndexingJob, writeObservationJob } from "./job-writers";
-
-/** More than the lines of the longest receipt. */
-const MAX_RECEIPT_OBSERVATION_COUNT = 500;
 
 /** Applies a moderator's decision, and indexes it without waiting for the trigger. */
 export async function setObservationHidden(
@@ -47,30 +45,34 @@ function moveObservation(
   return needsCheck ? setHiddenReason(moved, "unchecked") : moved;
 }
 
-/** Moves a published receipt's prices to `store`. Indexing a long receipt can outlast a request, so the trigger does it. */
-export async function moveReceiptObservations(
+/** Moves a published receipt's prices to a store. Indexing a long receipt can outlast a request, so the trigger does it. */
+export async function prepareObservationMove(
   services: FunctionServices,
+  transaction: Transaction,
   receiptId: string,
-  store: StoreSummary,
-): Promise<void> {
+  storeId: string,
+): Promise<PreparedWrite<null>> {
   const collection = getObservationCollection(services.firestore);
-  await services.firestore.runTransaction(async (transaction) => {
-    const { docs } = await transaction.get(
-      collection
-        .where("receiptId", "==", receiptId)
-        .limit(MAX_RECEIPT_OBSERVATION_COUNT),
-    );
-    const observations = docs
-      .map((doc) => doc.data())
-      .filter(({ storeId }) => storeId !== store.id);
-    if (observations.length === 0) return;
-    for (const observation of observations)
-      transaction.set(
-        collection.doc(observation.id),
-        moveObservation(observation, store.id),
-      );
-    writeObservationJob(services, transaction, observations, observations);
-  });
+  const { docs } = await transaction.get(
+    collection
+      .where("receiptId", "==", receiptId)
+      .limit(MAX_RECEIPT_LINE_COUNT),
+  );
+  const observations = docs
+    .map((doc) => doc.data())
+    .filter((observation) => observation.storeId !== storeId);
+  return {
+    result: null,
+    write() {
+      if (observations.length === 0) return;
+      for (const observation of observations)
+        transaction.set(
+          collection.doc(observation.id),
+          moveObservation(observation, storeId),
+        );
+      writeObservationJob(services, transaction, observations, observations);
+    },
+  };
 }
 
 /** Gives the source product's observations to the target, and indexes them without waiting for the trigger. */

@@ -10,7 +10,7 @@ import {
 import { deleteMatchingDocuments } from "../core/delete-documents";
 import type { OperationHandler } from "../core/feature";
 import type { FunctionServices } from "../core/services";
-import { deleteUserLists } from "../lists/user-lists";
+import { deleteUserLists } from "../lists/delete-user-lists";
 import { getNotificationCollection } from "../notifications/collections";
 import {
   getBillingAccountCollection,
@@ -50,7 +50,7 @@ const OWNED_COLLECTIONS = [
   getRewardProgressCollection,
 ];
 
-/** The Auth account goes before the profile, because `createProfile` would recreate the profile of a live account. */
+/** The Auth account is deleted before the profile, because `createProfile` would recreate the profile of a live account. */
 async function revokeAccess(
   services: FunctionServices,
   userId: string,
@@ -111,7 +111,7 @@ export async function finishAccountDeletions(
     .limit(MAINTENANCE_PAGE_SIZE)
     .get();
   for (const { id, ref } of due.docs) {
-    // Postponed first, so that a deletion that keeps failing does not hold back the others.
+    // Postponed first, so that a deletion that keeps failing does not block the others.
     await ref.update({
       finalPassAt: services.clock.getTime() + FINAL_PASS_DELAY_MS,
     });

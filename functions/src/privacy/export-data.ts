@@ -6,12 +6,12 @@ import type {
 import { createReceiptCsv } from "@notinha/domain/privacy/receipt-csv";
 import { FieldPath, type Query } from "firebase-admin/firestore";
 
-import { exportCredentials } from "../accounts/delete-credentials";
+import { exportCredentials } from "../accounts/export-credentials";
 import { getAlertCollection } from "../alerts/collections";
 import { type CollectionGetter, getDocumentsById } from "../core/collection";
 import type { OperationHandler } from "../core/feature";
 import type { FunctionServices } from "../core/services";
-import { exportUserLists } from "../lists/user-lists";
+import { exportUserLists } from "../lists/export-user-lists";
 import { getNotificationCollection } from "../notifications/collections";
 import {
   getEntitlementCollection,

@@ -4,7 +4,7 @@ import { milliseconds } from "date-fns";
 import { requireData, requireOwnData } from "../core/collection";
 import type { OperationHandler } from "../core/feature";
 import { consumeRateLimit, type RateLimit } from "../core/rate-limit";
-import { moveReceiptObservations } from "../prices/update-observations";
+import { prepareObservationMove } from "../prices/update-observations";
 import { prepareStore } from "../stores/prepare-store";
 import {
   getReceiptCollection,
@@ -27,14 +27,14 @@ export const changeReceiptStore: OperationHandler<
   await consumeRateLimit(services, STORE_CHANGE_LIMIT, user.id);
   const reference = getReceiptCollection(firestore).doc(receiptId);
 
-  const publicStore = await firestore.runTransaction(async (transaction) => {
+  await firestore.runTransaction(async (transaction) => {
     const receipt = requireOwnData(await transaction.get(reference), user.id);
     requireStatus(receipt, ["published"]);
     if (receipt.sharedLineCount === 0) {
       transaction.update(reference, {
         store: await getPrivateStore(firestore, transaction, choice),
       });
-      return null;
+      return;
     }
     const { taxId } = requireData(
       await transaction.get(
@@ -47,12 +47,15 @@ export const changeReceiptStore: OperationHandler<
       receiptId,
       userId: user.id,
     });
+    const move = await prepareObservationMove(
+      services,
+      transaction,
+      receiptId,
+      store.result.id,
+    );
     store.write();
+    move.write();
     transaction.update(reference, { store: store.result });
-    return store.result;
   });
-
-  if (publicStore)
-    await moveReceiptObservations(services, receiptId, publicStore);
   return {};
 };

@@ -12,9 +12,10 @@ import {
   getReceiptDetailCollection,
 } from "./collections";
 import { LEASE_DURATION_MS } from "./reading-jobs";
+import { deleteReadyNotification } from "./ready-notification";
 import { requireStatus } from "./require-status";
 
-/** The record goes last, so that maintenance can finish after a failure. */
+/** The receipt is deleted last, so that maintenance can finish after a failure. */
 export async function deleteDiscardedReceipt(
   { firestore, mediaStorage }: FunctionServices,
   { id, userId }: Pick<Receipt, "id" | "userId">,
@@ -39,6 +40,7 @@ export const discardReceipt: OperationHandler<
         leaseExpiresAt: clock.getTime() + LEASE_DURATION_MS,
       });
       transaction.delete(getReceiptDetailCollection(firestore).doc(receiptId));
+      deleteReadyNotification(firestore, transaction, receiptId);
       return receipt;
     },
   );

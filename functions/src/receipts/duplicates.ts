@@ -13,7 +13,7 @@ import {
 import { getDocumentsById } from "../core/collection";
 import { getFingerprintCollection, getReceiptCollection } from "./collections";
 
-/** More than a user's purchases of one identical basket between two photos of the same receipt. */
+/** Bounds the query for a user who often buys an identical basket. */
 const MAX_SIMILAR_RECEIPT_COUNT = 50;
 
 function listClaimIds({ accessKey, purchase }: Fingerprints): string[] {

@@ -1,7 +1,10 @@
 import { getCity } from "@notinha/domain/cities/cities";
 import { AppError } from "@notinha/domain/errors";
-import type { StoreChoice, StoreMatch } from "@notinha/domain/stores/store";
-import { storeSummarySchema } from "@notinha/domain/stores/store";
+import {
+  type StoreChoice,
+  type StoreMatch,
+  storeSummarySchema,
+} from "@notinha/domain/stores/store";
 import type { Firestore, Transaction } from "firebase-admin/firestore";
 
 import { requireData } from "../core/collection";

@@ -74,7 +74,7 @@ export async function releaseReceipt(
   });
 }
 
-/** Finishes what a lost trigger, a killed worker or an interrupted discard left behind. */
+/** Resumes the receipts whose trigger was lost, whose worker was killed or whose discard was interrupted. */
 export async function recoverExpiredLeases(
   services: FunctionServices,
 ): Promise<void> {

@@ -8,7 +8,6 @@ import { zipWith } from "es-toolkit";
 import { createHashId } from "../core/hash";
 import { findUser } from "../core/require-user";
 import type { FunctionServices } from "../core/services";
-import { sendNotification } from "../notifications/send-notification";
 import { matchProducts } from "../products/match-products";
 import { matchStore } from "../stores/match-store";
 import {
@@ -16,6 +15,7 @@ import {
   getReceiptDetailCollection,
 } from "./collections";
 import { isPublishedByAnyone, isSubmittedByUser } from "./duplicates";
+import { sendReadyNotification } from "./ready-notification";
 import { failReceipt, runIfLeaseHeld } from "./receipt-attempts";
 
 async function createDetail(
@@ -108,14 +108,5 @@ export async function saveReading(
     },
   );
 
-  if (isReady) {
-    await sendNotification(services, {
-      id: createHashId("receiptReady", receipt.id),
-      userId: user.id,
-      type: "receiptReady",
-      targetId: receipt.id,
-      storeName: store?.name ?? null,
-      lineCount: receipt.lineCount,
-    });
-  }
+  if (isReady) await sendReadyNotification(services, receipt);
 }

@@ -25,7 +25,7 @@ export async function prepareMonthlySpending(
   { firestore }: FunctionServices,
   transaction: Transaction,
   { userId, purchasedAt, totalCents, lines }: Purchase,
-): Promise<PreparedWrite<undefined>> {
+): Promise<PreparedWrite<null>> {
   const month = getMonth(purchasedAt);
   const reference = getMonthlySpendingCollection(firestore).doc(
     `${userId}_${month}`,
@@ -41,7 +41,7 @@ export async function prepareMonthlySpending(
     ),
   };
   return {
-    result: undefined,
+    result: null,
     write: () => transaction.set(reference, spending),
   };
 }

@@ -25,6 +25,13 @@ test("accents are optional, and a capital comes first", () => {
   expect(searchNames("sao pa")[0]).toBe("São Paulo/SP");
 });
 
+test("capitals rank by population, before other cities", () => {
+  expect(searchNames("sao").slice(0, 2)).toEqual([
+    "São Paulo/SP",
+    "São Luís/MA",
+  ]);
+});
+
 test("a state code tells namesakes apart", () => {
   expect(searchNames("cascavel ce")).toEqual(["Cascavel/CE"]);
 });

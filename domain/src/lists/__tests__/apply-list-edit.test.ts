@@ -18,7 +18,7 @@ import { getEditTime, type ListEdit } from "../list-edit";
 import { MAX_LIST_ITEM_COUNT, type ShoppingList } from "../shopping-list";
 import { MAX_TOMBSTONE_COUNT } from "../write-items";
 
-const STRANGER = { id: "stranger", displayName: "Carla" };
+const NON_MEMBER = { id: "non-member", displayName: "Carla" };
 
 function applyEdits(
   edits: ListEdit[],
@@ -192,16 +192,16 @@ describe("roles", () => {
     );
   });
 
-  test("a stranger cannot take a list over by creating its id", () => {
+  test("a non-member cannot take a list over by creating its id", () => {
     expect(() =>
-      applyListEdit(buildList(), buildCreateEdit(), STRANGER),
+      applyListEdit(buildList(), buildCreateEdit(), NON_MEMBER),
     ).toThrow(expect.objectContaining({ code: "listUnavailable" }));
   });
 
-  test("a stranger's deletion changes nothing", () => {
+  test("a non-member's deletion changes nothing", () => {
     const list = buildList();
 
-    expect(applyListEdit(list, buildEdit({ type: "delete" }), STRANGER)).toBe(
+    expect(applyListEdit(list, buildEdit({ type: "delete" }), NON_MEMBER)).toBe(
       list,
     );
   });

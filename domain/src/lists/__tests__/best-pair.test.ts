@@ -1,5 +1,5 @@
-import fc from "fast-check";
 import { sortBy, sum } from "es-toolkit";
+import fc from "fast-check";
 
 import { findBestPair, type LineTotals } from "../best-pair";
 

@@ -42,7 +42,7 @@ function buildStoreOffers(
   };
 }
 
-function compare(stores: StoreOffers[], pageIndex = 0): Comparison {
+function compareOffers(stores: StoreOffers[], pageIndex = 0): Comparison {
   const items = buildItems(stores[0]?.offers.length ?? 0);
   return compareCarts(getComparisonItems(items), stores, pageIndex);
 }
@@ -53,7 +53,7 @@ function getStoreIds({ ranking }: Comparison): string[] {
 
 describe("ranking", () => {
   test("full coverage ranks above a lower partial total", () => {
-    const { ranking } = compare([
+    const { ranking } = compareOffers([
       buildStoreOffers("partial", [1_000, 1_000, null]),
       buildStoreOffers("full", [1_000, 1_000, 1_000]),
     ]);
@@ -65,21 +65,21 @@ describe("ranking", () => {
   });
 
   test("partial stores are ordered by coverage, then by total", () => {
-    const comparison = compare([
+    const comparison = compareOffers([
       buildStoreOffers("one-item", [100, null, null]),
-      buildStoreOffers("two-dear", [900, 900, null]),
+      buildStoreOffers("two-expensive", [900, 900, null]),
       buildStoreOffers("two-cheap", [500, 500, null]),
     ]);
 
     expect(getStoreIds(comparison)).toEqual([
       "two-cheap",
-      "two-dear",
+      "two-expensive",
       "one-item",
     ]);
   });
 
   test("the nearer store wins a tie", () => {
-    const comparison = compare([
+    const comparison = compareOffers([
       buildStoreOffers("far", [100], 3_000),
       buildStoreOffers("near", [100], 500),
     ]);
@@ -88,7 +88,9 @@ describe("ranking", () => {
   });
 
   test("a store without prices is left out", () => {
-    expect(compare([buildStoreOffers("empty", [null])]).ranking).toEqual([]);
+    expect(compareOffers([buildStoreOffers("empty", [null])]).ranking).toEqual(
+      [],
+    );
   });
 
   test("the last page has the remaining stores", () => {
@@ -96,8 +98,8 @@ describe("ranking", () => {
       buildStoreOffers(`store-${index}`, [100 + index]),
     );
 
-    expect(compare(stores).nextPageIndex).toBe(1);
-    expect(compare(stores, 1)).toMatchObject({
+    expect(compareOffers(stores).nextPageIndex).toBe(1);
+    expect(compareOffers(stores, 1)).toMatchObject({
       ranking: [{ store: { id: `store-${RANKING_PAGE_SIZE}` } }],
       nextPageIndex: null,
     });
@@ -122,9 +124,9 @@ describe("totals", () => {
   });
 
   test("the saving compares only stores that have the whole list", () => {
-    const { savingCents } = compare([
+    const { savingCents } = compareOffers([
       buildStoreOffers("cheap", [100, 100]),
-      buildStoreOffers("dear", [150, 200]),
+      buildStoreOffers("expensive", [150, 200]),
       buildStoreOffers("partial", [9_000, null]),
     ]);
 
@@ -132,13 +134,15 @@ describe("totals", () => {
   });
 
   test("one full-coverage store has no saving", () => {
-    expect(compare([buildStoreOffers("only", [100])]).savingCents).toBeNull();
+    expect(
+      compareOffers([buildStoreOffers("only", [100])]).savingCents,
+    ).toBeNull();
   });
 });
 
 describe("two stores", () => {
   test("a pair that costs less is offered", () => {
-    const { bestPair } = compare([
+    const { bestPair } = compareOffers([
       buildStoreOffers("first", [100, 300]),
       buildStoreOffers("second", [400, 200]),
     ]);
@@ -147,7 +151,7 @@ describe("two stores", () => {
   });
 
   test("a pair that completes the list is offered", () => {
-    const { bestPair } = compare([
+    const { bestPair } = compareOffers([
       buildStoreOffers("first", [100, null]),
       buildStoreOffers("second", [null, 200]),
     ]);
@@ -156,7 +160,7 @@ describe("two stores", () => {
   });
 
   test("a partial pair that only costs less is not offered", () => {
-    const { bestPair } = compare([
+    const { bestPair } = compareOffers([
       buildStoreOffers("first", [100, 300, null]),
       buildStoreOffers("second", [400, 200, null]),
     ]);

@@ -1,21 +1,25 @@
+import {
+  createReceiptLine,
+  createReceiptStore,
+} from "@/test/support/review-factories";
+
+import type { ReceiptLine } from "../../receipts/receipt";
 import { createReceiptCsv } from "../receipt-csv";
 
-function createReceipt(lineOverrides = {}) {
-  const line = {
+function createReceipt(lineOverrides: Partial<ReceiptLine> = {}) {
+  const line = createReceiptLine({
     rawText: "MACA GALA",
     productName: "Maçã Gala",
-    barcode: null,
     qty: 1.235,
     unit: "kg",
     unitPriceCents: 998,
     lineTotalCents: 1233,
-    discountCents: 0,
     shared: true,
     ...lineOverrides,
-  };
+  });
   return {
-    status: "published",
-    store: { name: "Boa Vista" },
+    status: "published" as const,
+    store: createReceiptStore({ name: "Boa Vista" }),
     purchasedAt: "2027-01-10",
     detail: { taxId: "11222333000181", lines: [line] },
   };

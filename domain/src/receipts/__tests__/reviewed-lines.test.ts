@@ -66,7 +66,7 @@ describe("reconcileLines", () => {
     });
   });
 
-  test("accepts a till that truncated a corrected weight", () => {
+  test("accepts a register that truncated a corrected weight", () => {
     const lines = [
       createReviewedLine({ qty: 1.235, unit: "kg", unitPriceCents: 998 }),
     ];
@@ -102,7 +102,7 @@ describe("applyReviewedLines", () => {
       1689,
     );
 
-    expect(line.edited).toBe(false);
+    expect(line?.edited).toBe(false);
   });
 
   test("only the added line is marked when it breaks the total", () => {

@@ -9,6 +9,8 @@ import { createAppleTokenClient } from "../apple-token-client";
 import { getAppleTokenCollection } from "../collections";
 import { deleteCredentials } from "../delete-credentials";
 
+jest.mock("firebase-functions/logger");
+
 const backend = setUpTestBackend();
 const apple = setUpMockServer("http1");
 const { privateKey, publicKey } = generateKeyPairSync("ec", {
@@ -113,7 +115,7 @@ test("deletion keeps the token for another attempt while Apple is down", async (
   ).toBe(true);
 });
 
-test("deletion finishes when Apple refuses the revocation for good", async () => {
+test("deletion finishes when Apple refuses the revocation permanently", async () => {
   const userId = await authorizeAppleUser();
   apple.getResponse = () => ({ status: 400 });
 

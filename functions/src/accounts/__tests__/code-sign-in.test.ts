@@ -10,6 +10,8 @@ import { setUpTestBackend } from "@/test/support/backend";
 import { getSignInCodeCollection } from "../collections";
 import { MAX_CODE_ATTEMPT_COUNT } from "../sign-in-codes";
 
+jest.mock("firebase-functions/logger");
+
 const backend = setUpTestBackend();
 
 const PHONE_RECIPIENT = {

@@ -1,3 +1,5 @@
+import assert from "node:assert";
+
 import type { User } from "@notinha/domain/accounts/user";
 import type { ProductSummary } from "@notinha/domain/products/product";
 
@@ -23,6 +25,7 @@ import { listNotifications } from "@/test/support/notification-factories";
 import { grantPremium } from "@/test/support/premium-factories";
 import { setUpPriceBackend } from "@/test/support/price-backend";
 
+import { deleteUserLists } from "../../lists/delete-user-lists";
 import { markProductMerged } from "../../products/update-product";
 import { syncProductAlerts } from "../sync-product-alerts";
 
@@ -135,4 +138,71 @@ test("a deleted list's alert is deleted", async () => {
   await backend.callOperation(owner, "editList", buildEdit({ type: "delete" }));
 
   expect(await listAlerts(backend.services, owner.id)).toEqual([]);
+});
+
+test("the owner's account deletion deletes the members' alerts", async () => {
+  const member = await addListMember(backend, owner);
+  await watchList(member);
+
+  await deleteUserLists(backend.services, owner.id);
+
+  expect(await listAlerts(backend.services, member.id)).toEqual([]);
+});
+
+describe("an any-brand item of coffee at 18.00", () => {
+  async function addCoffeePrice(
+    canonicalName: string,
+    unitPriceCents: number,
+  ): Promise<ProductSummary> {
+    const product = await addProduct(backend.services, { canonicalName });
+    await backend.addPrice(unitPriceCents, { product });
+    return product;
+  }
+
+  let coffee: ProductSummary;
+
+  beforeEach(async () => {
+    coffee = await addCoffeePrice("Café Pilão 500 g", 1800);
+    const { kind, size, unit, category } = coffee;
+    assert(kind);
+    await backend.callOperation(
+      owner,
+      "editList",
+      buildWriteEdit({
+        subject: { type: "anyBrand", kind, size, unit, category },
+        qty: 1,
+        checked: false,
+      }),
+    );
+  });
+
+  test("a drop of that brand notifies", async () => {
+    await backend.addPrice(1700, { product: coffee });
+
+    expect(await listNotifiedPrices(backend.services, owner.id)).toEqual([
+      1700,
+    ]);
+  });
+
+  test("a cheaper brand that is created later notifies", async () => {
+    await addCoffeePrice("Café Melitta 500 g", 1600);
+
+    expect(await listNotifiedPrices(backend.services, owner.id)).toEqual([
+      1600,
+    ]);
+  });
+
+  test("a drop of a brand that still costs more does not notify", async () => {
+    const product = await addCoffeePrice("Café Melitta 500 g", 2200);
+
+    await backend.addPrice(1900, { product });
+
+    expect(await listNotifiedPrices(backend.services, owner.id)).toEqual([]);
+  });
+
+  test("another size does not notify", async () => {
+    await addCoffeePrice("Café Melitta 250 g", 1000);
+
+    expect(await listNotifiedPrices(backend.services, owner.id)).toEqual([]);
+  });
 });

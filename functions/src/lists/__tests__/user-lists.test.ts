@@ -9,7 +9,8 @@ import { buildItem, LIST_ID } from "@/test/support/list-factories";
 
 import { getNotificationCollection } from "../../notifications/collections";
 import { getInviteCollection } from "../collections";
-import { deleteUserLists, exportUserLists } from "../user-lists";
+import { deleteUserLists } from "../delete-user-lists";
+import { exportUserLists } from "../export-user-lists";
 
 const backend = setUpTestBackend();
 

@@ -1,5 +1,6 @@
 import { moderationOperations } from "@notinha/domain/moderation/operations";
 import type { OperationName } from "@notinha/domain/operations";
+import { milliseconds } from "date-fns";
 
 import { setUpTestBackend } from "@/test/support/backend";
 import { addModerator } from "@/test/support/moderation-factories";
@@ -27,6 +28,19 @@ test("a token that still has the claim is refused once the role is revoked", asy
   await expect(
     backend.callOperation(moderator, "countQueuedPrices", {}),
   ).rejects.toMatchObject({ code: "forbidden" });
+});
+
+test("a moderator's token from before a session revocation is refused", async () => {
+  const moderator = {
+    ...(await addModerator(backend)),
+    signedInAt: Date.now() - milliseconds({ minutes: 1 }),
+  };
+
+  await backend.services.auth.revokeRefreshTokens(moderator.id);
+
+  await expect(
+    backend.callOperation(moderator, "countQueuedPrices", {}),
+  ).rejects.toMatchObject({ code: "unauthenticated" });
 });
 
 test("granting the role keeps the account's other claims", async () => {

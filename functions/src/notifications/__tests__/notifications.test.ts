@@ -10,6 +10,8 @@ import { listNotifications } from "@/test/support/notification-factories";
 import { requireUser } from "../../core/require-user";
 import { sendNotification } from "../send-notification";
 
+jest.mock("firebase-functions/logger");
+
 const backend = setUpTestBackend();
 
 function addUser(overrides: Partial<User> = {}): Promise<User> {

@@ -8,6 +8,8 @@ import { createGooglePlayClient } from "../google-play-client";
 import { hasPremium } from "../premium-status";
 import { refreshPlaySubscriptions } from "../sync-play-subscription";
 
+jest.mock("firebase-functions/logger");
+
 const PURCHASES_PATH =
   "/androidpublisher/v3/applications/example.notinha/purchases";
 const UNACKNOWLEDGED = {
@@ -66,13 +68,15 @@ function verifyPurchase(user = buyer, token = "token.1") {
   });
 }
 
-async function subscribe(overrides?: Record<string, unknown>): Promise<void> {
+async function addSubscription(
+  overrides?: Record<string, unknown>,
+): Promise<void> {
   serveSubscription(overrides);
   await verifyPurchase();
   server.requests = [];
 }
 
-async function refreshAt(isoTime: string): Promise<void> {
+async function refreshSubscriptionsAt(isoTime: string): Promise<void> {
   backend.setTime(isoTime);
   await refreshPlaySubscriptions(backend.services);
 }
@@ -112,7 +116,7 @@ test("a failed acknowledgement is repeated within the hour", async () => {
   await verifyPurchase();
   server.requests = [];
 
-  await refreshAt("2027-03-20T13:00:00-03:00");
+  await refreshSubscriptionsAt("2027-03-20T13:00:00-03:00");
 
   expect(server.requests).toMatchObject([
     { method: "GET" },
@@ -164,16 +168,16 @@ test("a pending payment grants nothing", async () => {
 });
 
 test("a pending payment that completes grants Premium without the app", async () => {
-  await subscribe({ state: "PENDING", startTime: undefined });
+  await addSubscription({ state: "PENDING", startTime: undefined });
   serveSubscription(UNACKNOWLEDGED);
 
-  await refreshAt("2027-03-20T13:00:00-03:00");
+  await refreshSubscriptionsAt("2027-03-20T13:00:00-03:00");
 
   expect(await hasPremium(backend.services, buyer.id)).toBe(true);
 });
 
 test("Premium continues between expiry and the refresh that sees the renewal", async () => {
-  await subscribe();
+  await addSubscription();
 
   backend.setTime("2027-04-20T12:04:00-03:00");
 
@@ -181,20 +185,20 @@ test("Premium continues between expiry and the refresh that sees the renewal", a
 });
 
 test("a renewal extends Premium", async () => {
-  await subscribe();
+  await addSubscription();
   serveSubscription({ expiryTime: "2027-05-20T15:00:00.000Z" });
 
-  await refreshAt("2027-04-20T12:05:00-03:00");
+  await refreshSubscriptionsAt("2027-04-20T12:05:00-03:00");
 
   backend.setTime("2027-05-19T12:00:00-03:00");
   expect(await hasPremium(backend.services, buyer.id)).toBe(true);
 });
 
 test("a cancellation keeps exactly the paid period", async () => {
-  await subscribe();
+  await addSubscription();
   serveSubscription({ state: "CANCELED", autoRenewEnabled: false });
 
-  await refreshAt("2027-03-21T12:00:00-03:00");
+  await refreshSubscriptionsAt("2027-03-21T12:00:00-03:00");
 
   expect(await listEntitlements(backend.services, buyer.id)).toMatchObject([
     {
@@ -207,34 +211,34 @@ test("a cancellation keeps exactly the paid period", async () => {
 test.each(["EXPIRED", "ON_HOLD", "PAUSED"])(
   "the state %s ends Premium within a day",
   async (state) => {
-    await subscribe();
+    await addSubscription();
     serveSubscription({ state });
 
-    await refreshAt("2027-03-21T12:00:00-03:00");
+    await refreshSubscriptionsAt("2027-03-21T12:00:00-03:00");
 
     expect(await hasPremium(backend.services, buyer.id)).toBe(false);
   },
 );
 
 test("an expired subscription is not read again", async () => {
-  await subscribe({ state: "EXPIRED" });
+  await addSubscription({ state: "EXPIRED" });
 
-  await refreshAt("2027-06-01T12:00:00-03:00");
+  await refreshSubscriptionsAt("2027-06-01T12:00:00-03:00");
 
   expect(server.requests).toEqual([]);
 });
 
 test("an outage during a refresh keeps Premium", async () => {
-  await subscribe();
+  await addSubscription();
   server.getResponse = () => ({ status: 503 });
 
-  await refreshAt("2027-03-21T12:00:00-03:00");
+  await refreshSubscriptionsAt("2027-03-21T12:00:00-03:00");
 
   expect(await hasPremium(backend.services, buyer.id)).toBe(true);
 });
 
 test("a plan change ends the replaced entitlement", async () => {
-  await subscribe();
+  await addSubscription();
   serveSubscription({
     productId: "premium_annual",
     linkedPurchaseToken: "token.1",

@@ -5,6 +5,7 @@ import fc from "fast-check";
 import { createTestBackend, TEST_CITY } from "@/test/support/backend";
 import { addProduct, addStore } from "@/test/support/catalog-factories";
 import {
+  moveReceiptObservations,
   processPendingJobs,
   publishPrice,
 } from "@/test/support/price-factories";
@@ -17,11 +18,10 @@ import { writeIndexingJob } from "../job-writers";
 import { INDEX_COLLECTION_IDS, rebuildPriceIndex } from "../rebuild-index";
 import {
   mergeProductObservations,
-  moveReceiptObservations,
   setObservationHidden,
 } from "../update-observations";
 
-type World = {
+type Scenario = {
   services: FunctionServices;
   products: ProductSummary[];
   stores: StoreSummary[];
@@ -90,7 +90,7 @@ function selectItem<Item>(items: Item[], index: number): Item {
 }
 
 async function runStep(
-  { services, products, stores, publications, tasks }: World,
+  { services, products, stores, publications, tasks }: Scenario,
   step: Step,
 ): Promise<void> {
   switch (step.type) {
@@ -182,14 +182,14 @@ test("after any sequence of changes, with jobs late, reordered or replayed, the 
           await addProduct(services),
         ];
         const stores = [await addStore(services), await addStore(services)];
-        const world: World = {
+        const scenario: Scenario = {
           services,
           products,
           stores,
           publications: [],
           tasks: [],
         };
-        for (const step of steps) await runStep(world, step);
+        for (const step of steps) await runStep(scenario, step);
         await processPendingJobs(services);
         const incrementalIndex = await readIndex(services);
 

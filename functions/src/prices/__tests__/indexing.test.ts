@@ -3,6 +3,7 @@ import { addProduct, addStore } from "@/test/support/catalog-factories";
 import { setUpPriceBackend } from "@/test/support/price-backend";
 import {
   getObservation,
+  moveReceiptObservations,
   processPendingJobs,
   publishPrice,
   TEST_AREA,
@@ -17,7 +18,6 @@ import {
 import { processIndexingJob, resumeIndexingJobs } from "../indexing-jobs";
 import {
   mergeProductObservations,
-  moveReceiptObservations,
   setObservationHidden,
 } from "../update-observations";
 import {

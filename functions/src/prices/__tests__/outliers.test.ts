@@ -2,13 +2,11 @@ import { addStore } from "@/test/support/catalog-factories";
 import { setUpPriceBackend } from "@/test/support/price-backend";
 import {
   getObservation,
+  moveReceiptObservations,
   processPendingJobs,
 } from "@/test/support/price-factories";
 
-import {
-  moveReceiptObservations,
-  setObservationHidden,
-} from "../update-observations";
+import { setObservationHidden } from "../update-observations";
 
 const backend = setUpPriceBackend();
 

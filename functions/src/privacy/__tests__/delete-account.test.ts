@@ -1,3 +1,4 @@
+import assert from "node:assert";
 import { readdirSync } from "node:fs";
 import { join } from "node:path";
 
@@ -60,12 +61,12 @@ test("a list that the user only joined stays with its owner and its items", asyn
 
 test("shared prices stay visible", async () => {
   const user = await backend.addUser();
-  const [{ productId }] = (
-    await getReceiptDetail(
-      backend.services,
-      await addPublishedReceipt(backend, user),
-    )
-  ).lines;
+  const { lines } = await getReceiptDetail(
+    backend.services,
+    await addPublishedReceipt(backend, user),
+  );
+  const productId = lines[0]?.productId;
+  assert(productId);
 
   await eraseUserData(backend.services, user.id);
   await processPendingJobs(backend.services);
@@ -132,7 +133,10 @@ test("Apple's token is revoked", async () => {
   const revokeToken = jest.fn();
 
   await eraseUserData(
-    { ...backend.services, appleTokenClient: { revokeToken } },
+    {
+      ...backend.services,
+      appleTokenClient: { exchangeCode: jest.fn(), revokeToken },
+    },
     user.id,
   );
 

@@ -1,3 +1,5 @@
+import assert from "node:assert";
+
 import { setUpTestBackend } from "@/test/support/backend";
 import { requestApp } from "@/test/support/http-server";
 
@@ -18,10 +20,10 @@ async function postForm(fields: Record<string, string>): Promise<string> {
 }
 
 async function requestCode(address: string) {
-  const [, requestToken] = /name="requestToken" value="(.+?)"/.exec(
-    await postForm({ address }),
-  );
-  const [code] = /\d{6}/.exec(sendMail.mock.lastCall[0].text);
+  const page = await postForm({ address });
+  const requestToken = /name="requestToken" value="(.+?)"/.exec(page)?.[1];
+  const code = /\d{6}/.exec(sendMail.mock.lastCall[0].text)?.[0];
+  assert(requestToken && code);
   return { address, requestToken, code };
 }
 

@@ -76,6 +76,24 @@ test("the user's own receipt cropped to its items is a duplicate", async () => {
   );
 });
 
+test("a duplicate that is refused at publication does not count toward the reward", async () => {
+  const user = await backend.addUser();
+  const review = await createReview(
+    backend.services,
+    await addReadReceipt(backend, user),
+  );
+  await addPublishedReceipt(backend, await backend.addUser());
+
+  await expect(
+    backend.callOperation(user, "publishReceipt", review),
+  ).rejects.toMatchObject({ code: "duplicateReceipt" });
+
+  const progress = await getRewardProgressCollection(backend.services.firestore)
+    .where("userId", "==", user.id)
+    .get();
+  expect(progress.size).toBe(0);
+});
+
 test("a fragment without a key or a time does not count toward the reward", async () => {
   const fragment = createReading({
     purchaseTime: null,

@@ -1,5 +1,8 @@
+import assert from "node:assert";
+
 import { setUpTestBackend } from "@/test/support/backend";
 import { dumpDocuments } from "@/test/support/database-dump";
+import { listNotifications } from "@/test/support/notification-factories";
 import {
   addQueuedReceipt,
   addReadReceipt,
@@ -29,6 +32,25 @@ test("a readable receipt becomes ready with its store, date and total", async ()
     totalCents: 2389,
     lineCount: 2,
   });
+});
+
+test("a ready receipt notifies its owner", async () => {
+  const user = await backend.addUser();
+
+  const receiptId = await addReadReceipt(backend, user);
+
+  expect(await listNotifications(backend.services, user.id)).toMatchObject([
+    { type: "receiptReady", targetId: receiptId },
+  ]);
+});
+
+test("discarding a ready receipt deletes its notification", async () => {
+  const user = await backend.addUser();
+  const receiptId = await addReadReceipt(backend, user);
+
+  await backend.callOperation(user, "discardReceipt", { receiptId });
+
+  expect(await listNotifications(backend.services, user.id)).toEqual([]);
 });
 
 test("lines start from the user's default sharing", async () => {
@@ -101,6 +123,7 @@ test("a trigger delivered twice at once reads the receipt once", async () => {
   const [job] = await getReadingJobCollection(
     backend.services.firestore,
   ).listDocuments();
+  assert(job);
   const readReceipt = jest.fn(async () => createReading());
 
   await Promise.all(
@@ -136,6 +159,17 @@ test("a failed receipt can be retried", async () => {
     status: "ready",
     failReason: null,
   });
+});
+
+test("a failed receipt can be discarded", async () => {
+  const user = await backend.addUser();
+  const receiptId = await addReadReceipt(backend, user, {
+    failReason: "unreadable",
+  });
+
+  await backend.callOperation(user, "discardReceipt", { receiptId });
+
+  expect(await getReceipt(backend.services, receiptId)).toBeUndefined();
 });
 
 test("a receipt discarded while it is being read stays deleted", async () => {

@@ -1,3 +1,5 @@
+import assert from "node:assert";
+
 import type { User } from "@notinha/domain/accounts/user";
 
 import { createAccessKey } from "@/dev/receipt-generator/identifiers";
@@ -31,8 +33,9 @@ beforeEach(async () => {
 
 async function listFirstLinePrices(receiptId: string) {
   await processPendingJobs(backend.services);
-  const [{ productId }] = (await getReceiptDetail(backend.services, receiptId))
-    .lines;
+  const { lines } = await getReceiptDetail(backend.services, receiptId);
+  const productId = lines[0]?.productId;
+  assert(productId);
   return (await getAreaPrices(backend.services, [productId], AREA)).get(
     productId,
   );
@@ -81,7 +84,7 @@ test("an unshared line leaves nothing outside the owner's receipt", async () => 
 
   const traces = await findDocumentsContaining(backend.services.firestore, [
     "antial",
-    review.lines[1].id,
+    ...review.lines.slice(1).map(({ id }) => id),
     '"unitPriceCents":1890',
   ]);
   expect(traces).toEqual([`receiptDetails/${receiptId}`]);

@@ -1,3 +1,4 @@
+import assert from "node:assert";
 import { randomUUID } from "node:crypto";
 
 import type { User } from "@notinha/domain/accounts/user";
@@ -102,9 +103,9 @@ test("the stored image has no metadata", async () => {
     photo,
   );
 
-  expect(
-    (await sharp(await readImage(imagePath)).metadata()).exif,
-  ).toBeUndefined();
+  const image = await readImage(imagePath);
+  assert(image);
+  expect((await sharp(image).metadata()).exif).toBeUndefined();
 });
 
 test("an upload and a submission replayed after lost responses start one reading", async () => {
@@ -158,12 +159,11 @@ test("an image that is never submitted is deleted after seven days", async () =>
 });
 
 test("discarding a receipt deletes its image", async () => {
-  const { id, imagePaths } = await getReceipt(
-    backend.services,
-    await addReadReceipt(backend, user),
-  );
+  const id = await addReadReceipt(backend, user);
+  const imagePath = (await getReceipt(backend.services, id))?.imagePaths[0];
+  assert(imagePath);
 
   await backend.callOperation(user, "discardReceipt", { receiptId: id });
 
-  expect(await readImage(imagePaths[0])).toBeNull();
+  expect(await readImage(imagePath)).toBeNull();
 });

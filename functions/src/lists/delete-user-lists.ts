@@ -1,0 +1,38 @@
+import { removeListEditor } from "@notinha/domain/lists/membership";
+import { advanceRevision } from "@notinha/domain/lists/shopping-list";
+
+import { syncListAlerts } from "../alerts/list-alerts";
+import { drainQuery } from "../core/drain-query";
+import type { FunctionServices } from "../core/services";
+import { getNotificationCollection } from "../notifications/collections";
+import { queryUserLists, queryUserInvites, saveList } from "./collections";
+
+/** Deletes the user's own lists, memberships and invites. Items carry no author, so nothing else names the user. */
+export async function deleteUserLists(
+  services: FunctionServices,
+  userId: string,
+): Promise<void> {
+  const { firestore, clock } = services;
+  const listIds = new Set<string>();
+  await drainQuery(
+    queryUserLists(firestore, userId),
+    (transaction, snapshot) => {
+      const list = advanceRevision(snapshot.data(), clock.getTime());
+      listIds.add(list.id);
+      if (list.ownerId === userId) transaction.delete(snapshot.ref);
+      else saveList(firestore, transaction, removeListEditor(list, userId));
+    },
+  );
+  for (const listId of listIds) await syncListAlerts(services, listId);
+
+  for (const field of ["userId", "usedBy"] as const) {
+    await drainQuery(
+      queryUserInvites(firestore, field, userId),
+      (transaction, { id, ref }) => {
+        transaction.delete(ref);
+        // An addressed invite's notification has the invite's id, and names the inviter.
+        transaction.delete(getNotificationCollection(firestore).doc(id));
+      },
+    );
+  }
+}
