@@ -56,7 +56,7 @@ export function ActivityPage(): ReactNode {
               message={TEXTS.empty}
             />
           ) : (
-            <div className="card table-card">
+            <div className="card">
               <table>
                 <thead>
                   <tr>

@@ -10,6 +10,7 @@ const HEIGHT = 200;
 const METERS_PER_DEGREE = 111_320;
 const MIN_METERS_PER_UNIT = 8;
 const GRID_SIZE = 50;
+const LABEL_OFFSET = 18;
 /** The share of the diagram, from its centre, within which the pin stays. */
 const PIN_EXTENT = 0.48;
 
@@ -37,6 +38,10 @@ export function PinDiagram({ store, pin, onMove }: PinDiagramProps): ReactNode {
   );
   const getTransform = (point: Coordinates): string =>
     `translate(${getEastMeters(point) / metersPerUnit} ${getSouthMeters(point) / metersPerUnit})`;
+
+  const isInsideDiagram = (point: Coordinates): boolean =>
+    Math.abs(getEastMeters(point)) / metersPerUnit < WIDTH / 2 - LABEL_OFFSET &&
+    Math.abs(getSouthMeters(point)) / metersPerUnit < HEIGHT / 2 - LABEL_OFFSET;
 
   function movePin({ currentTarget, clientX, clientY }: MouseEvent): void {
     const { left, top, width, height } = currentTarget.getBoundingClientRect();
@@ -67,10 +72,14 @@ export function PinDiagram({ store, pin, onMove }: PinDiagramProps): ReactNode {
           <path className="grid-line" d={`M0 ${GRID_SIZE}V0H${GRID_SIZE}`} />
         </pattern>
         <rect x="-50%" y="-50%" width="100%" height="100%" fill="url(#grid)" />
-        {neighbors?.stores.map((neighbor) => (
+        {neighbors?.stores.filter(isInsideDiagram).map((neighbor) => (
           <g key={neighbor.id} transform={getTransform(neighbor)}>
             <circle className="series-point" r={4} />
-            <text dy={16} textAnchor="middle">
+            {/* The label extends toward the centre, so that no edge cuts it. */}
+            <text
+              dy={LABEL_OFFSET}
+              textAnchor={getEastMeters(neighbor) > 0 ? "end" : "start"}
+            >
               {neighbor.name}
             </text>
           </g>

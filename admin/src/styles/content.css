@@ -49,21 +49,19 @@ button.row:is(:hover, [aria-current="true"]) .caption {
   color: var(--on-fill);
 }
 
-.table-card {
-  overflow-x: auto;
-}
-
 table {
   width: 100%;
-  min-width: 720px;
   border-collapse: collapse;
-  overflow-wrap: normal;
 }
 
 th,
 td {
   padding: var(--space-3) var(--space-4);
   text-align: left;
+}
+
+td.caption {
+  white-space: nowrap;
 }
 
 th,
@@ -222,4 +220,31 @@ th,
   border-radius: var(--radius-input);
   background: var(--background);
   cursor: crosshair;
+}
+
+@media (max-width: 960px) {
+  .notice {
+    top: auto;
+    bottom: var(--space-4);
+  }
+}
+
+@media (max-width: 600px) {
+  thead {
+    display: none;
+  }
+
+  tbody tr {
+    display: grid;
+    gap: var(--space-2);
+    padding: var(--space-3) var(--space-4);
+  }
+
+  tbody tr:first-child {
+    border-top: 0;
+  }
+
+  td {
+    padding: 0;
+  }
 }

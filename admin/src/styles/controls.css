@@ -143,6 +143,11 @@
   background: var(--surface);
 }
 
+/* Browsers draw it in their own accent colour. */
+::-webkit-search-cancel-button {
+  filter: grayscale(1);
+}
+
 ::placeholder {
   color: var(--on-fill);
 }

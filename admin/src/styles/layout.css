@@ -174,3 +174,33 @@ dialog::backdrop {
     overflow-y: auto;
   }
 }
+
+@media (max-width: 600px) {
+  .sidebar {
+    padding-bottom: var(--space-2);
+  }
+
+  .sidebar nav {
+    flex-wrap: nowrap;
+  }
+
+  .sidebar a {
+    position: relative;
+    flex: 1;
+    flex-direction: column;
+    gap: var(--space-1);
+    padding: var(--space-2) 0;
+    font-size: var(--font-caption);
+  }
+
+  .sidebar nav .icon {
+    display: block;
+  }
+
+  .sidebar .count {
+    position: absolute;
+    top: 0;
+    left: calc(50% + var(--space-2));
+    padding-block: 0;
+  }
+}
