@@ -9,7 +9,7 @@ import {
 import type { LocalDate } from "./primitives";
 
 // Brasília has had no daylight saving time since 2019, and Hermes cannot resolve named time zones.
-export const BRASILIA_UTC_OFFSET = "-03:00";
+const BRASILIA_UTC_OFFSET = "-03:00";
 const BRASILIA_OFFSET_MS = Date.parse(
   `1970-01-01T00:00:00${BRASILIA_UTC_OFFSET}`,
 );

@@ -21,7 +21,7 @@ export const ANY_DROP: AlertCondition = {
 };
 
 /** The location of the centre of the user's area. Evaluation selects alerts by it, then checks the radius. */
-export const alertLocationSchema = z.object({
+const alertLocationSchema = z.object({
   cellId: z.string().nullable(),
   cityId: idSchema.nullable(),
 });

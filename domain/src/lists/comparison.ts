@@ -27,7 +27,7 @@ export const offerSchema = z.object({
 });
 export type Offer = z.infer<typeof offerSchema>;
 
-export const nearbyStoreSchema = z.object({
+const nearbyStoreSchema = z.object({
   store: storeSummarySchema,
   distanceMeters: z.number(),
 });
@@ -39,10 +39,10 @@ const cartSchema = z.object({
 });
 export type Cart = z.infer<typeof cartSchema>;
 
-export const rankedStoreSchema = nearbyStoreSchema.extend(cartSchema.shape);
+const rankedStoreSchema = nearbyStoreSchema.extend(cartSchema.shape);
 export type RankedStore = z.infer<typeof rankedStoreSchema>;
 
-export const storePairSchema = cartSchema.extend({
+const storePairSchema = cartSchema.extend({
   /** In ranking order. */
   stores: z.tuple([nearbyStoreSchema, nearbyStoreSchema]),
 });
@@ -58,7 +58,7 @@ export const comparisonSchema = z.object({
 });
 export type Comparison = z.infer<typeof comparisonSchema>;
 
-export const breakdownLineSchema = offerSchema.extend({
+const breakdownLineSchema = offerSchema.extend({
   itemId: z.string(),
   productName: z.string(),
   totalCents: centsSchema,

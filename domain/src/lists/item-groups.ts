@@ -4,7 +4,7 @@ import {
 } from "../products/product";
 import type { ListItem } from "./shopping-list";
 
-export type ItemGroup = { key: ProductCategory | "checked"; items: ListItem[] };
+type ItemGroup = { key: ProductCategory | "checked"; items: ListItem[] };
 
 /** Groups the items that are still to buy by category, in a fixed order, and puts the checked ones last. */
 export function groupItems(items: ListItem[]): ItemGroup[] {

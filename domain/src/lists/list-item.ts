@@ -23,7 +23,7 @@ const displayFields = {
   unit: saleUnitSchema,
 };
 
-export const productSubjectSchema = z.object({
+const productSubjectSchema = z.object({
   type: z.literal("product"),
   productId: idSchema,
   name: productNameSchema,
@@ -32,7 +32,7 @@ export const productSubjectSchema = z.object({
 export type ProductSubject = z.infer<typeof productSubjectSchema>;
 
 /** Any product of one kind and size. `size` is null for a kind that is sold by weight or volume. */
-export const anyBrandSubjectSchema = z.object({
+const anyBrandSubjectSchema = z.object({
   type: z.literal("anyBrand"),
   kind: productNameSchema,
   size: packSizeSchema.nullable(),
@@ -54,7 +54,7 @@ export const comparableSubjectSchema = z.discriminatedUnion("type", [
 export type ComparableSubject = z.infer<typeof comparableSubjectSchema>;
 
 /** What an item refers to. */
-export const listSubjectSchema = z.discriminatedUnion("type", [
+const listSubjectSchema = z.discriminatedUnion("type", [
   productSubjectSchema,
   anyBrandSubjectSchema,
   freeTextSubjectSchema,
@@ -71,7 +71,7 @@ export type ItemContent = z.infer<typeof itemContentSchema>;
 
 export const itemIdSchema = z.string().min(1).max(500);
 
-export function getProductItemId(productId: string): string {
+function getProductItemId(productId: string): string {
   return `product:${productId}`;
 }
 

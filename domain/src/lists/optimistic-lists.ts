@@ -17,7 +17,7 @@ export const confirmedEditSchema = z.object({
   revision: z.int(),
   confirmedAt: timestampSchema,
 });
-export type ConfirmedEdit = z.infer<typeof confirmedEditSchema>;
+type ConfirmedEdit = z.infer<typeof confirmedEditSchema>;
 
 /** Returns the confirmed edits that `serverLists` does not contain yet. */
 export function filterAwaitedEdits(

@@ -15,13 +15,13 @@ export const listNameSchema = z
   .min(1)
   .max(MAX_LIST_NAME_LENGTH);
 
-export const listItemSchema = itemContentSchema.extend({
+const listItemSchema = itemContentSchema.extend({
   id: itemIdSchema,
   editedAt: timestampSchema,
 });
 export type ListItem = z.infer<typeof listItemSchema>;
 
-export const listMemberSchema = z.object({
+const listMemberSchema = z.object({
   userId: idSchema,
   displayName: z.string(),
   role: z.enum(["owner", "editor"]),

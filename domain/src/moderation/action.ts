@@ -11,7 +11,7 @@ const storeFieldsSchema = coordinatesSchema.extend({
 });
 
 /** What a moderator changed, with the names and values of that moment. */
-export const moderationChangeSchema = z.discriminatedUnion("type", [
+const moderationChangeSchema = z.discriminatedUnion("type", [
   z.object({
     type: z.enum(["hidePrice", "showPrice"]),
     observationId: idSchema,

@@ -5,7 +5,7 @@ import { idSchema, priceCentsSchema, timestampSchema } from "../primitives";
 export const ANDROID_CHANNEL_ID = "default";
 
 /** What a notification says and opens. `targetId` is the id of the receipt, the product or the list. */
-export const notificationContentSchema = z.discriminatedUnion("type", [
+const notificationContentSchema = z.discriminatedUnion("type", [
   z.object({
     type: z.literal("receiptReady"),
     targetId: idSchema,

@@ -3,7 +3,7 @@ import type { ProductSummary, SaleUnit } from "../products/product";
 type MeasuredProduct = Pick<ProductSummary, "unit" | "size">;
 
 /** The price of one kilogram, one litre or one piece. */
-export type MeasurePrice = { cents: number; unit: SaleUnit };
+type MeasurePrice = { cents: number; unit: SaleUnit };
 
 const MEASURES = {
   g: { unit: "kg", amount: 1000 },

@@ -19,7 +19,6 @@ export const flagReasonSchema = z.enum([
 export type FlagReason = z.infer<typeof flagReasonSchema>;
 
 export const reviewQueueSchema = z.enum(["flagged", "outlier", "edited"]);
-export type ReviewQueue = z.infer<typeof reviewQueueSchema>;
 
 /** `unchecked` lasts from publication until the outlier check. */
 const hiddenReasonSchema = z.enum([

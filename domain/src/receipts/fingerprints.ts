@@ -20,7 +20,7 @@ export const fingerprintClaimSchema = fingerprintsSchema.pick({
   accessKey: true,
   purchase: true,
 });
-export type FingerprintClaim = z.infer<typeof fingerprintClaimSchema>;
+type FingerprintClaim = z.infer<typeof fingerprintClaimSchema>;
 
 export function createFingerprints(
   reading: ReceiptReading,

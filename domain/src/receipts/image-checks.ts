@@ -5,7 +5,7 @@ import { AppError } from "../errors";
 export const MIN_IMAGE_SIDE_PX = 800;
 export const MAX_IMAGE_BYTES = 10 * 1024 * 1024;
 /** Just above the 8160 × 6144 pixels of a 50 MP phone camera. */
-export const MAX_IMAGE_PIXEL_COUNT = 52_000_000;
+const MAX_IMAGE_PIXEL_COUNT = 52_000_000;
 
 const ACCEPTED_FORMATS = ["jpeg", "heic"];
 

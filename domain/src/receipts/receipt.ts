@@ -18,7 +18,7 @@ import { fingerprintsSchema } from "./fingerprints";
 
 export const MAX_RECEIPT_IMAGE_COUNT = 6;
 
-export const receiptStatusSchema = z.enum([
+const receiptStatusSchema = z.enum([
   "queued",
   "processing",
   "ready",

@@ -12,7 +12,7 @@ import {
   type StoreSelection,
 } from "./review-draft";
 
-export type DraftDateError = "dateMissing" | PurchaseDateError;
+type DraftDateError = "dateMissing" | PurchaseDateError;
 type PublicationBlocker = "storeMissing" | DraftDateError | "linesMissing";
 
 export function getDraftDateError(

@@ -1,7 +1,7 @@
 import type { ImageDimensions } from "../receipts/image-checks";
 
 /** Four bytes a pixel: red, green, blue and alpha. */
-export type RgbaImage = ImageDimensions & { data: Uint8Array };
+type RgbaImage = ImageDimensions & { data: Uint8Array };
 
 /**
  * 48 real receipt photos scored 0.23 to 1.32 (median 0.76). Scaled to 1 MP, they scored at most 0.16

@@ -19,7 +19,7 @@ export const monthlySpendingSchema = z.object({
 });
 export type MonthlySpending = z.infer<typeof monthlySpendingSchema>;
 
-export type CategoryAmount = { category: ProductCategory; cents: number };
+type CategoryAmount = { category: ProductCategory; cents: number };
 
 export type SpendingLine = Pick<
   ReceiptLine,

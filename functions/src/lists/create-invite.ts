@@ -14,7 +14,7 @@ import { sendNotification } from "../notifications/send-notification";
 import { getListCollection } from "./collections";
 import { getInviteReference } from "./invite-records";
 
-export const INVITE_RATE_LIMIT: RateLimit = {
+const INVITE_RATE_LIMIT: RateLimit = {
   name: "createInvite",
   maxRequestCount: 30,
   windowMs: milliseconds({ days: 1 }),

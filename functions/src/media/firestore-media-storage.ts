@@ -6,7 +6,7 @@ import { createHashId } from "../core/hash";
 import { deleteMatchingDocuments } from "../core/delete-documents";
 import type { MediaStorage } from "./media-storage";
 
-export const getMediaFileCollection = defineCollection(
+const getMediaFileCollection = defineCollection(
   "mediaFiles",
   z.object({ path: z.string(), content: z.custom<Buffer>(Buffer.isBuffer) }),
 );

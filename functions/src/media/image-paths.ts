@@ -1,4 +1,4 @@
-export type ImageSize = "full" | "thumbnail";
+type ImageSize = "full" | "thumbnail";
 
 export function getReceiptDirectory(userId: string, receiptId: string): string {
   return `${userId}/${receiptId}`;

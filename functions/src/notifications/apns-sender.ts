@@ -8,7 +8,7 @@ import { SignJWT } from "jose";
 import type { Clock } from "../core/services";
 import { PUSH_TIMEOUT_MS, type PushSender } from "./push-sender";
 
-export type ApnsOptions = {
+type ApnsOptions = {
   baseUrl: string;
   bundleId: string;
   teamId: string;

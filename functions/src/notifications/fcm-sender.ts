@@ -4,7 +4,7 @@ import { z } from "zod";
 import type { GetAccessToken } from "../core/google-access-token";
 import { PUSH_TIMEOUT_MS, type PushSender } from "./push-sender";
 
-export type FcmOptions = {
+type FcmOptions = {
   baseUrl: string;
   projectId: string;
   getAccessToken: GetAccessToken;

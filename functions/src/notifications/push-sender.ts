@@ -10,7 +10,7 @@ export type PushMessage = NotificationText & {
 };
 
 /** `invalidToken` means that the token will never work again. Any other failure is thrown. */
-export type PushResult = "sent" | "invalidToken";
+type PushResult = "sent" | "invalidToken";
 
 export type PushSender = {
   send: (token: string, message: PushMessage) => Promise<PushResult>;

@@ -20,12 +20,12 @@ import { removePushToken } from "./push-tokens";
 
 const RETENTION_MS = milliseconds({ days: 90 });
 
-export type NotificationRequest = NotificationContent & {
+type NotificationRequest = NotificationContent & {
   id: string;
   userId: string;
 };
 
-export type Delivery = { user: User; notification: Notification };
+type Delivery = { user: User; notification: Notification };
 
 /** Returns null when the notification already exists or the account was deleted. */
 export async function prepareNotification(

@@ -7,7 +7,7 @@ import { z } from "zod";
 import { requirePlanId } from "./plan-id";
 import type { AppStoreVerifier } from "./store-clients";
 
-export type AppStoreOptions = {
+type AppStoreOptions = {
   bundleId: string;
   /** Apple Root CA - G3, in PEM format. */
   rootCertificate: string;

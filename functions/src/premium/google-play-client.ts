@@ -10,7 +10,7 @@ import {
 } from "./google-play-subscription";
 import type { GooglePlayClient } from "./store-clients";
 
-export type GooglePlayOptions = {
+type GooglePlayOptions = {
   baseUrl: string;
   packageName: string;
   getAccessToken: GetAccessToken;

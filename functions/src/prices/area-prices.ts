@@ -30,7 +30,7 @@ export type AreaStores = {
   storesByCellId: Record<string, StoreSummary[]>;
 };
 
-export type StoreDayPrice = DatedPrice & { store: StoreSummary };
+type StoreDayPrice = DatedPrice & { store: StoreSummary };
 
 export async function loadAreaStores(
   services: FunctionServices,

@@ -4,7 +4,7 @@ const MAX_BATCH_WRITE_COUNT = 500;
 /** With one more document of 1 MiB, a batch stays under the 4 MiB that every Firestore client accepts. */
 const MAX_BATCH_BYTES = 2_000_000;
 
-export type BatchWriter = {
+type BatchWriter = {
   set: <Data extends object>(
     reference: DocumentReference<Data>,
     data: Data,

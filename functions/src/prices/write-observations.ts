@@ -9,7 +9,7 @@ import type { FunctionServices } from "../core/services";
 import { getObservationCollection } from "./collections";
 import { writeObservationJob } from "./job-writers";
 
-export type SharedLine = {
+type SharedLine = {
   lineId: string;
   productId: string;
   unitPriceCents: number;

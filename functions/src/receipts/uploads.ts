@@ -19,7 +19,7 @@ import { getReceiptCollection, getUploadCollection } from "./collections";
 const UPLOAD_LIFETIME_MS = milliseconds({ days: 7 });
 const CLEANUP_PAGE_SIZE = 100;
 
-export const UPLOAD_LIMIT: RateLimit = {
+const UPLOAD_LIMIT: RateLimit = {
   name: "imageUploads",
   maxRequestCount: 300,
   windowMs: milliseconds({ days: 1 }),
