@@ -53,7 +53,7 @@ test("a refused location permission offers the way to Settings", async () => {
 });
 
 test("signing out erases the user's files", async () => {
-  const user = await createUser();
+  const user = await createUser({ language: "en" });
   const { fileStorage } = await renderApp({
     user,
     path: "/me",

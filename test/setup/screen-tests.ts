@@ -53,10 +53,17 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   };
 });
 
-// Transforming a module can block for longer than the emulator keeps an idle connection open.
 const sendRequest = globalThis.fetch;
+const requests: Promise<Response>[] = [];
+
 globalThis.fetch = (input, options) => {
   const headers = new Headers(options?.headers);
+  // Transforming a module can block for longer than the emulator keeps an idle connection open.
   headers.set("connection", "close");
-  return sendRequest(input, { ...options, headers });
+  const request = sendRequest(input, { ...options, headers });
+  requests.push(request);
+  return request;
 };
+
+// The app does not abort its background requests, and an open socket would keep the worker from exiting.
+afterAll(() => Promise.allSettled(requests));

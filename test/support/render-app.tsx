@@ -3,8 +3,11 @@ import { ExpoRoot } from "expo-router";
 import { getMockContext } from "expo-router/testing-library";
 import { deleteApp } from "firebase/app";
 import { signInWithCustomToken } from "firebase/auth";
+import { waitForPendingWrites } from "firebase/firestore";
+import { toast } from "sonner-native";
 
 import { resetSwitches } from "@/dev/switches";
+import type { FirebaseClient } from "@/services/core/types";
 import type { Services } from "@/services/services";
 import { ServicesContext } from "@/services/services-context";
 
@@ -22,13 +25,23 @@ type RenderOptions = {
 const routeContext = getMockContext("./app");
 const renderedServices: Services[] = [];
 
+/** A write that is pending when its client is deleted never settles, so its timeout would outlive the test. */
+async function deleteClient({
+  auth,
+  firestore,
+}: FirebaseClient): Promise<void> {
+  await waitForPendingWrites(firestore);
+  await deleteApp(auth.app);
+}
+
 afterEach(async () => {
-  cleanup();
+  // Toasts and their timers belong to the library, and survive an unmount.
+  toast.dismiss();
+  // Before the unmount, so that an app that was switched offline reconnects Firestore.
   resetSwitches();
+  cleanup();
   await Promise.all(
-    renderedServices
-      .splice(0)
-      .map(({ firebase }) => deleteApp(firebase.auth.app)),
+    renderedServices.splice(0).map(({ firebase }) => deleteClient(firebase)),
   );
 });
 
