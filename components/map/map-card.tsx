@@ -1,24 +1,24 @@
 import { getSavingCents } from "@notinha/domain/prices/price";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { EmptyAreaCard } from "@/components/prices/empty-area-card";
 import { InlineError } from "@/components/prices/inline-error";
 import { Tag } from "@/components/ui/badge";
 import { Card, RowGroup } from "@/components/ui/card";
-import { IconButton } from "@/components/ui/icon-button";
 import { IconTile } from "@/components/ui/icon-tile";
 import { Row } from "@/components/ui/row";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
+import type { RemoteData } from "@/hooks/core/use-subscription";
 import { useToday } from "@/hooks/core/use-today";
-import type { MapContent, RemoteMapContent } from "@/hooks/map/use-map-content";
+import type { MapContent } from "@/hooks/map/use-map-content";
 import { usePriceLabels } from "@/hooks/prices/use-price-labels";
 import { useUser } from "@/hooks/session/use-user";
 import { useFormat } from "@/hooks/ui/use-format";
 import type { StorePin } from "@/libs/map/store-pins";
-import { SIZES, SPACING } from "@/libs/theme/tokens";
+import { SPACING } from "@/libs/theme/tokens";
 
 import { PinRow } from "./pin-row";
 
@@ -35,7 +35,7 @@ function CheapestCard({
   const prices = content.pins.flatMap(({ price }) => price ?? []);
   const savingCents = pin.price ? getSavingCents(pin.price, prices, today) : 0;
   return (
-    <Card testID="cheapest-card" style={styles.rowCard}>
+    <Card testID="cheapest-card" style={styles.cheapestCard}>
       <View style={styles.cheapestHeader}>
         <Tag label={t("common:cheapest")} />
         {savingCents > 0 && (
@@ -49,11 +49,11 @@ function CheapestCard({
   );
 }
 
-/** The card under the map: the answer, or why there is none. */
+/** Shows the cheapest store, the focused store or the number of stores, or why the map has none. */
 export function MapCard({
   remote: { data: content, error, refetch },
 }: {
-  remote: RemoteMapContent;
+  remote: RemoteData<MapContent>;
 }): ReactNode {
   const { t } = useTranslation("map");
   const { radius } = usePriceLabels();
@@ -105,40 +105,8 @@ export function MapCard({
   );
 }
 
-/** Lists stores that no zoom level separates, such as those known only by their city. */
-export function StackedStoresCard({
-  pins,
-  onClose,
-}: {
-  pins: StorePin[];
-  onClose: () => void;
-}): ReactNode {
-  const { t } = useTranslation(["map", "common"]);
-  return (
-    <Card style={styles.rowCard}>
-      <View style={styles.stackHeader}>
-        <Text role="heading" variant="headline" style={styles.stackTitle}>
-          {t("sameLocation")}
-        </Text>
-        <IconButton
-          variant="plain"
-          icon="close"
-          color="secondaryText"
-          label={t("common:close")}
-          onPress={onClose}
-        />
-      </View>
-      <ScrollView style={styles.stackList}>
-        {pins.map((pin) => (
-          <PinRow key={pin.store.id} pin={pin} />
-        ))}
-      </ScrollView>
-    </Card>
-  );
-}
-
 const styles = StyleSheet.create({
-  rowCard: {
+  cheapestCard: {
     padding: 0,
     paddingBottom: SPACING.xs,
     gap: 0,
@@ -153,13 +121,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.md + SPACING.xxs,
   },
-  stackHeader: {
-    flexDirection: "row",
-    alignItems: "center",
-    paddingLeft: SPACING.lg,
-    paddingRight: SPACING.xs,
-    paddingTop: SPACING.xs,
-  },
-  stackTitle: { flex: 1 },
-  stackList: { maxHeight: 3.5 * SIZES.row },
 });

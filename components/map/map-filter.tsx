@@ -12,7 +12,7 @@ import { SearchField } from "@/components/ui/search-field";
 import { Skeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { RADII, SIZES, SPACING } from "@/libs/theme/tokens";
+import { MAX_FONT_SCALES, RADII, SIZES, SPACING } from "@/libs/theme/tokens";
 
 export function FilterField({
   text,
@@ -58,7 +58,12 @@ export function ActiveFilter({
             imageUrl={product.imageUrl}
             size="sm"
           />
-          <Text variant="row" numberOfLines={1} style={styles.name}>
+          <Text
+            variant="label"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALES.large}
+            style={styles.name}
+          >
             {product.canonicalName}
           </Text>
         </Touchable>
@@ -95,7 +100,8 @@ const styles = StyleSheet.create({
     minHeight: SIZES.touchTarget,
     flexDirection: "row",
     alignItems: "center",
-    gap: SPACING.md,
+    gap: SPACING.sm,
+    paddingVertical: SPACING.xs,
   },
   name: { flex: 1 },
 });

@@ -1,76 +1,68 @@
 import { useRouter } from "expo-router";
 import { type ReactNode, useState } from "react";
-import { useTranslation } from "react-i18next";
-import { Keyboard, ScrollView, useWindowDimensions, View } from "react-native";
+import { Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { LocationDeniedBanner } from "@/components/location/location-denied-banner";
-import { IconButton } from "@/components/ui/icon-button";
 import { CachedDataBanner } from "@/components/ui/remote-content";
-import { useLocation } from "@/hooks/location/use-location";
 import { useMapContent } from "@/hooks/map/use-map-content";
 import { useMapRegion } from "@/hooks/map/use-map-region";
 import { useArea, useUser } from "@/hooks/session/use-user";
 import { useAndroidBackAction } from "@/hooks/ui/use-android-back-action";
 import type { MapParams } from "@/libs/map/map-params";
-import { type PinCluster, zoomRegion } from "@/libs/map/pin-clusters";
+import { getExpansionRegion, type StoreMarker } from "@/libs/map/store-marker";
+import type { StorePin } from "@/libs/map/store-pins";
 import { createStyleHook, useTheme } from "@/libs/theme/theme";
-import { RADII, SHADOWS, SIZES, SPACING } from "@/libs/theme/tokens";
-import { useServices } from "@/services/services-context";
+import { SPACING } from "@/libs/theme/tokens";
 
-import { AreaChips } from "./area-chips";
 import { BaseMap } from "./base-map";
 import { FilterResults } from "./filter-results";
-import { MapCard, StackedStoresCard } from "./map-card";
+import { MapCard } from "./map-card";
+import { MapChips } from "./map-chips";
 import { ActiveFilter, FilterField } from "./map-filter";
-import { UserLocationDot } from "./pins";
+import { MapPanel } from "./map-panel";
+import { StoreListCard } from "./store-list-card";
 import { StoreMarkers } from "./store-markers";
+import { UserLocationMarker } from "./user-location-marker";
 
-/** With large text the card scrolls, so that some of the map stays visible. */
-const MAX_CARD_HEIGHT_RATIO = 0.42;
 const NO_FOCUS_PARAMS = { storeId: undefined, lat: undefined, lng: undefined };
 
 export function MapScreen({ productId, focus }: MapParams): ReactNode {
-  const { t } = useTranslation("map");
   const styles = useStyles();
   const { colors } = useTheme();
   const router = useRouter();
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
-  const { MapMarker } = useServices();
   const area = useArea();
   const { lastLocation } = useUser();
-  const { isLocating, locateUser } = useLocation();
   const remote = useMapContent(productId, focus?.storeId ?? null);
+  const content = remote.data;
   const { mapRef, initialRegion, region, onRegionChange, showArea } =
-    useMapRegion({ productId, focus }, () => router.setParams(NO_FOCUS_PARAMS));
+    useMapRegion({
+      productId,
+      focus,
+      cheapestStore: productId
+        ? (content?.highlightedPin?.store ?? null)
+        : null,
+      onFocusLeave: () => router.setParams(NO_FOCUS_PARAMS),
+    });
   const [filterText, setFilterText] = useState("");
-  const [stackedCluster, setStackedCluster] = useState<PinCluster | null>(null);
+  const [selectedPins, setSelectedPins] = useState<StorePin[]>([]);
   const isSearching = !productId && filterText.trim() !== "";
   useAndroidBackAction(isSearching, () => setFilterText(""));
   // A new filter or area replaces the pins, which closes the list.
-  const stackedPins =
-    stackedCluster?.pins.filter((pin) => remote.data?.pins.includes(pin)) ?? [];
+  const listedPins = content?.pins.filter((pin) => selectedPins.includes(pin));
 
   function setFilter(newProductId?: string): void {
     Keyboard.dismiss();
     setFilterText("");
-    router.setParams({
-      productId: newProductId,
-      ...NO_FOCUS_PARAMS,
-    });
+    router.setParams({ productId: newProductId, ...NO_FOCUS_PARAMS });
   }
 
-  function openCluster(cluster: PinCluster): void {
-    if (cluster.splitZoom === null) setStackedCluster(cluster);
-    else
-      mapRef.current?.moveTo(
-        zoomRegion(region, width, cluster, cluster.splitZoom),
-      );
-  }
-
-  async function centerOnUser(): Promise<void> {
-    if (await locateUser()) showArea();
+  function openMarker({ pin, pins }: StoreMarker): void {
+    if (pin) return router.push(`/store/${pin.store.id}`);
+    const expansionRegion = getExpansionRegion(pins, region);
+    if (expansionRegion) mapRef.current?.moveTo(expansionRegion);
+    setSelectedPins(expansionRegion ? [] : pins);
   }
 
   return (
@@ -88,22 +80,12 @@ export function MapScreen({ productId, focus }: MapParams): ReactNode {
           }}
           onRegionChange={onRegionChange}
         >
-          {lastLocation && (
-            <MapMarker
-              coordinates={lastLocation}
-              anchor="center"
-              accessibilityLabel={t("yourLocation")}
-              zIndex={0}
-            >
-              <UserLocationDot />
-            </MapMarker>
-          )}
-          {remote.data && (
+          {lastLocation && <UserLocationMarker coordinates={lastLocation} />}
+          {content && (
             <StoreMarkers
-              content={remote.data}
+              content={content}
               region={region}
-              onStorePress={({ id }) => router.push(`/store/${id}`)}
-              onClusterPress={openCluster}
+              onPress={openMarker}
             />
           )}
         </BaseMap>
@@ -119,7 +101,7 @@ export function MapScreen({ productId, focus }: MapParams): ReactNode {
         <View style={styles.controls}>
           {productId ? (
             <ActiveFilter
-              product={remote.data?.product ?? null}
+              product={content?.product ?? null}
               hasError={remote.error !== null}
               onClear={() => setFilter()}
             />
@@ -128,7 +110,10 @@ export function MapScreen({ productId, focus }: MapParams): ReactNode {
           )}
           {!isSearching && (
             <>
-              <AreaChips />
+              <MapChips
+                showsSearches={!productId && Boolean(content?.pins.length)}
+                onSearch={setFilterText}
+              />
               <LocationDeniedBanner />
               <CachedDataBanner remote={remote} />
             </>
@@ -141,37 +126,17 @@ export function MapScreen({ productId, focus }: MapParams): ReactNode {
             onSelect={setFilter}
           />
         ) : (
-          // The margin below keeps the map's attribution visible.
-          <View
-            style={[
-              styles.controls,
-              { marginBottom: insets.bottom + SPACING.xl },
-            ]}
-          >
-            <View style={styles.locateButton}>
-              <IconButton
-                icon="crosshairs-gps"
-                label={t("useMyLocation")}
-                isLoading={isLocating}
-                onPress={centerOnUser}
+          <MapPanel onUserLocated={showArea}>
+            {listedPins?.length ? (
+              <StoreListCard
+                pins={listedPins}
+                unit={content?.product?.unit}
+                onClose={() => setSelectedPins([])}
               />
-            </View>
-            <View style={styles.card}>
-              {stackedPins.length > 0 ? (
-                <StackedStoresCard
-                  pins={stackedPins}
-                  onClose={() => setStackedCluster(null)}
-                />
-              ) : (
-                <ScrollView
-                  bounces={false}
-                  style={{ maxHeight: height * MAX_CARD_HEIGHT_RATIO }}
-                >
-                  <MapCard remote={remote} />
-                </ScrollView>
-              )}
-            </View>
-          </View>
+            ) : (
+              <MapCard remote={remote} />
+            )}
+          </MapPanel>
         )}
       </View>
     </View>
@@ -191,13 +156,5 @@ const useStyles = createStyleHook((colors) => ({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.gutter,
     pointerEvents: "box-none",
-  },
-  locateButton: { alignSelf: "flex-end" },
-  // A shadow does not show on the dark map, and the border does.
-  card: {
-    borderRadius: RADII.card + SIZES.border,
-    borderWidth: SIZES.border,
-    borderColor: colors.separator,
-    boxShadow: SHADOWS.floating,
   },
 }));

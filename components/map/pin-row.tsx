@@ -8,6 +8,7 @@ import { Price } from "@/components/ui/price";
 import { Row } from "@/components/ui/row";
 import { usePriceLabels } from "@/hooks/prices/use-price-labels";
 import { useFormat } from "@/hooks/ui/use-format";
+import { useIsLayoutNarrow } from "@/hooks/ui/use-is-layout-narrow";
 import { joinDetails } from "@/libs/format/join-details";
 import type { StorePin } from "@/libs/map/store-pins";
 
@@ -23,6 +24,7 @@ export function PinRow({
   const router = useRouter();
   const { formatAge } = useFormat();
   const { formatStoreDistance } = usePriceLabels();
+  const isNarrow = useIsLayoutNarrow();
   const isStale = price?.level === "stale";
   return (
     <Row
@@ -33,13 +35,13 @@ export function PinRow({
           ? t("cheapest.seen", { age: formatAge(price.observedAt) })
           : store.address,
       )}
-      leading={<StoreAvatar name={store.name} isMuted={isStale} />}
+      leading={!isNarrow && <StoreAvatar name={store.name} isMuted={isStale} />}
       trailing={
         price && (
           <Price
             cents={price.unitPriceCents}
             unit={unit}
-            size={price.level === "cheapest" ? "lg" : "md"}
+            size={price.level === "cheapest" && !isNarrow ? "lg" : "md"}
             color={isStale ? "secondaryText" : "text"}
           />
         )

@@ -1,137 +1,75 @@
-import type { StoreSummary } from "@notinha/domain/stores/store";
 import { type ReactNode, useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 
 import type { MapContent } from "@/hooks/map/use-map-content";
-import { useFormat } from "@/hooks/ui/use-format";
-import { getClusterPositions } from "@/libs/map/cluster-positions";
-import {
-  createPinIndex,
-  getZoom,
-  listVisibleMarkers,
-  type PinCluster,
-} from "@/libs/map/pin-clusters";
+import { useMarkerLabels } from "@/hooks/map/use-marker-labels";
+import { getMarkerAnchor, layOutMarkers } from "@/libs/map/marker-layout";
+import { createPinIndex, listVisibleMarkers } from "@/libs/map/pin-clusters";
+import { getZoom } from "@/libs/map/projection";
 import type { MapRegion } from "@/libs/map/region";
-import type { StorePin as Pin } from "@/libs/map/store-pins";
+import { getMarkerPrice, type StoreMarker } from "@/libs/map/store-marker";
 import { useTheme } from "@/libs/theme/theme";
 import { useServices } from "@/services/services-context";
 
-import { ClusterPin, PricePin, StorePin } from "./pins";
+import { estimateMarkerSize } from "./marker-size";
+import { MarkerView } from "./marker-view";
 
-const MIN_ZOOM_FOR_NAMES = 14;
-const Z_INDEXES = { stale: 1, pin: 2, cluster: 3, highlighted: 4 };
+/** Markers overlap during a zoom gesture, because the layout runs when it ends. */
+const Z_INDEXES = { regular: 1, highlighted: 2 };
 
 type StoreMarkersProps = {
   content: MapContent;
   region: MapRegion;
-  onStorePress: (store: StoreSummary) => void;
-  onClusterPress: (cluster: PinCluster) => void;
+  onPress: (marker: StoreMarker) => void;
 };
 
 export function StoreMarkers({
   content: { pins, highlightedPin },
   region,
-  onStorePress,
-  onClusterPress,
+  onPress,
 }: StoreMarkersProps): ReactNode {
-  const { t } = useTranslation(["map", "common", "prices"]);
   const { MapMarker } = useServices();
   const { colorScheme } = useTheme();
-  const { formatAge, formatPrice } = useFormat();
-  const { width } = useWindowDimensions();
-  const highlightedStoreId = highlightedPin?.store.id;
+  const { width, fontScale } = useWindowDimensions();
+  const { getMarkerLabel, describeMarker } = useMarkerLabels();
   const index = useMemo(
-    () =>
-      createPinIndex(
-        pins.filter(({ store }) => store.id !== highlightedStoreId),
-      ),
-    [pins, highlightedStoreId],
+    () => createPinIndex(pins.filter((pin) => pin !== highlightedPin)),
+    [pins, highlightedPin],
   );
-  const markers = useMemo(
+  const visibleMarkers = useMemo(
     () => listVisibleMarkers(index, region, width),
     [index, region, width],
   );
-  const clusterPositions = getClusterPositions(
-    markers.clusters,
-    highlightedPin?.store ?? null,
-    region,
-    width,
-  );
+  const markers = layOutMarkers(visibleMarkers, highlightedPin, {
+    zoom: getZoom(region, width),
+    getSize: (marker) =>
+      estimateMarkerSize(marker, getMarkerLabel(marker), fontScale),
+  });
 
-  function describePin({ store, price }: Pin): string {
-    return [
-      store.name,
-      price && formatPrice(price.unitPriceCents),
-      price?.level === "cheapest" && t("common:cheapest"),
-      price?.level === "stale" && t("prices:stalePrice"),
-      price && formatAge(price.observedAt),
-      store.locationPrecision !== "exact" && t("pin.approximate"),
-    ]
-      .filter(Boolean)
-      .join(", ");
-  }
-
-  function renderPin(pin: Pin): ReactNode {
-    const { store, price } = pin;
-    const isHighlighted = pin === highlightedPin;
-    const showsName =
-      !price && (isHighlighted || getZoom(region, width) >= MIN_ZOOM_FOR_NAMES);
-    const label = describePin(pin);
-    const ordinaryZIndex =
-      price?.level === "stale" ? Z_INDEXES.stale : Z_INDEXES.pin;
+  return markers.map((marker) => {
+    const label = getMarkerLabel(marker);
+    const description = describeMarker(marker);
+    const isHighlighted =
+      highlightedPin !== null && marker.pin === highlightedPin;
+    const key = [
+      marker.lat,
+      marker.lng,
+      description,
+      label,
+      getMarkerPrice(marker)?.level ?? marker.pins[0]?.price?.level,
+      colorScheme,
+    ].join();
     return (
       <MapMarker
-        key={[store.id, label, price?.level, showsName, colorScheme].join()}
-        coordinates={store}
-        anchor="bottom"
-        accessibilityLabel={label}
-        zIndex={isHighlighted ? Z_INDEXES.highlighted : ordinaryZIndex}
-        onPress={() => onStorePress(store)}
+        key={key}
+        coordinates={marker}
+        anchor={getMarkerAnchor(marker)}
+        accessibilityLabel={description}
+        zIndex={isHighlighted ? Z_INDEXES.highlighted : Z_INDEXES.regular}
+        onPress={() => onPress(marker)}
       >
-        {price ? (
-          <PricePin store={store} price={price} />
-        ) : (
-          <StorePin store={store} showsName={showsName} />
-        )}
+        <MarkerView marker={marker} label={label} />
       </MapMarker>
     );
-  }
-
-  function renderCluster(cluster: PinCluster, clusterIndex: number): ReactNode {
-    const { lat, lng, lowestPrice } = cluster;
-    const storeCount = cluster.pins.length;
-    const label = lowestPrice
-      ? t("pin.clusterFrom", {
-          storeCount,
-          price: formatPrice(lowestPrice.unitPriceCents),
-        })
-      : t("pin.cluster", { storeCount });
-    return (
-      <MapMarker
-        key={[
-          lat,
-          lng,
-          label,
-          lowestPrice?.level,
-          cluster.pins[0]?.price?.level,
-        ].join()}
-        coordinates={clusterPositions[clusterIndex] ?? cluster}
-        anchor="center"
-        accessibilityLabel={label}
-        zIndex={Z_INDEXES.cluster}
-        onPress={() => onClusterPress(cluster)}
-      >
-        <ClusterPin cluster={cluster} />
-      </MapMarker>
-    );
-  }
-
-  return (
-    <>
-      {markers.pins.map(renderPin)}
-      {markers.clusters.map(renderCluster)}
-      {highlightedPin && renderPin(highlightedPin)}
-    </>
-  );
+  });
 }

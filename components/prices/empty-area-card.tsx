@@ -11,12 +11,13 @@ import type { IconName } from "@/components/ui/icon";
 import { IconTile } from "@/components/ui/icon-tile";
 import { Text } from "@/components/ui/text";
 import { useArea } from "@/hooks/session/use-user";
+import { useIsLayoutNarrow } from "@/hooks/ui/use-is-layout-narrow";
 import { useOpenTab } from "@/hooks/ui/use-open-tab";
 import { SPACING } from "@/libs/theme/tokens";
 
 type EmptyAreaCardProps = { icon: IconName; title: string; message: string };
 
-/** Says that the area lacks stores or prices, and offers the two remedies. */
+/** Says that the area lacks stores or prices, and offers to widen the radius or scan a receipt. */
 export function EmptyAreaCard({
   icon,
   title,
@@ -25,11 +26,12 @@ export function EmptyAreaCard({
   const { t } = useTranslation("prices");
   const router = useRouter();
   const openTab = useOpenTab();
+  const isNarrow = useIsLayoutNarrow();
   const { radiusKm } = useArea();
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
-        <IconTile icon={icon} accent="green" size="lg" />
+        {!isNarrow && <IconTile icon={icon} accent="green" size="lg" />}
         <View style={styles.texts}>
           <Text role="heading" variant="headline">
             {title}

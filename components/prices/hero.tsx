@@ -3,15 +3,21 @@ import { StyleSheet, View } from "react-native";
 
 import { Skeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
-import { SPACING, TILE_SIZES } from "@/libs/theme/tokens";
+import { useIsLayoutNarrow } from "@/hooks/ui/use-is-layout-narrow";
+import { SPACING, TILE_SIZES, type TileSize } from "@/libs/theme/tokens";
 
-type HeroProps = { leading: ReactNode; title: string; subtitle: string };
+type HeroProps = {
+  renderIcon: (size: TileSize) => ReactNode;
+  title: string;
+  subtitle: string;
+};
 
 /** The heading of Product and Store. */
-export function Hero({ leading, title, subtitle }: HeroProps): ReactNode {
+export function Hero({ renderIcon, title, subtitle }: HeroProps): ReactNode {
+  const size = useIsLayoutNarrow() ? "lg" : "xl";
   return (
     <View style={styles.hero}>
-      {leading}
+      {renderIcon(size)}
       <View style={styles.texts}>
         <Text role="heading" variant="heading">
           {title}

@@ -9,7 +9,6 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import type { RemoteData } from "@/hooks/core/use-subscription";
 import { InlineError } from "@/components/prices/inline-error";
 import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
@@ -17,6 +16,7 @@ import { Icon } from "@/components/ui/icon";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { Skeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
+import type { RemoteData } from "@/hooks/core/use-subscription";
 import { useToday } from "@/hooks/core/use-today";
 import { useFormat } from "@/hooks/ui/use-format";
 import { SIZES, SPACING, TYPOGRAPHY } from "@/libs/theme/tokens";

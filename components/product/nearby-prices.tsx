@@ -23,7 +23,7 @@ import { joinDetails } from "@/libs/format/join-details";
 import { StorePriceRow } from "./store-price-row";
 
 const COLLAPSED_ROW_COUNT = 3;
-/** Collapsing is not worth a tap when it hides a single row. */
+/** The expand button is as tall as a row, so hiding a single row saves no space. */
 const MAX_UNCOLLAPSED_ROW_COUNT = COLLAPSED_ROW_COUNT + 1;
 
 export function NearbyPrices({
@@ -41,7 +41,7 @@ export function NearbyPrices({
   const [selectedPrice, setSelectedPrice] = useState<AreaPrice | null>(null);
 
   const storesById = keyBy(stores, ({ id }) => id);
-  // A saved copy can be days old, so the prices are sorted again for today.
+  // A cached response can be days old, so the prices are sorted again for today.
   const rows = sortPrices(prices, today).flatMap((price) => {
     const store = storesById[price.storeId];
     return store ? { ...price, store } : [];

@@ -20,7 +20,7 @@ export function ProductHero({ product, prices }: ProductPrices): ReactNode {
     cheapestPrice &&
     (formatMeasurePrice(product, cheapestPrice.unitPriceCents) ??
       formatUnitPrice(cheapestPrice.unitPriceCents, product.unit));
-  // Most names end with the size, so it is given only when the name has no figure.
+  // Most names end with the size, so it is given only when the name has no digit.
   const unnamedSize =
     product.size &&
     !/\d/.test(product.canonicalName) &&
@@ -31,13 +31,13 @@ export function ProductHero({ product, prices }: ProductPrices): ReactNode {
   );
   return (
     <Hero
-      leading={
+      renderIcon={(size) => (
         <ProductIcon
           category={product.category}
           imageUrl={product.imageUrl}
-          size="xl"
+          size={size}
         />
-      }
+      )}
       title={product.canonicalName}
       subtitle={
         upperFirst(details) || t(`common:categories.${product.category}`)

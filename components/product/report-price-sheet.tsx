@@ -7,20 +7,15 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { toast } from "sonner-native";
 
-import { Banner } from "@/components/ui/banner";
+import { ProductRow } from "@/components/prices/product-row";
 import { Button } from "@/components/ui/button";
 import { RowGroup } from "@/components/ui/card";
 import { ChoiceRow } from "@/components/ui/choice-row";
-import { Price } from "@/components/ui/price";
-import { ProductIcon } from "@/components/ui/product-icon";
-import { Row } from "@/components/ui/row";
+import { ErrorBanner } from "@/components/ui/error-banner";
 import { Sheet } from "@/components/ui/screen";
 import { Section } from "@/components/ui/section";
 import { useProductPrices, useReportPrice } from "@/hooks/prices/use-prices";
-import { useErrorMessage } from "@/hooks/ui/use-error-message";
-import { useFormat } from "@/hooks/ui/use-format";
 import { useGoBack } from "@/hooks/ui/use-go-back";
-import { joinDetails } from "@/libs/format/join-details";
 import { playSuccessHaptic } from "@/libs/haptics";
 
 type ReportedPrice = Omit<PriceReport, "reason">;
@@ -31,23 +26,15 @@ function ReportedPriceCard({
   observedAt,
   unitPriceCents,
 }: ReportedPrice): ReactNode {
-  const { formatAge } = useFormat();
   const { data } = useProductPrices(productId);
   if (!data) return null;
   const { product, stores } = data;
   const store = stores.find(({ id }) => id === storeId);
   return (
     <RowGroup>
-      <Row
-        title={product.canonicalName}
-        subtitle={joinDetails(store?.name ?? null, formatAge(observedAt))}
-        leading={
-          <ProductIcon
-            category={product.category}
-            imageUrl={product.imageUrl}
-          />
-        }
-        trailing={<Price cents={unitPriceCents} unit={product.unit} />}
+      <ProductRow
+        product={product}
+        price={{ store, observedAt, unitPriceCents, discountCents: 0 }}
       />
     </RowGroup>
   );
@@ -60,7 +47,6 @@ export function ReportPriceSheet({
 }): ReactNode {
   const { t } = useTranslation("prices");
   const goBack = useGoBack();
-  const getErrorMessage = useErrorMessage();
   const report = useReportPrice();
   const [reason, setReason] = useState<FlagReason>("wrongPrice");
 
@@ -75,13 +61,7 @@ export function ReportPriceSheet({
       title={t("report.title")}
       footer={
         <>
-          {report.error && (
-            <Banner
-              tone="error"
-              icon="alert-circle-outline"
-              title={getErrorMessage(report.error)}
-            />
-          )}
+          <ErrorBanner error={report.error} />
           <Button
             label={t("report.send")}
             isLoading={report.isPending}

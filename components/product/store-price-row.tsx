@@ -15,6 +15,7 @@ import { Text } from "@/components/ui/text";
 import { useToday } from "@/hooks/core/use-today";
 import { usePriceLabels } from "@/hooks/prices/use-price-labels";
 import { useFormat } from "@/hooks/ui/use-format";
+import { useIsLayoutNarrow } from "@/hooks/ui/use-is-layout-narrow";
 import { joinDetails } from "@/libs/format/join-details";
 
 type StorePriceRowProps = {
@@ -35,6 +36,7 @@ export function StorePriceRow({
   const { formatStoreDistance, formatMeasurePrice } = usePriceLabels();
   const { store, unitPriceCents, discountCents, observedAt } = price;
   const level = getPriceLevel(price, cheapestPrice, useToday());
+  const isNarrow = useIsLayoutNarrow();
   const isStale = level === "stale";
   // The screen's heading already gives the cheapest price per measure.
   const showsMeasurePrice = !isStale && level !== "cheapest";
@@ -50,7 +52,7 @@ export function StorePriceRow({
         formatAge(observedAt),
         showsMeasurePrice && formatMeasurePrice(product, unitPriceCents),
       )}
-      leading={<StoreAvatar name={store.name} isMuted={isStale} />}
+      leading={!isNarrow && <StoreAvatar name={store.name} isMuted={isStale} />}
       trailing={
         <>
           <Price cents={unitPriceCents} unit={product.unit} color={color} />

@@ -2,13 +2,13 @@ import type { PriceDrop } from "@notinha/domain/prices/operations";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { RemoteData } from "@/hooks/core/use-subscription";
 import { ProductRow } from "@/components/prices/product-row";
+import { Badge } from "@/components/ui/badge";
 import { RowGroup } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
 import { RemoteContent } from "@/components/ui/remote-content";
 import { Section } from "@/components/ui/section";
-import { Text } from "@/components/ui/text";
+import type { RemoteData } from "@/hooks/core/use-subscription";
 import { useFormat } from "@/hooks/ui/use-format";
 
 type PriceDropsProps = {
@@ -31,18 +31,13 @@ export function PriceDrops({
     price,
     previousUnitPriceCents,
   }: PriceDrop): ReactNode {
+    const amount = formatPrice(previousUnitPriceCents - price.unitPriceCents);
     return (
       <ProductRow
         key={product.id}
         product={product}
         price={price}
-        priceNote={
-          <Text variant="captionStrong" color="primary">
-            {t("search.previousPrice", {
-              price: formatPrice(previousUnitPriceCents),
-            })}
-          </Text>
-        }
+        priceNote={<Badge label={t("search.drop", { amount })} />}
         onPress={() => onSelect(product.id)}
       />
     );

@@ -5,12 +5,12 @@ import { partition } from "es-toolkit";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { RemoteData } from "@/hooks/core/use-subscription";
 import { ProductRow } from "@/components/prices/product-row";
 import { RowGroup } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
 import { RemoteContent } from "@/components/ui/remote-content";
 import { Section } from "@/components/ui/section";
+import type { RemoteData } from "@/hooks/core/use-subscription";
 import { useToday } from "@/hooks/core/use-today";
 import { useOpenTab } from "@/hooks/ui/use-open-tab";
 

@@ -12,6 +12,7 @@ import { usePriceDrops } from "@/hooks/prices/use-prices";
 import { useProductSearch } from "@/hooks/prices/use-product-search";
 import { useRecentSearches } from "@/hooks/prices/use-recent-searches";
 
+import { CommonSearches } from "./common-searches";
 import { PriceDrops } from "./price-drops";
 import { RecentSearches } from "./recent-searches";
 import { SearchResults } from "./search-results";
@@ -60,6 +61,7 @@ export function SearchScreen(): ReactNode {
         <SearchResults text={text} search={search} onSelect={openProduct} />
       ) : (
         <>
+          <CommonSearches onSelect={setText} />
           <RecentSearches onSelect={setText} />
           <PriceDrops
             drops={drops}

@@ -1,13 +1,15 @@
 import { sortPrices } from "@notinha/domain/prices/price";
+import type { LocalDate } from "@notinha/domain/primitives";
 import type { ProductSummary } from "@notinha/domain/products/product";
-import { uniqBy } from "es-toolkit";
+import type { StoreSummary } from "@notinha/domain/stores/store";
+import { compact, unionBy } from "es-toolkit";
 import { useMemo } from "react";
 
 import { createPricePins, type StorePin } from "@/libs/map/store-pins";
 
 import type { RemoteData } from "../core/use-subscription";
 import { useToday } from "../core/use-today";
-import { useProductPrices } from "../prices/use-prices";
+import { type ProductPrices, useProductPrices } from "../prices/use-prices";
 import { useStorePrices } from "../prices/use-store-prices";
 import { useNearbyStores } from "./use-nearby-stores";
 
@@ -16,18 +18,38 @@ export type MapContent = {
   product: ProductSummary | null;
   /** The area's stores, or with a filter those that have a price. */
   pins: StorePin[];
-  /** Never clustered: the cheapest store, or without a filter the store that a link points at. */
+  /** The member of `pins` that always has its own marker: the cheapest, or without a filter the focused store. */
   highlightedPin: StorePin | null;
 };
 
-export type RemoteMapContent = RemoteData<MapContent> & {
-  dataUpdatedAt: number;
-};
+function createUnfilteredContent(
+  stores: StoreSummary[],
+  focusedStore: StoreSummary | undefined,
+): MapContent {
+  const pins = unionBy(stores, compact([focusedStore]), ({ id }) => id).map(
+    (store) => ({ store, price: null }),
+  );
+  const highlightedPin =
+    pins.find(({ store }) => store.id === focusedStore?.id) ?? null;
+  return { product: null, pins, highlightedPin };
+}
+
+function createFilteredContent(
+  { product, prices, stores }: ProductPrices,
+  nearbyStores: StoreSummary[],
+  today: LocalDate,
+): MapContent {
+  const knownStores = unionBy(stores, nearbyStores, ({ id }) => id);
+  const pins = createPricePins(knownStores, sortPrices(prices, today), today);
+  const highlightedPin =
+    pins.find(({ price }) => price?.level === "cheapest") ?? null;
+  return { product, pins, highlightedPin };
+}
 
 export function useMapContent(
   productId: string | null,
   focusedStoreId: string | null,
-): RemoteMapContent {
+): RemoteData<MapContent> {
   const today = useToday();
   const nearbyStores = useNearbyStores();
   const productPrices = useProductPrices(productId);
@@ -39,29 +61,12 @@ export function useMapContent(
   const focusedStore = nearbyFocusedStore ?? distantFocusedStore;
 
   const data = useMemo((): MapContent | undefined => {
-    if (!productId) {
-      if (!stores) return undefined;
-      return {
-        product: null,
-        pins: stores.map((store) => ({ store, price: null })),
-        highlightedPin: focusedStore
-          ? { store: focusedStore, price: null }
-          : null,
-      };
-    }
-    if (!productPrices.data) return undefined;
-    const { product, prices, stores: pricedStores } = productPrices.data;
-    const knownStores = uniqBy(
-      [...pricedStores, ...(stores ?? [])],
-      ({ id }) => id,
+    if (!productId)
+      return stores && createUnfilteredContent(stores, focusedStore);
+    return (
+      productPrices.data &&
+      createFilteredContent(productPrices.data, stores ?? [], today)
     );
-    const pins = createPricePins(knownStores, sortPrices(prices, today), today);
-    return {
-      product,
-      pins,
-      highlightedPin:
-        pins.find(({ price }) => price?.level === "cheapest") ?? null,
-    };
   }, [productId, productPrices.data, stores, focusedStore, today]);
 
   const { error, refetch, dataUpdatedAt } = productId

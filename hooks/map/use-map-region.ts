@@ -1,8 +1,5 @@
-import {
-  type Area,
-  areaSchema,
-  type Coordinates,
-} from "@notinha/domain/geography/area";
+import { areaSchema, type Coordinates } from "@notinha/domain/geography/area";
+import type { StoreSummary } from "@notinha/domain/stores/store";
 import { attempt, isEqual } from "es-toolkit";
 import { useStore } from "jotai";
 import {
@@ -12,21 +9,26 @@ import {
   useRef,
   useState,
 } from "react";
+import { useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { z } from "zod";
 
+import type { MapParams } from "@/libs/map/map-params";
 import {
   createRegion,
   isInRegion,
   type MapRegion,
   mapRegionSchema,
+  panRegionTowards,
 } from "@/libs/map/region";
-import type { MapParams } from "@/libs/map/map-params";
 import { createPersistedAtom } from "@/libs/storage/persisted-atom";
 import type { MapHandle } from "@/services/map/types";
 
 import { useArea } from "../session/use-user";
 
 const FOCUS_RADIUS_KM = 0.8;
+/** The points that keep a pin clear of the side edges, and of the controls at the top and bottom. */
+const PIN_MARGINS = { horizontal: 72, vertical: 190 };
 
 /** The phone has the tiles of this view, so opening there also works without a connection. */
 const lastViewAtom = createPersistedAtom(
@@ -35,24 +37,33 @@ const lastViewAtom = createPersistedAtom(
   null,
 );
 
-function getHomeRegion(area: Area, focus: Coordinates | null): MapRegion {
-  return focus
-    ? createRegion(focus, FOCUS_RADIUS_KM)
-    : createRegion(area, area.radiusKm);
-}
-
 /** Calls `listener` when the content of `value` changes, and not on mount. */
-function useOnChange<Value>(
-  value: Value,
-  listener: (value: Value) => void,
-): void {
+function useOnChange(value: unknown, listener: () => void): void {
   const previousValueRef = useRef(value);
   const notifyListener = useEffectEvent(listener);
   useEffect(() => {
-    if (!isEqual(previousValueRef.current, value)) notifyListener(value);
+    if (!isEqual(previousValueRef.current, value)) notifyListener();
     previousValueRef.current = value;
   }, [value]);
 }
+
+/** Returns a function that pans an area's region, which spans the screen's width, until nothing covers `pin`. */
+function useRevealPin(): (region: MapRegion, pin: Coordinates) => MapRegion {
+  const { width, height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const mapHeight = height - insets.top - insets.bottom;
+  return (region, pin) =>
+    panRegionTowards(region, pin, {
+      lat: Math.max(0, mapHeight / 2 - PIN_MARGINS.vertical) / width,
+      lng: (width / 2 - PIN_MARGINS.horizontal) / width,
+    });
+}
+
+type MapRegionOptions = MapParams & {
+  cheapestStore: StoreSummary | null;
+  /** Called when `focus` goes out of view. */
+  onFocusLeave: () => void;
+};
 
 type MapRegionControls = {
   mapRef: RefObject<MapHandle | null>;
@@ -63,29 +74,37 @@ type MapRegionControls = {
   showArea: () => void;
 };
 
-/**
- * Opens the map at its last view, and moves it to a new area, filter or `focus`.
- * `onFocusLeave` is called when the focus goes out of view.
- */
-export function useMapRegion(
-  { focus, productId }: MapParams,
-  onFocusLeave: () => void,
-): MapRegionControls {
+/** Opens the map at its last view, and moves it to a new area, filter or `focus`. */
+export function useMapRegion({
+  focus,
+  productId,
+  cheapestStore,
+  onFocusLeave,
+}: MapRegionOptions): MapRegionControls {
   const area = useArea();
   const store = useStore();
+  const revealPin = useRevealPin();
   const mapRef = useRef<MapHandle>(null);
+  const areaRegion = createRegion(area, area.radiusKm);
+  const overviewRegion = cheapestStore
+    ? revealPin(areaRegion, cheapestStore)
+    : areaRegion;
+  const targetRegion = focus
+    ? createRegion(focus, FOCUS_RADIUS_KM)
+    : overviewRegion;
   const [initialRegion] = useState(() => {
     const lastView = store.get(lastViewAtom);
     const isRestorable =
       !focus && !productId && lastView && isEqual(lastView.area, area);
-    return isRestorable ? lastView.region : getHomeRegion(area, focus);
+    return isRestorable ? lastView.region : targetRegion;
   });
   const [region, setRegion] = useState(initialRegion);
-  const showArea = () => mapRef.current?.moveTo(getHomeRegion(area, null));
+  const showArea = () => mapRef.current?.moveTo(overviewRegion);
 
+  const targetId = focus?.storeId ?? productId;
   useOnChange(area, showArea);
-  useOnChange(focus?.storeId ?? productId, (targetId) => {
-    if (targetId) mapRef.current?.moveTo(getHomeRegion(area, focus));
+  useOnChange([targetId, cheapestStore?.id], () => {
+    if (targetId) mapRef.current?.moveTo(targetRegion);
   });
 
   function onRegionChange(newRegion: MapRegion): void {

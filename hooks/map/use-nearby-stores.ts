@@ -9,7 +9,7 @@ import { useArea } from "../session/use-user";
 
 type StoreList = OperationOutput<"listNearbyStores">;
 
-export type NearbyStores = RemoteData<StoreList> & { dataUpdatedAt: number };
+type NearbyStores = RemoteData<StoreList>;
 
 function findLastResult(
   queryClient: QueryClient,
@@ -26,7 +26,7 @@ function findLastResult(
     : null;
 }
 
-/** The area follows the device without a connection too, so a failed request shows the last area's stores. */
+/** The area can change while the device is offline, so a failed request falls back to the last cached area's stores. */
 export function useNearbyStores(): NearbyStores {
   const queryClient = useQueryClient();
   const { data, dataUpdatedAt, error, refetch } = useOperationQuery(

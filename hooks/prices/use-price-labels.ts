@@ -1,7 +1,7 @@
 import { getCity } from "@notinha/domain/cities/cities";
 import { getDistanceMeters } from "@notinha/domain/geography/distance";
-import type { ProductSummary } from "@notinha/domain/products/product";
 import { getMeasurePrice } from "@notinha/domain/prices/measure-price";
+import type { ProductSummary } from "@notinha/domain/products/product";
 import type { StoreSummary } from "@notinha/domain/stores/store";
 
 import { useArea, useUser } from "../session/use-user";

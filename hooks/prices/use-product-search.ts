@@ -1,12 +1,13 @@
 import type { OperationOutput } from "@notinha/domain/operations";
 import { keepPreviousData, type UseQueryResult } from "@tanstack/react-query";
+import { milliseconds } from "date-fns";
 
 import { useOperationQuery } from "../core/use-operation";
 import { useArea } from "../session/use-user";
 import { useDebouncedValue } from "../ui/use-debounced-value";
 
 /** Short enough to keep the results of every keystroke out of the cache on disk. */
-export const SEARCH_CACHE_TIME_MS = 10 * 60_000;
+export const SEARCH_CACHE_TIME_MS = milliseconds({ minutes: 10 });
 
 /** Searches as the user types. The previous results stay until the next ones arrive. */
 export function useProductSearch(

@@ -1,10 +1,14 @@
 import { useQueryClient } from "@tanstack/react-query";
+import { milliseconds } from "date-fns";
 
-import { PRICE_OPERATION_NAMES } from "./price-operations";
 import { cacheKeys } from "../core/cache-keys";
+import { PRICE_OPERATION_NAMES } from "./price-operations";
 
 /** The first suits a warm `indexReceiptPrices`, and the second a cold start or a long receipt. */
-const REFRESH_DELAYS_MS = [3_000, 12_000];
+const REFRESH_DELAYS_MS = [
+  milliseconds({ seconds: 3 }),
+  milliseconds({ seconds: 12 }),
+];
 
 /**
  * A trigger indexes a receipt's prices after `publishReceipt` returns, so a screen opened at once would

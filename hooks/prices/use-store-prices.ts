@@ -11,10 +11,10 @@ import { uniqBy } from "es-toolkit";
 import { callOperation } from "@/api/operations";
 import { useServices } from "@/services/services-context";
 
-import { SEARCH_CACHE_TIME_MS } from "./use-product-search";
 import { cacheKeys } from "../core/cache-keys";
+import { SEARCH_CACHE_TIME_MS } from "./use-product-search";
 
-export type StorePrices = {
+type StorePrices = {
   store: StoreSummary | undefined;
   items: StoreItem[];
 };

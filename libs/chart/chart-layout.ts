@@ -24,7 +24,7 @@ type ChartFrame = {
   bottom: number;
 };
 
-/** Returns up to four round amounts, ascending, whose range contains `lowestCents` and `highestCents`. */
+/** Returns three or four round amounts, ascending, whose range contains `lowestCents` and `highestCents`. */
 export function listTickAmounts(
   lowestCents: number,
   highestCents: number,

@@ -1,8 +1,8 @@
 import type { StoreSummary } from "@notinha/domain/stores/store";
 
 /**
- * Returns a link to Apple Maps, or on Android to whichever maps app the user prefers. An approximate
- * pin would lead to the wrong door, so the link then searches for the name and address near it.
+ * Returns a link to Apple Maps, or on Android to whichever maps app the user prefers. Approximate
+ * coordinates are no destination, so the link then searches for the name and address near them.
  */
 export function getDirectionsUrl(
   store: StoreSummary,

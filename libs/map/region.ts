@@ -2,6 +2,7 @@ import {
   type Coordinates,
   coordinatesSchema,
 } from "@notinha/domain/geography/area";
+import { clamp } from "es-toolkit";
 import { z } from "zod";
 
 const KM_PER_LATITUDE_DEGREE = 111.32;
@@ -35,4 +36,19 @@ export function isInRegion(
     Math.abs(lat - region.lat) <= region.latDelta / 2 &&
     Math.abs(lng - region.lng) <= region.lngDelta / 2
   );
+}
+
+/** Moves `region` the least that brings `target` within `maxOffset` of its centre, in fractions of its deltas. */
+export function panRegionTowards(
+  region: MapRegion,
+  target: Coordinates,
+  maxOffset: { lat: number; lng: number },
+): MapRegion {
+  const latOffset = maxOffset.lat * region.latDelta;
+  const lngOffset = maxOffset.lng * region.lngDelta;
+  return {
+    ...region,
+    lat: clamp(region.lat, target.lat - latOffset, target.lat + latOffset),
+    lng: clamp(region.lng, target.lng - lngOffset, target.lng + lngOffset),
+  };
 }

@@ -1,4 +1,6 @@
 import type { Coordinates } from "@notinha/domain/geography/area";
+import { hoursToSeconds } from "date-fns";
+import { useAtomValue } from "jotai";
 import {
   type ReactNode,
   useEffect,
@@ -20,11 +22,12 @@ import type { MapRegion } from "@/libs/map/region";
 import { DURATIONS_MS } from "@/libs/theme/tokens";
 
 import { type MapboxSettings, TILE_SIZE } from "./mapbox-settings";
+import { isScreenReaderEnabledAtom } from "./screen-reader";
 import { getTileCacheUri } from "./tile-cache";
 import type { MapMarkerProps, MapViewProps } from "./types";
 
 /** After this long a cached tile is requested again; without a connection it is still shown. */
-const TILE_REFRESH_SECONDS = 7 * 24 * 60 * 60;
+const TILE_REFRESH_SECONDS = hoursToSeconds(7 * 24);
 /** Android copies a marker's view to a bitmap on every frame while it tracks changes. */
 const MARKER_TRACKING_MS = 500;
 
@@ -142,6 +145,7 @@ export function NativeMapMarker({
     const timeout = setTimeout(() => setIsTracking(false), MARKER_TRACKING_MS);
     return () => clearTimeout(timeout);
   }, []);
+  const isScreenReaderEnabled = useAtomValue(isScreenReaderEnabledAtom);
   const isCentered = anchor === "center";
 
   return (
@@ -152,8 +156,9 @@ export function NativeMapMarker({
       centerOffset={{ x: 0, y: isCentered ? 0 : -height / 2 }}
       tracksViewChanges={isTracking}
       zIndex={zIndex}
-      accessibilityLabel={accessibilityLabel}
-      accessibilityRole={onPress ? "button" : "image"}
+      // react-native-maps passes only `title` to the native marker that screen readers announce.
+      // A title also opens a callout on press, so other users get none.
+      title={isScreenReaderEnabled ? accessibilityLabel : undefined}
       onPress={onPress}
     >
       <View

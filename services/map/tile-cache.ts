@@ -1,9 +1,10 @@
+import { milliseconds } from "date-fns";
 import { Directory, type File, Paths } from "expo-file-system";
 
 import type { ColorScheme } from "@/libs/theme/palette";
 
 /** Mapbox's terms allow a device to keep a tile for 30 days, and react-native-maps evicts nothing. */
-const MAX_TILE_AGE_MS = 30 * 24 * 60 * 60_000;
+const MAX_TILE_AGE_MS = milliseconds({ days: 30 });
 
 function getCacheDirectory(): Directory {
   return new Directory(Paths.cache, "map-tiles");

@@ -7,7 +7,7 @@ import type { ColorScheme } from "@/libs/theme/palette";
 
 export type MapHandle = { moveTo: (region: MapRegion) => void };
 
-export type MapCircle = {
+type MapCircle = {
   center: Coordinates;
   radiusKm: number;
   strokeColor: string;
@@ -28,7 +28,7 @@ export type MapViewProps = {
   children?: ReactNode;
 };
 
-/** A phone draws the children once, so a marker whose look changes needs a new `key`. */
+/** A phone draws the children once, so a marker whose appearance changes needs a new `key`. */
 export type MapMarkerProps = {
   coordinates: Coordinates;
   anchor: "center" | "bottom";

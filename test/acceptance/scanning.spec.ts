@@ -172,7 +172,7 @@ test("check 3: a second account finds no price for a line that was not shared", 
   ).toBeVisible();
   await neighborPage.getByRole("searchbox").fill("rapadura engenho");
   await expect(
-    neighborPage.getByText(/Nothing for “rapadura|No price within/),
+    neighborPage.getByText(/No results for “rapadura|No price within/),
   ).toBeVisible();
   await expect(neighborPage.getByText(/Mercado Mandacaru/)).toHaveCount(0);
 });

@@ -2,13 +2,11 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createRegion } from "@/libs/map/region";
 
-import { findCity } from "../support/cities";
-import { createUser, runScenario } from "../support/control";
+import { createIsolatedUser, runScenario } from "../support/control";
 import { renderApp } from "../support/render-app";
 
 test("Map mounts at most 100 markers for 2,000 stores, at any zoom level", async () => {
-  const homeCity = findCity("Teresina");
-  const user = await createUser({ language: "en", homeCity });
+  const user = await createIsolatedUser({ language: "en" });
   await runScenario("crowdedCity", user);
   await renderApp({ user });
   await screen.findByText(/^2,000 stores within/);
@@ -17,7 +15,7 @@ test("Map mounts at most 100 markers for 2,000 stores, at any zoom level", async
     fireEvent(
       screen.getByTestId("map"),
       "regionChange",
-      createRegion(homeCity, radiusKm),
+      createRegion(user.homeCity, radiusKm),
     );
     return screen.getAllByTestId("map-marker").length;
   });
@@ -26,14 +24,14 @@ test("Map mounts at most 100 markers for 2,000 stores, at any zoom level", async
 });
 
 test("Map shows a linked store that is outside the radius", async () => {
-  const neighbor = await createUser({ homeCity: findCity("Sobral") });
+  const neighbor = await createIsolatedUser();
   const { storeId, lat, lng } = await runScenario(
     "storeWithoutPrices",
     neighbor,
   );
 
   await renderApp({
-    user: await createUser({ language: "en", homeCity: findCity("Parintins") }),
+    user: await createIsolatedUser({ language: "en" }),
     path: `/?storeId=${storeId}&lat=${lat}&lng=${lng}`,
   });
 
@@ -42,11 +40,8 @@ test("Map shows a linked store that is outside the radius", async () => {
   );
 });
 
-test("Store hands its location to the phone's maps app", async () => {
-  const user = await createUser({
-    language: "en",
-    homeCity: findCity("Sobral"),
-  });
+test("Store passes its location to the phone's maps app", async () => {
+  const user = await createIsolatedUser({ language: "en" });
   const { path, lat, lng } = await runScenario("storeWithoutPrices", user);
   const { openDirections } = await renderApp({ user, path });
 
@@ -58,10 +53,7 @@ test("Store hands its location to the phone's maps app", async () => {
 });
 
 test("Product's chart has a spoken summary", async () => {
-  const user = await createUser({
-    language: "en",
-    homeCity: findCity("Caicó"),
-  });
+  const user = await createIsolatedUser({ language: "en" });
   const { path } = await runScenario("stalePrice", user);
 
   await renderApp({ user, path });

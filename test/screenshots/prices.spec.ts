@@ -1,13 +1,45 @@
 import type { Page } from "@playwright/test";
 
+import { getButton } from "../support/browser/buttons";
 import { expect, test } from "../support/browser/fixtures";
 import { findCity } from "../support/cities";
 import { createUser, runScenario } from "../support/control";
 
 const SEEDED_PRODUCT_NAME = /^Café Torrado e Moído Serra Alta 500\sg$/;
+const ZOOM_STEP_COUNT = 7;
+/** Longer than the map's delay before it reports a new region. */
+const MARKER_LAYOUT_DELAY_MS = 400;
 
-function clickButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole("button", { name }).last().click();
+/** Returns the number of pairs of markers whose drawn pills intersect. */
+function countMarkerOverlaps(page: Page): Promise<number> {
+  const pills = page
+    .getByTestId("map")
+    .getByRole("button")
+    .locator(":scope > * > :first-child");
+  return pills.evaluateAll((elements) => {
+    const boxes = elements.map((element) => element.getBoundingClientRect());
+    return boxes.flatMap((box, index) =>
+      boxes
+        .slice(index + 1)
+        .filter(
+          (other) =>
+            box.left < other.right &&
+            other.left < box.right &&
+            box.top < other.bottom &&
+            other.top < box.bottom,
+        ),
+    ).length;
+  });
+}
+
+/** Zooms in by steps of about half a level, and checks the markers after each. */
+async function expectNoOverlapsWhileZooming(page: Page): Promise<void> {
+  await page.getByTestId("map").hover();
+  for (let stepIndex = 0; stepIndex < ZOOM_STEP_COUNT; stepIndex++) {
+    await page.mouse.wheel(0, -130);
+    await page.waitForTimeout(MARKER_LAYOUT_DELAY_MS);
+    await expect.poll(() => countMarkerOverlaps(page)).toBe(0);
+  }
 }
 
 test("Map and Store in the seeded city", async ({ app, page, capture }) => {
@@ -39,11 +71,15 @@ test("Map and Store in the seeded city", async ({ app, page, capture }) => {
   await expect(page.getByText(/“xyzzy”/)).toBeVisible();
   await capture("store-search-empty");
 
-  await clickButton(page, /Ver no mapa|See on map/);
+  await getButton(page, /Ver no mapa|See on map/)
+    .last()
+    .click();
   await capture("map-focused-store");
 
   await app.setSwitches({ locationPermission: "denied" });
-  await clickButton(page, /minha localização|my location/);
+  await getButton(page, /minha localização|my location/)
+    .last()
+    .click();
   await capture("map-location-denied");
 });
 
@@ -54,8 +90,12 @@ test("price clusters at the widest radius", async ({ app, page, capture }) => {
   await expect(page.getByTestId("cheapest-card")).toBeVisible();
   await capture("map-filtered-clusters");
 
-  await clickButton(page, /(mercados, a partir de|stores, from)/);
+  await getButton(page, /mercados, a partir de|stores, from/)
+    .last()
+    .click();
   await capture("map-cluster-opened");
+
+  await expectNoOverlapsWhileZooming(page);
 });
 
 test("Search and Product in the seeded city", async ({
@@ -86,8 +126,12 @@ test("Search and Product in the seeded city", async ({
   await capture("product-history-touched");
   await page.mouse.up();
 
-  await clickButton(page, /^(Voltar|Back)$/);
-  await clickButton(page, /^(Limpar|Clear)$/);
+  await getButton(page, /^(Voltar|Back)$/)
+    .last()
+    .click();
+  await getButton(page, /^(Limpar|Clear)$/)
+    .last()
+    .click();
   await capture("search-recent");
 });
 
@@ -104,7 +148,9 @@ test("every price level", async ({ app, page, capture }) => {
   await capture("map-filtered");
 
   await app.navigate(`/product/${productId}`);
-  await clickButton(page, /6 (mercados|stores)$/);
+  await getButton(page, /6 (mercados|stores)$/)
+    .last()
+    .click();
   await capture("product-all-prices");
 
   await page
@@ -112,24 +158,34 @@ test("every price level", async ({ app, page, capture }) => {
     .scrollIntoViewIfNeeded();
   await capture("product-equivalents");
 
-  await clickButton(page, /^Super Ipê/);
+  await getButton(page, /^Super Ipê/)
+    .last()
+    .click();
   await capture("product-price-menu");
 
-  await clickButton(page, /Denunciar|Report this/);
+  await getButton(page, /Denunciar|Report this/)
+    .last()
+    .click();
   await capture("report-price");
 
   await app.setSwitches({ isOnline: false });
-  await clickButton(page, /Enviar|Send/);
+  await getButton(page, /Enviar|Send/)
+    .last()
+    .click();
   await capture("report-price-failed");
 
-  await clickButton(page, /^(Fechar|Close)$/);
+  await getButton(page, /^(Fechar|Close)$/)
+    .last()
+    .click();
   await page
     .getByText(/Sem internet|You're offline/)
     .last()
     .scrollIntoViewIfNeeded();
   await capture("product-offline");
 
-  await clickButton(page, /^(Voltar|Back)$/);
+  await getButton(page, /^(Voltar|Back)$/)
+    .last()
+    .click();
   await capture("map-offline");
 });
 
@@ -167,14 +223,18 @@ test("a city without stores", async ({ app, page, capture }) => {
   await capture("product-empty");
 });
 
-test("stores at one spot", async ({ app, page, capture }) => {
+test("stores at one location", async ({ app, page, capture }) => {
   const user = await createUser({ homeCity: findCity("Corumbá") });
   await runScenario("storesAtOneSpot", user);
   await app.signIn(user);
-  await clickButton(page, /^3 (mercados|stores)$/);
-  await capture("map-stores-at-one-spot");
+  await getButton(page, /^3 (mercados|stores)$/)
+    .last()
+    .click();
+  await capture("map-stores-at-one-location");
 
-  await clickButton(page, /^Quitanda Central/);
+  await getButton(page, /^Quitanda Central/)
+    .last()
+    .click();
   await expect(page.getByText(/Ainda sem preços|No prices yet/)).toBeVisible();
   await capture("store-empty");
 });
@@ -185,6 +245,9 @@ test("2,000 stores", async ({ app, page, capture }) => {
   await app.signIn(user);
   await expect(page.getByText(/2\D?000 (mercados|stores) /)).toBeVisible();
   await capture("map-2000-stores");
+
+  await expectNoOverlapsWhileZooming(page);
+  await capture("map-2000-stores-zoomed");
 });
 
 test("not found", async ({ app, page, capture }) => {

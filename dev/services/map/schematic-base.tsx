@@ -41,7 +41,7 @@ type SchematicBaseProps = {
   scale: number;
 };
 
-/** An invented, repeating street grid, fixed to `origin`. It repeats its look each time `scale` doubles. */
+/** An invented, repeating street grid, fixed to `origin`. The pattern recurs each time `scale` doubles. */
 export function SchematicBase({
   colorScheme,
   origin,

@@ -32,7 +32,7 @@ import { SchematicBase } from "./schematic-base";
 import { useMapGestures } from "./use-map-gestures";
 
 /** A camera that has been still for this long ends the gesture. */
-const SETTLE_DELAY_MS = 120;
+const GESTURE_END_DELAY_MS = 120;
 const FILL_STYLE = {
   position: "absolute",
   inset: 0,
@@ -70,7 +70,7 @@ function SchematicCanvas({
     onRegionChange?.(getRegion(camera, frame)),
   );
   useEffect(() => {
-    const timeout = setTimeout(() => reportRegion(), SETTLE_DELAY_MS);
+    const timeout = setTimeout(() => reportRegion(), GESTURE_END_DELAY_MS);
     return () => clearTimeout(timeout);
   }, [camera]);
 

@@ -7,7 +7,7 @@ import {
   listTickAmounts,
 } from "../chart-layout";
 
-function layOutDays(days: number[]) {
+function createLayoutForDays(days: number[]) {
   const points = days.map((day) => ({
     date: `2027-03-0${day}`,
     medianCents: 500,
@@ -24,7 +24,7 @@ function layOutDays(days: number[]) {
 }
 
 test("a day without a price leaves a gap in the line", () => {
-  const { segments } = layOutDays([1, 2, 3, 5, 8, 9]);
+  const { segments } = createLayoutForDays([1, 2, 3, 5, 8, 9]);
 
   expect(segments.map((segment) => segment.map(({ x }) => x))).toEqual([
     [0, 10, 20],
@@ -34,7 +34,7 @@ test("a day without a price leaves a gap in the line", () => {
 });
 
 test("a touch in a gap selects the nearest day with a price", () => {
-  expect(findNearestPoint(layOutDays([1, 9]).points, 45)?.date).toBe(
+  expect(findNearestPoint(createLayoutForDays([1, 9]).points, 45)?.date).toBe(
     "2027-03-09",
   );
 });

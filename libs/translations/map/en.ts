@@ -5,6 +5,7 @@ export const mapEn = {
   clearFilter: "Clear product filter",
   radiusLabel: "Radius: {{radius}}",
   cityLabel: "City: {{city}}",
+  searchLabel: "Compare prices: {{label}}",
   nearMe: "Near me",
   useMyLocation: "Use my location",
   yourLocation: "Your location",
@@ -17,7 +18,7 @@ export const mapEn = {
   summary: {
     title_one: "{{count, number}} store within {{radius}}",
     title_other: "{{count, number}} stores within {{radius}}",
-    message: "Search for a product to compare.",
+    message: "Pick a product to compare.",
   },
   cheapest: { belowAverage: "{{amount}} below average", seen: "seen {{age}}" },
   empty: {

@@ -7,6 +7,7 @@ export const mapPt: typeof mapEn = {
   clearFilter: "Tirar o filtro de produto",
   radiusLabel: "Raio: {{radius}}",
   cityLabel: "Cidade: {{city}}",
+  searchLabel: "Comparar preços: {{label}}",
   nearMe: "Perto de mim",
   useMyLocation: "Usar minha localização",
   yourLocation: "Sua localização",
@@ -19,7 +20,7 @@ export const mapPt: typeof mapEn = {
   summary: {
     title_one: "{{count, number}} mercado em até {{radius}}",
     title_other: "{{count, number}} mercados em até {{radius}}",
-    message: "Busque um produto para comparar.",
+    message: "Escolha um produto para comparar.",
   },
   cheapest: {
     belowAverage: "{{amount}} abaixo da média",
@@ -29,7 +30,7 @@ export const mapPt: typeof mapEn = {
     title: "Ainda sem mercados em {{city}}",
     titleNearMe: "Ainda sem mercados perto de você",
     message:
-      "Ninguém compartilhou uma nota em até {{radius}}. Escaneie a sua e ponha o primeiro mercado no mapa.",
+      "Ninguém compartilhou uma nota em até {{radius}}. Escaneie a sua e coloque o primeiro mercado no mapa.",
   },
   noCurrentPrice: {
     title: "Sem preço atual por perto",

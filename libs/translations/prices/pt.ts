@@ -7,22 +7,32 @@ export const pricesPt: typeof pricesEn = {
   widenRadius: "Aumentar o raio",
   seeOnMap: "Ver no mapa",
   directions: "Como chegar",
+  commonSearches: {
+    rice: "Arroz",
+    beans: "Feijão",
+    milk: "Leite",
+    coffee: "Café",
+    eggs: "Ovos",
+    chicken: "Frango",
+    oil: "Óleo",
+    sugar: "Açúcar",
+  },
   search: {
-    placeholder: "Nome ou código de barras",
+    placeholder: "Nome ou código",
     scanBarcode: "Ler código de barras",
     recent: "Buscas recentes",
     clearRecent: "Limpar buscas recentes",
     drops: "Baixou perto de você",
-    previousPrice: "era {{price}}",
+    drop: "Caiu {{amount}}",
     nearby: "Perto de você",
     notNearby: "Sem preço atual por perto",
     noPrice: "Sem preço em até {{radius}}",
     startTitle: "O que você procura?",
     startMessage:
       "Busque um produto para comparar o preço nos mercados perto de você.",
-    emptyTitle: "Nada para “{{query}}”",
+    emptyTitle: "Nenhum resultado para “{{query}}”",
     emptyMessage:
-      "Tente com menos palavras. Um produto aparece aqui assim que alguém compartilha uma nota com ele.",
+      "Tente com menos palavras ou escaneie uma nota que tenha esse produto.",
     unknownBarcodeTitle: "Nenhum produto com este código",
     unknownBarcodeMessage:
       "Nem toda nota traz o código de barras. Tente buscar pelo nome do produto.",
@@ -31,19 +41,19 @@ export const pricesPt: typeof pricesEn = {
     from: "a partir de {{price}}",
     share: "Compartilhar",
     shareMessage:
-      "{{product}}: {{price}} em {{store}}. Compare preços no Notinha: {{url}}",
+      "{{product}} por {{price}} ({{store}}). Compare preços no Notinha: {{url}}",
     shareMessageWithoutPrice: "{{product}}. Compare preços no Notinha: {{url}}",
     addToList: "Pôr na lista",
     setAlert: "Criar alerta",
     editAlert: "Editar alerta",
-    showAll: "Ver {{storeCount}} mercados",
+    showAll: "Ver os {{storeCount}} mercados",
     showFewer: "Ver menos",
     openStore: "Ver mercado",
     noCurrentPrice: "Nenhum preço dos últimos 7 dias. Estes podem ter mudado.",
-    pricesNote:
-      "Em até {{radius}}. Toque em um preço para ver o mercado ou avisar de um erro.",
+    pricesNote: "Em até {{radius}}. Toque no preço para mais opções.",
     emptyTitle: "Ainda sem preços por perto",
-    emptyMessage: "Ninguém compartilhou este produto em até {{radius}}.",
+    emptyMessage:
+      "Ninguém compartilhou o preço deste produto em até {{radius}}.",
     equivalents: "Opções mais em conta",
     equivalentsNote: {
       un: "O mesmo tipo de produto, comparado por unidade.",
@@ -70,8 +80,9 @@ export const pricesPt: typeof pricesEn = {
     olderPrices: "Há mais de 7 dias",
     approximateLocation: "Localização aproximada",
     emptyTitle: "Ainda sem preços",
-    emptyMessage: "Comprou aqui? Escaneie sua nota e inaugure a lista.",
-    noMatchMessage: "Ninguém compartilhou esse produto neste mercado ainda.",
+    emptyMessage:
+      "Comprou aqui? Escaneie sua nota e compartilhe os primeiros preços.",
+    noMatchMessage: "Ninguém compartilhou o preço desse produto aqui ainda.",
   },
   report: {
     title: "Denunciar este preço",

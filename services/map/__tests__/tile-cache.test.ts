@@ -1,10 +1,11 @@
 import { existsSync, mkdirSync, utimesSync, writeFileSync } from "node:fs";
 import { dirname, join } from "node:path";
 
+import { subDays } from "date-fns";
+
 import { deleteExpiredTiles, getTileCacheUri } from "../tile-cache";
 
 const NOW = Date.parse("2027-03-20T12:00:00Z");
-const DAY_MS = 24 * 60 * 60_000;
 
 jest.mock("expo-file-system", () =>
   jest.requireActual("@/test/support/expo-file-system-fake"),
@@ -12,7 +13,7 @@ jest.mock("expo-file-system", () =>
 
 function addTile(tilePath: string, ageInDays: number): string {
   const path = join(getTileCacheUri("light"), tilePath);
-  const modificationTime = new Date(NOW - ageInDays * DAY_MS);
+  const modificationTime = subDays(NOW, ageInDays);
   mkdirSync(dirname(path), { recursive: true });
   writeFileSync(path, "");
   utimesSync(path, modificationTime, modificationTime);

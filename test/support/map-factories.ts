@@ -1,0 +1,34 @@
+import type { StoreSummary } from "@notinha/domain/stores/store";
+
+import type { PinPrice, StorePin } from "@/libs/map/store-pins";
+
+export const MAP_CENTER = { lat: -25.4, lng: -49.3 };
+
+export function buildStoreSummary(
+  overrides: Partial<StoreSummary> = {},
+): StoreSummary {
+  return {
+    id: "store",
+    name: "Super Ipê",
+    address: "Rua A, 1",
+    cityId: "4106902",
+    locationPrecision: "exact",
+    ...MAP_CENTER,
+    ...overrides,
+  };
+}
+
+/** Returns a pin that is `latOffset` and `lngOffset` degrees from `MAP_CENTER`. */
+export function buildPin(
+  latOffset = 0,
+  lngOffset = 0,
+  price: Pick<PinPrice, "unitPriceCents" | "level"> | null = null,
+): StorePin {
+  return {
+    store: buildStoreSummary({
+      lat: MAP_CENTER.lat + latOffset,
+      lng: MAP_CENTER.lng + lngOffset,
+    }),
+    price: price && { ...price, discountCents: 0, observedAt: "2027-03-20" },
+  };
+}
