@@ -6,13 +6,14 @@ import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { SubjectRow } from "@/components/lists/subject-row";
+import { Price } from "@/components/ui/price";
+import { ProductIcon } from "@/components/ui/product-icon";
+import { Row } from "@/components/ui/row";
+import { Text } from "@/components/ui/text";
 import { useFormat } from "@/hooks/ui/use-format";
-
-import { SubjectRow } from "../lists/subject-row";
-import { Price } from "../ui/price";
-import { ProductIcon } from "../ui/product-icon";
-import { Row } from "../ui/row";
-import { Text } from "../ui/text";
+import { useIsLayoutNarrow } from "@/hooks/ui/use-is-layout-narrow";
+import { joinDetails } from "@/libs/format/join-details";
 
 /** `line` is null for an item that the stores have no current price for. */
 export type BreakdownEntry = {
@@ -27,15 +28,19 @@ export function BreakdownRow({
   const { t } = useTranslation("lists");
   const router = useRouter();
   const { formatAge, formatQuantity, formatUnitPrice } = useFormat();
+  const isNarrow = useIsLayoutNarrow();
   if (!line) return <SubjectRow subject={subject} titleColor="secondaryText" />;
 
   const quantity = formatQuantity(qty, subject.unit);
   const unitPrice = formatUnitPrice(line.unitPriceCents, subject.unit);
   return (
     <Row
-      leading={<ProductIcon category={subject.category} />}
+      leading={!isNarrow && <ProductIcon category={subject.category} />}
       title={line.productName}
-      subtitle={`${quantity} × ${unitPrice} · ${formatAge(line.observedAt)}`}
+      subtitle={joinDetails(
+        `${quantity} × ${unitPrice}`,
+        formatAge(line.observedAt),
+      )}
       trailing={<Price cents={line.totalCents} size="sm" />}
       onPress={() => router.push(`/product/${line.productId}`)}
     >

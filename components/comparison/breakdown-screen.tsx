@@ -7,9 +7,11 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { Button } from "@/components/ui/button";
+import { ListScreen } from "@/components/ui/list-screen";
 import { useCartBreakdown } from "@/hooks/lists/use-comparison";
+import { useOpenDirections } from "@/hooks/prices/use-open-directions";
 
-import { ListScreen } from "../ui/list-screen";
 import { type BreakdownEntry, BreakdownRow } from "./breakdown-row";
 import { BreakdownSummary } from "./breakdown-summary";
 import { type ComparedList, ComparisonGate } from "./comparison-gate";
@@ -43,10 +45,12 @@ function Breakdown({
   items,
   storeIds,
 }: ComparedList & { storeIds: string[] }): ReactNode {
-  const { t } = useTranslation("lists");
+  const { t } = useTranslation(["lists", "prices"]);
+  const openDirections = useOpenDirections();
   const breakdown = useCartBreakdown(items, storeIds);
   const stores = breakdown.data?.stores;
   const isPair = storeIds.length > 1;
+  const singleStore = isPair ? undefined : stores?.[0]?.store;
 
   const sections = stores && [
     ...stores.map((storeBreakdown) => ({
@@ -75,6 +79,15 @@ function Breakdown({
       getKey={({ item }) => getItemId(item.subject)}
       renderItem={(entry) => <BreakdownRow {...entry} />}
       listFooter={stores && <ExcludedItems list={list} />}
+      footer={
+        singleStore && (
+          <Button
+            icon="directions"
+            label={t("prices:directions")}
+            onPress={() => openDirections(singleStore)}
+          />
+        )
+      }
     />
   );
 }

@@ -4,14 +4,12 @@ import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { StoreAvatar } from "@/components/ui/avatar";
+import { RowGroup } from "@/components/ui/card";
+import { Price } from "@/components/ui/price";
+import { Row } from "@/components/ui/row";
 import { useFormat } from "@/hooks/ui/use-format";
 import { joinDetails } from "@/libs/format/join-details";
-
-import { StoreAvatar } from "../ui/avatar";
-import { RowGroup } from "../ui/card";
-import { Price } from "../ui/price";
-import { Row } from "../ui/row";
-import { Text } from "../ui/text";
 
 type BreakdownSummaryProps = { stores: StoreBreakdown[]; itemCount: number };
 
@@ -28,25 +26,17 @@ export function BreakdownSummary({
 
   return (
     <RowGroup>
-      {stores.map(({ store, distanceMeters, totalCents }) => (
+      {stores.map(({ store, distanceMeters, totalCents, lines }) => (
         <Row
           key={store.id}
           leading={<StoreAvatar name={store.name} />}
           title={store.name}
-          subtitle={
-            <Text
-              variant="caption"
-              color="secondaryText"
-              numberOfLines={isPair ? 1 : undefined}
-            >
-              {joinDetails(
-                formatDistance(distanceMeters, store.locationPrecision),
-                store.address,
-              )}
-            </Text>
-          }
+          subtitle={joinDetails(
+            formatDistance(distanceMeters, store.locationPrecision),
+            isPair ? t("itemCount", { count: lines.length }) : store.address,
+          )}
           trailing={isPair && <Price cents={totalCents} size="sm" />}
-          hasChevron
+          hasChevron={!isPair}
           onPress={() => router.push(`/store/${store.id}`)}
         />
       ))}

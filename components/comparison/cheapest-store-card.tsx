@@ -3,15 +3,15 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { Tag } from "@/components/ui/badge";
+import { Card } from "@/components/ui/card";
+import { Icon } from "@/components/ui/icon";
+import { Price } from "@/components/ui/price";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
 import { useFormat } from "@/hooks/ui/use-format";
+import { joinDetails } from "@/libs/format/join-details";
 import { SPACING } from "@/libs/theme/tokens";
-
-import { Tag } from "../ui/badge";
-import { Card } from "../ui/card";
-import { Icon } from "../ui/icon";
-import { Price } from "../ui/price";
-import { Text } from "../ui/text";
-import { Touchable } from "../ui/touchable";
 
 type CheapestStoreCardProps = {
   /** A store that has the whole list. */
@@ -50,7 +50,7 @@ export function CheapestStoreCard({
             {store.name}
           </Text>
           <Text variant="caption" color="onBrandSecondary">
-            {distance} · {coverage}
+            {joinDetails(distance, coverage)}
           </Text>
         </View>
         <View style={styles.amounts}>

@@ -7,12 +7,12 @@ import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ListLoader } from "@/components/lists/list-loader";
+import { EmptyState } from "@/components/ui/empty-state";
+import { RemoteFallback } from "@/components/ui/remote-content";
+import { Screen } from "@/components/ui/screen";
 import { usePremium } from "@/hooks/premium/use-premium";
 
-import { ListLoader } from "../lists/list-loader";
-import { EmptyState } from "../ui/empty-state";
-import { RemoteFallback } from "../ui/remote-content";
-import { Screen } from "../ui/screen";
 import { ComparisonSkeleton } from "./comparison-skeleton";
 import { ExcludedItems } from "./excluded-items";
 
@@ -61,7 +61,7 @@ type ComparisonGateProps = {
   children: (comparedList: ComparedList) => ReactNode;
 };
 
-/** Hands the list to `children` when the user is Premium and the list has something to compare. */
+/** Passes the list to `children` when the user is Premium and the list has something to compare. */
 export function ComparisonGate({
   listId,
   children,

@@ -4,16 +4,16 @@ import { useLocalSearchParams, useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { Banner } from "@/components/ui/banner";
+import { EmptyState } from "@/components/ui/empty-state";
+import { IconButton } from "@/components/ui/icon-button";
+import { ListScreen } from "@/components/ui/list-screen";
+import { Footnote } from "@/components/ui/section";
+import { SkeletonRows } from "@/components/ui/skeleton";
 import { useComparison } from "@/hooks/lists/use-comparison";
 import { useArea } from "@/hooks/session/use-user";
 import { useOpenTab } from "@/hooks/ui/use-open-tab";
 
-import { Banner } from "../ui/banner";
-import { EmptyState } from "../ui/empty-state";
-import { IconButton } from "../ui/icon-button";
-import { ListScreen } from "../ui/list-screen";
-import { Footnote } from "../ui/section";
-import { SkeletonRows } from "../ui/skeleton";
 import { CheapestStoreCard } from "./cheapest-store-card";
 import { type ComparedList, ComparisonGate } from "./comparison-gate";
 import { ComparisonSkeleton } from "./comparison-skeleton";
@@ -70,6 +70,7 @@ function StoreRanking({ list, items }: ComparedList): ReactNode {
         />
       ) : (
         <Banner
+          tone="neutral"
           icon="information-outline"
           title={t("comparison.noCompleteStoreTitle")}
           message={t("comparison.noCompleteStoreMessage")}

@@ -1,9 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { Skeleton, SkeletonRows } from "@/components/ui/skeleton";
 import { SIZES, SPACING } from "@/libs/theme/tokens";
-
-import { Skeleton, SkeletonRows } from "../ui/skeleton";
 
 export function ComparisonSkeleton(): ReactNode {
   return (

@@ -3,19 +3,18 @@ import { useRouter } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { SubjectRow } from "@/components/lists/subject-row";
+import { RowGroup } from "@/components/ui/card";
+import { Icon } from "@/components/ui/icon";
+import { IconTile } from "@/components/ui/icon-tile";
+import { Row } from "@/components/ui/row";
+import { Section } from "@/components/ui/section";
+import { Text } from "@/components/ui/text";
 import { useSubjectName } from "@/hooks/lists/use-subject-name";
-
-import { SubjectRow } from "../lists/subject-row";
-import { RowGroup } from "../ui/card";
-import { Icon } from "../ui/icon";
-import { IconTile } from "../ui/icon-tile";
-import { Row } from "../ui/row";
-import { Section } from "../ui/section";
-import { Text } from "../ui/text";
 
 type ExcludedItemsProps = {
   list: ShoppingList;
-  /** Shows several items as one row until it is pressed, so that they do not push the ranking away. */
+  /** Shows the items as one row until it is pressed, which keeps the ranking in view. */
   isCollapsible?: boolean;
 };
 
@@ -29,21 +28,33 @@ export function ExcludedItems({
   const getSubjectName = useSubjectName();
   const [isExpanded, setIsExpanded] = useState(!isCollapsible);
   const items = list.items.filter(({ subject }) => subject.type === "freeText");
-  if (items.length === 0) return null;
+  const [firstItem] = items;
+  if (!firstItem) return null;
 
-  if (!isExpanded && items.length > 1) {
+  function openProductPicker(itemId: string): void {
+    router.push({
+      pathname: "/list-product",
+      params: { listId: list.id, itemId },
+    });
+  }
+
+  if (!isExpanded) {
+    const isSingle = items.length === 1;
     return (
       <RowGroup>
         <Row
           leading={<IconTile icon="pencil-outline" accent="amber" />}
-          title={t("comparison.excludedCount", { itemCount: items.length })}
+          title={t("comparison.excludedCount", { count: items.length })}
           subtitle={
             <Text variant="caption" color="secondaryText" numberOfLines={2}>
               {items.map(({ subject }) => getSubjectName(subject)).join(", ")}
             </Text>
           }
-          trailing={<Icon name="chevron-down" color="outline" />}
-          onPress={() => setIsExpanded(true)}
+          trailing={!isSingle && <Icon name="chevron-down" color="outline" />}
+          hasChevron={isSingle}
+          onPress={() =>
+            isSingle ? openProductPicker(firstItem.id) : setIsExpanded(true)
+          }
         />
       </RowGroup>
     );
@@ -57,12 +68,7 @@ export function ExcludedItems({
             subject={subject}
             subtitle={t("detail.chooseProduct")}
             hasChevron
-            onPress={() =>
-              router.push({
-                pathname: "/list-product",
-                params: { listId: list.id, itemId },
-              })
-            }
+            onPress={() => openProductPicker(itemId)}
           />
         ))}
       </RowGroup>

@@ -3,14 +3,15 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { StoreAvatar } from "@/components/ui/avatar";
+import { Price } from "@/components/ui/price";
+import { ProgressBar } from "@/components/ui/progress-bar";
+import { Row } from "@/components/ui/row";
+import { Text } from "@/components/ui/text";
 import { useFormat } from "@/hooks/ui/use-format";
+import { useIsLayoutNarrow } from "@/hooks/ui/use-is-layout-narrow";
+import { joinDetails } from "@/libs/format/join-details";
 import { SIZES, SPACING } from "@/libs/theme/tokens";
-
-import { StoreAvatar } from "../ui/avatar";
-import { Price } from "../ui/price";
-import { ProgressBar } from "../ui/progress-bar";
-import { Row } from "../ui/row";
-import { Text } from "../ui/text";
 
 type RankedStoreRowProps = {
   rankedStore: RankedStore;
@@ -27,6 +28,7 @@ export function RankedStoreRow({
 }: RankedStoreRowProps): ReactNode {
   const { t } = useTranslation("lists");
   const { formatDistance, formatPrice } = useFormat();
+  const isNarrow = useIsLayoutNarrow();
   const isComplete = pricedItemCount === itemCount;
   const counts = { pricedItemCount, itemCount };
 
@@ -38,7 +40,7 @@ export function RankedStoreRow({
 
   return (
     <Row
-      leading={<StoreAvatar name={store.name} />}
+      leading={!isNarrow && <StoreAvatar name={store.name} />}
       title={store.name}
       subtitle={
         <View style={styles.coverage}>
@@ -49,8 +51,10 @@ export function RankedStoreRow({
             style={styles.bar}
           />
           <Text variant="caption" color="secondaryText">
-            {t("comparison.coverage", counts)} ·{" "}
-            {formatDistance(distanceMeters, store.locationPrecision)}
+            {joinDetails(
+              t("comparison.coverage", counts),
+              formatDistance(distanceMeters, store.locationPrecision),
+            )}
           </Text>
         </View>
       }

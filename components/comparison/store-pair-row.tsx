@@ -2,11 +2,10 @@ import type { RankedStore, StorePair } from "@notinha/domain/lists/comparison";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { RowGroup } from "@/components/ui/card";
+import { IconTile } from "@/components/ui/icon-tile";
+import { Row } from "@/components/ui/row";
 import { useFormat } from "@/hooks/ui/use-format";
-
-import { RowGroup } from "../ui/card";
-import { IconTile } from "../ui/icon-tile";
-import { Row } from "../ui/row";
 
 type StorePairRowProps = {
   pair: StorePair;

@@ -11,19 +11,19 @@ import { type ReactNode, useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { Button } from "@/components/ui/button";
+import { RowGroup } from "@/components/ui/card";
+import { ChoiceRow } from "@/components/ui/choice-row";
+import { IconTile } from "@/components/ui/icon-tile";
+import { RemoteFallback } from "@/components/ui/remote-content";
+import { Sheet } from "@/components/ui/screen";
+import { Section } from "@/components/ui/section";
 import { useAddToList } from "@/hooks/lists/use-add-to-list";
 import { useLists } from "@/hooks/lists/use-lists";
 import { useProductPrices } from "@/hooks/prices/use-prices";
 import { useFormat } from "@/hooks/ui/use-format";
-import { useGoBack } from "@/hooks/ui/use-go-back";
+import { useUnsavedChangesGuard } from "@/hooks/ui/use-unsaved-changes-guard";
 
-import { Button } from "../ui/button";
-import { RowGroup } from "../ui/card";
-import { ChoiceRow } from "../ui/choice-row";
-import { IconTile } from "../ui/icon-tile";
-import { RemoteFallback } from "../ui/remote-content";
-import { Sheet } from "../ui/screen";
-import { Section } from "../ui/section";
 import { ListIcon } from "./list-icon";
 import { QuantityField } from "./quantity-field";
 import { SubjectRow } from "./subject-row";
@@ -33,17 +33,17 @@ type AddToListFormProps = { subject: ProductSubject; lists: ShoppingList[] };
 function AddToListForm({ subject, lists }: AddToListFormProps): ReactNode {
   const { t } = useTranslation("lists");
   const { formatQuantity } = useFormat();
-  const goBack = useGoBack();
   const addToList = useAddToList();
   const [selectedListId, setSelectedListId] = useState(lists[0]?.id ?? null);
   const selectedList = lists.find(({ id }) => id === selectedListId) ?? null;
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(quantityFormSchema),
     defaultValues: { qty: "1" },
   });
+  const { closeSheet } = useUnsavedChangesGuard(form);
 
-  const submitItem = handleSubmit(({ qty }) => {
-    if (addToList(selectedList, subject, qty)) goBack();
+  const submitItem = form.handleSubmit(({ qty }) => {
+    if (addToList(selectedList, subject, qty)) closeSheet();
   });
 
   function describeList({ items }: ShoppingList): string {
@@ -65,7 +65,7 @@ function AddToListForm({ subject, lists }: AddToListFormProps): ReactNode {
       <RowGroup>
         <SubjectRow subject={subject} />
       </RowGroup>
-      <QuantityField control={control} name="qty" unit={subject.unit} />
+      <QuantityField control={form.control} name="qty" unit={subject.unit} />
       <Section title={t("addToList.chooseList")}>
         <RowGroup role="radiogroup">
           {lists.map((list) => (

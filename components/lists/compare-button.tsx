@@ -2,9 +2,8 @@ import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { Button } from "@/components/ui/button";
 import { usePremiumAction } from "@/hooks/premium/use-premium-action";
-
-import { Button } from "../ui/button";
 
 export function CompareButton({ listId }: { listId: string }): ReactNode {
   const { t } = useTranslation("lists");

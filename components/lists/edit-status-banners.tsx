@@ -2,12 +2,11 @@ import { uniq } from "es-toolkit";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { Banner } from "@/components/ui/banner";
 import { useIsOnline } from "@/hooks/core/use-is-online";
 import { useEditStatus } from "@/hooks/lists/use-edit-status";
 import { useLists } from "@/hooks/lists/use-lists";
 import { useSubjectName } from "@/hooks/lists/use-subject-name";
-
-import { Banner } from "../ui/banner";
 
 const MAX_NAMED_ITEM_COUNT = 5;
 
@@ -24,7 +23,7 @@ function ConnectionBanner({ listId }: EditStatusProps): ReactNode {
     <Banner
       tone="neutral"
       icon="cloud-off-outline"
-      title={t(isOnline ? "sync.weakSignal" : "sync.offline")}
+      title={t(isOnline ? "sync.weakConnection" : "sync.offline")}
       message={
         editCount > 0
           ? t("sync.unsent", { count: editCount })
@@ -54,7 +53,7 @@ export function RejectedEditsBanner({ listId }: EditStatusProps): ReactNode {
   });
   const nameList = uniq(names).slice(0, MAX_NAMED_ITEM_COUNT).join(", ");
   const title = t("sync.rejected", { count: rejectedEdits.length });
-  const canSucceedLater = firstRejection.code !== "listUnavailable";
+  const isRetryable = firstRejection.code !== "listUnavailable";
   return (
     <Banner
       tone="error"
@@ -62,7 +61,7 @@ export function RejectedEditsBanner({ listId }: EditStatusProps): ReactNode {
       title={nameList ? `${title}: ${nameList}` : title}
       message={t(`errors:${firstRejection.code}`)}
       action={
-        canSucceedLater
+        isRetryable
           ? { label: t("common:retry"), onPress: retryRejectedEdits }
           : undefined
       }

@@ -3,13 +3,12 @@ import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import type { ButtonProps } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
 import { useCreateListFromReceipt } from "@/hooks/lists/use-create-list-from-receipt";
 import { useReceipt } from "@/hooks/receipts/use-receipt";
 import { useReceiptList } from "@/hooks/receipts/use-receipt-list";
 import { useErrorToast } from "@/hooks/ui/use-error-message";
-
-import type { ButtonProps } from "../ui/button";
-import { EmptyState } from "../ui/empty-state";
 
 function CreateListState({
   secondaryAction,

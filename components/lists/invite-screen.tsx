@@ -4,21 +4,20 @@ import { type ReactNode, useCallback, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { Badge } from "@/components/ui/badge";
+import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
+import type { IconName } from "@/components/ui/icon";
+import { Illustration } from "@/components/ui/illustration";
+import { RemoteFallback } from "@/components/ui/remote-content";
+import { Screen } from "@/components/ui/screen";
+import { SkeletonRows } from "@/components/ui/skeleton";
+import { Text } from "@/components/ui/text";
 import { useReceivedInvite } from "@/hooks/lists/use-invites";
 import { useList } from "@/hooks/lists/use-lists";
 import { useGoBack } from "@/hooks/ui/use-go-back";
 import { useOpenTab } from "@/hooks/ui/use-open-tab";
 import { SPACING } from "@/libs/theme/tokens";
-
-import { Badge } from "../ui/badge";
-import { Button } from "../ui/button";
-import { EmptyState } from "../ui/empty-state";
-import type { IconName } from "../ui/icon";
-import { Illustration } from "../ui/illustration";
-import { RemoteFallback } from "../ui/remote-content";
-import { Screen } from "../ui/screen";
-import { SkeletonRows } from "../ui/skeleton";
-import { Text } from "../ui/text";
 
 type RefusalStatus = Exclude<InviteStatus, "valid">;
 

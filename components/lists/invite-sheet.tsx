@@ -10,17 +10,18 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
+import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
+import { RowGroup } from "@/components/ui/card";
+import { FormField } from "@/components/ui/form-field";
+import { Row } from "@/components/ui/row";
+import { Sheet } from "@/components/ui/screen";
+import { Section } from "@/components/ui/section";
 import { useIsOnline } from "@/hooks/core/use-is-online";
 import { useInviteSender } from "@/hooks/lists/use-invites";
 import { useListProgress } from "@/hooks/lists/use-list-progress";
+import { useUnsavedChangesGuard } from "@/hooks/ui/use-unsaved-changes-guard";
 
-import { Banner } from "../ui/banner";
-import { Button } from "../ui/button";
-import { RowGroup } from "../ui/card";
-import { FormField } from "../ui/form-field";
-import { Row } from "../ui/row";
-import { Sheet } from "../ui/screen";
-import { Section } from "../ui/section";
 import { ListIcon } from "./list-icon";
 import { ListLoader } from "./list-loader";
 
@@ -31,12 +32,13 @@ function InviteForm({ list }: { list: ShoppingList }): ReactNode {
   const isOnline = useIsOnline();
   const sender = useInviteSender(list);
   const { label } = useListProgress(list);
-  const { control, handleSubmit, reset } = useForm({
+  const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { email: "" },
   });
-  const submitEmail = handleSubmit(({ email }) =>
-    sender.sendInvite(email, () => reset()),
+  useUnsavedChangesGuard(form);
+  const submitEmail = form.handleSubmit(({ email }) =>
+    sender.sendInvite(email, () => form.reset()),
   );
   const isFull = list.members.length >= MAX_LIST_MEMBER_COUNT;
   const isDisabled = isFull || !isOnline;
@@ -69,7 +71,7 @@ function InviteForm({ list }: { list: ShoppingList }): ReactNode {
         />
       </Section>
       <FormField
-        control={control}
+        control={form.control}
         name="email"
         label={t("invite.emailLabel")}
         placeholder={t("invite.emailPlaceholder")}

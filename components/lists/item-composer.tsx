@@ -8,6 +8,13 @@ import { useTranslation } from "react-i18next";
 import type { TextInput } from "react-native";
 import { toast } from "sonner-native";
 
+import { BarcodeScanner } from "@/components/scan/barcode-scanner";
+import { Banner } from "@/components/ui/banner";
+import { RowGroup } from "@/components/ui/card";
+import { Icon } from "@/components/ui/icon";
+import { IconButton } from "@/components/ui/icon-button";
+import { Row } from "@/components/ui/row";
+import { SearchField } from "@/components/ui/search-field";
 import { useBarcodeLookup } from "@/hooks/lists/use-barcode-lookup";
 import { useItemActions } from "@/hooks/lists/use-item-actions";
 import type { ItemEntry } from "@/hooks/lists/use-item-entry";
@@ -16,13 +23,6 @@ import { useSubjectName } from "@/hooks/lists/use-subject-name";
 import { useFormat } from "@/hooks/ui/use-format";
 import { playImpactHaptic } from "@/libs/haptics";
 
-import { BarcodeScanner } from "../scan/barcode-scanner";
-import { Banner } from "../ui/banner";
-import { RowGroup } from "../ui/card";
-import { Icon } from "../ui/icon";
-import { IconButton } from "../ui/icon-button";
-import { Row } from "../ui/row";
-import { SearchField } from "../ui/search-field";
 import { SuggestionRows } from "./suggestion-rows";
 
 type ItemComposerProps = { listId: string; entry: ItemEntry };
@@ -48,7 +48,12 @@ export function ItemComposer({ listId, entry }: ItemComposerProps): ReactNode {
     playImpactHaptic();
     const name = getSubjectName(subject);
     const quantity = formatQuantity(item.qty, subject.unit);
-    showConfirmation(t("detail.added", { name, quantity }));
+    showConfirmation(
+      t(item.qty === 1 ? "detail.added" : "detail.addedAgain", {
+        name,
+        quantity,
+      }),
+    );
   }
 
   function addScannedSubject(subject: ListSubject): void {

@@ -2,8 +2,9 @@ import type { ListItem } from "@notinha/domain/lists/shopping-list";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { NotFoundState } from "../ui/error-state";
-import { Sheet } from "../ui/screen";
+import { NotFoundState } from "@/components/ui/error-state";
+import { Sheet } from "@/components/ui/screen";
+
 import { ListLoader } from "./list-loader";
 
 type RenderSheet = (item: ListItem) => ReactNode;
@@ -16,7 +17,7 @@ function OpenedItem({
   children: RenderSheet;
 }): ReactNode {
   const { t } = useTranslation("lists");
-  // Removing or replacing the item must not empty the sheet while it slides away.
+  // Removing or replacing the item must not empty the sheet during its closing animation.
   const [openedItem] = useState(item);
   const shownItem = item ?? openedItem;
   if (shownItem) return children(shownItem);
@@ -32,7 +33,7 @@ function OpenedItem({
 
 export type ItemParams = { listId: string; itemId: string };
 
-/** Shows a loading, error or not-found sheet until there is an item to hand to `children`. */
+/** Shows a loading, error or not-found sheet until there is an item to pass to `children`. */
 export function ItemLoader({
   listId,
   itemId,

@@ -4,17 +4,17 @@ import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { Badge } from "@/components/ui/badge";
+import { Icon } from "@/components/ui/icon";
+import { ProductIcon } from "@/components/ui/product-icon";
+import { Row } from "@/components/ui/row";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
 import { useSubjectName } from "@/hooks/lists/use-subject-name";
 import { useFormat } from "@/hooks/ui/use-format";
+import { useIsLayoutNarrow } from "@/hooks/ui/use-is-layout-narrow";
 import { createStyleHook } from "@/libs/theme/theme";
 import { RADII, SIZES, SPACING } from "@/libs/theme/tokens";
-
-import { Badge } from "../ui/badge";
-import { Icon } from "../ui/icon";
-import { ProductIcon } from "../ui/product-icon";
-import { Row } from "../ui/row";
-import { Text } from "../ui/text";
-import { Touchable } from "../ui/touchable";
 
 type ItemRowProps = {
   item: ListItem;
@@ -69,8 +69,10 @@ export const ItemRow = memo(function ItemRow({
   const { t } = useTranslation("lists");
   const styles = useStyles();
   const { formatQuantity } = useFormat();
+  const getSubjectName = useSubjectName();
+  const isNarrow = useIsLayoutNarrow();
   const { subject, qty, checked } = item;
-  const name = useSubjectName()(subject);
+  const name = getSubjectName(subject);
 
   return (
     <Row
@@ -89,7 +91,7 @@ export const ItemRow = memo(function ItemRow({
           />
         </Touchable>
       }
-      leading={<ProductIcon category={subject.category} />}
+      leading={!isNarrow && <ProductIcon category={subject.category} />}
       title={
         <Text
           variant="row"

@@ -11,19 +11,19 @@ import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { Button } from "@/components/ui/button";
+import { RowGroup } from "@/components/ui/card";
+import { FormField } from "@/components/ui/form-field";
+import { PreferenceRow } from "@/components/ui/preference-row";
+import { Sheet } from "@/components/ui/screen";
 import { useItemActions } from "@/hooks/lists/use-item-actions";
-import { useGoBack } from "@/hooks/ui/use-go-back";
 import { useLanguage } from "@/hooks/ui/use-language";
+import { useUnsavedChangesGuard } from "@/hooks/ui/use-unsaved-changes-guard";
 import { formatQuantityInput } from "@/libs/lists/quantity-input";
 
 import { ItemLoader, type ItemParams } from "./item-loader";
 import { QuantityField } from "./quantity-field";
 import { SubjectRow } from "./subject-row";
-import { Button } from "../ui/button";
-import { RowGroup } from "../ui/card";
-import { FormField } from "../ui/form-field";
-import { PreferenceRow } from "../ui/preference-row";
-import { Sheet } from "../ui/screen";
 
 function ItemForm({
   listId,
@@ -34,29 +34,32 @@ function ItemForm({
 }): ReactNode {
   const { t } = useTranslation(["lists", "common"]);
   const router = useRouter();
-  const goBack = useGoBack();
   const { updateItem, removeItems } = useItemActions();
+  const language = useLanguage();
   const { subject } = item;
+  const form = useForm({
+    resolver: zodResolver(createItemFormSchema(subject)),
+    defaultValues: {
+      qty: formatQuantityInput(language, item.qty),
+      freeText: subject.type === "freeText" ? subject.freeText : "",
+    },
+  });
+  const { closeSheet, disableGuard } = useUnsavedChangesGuard(form);
   const {
     control,
     handleSubmit,
     formState: { isDirty, dirtyFields },
-  } = useForm({
-    resolver: zodResolver(createItemFormSchema(subject)),
-    defaultValues: {
-      qty: formatQuantityInput(useLanguage(), item.qty),
-      freeText: subject.type === "freeText" ? subject.freeText : "",
-    },
-  });
+  } = form;
 
-  /** Saves what was typed, then calls `onSaved` with the item's id, which follows its text. */
+  /** Saves what was typed, then calls `onSaved` with the item's id, which derives from its text. */
   function saveItem(onSaved: (itemId: string) => void): void {
     void handleSubmit(({ qty, freeText }) => {
       const newSubject = dirtyFields.freeText
         ? createFreeTextSubject(freeText)
         : subject;
-      if (!isDirty || updateItem(listId, item, newSubject, qty))
-        onSaved(getItemId(newSubject));
+      if (isDirty && !updateItem(listId, item, newSubject, qty)) return;
+      disableGuard();
+      onSaved(getItemId(newSubject));
     })();
   }
 
@@ -65,7 +68,7 @@ function ItemForm({
   }
 
   function removeItem(): void {
-    goBack();
+    closeSheet();
     removeItems(listId, [item]);
   }
 
@@ -73,7 +76,7 @@ function ItemForm({
     <Sheet
       title={t("item.title")}
       footer={
-        <Button label={t("common:save")} onPress={() => saveItem(goBack)} />
+        <Button label={t("common:save")} onPress={() => saveItem(closeSheet)} />
       }
     >
       {subject.type === "freeText" ? (

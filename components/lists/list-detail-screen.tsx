@@ -7,20 +7,22 @@ import { useLocalSearchParams, useRouter } from "expo-router";
 import { type ReactNode, useCallback } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ListAlertSwitch } from "@/components/alerts/list-alert-switch";
+import { CommonSearches } from "@/components/search/common-searches";
+import { Button } from "@/components/ui/button";
+import { RowGroup } from "@/components/ui/card";
+import { EmptyState } from "@/components/ui/empty-state";
+import { IconButton } from "@/components/ui/icon-button";
+import { ListScreen } from "@/components/ui/list-screen";
 import { useUnsentItemIds } from "@/hooks/lists/use-edit-status";
 import { useItemActions } from "@/hooks/lists/use-item-actions";
 import { useItemEntry } from "@/hooks/lists/use-item-entry";
 import { useLowestPrices } from "@/hooks/lists/use-lowest-prices";
 import { usePriceDropCheck } from "@/hooks/lists/use-price-drop-check";
+import { useAndroidBackAction } from "@/hooks/ui/use-android-back-action";
 import { useGoBack } from "@/hooks/ui/use-go-back";
 import { playSelectionHaptic } from "@/libs/haptics";
 
-import { ListAlertSwitch } from "../alerts/list-alert-switch";
-import { Button } from "../ui/button";
-import { RowGroup } from "../ui/card";
-import { EmptyState } from "../ui/empty-state";
-import { IconButton } from "../ui/icon-button";
-import { ListScreen } from "../ui/list-screen";
 import { CompareButton } from "./compare-button";
 import { EditStatusBanners } from "./edit-status-banners";
 import { InviteScreen } from "./invite-screen";
@@ -57,6 +59,7 @@ function ListDetail({ list }: { list: ShoppingList }): ReactNode {
   const listId = list.id;
   const isSuggesting = entry.text.trim() !== "";
   const hasItems = list.items.length > 0;
+  useAndroidBackAction(entry.isActive, entry.finishEntry);
 
   const toggleItem = useCallback(
     (item: ListItem) => {
@@ -113,6 +116,9 @@ function ListDetail({ list }: { list: ShoppingList }): ReactNode {
         <>
           <ItemComposer listId={listId} entry={entry} />
           {!isSuggesting && <EditStatusBanners listId={listId} />}
+          {!isSuggesting && (entry.isActive || !hasItems) && (
+            <CommonSearches onSelect={entry.setText} />
+          )}
         </>
       }
       sections={isSuggesting ? [] : sections}

@@ -4,12 +4,12 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { LargeTitle } from "@/components/ui/screen-header";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
 import { useListProgress } from "@/hooks/lists/use-list-progress";
 import { SIZES, SPACING } from "@/libs/theme/tokens";
 
-import { LargeTitle } from "../ui/screen-header";
-import { Text } from "../ui/text";
-import { Touchable } from "../ui/touchable";
 import { MemberAvatars } from "./member-avatars";
 
 export function ListHero({ list }: { list: ShoppingList }): ReactNode {

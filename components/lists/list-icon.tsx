@@ -1,9 +1,8 @@
 import type { ShoppingList } from "@notinha/domain/lists/shopping-list";
 import type { ReactNode } from "react";
 
+import { IconTile } from "@/components/ui/icon-tile";
 import { selectAvatarAccent } from "@/libs/theme/accents";
-
-import { IconTile } from "../ui/icon-tile";
 
 /** The colour follows the id, so that a list keeps it when it is renamed. */
 export function ListIcon({ list }: { list: ShoppingList }): ReactNode {

@@ -2,12 +2,12 @@ import type { ShoppingList } from "@notinha/domain/lists/shopping-list";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { NotFoundState } from "@/components/ui/error-state";
+import { RemoteFallback } from "@/components/ui/remote-content";
+import { Screen } from "@/components/ui/screen";
+import type { HeaderProps } from "@/components/ui/screen-header";
 import { useList } from "@/hooks/lists/use-lists";
 
-import { NotFoundState } from "../ui/error-state";
-import { RemoteFallback } from "../ui/remote-content";
-import { Screen } from "../ui/screen";
-import type { HeaderProps } from "../ui/screen-header";
 import { RejectedEditsBanner } from "./edit-status-banners";
 
 type ListLoaderProps = Pick<HeaderProps, "variant"> & {
@@ -16,7 +16,7 @@ type ListLoaderProps = Pick<HeaderProps, "variant"> & {
   children: (list: ShoppingList) => ReactNode;
 };
 
-/** Shows a loading, error or not-found screen until there is a list to hand to `children`. */
+/** Shows a loading, error or not-found screen until there is a list to pass to `children`. */
 export function ListLoader({
   listId,
   variant,

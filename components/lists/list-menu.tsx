@@ -4,12 +4,11 @@ import { useRouter } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ActionMenu, type MenuAction } from "@/components/ui/action-menu";
+import { IconButton } from "@/components/ui/icon-button";
 import { useItemActions } from "@/hooks/lists/use-item-actions";
 import { useMembershipActions } from "@/hooks/lists/use-membership-actions";
 import { useUser } from "@/hooks/session/use-user";
-
-import { ActionMenu, type MenuAction } from "../ui/action-menu";
-import { IconButton } from "../ui/icon-button";
 
 type ListMenuProps = {
   list: ShoppingList;
@@ -18,7 +17,7 @@ type ListMenuProps = {
   onListRemoved?: () => void;
 };
 
-/** The button that opens a list's actions, on its row and on its screen. */
+/** The button that opens a list's actions, on its card and on its screen. */
 export function ListMenu({
   list,
   variant,

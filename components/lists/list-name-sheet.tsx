@@ -6,42 +6,50 @@ import {
 } from "@notinha/domain/lists/shopping-list";
 import { useLocalSearchParams, useRouter } from "expo-router";
 import type { ReactNode } from "react";
-import { useForm } from "react-hook-form";
+import { useForm, type UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
+import { Button } from "@/components/ui/button";
+import { Chip, ChipRow } from "@/components/ui/chip";
+import { FormField } from "@/components/ui/form-field";
+import { Sheet } from "@/components/ui/screen";
 import { useChangeList, useCreateList } from "@/hooks/lists/use-change-list";
-import { useGoBack } from "@/hooks/ui/use-go-back";
+import { useUnsavedChangesGuard } from "@/hooks/ui/use-unsaved-changes-guard";
 import { playSuccessHaptic } from "@/libs/haptics";
 
-import { Button } from "../ui/button";
-import { Chip, ChipRow } from "../ui/chip";
-import { FormField } from "../ui/form-field";
-import { Sheet } from "../ui/screen";
 import { ListLoader } from "./list-loader";
 
 const formSchema = z.object({ name: listNameSchema });
-const NAME_IDEAS = ["month", "week", "market", "barbecue"] as const;
+type NameValues = z.infer<typeof formSchema>;
+
+const NAME_SUGGESTION_KEYS = ["month", "week", "produce", "barbecue"] as const;
+
+function useNameForm(name: string): UseFormReturn<NameValues> {
+  return useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { name },
+  });
+}
 
 type NameFormProps = {
+  form: UseFormReturn<NameValues>;
   title: string;
   submitLabel: string;
-  initialName: string;
-  onSubmit: (name: string) => void;
+  onSubmit: (values: NameValues) => void;
 };
 
 function NameForm({
+  form: { control, handleSubmit, setValue },
   title,
   submitLabel,
-  initialName,
   onSubmit,
 }: NameFormProps): ReactNode {
   const { t } = useTranslation("lists");
-  const { control, handleSubmit, setValue } = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: { name: initialName },
-  });
-  const submitName = handleSubmit(({ name }) => onSubmit(name));
+  const submitName = handleSubmit(onSubmit);
+  const suggestedNames = NAME_SUGGESTION_KEYS.map((key) =>
+    t(`nameForm.suggestions.${key}`),
+  );
 
   return (
     <Sheet
@@ -60,7 +68,7 @@ function NameForm({
         onSubmitEditing={() => submitName()}
       />
       <ChipRow>
-        {NAME_IDEAS.map((idea) => t(`nameForm.ideas.${idea}`)).map((name) => (
+        {suggestedNames.map((name) => (
           <Chip
             key={name}
             variant="surface"
@@ -77,33 +85,43 @@ function CreateListForm(): ReactNode {
   const { t } = useTranslation("lists");
   const router = useRouter();
   const createList = useCreateList();
+  const form = useNameForm("");
+  const { disableGuard } = useUnsavedChangesGuard(form);
+
+  function createAndOpenList({ name }: NameValues): void {
+    const listId = createList(name);
+    if (!listId) return;
+    playSuccessHaptic();
+    disableGuard();
+    router.replace(`/list/${listId}`);
+  }
+
   return (
     <NameForm
+      form={form}
       title={t("overview.newList")}
       submitLabel={t("overview.create")}
-      initialName=""
-      onSubmit={(name) => {
-        const listId = createList(name);
-        if (!listId) return;
-        playSuccessHaptic();
-        router.replace(`/list/${listId}`);
-      }}
+      onSubmit={createAndOpenList}
     />
   );
 }
 
 function RenameListForm({ list }: { list: ShoppingList }): ReactNode {
   const { t } = useTranslation(["lists", "common"]);
-  const goBack = useGoBack();
   const changeList = useChangeList();
+  const form = useNameForm(list.name);
+  const { closeSheet } = useUnsavedChangesGuard(form);
+
+  function renameList({ name }: NameValues): void {
+    if (changeList(list.id, { type: "rename", name })) closeSheet();
+  }
+
   return (
     <NameForm
+      form={form}
       title={t("nameForm.renameTitle")}
       submitLabel={t("common:save")}
-      initialName={list.name}
-      onSubmit={(name) => {
-        if (changeList(list.id, { type: "rename", name })) goBack();
-      }}
+      onSubmit={renameList}
     />
   );
 }

@@ -3,18 +3,17 @@ import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { IconButton } from "@/components/ui/icon-button";
+import { RemoteFallback } from "@/components/ui/remote-content";
+import { Screen } from "@/components/ui/screen";
+import { Section } from "@/components/ui/section";
+import { SkeletonRows } from "@/components/ui/skeleton";
 import { useLists } from "@/hooks/lists/use-lists";
 import { useUser } from "@/hooks/session/use-user";
 
-import { RowGroup } from "../ui/card";
-import { IconButton } from "../ui/icon-button";
-import { RemoteFallback } from "../ui/remote-content";
-import { Screen } from "../ui/screen";
-import { Section } from "../ui/section";
-import { SkeletonRows } from "../ui/skeleton";
 import { EditStatusBanners } from "./edit-status-banners";
 import { FirstListState } from "./first-list-state";
-import { ListRow } from "./list-row";
+import { ListCard } from "./list-card";
 
 export function ListsScreen(): ReactNode {
   const { t } = useTranslation("lists");
@@ -55,11 +54,9 @@ export function ListsScreen(): ReactNode {
       {lists.data?.length === 0 && <FirstListState />}
       {sections.map((section) => (
         <Section key={section.title} title={section.title}>
-          <RowGroup>
-            {section.lists.map((list) => (
-              <ListRow key={list.id} list={list} />
-            ))}
-          </RowGroup>
+          {section.lists.map((list) => (
+            <ListCard key={list.id} list={list} />
+          ))}
         </Section>
       ))}
     </Screen>

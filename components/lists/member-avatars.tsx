@@ -2,10 +2,9 @@ import type { ListMember } from "@notinha/domain/lists/shopping-list";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { PersonAvatar } from "@/components/ui/avatar";
 import { createStyleHook } from "@/libs/theme/theme";
 import { RADII, SIZES, SPACING } from "@/libs/theme/tokens";
-
-import { PersonAvatar } from "../ui/avatar";
 
 const MAX_AVATAR_COUNT = 3;
 
@@ -32,9 +31,9 @@ export function MemberAvatars({
 }
 
 const useStyles = createStyleHook((colors) => ({
-  avatars: { flexDirection: "row", paddingRight: SPACING.sm },
+  avatars: { flexDirection: "row", paddingRight: SPACING.xs + SPACING.xxs },
   avatar: {
-    marginRight: -SPACING.sm,
+    marginRight: -SPACING.xs - SPACING.xxs,
     padding: SIZES.thickBorder,
     borderRadius: RADII.full,
   },

@@ -7,16 +7,16 @@ import { useLocalSearchParams, useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { PersonAvatar } from "@/components/ui/avatar";
+import { Button } from "@/components/ui/button";
+import { RowGroup } from "@/components/ui/card";
+import { IconButton } from "@/components/ui/icon-button";
+import { Row } from "@/components/ui/row";
+import { Sheet } from "@/components/ui/screen";
+import { Section } from "@/components/ui/section";
 import { useMembershipActions } from "@/hooks/lists/use-membership-actions";
 import { useUser } from "@/hooks/session/use-user";
 
-import { PersonAvatar } from "../ui/avatar";
-import { Button } from "../ui/button";
-import { RowGroup } from "../ui/card";
-import { IconButton } from "../ui/icon-button";
-import { Row } from "../ui/row";
-import { Sheet } from "../ui/screen";
-import { Section } from "../ui/section";
 import { ListLoader } from "./list-loader";
 
 function MemberRow({

@@ -1,22 +1,22 @@
+import { getSearchText } from "@notinha/domain/lists/free-text";
 import {
   type ComparableSubject,
   MAX_FREE_TEXT_LENGTH,
 } from "@notinha/domain/lists/list-item";
-import { getSearchText } from "@notinha/domain/lists/free-text";
 import type { ListItem } from "@notinha/domain/lists/shopping-list";
 import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { EmptyState } from "@/components/ui/empty-state";
+import { ErrorState } from "@/components/ui/error-state";
+import { Sheet } from "@/components/ui/screen";
+import { SearchField } from "@/components/ui/search-field";
 import { useItemActions } from "@/hooks/lists/use-item-actions";
 import { useItemSuggestions } from "@/hooks/lists/use-item-suggestions";
 import { useGoBack } from "@/hooks/ui/use-go-back";
 import { playImpactHaptic } from "@/libs/haptics";
 
-import { EmptyState } from "../ui/empty-state";
-import { ErrorState } from "../ui/error-state";
-import { Sheet } from "../ui/screen";
-import { SearchField } from "../ui/search-field";
 import { ItemLoader, type ItemParams } from "./item-loader";
 import { SuggestionRows } from "./suggestion-rows";
 

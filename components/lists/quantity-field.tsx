@@ -11,12 +11,11 @@ import {
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { IconButton } from "@/components/ui/icon-button";
+import { TextField } from "@/components/ui/text-field";
 import { useLanguage } from "@/hooks/ui/use-language";
 import { playSelectionHaptic } from "@/libs/haptics";
 import { formatQuantityInput } from "@/libs/lists/quantity-input";
-
-import { IconButton } from "../ui/icon-button";
-import { TextField } from "../ui/text-field";
 
 const STEPS: Record<SaleUnit, number> = { un: 1, kg: 0.5, l: 0.5 };
 

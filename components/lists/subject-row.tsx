@@ -2,10 +2,9 @@ import type { ListSubject } from "@notinha/domain/lists/list-item";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ProductIcon } from "@/components/ui/product-icon";
+import { Row, type RowProps } from "@/components/ui/row";
 import { useSubjectName } from "@/hooks/lists/use-subject-name";
-
-import { ProductIcon } from "../ui/product-icon";
-import { Row, type RowProps } from "../ui/row";
 
 type SubjectRowProps = Omit<RowProps, "title" | "leading"> & {
   subject: ListSubject;

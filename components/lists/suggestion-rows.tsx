@@ -6,14 +6,14 @@ import type { ItemSuggestion } from "@notinha/domain/lists/operations";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { Badge } from "@/components/ui/badge";
+import { RowGroup } from "@/components/ui/card";
+import { Icon } from "@/components/ui/icon";
+import { Section } from "@/components/ui/section";
+import { SkeletonRows } from "@/components/ui/skeleton";
 import type { ItemSuggestions } from "@/hooks/lists/use-item-suggestions";
 import { useFormat } from "@/hooks/ui/use-format";
 
-import { Badge } from "../ui/badge";
-import { RowGroup } from "../ui/card";
-import { Icon } from "../ui/icon";
-import { Section } from "../ui/section";
-import { SkeletonRows } from "../ui/skeleton";
 import { SubjectRow } from "./subject-row";
 
 type SelectionProps = { onSelect: (subject: ComparableSubject) => void };

@@ -8,7 +8,7 @@ import { queueListEdit } from "@/libs/lists/queue-list-edit";
 import { useServices } from "@/services/services-context";
 
 import { useUser } from "../session/use-user";
-import { useErrorToast } from "../ui/use-error-message";
+import { useRunWithErrorToast } from "../ui/use-error-message";
 
 /** The change shows at once, works offline and survives a restart. Returns false after showing why it was refused. */
 export function useChangeList(): (
@@ -18,7 +18,7 @@ export function useChangeList(): (
   const { clock } = useServices();
   const store = useStore();
   const user = useUser();
-  const showError = useErrorToast();
+  const runWithErrorToast = useRunWithErrorToast();
 
   return useCallback(
     (listId, change) => {
@@ -28,15 +28,9 @@ export function useChangeList(): (
         editedAt: clock.getTime(),
         change,
       };
-      try {
-        queueListEdit(store, user, edit);
-        return true;
-      } catch (error) {
-        showError(error);
-        return false;
-      }
+      return runWithErrorToast(() => queueListEdit(store, user, edit));
     },
-    [clock, store, user, showError],
+    [clock, store, user, runWithErrorToast],
   );
 }
 

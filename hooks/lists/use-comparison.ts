@@ -13,12 +13,10 @@ import { useOperationQuery } from "../core/use-operation";
 import type { RemoteData } from "../core/use-subscription";
 import { useArea } from "../session/use-user";
 
-type DatedRemoteData<Data> = RemoteData<Data> & { dataUpdatedAt: number };
-
 /** `data.ranking` has all the pages loaded so far. */
 export function useComparison(
   items: ComparisonItem[],
-): DatedRemoteData<Comparison> & {
+): RemoteData<Comparison> & {
   isLoadingNextPage: boolean;
   loadNextPage: () => void;
 } {
@@ -51,7 +49,7 @@ export function useComparison(
 export function useCartBreakdown(
   items: ComparisonItem[],
   storeIds: string[],
-): DatedRemoteData<{ stores: StoreBreakdown[] }> {
+): RemoteData<{ stores: StoreBreakdown[] }> {
   const area = useArea();
   return useOperationQuery("getCartBreakdown", { items, area, storeIds });
 }

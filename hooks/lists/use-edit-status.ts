@@ -7,10 +7,10 @@ import { listEditQueue } from "@/libs/lists/list-state";
 
 import { useIsOnline } from "../core/use-is-online";
 
-export type RejectedEdit = { edit: ListEdit; code: ErrorCode };
+type RejectedEdit = { edit: ListEdit; code: ErrorCode };
 
-export type EditStatus = {
-  /** The queued edits while sending fails. A working connection sends them too fast to be worth showing. */
+type EditStatus = {
+  /** The queued edits while the device is offline or sending fails. Empty otherwise, so that no indicator flickers. */
   delayedEdits: ListEdit[];
   rejectedEdits: RejectedEdit[];
   retryRejectedEdits: () => void;

@@ -11,7 +11,7 @@ import { useOperationMutation, useOperationQuery } from "../core/use-operation";
 import type { RemoteData } from "../core/use-subscription";
 import { useErrorToast } from "../ui/use-error-message";
 
-export type InviteSender = {
+type InviteSender = {
   shareInvite: () => void;
   isSharing: boolean;
   sendInvite: (email: string, onSent: () => void) => void;
@@ -63,7 +63,7 @@ export function useInviteSender(list: ShoppingList): InviteSender {
   };
 }
 
-export type ReceivedInvite = {
+type ReceivedInvite = {
   invite: RemoteData<OperationOutput<"getInvite">>;
   acceptInvite: () => void;
   isAccepting: boolean;
@@ -75,7 +75,7 @@ export function useReceivedInvite(
   code: string,
 ): ReceivedInvite {
   const showError = useErrorToast();
-  // A code's status changes once, so a cached one would mislead.
+  // A code can be used or expire at any time, so its status is not cached.
   const invite = useOperationQuery(
     "getInvite",
     { listId, code },

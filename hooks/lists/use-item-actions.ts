@@ -15,7 +15,7 @@ import { getOptimisticLists } from "@/libs/lists/queue-list-edit";
 import { useUser } from "../session/use-user";
 import { useChangeList } from "./use-change-list";
 
-export type ItemActions = {
+type ItemActions = {
   /** Returns the item with its total quantity, or null when it was refused. */
   addItem: (
     listId: string,

@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
 import { Keyboard } from "react-native";
 
 export type ItemEntry = {
@@ -19,16 +19,18 @@ export function useItemEntry(): ItemEntry {
   const [isKeyboardOpen, setIsKeyboardOpen] = useState(false);
   const [confirmation, setConfirmation] = useState<string | null>(null);
 
+  const closeKeyboard = useCallback(() => {
+    Keyboard.dismiss();
+    setIsKeyboardOpen(false);
+    setConfirmation(null);
+  }, []);
+
   useEffect(() => {
     if (!isKeyboardOpen) return;
-    const subscription = Keyboard.addListener("keyboardDidHide", () => {
-      // Android's back button hides the keyboard but keeps the focus, so the next tap would report none.
-      Keyboard.dismiss();
-      setIsKeyboardOpen(false);
-      setConfirmation(null);
-    });
+    // Android's back button hides the keyboard but keeps the field focused, so the next tap would not fire `onFocus`.
+    const subscription = Keyboard.addListener("keyboardDidHide", closeKeyboard);
     return () => subscription.remove();
-  }, [isKeyboardOpen]);
+  }, [isKeyboardOpen, closeKeyboard]);
 
   return {
     text,
@@ -41,9 +43,7 @@ export function useItemEntry(): ItemEntry {
       setConfirmation(message);
     },
     finishEntry() {
-      Keyboard.dismiss();
-      setIsKeyboardOpen(false);
-      setConfirmation(null);
+      closeKeyboard();
       setText("");
     },
   };

@@ -11,7 +11,7 @@ import { useLists } from "./use-lists";
 
 export type ItemSuggestions = {
   suggestions: ItemSuggestion[];
-  /** `saved` are the matches in the user's own lists, which stand in until the server answers. */
+  /** `saved` are the matches in the user's own lists, which are shown until the server responds. */
   source: "server" | "saved";
   isLoading: boolean;
   error: Error | null;

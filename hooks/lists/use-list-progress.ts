@@ -1,7 +1,9 @@
 import type { ShoppingList } from "@notinha/domain/lists/shopping-list";
 import { useTranslation } from "react-i18next";
 
-export type ListProgress = {
+import { joinDetails } from "@/libs/format/join-details";
+
+type ListProgress = {
   /** From 0 to 1. */
   ratio: number;
   /** "2 de 14 no carrinho", after the number of people when the list is shared. */
@@ -17,7 +19,6 @@ export function useListProgress({
   const checkedCount = items.filter(({ checked }) => checked).length;
 
   function formatItems(): string {
-    if (itemCount === 0) return t("noItems");
     if (checkedCount === 0) return t("itemCount", { count: itemCount });
     if (checkedCount === itemCount) return t("allChecked");
     return t("progress", { checkedCount, itemCount });
@@ -25,9 +26,9 @@ export function useListProgress({
 
   return {
     ratio: itemCount === 0 ? 0 : checkedCount / itemCount,
-    label:
-      members.length > 1
-        ? `${t("memberCount", { count: members.length })} · ${formatItems()}`
-        : formatItems(),
+    label: joinDetails(
+      members.length > 1 && t("memberCount", { count: members.length }),
+      formatItems(),
+    ),
   };
 }

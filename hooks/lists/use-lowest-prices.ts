@@ -20,13 +20,13 @@ import { useArea } from "../session/use-user";
 
 type OffersByItemId = Record<string, Offer | null>;
 
-export type LowestPrices = {
+type LowestPrices = {
   /** Returns null without a current price nearby, and undefined until the item has been looked up. */
   getLowestOffer: (itemId: string) => Offer | null | undefined;
   refetch: () => unknown;
 };
 
-/** One cache entry serves the whole list, so its prices outlast edits and stay available offline. */
+/** One cache entry serves the whole list, so its prices survive edits and stay available offline. */
 export function useLowestPrices(list: ShoppingList): LowestPrices {
   const { firebase } = useServices();
   const queryClient = useQueryClient();

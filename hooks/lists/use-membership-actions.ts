@@ -10,7 +10,7 @@ import { useServices } from "@/services/services-context";
 import { useChangeList } from "./use-change-list";
 
 /** Each action asks for confirmation, and resolves to whether the change was made. */
-export type MembershipActions = {
+type MembershipActions = {
   deleteList: () => Promise<boolean>;
   leaveList: () => Promise<boolean>;
   removeMember: (member: ListMember) => Promise<boolean>;

@@ -1,6 +1,6 @@
 import type { Language } from "@notinha/domain/primitives";
 
-/** Has no thousands separator, which `parseQuantityInput` would read as the decimal one. */
+/** Formats `qty` without a thousands separator, which `parseQuantityInput` would read as a decimal separator. */
 export function formatQuantityInput(language: Language, qty: number): string {
   return String(qty).replace(".", language === "pt" ? "," : ".");
 }

@@ -22,7 +22,7 @@ export function getOptimisticLists(
   );
 }
 
-/** Queues `edit`, whose `editedAt` is the phone's time. Throws a refusal that the phone can already foresee. */
+/** Queues `edit`, whose `editedAt` is the phone's time. Throws the `AppError` of a rule that the optimistic lists already violate. */
 export function queueListEdit(
   store: Store,
   editor: ListEditor,
@@ -32,6 +32,7 @@ export function queueListEdit(
   const list = lists.find(({ id }) => id === edit.listId) ?? null;
   if (edit.change.type === "create") requireListCapacity(lists.length);
   const orderedEdit = { ...edit, editedAt: getEditTime(list, edit.editedAt) };
+  // Called for its validation only.
   applyListEdit(list, orderedEdit, editor);
   store.set(listEditQueue.addEntryAtom, orderedEdit);
 }

@@ -36,11 +36,11 @@ async function renderList(items: ItemContent[], services?: Partial<Services>) {
 
 function buildFullList(): ItemContent[] {
   return range(MAX_LIST_ITEM_COUNT).map((index) =>
-    buildFreeTextItem(`note ${index}`),
+    buildFreeTextItem(`item ${index}`),
   );
 }
 
-function addNote(text: string): void {
+function addFreeText(text: string): void {
   fireEvent.changeText(screen.getByPlaceholderText("Add item"), text);
   fireEvent(screen.getByPlaceholderText("Add item"), "submitEditing");
 }
@@ -54,8 +54,8 @@ function listRenderedRowNames(): string[] {
 
 test("checking an item of a 200-item list re-renders no other row", async () => {
   const { user, listId, services } = await renderList(buildFullList());
-  const checkbox = await screen.findByRole("checkbox", { name: "note 1" });
-  const otherNames = listRenderedRowNames().filter((name) => name !== "note 1");
+  const checkbox = await screen.findByRole("checkbox", { name: "item 1" });
+  const otherNames = listRenderedRowNames().filter((name) => name !== "item 1");
   jest.mocked(Touchable).mockClear();
 
   fireEvent.press(checkbox);
@@ -79,7 +79,7 @@ test("checking an item of a 200-item list re-renders no other row", async () => 
 test("adding an item again raises its quantity", async () => {
   await renderList([{ ...buildFreeTextItem("ice"), qty: 6 }]);
 
-  addNote("Ice");
+  addFreeText("Ice");
 
   expect(await screen.findByText("7")).toBeOnTheScreen();
 });
@@ -87,7 +87,7 @@ test("adding an item again raises its quantity", async () => {
 test("a full list says why it refuses an item", async () => {
   await renderList(buildFullList());
 
-  addNote("ice");
+  addFreeText("ice");
 
   expect(await screen.findByText(/holds up to 200 items/)).toBeOnTheScreen();
 });
@@ -102,7 +102,7 @@ test("a quantity can be typed with a comma", async () => {
   expect(await screen.findByText("1.5")).toBeOnTheScreen();
 });
 
-test("Undo brings a removed item back", async () => {
+test("Undo restores a removed item", async () => {
   await renderList([buildFreeTextItem("ice")]);
   fireEvent.press(await screen.findByText("ice"));
   fireEvent.press(await screen.findByText("Remove from list"));

@@ -2,10 +2,11 @@ import { randomUUID } from "node:crypto";
 
 import { getInvitePath } from "@notinha/domain/lists/invite";
 import { MAX_LIST_MEMBER_COUNT } from "@notinha/domain/lists/shopping-list";
-import type { Locator, Page } from "@playwright/test";
+import type { Page } from "@playwright/test";
 
 import { getWebUrl } from "@/dev/stack/addresses";
 
+import { getButton } from "../support/browser/buttons";
 import { expect, test } from "../support/browser/fixtures";
 import { findCity } from "../support/cities";
 import { callOperation, createUser, runScenario } from "../support/control";
@@ -14,38 +15,49 @@ import { getTestStackAddress } from "../support/stack-address";
 
 const homeCity = findCity("Londrina");
 
-function getButton(page: Page, name: RegExp): Locator {
-  return page.getByRole("button", { name }).last();
-}
-
 function waitForText(page: Page, text: RegExp): Promise<void> {
   return expect(page.getByText(text).last()).toBeVisible();
 }
 
 function goBack(page: Page): Promise<void> {
-  return getButton(page, /^(Voltar|Back|Fechar|Close)$/).click();
+  return getButton(page, /^(Voltar|Back|Fechar|Close)$/)
+    .last()
+    .click();
 }
 
 test("the first list", async ({ app, page, capture }) => {
   const user = await createUser({ homeCity });
   await runScenario("lastReceipt", user);
   await app.signIn(user, "/lists");
-  await expect(getButton(page, /última nota|last receipt/)).toBeEnabled();
+  await expect(
+    getButton(page, /última nota|last receipt/).last(),
+  ).toBeEnabled();
   await capture("lists-empty");
 
-  await getButton(page, /Criar lista|Create list/).click();
-  await getButton(page, /Churrasco|Barbecue/).click();
+  await getButton(page, /Criar lista|Create list/)
+    .last()
+    .click();
+  await getButton(page, /Churrasco|Barbecue/)
+    .last()
+    .click();
   await capture("list-name");
 
-  await getButton(page, /Criar lista|Create list/).click();
+  await getButton(page, /Criar lista|Create list/)
+    .last()
+    .click();
   await waitForText(page, /O que falta em casa\?|missing at home\?/);
   await capture("list-empty");
 
   await app.setSwitches({ cameraPermission: "granted" });
-  await getButton(page, /código de barras|barcode/).click();
-  await getButton(page, /^ARROZ/i).click();
+  await getButton(page, /código de barras|barcode/)
+    .last()
+    .click();
+  await getButton(page, /^ARROZ/i)
+    .last()
+    .click();
   await expect(page.getByRole("checkbox", { name: /Arroz/ })).toBeVisible();
   await capture("list-scanned-item");
+  await expect(page.getByText(/^(Na lista|Added):/)).toBeHidden();
 
   await app.navigate(
     new URL(page.url()).pathname.replace("list", "comparison"),
@@ -67,32 +79,50 @@ test("a shared list", async ({ app, page, capture }) => {
   await waitForText(page, /Compra do mês/);
   await capture("lists");
 
-  await getButton(page, /^(?!Op).*Compra do mês/).click();
+  await getButton(page, /^(?!Op).*Compra do mês/)
+    .last()
+    .click();
   await waitForText(page, /a partir de|from R/);
   await capture("list");
 
   await page.getByRole("searchbox").last().fill("arroz");
   await waitForText(page, /Sugestões|Suggestions/);
   await capture("list-suggestions");
-  await getButton(page, /Arroz Branco Dona Cida/).click();
+  await getButton(page, /Arroz Branco Dona Cida/)
+    .last()
+    .click();
   await capture("list-item-added");
-  await getButton(page, /Pronto|Done/).click();
+  await getButton(page, /Pronto|Done/)
+    .last()
+    .click();
 
-  await getButton(page, /Maçã Fuji/).click();
+  await getButton(page, /Maçã Fuji/)
+    .last()
+    .click();
   await page.getByRole("textbox").fill("0");
-  await getButton(page, /Salvar|Save/).click();
+  await getButton(page, /Salvar|Save/)
+    .last()
+    .click();
   await capture("list-item");
   await page.getByRole("textbox").fill("2,5");
-  await getButton(page, /Trocar produto|Change product/).click();
+  await getButton(page, /Trocar produto|Change product/)
+    .last()
+    .click();
   await waitForText(page, /Sugestões|Suggestions/);
   await capture("list-product");
   await goBack(page);
 
-  await getButton(page, /Opções|Options/).click();
+  await getButton(page, /Opções|Options/)
+    .last()
+    .click();
   await capture("list-menu");
-  await getButton(page, /Pessoas|People/).click();
+  await getButton(page, /Pessoas|People/)
+    .last()
+    .click();
   await capture("list-members");
-  await getButton(page, /Convidar|Invite/).click();
+  await getButton(page, /Convidar|Invite/)
+    .last()
+    .click();
   await page.getByRole("textbox").fill("rita@example.com");
   await page.keyboard.press("Enter");
   await waitForText(page, /Convite enviado|Invite sent/);
@@ -123,22 +153,30 @@ test("the comparison", async ({ app, page, capture }) => {
   await waitForText(page, /Você economiza|You save/);
   await capture("comparison");
 
-  await getButton(page, /Em 2 mercados|At 2 stores/).click();
-  await waitForText(page, /Comprar em|Buy at/);
+  await getButton(page, /Em 2 mercados|At 2 stores/)
+    .last()
+    .click();
+  await waitForText(page, /o que comprar$|^Buy at/);
   await capture("breakdown-pair");
   await goBack(page);
 
-  await getButton(page, /Empório Primavera/).click();
+  await getButton(page, /Empório Primavera/)
+    .last()
+    .click();
   await waitForText(page, /Total parcial|Partial total/);
   await capture("breakdown-partial");
 
-  await getButton(page, /Café Pico Azul/).click();
-  await getButton(page, /Pôr na lista|Add to list/).click();
+  await getButton(page, /Café Pico Azul/)
+    .last()
+    .click();
+  await getButton(page, /Pôr na lista|Add to list/)
+    .last()
+    .click();
   await waitForText(page, /Em qual lista|Which list/);
   await capture("add-to-list");
 });
 
-test("comparisons without a winner", async ({ app, page, capture }) => {
+test("comparisons without a complete store", async ({ app, page, capture }) => {
   const user = await createUser({ homeCity: findCity("Maringá") });
   const { listId } = await runScenario("partialPrices", user);
   await app.signIn(user, `/comparison/${listId}`);
@@ -155,9 +193,13 @@ test("comparisons without a winner", async ({ app, page, capture }) => {
   await waitForText(page, /o que comparar|Nothing to compare/);
   await capture("comparison-no-products");
 
-  await getButton(page, /picanha/).click();
+  await getButton(page, /picanha/)
+    .last()
+    .click();
   await page.getByRole("searchbox").last().fill("arroz branco");
-  await getButton(page, /Arroz Branco 5/).click();
+  await getButton(page, /Arroz Branco 5/)
+    .last()
+    .click();
   await waitForText(page, /Sem preços recentes|No recent prices/);
   await capture("comparison-no-prices");
 });
@@ -170,7 +212,7 @@ test("invites", async ({ app, page, capture }) => {
     await callOperation(inviter, "createInvite", { ...link, email: null });
     return link;
   }
-  const spareLink = await createLink();
+  const unusedLink = await createLink();
   await page.goto(getWebUrl(getTestStackAddress()) + path);
   await capture("invite-landing-page");
 
@@ -189,11 +231,11 @@ test("invites", async ({ app, page, capture }) => {
 
   for (let memberCount = 2; memberCount < MAX_LIST_MEMBER_COUNT; memberCount++)
     await callOperation(await createUser(), "acceptInvite", await createLink());
-  await app.navigate(getInvitePath(spareLink));
+  await app.navigate(getInvitePath(unusedLink));
   await waitForText(page, /está cheia|is full/);
   await capture("invite-full");
 
-  await app.signIn(inviter, getInvitePath(spareLink));
+  await app.signIn(inviter, getInvitePath(unusedLink));
   await waitForText(page, /já está nesta lista|already on this list/);
   await capture("invite-already-member");
 });

@@ -50,7 +50,7 @@ test("a confirmed edit stays visible through an older snapshot and a restart", a
   expect(getItemIds()).toEqual(["product:rice"]);
 });
 
-test("a confirmed edit yields to the snapshot that has its revision", async () => {
+test("a confirmed edit is dropped once a snapshot has its revision", async () => {
   device.receiveSnapshot(buildList());
   device.queueChange(ADD_RICE);
   await device.sendFirstEntry(async () => ({ revision: 2 }));
@@ -60,7 +60,7 @@ test("a confirmed edit yields to the snapshot that has its revision", async () =
   expect(device.store.get(localEditsAtom)).toEqual([]);
 });
 
-test("a deleted list does not return while its snapshot is on the way", async () => {
+test("a deleted list does not return before its snapshot arrives", async () => {
   device.receiveSnapshot(buildList());
   device.queueChange({ type: "delete" });
 
