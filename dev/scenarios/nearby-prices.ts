@@ -9,12 +9,9 @@ import { createHashId } from "@notinha/functions/core/hash";
 import type { FunctionServices } from "@notinha/functions/core/services";
 import { computeDestinationPoint } from "geolib";
 
-import {
-  addProduct,
-  addStore,
-  buildStore,
-} from "@/test/support/catalog-factories";
+import { addProduct, addStore } from "@/test/support/catalog-factories";
 import { addPrice } from "@/test/support/price-factories";
+import { buildStore } from "@/test/support/store-factories";
 
 // Ids derive from content, so that a repeated scenario reuses its stores and products.
 

@@ -16,11 +16,11 @@ import {
   LIST_ID,
 } from "./list-factories";
 import { addPrice, processPendingJobs } from "./price-factories";
+import { buildLineReading } from "./reading-factories";
 import {
   addQueuedReceipt,
   addReadReceipt,
-  createLineReading,
-  createReading,
+  buildReading,
   createReview,
   getSmallestPhoto,
 } from "./receipt-factories";
@@ -108,7 +108,7 @@ async function addPendingReceipts(backend: TestBackend, user: User) {
   const readyReceiptId = await addReadReceipt(
     backend,
     user,
-    createReading({ purchaseTime: "18:00", lines: [createLineReading()] }),
+    buildReading({ purchaseTime: "18:00", lines: [buildLineReading()] }),
   );
   const queuedReceiptId = await addQueuedReceipt(backend, user);
   const unsubmittedReceiptId = randomUUID();

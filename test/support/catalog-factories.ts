@@ -15,7 +15,7 @@ import { prepareStoreSave } from "@notinha/functions/stores/save-store";
 import { prepareCellUpdate } from "@notinha/functions/stores/store-cells";
 import { groupBy } from "es-toolkit";
 
-import { TEST_CITY } from "./backend";
+import { buildStore } from "./store-factories";
 
 /** The brand, category, size and kind follow `canonicalName` unless they are given. */
 export function buildProduct(
@@ -29,22 +29,6 @@ export function buildProduct(
     barcode: null,
     imageUrl: null,
     ...describeProduct(canonicalName, unit),
-    ...overrides,
-  };
-}
-
-/** A store with an exact location at the centre of TEST_CITY. */
-export function buildStore(
-  overrides: Partial<StoreSummary> = {},
-): StoreSummary {
-  return {
-    id: randomUUID(),
-    name: "Mercado Bom Dia",
-    address: "Rua das Flores, 100 - Centro",
-    cityId: TEST_CITY.id,
-    lat: TEST_CITY.lat,
-    lng: TEST_CITY.lng,
-    locationPrecision: "exact",
     ...overrides,
   };
 }

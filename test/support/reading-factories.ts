@@ -1,5 +1,6 @@
 import { interpretRows } from "@notinha/domain/reading/interpret-rows";
 import type {
+  LineReading,
   ReadingResult,
   ReceiptReading,
 } from "@notinha/domain/reading/receipt-reading";
@@ -79,4 +80,22 @@ export function listPrintedAmounts(receipt: SampleReceipt): number[][] {
     getLineTotalCents(item),
     item.discountCents ?? 0,
   ]);
+}
+
+export function buildLineReading(
+  overrides: Partial<LineReading> = {},
+): LineReading {
+  const { qty = 1, unitPriceCents = 499 } = overrides;
+  return {
+    rawText: "ARROZ BRANCO SERRA 5KG",
+    code: null,
+    barcode: null,
+    qty,
+    unit: "un",
+    unitPriceCents,
+    lineTotalCents: Math.round(qty * unitPriceCents),
+    discountCents: 0,
+    confidence: 0.99,
+    ...overrides,
+  };
 }

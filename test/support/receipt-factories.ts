@@ -2,7 +2,6 @@ import { randomUUID } from "node:crypto";
 
 import type { OperationInput } from "@notinha/domain/operations";
 import type {
-  LineReading,
   ReadingResult,
   ReceiptReading,
 } from "@notinha/domain/reading/receipt-reading";
@@ -32,6 +31,7 @@ import {
   type TestBackend,
   type TestCaller,
 } from "./backend";
+import { buildLineReading } from "./reading-factories";
 
 export function createPhoto(width: number, height: number): Promise<Buffer> {
   return sharp({ create: { width, height, channels: 3, background: "white" } })
@@ -41,31 +41,13 @@ export function createPhoto(width: number, height: number): Promise<Buffer> {
 
 export const getSmallestPhoto = once(() => createPhoto(800, 800));
 
-export function createLineReading(
-  overrides: Partial<LineReading> = {},
-): LineReading {
-  const { qty = 1, unitPriceCents = 499 } = overrides;
-  return {
-    rawText: "ARROZ BRANCO SERRA 5KG",
-    code: null,
-    barcode: null,
-    qty,
-    unit: "un",
-    unitPriceCents,
-    lineTotalCents: Math.round(qty * unitPriceCents),
-    discountCents: 0,
-    confidence: 0.99,
-    ...overrides,
-  };
-}
-
-export function createReading(
+export function buildReading(
   overrides: Partial<ReceiptReading> = {},
 ): ReceiptReading {
   const {
     lines = [
-      createLineReading(),
-      createLineReading({ rawText: "ANTIALERGICO 10MG", unitPriceCents: 1890 }),
+      buildLineReading(),
+      buildLineReading({ rawText: "ANTIALERGICO 10MG", unitPriceCents: 1890 }),
     ],
   } = overrides;
   return {
@@ -136,7 +118,7 @@ export async function runReadingJobs(
 export async function addReadReceipt(
   backend: TestBackend,
   user: TestCaller,
-  result: ReadingResult = createReading(),
+  result: ReadingResult = buildReading(),
 ): Promise<string> {
   const receiptId = await addQueuedReceipt(backend, user);
   await runReadingJobs(backend.services, async () => result);
@@ -180,7 +162,7 @@ export async function createReview(
 export async function addPublishedReceipt(
   backend: TestBackend,
   user: TestCaller,
-  reading = createReading(),
+  reading = buildReading(),
 ): Promise<string> {
   const receiptId = await addReadReceipt(backend, user, reading);
   await backend.callOperation(

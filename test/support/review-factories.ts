@@ -4,40 +4,22 @@ import {
   type ReceiptDetail,
   type ReceiptLine,
 } from "@notinha/domain/receipts/receipt";
-import type { StoreSummary } from "@notinha/domain/stores/store";
+
+import { buildLineReading } from "./reading-factories";
+import { buildStore } from "./store-factories";
 
 export const REVIEW_TIME = Date.parse("2027-03-20T12:00:00-03:00");
 
-export function createReceiptStore(
-  overrides: Partial<StoreSummary> = {},
-): StoreSummary {
-  return {
-    id: "boa-vista",
-    name: "Mercado Boa Vista",
-    address: "Rua das Araucárias, 410",
-    cityId: "4106902",
-    lat: -25.43,
-    lng: -49.27,
-    locationPrecision: "exact",
-    ...overrides,
-  };
-}
-
-export function createReceiptLine(
+export function buildReceiptLine(
   overrides: Partial<ReceiptLine> = {},
 ): ReceiptLine {
-  const { qty = 1, unitPriceCents = 1000 } = overrides;
   return {
+    ...buildLineReading({
+      rawText: "CAFE SERRA ALTA 500G",
+      unitPriceCents: 1000,
+      ...overrides,
+    }),
     id: "coffee",
-    rawText: "CAFE SERRA ALTA 500G",
-    code: null,
-    barcode: null,
-    qty,
-    unit: "un",
-    unitPriceCents,
-    lineTotalCents: Math.round(qty * unitPriceCents),
-    discountCents: 0,
-    confidence: 0.99,
     productId: "coffee",
     productName: "Café Serra Alta 500 g",
     category: "coffee",
@@ -48,11 +30,11 @@ export function createReceiptLine(
   };
 }
 
-export function createReadyReceipt(overrides: Partial<Receipt> = {}): Receipt {
+export function buildReadyReceipt(overrides: Partial<Receipt> = {}): Receipt {
   return {
     ...createQueuedReceipt("receipt", "user", [], REVIEW_TIME),
     status: "ready",
-    store: createReceiptStore(),
+    store: buildStore({ id: "boa-vista", name: "Mercado Boa Vista" }),
     purchasedAt: "2027-03-20",
     totalCents: 1000,
     lineCount: 1,
@@ -60,7 +42,7 @@ export function createReadyReceipt(overrides: Partial<Receipt> = {}): Receipt {
   };
 }
 
-export function createReceiptDetail(
+export function buildReceiptDetail(
   overrides: Partial<ReceiptDetail> = {},
 ): ReceiptDetail {
   return {
@@ -71,7 +53,7 @@ export function createReceiptDetail(
     accessKeyMonth: null,
     adjustmentCents: 0,
     hasMissingSection: false,
-    lines: [createReceiptLine()],
+    lines: [buildReceiptLine()],
     ...overrides,
   };
 }

@@ -12,7 +12,7 @@ import { setUpMockServer } from "@/test/support/mock-server";
 import {
   addQueuedReceipt,
   addReadReceipt,
-  createReading,
+  buildReading,
   runReadingJobs,
 } from "@/test/support/receipt-factories";
 
@@ -117,7 +117,7 @@ test("a missing photo is logged without its path", async () => {
   const receiptId = await addQueuedReceipt(backend, user);
   await backend.services.mediaStorage.deleteDirectory(user.id);
 
-  await runReadingJobs(backend.services, async () => createReading());
+  await runReadingJobs(backend.services, async () => buildReading());
 
   expect(listLogEntries()).toEqual([
     expect.not.stringMatching(`user-ana|${receiptId}`),

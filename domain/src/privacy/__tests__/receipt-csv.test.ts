@@ -1,13 +1,11 @@
-import {
-  createReceiptLine,
-  createReceiptStore,
-} from "@/test/support/review-factories";
+import { buildReceiptLine } from "@/test/support/review-factories";
+import { buildStore } from "@/test/support/store-factories";
 
 import type { ReceiptLine } from "../../receipts/receipt";
 import { createReceiptCsv } from "../receipt-csv";
 
 function createReceipt(lineOverrides: Partial<ReceiptLine> = {}) {
-  const line = createReceiptLine({
+  const line = buildReceiptLine({
     rawText: "MACA GALA",
     productName: "Maçã Gala",
     qty: 1.235,
@@ -19,7 +17,7 @@ function createReceipt(lineOverrides: Partial<ReceiptLine> = {}) {
   });
   return {
     status: "published" as const,
-    store: createReceiptStore({ name: "Boa Vista" }),
+    store: buildStore({ name: "Boa Vista" }),
     purchasedAt: "2027-01-10",
     detail: { taxId: "11222333000181", lines: [line] },
   };

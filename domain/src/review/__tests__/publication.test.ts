@@ -1,22 +1,22 @@
 import {
-  createReadyReceipt,
-  createReceiptDetail,
-  createReceiptLine,
-  createReceiptStore,
+  buildReadyReceipt,
+  buildReceiptDetail,
+  buildReceiptLine,
   REVIEW_TIME,
 } from "@/test/support/review-factories";
+import { buildStore } from "@/test/support/store-factories";
 
 import { createStoreChoice, preparePublication } from "../publication";
 import { createReviewDraft, type ReviewDraft } from "../review-draft";
 
-const detail = createReceiptDetail({
+const detail = buildReceiptDetail({
   accessKeyMonth: "2027-03",
   lines: [
-    createReceiptLine({ id: "clear" }),
-    createReceiptLine({ id: "doubtful", confidence: 0.3 }),
+    buildReceiptLine({ id: "clear" }),
+    buildReceiptLine({ id: "doubtful", confidence: 0.3 }),
   ],
 });
-const draft = createReviewDraft(createReadyReceipt(), detail, true);
+const draft = createReviewDraft(buildReadyReceipt(), detail, true);
 
 test("an unconfirmed doubtful line is published as private", () => {
   expect(preparePublication(draft, detail, REVIEW_TIME)).toMatchObject({
@@ -43,7 +43,11 @@ test.each<[string, Partial<ReviewDraft>]>([
 
 test("a new store's approximate location is not sent as a pin", () => {
   const store = {
-    ...createReceiptStore({ locationPrecision: "city" }),
+    ...buildStore({
+      name: "Mercado Boa Vista",
+      address: "Rua das Araucárias, 410",
+      locationPrecision: "city",
+    }),
     id: null,
   };
 

@@ -1,7 +1,7 @@
 import {
-  createReadyReceipt,
-  createReceiptDetail,
-  createReceiptLine,
+  buildReadyReceipt,
+  buildReceiptDetail,
+  buildReceiptLine,
 } from "@/test/support/review-factories";
 
 import type { ReceiptLine } from "../../receipts/receipt";
@@ -21,7 +21,7 @@ import {
 } from "../review-draft";
 
 const LINES = ["rice", "beans", "medicine"].map((id) =>
-  createReceiptLine({ id }),
+  buildReceiptLine({ id }),
 );
 const SOAP: LineValues = {
   productId: null,
@@ -37,8 +37,8 @@ function createDraft(
   defaultShare = true,
 ): ReviewDraft {
   return createReviewDraft(
-    createReadyReceipt(),
-    createReceiptDetail({ lines }),
+    buildReadyReceipt(),
+    buildReceiptDetail({ lines }),
     defaultShare,
   );
 }
@@ -74,7 +74,7 @@ describe("sharing", () => {
 
   test("switching the receipt on after every line was switched off shares them all", () => {
     const draft = setLineShared(
-      createDraft([createReceiptLine()]),
+      createDraft([buildReceiptLine()]),
       "coffee",
       false,
     );
@@ -84,7 +84,7 @@ describe("sharing", () => {
 });
 
 describe("a doubtful line", () => {
-  const draft = createDraft([createReceiptLine({ confidence: 0.4 })]);
+  const draft = createDraft([buildReceiptLine({ confidence: 0.4 })]);
 
   test("is not shared by the receipt's switch", () => {
     expect(listSharedIds(setReceiptShared(draft, true))).toEqual([]);
@@ -108,7 +108,7 @@ test("choosing a candidate answers the line's question", () => {
     { id: "soap", canonicalName: "Sabão", category: "cleaning" as const },
   ];
   const draft = createDraft([
-    createReceiptLine({ productId: null, candidates }),
+    buildReceiptLine({ productId: null, candidates }),
   ]);
 
   const { lines } = chooseProduct(draft, "coffee", {

@@ -1,7 +1,5 @@
-import {
-  createReceiptLine,
-  createReceiptStore,
-} from "@/test/support/review-factories";
+import { buildReceiptLine } from "@/test/support/review-factories";
+import { buildStore } from "@/test/support/store-factories";
 
 import { computeReceiptSavings, type CompetingPrice } from "../receipt-savings";
 
@@ -9,7 +7,7 @@ function createCoffeePrices(
   ...unitPrices: number[]
 ): Map<string, CompetingPrice[]> {
   const prices = unitPrices.map((unitPriceCents) => ({
-    store: createReceiptStore({ id: `store-${unitPriceCents}` }),
+    store: buildStore({ id: `store-${unitPriceCents}` }),
     unitPriceCents,
     observedAt: "2027-03-19",
   }));
@@ -17,7 +15,7 @@ function createCoffeePrices(
 }
 
 test("the saving is the quantity times the difference to the cheapest store", () => {
-  const lines = [createReceiptLine({ qty: 2, unitPriceCents: 1000 })];
+  const lines = [buildReceiptLine({ qty: 2, unitPriceCents: 1000 })];
 
   expect(
     computeReceiptSavings(lines, createCoffeePrices(950, 800, 1200)),
@@ -29,10 +27,7 @@ test("the saving is the quantity times the difference to the cheapest store", ()
 });
 
 test("a product repeated on the receipt is one item", () => {
-  const lines = [
-    createReceiptLine({ id: "1" }),
-    createReceiptLine({ id: "2" }),
-  ];
+  const lines = [buildReceiptLine({ id: "1" }), buildReceiptLine({ id: "2" })];
 
   expect(
     computeReceiptSavings(lines, createCoffeePrices(900)).items,
@@ -41,7 +36,7 @@ test("a product repeated on the receipt is one item", () => {
 
 test("a discount that beat the other store leaves nothing to save", () => {
   const lines = [
-    createReceiptLine({ unitPriceCents: 1000, discountCents: 300 }),
+    buildReceiptLine({ unitPriceCents: 1000, discountCents: 300 }),
   ];
 
   expect(computeReceiptSavings(lines, createCoffeePrices(800))).toMatchObject({
@@ -52,7 +47,7 @@ test("a discount that beat the other store leaves nothing to save", () => {
 
 test("the rounding of a weighed line is not a saving", () => {
   const lines = [
-    createReceiptLine({
+    buildReceiptLine({
       qty: 0.125,
       unit: "kg",
       unitPriceCents: 2498,
@@ -67,7 +62,7 @@ test("the rounding of a weighed line is not a saving", () => {
 
 test("one comparable product of four is too little to call the purchase the cheapest", () => {
   const lines = ["coffee", "rice", "beans", "milk"].map((productId) =>
-    createReceiptLine({ productId }),
+    buildReceiptLine({ productId }),
   );
 
   expect(computeReceiptSavings(lines, createCoffeePrices(1200))).toMatchObject({

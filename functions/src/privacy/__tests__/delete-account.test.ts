@@ -12,7 +12,7 @@ import { processPendingJobs, TEST_AREA } from "@/test/support/price-factories";
 import {
   addPublishedReceipt,
   addQueuedReceipt,
-  createReading,
+  buildReading,
   getReceiptDetail,
   runReadingJobs,
 } from "@/test/support/receipt-factories";
@@ -98,7 +98,7 @@ test("a receipt that is still being read recreates nothing", async () => {
 
   await runReadingJobs(backend.services, async () => {
     await eraseUserData(backend.services, user.id);
-    return createReading();
+    return buildReading();
   });
 
   expect(

@@ -3,7 +3,7 @@ import { setUpTestBackend, TEST_DATE } from "@/test/support/backend";
 import {
   addPublishedReceipt,
   addReadReceipt,
-  createReading,
+  buildReading,
   createReview,
   getReceipt,
 } from "@/test/support/receipt-factories";
@@ -14,7 +14,7 @@ const backend = setUpTestBackend();
 const DUPLICATE = { status: "failed", failReason: "duplicate" };
 
 function createKeyedReading(receiptNumber: number) {
-  return createReading({
+  return buildReading({
     accessKey: createAccessKey("11222333000181", TEST_DATE, receiptNumber),
   });
 }
@@ -50,7 +50,7 @@ test("a photo without the access key is a duplicate of the one with it", async (
   const receiptId = await addReadReceipt(
     backend,
     await backend.addUser(),
-    createReading(),
+    buildReading(),
   );
 
   expect(await getReceipt(backend.services, receiptId)).toMatchObject(
@@ -62,7 +62,7 @@ test("the user's own receipt cropped to its items is a duplicate", async () => {
   const user = await backend.addUser();
   await addPublishedReceipt(backend, user, createKeyedReading(1));
 
-  const cropped = createReading({
+  const cropped = buildReading({
     storeName: null,
     taxId: null,
     purchaseDate: null,
@@ -95,7 +95,7 @@ test("a duplicate that is refused at publication does not count toward the rewar
 });
 
 test("a fragment without a key or a time does not count toward the reward", async () => {
-  const fragment = createReading({
+  const fragment = buildReading({
     purchaseTime: null,
     totalCents: null,
     hasMissingSection: true,

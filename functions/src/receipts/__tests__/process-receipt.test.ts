@@ -6,7 +6,7 @@ import { listNotifications } from "@/test/support/notification-factories";
 import {
   addQueuedReceipt,
   addReadReceipt,
-  createReading,
+  buildReading,
   getReceipt,
   getReceiptDetail,
   runReadingJobs,
@@ -97,7 +97,7 @@ test("an attempt that throws is followed by another", async () => {
   const receiptId = await addQueuedReceipt(backend, await backend.addUser());
 
   await runReadingJobs(backend.services, throwReadingError);
-  await runReadingJobs(backend.services, async () => createReading());
+  await runReadingJobs(backend.services, async () => buildReading());
 
   expect(await getReceipt(backend.services, receiptId)).toMatchObject({
     status: "ready",
@@ -124,7 +124,7 @@ test("a trigger delivered twice at once reads the receipt once", async () => {
     backend.services.firestore,
   ).listDocuments();
   assert(job);
-  const readReceipt = jest.fn(async () => createReading());
+  const readReceipt = jest.fn(async () => buildReading());
 
   await Promise.all(
     [1, 2].map(() => processReadingJob(backend.services, job.id, readReceipt)),
@@ -153,7 +153,7 @@ test("a failed receipt can be retried", async () => {
   });
 
   await backend.callOperation(user, "retryReceipt", { receiptId });
-  await runReadingJobs(backend.services, async () => createReading());
+  await runReadingJobs(backend.services, async () => buildReading());
 
   expect(await getReceipt(backend.services, receiptId)).toMatchObject({
     status: "ready",
@@ -178,7 +178,7 @@ test("a receipt discarded while it is being read stays deleted", async () => {
 
   await runReadingJobs(backend.services, async () => {
     await backend.callOperation(user, "discardReceipt", { receiptId });
-    return createReading();
+    return buildReading();
   });
 
   expect(await getReceipt(backend.services, receiptId)).toBeUndefined();

@@ -10,11 +10,11 @@ import {
   findDocumentsContaining,
 } from "@/test/support/database-dump";
 import { processPendingJobs } from "@/test/support/price-factories";
+import { buildLineReading } from "@/test/support/reading-factories";
 import {
   addPublishedReceipt,
   addReadReceipt,
-  createLineReading,
-  createReading,
+  buildReading,
   createReview,
   getReceipt,
   getReceiptDetail,
@@ -58,12 +58,12 @@ test("a shared line becomes a price nearby", async () => {
 });
 
 test("the discount of a line is shared per unit", async () => {
-  const lines = [createLineReading({ qty: 12, discountCents: 600 })];
+  const lines = [buildLineReading({ qty: 12, discountCents: 600 })];
 
   const receiptId = await addPublishedReceipt(
     backend,
     user,
-    createReading({ lines }),
+    buildReading({ lines }),
   );
 
   expect(await listFirstLinePrices(receiptId)).toMatchObject([
@@ -139,7 +139,7 @@ test.each([
   ["2027-03-21", "purchaseDateInFuture"],
   ["2027-02-20", "purchaseDateOutsideKeyMonth"],
 ])("the purchase date %s is refused as %s", async (purchasedAt, code) => {
-  const reading = createReading({
+  const reading = buildReading({
     accessKey: createAccessKey("11222333000181", TEST_DATE, 1),
   });
   const review = await createReview(

@@ -6,11 +6,11 @@ import {
   type TestCaller,
 } from "@/test/support/backend";
 import { processPendingJobs } from "@/test/support/price-factories";
+import { buildLineReading } from "@/test/support/reading-factories";
 import {
   addPublishedReceipt,
   addReadReceipt,
-  createLineReading,
-  createReading,
+  buildReading,
 } from "@/test/support/receipt-factories";
 
 const backend = setUpTestBackend();
@@ -25,12 +25,12 @@ async function buyRice(
   purchaseDate = TEST_DATE,
 ): Promise<string> {
   const lines = [
-    createLineReading({ barcode: "7891000100103", qty: 2, unitPriceCents }),
+    buildLineReading({ barcode: "7891000100103", qty: 2, unitPriceCents }),
   ];
   const receiptId = await addPublishedReceipt(
     backend,
     user,
-    createReading({ ...store, purchaseDate, lines }),
+    buildReading({ ...store, purchaseDate, lines }),
   );
   await processPendingJobs(backend.services);
   return receiptId;

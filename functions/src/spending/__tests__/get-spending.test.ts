@@ -1,9 +1,9 @@
 import { setUpTestBackend } from "@/test/support/backend";
+import { buildLineReading } from "@/test/support/reading-factories";
 import {
   addPublishedReceipt,
   addReadReceipt,
-  createLineReading,
-  createReading,
+  buildReading,
   createReview,
 } from "@/test/support/receipt-factories";
 
@@ -14,9 +14,9 @@ function createPurchase(
   rawText: string,
   unitPriceCents: number,
 ) {
-  return createReading({
+  return buildReading({
     purchaseDate,
-    lines: [createLineReading({ rawText, unitPriceCents })],
+    lines: [buildLineReading({ rawText, unitPriceCents })],
   });
 }
 

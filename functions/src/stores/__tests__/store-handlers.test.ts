@@ -2,7 +2,8 @@ import { getCellId } from "@notinha/domain/geography/cells";
 import { range } from "es-toolkit";
 
 import { setUpTestBackend, TEST_CITY } from "@/test/support/backend";
-import { addStore, buildStore } from "@/test/support/catalog-factories";
+import { addStore } from "@/test/support/catalog-factories";
+import { buildStore } from "@/test/support/store-factories";
 
 import {
   listStoresInArea,
