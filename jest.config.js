@@ -12,6 +12,7 @@ const ES_MODULE_PACKAGES = [
   "image-dimensions",
   "jose",
   "kdbush",
+  "onnx-buf",
   "supercluster",
   "uuid",
 ];

@@ -1,6 +1,9 @@
 import { once } from "node:events";
+import { readFileSync } from "node:fs";
 import path from "node:path";
 import { Worker } from "node:worker_threads";
+
+import { optimizeModel } from "./optimize-model";
 
 type ModelName = "detection" | "recognition";
 
@@ -31,7 +34,7 @@ const WORKER_SOURCE = `
     return values;
   }
   parentPort.on("message", async ({ modelName, data, width, height, classIndexes }) => {
-    sessions[modelName] ??= await InferenceSession.create(workerData.modelPaths[modelName], {
+    sessions[modelName] ??= await InferenceSession.create(workerData.models[modelName], {
       intraOpNumThreads: 1,
       enableMemPattern: false,
     });
@@ -51,19 +54,23 @@ const idleSlots: Slot[] = Array.from({ length: WORKER_COUNT }, () => ({
 }));
 const waitingRequests: ((slot: Slot) => void)[] = [];
 
+function loadModel(fileName: string): Uint8Array {
+  return optimizeModel(readFileSync(path.join(MODEL_DIRECTORY, fileName)));
+}
+
 function startWorker(): Worker {
   // The native runtime reads the process's environment, which a worker cannot change.
   process.env.ORT_DISABLE_TELEMETRY = "1";
-  const modelPaths: Record<ModelName, string> = {
-    detection: path.join(MODEL_DIRECTORY, "ch_PP-OCRv4_det_infer.onnx"),
-    recognition: path.join(MODEL_DIRECTORY, "ch_PP-OCRv4_rec_infer.onnx"),
+  const models: Record<ModelName, Uint8Array> = {
+    detection: loadModel("ch_PP-OCRv4_det_infer.onnx"),
+    recognition: loadModel("ch_PP-OCRv4_rec_infer.onnx"),
   };
   return new Worker(WORKER_SOURCE, {
     eval: true,
     execArgv: [],
     workerData: {
       runtimePath: require.resolve("onnxruntime-node"),
-      modelPaths,
+      models,
     },
   });
 }
