@@ -16,6 +16,9 @@ const FONTS = {
 };
 export type FontName = keyof typeof FONTS;
 
+/** `rowHeight` is in pixels. At 19, the rows touch. */
+export type PrintOptions = { font?: FontName; rowHeight?: number };
+
 /** SVG elements, with the size of the area that they cover. */
 export type Drawing = { markup: string; width: number; height: number };
 
@@ -45,17 +48,17 @@ function drawQrCode(payload: string): Drawing {
 export function drawPaper(
   rows: string[],
   qrPayload: string | null,
-  fontName: FontName,
+  { font = "regular", rowHeight = ROW_HEIGHT }: PrintOptions,
 ): Drawing {
-  const { family, weight, horizontalScale } = FONTS[fontName];
+  const { family, weight, horizontalScale } = FONTS[font];
   const width =
     Math.ceil(COLUMN_COUNT * CHARACTER_WIDTH * horizontalScale) + 2 * MARGIN;
-  const textBottom = rows.length * ROW_HEIGHT + 2 * MARGIN;
+  const textBottom = rows.length * rowHeight + 2 * MARGIN;
   const qrCode = qrPayload ? drawQrCode(qrPayload) : null;
   const height = textBottom + (qrCode ? qrCode.height + MARGIN : 0);
   const textElements = rows.map(
     (row, index) =>
-      `<text y="${(index + 1) * ROW_HEIGHT}" xml:space="preserve">${escapeHtml(row)}</text>`,
+      `<text y="${(index + 1) * rowHeight}" xml:space="preserve">${escapeHtml(row)}</text>`,
   );
   const markup = `
     <rect width="${width}" height="${height}" fill="${PAPER_COLOR}"/>

@@ -3,7 +3,7 @@ import { range } from "es-toolkit";
 import {
   type Drawing,
   drawPaper,
-  type FontName,
+  type PrintOptions,
   ROW_HEIGHT,
 } from "./draw-paper";
 import {
@@ -15,7 +15,7 @@ import {
 import { photographPaper, type PhotoOptions } from "./photograph-paper";
 import type { SampleReceipt } from "./sample-receipt";
 
-export type RenderOptions = FormatOptions & PhotoOptions & { font?: FontName };
+export type RenderOptions = FormatOptions & PhotoOptions & PrintOptions;
 
 /** A hand-held photo of a receipt on a table. */
 export const TABLE_PHOTO: RenderOptions = {
@@ -33,11 +33,7 @@ const SECTION_OVERLAP = 8 * ROW_HEIGHT;
 function drawReceipt(receipt: SampleReceipt, options: RenderOptions): Drawing {
   const qrPayload =
     receipt.accessKey && `${LOOKUP_URL}?p=${receipt.accessKey}|3|1`;
-  return drawPaper(
-    formatReceipt(receipt, options),
-    qrPayload,
-    options.font ?? "regular",
-  );
+  return drawPaper(formatReceipt(receipt, options), qrPayload, options);
 }
 
 /** Returns a JPEG of the whole receipt. */
@@ -72,7 +68,7 @@ export function renderPaymentSlip(
   options: RenderOptions = {},
 ): Promise<Buffer> {
   return photographPaper(
-    drawPaper(formatPaymentSlip(receipt), null, options.font ?? "regular"),
+    drawPaper(formatPaymentSlip(receipt), null, options),
     options,
   );
 }

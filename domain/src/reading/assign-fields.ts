@@ -1,7 +1,8 @@
-import { sortBy, sumBy } from "es-toolkit";
+import { compact, sortBy, sumBy } from "es-toolkit";
 
 import {
   isAmount,
+  isMarkedQuantity,
   listNumberTokens,
   type NumberToken,
   parseCents,
@@ -29,6 +30,7 @@ const CODE_DIGITS = /^\d+$|^\d{5}/;
 const ABSENT_TOTAL_COST = 3;
 const ABSENT_PRICE_COST = 1.5;
 const ABSENT_QUANTITY_COST = 1.5;
+const UNMARKED_QUANTITY_COST = 0.5;
 const UNUSED_FIELD_COST = 3;
 const UNUSUAL_POSITION_COST = 1;
 
@@ -38,8 +40,7 @@ function listFieldTokens(row: RecognizedText, rowIndex: number): FieldToken[] {
   const isCode = (token: NumberToken) =>
     token.end < descriptionStart &&
     CODE_DIGITS.test(token.text) &&
-    !token.isBeforeTimesSign &&
-    token.unit === null;
+    !isMarkedQuantity(token);
   return listNumberTokens(row)
     .filter(
       (token) =>
@@ -65,9 +66,13 @@ function canBeTotal(token: FieldToken): boolean {
   );
 }
 
+/** A whole number after a times sign or a unit can have lost its separator. */
 function canBePrice(token: FieldToken): boolean {
+  const isAfterUnit = token.unit !== null && !token.isBeforeUnit;
   return (
-    token.decimalCount > 0 || (token.isAfterTimesSign && token.text.length >= 2)
+    token.decimalCount > 0 ||
+    (token.isAfterTimesSign && token.text.length >= 2) ||
+    (isAfterUnit && /^[1-9]\d{2,3}$/.test(token.text))
   );
 }
 
@@ -85,12 +90,16 @@ function listQuantityTokens(
     ? [
         tokens[index - 2],
         tokens[index - 1],
-        nextToken?.decimalCount === 0 ? nextToken : undefined,
+        nextToken?.decimalCount === 0 || nextToken?.isBeforeUnit
+          ? nextToken
+          : undefined,
       ]
     : tokens.slice(Math.max(0, index - 3), index);
-  return neighbors.filter(
-    (token): token is FieldToken =>
-      token !== undefined && token !== total && !token.isAfterLetter,
+  // A truncated description can touch the quantity, as in `BRANC2 UN`, which only a price can confirm.
+  return compact(neighbors).filter(
+    (token) =>
+      token !== total &&
+      (!token.isAfterLetter || (price !== null && token.isBeforeUnit)),
   );
 }
 
@@ -99,10 +108,17 @@ function getQuantityLayoutCost(
   { quantity, price }: Omit<FieldAssignment, "cost">,
 ): number {
   if (!quantity) return ABSENT_QUANTITY_COST;
-  const isMarked = quantity.isBeforeTimesSign || quantity.unit !== null;
   const isMisplaced =
     price !== null && tokens[tokens.indexOf(price) - 1] !== quantity;
-  return (isMarked ? 0 : 0.5) + (isMisplaced ? 2 * UNUSUAL_POSITION_COST : 0);
+  // In `4,99 2,000 UN`, the price comes first.
+  const resemblesPrice =
+    isAmount(quantity) && !quantity.isBeforeUnit && price?.isBeforeUnit;
+  return (
+    (isMarkedQuantity(quantity) ? 0 : UNMARKED_QUANTITY_COST) +
+    (quantity.isAfterLetter ? UNUSUAL_POSITION_COST : 0) +
+    (isMisplaced ? 2 * UNUSUAL_POSITION_COST : 0) +
+    (resemblesPrice ? UNUSED_FIELD_COST : 0)
+  );
 }
 
 function getLayoutCost(

@@ -3,7 +3,6 @@ import { maxBy } from "es-toolkit";
 import { roundQuantity } from "../primitives";
 import { type ItemText, parseItemText } from "./item-text";
 import type { LineCandidate } from "./line-candidates";
-import { rateLine, type SumCheck } from "./line-confidence";
 import { restoreDigits } from "./lookalikes";
 import type { ParsedItem } from "./parse-items";
 import { readBarcode } from "./read-barcode";
@@ -33,10 +32,11 @@ function formatCode(code: string): string {
   );
 }
 
+/** `confidence` is that of the amounts. */
 export function buildLine(
   item: ParsedItem,
   choice: LineCandidate,
-  sumCheck: SumCheck,
+  confidence: number,
 ): LineReading {
   const texts = listItemTexts(item, choice);
   const codes = texts.map(({ code }) => code).filter((code) => code !== null);
@@ -60,8 +60,6 @@ export function buildLine(
       choice.lineTotalCents,
       item.evidence.discountCents + choice.inlineDiscountCents,
     ),
-    confidence: isLegible
-      ? rateLine(choice, item.candidates, sumCheck)
-      : ILLEGIBLE_CONFIDENCE,
+    confidence: isLegible ? confidence : ILLEGIBLE_CONFIDENCE,
   };
 }

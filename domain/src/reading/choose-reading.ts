@@ -1,10 +1,12 @@
-import { sumBy } from "es-toolkit";
+import { orderBy, sumBy } from "es-toolkit";
 
 import type { Interpretation } from "./interpret-rows";
 import { CONFIDENCE_THRESHOLD, type ReadingResult } from "./receipt-reading";
 
 /** Outweighs any number of lines. */
 const RECONCILED_SCORE = 1000;
+/** The user checks two lines of a long receipt sooner than it is read again. */
+const MAX_DOUBTFUL_SHARE = 0.025;
 
 /** False when locating the rows again could give a better result. */
 export function isSatisfactory({
@@ -17,10 +19,13 @@ export function isSatisfactory({
     (result.storeName === null || result.address === null);
   const endsBeforeTotals =
     result.totalCents === null && result.hasMissingSection;
+  const doubtfulLines = result.lines.filter(
+    (line) => line.confidence < CONFIDENCE_THRESHOLD,
+  );
   return (
     (isReconciled || endsBeforeTotals) &&
     !isStoreIncomplete &&
-    result.lines.every((line) => line.confidence >= CONFIDENCE_THRESHOLD)
+    doubtfulLines.length <= MAX_DOUBTFUL_SHARE * result.lines.length
   );
 }
 
@@ -33,24 +38,25 @@ function scoreInterpretation({ result, isReconciled }: Interpretation): number {
   );
 }
 
-/** Takes the lines of the better of two interpretations of one receipt, and the header fields of either. */
+/** Takes the lines of the best interpretation of one receipt, and each header field from the best that has it. */
 export function chooseReading(
-  first: Interpretation,
-  second: Interpretation,
+  interpretations: Interpretation[],
 ): ReadingResult {
-  const [{ result: better }, { result: other }] =
-    scoreInterpretation(second) > scoreInterpretation(first)
-      ? [second, first]
-      : [first, second];
-  if ("failReason" in better || "failReason" in other) return better;
-  return {
-    ...better,
-    storeName: better.storeName ?? other.storeName,
-    address: better.address ?? other.address,
-    taxId: better.taxId ?? other.taxId,
-    accessKey: better.accessKey ?? other.accessKey,
-    purchaseDate: better.purchaseDate ?? other.purchaseDate,
-    purchaseTime: better.purchaseTime ?? other.purchaseTime,
-    totalCents: better.totalCents ?? other.totalCents,
-  };
+  const results = orderBy(interpretations, [scoreInterpretation], ["desc"]).map(
+    ({ result }) => result,
+  );
+  return results.reduce((better, other) =>
+    "failReason" in better || "failReason" in other
+      ? better
+      : {
+          ...better,
+          storeName: better.storeName ?? other.storeName,
+          address: better.address ?? other.address,
+          taxId: better.taxId ?? other.taxId,
+          accessKey: better.accessKey ?? other.accessKey,
+          purchaseDate: better.purchaseDate ?? other.purchaseDate,
+          purchaseTime: better.purchaseTime ?? other.purchaseTime,
+          totalCents: better.totalCents ?? other.totalCents,
+        },
+  );
 }

@@ -1,7 +1,7 @@
 import { countDigits } from "./lookalikes";
 import { cleanNumbers } from "./clean-numbers";
 import { isAmount, listNumberTokens } from "./number-tokens";
-import { findRowKind, type RowKind } from "./row-kind";
+import { findRowKind, isCodedDiscount, type RowKind } from "./row-kind";
 import { getRowText, type RecognizedText, type TextRow } from "./text-row";
 import { UNIT } from "./units";
 
@@ -20,7 +20,7 @@ export type ClassifiedRow = TextRow & {
 const NUMBER_AND_CODE = /^\W*[0-3]\d\d +\d{2,}(?: |$)/;
 const CODE_STARTS = [
   // An item number, which may be misread, and a code: `[0O2] AB-123`.
-  /^\W{0,3}[\dOUGILJ]{1,4}\W{1,4}(?=[A-Z]{0,4}-?\d)[\dA-Z(-]{2,}(?: |$)/,
+  /^\W{0,3}[\dOUGILJ]{1,4}(?!,\d{3} )\W{1,4}(?=[A-Z]{0,4}-?\d)[\dA-Z(-]{2,}(?: |$)/,
   // A code of four characters or more, unlike a size such as `500ML`.
   /^\W{0,3}(?=\w*\d{3})\w{4,}(?<=\d|\w{12})(?: |$)/,
   // An item number and a code with a suffix: `4 1234567.0`.
@@ -64,12 +64,19 @@ function describeText(
   const hasProduct = tokens.some(
     (token) => token.isAfterTimesSign && token.decimalCount >= 2,
   );
+  // `6,99 4,1`, where the total's last digit was not printed or not read.
+  const hasShortenedTotal =
+    amountCount > 0 &&
+    tokens.some((token) => token.isRowEnd && token.decimalCount === 1);
   const hasAmount =
     hasProduct ||
     tokens.some(
       (token) => isAmount(token) && (token.isRowEnd || amountCount > 1),
-    );
-  const startsWithCode = beginsWithCode(cleanedText.text, hasAmount);
+    ) ||
+    hasShortenedTotal;
+  const startsWithCode =
+    !isCodedDiscount(attempt.text) &&
+    beginsWithCode(cleanedText.text, hasAmount);
   return {
     text: attempt.text,
     kind: startsWithCode ? "other" : findRowKind(attempt.text, hasAmount),

@@ -5,6 +5,7 @@ import {
   MAX_RECEIPT_LINE_COUNT,
   type ReadingFailReason,
 } from "./receipt-reading";
+import { isMarkedQuantity } from "./number-tokens";
 import type { ParsedItem } from "./parse-items";
 import type { Sections } from "./split-sections";
 import { getMeanConfidence } from "./text-row";
@@ -15,8 +16,7 @@ const MIN_LEGIBLE_CONFIDENCE = 0.85;
 function isItemized({ rows, candidates: [candidate] }: ParsedItem): boolean {
   if (!candidate) return false;
   const { quantity } = candidate.assignment;
-  const hasMarkedQuantity =
-    quantity !== null && (quantity.isBeforeTimesSign || quantity.unit !== null);
+  const hasMarkedQuantity = quantity !== null && isMarkedQuantity(quantity);
   return (
     (candidate.isVerified && hasMarkedQuantity) ||
     (rows.some((row) => row.startsWithCode && row.hasDescription) &&

@@ -4,7 +4,7 @@ import { buildLine } from "./build-line";
 import { classifyRow } from "./classify-row";
 import { listDoubtfulItemRows } from "./doubtful-rows";
 import { findFailReason } from "./fail-reason";
-import type { SumCheck } from "./line-confidence";
+import { rateLine, type SumCheck } from "./line-confidence";
 import { parseItems } from "./parse-items";
 import {
   isAccessKeyExpected,
@@ -13,6 +13,7 @@ import {
 } from "./read-header";
 import type { ReadingResult } from "./receipt-reading";
 import { reconcileLines } from "./reconcile-lines";
+import { removeNotes } from "./remove-notes";
 import { settleTotal } from "./settle-total";
 import { splitSections } from "./split-sections";
 import { getRowText, type TextRow } from "./text-row";
@@ -38,10 +39,8 @@ export function interpretRows(
     textRows.filter((row) => getRowText(row) !== "").map(classifyRow),
   );
   const header = readHeader(sections, qrFields, today);
-  const { items, hasSequenceGap, surchargeCents } = parseItems(
-    sections.itemRows,
-  );
-  const failReason = findFailReason(sections, header, items);
+  const parsedItems = parseItems(sections.itemRows);
+  const failReason = findFailReason(sections, header, parsedItems.items);
   if (failReason) {
     return {
       result: { failReason },
@@ -54,7 +53,12 @@ export function interpretRows(
   const totals = parseTotals(
     sections.footerRows,
     qrFields?.totalCents ?? null,
-    surchargeCents,
+    parsedItems.surchargeCents,
+  );
+  const { items, hasSequenceGap } = removeNotes(
+    sections.itemRows,
+    parsedItems,
+    totals,
   );
   const reconciliation = reconcileLines(items, totals);
   const { choices, isReconciled, isRepaired, unconfirmedIndexes } =
@@ -73,7 +77,14 @@ export function interpretRows(
   };
   const lines = items.map((item, index) => {
     const choice = choices[index];
-    return choice ? buildLine(item, choice, getSumCheck(index)) : null;
+    if (!choice) return null;
+    const confidence = rateLine(
+      choice,
+      item.candidates,
+      getSumCheck(index),
+      choices,
+    );
+    return buildLine(item, choice, confidence);
   });
   const isSumConfirmed = isReconciled && isConfirmed && !isRepaired;
   return {

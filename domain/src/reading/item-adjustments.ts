@@ -13,7 +13,8 @@ import { mentionsCancellation } from "./row-kind";
 
 type Adjustment = { discountCents: number; isCancelled: boolean };
 
-const ITEM_REFERENCE = /[I1T]TE[MNH]\W*(\d{1,3})(?![\d.,])/;
+/** `ITEM 7`, or the `007` of `007 DESCONTO`. */
+const ITEM_REFERENCE = /(?:[I1T]TE[MNH]\W*|^(?=\d{3} DESC))(\d{1,3})(?![\d.,])/;
 
 /** The row can also have the net total (`Desconto 1,99 8,90`) or the discount per unit (`2 X 0,50 1,00`). */
 function readDiscountCents(row: ClassifiedRow): number {

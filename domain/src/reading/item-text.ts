@@ -8,7 +8,7 @@ import {
   removeMatches,
   sliceText,
 } from "./text-row";
-import { UNIT } from "./units";
+import { COUNT_UNIT, UNIT } from "./units";
 
 export type ItemText = {
   code: RecognizedText | null;
@@ -31,7 +31,9 @@ const CODE_PATTERNS = [
   // A long code with misread digits, in two parts or in one.
   /^\W*(?=(?:\S*?\d){6})(\S{4,9} \d{5,9}|\S+)(?: |$)/d,
   // A short code: `421`, `AB-12-3`, `7`, or `3O` for 30.
-  /^\W*([A-Z]*-?\d[\d-]*\d|\d(?= [A-Z])|\dO)(?: |$)/d,
+  /^\W*([A-Z]*-?\d[\d-]*\d|\d(?= [A-Z])|\dO)(?: |$|-(?=[A-Z]{3}))/d,
+  // A short code with misread digits: `D014OL`.
+  /^\W*(?=(?:\S*?\d){3})([\dOQDUILSB]{5,})(?= [A-Z])/d,
   // A long code after the description.
   /(?<!\S)(\d{8,14})(?!\S)/d,
 ];
@@ -43,7 +45,28 @@ const TAX_CODES = /(?: +(?:[FIN][1I]|T\d\d?))+(?: +[AT])? *$/;
 const EXTRA_CODES = /\( ?\d{6,} ?\)/g;
 /** The 6 of `5006` or `3956`. */
 const MISREAD_GRAM_SIGN = /(?<= [1-9]\d?[05])6(?= |$)/;
-const TRAILING_QUANTITY = new RegExp(` +1 ?${UNIT}? ?X? *$`);
+/** What remains of `1,000UN X` when the quantity was misread. */
+const TRAILING_UNIT = new RegExp(`(?:^| )[\\d.,]* ?${UNIT} ?X *$`);
+/** `1 UN`. `1KG` and `1L` are sizes. */
+const TRAILING_QUANTITY = new RegExp(` +1 ?(?:${COUNT_UNIT})? ?X? *$`);
+/** The `2 UN` of `2 UN ARROZ`. */
+const QUANTITY_BEFORE_DESCRIPTION = new RegExp(
+  `^[\\d.,]+ *(?:${UNIT})? *X? +(?!${UNIT}\\b)(?=[A-Z]{3})`,
+);
+
+/** `starts` are the positions of the amounts in `row`. Only a quantity can come before the description. */
+function removeRowAmounts(
+  row: RecognizedText,
+  starts: number[],
+): RecognizedText {
+  const [start = 0, nextStart] = starts.sort((first, second) => first - second);
+  const textBefore = sliceText(row, 0, start);
+  const textBetween = sliceText(row, start, nextStart);
+  const quantityText = QUANTITY_BEFORE_DESCRIPTION.exec(textBetween.text)?.[0];
+  return quantityText && !/[A-Z]{3}/.test(textBefore.text)
+    ? joinTexts([textBefore, sliceText(textBetween, quantityText.length)], "")
+    : textBefore;
+}
 
 /** Returns the rows without the amounts, and without whatever follows them on a row. */
 function removeAmounts(
@@ -59,10 +82,9 @@ function removeAmounts(
     const rowTokens = tokens.filter((token) => token.rowIndex === rowIndex);
     if (rowTokens.length === 0)
       return removeMatches(row, / {2}\d+[.,]\d\d\S?$/g);
-    const part = sliceText(
+    const part = removeRowAmounts(
       row,
-      0,
-      Math.min(...rowTokens.map((token) => token.start)),
+      rowTokens.map((token) => token.start),
     );
     return /[A-Z]{3}|\d{6}/.test(part.text) ? part : sliceText(part, 0, 0);
   });
@@ -91,7 +113,10 @@ function extractCode(source: RecognizedText): {
 }
 
 function tidyDescription(text: string, hasQuantity: boolean): string {
-  const description = text.replace(EXTRA_CODES, "").replace(TAX_CODES, "");
+  const description = text
+    .replace(EXTRA_CODES, "")
+    .replace(TAX_CODES, "")
+    .replace(TRAILING_UNIT, "");
   return restoreLetters(
     hasQuantity ? description : description.replace(TRAILING_QUANTITY, ""),
   )

@@ -22,7 +22,7 @@ function getCostMargin(choice: LineCandidate, rivals: LineCandidate[]): number {
   );
 }
 
-/** True for a single unit printed with only its total, read without doubt. */
+/** True for a single unit printed with only its total, on the row of its description and read without doubt. */
 function isClearSingleAmount({
   assignment: { price, total },
   qty,
@@ -31,10 +31,26 @@ function isClearSingleAmount({
     qty === 1 &&
     price === null &&
     total !== null &&
+    total.rowIndex === 0 &&
     total.decimalCount >= 2 &&
     Math.min(
       ...listCharacterConfidences(total).slice(0, total.text.indexOf(",") + 3),
     ) >= MIN_CLEAR_CONFIDENCE
+  );
+}
+
+/**
+ * Some layouts print a single unit with only its total. Where another single unit has its quantity
+ * and price, a line without either has lost them, and its total may be that of several units.
+ */
+function hasLostFactors(
+  { assignment }: LineCandidate,
+  choices: (LineCandidate | null)[],
+): boolean {
+  return (
+    assignment.quantity === null &&
+    assignment.price === null &&
+    choices.some((other) => other?.isVerified && other.qty === 1)
   );
 }
 
@@ -47,7 +63,9 @@ export function rateLine(
   choice: LineCandidate,
   candidates: LineCandidate[],
   sumCheck: SumCheck,
+  allChoices: (LineCandidate | null)[],
 ): number {
+  if (hasLostFactors(choice, allChoices)) return 0.5;
   if (sumCheck === "agrees") {
     if (choice.isVerified) return 0.99;
     const sameTotalRivals = candidates.filter(

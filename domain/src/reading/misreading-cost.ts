@@ -1,6 +1,11 @@
 import { distance } from "fastest-levenshtein";
 
-import { type NumberToken, parseNumber } from "./number-tokens";
+import {
+  isMarkedQuantity,
+  type NumberToken,
+  parseCents,
+  parseNumber,
+} from "./number-tokens";
 import type { CharacterProbabilities } from "./text-row";
 
 // Costs throughout the reader approximate negative log probabilities: 0 is expected, 2 is unusual
@@ -82,6 +87,8 @@ function formatDecimal(value: number, decimalCount: number): string {
 
 /** Returns the cost of the printer having printed `cents` where the recogniser read `token`. */
 export function getAmountCost(token: NumberToken, cents: number): number {
+  // An amount can have leading zeros.
+  if (token.decimalCount === 2 && parseCents(token) === cents) return 0;
   // Unit prices can have fewer or more than two decimals.
   if (
     token.decimalCount > 0 &&
@@ -96,6 +103,8 @@ export function getAmountCost(token: NumberToken, cents: number): number {
 
 /** Returns the cost of the printer having printed `qty`, with any number of decimals, where the recogniser read `token`. */
 export function getQuantityCost(token: NumberToken, qty: number): number {
+  // A leading zero without a unit or a sign can be the rest of a weight, as in `0586`.
+  if (parseNumber(token) === qty && isMarkedQuantity(token)) return 0;
   const spellings = [0, 1, 2, 3, 4]
     .filter((decimalCount) => Number(qty.toFixed(decimalCount)) === qty)
     .map((decimalCount) => formatDecimal(qty, decimalCount));

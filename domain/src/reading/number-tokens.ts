@@ -11,6 +11,7 @@ export type NumberToken = RecognizedText & {
   unit: string | null;
   isBeforeTimesSign: boolean;
   isAfterTimesSign: boolean;
+  isBeforeUnit: boolean;
   isAfterLetter: boolean;
   isNegative: boolean;
   /** Part of a pack size, such as `1,25L` or `6X200ML`. */
@@ -26,6 +27,8 @@ const UNIT_BEFORE = new RegExp(`(?<![A-Z\\d])(${UNIT}) *$`);
 const TIMES_SIGN_AFTER = new RegExp(
   `^ *(?:[A-Z][A-Z\\d]{0,5}?[ .]*)?[X*](?:$| +$|[ -]*(?:${UNIT} *)?\\d+[.,]\\d| +\\d+(?: |$))`,
 );
+/** `2X ARROZ`, at the start of a row. */
+const TIMES_SIGN_BEFORE_DESCRIPTION = /^ ?X [A-Z]{3}/;
 const SIZE_AFTER = /^(?:X\d+(?![\d.,])|(?:K?G|ML|L)\b)/;
 /** Printers add a symbol after the amount, and the paper's edge adds specks. */
 const ROW_END = /^(?!K[G9]|ML|UN|L)[^\d ]{0,2}(?: +\S)? *$/;
@@ -44,7 +47,9 @@ export function listNumberTokens(row: RecognizedText): NumberToken[] {
     const unitAfter = UNIT_AFTER.exec(textAfter)?.[1];
     const unitBefore = unitAfter ? null : UNIT_BEFORE.exec(textBefore);
     const isAfterTimesSign = TIMES_SIGN_BEFORE.test(textBefore);
-    const isBeforeTimesSign = TIMES_SIGN_AFTER.test(textAfter);
+    const isBeforeTimesSign =
+      TIMES_SIGN_AFTER.test(textAfter) ||
+      (index === 0 && TIMES_SIGN_BEFORE_DESCRIPTION.test(textAfter));
     // No size has a leading zero, so `075G` is an amount that lost its separator.
     const canBeSize = decimalCount < 2 && !/^0\d/.test(digits);
     const isRowEnd =
@@ -58,6 +63,7 @@ export function listNumberTokens(row: RecognizedText): NumberToken[] {
       unit: unitAfter ?? unitBefore?.[1] ?? null,
       isBeforeTimesSign,
       isAfterTimesSign,
+      isBeforeUnit: unitAfter !== undefined,
       isAfterLetter:
         /[A-Z/]$/.test(textBefore) && !isAfterTimesSign && !unitBefore,
       isNegative: /(?:^| )- *$/.test(textBefore) || /^-(?: |$)/.test(textAfter),
@@ -77,6 +83,11 @@ export function isAmount(token: NumberToken): boolean {
     (token.decimalCount === 2 && !token.isSize) ||
     (token.decimalCount === 3 && token.isRowEnd)
   );
+}
+
+/** True for a number with a unit or before a times sign. */
+export function isMarkedQuantity(token: NumberToken): boolean {
+  return token.isBeforeTimesSign || token.unit !== null;
 }
 
 /** Reads `token` as money. A number without a separator is assumed to have lost it. */

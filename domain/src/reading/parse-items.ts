@@ -23,7 +23,7 @@ export type ParsedItem = ItemBlock & {
   candidates: LineCandidate[];
 };
 
-type ParsedItems = {
+export type ParsedItems = {
   /** Without the cancelled ones. */
   items: ParsedItem[];
   /** The item numbers skip some, so part of the list is in no photo or was not read. */

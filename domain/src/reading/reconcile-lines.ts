@@ -141,18 +141,32 @@ function listUnconfirmedIndexes(
   return changedIndexes.filter(isDisputed);
 }
 
+function listLikeliestChoices(items: ParsedItem[]): (LineCandidate | null)[] {
+  return items.map(({ candidates }) => candidates[0] ?? null);
+}
+
+/** Lists how far the items' most likely readings are from each sum that would explain a printed amount. */
+function listSumChanges(items: ParsedItem[], totals: Totals): number[] {
+  const choices = listLikeliestChoices(items);
+  const sumCents = sumLineTotals(choices);
+  return listTargetSums(totals, sumDiscounts(items, choices)).map(
+    (target) => target - sumCents,
+  );
+}
+
+/** True when the items add up to a printed amount without any repair. */
+export function isExactSum(items: ParsedItem[], totals: Totals): boolean {
+  return listSumChanges(items, totals).includes(0);
+}
+
 /** Chooses the most likely readings of the items that add up to the receipt's total. */
 export function reconcileLines(
   items: ParsedItem[],
   totals: Totals,
 ): Reconciliation {
-  const choices = items.map(({ candidates }) => candidates[0] ?? null);
+  const choices = listLikeliestChoices(items);
   const unrepaired = { choices, isRepaired: false, unconfirmedIndexes: [] };
-  const discountCents = sumDiscounts(items, choices);
-  const sumCents = sumLineTotals(choices);
-  const sumChanges = listTargetSums(totals, discountCents).map(
-    (target) => target - sumCents,
-  );
+  const sumChanges = listSumChanges(items, totals);
   if (sumChanges.includes(0)) return { ...unrepaired, isReconciled: true };
 
   const repairsBySumChange = listRepairsBySumChange(items);
@@ -164,6 +178,8 @@ export function reconcileLines(
   );
   const [repair, ...rivals] = sortBy(repairs, ["cost"]);
   if (!repair || repair.cost > MAX_REPAIR_COST) {
+    const discountCents = sumDiscounts(items, choices);
+    const sumCents = sumLineTotals(choices);
     const paidCents = totals.paymentTokens.map(parseCents);
     return {
       ...unrepaired,

@@ -82,6 +82,7 @@ const TOTALS = defineKeywords(
   "TOTAL R$",
   "TOTAL GERAL",
   "TOTAL DA",
+  "TOTAL COMPRA",
 );
 const PAYMENTS = defineKeywords(
   "FORMA DE PAGAMENTO",
@@ -93,13 +94,24 @@ const PAYMENTS = defineKeywords(
   "DINHEIRO",
   "CREDITO",
   "DEBITO",
+  "PAGAMENTO",
+  "VALE ALIMENTACAO",
+  "VALE REFEICAO",
 );
 
 /** Stricter than a keyword, because a false match would drop an item, and `CANELA` is close. */
 const CANCELLATION =
   /\bCAN[CG]E[LI]A(?:[DO0]|[MNH]E)|\bCANC\b|\bES[TI][O0]RN[O0]/;
 /** `Economia de 1,00` or `De 5,99 por 4,99`. */
-const SAVINGS_NOTE = /\bECONOMIA\b|^\W*DE\b.*\d.*\bPOR\b/;
+const SAVINGS_NOTE = /\bECONOMIA\b|^\W*DE\b.*\d.*\bPOR\b(?!.*DESC)/;
+/** A row about an item's taxes: `NCM: 10063021` or `IBS 0,01 CBS 0,09`. */
+const TAX_NOTE =
+  /^\W*(?:NC[MNH]|CF[O0]P|CEST|IBS|CBS|IC[MNH]S|[UV]A?L\w*\W+TRIB)\b/;
+const SHORT_DISCOUNT_LABEL = /^\W*DE?SC(?:T[O0])?\b/;
+/** `2 UN X 4,99 DESCONTO 1,00 8,98` is the row of an item's amounts. */
+const INLINE_DISCOUNT = /^\W*\d.*X ?\d+[.,]\d\d.*DESC/;
+/** A discount that is printed like an item: `001 DESCONTO ARROZ`. */
+const CODED_DISCOUNT = /^[\d\W]+DESC[O0]NT[O0]\b/;
 const TRAILING_AMOUNT = /(R[$S])?\W*\d[\d\W]*.?$/;
 /** `TOTAL` as `foldText` returns it, with one stray character at either end. */
 const FOLDED_TOTAL_LABEL = /^.?I[OU]IAI.?$/;
@@ -110,11 +122,23 @@ export function mentionsCancellation(text: string): boolean {
   return CANCELLATION.test(text);
 }
 
+export function isCodedDiscount(text: string): boolean {
+  return CODED_DISCOUNT.test(text);
+}
+
 function isHeading({ text, folded, hasAmount }: Row): boolean {
   if (hasAmount || NUMBER.test(text)) return false;
   return (
     SECTION_HEADINGS.isFoundIn(folded) ||
     COLUMN_HEADINGS.filter((heading) => heading.isFoundIn(folded)).length >= 2
+  );
+}
+
+function isDiscount({ text, folded, hasAmount }: Row): boolean {
+  if (INLINE_DISCOUNT.test(text)) return false;
+  return (
+    DISCOUNTS.isFoundIn(folded) ||
+    (hasAmount && SHORT_DISCOUNT_LABEL.test(text))
   );
 }
 
@@ -131,20 +155,21 @@ const RULES: [RowKind, (row: Row) => boolean][] = [
   ["cancellation", ({ text }) => mentionsCancellation(text)],
   [
     "note",
-    ({ text, folded }) => NOTES.isFoundIn(folded) || SAVINGS_NOTE.test(text),
+    ({ text, folded }) =>
+      NOTES.isFoundIn(folded) || SAVINGS_NOTE.test(text) || TAX_NOTE.test(text),
   ],
   [
     "itemCount",
     ({ text, folded }) =>
       ITEM_COUNTS.isFoundIn(folded) && !/[UV]ALOR/.test(text),
   ],
-  ["payable", ({ folded }) => PAYABLES.isFoundIn(folded)],
-  ["heading", isHeading],
   [
-    "discount",
-    ({ text, folded, hasAmount }) =>
-      DISCOUNTS.isFoundIn(folded) || (hasAmount && /^\W*DESC\b/.test(text)),
+    "payable",
+    ({ text, folded }) =>
+      PAYABLES.isFoundIn(folded) || /^\W*A PAGAR\b/.test(text),
   ],
+  ["heading", isHeading],
+  ["discount", isDiscount],
   [
     "surcharge",
     ({ text, folded }) =>

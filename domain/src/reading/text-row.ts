@@ -87,6 +87,20 @@ export function addAttempt(row: TextRow, attempt: RecognizedText): void {
   );
 }
 
+/** Inserts a space at every match of the global `pattern`, which matches no characters. */
+export function insertSpaces(
+  source: RecognizedText,
+  pattern: RegExp,
+): RecognizedText {
+  const indexes = [...source.text.matchAll(pattern)].map(({ index }) => index);
+  return joinTexts(
+    [0, ...indexes].map((start, partIndex) =>
+      sliceText(source, start, indexes[partIndex]),
+    ),
+    " ",
+  );
+}
+
 /** Deletes every match of the global `pattern`, with its probabilities. */
 export function removeMatches(
   source: RecognizedText,

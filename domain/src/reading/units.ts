@@ -3,7 +3,7 @@ import type { SaleUnit } from "../products/product";
 /** Includes common misreadings, and the digit that some systems append, as in `UND9`. */
 const WEIGHT_UNIT = /K[GQ96]\d?|KILO|QUILO/.source;
 const VOLUME_UNIT = /LTS?|LITRO|L/.source;
-const COUNT_UNIT =
+export const COUNT_UNIT =
   /[UV][NMH](?:ID|D|I)?\d?|P[CT][TE]?|PAC|CXA?|FDO?|BD?J|BD|BANDEJ|GFA?|DZ|FRA?|TP|SC|SH|VD|EV|CJ|LA|PO|RL|TB|KT|MC|GL|BL|CT/
     .source;
 

@@ -1,7 +1,7 @@
 import { clamp } from "es-toolkit";
 
-import { type GrayImage, samplePixel } from "./gray-image";
 import type { ModelInput } from "./inference-pool";
+import { type PageView, sampleView } from "./page-view";
 import { getCenterY, type TextBox } from "./text-box";
 
 export type CropStyle = {
@@ -29,7 +29,7 @@ function measureLevels(pixels: Float32Array): [number, number] {
 
 /** Unrolls `box` along its centre line into an input of the recogniser, with values from -1 to 1. */
 export function cropText(
-  page: GrayImage,
+  view: PageView,
   box: TextBox,
   style: CropStyle,
 ): ModelInput {
@@ -45,8 +45,8 @@ export function cropText(
     const x = left + (column * sourceWidth) / width;
     const top = getCenterY(box, x) - ((CROP_HEIGHT - 1) / 2) * pixelHeight;
     for (let row = 0; row < CROP_HEIGHT; row++)
-      pixels[row * width + column] = samplePixel(
-        page,
+      pixels[row * width + column] = sampleView(
+        view,
         x,
         top + row * pixelHeight,
       );

@@ -1,4 +1,5 @@
 import {
+  COLUMN_GAP,
   createCertainText,
   joinTexts,
   type RecognizedText,
@@ -24,8 +25,9 @@ const MIN_ALTERNATIVE_PROBABILITY = 0.001;
 /** The model underestimates spaces. */
 const MIN_SPACE_PROBABILITY = 0.05;
 const CERTAIN_SPACE_PROBABILITY = 0.7;
-/** Relative to the advance between the letters of a word. */
+/** Both are relative to the advance between the letters of a word. */
 const MIN_SPACE_ADVANCE = 1.3;
+const MIN_COLUMN_ADVANCE = 4;
 const NARROW_CHARACTER = /[I1JL]/;
 
 /** Folds case, accents and full-width forms, so that equivalent classes pool their probability. */
@@ -153,6 +155,11 @@ export function decodeText(
       text: glyph.character,
       probabilities: [glyph.probabilities],
     };
+    if (
+      previous &&
+      glyph.position - previous.position > MIN_COLUMN_ADVANCE * pitch
+    )
+      return [createCertainText(COLUMN_GAP), part];
     return previous && hasSpaceBetween(previous, glyph, pitch)
       ? [createCertainText(" "), part]
       : [part];

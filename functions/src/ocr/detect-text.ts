@@ -1,9 +1,10 @@
 import { range } from "es-toolkit";
 
-import { type GrayImage, type Point, resizeGrayImage } from "./gray-image";
+import type { GrayImage, Point } from "./gray-image";
 import { runModel, WORKER_COUNT } from "./inference-pool";
+import { type PageView, renderView } from "./page-view";
 
-/** The pixels of the detector's mask for one run of text, in the coordinates of the input image. */
+/** The pixels of the detector's mask for one run of text, in the coordinates of the view. */
 export type TextRegion = { points: Point[]; pixelSize: number };
 
 type ProbabilityMap = { data: Float32Array; width: number; height: number };
@@ -91,19 +92,19 @@ function takeComponent(
   return { indexes, meanProbability: probabilitySum / indexes.length };
 }
 
-/** Finds the runs of text in `image`, which the detector sees resized by `scale`. */
+/** Finds the runs of text in `view`, which the detector sees resized by `scale`. */
 export async function detectTextRegions(
-  image: GrayImage,
+  view: PageView,
   scale: number,
 ): Promise<TextRegion[]> {
-  const input = await resizeGrayImage(
-    image,
-    roundSide(image.width * scale),
-    roundSide(image.height * scale),
+  const input = await renderView(
+    view,
+    roundSide(view.width * scale),
+    roundSide(view.height * scale),
   );
   const map = await computeProbabilityMap(input);
-  const pixelWidth = image.width / map.width;
-  const pixelHeight = image.height / map.height;
+  const pixelWidth = view.width / map.width;
+  const pixelHeight = view.height / map.height;
   const regions: TextRegion[] = [];
   for (let startIndex = 0; startIndex < map.data.length; startIndex++) {
     if ((map.data[startIndex] ?? 0) <= TEXT_PROBABILITY) continue;

@@ -6,7 +6,10 @@ export type GrayImage = { data: Uint8Array; width: number; height: number };
 export type Point = { x: number; y: number };
 
 export function openGrayImage({ data, width, height }: GrayImage): Sharp {
-  return sharp(data, { raw: { width, height, channels: 1 } });
+  // Without this, sharp processes three identical channels.
+  return sharp(data, {
+    raw: { width, height, channels: 1 },
+  }).pipelineColourspace("b-w");
 }
 
 export async function renderGrayImage(pipeline: Sharp): Promise<GrayImage> {

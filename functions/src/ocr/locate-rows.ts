@@ -3,14 +3,14 @@ import { clamp, meanBy, median, sortBy, sumBy } from "es-toolkit";
 
 import type { CropStyle } from "./crop-text";
 import { detectTextRegions } from "./detect-text";
-import type { GrayImage } from "./gray-image";
 import { type BoxRow, groupRows } from "./group-rows";
+import { flipView, type PageView } from "./page-view";
 import { recognizeBox } from "./recognize-text";
 import { fitTextBox, flipBox, getBoxWidth, type TextBox } from "./text-box";
 
-/** An upright image of a receipt's text, with the position of each row. */
+/** An upright view of a receipt's text, with the position of each row. */
 export type Page = {
-  image: GrayImage;
+  view: PageView;
   rows: BoxRow[];
   /** In mask thicknesses. */
   characterWidth: number;
@@ -59,7 +59,7 @@ function smoothThicknesses(boxes: TextBox[]): TextBox[] {
 }
 
 /** Recognises the beginnings of a few long boxes. */
-async function probeText(image: GrayImage, boxes: TextBox[]): Promise<Probe> {
+async function probeText(view: PageView, boxes: TextBox[]): Promise<Probe> {
   const samples = sortBy(boxes, [(box) => -getBoxWidth(box)])
     .filter((_, index) => index % 3 === 0)
     .slice(0, PROBE_COUNT)
@@ -68,7 +68,7 @@ async function probeText(image: GrayImage, boxes: TextBox[]): Promise<Probe> {
       right: Math.min(box.right, box.left + PROBE_LENGTH * box.thickness),
     }));
   const texts = await Promise.all(
-    samples.map((box) => recognizeBox(image, box, PROBE_STYLE)),
+    samples.map((box) => recognizeBox(view, box, PROBE_STYLE)),
   );
   const characterWidth =
     sumBy(samples, (box) => getBoxWidth(box) / box.thickness + 1) /
@@ -83,35 +83,32 @@ async function probeText(image: GrayImage, boxes: TextBox[]): Promise<Probe> {
   };
 }
 
-/** Finds the rows of a straightened image, and turns it over if it is upside down. Returns null when it has no text. */
+/** Finds the rows of a straightened view, and turns it over if it is upside down. Returns null when it has no text. */
 export async function locateRows(
-  image: GrayImage,
+  view: PageView,
   detectionScale: number,
 ): Promise<Page | null> {
   const boxes = smoothThicknesses(
-    (await detectTextRegions(image, detectionScale)).map(fitTextBox),
+    (await detectTextRegions(view, detectionScale)).map(fitTextBox),
   );
   if (boxes.length === 0) return null;
-  const probe = await probeText(image, boxes);
+  const probe = await probeText(view, boxes);
   if (probe.confidence < MIN_UPRIGHT_CONFIDENCE) {
-    const flippedImage = {
-      ...image,
-      data: new Uint8Array(image.data).reverse(),
-    };
-    const flippedBoxes = boxes.map((box) => flipBox(box, image));
+    const flippedView = flipView(view);
+    const flippedBoxes = boxes.map((box) => flipBox(box, view));
     const { confidence, characterWidth } = await probeText(
-      flippedImage,
+      flippedView,
       flippedBoxes,
     );
     if (confidence > probe.confidence)
       return {
-        image: flippedImage,
+        view: flippedView,
         rows: groupRows(flippedBoxes),
         characterWidth,
       };
   }
   return {
-    image,
+    view,
     rows: groupRows(boxes),
     characterWidth: probe.characterWidth,
   };

@@ -18,6 +18,7 @@ import {
   retryRows,
 } from "./recognize-page";
 import { straightenPage } from "./straighten-page";
+import { traceRows } from "./trace-rows";
 
 /** `detectionScale` is relative to the straightened page. */
 type Resolution = { surveyPixelCount: number; detectionScale: number };
@@ -54,11 +55,23 @@ async function recognizePages(
 ): Promise<RecognizedPage[]> {
   const pages: RecognizedPage[] = [];
   for (const photo of photos) {
-    const image = await straightenPage(photo, resolution.surveyPixelCount);
-    const page = image && (await locateRows(image, resolution.detectionScale));
+    const view = await straightenPage(photo, resolution.surveyPixelCount);
+    const page = view && (await locateRows(view, resolution.detectionScale));
     if (page) pages.push(await recognizePage(page, await pendingQrFields));
   }
   return pages;
+}
+
+async function recognizeTracedPages(
+  pages: RecognizedPage[],
+  qrFields: QrFields | null,
+): Promise<RecognizedPage[]> {
+  const tracedPages: RecognizedPage[] = [];
+  for (const { page } of pages)
+    tracedPages.push(
+      await recognizePage({ ...page, rows: traceRows(page) }, qrFields),
+    );
+  return tracedPages;
 }
 
 /** Interprets the pages, recognising doubtful rows again until none is left or the styles run out. */
@@ -115,16 +128,26 @@ export async function readReceipt(
       qrFields,
       today,
     );
-  if (isSatisfactory(interpretation)) return interpretation.result;
+  const interpretations = [interpretation];
+  const isFinished = () => interpretations.some(isSatisfactory);
 
-  const secondPages = await recognizePages(
-    photos,
-    SECOND_RESOLUTION,
-    Promise.resolve(qrFields),
-  );
-  if (pages.length + secondPages.length === 0) return explainAbsentText(photos);
-  return chooseReading(
-    interpretation,
-    await interpretWithRetries(secondPages, qrFields, today),
-  );
+  if (!isFinished()) {
+    const tracedPages = await recognizeTracedPages(pages, qrFields);
+    interpretations.push(
+      await interpretWithRetries(tracedPages, qrFields, today),
+    );
+  }
+  if (!isFinished()) {
+    const secondPages = await recognizePages(
+      photos,
+      SECOND_RESOLUTION,
+      Promise.resolve(qrFields),
+    );
+    if (pages.length + secondPages.length === 0)
+      return explainAbsentText(photos);
+    interpretations.push(
+      await interpretWithRetries(secondPages, qrFields, today),
+    );
+  }
+  return chooseReading(interpretations);
 }

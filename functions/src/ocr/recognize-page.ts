@@ -47,7 +47,7 @@ function recognizeInStyle(
   row: BoxRow,
   style: AttemptStyle,
 ): Promise<RecognizedText> {
-  return recognizeRow(page.image, row, {
+  return recognizeRow(page.view, row, {
     ...style,
     stretch: computeStretch(
       style.pitch,

@@ -10,9 +10,9 @@ import { once } from "es-toolkit";
 
 import { type CropStyle, cropText } from "./crop-text";
 import { createAlphabet, decodeText } from "./decode-text";
-import type { GrayImage } from "./gray-image";
 import type { BoxRow } from "./group-rows";
 import { MODEL_DIRECTORY, runModel } from "./inference-pool";
+import type { PageView } from "./page-view";
 import type { TextBox } from "./text-box";
 
 const loadAlphabet = once(() => {
@@ -24,26 +24,26 @@ const loadAlphabet = once(() => {
 });
 
 export async function recognizeBox(
-  page: GrayImage,
+  view: PageView,
   box: TextBox,
   style: CropStyle,
 ): Promise<RecognizedText> {
   const alphabet = loadAlphabet();
   const output = await runModel(
     "recognition",
-    cropText(page, box, style),
+    cropText(view, box, style),
     alphabet.classIndexes,
   );
   return decodeText(output, alphabet);
 }
 
 export async function recognizeRow(
-  page: GrayImage,
+  view: PageView,
   row: BoxRow,
   style: CropStyle,
 ): Promise<RecognizedText> {
   const parts = await Promise.all(
-    row.map((box) => recognizeBox(page, box, style)),
+    row.map((box) => recognizeBox(view, box, style)),
   );
   return joinTexts(
     parts.filter((part) => part.text !== ""),

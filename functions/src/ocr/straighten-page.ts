@@ -1,12 +1,8 @@
 import { meanBy, median, sumBy } from "es-toolkit";
 
 import { detectTextRegions, type TextRegion } from "./detect-text";
-import {
-  type GrayImage,
-  type Point,
-  resizeGrayImage,
-  samplePixel,
-} from "./gray-image";
+import type { GrayImage, Point } from "./gray-image";
+import { createPhotoView, limitPixelDensity, type PageView } from "./page-view";
 
 /** The thickness of the detector's mask on a straightened page, which is about half a row's height. */
 const PAGE_MASK_THICKNESS = 16;
@@ -31,6 +27,8 @@ const MIN_LINE_COUNT = 3;
 /** In mask thicknesses. */
 const PAGE_MARGIN = 6;
 const MAX_PAGE_PIXEL_COUNT = 24_000_000;
+/** In pixels of the photo per pixel of the page. The recogniser's crops would alias a denser photo. */
+const MAX_PIXEL_DENSITY = 1.25;
 
 function fitAxis({ points, pixelSize }: TextRegion): Axis {
   const center = {
@@ -66,26 +64,26 @@ function getMedianThickness(axes: Axis[]): number {
 
 /** Detects text at a low resolution, which is enough to find its direction, size and extent. */
 async function surveyText(
-  image: GrayImage,
+  view: PageView,
   surveyPixelCount: number,
 ): Promise<Survey> {
-  const pixelCount = image.width * image.height;
+  const pixelCount = view.width * view.height;
   const maxScale = Math.sqrt(MAX_SURVEY_PIXEL_COUNT / pixelCount);
   const scale = Math.min(
     maxScale,
     Math.max(
       Math.sqrt(surveyPixelCount / pixelCount),
-      MIN_SURVEY_SIDE / Math.min(image.width, image.height),
+      MIN_SURVEY_SIDE / Math.min(view.width, view.height),
     ),
   );
-  const axes = (await detectTextRegions(image, scale)).map(fitAxis);
+  const axes = (await detectTextRegions(view, scale)).map(fitAxis);
   const isLegible =
     axes.filter(isLine).length >= 2 * MIN_LINE_COUNT &&
     getMedianThickness(axes) * scale >= MIN_SURVEY_THICKNESS;
   if (isLegible) return { axes, scale };
   const largerScale = Math.min(maxScale, 2 * scale);
   return {
-    axes: (await detectTextRegions(image, largerScale)).map(fitAxis),
+    axes: (await detectTextRegions(view, largerScale)).map(fitAxis),
     scale: largerScale,
   };
 }
@@ -129,29 +127,6 @@ function listEndPoints({ center, angle, length }: Axis): Point[] {
   }));
 }
 
-/** Samples `bounds`, given in a frame that is rotated by `angle` relative to `image`. */
-function extractRotated(
-  image: GrayImage,
-  angle: number,
-  bounds: Bounds,
-): GrayImage {
-  const width = Math.round(bounds.width);
-  const height = Math.round(bounds.height);
-  const data = new Uint8Array(width * height);
-  const step = rotatePoint({ x: 1, y: 0 }, angle);
-  for (let row = 0; row < height; row++) {
-    const start = rotatePoint({ x: bounds.left, y: bounds.top + row }, angle);
-    for (let column = 0; column < width; column++) {
-      data[row * width + column] = samplePixel(
-        image,
-        start.x + column * step.x,
-        start.y + column * step.y,
-      );
-    }
-  }
-  return { data, width, height };
-}
-
 /**
  * Returns the part of `photo` that has text, with horizontal rows of a standard size, or null when
  * it has none. The page may be upside down.
@@ -159,9 +134,9 @@ function extractRotated(
 export async function straightenPage(
   photo: GrayImage,
   surveyPixelCount: number,
-): Promise<GrayImage | null> {
+): Promise<PageView | null> {
   const { axes, scale: surveyScale } = await surveyText(
-    photo,
+    createPhotoView(photo),
     surveyPixelCount,
   );
   const lines = axes.filter(isLine);
@@ -176,23 +151,16 @@ export async function straightenPage(
     .flatMap(listEndPoints)
     .map((point) => rotatePoint(point, -angle));
   const bounds = getBounds(endPoints, PAGE_MARGIN * thickness);
-  const maxScale = Math.sqrt(
-    MAX_PAGE_PIXEL_COUNT /
-      Math.max(photo.width * photo.height, bounds.width * bounds.height),
-  );
   const scale = Math.min(
-    maxScale,
+    Math.sqrt(MAX_PAGE_PIXEL_COUNT / (bounds.width * bounds.height)),
     (enlargement * PAGE_MASK_THICKNESS) / thickness,
   );
-  const scaledPhoto = await resizeGrayImage(
+  const view = {
     photo,
-    photo.width * scale,
-    photo.height * scale,
-  );
-  return extractRotated(scaledPhoto, angle, {
-    left: bounds.left * scale,
-    top: bounds.top * scale,
-    width: bounds.width * scale,
-    height: bounds.height * scale,
-  });
+    origin: rotatePoint({ x: bounds.left, y: bounds.top }, angle),
+    step: rotatePoint({ x: 1 / scale, y: 0 }, angle),
+    width: Math.round(bounds.width * scale),
+    height: Math.round(bounds.height * scale),
+  };
+  return limitPixelDensity(view, MAX_PIXEL_DENSITY);
 }

@@ -1,7 +1,8 @@
 import { meanBy, median } from "es-toolkit";
 
 import type { TextRegion } from "./detect-text";
-import type { GrayImage, Point } from "./gray-image";
+import type { Point } from "./gray-image";
+import type { PageView } from "./page-view";
 
 /** A run of text on a straightened page. It follows the paper's curl. */
 export type TextBox = {
@@ -50,7 +51,10 @@ export function fitTextBox({ points, pixelSize }: TextRegion): TextBox {
 }
 
 /** Interpolates the centre line, and extends its first and last segments. */
-export function getCenterY({ centerLine }: TextBox, x: number): number {
+export function getCenterY(
+  { centerLine }: Pick<TextBox, "centerLine">,
+  x: number,
+): number {
   const nextIndex = centerLine.findIndex((point) => point.x > x);
   const endIndex =
     nextIndex === -1 ? centerLine.length - 1 : Math.max(1, nextIndex);
@@ -74,8 +78,8 @@ export function mergeBoxes(leftBox: TextBox, rightBox: TextBox): TextBox {
   };
 }
 
-/** Returns where `box` is after `page` is rotated by 180°. */
-export function flipBox(box: TextBox, { width, height }: GrayImage): TextBox {
+/** Returns where `box` is after its view is rotated by 180°. */
+export function flipBox(box: TextBox, { width, height }: PageView): TextBox {
   return {
     left: width - 1 - box.right,
     right: width - 1 - box.left,

@@ -13,6 +13,10 @@ it.each([
   [["DESCONTO  -1,99", "VALOR LIQUIDO  8,90"]],
   [["CLUBE DE VANTAGENS  -1,99"]],
   [["CLIENTE FIEL  -1,99"]],
+  [["DESCTO. 1,99"]],
+  [["DSC: 1,99  LIQ: 8,90"]],
+  [["DE 10,89 POR 8,90 DESCONTO 1,99"]],
+  [["1234 DESCONTO  -1,99"]],
   [
     [
       "DE: 10,89 POR: 8,90",
@@ -46,6 +50,27 @@ it("attaches a discount to the earlier item that it names", () => {
     "TOTAL  18,90",
   ]);
   expect(reading.lines.map((line) => line.discountCents)).toEqual([199, 0]);
+});
+
+it("attaches a discount that starts with an item's number to that item", () => {
+  const reading = readBody([
+    ...SOAP_ROWS,
+    ...MILK_ROWS,
+    "001 DESCONTO SABAO PO  -1,99",
+    "TOTAL  18,90",
+  ]);
+  expect(reading.lines.map((line) => line.discountCents)).toEqual([199, 0]);
+});
+
+it("reads a labelled discount between the price and the total", () => {
+  const reading = readBody([
+    "1234 LEITE",
+    "2 UN X 5,00 DESCONTO 1,00  9,00",
+    "TOTAL  9,00",
+  ]);
+  expect(reading.lines).toMatchObject([
+    { qty: 2, unitPriceCents: 500, lineTotalCents: 1000, discountCents: 100 },
+  ]);
 });
 
 it("reads a discount column, and keeps the line total gross", () => {

@@ -240,3 +240,10 @@ it("reads an address after its label", () => {
   ]);
   expect(reading.address).toBe("RODOVIA ANTONIO ALVES, KM 12");
 });
+
+it("does not take the hour for the year of a date whose year was not read", () => {
+  const reading = readWithRows(HEADER_ROWS, [
+    "DATA DE AUTORIZACAO 05/11/  13:19:42",
+  ]);
+  expect(reading.purchaseDate).toBeNull();
+});

@@ -68,6 +68,17 @@ it("reads a skewed, shadowed and soft photo", async () => {
   );
 });
 
+it("reads a receipt whose rows touch", async () => {
+  const photo = await renderReceipt(receipt, {
+    ...TABLE_PHOTO,
+    font: "condensed",
+    rowHeight: 19,
+  });
+  expect(listReadAmounts(requireReading(await readPhotos(photo)))).toEqual(
+    listPrintedAmounts(receipt),
+  );
+});
+
 it.each<[string, (photo: Buffer) => Promise<Buffer>]>([
   ["sideways", (photo) => sharp(photo).rotate(90).toBuffer()],
   ["upside down", (photo) => sharp(photo).rotate(180).toBuffer()],

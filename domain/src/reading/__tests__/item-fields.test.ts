@@ -1,0 +1,87 @@
+import { listReadAmounts, readBody } from "@/test/support/reading-factories";
+
+import { CONFIDENCE_THRESHOLD } from "../receipt-reading";
+
+it.each([
+  ["the price and the total", "421 TOMATE 0,586 KG 6,994,10"],
+  ["the quantity and the price", "421 TOMATE KG 0,5866,99 4,10"],
+  ["the description and the weight", "421 TOMATE0,586 KG 6,99 4,10"],
+  ["the code and the description", "421TOMATE 0,586 KG 6,99 4,10"],
+])("separates %s where no space was read between them", (_, row) => {
+  expect(readBody([row, "TOTAL  4,10"]).lines).toMatchObject([
+    { code: "421", rawText: "TOMATE", qty: 0.586, unitPriceCents: 699 },
+  ]);
+});
+
+it.each([
+  ["a quantity that touches the description", "421 ARROZ2 UN 4,99 9,98"],
+  ["a quantity before the description", "421 2 UN ARROZ 4,99 9,98"],
+  ["the price before the quantity", "421 ARROZ 4,99 2,000 UN 9,98"],
+  ["a price without its separator", "421 ARROZ 2 UN 499  9,98"],
+  ["a price with ten decimals", "421 ARROZ 2 UN X 4,9900000000 9,98"],
+  ["a total with four decimals", "421 ARROZ 2,0000 UN 4,9900 9,9800"],
+  ["leading zeros", "421 ARROZ 0002 UN X 0004,99 000009,98"],
+  ["a pack size after the unit", "421 ARROZ 2 UN0001 4,99 9,98"],
+  ["a U that was read as 0", "421 ARROZ 20N X 4,99 9,98"],
+  ["specks beside the times sign", "421 ARROZ 2UN.X.4,99 9,98"],
+  ["a hyphen after the code", "421-ARROZ 2 UN 4,99 9,98"],
+])("reads an item with %s", (_, row) => {
+  expect(readBody([row, "TOTAL  9,98"]).lines).toMatchObject([
+    { code: "421", rawText: "ARROZ", qty: 2, unitPriceCents: 499 },
+  ]);
+});
+
+it("separates a short code with misread digits from the description", () => {
+  const reading = readBody(["D014OL ABACAXI 1 UN 9,98 9,98", "TOTAL  9,98"]);
+  expect(reading.lines).toMatchObject([{ rawText: "ABACAXI" }]);
+});
+
+it.each(["LEITE INT 1L", "ARROZ BRANCO 1KG"])(
+  "keeps the size of %s when no quantity is printed",
+  (rawText) => {
+    const reading = readBody([`421 ${rawText}  5,49`, "TOTAL  5,49"]);
+    expect(reading.lines).toMatchObject([{ rawText }]);
+  },
+);
+
+it.each([
+  "PRECO ATACADO A PARTIR DE 3 UN 4,79",
+  "OFERTA CLUBE PRECO NORMAL 5,99",
+  "PESO BRUTO 0,596 TARA 0,010",
+  "VL.TRIB.: 1,23",
+  "IBS 0,01 CBS 0,09",
+])("does not take the note %s for an item", (noteRow) => {
+  const reading = readBody([
+    "001 7891234567895 ARROZ 2 UN X 4,99  9,98",
+    noteRow,
+    "002 421 TOMATE 0,586 KG X 6,99  4,10",
+    "TOTAL  14,08",
+  ]);
+  expect(listReadAmounts(reading)).toEqual([
+    [2, 499, 998, 0],
+    [0.586, 699, 410, 0],
+  ]);
+});
+
+it("keeps an item without a code that the total includes", () => {
+  const reading = readBody([
+    "001 7891234567895 ARROZ 2 UN X 4,99  9,98",
+    "SACOLA  0,25",
+    "TOTAL  10,23",
+  ]);
+  expect(reading.lines).toMatchObject([
+    { rawText: "ARROZ" },
+    { rawText: "SACOLA" },
+  ]);
+});
+
+it("marks a line with only a total when other single units have a quantity and a price", () => {
+  const reading = readBody([
+    "001 7891234567895 ARROZ",
+    "1 UN X 4,99  4,99",
+    "002 421 OLEO SOJA",
+    "99,60",
+    "TOTAL  104,59",
+  ]);
+  expect(reading.lines.at(-1)?.confidence).toBeLessThan(CONFIDENCE_THRESHOLD);
+});

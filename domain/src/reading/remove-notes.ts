@@ -1,0 +1,38 @@
+import type { ClassifiedRow } from "./classify-row";
+import { isMarkedQuantity } from "./number-tokens";
+import { type ParsedItem, type ParsedItems, parseItems } from "./parse-items";
+import { isExactSum } from "./reconcile-lines";
+import type { Totals } from "./totals";
+
+/** An item without a code and without a multiplication, such as `PRECO NORMAL 5,99`. */
+function resemblesNote({ rows, candidates: [best] }: ParsedItem): boolean {
+  const quantity = best?.assignment.quantity;
+  const isMultiplied =
+    best?.isVerified && quantity && isMarkedQuantity(quantity);
+  return !isMultiplied && !rows.some((row) => row.startsWithCode);
+}
+
+/**
+ * Parses `itemRows` again without the rows that state an amount about an item, such as a wholesale
+ * price or a tare. They have no fixed wording, so they are removed only when the items add up to
+ * the total without them.
+ */
+export function removeNotes(
+  itemRows: ClassifiedRow[],
+  parsedItems: ParsedItems,
+  totals: Totals,
+): ParsedItems {
+  const { items } = parsedItems;
+  const noteAttempts = new Set(
+    items
+      .filter(resemblesNote)
+      .flatMap(({ rows }) => rows.map((row) => row.attempts)),
+  );
+  if (noteAttempts.size === 0) return parsedItems;
+  const remainder = parseItems(
+    itemRows.filter((row) => !noteAttempts.has(row.attempts)),
+  );
+  return remainder.items.length > 0 && isExactSum(remainder.items, totals)
+    ? remainder
+    : parsedItems;
+}
