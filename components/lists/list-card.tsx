@@ -15,6 +15,7 @@ import { Touchable } from "@/components/ui/touchable";
 import { useListProgress } from "@/hooks/lists/use-list-progress";
 import { useSubjectName } from "@/hooks/lists/use-subject-name";
 import { useFormat } from "@/hooks/ui/use-format";
+import { useIsTextLarge } from "@/hooks/ui/use-is-text-large";
 import { SIZES, SPACING } from "@/libs/theme/tokens";
 
 import { ListMenu } from "./list-menu";
@@ -47,6 +48,7 @@ export function ListCard({ list }: { list: ShoppingList }): ReactNode {
   const { t } = useTranslation("lists");
   const router = useRouter();
   const { ratio, label } = useListProgress(list);
+  const isTextLarge = useIsTextLarge();
   const uncheckedItems = list.items.filter(({ checked }) => !checked);
   const hiddenItemCount = uncheckedItems.length - MAX_PREVIEW_ITEM_COUNT;
 
@@ -64,7 +66,7 @@ export function ListCard({ list }: { list: ShoppingList }): ReactNode {
                 {label}
               </Text>
             </View>
-            {list.members.length > 1 && (
+            {list.members.length > 1 && !isTextLarge && (
               <MemberAvatars members={list.members} backdrop="surface" />
             )}
           </View>

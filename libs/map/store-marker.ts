@@ -7,8 +7,8 @@ import type { PinPrice, StorePin } from "./store-pins";
 
 /** Stores within this distance of their centre are listed, because the map cannot zoom far enough to separate them. */
 const MIN_ZOOMABLE_RADIUS_METERS = 30;
-/** A cluster's stores fill half of the region that opens it, which keeps them clear of the screen's controls. */
-const CLUSTER_REGION_RATIO = 2;
+/** A cluster's stores fill two thirds of the region that opens it, which keeps them clear of the screen's controls. */
+const CLUSTER_REGION_RATIO = 1.5;
 
 /** What the map draws for one store, or for several that are too close to draw apart. */
 export type StoreMarker = Coordinates & {

@@ -3,19 +3,26 @@ import type { Page } from "@playwright/test";
 import { getButton } from "../support/browser/buttons";
 import { expect, test } from "../support/browser/fixtures";
 import { findCity } from "../support/cities";
-import { createUser, runScenario } from "../support/control";
+import {
+  createIsolatedUser,
+  createUser,
+  runScenario,
+} from "../support/control";
 
 const SEEDED_PRODUCT_NAME = /^Café Torrado e Moído Serra Alta 500\sg$/;
-const ZOOM_STEP_COUNT = 7;
+const ZOOM_STEP_COUNT = 6;
+/** The wheel distance of half a zoom level. */
+const ZOOM_STEP_PIXELS = 300;
 /** Longer than the map's delay before it reports a new region. */
 const MARKER_LAYOUT_DELAY_MS = 400;
 
 /** Returns the number of pairs of markers whose drawn pills intersect. */
-function countMarkerOverlaps(page: Page): Promise<number> {
+async function countMarkerOverlaps(page: Page): Promise<number> {
   const pills = page
     .getByTestId("map")
     .getByRole("button")
     .locator(":scope > * > :first-child");
+  await expect(pills.first()).toBeAttached();
   return pills.evaluateAll((elements) => {
     const boxes = elements.map((element) => element.getBoundingClientRect());
     return boxes.flatMap((box, index) =>
@@ -32,11 +39,11 @@ function countMarkerOverlaps(page: Page): Promise<number> {
   });
 }
 
-/** Zooms in by steps of about half a level, and checks the markers after each. */
+/** Zooms in step by step, and checks the markers after each step. */
 async function expectNoOverlapsWhileZooming(page: Page): Promise<void> {
   await page.getByTestId("map").hover();
   for (let stepIndex = 0; stepIndex < ZOOM_STEP_COUNT; stepIndex++) {
-    await page.mouse.wheel(0, -130);
+    await page.mouse.wheel(0, -ZOOM_STEP_PIXELS);
     await page.waitForTimeout(MARKER_LAYOUT_DELAY_MS);
     await expect.poll(() => countMarkerOverlaps(page)).toBe(0);
   }
@@ -46,6 +53,9 @@ test("Map and Store in the seeded city", async ({ app, page, capture }) => {
   await app.signIn(await createUser());
   await expect(page.getByText(/\d+ (mercados|stores) /)).toBeVisible();
   await capture("map-stores");
+
+  await page.getByTestId("map").dblclick({ position: { x: 100, y: 420 } });
+  await capture("map-store-names");
 
   await page.getByRole("searchbox").fill("cafe");
   await expect(page.getByText(SEEDED_PRODUCT_NAME).first()).toBeVisible();
@@ -240,7 +250,7 @@ test("stores at one location", async ({ app, page, capture }) => {
 });
 
 test("2,000 stores", async ({ app, page, capture }) => {
-  const user = await createUser({ homeCity: findCity("Teresina") });
+  const user = await createIsolatedUser();
   await runScenario("crowdedCity", user);
   await app.signIn(user);
   await expect(page.getByText(/2\D?000 (mercados|stores) /)).toBeVisible();
