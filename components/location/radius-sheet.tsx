@@ -53,17 +53,18 @@ export function RadiusSheet(): ReactNode {
           step={1}
           onValueChange={setRadiusKm}
         />
-        <View style={styles.presets}>
-          {PRESET_RADII_KM.map((preset) => (
-            <Chip
-              key={preset}
-              label={t("radius.value", { radiusKm: preset })}
-              isSelected={preset === radiusKm}
-              onPress={() => setRadiusKm(preset)}
-            />
-          ))}
-        </View>
       </Card>
+      <View style={styles.presets}>
+        {PRESET_RADII_KM.map((preset) => (
+          <Chip
+            key={preset}
+            variant="surface"
+            label={t("radius.value", { radiusKm: preset })}
+            isSelected={preset === radiusKm}
+            onPress={() => setRadiusKm(preset)}
+          />
+        ))}
+      </View>
     </Sheet>
   );
 }

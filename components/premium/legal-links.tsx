@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useOpenWebPage } from "@/hooks/ui/use-open-web-page";
-import { SIZES, SPACING } from "@/libs/theme/tokens";
+import { MAX_FONT_SCALES, SIZES, SPACING } from "@/libs/theme/tokens";
 
 import { Text } from "../ui/text";
 import { Touchable } from "../ui/touchable";
@@ -22,7 +22,11 @@ export function LegalLinks(): ReactNode {
           style={styles.link}
           onPress={() => openWebPage(page)}
         >
-          <Text variant="captionStrong" color="secondaryText">
+          <Text
+            variant="captionStrong"
+            color="secondaryText"
+            maxFontSizeMultiplier={MAX_FONT_SCALES.large}
+          >
             {t(`paywall.${page}`)}
           </Text>
         </Touchable>

@@ -37,7 +37,7 @@ export function RewardRing({
       >
         {() => (
           <Text
-            variant={size === "xl" ? "headline" : "captionStrong"}
+            variant={size === "xl" ? "headline" : "badge"}
             allowFontScaling={false}
           >
             {count}/{goal}

@@ -33,6 +33,13 @@ export function DeleteAccountScreen(): ReactNode {
       footer={
         <>
           <ErrorBanner error={error} />
+          <TextField
+            label={t("deletion.confirmationLabel", { word: confirmationWord })}
+            value={typedWord}
+            onChangeText={setTypedWord}
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
           <Button
             label={t("deletion.confirm")}
             variant="danger"
@@ -83,13 +90,6 @@ export function DeleteAccountScreen(): ReactNode {
           onPress={() => router.push("/export-data")}
         />
       </RowGroup>
-      <TextField
-        label={t("deletion.confirmationLabel", { word: confirmationWord })}
-        value={typedWord}
-        onChangeText={setTypedWord}
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
     </Screen>
   );
 }

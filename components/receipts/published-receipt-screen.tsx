@@ -9,6 +9,7 @@ import { useCreateListFromReceipt } from "@/hooks/lists/use-create-list-from-rec
 import { useFormatPurchaseDate } from "@/hooks/receipts/use-format-purchase-date";
 import type { ReadReceipt } from "@/hooks/receipts/use-receipt";
 import type { ReceiptActions } from "@/hooks/receipts/use-receipt-actions";
+import { useIsLayoutNarrow } from "@/hooks/ui/use-is-layout-narrow";
 import { useOpenTab } from "@/hooks/ui/use-open-tab";
 import { joinDetails } from "@/libs/format/join-details";
 
@@ -113,6 +114,7 @@ export function PublishedReceiptScreen({
 }): ReactNode {
   const { t } = useTranslation("receipts");
   const openTab = useOpenTab();
+  const isLayoutNarrow = useIsLayoutNarrow();
   const createList = useCreateListFromReceipt();
   const { receipt, detail } = content;
   const { store } = receipt;
@@ -139,13 +141,13 @@ export function PublishedReceiptScreen({
         <ButtonRow>
           <Button
             variant="secondary"
-            icon="playlist-plus"
+            icon={isLayoutNarrow ? undefined : "playlist-plus"}
             label={t("published.createList")}
             onPress={() => createList(receipt, detail.lines)}
           />
           {store?.id && (
             <Button
-              icon="map"
+              icon={isLayoutNarrow ? undefined : "map"}
               label={t("published.seeOnMap")}
               onPress={() =>
                 openTab({

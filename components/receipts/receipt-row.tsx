@@ -2,15 +2,18 @@ import type { Receipt } from "@notinha/domain/receipts/receipt";
 import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import { useFormatPurchaseDate } from "@/hooks/receipts/use-format-purchase-date";
 import { useFormat } from "@/hooks/ui/use-format";
+import { joinDetails } from "@/libs/format/join-details";
 
 import { ReadingBar } from "./reading-bar";
 import { ReceiptThumbnail } from "./receipt-thumbnail";
 import { Badge } from "../ui/badge";
 import { Price } from "../ui/price";
 import { Row } from "../ui/row";
+import { Text } from "../ui/text";
 
 function FailureBadge({ failReason }: Pick<Receipt, "failReason">): ReactNode {
   const { t } = useTranslation("receipts");
@@ -77,12 +80,12 @@ function useRowTexts(receipt: Receipt): { title: string; subtitle: string } {
   if (failReason)
     return {
       title: t(`failures.${failReason}.title`),
-      subtitle: `${scanTime} · ${t(`failures.${failReason}.summary`)}`,
+      subtitle: joinDetails(scanTime, t(`failures.${failReason}.summary`)),
     };
   const date = purchasedAt ? formatPurchaseDate(purchasedAt) : scanTime;
   return {
     title: store?.name ?? t("unknownStore"),
-    subtitle: `${date} · ${t("itemCount", { count: lineCount })}`,
+    subtitle: joinDetails(date, t("itemCount", { count: lineCount })),
   };
 }
 
@@ -90,17 +93,30 @@ export function ReceiptRow({ receipt }: { receipt: Receipt }): ReactNode {
   const router = useRouter();
   const { id, status, imagePaths, totalCents } = receipt;
   const [imagePath] = imagePaths;
+  const { title, subtitle } = useRowTexts(receipt);
   const isRead = status === "ready" || status === "published";
   return (
     <Row
-      {...useRowTexts(receipt)}
+      title={title}
+      // The total shares the subtitle's line, so that the title and the badge have the full width.
+      subtitle={
+        <View style={styles.subtitle}>
+          <Text
+            variant="caption"
+            color="secondaryText"
+            style={styles.subtitleText}
+          >
+            {subtitle}
+          </Text>
+          {isRead && totalCents !== null && (
+            <Price size="sm" cents={totalCents} />
+          )}
+        </View>
+      }
       leading={
         <ReceiptThumbnail
           source={imagePath ? { type: "thumbnail", imagePath } : undefined}
         />
-      }
-      trailing={
-        isRead && totalCents !== null && <Price size="sm" cents={totalCents} />
       }
       hasChevron={isRead || status === "failed"}
       onPress={() => router.push(`/receipt/${id}`)}
@@ -109,3 +125,13 @@ export function ReceiptRow({ receipt }: { receipt: Receipt }): ReactNode {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  subtitle: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+  },
+  subtitleText: { flexShrink: 1 },
+});

@@ -54,11 +54,18 @@ export function ReviewLineRow(props: ReviewLineProps): ReactNode {
     <Row
       title={line.productName}
       subtitle={
-        <LineCaption
-          line={line}
-          discountCents={discountCents}
-          isPrivate={!isShared}
-        />
+        <>
+          {line.rawText !== "" && (
+            <Text variant="receipt" color="secondaryText" numberOfLines={1}>
+              {line.rawText}
+            </Text>
+          )}
+          <LineCaption
+            line={line}
+            discountCents={discountCents}
+            isPrivate={!isShared}
+          />
+        </>
       }
       leading={<ProductIcon category={line.category} />}
       // The key keeps a recycled cell's switch from animating to the next line's value.

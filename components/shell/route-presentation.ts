@@ -6,7 +6,7 @@ const REFERENCE_SCREEN_HEIGHT = 844;
 
 /** Each short sheet's height as a ratio of `REFERENCE_SCREEN_HEIGHT`. Other sheets have the full height. */
 const SHEET_HEIGHT_RATIOS: Record<string, number> = {
-  "(sheets)/radius": 0.52,
+  "(sheets)/radius": 0.54,
   "(sheets)/report-price": 0.8,
   "(sheets)/receipt-date": 0.8,
   "(sheets)/list-item": 0.75,

@@ -80,6 +80,6 @@ export function MonthOverviewCard({
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.lg },
-  statistics: { flexDirection: "row", gap: SPACING.lg },
-  statistic: { flex: 1 },
+  statistics: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.lg },
+  statistic: { flexGrow: 1 },
 });

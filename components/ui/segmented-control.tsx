@@ -3,7 +3,13 @@ import { View } from "react-native";
 
 import { playSelectionHaptic } from "@/libs/haptics";
 import { createStyleHook } from "@/libs/theme/theme";
-import { RADII, SHADOWS, SIZES, SPACING } from "@/libs/theme/tokens";
+import {
+  MAX_FONT_SCALES,
+  RADII,
+  SHADOWS,
+  SIZES,
+  SPACING,
+} from "@/libs/theme/tokens";
 
 import { Text } from "./text";
 import { Touchable } from "./touchable";
@@ -40,6 +46,7 @@ export function SegmentedControl<Value extends string | number>({
               variant="label"
               color={isSelected ? "text" : "onFill"}
               align="center"
+              maxFontSizeMultiplier={MAX_FONT_SCALES.large}
             >
               {option.label}
             </Text>

@@ -14,7 +14,12 @@ import {
   TYPOGRAPHY,
 } from "@/libs/theme/tokens";
 
-const LARGE_VARIANTS: TextVariant[] = ["display", "title", "heading"];
+/** At a higher scale, a title such as "Notificações" would break within the word at 320 pt. */
+const VARIANT_MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: MAX_FONT_SCALES.fixed,
+  title: MAX_FONT_SCALES.fixed,
+  heading: MAX_FONT_SCALES.large,
+};
 
 type TextProps = NativeTextProps & {
   variant?: TextVariant;
@@ -34,9 +39,7 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={
-        LARGE_VARIANTS.includes(variant)
-          ? MAX_FONT_SCALES.large
-          : MAX_FONT_SCALES.regular
+        VARIANT_MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALES.regular
       }
       style={[
         TYPOGRAPHY[variant],

@@ -12,7 +12,7 @@ const FIXED_COLORS = {
   /** Behind text on a camera image. */
   scrim: "#000000BF",
   /** Over the screen beneath a menu. */
-  backdrop: "#00000066",
+  backdrop: "#00000080",
   paper: "#F8F6EE",
   paperLine: "#BDB9AE",
   paperInk: "#55534D",

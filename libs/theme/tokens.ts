@@ -113,8 +113,8 @@ export const PRICE_SIZES = { sm: 18, md: 21, lg: 28, xl: 46 } as const;
 export type PriceSize = keyof typeof PRICE_SIZES;
 
 /**
- * Caps on the system's text scale: `large` for text that is already large, and `fixed` for text in a shape
- * of fixed size. iOS scales past 3.5, at which a header and a footer would leave no room for the content.
+ * Caps on the system's text scale: `large` for text that is already large, and `fixed` for titles and text in a
+ * shape of fixed size. iOS scales past 3.5, at which a header and a footer would leave no room for the content.
  */
 export const MAX_FONT_SCALES = { regular: 2, large: 1.4, fixed: 1.2 } as const;
 

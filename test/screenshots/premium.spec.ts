@@ -84,7 +84,7 @@ test("Alerts and notifications", async ({ app, page, capture }) => {
   await page.getByRole("button", { name: /^Cancel/ }).click();
 
   await runScenario("lapsedPremium", user);
-  await expect(page.getByText(/estão pausados|are paused/)).toBeVisible();
+  await expect(page.getByText(/Alertas pausados|are paused/)).toBeVisible();
   await capture("alerts-lapsed");
 
   await app.navigate("/notifications");

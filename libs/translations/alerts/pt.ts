@@ -24,7 +24,7 @@ export const alertsPt: typeof alertsEn = {
   deleteTitle: "Excluir este alerta?",
   deleteMessage: "Você deixa de receber avisos de queda de preço de {{name}}.",
   lapsed: {
-    title: "Seus alertas estão pausados",
+    title: "Alertas pausados",
     message: "Eles voltam sozinhos quando você tiver o Premium de novo.",
     action: "Ver planos",
   },
@@ -39,7 +39,7 @@ export const alertsPt: typeof alertsEn = {
     notifyWhen: "Avisar quando",
     belowThreshold: "Ficar abaixo de um preço",
     belowThresholdDetail: "Você escolhe quanto",
-    anyDrop: "Baixar qualquer valor",
+    anyDrop: "Tiver qualquer queda",
     anyDropDetail: "Abaixo do menor preço por perto",
     threshold: "Preço",
     thresholdInvalid: "Digite um preço, como 4,99.",

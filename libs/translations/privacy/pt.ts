@@ -11,8 +11,7 @@ export const privacyPt: typeof privacyEn = {
     photosDetail: "Cada uma com o que foi lido nela",
     records: "Todo o resto",
     recordsDetail: "Perfil, listas, alertas e plano, em JSON",
-    footnote:
-      "As fotos podem mostrar seu CPF. Cuidado ao compartilhar o arquivo.",
+    footnote: "Atenção: as fotos podem mostrar o seu CPF.",
     start: "Exportar",
     preparing: "Juntando seus dados…",
     progress: "{{exportedReceiptCount}} de {{totalReceiptCount}} notas",

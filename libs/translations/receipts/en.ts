@@ -104,7 +104,7 @@ export const receiptsEn = {
     amountHint: "It was hard to read, so it stays private until you check it.",
     amountIsRight: "It's right",
     correct: "Correct it",
-    lines: "Items read",
+    lines: "Items read · tap to edit",
     discount: "{{amount}} off",
     addLine: "Add an item",
     publish_one: "Publish {{count}} price",

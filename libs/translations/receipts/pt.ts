@@ -107,7 +107,7 @@ export const receiptsPt: typeof receiptsEn = {
     amountHint: "Leitura incerta. Só será compartilhado se você conferir.",
     amountIsRight: "Está certo",
     correct: "Corrigir",
-    lines: "Itens lidos",
+    lines: "Itens lidos · toque para editar",
     discount: "{{amount}} de desconto",
     addLine: "Adicionar item",
     publish_one: "Publicar {{count}} preço",
