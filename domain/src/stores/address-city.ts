@@ -14,7 +14,7 @@ const HOUSE_NUMBER_PATTERN = /\d|\bs\/?n\b/i;
 /** The city that ends an address, and the text before it. */
 type CitySplit = { city: City; remainder: string };
 
-/** `nearbyCity` decides between namesakes. `stateId` is the IBGE code that begins an access key and every city id of its state. */
+/** `nearbyCity` selects among cities of the same name. `stateId` is the IBGE code that begins an access key and every city id of its state. */
 export type CityHints = { nearbyCity: City | null; stateId: string | null };
 
 type Ending = { name: string; remainder: string };
@@ -60,15 +60,15 @@ function findCityWithoutState(
   const getDistance = ({ city }: IndexedCity) =>
     nearbyCity ? getDistanceMeters(city, nearbyCity) : Infinity;
   for (const { name, remainder } of listEndings(text)) {
-    const namesakes = listIndexedCities().filter(
+    const sameNameCities = listIndexedCities().filter(
       ({ normalizedName }) => normalizedName === name,
     );
-    const nearest = minBy(namesakes, getDistance);
+    const nearest = minBy(sameNameCities, getDistance);
     if (!nearest || !HOUSE_NUMBER_PATTERN.test(remainder)) continue;
     const followsNeighborhood = /\d.*\p{L}{3}\s*[,-][\s,-]*$/u.test(remainder);
     if (
       getDistance(nearest) <= MAX_NEIGHBORING_CITY_METERS ||
-      (followsNeighborhood && namesakes.length === 1) ||
+      (followsNeighborhood && sameNameCities.length === 1) ||
       !nearbyCity
     )
       return { city: nearest.city, remainder };

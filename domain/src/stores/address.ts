@@ -4,8 +4,8 @@ import { collapseWhitespace } from "../spelling";
 import { normalizeText } from "../text";
 import { type CityHints, splitCity } from "./address-city";
 import { expandAbbreviations, formatPlaceName } from "./place-words";
+import { MAX_STORE_ADDRESS_LENGTH } from "./store";
 
-const MAX_ADDRESS_LENGTH = 200;
 const MIN_PLACE_SIMILARITY = 0.8;
 
 export type Address = {
@@ -122,7 +122,7 @@ function formatAddress({ street, houseNumber, neighborhood }: Address): string {
   return [streetLine, neighborhood]
     .filter(Boolean)
     .join(" - ")
-    .slice(0, MAX_ADDRESS_LENGTH);
+    .slice(0, MAX_STORE_ADDRESS_LENGTH);
 }
 
 /** Returns the readable street address of a receipt's header, and its city when one is printed. */

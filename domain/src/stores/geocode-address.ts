@@ -8,8 +8,8 @@ type StoreLocation = Coordinates & {
   locationPrecision: LocationPrecision;
 };
 
-/** A store whose pin a user placed. */
-type Landmark = Address & Coordinates;
+/** The address and location of a store whose pin a user placed. */
+type PinnedAddress = Address & Coordinates;
 
 function getCentroid(points: Coordinates[]): Coordinates {
   return {
@@ -21,23 +21,23 @@ function getCentroid(points: Coordinates[]): Coordinates {
 /** Interpolates between the nearest lower and higher house numbers, or takes the nearest one. */
 function locateOnStreet(
   houseNumber: number | null,
-  landmarks: Landmark[],
+  pinnedAddresses: PinnedAddress[],
 ): Coordinates {
-  const offsetLandmarks = landmarks.flatMap((landmark) =>
-    houseNumber && landmark.houseNumber
-      ? [{ ...landmark, offset: landmark.houseNumber - houseNumber }]
+  const offsetPinnedAddresses = pinnedAddresses.flatMap((pinnedAddress) =>
+    houseNumber && pinnedAddress.houseNumber
+      ? [{ ...pinnedAddress, offset: pinnedAddress.houseNumber - houseNumber }]
       : [],
   );
   const lower = maxBy(
-    offsetLandmarks.filter(({ offset }) => offset <= 0),
+    offsetPinnedAddresses.filter(({ offset }) => offset <= 0),
     ({ offset }) => offset,
   );
   const higher = minBy(
-    offsetLandmarks.filter(({ offset }) => offset > 0),
+    offsetPinnedAddresses.filter(({ offset }) => offset > 0),
     ({ offset }) => offset,
   );
   if (!lower || !higher) {
-    const { lat, lng } = lower ?? higher ?? getCentroid(landmarks);
+    const { lat, lng } = lower ?? higher ?? getCentroid(pinnedAddresses);
     return { lat, lng };
   }
   const fraction = -lower.offset / (higher.offset - lower.offset);
@@ -54,7 +54,7 @@ export function geocodeAddress(
   cityStores: StoreSummary[],
 ): StoreLocation {
   const { street, houseNumber, neighborhood } = parseAddress(address);
-  const landmarks = cityStores
+  const pinnedAddresses = cityStores
     .filter(({ locationPrecision }) => locationPrecision === "exact")
     .map((store) => ({
       ...parseAddress(store.address),
@@ -62,21 +62,21 @@ export function geocodeAddress(
       lng: store.lng,
     }));
 
-  const streetLandmarks = landmarks.filter((landmark) =>
-    arePlacesAlike(landmark.street, street),
+  const streetPinnedAddresses = pinnedAddresses.filter((pinnedAddress) =>
+    arePlacesAlike(pinnedAddress.street, street),
   );
-  if (streetLandmarks.length > 0)
+  if (streetPinnedAddresses.length > 0)
     return {
-      ...locateOnStreet(houseNumber, streetLandmarks),
+      ...locateOnStreet(houseNumber, streetPinnedAddresses),
       locationPrecision: "street",
     };
 
-  const neighborhoodLandmarks = landmarks.filter((landmark) =>
-    arePlacesAlike(landmark.neighborhood, neighborhood),
+  const neighborhoodPinnedAddresses = pinnedAddresses.filter((pinnedAddress) =>
+    arePlacesAlike(pinnedAddress.neighborhood, neighborhood),
   );
-  if (neighborhoodLandmarks.length > 0)
+  if (neighborhoodPinnedAddresses.length > 0)
     return {
-      ...getCentroid(neighborhoodLandmarks),
+      ...getCentroid(neighborhoodPinnedAddresses),
       locationPrecision: "neighborhood",
     };
 

@@ -1,7 +1,7 @@
 import type { Coordinates } from "../geography/area";
 import { getDistanceMeters } from "../geography/distance";
 
-/** About the length of a hypermarket, so that pins on its door and on its roof agree. */
+/** About the length of a hypermarket, so that pins at its entrance and at its centre agree. */
 const MAX_AGREEMENT_METERS = 100;
 
 type PinVote = Coordinates & { userId: string };

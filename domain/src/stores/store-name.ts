@@ -1,9 +1,10 @@
-import { collapseWhitespace } from "../spelling";
 import { getEditSimilarity } from "../search/word-similarity";
+import { collapseWhitespace } from "../spelling";
 import { normalizeText } from "../text";
 import { expandAbbreviations, formatPlaceName } from "./place-words";
+import { MAX_STORE_NAME_LENGTH } from "./store";
+import { findLegalName, findTradeName } from "./trade-names";
 
-const MAX_NAME_LENGTH = 80;
 const MIN_NAME_SIMILARITY = 0.8;
 
 /** The legal form, and the branch number or anything else after it. */
@@ -31,11 +32,11 @@ const ABBREVIATIONS = new Map(
   }),
 );
 
-/** Words that say what sort of shop it is, and not which one. */
+/** Words that name the type of store and do not identify it. */
 const GENERIC_WORD_PATTERN =
   /\b((super|hiper|mini)?mercados?|super|hiper|mercadinho|mercearia|atacadista|atacado|comercial|lojas?|rede|cia|companhia|d[aeo]s?|e)\b/g;
 
-const SHOP_WORDS = [
+const STORE_TYPE_WORDS = [
   "supermercado",
   "supermercados",
   "hipermercado",
@@ -50,12 +51,12 @@ const SHOP_WORDS = [
 ];
 
 /** Thermal print makes M look like N or H. */
-function repairShopWords(name: string): string {
+function repairStoreTypeWords(name: string): string {
   return name.replace(/[a-z]{7,}/gi, (word) => {
     const misreading = word.toLowerCase().replace(/[mh]/g, "n");
     return (
-      SHOP_WORDS.find(
-        (shopWord) => shopWord.replace(/[mh]/g, "n") === misreading,
+      STORE_TYPE_WORDS.find(
+        (typeWord) => typeWord.replace(/[mh]/g, "n") === misreading,
       ) ?? word
     );
   });
@@ -67,12 +68,11 @@ function getDistinctiveText(name: string): string {
     .replaceAll(" ", "");
 }
 
-/** Turns a printed legal name into the name that a shopper uses. Returns null when it has no letters. */
-export function formatStoreName(printedName: string): string | null {
-  const companyName = repairShopWords(collapseWhitespace(printedName)).replace(
-    LEGAL_FORM_PATTERN,
-    "",
-  );
+/** Removes the legal form and the line of business. Returns null when no letter remains. */
+function shortenLegalName(printedName: string): string | null {
+  const companyName = repairStoreTypeWords(
+    collapseWhitespace(printedName),
+  ).replace(LEGAL_FORM_PATTERN, "");
   const shortName = companyName.replace(ACTIVITY_PATTERN, "");
   const isShortNameEnough = getDistinctiveText(shortName).length >= 2;
   const name = collapseWhitespace(
@@ -81,16 +81,42 @@ export function formatStoreName(printedName: string): string | null {
       ABBREVIATIONS,
     ),
   )
-    .slice(0, MAX_NAME_LENGTH)
+    .slice(0, MAX_STORE_NAME_LENGTH)
     .replace(/^[^\p{L}\d]+|[^\p{L}\d]+$/gu, "");
   return /\p{L}/u.test(name) ? formatPlaceName(name) : null;
 }
 
-/** Ignores the sort of shop, the legal form and misread letters. */
-export function areStoreNamesAlike(first: string, second: string): boolean {
-  const getKey = (name: string) =>
-    getDistinctiveText(formatStoreName(name) ?? name) || normalizeText(name);
+/** Turns a printed name into the name that a shopper uses. Returns null when it has no letters. */
+export function formatStoreName(printedName: string): string | null {
+  const name = collapseWhitespace(printedName);
+  const isTradeName = findLegalName(name) !== null;
+  return isTradeName ? name : (findTradeName(name) ?? shortenLegalName(name));
+}
+
+function getNameKey(name: string): string {
   return (
-    getEditSimilarity(getKey(first), getKey(second)) >= MIN_NAME_SIMILARITY
+    getDistinctiveText(shortenLegalName(name) ?? name) || normalizeText(name)
+  );
+}
+
+function areKeysAlike(first: string, second: string): boolean {
+  return (
+    getEditSimilarity(getNameKey(first), getNameKey(second)) >=
+    MIN_NAME_SIMILARITY
+  );
+}
+
+/** A chain's store may be saved under its legal name, and a receipt names it by its trade name. */
+function isTradeNameOf(tradeName: string, name: string): boolean {
+  const legalName = findLegalName(tradeName);
+  return legalName !== null && areKeysAlike(legalName, name);
+}
+
+/** Ignores the type of store, the legal form and misread letters. */
+export function areStoreNamesAlike(first: string, second: string): boolean {
+  return (
+    areKeysAlike(first, second) ||
+    isTradeNameOf(first, second) ||
+    isTradeNameOf(second, first)
   );
 }

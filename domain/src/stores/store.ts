@@ -3,8 +3,18 @@ import { z } from "zod";
 import { coordinatesSchema } from "../geography/area";
 import { idSchema } from "../primitives";
 
-export const storeNameSchema = z.string().trim().min(1).max(80);
-export const storeAddressSchema = z.string().trim().max(200);
+export const MAX_STORE_NAME_LENGTH = 80;
+export const MAX_STORE_ADDRESS_LENGTH = 200;
+
+export const storeNameSchema = z
+  .string()
+  .trim()
+  .min(1)
+  .max(MAX_STORE_NAME_LENGTH);
+export const storeAddressSchema = z
+  .string()
+  .trim()
+  .max(MAX_STORE_ADDRESS_LENGTH);
 
 export const locationPrecisionSchema = z.enum([
   "exact",

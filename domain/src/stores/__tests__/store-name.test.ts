@@ -14,6 +14,39 @@ test.each([
   expect(formatStoreName(printedName)).toBe(expectedName);
 });
 
+test.each([
+  ["its one banner", "SENDAS DISTRIBUIDORA S/A", "Assaí Atacadista"],
+  [
+    "its one banner despite a misread letter",
+    "SEMDAS DISTRIBUIDORA S.A",
+    "Assaí Atacadista",
+  ],
+  [
+    "the printed banner",
+    "COMPANHIA BRASILEIRA DE DISTRIBUICAO - MINI EXTRA",
+    "Mini Extra",
+  ],
+  [
+    "its legal name when the banner is unknown",
+    "CENCOSUD BRASIL COMERCIAL S.A.",
+    "Cencosud Brasil",
+  ],
+])("a large chain is named by %s", (_case, printedName, expectedName) => {
+  expect(formatStoreName(printedName)).toBe(expectedName);
+});
+
+test("a store that shares one word with a chain keeps its name", () => {
+  expect(formatStoreName("MERCEARIA SENDAS LTDA")).toBe("Mercearia Sendas");
+});
+
+test("a chain's trade name is alike its shortened legal name", () => {
+  expect(areStoreNamesAlike("Sendas", "Assaí Atacadista")).toBe(true);
+});
+
+test("two banners of one chain are not alike", () => {
+  expect(areStoreNamesAlike("Bretas", "Prezunic")).toBe(false);
+});
+
 test("any text gives a valid name or none", () => {
   fc.assert(
     fc.property(fc.string({ unit: "grapheme", maxLength: 200 }), (text) => {
@@ -25,13 +58,13 @@ test("any text gives a valid name or none", () => {
   );
 });
 
-test("the sort of shop and a misread letter do not change a name", () => {
+test("the type of store and a misread letter do not change a name", () => {
   expect(
     areStoreNamesAlike("SUPERMERCADO PRIMAVERA LTDA", "Mercado Prinavera"),
   ).toBe(true);
 });
 
-test("sharing only the sort of shop is not enough", () => {
+test("sharing only the type of store is not enough", () => {
   expect(areStoreNamesAlike("Supermercado Sol", "Supermercado Lua")).toBe(
     false,
   );

@@ -56,7 +56,7 @@ test("a store with no neighbours is proposed at its city's centre, under a reada
   });
 });
 
-test("the user's city stands in for one that is not printed", async () => {
+test("the user's city is used when none is printed", async () => {
   expect(
     await matchStore(
       backend.services,
@@ -66,7 +66,7 @@ test("the user's city stands in for one that is not printed", async () => {
   ).toMatchObject({ cityId: TEST_CITY.id });
 });
 
-test("the user's city does not stand in when the access key is from another state", async () => {
+test("the user's city is not used when the access key is from another state", async () => {
   const header = {
     ...HEADER,
     address: null,

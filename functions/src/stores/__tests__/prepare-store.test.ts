@@ -81,7 +81,7 @@ describe("a new store", () => {
     [190, 1],
     [210, 2],
   ])(
-    "pinned %d m from its namesake leaves %d stores",
+    "pinned %d m from a store of the same name leaves %d stores",
     async (meters, expectedCount) => {
       await addStore(backend.services);
       await publishStore(backend.services, {
