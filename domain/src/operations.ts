@@ -8,7 +8,6 @@ import { notificationOperations } from "./notifications/operations";
 import { premiumOperations } from "./premium/operations";
 import { priceOperations } from "./prices/operations";
 import { privacyOperations } from "./privacy/operations";
-import { productOperations } from "./products/operations";
 import { receiptOperations } from "./receipts/operations";
 import { spendingOperations } from "./spending/operations";
 import { storeOperations } from "./stores/operations";
@@ -23,7 +22,6 @@ export const operations = {
   ...premiumOperations,
   ...priceOperations,
   ...privacyOperations,
-  ...productOperations,
   ...receiptOperations,
   ...spendingOperations,
   ...storeOperations,

@@ -38,7 +38,6 @@ export const operationHandlers: OperationHandlers<typeof operations> = {
   ...premiumFeature.handlers,
   ...priceFeature.handlers,
   ...privacyFeature.handlers,
-  ...productFeature.handlers,
   ...receiptFeature.handlers,
   ...spendingFeature.handlers,
   ...storeFeature.handlers,

@@ -1,10 +1,8 @@
 import type { Term } from "./match-profile";
 import { getPrintedTermSimilarity } from "./printed-term-similarity";
+import type { GetRarity } from "./term-statistics";
 
 const BARE_ZERO_SIMILARITY = 0.8;
-
-/** Returns how well a term tells products apart, from near 0 for a term in most names to 1. */
-export type GetRarity = (term: string) => number;
 
 /** `similarity` is that of the term's best counterpart on the other side. */
 export type AlignedTerm = Term & { similarity: number; rarity: number };

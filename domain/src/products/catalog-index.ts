@@ -1,5 +1,7 @@
 import { getQueryWords } from "../search/filter-by-query";
+import { getCompanyPrefix } from "./company-prefix";
 import type { ProductSummary } from "./product";
+import { translateTerm } from "./vocabulary/foreign-words";
 
 /** `mergedIntoId` is set on a duplicate that a moderator merged into another product. */
 export type CatalogProduct = ProductSummary & { mergedIntoId: string | null };
@@ -16,6 +18,7 @@ export class CatalogIndex {
   private readonly positionsByTerm = new Map<string, number[]>();
   private readonly termsByInitial = new Map<string, string[]>();
   private readonly termCounts: number[] = [];
+  private readonly companyPrefixes: (string | null)[] = [];
 
   constructor(products: CatalogProduct[] = []) {
     products.forEach((product) => this.setProduct(product));
@@ -33,12 +36,12 @@ export class CatalogIndex {
     if (product.barcode) this.idsByBarcode.set(product.barcode, product.id);
 
     const { canonicalName, brand, kind, mergedIntoId } = product;
-    const terms = new Set(
-      mergedIntoId
-        ? []
-        : getQueryWords(`${canonicalName} ${brand ?? ""} ${kind ?? ""}`),
-    );
+    const words = mergedIntoId
+      ? []
+      : getQueryWords(`${canonicalName} ${brand ?? ""} ${kind ?? ""}`);
+    const terms = new Set([...words, ...words.map(translateTerm)]);
     this.termCounts.push(terms.size);
+    this.companyPrefixes.push(getCompanyPrefix(product.barcode));
     if (kind && !mergedIntoId)
       appendValue(this.positionsByKind, kind, position);
     for (const term of terms) {
@@ -54,6 +57,10 @@ export class CatalogIndex {
 
   getTermCountAt(position: number): number {
     return this.termCounts[position] ?? 0;
+  }
+
+  getCompanyPrefixAt(position: number): string | null {
+    return this.companyPrefixes[position] ?? null;
   }
 
   /** Returns the product as stored, even when it was merged. */

@@ -1,19 +1,21 @@
-import { type AlignedTerm, alignTerms, type GetRarity } from "./align-terms";
+import { type AlignedTerm, alignTerms } from "./align-terms";
+import { type CompanyUsage, listCompanyUsages } from "./compare-companies";
 import type { MatchProfile, Term } from "./match-profile";
 import { areSizesEqual } from "./pack-size";
 import { getTotalSize } from "./printed-size";
 import { MIN_MATCHED_SIMILARITY } from "./printed-term-similarity";
+import type { GetRarity, TermStatistics } from "./term-statistics";
 import { INTERCHANGEABLE_KINDS } from "./vocabulary/kinds";
 import type { Kind } from "./vocabulary/lexicon";
 
-/** Shorter unknown words are mostly internal codes and the remains of truncated ones. */
+/** Shorter unknown words are mostly internal codes and fragments of truncated words. */
 const MIN_SIGNIFICANT_LENGTH = 3;
 const INTERCHANGEABLE_KIND_SIMILARITY = 0.8;
 
 type SizeRelation =
   "equal" | "different" | "otherPack" | "lineOnly" | "productOnly" | "unknown";
 
-type ComparedProfile = Omit<MatchProfile, "terms"> & {
+export type ComparedProfile = Omit<MatchProfile, "terms"> & {
   terms: AlignedTerm[];
   missingTerms: AlignedTerm[];
 };
@@ -22,6 +24,7 @@ export type Comparison = {
   line: ComparedProfile;
   product: ComparedProfile;
   sizeRelation: SizeRelation;
+  companyUsages: CompanyUsage[];
 };
 
 /** Truncation can leave an amount without its unit. */
@@ -42,7 +45,7 @@ function compareSizes(line: MatchProfile, product: MatchProfile): SizeRelation {
   const [lineItem, productItem] = [line.size.item, product.size.item];
   if ((lineItem.unit === "un") !== (productItem.unit === "un"))
     return "unknown";
-  // Chains print yoghurt and ice cream in grams or millilitres as they please.
+  // Chains print the same yoghurt or ice cream in grams or in millilitres, so only the amounts are compared.
   if (lineItem.amount !== productItem.amount) return "different";
   return line.size.packCount === product.size.packCount ? "equal" : "otherPack";
 }
@@ -86,12 +89,18 @@ function alignProfile(
 export function compareProfiles(
   line: MatchProfile,
   product: MatchProfile,
-  getRarity: GetRarity,
+  statistics: TermStatistics,
 ): Comparison {
+  const comparedLine = alignProfile(line, product, statistics.getRarity);
   return {
-    line: alignProfile(line, product, getRarity),
-    product: alignProfile(product, line, getRarity),
+    line: comparedLine,
+    product: alignProfile(product, line, statistics.getRarity),
     sizeRelation: compareSizes(line, product),
+    companyUsages: listCompanyUsages(
+      comparedLine.missingTerms.filter(isName),
+      product.barcode,
+      statistics,
+    ),
   };
 }
 
@@ -113,7 +122,7 @@ export function hasSharedName({ line }: Comparison): boolean {
   );
 }
 
-/** True when each side has a term of this sort that the other lacks. */
+/** True when each side has a term that satisfies `predicate` and that the other lacks. */
 export function hasConflict(
   { line, product }: Comparison,
   predicate: (term: Term) => boolean,

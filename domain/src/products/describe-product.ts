@@ -1,55 +1,23 @@
-import { sortBy, uniq, upperFirst } from "es-toolkit";
+import { sortBy, uniq } from "es-toolkit";
 
 import { type Description, parseDescription } from "./parse-description";
-import { formatPrintedSize, getTotalSize } from "./printed-size";
+import { getTotalSize } from "./printed-size";
 import type { ProductCategory, ProductSummary, SaleUnit } from "./product";
 import type { Word } from "./read-words";
 import { FLAVORS_BY_BRAND } from "./vocabulary/brands";
 import { VARIANT_GROUPS } from "./vocabulary/descriptors";
 import { DEFAULT_VARIANTS } from "./vocabulary/kinds";
-import { type Kind, toFeminine } from "./vocabulary/lexicon";
+import { inflectForKind, type Kind } from "./vocabulary/lexicon";
 
-const MAX_NAME_LENGTH = 120;
-const FALLBACK_NAME = "Produto";
 const GROUP_ORDER = Object.keys(VARIANT_GROUPS);
-const FEMININE_NOUN_PATTERN =
-  /^(\S+[aã]|Alface|Carne|Couve|Maionese)(?!\p{L})/u;
 
 type ProductAttributes = Pick<
   ProductSummary,
   "brand" | "category" | "size" | "kind"
 >;
 
-function agreeWithKind(
-  label: string,
-  { hasFeminineForm }: Word,
-  kind: Kind,
-): string {
-  return hasFeminineForm && FEMININE_NOUN_PATTERN.test(kind.label)
-    ? toFeminine(label)
-    : label;
-}
-
-/** Outside groceries an abbreviation may mean anything, so it is spelled out only beside a known kind. */
-function formatWord(word: Word, kind: Kind | null): string {
-  if (!word.isAbbreviated) return word.label;
-  return kind ? agreeWithKind(word.label, word, kind) : word.printed;
-}
-
-/** Writes a printed description as a shopper would. It never completes a brand. */
-export function formatProductName(rawText: string): string {
-  const { words, kind, size } = parseDescription(rawText);
-  const wordCount = words.findLastIndex(({ role }) => role !== "connector") + 1;
-  const labels = words
-    .slice(0, wordCount)
-    .map((word) => formatWord(word, kind));
-  const name = upperFirst(labels.join(" ")) || FALLBACK_NAME;
-  const sizeText = size ? ` ${formatPrintedSize(size)}` : "";
-  return name.slice(0, MAX_NAME_LENGTH - sizeText.length).trim() + sizeText;
-}
-
-/** The variant that a description leaves unsaid: rice is white, and Pepsi is cola. */
-function listUnsaidVariants(words: Word[], kind: Kind): string[] {
+/** Returns the variant that a description implies: rice is white, and Pepsi is cola. */
+function listImpliedVariants(words: Word[], kind: Kind): string[] {
   const hasFlavor = words.some(({ group }) => group === "flavor");
   const brandFlavors = hasFlavor
     ? []
@@ -72,11 +40,11 @@ function formatKind({
     [({ group }) => GROUP_ORDER.indexOf(group ?? ""), "meaning"],
   );
   const variants = variantWords.map((word) =>
-    agreeWithKind(word.meaning, word, kind),
+    inflectForKind(word.meaning, word, kind),
   );
   return uniq([
     kind.label,
-    ...listUnsaidVariants(words, kind),
+    ...listImpliedVariants(words, kind),
     ...variants,
   ]).join(" ");
 }

@@ -1,4 +1,3 @@
-import type { GetRarity } from "./align-terms";
 import type { CatalogIndex, CatalogProduct } from "./catalog-index";
 import { compareProfiles, type Comparison } from "./compare-profiles";
 import {
@@ -15,24 +14,15 @@ import {
 } from "./printed-term-similarity";
 import type { SaleUnit } from "./product";
 import { scoreProducts, selectBest, type TermScores } from "./score-products";
+import { createTermStatistics, type GetRarity } from "./term-statistics";
 
-const SHORTLIST_SIZE = 40;
+/** Most of the time is spent per candidate, and 40 contained the right product no more often. */
+const SHORTLIST_SIZE = 30;
 const MINOR_TERM_WEIGHT = 0.3;
 const EQUAL_SIZE_BONUS = 0.3;
-const EXTRA_TERM_PENALTY = 0.02;
-
-/** A small catalogue makes every term look common, so rarity is measured against at least this many products. */
-const MIN_REFERENCE_PRODUCT_COUNT = 3000;
+const EXTRA_TERM_PENALTY = 0.03;
 
 export type Candidate = { product: CatalogProduct; comparison: Comparison };
-
-function createRarityGetter(index: CatalogIndex): GetRarity {
-  const logProductCount = Math.log(
-    Math.max(index.positionCount, MIN_REFERENCE_PRODUCT_COUNT) + 1,
-  );
-  return (term) =>
-    1 - Math.log(index.listPositions(term).length || 1) / logProductCount;
-}
 
 /** A word that the vocabulary knows is looked up; any other may be a truncation or a misreading of many. */
 function scoreSimilarTerms(
@@ -46,7 +36,7 @@ function scoreSimilarTerms(
   const isKnown = role !== "unknown";
   const termScores: TermScores = new Map();
   for (const term of isKnown
-    ? [text, printedText]
+    ? [...text.split(" "), printedText]
     : index.listTermsWithInitial(text.charAt(0))) {
     const similarity = isKnown ? 1 : getPrintedTermSimilarity(text, term);
     if (similarity >= MIN_MATCHED_SIMILARITY)
@@ -89,9 +79,15 @@ export function findCandidates(
   unit: SaleUnit,
 ): Candidate[] {
   const line = createLineProfile(rawText);
-  const getRarity = createRarityGetter(index);
-  return listShortlist(index, line, unit, getRarity).map((product) => ({
-    product,
-    comparison: compareProfiles(line, createProductProfile(product), getRarity),
-  }));
+  const statistics = createTermStatistics(index);
+  return listShortlist(index, line, unit, statistics.getRarity).map(
+    (product) => ({
+      product,
+      comparison: compareProfiles(
+        line,
+        createProductProfile(product),
+        statistics,
+      ),
+    }),
+  );
 }

@@ -8,7 +8,7 @@ import {
   type Kind,
   KIND_WORD_READINGS,
   type KindName,
-  KINDS,
+  KIND_NAMES,
 } from "./vocabulary/lexicon";
 
 const MIN_TRUNCATED_HEAD_LENGTH = 5;
@@ -19,7 +19,7 @@ const MIN_MISREAD_LENGTH = 6;
 export type KindMatch = { kind: Kind; words: Word[] };
 
 const KIND_NAMES_BY_HEAD = new Map(
-  Object.entries(groupBy(KINDS, ({ terms }) => terms[0] ?? "")),
+  Object.entries(groupBy(KIND_NAMES, ({ terms }) => terms[0] ?? "")),
 );
 const BRAND_ADJECTIVES = new Set([
   "bom",
@@ -45,12 +45,13 @@ function isMisreading(text: string, term: string): boolean {
 }
 
 /** Returns the first words of kinds that `word` can stand for, likeliest first. */
-function listHeadTerms({ text, role }: Word): string[] {
+function listHeadTerms({ text, role, isAbbreviated }: Word): string[] {
   const [term = ""] = getTerms(text);
   const readings = KIND_WORD_READINGS.get(text);
   if (readings) return readings;
   if (KIND_NAMES_BY_HEAD.has(term)) return [term];
-  if (role !== "unknown" || text.length < MIN_TRUNCATED_HEAD_LENGTH) return [];
+  const isIncomplete = role === "unknown" || isAbbreviated;
+  if (!isIncomplete || text.length < MIN_TRUNCATED_HEAD_LENGTH) return [];
   return HEAD_TERMS.filter(
     (head) => head.startsWith(text) || isMisreading(term, head),
   );
@@ -121,10 +122,23 @@ export function omitBrandEndings(words: Word[]): Word[] {
   });
 }
 
-/** Portuguese names the thing first, so the earliest noun decides: "Chocolate ao Leite" is chocolate. */
+/** The noun after a brand is a flavour in "Fanta Laranja" and "Ypê Coco", but the kind in "Italac Leite". */
+function isFlavorOfBrand(
+  { kind, words: [head, ...modifiers] }: KindMatch,
+  earlierWords: Word[],
+): boolean {
+  if (modifiers.length > 0 || head?.role === "kind" || head?.role === "unknown")
+    return false;
+  return earlierWords.some(
+    ({ role, impliedKind }) =>
+      (impliedKind !== undefined && impliedKind !== kind) ||
+      (role === "brand" && kind.category === "produce"),
+  );
+}
+
+/** Portuguese puts the head noun first, so the earliest noun decides: "Chocolate ao Leite" is chocolate. */
 export function findKind(words: Word[]): KindMatch | null {
-  const brandIndex = words.findIndex(({ impliedKind }) => impliedKind);
-  const impliedKind = words[brandIndex]?.impliedKind;
+  const impliedKind = words.find((word) => word.impliedKind)?.impliedKind;
   for (const [index, word] of words.entries()) {
     if (word.role === "brand" || word.role === "connector") continue;
     const match = findKindAt(
@@ -132,14 +146,7 @@ export function findKind(words: Word[]): KindMatch | null {
       omitBrandEndings(words.slice(index + 1)),
       impliedKind,
     );
-    // In "Fanta Laranja", the noun after the brand is a flavour.
-    const isFlavorOfBrand =
-      impliedKind &&
-      index > brandIndex &&
-      word.role !== "kind" &&
-      word.role !== "unknown" &&
-      match?.words.length === 1;
-    if (match && !isFlavorOfBrand) return match;
+    if (match && !isFlavorOfBrand(match, words.slice(0, index))) return match;
   }
   return impliedKind ? { kind: impliedKind, words: [] } : null;
 }

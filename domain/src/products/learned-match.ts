@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { idSchema } from "../primitives";
 
-/** Users who disagree with everyone else; past this many, the oldest confirmation is forgotten. */
+/** The limit on confirmations that no second user has agreed with. Past it, the oldest is dropped. */
 const MAX_CONFIRMATION_COUNT = 30;
 
 /** What one barcode, or one chain's code or description, is known to mean. */
@@ -18,7 +18,7 @@ export const learnedMatchSchema = z.object({
 });
 export type LearnedMatch = z.infer<typeof learnedMatchSchema>;
 
-function withConfirmations(
+function replaceConfirmations(
   match: LearnedMatch,
   confirmations: LearnedMatch["confirmations"],
 ): LearnedMatch {
@@ -47,7 +47,7 @@ export function removeConfirmation(
   match: LearnedMatch,
   userId: string,
 ): LearnedMatch {
-  return withConfirmations(
+  return replaceConfirmations(
     match,
     match.confirmations.filter(
       (confirmation) => confirmation.userId !== userId,
@@ -68,13 +68,13 @@ export function confirmProduct(
     return currentMatch;
   const match = removeConfirmation(currentMatch, userId);
   if (match.productId === productId) return match;
-  const dissenters = match.confirmations.filter(
+  const otherConfirmations = match.confirmations.filter(
     (confirmation) => confirmation.productId !== productId,
   );
-  const hasSecondUser = dissenters.length < match.confirmations.length;
+  const hasSecondUser = otherConfirmations.length < match.confirmations.length;
   if (hasSecondUser || (isNewProduct && match.productId === null))
-    return withConfirmations({ ...match, productId }, dissenters);
-  return withConfirmations(
+    return replaceConfirmations({ ...match, productId }, otherConfirmations);
+  return replaceConfirmations(
     match,
     [...match.confirmations, { userId, productId }].slice(
       -MAX_CONFIRMATION_COUNT,

@@ -1,47 +1,16 @@
-import { sum, sumBy } from "es-toolkit";
+import { sumBy } from "es-toolkit";
 
 import type { AlignedTerm } from "./align-terms";
 import {
   type Comparison,
   hasConflict,
-  hasMissingTerm,
   hasSharedName,
   isMinorTerm,
   isName,
 } from "./compare-profiles";
+import type { Evidence } from "./evidence-weights";
 import type { Term, TermRole } from "./match-profile";
-
-/** The log-odds that each measure adds, fitted by `bench/fit-matcher.ts`; docs/matching.md has the data and the scores. */
-export const EVIDENCE_WEIGHTS = {
-  baseline: -5.6,
-  lineCoverage: 2,
-  productCoverage: 1.3,
-  trigramCoverage: 1.2,
-  rarestSharedTerm: 1.9,
-  sharedRareTerms: 0.6,
-  sharedBrand: 0.8,
-  sharedUnknownWords: 1.2,
-  sharedVariants: 1.6,
-  sharedDetails: 1.1,
-  lineOnlyBrand: -0.7,
-  lineOnlyRarestTerm: -1.1,
-  productOnlyBrand: -0.5,
-  productOnlyKind: -0.2,
-  productOnlyWords: -0.3,
-  brandConflict: -0.7,
-  nameConflict: -0.7,
-  variantConflict: -1.8,
-  dietConflict: -0.9,
-  numberConflict: -0.8,
-  containerConflict: -1,
-  equalSize: 1.1,
-  differentSize: -0.9,
-  differentVolume: -1.5,
-  differentMeasure: -1,
-  sizeGap: -2.2,
-};
-
-export type Evidence = Record<keyof typeof EVIDENCE_WEIGHTS, number>;
+import { measureSizes } from "./size-evidence";
 
 function hasRole(...roles: TermRole[]): (term: Term) => boolean {
   return ({ role }) => roles.includes(role);
@@ -61,12 +30,12 @@ function getCoverage(terms: AlignedTerm[]): number {
   );
 }
 
-/** Each further missing term says less than the one before it. */
+/** Grows logarithmically, because each further missing term is weaker evidence. */
 function countMissing(terms: AlignedTerm[]): number {
   return Math.log2(1 + sumBy(terms, ({ similarity }) => 1 - similarity));
 }
 
-/** Credits likeness that whole terms miss, such as words run together. */
+/** Detects similarity that term alignment misses, such as words run together. */
 function getTrigramCoverage({ line, product }: Comparison): number {
   const productText = ` ${product.terms.map(({ text }) => text).join(" ")} `;
   const trigrams = line.terms.flatMap(({ text }) =>
@@ -124,10 +93,17 @@ function measureMissingTerms({ line, product }: Comparison) {
       term.rarity < 1,
   );
   return {
-    lineOnlyBrand: countMissing(line.terms.filter(hasRole("brand"))),
+    lineFullyMatched: Number(line.missingTerms.every(isMinorTerm)),
     lineOnlyRarestTerm: Math.max(0, ...catalogWords.map(getMissingRarity)),
     productOnlyBrand: countMissing(product.terms.filter(hasRole("brand"))),
-    productOnlyKind: countMissing(product.terms.filter(hasRole("kind"))),
+    productOnlyDiet: Number(
+      product.missingTerms.some(({ group }) => group === "diet"),
+    ),
+    productWithoutKind: Number(product.kind === null),
+    productOnlyDetails: sumBy(
+      product.missingTerms.filter(isMinorTerm),
+      ({ rarity }) => rarity,
+    ),
     productOnlyWords: sumBy(
       product.terms.filter(hasRole("unknown", "variant")),
       getMissingRarity,
@@ -135,72 +111,73 @@ function measureMissingTerms({ line, product }: Comparison) {
   };
 }
 
+/** "Tradicional" and "Original" name the product that has no special flavour. */
+function isTraditional(terms: Term[]): boolean {
+  return terms.some(({ text }) => text === "tradicional");
+}
+
 function measureConflicts(comparison: Comparison) {
   const { line, product } = comparison;
-  const hasSharedBrand = product.terms.some(
-    (term) => term.role === "brand" && !product.missingTerms.includes(term),
-  );
   const hasVariantConflict = line.missingTerms.some(
     ({ group }) =>
       group && hasConflict(comparison, (term) => term.group === group),
   );
   return {
-    brandConflict: Number(
-      !hasSharedBrand && hasConflict(comparison, hasRole("brand")),
-    ),
     nameConflict: Number(
       !hasSharedName(comparison) && hasConflict(comparison, isName),
     ),
     variantConflict: Number(hasVariantConflict),
-    dietConflict: Number(
-      hasMissingTerm(comparison, ({ group }) => group === "diet"),
+    traditionalConflict: Number(
+      (isTraditional(line.terms) &&
+        product.missingTerms.some(hasRole("variant"))) ||
+        (isTraditional(product.terms) &&
+          line.missingTerms.some(hasRole("variant"))),
     ),
     numberConflict: Number(hasConflict(comparison, hasRole("number"))),
     containerConflict: Number(hasConflict(comparison, hasRole("container"))),
   };
 }
 
-/** Packs of solids shrink by a few grams over the years, so a small gap in weight says less than one in volume. */
-function measureSizes({ line, product, sizeRelation }: Comparison) {
-  const [lineItem, productItem] = [line.size?.item, product.size?.item];
-  if (sizeRelation !== "different" || !lineItem || !productItem)
-    return {
-      equalSize: Number(sizeRelation === "equal"),
-      differentSize: 0,
-      differentVolume: 0,
-      differentMeasure: 0,
-      sizeGap: 0,
-    };
+/** The barcode decides where the catalogue knows the brand's manufacturer, and otherwise the two names do. */
+function hasBrandConflict(comparison: Comparison): boolean {
+  const { product, companyUsages } = comparison;
+  const brandUsages = companyUsages.filter(
+    ({ term, maxShare }) => term.role === "brand" && maxShare > 0,
+  );
+  if (brandUsages.length > 0)
+    return brandUsages.some(({ ownShare }) => ownShare === 0);
+  const hasSharedBrand = product.terms.some(
+    (term) => term.role === "brand" && !product.missingTerms.includes(term),
+  );
+  return !hasSharedBrand && hasConflict(comparison, hasRole("brand"));
+}
+
+function measureBrands(comparison: Comparison) {
+  const { companyUsages, sizeRelation } = comparison;
+  const ownShare = Math.max(0, ...companyUsages.map((usage) => usage.ownShare));
+  const otherShares = companyUsages
+    .filter((usage) => usage.ownShare === 0)
+    .map(({ maxShare }) => maxShare);
+  const isNameShared = hasSharedName(comparison);
   return {
-    equalSize: 0,
-    differentSize: 1,
-    differentVolume: Number(
-      lineItem.unit === "ml" && productItem.unit === "ml",
+    sharedName: Number(isNameShared),
+    sharedNameAndSize: Number(
+      sizeRelation === "equal" && (isNameShared || ownShare > 0),
     ),
-    differentMeasure: Number(lineItem.unit !== productItem.unit),
-    sizeGap: Math.min(
-      1,
-      Math.abs(Math.log(lineItem.amount / productItem.amount)),
-    ),
+    nameOfSameCompany: ownShare,
+    nameOfOtherCompany: Math.max(0, ...otherShares),
+    brandConflict: Number(hasBrandConflict(comparison)),
   };
 }
 
-/** Measures what speaks for and against a line naming a product. */
+/** Measures the evidence for and against the line naming the product. */
 export function measureEvidence(comparison: Comparison): Evidence {
   return {
     baseline: 1,
     ...measureSharedTerms(comparison),
     ...measureMissingTerms(comparison),
     ...measureConflicts(comparison),
+    ...measureBrands(comparison),
     ...measureSizes(comparison),
   };
-}
-
-/** Returns the odds of the product against a product that the catalogue does not have. */
-export function getOdds(
-  evidence: Evidence,
-  weights: Evidence = EVIDENCE_WEIGHTS,
-): number {
-  const names = Object.keys(weights) as (keyof Evidence)[];
-  return Math.exp(sum(names.map((name) => weights[name] * evidence[name])));
 }

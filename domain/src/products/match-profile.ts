@@ -1,11 +1,15 @@
 import { uniqBy } from "es-toolkit";
 
-import { parseDescription } from "./parse-description";
+import { singularizeWord } from "../search/word-similarity";
+import { normalizeText } from "../text";
+import { type Description, parseDescription } from "./parse-description";
 import type { PrintedSize } from "./printed-size";
 import type { ProductSummary } from "./product";
 import type { Word } from "./read-words";
+import { FLAVORS_BY_BRAND } from "./vocabulary/brands";
 import type { VariantGroup } from "./vocabulary/descriptors";
-import { DEFAULT_VARIANTS } from "./vocabulary/kinds";
+import { isForeignWord, translateTerm } from "./vocabulary/foreign-words";
+import { DEFAULT_VARIANTS, USUAL_VARIANTS_BY_KIND } from "./vocabulary/kinds";
 import {
   getPhraseKey,
   getTerms,
@@ -30,7 +34,11 @@ export type Term = {
 export type MatchProfile = {
   terms: Term[];
   kind: Kind | null;
+  isKindCertain: boolean;
   size: PrintedSize | null;
+  /** True when the text has a brand of the vocabulary. */
+  hasKnownBrand: boolean;
+  barcode: string | null;
 };
 
 function listWordTerms({ text, meaning, role, group }: Word): Term[] {
@@ -41,7 +49,7 @@ function listWordTerms({ text, meaning, role, group }: Word): Term[] {
     role === "optional" ||
     role === "number";
   const texts = isSingleMeaning
-    ? [getTerms(meaning).join("")]
+    ? [getTerms(meaning).join(" ")]
     : getTerms(meaning);
   return texts.filter(Boolean).map((termText) => ({
     text: termText,
@@ -60,53 +68,97 @@ function createTerms(text: string, role: TermRole): Term[] {
   }));
 }
 
-/** The kind's words count even when only a brand implies them, and its default variant says nothing. */
-function createProfile(
-  terms: Term[],
-  kind: Kind | null,
-  size: PrintedSize | null,
-): MatchProfile {
-  const [defaultVariant] = getTerms(
-    DEFAULT_VARIANTS.get(kind?.label ?? "") ?? "",
+/** Translates only the words that the vocabulary lacks, so that brands such as "White Horse" stay recognisable. */
+function parseTranslatedDescription(text: string): Description {
+  const description = parseDescription(text);
+  const foreignWords = description.words
+    .filter((word) => word.role === "unknown" && isForeignWord(word.text))
+    .map((word) => word.text);
+  if (foreignWords.length === 0) return description;
+  return parseDescription(
+    text.replace(/\p{L}+/gu, (word) => {
+      const normalizedWord = normalizeText(word);
+      return foreignWords.includes(normalizedWord)
+        ? translateTerm(singularizeWord(normalizedWord))
+        : word;
+    }),
   );
-  const allTerms = [...terms, ...createTerms(kind?.label ?? "", "kind")];
-  return {
-    terms: uniqBy(allTerms, ({ text }) => text).filter(
-      ({ text }) => text !== defaultVariant,
-    ),
-    kind,
-    size,
-  };
+}
+
+function hasKnownBrand({ words }: Description): boolean {
+  return words.some(({ role }) => role === "brand");
+}
+
+/** A variant that most products of the kind have, or that the brand implies, is printed by some chains only. */
+function demoteUsualVariants({ words, kind }: Description): Word[] {
+  const usualVariants = [
+    ...(USUAL_VARIANTS_BY_KIND.get(kind?.label ?? "") ?? []),
+    ...words.flatMap(({ meaning }) => FLAVORS_BY_BRAND.get(meaning) ?? []),
+  ];
+  return words.map((word) =>
+    word.role === "variant" && usualVariants.includes(word.meaning)
+      ? { ...word, role: "optional" }
+      : word,
+  );
+}
+
+/** Adds the kind's terms, which are not printed when a brand implies the kind, and drops its default variant. */
+function completeTerms(terms: Term[], kind: Kind | null): Term[] {
+  const label = kind?.label ?? "";
+  const [defaultVariant] = getTerms(DEFAULT_VARIANTS.get(label) ?? "");
+  return uniqBy(
+    [...terms, ...createTerms(label, "kind")],
+    ({ text }) => text,
+  ).filter(({ text }) => text !== defaultVariant);
 }
 
 export function createLineProfile(rawText: string): MatchProfile {
-  const { words, kind, size } = parseDescription(rawText);
-  return createProfile(words.flatMap(listWordTerms), kind, size);
+  const description = parseTranslatedDescription(rawText);
+  const { kind, isKindCertain, size } = description;
+  const terms = demoteUsualVariants(description).flatMap(listWordTerms);
+  return {
+    terms: completeTerms(terms, kind),
+    kind,
+    isKindCertain,
+    size,
+    hasKnownBrand: hasKnownBrand(description),
+    barcode: null,
+  };
 }
 
 /** Adds the recorded brand to the name's terms: as the brand when the name has none, and otherwise as the manufacturer. */
+function addBrandTerms(nameTerms: Term[], brand: string): Term[] {
+  const brandTexts = getTerms(brand);
+  const terms = nameTerms.map((term): Term =>
+    term.role === "unknown" && brandTexts.includes(term.text)
+      ? { ...term, role: "brand" }
+      : term,
+  );
+  const hasBrand = terms.some(({ role }) => role === "brand");
+  return [...terms, ...createTerms(brand, hasBrand ? "manufacturer" : "brand")];
+}
+
 export function createProductProfile({
   canonicalName,
   brand,
+  barcode,
 }: ProductSummary): MatchProfile {
-  const { words, kind, size } = parseDescription(canonicalName);
-  const brandTexts = getTerms(brand ?? "");
-  const nameTerms = words
-    .flatMap(listWordTerms)
-    .map((term): Term =>
-      term.role === "unknown" && brandTexts.includes(term.text)
-        ? { ...term, role: "brand" }
-        : term,
-    );
-  const brandRole = nameTerms.some(({ role }) => role === "brand")
-    ? "manufacturer"
-    : "brand";
-  const impliedKind = PHRASES_BY_SPELLING.get(
-    getPhraseKey(brand ?? ""),
-  )?.impliedKind;
-  return createProfile(
-    [...nameTerms, ...createTerms(brand ?? "", brandRole)],
-    kind ?? impliedKind ?? null,
-    size,
+  const description = parseTranslatedDescription(canonicalName);
+  const { isKindCertain, size } = description;
+  const kind =
+    description.kind ??
+    PHRASES_BY_SPELLING.get(getPhraseKey(brand ?? ""))?.impliedKind ??
+    null;
+  const terms = addBrandTerms(
+    demoteUsualVariants(description).flatMap(listWordTerms),
+    brand ?? "",
   );
+  return {
+    terms: completeTerms(terms, kind),
+    kind,
+    isKindCertain,
+    size,
+    hasKnownBrand: hasKnownBrand(description),
+    barcode,
+  };
 }

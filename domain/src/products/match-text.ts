@@ -3,13 +3,18 @@ import { sortBy, sumBy } from "es-toolkit";
 import { CONFIDENCE_THRESHOLD } from "../reading/receipt-reading";
 import type { CatalogIndex, CatalogProduct } from "./catalog-index";
 import type { Comparison } from "./compare-profiles";
-import { findCandidates } from "./find-candidates";
-import { getOdds, measureEvidence } from "./match-evidence";
+import {
+  computeOdds,
+  type Evidence,
+  EVIDENCE_WEIGHTS,
+} from "./evidence-weights";
+import { type Candidate, findCandidates } from "./find-candidates";
+import { measureEvidence } from "./match-evidence";
 import type { SaleUnit } from "./product";
 import {
   isSameDescription,
   isUnrelatedProduct,
-  showsAnotherProduct,
+  hasIdentityConflict,
 } from "./product-identity";
 
 const MAX_MATCH_COUNT = 3;
@@ -20,28 +25,27 @@ const OTHER_PRODUCT_FACTOR = CONFIDENCE_THRESHOLD * 0.9;
 /** Short names such as "Cenoura" carry little evidence even when every word agrees. */
 const SAME_DESCRIPTION_CONFIDENCE = 0.8;
 
-/** The weights were fitted against odds of 1, before `showsAnotherProduct` removes many wrong matches. */
+/** The weights were fitted against odds of 1, before `hasIdentityConflict` removes many wrong matches. */
 const NEW_PRODUCT_ODDS = 0.5;
 
 /** Keeps an unrelated product below the confidence at which candidates are offered. */
 const UNRELATED_PRODUCT_FACTOR = 0.04;
 
-type TextMatch = { product: CatalogProduct; confidence: number };
+export type TextMatch = { product: CatalogProduct; confidence: number };
 
 function getConfidenceFactor(comparison: Comparison): number {
   if (isUnrelatedProduct(comparison)) return UNRELATED_PRODUCT_FACTOR;
-  return showsAnotherProduct(comparison) ? OTHER_PRODUCT_FACTOR : 1;
+  return hasIdentityConflict(comparison) ? OTHER_PRODUCT_FACTOR : 1;
 }
 
-/** Returns the products that a printed description may name, likeliest first. */
-export function matchText(
-  index: CatalogIndex,
-  rawText: string,
-  unit: SaleUnit,
+/** Returns the likeliest of one line's candidates first, each with the confidence that it is the line's product. */
+export function rankCandidates(
+  shortlist: Candidate[],
+  weights: Evidence,
 ): TextMatch[] {
-  const candidates = findCandidates(index, rawText, unit).map((candidate) => ({
+  const candidates = shortlist.map((candidate) => ({
     ...candidate,
-    odds: getOdds(measureEvidence(candidate.comparison)),
+    odds: computeOdds(measureEvidence(candidate.comparison), weights),
     isSame: isSameDescription(candidate.comparison),
   }));
   const totalOdds = NEW_PRODUCT_ODDS + sumBy(candidates, ({ odds }) => odds);
@@ -57,4 +61,13 @@ export function matchText(
         isSame && sameCount === 1 ? SAME_DESCRIPTION_CONFIDENCE : 0;
       return { product, confidence: Math.max(confidence, minConfidence) };
     });
+}
+
+/** Returns the products that a printed description may name, likeliest first. */
+export function matchText(
+  index: CatalogIndex,
+  rawText: string,
+  unit: SaleUnit,
+): TextMatch[] {
+  return rankCandidates(findCandidates(index, rawText, unit), EVIDENCE_WEIGHTS);
 }

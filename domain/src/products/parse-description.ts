@@ -17,6 +17,11 @@ const COLORED_CATEGORIES: ProductCategory[] = [
   "alcohol",
   "condiments",
 ];
+const UNFLAVORED_CATEGORIES: ProductCategory[] = [
+  "produce",
+  "eggs",
+  "household",
+];
 
 /** A receipt line or a product's name, read with the vocabulary. The words that name the kind are merged into one. */
 export type Description = {
@@ -40,6 +45,7 @@ function createKindWord({ kind, words }: KindMatch): Word {
     text,
     printed,
     isAbbreviated: false,
+    isKindName: true,
   };
 }
 
@@ -77,6 +83,17 @@ function completeTypicalVariant(word: Word, kind: Kind): Word {
     : word;
 }
 
+function toUnknownWord({ printed, text }: Word, label: string): Word {
+  return {
+    label,
+    meaning: label,
+    role: "unknown",
+    printed,
+    text,
+    isAbbreviated: false,
+  };
+}
+
 /** In "Arroz Serra Azul" the colour ends a brand. In "Feijão Serra Preto" and "Uva Serra Verde" it is the variety. */
 function demoteBrandColor(
   word: Word,
@@ -92,9 +109,17 @@ function demoteBrandColor(
   const isVariety =
     COLORED_CATEGORIES.includes(kind.category) ||
     TYPICAL_VARIANTS.get(kind.label)?.includes(word.meaning);
-  return isVariety
-    ? word
-    : { ...word, role: "unknown", group: undefined, meaning: word.label };
+  return isVariety ? word : toUnknownWord(word, word.label);
+}
+
+/** "MANT" is no flavour in "OVOS MANT", and "COMP" is no tablet in "OLEO COMP". */
+function revertImplausibleExpansion(word: Word, { category }: Kind): Word {
+  const isImplausible =
+    (word.group === "flavor" && UNFLAVORED_CATEGORIES.includes(category)) ||
+    (word.meaning === "Comprimidos" && category !== "pharmacy");
+  return word.isAbbreviated && isImplausible
+    ? toUnknownWord(word, word.printed)
+    : word;
 }
 
 function followsUnknownWord(
@@ -138,14 +163,12 @@ export function parseDescription(text: string): Description {
     return { words: printedWords, kind: null, isKindCertain: false, size };
   const { kind } = match;
   const isLeading = !followsUnknownWord(printedWords, match);
-  const words = (
-    isLeading ? mergeKindWords(printedWords, match) : printedWords
-  ).map((word, index, allWords) =>
-    completeTypicalVariant(
+  const words = (isLeading ? mergeKindWords(printedWords, match) : printedWords)
+    .map((word) => revertImplausibleExpansion(word, kind))
+    .map((word, index, allWords) =>
       demoteBrandColor(word, allWords[index - 1], kind),
-      kind,
-    ),
-  );
+    )
+    .map((word) => completeTypicalVariant(word, kind));
   return {
     words,
     kind,

@@ -1,7 +1,7 @@
 import { round } from "es-toolkit";
 
-import type { PackSize } from "./product";
 import { formatPackSize } from "./pack-size";
+import type { PackSize } from "./product";
 
 /** A size as printed: `packCount` items of `item` each, or one item in `pieceCount` pieces. */
 export type PrintedSize = {
@@ -9,6 +9,10 @@ export type PrintedSize = {
   packCount: number;
   pieceCount?: number;
 };
+
+const MIN_CAN_MILLILITERS = 200;
+const MAX_BASE_AMOUNT = 1_000_000;
+const DOZEN = 12;
 
 const AMOUNT = String.raw`(\d+(?:[.,]\d+)?)`;
 const MEASURE_UNIT = String.raw`(kgs?|k|quilos?|gramas?|grs?|gms?|g|mls?|litros?|lts?|l)(?![\p{L}\d+])`;
@@ -23,7 +27,7 @@ const MEASURE_PATTERN = new RegExp(
   "giu",
 );
 const COUNT_PATTERN = new RegExp(
-  String.raw`(?:\b(?:c\s?/|com\s)\s*(\d{1,3})(?:\s*${COUNT_UNIT}|(?![\p{L}\d.,%]))|(?<![\d.,])(\d{1,3})\s*${COUNT_UNIT}|\b(d[uú]zia|dz)\b)`,
+  String.raw`(?:(?:\bc\s?/|(?<=\b(?:cx|fd|pct)\s?)/|\bcom\s)\s*(\d{1,3})(?:\s*${COUNT_UNIT}|(?![\p{L}\d.,%]))|(?<![\d.,])(\d{1,3})\s*${COUNT_UNIT}|\b(d[uú]zia|dz)\b)`,
   "iu",
 );
 
@@ -50,9 +54,9 @@ function parseMeasure(amountText: string, unitText: string): PackSize | null {
       : amountText.replace(",", "."),
   );
   // No can or bottle holds this many litres: in "350 LT", LT is the can and 350 its millilitres.
-  const isCan = /^lt/i.test(unitText) && amount >= 200;
+  const isCan = /^lt/i.test(unitText) && amount >= MIN_CAN_MILLILITERS;
   const baseAmount = round(isLarge && !isCan ? amount * 1000 : amount, 1);
-  if (baseAmount <= 0 || baseAmount > 1_000_000) return null;
+  if (baseAmount <= 0 || baseAmount > MAX_BASE_AMOUNT) return null;
   return { amount: baseAmount, unit: /^[lm]/i.test(unitText) ? "ml" : "g" };
 }
 
@@ -76,35 +80,39 @@ function splitMeasure(text: string): SizeSplit {
   const match = [...text.matchAll(MEASURE_PATTERN)].at(-1);
   const item = match && parseMeasure(match[1] ?? "", match[2] ?? "");
   if (!match || !item) return { size: null, remainder: text };
-  return { size: { item, packCount: 1 }, remainder: removeMatch(text, match) };
+  // Some descriptions print the size twice.
+  const remainder = text.replace(MEASURE_PATTERN, (measure) =>
+    measure === match[0] ? " " : measure,
+  );
+  return { size: { item, packCount: 1 }, remainder };
 }
 
 /**
- * Takes the size out of a description. A count multiplies a volume ("350ML C/12") but not a weight,
- * which is the whole pack's ("PAO 200G C/4").
+ * A count multiplies a volume ("350ML C/12") and the size in a case ("85G CX/50"). Otherwise a weight is the whole
+ * pack's, and the count is its pieces ("PAO 200G C/4").
  */
+function applyCount(
+  size: PrintedSize | null,
+  count: number,
+  isCase: boolean,
+): PrintedSize {
+  if (!size) return { item: { amount: count, unit: "un" }, packCount: 1 };
+  if (size.packCount > 1 || count === 1) return size;
+  return isCase || size.item.unit === "ml"
+    ? { ...size, packCount: count }
+    : { ...size, pieceCount: count };
+}
+
+/** Returns the size in a description, and the description without it. */
 export function splitPrintedSize(description: string): SizeSplit {
   const text = repairAmounts(description);
   const { size, remainder } = splitMultipack(text) ?? splitMeasure(text);
   const match = COUNT_PATTERN.exec(remainder);
-  const count = match?.[3] ? 12 : Number(match?.[1] ?? match?.[2]);
+  const count = match?.[3] ? DOZEN : Number(match?.[1] ?? match?.[2]);
   if (!match || !count) return { size, remainder };
-  const remainderWithoutCount = removeMatch(remainder, match);
-  if (!size)
-    return {
-      size: { item: { amount: count, unit: "un" }, packCount: 1 },
-      remainder: remainderWithoutCount,
-    };
-  if (size.packCount > 1 || count === 1)
-    return { size, remainder: remainderWithoutCount };
-  if (size.item.unit === "ml")
-    return {
-      size: { ...size, packCount: count },
-      remainder: remainderWithoutCount,
-    };
   return {
-    size: { ...size, pieceCount: count },
-    remainder: remainderWithoutCount,
+    size: applyCount(size, count, match[0].startsWith("/")),
+    remainder: removeMatch(remainder, match),
   };
 }
 

@@ -1,5 +1,6 @@
 import {
   areKindsInterchangeable,
+  type ComparedProfile,
   type Comparison,
   hasConflict,
   hasMissingTerm,
@@ -9,15 +10,22 @@ import {
 } from "./compare-profiles";
 import type { Term } from "./match-profile";
 import { USUAL_VARIANTS } from "./vocabulary/descriptors";
-
+import { KINDS_SOLD_IN_PIECES } from "./vocabulary/kinds";
 import { getTerms, type Kind } from "./vocabulary/lexicon";
 
+const MIN_BRAND_OWNER_SHARE = 0.6;
+
 const USUAL_VARIANT_TERMS = new Set(
-  USUAL_VARIANTS.map((label) => getTerms(label).join("")),
+  USUAL_VARIANTS.map((label) => getTerms(label).join(" ")),
 );
 
 function isUnusualVariant({ role, text }: Term): boolean {
   return role === "variant" && !USUAL_VARIANT_TERMS.has(text);
+}
+
+/** Includes the usual variants, which may be omitted but not replaced. */
+function isVariantOrName(term: Term): boolean {
+  return term.group !== null || isName(term);
 }
 
 function areKindsRelated(first: Kind, second: Kind): boolean {
@@ -27,21 +35,59 @@ function areKindsRelated(first: Kind, second: Kind): boolean {
   return isNarrower || areKindsInterchangeable(first, second);
 }
 
+/** True when `profile` has the words of the other side's kind, and its own kind is in doubt. */
+function mayHaveKindOf(
+  profile: ComparedProfile,
+  other: ComparedProfile,
+): boolean {
+  return (
+    !profile.isKindCertain &&
+    !other.missingTerms.some(({ role }) => role === "kind")
+  );
+}
+
 /** "Leite Moça 395 g" is "Leite Condensado Moça 395 g", but only its brand and size show that. */
 function hasOtherKind(comparison: Comparison): boolean {
   const { line, product, sizeRelation } = comparison;
   if (!line.kind || !product.kind || line.kind === product.kind) return false;
+  const mayBeSameKind =
+    areKindsRelated(line.kind, product.kind) ||
+    mayHaveKindOf(line, product) ||
+    mayHaveKindOf(product, line);
   return !(
-    areKindsRelated(line.kind, product.kind) &&
+    mayBeSameKind &&
     hasSharedName(comparison) &&
     sizeRelation === "equal"
   );
 }
 
+/** True when the product's name has no brand, and its barcode is from the owner of every name on the line. */
+function isBrandShownByBarcode({
+  product,
+  companyUsages,
+}: Comparison): boolean {
+  return (
+    !product.terms.some(isName) &&
+    companyUsages.length > 0 &&
+    companyUsages.every(({ ownShare }) => ownShare >= MIN_BRAND_OWNER_SHARE)
+  );
+}
+
+/** A shared unknown word may be a plain descriptor, so it does not replace a well-known brand that the line omits. */
+function omitsKnownBrand({ product }: Comparison): boolean {
+  const brandTerms = product.terms.filter(({ role }) => role === "brand");
+  return (
+    product.hasKnownBrand &&
+    brandTerms.every((term) => product.missingTerms.includes(term))
+  );
+}
+
 function hasOtherBrand(comparison: Comparison): boolean {
-  return hasSharedName(comparison)
-    ? hasConflict(comparison, isName)
-    : hasMissingTerm(comparison, isName);
+  if (omitsKnownBrand(comparison)) return true;
+  if (hasSharedName(comparison)) return hasConflict(comparison, isName);
+  return (
+    hasMissingTerm(comparison, isName) && !isBrandShownByBarcode(comparison)
+  );
 }
 
 /** "SABONETE 85G C/6" may be six soaps. */
@@ -49,12 +95,13 @@ function hasExtraPieces({ line, product }: Comparison): boolean {
   return (
     line.size?.pieceCount !== product.size?.pieceCount &&
     line.size !== null &&
-    product.size !== null
+    product.size !== null &&
+    !KINDS_SOLD_IN_PIECES.has(product.kind?.label ?? "")
   );
 }
 
-/** True when a size, kind, variant or brand differs or is missing from the line, however alike the rest. Only a user can then join the two. */
-export function showsAnotherProduct(comparison: Comparison): boolean {
+/** True when a size, kind, variant or brand differs or is missing from the line, whatever the score. Only a user can then match the two. */
+export function hasIdentityConflict(comparison: Comparison): boolean {
   const { product, sizeRelation } = comparison;
   return (
     sizeRelation === "different" ||
@@ -64,12 +111,13 @@ export function showsAnotherProduct(comparison: Comparison): boolean {
     hasOtherKind(comparison) ||
     hasOtherBrand(comparison) ||
     hasMissingTerm(comparison, isUnusualVariant) ||
+    hasConflict(comparison, isVariantOrName) ||
     hasConflict(comparison, ({ role }) => role === "number") ||
     hasConflict(comparison, ({ role }) => role === "container")
   );
 }
 
-/** True when the two are different things that share a word, like "Pera" and "Laranja Pera". */
+/** True when the two are different kinds that share a word, like "Pera" and "Laranja Pera". */
 export function isUnrelatedProduct(comparison: Comparison): boolean {
   const { line, product } = comparison;
   if (!line.kind || !product.kind || line.kind === product.kind) return false;
@@ -78,7 +126,7 @@ export function isUnrelatedProduct(comparison: Comparison): boolean {
   );
 }
 
-/** True when the two say the same, apart from spelling, order and optional words. */
+/** True when the two descriptions are equal, apart from spelling, order and optional words. */
 export function isSameDescription(comparison: Comparison): boolean {
   const hasSameSize =
     comparison.sizeRelation === "equal" ||
@@ -86,6 +134,6 @@ export function isSameDescription(comparison: Comparison): boolean {
   return (
     hasSameSize &&
     !hasMissingTerm(comparison, (term) => !isMinorTerm(term)) &&
-    !showsAnotherProduct(comparison)
+    !hasIdentityConflict(comparison)
   );
 }

@@ -41,7 +41,12 @@ export const packSizeSchema = z.object({
 });
 export type PackSize = z.infer<typeof packSizeSchema>;
 
-export const productNameSchema = z.string().trim().min(1).max(120);
+export const MAX_PRODUCT_NAME_LENGTH = 120;
+export const productNameSchema = z
+  .string()
+  .trim()
+  .min(1)
+  .max(MAX_PRODUCT_NAME_LENGTH);
 
 /** The public fields of a product. */
 export const productSummarySchema = z.object({

@@ -1,8 +1,8 @@
 import { STOP_WORDS } from "../search/filter-by-query";
 import { singularizeWord } from "../search/word-similarity";
-import { formatTitleWord, indexSpellings } from "../spelling";
+import { formatTitleWord } from "../spelling";
 import { normalizeText } from "../text";
-import { ACCENTED_WORDS, OMITTED_WORDS } from "./vocabulary/descriptors";
+import { splitTokens, type Token } from "./split-tokens";
 import {
   KIND_WORD_READINGS,
   KIND_WORD_SPELLINGS,
@@ -10,28 +10,23 @@ import {
   PHRASES_BY_ABBREVIATION,
   PHRASES_BY_SPELLING,
   toFeminine,
+  WORD_SPELLINGS,
 } from "./vocabulary/lexicon";
 
 const MAX_PHRASE_WORD_COUNT = 4;
 const MIN_COMPLETED_LENGTH = 5;
-const MIN_REPAIRED_LENGTH = 4;
+const MIN_REJOINED_LENGTH = 7;
 
 /** `printed` is the phrase as printed, in title case, and `text` is that normalised. `isAbbreviated` means that `label` adds letters. */
 export type Word = Phrase & {
   printed: string;
   text: string;
   isAbbreviated: boolean;
+  /** Set on the word that replaces the printed words of the description's kind. */
+  isKindName?: true;
 };
-
-type Token = { printed: string; text: string };
 
 const PREPOSITIONS: Record<string, string> = { c: "com", s: "sem", p: "para" };
-const LETTERS_BY_DIGIT: Record<string, string> = {
-  0: "O",
-  1: "I",
-  5: "S",
-  8: "B",
-};
 
 const COMPLETABLE_SPELLINGS = [...PHRASES_BY_SPELLING].filter(
   ([, { role, label }]) =>
@@ -39,11 +34,6 @@ const COMPLETABLE_SPELLINGS = [...PHRASES_BY_SPELLING].filter(
     label.length > MIN_COMPLETED_LENGTH + 1 &&
     !label.includes(" "),
 );
-
-const SPELLINGS = new Map([
-  ...indexSpellings(ACCENTED_WORDS),
-  ...KIND_WORD_SPELLINGS,
-]);
 
 function isKnownWord(text: string): boolean {
   return (
@@ -53,56 +43,10 @@ function isKnownWord(text: string): boolean {
   );
 }
 
-/** OCR reads O as 0, I as 1, S as 5 and B as 8, and the same 1 for L. */
-function repairDigits(printed: string): string {
-  if (
-    !/\d/.test(printed) ||
-    printed.length < 3 ||
-    isKnownWord(normalizeText(printed))
-  )
-    return printed;
-  const repaired = printed.replace(
-    /[0158]/g,
-    (digit) => LETTERS_BY_DIGIT[digit] ?? digit,
-  );
-  const knownReading = [repaired, printed.replaceAll("1", "L")].find(
-    (reading) => isKnownWord(normalizeText(reading)),
-  );
-  const hasInnerDigitsOnly =
-    /^\p{L}+([0158]\p{L}+)+$/u.test(printed) && printed.length > 3;
-  return knownReading ?? (hasInnerDigitsOnly ? repaired : printed);
-}
-
-/** Thermal print makes V look like U, as in "OUOS". Only a word that names a kind of product is repaired. */
-function repairLetterV(printed: string): string {
-  const text = normalizeText(printed);
-  if (text.length < MIN_REPAIRED_LENGTH || isKnownWord(text)) return printed;
-  const reading = text.replace("u", "v");
-  const isKindWord =
-    KIND_WORD_READINGS.has(reading) ||
-    KIND_WORD_SPELLINGS.has(singularizeWord(reading));
-  return isKindWord ? printed.replace(/u/i, "V") : printed;
-}
-
-function splitTokens(text: string): Token[] {
-  const printedWords =
-    text
-      .replace(/['’`´]/g, "")
-      .match(/\d+[.,]\d+\p{L}*%?|[\p{L}\d]+(?:%|(?<=\b[csp])\/)?/giu) ?? [];
-  return printedWords
-    .map(repairDigits)
-    .map(repairLetterV)
-    .flatMap((printed) => printed.split(/(?<=\p{L}{3})(?=\d{2}|\d$)/u))
-    .map((printed) => ({
-      printed,
-      text: normalizeText(printed) || printed.toLowerCase(),
-    }));
-}
-
 function formatToken({ printed }: Token): string {
-  const dose = /^([\d.,]+)(mg|mcg|mm|cm)$/i.exec(printed);
+  const dose = /^([\d.,]+)(g|kg|mg|mcg|ml|mm|cm)$/i.exec(printed);
   if (dose) return `${dose[1]}${dose[2]?.toLowerCase()}`;
-  return formatTitleWord(printed.replace("/", ""), SPELLINGS);
+  return formatTitleWord(printed.replace("/", ""), WORD_SPELLINGS);
 }
 
 function joinTexts(tokens: Token[]): string {
@@ -140,9 +84,10 @@ function findPhrase(tokens: Token[]): Word | null {
   const spelled =
     PHRASES_BY_SPELLING.get(text.replaceAll(" ", "")) ??
     PHRASES_BY_SPELLING.get(singularizeWord(text).replaceAll(" ", ""));
-  // A stray letter can join its neighbour into another word: "C O CO" is not "Coco".
+  // A stray letter can form a short word by accident: "C O CO" is not "Coco", but "M ORANGO" is "Morango".
   const isAccidental =
     tokens.length > 1 &&
+    text.replaceAll(" ", "").length < MIN_REJOINED_LENGTH &&
     tokens.some((token) => token.text.length === 1) &&
     !/[ &'-]/.test(spelled?.label ?? "");
   if (spelled && !isAccidental)
@@ -151,10 +96,14 @@ function findPhrase(tokens: Token[]): Word | null {
       tokens,
       false,
     );
-  const abbreviated =
-    PHRASES_BY_ABBREVIATION.get(text) ??
-    PHRASES_BY_ABBREVIATION.get(singularizeWord(text));
-  return abbreviated ? createWord(abbreviated, tokens, true) : null;
+  const abbreviated = PHRASES_BY_ABBREVIATION.get(text);
+  if (abbreviated) return createWord(abbreviated, tokens, true);
+  const singular = PHRASES_BY_ABBREVIATION.get(singularizeWord(text));
+  if (!singular) return null;
+  const label = singular.hasFeminineForm
+    ? `${singular.label}s`
+    : singular.label;
+  return createWord({ ...singular, label }, tokens, true);
 }
 
 /** Completes a truncated descriptor when only one begins that way. A brand is never completed. */
@@ -214,9 +163,7 @@ function negateWord(word: Word): Word {
 /** Splits a description without its size into words, reading the longest known phrase at each position. */
 export function readWords(text: string): Word[] {
   const words: Word[] = [];
-  let tokens = splitTokens(text).filter(
-    (token) => !OMITTED_WORDS.has(token.text),
-  );
+  let tokens = splitTokens(text);
   while (tokens[0]) {
     const phrase = findLongestPhrase(tokens);
     words.push(phrase?.word ?? readSingleWord(tokens[0], tokens.length === 1));

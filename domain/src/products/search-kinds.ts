@@ -3,9 +3,9 @@ import { groupBy, sortBy } from "es-toolkit";
 import { filterByQuery, getQueryWords } from "../search/filter-by-query";
 import { getTypedWordSimilarity } from "../search/word-similarity";
 import type { CatalogIndex, CatalogProduct } from "./catalog-index";
+import { formatPackSize } from "./pack-size";
 import type { ProductKind } from "./product";
 import { normalizeQuerySize } from "./search-names";
-import { formatPackSize } from "./pack-size";
 
 type KindOption = ProductKind & { productCount: number };
 

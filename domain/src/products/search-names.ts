@@ -3,15 +3,15 @@ import { uniq } from "es-toolkit";
 import { getQueryWords } from "../search/filter-by-query";
 import { getTypedWordSimilarity } from "../search/word-similarity";
 import type { CatalogIndex, CatalogProduct } from "./catalog-index";
+import { formatPackSize } from "./pack-size";
 import { splitPrintedSize } from "./printed-size";
+import { formatProductName } from "./product-name";
 import {
   scoreProducts,
   selectBest,
   type ScoredProduct,
   type TermScores,
 } from "./score-products";
-import { formatProductName } from "./describe-product";
-import { formatPackSize } from "./pack-size";
 
 const MAX_QUERY_WORD_COUNT = 8;
 

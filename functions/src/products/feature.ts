@@ -1,9 +1,6 @@
-import type { productOperations } from "@notinha/domain/products/operations";
-
 import type { Feature } from "../core/feature";
 import { refreshCatalogSnapshot } from "./load-catalog";
 
-export const productFeature: Feature<typeof productOperations> = {
-  handlers: {},
+export const productFeature: Omit<Feature<never>, "handlers"> = {
   maintenanceTasks: [refreshCatalogSnapshot],
 };

@@ -27,7 +27,7 @@ export function getBarcodeKeyId(barcode: string): string {
 }
 
 /**
- * Returns what a line is remembered by, most specific first. A barcode is the line's only key, because truncation
+ * Returns the keys of a line's learned matches, most specific first. A barcode is the line's only key, because truncation
  * gives several barcodes one description. A code means something only in its own chain.
  */
 export function listMatchKeys(

@@ -2,6 +2,7 @@ import {
   CatalogIndex,
   type CatalogProduct,
 } from "@notinha/domain/products/catalog-index";
+import { milliseconds } from "date-fns";
 import { isEqual } from "es-toolkit";
 import {
   type Firestore,
@@ -21,7 +22,7 @@ import { getProductCollection } from "./collections";
 const CHANGE_PAGE_SIZE = 2000;
 
 /** `updatedAt` is taken shortly before its commit is visible, so each query repeats this much of the previous one. */
-const COMMIT_DELAY_MS = 10_000;
+const COMMIT_DELAY_MS = milliseconds({ seconds: 10 });
 
 /** A cold start reads at most about this many products on top of the snapshot's pages. */
 const SNAPSHOT_CHANGE_COUNT = 100;

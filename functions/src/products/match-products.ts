@@ -2,16 +2,14 @@ import type {
   CatalogIndex,
   CatalogProduct,
 } from "@notinha/domain/products/catalog-index";
-import {
-  formatProductName,
-  guessCategory,
-} from "@notinha/domain/products/describe-product";
+import { guessCategory } from "@notinha/domain/products/describe-product";
 import {
   getConfirmedProductId,
   type LearnedMatch,
 } from "@notinha/domain/products/learned-match";
 import { matchText } from "@notinha/domain/products/match-text";
 import type { ProductMatch } from "@notinha/domain/products/product";
+import { formatProductName } from "@notinha/domain/products/product-name";
 import { CONFIDENCE_THRESHOLD } from "@notinha/domain/reading/receipt-reading";
 
 import { getDocumentsById } from "../core/collection";
@@ -24,7 +22,7 @@ import {
 } from "./learned-matches";
 import { loadCatalogIndex } from "./load-catalog";
 
-/** Below this confidence a candidate is not worth a question. */
+/** Below this confidence a candidate is not offered in Review. */
 const MIN_CANDIDATE_CONFIDENCE = 0.05;
 
 function createMatch({

@@ -11,8 +11,8 @@ import {
 } from "@notinha/domain/products/learned-match";
 import { matchText } from "@notinha/domain/products/match-text";
 import type { ProductSummary } from "@notinha/domain/products/product";
+import { respellProductName } from "@notinha/domain/products/respell-name";
 import { CONFIDENCE_THRESHOLD } from "@notinha/domain/reading/receipt-reading";
-import { collapseWhitespace } from "@notinha/domain/spelling";
 import { normalizeText } from "@notinha/domain/text";
 import { isEqual } from "es-toolkit";
 import type { Firestore, Transaction } from "firebase-admin/firestore";
@@ -67,7 +67,7 @@ function createProduct(line: PublishedLine): CatalogProduct {
       "notFound",
       `No product with productId ${line.productId}`,
     );
-  const canonicalName = collapseWhitespace(line.productName);
+  const canonicalName = respellProductName(line.productName);
   return {
     id: getProductId(line),
     canonicalName,
@@ -163,7 +163,7 @@ async function readLineProducts(
   );
 }
 
-/** Returns the product of each shared line, creating the new ones and remembering what each line meant. */
+/** Returns the product of each shared line, creating the new ones and updating the learned matches. */
 export async function prepareProducts(
   { firestore }: FunctionServices,
   transaction: Transaction,

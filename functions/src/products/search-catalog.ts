@@ -3,13 +3,13 @@ import type {
   CatalogIndex,
   CatalogProduct,
 } from "@notinha/domain/products/catalog-index";
+import { areSizesEqual } from "@notinha/domain/products/pack-size";
 import type {
   ProductKind,
   ProductSummary,
 } from "@notinha/domain/products/product";
 import { searchProductKinds } from "@notinha/domain/products/search-kinds";
 import { searchProductNames } from "@notinha/domain/products/search-names";
-import { areSizesEqual } from "@notinha/domain/products/pack-size";
 
 import type { FunctionServices } from "../core/services";
 import { getLearnedMatchCollection } from "./collections";

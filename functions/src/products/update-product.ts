@@ -48,7 +48,7 @@ export function markProductMerged(
     if (source.unit !== target.unit)
       throw new AppError(
         "invalidInput",
-        `Prices per ${source.unit} cannot be merged into prices per ${target.unit}`,
+        `sourceId ${sourceId} has unit ${source.unit}, but targetId ${targetId} has unit ${target.unit}`,
       );
     writeProduct(firestore, transaction, { ...source, mergedIntoId: targetId });
   });

@@ -6,12 +6,13 @@ import type { SaleUnit } from "../product";
 export function createIndex(
   names: string[],
   unit: SaleUnit = "un",
+  barcodes: string[] = [],
 ): CatalogIndex {
   return new CatalogIndex(
-    names.map((name) => ({
+    names.map((name, index) => ({
       id: name,
       canonicalName: name,
-      barcode: null,
+      barcode: barcodes[index] ?? null,
       unit,
       imageUrl: null,
       mergedIntoId: null,

@@ -42,7 +42,7 @@ test.each([
   ],
   ["LT as a can", "COCA COLA LT 350ML", "Refrigerante Coca-Cola Lata 350 ml"],
   [
-    "an unsaid variant",
+    "an implied variant",
     "ARROZ CAMPO SERENO T1 5KG",
     "Arroz Branco Campo Sereno 5 kg",
   ],
@@ -68,12 +68,55 @@ test.each([
   ["variety", "BANANA PRATA", "Banana Nanica"],
   ["known brand", "LEITE INT ITALAC 1L", "Leite Integral Piracanjuba 1 L"],
   ["unknown brand", "ARROZ SAFIRA 5KG", "Arroz Pileco 5 kg"],
+  ["omitted brand", "FERM QUIMICO 100G", "Fermento Químico Royal 100 g"],
+  ["case size", "MIOJO NISSIN 85G CX/50", "Miojo Nissin 85 g"],
+  [
+    "kind after a product line",
+    "SH DOVE BABY 200ML",
+    "Dove Baby Condicionador 200 ml",
+  ],
+  [
+    "usual variant",
+    "LEITE COND SEMIDESN ITALAC 395G",
+    "Leite Condensado Integral Italac 395 g",
+  ],
   ["product line", "SAB LUX LIRIO 85G", "Sabonete Lux Orquídea 85 g"],
   ["stage", "APTAMIL 2 800G", "Aptamil 1 800 g"],
 ])("another %s is offered but never matched", (_case, rawText, name) => {
   const matches = matchText(createIndex([name]), rawText, "un");
   expect(matches).toHaveLength(1);
   expect(matches[0].confidence).toBeLessThan(CONFIDENCE_THRESHOLD);
+});
+
+test.each([
+  ["a foreign word", "ENERG BALY MANGA 473ML", "Energético Baly Mango 473 ml"],
+  [
+    "the kind's usual variant",
+    "AGUA COCO DUCOCO 1L",
+    "Água de Coco Integral Ducoco 1 L",
+  ],
+  ["the brand's flavour", "REFRIG SPRITE 2L", "Refrigerante Limão Sprite 2 L"],
+  [
+    "the pieces in a pack",
+    "CALDO MAGGI CARNE 57G",
+    "Caldo de Carne Maggi 57 g (6 un)",
+  ],
+])("a name that differs only in %s is matched", (_case, rawText, name) => {
+  expect(getAutomaticMatch(rawText, createIndex([name]))).toBe(name);
+});
+
+test("a name without a brand ranks first when its barcode is from the brand's manufacturer", () => {
+  const index = createIndex(
+    [
+      "Geleia de Uva Caseira 230 g",
+      "Geleia de Uva Especial 230 g",
+      "Goiabada Fugini 300 g",
+    ],
+    "un",
+    ["7896111100011", "7896222200013", "7896222200020"],
+  );
+  const [match] = matchText(index, "GELEIA UVA FUGINI 230G", "un");
+  expect(match.product.id).toBe("Geleia de Uva Especial 230 g");
 });
 
 test("a price per piece never matches a product sold by weight", () => {

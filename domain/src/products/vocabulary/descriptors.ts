@@ -6,26 +6,38 @@
 /** Words that make a different product. Two words of one group exclude each other. */
 export const VARIANT_GROUPS = {
   type: `
-    Integral|int|integ|intg, Desnatado/a|desn|desnat, Semidesnatado/a|semi|semid|semidesn|semi desn|semi desnat,
-    Parboilizado|parb|parbo|parbolizado, Arbóreo, Carioca|carioquinha, Fradinho, Refinado/a|refin, Cristal|crist, Demerara,
-    Mascavo, Extra Virgem|ext virgem|ex virgem|ext virg|extra virg|e v, Virgem, Grego, Caipira, Bovino/a|bov, Suíno/a|suin,
-    Extra Forte|ext forte|ex forte|extra fort|e forte, Meio Amargo|m amargo|meio amar|m amar, Amargo, Tinto|tto, Rosé,
-    Puro Malte|p malte, Malzbier, IPA, Azedo, Aerossol|aero|aer|aerosol, Roll-on, Folha Dupla|f dupla|fd dupla|fl dupla,
+    Integral|int|integ|intg|integr|inte, Desnatado/a|desn|desnat|desna,
+    Semidesnatado/a|semi|semid|semidesn|semidesnat|semi desn|semi desnat|semi des|s desn|s desnatado,
+    Parboilizado|parb|parbo|parboil|parbol|parbolizado|parborizado, Arbóreo, Carioca|carioquinha, Fradinho,
+    Refinado/a|refin, Cristal|crist, Demerara, Mascavo,
+    Extra Virgem|ext virgem|ex virgem|ext virg|extra virg|ex virg|ext vir|ex vir|e virgem|e v, Virgem, Grego,
+    Caipira|caip, Bovino/a|bov, Suíno/a|suin,
+    Extra Forte|ext forte|ex forte|extra fort|e forte|ext fort|ex fort|ext for|extra f,
+    Meio Amargo|m amargo|meio amar|meio amarg|meio am|m amar|m amarg, Amargo, Tinto|tto, Rosé, Puro Malte|p malte,
+    Duplo Malte|d malte, Malzbier|malzb, Escuro/a, Weiss, Bock, Noturno/a=Noite, IPA, Azedo, Aerossol|aero|aer|aerosol, Roll-on, Folha Dupla|f dupla|fd dupla|fl dupla,
     Folha Simples|f simples, Folha Tripla|f tripla`,
   color: `
-    Branco/a|bco|bca|bc, Preto/a|pto|pta, Vermelho/a|verm|vm|vmo, Verde|vde, Amarelo/a, Roxo/a, Azul`,
+    Branco/a|bco|bca|bc|branc|bran, Preto/a|pto|pta, Vermelho/a|verm|vm|vmo, Verde|vde|vds, Amarelo/a, Roxo/a, Azul`,
   form: `
     Ralado/a|ral, Sólido/a, Fatiado/a|fat, Defumado/a|def, Cozido/a|coz, Temperado/a, Concentrado/a|conc, Seco/a, Suave,
     Refil`,
   flavor: `
-    Abacaxi|abac|abx, Açaí, Acerola, Alho, Ameixa, Amêndoa, Amendoim, Amora, Arroz, Avelã, Aveia, Bacon, Banana|ban, Baunilha|baun,
-    Blueberry=Mirtilo, Brigadeiro, Cacau, Café, Caju, Calabresa|calab, Camarão, Camomila, Canela, Caramelo, Carne, Castanha|cast, Cebola,
-    Cenoura, Cereja, Cheddar, Chocolate|choc|choco, Churrasco|churr, Coco, Cola, Costela, Damasco, Doce de Leite|doce leite|d leite,
-    Erva-Doce, Ervas, Eucalipto, Feijão, Flocos, Floral, Framboesa, Frango|fg|frg|fgo|fran, Frutas Vermelhas|frut verm|f vermelhas|fr verm|frutas verm,
-    Galinha|gal, Gengibre, Goiaba|goi, Graviola, Guaraná|guar, Hortelã, Jabuticaba, Kiwi, Laranja|lar|larj, Lavanda, Legumes|leg, Leite|lte,
-    Limão|lim, Maçã, Mamão, Mandioca, Manga, Manjericão, Manteiga, Maracujá|marac, Mel, Melancia, Melão, Menta, Milho, Morango|mor|mrg|morg,
-    Napolitano, Neutro, Nozes, Óleo, Parmesão, Peixe, Pera, Pêssego|pess, Picanha, Picante, Pimenta, Pinho, Pistache, Pitaia|pitaya, Pizza,
-    Presunto, Queijo|qjo, Requeijão, Salsa, Tamarindo, Tangerina=Mexerica, Tomate, Tutti-Frutti, Uva`,
+    Abacate, Abacaxi|abac|abx|abacax, Abóbora, Açaí, Acerola, Alecrim, Alho, Ameixa|amei|ameix, Amêndoa,
+    Amendoim|amend, Amora, Arroz, Atum, Aveia, Avelã, Azeitona, Bacon, Banana|ban, Barbecue|bbq, Baunilha|baun|bauni,
+    Blueberry=Mirtilo, Brigadeiro|brig, Brócolis, Cacau, Café, Caju, Calabresa|calab, Camarão, Camomila, Canela,
+    Capim-Limão|capim lim, Cappuccino, Caramelo|caram, Carne, Castanha|cast, Catupiry, Cebola|ceb, Cenoura, Cereja, Cheddar,
+    Chocolate|choc|choco, Churrasco|churr|chur, Citrus, Coco, Cola, Costela, Cranberry, Cupuaçu, Damasco,
+    Doce de Leite|doce leite|d leite, Erva-Cidreira|cidreira, Erva-Doce, Ervas, Espinafre, Eucalipto|euc|eucal, Feijão,
+    Figo, Flocos, Floral, Framboesa|framb, Frango|fg|frg|fgo|fran, Frutas Amarelas|frut amar|fr amar,
+    Frutas Cítricas|frut citr|fr citr,
+    Frutas Vermelhas|frut verm|f vermelhas|fr verm|frutas verm|frut vermelhas|fr vermelhas|f verm|frutas ver|frut ver|frt verm,
+    Galinha|gal|galin, Gengibre, Goiaba|goi|goia, Graviola, Groselha, Guaraná|guar, Hibisco, Hortelã|hort, Jabuticaba,
+    Kiwi, Laranja|lar|larj|lara|laran, Lavanda, Legumes|leg, Leite|lte, Lichia, Limão|lim, Maçã, Maçã Verde, Mamão,
+    Mandioca, Manga, Manjericão, Manteiga|mant, Maracujá|marac|mrc|maracu, Mel, Melancia, Melão, Menta, Milho,
+    Morango|mor|mrg|morg|mora|moran|mgo, Napolitano|napol, Neutro, Nozes, Óleo, Orégano, Paçoca, Palmito,
+    Parmesão|parm, Peixe, Pera, Pêssego|pess|pesse, Picanha, Picante, Pimenta|pim, Pinho, Pistache, Pitaia|pitaya,
+    Pizza, Presunto|pres, Quatro Queijos|4 queijos|4 queijo|4 qjos|4 qjo|4 queij|4q, Queijo|qjo|qj|queij,
+    Requeijão|req|requeij, Salmão, Salsa, Tamarindo, Tangerina|tange|tanger=Mexerica, Tomate|tom, Tubaína, Tutti-Frutti, Uva`,
   salt: "Com Sal|c sal|c s, Sem Sal|s sal|s s",
   gas: "Com Gás|c gas|c g, Sem Gás|s gas|s g",
   yeast: "Com Fermento|c ferm|c fer, Sem Fermento|s ferm|s fer",
@@ -36,9 +48,9 @@ export const VARIANT_GROUPS = {
     "Infantil|inf=Kids, Adulto|adt, Masculino|masc, Feminino|fem, Cães|cao, Gatos, Filhotes",
   /** These are always printed, so a description without them names the regular product. */
   diet: `
-    Zero=Zero Açúcar|zero acuc|z acuc=Sem Açúcar|s acucar|s acuc|s ac|sem acuc=Diet=Sugar Free=Zero Adição de Açúcar=Baixa Caloria|baixa cal|b cal, Light|ligth|lgt,
+    Zero|zer=Zero Açúcar|zero acuc|z acuc=Sem Açúcar|s acucar|s acuc|s ac|sem acuc=Diet=Sugar Free=Zero Adição de Açúcar=Baixa Caloria|baixa cal|b cal, Light|ligth|lgt,
     Zero Lactose|zero lac|zero lact|z lactose|z lac|0 lactose=Sem Lactose|s lactose|s lact|s lac, Descafeinado|descaf|decaf,
-    Sem Álcool|s alcool|s alc=Zero Álcool|zero alc|0 alc|0 alcool, Orgânico/a|org`,
+    Sem Álcool|s alcool|s alc|sem alc=Zero Álcool|zero alc|0 alc|0 alcool|0 0|0 0 alc|0 0 alcool, Orgânico/a|org`,
 };
 export type VariantGroup = keyof typeof VARIANT_GROUPS;
 
@@ -46,15 +58,19 @@ export type VariantGroup = keyof typeof VARIANT_GROUPS;
 export const CONTAINER_WORDS = `
   Lata|lta=Latão, Garrafa|gf|gfa|grf|garr=PET=Long Neck|ln|l n|lneck, Vidro|vd|vdr, Sachê|sachet|sach|sch`;
 
-/** Words that one chain prints and another leaves out for the same product. */
+/** Words that one chain prints and another omits for the same product. */
 export const OPTIONAL_WORDS = `
-  Tradicional|trad|trd|tra=Original|orig=Clássico/a=Regular, Tipo 1|t1|tp1|t 1|tp 1, UHT=Longa Vida|l vida|lv|l v, Natural|nat, Sabor|sbr,
-  Cremoso/a|crem, Líquido/a|liq, Pó, Instantâneo/a|inst|instant, Torrado/a|torr, Moído/a, Fresco/a, Congelado/a|cong, Resfriado/a|resf,
-  Gelado/a, Granel, Especial|esp, Forte|fort, Extra|ext, Fino/a, Longo, Agulhinha, Inteiro/a, Pronto/a, Nacional|nac, Importado/a|imp, Pilsen,
-  Pacote|pct|pac, Caixa|cx|cxa, Bandeja|bdj|bj|bd|band, Pote|pt, Frasco|fr, Tetra Pak|tp, Fardo|fd, Pack, Almofada|almof, Vácuo, Embalagem|emb,
-  Promoção|promo, Oferta, Novo/a, Grande|gde, Pequeno/a|peq, Médio/a, Sortido/a|sort, Adoçado/a, Salgado/a, Sêmola, Comprimidos|cp|cpr|cpd|comp, Gotas|gts`;
+  Tradicional|trad|trd|tra|tradic|tradi=Original|orig|origin=Clássico/a|class=Regular, Tipo 1|t1|tp1|t 1|tp 1,
+  UHT=Longa Vida|l vida|lv|l v, Natural|nat, Sabor|sbr|sb, Cremoso/a|crem, Líquido/a|liq, Pó,
+  Instantâneo/a|inst|instant, Torrado/a, Moído/a, Fresco/a, Congelado/a|cong, Resfriado/a|resf, Gelado/a|gelad, Granel,
+  Especial|esp, Forte|fort, Extra|ext, Fino/a, Longo, Agulhinha, Inteiro/a, Pronto/a, Nacional|nac, Importado/a|imp,
+  Pilsen, Pacote|pct|pac, Caixa|cx|cxa, Bandeja|bdj|bj|bd|band, Pote|pt, Frasco|fr, Tetra Pak|tp, Fardo|fd, Pack,
+  Almofada|almof, Vácuo, Embalagem|emb, Novo/a, Grande|gde, Pequeno/a|peq, Médio/a,
+  Sortido/a|sort, Adoçado/a, Salgado/a, Sêmola, Comprimidos|cp|cpr|cpd|comp, Gotas|gts, Crocante|croc, Premium|prem,
+  Econômico/a|econ, Caseiro/a, Pasteurizado/a, Cartela, Comum, Conserva, Multi, Pouch, Squeeze, Display, Fatias, Pedaço|pedac,
+  Recheio, Retornável|ret|retorn, Triturado/a, Tamanho|tam`;
 
-/** Sale units, which say nothing in a product's name. */
+/** Sale units and advertising, which say nothing in a product's name. */
 export const OMITTED_WORDS = new Set([
   "un",
   "und",
@@ -65,9 +81,12 @@ export const OMITTED_WORDS = new Set([
   "pc",
   "pce",
   "cada",
+  "promo",
+  "promocao",
+  "oferta",
 ]);
 
-/** The variants that go without saying, so that a description may leave them out. */
+/** Default variants, which a description may omit. */
 export const USUAL_VARIANTS = [
   "Com Sal",
   "Sem Gás",
@@ -77,9 +96,27 @@ export const USUAL_VARIANTS = [
   "Adulto",
 ];
 
+/** Flavours that take no preposition: "Sorvete Napolitano", but "Sorvete de Coco". */
+export const ADJECTIVE_FLAVORS = new Set([
+  "Citrus",
+  "Floral",
+  "Napolitano",
+  "Neutro",
+  "Picante",
+]);
+
 /** Other words of product names that have an accent. */
 export const ACCENTED_WORDS = `
-  Ácido Aço Antisséptico Aromático Ativação Básico Cálcio Cápsulas Cítrico Cítricas Cítricos Colágeno Dietético
-  Econômica Econômico Elástico Fácil Família Francês Galão Grão Grãos Higiênica Higiênico Índia Japonês Lírio Macadâmia
-  Mãe Mágico Máquina Máximo Média Médio Ômega Pé Pedaço Pedaços Pétalas Plástica Plástico Prático Prêmio Proteção Químico Rápido Rústica
-  Rústico Sanduíche Saúde Sódio Suíço Térmica Úmido Único Vitória`;
+  Ácido Águia Alívio Cárie Diária Diário Império Lámen Recém Xerém Aço Acrílico Alcoólica Alcoólico Alérgico Amazônia Antibactéria Antisséptico Árabe Arábica Aromático Ativação
+  Atlântico Automático Avó Balsâmico Básico Bebê Bebês Botânico Braço Búfala Cabeça Caçarola Caçula Calça Cálcio
+  Califórnia Câmera Capitão Cápsulas Cardápio Cerâmica Chinês Cítrica Cítricas Cítrico Cítricos Colágeno Criança
+  Crianças Dália Dr Delícia Delícias Descartáveis Dietético Dinâmico Dúzia Econômica Econômico Elástico Elétrica Elétrico
+  Energética Específico Esperança Estética Exótico Fácil Família Fantástico Flexível Flúor Força Fotográfico Francês
+  Frigorífico Galão Gaúcha Gaúcho Genérico Glúten Goiás Graça Grão Grãos Grátis Hambúrgueres Hialurônico Higiênica
+  Higiênico Holandês Iguaçu Índia Íntimo Itália Jabá Japonês João José Laço Lança Lápis Látex Lático Lençol Lilás Lírio
+  Louça Louças Macadâmia Maçãs Maciço Maço Mãe Mágica Mágico Magnésio Mamãe Máquina Máxima Máximo Média Médio
+  Mediterrâneo Metálico México Mínimo Música Oceânico Óculos Ômega Orquídea Ótimo Pães Papéis Paraná Pastéis Pé Peça
+  Peças Pedaço Pedaços Pérola Pés Pétalas Plástica Plástico Poço Português Potássio Prática Prático Prêmio Probiótico
+  Proteção Químico Rápida Rápido Reciclável Relógio Roça Rústica Rústico Sabiá Sanduíche São Saúde Sensíveis Sensível
+  Silício Sintético Sódio Suíça Suíço Tábua Tênis Terapêutico Térmica Térmico Típico Tônico Três Úmida Úmido Único
+  Vênus Vitamínico Vitória Vovó Vovô Xícara`;

@@ -1,16 +1,18 @@
 import { STOP_WORDS } from "../../search/filter-by-query";
 import { singularizeWord } from "../../search/word-similarity";
+import { indexSpellings } from "../../spelling";
 import { normalizeText } from "../../text";
 import type { ProductCategory } from "../product";
 import { ABBREVIATIONS } from "./abbreviations";
 import { BRANDS_BY_KIND, OTHER_BRANDS } from "./brands";
 import {
+  ACCENTED_WORDS,
   CONTAINER_WORDS,
   OPTIONAL_WORDS,
   VARIANT_GROUPS,
   type VariantGroup,
 } from "./descriptors";
-import { KIND_NAMES, KINDS_BY_VARIANT } from "./kinds";
+import { KINDS_BY_CATEGORY, KINDS_BY_VARIANT } from "./kinds";
 
 /** What a word contributes to a product's identity. An unknown word is most often a brand or a product line. */
 export type WordRole =
@@ -39,6 +41,9 @@ export type Phrase = {
   impliedKind?: Kind;
 };
 
+const FEMININE_NOUN_PATTERN =
+  /^(\S+[aã]|Alface|Carne|Couve|Maionese)(?!\p{L})/u;
+
 /** Returns the singular, unaccented words of `text` that carry meaning. */
 export function getTerms(text: string): string[] {
   return normalizeText(text.replaceAll("'", ""))
@@ -52,14 +57,25 @@ export function getPhraseKey(text: string): string {
 }
 
 export function toFeminine(adjective: string): string {
-  return adjective.replace(/o$/, "a");
+  return adjective.replace(/o(?=s?$)/, "a");
+}
+
+/** Makes an adjective agree in gender with the kind that it describes. */
+export function inflectForKind(
+  adjective: string,
+  { hasFeminineForm }: Phrase,
+  kind: Kind,
+): string {
+  return hasFeminineForm && FEMININE_NOUN_PATTERN.test(kind.label)
+    ? toFeminine(adjective)
+    : adjective;
 }
 
 function splitEntries(text: string): string[] {
   return text.split(",").map((entry) => entry.trim());
 }
 
-export const KINDS: KindName[] = Object.entries(KIND_NAMES).flatMap(
+export const KIND_NAMES: KindName[] = Object.entries(KINDS_BY_CATEGORY).flatMap(
   ([category, text]) =>
     splitEntries(text).flatMap((entry) => {
       const names = entry.split("|");
@@ -72,8 +88,8 @@ export const KINDS: KindName[] = Object.entries(KIND_NAMES).flatMap(
 );
 
 function requireKind(label: string): Kind {
-  const name = KINDS.find(({ kind }) => kind.label === label);
-  if (!name) throw new Error(`KIND_NAMES has no kind "${label}"`);
+  const name = KIND_NAMES.find(({ kind }) => kind.label === label);
+  if (!name) throw new Error(`KINDS_BY_CATEGORY has no kind "${label}"`);
   return name.kind;
 }
 
@@ -149,8 +165,20 @@ export const KIND_WORD_READINGS = new Map(
 
 /** The accented spelling of each word in a kind's label. */
 export const KIND_WORD_SPELLINGS = new Map(
-  KINDS.flatMap(({ kind }) => kind.label.split(/[ -]/)).map((word) => [
+  KIND_NAMES.flatMap(({ kind }) => kind.label.split(/[ -]/)).map((word) => [
     normalizeText(word),
     word,
   ]),
 );
+
+/** The spelling of each word of the vocabulary, by its normalised form. */
+export const WORD_SPELLINGS = new Map([
+  ...indexSpellings(
+    PHRASE_ENTRIES.flatMap(({ spellings }) => spellings)
+      .flatMap((spelling) => spelling.split(/[ -]/))
+      .filter((word) => /^\p{Lu}\p{L}{2,}$/u.test(word))
+      .join(" "),
+  ),
+  ...indexSpellings(ACCENTED_WORDS),
+  ...KIND_WORD_SPELLINGS,
+]);

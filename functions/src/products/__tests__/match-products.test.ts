@@ -88,7 +88,7 @@ describe("matching", () => {
     });
   });
 
-  test("another thing that shares a word is not offered", async () => {
+  test("another kind that shares a word is not offered", async () => {
     await addProduct(backend.services, { canonicalName: "Laranja Pera" });
     expect(await matchLine({ ...LINE, rawText: "PERA" })).toMatchObject({
       productId: null,
@@ -114,6 +114,19 @@ describe("a new product", () => {
       size: { amount: 395, unit: "g" },
       kind: "Leite Condensado",
     });
+  });
+
+  test("gets the case and accents that a typed name lacks", async () => {
+    expect(
+      await publishLine({ ...LINE, productName: "sabao em po" }),
+    ).toMatchObject({ canonicalName: "Sabão em Pó" });
+  });
+
+  test("has one id however its name is capitalised and accented", async () => {
+    const { id } = await publishLine({ ...LINE, productName: "Sabão em Pó" });
+    expect(
+      await publishLine({ ...LINE, productName: "sabao em po" }),
+    ).toMatchObject({ id });
   });
 
   test.each([null, BARCODE])(

@@ -1,0 +1,43 @@
+import { formatProductName } from "../product-name";
+
+test.each([
+  ["LTE C0ND CAMP 395G", "Leite Condensado Camp 395 g"],
+  ["ACUC REF UNIAO 1KG", "Açúcar Refinado União 1 kg"],
+  ["FEIJ CAR KICALDO 1K", "Feijão Carioca Kicaldo 1 kg"],
+  ["SAB PO OMO 1 6KG", "Sabão em Pó Omo 1,6 kg"],
+  ["SAB DOVE 90G", "Sabonete Dove 90 g"],
+  ["CEBOLA BCA KG", "Cebola Branca"],
+  ["CERV SKOL LT 350ML C/12", "Cerveja Skol Lata 12 × 350 ml"],
+  ["REFRIG COCACOLA S/ACUC 1,5LT", "Refrigerante Coca-Cola sem Açúcar 1,5 L"],
+  ["OVO BCO C/30", "Ovo Branco 30 un"],
+  ["PAO HAMB PANCO 200G C/4", "Pão de Hambúrguer Panco 200 g (4 un)"],
+  ["SUCO UVA 1L", "Suco de Uva 1 L"],
+  ["SORV NAPOLITANO 2L", "Sorvete Napolitano 2 L"],
+  ["REFRIG FANTA LT UVA 350ML", "Refrigerante Fanta Uva Lata 350 ml"],
+  ["PILAO CAFE TRAD 500G", "Café Pilão Tradicional 500 g"],
+  ["YAKULT 80G YAKULT 80G", "Yakult 80 g"],
+  ["BOLO COCO C/ RECHEIO COCO", "Bolo de Coco com Recheio Coco"],
+  ["OVOS VMOS C/20", "Ovos Vermelhos 20 un"],
+  ["OVO LAR C/12", "Ovo Lar 12 un"],
+  ["JOGO CAMA INF", "Jogo Cama Inf"],
+])("%s is named %s", (rawText, expectedName) => {
+  expect(formatProductName(rawText)).toBe(expectedName);
+});
+
+test.each([
+  ["U for V", "UINHO TTO 750ML", "Vinho Tinto 750 ml"],
+  ["U for V in an abbreviation", "CERU SKOL", "Cerveja Skol"],
+  ["H for M", "HARG QUALY", "Margarina Qualy"],
+  ["N for M", "TONATE ITALIANO", "Tomate Italiano"],
+  ["D for O", "CENDURA", "Cenoura"],
+  ["digits for letters", "5A80NETE", "Sabonete"],
+])("repairs %s", (_case, rawText, expectedName) => {
+  expect(formatProductName(rawText)).toBe(expectedName);
+});
+
+test.each([
+  ["a short word that resembles a kind", "MATA MOSCA", "Mata Mosca"],
+  ["a word that resembles a brand", "CHOC GRAMADO", "Chocolate Gramado"],
+])("does not repair %s", (_case, rawText, expectedName) => {
+  expect(formatProductName(rawText)).toBe(expectedName);
+});

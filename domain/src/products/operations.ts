@@ -1,3 +1,0 @@
-import type { OperationContracts } from "../operation";
-
-export const productOperations = {} satisfies OperationContracts;

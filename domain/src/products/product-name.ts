@@ -1,0 +1,90 @@
+import { dropRightWhile, partition, uniqBy, upperFirst } from "es-toolkit";
+
+import { parseDescription } from "./parse-description";
+import { formatPrintedSize } from "./printed-size";
+import { MAX_PRODUCT_NAME_LENGTH } from "./product";
+import type { Word } from "./read-words";
+import { ADJECTIVE_FLAVORS } from "./vocabulary/descriptors";
+import { KINDS_NAMED_BY_FLAVOR } from "./vocabulary/kinds";
+import { inflectForKind, type Kind } from "./vocabulary/lexicon";
+
+const FALLBACK_NAME = "Produto";
+
+/** Outside groceries a single abbreviated word may mean anything, so it is expanded only beside a known kind. */
+function expandWord(word: Word, kind: Kind | null): string {
+  if (!word.isAbbreviated) return word.label;
+  if (kind) return inflectForKind(word.label, word, kind);
+  return word.text.includes(" ") ? word.label : word.printed;
+}
+
+function formatWord(word: Word, kind: Kind | null): string {
+  return expandWord(word, kind).replace(/^(Com|Sem) /, (preposition) =>
+    preposition.toLowerCase(),
+  );
+}
+
+/** Descriptions often repeat a brand. A flavour may rightly come twice, as in "Chocolate com Gotas de Chocolate". */
+function removeRepeatedWords(words: Word[]): Word[] {
+  return uniqBy(words, (word) =>
+    word.role === "brand" ? word.meaning : word,
+  ).filter(
+    (word, index, otherWords) =>
+      word.role !== "variant" ||
+      word.meaning !== otherWords[index - 1]?.meaning,
+  );
+}
+
+/** Puts the kind before its brand, and the container last, beside the size. */
+function reorderWords(words: Word[], isKindCertain: boolean): Word[] {
+  const [containers, otherWords] = partition(
+    words,
+    ({ role }, index) =>
+      role === "container" &&
+      index > 0 &&
+      words[index - 1]?.role !== "connector" &&
+      words[index + 1]?.role !== "connector",
+  );
+  const firstWord = otherWords.find(({ role }) => role !== "brand");
+  const leadingWords =
+    isKindCertain && firstWord?.isKindName ? [firstWord] : [];
+  return [
+    ...leadingWords,
+    ...otherWords.filter((word) => !leadingWords.includes(word)),
+    ...containers,
+  ];
+}
+
+/** Descriptions omit the preposition of "Suco de Uva". */
+function needsPreposition(word: Word, previousWord: Word | undefined): boolean {
+  return (
+    word.group === "flavor" &&
+    !ADJECTIVE_FLAVORS.has(word.meaning) &&
+    KINDS_NAMED_BY_FLAVOR.has(previousWord?.label ?? "")
+  );
+}
+
+/** Writes a printed description as a shopper would. It never completes a brand. */
+export function formatProductName(rawText: string): string {
+  const {
+    words: printedWords,
+    kind,
+    isKindCertain,
+    size,
+  } = parseDescription(rawText);
+  const words = reorderWords(
+    dropRightWhile(
+      removeRepeatedWords(printedWords),
+      ({ role }) => role === "connector",
+    ),
+    isKindCertain,
+  );
+  const labels = words.map((word, index) => {
+    const label = formatWord(word, kind);
+    return needsPreposition(word, words[index - 1]) ? `de ${label}` : label;
+  });
+  const name = upperFirst(labels.join(" ")) || FALLBACK_NAME;
+  const sizeText = size ? ` ${formatPrintedSize(size)}` : "";
+  return (
+    name.slice(0, MAX_PRODUCT_NAME_LENGTH - sizeText.length).trim() + sizeText
+  );
+}
