@@ -62,7 +62,7 @@ export const CONTAINER_WORDS = `
 export const OPTIONAL_WORDS = `
   Tradicional|trad|trd|tra|tradic|tradi=Original|orig|origin=Clássico/a|class=Regular, Tipo 1|t1|tp1|t 1|tp 1,
   UHT=Longa Vida|l vida|lv|l v, Natural|nat, Sabor|sbr|sb, Cremoso/a|crem, Líquido/a|liq, Pó,
-  Instantâneo/a|inst|instant, Torrado/a, Moído/a, Fresco/a, Congelado/a|cong, Resfriado/a|resf, Gelado/a|gelad, Granel,
+  Instantâneo/a|inst|instant, Torrado/a|torr, Moído/a, Fresco/a, Congelado/a|cong, Resfriado/a|resf, Gelado/a|gelad, Granel,
   Especial|esp, Forte|fort, Extra|ext, Fino/a, Longo, Agulhinha, Inteiro/a, Pronto/a, Nacional|nac, Importado/a|imp,
   Pilsen, Pacote|pct|pac, Caixa|cx|cxa, Bandeja|bdj|bj|bd|band, Pote|pt, Frasco|fr, Tetra Pak|tp, Fardo|fd, Pack,
   Almofada|almof, Vácuo, Embalagem|emb, Novo/a, Grande|gde, Pequeno/a|peq, Médio/a,
