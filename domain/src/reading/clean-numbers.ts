@@ -41,7 +41,7 @@ const IGNORED_FIELDS = [
   // The currency sign, column separators, and specks from the rows above and below.
   /R\$|\bRS(?= ?-?\d)|[=|_]|(?<=\d)'(?=\w)/g,
   // The labels `Qtde.:`, `UN:`, `Vl. Unit.:` and `Vl. Total`.
-  /\b[QO0][TI]DE?\b[.:]*|\bUN:|\b[VU][LIT]?R?[. ]+(?:UNIT|TOTAL)\b[.,:]*/g,
+  /\b[QO0][TI]DE?\b[.:]*|\bUN:|\b[VU][LIT1]?R?[. ]+(?:UN[I1]T|T[O0]TAL)\b[.,:]*/g,
 ];
 
 const LOST_SEPARATORS = [

@@ -1,5 +1,6 @@
-import { maxBy, takeWhile } from "es-toolkit";
+import { compact, maxBy, takeWhile } from "es-toolkit";
 
+import { findTradeName } from "../stores/trade-names";
 import type { ClassifiedRow } from "./classify-row";
 import { respellHeaderWords } from "./header-words";
 import { defineKeywords, foldText } from "./keywords";
@@ -129,12 +130,10 @@ export function findStoreFields(issuerRows: ClassifiedRow[]): {
     name && /^(SOCIEDADE|LTDA|EIRELI|S[./]A|D[EOA]S? |E )/.test(name)
       ? nameTexts[nameTexts.indexOf(name) - 1]
       : undefined;
+  const printedName = compact([previousText, name]).join(" ");
+  const storeName = findTradeName(printedName, nameTexts) ?? printedName;
   return {
-    storeName:
-      [previousText, name]
-        .filter(Boolean)
-        .join(" ")
-        .slice(0, MAX_NAME_LENGTH) || null,
+    storeName: storeName.slice(0, MAX_NAME_LENGTH) || null,
     address: addressTexts.join(", ").slice(0, MAX_ADDRESS_LENGTH) || null,
   };
 }

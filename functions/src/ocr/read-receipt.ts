@@ -27,7 +27,7 @@ const FIRST_RESOLUTION: Resolution = {
   surveyPixelCount: 300_000,
   detectionScale: 0.56,
 };
-/** Finds smaller text and separates touching rows, at three times the cost. */
+/** Finds smaller text, at three times the cost. */
 const SECOND_RESOLUTION: Resolution = {
   surveyPixelCount: 1_000_000,
   detectionScale: 0.72,

@@ -26,10 +26,12 @@ function listInkPositions(view: PageView, box: TextBox): number[] {
       sampleView(view, x, y + offset * box.thickness),
     );
   });
+  const lightestLevels = columns.map((column) => Math.max(...column));
   const contrasts = columns.map((column, index) => {
-    const nearbyLevels = columns
-      .slice(Math.max(0, index - PAPER_REACH), index + PAPER_REACH)
-      .flat();
+    const nearbyLevels = lightestLevels.slice(
+      Math.max(0, index - PAPER_REACH),
+      index + PAPER_REACH,
+    );
     return Math.max(...nearbyLevels) - Math.min(...column);
   });
   const minContrast =

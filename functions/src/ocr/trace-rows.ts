@@ -12,7 +12,8 @@ type BoxPair = [upperBox: TextBox, lowerBox: TextBox];
 
 /** In mask thicknesses. A shorter box can be a fragment that lies between two rows. */
 const MIN_RELIABLE_WIDTH = 7;
-/** In mask thicknesses. Rows without any space between them are about 2 apart. */
+/** Both are in mask thicknesses. Rows without any space between them are about 2 apart. */
+const MIN_ROW_PITCH = 1.5;
 const MAX_ROW_PITCH = 3.6;
 /** A missed row costs more than a blank one, so a gap of 1.35 pitches counts as two. */
 const ROUNDING_OFFSET = 0.65;
@@ -122,7 +123,10 @@ export function traceRows(page: Page): BoxRow[] {
   );
   const pairs = zip(boxes.slice(0, -1), boxes.slice(1));
   if (pairs.length === 0) return rows;
-  const usualGap = percentile(pairs.map(measureGap), PITCH_PERCENTILE);
+  const usualGap = Math.max(
+    MIN_ROW_PITCH,
+    percentile(pairs.map(measureGap), PITCH_PERCENTILE),
+  );
   const pitch = usualGap / Math.ceil(usualGap / MAX_ROW_PITCH);
   const filledBoxes = pairs.flatMap((pair) => {
     const rowCount = countRows(view, pair, pitch);

@@ -30,6 +30,15 @@ describe("the store", () => {
     });
   });
 
+  it("is named by the banner that its chain prints above the legal name", () => {
+    const reading = readWithRows([
+      "BRETAS",
+      "CENCOSUD BRASIL COMERCIAL S.A.",
+      ...HEADER_ROWS.slice(1),
+    ]);
+    expect(reading.storeName).toBe("Bretas");
+  });
+
   it("can be named after its CNPJ", () => {
     expect(
       readWithRows([
