@@ -1,5 +1,6 @@
 import { meanBy } from "es-toolkit";
 
+import { listKeyTaxIds } from "./fiscal-fields";
 import type { Header } from "./read-header";
 import {
   MAX_RECEIPT_LINE_COUNT,
@@ -10,6 +11,8 @@ import type { ParsedItem } from "./parse-items";
 import type { Sections } from "./split-sections";
 import { getMeanConfidence } from "./text-row";
 
+/** Law 12.741 makes a receipt state its approximate taxes. A payment slip does not. */
+const TAX_DISCLOSURE = /\b12\.? ?741\b/;
 const MIN_LEGIBLE_CONFIDENCE = 0.85;
 
 /** Slips and tickets have amounts too, but no product codes and no multiplications. */
@@ -33,7 +36,11 @@ export function findFailReason(
   const { headerRows, itemRows, footerRows } = sections;
   if (items.length > MAX_RECEIPT_LINE_COUNT) return "tooManyLines";
   const hasTitle = headerRows.some((row) => row.kind === "title");
-  const isFiscal = hasTitle || header.accessKey !== null;
+  const isFiscal =
+    hasTitle ||
+    header.accessKey !== null ||
+    listKeyTaxIds(footerRows).length > 0 ||
+    footerRows.some((row) => TAX_DISCLOSURE.test(row.text));
   const hasLines = items.some(({ candidates }) => candidates.length > 0);
   if (hasLines && (isFiscal || items.some(isItemized))) return null;
 

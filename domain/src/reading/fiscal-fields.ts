@@ -71,6 +71,14 @@ export function findAccessKey(rows: ClassifiedRow[]): string | null {
   );
 }
 
+/** Lists the valid CNPJs inside whatever resembles an access key, even one that fails its own check digit. */
+export function listKeyTaxIds(rows: ClassifiedRow[]): string[] {
+  return listKeyTexts(rows)
+    .filter((key) => /^\d{6}.{14}(55|59|65)/.test(key))
+    .map(getAccessKeyTaxId)
+    .filter(isValidCnpj);
+}
+
 /** Lists the runs of 14 characters that follow the label or are punctuated like a CNPJ. */
 function listCnpjTexts(attempt: RecognizedText): RecognizedText[] {
   const compactText = removeMatches(attempt, / /g);
@@ -111,12 +119,9 @@ export function findTaxId(
   const cnpjTexts = issuerRows.flatMap((row) =>
     row.attempts.flatMap(listCnpjTexts),
   );
-  const keyTaxIds = listKeyTexts(keySectionRows)
-    .filter((key) => /^\d{6}.{14}(55|59|65)/.test(key))
-    .map(getAccessKeyTaxId);
   const spellings = [
     ...cnpjTexts.flatMap(({ text }) => [restoreDigits(text), text]),
-    ...keyTaxIds,
+    ...listKeyTaxIds(keySectionRows),
   ];
   return (
     spellings.find(isValidCnpj) ??

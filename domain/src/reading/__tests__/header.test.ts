@@ -256,3 +256,11 @@ it("does not take the hour for the year of a date whose year was not read", () =
   ]);
   expect(reading.purchaseDate).toBeNull();
 });
+
+it.each([
+  ["its tax disclosure", "TRIBUTOS TOTAIS (LEI FEDERAL 12.741/2012)"],
+  ["a misread access key", `${ACCESS_KEY.slice(0, -1)}0`],
+])("knows a receipt without a legible title by %s", (_, footerRow) => {
+  const reading = readTexts(["ARROZ BRANCO  9,98", TOTAL_ROW, footerRow]);
+  expect(reading.lines).toHaveLength(1);
+});
