@@ -1,10 +1,16 @@
+import { compact } from "es-toolkit";
+
 import type { QrFields } from "../fiscal/qr-payload";
 import type { LocalDate } from "../primitives";
 import { buildLine } from "./build-line";
 import { classifyRow } from "./classify-row";
 import { listDoubtfulItemRows } from "./doubtful-rows";
 import { findFailReason } from "./fail-reason";
-import { rateLine, type SumCheck } from "./line-confidence";
+import {
+  markConflictingPrices,
+  rateLine,
+  type SumCheck,
+} from "./line-confidence";
 import { parseItems } from "./parse-items";
 import {
   isAccessKeyExpected,
@@ -93,7 +99,7 @@ export function interpretRows(
       totalCents,
       adjustmentCents,
       hasMissingSection,
-      lines: lines.filter((line) => line !== null),
+      lines: markConflictingPrices(compact(lines)),
     },
     isReconciled,
     needsQrCode:

@@ -1,4 +1,5 @@
 import type { LineCandidate } from "./line-candidates";
+import type { LineReading } from "./receipt-reading";
 import { listCharacterConfidences } from "./text-row";
 
 /** `unknown` when the total or part of the items is in no photo. */
@@ -11,6 +12,7 @@ const MAX_TRUSTED_COST = 7;
 /** The same for a line whose total the sum confirms. */
 const MAX_CONFIRMED_COST = 9;
 const MIN_CLEAR_CONFIDENCE = 0.9;
+const CONFIRMED_CONFIDENCE = 0.99;
 
 function getCostMargin(choice: LineCandidate, rivals: LineCandidate[]): number {
   const isDifferent = (rival: LineCandidate) =>
@@ -67,7 +69,7 @@ export function rateLine(
 ): number {
   if (hasLostFactors(choice, allChoices)) return 0.5;
   if (sumCheck === "agrees") {
-    if (choice.isVerified) return 0.99;
+    if (choice.isVerified) return CONFIRMED_CONFIDENCE;
     const sameTotalRivals = candidates.filter(
       (rival) => rival.lineTotalCents === choice.lineTotalCents,
     );
@@ -83,4 +85,19 @@ export function rateLine(
   return sumCheck === "unknown" && isUnrivalled && isClearSingleAmount(choice)
     ? 0.7
     : 0.4;
+}
+
+/** A product usually has one price on a receipt, so a line with another needs both checks. */
+export function markConflictingPrices(lines: LineReading[]): LineReading[] {
+  const hasConflict = ({ barcode, unitPriceCents }: LineReading) =>
+    barcode !== null &&
+    lines.some(
+      (other) =>
+        other.barcode === barcode && other.unitPriceCents !== unitPriceCents,
+    );
+  return lines.map((line) =>
+    line.confidence < CONFIRMED_CONFIDENCE && hasConflict(line)
+      ? { ...line, confidence: Math.min(line.confidence, 0.5) }
+      : line,
+  );
 }

@@ -86,3 +86,14 @@ it("marks a line with only a total when other single units have a quantity and a
   ]);
   expect(reading.lines.at(-1)?.confidence).toBeLessThan(CONFIDENCE_THRESHOLD);
 });
+
+it("marks single amounts that give one barcode two prices", () => {
+  const reading = readBody([
+    "7891234567895 SACO LIXO 1UN  12,30",
+    "7891234567895 SACO LIXO 1UN  13,50",
+    "TOTAL  25,80",
+  ]);
+  expect(
+    Math.max(...reading.lines.map((line) => line.confidence)),
+  ).toBeLessThan(CONFIDENCE_THRESHOLD);
+});
