@@ -31,7 +31,7 @@ type Mention = {
 
 /** Matched without spaces. `/` is often read as 7 or 1, and a dotted date needs its full year, unlike a version number. */
 const DATE_PATTERN =
-  /(?<day>\d\d)(?:\/\d\d[/71.]|[71]\d\d\/|[.-]\d\d[.-](?=20\d\d))(?<year>20[1-9]\d|\d\d(?!:))(?:\D{0,6}(?<time>\d\d[:.]\d\d(?::\d\d)?))?/g;
+  /(?<day>\d\d)(?:\/\d\d[/71.]|[71]\d\d\/|[.-]\d\d[.-](?=20\d\d))(?<year>20[1-9]\d|\d\d(?![:/]))(?:\D{0,6}(?<time>\d\d[:.]\d\d(?::\d\d)?))?/g;
 const DAY_AND_MONTH_LENGTH = "dd/MM/".length;
 const EXPIRY_LABEL = /VALID|VENC|\bATE\b|SORTEIO|CONSULTA:/;
 

@@ -136,6 +136,7 @@ describe("the date", () => {
     ["EMISSAO 08/01/2027 09:40:12", "09:40:12"],
     ["08/01/27 - 09:40", "09:40"],
     ["08/017 2027", null],
+    ["NFC-E 000069331 SERIE 001 08/01/2027 09:40:12", "09:40:12"],
   ])("is read from %s", (row, purchaseTime) => {
     expect(readWithRows(HEADER_ROWS, [row])).toMatchObject({
       purchaseDate: "2027-01-08",
