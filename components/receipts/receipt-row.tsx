@@ -7,6 +7,7 @@ import { StyleSheet, View } from "react-native";
 import { useFormatPurchaseDate } from "@/hooks/receipts/use-format-purchase-date";
 import { useFormat } from "@/hooks/ui/use-format";
 import { joinDetails } from "@/libs/format/join-details";
+import { SPACING } from "@/libs/theme/tokens";
 
 import { ReadingBar } from "./reading-bar";
 import { ReceiptThumbnail } from "./receipt-thumbnail";
@@ -131,7 +132,8 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    justifyContent: "space-between",
+    columnGap: SPACING.xs,
   },
-  subtitleText: { flexShrink: 1 },
+  // With large text, the minimum width moves the total to its own line.
+  subtitleText: { flex: 1, minWidth: "45%" },
 });

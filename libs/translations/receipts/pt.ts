@@ -104,7 +104,7 @@ export const receiptsPt: typeof receiptsEn = {
     isOneOfTheseProducts: "É um destes?",
     otherProduct: "Outro",
     isAmountRight: "O preço está certo?",
-    amountHint: "Leitura incerta. Só será compartilhado se você conferir.",
+    amountHint: "Leitura incerta. Confira para compartilhar.",
     amountIsRight: "Está certo",
     correct: "Corrigir",
     lines: "Itens lidos · toque para editar",
