@@ -15,7 +15,7 @@ import { Touchable } from "@/components/ui/touchable";
 import { useListProgress } from "@/hooks/lists/use-list-progress";
 import { useSubjectName } from "@/hooks/lists/use-subject-name";
 import { useFormat } from "@/hooks/ui/use-format";
-import { useIsTextLarge } from "@/hooks/ui/use-is-text-large";
+import { useIsLayoutNarrow } from "@/hooks/ui/use-is-layout-narrow";
 import { SIZES, SPACING } from "@/libs/theme/tokens";
 
 import { ListMenu } from "./list-menu";
@@ -48,7 +48,7 @@ export function ListCard({ list }: { list: ShoppingList }): ReactNode {
   const { t } = useTranslation("lists");
   const router = useRouter();
   const { ratio, label } = useListProgress(list);
-  const isTextLarge = useIsTextLarge();
+  const isNarrow = useIsLayoutNarrow();
   const uncheckedItems = list.items.filter(({ checked }) => !checked);
   const hiddenItemCount = uncheckedItems.length - MAX_PREVIEW_ITEM_COUNT;
 
@@ -66,7 +66,7 @@ export function ListCard({ list }: { list: ShoppingList }): ReactNode {
                 {label}
               </Text>
             </View>
-            {list.members.length > 1 && !isTextLarge && (
+            {list.members.length > 1 && !isNarrow && (
               <MemberAvatars members={list.members} backdrop="surface" />
             )}
           </View>

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { ProductIcon } from "@/components/ui/product-icon";
 import { Row, type RowProps } from "@/components/ui/row";
 import { useSubjectName } from "@/hooks/lists/use-subject-name";
+import { useIsLayoutNarrow } from "@/hooks/ui/use-is-layout-narrow";
 
 type SubjectRowProps = Omit<RowProps, "title" | "leading"> & {
   subject: ListSubject;
@@ -16,9 +17,11 @@ export function SubjectRow({
 }: SubjectRowProps): ReactNode {
   const { t } = useTranslation("lists");
   const getSubjectName = useSubjectName();
+  const isNarrow = useIsLayoutNarrow();
+  const hasIcon = !(isNarrow && rowProps.trailing);
   return (
     <Row
-      leading={<ProductIcon category={subject.category} />}
+      leading={hasIcon && <ProductIcon category={subject.category} />}
       title={getSubjectName(subject)}
       subtitle={subject.type === "anyBrand" ? t("anyBrand") : undefined}
       {...rowProps}

@@ -15,6 +15,7 @@ import { Text } from "@/components/ui/text";
 import { useToday } from "@/hooks/core/use-today";
 import { usePriceLabels } from "@/hooks/prices/use-price-labels";
 import { useFormat } from "@/hooks/ui/use-format";
+import { useIsLayoutNarrow } from "@/hooks/ui/use-is-layout-narrow";
 import { useIsTextLarge } from "@/hooks/ui/use-is-text-large";
 import { joinDetails } from "@/libs/format/join-details";
 import { SPACING } from "@/libs/theme/tokens";
@@ -89,12 +90,18 @@ export function ProductRow({
   const { t } = useTranslation("prices");
   const today = useToday();
   const { radius } = usePriceLabels();
+  const isNarrow = useIsLayoutNarrow();
   const isStale = price !== null && !isCurrentPrice(price, today);
   const color = isStale ? "secondaryText" : "text";
   return (
     <Row
       leading={
-        <ProductIcon category={product.category} imageUrl={product.imageUrl} />
+        !isNarrow && (
+          <ProductIcon
+            category={product.category}
+            imageUrl={product.imageUrl}
+          />
+        )
       }
       title={product.canonicalName}
       titleColor={color}

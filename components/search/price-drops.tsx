@@ -14,15 +14,10 @@ import { useFormat } from "@/hooks/ui/use-format";
 type PriceDropsProps = {
   drops: RemoteData<{ drops: PriceDrop[] }>;
   onSelect: (productId: string) => void;
-  onScanBarcode: () => void;
 };
 
 /** What Search shows before the user types. */
-export function PriceDrops({
-  drops,
-  onSelect,
-  onScanBarcode,
-}: PriceDropsProps): ReactNode {
+export function PriceDrops({ drops, onSelect }: PriceDropsProps): ReactNode {
   const { t } = useTranslation("prices");
   const { formatPrice } = useFormat();
 
@@ -55,12 +50,6 @@ export function PriceDrops({
             illustration="search"
             title={t("search.startTitle")}
             message={t("search.startMessage")}
-            action={{
-              label: t("search.scanBarcode"),
-              icon: "barcode-scan",
-              variant: "secondary",
-              onPress: onScanBarcode,
-            }}
           />
         )
       }

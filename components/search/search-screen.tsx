@@ -63,11 +63,7 @@ export function SearchScreen(): ReactNode {
         <>
           <CommonSearches onSelect={setText} />
           <RecentSearches onSelect={setText} />
-          <PriceDrops
-            drops={drops}
-            onSelect={openProduct}
-            onScanBarcode={() => setIsScanning(true)}
-          />
+          <PriceDrops drops={drops} onSelect={openProduct} />
         </>
       )}
       <BarcodeScanner

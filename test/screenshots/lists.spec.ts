@@ -6,7 +6,7 @@ import type { Page } from "@playwright/test";
 
 import { getWebUrl } from "@/dev/stack/addresses";
 
-import { getButton } from "../support/browser/buttons";
+import { getButton, pressLastButton } from "../support/browser/buttons";
 import { expect, test } from "../support/browser/fixtures";
 import { findCity } from "../support/cities";
 import { callOperation, createUser, runScenario } from "../support/control";
@@ -20,9 +20,7 @@ function waitForText(page: Page, text: RegExp): Promise<void> {
 }
 
 function goBack(page: Page): Promise<void> {
-  return getButton(page, /^(Voltar|Back|Fechar|Close)$/)
-    .last()
-    .click();
+  return pressLastButton(page, /^(Voltar|Back|Fechar|Close)$/);
 }
 
 test("the first list", async ({ app, page, capture }) => {
@@ -34,27 +32,17 @@ test("the first list", async ({ app, page, capture }) => {
   ).toBeEnabled();
   await capture("lists-empty");
 
-  await getButton(page, /Criar lista|Create list/)
-    .last()
-    .click();
-  await getButton(page, /Churrasco|Barbecue/)
-    .last()
-    .click();
+  await pressLastButton(page, /Criar lista|Create list/);
+  await pressLastButton(page, /Churrasco|Barbecue/);
   await capture("list-name");
 
-  await getButton(page, /Criar lista|Create list/)
-    .last()
-    .click();
+  await pressLastButton(page, /Criar lista|Create list/);
   await waitForText(page, /O que falta em casa\?|missing at home\?/);
   await capture("list-empty");
 
   await app.setSwitches({ cameraPermission: "granted" });
-  await getButton(page, /código de barras|barcode/)
-    .last()
-    .click();
-  await getButton(page, /^ARROZ/i)
-    .last()
-    .click();
+  await pressLastButton(page, /código de barras|barcode/);
+  await pressLastButton(page, /^ARROZ/i);
   await expect(page.getByRole("checkbox", { name: /Arroz/ })).toBeVisible();
   await capture("list-scanned-item");
   await expect(page.getByText(/^(Na lista|Added):/)).toBeHidden();
@@ -79,50 +67,32 @@ test("a shared list", async ({ app, page, capture }) => {
   await waitForText(page, /Compra do mês/);
   await capture("lists");
 
-  await getButton(page, /^(?!Op).*Compra do mês/)
-    .last()
-    .click();
+  await pressLastButton(page, /^(?!Op).*Compra do mês/);
   await waitForText(page, /a partir de|from R/);
   await capture("list");
 
   await page.getByRole("searchbox").last().fill("arroz");
   await waitForText(page, /Sugestões|Suggestions/);
   await capture("list-suggestions");
-  await getButton(page, /Arroz Branco Dona Cida/)
-    .last()
-    .click();
+  await pressLastButton(page, /Arroz Branco Dona Cida/);
   await capture("list-item-added");
-  await getButton(page, /Pronto|Done/)
-    .last()
-    .click();
+  await pressLastButton(page, /Pronto|Done/);
 
-  await getButton(page, /Maçã Fuji/)
-    .last()
-    .click();
+  await pressLastButton(page, /Maçã Fuji/);
   await page.getByRole("textbox").fill("0");
-  await getButton(page, /Salvar|Save/)
-    .last()
-    .click();
+  await pressLastButton(page, /Salvar|Save/);
   await capture("list-item");
   await page.getByRole("textbox").fill("2,5");
-  await getButton(page, /Trocar produto|Change product/)
-    .last()
-    .click();
+  await pressLastButton(page, /Trocar produto|Change product/);
   await waitForText(page, /Sugestões|Suggestions/);
   await capture("list-product");
   await goBack(page);
 
-  await getButton(page, /Opções|Options/)
-    .last()
-    .click();
+  await pressLastButton(page, /Opções|Options/);
   await capture("list-menu");
-  await getButton(page, /Pessoas|People/)
-    .last()
-    .click();
+  await pressLastButton(page, /Pessoas|People/);
   await capture("list-members");
-  await getButton(page, /Convidar|Invite/)
-    .last()
-    .click();
+  await pressLastButton(page, /Convidar|Invite/);
   await page.getByRole("textbox").fill("rita@example.com");
   await page.keyboard.press("Enter");
   await waitForText(page, /Convite enviado|Invite sent/);
@@ -153,25 +123,17 @@ test("the comparison", async ({ app, page, capture }) => {
   await waitForText(page, /Você economiza|You save/);
   await capture("comparison");
 
-  await getButton(page, /Em 2 mercados|At 2 stores/)
-    .last()
-    .click();
+  await pressLastButton(page, /Em 2 mercados|At 2 stores/);
   await waitForText(page, /o que comprar$|^Buy at/);
   await capture("breakdown-pair");
   await goBack(page);
 
-  await getButton(page, /Empório Primavera/)
-    .last()
-    .click();
+  await pressLastButton(page, /Empório Primavera/);
   await waitForText(page, /Total parcial|Partial total/);
   await capture("breakdown-partial");
 
-  await getButton(page, /Café Pico Azul/)
-    .last()
-    .click();
-  await getButton(page, /Pôr na lista|Add to list/)
-    .last()
-    .click();
+  await pressLastButton(page, /Café Pico Azul/);
+  await pressLastButton(page, /Pôr na lista|Add to list/);
   await waitForText(page, /Em qual lista|Which list/);
   await capture("add-to-list");
 });
@@ -193,13 +155,9 @@ test("comparisons without a complete store", async ({ app, page, capture }) => {
   await waitForText(page, /o que comparar|Nothing to compare/);
   await capture("comparison-no-products");
 
-  await getButton(page, /picanha/)
-    .last()
-    .click();
+  await pressLastButton(page, /picanha/);
   await page.getByRole("searchbox").last().fill("arroz branco");
-  await getButton(page, /Arroz Branco 5/)
-    .last()
-    .click();
+  await pressLastButton(page, /Arroz Branco 5/);
   await waitForText(page, /Sem preços recentes|No recent prices/);
   await capture("comparison-no-prices");
 });

@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { getButton } from "../support/browser/buttons";
+import { pressLastButton } from "../support/browser/buttons";
 import { expect, test } from "../support/browser/fixtures";
 import { findCity } from "../support/cities";
 import {
@@ -81,15 +81,11 @@ test("Map and Store in the seeded city", async ({ app, page, capture }) => {
   await expect(page.getByText(/“xyzzy”/)).toBeVisible();
   await capture("store-search-empty");
 
-  await getButton(page, /Ver no mapa|See on map/)
-    .last()
-    .click();
+  await pressLastButton(page, /Ver no mapa|See on map/);
   await capture("map-focused-store");
 
   await app.setSwitches({ locationPermission: "denied" });
-  await getButton(page, /minha localização|my location/)
-    .last()
-    .click();
+  await pressLastButton(page, /minha localização|my location/);
   await capture("map-location-denied");
 });
 
@@ -100,9 +96,7 @@ test("price clusters at the widest radius", async ({ app, page, capture }) => {
   await expect(page.getByTestId("cheapest-card")).toBeVisible();
   await capture("map-filtered-clusters");
 
-  await getButton(page, /mercados, a partir de|stores, from/)
-    .last()
-    .click();
+  await pressLastButton(page, /mercados, a partir de|stores, from/);
   await capture("map-cluster-opened");
 
   await expectNoOverlapsWhileZooming(page);
@@ -136,12 +130,8 @@ test("Search and Product in the seeded city", async ({
   await capture("product-history-touched");
   await page.mouse.up();
 
-  await getButton(page, /^(Voltar|Back)$/)
-    .last()
-    .click();
-  await getButton(page, /^(Limpar|Clear)$/)
-    .last()
-    .click();
+  await pressLastButton(page, /^(Voltar|Back)$/);
+  await pressLastButton(page, /^(Limpar|Clear)$/);
   await capture("search-recent");
 });
 
@@ -158,9 +148,7 @@ test("every price level", async ({ app, page, capture }) => {
   await capture("map-filtered");
 
   await app.navigate(`/product/${productId}`);
-  await getButton(page, /6 (mercados|stores)$/)
-    .last()
-    .click();
+  await pressLastButton(page, /6 (mercados|stores)$/);
   await capture("product-all-prices");
 
   await page
@@ -168,34 +156,24 @@ test("every price level", async ({ app, page, capture }) => {
     .scrollIntoViewIfNeeded();
   await capture("product-equivalents");
 
-  await getButton(page, /^Super Ipê/)
-    .last()
-    .click();
+  await pressLastButton(page, /^Super Ipê/);
   await capture("product-price-menu");
 
-  await getButton(page, /Denunciar|Report this/)
-    .last()
-    .click();
+  await pressLastButton(page, /Denunciar|Report this/);
   await capture("report-price");
 
   await app.setSwitches({ isOnline: false });
-  await getButton(page, /Enviar|Send/)
-    .last()
-    .click();
+  await pressLastButton(page, /Enviar|Send/);
   await capture("report-price-failed");
 
-  await getButton(page, /^(Fechar|Close)$/)
-    .last()
-    .click();
+  await pressLastButton(page, /^(Fechar|Close)$/);
   await page
     .getByText(/Sem internet|You're offline/)
     .last()
     .scrollIntoViewIfNeeded();
   await capture("product-offline");
 
-  await getButton(page, /^(Voltar|Back)$/)
-    .last()
-    .click();
+  await pressLastButton(page, /^(Voltar|Back)$/);
   await capture("map-offline");
 });
 
@@ -237,14 +215,10 @@ test("stores at one location", async ({ app, page, capture }) => {
   const user = await createUser({ homeCity: findCity("Corumbá") });
   await runScenario("storesAtOneSpot", user);
   await app.signIn(user);
-  await getButton(page, /^3 (mercados|stores)$/)
-    .last()
-    .click();
+  await pressLastButton(page, /^3 (mercados|stores)$/);
   await capture("map-stores-at-one-location");
 
-  await getButton(page, /^Quitanda Central/)
-    .last()
-    .click();
+  await pressLastButton(page, /^Quitanda Central/);
   await expect(page.getByText(/Ainda sem preços|No prices yet/)).toBeVisible();
   await capture("store-empty");
 });

@@ -68,8 +68,7 @@ export const listsEn = {
     droppedTo: "Dropped to {{price}}",
     unsent: "Not sent yet",
     emptyTitle: "What's missing at home?",
-    emptyMessage:
-      "Type an item or scan its barcode to see the best price nearby.",
+    emptyMessage: "Add an item to see its best price nearby.",
     compare: "Find cheapest store",
     notFoundTitle: "This list isn't available",
     notFoundMessage: "It was deleted, or you're no longer part of it.",

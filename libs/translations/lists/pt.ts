@@ -71,8 +71,7 @@ export const listsPt: typeof listsEn = {
     droppedTo: "Baixou para {{price}}",
     unsent: "Ainda não enviado",
     emptyTitle: "O que falta em casa?",
-    emptyMessage:
-      "Digite um item ou leia o código de barras para ver o melhor preço por perto.",
+    emptyMessage: "Adicione um item para ver o melhor preço por perto.",
     compare: "Achar o mercado mais barato",
     notFoundTitle: "Esta lista não está disponível",
     notFoundMessage: "Ela foi excluída ou você não participa mais dela.",

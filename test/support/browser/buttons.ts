@@ -14,3 +14,8 @@ export function pressButton(
 ): Promise<void> {
   return getButton(scope, name).click();
 }
+
+/** Covered screens stay in the page, so the last match belongs to the screen in front. */
+export function pressLastButton(page: Page, name: RegExp): Promise<void> {
+  return getButton(page, name).last().click();
+}
