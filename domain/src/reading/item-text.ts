@@ -24,6 +24,8 @@ const SEQUENCE_NUMBER =
 const CODE_PATTERNS = [
   // `(Código: 123)`.
   /\( ?C[O0]D(?:[I1]G[O0])?\W*(\w+) ?\)?/d,
+  // 13 or 14 digits after an item number that was misread, or that counts up on too few items.
+  /^\W*\S{1,4} (\d{13,14})(?= [A-Z])/d,
   // 13 or 14 digits with stray spaces, where the last is not the first of the description.
   /^\W*((?:\d ?){12,13}\d)(?!\d|[A-Z]{1,2}\b)(?<! \d)/d,
   // A long code that may be joined to the description.

@@ -32,6 +32,16 @@ it.each([
   ]);
 });
 
+it("finds the barcode after a misread item number", () => {
+  const reading = readBody([
+    "C07 07891234567895 ARROZ 1 UN 9,98 9,98",
+    "TOTAL  9,98",
+  ]);
+  expect(reading.lines).toMatchObject([
+    { rawText: "ARROZ", barcode: "7891234567895" },
+  ]);
+});
+
 it("separates a short code with misread digits from the description", () => {
   const reading = readBody(["D014OL ABACAXI 1 UN 9,98 9,98", "TOTAL  9,98"]);
   expect(reading.lines).toMatchObject([{ rawText: "ABACAXI" }]);
