@@ -1,10 +1,17 @@
 import { maxBy } from "es-toolkit";
 
+import { foldText } from "../reading/keywords";
 import { getEditSimilarity } from "../search/word-similarity";
 import { normalizeText } from "../text";
 
 /** Allows about one misread letter in eight. */
 const MIN_LEGAL_NAME_SIMILARITY = 0.87;
+
+/**
+ * These leading letters identify the company, so they may differ only in characters that OCR confuses. The rest is
+ * mostly generic: "Mendes Distribuidora" is two edits from "Sendas Distribuidora".
+ */
+const IDENTIFYING_PREFIX_LENGTH = 8;
 
 type Chain = {
   /** The start of the company's legal name. */
@@ -78,6 +85,13 @@ function normalizeLegalName(name: string): string {
   return normalizeText(name).replace(/^companhia\b/, "cia");
 }
 
+function getIdentifyingPrefix(normalizedName: string): string {
+  return foldText(normalizedName.toUpperCase()).slice(
+    0,
+    IDENTIFYING_PREFIX_LENGTH,
+  );
+}
+
 const INDEXED_CHAINS = CHAINS.map((chain) => ({
   chain,
   key: normalizeLegalName(chain.legalName),
@@ -87,8 +101,9 @@ function findChain(printedName: string): Chain | undefined {
   const name = normalizeLegalName(printedName);
   return INDEXED_CHAINS.find(
     ({ key }) =>
+      getIdentifyingPrefix(name) === getIdentifyingPrefix(key) &&
       getEditSimilarity(name.slice(0, key.length), key) >=
-      MIN_LEGAL_NAME_SIMILARITY,
+        MIN_LEGAL_NAME_SIMILARITY,
   )?.chain;
 }
 

@@ -9,3 +9,11 @@ test("a banner on another header row names the store", () => {
 test("another company's banner does not name the store", () => {
   expect(findTradeName("DMA DISTRIBUIDORA S/A", ["OFERTA EXTRA"])).toBeNull();
 });
+
+test.each([
+  "MENDES DISTRIBUIDORA LTDA",
+  "JORDAO AUTO SERVICO LTDA",
+  "A ANGELINI PADARIA",
+])("%s is not the chain whose legal name it resembles", (legalName) => {
+  expect(findTradeName(legalName)).toBeNull();
+});
