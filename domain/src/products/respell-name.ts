@@ -7,10 +7,12 @@ import { WORD_SPELLINGS } from "./vocabulary/lexicon";
 const WORD_PATTERN = /[\p{L}\d']+/gu;
 const UNIT_PATTERN = /(?<=\d ?)(?:m?c?g|kg|m?l|[mc]m|un)(?![\p{L}\d])/giu;
 
+/** "iPhone", "L'Oréal", or the "M's" of "M&M's". */
+const DELIBERATE_CASE_PATTERN = /\p{Ll}.*\p{Lu}|\p{Lu}'.*\p{Ll}/u;
+
 function respellWord(word: string): string {
   if (word.length === 1 || /^\d/.test(word)) return word;
-  const hasDeliberateCase = /\p{Ll}.*\p{Lu}/u.test(word);
-  if (hasDeliberateCase) return word;
+  if (DELIBERATE_CASE_PATTERN.test(word)) return word;
   const spelling = formatTitleWord(word, WORD_SPELLINGS);
   const hasTypedAccent = deburr(word) !== word;
   const losesAccent = hasTypedAccent && deburr(spelling) === spelling;

@@ -20,6 +20,8 @@ test.each([
   "CERV SKOL LT 350ML C/12",
   "SUCO DEL VALLE UVA 1,5L",
   "MAIONESE HELLMANNS 500G",
+  "M&MS AMENDOIM 49G",
+  "SH LOREAL 200ML",
 ])("the name read from %s does not change", (rawText) => {
   const name = formatProductName(rawText);
   expect(respellProductName(name)).toBe(name);

@@ -115,7 +115,7 @@ export const ACCENTED_WORDS = `
   Frigorífico Galão Gaúcha Gaúcho Genérico Glúten Goiás Graça Grão Grãos Grátis Hambúrgueres Hialurônico Higiênica
   Higiênico Holandês Iguaçu Índia Íntimo Itália Jabá Japonês João José Laço Lança Lápis Látex Lático Lençol Lilás Lírio
   Louça Louças Macadâmia Maçãs Maciço Maço Mãe Mágica Mágico Magnésio Mamãe Máquina Máxima Máximo Média Médio
-  Mediterrâneo Metálico México Mínimo Música Oceânico Óculos Ômega Orquídea Ótimo Pães Papéis Paraná Pastéis Pé Peça
+  Mediterrâneo Metálico México Mr Mínimo Música Oceânico Óculos Ômega Orquídea Ótimo Pães Papéis Paraná Pastéis Pé Peça
   Peças Pedaço Pedaços Pérola Pés Pétalas Plástica Plástico Poço Português Potássio Prática Prático Prêmio Probiótico
   Proteção Químico Rápida Rápido Reciclável Relógio Roça Rústica Rústico Sabiá Sanduíche São Saúde Sensíveis Sensível
   Silício Sintético Sódio Suíça Suíço Tábua Tênis Terapêutico Térmica Térmico Típico Tônico Três Úmida Úmido Único
