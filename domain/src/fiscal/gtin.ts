@@ -1,3 +1,5 @@
+export const GTIN_13_LENGTH = 13;
+
 const GTIN_PATTERN = /^(\d{8}|\d{12,14})$/;
 const BRAZILIAN_GTIN_PATTERN = /^(789|790)(\d{5}|\d{10})$/;
 /** GS1 reserves these prefixes of a GTIN-13 for use inside one company, as on scale labels. */
@@ -43,8 +45,9 @@ export function parseGlobalGtin(code: string): string | null {
     PADDED_CODE_PATTERN.test(digits)
   )
     return null;
-  const gtin = digits.padStart(13, "0");
-  return isValidGtin(gtin) && !RESTRICTED_PREFIX_PATTERN.test(gtin.slice(-13))
+  const gtin = digits.padStart(GTIN_13_LENGTH, "0");
+  return isValidGtin(gtin) &&
+    !RESTRICTED_PREFIX_PATTERN.test(gtin.slice(-GTIN_13_LENGTH))
     ? gtin
     : null;
 }

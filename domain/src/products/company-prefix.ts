@@ -1,4 +1,4 @@
-const GTIN_13_LENGTH = 13;
+import { GTIN_13_LENGTH } from "../fiscal/gtin";
 
 /**
  * Returns the leading digits that the barcodes of one manufacturer share. The length is not encoded in a barcode, so

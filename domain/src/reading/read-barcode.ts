@@ -1,6 +1,10 @@
 import { distance } from "fastest-levenshtein";
 
-import { isBrazilianGtin, parseGlobalGtin } from "../fiscal/gtin";
+import {
+  GTIN_13_LENGTH,
+  isBrazilianGtin,
+  parseGlobalGtin,
+} from "../fiscal/gtin";
 import { restoreDigits } from "./lookalikes";
 import { repairDigits } from "./repair-digits";
 import {
@@ -12,7 +16,6 @@ import {
 } from "./text-row";
 
 const BRAZILIAN_PREFIX = "789";
-const GTIN_13_LENGTH = 13;
 const MIN_FOREIGN_CONFIDENCE = 0.9;
 
 /** True for a code that is, or nearly is, a Brazilian GTIN-13. Scale codes, which start with 2, never are. */

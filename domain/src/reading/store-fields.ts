@@ -1,5 +1,9 @@
 import { compact, maxBy, takeWhile } from "es-toolkit";
 
+import {
+  MAX_STORE_ADDRESS_LENGTH,
+  MAX_STORE_NAME_LENGTH,
+} from "../stores/store";
 import { findTradeName } from "../stores/trade-names";
 import type { ClassifiedRow } from "./classify-row";
 import { respellHeaderWords } from "./header-words";
@@ -7,8 +11,6 @@ import { defineKeywords, foldText } from "./keywords";
 import { countDigits, restoreLetters } from "./lookalikes";
 import { getMeanConfidence } from "./text-row";
 
-const MAX_NAME_LENGTH = 80;
-const MAX_ADDRESS_LENGTH = 200;
 const MAX_ADDRESS_ROW_COUNT = 3;
 /** Enough for a postal code and a building number. */
 const MAX_LOCALITY_DIGIT_COUNT = 11;
@@ -133,7 +135,7 @@ export function findStoreFields(issuerRows: ClassifiedRow[]): {
   const printedName = compact([previousText, name]).join(" ");
   const storeName = findTradeName(printedName, nameTexts) ?? printedName;
   return {
-    storeName: storeName.slice(0, MAX_NAME_LENGTH) || null,
-    address: addressTexts.join(", ").slice(0, MAX_ADDRESS_LENGTH) || null,
+    storeName: storeName.slice(0, MAX_STORE_NAME_LENGTH) || null,
+    address: addressTexts.join(", ").slice(0, MAX_STORE_ADDRESS_LENGTH) || null,
   };
 }
