@@ -1,4 +1,5 @@
 import {
+  centsSchema,
   type LocalDate,
   localDateSchema,
   localTimeSchema,
@@ -23,7 +24,7 @@ const CONTINGENCY_PATTERN = /^\|[23]\|[12]\|(\d{2})\|(\d+\.\d{2})\|/;
 const VERSION_1_TOTAL_PATTERN = /&vNF=(\d+\.\d{2})/;
 
 function parseCents(amount: string | undefined): number | null {
-  return amount === undefined ? null : Number(amount.replace(".", ""));
+  return centsSchema.safeParse(Number(amount?.replace(".", ""))).data ?? null;
 }
 
 /** Returns null unless `payload` holds a valid access key. */

@@ -23,6 +23,9 @@ export type FieldAssignment = {
 };
 
 const MAX_ASSIGNMENT_COUNT = 8;
+
+/** The search is cubic without this limit, and a column of bare amounts is grouped as one item. */
+const MAX_TOKENS_PER_FIELD = 16;
 /** Longer numbers are codes. */
 const MAX_FIELD_LENGTH = 9;
 /** A whole number, or a long one with a suffix, as in `1234567.0`. */
@@ -152,11 +155,10 @@ export function listFieldAssignments(
 ): FieldAssignment[] {
   const tokens = rows.flatMap(listFieldTokens);
   const assignments: FieldAssignment[] = [];
-  for (const total of [...tokens.filter(canBeTotal), null]) {
-    for (const price of [
-      ...tokens.filter((token) => token !== total && canBePrice(token)),
-      null,
-    ]) {
+  const totals = tokens.filter(canBeTotal).slice(0, MAX_TOKENS_PER_FIELD);
+  const prices = tokens.filter(canBePrice).slice(0, MAX_TOKENS_PER_FIELD);
+  for (const total of [...totals, null]) {
+    for (const price of [...prices.filter((token) => token !== total), null]) {
       if (!total && !price) continue;
       const betweenTokens =
         price && total

@@ -2,11 +2,10 @@ import { sumBy } from "es-toolkit";
 
 import type { ClassifiedRow } from "./classify-row";
 import type { ItemBlock } from "./group-items";
-import { cleanNumbers } from "./clean-numbers";
 import {
   findLastAmount,
   isAmount,
-  listNumberTokens,
+  listPlausibleTokens,
   parseCents,
 } from "./number-tokens";
 import { mentionsCancellation } from "./row-kind";
@@ -19,7 +18,7 @@ const ITEM_REFERENCE = /(?:[I1T]TE[MNH]\W*|^(?=\d{3} DESC))(\d{1,3})(?![\d.,])/;
 /** The row can also have the net total (`Desconto 1,99 8,90`) or the discount per unit (`2 X 0,50 1,00`). */
 function readDiscountCents(row: ClassifiedRow): number {
   const amountLists = row.attempts.map((attempt) =>
-    listNumberTokens(cleanNumbers(attempt)).filter(isAmount),
+    listPlausibleTokens(attempt).filter(isAmount),
   );
   const amounts = (
     amountLists.find((tokens) => tokens.length > 0) ?? []

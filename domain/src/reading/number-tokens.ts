@@ -20,6 +20,9 @@ export type NumberToken = RecognizedText & {
   isRowEnd: boolean;
 };
 
+/** A larger amount is a code that touches one, and can exceed the safe integers. */
+const MAX_AMOUNT_CENTS = 1_000_000_000;
+
 const NUMBER = /\d+(?:[.,]\d+)?|(?<![A-Z\d])[.,]\d{3}/g;
 const UNIT_AFTER = new RegExp(`^ *(?:X *)?(${UNIT})(?![A-WYZ])`);
 const UNIT_BEFORE = new RegExp(`(?<![A-Z\\d])(${UNIT}) *$`);
@@ -102,9 +105,16 @@ export function parseNumber({ text }: NumberToken): number {
   return Number(text.replace(",", "."));
 }
 
+/** Lists the numbers of an uncleaned row, without those that are too large to be money. */
+export function listPlausibleTokens(row: RecognizedText): NumberToken[] {
+  return listNumberTokens(cleanNumbers(row)).filter(
+    (token) => parseCents(token) <= MAX_AMOUNT_CENTS,
+  );
+}
+
 /** Returns the amount that ends `row`, such as that of a total or a discount. */
 export function findLastAmount(row: RecognizedText): NumberToken | null {
-  const tokens = listNumberTokens(cleanNumbers(row));
+  const tokens = listPlausibleTokens(row);
   return (
     tokens.findLast(isAmount) ??
     tokens.find((token) => token.isRowEnd && /^\d{3,6}$/.test(token.text)) ??

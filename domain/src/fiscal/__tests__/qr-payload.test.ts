@@ -31,6 +31,11 @@ it.each([
   expect(parseQrPayload(payload)).toEqual({ ...KEY_ONLY, ...fields });
 });
 
+it("ignores a total that exceeds the safe integers", () => {
+  const payload = `${URL}?chNFe=${ACCESS_KEY}&vNF=${"9".repeat(20)}.00`;
+  expect(parseQrPayload(payload)).toEqual(KEY_ONLY);
+});
+
 it("returns null for a code without an access key", () => {
   expect(parseQrPayload("https://loja.example/promocao")).toBeNull();
 });

@@ -180,3 +180,11 @@ it.each([
     { rawText: "ARROZ", barcode },
   ]);
 });
+
+it("does not take a code that touches an amount for the total", () => {
+  const reading = readBody([
+    "1234 ARROZ 1 UN X 4,99  4,99",
+    "TOTAL R$ 352701112223330001814,99",
+  ]);
+  expect(reading.totalCents).toBeNull();
+});
