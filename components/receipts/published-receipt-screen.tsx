@@ -114,7 +114,7 @@ export function PublishedReceiptScreen({
 }): ReactNode {
   const { t } = useTranslation("receipts");
   const openTab = useOpenTab();
-  const isLayoutNarrow = useIsLayoutNarrow();
+  const isNarrow = useIsLayoutNarrow();
   const createList = useCreateListFromReceipt();
   const { receipt, detail } = content;
   const { store } = receipt;
@@ -141,13 +141,13 @@ export function PublishedReceiptScreen({
         <ButtonRow>
           <Button
             variant="secondary"
-            icon={isLayoutNarrow ? undefined : "playlist-plus"}
+            icon={isNarrow ? undefined : "playlist-plus"}
             label={t("published.createList")}
             onPress={() => createList(receipt, detail.lines)}
           />
           {store?.id && (
             <Button
-              icon={isLayoutNarrow ? undefined : "map"}
+              icon={isNarrow ? undefined : "map"}
               label={t("published.seeOnMap")}
               onPress={() =>
                 openTab({

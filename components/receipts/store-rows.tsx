@@ -25,7 +25,7 @@ export function ReceiptStoreRow({
   const { t } = useTranslation("receipts");
   const router = useRouter();
   const formatStoreAddress = useFormatStoreAddress();
-  const isLayoutNarrow = useIsLayoutNarrow();
+  const isNarrow = useIsLayoutNarrow();
   const accessibilityLabel = t(
     store ? "store.changeLabel" : "store.chooseLabel",
   );
@@ -43,7 +43,7 @@ export function ReceiptStoreRow({
         )
       }
       trailingControl={
-        isLayoutNarrow ? (
+        isNarrow ? (
           <IconButton
             variant="plain"
             icon="pencil-outline"

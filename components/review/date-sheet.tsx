@@ -29,21 +29,21 @@ export function DateSheet({ content }: { content: ReadReceipt }): ReactNode {
   const goBack = useGoBack();
   const { draft, updateDraft } = useReviewDraft(content);
   const { accessKeyMonth } = content.detail;
-  const findProblem = (date: string | null) =>
+  const findDateError = (date: string | null) =>
     getDraftDateError(date, accessKeyMonth, clock.getTime());
 
-  const draftProblem = findProblem(draft.purchasedAt);
+  const draftDateError = findDateError(draft.purchasedAt);
   const fallbackDate =
     accessKeyMonth && accessKeyMonth < getMonth(today)
       ? `${accessKeyMonth}-01`
       : today;
   const [date, setDate] = useState(
-    draftProblem === null && draft.purchasedAt
+    draftDateError === null && draft.purchasedAt
       ? draft.purchasedAt
       : fallbackDate,
   );
-  const problem = findProblem(date);
-  const shownProblem = problem ?? draftProblem;
+  const dateError = findDateError(date);
+  const shownError = dateError ?? draftDateError;
 
   function saveDate(): void {
     if (updateDraft((current) => ({ ...current, purchasedAt: date }))) goBack();
@@ -56,7 +56,7 @@ export function DateSheet({ content }: { content: ReadReceipt }): ReactNode {
       footer={
         <Button
           label={t("date.confirm", { date: formatDate(date, "full") })}
-          isDisabled={problem !== null}
+          isDisabled={dateError !== null}
           onPress={saveDate}
         />
       }
@@ -71,10 +71,10 @@ export function DateSheet({ content }: { content: ReadReceipt }): ReactNode {
           onDateChange={setDate}
         />
       </Card>
-      {shownProblem && (
+      {shownError && (
         <Banner
           icon="calendar-alert"
-          title={t(`blockers.${shownProblem}`)}
+          title={t(`blockers.${shownError}`)}
           message={
             accessKeyMonth
               ? t("date.keyMonth", {
