@@ -1,22 +1,8 @@
-import type { StoreSummary } from "@notinha/domain/stores/store";
-
 import type { PinPrice, StorePin } from "@/libs/map/store-pins";
 
-export const MAP_CENTER = { lat: -25.4, lng: -49.3 };
+import { buildStore } from "./store-factories";
 
-export function buildStoreSummary(
-  overrides: Partial<StoreSummary> = {},
-): StoreSummary {
-  return {
-    id: "store",
-    name: "Super Ipê",
-    address: "Rua A, 1",
-    cityId: "4106902",
-    locationPrecision: "exact",
-    ...MAP_CENTER,
-    ...overrides,
-  };
-}
+export const MAP_CENTER = { lat: -25.4, lng: -49.3 };
 
 /** Returns a pin that is `latOffset` and `lngOffset` degrees from `MAP_CENTER`. */
 export function buildPin(
@@ -25,7 +11,7 @@ export function buildPin(
   price: Pick<PinPrice, "unitPriceCents" | "level"> | null = null,
 ): StorePin {
   return {
-    store: buildStoreSummary({
+    store: buildStore({
       lat: MAP_CENTER.lat + latOffset,
       lng: MAP_CENTER.lng + lngOffset,
     }),

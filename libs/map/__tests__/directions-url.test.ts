@@ -1,4 +1,4 @@
-import { buildStoreSummary } from "@/test/support/map-factories";
+import { buildStore } from "@/test/support/store-factories";
 
 import { getDirectionsUrl } from "../directions-url";
 
@@ -14,7 +14,13 @@ test.each([
 ] as const)(
   "directions on %s to a location of %s precision",
   (platform, locationPrecision, expectedUrl) => {
-    const store = buildStoreSummary({ locationPrecision });
+    const store = buildStore({
+      name: "Super Ipê",
+      address: "Rua A, 1",
+      lat: -25.4,
+      lng: -49.3,
+      locationPrecision,
+    });
 
     expect(getDirectionsUrl(store, platform)).toBe(expectedUrl);
   },

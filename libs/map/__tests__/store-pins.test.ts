@@ -1,4 +1,4 @@
-import { buildStoreSummary } from "@/test/support/map-factories";
+import { buildStore } from "@/test/support/store-factories";
 
 import { createPricePins } from "../store-pins";
 
@@ -9,7 +9,7 @@ function buildPrice(storeId: string, unitPriceCents: number, date = TODAY) {
 }
 
 test("the lowest current price is cheapest, not a lower stale one", () => {
-  const stores = ["stale", "current"].map((id) => buildStoreSummary({ id }));
+  const stores = ["stale", "current"].map((id) => buildStore({ id }));
   const prices = [
     buildPrice("stale", 399, "2027-03-10"),
     buildPrice("current", 549),
