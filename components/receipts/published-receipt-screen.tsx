@@ -1,3 +1,4 @@
+import { isCurrentPrice } from "@notinha/domain/prices/price";
 import type { Receipt, ReceiptLine } from "@notinha/domain/receipts/receipt";
 import { getPaidCents } from "@notinha/domain/spending/monthly-spending";
 import { sumBy } from "es-toolkit";
@@ -5,6 +6,7 @@ import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useToday } from "@/hooks/core/use-today";
 import { useCreateListFromReceipt } from "@/hooks/lists/use-create-list-from-receipt";
 import { useFormatPurchaseDate } from "@/hooks/receipts/use-format-purchase-date";
 import type { ReadReceipt } from "@/hooks/receipts/use-receipt";
@@ -52,11 +54,16 @@ function PublishedLineRow({ line }: { line: ReceiptLine }): ReactNode {
 }
 
 function ThanksBanner({
-  receipt: { sharedLineCount },
+  receipt: { sharedLineCount, purchasedAt },
 }: {
   receipt: Receipt;
 }): ReactNode {
   const { t } = useTranslation("receipts");
+  const today = useToday();
+  const sharedMessageKey =
+    purchasedAt && isCurrentPrice({ observedAt: purchasedAt }, today)
+      ? "published.sharedMessage"
+      : "published.staleMessage";
   return (
     <Banner
       tone="success"
@@ -64,7 +71,7 @@ function ThanksBanner({
       title={t("published.thanks")}
       message={
         sharedLineCount > 0
-          ? t("published.sharedMessage", { count: sharedLineCount })
+          ? t(sharedMessageKey, { count: sharedLineCount })
           : t("published.privateMessage")
       }
     />

@@ -78,9 +78,9 @@ export function ReviewLineRow(props: ReviewLineProps): ReactNode {
 
 function QuestionHeader({
   line,
+  discountCents,
   question,
-}: {
-  line: DraftLine;
+}: Pick<ReviewLineProps, "line" | "discountCents"> & {
   question: string;
 }): ReactNode {
   return (
@@ -94,6 +94,11 @@ function QuestionHeader({
         </Text>
         <Price size="sm" cents={line.unitPriceCents} unit={line.unit} />
       </View>
+      <LineCaption
+        line={line}
+        discountCents={discountCents}
+        isPrivate={false}
+      />
     </View>
   );
 }
@@ -107,17 +112,14 @@ function AmountQuestion({
   const { t } = useTranslation("receipts");
   return (
     <>
-      <QuestionHeader line={line} question={t("review.isAmountRight")} />
-      <View>
-        <LineCaption
-          line={line}
-          discountCents={discountCents}
-          isPrivate={false}
-        />
-        <Text variant="caption" color="warning">
-          {t("review.amountHint")}
-        </Text>
-      </View>
+      <QuestionHeader
+        line={line}
+        discountCents={discountCents}
+        question={t("review.isAmountRight")}
+      />
+      <Text variant="caption" color="warning">
+        {t("review.amountHint")}
+      </Text>
       <ChipRow>
         <Chip
           isSuggested
@@ -132,11 +134,12 @@ function AmountQuestion({
 
 function ProductQuestion(props: ReviewLineProps): ReactNode {
   const { t } = useTranslation("receipts");
-  const { line, updateDraft, onEdit } = props;
+  const { line, discountCents, updateDraft, onEdit } = props;
   return (
     <>
       <QuestionHeader
         line={line}
+        discountCents={discountCents}
         question={t(
           line.candidates.length === 1
             ? "review.isThisProduct"

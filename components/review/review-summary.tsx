@@ -1,3 +1,4 @@
+import { isCurrentPrice } from "@notinha/domain/prices/price";
 import { isFragment } from "@notinha/domain/receipts/fragment";
 import {
   reconcileLines,
@@ -10,6 +11,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { useToday } from "@/hooks/core/use-today";
 import { useFormatPurchaseDate } from "@/hooks/receipts/use-format-purchase-date";
 import type { ReadReceipt } from "@/hooks/receipts/use-receipt";
 import { useFormat } from "@/hooks/ui/use-format";
@@ -71,6 +73,7 @@ export function ReviewSummary({
   const { t } = useTranslation("receipts");
   const router = useRouter();
   const { clock } = useServices();
+  const today = useToday();
   const formatPurchaseDate = useFormatPurchaseDate();
   const { storeSelection, purchasedAt, lines } = draft;
   const reconciliation = reconcileLines(lines, detail, receipt.totalCents);
@@ -79,6 +82,8 @@ export function ReviewSummary({
     detail.accessKeyMonth,
     clock.getTime(),
   );
+  const isStale =
+    purchasedAt !== null && !isCurrentPrice({ observedAt: purchasedAt }, today);
   const date = purchasedAt && formatPurchaseDate(purchasedAt);
   const openDateSheet = (): void =>
     router.push(`/receipt-date?receiptId=${receipt.id}`);
@@ -126,6 +131,14 @@ export function ReviewSummary({
           icon="calendar-alert"
           title={t(`blockers.${dateError}`)}
           action={{ label: t("date.choose"), onPress: openDateSheet }}
+        />
+      )}
+      {isStale && !dateError && draft.isShared && (
+        <Banner
+          icon="clock-alert-outline"
+          tone="neutral"
+          title={t("review.staleTitle")}
+          message={t("review.staleMessage")}
         />
       )}
       {detail.hasMissingSection && !reconciliation.matchesTotal && (

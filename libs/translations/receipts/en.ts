@@ -115,6 +115,9 @@ export const receiptsEn = {
     belowTotal: "{{amount}} short of the total",
     aboveTotal: "{{amount}} over the total",
     totalUnread: "Total not read; sum of the items",
+    staleTitle: "This purchase is more than 7 days old",
+    staleMessage:
+      "Its prices show as old, and aren't used to find the cheapest store.",
     fragmentTitle: "This one won't count toward your monthly goal",
     fragmentMessage:
       "To count, the photo needs to show the bottom of the receipt.",
@@ -193,6 +196,8 @@ export const receiptsEn = {
     thanks: "Published. Thank you!",
     sharedMessage_one: "{{count}} price now helps people who shop nearby.",
     sharedMessage_other: "{{count}} prices now help people who shop nearby.",
+    staleMessage_one: "{{count}} price was shared, marked as old.",
+    staleMessage_other: "{{count}} prices were shared, marked as old.",
     privateMessage: "No price was shared. The receipt counts in your spending.",
     items: "Items",
     seeOnMap: "See on map",

@@ -118,6 +118,9 @@ export const receiptsPt: typeof receiptsEn = {
     belowTotal: "Faltam {{amount}} para o total",
     aboveTotal: "{{amount}} acima do total",
     totalUnread: "Total não lido; soma dos itens",
+    staleTitle: "Esta compra tem mais de 7 dias",
+    staleMessage:
+      "Os preços aparecem como antigos e não contam para achar o mais barato.",
     fragmentTitle: "Esta nota não conta para a meta do mês",
     fragmentMessage: "Para contar, a foto precisa mostrar o final da nota.",
     missingSectionTitle: "Faltou um pedaço da nota",
@@ -197,6 +200,9 @@ export const receiptsPt: typeof receiptsEn = {
     thanks: "Nota publicada. Valeu!",
     sharedMessage_one: "{{count}} preço já ajuda quem compra por perto.",
     sharedMessage_other: "{{count}} preços já ajudam quem compra por perto.",
+    staleMessage_one: "{{count}} preço foi compartilhado, marcado como antigo.",
+    staleMessage_other:
+      "{{count}} preços foram compartilhados, marcados como antigos.",
     privateMessage:
       "Nenhum preço foi compartilhado. A nota entra nos seus gastos.",
     items: "Itens",
