@@ -13,11 +13,14 @@ import { useFormat } from "@/hooks/ui/use-format";
 
 type CheaperEquivalentsProps = {
   product: ProductSummary;
+  /** Without a current price to compare with, `equivalents` are not known to be cheaper. */
+  hasCurrentPrice: boolean;
   equivalents: ProductOffer[];
 };
 
 export function CheaperEquivalents({
   product,
+  hasCurrentPrice,
   equivalents,
 }: CheaperEquivalentsProps): ReactNode {
   const { t } = useTranslation("prices");
@@ -47,7 +50,9 @@ export function CheaperEquivalents({
 
   return (
     <Section
-      title={t("product.equivalents")}
+      title={t(
+        hasCurrentPrice ? "product.equivalents" : "product.pricedEquivalents",
+      )}
       footnote={t(`product.equivalentsNote.${unit}`)}
     >
       <RowGroup>{equivalents.map(renderOffer)}</RowGroup>

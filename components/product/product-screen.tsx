@@ -1,4 +1,8 @@
-import type { HistoryDayCount } from "@notinha/domain/prices/history";
+import {
+  getInitialDayCount,
+  type HistoryDayCount,
+} from "@notinha/domain/prices/history";
+import { isCurrentPrice } from "@notinha/domain/prices/price";
 import { useRouter } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,6 +15,7 @@ import { RemoteContent } from "@/components/ui/remote-content";
 import { Screen } from "@/components/ui/screen";
 import { Skeleton, SkeletonRows } from "@/components/ui/skeleton";
 import { useAlert } from "@/hooks/alerts/use-alerts";
+import { useToday } from "@/hooks/core/use-today";
 import {
   useCheaperEquivalents,
   usePriceHistory,
@@ -61,11 +66,15 @@ export function ProductScreen({ productId }: { productId: string }): ReactNode {
   const { t } = useTranslation("prices");
   const openTab = useOpenTab();
   const shareProduct = useShareProduct();
-  const [dayCount, setDayCount] = useState<HistoryDayCount>(30);
+  const today = useToday();
   const prices = useProductPrices(productId);
+  const { data } = prices;
+  const [selectedDayCount, setSelectedDayCount] =
+    useState<HistoryDayCount | null>(null);
+  const dayCount =
+    selectedDayCount ?? getInitialDayCount(data?.prices ?? [], today);
   const history = usePriceHistory(productId, dayCount);
   const equivalents = useCheaperEquivalents(productId);
-  const { data } = prices;
 
   return (
     <Screen
@@ -103,10 +112,13 @@ export function ProductScreen({ productId }: { productId: string }): ReactNode {
             <HistoryCard
               history={history}
               dayCount={dayCount}
-              onDayCountChange={setDayCount}
+              onDayCountChange={setSelectedDayCount}
             />
             <CheaperEquivalents
               product={productPrices.product}
+              hasCurrentPrice={productPrices.prices.some((price) =>
+                isCurrentPrice(price, today),
+              )}
               equivalents={equivalents.data?.equivalents ?? []}
             />
           </>

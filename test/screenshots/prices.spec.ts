@@ -181,8 +181,12 @@ test("a product without a current price", async ({ app, page, capture }) => {
   const user = await createUser({ homeCity: findCity("Maringá") });
   const { path, productId } = await runScenario("onlyStalePrice", user);
   await app.signIn(user, path);
-  await expect(page.getByText(/neste período|in this period/)).toBeVisible();
+  await expect(page.getByRole("img", { name: /90 (dias|days)/ })).toBeVisible();
   await capture("product-only-stale");
+
+  await page.getByText(/^30 (dias|days)$/).click();
+  await expect(page.getByText(/neste período|in this period/)).toBeVisible();
+  await capture("product-history-empty");
 
   await app.navigate(`/?productId=${productId}`);
   await expect(

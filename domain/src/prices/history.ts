@@ -1,7 +1,12 @@
 import { groupBy, median } from "es-toolkit";
 import { z } from "zod";
 
-import { localDateSchema, priceCentsSchema } from "../primitives";
+import { addLocalDays } from "../calendar";
+import {
+  type LocalDate,
+  localDateSchema,
+  priceCentsSchema,
+} from "../primitives";
 import type { DatedPrice, Price } from "./price";
 
 export const HISTORY_DAY_COUNTS = [30, 90, 365] as const;
@@ -14,6 +19,19 @@ export const historyPointSchema = z.object({
   storeCount: z.int().positive(),
 });
 export type HistoryPoint = z.infer<typeof historyPointSchema>;
+
+/** Returns the shortest period that contains one of `prices`, or the shortest of all when none does. */
+export function getInitialDayCount(
+  prices: DatedPrice[],
+  today: LocalDate,
+): HistoryDayCount {
+  return (
+    HISTORY_DAY_COUNTS.find((dayCount) => {
+      const firstDate = addLocalDays(today, 1 - dayCount);
+      return prices.some(({ observedAt }) => observedAt >= firstDate);
+    }) ?? HISTORY_DAY_COUNTS[0]
+  );
+}
 
 export function getMedianCents(
   prices: Pick<Price, "unitPriceCents">[],

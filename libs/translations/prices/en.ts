@@ -51,6 +51,7 @@ export const pricesEn = {
     emptyTitle: "No prices nearby yet",
     emptyMessage: "Nobody has shared this product within {{radius}}.",
     equivalents: "Cheaper alternatives",
+    pricedEquivalents: "Alternatives with a current price",
     equivalentsNote: {
       un: "The same kind of product, compared by the piece.",
       kg: "The same kind of product, compared by the kilo.",

@@ -55,6 +55,7 @@ export const pricesPt: typeof pricesEn = {
     emptyMessage:
       "Ninguém compartilhou o preço deste produto em até {{radius}}.",
     equivalents: "Opções mais em conta",
+    pricedEquivalents: "Opções com preço atual",
     equivalentsNote: {
       un: "O mesmo tipo de produto, comparado por unidade.",
       kg: "O mesmo tipo de produto, comparado por quilo.",

@@ -1,7 +1,11 @@
 import fc from "fast-check";
 
 import { addLocalDays } from "../../calendar";
-import { getDailyMedians, getTrendPercent } from "../history";
+import {
+  getDailyMedians,
+  getInitialDayCount,
+  getTrendPercent,
+} from "../history";
 import { getMeasurePrice } from "../measure-price";
 import { createObservation, type ObservationInput } from "../observation";
 import { isConfirmingPair, isOutlier } from "../outliers";
@@ -177,3 +181,17 @@ test("one unusual day at either end does not set the trend", () => {
 
   expect(getTrendPercent(getDailyMedians(prices))).toBe(-10);
 });
+
+test.each([
+  [29, 30],
+  [30, 90],
+  [90, 365],
+  [365, 30],
+])(
+  "the history of a price that is %i days old opens on %i days",
+  (ageInDays, expectedDayCount) => {
+    expect(getInitialDayCount([buildPrice(499, ageInDays)], TODAY)).toBe(
+      expectedDayCount,
+    );
+  },
+);
