@@ -4,11 +4,13 @@ import { milliseconds } from "date-fns";
 import { cacheKeys } from "../core/cache-keys";
 import { PRICE_OPERATION_NAMES } from "./price-operations";
 
-/** The first suits a warm `indexReceiptPrices`, and the second a cold start or a long receipt. */
-const REFRESH_DELAYS_MS = [
-  milliseconds({ seconds: 3 }),
-  milliseconds({ seconds: 12 }),
-];
+/**
+ * A warm `indexReceiptPrices` finishes before the first delay. The later ones cover a cold start and a
+ * long receipt: 13 lines took 15 s on a loaded emulator.
+ */
+const REFRESH_DELAYS_MS = [3, 12, 30, 90].map((seconds) =>
+  milliseconds({ seconds }),
+);
 
 /**
  * A trigger indexes a receipt's prices after `publishReceipt` returns, so a screen opened at once would
