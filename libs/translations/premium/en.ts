@@ -65,9 +65,9 @@ export const premiumEn = {
     goalDetail:
       "Publish {{goal}} receipts in {{month}} and get Premium for {{nextMonth}}.",
     deadlineDetail_one:
-      "1 more receipt by {{deadline}} and {{nextMonth}} is on us.",
+      "Publish 1 more receipt by {{deadline}} to earn Premium for {{nextMonth}}.",
     deadlineDetail_other:
-      "{{count}} more receipts by {{deadline}} and {{nextMonth}} is on us.",
+      "Publish {{count}} more receipts by {{deadline}} to earn Premium for {{nextMonth}}.",
     earned: "Goal reached",
     earnedDetail:
       "Your Premium runs from {{nextMonth}} 1 to {{nextMonth}} {{nextMonthLastDay}}.",

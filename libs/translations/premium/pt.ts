@@ -67,9 +67,9 @@ export const premiumPt: typeof premiumEn = {
     goalDetail:
       "Publique {{goal}} notas em {{month}} e ganhe o Premium de {{nextMonth}}.",
     deadlineDetail_one:
-      "Mais 1 nota até {{deadline}} e {{nextMonth}} é por nossa conta.",
+      "Publique mais 1 nota até {{deadline}} para ganhar o Premium de {{nextMonth}}.",
     deadlineDetail_other:
-      "Mais {{count}} notas até {{deadline}} e {{nextMonth}} é por nossa conta.",
+      "Publique mais {{count}} notas até {{deadline}} para ganhar o Premium de {{nextMonth}}.",
     earned: "Meta batida",
     earnedDetail:
       "Seu Premium vale de 1º a {{nextMonthLastDay}} de {{nextMonth}}.",
