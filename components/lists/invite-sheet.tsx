@@ -4,7 +4,7 @@ import {
   MAX_LIST_MEMBER_COUNT,
   type ShoppingList,
 } from "@notinha/domain/lists/shopping-list";
-import { useLocalSearchParams } from "expo-router";
+import { useLocalSearchParams, useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -20,6 +20,7 @@ import { Section } from "@/components/ui/section";
 import { useIsOnline } from "@/hooks/core/use-is-online";
 import { useInviteSender } from "@/hooks/lists/use-invites";
 import { useListProgress } from "@/hooks/lists/use-list-progress";
+import { useUser } from "@/hooks/session/use-user";
 import { useUnsavedChangesGuard } from "@/hooks/ui/use-unsaved-changes-guard";
 
 import { ListIcon } from "./list-icon";
@@ -29,6 +30,8 @@ const formSchema = z.object({ email: emailSchema });
 
 function InviteForm({ list }: { list: ShoppingList }): ReactNode {
   const { t } = useTranslation(["lists", "common", "errors"]);
+  const router = useRouter();
+  const { displayName } = useUser();
   const isOnline = useIsOnline();
   const sender = useInviteSender(list);
   const { label } = useListProgress(list);
@@ -52,6 +55,18 @@ function InviteForm({ list }: { list: ShoppingList }): ReactNode {
           subtitle={label}
         />
       </RowGroup>
+      {displayName === "" && (
+        <Banner
+          icon="account"
+          tone="neutral"
+          title={t("invite.unnamedTitle")}
+          message={t("invite.unnamedMessage")}
+          action={{
+            label: t("invite.addName"),
+            onPress: () => router.push("/name"),
+          }}
+        />
+      )}
       {isFull && (
         <Banner
           icon="account-group"

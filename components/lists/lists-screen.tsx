@@ -14,6 +14,7 @@ import { useUser } from "@/hooks/session/use-user";
 import { EditStatusBanners } from "./edit-status-banners";
 import { FirstListState } from "./first-list-state";
 import { ListCard } from "./list-card";
+import { PendingInvites } from "./pending-invites";
 
 export function ListsScreen(): ReactNode {
   const { t } = useTranslation("lists");
@@ -51,6 +52,7 @@ export function ListsScreen(): ReactNode {
           skeleton={<SkeletonRows rowCount={3} />}
         />
       )}
+      <PendingInvites />
       {lists.data?.length === 0 && <FirstListState />}
       {sections.map((section) => (
         <Section key={section.title} title={section.title}>

@@ -3,7 +3,7 @@ import { getNotificationLink } from "@notinha/domain/notifications/notification-
 import { formatNotificationText } from "@notinha/domain/notifications/notification-text";
 import type { ReactNode } from "react";
 
-import { useOpenNotificationLink } from "@/hooks/notifications/use-notifications";
+import { useOpenNotification } from "@/hooks/notifications/use-notifications";
 import { useFormat } from "@/hooks/ui/use-format";
 import { useLanguage } from "@/hooks/ui/use-language";
 
@@ -23,7 +23,7 @@ export function NotificationRow({
   notification: Notification;
 }): ReactNode {
   const { formatTimestamp } = useFormat();
-  const openLink = useOpenNotificationLink();
+  const openNotification = useOpenNotification();
   const { title, body } = formatNotificationText(notification, useLanguage());
   return (
     <Row
@@ -31,7 +31,9 @@ export function NotificationRow({
       leading={<IconTile {...TILES[notification.type]} />}
       title={title}
       subtitle={body}
-      onPress={() => openLink(getNotificationLink(notification))}
+      onPress={() =>
+        openNotification(notification.id, getNotificationLink(notification))
+      }
     >
       <Text
         variant="badge"

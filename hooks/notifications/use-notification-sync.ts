@@ -6,11 +6,10 @@ import { z } from "zod";
 
 import { useServices } from "@/services/services-context";
 
-import { useOpenNotificationLink } from "./use-notifications";
+import { useOpenNotification } from "./use-notifications";
 import { useRegisterPushToken } from "./use-push-registration";
 import { cacheKeys } from "../core/cache-keys";
 import { useIsOnline } from "../core/use-is-online";
-import { useOperationMutation } from "../core/use-operation";
 import { PRICE_OPERATION_NAMES } from "../prices/price-operations";
 
 const pushDataSchema = z.object({
@@ -34,8 +33,7 @@ function usePushTokenSync(): void {
 function usePushListeners(): void {
   const { push } = useServices();
   const queryClient = useQueryClient();
-  const openLink = useOpenNotificationLink();
-  const { mutate: markRead } = useOperationMutation("markNotificationsRead");
+  const openNotification = useOpenNotification();
 
   // Cached prices predate a price drop.
   const refreshPrices = useEffectEvent((data: unknown) => {
@@ -50,8 +48,7 @@ function usePushListeners(): void {
     const pushData = pushDataSchema.safeParse(data).data;
     if (!pushData?.link) return;
     refreshPrices(data);
-    markRead({ notificationIds: [pushData.notificationId] });
-    openLink(pushData.link);
+    openNotification(pushData.notificationId, pushData.link);
   });
 
   useEffect(() => push.onReceive((data) => refreshPrices(data)), [push]);

@@ -51,12 +51,18 @@ export function useMarkReadOnLeave(
   );
 }
 
-export function useOpenNotificationLink(): (link: NotificationLink) => void {
+/** Returns a function that marks a notification read and opens its link. */
+export function useOpenNotification(): (
+  notificationId: string,
+  link: NotificationLink,
+) => void {
   const router = useRouter();
+  const { mutate: markRead } = useOperationMutation("markNotificationsRead");
   const isModalOpen = useSegments().some(
     (segment) => segment === "(sheets)" || segment === "paywall",
   );
-  return (link) => {
+  return (notificationId, link) => {
+    markRead({ notificationIds: [notificationId] });
     const href = `/${formatNotificationLink(link)}` as Href;
     // iOS would push the screen beneath the open sheet.
     if (isModalOpen) router.replace(href);

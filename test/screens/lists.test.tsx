@@ -8,7 +8,7 @@ import { range } from "es-toolkit";
 import { Touchable } from "@/components/ui/touchable";
 import type { Services } from "@/services/services";
 
-import { callOperation, createUser } from "../support/control";
+import { callOperation, createUser, runScenario } from "../support/control";
 import {
   buildCreateEdit,
   buildEdit,
@@ -127,4 +127,15 @@ test("the share sheet gets the invite's link", async () => {
       expect.stringMatching(`/list/${listId}\\?invite=[0-9a-f-]{36}$`),
     ),
   );
+});
+
+test("Lists shows an invite that the user has not opened", async () => {
+  const user = await createUser({ language: "en" });
+  await runScenario("listInvite", user);
+
+  await renderApp({ user, path: "/lists" });
+
+  expect(
+    await screen.findByRole("button", { name: /Bruno Lima.*Churrasco/ }),
+  ).toBeOnTheScreen();
 });

@@ -13,6 +13,7 @@ export const listsEn = {
   noPrice: "No recent price",
   overview: {
     newList: "New list",
+    invites: "Invites",
     ownLists: "My lists",
     sharedLists: "Shared with me",
     emptyTitle: "Your first list",
@@ -132,6 +133,9 @@ export const listsEn = {
     shareLink: "Share invite link",
     shareMessage: "Join my list “{{name}}” on Notinha: {{url}}",
     offline: "Inviting needs a connection.",
+    unnamedTitle: "Your name is missing",
+    unnamedMessage: "The invite won't say who sent it.",
+    addName: "Add",
     rules: "Each invite is for one person and lasts 7 days.",
     emailLabel: "Or invite by e-mail",
     emailPlaceholder: "name@example.com",

@@ -15,6 +15,7 @@ export const listsPt: typeof listsEn = {
   noPrice: "Sem preço recente",
   overview: {
     newList: "Nova lista",
+    invites: "Convites",
     ownLists: "Minhas listas",
     sharedLists: "Compartilhadas comigo",
     emptyTitle: "Sua primeira lista",
@@ -135,6 +136,9 @@ export const listsPt: typeof listsEn = {
     shareLink: "Compartilhar link do convite",
     shareMessage: "Entre na minha lista “{{name}}” no Notinha: {{url}}",
     offline: "Para convidar, você precisa de internet.",
+    unnamedTitle: "Falta o seu nome",
+    unnamedMessage: "O convite não vai dizer quem enviou.",
+    addName: "Adicionar",
     rules: "Cada convite vale para uma pessoa, por 7 dias.",
     emailLabel: "Ou convide por e-mail",
     emailPlaceholder: "nome@exemplo.com",
