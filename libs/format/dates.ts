@@ -22,7 +22,9 @@ const DATE_PATTERNS = {
 export type DateStyle = keyof typeof DATE_PATTERNS;
 
 const MAX_AGE_IN_DAYS = 59;
+const MAX_AGE_IN_MONTHS = 24;
 const DAYS_PER_MONTH = 30;
+const DAYS_PER_YEAR = 365;
 
 /** `date` is `yyyy-MM-dd`, or `yyyy-MM` for the month styles. */
 export function formatDate(
@@ -35,7 +37,7 @@ export function formatDate(
   });
 }
 
-/** "hoje", "ontem", "há 12 dias" or "há 3 meses". */
+/** "hoje", "ontem", "há 12 dias", "há 3 meses" or "há 2 anos". */
 export function formatAge(
   language: Language,
   date: LocalDate,
@@ -46,8 +48,11 @@ export function formatAge(
   if (dayCount <= 0) return t("format.today");
   if (dayCount === 1) return t("format.yesterday");
   if (dayCount <= MAX_AGE_IN_DAYS) return t("format.daysAgo", { dayCount });
-  return t("format.monthsAgo", {
-    monthCount: Math.floor(dayCount / DAYS_PER_MONTH),
+  const monthCount = Math.floor(dayCount / DAYS_PER_MONTH);
+  if (monthCount <= MAX_AGE_IN_MONTHS)
+    return t("format.monthsAgo", { monthCount });
+  return t("format.yearsAgo", {
+    yearCount: Math.floor(dayCount / DAYS_PER_YEAR),
   });
 }
 

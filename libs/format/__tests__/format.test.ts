@@ -63,6 +63,7 @@ test.each([
   ["2027-03-19", "ontem"],
   ["2027-03-10", "há 10 dias"],
   ["2026-12-20", "há 3 meses"],
+  ["2024-09-01", "há 2 anos"],
 ])("on 20 March 2027, the age of %s is %s", (date, expected) => {
   expect(formatAge("pt", date, "2027-03-20")).toBe(expected);
 });

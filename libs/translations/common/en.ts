@@ -52,6 +52,7 @@ export const commonEn = {
     yesterday: "yesterday",
     daysAgo: "{{dayCount}} days ago",
     monthsAgo: "{{monthCount}} months ago",
+    yearsAgo: "{{yearCount}} years ago",
     inTheCity: "in the city",
   },
   categories: {

@@ -55,6 +55,7 @@ export const commonPt: typeof commonEn = {
     yesterday: "ontem",
     daysAgo: "há {{dayCount}} dias",
     monthsAgo: "há {{monthCount}} meses",
+    yearsAgo: "há {{yearCount}} anos",
     inTheCity: "na cidade",
   },
   categories: {
