@@ -14,6 +14,7 @@ import { getIdentity } from "./core/identity";
 import type { GetServices } from "./core/services";
 import { createWebApp } from "./create-web-app";
 import { runOperation } from "./dispatch-operation";
+import { syncMemberName } from "./lists/sync-member-name";
 import { createMediaApp } from "./media/create-media-app";
 import { processIndexingJob } from "./prices/indexing-jobs";
 import { INDEXING_TIMEOUT_SECONDS } from "./prices/job-writers";
@@ -69,6 +70,13 @@ export function createFunctions(
     updateAlertLocations: onDocumentUpdated(
       { region, document: "users/{userId}", retry: true },
       ({ params }) => syncAlertLocations(getServices(), params.userId),
+    ),
+    updateMemberNames: onDocumentUpdated(
+      { region, document: "users/{userId}", retry: true },
+      async ({ data, params }) => {
+        if (data?.before.get("displayName") !== data?.after.get("displayName"))
+          await syncMemberName(getServices(), params.userId);
+      },
     ),
     indexReceiptPrices: onDocumentCreated(
       {

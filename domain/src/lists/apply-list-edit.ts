@@ -68,7 +68,7 @@ function recordEdit(
 ): ShoppingList {
   return {
     ...list,
-    // A member's name is a copy of the profile's, refreshed by each of that member's edits.
+    // A member's name is a copy of the profile's, refreshed by `syncMemberName` and by each of that member's edits.
     members: list.members.map((member) =>
       member.userId === editor.id
         ? { ...member, displayName: editor.displayName }
