@@ -38,6 +38,7 @@ const WORKER_SOURCE = `
       intraOpNumThreads: 1,
       enableMemPattern: false,
     });
+    delete workerData.models[modelName];
     const channels = new Float32Array(3 * data.length);
     for (const index of [0, 1, 2]) channels.set(data, index * data.length);
     const outputs = await sessions[modelName].run({ x: new Tensor(channels, [1, 3, height, width]) });
