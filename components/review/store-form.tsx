@@ -97,7 +97,7 @@ export function StoreForm({
         control={control}
         name="address"
         label={t("store.address")}
-        hint={t("store.addressHint")}
+        placeholder={t("store.addressPlaceholder")}
         invalidMessage={t("store.addressInvalid")}
         autoCapitalize="words"
       />

@@ -175,7 +175,7 @@ export const receiptsEn = {
     name: "Store name",
     nameInvalid: "Enter the store's name.",
     address: "Address",
-    addressHint: "Street, number and neighbourhood",
+    addressPlaceholder: "Street, number and neighbourhood",
     addressInvalid: "Use at most 200 characters.",
     city: "City",
     cityInvalid: "Pick a city from the list.",

@@ -178,7 +178,7 @@ export const receiptsPt: typeof receiptsEn = {
     name: "Nome do mercado",
     nameInvalid: "Digite o nome do mercado.",
     address: "Endereço",
-    addressHint: "Rua, número e bairro",
+    addressPlaceholder: "Rua, número e bairro",
     addressInvalid: "Use no máximo 200 caracteres.",
     city: "Cidade",
     cityInvalid: "Escolha uma cidade da lista.",
