@@ -243,7 +243,7 @@ test("not found", async ({ app, page, capture }) => {
   for (const name of ["product", "store"]) {
     await app.navigate(`/${name}/removed`);
     await expect(
-      page.getByRole("heading", { name: /encontr|find/ }).last(),
+      page.getByRole("heading", { name: /achamos|find/ }).last(),
     ).toBeVisible();
     await capture(`${name}-not-found`);
   }
