@@ -5,7 +5,7 @@ import { createMapServices } from "./map/device";
 import { createNotificationServices } from "./notifications/device";
 import { createPremiumServices } from "./premium/device";
 import { createPrivacyServices } from "./privacy/device";
-import { createScanServices } from "./scan/device";
+import { createScanServices } from "./receipts/device";
 import type { Services } from "./services";
 import { createShellServices } from "./shell/device";
 

@@ -1,1 +1,1 @@
-export { CreditsScreen as default } from "@/components/me/credits-screen";
+export { CreditsScreen as default } from "@/components/accounts/me/credits-screen";

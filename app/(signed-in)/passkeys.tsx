@@ -1,1 +1,1 @@
-export { PasskeysScreen as default } from "@/components/me/passkeys-screen";
+export { PasskeysScreen as default } from "@/components/accounts/me/passkeys-screen";

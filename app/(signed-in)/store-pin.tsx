@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { ReadReceiptLoader } from "@/components/receipts/read-receipt-loader";
-import { PinScreen } from "@/components/review/pin-screen";
+import { PinScreen } from "@/components/receipts/review/pin-screen";
 
 export default function StorePinRoute(): ReactNode {
   return (

@@ -1,3 +1,3 @@
-export { SignInLayout as default } from "@/components/sign-in/sign-in-layout";
+export { SignInLayout as default } from "@/components/accounts/sign-in/sign-in-layout";
 
 export const unstable_settings = { anchor: "index" };

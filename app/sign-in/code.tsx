@@ -1,1 +1,1 @@
-export { CodeScreen as default } from "@/components/sign-in/code-screen";
+export { CodeScreen as default } from "@/components/accounts/sign-in/code-screen";

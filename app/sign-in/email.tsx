@@ -1,1 +1,1 @@
-export { EmailScreen as default } from "@/components/sign-in/email-screen";
+export { EmailScreen as default } from "@/components/accounts/sign-in/email-screen";

@@ -1,1 +1,1 @@
-export { SignInScreen as default } from "@/components/sign-in/sign-in-screen";
+export { SignInScreen as default } from "@/components/accounts/sign-in/sign-in-screen";

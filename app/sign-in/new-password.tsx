@@ -1,1 +1,1 @@
-export { NewPasswordScreen as default } from "@/components/sign-in/new-password-screen";
+export { NewPasswordScreen as default } from "@/components/accounts/sign-in/new-password-screen";

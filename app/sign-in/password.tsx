@@ -1,1 +1,1 @@
-export { PasswordScreen as default } from "@/components/sign-in/password-screen";
+export { PasswordScreen as default } from "@/components/accounts/sign-in/password-screen";

@@ -1,1 +1,1 @@
-export { PhoneScreen as default } from "@/components/sign-in/phone-screen";
+export { PhoneScreen as default } from "@/components/accounts/sign-in/phone-screen";

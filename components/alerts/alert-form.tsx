@@ -12,7 +12,7 @@ import { useTranslation } from "react-i18next";
 import { toast } from "sonner-native";
 
 import { useSaveProductAlert } from "@/hooks/alerts/use-alerts";
-import { useArea } from "@/hooks/session/use-user";
+import { useArea } from "@/hooks/accounts/use-user";
 import { useFormat } from "@/hooks/ui/use-format";
 import { useUnsavedChangesGuard } from "@/hooks/ui/use-unsaved-changes-guard";
 import { CURRENCY_SYMBOL, formatUnitSuffix } from "@/libs/format/numbers";

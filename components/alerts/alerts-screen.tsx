@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 
 import { useAlertPrices, useAlerts } from "@/hooks/alerts/use-alerts";
 import { usePremium } from "@/hooks/premium/use-premium";
-import { useArea } from "@/hooks/session/use-user";
+import { useArea } from "@/hooks/accounts/use-user";
 import { useFormat } from "@/hooks/ui/use-format";
 import { useOpenTab } from "@/hooks/ui/use-open-tab";
 

@@ -20,7 +20,7 @@ import { Section } from "@/components/ui/section";
 import { useIsOnline } from "@/hooks/core/use-is-online";
 import { useInviteSender } from "@/hooks/lists/use-invites";
 import { useListProgress } from "@/hooks/lists/use-list-progress";
-import { useUser } from "@/hooks/session/use-user";
+import { useUser } from "@/hooks/accounts/use-user";
 import { useUnsavedChangesGuard } from "@/hooks/ui/use-unsaved-changes-guard";
 
 import { ListIcon } from "./list-icon";

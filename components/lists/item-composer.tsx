@@ -8,7 +8,7 @@ import { useTranslation } from "react-i18next";
 import type { TextInput } from "react-native";
 import { toast } from "sonner-native";
 
-import { BarcodeScanner } from "@/components/scan/barcode-scanner";
+import { BarcodeScanner } from "@/components/receipts/scan/barcode-scanner";
 import { Banner } from "@/components/ui/banner";
 import { RowGroup } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";

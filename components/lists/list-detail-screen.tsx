@@ -8,7 +8,7 @@ import { type ReactNode, useCallback } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ListAlertSwitch } from "@/components/alerts/list-alert-switch";
-import { CommonSearches } from "@/components/search/common-searches";
+import { CommonSearches } from "@/components/prices/search/common-searches";
 import { Button } from "@/components/ui/button";
 import { RowGroup } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";

@@ -8,7 +8,7 @@ import { ActionMenu, type MenuAction } from "@/components/ui/action-menu";
 import { IconButton } from "@/components/ui/icon-button";
 import { useItemActions } from "@/hooks/lists/use-item-actions";
 import { useMembershipActions } from "@/hooks/lists/use-membership-actions";
-import { useUser } from "@/hooks/session/use-user";
+import { useUser } from "@/hooks/accounts/use-user";
 
 type ListMenuProps = {
   list: ShoppingList;

@@ -9,7 +9,7 @@ import { Screen } from "@/components/ui/screen";
 import { Section } from "@/components/ui/section";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { useLists } from "@/hooks/lists/use-lists";
-import { useUser } from "@/hooks/session/use-user";
+import { useUser } from "@/hooks/accounts/use-user";
 
 import { EditStatusBanners } from "./edit-status-banners";
 import { FirstListState } from "./first-list-state";

@@ -15,7 +15,7 @@ import { Row } from "@/components/ui/row";
 import { Sheet } from "@/components/ui/screen";
 import { Section } from "@/components/ui/section";
 import { useMembershipActions } from "@/hooks/lists/use-membership-actions";
-import { useUser } from "@/hooks/session/use-user";
+import { useUser } from "@/hooks/accounts/use-user";
 
 import { ListLoader } from "./list-loader";
 

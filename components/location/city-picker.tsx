@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
 
 import { useLocation } from "@/hooks/location/use-location";
-import { useUser } from "@/hooks/session/use-user";
+import { useUser } from "@/hooks/accounts/use-user";
 import { useGoBack } from "@/hooks/ui/use-go-back";
 import { playSelectionHaptic } from "@/libs/haptics";
 

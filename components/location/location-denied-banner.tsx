@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useLocation } from "@/hooks/location/use-location";
-import { useUser } from "@/hooks/session/use-user";
+import { useUser } from "@/hooks/accounts/use-user";
 import { useServices } from "@/services/services-context";
 
 import { Banner } from "../ui/banner";

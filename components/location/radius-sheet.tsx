@@ -3,8 +3,8 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { useUpdateSettings } from "@/hooks/session/use-profile";
-import { useUser } from "@/hooks/session/use-user";
+import { useUpdateSettings } from "@/hooks/accounts/use-profile";
+import { useUser } from "@/hooks/accounts/use-user";
 import { useGoBack } from "@/hooks/ui/use-go-back";
 import { SPACING } from "@/libs/theme/tokens";
 

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
-import { SearchResults } from "@/components/search/search-results";
+import { SearchResults } from "@/components/prices/search/search-results";
 import { useProductSearch } from "@/hooks/prices/use-product-search";
 import { SPACING } from "@/libs/theme/tokens";
 

@@ -15,7 +15,7 @@ import type { RemoteData } from "@/hooks/core/use-subscription";
 import { useToday } from "@/hooks/core/use-today";
 import type { MapContent } from "@/hooks/map/use-map-content";
 import { usePriceLabels } from "@/hooks/prices/use-price-labels";
-import { useUser } from "@/hooks/session/use-user";
+import { useUser } from "@/hooks/accounts/use-user";
 import { useFormat } from "@/hooks/ui/use-format";
 import type { StorePin } from "@/libs/map/store-pins";
 import { SPACING } from "@/libs/theme/tokens";

@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet } from "react-native";
 import { Chip } from "@/components/ui/chip";
 import { useCommonSearches } from "@/hooks/prices/use-common-searches";
 import { usePriceLabels } from "@/hooks/prices/use-price-labels";
-import { useUser } from "@/hooks/session/use-user";
+import { useUser } from "@/hooks/accounts/use-user";
 import { SPACING } from "@/libs/theme/tokens";
 
 type MapChipsProps = {

@@ -7,7 +7,7 @@ import { LocationDeniedBanner } from "@/components/location/location-denied-bann
 import { CachedDataBanner } from "@/components/ui/remote-content";
 import { useMapContent } from "@/hooks/map/use-map-content";
 import { useMapRegion } from "@/hooks/map/use-map-region";
-import { useArea, useUser } from "@/hooks/session/use-user";
+import { useArea, useUser } from "@/hooks/accounts/use-user";
 import { useAndroidBackAction } from "@/hooks/ui/use-android-back-action";
 import type { MapParams } from "@/libs/map/map-params";
 import { getExpansionRegion, type StoreMarker } from "@/libs/map/store-marker";

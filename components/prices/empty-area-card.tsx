@@ -10,7 +10,7 @@ import { Card } from "@/components/ui/card";
 import type { IconName } from "@/components/ui/icon";
 import { IconTile } from "@/components/ui/icon-tile";
 import { Text } from "@/components/ui/text";
-import { useArea } from "@/hooks/session/use-user";
+import { useArea } from "@/hooks/accounts/use-user";
 import { useIsLayoutNarrow } from "@/hooks/ui/use-is-layout-narrow";
 import { useOpenTab } from "@/hooks/ui/use-open-tab";
 import { SPACING } from "@/libs/theme/tokens";

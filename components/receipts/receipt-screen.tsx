@@ -6,7 +6,7 @@ import { useReceiptActions } from "@/hooks/receipts/use-receipt-actions";
 import { PublishedReceiptScreen } from "./published-receipt-screen";
 import { ReceiptFallback } from "./receipt-fallback";
 import { UnreadReceiptScreen } from "./unread-receipt-screen";
-import { ReviewScreen } from "../review/review-screen";
+import { ReviewScreen } from "./review/review-screen";
 
 /** Shows the screen for the receipt's current status, and follows it as it changes. */
 export function ReceiptScreen({ receiptId }: { receiptId: string }): ReactNode {

@@ -1,4 +1,4 @@
-import type { StoreSelection } from "@notinha/domain/review/review-draft";
+import type { StoreSelection } from "@notinha/domain/receipts/review/review-draft";
 import type { StoreMatch } from "@notinha/domain/stores/store";
 import { useRouter } from "expo-router";
 import type { ReactNode } from "react";

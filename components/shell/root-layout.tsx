@@ -3,7 +3,7 @@ import * as SplashScreen from "expo-splash-screen";
 import { type ReactNode, useEffect } from "react";
 
 import { useDeviceStatus } from "@/hooks/core/use-device-status";
-import { useAuthUserId } from "@/hooks/session/use-auth-user-id";
+import { useAuthUserId } from "@/hooks/accounts/use-auth-user-id";
 
 import { AppProviders } from "./app-providers";
 

@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 
 import { useRequiredProfile } from "@/hooks/accounts/use-required-profile";
 import { useSignInRedirect } from "@/hooks/accounts/use-sign-in-redirect";
-import { useAuthUserId } from "@/hooks/session/use-auth-user-id";
-import { UserContext } from "@/hooks/session/use-user";
+import { useAuthUserId } from "@/hooks/accounts/use-auth-user-id";
+import { UserContext } from "@/hooks/accounts/use-user";
 
 import { ProfileFallback } from "./profile-fallback";
 import { SessionProviders } from "./session-providers";

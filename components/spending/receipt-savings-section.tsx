@@ -14,7 +14,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { useUser } from "@/hooks/session/use-user";
+import { useUser } from "@/hooks/accounts/use-user";
 import { useReceiptSavings } from "@/hooks/spending/use-spending";
 import { useErrorMessage } from "@/hooks/ui/use-error-message";
 import { useFormat } from "@/hooks/ui/use-format";

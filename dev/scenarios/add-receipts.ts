@@ -6,8 +6,8 @@ import {
   createQueuedReceipt,
   type Receipt,
 } from "@notinha/domain/receipts/receipt";
-import { preparePublication } from "@notinha/domain/review/publication";
-import { createReviewDraft } from "@notinha/domain/review/review-draft";
+import { preparePublication } from "@notinha/domain/receipts/review/publication";
+import { createReviewDraft } from "@notinha/domain/receipts/review/review-draft";
 import { requireData } from "@notinha/functions/core/collection";
 import type { FunctionServices } from "@notinha/functions/core/services";
 import {

@@ -7,7 +7,7 @@ import { createBrowserListServices } from "./lists/browser";
 import { createBrowserMapServices } from "./map/browser";
 import { createFakeNotificationServices } from "./notifications/push-fake";
 import { createBrowserPrivacyServices } from "./privacy/browser";
-import { createBrowserScanServices } from "./scan/browser";
+import { createBrowserScanServices } from "./receipts/browser";
 import { createBrowserShellServices } from "./shell/browser";
 
 export function createBrowserServices(): Services {

@@ -2,7 +2,7 @@ import { createAccountServices } from "@/services/accounts/device";
 import { createListServices } from "@/services/lists/device";
 import { createMapServices } from "@/services/map/device";
 import { createPrivacyServices } from "@/services/privacy/device";
-import { createScanServices } from "@/services/scan/device";
+import { createScanServices } from "@/services/receipts/device";
 import type { Services } from "@/services/services";
 import { createShellServices } from "@/services/shell/device";
 import { createFakePremiumServices } from "@/test/services/premium";

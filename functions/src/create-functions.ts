@@ -15,7 +15,7 @@ import type { GetServices } from "./core/services";
 import { createWebApp } from "./create-web-app";
 import { runOperation } from "./dispatch-operation";
 import { syncMemberName } from "./lists/sync-member-name";
-import { createMediaApp } from "./media/create-media-app";
+import { createMediaApp } from "./receipts/media/create-media-app";
 import { processIndexingJob } from "./prices/indexing-jobs";
 import { INDEXING_TIMEOUT_SECONDS } from "./prices/job-writers";
 import { eraseUserData } from "./privacy/delete-account";
@@ -63,7 +63,7 @@ export function createFunctions(
       },
       async ({ params }) => {
         // Imported here, so that no other function loads the OCR runtime.
-        const { readReceipt } = await import("./ocr/read-receipt");
+        const { readReceipt } = await import("./reading/read-receipt");
         await processReadingJob(getServices(), params.jobId, readReceipt);
       },
     ),

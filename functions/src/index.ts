@@ -10,7 +10,7 @@ import { setGlobalOptions } from "firebase-functions/options";
 import { createAccountServices } from "./accounts/services";
 import type { FunctionServices } from "./core/services";
 import { createFunctions } from "./create-functions";
-import { createFirestoreMediaStorage } from "./media/firestore-media-storage";
+import { createFirestoreMediaStorage } from "./receipts/media/firestore-media-storage";
 import { createModerationServices } from "./moderation/services";
 import { createNotificationServices } from "./notifications/services";
 import { createPremiumServices } from "./premium/services";

@@ -1,8 +1,8 @@
 import type { Language } from "@notinha/domain/primitives";
 import { useEffect, useEffectEvent } from "react";
 
-import { useUpdateSettings } from "../session/use-profile";
-import { useUser } from "../session/use-user";
+import { useUpdateSettings } from "./use-profile";
+import { useUser } from "./use-user";
 import { useLanguage } from "../ui/use-language";
 
 /** Saves the app's language to the profile, which mail and notifications use. */

@@ -8,7 +8,7 @@ import { getUserDirectory } from "@/libs/storage/state-file";
 import { useServices } from "@/services/services-context";
 
 import type { RemoteData } from "../core/use-subscription";
-import { useProfile } from "../session/use-profile";
+import { useProfile } from "./use-profile";
 import { useLanguage } from "../ui/use-language";
 
 /** Subscribes to the profile, and creates it for a new account. */

@@ -14,7 +14,7 @@ import { type RemoteData, useSubscription } from "../core/use-subscription";
 import { useRequestPushPermission } from "../notifications/use-push-registration";
 import { usePremium } from "../premium/use-premium";
 import { usePremiumAction } from "../premium/use-premium-action";
-import { useArea, useUser } from "../session/use-user";
+import { useArea, useUser } from "../accounts/use-user";
 import { useErrorToast } from "../ui/use-error-message";
 
 /** Newest first. */

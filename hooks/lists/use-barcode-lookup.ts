@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { toast } from "sonner-native";
 
 import { useOperationMutation } from "../core/use-operation";
-import { useArea } from "../session/use-user";
+import { useArea } from "../accounts/use-user";
 import { useErrorToast } from "../ui/use-error-message";
 
 /** Calls `onFound` with the scanned product, or says why there is none. */

@@ -7,7 +7,7 @@ import { generateId } from "@/libs/id";
 import { queueListEdit } from "@/libs/lists/queue-list-edit";
 import { useServices } from "@/services/services-context";
 
-import { useUser } from "../session/use-user";
+import { useUser } from "../accounts/use-user";
 import { useRunWithErrorToast } from "../ui/use-error-message";
 
 /** The change shows at once, works offline and survives a restart. Returns false after showing why it was refused. */

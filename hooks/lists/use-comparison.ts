@@ -11,7 +11,7 @@ import { useServices } from "@/services/services-context";
 import { cacheKeys } from "../core/cache-keys";
 import { useOperationQuery } from "../core/use-operation";
 import type { RemoteData } from "../core/use-subscription";
-import { useArea } from "../session/use-user";
+import { useArea } from "../accounts/use-user";
 
 /** `data.ranking` has all the pages loaded so far. */
 export function useComparison(

@@ -12,7 +12,7 @@ import { toast } from "sonner-native";
 
 import { getOptimisticLists } from "@/libs/lists/queue-list-edit";
 
-import { useUser } from "../session/use-user";
+import { useUser } from "../accounts/use-user";
 import { useChangeList } from "./use-change-list";
 
 type ItemActions = {

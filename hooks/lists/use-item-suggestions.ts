@@ -5,7 +5,7 @@ import { keepPreviousData } from "@tanstack/react-query";
 import { useIsOnline } from "../core/use-is-online";
 import { useOperationQuery } from "../core/use-operation";
 import { SEARCH_CACHE_TIME_MS } from "../prices/use-product-search";
-import { useArea } from "../session/use-user";
+import { useArea } from "../accounts/use-user";
 import { useDebouncedValue } from "../ui/use-debounced-value";
 import { useLists } from "./use-lists";
 

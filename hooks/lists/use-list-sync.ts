@@ -11,7 +11,7 @@ import { useServices } from "@/services/services-context";
 
 import { useQueueProcessor } from "../core/use-queue-processor";
 import { type RemoteData, useSubscription } from "../core/use-subscription";
-import { useUser } from "../session/use-user";
+import { useUser } from "../accounts/use-user";
 
 /** The state of the one listener that all list screens share. */
 export const listenerStatusAtom = atom<

@@ -7,7 +7,7 @@ import { useMemo } from "react";
 import { localEditsAtom, serverListsAtom } from "@/libs/lists/list-state";
 
 import type { RemoteData } from "../core/use-subscription";
-import { useUser } from "../session/use-user";
+import { useUser } from "../accounts/use-user";
 import { listenerStatusAtom } from "./use-list-sync";
 
 /** The user's lists with every local edit applied, most recently changed first. */

@@ -16,7 +16,7 @@ import { useServices } from "@/services/services-context";
 
 import { cacheKeys } from "../core/cache-keys";
 import { useToday } from "../core/use-today";
-import { useArea } from "../session/use-user";
+import { useArea } from "../accounts/use-user";
 
 type OffersByItemId = Record<string, Offer | null>;
 

@@ -12,8 +12,8 @@ import { useEffect, useEffectEvent } from "react";
 import { useServices } from "@/services/services-context";
 
 import { findPosition, isLocationDeniedAtom } from "./use-location";
-import { useUpdateSettings } from "../session/use-profile";
-import { useUser } from "../session/use-user";
+import { useUpdateSettings } from "../accounts/use-profile";
+import { useUser } from "../accounts/use-user";
 
 /** A new centre misses every cached query, so a short move keeps the old one. */
 const MIN_MOVE_METERS = 250;

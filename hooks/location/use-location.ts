@@ -14,8 +14,8 @@ import { createPersistedAtom } from "@/libs/storage/persisted-atom";
 import { useServices } from "@/services/services-context";
 import type { LocationService } from "@/services/shell/types";
 
-import { useUpdateSettings } from "../session/use-profile";
-import { useUser } from "../session/use-user";
+import { useUpdateSettings } from "../accounts/use-profile";
+import { useUser } from "../accounts/use-user";
 import { useErrorToast, useRunWithErrorToast } from "../ui/use-error-message";
 
 /** True from a refusal until the user grants the permission or dismisses the banner. */

@@ -24,7 +24,7 @@ import {
 import { createPersistedAtom } from "@/libs/storage/persisted-atom";
 import type { MapHandle } from "@/services/map/types";
 
-import { useArea } from "../session/use-user";
+import { useArea } from "../accounts/use-user";
 
 const FOCUS_RADIUS_KM = 0.8;
 /** The points that keep a pin clear of the side edges, and of the controls at the top and bottom. */

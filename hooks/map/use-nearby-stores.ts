@@ -5,7 +5,7 @@ import { maxBy } from "es-toolkit";
 import { cacheKeys } from "../core/cache-keys";
 import { useOperationQuery } from "../core/use-operation";
 import type { RemoteData } from "../core/use-subscription";
-import { useArea } from "../session/use-user";
+import { useArea } from "../accounts/use-user";
 
 type StoreList = OperationOutput<"listNearbyStores">;
 

@@ -9,7 +9,7 @@ import { useServices } from "@/services/services-context";
 
 import { useOperationMutation } from "../core/use-operation";
 import { type RemoteData, useSubscription } from "../core/use-subscription";
-import { useUser } from "../session/use-user";
+import { useUser } from "../accounts/use-user";
 
 /** Newest first. */
 export function useNotifications(): RemoteData<Notification[]> {

@@ -7,7 +7,7 @@ import { callOperation } from "@/api/operations";
 import type { PushPermission } from "@/services/notifications/types";
 import { useServices } from "@/services/services-context";
 
-import { useUser } from "../session/use-user";
+import { useUser } from "../accounts/use-user";
 
 const PERMISSION_QUERY_KEY = ["pushPermission"];
 

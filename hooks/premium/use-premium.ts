@@ -9,7 +9,7 @@ import { createEntitlementsSubscription } from "@/api/premium";
 import { useServices } from "@/services/services-context";
 
 import { type RemoteData, useSubscription } from "../core/use-subscription";
-import { useUser } from "../session/use-user";
+import { useUser } from "../accounts/use-user";
 
 type PremiumStatus = {
   /** False until `entitlements` has loaded. */

@@ -5,7 +5,7 @@ import { useServices } from "@/services/services-context";
 
 import { type RemoteData, useSubscription } from "../core/use-subscription";
 import { useToday } from "../core/use-today";
-import { useUser } from "../session/use-user";
+import { useUser } from "../accounts/use-user";
 
 /** The number of receipts that the user has published in the current Brasília month. */
 export function useRewardProgress(): RemoteData<number> & { month: string } {

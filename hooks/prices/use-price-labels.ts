@@ -4,7 +4,7 @@ import { getMeasurePrice } from "@notinha/domain/prices/measure-price";
 import type { ProductSummary } from "@notinha/domain/products/product";
 import type { StoreSummary } from "@notinha/domain/stores/store";
 
-import { useArea, useUser } from "../session/use-user";
+import { useArea, useUser } from "../accounts/use-user";
 import { useFormat } from "../ui/use-format";
 
 type PriceLabels = {

@@ -4,7 +4,7 @@ import type { PriceReport } from "@notinha/domain/prices/operations";
 import type { UseMutationResult, UseQueryResult } from "@tanstack/react-query";
 
 import { useOperationMutation, useOperationQuery } from "../core/use-operation";
-import { useArea } from "../session/use-user";
+import { useArea } from "../accounts/use-user";
 import { PRICE_OPERATION_NAMES } from "./price-operations";
 
 export type ProductPrices = OperationOutput<"getProductPrices">;

@@ -3,7 +3,7 @@ import { keepPreviousData, type UseQueryResult } from "@tanstack/react-query";
 import { milliseconds } from "date-fns";
 
 import { useOperationQuery } from "../core/use-operation";
-import { useArea } from "../session/use-user";
+import { useArea } from "../accounts/use-user";
 import { useDebouncedValue } from "../ui/use-debounced-value";
 
 /** Short enough to keep the results of every keystroke out of the cache on disk. */

@@ -3,7 +3,7 @@ import type { StoreMatch } from "@notinha/domain/stores/store";
 
 import { joinDetails } from "@/libs/format/join-details";
 
-import { useUser } from "../session/use-user";
+import { useUser } from "../accounts/use-user";
 
 /** Gives the street, which tells branches apart, and the city when it is not the user's own. */
 export function useFormatStoreAddress(): (store: StoreMatch) => string {

@@ -2,7 +2,7 @@ import { MAX_SEARCH_QUERY_LENGTH } from "@notinha/domain/prices/operations";
 import {
   createProductChoice,
   type ProductChoice,
-} from "@notinha/domain/review/review-draft";
+} from "@notinha/domain/receipts/review/review-draft";
 
 import { useProductSearch } from "../prices/use-product-search";
 

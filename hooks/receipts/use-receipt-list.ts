@@ -9,7 +9,7 @@ import { useServices } from "@/services/services-context";
 
 import { type UnsentScan, useUnsentScans } from "./use-scan-queue";
 import { type RemoteData, useSubscription } from "../core/use-subscription";
-import { useUser } from "../session/use-user";
+import { useUser } from "../accounts/use-user";
 
 const FIRST_PAGE_SIZE = 30;
 

@@ -2,8 +2,8 @@ import { useStore } from "jotai";
 import { useMemo } from "react";
 
 import { submitReceipt } from "@/api/receipts";
-import { scanQueue } from "@/libs/scan/scan-queue";
-import { createScanSender } from "@/libs/scan/scan-sender";
+import { scanQueue } from "@/libs/receipts/scan-queue";
+import { createScanSender } from "@/libs/receipts/scan-sender";
 import { useServices } from "@/services/services-context";
 
 import { useReceiptList } from "./use-receipt-list";

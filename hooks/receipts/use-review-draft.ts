@@ -2,7 +2,7 @@ import {
   createReviewDraft,
   type ReviewDraft,
   reviewDraftSchema,
-} from "@notinha/domain/review/review-draft";
+} from "@notinha/domain/receipts/review/review-draft";
 import { attempt, omit } from "es-toolkit";
 import { atom, useAtom, useSetAtom } from "jotai";
 import { useMemo } from "react";
@@ -11,7 +11,7 @@ import { z } from "zod";
 import { createPersistedAtom } from "@/libs/storage/persisted-atom";
 
 import type { ReadReceipt } from "./use-receipt";
-import { useUser } from "../session/use-user";
+import { useUser } from "../accounts/use-user";
 import { useRunWithErrorToast } from "../ui/use-error-message";
 
 /** Keyed by receipt id. A receipt has an entry only after its first edit. */

@@ -7,7 +7,7 @@ import {
   removeScanAtom,
   type ScanEntry,
   scanQueue,
-} from "@/libs/scan/scan-queue";
+} from "@/libs/receipts/scan-queue";
 import { useServices } from "@/services/services-context";
 
 import { useIsOnline } from "../core/use-is-online";

@@ -1,7 +1,7 @@
 import type { Area } from "@notinha/domain/geography/area";
 import type { OperationInput } from "@notinha/domain/operations";
-import { createStoreChoice } from "@notinha/domain/review/publication";
-import type { StoreSelection } from "@notinha/domain/review/review-draft";
+import { createStoreChoice } from "@notinha/domain/receipts/review/publication";
+import type { StoreSelection } from "@notinha/domain/receipts/review/review-draft";
 import type { StoreMatch, StoreSummary } from "@notinha/domain/stores/store";
 import {
   keepPreviousData,

@@ -2,7 +2,7 @@ import type { OperationOutput } from "@notinha/domain/operations";
 import type { UseQueryResult } from "@tanstack/react-query";
 
 import { useOperationQuery } from "../core/use-operation";
-import { useUser } from "../session/use-user";
+import { useUser } from "../accounts/use-user";
 
 export function useSpending(): UseQueryResult<OperationOutput<"getSpending">> {
   return useOperationQuery("getSpending", {});

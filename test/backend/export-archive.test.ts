@@ -3,7 +3,7 @@ import assert from "node:assert";
 import { AppError } from "@notinha/domain/errors";
 import { exportSectionSchema } from "@notinha/domain/privacy/operations";
 import { createQueuedReceipt } from "@notinha/domain/receipts/receipt";
-import { getImageFilePath } from "@notinha/functions/media/image-paths";
+import { getImageFilePath } from "@notinha/functions/receipts/media/image-paths";
 import { getReceiptCollection } from "@notinha/functions/receipts/collections";
 import { strFromU8, unzipSync } from "fflate";
 

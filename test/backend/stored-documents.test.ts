@@ -1,5 +1,5 @@
 import "@notinha/functions/create-functions";
-import "@notinha/functions/media/firestore-media-storage";
+import "@notinha/functions/receipts/media/firestore-media-storage";
 
 import { readFileSync } from "node:fs";
 import { join } from "node:path";

@@ -7,7 +7,7 @@ import { createTestListServices } from "./lists";
 import { createTestMapServices } from "./map";
 import { createFakePremiumServices } from "./premium";
 import { createTestPrivacyServices } from "./privacy";
-import { createTestScanServices } from "./scan";
+import { createTestScanServices } from "./receipts";
 import { createTestShellServices } from "./shell";
 
 export function createTestServices(): Services {

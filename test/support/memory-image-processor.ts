@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import sharp from "sharp";
 
-import type { ImageProcessor } from "@/services/scan/types";
+import type { ImageProcessor } from "@/services/receipts/types";
 
 const files = new Map<string, Buffer>();
 

@@ -1,1 +1,1 @@
-export { AppearanceSheet as default } from "@/components/me/preference-sheets";
+export { AppearanceSheet as default } from "@/components/accounts/me/preference-sheets";

@@ -1,1 +1,1 @@
-export { LanguageSheet as default } from "@/components/me/preference-sheets";
+export { LanguageSheet as default } from "@/components/accounts/me/preference-sheets";

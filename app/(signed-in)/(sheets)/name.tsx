@@ -1,1 +1,1 @@
-export { NameSheet as default } from "@/components/me/name-sheet";
+export { NameSheet as default } from "@/components/accounts/me/name-sheet";

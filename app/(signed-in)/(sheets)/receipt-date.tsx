@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { ReadReceiptLoader } from "@/components/receipts/read-receipt-loader";
-import { DateSheet } from "@/components/review/date-sheet";
+import { DateSheet } from "@/components/receipts/review/date-sheet";
 
 export default function ReceiptDateRoute(): ReactNode {
   return (

@@ -3,7 +3,7 @@ import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
 import { ReadReceiptLoader } from "@/components/receipts/read-receipt-loader";
-import { LineSheet } from "@/components/review/line-sheet";
+import { LineSheet } from "@/components/receipts/review/line-sheet";
 import { NotFoundScreen } from "@/components/shell/not-found-screen";
 
 export default function ReceiptLineRoute(): ReactNode {

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 
 import { ReadReceiptLoader } from "@/components/receipts/read-receipt-loader";
-import { StoreSheet } from "@/components/review/store-sheet";
+import { StoreSheet } from "@/components/receipts/review/store-sheet";
 
 export default function ReceiptStoreRoute(): ReactNode {
   return (

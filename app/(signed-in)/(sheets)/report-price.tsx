@@ -2,7 +2,7 @@ import { priceReportSchema } from "@notinha/domain/prices/operations";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
-import { ReportPriceSheet } from "@/components/product/report-price-sheet";
+import { ReportPriceSheet } from "@/components/prices/product/report-price-sheet";
 import { NotFoundScreen } from "@/components/shell/not-found-screen";
 
 export default function ReportPriceRoute(): ReactNode {

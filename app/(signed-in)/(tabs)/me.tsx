@@ -1,1 +1,1 @@
-export { MeScreen as default } from "@/components/me/me-screen";
+export { MeScreen as default } from "@/components/accounts/me/me-screen";

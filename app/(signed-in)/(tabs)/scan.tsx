@@ -1,1 +1,1 @@
-export { ScanScreen as default } from "@/components/scan/scan-screen";
+export { ScanScreen as default } from "@/components/receipts/scan/scan-screen";

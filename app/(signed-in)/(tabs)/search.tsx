@@ -1,1 +1,1 @@
-export { SearchScreen as default } from "@/components/search/search-screen";
+export { SearchScreen as default } from "@/components/prices/search/search-screen";

@@ -1,1 +1,1 @@
-export { BreakdownScreen as default } from "@/components/comparison/breakdown-screen";
+export { BreakdownScreen as default } from "@/components/lists/comparison/breakdown-screen";

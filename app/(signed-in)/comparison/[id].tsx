@@ -1,1 +1,1 @@
-export { ComparisonScreen as default } from "@/components/comparison/comparison-screen";
+export { ComparisonScreen as default } from "@/components/lists/comparison/comparison-screen";

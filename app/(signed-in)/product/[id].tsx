@@ -2,7 +2,7 @@ import { idSchema } from "@notinha/domain/primitives";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
-import { ProductScreen } from "@/components/product/product-screen";
+import { ProductScreen } from "@/components/prices/product/product-screen";
 import { NotFoundScreen } from "@/components/shell/not-found-screen";
 
 export default function ProductRoute(): ReactNode {

@@ -2,7 +2,7 @@ import type { Auth } from "firebase-admin/auth";
 import type { Firestore } from "firebase-admin/firestore";
 
 import type { AccountServices } from "../accounts/services";
-import type { MediaStorage } from "../media/media-storage";
+import type { MediaStorage } from "../receipts/media/media-storage";
 import type { ModerationServices } from "../moderation/services";
 import type { NotificationServices } from "../notifications/services";
 import type { PremiumServices } from "../premium/services";

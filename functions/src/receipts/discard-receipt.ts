@@ -6,7 +6,7 @@ import {
 
 import type { OperationHandler } from "../core/feature";
 import type { FunctionServices } from "../core/services";
-import { getReceiptDirectory } from "../media/image-paths";
+import { getReceiptDirectory } from "./media/image-paths";
 import {
   getReceiptCollection,
   getReceiptDetailCollection,

@@ -5,7 +5,7 @@ import type { Receipt } from "@notinha/domain/receipts/receipt";
 import * as logger from "firebase-functions/logger";
 
 import type { FunctionServices } from "../core/services";
-import { getImageFilePath } from "../media/image-paths";
+import { getImageFilePath } from "./media/image-paths";
 import { getReadingJobCollection } from "./collections";
 import {
   claimReceipt,

@@ -13,7 +13,7 @@ import {
   getImageFilePath,
   getImagePath,
   getReceiptDirectory,
-} from "../media/image-paths";
+} from "./media/image-paths";
 import { getReceiptCollection, getUploadCollection } from "./collections";
 
 const UPLOAD_LIFETIME_MS = milliseconds({ days: 7 });
@@ -32,7 +32,7 @@ const decoderMutex = new Mutex();
 async function encodeImage(
   content: Buffer,
 ): Promise<{ image: Buffer; thumbnail: Buffer }> {
-  const { normalizeImage } = await import("../ocr/normalize-image");
+  const { normalizeImage } = await import("../reading/normalize-image");
   await decoderMutex.acquire();
   try {
     return await normalizeImage(content);

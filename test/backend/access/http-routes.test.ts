@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { createWebApp } from "@notinha/functions/create-web-app";
-import { createMediaApp } from "@notinha/functions/media/create-media-app";
+import { createMediaApp } from "@notinha/functions/receipts/media/create-media-app";
 import { uploadImage } from "@notinha/functions/receipts/uploads";
 import { uniq } from "es-toolkit";
 import type { Router } from "express";

@@ -13,14 +13,14 @@ import {
   getSmallestPhoto,
 } from "@/test/support/receipt-factories";
 
-import { getImageFilePath } from "../../media/image-paths";
-import { normalizeImage } from "../../ocr/normalize-image";
+import { getImageFilePath } from "../media/image-paths";
+import { normalizeImage } from "../../reading/normalize-image";
 import { getReadingJobCollection } from "../collections";
 import { deleteExpiredUploads, uploadImage } from "../uploads";
 
-jest.mock("../../ocr/normalize-image", () => ({
+jest.mock("../../reading/normalize-image", () => ({
   normalizeImage: jest.fn(
-    jest.requireActual("../../ocr/normalize-image").normalizeImage,
+    jest.requireActual("../../reading/normalize-image").normalizeImage,
   ),
 }));
 

@@ -1,0 +1,172 @@
+import { z } from "zod";
+
+import { coordinatesSchema } from "../../geography/area";
+import { localDateSchema } from "../../primitives";
+import { CONFIDENCE_THRESHOLD } from "../../reading/receipt-reading";
+import { reviewedLineSchema } from "../operations";
+import {
+  type Receipt,
+  type ReceiptDetail,
+  receiptLineSchema,
+} from "../receipt";
+import { storeMatchSchema } from "../../stores/store";
+
+const draftLineSchema = z.object({
+  ...reviewedLineSchema.shape,
+  ...receiptLineSchema.pick({
+    rawText: true,
+    category: true,
+    candidates: true,
+  }).shape,
+  /** The amounts were read with low confidence. */
+  isDoubtful: z.boolean(),
+});
+export type DraftLine = z.infer<typeof draftLineSchema>;
+
+const storeSelectionSchema = z.object({
+  store: storeMatchSchema,
+  /** The location that the user confirmed on the map. */
+  pin: coordinatesSchema.nullable(),
+});
+export type StoreSelection = z.infer<typeof storeSelectionSchema>;
+
+/** A ready receipt as the user has edited it so far. */
+export const reviewDraftSchema = z.object({
+  storeSelection: storeSelectionSchema.nullable(),
+  purchasedAt: localDateSchema.nullable(),
+  /** The whole-receipt switch. Turning it off and on again keeps the lines' own switches. */
+  isShared: z.boolean(),
+  lines: z.array(draftLineSchema),
+});
+export type ReviewDraft = z.infer<typeof reviewDraftSchema>;
+
+export type ProductChoice = Pick<
+  DraftLine,
+  "productId" | "productName" | "category"
+>;
+export type LineValues = ProductChoice &
+  Pick<DraftLine, "qty" | "unit" | "unitPriceCents">;
+
+export function createReviewDraft(
+  receipt: Receipt,
+  detail: ReceiptDetail,
+  defaultShare: boolean,
+): ReviewDraft {
+  return {
+    storeSelection: receipt.store && { store: receipt.store, pin: null },
+    purchasedAt: receipt.purchasedAt,
+    isShared: defaultShare,
+    lines: detail.lines.map((line) =>
+      draftLineSchema.parse({
+        ...line,
+        shared: true,
+        amountsConfirmed: false,
+        isDoubtful: line.confidence < CONFIDENCE_THRESHOLD,
+      }),
+    ),
+  };
+}
+
+export function createProductChoice({
+  id,
+  canonicalName,
+  category,
+}: DraftLine["candidates"][number]): ProductChoice {
+  return { productId: id, productName: canonicalName, category };
+}
+
+export function needsAmountCheck(line: DraftLine): boolean {
+  return line.isDoubtful && !line.amountsConfirmed;
+}
+
+export function hasOpenQuestion(line: DraftLine): boolean {
+  return needsAmountCheck(line) || line.candidates.length > 0;
+}
+
+/** A doubtful line stays private until its amounts are confirmed, whatever the switches say. */
+export function isLineShared(draft: ReviewDraft, line: DraftLine): boolean {
+  return draft.isShared && line.shared && !needsAmountCheck(line);
+}
+
+function updateLine(
+  draft: ReviewDraft,
+  lineId: string,
+  changes: Partial<DraftLine>,
+): ReviewDraft {
+  const lines = draft.lines.map((line) =>
+    line.id === lineId ? { ...line, ...changes } : line,
+  );
+  return { ...draft, lines };
+}
+
+export function setReceiptShared(
+  draft: ReviewDraft,
+  isShared: boolean,
+): ReviewDraft {
+  const lines = draft.lines.some(({ shared }) => shared)
+    ? draft.lines
+    : draft.lines.map((line) => ({ ...line, shared: true }));
+  return { ...draft, isShared, lines };
+}
+
+/** On a receipt that is switched off, sharing a line shares that line alone. */
+export function setLineShared(
+  draft: ReviewDraft,
+  lineId: string,
+  shared: boolean,
+): ReviewDraft {
+  const lines = draft.lines.map((line) => ({
+    ...line,
+    shared: line.id === lineId ? shared : draft.isShared && line.shared,
+  }));
+  return { ...draft, isShared: lines.some((line) => line.shared), lines };
+}
+
+export function confirmAmounts(
+  draft: ReviewDraft,
+  lineId: string,
+): ReviewDraft {
+  return updateLine(draft, lineId, { amountsConfirmed: true });
+}
+
+export function chooseProduct(
+  draft: ReviewDraft,
+  lineId: string,
+  product: ProductChoice,
+): ReviewDraft {
+  return updateLine(draft, lineId, { ...product, candidates: [] });
+}
+
+/** Answers the line's questions. A `lineId` that the draft lacks adds a line. */
+export function saveLine(
+  draft: ReviewDraft,
+  lineId: string,
+  values: LineValues,
+): ReviewDraft {
+  const changes = { ...values, candidates: [], amountsConfirmed: true };
+  if (draft.lines.some(({ id }) => id === lineId))
+    return updateLine(draft, lineId, changes);
+  return insertLine(draft, draft.lines.length, {
+    ...changes,
+    id: lineId,
+    rawText: "",
+    shared: true,
+    isDoubtful: false,
+  });
+}
+
+export function insertLine(
+  draft: ReviewDraft,
+  index: number,
+  line: DraftLine,
+): ReviewDraft {
+  const { lines } = removeLine(draft, line.id);
+  return {
+    ...draft,
+    lines: [...lines.slice(0, index), line, ...lines.slice(index)],
+  };
+}
+
+export function removeLine(draft: ReviewDraft, lineId: string): ReviewDraft {
+  return { ...draft, lines: draft.lines.filter(({ id }) => id !== lineId) };
+}
