@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { applyListEdit } from "@notinha/domain/lists/apply-list-edit";
 import type { ListChange, ListEdit } from "@notinha/domain/lists/list-edit";
 import type {
+  AnyBrandSubject,
   ItemContent,
   ProductSubject,
 } from "@notinha/domain/lists/list-item";
@@ -21,6 +22,20 @@ export function buildProductSubject(productId: string): ProductSubject {
     name: productId,
     category: "pantry",
     unit: "un",
+  };
+}
+
+export function buildKindSubject(
+  kind: string,
+  overrides: Partial<AnyBrandSubject> = {},
+): AnyBrandSubject {
+  return {
+    type: "anyBrand",
+    kind,
+    size: null,
+    unit: "un",
+    category: "pantry",
+    ...overrides,
   };
 }
 

@@ -16,6 +16,7 @@ import {
 import { normalizeText } from "../text";
 
 export const MAX_FREE_TEXT_LENGTH = 120;
+export const MAX_NOTE_LENGTH = 120;
 
 /** Stored with the item, so that a list needs no catalogue to be shown offline. */
 const displayFields = {
@@ -31,7 +32,10 @@ const productSubjectSchema = z.object({
 });
 export type ProductSubject = z.infer<typeof productSubjectSchema>;
 
-/** Any product of one kind and size. `size` is null for a kind that is sold by weight or volume. */
+/**
+ * A kind, of any brand and pack size. The item's amount is `qty` times `size`. Without a `size`, `qty` counts
+ * kilograms, litres or pieces, as `unit` says.
+ */
 const anyBrandSubjectSchema = z.object({
   type: z.literal("anyBrand"),
   kind: productNameSchema,
@@ -66,6 +70,9 @@ export const itemContentSchema = z.object({
   subject: listSubjectSchema,
   qty: quantitySchema,
   checked: z.boolean(),
+  note: z.string().trim().max(MAX_NOTE_LENGTH).optional(),
+  /** The words that were understood as `subject`, which "keep as text" restores. */
+  typedText: z.string().trim().max(MAX_FREE_TEXT_LENGTH).optional(),
 });
 export type ItemContent = z.infer<typeof itemContentSchema>;
 

@@ -25,11 +25,11 @@ export function writeItems(
     items.delete(id);
     tombstones.set(id, { id, editedAt });
   }
-  for (const { subject, qty, checked } of writtenItems) {
-    const id = getItemId(subject);
+  for (const item of writtenItems) {
+    const id = getItemId(item.subject);
     if (!isLatestWrite(id)) continue;
     tombstones.delete(id);
-    items.set(id, { id, subject, qty, checked, editedAt });
+    items.set(id, { ...item, id, editedAt });
   }
   if (items.size > MAX_LIST_ITEM_COUNT) {
     throw new AppError(
