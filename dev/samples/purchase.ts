@@ -45,6 +45,7 @@ export function createPurchase(
 export function createSampleReading(purchase: SampleReceipt): ReceiptReading {
   return {
     storeName: purchase.store.name,
+    businessType: "grocery",
     taxId: purchase.store.taxId,
     address: purchase.store.address,
     purchaseDate: purchase.date,
@@ -61,6 +62,8 @@ export function createSampleReading(purchase: SampleReceipt): ReceiptReading {
       unit: item.unit === "KG" ? "kg" : "un",
       unitPriceCents: item.unitPriceCents,
       lineTotalCents: getLineTotalCents(item),
+      printedUnit: item.unit.toUpperCase(),
+      region: null,
       discountCents: item.discountCents ?? 0,
       confidence: 1,
     })),

@@ -96,6 +96,8 @@ export function buildLineReading(
     lineTotalCents: Math.round(qty * unitPriceCents),
     discountCents: 0,
     confidence: 0.99,
+    printedUnit: null,
+    region: null,
     ...overrides,
   };
 }

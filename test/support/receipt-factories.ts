@@ -52,6 +52,7 @@ export function buildReading(
   } = overrides;
   return {
     storeName: "MERCADO BOA VISTA LTDA",
+    businessType: "grocery",
     taxId: "11222333000181",
     address: "RUA DAS ARAUCARIAS, 410, CENTRO, CURITIBA - PR",
     purchaseDate: TEST_DATE,

@@ -1,6 +1,6 @@
 import { sortBy, sumBy } from "es-toolkit";
 
-import { CONFIDENCE_THRESHOLD } from "../reading/receipt-reading";
+import { MIN_MATCH_CONFIDENCE } from "./product";
 import type { CatalogIndex, CatalogProduct } from "./catalog-index";
 import type { Comparison } from "./compare-profiles";
 import {
@@ -20,7 +20,7 @@ import {
 const MAX_MATCH_COUNT = 3;
 
 /** Keeps a product that differs in size, kind, variant or brand below the threshold. */
-const OTHER_PRODUCT_FACTOR = CONFIDENCE_THRESHOLD * 0.9;
+const OTHER_PRODUCT_FACTOR = MIN_MATCH_CONFIDENCE * 0.9;
 
 /** Short names such as "Cenoura" carry little evidence even when every word agrees. */
 const SAME_DESCRIPTION_CONFIDENCE = 0.8;

@@ -63,6 +63,9 @@ export const productSummarySchema = z.object({
 });
 export type ProductSummary = z.infer<typeof productSummarySchema>;
 
+/** A text match below this confidence is offered to the user instead of being applied. */
+export const MIN_MATCH_CONFIDENCE = 0.6;
+
 /** The product proposed for a receipt line. */
 export const productMatchSchema = z.object({
   /** Null when publishing the line would create a product. */

@@ -54,7 +54,7 @@ function listFieldTokens(row: RecognizedText, rowIndex: number): FieldToken[] {
     .map((token) => ({ ...token, rowIndex }));
 }
 
-function looksLikeField(token: FieldToken): boolean {
+function resemblesField(token: FieldToken): boolean {
   return (
     (isAmount(token) && parseCents(token) > 0) ||
     token.isBeforeTimesSign ||
@@ -139,7 +139,7 @@ function getLayoutCost(
       total.rowIndex !== (price ?? quantity ?? total).rowIndex);
   return (
     sumBy(unusedTokens, (token) =>
-      looksLikeField(token) ? UNUSED_FIELD_COST : 0,
+      resemblesField(token) ? UNUSED_FIELD_COST : 0,
     ) +
     getQuantityLayoutCost(tokens, fields) +
     (price ? 0 : ABSENT_PRICE_COST) +

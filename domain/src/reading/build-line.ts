@@ -5,6 +5,7 @@ import { type ItemText, parseItemText } from "./item-text";
 import type { LineCandidate } from "./line-candidates";
 import { restoreDigits } from "./lookalikes";
 import type { ParsedItem } from "./parse-items";
+import { mergeRegions } from "./photo-region";
 import { readBarcode } from "./read-barcode";
 import type { LineReading } from "./receipt-reading";
 import { getSaleUnit } from "./units";
@@ -48,12 +49,14 @@ export function buildLine(
   const isLegible =
     bestText !== undefined && bestText.legibility >= MIN_LEGIBILITY;
   const qty = roundQuantity(choice.qty);
+  const printedUnit = choice.assignment.quantity?.unit ?? null;
   return {
     rawText: bestText?.description ?? "",
     code: barcode ?? (codes[0] ? formatCode(codes[0].text) : null),
     barcode,
     qty,
-    unit: getSaleUnit(choice.assignment.quantity?.unit ?? null, qty),
+    unit: getSaleUnit(printedUnit, qty),
+    printedUnit,
     unitPriceCents: choice.unitPriceCents,
     lineTotalCents: choice.lineTotalCents,
     discountCents: Math.min(
@@ -61,5 +64,6 @@ export function buildLine(
       item.evidence.discountCents + choice.inlineDiscountCents,
     ),
     confidence: isLegible ? confidence : ILLEGIBLE_CONFIDENCE,
+    region: mergeRegions(item.rows.flatMap(({ region }) => region ?? [])),
   };
 }

@@ -1,7 +1,7 @@
 import { orderBy, sumBy } from "es-toolkit";
 
 import type { Interpretation } from "./interpret-rows";
-import { CONFIDENCE_THRESHOLD, type ReadingResult } from "./receipt-reading";
+import { MIN_READING_CONFIDENCE, type ReadingResult } from "./receipt-reading";
 
 /** Outweighs any number of lines. */
 const RECONCILED_SCORE = 1000;
@@ -9,7 +9,7 @@ const RECONCILED_SCORE = 1000;
 const MAX_DOUBTFUL_SHARE = 0.025;
 
 /** False when locating the rows again could give a better result. */
-export function isSatisfactory({
+export function isFinalInterpretation({
   result,
   isReconciled,
 }: Interpretation): boolean {
@@ -20,7 +20,7 @@ export function isSatisfactory({
   const endsBeforeTotals =
     result.totalCents === null && result.hasMissingSection;
   const doubtfulLines = result.lines.filter(
-    (line) => line.confidence < CONFIDENCE_THRESHOLD,
+    (line) => line.confidence < MIN_READING_CONFIDENCE,
   );
   return (
     (isReconciled || endsBeforeTotals) &&

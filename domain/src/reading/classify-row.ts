@@ -57,7 +57,7 @@ function beginsWithCode(text: string, hasAmount: boolean): boolean {
 
 function describeText(
   attempt: RecognizedText,
-): Omit<ClassifiedRow, "attempts"> {
+): Omit<ClassifiedRow, keyof TextRow> {
   const cleanedText = cleanNumbers(attempt);
   const tokens = listNumberTokens(cleanedText);
   const amountCount = tokens.filter(isAmount).length;
@@ -91,7 +91,7 @@ function describeText(
 export function classifyRow(row: TextRow): ClassifiedRow {
   const descriptions = row.attempts.map(describeText);
   return {
-    attempts: row.attempts,
+    ...row,
     text: getRowText(row),
     kind: descriptions.find(({ kind }) => kind !== "other")?.kind ?? "other",
     startsWithCode: descriptions.some(({ startsWithCode }) => startsWithCode),

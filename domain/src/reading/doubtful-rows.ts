@@ -1,7 +1,7 @@
 import type { ClassifiedRow } from "./classify-row";
 import type { ParsedItem } from "./parse-items";
 import { resemblesBrazilianGtin } from "./read-barcode";
-import { CONFIDENCE_THRESHOLD, type LineReading } from "./receipt-reading";
+import { MIN_READING_CONFIDENCE, type LineReading } from "./receipt-reading";
 import { getMeanConfidence } from "./text-row";
 
 const MIN_CLEAR_CONFIDENCE = 0.85;
@@ -13,7 +13,7 @@ export function listDoubtfulItemRows(
   isSumConfirmed: boolean,
 ): ClassifiedRow[] {
   const adjustmentRows = isSumConfirmed ? [] : item.adjustmentRows;
-  if (!line || line.confidence < CONFIDENCE_THRESHOLD)
+  if (!line || line.confidence < MIN_READING_CONFIDENCE)
     return [...item.rows, ...adjustmentRows];
   const hasUncheckedAmounts =
     !isSumConfirmed && !item.candidates[0]?.isVerified;

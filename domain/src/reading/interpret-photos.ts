@@ -3,7 +3,7 @@ import { windowed } from "es-toolkit";
 import type { QrFields } from "../fiscal/qr-payload";
 import type { LocalDate } from "../primitives";
 import { type Interpretation, interpretRows } from "./interpret-rows";
-import { joinPhotos, listSeams } from "./merge-photos";
+import { joinPhotos, listJoinPoints } from "./merge-photos";
 import type { TextRow } from "./text-row";
 
 /**
@@ -18,21 +18,23 @@ export function interpretPhotos(
   const photoRows = photos
     .map((rows) => rows.filter((row) => row.attempts[0].text !== ""))
     .filter((rows) => rows.length > 0);
-  const seamOptions = windowed(photoRows, 2).map(
-    ([upperRows = [], lowerRows = []]) => listSeams(upperRows, lowerRows),
+  const joinPointOptions = windowed(photoRows, 2).map(
+    ([upperRows = [], lowerRows = []]) => listJoinPoints(upperRows, lowerRows),
   );
-  const likelySeams = seamOptions.flatMap((seams) => seams.slice(0, 1));
+  const likelyJoinPoints = joinPointOptions.flatMap((joinPoints) =>
+    joinPoints.slice(0, 1),
+  );
   const likelyInterpretation = interpretRows(
-    joinPhotos(photoRows, likelySeams),
+    joinPhotos(photoRows, likelyJoinPoints),
     qrFields,
     today,
   );
   if (likelyInterpretation.isReconciled) return likelyInterpretation;
 
-  for (const [index, seams] of seamOptions.entries()) {
-    for (const seam of seams.slice(1)) {
+  for (const [index, joinPoints] of joinPointOptions.entries()) {
+    for (const joinPoint of joinPoints.slice(1)) {
       const interpretation = interpretRows(
-        joinPhotos(photoRows, likelySeams.with(index, seam)),
+        joinPhotos(photoRows, likelyJoinPoints.with(index, joinPoint)),
         qrFields,
         today,
       );

@@ -6,6 +6,7 @@ import { buildLine } from "./build-line";
 import { classifyRow } from "./classify-row";
 import { listDoubtfulItemRows } from "./doubtful-rows";
 import { findFailReason } from "./fail-reason";
+import { findBusinessType } from "./find-business-type";
 import {
   markConflictingPrices,
   rateLine,
@@ -18,9 +19,9 @@ import {
   readHeader,
 } from "./read-header";
 import type { ReadingResult } from "./receipt-reading";
-import { reconcileLines } from "./reconcile-lines";
+import { reconcileItems } from "./reconcile-items";
 import { removeNotes } from "./remove-notes";
-import { settleTotal } from "./settle-total";
+import { resolveTotal } from "./resolve-total";
 import { splitSections } from "./split-sections";
 import { getRowText, type TextRow } from "./text-row";
 import { parseTotals } from "./totals";
@@ -66,15 +67,15 @@ export function interpretRows(
     parsedItems,
     totals,
   );
-  const reconciliation = reconcileLines(items, totals);
+  const reconciliation = reconcileItems(items, totals);
   const { choices, isReconciled, isRepaired, unconfirmedIndexes } =
     reconciliation;
-  const { totalCents, adjustmentCents, isConfirmed, hasShortfall } =
-    settleTotal(totals, items, reconciliation);
+  const { totalCents, adjustmentCents, isConfirmed, exceedsLineSum } =
+    resolveTotal(totals, items, reconciliation);
 
   const hasMissingSection =
     !isReconciled &&
-    (hasShortfall || hasSequenceGap || sections.footerRows.length === 0);
+    (exceedsLineSum || hasSequenceGap || sections.footerRows.length === 0);
 
   const getSumCheck = (index: number): SumCheck => {
     if (isReconciled)
@@ -96,6 +97,7 @@ export function interpretRows(
   return {
     result: {
       ...header,
+      businessType: findBusinessType(sections, header.address, compact(lines)),
       totalCents,
       adjustmentCents,
       hasMissingSection,

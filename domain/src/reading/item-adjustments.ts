@@ -1,7 +1,7 @@
 import { sumBy } from "es-toolkit";
 
 import type { ClassifiedRow } from "./classify-row";
-import type { ItemBlock } from "./group-items";
+import type { ItemBlock } from "./item-blocks";
 import {
   findLastAmount,
   isAmount,

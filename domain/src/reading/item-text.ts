@@ -114,7 +114,7 @@ function extractCode(source: RecognizedText): {
   return { code: null, remainder: source.text };
 }
 
-function tidyDescription(text: string, hasQuantity: boolean): string {
+function normalizeDescription(text: string, hasQuantity: boolean): string {
   const description = text
     .replace(EXTRA_CODES, "")
     .replace(TAX_CODES, "")
@@ -143,6 +143,6 @@ export function parseItemText(
     code: code && countDigits(code.text) > 0 ? code : null,
     legibility:
       getMeanConfidence(removeMatches(source, ALWAYS_DOUBTFUL_CHARACTERS)) || 1,
-    description: tidyDescription(remainder, Boolean(assignment?.quantity)),
+    description: normalizeDescription(remainder, Boolean(assignment?.quantity)),
   };
 }

@@ -124,7 +124,7 @@ function fitAttempt(
   return bestFit;
 }
 
-/** Every attempt votes, so one misreading does not outweigh two agreeing readings. */
+/** The cost is the mean over the attempts, so one misreading does not outweigh two agreeing readings. */
 function evaluateAmounts(
   amounts: Amounts,
   evidence: AmountEvidence,
@@ -191,11 +191,11 @@ export function listLineCandidates(evidence: AmountEvidence): LineCandidate[] {
   // Most items multiply as they were read, and need no search.
   const usualCandidates = rankFrom(assignments.slice(0, 1));
   const [best] = usualCandidates;
-  const isSettled =
+  const isVerifiedAsRead =
     evidence.attempts.length === 1 &&
     best?.isVerified &&
     best.assignment === assignments[0];
-  return isSettled ? usualCandidates : rankFrom(assignments);
+  return isVerifiedAsRead ? usualCandidates : rankFrom(assignments);
 }
 
 /** Returns the most likely reading of an item whose total is known from the rest of the receipt. */

@@ -14,13 +14,18 @@ const MAX_CONFIRMED_COST = 9;
 const MIN_CLEAR_CONFIDENCE = 0.9;
 const CONFIRMED_CONFIDENCE = 0.99;
 
-function getCostMargin(choice: LineCandidate, rivals: LineCandidate[]): number {
-  const isDifferent = (rival: LineCandidate) =>
-    rival.qty !== choice.qty ||
-    rival.unitPriceCents !== choice.unitPriceCents ||
-    rival.lineTotalCents !== choice.lineTotalCents;
+function getCostMargin(
+  choice: LineCandidate,
+  alternatives: LineCandidate[],
+): number {
+  const isDifferent = (alternative: LineCandidate) =>
+    alternative.qty !== choice.qty ||
+    alternative.unitPriceCents !== choice.unitPriceCents ||
+    alternative.lineTotalCents !== choice.lineTotalCents;
   return Math.min(
-    ...rivals.filter(isDifferent).map((rival) => rival.cost - choice.cost),
+    ...alternatives
+      .filter(isDifferent)
+      .map((alternative) => alternative.cost - choice.cost),
   );
 }
 
@@ -70,19 +75,19 @@ export function rateLine(
   if (hasLostFactors(choice, allChoices)) return 0.5;
   if (sumCheck === "agrees") {
     if (choice.isVerified) return CONFIRMED_CONFIDENCE;
-    const sameTotalRivals = candidates.filter(
-      (rival) => rival.lineTotalCents === choice.lineTotalCents,
+    const sameTotalAlternatives = candidates.filter(
+      (alternative) => alternative.lineTotalCents === choice.lineTotalCents,
     );
-    return getCostMargin(choice, sameTotalRivals) >= MIN_COST_MARGIN &&
+    return getCostMargin(choice, sameTotalAlternatives) >= MIN_COST_MARGIN &&
       choice.cost <= MAX_CONFIRMED_COST
       ? 0.9
       : 0.5;
   }
-  const isUnrivalled =
+  const isUnambiguous =
     getCostMargin(choice, candidates) >= MIN_COST_MARGIN &&
     choice.cost <= MAX_TRUSTED_COST;
-  if (choice.isVerified) return isUnrivalled ? 0.9 : 0.5;
-  return sumCheck === "unknown" && isUnrivalled && isClearSingleAmount(choice)
+  if (choice.isVerified) return isUnambiguous ? 0.9 : 0.5;
+  return sumCheck === "unknown" && isUnambiguous && isClearSingleAmount(choice)
     ? 0.7
     : 0.4;
 }

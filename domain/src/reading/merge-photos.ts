@@ -5,10 +5,10 @@ import { foldText } from "./keywords";
 import { getRowText, type TextRow } from "./text-row";
 
 /** Where to join two photos: the upper one's rows before `upperEnd`, then the lower one's from `lowerStart`. */
-type Seam = { upperEnd: number; lowerStart: number };
+type JoinPoint = { upperEnd: number; lowerStart: number };
 
 /** The best alignment that ends at a pair of rows. `matches` holds its well-matching pairs. */
-type Alignment = { score: number; matches: Seam[] };
+type Alignment = { score: number; matches: JoinPoint[] };
 
 /** The frame cuts the rows at a photo's edge, more of them when the paper is skewed. */
 const EDGE_ROW_COUNT = 3;
@@ -16,7 +16,7 @@ const EDGE_ROW_PENALTY = 0.05;
 const UNMATCHED_ROW_PENALTY = 0.7;
 /** Two readings of one row differ in a smaller share of their characters than this. */
 const MAX_DIFFERENCE_SHARE = 0.2;
-const MAX_SEAM_COUNT = 8;
+const MAX_JOIN_POINT_COUNT = 8;
 
 function scorePair(upperText: string, lowerText: string): number {
   const length = Math.max(upperText.length, lowerText.length, 1);
@@ -86,33 +86,46 @@ function alignOverlaps(
  * Lists the ways to join two consecutive photos, the most likely first. Each cuts in the middle of
  * an overlap, where both photos show whole rows. The last assumes no overlap.
  */
-export function listSeams(upperRows: TextRow[], lowerRows: TextRow[]): Seam[] {
+export function listJoinPoints(
+  upperRows: TextRow[],
+  lowerRows: TextRow[],
+): JoinPoint[] {
   const foldRow = (row: TextRow) => foldText(getRowText(row));
   const overlaps = alignOverlaps(
     upperRows.map(foldRow),
     lowerRows.map(foldRow),
   ).filter(({ score }) => score > 0);
-  const seamsByOffset = new Map<number, Seam>();
+  const joinPointsByOffset = new Map<number, JoinPoint>();
   for (const { matches } of sortBy(overlaps, [({ score }) => -score])) {
-    const seam = matches[Math.floor(matches.length / 2)];
-    if (seam && !seamsByOffset.has(seam.upperEnd - seam.lowerStart))
-      seamsByOffset.set(seam.upperEnd - seam.lowerStart, seam);
+    const joinPoint = matches[Math.floor(matches.length / 2)];
+    if (
+      joinPoint &&
+      !joinPointsByOffset.has(joinPoint.upperEnd - joinPoint.lowerStart)
+    )
+      joinPointsByOffset.set(
+        joinPoint.upperEnd - joinPoint.lowerStart,
+        joinPoint,
+      );
   }
   return [
-    ...[...seamsByOffset.values()].slice(0, MAX_SEAM_COUNT),
+    ...[...joinPointsByOffset.values()].slice(0, MAX_JOIN_POINT_COUNT),
     { upperEnd: upperRows.length, lowerStart: 0 },
   ];
 }
 
-/** `seams[index]` joins `photos[index]` to the next photo. */
-export function joinPhotos(photos: TextRow[][], seams: Seam[]): TextRow[] {
+/** `joinPoints[index]` joins `photos[index]` to the next photo. */
+export function joinPhotos(
+  photos: TextRow[][],
+  joinPoints: JoinPoint[],
+): TextRow[] {
   return photos.flatMap((rows, index) => {
-    const start = seams[index - 1]?.lowerStart ?? 0;
-    const end = seams[index]?.upperEnd ?? rows.length;
+    const start = joinPoints[index - 1]?.lowerStart ?? 0;
+    const end = joinPoints[index]?.upperEnd ?? rows.length;
     // When the photos above and below overlap each other, the one above already has these rows.
     const repeatedCount = Math.max(
       0,
-      (seams[index - 2]?.lowerStart ?? 0) - (seams[index - 1]?.upperEnd ?? 0),
+      (joinPoints[index - 2]?.lowerStart ?? 0) -
+        (joinPoints[index - 1]?.upperEnd ?? 0),
     );
     return rows.slice(start + repeatedCount, end);
   });

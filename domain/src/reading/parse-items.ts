@@ -2,7 +2,7 @@ import { range, sumBy, windowed } from "es-toolkit";
 
 import { listFieldAssignments } from "./assign-fields";
 import type { ClassifiedRow } from "./classify-row";
-import { groupItems, type ItemBlock } from "./group-items";
+import { groupItemRows, type ItemBlock } from "./item-blocks";
 import { resolveAdjustments } from "./item-adjustments";
 import { parseSequenceNumber } from "./item-text";
 import {
@@ -82,7 +82,7 @@ function parseItem(
 }
 
 export function parseItems(itemRows: ClassifiedRow[]): ParsedItems {
-  const blocks = groupItems(itemRows);
+  const blocks = groupItemRows(itemRows);
   const sequenceNumbers = listSequenceNumbers(blocks);
   const adjustments = resolveAdjustments(blocks, sequenceNumbers);
   const surcharges = itemRows

@@ -21,7 +21,7 @@ type PurchaseTime = {
   purchaseTime: string | null;
 };
 
-type Mention = {
+type DateCandidate = {
   date: LocalDate;
   time: string | null;
   dayText: RecognizedText;
@@ -35,7 +35,7 @@ const DATE_PATTERN =
 const DAY_AND_MONTH_LENGTH = "dd/MM/".length;
 const EXPIRY_LABEL = /VALID|VENC|\bATE\b|SORTEIO|CONSULTA:/;
 
-function listMentions(attempt: RecognizedText): Mention[] {
+function listDateCandidates(attempt: RecognizedText): DateCandidate[] {
   if (EXPIRY_LABEL.test(attempt.text)) return [];
   const compactText = removeMatches(attempt, / /g);
   return [
@@ -68,37 +68,43 @@ export function getDateConfidence(row: TextRow): number {
   return Math.max(
     0,
     ...row.attempts
-      .flatMap(listMentions)
+      .flatMap(listDateCandidates)
       .map(({ time, confidence }) => (time ? confidence : 0)),
   );
 }
 
 /** The access key's month is protected by a check digit, so it corrects one misread digit. */
-function correctMonth(mention: Mention, keyMonth: string): Mention {
+function correctMonth(
+  candidate: DateCandidate,
+  keyMonth: string,
+): DateCandidate {
   const date = localDateSchema.safeParse(
-    keyMonth + mention.date.slice(keyMonth.length),
+    keyMonth + candidate.date.slice(keyMonth.length),
   ).data;
-  return date && distance(date, mention.date) === 1
-    ? { ...mention, date, weight: mention.weight / 4 }
-    : mention;
+  return date && distance(date, candidate.date) === 1
+    ? { ...candidate, date, weight: candidate.weight / 4 }
+    : candidate;
 }
 
 /** A day that has not come yet is misread if the recogniser had an earlier one as its alternative. */
-function correctFutureDay(mention: Mention, latestDate: LocalDate): Mention {
-  if (mention.date <= latestDate) return mention;
-  const formatDate = (day: string) => `${getMonth(mention.date)}-${day}`;
+function correctFutureDay(
+  candidate: DateCandidate,
+  latestDate: LocalDate,
+): DateCandidate {
+  if (candidate.date <= latestDate) return candidate;
+  const formatDate = (day: string) => `${getMonth(candidate.date)}-${day}`;
   const day = repairDigits(
-    mention.dayText,
+    candidate.dayText,
     (digits) =>
       localDateSchema.safeParse(formatDate(digits)).success &&
       formatDate(digits) <= latestDate,
   );
   return day
-    ? { ...mention, date: formatDate(day), weight: mention.weight / 4 }
-    : mention;
+    ? { ...candidate, date: formatDate(day), weight: candidate.weight / 4 }
+    : candidate;
 }
 
-/** Chooses the date that the rows mention most clearly, preferring the key's month and the past. */
+/** Chooses the date that the rows print most clearly, preferring the key's month and the past. */
 export function findPurchaseTime(
   rows: TextRow[],
   keyMonth: string | null,
@@ -106,26 +112,27 @@ export function findPurchaseTime(
 ): PurchaseTime {
   // Fernando de Noronha is an hour ahead of Brasília.
   const latestDate = addLocalDays(today, 1);
-  const mentions = rows
-    .flatMap((row) => row.attempts.flatMap(listMentions))
-    .map((mention) =>
+  const candidates = rows
+    .flatMap((row) => row.attempts.flatMap(listDateCandidates))
+    .map((candidate) =>
       correctFutureDay(
-        keyMonth ? correctMonth(mention, keyMonth) : mention,
+        keyMonth ? correctMonth(candidate, keyMonth) : candidate,
         latestDate,
       ),
     );
-  const plausibleMentions = mentions.filter(
+  const plausibleCandidates = candidates.filter(
     ({ date }) =>
       date <= latestDate && (keyMonth === null || getMonth(date) === keyMonth),
   );
-  const mentionGroups = Object.values(
+  const candidateGroups = Object.values(
     groupBy(
-      plausibleMentions.length > 0 ? plausibleMentions : mentions,
+      plausibleCandidates.length > 0 ? plausibleCandidates : candidates,
       ({ date }) => date,
     ),
   );
   const bestGroup =
-    maxBy(mentionGroups, (group) => sumBy(group, ({ weight }) => weight)) ?? [];
+    maxBy(candidateGroups, (group) => sumBy(group, ({ weight }) => weight)) ??
+    [];
   return {
     purchaseDate: bestGroup[0]?.date ?? null,
     purchaseTime:

@@ -8,12 +8,14 @@ import {
   quantitySchema,
 } from "../primitives";
 import { saleUnitSchema } from "../products/product";
+import { businessTypeSchema } from "./business-type";
+import { photoRegionSchema } from "./photo-region";
 
 export const MAX_RECEIPT_LINE_COUNT = 400;
 export const MAX_LINE_TEXT_LENGTH = 120;
 
 /** A reading below this confidence is marked for the user to check. */
-export const CONFIDENCE_THRESHOLD = 0.6;
+export const MIN_READING_CONFIDENCE = 0.6;
 
 export const lineReadingSchema = z.object({
   /** The printed description, without codes or amounts. */
@@ -24,15 +26,20 @@ export const lineReadingSchema = z.object({
   barcode: z.string().nullable(),
   qty: quantitySchema,
   unit: saleUnitSchema,
+  /** The unit column as printed, such as `CX`. */
+  printedUnit: z.string().nullable().default(null),
   unitPriceCents: priceCentsSchema,
   lineTotalCents: centsSchema,
   discountCents: centsSchema,
   confidence: z.number().min(0).max(1),
+  /** Where the line is printed. */
+  region: photoRegionSchema.nullable().default(null),
 });
 export type LineReading = z.infer<typeof lineReadingSchema>;
 
 export const receiptReadingSchema = z.object({
   storeName: z.string().nullable(),
+  businessType: businessTypeSchema,
   taxId: z.string().nullable(),
   /** The issuer's address as printed, including neighbourhood, city and state. */
   address: z.string().nullable(),

@@ -1,7 +1,7 @@
 import type { ClassifiedRow } from "./classify-row";
 import { isMarkedQuantity } from "./number-tokens";
 import { type ParsedItem, type ParsedItems, parseItems } from "./parse-items";
-import { isExactSum } from "./reconcile-lines";
+import { isExactSum } from "./reconcile-items";
 import type { Totals } from "./totals";
 
 /** An item without a code and without a multiplication, such as `PRECO NORMAL 5,99`. */

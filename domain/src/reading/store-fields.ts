@@ -70,6 +70,11 @@ function cleanText(row: ClassifiedRow): string {
         .replace(/\s+/g, " ");
 }
 
+/** Returns the text of each row that can be a name or an address, and an empty text for the others. */
+export function listIssuerTexts(issuerRows: ClassifiedRow[]): string[] {
+  return issuerRows.map(cleanText);
+}
+
 function scoreName(text: string): number {
   return (
     (TRADE_WORDS.isFoundIn(foldText(text)) ? 2 : 0) +
@@ -97,7 +102,7 @@ export function findStoreFields(issuerRows: ClassifiedRow[]): {
   storeName: string | null;
   address: string | null;
 } {
-  const texts = issuerRows.map(cleanText);
+  const texts = listIssuerTexts(issuerRows);
   const addressStart = findAddressStart(texts);
   const addressTexts =
     addressStart === -1

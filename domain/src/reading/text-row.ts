@@ -1,5 +1,7 @@
 import { meanBy, sumBy } from "es-toolkit";
 
+import type { PhotoRegion } from "./photo-region";
+
 /** The probability of each character that the recogniser considered at one position. */
 export type CharacterProbabilities = Readonly<Record<string, number>>;
 
@@ -12,6 +14,7 @@ export type RecognizedText = {
 /** A printed row, with every attempt at recognising it, the most confident first. */
 export type TextRow = {
   attempts: [RecognizedText, ...RecognizedText[]];
+  region?: PhotoRegion;
 };
 
 /** Separates parts of a row that are printed far apart, such as columns. */

@@ -38,12 +38,12 @@ function sumAmounts(rows: ClassifiedRow[], kind: RowKind): number {
 }
 
 /** An amount that is alone on the row after its label belongs to that label. */
-function joinStrayAmounts(rows: ClassifiedRow[]): ClassifiedRow[] {
-  const isStray = (row: ClassifiedRow | undefined) =>
+function labelDetachedAmounts(rows: ClassifiedRow[]): ClassifiedRow[] {
+  const isDetached = (row: ClassifiedRow | undefined) =>
     row?.kind === "other" && row.hasAmount && !row.hasDescription;
   return rows.map((row, index) => {
     const previousRow = rows[index - 1];
-    return isStray(row) && previousRow && !previousRow.hasAmount
+    return isDetached(row) && previousRow && !previousRow.hasAmount
       ? { ...row, kind: previousRow.kind }
       : row;
   });
@@ -70,7 +70,7 @@ export function parseTotals(
   qrTotalCents: number | null,
   itemSurchargeCents: number,
 ): Totals {
-  const sectionRows = joinStrayAmounts(
+  const sectionRows = labelDetachedAmounts(
     footerRows.slice(0, MAX_TOTALS_ROW_COUNT),
   );
   const sumRows = selectSumRows(sectionRows);

@@ -1,5 +1,5 @@
 import { AppError } from "../errors";
-import { CONFIDENCE_THRESHOLD } from "../reading/receipt-reading";
+import { MIN_READING_CONFIDENCE } from "../reading/receipt-reading";
 import type { ReviewedLine } from "./operations";
 import type { ReceiptDetail, ReceiptLine } from "./receipt";
 import {
@@ -12,6 +12,8 @@ const ADDED_LINE_DEFAULTS = {
   code: null,
   barcode: null,
   discountCents: 0,
+  printedUnit: null,
+  region: null,
   confidence: 1,
   category: "other",
 } as const;
@@ -31,7 +33,7 @@ export function applyReviewedLines(
       line.shared &&
       !amountsConfirmed &&
       readLine &&
-      readLine.confidence < CONFIDENCE_THRESHOLD
+      readLine.confidence < MIN_READING_CONFIDENCE
     ) {
       throw new AppError(
         "invalidInput",

@@ -8,9 +8,11 @@ import {
   type LearnedMatch,
 } from "@notinha/domain/products/learned-match";
 import { matchText } from "@notinha/domain/products/match-text";
-import type { ProductMatch } from "@notinha/domain/products/product";
+import {
+  MIN_MATCH_CONFIDENCE,
+  type ProductMatch,
+} from "@notinha/domain/products/product";
 import { formatProductName } from "@notinha/domain/products/product-name";
-import { CONFIDENCE_THRESHOLD } from "@notinha/domain/reading/receipt-reading";
 
 import { getDocumentsById } from "../core/collection";
 import type { FunctionServices } from "../core/services";
@@ -62,7 +64,7 @@ function matchLineText(
   const [best] = textMatches;
   if (
     best &&
-    best.confidence >= CONFIDENCE_THRESHOLD &&
+    best.confidence >= MIN_MATCH_CONFIDENCE &&
     !hasOtherBarcode(best.product)
   )
     return createMatch(best.product);
@@ -71,7 +73,7 @@ function matchLineText(
       ({ product, confidence }) =>
         confidence >=
         (hasOtherBarcode(product)
-          ? CONFIDENCE_THRESHOLD
+          ? MIN_MATCH_CONFIDENCE
           : MIN_CANDIDATE_CONFIDENCE),
     )
     .map(({ product: { id, canonicalName, category } }) => ({

@@ -10,9 +10,11 @@ import {
   type LearnedMatch,
 } from "@notinha/domain/products/learned-match";
 import { matchText } from "@notinha/domain/products/match-text";
-import type { ProductSummary } from "@notinha/domain/products/product";
+import {
+  MIN_MATCH_CONFIDENCE,
+  type ProductSummary,
+} from "@notinha/domain/products/product";
 import { respellProductName } from "@notinha/domain/products/respell-name";
-import { CONFIDENCE_THRESHOLD } from "@notinha/domain/reading/receipt-reading";
 import { normalizeText } from "@notinha/domain/text";
 import { isEqual } from "es-toolkit";
 import type { Firestore, Transaction } from "firebase-admin/firestore";
@@ -86,7 +88,7 @@ function canAdoptBarcode(
 ): boolean {
   if (!barcode || product.barcode) return false;
   const [match] = matchText(new CatalogIndex([product]), rawText, unit);
-  return match !== undefined && match.confidence >= CONFIDENCE_THRESHOLD;
+  return match !== undefined && match.confidence >= MIN_MATCH_CONFIDENCE;
 }
 
 function resolveLines(

@@ -2,7 +2,7 @@ import type { QrFields } from "@notinha/domain/fiscal/qr-payload";
 import type { LocalDate } from "@notinha/domain/primitives";
 import {
   chooseReading,
-  isSatisfactory,
+  isFinalInterpretation,
 } from "@notinha/domain/reading/choose-reading";
 import { interpretPhotos } from "@notinha/domain/reading/interpret-photos";
 import type { Interpretation } from "@notinha/domain/reading/interpret-rows";
@@ -129,7 +129,7 @@ export async function readReceipt(
       today,
     );
   const interpretations = [interpretation];
-  const isFinished = () => interpretations.some(isSatisfactory);
+  const isFinished = () => interpretations.some(isFinalInterpretation);
 
   if (!isFinished()) {
     const tracedPages = await recognizeTracedPages(pages, qrFields);

@@ -1,4 +1,4 @@
-import { CONFIDENCE_THRESHOLD } from "../../reading/receipt-reading";
+import { MIN_MATCH_CONFIDENCE } from "../product";
 import { matchText } from "../match-text";
 import { createIndex } from "./create-index";
 
@@ -17,7 +17,7 @@ const INDEX = createIndex([
 
 function getAutomaticMatch(rawText: string, index = INDEX): string | null {
   const [match] = matchText(index, rawText, "un");
-  return match && match.confidence >= CONFIDENCE_THRESHOLD
+  return match && match.confidence >= MIN_MATCH_CONFIDENCE
     ? match.product.id
     : null;
 }
@@ -85,7 +85,7 @@ test.each([
 ])("another %s is offered but never matched", (_case, rawText, name) => {
   const matches = matchText(createIndex([name]), rawText, "un");
   expect(matches).toHaveLength(1);
-  expect(matches[0].confidence).toBeLessThan(CONFIDENCE_THRESHOLD);
+  expect(matches[0].confidence).toBeLessThan(MIN_MATCH_CONFIDENCE);
 });
 
 test.each([

@@ -1,6 +1,6 @@
 import { listReadAmounts, readBody } from "@/test/support/reading-factories";
 
-import { CONFIDENCE_THRESHOLD } from "../receipt-reading";
+import { MIN_READING_CONFIDENCE } from "../receipt-reading";
 
 it.each([
   ["the price and the total", "421 TOMATE 0,586 KG 6,994,10"],
@@ -94,7 +94,7 @@ it("marks a line with only a total when other single units have a quantity and a
     "99,60",
     "TOTAL  104,59",
   ]);
-  expect(reading.lines.at(-1)?.confidence).toBeLessThan(CONFIDENCE_THRESHOLD);
+  expect(reading.lines.at(-1)?.confidence).toBeLessThan(MIN_READING_CONFIDENCE);
 });
 
 it("marks single amounts that give one barcode two prices", () => {
@@ -105,5 +105,5 @@ it("marks single amounts that give one barcode two prices", () => {
   ]);
   expect(
     Math.max(...reading.lines.map((line) => line.confidence)),
-  ).toBeLessThan(CONFIDENCE_THRESHOLD);
+  ).toBeLessThan(MIN_READING_CONFIDENCE);
 });

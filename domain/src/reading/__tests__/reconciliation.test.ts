@@ -9,7 +9,7 @@ import {
 } from "@/test/support/reading-factories";
 
 import { interpretRows } from "../interpret-rows";
-import { CONFIDENCE_THRESHOLD } from "../receipt-reading";
+import { MIN_READING_CONFIDENCE } from "../receipt-reading";
 import { addAttempt, getRowText } from "../text-row";
 
 it("keeps three decimals of a weight, and the price per kilogram", () => {
@@ -26,7 +26,7 @@ it.each(["1,96", "1,95"])(
     const [line] = readBody([
       `46 PIMENTAO 0,220 KG X 8,90  ${lineTotal}`,
     ]).lines;
-    expect(line.confidence).toBeGreaterThanOrEqual(CONFIDENCE_THRESHOLD);
+    expect(line.confidence).toBeGreaterThanOrEqual(MIN_READING_CONFIDENCE);
   },
 );
 
@@ -72,7 +72,7 @@ it("marks both lines when either could explain the difference from the total", (
     "TOTAL  28,20",
   ]);
   expect(
-    reading.lines.filter((line) => line.confidence >= CONFIDENCE_THRESHOLD),
+    reading.lines.filter((line) => line.confidence >= MIN_READING_CONFIDENCE),
   ).toEqual([]);
 });
 
@@ -93,7 +93,7 @@ it("keeps an item whose amounts were not read, marked and priced from the total"
     rawText: "ARROZ",
     lineTotalCents: 499,
   });
-  expect(reading.lines[0].confidence).toBeLessThan(CONFIDENCE_THRESHOLD);
+  expect(reading.lines[0].confidence).toBeLessThan(MIN_READING_CONFIDENCE);
 });
 
 it("prices an item from the total when only a fragment of its amount was read", () => {
@@ -111,7 +111,7 @@ it("marks a single amount when another item took whatever the total left", () =>
     "002 5678 LEITE 1UN  5,00",
     "TOTAL  9,99",
   ]);
-  expect(reading.lines[1].confidence).toBeLessThan(CONFIDENCE_THRESHOLD);
+  expect(reading.lines[1].confidence).toBeLessThan(MIN_READING_CONFIDENCE);
 });
 
 it("corrects a misread total from the lines", () => {
@@ -127,7 +127,7 @@ it("corrects a misread total from the lines", () => {
 it("marks a line that does not multiply when no total can decide", () => {
   expect(
     readBody(["1234 ARROZ 1 UN X 4,93  4,99"]).lines[0].confidence,
-  ).toBeLessThan(CONFIDENCE_THRESHOLD);
+  ).toBeLessThan(MIN_READING_CONFIDENCE);
 });
 
 it("asks for another attempt at the rows that do not reconcile, and at no other item", () => {

@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { coordinatesSchema } from "../../geography/area";
 import { localDateSchema } from "../../primitives";
-import { CONFIDENCE_THRESHOLD } from "../../reading/receipt-reading";
+import { MIN_READING_CONFIDENCE } from "../../reading/receipt-reading";
 import { reviewedLineSchema } from "../operations";
 import {
   type Receipt,
@@ -61,7 +61,7 @@ export function createReviewDraft(
         ...line,
         shared: true,
         amountsConfirmed: false,
-        isDoubtful: line.confidence < CONFIDENCE_THRESHOLD,
+        isDoubtful: line.confidence < MIN_READING_CONFIDENCE,
       }),
     ),
   };

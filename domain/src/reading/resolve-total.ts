@@ -7,17 +7,17 @@ import {
   type Reconciliation,
   sumDiscounts,
   sumLineTotals,
-} from "./reconcile-lines";
+} from "./reconcile-items";
 import { getMeanConfidence } from "./text-row";
 import { listAdjustments, type Totals } from "./totals";
 
-type Settlement = {
+type ResolvedTotal = {
   totalCents: number | null;
   adjustmentCents: number;
   /** The lines, discounts and surcharges lead exactly to `totalCents`. */
   isConfirmed: boolean;
   /** `totalCents` exceeds the lines by more than a misreading explains. */
-  hasShortfall: boolean;
+  exceedsLineSum: boolean;
 };
 
 /** Cash and split payments differ from the amount payable, so a payment is weak evidence. */
@@ -64,11 +64,11 @@ function choosePayableCents(
 }
 
 /** Decides the amount payable, and compares it with the lines. */
-export function settleTotal(
+export function resolveTotal(
   totals: Totals,
   items: ParsedItem[],
   { choices, isReconciled }: Reconciliation,
-): Settlement {
+): ResolvedTotal {
   const grossCents = sumLineTotals(choices);
   const discountCents = sumDiscounts(items, choices);
   const expectedCents = listAdjustments(totals, discountCents).map(
@@ -91,7 +91,7 @@ export function settleTotal(
     totalCents,
     adjustmentCents: explainedCents - (grossCents - discountCents),
     isConfirmed,
-    hasShortfall:
+    exceedsLineSum:
       totalCents !== null && totalCents - explainedCents > toleratedCents,
   };
 }

@@ -113,13 +113,13 @@ function listSingleItemRepairs(
 }
 
 /**
- * Lists the items that a rival repair changes otherwise. A repair without strong evidence absorbs
+ * Lists the items that an alternative repair changes otherwise. A repair without strong evidence absorbs
  * any other misreading, so after it the sum confirms no item that does not multiply as it was read.
  */
 function listUnconfirmedIndexes(
   items: ParsedItem[],
   repair: Repair,
-  rivals: Repair[],
+  alternatives: Repair[],
 ): number[] {
   if (repair.cost > MAX_TRUSTED_REPAIR_COST)
     return items.flatMap(({ candidates: [best] }, index) =>
@@ -127,27 +127,29 @@ function listUnconfirmedIndexes(
     );
   const closeRepairs = [
     repair,
-    ...rivals.filter(({ cost }) => cost < repair.cost + MIN_REPAIR_MARGIN),
+    ...alternatives.filter(
+      ({ cost }) => cost < repair.cost + MIN_REPAIR_MARGIN,
+    ),
   ];
   const changedIndexes = uniq(
     closeRepairs.flatMap(({ replacements }) => [...replacements.keys()]),
   );
-  const isDisputed = (index: number) =>
+  const isAmbiguous = (index: number) =>
     new Set(
       closeRepairs.map(
         ({ replacements }) => replacements.get(index)?.lineTotalCents,
       ),
     ).size > 1;
-  return changedIndexes.filter(isDisputed);
+  return changedIndexes.filter(isAmbiguous);
 }
 
-function listLikeliestChoices(items: ParsedItem[]): (LineCandidate | null)[] {
+function listTopCandidates(items: ParsedItem[]): (LineCandidate | null)[] {
   return items.map(({ candidates }) => candidates[0] ?? null);
 }
 
 /** Lists how far the items' most likely readings are from each sum that would explain a printed amount. */
 function listSumChanges(items: ParsedItem[], totals: Totals): number[] {
-  const choices = listLikeliestChoices(items);
+  const choices = listTopCandidates(items);
   const sumCents = sumLineTotals(choices);
   return listTargetSums(totals, sumDiscounts(items, choices)).map(
     (target) => target - sumCents,
@@ -160,11 +162,11 @@ export function isExactSum(items: ParsedItem[], totals: Totals): boolean {
 }
 
 /** Chooses the most likely readings of the items that add up to the receipt's total. */
-export function reconcileLines(
+export function reconcileItems(
   items: ParsedItem[],
   totals: Totals,
 ): Reconciliation {
-  const choices = listLikeliestChoices(items);
+  const choices = listTopCandidates(items);
   const unrepaired = { choices, isRepaired: false, unconfirmedIndexes: [] };
   const sumChanges = listSumChanges(items, totals);
   if (sumChanges.includes(0)) return { ...unrepaired, isReconciled: true };
@@ -176,7 +178,7 @@ export function reconcileLines(
       listSingleItemRepairs(items, sumChange),
     ].flat(),
   );
-  const [repair, ...rivals] = sortBy(repairs, ["cost"]);
+  const [repair, ...alternatives] = sortBy(repairs, ["cost"]);
   if (!repair || repair.cost > MAX_REPAIR_COST) {
     const discountCents = sumDiscounts(items, choices);
     const sumCents = sumLineTotals(choices);
@@ -194,6 +196,6 @@ export function reconcileLines(
     ),
     isReconciled: true,
     isRepaired: true,
-    unconfirmedIndexes: listUnconfirmedIndexes(items, repair, rivals),
+    unconfirmedIndexes: listUnconfirmedIndexes(items, repair, alternatives),
   };
 }

@@ -119,7 +119,7 @@ function startsNewItem(
 }
 
 /** Where the amounts have rows of their own, a word on such a row is a misread unit or label. */
-function ignoreStrayWords(rows: ClassifiedRow[]): ClassifiedRow[] {
+function ignoreSpuriousWords(rows: ClassifiedRow[]): ClassifiedRow[] {
   const pricedRows = rows.filter((row) => row.hasUnitPrice);
   if (
     pricedRows.filter((row) => !row.hasDescription).length <
@@ -134,8 +134,8 @@ function ignoreStrayWords(rows: ClassifiedRow[]): ClassifiedRow[] {
   });
 }
 
-export function groupItems(itemRows: ClassifiedRow[]): ItemBlock[] {
-  const rows = ignoreStrayWords(
+export function groupItemRows(itemRows: ClassifiedRow[]): ItemBlock[] {
+  const rows = ignoreSpuriousWords(
     itemRows.filter((row) => isAdjustment(row) || isItemText(row)),
   );
   const blocks: ItemBlock[] = [];

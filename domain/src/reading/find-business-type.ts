@@ -1,0 +1,73 @@
+import { maxBy, meanBy } from "es-toolkit";
+
+import { parseDescription } from "../products/parse-description";
+import type { ProductCategory } from "../products/product";
+import { type BusinessType, businessTypeSchema } from "./business-type";
+import { BUSINESS_WORDS } from "./business-words";
+import { foldText } from "./keywords";
+import type { LineReading } from "./receipt-reading";
+import type { Sections } from "./split-sections";
+import { listIssuerTexts, selectIssuerRows } from "./store-fields";
+
+type Line = Pick<LineReading, "rawText" | "unit" | "barcode">;
+
+/** A trade in the name outweighs the lines, which score at most 1, since pharmacies and petrol stations sell groceries too. */
+const NAME_SCORE = 1.1;
+const LABEL_SCORE = 0.6;
+/** A grocer's receipt has a few lines of any type, so a type needs more than this to beat `other`. */
+const DEFAULT_SCORE = 0.25;
+/** Restaurants and general stores sell these too. */
+const COMMON_CATEGORIES: ProductCategory[] = [
+  "beverages",
+  "alcohol",
+  "household",
+  "personalCare",
+];
+const COMMON_CATEGORY_SCORE = 0.5;
+const MEDICINE_DOSE = /\d ?MC?G\b/;
+
+function containsWord(texts: string[], foldedWords: string[]): boolean {
+  return texts.some((text) => {
+    const foldedText = ` ${text.split(/\W+/).map(foldText).join(" ")} `;
+    return foldedWords.some((word) => foldedText.includes(word));
+  });
+}
+
+/** Returns the type of business that sells `line`, and how strongly the line shows it. */
+function classifyLine(line: Line): { type: BusinessType; score: number } {
+  // A barcode is on a packed product, such as a frozen pizza.
+  const type = businessTypeSchema.options.find(
+    (option) =>
+      !(option === "foodService" && line.barcode) &&
+      containsWord([line.rawText], BUSINESS_WORDS[option].items),
+  );
+  if (type) return { type, score: 1 };
+  const category = parseDescription(line.rawText).kind?.category;
+  if (category === "pharmacy" || MEDICINE_DOSE.test(line.rawText))
+    return { type: "pharmacy", score: 1 };
+  if (!category) return { type: "grocery", score: line.unit === "kg" ? 1 : 0 };
+  return {
+    type: "grocery",
+    score: COMMON_CATEGORIES.includes(category) ? COMMON_CATEGORY_SCORE : 1,
+  };
+}
+
+/** Classifies the issuer by the trade in its name, the labels that its trade prints, and what it sold. */
+export function findBusinessType(
+  { headerRows, footerRows }: Sections,
+  address: string | null,
+  lines: Line[],
+): BusinessType {
+  // A street or a shopping centre can be named after any trade.
+  const nameTexts = listIssuerTexts(selectIssuerRows(headerRows)).filter(
+    (text) => !address?.includes(text),
+  );
+  const labelTexts = [...headerRows, ...footerRows].map(({ text }) => text);
+  const lineTypes = lines.map(classifyLine);
+  const scoreType = (type: BusinessType) =>
+    (containsWord(nameTexts, BUSINESS_WORDS[type].names) ? NAME_SCORE : 0) +
+    (containsWord(labelTexts, BUSINESS_WORDS[type].labels) ? LABEL_SCORE : 0) +
+    (meanBy(lineTypes, (line) => (line.type === type ? line.score : 0)) || 0) +
+    (type === "other" ? DEFAULT_SCORE : 0);
+  return maxBy(businessTypeSchema.options, scoreType) ?? "other";
+}
