@@ -12,11 +12,10 @@ import {
   getObservationCollection,
 } from "@notinha/functions/prices/collections";
 import { processIndexingJob } from "@notinha/functions/prices/indexing-jobs";
-import { prepareObservationMove } from "@notinha/functions/prices/update-observations";
 import {
-  getObservationId,
-  writeReceiptObservations,
-} from "@notinha/functions/prices/write-observations";
+  prepareReceiptObservations,
+  type Publication,
+} from "@notinha/functions/prices/receipt-observations";
 import { delay } from "es-toolkit";
 
 import { TEST_CITY } from "./backend";
@@ -45,46 +44,62 @@ const POLL_INTERVAL_MS = 50;
 
 let publicationCount = 0;
 
-/** Publishes a one-line receipt of a new user, and leaves its indexing job pending. Returns the observation's id. */
+/** Makes a receipt's observations equal to `publication`, and leaves the indexing job pending. */
+export function setReceiptObservations(
+  services: FunctionServices,
+  receiptId: string,
+  publication: Publication | null,
+): Promise<Observation[]> {
+  // A test's clock does not advance, and publication time orders the prices of one day.
+  const publishedAt = services.clock.getTime() + publicationCount++;
+  return services.firestore.runTransaction(async (transaction) => {
+    const observations = await prepareReceiptObservations(
+      { ...services, clock: { getTime: () => publishedAt } },
+      transaction,
+      receiptId,
+      publication,
+    );
+    observations.write();
+    return observations.result;
+  });
+}
+
+/**
+ * Publishes a one-line receipt of a new user, and leaves its indexing job pending. Returns the observation's id.
+ * Repeating a `receiptId` corrects that receipt.
+ */
 export async function publishPrice(
   services: FunctionServices,
-  options: PriceOptions,
-): Promise<string> {
-  const {
+  {
     product,
     store,
     unitPriceCents,
     ageInDays = 0,
+    observedTime,
     discountCents = 0,
     edited = false,
+    userId = randomUUID(),
     receiptId = randomUUID(),
-  } = options;
-  const now = services.clock.getTime();
-  // A test's clock does not advance, and publication time orders the prices of one day.
-  const publishedAt = now + publicationCount++;
-  await services.firestore.runTransaction(async (transaction) =>
-    writeReceiptObservations(
-      { ...services, clock: { getTime: () => publishedAt } },
-      transaction,
+  }: PriceOptions,
+): Promise<string> {
+  const today = getBrasiliaDate(services.clock.getTime());
+  const [observation] = await setReceiptObservations(services, receiptId, {
+    userId,
+    storeId: store.id,
+    observedAt: addLocalDays(today, -ageInDays),
+    observedTime: observedTime ?? null,
+    lines: [
       {
-        receiptId,
-        userId: options.userId ?? randomUUID(),
-        store,
-        observedAt: addLocalDays(getBrasiliaDate(now), -ageInDays),
-        observedTime: options.observedTime ?? null,
-        lines: [
-          {
-            lineId: randomUUID(),
-            productId: product.id,
-            unitPriceCents,
-            discountCents,
-            edited,
-          },
-        ],
+        lineId: `line-of-${receiptId}`,
+        productId: product.id,
+        unitPriceCents,
+        discountCents,
+        edited,
       },
-    ),
-  );
-  return getObservationId(receiptId, product.id);
+    ],
+  });
+  if (!observation) throw new Error(`receiptId ${receiptId} has no price`);
+  return observation.id;
 }
 
 /** Does the work of the `indexReceiptPrices` trigger, which does not fire in a test's project. */
@@ -118,21 +133,4 @@ export async function addPrice(
   const observationId = await publishPrice(services, options);
   await processPendingJobs(services);
   return getObservation(services, observationId);
-}
-
-/** Moves a receipt's prices to `store`, and leaves the indexing job pending. */
-export function moveReceiptObservations(
-  services: FunctionServices,
-  receiptId: string,
-  store: StoreSummary,
-): Promise<void> {
-  return services.firestore.runTransaction(async (transaction) => {
-    const move = await prepareObservationMove(
-      services,
-      transaction,
-      receiptId,
-      store.id,
-    );
-    move.write();
-  });
 }

@@ -1,3 +1,4 @@
+import { isEqual } from "es-toolkit";
 import { z } from "zod";
 
 import {
@@ -43,7 +44,9 @@ export const observationSchema = priceSchema.extend({
   edited: z.boolean(),
   hidden: z.boolean(),
   hiddenReason: hiddenReasonSchema.nullable(),
-  /** The product's 30-day median at the outlier check; null without earlier prices. */
+  /** A moderator showed the price, so no outlier check hides it. */
+  isApproved: z.boolean().default(false),
+  /** The median that the last outlier check compared the price with; null without one. */
   medianCents: priceCentsSchema.nullable(),
   /** The number of users who reported the price since a moderator last restored it. */
   flags: z.int().nonnegative(),
@@ -84,6 +87,7 @@ export function createObservation({
     orderKey: [fields.observedAt, time, publicationTime, fields.id].join(" "),
     hidden: true,
     hiddenReason: "unchecked",
+    isApproved: false,
     medianCents: null,
     flags: 0,
     flagReasons: [],
@@ -108,6 +112,35 @@ export function setHiddenReason(
   };
 }
 
+/** True when reports or a moderator hid the observation. It is then no evidence, and no outlier check shows it. */
+export function isRejected({ hiddenReason }: Observation): boolean {
+  return hiddenReason === "flags" || hiddenReason === "moderator";
+}
+
+/** Applies the owner's correction of anything but the product and the amount. Reports and a rejection stay. */
+export function correctObservation(
+  stored: Observation,
+  fields: Omit<ObservationInput, "id" | "publishedAt">,
+): Observation {
+  const { id, publishedAt, flags, flagReasons, reviewQueues } = stored;
+  const { observedTime, ...storedFields } = fields;
+  const created = createObservation({ ...fields, id, publishedAt });
+  const { orderKey } = created;
+  if (isEqual(stored, { ...stored, ...storedFields, orderKey })) return stored;
+  return setHiddenReason(
+    {
+      ...created,
+      flags,
+      flagReasons,
+      reviewQueues: [
+        ...created.reviewQueues,
+        ...reviewQueues.filter((queue) => queue === "flagged"),
+      ],
+    },
+    isRejected(stored) ? stored.hiddenReason : "unchecked",
+  );
+}
+
 export function addFlag(
   observation: Observation,
   reason: FlagReason,
@@ -130,7 +163,7 @@ export function applyModeratorDecision(
   observation: Observation,
   hidden: boolean,
 ): Observation {
-  const reviewed = { ...observation, reviewQueues: [] };
+  const reviewed = { ...observation, isApproved: !hidden, reviewQueues: [] };
   return hidden
     ? setHiddenReason(reviewed, "moderator")
     : setHiddenReason({ ...reviewed, flags: 0, flagReasons: [] }, null);

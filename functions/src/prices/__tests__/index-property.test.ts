@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import type { ProductSummary } from "@notinha/domain/products/product";
 import type { StoreSummary } from "@notinha/domain/stores/store";
 import fc from "fast-check";
@@ -5,9 +7,9 @@ import fc from "fast-check";
 import { createTestBackend, TEST_CITY } from "@/test/support/backend";
 import { addProduct, addStore } from "@/test/support/catalog-factories";
 import {
-  moveReceiptObservations,
   processPendingJobs,
   publishPrice,
+  setReceiptObservations,
 } from "@/test/support/price-factories";
 
 import type { FunctionServices } from "../../core/services";
@@ -37,7 +39,8 @@ const stepArbitrary = fc.oneof(
   {
     weight: 8,
     arbitrary: fc.record({
-      type: fc.constant("publish"),
+      type: fc.constantFrom("publish", "publish", "correct"),
+      publication: selector,
       product: selector,
       store: selector,
       // The extremes are outliers, and the ages cover three months.
@@ -64,9 +67,8 @@ const stepArbitrary = fc.oneof(
   {
     weight: 2,
     arbitrary: fc.record({
-      type: fc.constant("moveReceipt"),
+      type: fc.constant("withdraw"),
       publication: selector,
-      store: selector,
     }),
   },
   {
@@ -89,13 +91,21 @@ function selectItem<Item>(items: Item[], index: number): Item {
   return items[index % items.length] as Item;
 }
 
+/** Removes the selected item, and returns it in an array that is empty when `items` is. */
+function takeItem<Item>(items: Item[], index: number): Item[] {
+  return items.splice(index % items.length, 1);
+}
+
 async function runStep(
   { services, products, stores, publications, tasks }: Scenario,
   step: Step,
 ): Promise<void> {
   switch (step.type) {
-    case "publish": {
-      const receiptId = `receipt-${publications.length}`;
+    case "publish":
+    case "correct": {
+      const [corrected] =
+        step.type === "correct" ? takeItem(publications, step.publication) : [];
+      const receiptId = corrected?.receiptId ?? randomUUID();
       const options = {
         ...step,
         receiptId,
@@ -131,13 +141,10 @@ async function runStep(
         selectItem(publications, step.publication).observationId,
         step.hidden,
       );
-    case "moveReceipt":
-      if (publications.length === 0) return;
-      return moveReceiptObservations(
-        services,
-        selectItem(publications, step.publication).receiptId,
-        selectItem(stores, step.store),
-      );
+    case "withdraw":
+      for (const { receiptId } of takeItem(publications, step.publication))
+        await setReceiptObservations(services, receiptId, null);
+      return;
     case "moveStore": {
       const pin = { lat: TEST_CITY.lat + step.latOffset, lng: TEST_CITY.lng };
       await updateStore(services, selectItem(stores, step.store).id, {

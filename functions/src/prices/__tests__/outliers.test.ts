@@ -1,10 +1,6 @@
 import { addStore } from "@/test/support/catalog-factories";
 import { setUpPriceBackend } from "@/test/support/price-backend";
-import {
-  getObservation,
-  moveReceiptObservations,
-  processPendingJobs,
-} from "@/test/support/price-factories";
+import { getObservation } from "@/test/support/price-factories";
 
 import { setObservationHidden } from "../update-observations";
 
@@ -93,12 +89,10 @@ describe("with a median of 10.00", () => {
     const { id } = await backend.addPrice(5000, { receiptId: "receipt-1" });
     await backend.addPrice(5000);
 
-    await moveReceiptObservations(
-      backend.services,
-      "receipt-1",
-      await addStore(backend.services),
-    );
-    await processPendingJobs(backend.services);
+    await backend.addPrice(5000, {
+      receiptId: "receipt-1",
+      store: await addStore(backend.services),
+    });
 
     expect(await getObservation(backend.services, id)).toMatchObject({
       hiddenReason: "outlier",
