@@ -5,9 +5,11 @@ process.env.EXPO_PUBLIC_USE_RN_FETCH = "1";
 
 /** Prefixes of the packages that ship only as ES modules. */
 const ES_MODULE_PACKAGES = [
+  "@exodus/bytes",
   "@faker-js",
   "@peculiar",
   "asn1js",
+  "encoding-sniffer",
   "geolib",
   "image-dimensions",
   "jose",

@@ -1,3 +1,4 @@
+import { readFile } from "node:fs/promises";
 import { parseArgs } from "node:util";
 
 import { emailSchema } from "@notinha/domain/accounts/sign-in-code";
@@ -5,21 +6,38 @@ import { deleteApp, initializeApp } from "firebase-admin/app";
 import { getAuth } from "firebase-admin/auth";
 import { getFirestore } from "firebase-admin/firestore";
 
+import {
+  formatImportReport,
+  type ImportReport,
+} from "../src/imports/import-report";
 import { setModeratorRole } from "../src/moderation/role";
 import { rebuildPriceIndex } from "../src/prices/rebuild-index";
 import { rebuildSearchIndex } from "../src/products/load-catalog";
+import { rebuildStoreCells } from "../src/stores/rebuild-store-cells";
 
 const USAGE = `Usage: npm run operator -- --project PROJECT_ID COMMAND
 
   grant-moderator EMAIL    Gives an account the moderator role
   revoke-moderator EMAIL   Takes the role away
   rebuild-price-index      Derives the price index again from the observations
-  rebuild-search-index     Writes the search snapshot again from the products`;
+  rebuild-search-index     Writes the search snapshot again from the products
+  rebuild-store-cells      Writes the map's cells again from the stores`;
 
 function parseEmail(text: string | undefined): string {
   const { data: email } = emailSchema.safeParse(text);
   if (!email) throw new Error(`EMAIL must be an e-mail address.\n\n${USAGE}`);
   return email;
+}
+
+/** A skipped row makes the command exit with 1, after the other rows are imported. */
+export async function runImport(
+  filePath: string | undefined,
+  importFile: (bytes: Buffer) => Promise<ImportReport>,
+): Promise<string> {
+  if (!filePath) throw new Error(`FILE is missing.\n\n${USAGE}`);
+  const report = await importFile(await readFile(filePath));
+  if (report.rowErrors.length > 0) process.exitCode = 1;
+  return formatImportReport(report);
 }
 
 /** Runs the command against the default Firebase app, and returns its report. */
@@ -36,6 +54,8 @@ async function runCommand([name, argument]: string[]): Promise<string> {
       return "Rebuilt the price index.";
     case "rebuild-search-index":
       return `Indexed ${await rebuildSearchIndex({ firestore: getFirestore() })} products.`;
+    case "rebuild-store-cells":
+      return `Listed ${await rebuildStoreCells(getFirestore())} stores.`;
     default:
       throw new Error(USAGE);
   }

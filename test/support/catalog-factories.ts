@@ -1,6 +1,5 @@
 import { randomUUID } from "node:crypto";
 
-import { getCellId } from "@notinha/domain/geography/cells";
 import { describeProduct } from "@notinha/domain/products/describe-product";
 import type { ProductSummary } from "@notinha/domain/products/product";
 import type { StoreSummary } from "@notinha/domain/stores/store";
@@ -12,8 +11,7 @@ import {
   type Store,
 } from "@notinha/functions/stores/collections";
 import { prepareStoreSave } from "@notinha/functions/stores/save-store";
-import { prepareCellUpdate } from "@notinha/functions/stores/store-cells";
-import { groupBy } from "es-toolkit";
+import { writeStoreCells } from "@notinha/functions/stores/store-cells";
 
 import { buildStore } from "./store-factories";
 
@@ -52,6 +50,8 @@ function buildStoreDocument(
     ...buildStore(),
     taxId: null,
     isPinConfirmed: false,
+    isListed: true,
+    isImported: false,
     createdFrom: null,
     creatorId: null,
     createdAt: clock.getTime(),
@@ -79,20 +79,9 @@ export async function addStoresInBulk(
 ): Promise<void> {
   const { firestore } = services;
   const writer = createBatchWriter(firestore);
-  for (const store of stores)
-    await writer.set(
-      getStoreCollection(firestore).doc(store.id),
-      buildStoreDocument(services, store),
-    );
+  const documents = stores.map((store) => buildStoreDocument(services, store));
+  for (const store of documents)
+    await writer.set(getStoreCollection(firestore).doc(store.id), store);
   await writer.flush();
-  for (const [cellId, cellStores] of Object.entries(groupBy(stores, getCellId)))
-    await firestore.runTransaction(async (transaction) => {
-      const writeCell = await prepareCellUpdate(
-        firestore,
-        transaction,
-        cellId,
-        cellStores,
-      );
-      writeCell();
-    });
+  await writeStoreCells(firestore, documents);
 }

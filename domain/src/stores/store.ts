@@ -34,6 +34,9 @@ export const storeSummarySchema = coordinatesSchema.extend({
 });
 export type StoreSummary = z.infer<typeof storeSummarySchema>;
 
+/** A store as the server reads it from a cell. `chainId` is the root of its CNPJ, when that is known. */
+export type AreaStore = StoreSummary & { chainId: string | null };
+
 /** The store proposed for a receipt. `id` is null for a store that publishing would create. */
 export const storeMatchSchema = storeSummarySchema.extend({
   id: idSchema.nullable(),

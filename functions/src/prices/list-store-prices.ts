@@ -10,7 +10,7 @@ import type { OperationHandler } from "../core/feature";
 import type { FunctionServices } from "../core/services";
 import { getProducts } from "../products/get-products";
 import { searchCatalog } from "../products/search-catalog";
-import { requireStore } from "../stores/find-store";
+import { requireListedStore } from "../stores/find-store";
 import { getStorePriceCollection } from "./collections";
 import { findSparseDocuments } from "./queries";
 
@@ -74,7 +74,7 @@ export const listStorePrices: OperationHandler<
   typeof priceOperations.listStorePrices
 > = async (services, _user, { storeId, query, cursor }) => {
   const [store, page] = await Promise.all([
-    requireStore(services.firestore, storeId),
+    requireListedStore(services.firestore, storeId),
     query
       ? searchStore(services, storeId, query)
       : readPage(services, storeId, cursor),

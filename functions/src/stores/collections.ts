@@ -9,6 +9,10 @@ const storeSchema = storeSummarySchema.extend({
   taxId: z.string().nullable(),
   /** Set by two agreeing users or by a moderator. Only a moderator moves a confirmed pin. */
   isPinConfirmed: z.boolean(),
+  /** False while the store has no price. The document stays, so that a draft that names it can still be published. */
+  isListed: z.boolean().default(true),
+  /** Known from an operator's import, and therefore listed without prices. */
+  isImported: z.boolean().default(false),
   /** The receipt and the user that created the store, until that account is deleted. */
   createdFrom: idSchema.nullable(),
   creatorId: idSchema.nullable(),

@@ -27,6 +27,17 @@ export async function requireStore(
   return requireData(await getStoreCollection(firestore).doc(storeId).get());
 }
 
+/** A store that left the map is missing for shoppers. */
+export async function requireListedStore(
+  firestore: Firestore,
+  storeId: string,
+): Promise<Store> {
+  const store = await requireStore(firestore, storeId);
+  if (!store.isListed)
+    throw new AppError("notFound", `Store ${storeId} is not listed`);
+  return store;
+}
+
 export async function findStoreByTaxId(
   firestore: Firestore,
   taxId: string | null,

@@ -90,6 +90,8 @@ async function resolveNewStore(
     ...geocodeAddress(choice.address, city, cityStores),
     taxId,
     isPinConfirmed: false,
+    isListed: true,
+    isImported: false,
     createdFrom: request.receiptId,
     creatorId: request.userId,
     createdAt: clock.getTime(),
@@ -135,6 +137,7 @@ async function preparePinVote(
       earlierVotes.docs.map((snapshot) => snapshot.data()),
     ),
     locationPrecision: "exact",
+    isListed: true,
   };
   const save = await prepareStoreSave(
     services,
@@ -168,5 +171,12 @@ export async function prepareStore(
   if (pin && isReceiptFromStore && !store.isPinConfirmed)
     return preparePinVote(services, transaction, resolved, pin, request.userId);
   if (isNew) return prepareStoreSave(services, transaction, store, null);
+  if (!store.isListed)
+    return prepareStoreSave(
+      services,
+      transaction,
+      { ...store, isListed: true },
+      store,
+    );
   return { result: storeSummarySchema.parse(store), write: noop };
 }

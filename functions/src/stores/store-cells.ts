@@ -1,14 +1,15 @@
 import type { Area } from "@notinha/domain/geography/area";
 import { getCellId } from "@notinha/domain/geography/cells";
 import type {
+  AreaStore,
   LocationPrecision,
-  StoreSummary,
 } from "@notinha/domain/stores/store";
 import {
   isStoreInArea,
   listAreaCellIds,
 } from "@notinha/domain/stores/store-area";
-import { chunk, sortBy, uniq } from "es-toolkit";
+import { getChainId } from "@notinha/domain/stores/tax-id";
+import { chunk, groupBy, sortBy, uniq } from "es-toolkit";
 import type {
   Firestore,
   QuerySnapshot,
@@ -16,7 +17,7 @@ import type {
 } from "firebase-admin/firestore";
 
 import type { FunctionServices } from "../core/services";
-import { getStoreCellCollection } from "./collections";
+import { getStoreCellCollection, type Store } from "./collections";
 
 /** A row is about 130 bytes and at most 950, so a page always fits Firestore's 1 MiB. A fuller cell gets more pages. */
 export const STORES_PER_PAGE = 1000;
@@ -31,9 +32,10 @@ type StoreRow = [
   lat: number,
   lng: number,
   locationPrecision: LocationPrecision,
+  chainId?: string | null,
 ];
 
-function encodeStores(stores: StoreSummary[]): string {
+function encodeStores(stores: AreaStore[]): string {
   return JSON.stringify(
     stores.map((store): StoreRow => [
       store.id,
@@ -43,33 +45,46 @@ function encodeStores(stores: StoreSummary[]): string {
       store.lat,
       store.lng,
       store.locationPrecision,
+      store.chainId,
     ]),
   );
 }
 
 function decodePages(
   pages: QuerySnapshot<{ pageIndex: number; storesJson: string }>,
-): StoreSummary[] {
+): AreaStore[] {
   return sortBy(
     pages.docs.map((page) => page.data()),
     ["pageIndex"],
   )
     .flatMap(({ storesJson }) => JSON.parse(storesJson) as StoreRow[])
-    .map(([id, name, address, cityId, lat, lng, locationPrecision]) => ({
-      id,
-      name,
-      address,
-      cityId,
-      lat,
-      lng,
-      locationPrecision,
-    }));
+    .map(
+      ([
+        id,
+        name,
+        address,
+        cityId,
+        lat,
+        lng,
+        locationPrecision,
+        chainId = null,
+      ]) => ({
+        id,
+        name,
+        address,
+        cityId,
+        lat,
+        lng,
+        locationPrecision,
+        chainId,
+      }),
+    );
 }
 
 export async function listStoresInArea(
   { firestore }: FunctionServices,
   area: Area,
-): Promise<StoreSummary[]> {
+): Promise<AreaStore[]> {
   const pages = await getStoreCellCollection(firestore)
     .where("cellId", "in", listAreaCellIds(area))
     .limit(MAX_PAGE_COUNT)
@@ -81,7 +96,7 @@ export async function listStoresInCity(
   firestore: Firestore,
   cityId: string,
   transaction?: Transaction,
-): Promise<StoreSummary[]> {
+): Promise<AreaStore[]> {
   const query = getStoreCellCollection(firestore)
     .where("cityIds", "array-contains", cityId)
     .limit(MAX_PAGE_COUNT);
@@ -94,15 +109,19 @@ export async function prepareCellUpdate(
   firestore: Firestore,
   transaction: Transaction,
   cellId: string,
-  stores: StoreSummary[],
+  stores: Store[],
 ): Promise<() => void> {
   const collection = getStoreCellCollection(firestore);
   const oldPages = await transaction.get(
     collection.where("cellId", "==", cellId).limit(MAX_PAGE_COUNT),
   );
   const storesById = new Map(
-    [...decodePages(oldPages), ...stores].map((store) => [store.id, store]),
+    decodePages(oldPages).map((store) => [store.id, store]),
   );
+  for (const store of stores)
+    if (store.isListed)
+      storesById.set(store.id, { ...store, chainId: getChainId(store.taxId) });
+    else storesById.delete(store.id);
   const cellStores = [...storesById.values()].filter(
     (store) => getCellId(store) === cellId,
   );
@@ -125,4 +144,21 @@ export async function prepareCellUpdate(
       if (page.data().pageIndex >= newPages.length)
         transaction.delete(page.ref);
   };
+}
+
+/** Writes many stores that did not change cell, with one transaction per cell. */
+export async function writeStoreCells(
+  firestore: Firestore,
+  stores: Store[],
+): Promise<void> {
+  for (const [cellId, cellStores] of Object.entries(groupBy(stores, getCellId)))
+    await firestore.runTransaction(async (transaction) => {
+      const writeCell = await prepareCellUpdate(
+        firestore,
+        transaction,
+        cellId,
+        cellStores,
+      );
+      writeCell();
+    });
 }

@@ -53,7 +53,7 @@ export function createLinkRouter(services: FunctionServices): Router {
     const store = (
       await getStoreCollection(firestore).doc(request.params.id).get()
     ).data();
-    if (!store) return next();
+    if (!store?.isListed) return next();
     const language = getPageLanguage(request);
     sendAppLinkPage(response, appIdentity, {
       language,
