@@ -3,12 +3,18 @@ rules_version = '2';
 // Whatever is not allowed here is denied. Clients make all other changes through dispatchOperation.
 service cloud.firestore {
   match /databases/{database}/documents {
-    function isUser(userId) {
-      return request.auth != null && request.auth.uid == userId;
+    function isCurrentSession(user) {
+      return request.auth.token.auth_time * 1000 >= user.get('sessionsValidFrom', 0);
+    }
+
+    // An ID token outlives a password reset or a deletion by up to an hour, so the profile decides.
+    function isSignedIn() {
+      return request.auth != null
+        && isCurrentSession(get(/databases/$(database)/documents/users/$(request.auth.uid)).data);
     }
 
     function isOwnDocument() {
-      return isUser(resource.data.userId);
+      return isSignedIn() && request.auth.uid == resource.data.userId;
     }
 
     function isInRange(value, minimum, maximum) {
@@ -58,15 +64,20 @@ service cloud.firestore {
         && isToggleMap(user.notificationToggles);
     }
 
-    function isCurrentSession() {
-      return resource == null
-        || request.auth.token.auth_time * 1000 >= resource.data.get('sessionsValidFrom', 0);
+    match /users/{userId} {
+      function isOwnProfile() {
+        return request.auth != null && request.auth.uid == userId
+          && (resource == null || isCurrentSession(resource.data));
+      }
+
+      allow get: if isOwnProfile();
+      allow update: if isOwnProfile() && changesOnlyValidSettings(request.resource.data);
     }
 
-    match /users/{userId} {
-      allow get: if isUser(userId) && isCurrentSession();
-      allow update: if isUser(userId) && isCurrentSession()
-        && changesOnlyValidSettings(request.resource.data);
+    match /cellRevisions/{cellId} {
+      allow get: if isSignedIn();
+      // The largest radius touches 12 cells.
+      allow list: if isSignedIn() && request.query.limit <= 12;
     }
 
     match /receipts/{receiptId} {
@@ -94,7 +105,7 @@ service cloud.firestore {
     }
 
     match /lists/{listId} {
-      allow read: if request.auth != null && request.auth.uid in resource.data.memberIds;
+      allow read: if isSignedIn() && request.auth.uid in resource.data.memberIds;
     }
   }
 }

@@ -1,4 +1,6 @@
 import type { AppError } from "@notinha/domain/errors";
+import { parseStoredDocument } from "@notinha/domain/stored-format";
+import { attempt } from "es-toolkit";
 import {
   type DocumentReference,
   type DocumentSnapshot,
@@ -47,6 +49,7 @@ function createSnapshotObserver<
   };
 }
 
+/** Leaves out a document that `schema` refuses, so that it does not hide the others. */
 export function createQuerySubscription<Data>(
   query: Query,
   schema: z.ZodType<Data>,
@@ -56,7 +59,10 @@ export function createQuerySubscription<Data>(
       query,
       LISTEN_OPTIONS,
       createSnapshotObserver(observer, (snapshot: QuerySnapshot) =>
-        snapshot.docs.map((document) => schema.parse(document.data())),
+        snapshot.docs.flatMap((document) => {
+          const [, data] = attempt(() => parseStoredDocument(schema, document));
+          return data ?? [];
+        }),
       ),
     );
 }
@@ -77,7 +83,7 @@ export function createDocumentSubscription<Data>(
             error.code === "forbidden" ? onData(null) : onError(error),
         },
         (snapshot: DocumentSnapshot) =>
-          snapshot.exists() ? schema.parse(snapshot.data()) : null,
+          snapshot.exists() ? parseStoredDocument(schema, snapshot) : null,
       ),
     );
 }

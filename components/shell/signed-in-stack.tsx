@@ -6,6 +6,7 @@ import { useListSync } from "@/hooks/lists/use-list-sync";
 import { useLocationSync } from "@/hooks/location/use-location-sync";
 import { useNotificationSync } from "@/hooks/notifications/use-notification-sync";
 import { usePremiumSync } from "@/hooks/premium/use-premium-sync";
+import { usePriceSync } from "@/hooks/prices/use-price-sync";
 import { useReceiptSync } from "@/hooks/receipts/use-receipt-sync";
 import { useServices } from "@/services/services-context";
 
@@ -15,6 +16,7 @@ import { getPresentation } from "./route-presentation";
 function BackgroundSync(): ReactNode {
   useLanguageSync();
   useLocationSync();
+  usePriceSync();
   useReceiptSync();
   useListSync();
   usePremiumSync();

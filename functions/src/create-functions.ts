@@ -11,16 +11,16 @@ import { handleAuthenticationRequest } from "./accounts/authenticate-user";
 import { syncAlertLocations } from "./alerts/alert-location";
 import { createCallableHandler } from "./core/callable";
 import { getIdentity } from "./core/identity";
+import { JOB_TIMEOUT_SECONDS } from "./core/jobs";
 import type { GetServices } from "./core/services";
 import { createWebApp } from "./create-web-app";
 import { runOperation } from "./dispatch-operation";
 import { syncMemberName } from "./lists/sync-member-name";
+import { markReceiptIndexed } from "./receipts/mark-receipt-indexed";
 import { createMediaApp } from "./receipts/media/create-media-app";
 import { processIndexingJob } from "./prices/indexing-jobs";
-import { INDEXING_TIMEOUT_SECONDS } from "./prices/job-writers";
-import { eraseUserData } from "./privacy/delete-account";
+import { processDeletionJob } from "./privacy/delete-account";
 import { processReadingJob } from "./receipts/process-receipt";
-import { PROCESSING_TIMEOUT_SECONDS } from "./receipts/reading-jobs";
 import { runMaintenanceTasks } from "./run-maintenance";
 
 const region = FUNCTIONS_REGION;
@@ -59,7 +59,7 @@ export function createFunctions(
         memory: "2GiB",
         cpu: 2,
         concurrency: 1,
-        timeoutSeconds: PROCESSING_TIMEOUT_SECONDS,
+        timeoutSeconds: JOB_TIMEOUT_SECONDS,
       },
       async ({ params }) => {
         // Imported here, so that no other function loads the OCR runtime.
@@ -84,18 +84,19 @@ export function createFunctions(
         document: "indexingJobs/{jobId}",
         // An any-brand alert loads the catalogue.
         memory: "1GiB",
-        timeoutSeconds: INDEXING_TIMEOUT_SECONDS,
+        timeoutSeconds: JOB_TIMEOUT_SECONDS,
       },
-      ({ params }) => processIndexingJob(getServices(), params.jobId),
+      ({ params }) =>
+        processIndexingJob(getServices(), params.jobId, markReceiptIndexed),
     ),
     eraseAccount: onDocumentCreated(
       {
         region,
-        document: "accountDeletions/{userId}",
+        document: "accountDeletions/{jobId}",
         memory: "512MiB",
-        timeoutSeconds: 300,
+        timeoutSeconds: JOB_TIMEOUT_SECONDS,
       },
-      ({ params }) => eraseUserData(getServices(), params.userId),
+      ({ params }) => processDeletionJob(getServices(), params.jobId),
     ),
     runMaintenance: onSchedule(
       {

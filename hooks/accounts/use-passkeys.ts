@@ -2,14 +2,13 @@ import type { OperationOutput } from "@notinha/domain/operations";
 import {
   useMutation,
   type UseMutationResult,
-  useQueryClient,
   type UseQueryResult,
 } from "@tanstack/react-query";
 
 import { callOperation } from "@/api/operations";
 import { useServices } from "@/services/services-context";
 
-import { cacheKeys } from "../core/cache-keys";
+import { useInvalidateResources } from "../core/use-invalidate-resources";
 import { useOperationMutation, useOperationQuery } from "../core/use-operation";
 
 export function usePasskeys(): UseQueryResult<OperationOutput<"listPasskeys">> {
@@ -19,7 +18,7 @@ export function usePasskeys(): UseQueryResult<OperationOutput<"listPasskeys">> {
 /** Resolves to false when the user cancels the system's prompt. */
 export function useAddPasskey(): UseMutationResult<boolean, Error, void> {
   const { firebase, passkeys } = useServices();
-  const queryClient = useQueryClient();
+  const invalidateResources = useInvalidateResources();
   return useMutation({
     async mutationFn() {
       const attestation = await passkeys?.createCredential(
@@ -27,9 +26,7 @@ export function useAddPasskey(): UseMutationResult<boolean, Error, void> {
       );
       if (!attestation) return false;
       await callOperation(firebase, "finishPasskeyRegistration", attestation);
-      await queryClient.invalidateQueries({
-        queryKey: cacheKeys.operation("listPasskeys"),
-      });
+      await invalidateResources(["passkeys"]);
       return true;
     },
   });
@@ -38,5 +35,5 @@ export function useAddPasskey(): UseMutationResult<boolean, Error, void> {
 export function useRemovePasskey(): ReturnType<
   typeof useOperationMutation<"removePasskey">
 > {
-  return useOperationMutation("removePasskey", ["listPasskeys"]);
+  return useOperationMutation("removePasskey");
 }

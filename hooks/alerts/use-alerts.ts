@@ -48,9 +48,7 @@ export function useSaveProductAlert(productId: string): {
   isSaving: boolean;
   error: Error | null;
 } {
-  const { mutate, isPending, error } = useOperationMutation("setProductAlert", [
-    "getAlertPrices",
-  ]);
+  const { mutate, isPending, error } = useOperationMutation("setProductAlert");
   const requestPushPermission = useRequestPushPermission();
   return {
     isSaving: isPending,

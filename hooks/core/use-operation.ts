@@ -1,14 +1,15 @@
-import type {
-  OperationInput,
-  OperationName,
-  OperationOutput,
+import type { OperationContract } from "@notinha/domain/operation";
+import {
+  type OperationInput,
+  type OperationName,
+  type OperationOutput,
+  operations,
 } from "@notinha/domain/operations";
 import {
   skipToken,
   useMutation,
   type UseMutationResult,
   useQuery,
-  useQueryClient,
   type UseQueryOptions,
   type UseQueryResult,
 } from "@tanstack/react-query";
@@ -17,6 +18,7 @@ import { callOperation } from "@/api/operations";
 import { useServices } from "@/services/services-context";
 
 import { cacheKeys } from "./cache-keys";
+import { useInvalidateResources } from "./use-invalidate-resources";
 
 type QueryOptions<Data> = Pick<
   UseQueryOptions<Data>,
@@ -38,21 +40,15 @@ export function useOperationQuery<Name extends OperationName>(
   });
 }
 
-/** Writes through an operation, then refetches the queries of `invalidatedOperations`. */
+/** Writes through an operation, then refetches what its contract changes. It does so after a failure too, because a response can be lost. */
 export function useOperationMutation<Name extends OperationName>(
   name: Name,
-  invalidatedOperations: OperationName[] = [],
 ): UseMutationResult<OperationOutput<Name>, Error, OperationInput<Name>> {
   const { firebase } = useServices();
-  const queryClient = useQueryClient();
+  const invalidateResources = useInvalidateResources();
+  const { changes = [] }: OperationContract = operations[name];
   return useMutation({
     mutationFn: (input) => callOperation(firebase, name, input),
-    onSuccess() {
-      for (const operationName of invalidatedOperations) {
-        void queryClient.invalidateQueries({
-          queryKey: cacheKeys.operation(operationName),
-        });
-      }
-    },
+    onSettled: () => void invalidateResources(changes),
   });
 }

@@ -1,6 +1,6 @@
 import { parseNotificationLink } from "@notinha/domain/notifications/notification-link";
 import { idSchema } from "@notinha/domain/primitives";
-import { focusManager, useQueryClient } from "@tanstack/react-query";
+import { focusManager } from "@tanstack/react-query";
 import { useEffect, useEffectEvent } from "react";
 import { z } from "zod";
 
@@ -8,9 +8,8 @@ import { useServices } from "@/services/services-context";
 
 import { useOpenNotification } from "./use-notifications";
 import { useRegisterPushToken } from "./use-push-registration";
-import { cacheKeys } from "../core/cache-keys";
+import { useInvalidateResources } from "../core/use-invalidate-resources";
 import { useIsOnline } from "../core/use-is-online";
-import { PRICE_OPERATION_NAMES } from "../prices/price-operations";
 
 const pushDataSchema = z.object({
   notificationId: idSchema,
@@ -32,22 +31,18 @@ function usePushTokenSync(): void {
 
 function usePushListeners(): void {
   const { push } = useServices();
-  const queryClient = useQueryClient();
+  const invalidateResources = useInvalidateResources();
   const openNotification = useOpenNotification();
 
   // Cached prices predate a price drop.
   const refreshPrices = useEffectEvent((data: unknown) => {
     if (pushDataSchema.safeParse(data).data?.link?.screen !== "product") return;
-    for (const name of PRICE_OPERATION_NAMES)
-      void queryClient.invalidateQueries({
-        queryKey: cacheKeys.operation(name),
-      });
+    void invalidateResources(["prices"]);
   });
 
   const openPush = useEffectEvent((data: unknown) => {
     const pushData = pushDataSchema.safeParse(data).data;
     if (!pushData?.link) return;
-    refreshPrices(data);
     openNotification(pushData.notificationId, pushData.link);
   });
 

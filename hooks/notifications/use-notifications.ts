@@ -7,6 +7,7 @@ import { useCallback, useEffect, useRef } from "react";
 import { createNotificationsSubscription } from "@/api/notifications";
 import { useServices } from "@/services/services-context";
 
+import { useInvalidateResources } from "../core/use-invalidate-resources";
 import { useOperationMutation } from "../core/use-operation";
 import { type RemoteData, useSubscription } from "../core/use-subscription";
 import { useUser } from "../accounts/use-user";
@@ -58,11 +59,14 @@ export function useOpenNotification(): (
 ) => void {
   const router = useRouter();
   const { mutate: markRead } = useOperationMutation("markNotificationsRead");
+  const invalidateResources = useInvalidateResources();
   const isModalOpen = useSegments().some(
     (segment) => segment === "(sheets)" || segment === "paywall",
   );
   return (notificationId, link) => {
     markRead({ notificationIds: [notificationId] });
+    // Cached prices predate a price drop.
+    if (link.screen === "product") void invalidateResources(["prices"]);
     const href = `/${formatNotificationLink(link)}` as Href;
     // iOS would push the screen beneath the open sheet.
     if (isModalOpen) router.replace(href);

@@ -5,7 +5,6 @@ import type { UseMutationResult, UseQueryResult } from "@tanstack/react-query";
 
 import { useOperationMutation, useOperationQuery } from "../core/use-operation";
 import { useArea } from "../accounts/use-user";
-import { PRICE_OPERATION_NAMES } from "./price-operations";
 
 export type ProductPrices = OperationOutput<"getProductPrices">;
 
@@ -50,5 +49,5 @@ export function useReportPrice(): UseMutationResult<
   Error,
   PriceReport
 > {
-  return useOperationMutation("reportPrice", PRICE_OPERATION_NAMES);
+  return useOperationMutation("reportPrice");
 }

@@ -9,8 +9,6 @@ import { useServices } from "@/services/services-context";
 
 import { useDeleteReviewDraft } from "./use-review-draft";
 import { useOperationMutation } from "../core/use-operation";
-import { PRICE_OPERATION_NAMES } from "../prices/price-operations";
-import { useRefreshAfterIndexing } from "../prices/use-refresh-after-indexing";
 import { useErrorToast } from "../ui/use-error-message";
 import { useGoBack } from "../ui/use-go-back";
 
@@ -48,16 +46,10 @@ export function useReceiptActions(
   const { t } = useTranslation("receipts");
   const showError = useErrorToast();
   const goBack = useGoBack();
-  const refreshAfterIndexing = useRefreshAfterIndexing();
   const { mediaStore } = useServices();
   const confirmDiscard = useConfirmDiscard();
   const deleteDraft = useDeleteReviewDraft();
-  const publishMutation = useOperationMutation("publishReceipt", [
-    ...PRICE_OPERATION_NAMES,
-    "searchStores",
-    "getSpending",
-    "getReceiptSavings",
-  ]);
+  const publishMutation = useOperationMutation("publishReceipt");
   const discardMutation = useOperationMutation("discardReceipt");
   const retryMutation = useOperationMutation("retryReceipt");
 
@@ -68,11 +60,7 @@ export function useReceiptActions(
 
   return {
     publishReceipt(input) {
-      publishMutation
-        .mutateAsync(input)
-        .then(playSuccessHaptic, showError)
-        // Also after a timeout, because the server may have published the receipt.
-        .finally(refreshAfterIndexing);
+      publishMutation.mutateAsync(input).then(playSuccessHaptic, showError);
     },
     hasStartedPublishing:
       publishMutation.isPending || publishMutation.isSuccess,

@@ -18,8 +18,6 @@ import type { ReadReceipt } from "./use-receipt";
 import { useReviewDraft } from "./use-review-draft";
 import { useOperationMutation, useOperationQuery } from "../core/use-operation";
 import type { RemoteData } from "../core/use-subscription";
-import { PRICE_OPERATION_NAMES } from "../prices/price-operations";
-import { useRefreshAfterIndexing } from "../prices/use-refresh-after-indexing";
 import { useDebouncedValue } from "../ui/use-debounced-value";
 import { useErrorToast } from "../ui/use-error-message";
 
@@ -33,13 +31,8 @@ export type StoreSelector = {
 export function useStoreSelector(content: ReadReceipt): StoreSelector {
   const { t } = useTranslation("receipts");
   const showError = useErrorToast();
-  const refreshAfterIndexing = useRefreshAfterIndexing();
   const { draft, updateDraft } = useReviewDraft(content);
-  const changeMutation = useOperationMutation("changeReceiptStore", [
-    ...PRICE_OPERATION_NAMES,
-    "searchStores",
-    "getReceiptSavings",
-  ]);
+  const changeMutation = useOperationMutation("changeReceiptStore");
   const { id: receiptId, status, store } = content.receipt;
 
   if (status !== "published") {
@@ -60,7 +53,6 @@ export function useStoreSelector(content: ReadReceipt): StoreSelector {
         {
           onError: showError,
           onSuccess() {
-            refreshAfterIndexing();
             toast.success(t("store.changed"));
             onSaved();
           },

@@ -1,4 +1,5 @@
 import { type ErrorCode, errorCodeSchema } from "@notinha/domain/errors";
+import { getMigrations, withMigrations } from "@notinha/domain/stored-format";
 import { sortBy } from "es-toolkit";
 import { type Atom, atom, type WritableAtom } from "jotai";
 import { z } from "zod";
@@ -36,11 +37,17 @@ export function createOfflineQueue<Payload>(
   name: string,
   payloadSchema: z.ZodType<Payload>,
 ): OfflineQueue<Payload> {
-  const entrySchema = z.object({
-    sequence: z.int(),
-    payload: payloadSchema,
-    rejectionCode: errorCodeSchema.nullable(),
-  });
+  const entrySchema = withMigrations(
+    z.object({
+      sequence: z.int(),
+      payload: payloadSchema,
+      rejectionCode: errorCodeSchema.nullable(),
+    }),
+    getMigrations(payloadSchema).map((migrate) => (entry) => ({
+      ...entry,
+      payload: migrate(entry.payload as Record<string, unknown>),
+    })),
+  );
   const getFileName = (sequence: number): string => `${name}/${sequence}.json`;
 
   const loadedAtom = atom((get) => {
@@ -69,6 +76,7 @@ export function createOfflineQueue<Payload>(
       saveStateFile(
         get(requiredStateDirectoryAtom),
         getFileName(sequence),
+        entrySchema,
         entry,
       );
       set(lastSequenceAtom, sequence);
@@ -82,6 +90,7 @@ export function createOfflineQueue<Payload>(
       saveStateFile(
         get(requiredStateDirectoryAtom),
         getFileName(sequence),
+        entrySchema,
         updated,
       );
       set(

@@ -34,7 +34,7 @@ export function createPersistedAtom<Value>(
     (get, set, update: Update<Value>) => {
       const value =
         update instanceof Function ? update(get(valueAtom)) : update;
-      saveStateFile(get(requiredStateDirectoryAtom), fileName, value);
+      saveStateFile(get(requiredStateDirectoryAtom), fileName, schema, value);
       set(writtenAtom, { value });
     },
   );

@@ -4,8 +4,10 @@ import { type Query, QueryClient } from "@tanstack/react-query";
 import type { PersistQueryClientOptions } from "@tanstack/react-query-persist-client";
 import { milliseconds } from "date-fns";
 
-import { STATE_FORMAT_VERSION, type StateDirectory } from "./state-file";
+import type { StateDirectory } from "./state-file";
 
+/** Cached results are not parsed, so raise this when an output or a subscribed document changes shape. */
+const CACHE_VERSION = "2";
 const STALE_TIME_MS = milliseconds({ minutes: 5 });
 const CACHE_LIFETIME_MS = milliseconds({ days: 14 });
 
@@ -41,7 +43,7 @@ export function createPersistOptions({
   path,
 }: StateDirectory): Omit<PersistQueryClientOptions, "queryClient"> {
   return {
-    buster: String(STATE_FORMAT_VERSION),
+    buster: CACHE_VERSION,
     maxAge: CACHE_LIFETIME_MS,
     dehydrateOptions: {
       shouldDehydrateQuery: isPersistedQuery,

@@ -1,11 +1,18 @@
 import { AppError } from "@notinha/domain/errors";
+import {
+  getFormatVersion,
+  parseStoredValue,
+} from "@notinha/domain/stored-format";
 import { attempt } from "es-toolkit";
 import { atom } from "jotai";
 import { z } from "zod";
 
 import type { FileStorage } from "@/services/core/types";
 
-export const STATE_FORMAT_VERSION = 1;
+const stateFileSchema = z.object({
+  formatVersion: z.int(),
+  value: z.unknown(),
+});
 
 /** Where one jotai store keeps its files: the device's directory, or one user's. */
 export type StateDirectory = {
@@ -42,11 +49,10 @@ export function loadStateFile<Value>(
   const content = fileStorage.readText(`${path}/${fileName}`);
   if (content === null) return undefined;
 
-  const fileSchema = z.object({
-    formatVersion: z.literal(STATE_FORMAT_VERSION),
-    value: schema,
+  const [, file] = attempt(() => {
+    const { formatVersion, value } = stateFileSchema.parse(JSON.parse(content));
+    return { value: parseStoredValue(schema, value, formatVersion) };
   });
-  const [, file] = attempt(() => fileSchema.parse(JSON.parse(content)));
   if (file) return file.value;
 
   // On a full disk the copy fails, and the original stays where it is.
@@ -58,15 +64,16 @@ export function loadStateFile<Value>(
   return undefined;
 }
 
-export function saveStateFile(
+export function saveStateFile<Value>(
   { fileStorage, path }: StateDirectory,
   fileName: string,
-  value: unknown,
+  schema: z.ZodType<Value>,
+  value: Value,
 ): void {
   try {
     fileStorage.writeText(
       `${path}/${fileName}`,
-      JSON.stringify({ formatVersion: STATE_FORMAT_VERSION, value }),
+      JSON.stringify({ formatVersion: getFormatVersion(schema), value }),
     );
   } catch (cause) {
     throw new AppError("deviceStorageFailed", `Could not write ${fileName}`, {

@@ -14,8 +14,10 @@ import {
   collection,
   deleteDoc,
   doc,
+  documentId,
   getDoc,
   getDocs,
+  limit,
   query,
   setDoc,
   setLogLevel,
@@ -40,6 +42,7 @@ const READERS: Record<string, Role[]> = {
   entitlements: OWNER,
   rewardProgress: OWNER,
   lists: ["editor", "owner"],
+  cellRevisions: ["otherUser", "editor", "moderator", "owner"],
   accountDeletions: NOBODY,
   alertCooldowns: NOBODY,
   appleTokens: NOBODY,
@@ -128,6 +131,11 @@ beforeAll(async () => {
         setDoc(doc(firestore, getCollectionPath(id), "owner"), OWNED_DOCUMENT),
       ),
     );
+    for (const userId of ["other", "editor", "moderator"])
+      await setDoc(
+        doc(firestore, "users", userId),
+        createUser(userId, "Teste", "pt", TEST_TIME),
+      );
   });
 });
 
@@ -177,18 +185,40 @@ test("only the owner queries their receipts", async () => {
   expect(allowedRoles).toEqual(OWNER);
 });
 
-test("a revoked session does not read the profile", async () => {
-  await environment.withSecurityRulesDisabled((context) =>
-    setDoc(doc(context.firestore(), "users/revoked"), {
-      ...OWNED_DOCUMENT,
-      sessionsValidFrom: TEST_TIME,
-    }),
-  );
+test.each([
+  "users",
+  "receipts",
+  "receiptDetails",
+  "alerts",
+  "notifications",
+  "lists",
+])("a revoked session does not read its own %s", async (collectionId) => {
+  await environment.withSecurityRulesDisabled(async (context) => {
+    const firestore = context.firestore();
+    for (const id of ["users", collectionId])
+      await setDoc(doc(firestore, id, "revoked"), {
+        userId: "revoked",
+        memberIds: ["revoked"],
+        sessionsValidFrom: TEST_TIME,
+      });
+  });
   const client = environment
     .authenticatedContext("revoked", { auth_time: TEST_TIME / 1000 - 1 })
     .firestore();
 
-  await assertFails(getDoc(doc(client, "users/revoked")));
+  await assertFails(getDoc(doc(client, collectionId, "revoked")));
+});
+
+test("a user reads the revisions of an area's cells", async () => {
+  await assertSucceeds(
+    getDocs(
+      query(
+        collection(clients.otherUser, "cellRevisions"),
+        where(documentId(), "in", ["6gkz", "6gky"]),
+        limit(2),
+      ),
+    ),
+  );
 });
 
 describe("profile settings", () => {

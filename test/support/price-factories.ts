@@ -113,7 +113,7 @@ export async function processPendingJobs(
     const [job] = (await query.get()).docs;
     if (!job) return;
     // In the dev stack, the trigger may already be running the job.
-    if (job.data().isClaimed) await delay(POLL_INTERVAL_MS);
+    if (job.data().status !== "ready") await delay(POLL_INTERVAL_MS);
     else await processIndexingJob(services, job.id);
   }
 }

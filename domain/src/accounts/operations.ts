@@ -35,6 +35,7 @@ export const accountOperations = {
   },
   listPasskeys: {
     access: "user",
+    dependsOn: ["passkeys"],
     input: emptySchema,
     output: z.object({ passkeys: z.array(passkeySummarySchema) }),
   },
@@ -45,11 +46,13 @@ export const accountOperations = {
   },
   finishPasskeyRegistration: {
     access: "user",
+    changes: ["passkeys"],
     input: passkeyAttestationSchema,
     output: emptySchema,
   },
   removePasskey: {
     access: "user",
+    changes: ["passkeys"],
     input: z.object({ passkeyId: idSchema }),
     output: emptySchema,
   },

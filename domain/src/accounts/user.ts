@@ -12,12 +12,13 @@ import {
   languageSchema,
   timestampSchema,
 } from "../primitives";
+import { createTextSchema } from "../text";
 
 export const MAX_DISPLAY_NAME_LENGTH = 60;
 
 /** The fields that a client writes directly. `firestore.rules` validates the same fields. */
 export const userSettingsSchema = z.object({
-  displayName: z.string().trim().max(MAX_DISPLAY_NAME_LENGTH),
+  displayName: createTextSchema(MAX_DISPLAY_NAME_LENGTH),
   homeCity: citySchema.nullable(),
   radiusKm: radiusKmSchema,
   defaultShare: z.boolean(),

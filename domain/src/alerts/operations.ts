@@ -12,6 +12,7 @@ export const alertOperations = {
   /** Creates the caller's alert for the product, or replaces its condition and resumes it. */
   setProductAlert: {
     access: "premium",
+    changes: ["alerts"],
     input: z.object({ productId: idSchema, condition: alertConditionSchema }),
     output: emptySchema,
   },
@@ -34,6 +35,7 @@ export const alertOperations = {
   /** Returns the lowest current price for each of the caller's product alerts, by product id. */
   getAlertPrices: {
     access: "user",
+    dependsOn: ["alerts", "prices"],
     input: z.object({ area: areaSchema }),
     output: z.object({
       prices: z.record(idSchema, areaPriceSchema.nullable()),

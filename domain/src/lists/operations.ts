@@ -72,6 +72,7 @@ export const listOperations = {
   },
   suggestListItems: {
     access: "user",
+    dependsOn: ["prices", "products"],
     input: z.object({
       query: z.string().trim().min(1).max(MAX_FREE_TEXT_LENGTH),
       area: areaSchema,
@@ -80,6 +81,7 @@ export const listOperations = {
   },
   getLowestPrices: {
     access: "user",
+    dependsOn: ["prices"],
     input: z.object({
       subjects: z.array(comparableSubjectSchema).max(MAX_LIST_ITEM_COUNT),
       area: areaSchema,
@@ -90,6 +92,7 @@ export const listOperations = {
   },
   compareStores: {
     access: "premium",
+    dependsOn: ["prices", "stores"],
     input: comparisonInputSchema.extend({
       pageIndex: z.int().min(0).max(1000),
     }),
@@ -97,6 +100,7 @@ export const listOperations = {
   },
   getCartBreakdown: {
     access: "premium",
+    dependsOn: ["prices", "stores"],
     input: comparisonInputSchema.extend({
       storeIds: z.array(idSchema).min(1).max(2),
     }),

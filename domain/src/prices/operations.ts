@@ -52,11 +52,13 @@ export type PriceReport = z.infer<typeof priceReportSchema>;
 export const priceOperations = {
   searchProducts: {
     access: "user",
+    dependsOn: ["prices", "products"],
     input: z.object({ query: searchQuerySchema.min(1), area: areaSchema }),
     output: z.object({ results: z.array(productOfferSchema) }),
   },
   getProductPrices: {
     access: "user",
+    dependsOn: ["prices", "products", "stores"],
     input: productAreaSchema,
     output: z.object({
       /** Its id differs from `productId` after a merge. */
@@ -69,21 +71,25 @@ export const priceOperations = {
   },
   getPriceHistory: {
     access: "user",
+    dependsOn: ["prices"],
     input: productAreaSchema.extend({ dayCount: historyDayCountSchema }),
     output: z.object({ points: z.array(historyPointSchema) }),
   },
   listCheaperEquivalents: {
     access: "user",
+    dependsOn: ["prices", "products"],
     input: productAreaSchema,
     output: z.object({ equivalents: z.array(productOfferSchema) }),
   },
   listPriceDrops: {
     access: "user",
+    dependsOn: ["prices", "products"],
     input: z.object({ area: areaSchema }),
     output: z.object({ drops: z.array(priceDropSchema) }),
   },
   listStorePrices: {
     access: "user",
+    dependsOn: ["prices", "products", "stores"],
     input: z.object({
       storeId: idSchema,
       query: searchQuerySchema,
@@ -97,6 +103,7 @@ export const priceOperations = {
   },
   reportPrice: {
     access: "user",
+    changes: ["prices"],
     input: priceReportSchema,
     output: emptySchema,
   },

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { idSchema } from "../primitives";
+import { createTextSchema } from "../text";
 
 export const productCategorySchema = z.enum([
   "produce",
@@ -42,11 +43,9 @@ export const packSizeSchema = z.object({
 export type PackSize = z.infer<typeof packSizeSchema>;
 
 export const MAX_PRODUCT_NAME_LENGTH = 120;
-export const productNameSchema = z
-  .string()
-  .trim()
-  .min(1)
-  .max(MAX_PRODUCT_NAME_LENGTH);
+export const productNameSchema = createTextSchema(MAX_PRODUCT_NAME_LENGTH).min(
+  1,
+);
 
 /** The public fields of a product. */
 export const productSummarySchema = z.object({

@@ -58,6 +58,7 @@ export const receiptOperations = {
   },
   publishReceipt: {
     access: "user",
+    changes: ["products", "spending", "stores"],
     input: receiptIdSchema.extend({
       store: storeChoiceSchema,
       purchasedAt: localDateSchema,
@@ -80,6 +81,7 @@ export const receiptOperations = {
   },
   changeReceiptStore: {
     access: "user",
+    changes: ["prices", "spending", "stores"],
     input: receiptIdSchema.extend({ store: storeChoiceSchema }),
     output: emptySchema,
   },

@@ -57,8 +57,10 @@ export const receiptSchema = z.object({
   sharedLineCount: z.int(),
   createdAt: timestampSchema,
   publishedAt: timestampSchema.nullable(),
+  /** When the price index had the published prices. The phone refreshes on it. */
+  indexedAt: timestampSchema.nullable().default(null),
   attemptCount: z.int(),
-  /** While queued, processing or discarded: when maintenance takes over the unfinished work. */
+  /** Set only by version 1, for unfinished work. Maintenance replaces it with a job. */
   leaseExpiresAt: timestampSchema.nullable(),
   /** Set for ready and published receipts. */
   fingerprints: fingerprintsSchema.nullable(),
@@ -108,6 +110,7 @@ export function createQueuedReceipt(
     sharedLineCount: 0,
     createdAt: now,
     publishedAt: null,
+    indexedAt: null,
     attemptCount: 0,
     leaseExpiresAt: null,
     fingerprints: null,

@@ -19,12 +19,14 @@ export const storeOperations = {
   /** Nearest first. */
   listNearbyStores: {
     access: "user",
+    dependsOn: ["stores"],
     input: areaSchema,
     output: storeListSchema,
   },
   /** Searches names and addresses within the largest radius of `area`. An empty query returns the nearest stores. */
   searchStores: {
     access: "user",
+    dependsOn: ["stores"],
     input: z.object({
       query: z.string().max(MAX_STORE_QUERY_LENGTH),
       area: areaSchema,

@@ -2,19 +2,13 @@ import { z } from "zod";
 
 import { coordinatesSchema } from "../geography/area";
 import { idSchema } from "../primitives";
+import { createTextSchema } from "../text";
 
 export const MAX_STORE_NAME_LENGTH = 80;
 export const MAX_STORE_ADDRESS_LENGTH = 200;
 
-export const storeNameSchema = z
-  .string()
-  .trim()
-  .min(1)
-  .max(MAX_STORE_NAME_LENGTH);
-export const storeAddressSchema = z
-  .string()
-  .trim()
-  .max(MAX_STORE_ADDRESS_LENGTH);
+export const storeNameSchema = createTextSchema(MAX_STORE_NAME_LENGTH).min(1);
+export const storeAddressSchema = createTextSchema(MAX_STORE_ADDRESS_LENGTH);
 
 export const locationPrecisionSchema = z.enum([
   "exact",

@@ -1,6 +1,14 @@
 import { AppError } from "@notinha/domain/errors";
+import { isWellFormedText } from "@notinha/domain/text";
 import { type CallableRequest, HttpsError } from "firebase-functions/https";
 import { z } from "zod";
+
+function hasWellFormedText(value: unknown): boolean {
+  if (typeof value === "string") return isWellFormedText(value);
+  return Object.entries(value ?? {})
+    .flat()
+    .every(hasWellFormedText);
+}
 
 export function parseInput<Schema extends z.ZodType>(
   schema: Schema,
@@ -9,6 +17,8 @@ export function parseInput<Schema extends z.ZodType>(
   const result = schema.safeParse(input);
   if (!result.success)
     throw new AppError("invalidInput", z.prettifyError(result.error));
+  if (!hasWellFormedText(result.data))
+    throw new AppError("invalidInput", "A string has a lone surrogate");
   return result.data;
 }
 

@@ -1,35 +1,83 @@
-import { DOCUMENT_FORMAT_VERSION } from "@notinha/domain/deployment";
 import { AppError } from "@notinha/domain/errors";
+import {
+  getFormatVersion,
+  parseStoredDocument,
+} from "@notinha/domain/stored-format";
 import type {
   CollectionReference,
   DocumentReference,
   DocumentSnapshot,
   Firestore,
+  Transaction,
 } from "firebase-admin/firestore";
+import * as logger from "firebase-functions/logger";
 import type { z } from "zod";
 
 export type CollectionGetter<Data> = {
   (parent: Firestore | DocumentReference): CollectionReference<Data>;
   collectionId: string;
+  formatVersion: number;
 };
 
-/** Declares a collection whose documents are validated on read and carry a format version. */
+/** Declares a collection whose documents are validated when written and read, and migrated to the version of `schema`. */
 export function defineCollection<Data extends object>(
   collectionId: string,
   schema: z.ZodType<Data>,
 ): CollectionGetter<Data> {
+  const formatVersion = getFormatVersion(schema);
   function getCollection(
     parent: Firestore | DocumentReference,
   ): CollectionReference<Data> {
     return parent.collection(collectionId).withConverter<Data>({
       toFirestore: (data: object) => ({
         ...data,
-        formatVersion: DOCUMENT_FORMAT_VERSION,
+        ...schema.parse(data),
+        formatVersion,
       }),
-      fromFirestore: (snapshot) => schema.parse(snapshot.data()),
+      fromFirestore: (snapshot) => parseStoredDocument(schema, snapshot),
     });
   }
-  return Object.assign(getCollection, { collectionId });
+  return Object.assign(getCollection, { collectionId, formatVersion });
+}
+
+/** Returns undefined for a document that is missing, or that its schema refuses, which is logged. */
+export function findData<Data>(
+  snapshot: DocumentSnapshot<Data>,
+): Data | undefined {
+  try {
+    return snapshot.data();
+  } catch (error) {
+    logger.error("Skipped an unreadable document", {
+      path: snapshot.ref.path,
+      reason: String(error),
+    });
+    return undefined;
+  }
+}
+
+/** Leaves out missing and unreadable documents, so that one of them fails no request. */
+export function listData<Data>(snapshots: DocumentSnapshot<Data>[]): Data[] {
+  return snapshots.flatMap((snapshot) => findData(snapshot) ?? []);
+}
+
+/** Rewrites the whole document, because Firestore's `update` would skip validation and migration. */
+export function updateDocument<Data>(
+  transaction: Transaction,
+  snapshot: DocumentSnapshot<Data>,
+  changes: Partial<NoInfer<Data>>,
+): void {
+  transaction.set(snapshot.ref, { ...requireData(snapshot), ...changes });
+}
+
+/** `updateDocument` in a transaction of its own. A missing document stays missing. */
+export function updateDocumentIfExists<Data>(
+  reference: DocumentReference<Data>,
+  changes: Partial<NoInfer<Data>>,
+): Promise<void> {
+  return reference.firestore.runTransaction(async (transaction) => {
+    const snapshot = await transaction.get(reference);
+    if (snapshot.exists) updateDocument(transaction, snapshot, changes);
+  });
 }
 
 function createNotFoundError({ ref }: DocumentSnapshot<unknown>): AppError {
@@ -52,7 +100,7 @@ export function requireOwnData<Data extends { userId: string }>(
   return data;
 }
 
-/** Reads the documents in one round trip, and returns the ones that exist, by id. */
+/** Reads the documents in one round trip, and returns the readable ones, by id. */
 export async function getDocumentsById<Data>(
   collection: CollectionReference<Data>,
   ids: string[],
@@ -64,9 +112,10 @@ export async function getDocumentsById<Data>(
   );
   const snapshots = await reader.getAll(...references);
   return new Map(
-    snapshots
-      .filter(({ exists }) => exists)
-      .map((snapshot) => [snapshot.id, snapshot.data() as Data]),
+    snapshots.flatMap((snapshot) => {
+      const data = findData(snapshot) as Data | undefined;
+      return data ? [[snapshot.id, data] as const] : [];
+    }),
   );
 }
 

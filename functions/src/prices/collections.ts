@@ -10,6 +10,7 @@ import {
   priceCentsSchema,
   timestampSchema,
 } from "@notinha/domain/primitives";
+import { withMigrations } from "@notinha/domain/stored-format";
 import type {
   CollectionReference,
   DocumentReference,
@@ -18,6 +19,7 @@ import type {
 import { z } from "zod";
 
 import { defineCollection } from "../core/collection";
+import { jobStateSchema } from "../core/jobs";
 import { getStoreCollection } from "../stores/collections";
 
 export const getObservationCollection = defineCollection(
@@ -106,6 +108,8 @@ const indexingTaskSchema = z.discriminatedUnion("type", [
   z.object({
     type: z.literal("observations"),
     observationIds: z.array(idSchema),
+    /** The receipt that is told when the job ends. */
+    receiptId: idSchema.nullable().default(null),
     /** Where those observations were before a move or a merge. */
     previousKeys: z.array(priceKeySchema),
   }),
@@ -122,12 +126,12 @@ export type IndexingTaskOf<Type> = Extract<IndexingTask, { type: Type }>;
 /** A job is written with the change that needs it, and deleted when the index is up to date. */
 export const getIndexingJobCollection = defineCollection(
   "indexingJobs",
-  z.object({
-    task: indexingTaskSchema,
-    /** Keeps the trigger and the job's writer from running it at once and contending for the same locks. */
-    isClaimed: z.boolean().default(false),
-    /** When maintenance may resume the job. */
-    retryAt: timestampSchema,
-    retryCount: z.int().nonnegative(),
-  }),
+  withMigrations(jobStateSchema.extend({ task: indexingTaskSchema }), [
+    ({ task, retryAt, retryCount }) => ({
+      task,
+      retryAt,
+      status: "ready",
+      attemptCount: retryCount,
+    }),
+  ]),
 );

@@ -1,7 +1,8 @@
 import type { priceOperations } from "@notinha/domain/prices/operations";
 
 import type { Feature } from "../core/feature";
-import { resumeIndexingJobs } from "./indexing-jobs";
+import { createResumeTask } from "../core/jobs";
+import { getIndexingJobCollection } from "./collections";
 import { listPriceDrops } from "./list-price-drops";
 import { listStorePrices } from "./list-store-prices";
 import {
@@ -22,5 +23,5 @@ export const priceFeature: Feature<typeof priceOperations> = {
     reportPrice,
     searchProducts,
   },
-  maintenanceTasks: [resumeIndexingJobs],
+  maintenanceTasks: [createResumeTask(getIndexingJobCollection)],
 };

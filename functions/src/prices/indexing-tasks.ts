@@ -7,6 +7,8 @@ import { evaluateAlerts } from "../alerts/evaluate-alerts";
 import { getDocumentsById } from "../core/collection";
 import { iteratePages } from "../core/iterate-pages";
 import type { FunctionServices } from "../core/services";
+import { getStoreCollection } from "../stores/collections";
+import { signalPriceChange } from "./cell-revisions";
 import { checkOutlier } from "./check-outlier";
 import {
   getObservationCollection,
@@ -111,6 +113,11 @@ export async function indexObservations(
       ),
     );
   }
+  const stores = await getDocumentsById(
+    getStoreCollection(services.firestore),
+    [...previousKeys, ...observations].map(({ storeId }) => storeId),
+  );
+  await signalPriceChange(services.firestore, [...stores.values()]);
 }
 
 export async function indexMovedStore(

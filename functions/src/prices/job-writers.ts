@@ -1,31 +1,17 @@
 import type { Observation } from "@notinha/domain/prices/observation";
-import { milliseconds } from "date-fns";
 import type { Transaction } from "firebase-admin/firestore";
 
+import { addJob } from "../core/jobs";
 import type { FunctionServices } from "../core/services";
 import { getIndexingJobCollection, type IndexingTask } from "./collections";
 
-export const INDEXING_TIMEOUT_SECONDS = 300;
-
-/** A job that is older than its function's timeout is no longer running. */
-export const JOB_TIMEOUT_MS = milliseconds({
-  seconds: INDEXING_TIMEOUT_SECONDS,
-});
-
 /** Returns the id of the new job. */
 export function writeIndexingJob(
-  { firestore, clock }: FunctionServices,
+  services: FunctionServices,
   transaction: Transaction,
   task: IndexingTask,
 ): string {
-  const reference = getIndexingJobCollection(firestore).doc();
-  transaction.create(reference, {
-    task,
-    retryAt: clock.getTime() + JOB_TIMEOUT_MS,
-    retryCount: 0,
-    isClaimed: false,
-  });
-  return reference.id;
+  return addJob(services, transaction, getIndexingJobCollection, task);
 }
 
 /** `previousObservations` are the versions from before a change of product or store. */
@@ -38,6 +24,7 @@ export function writeObservationJob(
   return writeIndexingJob(services, transaction, {
     type: "observations",
     observationIds: observations.map(({ id }) => id),
+    receiptId: observations[0]?.receiptId ?? null,
     previousKeys: previousObservations.map(
       ({ productId, storeId, observedAt }) => ({
         productId,

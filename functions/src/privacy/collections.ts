@@ -1,10 +1,22 @@
-import { timestampSchema } from "@notinha/domain/primitives";
+import { idSchema } from "@notinha/domain/primitives";
+import { withMigrations } from "@notinha/domain/stored-format";
 import { z } from "zod";
 
 import { defineCollection } from "../core/collection";
+import { jobStateSchema } from "../core/jobs";
 
-/** One document per deletion in progress, with the user's id as its own. */
 export const getAccountDeletionCollection = defineCollection(
   "accountDeletions",
-  z.object({ finalPassAt: timestampSchema }),
+  withMigrations(
+    jobStateSchema.extend({ task: z.object({ userId: idSchema }) }),
+    [
+      // Version 1 named the document after its user.
+      ({ finalPassAt, documentId }) => ({
+        task: { userId: documentId },
+        status: "waiting",
+        attemptCount: 0,
+        retryAt: finalPassAt,
+      }),
+    ],
+  ),
 );

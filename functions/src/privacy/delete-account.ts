@@ -9,6 +9,7 @@ import {
 } from "../alerts/collections";
 import { deleteMatchingDocuments } from "../core/delete-documents";
 import type { OperationHandler } from "../core/feature";
+import { addJob, runJob } from "../core/jobs";
 import type { FunctionServices } from "../core/services";
 import { deleteUserLists } from "../lists/delete-user-lists";
 import { getNotificationCollection } from "../notifications/collections";
@@ -32,11 +33,9 @@ import { getAccountDeletionCollection } from "./collections";
 
 /** Longer than any function's timeout, so the final pass follows every request that was already running. */
 const FINAL_PASS_DELAY_MS = milliseconds({ minutes: 10 });
-const MAINTENANCE_PAGE_SIZE = 20;
 
 /** The collections whose documents belong to the user in their `userId`. */
 const OWNED_COLLECTIONS = [
-  getReadingJobCollection,
   getUploadCollection,
   getReceiptCollection,
   getReceiptDetailCollection,
@@ -71,6 +70,13 @@ export async function eraseUserData(
 ): Promise<void> {
   await revokeAccess(services, userId);
   await deleteUserLists(services, userId);
+  await deleteMatchingDocuments(
+    getReadingJobCollection(services.firestore).where(
+      "task.userId",
+      "==",
+      userId,
+    ),
+  );
   for (const getCollection of OWNED_COLLECTIONS) {
     await deleteMatchingDocuments(
       getCollection(services.firestore).where("userId", "==", userId),
@@ -84,15 +90,21 @@ export async function eraseUserData(
   await deleteCredentials(services, userId);
 }
 
-/** Ends access before it returns. The record that it creates triggers `eraseUserData`. */
+/** Ends access before it returns. One job erases the data at once, and another makes the final pass. */
 export async function startAccountDeletion(
   services: FunctionServices,
   userId: string,
 ): Promise<void> {
-  const finalPassAt = services.clock.getTime() + FINAL_PASS_DELAY_MS;
-  await getAccountDeletionCollection(services.firestore)
-    .doc(userId)
-    .set({ finalPassAt });
+  await services.firestore.runTransaction(async (transaction) => {
+    for (const delayMs of [0, FINAL_PASS_DELAY_MS])
+      addJob(
+        services,
+        transaction,
+        getAccountDeletionCollection,
+        { userId },
+        delayMs,
+      );
+  });
   await revokeAccess(services, userId);
 }
 
@@ -103,19 +115,11 @@ export const deleteAccount: OperationHandler<
   return {};
 };
 
-export async function finishAccountDeletions(
+export function processDeletionJob(
   services: FunctionServices,
+  jobId: string,
 ): Promise<void> {
-  const due = await getAccountDeletionCollection(services.firestore)
-    .where("finalPassAt", "<=", services.clock.getTime())
-    .limit(MAINTENANCE_PAGE_SIZE)
-    .get();
-  for (const { id, ref } of due.docs) {
-    // Postponed first, so that a deletion that keeps failing does not block the others.
-    await ref.update({
-      finalPassAt: services.clock.getTime() + FINAL_PASS_DELAY_MS,
-    });
-    await eraseUserData(services, id);
-    await ref.delete();
-  }
+  return runJob(services, getAccountDeletionCollection, jobId, ({ userId }) =>
+    eraseUserData(services, userId),
+  );
 }

@@ -4,15 +4,11 @@ import {
   receiptDetailSchema,
   receiptSchema,
 } from "@notinha/domain/receipts/receipt";
+import { withMigrations } from "@notinha/domain/stored-format";
 import { z } from "zod";
 
 import { defineCollection } from "../core/collection";
-
-const temporaryRecordSchema = z.object({
-  userId: idSchema,
-  receiptId: idSchema,
-  expiresAt: timestampSchema,
-});
+import { jobStateSchema } from "../core/jobs";
 
 export const getReceiptCollection = defineCollection("receipts", receiptSchema);
 
@@ -30,11 +26,28 @@ export const getFingerprintCollection = defineCollection(
 /** The images uploaded for a receipt that is not submitted yet, by receipt id. */
 export const getUploadCollection = defineCollection(
   "receiptUploads",
-  temporaryRecordSchema.extend({ imagePaths: z.array(z.string()) }),
+  z.object({
+    userId: idSchema,
+    receiptId: idSchema,
+    expiresAt: timestampSchema,
+    imagePaths: z.array(z.string()),
+  }),
 );
 
 /** Creating one starts `processReceipt`. A trigger on receipts would start that large function on every write. */
 export const getReadingJobCollection = defineCollection(
   "readingJobs",
-  temporaryRecordSchema,
+  withMigrations(
+    jobStateSchema.extend({
+      task: z.object({ userId: idSchema, receiptId: idSchema }),
+    }),
+    [
+      ({ userId, receiptId, expiresAt }) => ({
+        task: { userId, receiptId },
+        status: "ready",
+        attemptCount: 0,
+        retryAt: expiresAt,
+      }),
+    ],
+  ),
 );

@@ -4,14 +4,17 @@ import {
   type Receipt,
 } from "@notinha/domain/receipts/receipt";
 
+import { updateDocument } from "../core/collection";
 import type { OperationHandler } from "../core/feature";
+import { LEASE_DURATION_MS } from "../core/jobs";
 import type { FunctionServices } from "../core/services";
 import { getReceiptDirectory } from "./media/image-paths";
 import {
+  getReadingJobCollection,
   getReceiptCollection,
   getReceiptDetailCollection,
 } from "./collections";
-import { LEASE_DURATION_MS } from "./reading-jobs";
+import { addReceiptJob } from "./reading-jobs";
 import { deleteReadyNotification } from "./ready-notification";
 import { requireStatus } from "./require-status";
 
@@ -27,24 +30,24 @@ export async function deleteDiscardedReceipt(
 export const discardReceipt: OperationHandler<
   typeof receiptOperations.discardReceipt
 > = async (services, user, { receiptId }) => {
-  const { firestore, clock } = services;
+  const { firestore } = services;
   const reference = getReceiptCollection(firestore).doc(receiptId);
-  const discardedReceipt = await firestore.runTransaction(
-    async (transaction) => {
-      const receipt = (await transaction.get(reference)).data();
-      if (receipt?.userId !== user.id) return null;
-      requireStatus(receipt, [...PENDING_STATUSES, "discarded"]);
-      transaction.update(reference, {
-        status: "discarded",
-        fingerprints: null,
-        leaseExpiresAt: clock.getTime() + LEASE_DURATION_MS,
-      });
-      transaction.delete(getReceiptDetailCollection(firestore).doc(receiptId));
-      deleteReadyNotification(firestore, transaction, receiptId);
-      return receipt;
-    },
-  );
-  if (discardedReceipt)
-    await deleteDiscardedReceipt(services, discardedReceipt);
+  const jobId = await firestore.runTransaction(async (transaction) => {
+    const snapshot = await transaction.get(reference);
+    const receipt = snapshot.data();
+    if (receipt?.userId !== user.id) return null;
+    requireStatus(receipt, [...PENDING_STATUSES, "discarded"]);
+    updateDocument(transaction, snapshot, {
+      status: "discarded",
+      fingerprints: null,
+    });
+    transaction.delete(getReceiptDetailCollection(firestore).doc(receiptId));
+    deleteReadyNotification(firestore, transaction, receiptId);
+    // Delayed, so that it runs only if this request fails before its end.
+    return addReceiptJob(services, transaction, receipt, LEASE_DURATION_MS);
+  });
+  if (!jobId) return {};
+  await deleteDiscardedReceipt(services, { id: receiptId, userId: user.id });
+  await getReadingJobCollection(firestore).doc(jobId).delete();
   return {};
 };

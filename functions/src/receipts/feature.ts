@@ -1,12 +1,12 @@
 import type { receiptOperations } from "@notinha/domain/receipts/operations";
 
-import { createExpiryTask } from "../core/expiry";
 import type { Feature } from "../core/feature";
+import { createResumeTask } from "../core/jobs";
 import { changeReceiptStore } from "./change-receipt-store";
 import { getReadingJobCollection } from "./collections";
 import { discardReceipt } from "./discard-receipt";
 import { publishReceipt } from "./publish-receipt";
-import { recoverExpiredLeases } from "./receipt-attempts";
+import { migrateReceiptLeases } from "./reading-jobs";
 import { retryReceipt, submitReceipt } from "./submit-receipt";
 import { deleteExpiredUploads } from "./uploads";
 
@@ -19,8 +19,8 @@ export const receiptFeature: Feature<typeof receiptOperations> = {
     changeReceiptStore,
   },
   maintenanceTasks: [
-    recoverExpiredLeases,
+    migrateReceiptLeases,
     deleteExpiredUploads,
-    createExpiryTask(getReadingJobCollection),
+    createResumeTask(getReadingJobCollection),
   ],
 };

@@ -2,18 +2,21 @@ import { getBrasiliaDate } from "@notinha/domain/calendar";
 import type { LocalDate } from "@notinha/domain/primitives";
 import type { ReadingResult } from "@notinha/domain/reading/receipt-reading";
 import type { Receipt } from "@notinha/domain/receipts/receipt";
-import * as logger from "firebase-functions/logger";
 
+import { runJob } from "../core/jobs";
 import type { FunctionServices } from "../core/services";
-import { getImageFilePath } from "./media/image-paths";
 import { getReadingJobCollection } from "./collections";
+import { deleteDiscardedReceipt } from "./discard-receipt";
+import { getImageFilePath } from "./media/image-paths";
+import { sendReadyNotification } from "./ready-notification";
 import {
-  claimReceipt,
   failReceipt,
-  releaseReceipt,
   runIfLeaseHeld,
+  startReadingAttempt,
 } from "./receipt-attempts";
 import { saveReading } from "./save-reading";
+
+const MAX_ATTEMPT_COUNT = 3;
 
 export type ReadReceipt = (
   images: Buffer[],
@@ -37,6 +40,17 @@ async function runAttempt(
   claimed: Receipt,
   readReceipt: ReadReceipt,
 ): Promise<void> {
+  if (claimed.attemptCount > MAX_ATTEMPT_COUNT) {
+    await runIfLeaseHeld(services, claimed, (transaction) =>
+      failReceipt(
+        services,
+        transaction,
+        { ...claimed, attemptCount: MAX_ATTEMPT_COUNT },
+        "processingError",
+      ),
+    );
+    return;
+  }
   const images = await Promise.all(
     claimed.imagePaths.map((imagePath) => loadImage(services, imagePath)),
   );
@@ -53,25 +67,30 @@ async function runAttempt(
   }
 }
 
-/** Makes one attempt at the job's receipt. An attempt that throws queues the next one. */
-export async function processReadingJob(
+/** Reads the job's receipt, or finishes the step that an earlier attempt or request left undone. */
+export function processReadingJob(
   services: FunctionServices,
   jobId: string,
   readReceipt: ReadReceipt,
 ): Promise<void> {
-  const jobReference = getReadingJobCollection(services.firestore).doc(jobId);
-  const job = (await jobReference.get()).data();
-  if (!job) return;
-  const [claimed] = await Promise.all([
-    claimReceipt(services, job.receiptId),
-    jobReference.delete(),
-  ]);
-  if (!claimed) return;
-
-  try {
-    await runAttempt(services, claimed, readReceipt);
-  } catch (error) {
-    logger.error(`Reading attempt ${claimed.attemptCount} failed`, error);
-    await releaseReceipt(services, claimed);
-  }
+  return runJob(
+    services,
+    getReadingJobCollection,
+    jobId,
+    async ({ receiptId }, attemptCount) => {
+      const receipt = await startReadingAttempt(
+        services,
+        receiptId,
+        attemptCount,
+      );
+      switch (receipt?.status) {
+        case "processing":
+          return runAttempt(services, receipt, readReceipt);
+        case "ready":
+          return sendReadyNotification(services, receipt);
+        case "discarded":
+          return deleteDiscardedReceipt(services, receipt);
+      }
+    },
+  );
 }

@@ -3,11 +3,6 @@ import type { Transaction } from "firebase-admin/firestore";
 
 import type { FunctionServices } from "../core/services";
 import { getReceiptCollection } from "./collections";
-import { deleteDiscardedReceipt } from "./discard-receipt";
-import { enqueueReceipt, LEASE_DURATION_MS } from "./reading-jobs";
-
-const MAX_ATTEMPT_COUNT = 3;
-const RECOVERY_PAGE_SIZE = 100;
 
 export function failReceipt(
   { firestore }: FunctionServices,
@@ -19,28 +14,24 @@ export function failReceipt(
     ...receipt,
     status: "failed",
     failReason,
-    leaseExpiresAt: null,
     fingerprints: null,
   });
 }
 
-/** Returns the receipt as claimed, or null when it is not queued: a repeated trigger claims nothing. */
-export function claimReceipt(
-  { firestore, clock }: FunctionServices,
+/** Marks a receipt that awaits reading as processing. Returns it in any status, or null when it was deleted. */
+export function startReadingAttempt(
+  { firestore }: FunctionServices,
   receiptId: string,
+  attemptCount: number,
 ): Promise<Receipt | null> {
   const reference = getReceiptCollection(firestore).doc(receiptId);
   return firestore.runTransaction(async (transaction) => {
-    const receipt = (await transaction.get(reference)).data();
-    if (receipt?.status !== "queued") return null;
-    const claimed: Receipt = {
-      ...receipt,
-      status: "processing",
-      attemptCount: receipt.attemptCount + 1,
-      leaseExpiresAt: clock.getTime() + LEASE_DURATION_MS,
-    };
-    transaction.set(reference, claimed);
-    return claimed;
+    const receipt = (await transaction.get(reference)).data() ?? null;
+    if (receipt?.status !== "queued" && receipt?.status !== "processing")
+      return receipt;
+    const started: Receipt = { ...receipt, status: "processing", attemptCount };
+    transaction.set(reference, started);
+    return started;
   });
 }
 
@@ -55,37 +46,8 @@ export function runIfLeaseHeld<Result>(
       await transaction.get(getReceiptCollection(firestore).doc(leased.id))
     ).data();
     const isHeld =
-      current?.status === leased.status &&
-      current.attemptCount === leased.attemptCount &&
-      current.leaseExpiresAt === leased.leaseExpiresAt;
+      current?.status === "processing" &&
+      current.attemptCount === leased.attemptCount;
     return isHeld ? writeResult(transaction) : null;
   });
-}
-
-/** Queues the receipt again, or fails it after its last attempt. */
-export async function releaseReceipt(
-  services: FunctionServices,
-  leased: Receipt,
-): Promise<void> {
-  await runIfLeaseHeld(services, leased, (transaction) => {
-    if (leased.attemptCount < MAX_ATTEMPT_COUNT)
-      enqueueReceipt(services, transaction, leased);
-    else failReceipt(services, transaction, leased, "processingError");
-  });
-}
-
-/** Resumes the receipts whose trigger was lost, whose worker was killed or whose discard was interrupted. */
-export async function recoverExpiredLeases(
-  services: FunctionServices,
-): Promise<void> {
-  const expired = await getReceiptCollection(services.firestore)
-    .where("leaseExpiresAt", "<=", services.clock.getTime())
-    .limit(RECOVERY_PAGE_SIZE)
-    .get();
-  for (const snapshot of expired.docs) {
-    const receipt = snapshot.data();
-    if (receipt.status === "discarded")
-      await deleteDiscardedReceipt(services, receipt);
-    else await releaseReceipt(services, receipt);
-  }
 }

@@ -97,7 +97,6 @@ export async function saveReading(
       transaction.set(getReceiptCollection(firestore).doc(receipt.id), {
         ...receipt,
         status: "ready",
-        leaseExpiresAt: null,
         fingerprints,
       });
       transaction.set(

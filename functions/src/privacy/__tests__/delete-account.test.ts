@@ -18,14 +18,20 @@ import {
 } from "@/test/support/receipt-factories";
 
 import { getAppleTokenCollection } from "../../accounts/collections";
+import { createResumeTask } from "../../core/jobs";
 import { getListCollection } from "../../lists/collections";
-import { eraseUserData, finishAccountDeletions } from "../delete-account";
+import { getAccountDeletionCollection } from "../collections";
+import { eraseUserData, processDeletionJob } from "../delete-account";
 
 const backend = setUpTestBackend();
 
 async function runFinalPass(isoTime = "2027-03-20T12:10:00-03:00") {
   backend.setTime(isoTime);
-  await finishAccountDeletions(backend.services);
+  await createResumeTask(getAccountDeletionCollection)(backend.services);
+  for (const { id } of await getAccountDeletionCollection(
+    backend.services.firestore,
+  ).listDocuments())
+    await processDeletionJob(backend.services, id);
 }
 
 test("an account that used every feature leaves no trace", async () => {
@@ -141,4 +147,18 @@ test("Apple's token is revoked", async () => {
   );
 
   expect(revokeToken).toHaveBeenCalledWith("apple-token");
+});
+
+test("a deletion that version 1 left unfinished is finished", async () => {
+  const user = await backend.addUser();
+  await addPublishedReceipt(backend, user);
+  await backend.services.firestore
+    .doc(`accountDeletions/${user.id}`)
+    .set({ finalPassAt: 0, formatVersion: 1 });
+
+  await runFinalPass();
+
+  expect(
+    await findDocumentsContaining(backend.services.firestore, [user.id]),
+  ).toEqual([]);
 });

@@ -1,3 +1,4 @@
+import { noop } from "es-toolkit";
 import assert from "node:assert";
 
 import { setUpTestBackend } from "@/test/support/backend";
@@ -14,7 +15,16 @@ import {
 
 import { getReadingJobCollection } from "../collections";
 import { processReadingJob } from "../process-receipt";
-import { claimReceipt, recoverExpiredLeases } from "../receipt-attempts";
+import { migrateReceiptLeases } from "../reading-jobs";
+import { sendReadyNotification } from "../ready-notification";
+
+jest.mock("../ready-notification", () => {
+  const actual = jest.requireActual("../ready-notification");
+  return {
+    ...actual,
+    sendReadyNotification: jest.fn(actual.sendReadyNotification),
+  };
+});
 
 jest.mock("firebase-functions/logger");
 
@@ -96,7 +106,7 @@ test.each(["unreadable", "notReceipt", "summaryOnly"] as const)(
 test("an attempt that throws is followed by another", async () => {
   const receiptId = await addQueuedReceipt(backend, await backend.addUser());
 
-  await runReadingJobs(backend.services, throwReadingError);
+  await runReadingJobs(backend.services, throwReadingError).catch(noop);
   await runReadingJobs(backend.services, async () => buildReading());
 
   expect(await getReceipt(backend.services, receiptId)).toMatchObject({
@@ -109,7 +119,7 @@ test("the third attempt that throws fails the receipt", async () => {
   const receiptId = await addQueuedReceipt(backend, await backend.addUser());
 
   for (let round = 0; round < 4; round++)
-    await runReadingJobs(backend.services, throwReadingError);
+    await runReadingJobs(backend.services, throwReadingError).catch(noop);
 
   expect(await getReceipt(backend.services, receiptId)).toMatchObject({
     status: "failed",
@@ -133,17 +143,39 @@ test("a trigger delivered twice at once reads the receipt once", async () => {
   expect(readReceipt).toHaveBeenCalledTimes(1);
 });
 
-test("maintenance queues a receipt again after its worker was killed", async () => {
+test("a receipt whose worker was killed under version 1 is read", async () => {
+  const { firestore } = backend.services;
   const receiptId = await addQueuedReceipt(backend, await backend.addUser());
-  await claimReceipt(backend.services, receiptId);
-  backend.setTime("2027-03-20T12:05:00-03:00");
+  await firestore.recursiveDelete(firestore.collection("readingJobs"));
+  await firestore
+    .doc(`receipts/${receiptId}`)
+    .update({ status: "processing", leaseExpiresAt: 0 });
 
-  await recoverExpiredLeases(backend.services);
+  await migrateReceiptLeases(backend.services);
+  await runReadingJobs(backend.services, async () => buildReading());
 
   expect(await getReceipt(backend.services, receiptId)).toMatchObject({
-    status: "queued",
-    attemptCount: 1,
+    status: "ready",
+    leaseExpiresAt: null,
   });
+});
+
+test("the ready notification is sent after an error that follows the reading's commit", async () => {
+  const receiptId = await addQueuedReceipt(backend, await backend.addUser());
+  jest
+    .mocked(sendReadyNotification)
+    .mockRejectedValueOnce(new Error("Firestore is unavailable"));
+  await runReadingJobs(backend.services, async () => buildReading()).catch(
+    noop,
+  );
+
+  await runReadingJobs(backend.services, throwReadingError);
+
+  const { docs } = await backend.services.firestore
+    .collection("notifications")
+    .limit(2)
+    .get();
+  expect(docs.map((doc) => doc.get("targetId"))).toEqual([receiptId]);
 });
 
 test("a failed receipt can be retried", async () => {
