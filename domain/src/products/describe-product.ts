@@ -3,11 +3,16 @@ import { sortBy, uniq } from "es-toolkit";
 import { type Description, parseDescription } from "./parse-description";
 import { getTotalSize } from "./printed-size";
 import type { ProductCategory, ProductSummary, SaleUnit } from "./product";
-import type { Word } from "./read-words";
+import { readWords, type Word } from "./read-words";
 import { FLAVORS_BY_BRAND } from "./vocabulary/brands";
 import { VARIANT_GROUPS } from "./vocabulary/descriptors";
-import { DEFAULT_VARIANTS } from "./vocabulary/kinds";
-import { inflectForKind, type Kind } from "./vocabulary/lexicon";
+import { DEFAULT_VARIANTS, USUAL_VARIANTS_BY_KIND } from "./vocabulary/kinds";
+import {
+  getKindByLabel,
+  getKindEntry,
+  inflectForKind,
+  type Kind,
+} from "./vocabulary/lexicon";
 
 const GROUP_ORDER = Object.keys(VARIANT_GROUPS);
 
@@ -28,25 +33,58 @@ function listImpliedVariants(words: Word[], kind: Kind): string[] {
   return defaultVariant ? [defaultVariant] : brandFlavors;
 }
 
-/** The kind with its variants in a fixed order, so that only interchangeable products share it. Medicines have none. */
-function formatKind({
-  words,
-  kind,
-  isKindCertain,
-}: Description): string | null {
-  if (!kind || !isKindCertain || kind.category === "pharmacy") return null;
+/** A variety that nearly all loose goods of a kind have makes no other product: a white onion is an onion. */
+function isVariantOf(kind: Kind, { role, meaning }: Word): boolean {
+  const isUsual = getKindEntry(USUAL_VARIANTS_BY_KIND, kind)?.includes(meaning);
+  return role === "variant" && !(kind.isLoose && isUsual);
+}
+
+/** Returns the variants in a fixed order, so that only interchangeable products share them. */
+function listVariants(words: Word[], kind: Kind): string[] {
   const variantWords = sortBy(
-    words.filter(({ role }) => role === "variant"),
+    words.filter((word) => isVariantOf(kind, word)),
     [({ group }) => GROUP_ORDER.indexOf(group ?? ""), "meaning"],
   );
-  const variants = variantWords.map((word) =>
-    inflectForKind(word.meaning, word, kind),
-  );
   return uniq([
-    kind.label,
     ...listImpliedVariants(words, kind),
-    ...variants,
-  ]).join(" ");
+    ...variantWords.map((word) => inflectForKind(word.meaning, word, kind)),
+  ]).filter((variant) => variant !== kind.label);
+}
+
+/** Medicines have no kind, because one never replaces another. */
+function getBaseKind({ kind, isKindCertain }: Description): Kind | null {
+  return isKindCertain && kind?.category !== "pharmacy" ? kind : null;
+}
+
+function formatKind(description: Description): string | null {
+  const kind = getBaseKind(description);
+  return (
+    kind && [kind.label, ...listVariants(description.words, kind)].join(" ")
+  );
+}
+
+/** Returns what a text names, without variants or defaults, or null when that is in doubt. */
+export function findBaseKind(text: string): Kind | null {
+  return getBaseKind(parseDescription(text));
+}
+
+/** Splits a stored kind, such as "Leite Integral Zero Lactose". */
+export function splitKind(
+  kind: string,
+): { baseKind: Kind; variants: string[] } | null {
+  const labelWords = kind.split(" ");
+  const [baseKind] = labelWords.flatMap(
+    (_word, index) =>
+      getKindByLabel(
+        labelWords.slice(0, labelWords.length - index).join(" "),
+      ) ?? [],
+  );
+  if (!baseKind) return null;
+  const words = readWords(kind.slice(baseKind.label.length));
+  return {
+    baseKind,
+    variants: words.length > 0 ? listVariants(words, baseKind) : [],
+  };
 }
 
 /** Derives what the catalogue stores about a product from its name. Goods sold by weight or volume have no pack size. */

@@ -3,7 +3,9 @@ import { distance } from "fastest-levenshtein";
 
 import { singularizeWord } from "../search/word-similarity";
 import type { Word } from "./read-words";
+import { TYPICAL_VARIANTS } from "./vocabulary/kinds";
 import {
+  getPhraseKey,
   getTerms,
   type Kind,
   KIND_WORD_READINGS,
@@ -13,6 +15,7 @@ import {
 
 const MIN_TRUNCATED_HEAD_LENGTH = 5;
 const MIN_TRUNCATED_MODIFIER_LENGTH = 3;
+const MIN_DISTANT_MODIFIER_LENGTH = 4;
 const MIN_MISREAD_LENGTH = 6;
 
 /** `words` are the description's words that name the kind; there are none when a brand implies it. */
@@ -57,16 +60,21 @@ function listHeadTerms({ text, role, isAbbreviated }: Word): string[] {
   );
 }
 
-function isModifier({ text, role }: Word, term: string): boolean {
-  if (role === "brand") return false;
-  if (
-    singularizeWord(text) === term ||
-    KIND_WORD_READINGS.get(text)?.includes(term)
-  )
-    return true;
+/** The shortest truncations begin too many brands to count anywhere but beside the kind's previous word. */
+function isModifier(
+  { text, role }: Word,
+  term: string,
+  isAdjacent: boolean,
+): boolean {
+  if (singularizeWord(text) === term) return role !== "brand" || isAdjacent;
+  if (role === "brand" || text.length === 1) return false;
+  if (KIND_WORD_READINGS.get(text)?.includes(term)) return true;
+  const minLength = isAdjacent
+    ? MIN_TRUNCATED_MODIFIER_LENGTH
+    : MIN_DISTANT_MODIFIER_LENGTH;
   return (
     role === "unknown" &&
-    text.length >= MIN_TRUNCATED_MODIFIER_LENGTH &&
+    text.length >= minLength &&
     (term.startsWith(text) || isMisreading(text, term))
   );
 }
@@ -81,13 +89,42 @@ function matchKindName(
     return headTerms.join() === terms.join() ? { kind, words: [head] } : null;
   const words = [head];
   for (const term of terms.slice(1)) {
-    const word = laterWords.find(
-      (laterWord) => !words.includes(laterWord) && isModifier(laterWord, term),
+    const unusedWords = laterWords.filter((word) => !words.includes(word));
+    const adjacentIndex = unusedWords.findIndex(
+      ({ role }) => role !== "connector",
+    );
+    const word = unusedWords.find((unusedWord, index) =>
+      isModifier(unusedWord, term, index === adjacentIndex),
     );
     if (!word) return null;
     words.push(word);
   }
   return { kind, words };
+}
+
+/** Returns the kind's typical variant that `word` names or begins: "CAR" could be anything, but after "FEIJAO" it is "Carioca". */
+export function findTypicalVariant(
+  { text, role, meaning }: Word,
+  kind: Kind,
+): string | undefined {
+  if (role === "brand" || text.length < MIN_TRUNCATED_MODIFIER_LENGTH)
+    return undefined;
+  return TYPICAL_VARIANTS.get(kind.label)?.find((variant) =>
+    role === "variant"
+      ? variant === meaning
+      : role !== "kind" && getPhraseKey(variant).startsWith(text),
+  );
+}
+
+/** A single letter names a kind only with the word after it. */
+function isSupportedInitial(
+  { kind, words }: KindMatch,
+  [nextWord]: Word[],
+): boolean {
+  if (!nextWord) return false;
+  return words.length > 1
+    ? words[1] === nextWord
+    : findTypicalVariant(nextWord, kind) !== undefined;
 }
 
 /** Prefers the kind that uses most words, then the nearest words, then one that a brand implies, then the likeliest reading. */
@@ -98,7 +135,10 @@ function findKindAt(
 ): KindMatch | null {
   const matches = listHeadTerms(head)
     .flatMap((term) => KIND_NAMES_BY_HEAD.get(term) ?? [])
-    .flatMap((name) => matchKindName(name, head, laterWords) ?? []);
+    .flatMap((name) => matchKindName(name, head, laterWords) ?? [])
+    .filter(
+      (match) => head.text.length > 1 || isSupportedInitial(match, laterWords),
+    );
   const [best] = sortBy(matches, [
     ({ words }) => -words.length,
     ({ words }) => Math.max(...words.map((word) => laterWords.indexOf(word))),
@@ -136,17 +176,31 @@ function isFlavorOfBrand(
   );
 }
 
+/** In "Carne Bovina Acém" and "Peixe Tilápia", a later noun names the narrower kind. */
+function narrowKind(match: KindMatch, laterWords: Word[]): KindMatch {
+  const narrowerMatch = laterWords
+    .map((word, index) =>
+      word.role === "brand"
+        ? null
+        : findKindAt(word, laterWords.slice(index + 1), undefined),
+    )
+    .find((laterMatch) => laterMatch?.kind.broaderKind === match.kind);
+  return narrowerMatch
+    ? { ...narrowerMatch, words: [...match.words, ...narrowerMatch.words] }
+    : match;
+}
+
 /** Portuguese puts the head noun first, so the earliest noun decides: "Chocolate ao Leite" is chocolate. */
 export function findKind(words: Word[]): KindMatch | null {
   const impliedKind = words.find((word) => word.impliedKind)?.impliedKind;
   for (const [index, word] of words.entries()) {
-    if (word.role === "brand" || word.role === "connector") continue;
-    const match = findKindAt(
-      word,
-      omitBrandEndings(words.slice(index + 1)),
-      impliedKind,
-    );
-    if (match && !isFlavorOfBrand(match, words.slice(0, index))) return match;
+    const isLaterLetter = index > 0 && word.text.length === 1;
+    const isConnector = word.role === "connector" && word.text.length > 1;
+    if (word.role === "brand" || isConnector || isLaterLetter) continue;
+    const laterWords = omitBrandEndings(words.slice(index + 1));
+    const match = findKindAt(word, laterWords, impliedKind);
+    if (match && !isFlavorOfBrand(match, words.slice(0, index)))
+      return narrowKind(match, laterWords);
   }
   return impliedKind ? { kind: impliedKind, words: [] } : null;
 }

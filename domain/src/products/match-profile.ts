@@ -11,6 +11,7 @@ import type { VariantGroup } from "./vocabulary/descriptors";
 import { isForeignWord, translateTerm } from "./vocabulary/foreign-words";
 import { DEFAULT_VARIANTS, USUAL_VARIANTS_BY_KIND } from "./vocabulary/kinds";
 import {
+  getKindEntry,
   getPhraseKey,
   getTerms,
   type Kind,
@@ -92,7 +93,7 @@ function hasKnownBrand({ words }: Description): boolean {
 /** A variant that most products of the kind have, or that the brand implies, is printed by some chains only. */
 function demoteUsualVariants({ words, kind }: Description): Word[] {
   const usualVariants = [
-    ...(USUAL_VARIANTS_BY_KIND.get(kind?.label ?? "") ?? []),
+    ...((kind && getKindEntry(USUAL_VARIANTS_BY_KIND, kind)) ?? []),
     ...words.flatMap(({ meaning }) => FLAVORS_BY_BRAND.get(meaning) ?? []),
   ];
   return words.map((word) =>

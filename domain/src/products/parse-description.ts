@@ -1,26 +1,25 @@
-import { findKind, type KindMatch, omitBrandEndings } from "./find-kind";
+import { findKind, findTypicalVariant, type KindMatch } from "./find-kind";
+import { hasOtherNoun, isLeadingNoun } from "./kind-certainty";
 import { type PrintedSize, splitPrintedSize } from "./printed-size";
 import type { ProductCategory } from "./product";
 import { readWords, type Word } from "./read-words";
-import { TYPICAL_VARIANTS } from "./vocabulary/kinds";
+import {
+  TYPICAL_VARIANTS,
+  UNFLAVORED_KINDS,
+  VAGUE_KINDS,
+} from "./vocabulary/kinds";
 import {
   getPhraseKey,
-  getTerms,
   type Kind,
   PHRASES_BY_SPELLING,
 } from "./vocabulary/lexicon";
+import { isPlausibleSize } from "./vocabulary/size-ranges";
 
-const MIN_TYPICAL_VARIANT_LENGTH = 3;
 const COLORED_CATEGORIES: ProductCategory[] = [
   "produce",
   "sweets",
   "alcohol",
   "condiments",
-];
-const UNFLAVORED_CATEGORIES: ProductCategory[] = [
-  "produce",
-  "eggs",
-  "household",
 ];
 
 /** A receipt line or a product's name, read with the vocabulary. The words that name the kind are merged into one. */
@@ -29,6 +28,7 @@ export type Description = {
   kind: Kind | null;
   /** False when another noun leaves the kind in doubt, as in "Leite de Búfala" and "Medalhão Gorgonzola". */
   isKindCertain: boolean;
+  /** Null also when the printed size is absurd for the kind. */
   size: PrintedSize | null;
 };
 
@@ -66,27 +66,19 @@ function mergeKindWords(words: Word[], match: KindMatch): Word[] {
   });
 }
 
-/** "CAR" could be anything, but after "FEIJAO" it is "Carioca". */
 function completeTypicalVariant(word: Word, kind: Kind): Word {
-  if (
-    word.role === "brand" ||
-    word.role === "kind" ||
-    word.text.length < MIN_TYPICAL_VARIANT_LENGTH
-  )
-    return word;
-  const spelling = TYPICAL_VARIANTS.get(kind.label)
-    ?.map(getPhraseKey)
-    .find((key) => key.startsWith(word.text));
-  const phrase = PHRASES_BY_SPELLING.get(spelling ?? "");
+  const phrase = PHRASES_BY_SPELLING.get(
+    getPhraseKey(findTypicalVariant(word, kind) ?? ""),
+  );
   return phrase && word.role !== "variant"
     ? { ...word, ...phrase, isAbbreviated: true }
     : word;
 }
 
-function toUnknownWord({ printed, text }: Word, label: string): Word {
+function toUnknownWord({ printed, text }: Word): Word {
   return {
-    label,
-    meaning: label,
+    label: printed,
+    meaning: printed,
     role: "unknown",
     printed,
     text,
@@ -94,62 +86,26 @@ function toUnknownWord({ printed, text }: Word, label: string): Word {
   };
 }
 
-/** In "Arroz Serra Azul" the colour ends a brand. In "Feijão Serra Preto" and "Uva Serra Verde" it is the variety. */
-function demoteBrandColor(
-  word: Word,
+/**
+ * True for a word that spells like a variant which the kind does not come in, and so belongs to a brand: the colour of
+ * "Arroz Serra Azul", or an abbreviation such as "MANT" on goods without flavours.
+ */
+function isBrandPart(
+  { group, meaning, isAbbreviated }: Word,
   previousWord: Word | undefined,
   kind: Kind,
-): Word {
-  if (
-    word.group !== "color" ||
-    word.isAbbreviated ||
-    previousWord?.role !== "unknown"
-  )
-    return word;
-  const isVariety =
-    COLORED_CATEGORIES.includes(kind.category) ||
-    TYPICAL_VARIANTS.get(kind.label)?.includes(word.meaning);
-  return isVariety ? word : toUnknownWord(word, word.label);
-}
-
-/** "MANT" is no flavour in "OVOS MANT", and "COMP" is no tablet in "OLEO COMP". */
-function revertImplausibleExpansion(word: Word, { category }: Kind): Word {
-  const isImplausible =
-    (word.group === "flavor" && UNFLAVORED_CATEGORIES.includes(category)) ||
-    (word.meaning === "Comprimidos" && category !== "pharmacy");
-  return word.isAbbreviated && isImplausible
-    ? toUnknownWord(word, word.printed)
-    : word;
-}
-
-function followsUnknownWord(
-  words: Word[],
-  { words: [head] }: KindMatch,
 ): boolean {
-  const index = words.findIndex((word) =>
-    head ? word === head : word.impliedKind,
+  if (TYPICAL_VARIANTS.get(kind.label)?.includes(meaning)) return false;
+  if (isAbbreviated)
+    return (
+      group === "flavor" &&
+      (kind.category === "produce" || UNFLAVORED_KINDS.has(kind.label))
+    );
+  return (
+    group === "color" &&
+    previousWord?.role === "unknown" &&
+    !COLORED_CATEGORIES.includes(kind.category)
   );
-  return words
-    .slice(0, index)
-    .some(({ role, text }) => role === "unknown" && text.length > 2);
-}
-
-function hasOtherNoun(words: Word[], kind: Kind): boolean {
-  const kindIndex = words.findIndex(({ meaning }) => meaning === kind.label);
-  const hasUnknownComplement =
-    words[kindIndex + 1]?.text === "de" &&
-    words[kindIndex + 2]?.role === "unknown";
-  const kindTerms = getTerms(kind.label);
-  // A noun before an unknown word most often begins a brand, as in "Doce Brisa".
-  const isOtherNoun = (
-    { role, meaning }: Word,
-    index: number,
-    allWords: Word[],
-  ) =>
-    role === "kind" &&
-    allWords[index + 1]?.role !== "unknown" &&
-    getTerms(meaning).some((term) => !kindTerms.includes(term));
-  return hasUnknownComplement || omitBrandEndings(words).some(isOtherNoun);
 }
 
 export function parseDescription(text: string): Description {
@@ -162,17 +118,20 @@ export function parseDescription(text: string): Description {
   if (!match)
     return { words: printedWords, kind: null, isKindCertain: false, size };
   const { kind } = match;
-  const isLeading = !followsUnknownWord(printedWords, match);
+  const isSizePlausible = !size || isPlausibleSize(kind, size.item);
+  // Loose goods name the flavour of many other goods, so with such a size the noun is in doubt, and not the size.
+  const isFlavor = kind.isLoose && !isSizePlausible;
+  const isLeading = !isFlavor && isLeadingNoun(printedWords, match, size);
   const words = (isLeading ? mergeKindWords(printedWords, match) : printedWords)
-    .map((word) => revertImplausibleExpansion(word, kind))
     .map((word, index, allWords) =>
-      demoteBrandColor(word, allWords[index - 1], kind),
+      isBrandPart(word, allWords[index - 1], kind) ? toUnknownWord(word) : word,
     )
     .map((word) => completeTypicalVariant(word, kind));
   return {
     words,
-    kind,
-    isKindCertain: isLeading && !hasOtherNoun(words, kind),
-    size,
+    kind: isFlavor ? null : kind,
+    isKindCertain:
+      isLeading && !VAGUE_KINDS.has(kind.label) && !hasOtherNoun(words, kind),
+    size: isLeading && !isSizePlausible ? null : size,
   };
 }

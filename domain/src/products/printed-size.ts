@@ -27,7 +27,7 @@ const MEASURE_PATTERN = new RegExp(
   "giu",
 );
 const COUNT_PATTERN = new RegExp(
-  String.raw`(?:(?:\bc\s?/|(?<=\b(?:cx|fd|pct)\s?)/|\bcom\s)\s*(\d{1,3})(?:\s*${COUNT_UNIT}|(?![\p{L}\d.,%]))|(?<![\d.,])(\d{1,3})\s*${COUNT_UNIT}|\b(d[uú]zia|dz)\b)`,
+  String.raw`(?:(?:\bc\s?/|(?<=\b(?:cx|fd|pct)\s?)/|\bcom\s|\b(?:fd|fardo)\s)\s*(\d{1,3})(?:\s*${COUNT_UNIT}|(?![\p{L}\d.,%]))|(?<![\d.,])(\d{1,3})\s*${COUNT_UNIT}|\b(d[uú]zia|dz)\b)`,
   "iu",
 );
 
@@ -111,7 +111,7 @@ export function splitPrintedSize(description: string): SizeSplit {
   const count = match?.[3] ? DOZEN : Number(match?.[1] ?? match?.[2]);
   if (!match || !count) return { size, remainder };
   return {
-    size: applyCount(size, count, match[0].startsWith("/")),
+    size: applyCount(size, count, /^[/f]/i.test(match[0])),
     remainder: removeMatch(remainder, match),
   };
 }

@@ -4,6 +4,7 @@ import { formatTitleWord } from "../spelling";
 import { normalizeText } from "../text";
 import { splitTokens, type Token } from "./split-tokens";
 import {
+  KIND_NOUNS,
   KIND_WORD_READINGS,
   KIND_WORD_SPELLINGS,
   type Phrase,
@@ -130,8 +131,7 @@ function readSingleWord(token: Token, isLast: boolean): Word {
   if (STOP_WORDS.has(text) || text === "sem")
     return createPlainWord("connector", printed.toLowerCase());
   if (/^\d/.test(text)) return createPlainWord("number");
-  if (KIND_WORD_SPELLINGS.has(singularizeWord(text)))
-    return createPlainWord("kind");
+  if (KIND_NOUNS.has(singularizeWord(text))) return createPlainWord("kind");
   return completeWord(token) ?? createPlainWord("unknown");
 }
 

@@ -1,8 +1,10 @@
 import fc from "fast-check";
 
-import { describeProduct } from "../describe-product";
+import { describeProduct, splitKind } from "../describe-product";
+import { parseDescription } from "../parse-description";
 import { productSummarySchema } from "../product";
 import { formatProductName } from "../product-name";
+import { KIND_NAMES } from "../vocabulary/lexicon";
 
 const describePrinted = (rawText: string) =>
   describeProduct(formatProductName(rawText), "un");
@@ -64,6 +66,13 @@ describe("sizes", () => {
     expect(describePrinted(rawText).size).toEqual({ amount, unit });
   });
 
+  test.each(["ACUCAR UNIAO REFINADO 18G", "SABONETE LUX 3,9G", "ARROZ 500KG"])(
+    "%s has an absurd size, which is dropped",
+    (rawText) => {
+      expect(describeProduct(rawText, "un").size).toBeNull();
+    },
+  );
+
   test("a product sold by weight has no pack size", () => {
     expect(describeProduct("Queijo Mussarela 4 kg", "kg").size).toBeNull();
   });
@@ -90,6 +99,14 @@ describe("kinds", () => {
     ["ACUCAR CRISTAL DOCE BRISA 5KG", "Açúcar Cristal", "pantry"],
     ["MUCILON ARROZ 400G", "Cereal Infantil Arroz", "baby"],
     ["MACA VERDE", "Maçã Verde", "produce"],
+    ["S.LARANJA 1LT", "Suco Laranja", "beverages"],
+    ["L FER YAKULT", "Leite Fermentado", "dairy"],
+    ["B CER RITTER 22G", "Barra de Cereal", "snacks"],
+    ["ARROZ A GREGA KG", "Arroz à Grega", "bakery"],
+    ["CEBOLA BRANCA GRANEL", "Cebola", "produce"],
+    ["CEBOLA ROXA KG", "Cebola Roxa", "produce"],
+    ["ALCATRA BOV RESF KG", "Alcatra", "meat"],
+    ["CARNE BOV ACEM KG", "Acém", "meat"],
     ["COCA COLA 2L", "Refrigerante Cola", "beverages"],
     ["FANTA LARANJA 2L", "Refrigerante Laranja", "beverages"],
     ["GUARANA ANTARCTICA 2L", "Refrigerante Guaraná", "beverages"],
@@ -102,7 +119,27 @@ describe("kinds", () => {
     "BOLINHA QUEIJO 300G",
     "MINUANO LIMAO 500ML",
     "DIPIRONA 500MG",
+    "LARANJA 1LT",
+    "PORTA SABONETE",
+    "FRANGO A PARMEGIANA KG",
+    "BISCOITO DOG CHOW",
   ])("%s can replace no other product", (rawText) => {
     expect(describePrinted(rawText).kind).toBeNull();
   });
+});
+
+test.each([
+  ["Leite Integral Zero Lactose", "Leite", ["Integral", "Zero Lactose"]],
+  ["Leite Condensado", "Leite Condensado", []],
+  ["Cebola Branca", "Cebola", []],
+])("the stored kind %s is %s with %j", (kind, label, variants) => {
+  expect(splitKind(kind)).toMatchObject({ baseKind: { label }, variants });
+});
+
+test("every kind of the vocabulary is read from its own label", () => {
+  const misreadKinds = KIND_NAMES.filter(
+    ({ kind }) => parseDescription(kind.label).kind !== kind,
+  );
+
+  expect(misreadKinds).toEqual([]);
 });

@@ -14,11 +14,12 @@ export const BRANDS_BY_KIND: Record<string, string> = {
   Amaciante: "Amacitel, Baby Soft, Comfort, Downy, Fofo, Mon Bijou",
   "Aparelho de Barbear": "Mach3, Prestobarba|prestob",
   Azeite: "Borges, Carbonell, Cocinero, Filippo Berio",
-  Bala: "7 Belo, Butter Toffees, Docile, Fini, Freegells, Fruittella, Halls, Haribo, Mentos, Skittles, Tic Tac",
+  Bala: "7 Belo, Butter Toffees, Docile, Fini, Freegells, Fruittella, Halls, Haribo, Mentos, Skittles, Tic Tac, Dadinho, Gomets, Icekiss",
   "Barra de Cereal": "Nutry",
   "Batata Chips": "Lay's, Pringles, Ruffles, Sensações, Stax",
   Biscoito: `
-    Belvita, Bono, Calipso, Chocolícia, Club Social, Negresco, Nikito, Oreo, Passatempo, Pit Stop, Salclic, Tostines, Trakinas, Treloso, Triunfo`,
+    Belvita, Bono, Calipso, Chocolícia, Club Social, Negresco, Nikito, Oreo, Passatempo, Pit Stop, Salclic, Tostines, Trakinas, Treloso, Triunfo,
+    Amori, Bocadinho, Chocooky, Tortinhas, Tortini, Tucs`,
   Bisnaguinha: "Bisnaguito",
   Bolinho: "Ana Maria",
   Bombom:
@@ -34,13 +35,16 @@ export const BRANDS_BY_KIND: Record<string, string> = {
     Estrella Galicia, Heineken, Itaipava, Kaiser, Lokal, Michelob, Petra, Praya, Schin, Serramalte, Skol,
     Spaten, Stella Artois|stella, Therezópolis`,
   "Chá Mate": "Matte Leão",
-  Chiclete: "Big Big, Bubbaloo, Chiclets, Plutonita, Trident",
+  Chiclete:
+    "Big Big, Bubbaloo, Chiclets, Plutonita, Trident, Buzzy, Clorets, Poosh",
   Chocolate: `
     5Star, Alpino, Baton, Bis, Charge, Chokito, Diamante Negro, Galak, Hershey's, Kinder, KitKat, Lacta, Laka, Lindt,
-    Lollo, M&M's|m m, Milka, Neugebauer, Snickers, Suflair, Talento, Toblerone, Trento, Twix`,
+    Lollo, M&M's|m m, Milka, Neugebauer, Snickers, Suflair, Talento, Toblerone, Trento, Twix,
+    Bib's, Moranguete, Stikadinho, Tortuguita`,
   "Cream Cheese": "Philadelphia",
   "Creme de Avelã": "Nutella",
   "Creme Dental": "Close-Up, Colgate, Elmex, Sensodyne, Sorriso, Tandy",
+  "Creme para Assaduras": "Bepantol, Desitin, Hipoglós",
   Curativo: "Band-Aid",
   Desinfetante:
     "Harpic, Kalipto, Lysoform, Lysol, Pinho Bril, Pinho Sol, Sanol",
@@ -56,7 +60,7 @@ export const BRANDS_BY_KIND: Record<string, string> = {
     "Aptamil, Enfamil, Milnutri, NAN, Nanlac, Nestogeno, Nestonutri",
   Fralda: "Babysec, Bigfral, Huggies, MamyPoko, Pampers, Plenitud, Pom Pom",
   Gin: "Beefeater, Gordon's, Tanqueray",
-  Inseticida: "Baygon, Detefon, Mat Inset, Mortein, Raid, SBP",
+  Inseticida: "Baygon, Detefon, Mat Inset, Mortein, Raid, SBP, Jimo",
   Iogurte: "Activia, Corpus, Danio, Danoninho, Pense Zero, YoPRO",
   Isotônico: "Gatorade, Marathon, Powerade",
   "Lava-Roupas": "Ariel, Brilhante, Omo, Surf, Tixan, Vida Macia",
@@ -68,29 +72,32 @@ export const BRANDS_BY_KIND: Record<string, string> = {
   "Molho de Tomate": "Pomarola, Salsaretti, Tarantella",
   Odorizador: "Air Wick, Bom Ar, Glade",
   Paçoca: "Paçoquita",
-  "Papel Higiênico": "Duetto",
+  "Papel Higiênico": "Duetto, Mimmo",
   "Papel-Toalha": "Snob",
   "Petit Suisse": "Chambinho",
   Pilha: "Duracell, Energizer, Rayovac",
   Preservativo: "Jontex, Olla, Prudence",
   "Protetor Solar": "Cenoura & Bronze, Sundown",
   Ração:
-    "Cat Chow, Dog Chow, Foster, Friskies, Kitekat, Pedigree, Purina, Special Cat, Special Dog, Whiskas",
+    "Cat Chow, Dog Chow, Foster, Friskies, Kitekat, Pedigree, Purina, Special Cat, Special Dog, Whiskas, GranPlus",
+  "Queijo Processado": "Polenguinho",
   "Refresco em Pó": "Clight, Frisco, Ki-Suco, Mid, Tang, Trink",
   Refrigerante: `
     Coca-Cola|coca, Convenção, Dolly, Fanta, Fruki, H2OH, Itubaína, Kuat, Mate Couro, Mineirinho, Pepsi, Schweppes,
-    Sprite, Sukita`,
-  Repelente: "Exposis, Repelex",
-  Sabonete: "Albany, Francis, Lux, Phebo, Protex",
+    Sprite, Sukita, Cini, Guarapan, Refriko, São Geraldo`,
+  Repelente: "Exposis, Repelex, Autan",
+  "Saco de Lixo": "Dover-Roll, Embalixo",
+  Sabonete: "Albany, Francis, Lux, Phebo, Protex, Lifebuoy",
   Salgadinho: `
     Baconzitos, Cebolitos, Cheetos, Doritos, Eqlibri, Fandangos, Fofura, Pingo d'Ouro, Pippo's, Stiksy, Torcida,
-    Yokitos`,
+    Yokitos, Mitbit, Pipoteca, Skiny`,
   Shampoo: "Darling, Elseve, Head & Shoulders, Pantene, Seda, TRESemmé",
   "Sobremesa Láctea": "Chandelle, Danette",
   Sorvete: "Ben & Jerry's, Cornetto, Häagen-Dazs, Jundiá, Kibon, Magnum",
   Suco: "AdeS, Dafruta, Del Valle|d valle|del vale, Do Bem, Kapo, Maguary, Prats, Su Fresh, Tampico, Tial",
   Tempero: "Ajinomoto, Fondor, Knorr, Maggi, Sazón",
   Tintura: "Cor & Ton, Koleston, Maxton, Nutrisse",
+  Tortilha: "Rap10",
   Uísque:
     "Ballantine's, Chivas, Jack Daniel's, Johnnie Walker|j walker, Old Parr, White Horse",
   Vinho:
@@ -121,7 +128,11 @@ export const OTHER_BRANDS = `
   Santher, Saudali, Scala, Scotch-Brite, Scott, Seara, Selmi, Seven Boys, Shefa, Siamar, Sinhá, Skala, Sococo, Soya,
   Sulita, Superbom, Swift, Taeq, Tambaú, Tia Sônia, Tio João|t joao, Tio Jorge, Tio Urbano, Tirol, Tirolez, Todeschini,
   Tramontina, União, Urbano, Urca, Vale Fértil, Vanish, Vapza, Verde Campo, Vigor, Vilma, Visconti, Vitalin, Vitamilho,
-  Vitao, Vitarella, Vono, Wickbold, Wyda, Yoki, Yopa, Yorgus, Ypê, Zaeli, Zezé, Zulu`;
+  Vitao, Vitarella, Vono, Wickbold, Wyda, Yoki, Yopa, Yorgus, Ypê, Zaeli, Zezé, Zulu,
+  Alklin, Barão, Bom Jesus, Bom Princípio, Bom Sabor, Brilhus, Buriti, Carolina, CCGL, Florestal,
+  Frangosul, Friato, Frutap, Garibaldi, Guacira, Ibituruna, Itamaraty, Jazam, Languiru, Leco, Manamel, Marvi,
+  Member's Mark, Minhoto, Naturalle, Nutribom, Piá, Pilar, Plasútil, Prieto, Quero Mais, Santa Rita, Sepé, Só Fruta,
+  Stival, Tia Rosa, Trevo, Unibaby, Veneza, Xandô`;
 
 /** Soft drinks whose brand stands for their flavour. */
 export const FLAVORS_BY_BRAND = new Map([

@@ -11,7 +11,7 @@ export const VARIANT_GROUPS = {
     Parboilizado|parb|parbo|parboil|parbol|parbolizado|parborizado, Arbóreo, Carioca|carioquinha, Fradinho,
     Refinado/a|refin, Cristal|crist, Demerara, Mascavo,
     Extra Virgem|ext virgem|ex virgem|ext virg|extra virg|ex virg|ext vir|ex vir|e virgem|e v, Virgem, Grego,
-    Caipira|caip, Bovino/a|bov, Suíno/a|suin,
+    Angus, Caipira|caip, Bovino/a|bov, Suíno/a|suin|sui=Porco,
     Extra Forte|ext forte|ex forte|extra fort|e forte|ext fort|ex fort|ext for|extra f,
     Meio Amargo|m amargo|meio amar|meio amarg|meio am|m amar|m amarg, Amargo, Tinto|tto, Rosé, Puro Malte|p malte,
     Duplo Malte|d malte, Malzbier|malzb, Escuro/a, Weiss, Bock, Noturno/a=Noite, IPA, Azedo, Aerossol|aero|aer|aerosol, Roll-on, Folha Dupla|f dupla|fd dupla|fl dupla,
@@ -20,7 +20,7 @@ export const VARIANT_GROUPS = {
     Branco/a|bco|bca|bc|branc|bran, Preto/a|pto|pta, Vermelho/a|verm|vm|vmo, Verde|vde|vds, Amarelo/a, Roxo/a, Azul`,
   form: `
     Ralado/a|ral, Sólido/a, Fatiado/a|fat, Defumado/a|def, Cozido/a|coz, Temperado/a, Concentrado/a|conc, Seco/a, Suave,
-    Refil`,
+    Refil, Desidratado/a|desid, Assado/a, Frito/a, Descascado/a, Picado/a`,
   flavor: `
     Abacate, Abacaxi|abac|abx|abacax, Abóbora, Açaí, Acerola, Alecrim, Alho, Ameixa|amei|ameix, Amêndoa,
     Amendoim|amend, Amora, Arroz, Atum, Aveia, Avelã, Azeitona, Bacon, Banana|ban, Barbecue|bbq, Baunilha|baun|bauni,
@@ -62,13 +62,14 @@ export const CONTAINER_WORDS = `
 export const OPTIONAL_WORDS = `
   Tradicional|trad|trd|tra|tradic|tradi=Original|orig|origin=Clássico/a|class=Regular, Tipo 1|t1|tp1|t 1|tp 1,
   UHT=Longa Vida|l vida|lv|l v, Natural|nat, Sabor|sbr|sb, Cremoso/a|crem, Líquido/a|liq, Pó,
-  Instantâneo/a|inst|instant, Torrado/a|torr, Moído/a, Fresco/a, Congelado/a|cong, Resfriado/a|resf, Gelado/a|gelad, Granel,
+  Instantâneo/a|inst|instant, Torrado/a|torr, Moído/a, Fresco/a, Congelado/a|cong, Resfriado/a|resf, Gelado/a|gelad, Granel|gnel|grnl,
   Especial|esp, Forte|fort, Extra|ext, Fino/a, Longo, Agulhinha, Inteiro/a, Pronto/a, Nacional|nac, Importado/a|imp,
   Pilsen, Pacote|pct|pac, Caixa|cx|cxa, Bandeja|bdj|bj|bd|band, Pote|pt, Frasco|fr, Tetra Pak|tp, Fardo|fd, Pack,
   Almofada|almof, Vácuo, Embalagem|emb, Novo/a, Grande|gde, Pequeno/a|peq, Médio/a,
-  Sortido/a|sort, Adoçado/a, Salgado/a, Sêmola, Comprimidos|cp|cpr|cpd|comp, Gotas|gts, Crocante|croc, Premium|prem,
+  Sortido/a|sort, Adoçado/a, Salgado/a, Sêmola, Comprimidos|cp|cpr|cpd, Gotas|gts, Crocante|croc, Premium|prem,
   Econômico/a|econ, Caseiro/a, Pasteurizado/a, Cartela, Comum, Conserva, Multi, Pouch, Squeeze, Display, Fatias, Pedaço|pedac,
-  Recheio, Retornável|ret|retorn, Triturado/a, Tamanho|tam`;
+  Recheio, Retornável|ret|retorn, Triturado/a, Tamanho|tam, Mini, Kit, Avulso/a, Solto/a,
+  Diversos|div, Maço, Peça, Graúdo/a, Miúdo/a, Selecionado/a|selec, Hidropônico/a, Lavado/a, Saco, Sacola, Copo`;
 
 /** Sale units and advertising, which say nothing in a product's name. */
 export const OMITTED_WORDS = new Set([
@@ -84,6 +85,9 @@ export const OMITTED_WORDS = new Set([
   "promo",
   "promocao",
   "oferta",
+  "flv",
+  "kilo",
+  "quilo",
 ]);
 
 /** Default variants, which a description may omit. */

@@ -12,7 +12,12 @@ import {
   VARIANT_GROUPS,
   type VariantGroup,
 } from "./descriptors";
-import { KINDS_BY_CATEGORY, KINDS_BY_VARIANT } from "./kinds";
+import {
+  IS_LOOSE_BY_KIND,
+  KINDS_BY_CATEGORY,
+  KINDS_BY_VARIANT,
+  LOOSE_CATEGORIES,
+} from "./kinds";
 
 /** What a word contributes to a product's identity. An unknown word is most often a brand or a product line. */
 export type WordRole =
@@ -25,7 +30,14 @@ export type WordRole =
   | "number"
   | "unknown";
 
-export type Kind = { label: string; category: ProductCategory };
+export type Kind = {
+  label: string;
+  category: ProductCategory;
+  /** The kind that includes this one: "Banana" for "Banana Prata", "Carne" for "Picanha", none for "Leite Condensado". */
+  broaderKind: Kind | null;
+  /** True for goods that are usually sold by weight or by the piece, without a brand. */
+  isLoose: boolean;
+};
 
 /** One of the names of a kind. */
 export type KindName = { kind: Kind; terms: string[] };
@@ -75,22 +87,60 @@ function splitEntries(text: string): string[] {
   return text.split(",").map((entry) => entry.trim());
 }
 
+/** A name's last word is never a preposition, although "Pará" spells like one. */
+function getNameTerms(name: string): string[] {
+  const lastWord = normalizeText(name).split(" ").at(-1) ?? "";
+  return [...getTerms(name), ...(STOP_WORDS.has(lastWord) ? [lastWord] : [])];
+}
+
+function parseKindNames(
+  entry: string,
+  category: ProductCategory,
+  broaderKind: Kind | null,
+): KindName[] {
+  const [namesText = "", narrowerText] = entry.split(/[()]/);
+  const names = namesText.trim().split("|");
+  const [label = ""] = names;
+  const isLoose =
+    IS_LOOSE_BY_KIND.get(label) ?? LOOSE_CATEGORIES.includes(category);
+  const kind = { label, category, broaderKind, isLoose };
+  return [
+    ...names.map((name) => ({ kind, terms: getNameTerms(name) })),
+    ...(narrowerText?.split(";") ?? []).flatMap((narrowerEntry) =>
+      parseKindNames(narrowerEntry, category, kind),
+    ),
+  ];
+}
+
 export const KIND_NAMES: KindName[] = Object.entries(KINDS_BY_CATEGORY).flatMap(
   ([category, text]) =>
-    splitEntries(text).flatMap((entry) => {
-      const names = entry.split("|");
-      const kind = {
-        label: names[0] ?? entry,
-        category: category as ProductCategory,
-      };
-      return names.map((name) => ({ kind, terms: getTerms(name) }));
-    }),
+    splitEntries(text).flatMap((entry) =>
+      parseKindNames(entry, category as ProductCategory, null),
+    ),
 );
 
-function requireKind(label: string): Kind {
-  const name = KIND_NAMES.find(({ kind }) => kind.label === label);
-  if (!name) throw new Error(`KINDS_BY_CATEGORY has no kind "${label}"`);
-  return name.kind;
+const KINDS_BY_LABEL = new Map(
+  KIND_NAMES.map(({ kind }) => [kind.label, kind]),
+);
+
+export function getKindByLabel(label: string): Kind | null {
+  return KINDS_BY_LABEL.get(label) ?? null;
+}
+
+export function requireKind(label: string): Kind {
+  const kind = getKindByLabel(label);
+  if (!kind) throw new Error(`KINDS_BY_CATEGORY has no kind "${label}"`);
+  return kind;
+}
+
+/** Returns a kind's entry in a table by label, or else that of its broader kind. */
+export function getKindEntry<Entry>(
+  entriesByLabel: Map<string, Entry>,
+  { label, broaderKind }: Kind,
+): Entry | undefined {
+  return (
+    entriesByLabel.get(label) ?? entriesByLabel.get(broaderKind?.label ?? "")
+  );
 }
 
 type PhraseEntry = {
@@ -169,6 +219,11 @@ export const KIND_WORD_SPELLINGS = new Map(
     normalizeText(word),
     word,
   ]),
+);
+
+/** The words that begin a kind's label. */
+export const KIND_NOUNS = new Set(
+  [...KINDS_BY_LABEL.keys()].flatMap((label) => getTerms(label).slice(0, 1)),
 );
 
 /** The spelling of each word of the vocabulary, by its normalised form. */

@@ -1,0 +1,70 @@
+import { type KindMatch, omitBrandEndings } from "./find-kind";
+import type { PrintedSize } from "./printed-size";
+import type { Word } from "./read-words";
+import { GENERIC_KINDS } from "./vocabulary/kinds";
+import { getKindByLabel, getTerms, type Kind } from "./vocabulary/lexicon";
+
+const MAX_CODE_LENGTH = 2;
+const COMPLEMENT_PREPOSITIONS = ["de", "a", "ao"];
+
+/**
+ * True when no unknown noun precedes the kind, as one does in "Medalhão Gorgonzola" and "Porta Sabonete". An unknown
+ * word is taken for a brand when a packaged kind that is no flavour follows it, with a weight or volume.
+ */
+export function isLeadingNoun(
+  words: Word[],
+  { kind, words: [head, ...modifiers] }: KindMatch,
+  size: PrintedSize | null,
+): boolean {
+  const headIndex = words.findIndex((word) =>
+    head ? word === head : word.impliedKind,
+  );
+  const earlierWords = words.slice(0, headIndex);
+  const followsUnknownWord = earlierWords.some(
+    ({ role, text }) =>
+      (role === "unknown" || role === "kind") && text.length > MAX_CODE_LENGTH,
+  );
+  if (!followsUnknownWord) return true;
+  return (
+    headIndex === 1 &&
+    words[0]?.role === "unknown" &&
+    size !== null &&
+    size.item.unit !== "un" &&
+    !kind.isLoose &&
+    (modifiers.length > 0 ||
+      (head?.role !== "variant" && !GENERIC_KINDS.has(kind.label)))
+  );
+}
+
+/** "Leite de Búfala" is not milk as a shopper means it, and "Frango à Parmegiana" is a dish. */
+function hasUnknownComplement(words: Word[], kind: Kind): boolean {
+  const kindIndex = words.findIndex(({ meaning }) => meaning === kind.label);
+  const [preposition, complement] = words.slice(kindIndex + 1);
+  return (
+    COMPLEMENT_PREPOSITIONS.includes(preposition?.text ?? "") &&
+    complement?.role === "unknown" &&
+    complement.text.length > MAX_CODE_LENGTH
+  );
+}
+
+/** True when the words after the kind suggest that it only begins the name of something else. */
+export function hasOtherNoun(words: Word[], kind: Kind): boolean {
+  // "Biscoito Dog Chow" is pet food.
+  const hasPetBrand = words.some(
+    ({ impliedKind }) => impliedKind?.category === "pet",
+  );
+  if (hasPetBrand && kind.category !== "pet") return true;
+  if (!kind.isLoose && !GENERIC_KINDS.has(kind.label)) return false;
+  const kindTerms = getTerms(kind.label);
+  // A noun before an unknown word most often begins a brand, as in "Doce Brisa". A cut may name another, as in
+  // "Bife de Alcatra".
+  const isOtherNoun = ({ role, meaning }: Word, index: number, all: Word[]) =>
+    role === "kind" &&
+    all[index + 1]?.role !== "unknown" &&
+    getTerms(meaning).some((term) => !kindTerms.includes(term)) &&
+    !(kind.isLoose && getKindByLabel(meaning)?.category === kind.category);
+  return (
+    hasUnknownComplement(words, kind) ||
+    omitBrandEndings(words).some(isOtherNoun)
+  );
+}

@@ -1,0 +1,50 @@
+/** Everything else that a supermarket or a pharmacy sells. kinds.ts describes the notation. */
+export const NON_FOOD_KINDS = {
+  cleaning: `
+    Água Sanitária, Álcool, Álcool em Gel, Alvejante, Amaciante|amaciante de roupas, Antimofo|evita mofo|anti mofo,
+    Aromatizador|aromatizante|difusor, Cera, Cloro, Desengordurante, Desentupidor, Desinfetante,
+    Detergente|lava loucas, Escova de Lavar|escova de roupa, Escova Sanitária, Esfregão|mop, Espanador,
+    Esponja|esponja multiuso, Esponja de Aço|la de aco|palha de aco, Flanela, Gel Sanitário|gel adesivo, Inseticida,
+    Lava-Roupas, Limpa-Alumínio|brilha aluminio, Limpa-Forno, Limpa-Pedras, Limpa-Pisos, Limpa-Vidros,
+    Limpador (Limpador Multiuso|multiuso|multi uso), Lustra-Móveis, Naftalina,
+    Odorizador|purificador de ar|desodorizador|odorizante, Pano, Pano de Chão|saco alvejado, Pano de Prato,
+    Pano Multiuso|pano multi uso, Passa-Roupas|facilitador de passar,
+    Pedra Sanitária|desodorizador sanitario|bloco sanitario, Pastilha Sanitária|pastilha adesiva, Querosene, Raticida,
+    Removedor, Sabão, Sabão de Coco, Sabão em Barra|sabao em pedra|sabao glicerinado, Sabão em Pasta,
+    Sabão em Pó|detergente em po|lava roupas em po, Sabão Líquido|lava roupas liquido, Saco de Lixo, Saponáceo|sapolio,
+    Soda Cáustica, Tira-Limo, Tira-Manchas`,
+  personalCare: `
+    Absorvente, Acetona|removedor de esmalte, Água Micelar, Água Oxigenada, Algodão,
+    Aparelho de Barbear|barbeador|aparelho depilar, Batom, Blush, Colônia|deo colonia, Condicionador, Creme,
+    Creme de Barbear, Creme de Tratamento, Creme Dental|pasta de dente|gel dental|pasta dental, Creme Depilatório,
+    Creme Facial, Creme para Pentear, Delineador, Demaquilante, Descolorante, Desodorante|antitranspirante,
+    Enxaguante Bucal|antisseptico bucal|enxaguatorio bucal|solucao bucal, Escova de Cabelo,
+    Escova Dental|escova de dente, Esfoliante, Esmalte, Esponja de Banho, Espuma de Barbear, Fio Dental|fita dental,
+    Gel de Barbear, Gel Fixador|gel de cabelo|gel capilar, Gloss, Hastes Flexíveis|cotonete,
+    Hidratante|locao hidratante|creme hidratante, Lâmina de Barbear|carga de barbear, Leite de Colônia, Leite de Rosas,
+    Lenço de Papel, Lixa de Unha, Loção, Máscara Capilar|mascara de tratamento|mascara de hidratacao,
+    Máscara de Cílios|rimel, Óleo Capilar, Óleo Corporal, Papel Higiênico, Pente, Perfume, Polvilho Antisséptico,
+    Protetor Diário, Protetor Labial, Protetor Solar|bloqueador solar|filtro solar, Reparador de Pontas, Repelente,
+    Sabonete, Sabonete Íntimo, Sabonete Líquido, Sérum, Shampoo, Talco, Tintura|coloracao|tonalizante`,
+  pharmacy: `
+    Absorvente Geriátrico, Agulha, Amoxicilina, Analgésico, Antiácido, Antialérgico, Antibiótico, Anticoncepcional,
+    Antigripal, Atadura, Autoteste, Azitromicina, Cetoconazol, Colágeno, Colírio, Comprimido, Creatina, Curativo,
+    Diclofenaco, Dipirona, Esparadrapo, Fórmula Manipulada, Fralda Geriátrica|fralda adulto, Gaze, Ibuprofeno, Inalador,
+    Insulina, Lanceta, Laxante, Leite de Magnésia, Loratadina, Losartana, Lubrificante Íntimo|gel lubrificante,
+    Medicamento|remedio, Melatonina, Metformina, Nimesulida, Ômega, Omeprazol, Paracetamol, Polivitamínico, Pomada,
+    Preservativo|camisinha, Sal de Frutas, Seringa, Simeticona, Soro Fisiológico|soro, Suplemento, Supositório,
+    Termômetro, Teste de Gravidez, Vacina, Vermífugo, Vitamina, Whey Protein|whey, Xarope`,
+  baby: `
+    Cereal Infantil, Chupeta, Creme para Assaduras|pomada assadura, Fórmula Infantil, Fralda,
+    Lenço Umedecido|toalha umedecida|toalhinha umedecida, Mamadeira, Papinha`,
+  pet: `
+    Areia para Gatos|areia sanitaria|areia higienica|granulado sanitario, Bifinho, Petisco,
+    Ração|alimento para caes|alimento para gatos, Tapete Higiênico`,
+  household: `
+    Acendedor, Bacia, Balão|bexiga, Balde, Bateria, Borracha, Cabide, Caderno, Caneca, Caneta, Canudo, Carvão, Chinelo,
+    Coador, Colher, Copo, Copo Descartável, Espeto, Faca, Filme PVC|papel filme|plastico filme, Fita Adesiva, Forminha,
+    Fósforo, Frigideira, Garfo, Gás de Cozinha, Guardanapo, Incenso, Isqueiro, Lâmpada, Lápis, Lenha, Lixeira, Luva, Pá de Lixo,
+    Palito de Dente|palito dental, Panela, Papel-Alumínio|folha de aluminio, Papel-Manteiga, Papel Sulfite,
+    Papel-Toalha|toalha de papel, Pilha, Prato Descartável, Prendedor, Revista, Rodo,
+    Saco para Alimentos|saco freezer, Sacola, Sandália, Talher Descartável, Tapete, Toalha, Varal, Vassoura, Vela, Vela de Aniversário`,
+};

@@ -1,0 +1,58 @@
+import type { PackSize, ProductCategory } from "../product";
+import { getKindEntry, type Kind, requireKind } from "./lexicon";
+
+/** The smallest and largest single pack that a supermarket sells, in grams or millilitres. */
+type SizeRange = [min: number, max: number];
+
+const SIZE_RANGES_BY_CATEGORY: Partial<Record<ProductCategory, SizeRange>> = {
+  produce: [30, 25_000],
+  meat: [80, 25_000],
+  fish: [50, 10_000],
+  deli: [15, 6000],
+  dairy: [30, 5000],
+  grains: [15, 30_000],
+  pasta: [30, 5000],
+  frozen: [20, 20_000],
+  alcohol: [40, 50_000],
+  cleaning: [8, 25_000],
+  personalCare: [1, 5000],
+};
+
+const KINDS_BY_SIZE_RANGE: [SizeRange, string][] = [
+  [[100, 30_000], "Açúcar, Sal Grosso, Carvão"],
+  [
+    [200, 30_000],
+    "Arroz, Feijão, Farinha de Trigo, Farinha de Mandioca, Farinha de Milho, Fubá, Flocão, Sabão em Pó",
+  ],
+  [
+    [150, 20_000],
+    "Água Mineral, Água Sanitária, Amaciante, Cerveja, Desinfetante, Detergente, Leite, Macarrão, Óleo de Soja, Refrigerante, Sabão Líquido, Vinagre, Vinho",
+  ],
+  [
+    [100, 5000],
+    "Azeite, Café, Creme de Leite, Leite Condensado, Leite em Pó, Manteiga, Margarina, Molho de Tomate, Pão de Forma, Requeijão",
+  ],
+  [[40, 1000], "Sabonete, Desodorante"],
+  [[80, 2000], "Sabão em Barra"],
+  [[18, 400], "Creme Dental"],
+];
+
+const SIZE_RANGES_BY_KIND = new Map(
+  KINDS_BY_SIZE_RANGE.flatMap(([range, labels]) =>
+    labels
+      .split(", ")
+      .map((label) => [requireKind(label).label, range] as const),
+  ),
+);
+
+/** False for a size that only a misreading gives, such as sugar of 18 g, and for a volume of loose goods. */
+export function isPlausibleSize(
+  kind: Kind,
+  { amount, unit }: PackSize,
+): boolean {
+  if (unit === "un") return true;
+  if (kind.isLoose && unit === "ml") return false;
+  const [min, max] = getKindEntry(SIZE_RANGES_BY_KIND, kind) ??
+    SIZE_RANGES_BY_CATEGORY[kind.category] ?? [0, Infinity];
+  return amount >= min && amount <= max;
+}
