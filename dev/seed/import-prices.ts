@@ -51,5 +51,5 @@ export async function importPrices(
     );
   }
   await writer.flush();
-  await rebuildPriceIndex({ firestore });
+  await rebuildPriceIndex({ firestore, clock });
 }

@@ -50,7 +50,10 @@ async function runCommand([name, argument]: string[]): Promise<string> {
       await setModeratorRole(getAuth(), parseEmail(argument), false);
       return "Revoked, with immediate effect.";
     case "rebuild-price-index":
-      await rebuildPriceIndex({ firestore: getFirestore() });
+      await rebuildPriceIndex({
+        firestore: getFirestore(),
+        clock: { getTime: Date.now },
+      });
       return "Rebuilt the price index.";
     case "rebuild-search-index":
       return `Indexed ${await rebuildSearchIndex({ firestore: getFirestore() })} products.`;

@@ -19,6 +19,7 @@ import { syncMemberName } from "./lists/sync-member-name";
 import { markReceiptIndexed } from "./receipts/mark-receipt-indexed";
 import { createMediaApp } from "./receipts/media/create-media-app";
 import { processIndexingJob } from "./prices/indexing-jobs";
+import { moveProductFamily } from "./prices/sync-kind-cells";
 import { processDeletionJob } from "./privacy/delete-account";
 import { processReadingJob } from "./receipts/process-receipt";
 import { runMaintenanceTasks } from "./run-maintenance";
@@ -76,6 +77,17 @@ export function createFunctions(
       async ({ data, params }) => {
         if (data?.before.get("displayName") !== data?.after.get("displayName"))
           await syncMemberName(getServices(), params.userId);
+      },
+    ),
+    updateProductFamily: onDocumentUpdated(
+      { region, document: "products/{productId}", memory: "1GiB", retry: true },
+      async ({ data, params }) => {
+        const kind = data?.before.get("kind") as string | null;
+        if (kind !== data?.after.get("kind"))
+          await moveProductFamily(getServices(), {
+            id: params.productId,
+            kind,
+          });
       },
     ),
     indexReceiptPrices: onDocumentCreated(

@@ -10,6 +10,11 @@ export function getCellId({ lat, lng }: Coordinates): string {
   return geohash.encode(lat, lng, CELL_PRECISION);
 }
 
+/** Returns the cell and the eight around it. */
+export function listAdjacentCellIds(cellId: string): string[] {
+  return [cellId, ...geohash.neighbors(cellId)];
+}
+
 /** Returns the cells that intersect the bounding box of the circle. */
 export function listCellIds(center: Coordinates, radiusKm: number): string[] {
   const [southWest, northEast] = getBoundsOfDistance(center, radiusKm * 1000);

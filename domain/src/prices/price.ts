@@ -21,6 +21,9 @@ export const priceSchema = z.object({
 });
 export type Price = z.infer<typeof priceSchema>;
 
+/** A price as the index holds it. `isEdited` stays on the server. */
+export type IndexedPrice = Price & { isEdited: boolean };
+
 /** The latest visible price of a product at `store`. */
 export const areaPriceSchema = priceSchema.extend({
   store: storeSummarySchema,

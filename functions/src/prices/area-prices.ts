@@ -3,12 +3,12 @@ import type { Area } from "@notinha/domain/geography/area";
 import { getCellId } from "@notinha/domain/geography/cells";
 import { getDistanceMeters } from "@notinha/domain/geography/distance";
 import {
-  type AreaPrice,
   type DatedPrice,
   getOldestCurrentDate,
+  type IndexedPrice,
 } from "@notinha/domain/prices/price";
 import type { LocalDate } from "@notinha/domain/primitives";
-import type { StoreSummary } from "@notinha/domain/stores/store";
+import type { AreaStore } from "@notinha/domain/stores/store";
 import { groupBy, sortBy, uniq, uniqBy } from "es-toolkit";
 import type { Firestore } from "firebase-admin/firestore";
 
@@ -26,11 +26,12 @@ import { findSparseDocuments } from "./queries";
 /** The stores of an area. Only the cells that hold one of them are ever read. */
 export type AreaStores = {
   /** Nearest first. */
-  stores: StoreSummary[];
-  storesByCellId: Record<string, StoreSummary[]>;
+  stores: AreaStore[];
+  storesByCellId: Record<string, AreaStore[]>;
 };
 
-type StoreDayPrice = DatedPrice & { store: StoreSummary };
+export type IndexedAreaPrice = IndexedPrice & { store: AreaStore };
+type StoreDayPrice = DatedPrice & { store: AreaStore };
 
 export async function loadAreaStores(
   services: FunctionServices,
@@ -57,33 +58,42 @@ function listDocumentIds(
   );
 }
 
+/** Returns the prices that one product's `documents` hold for the stores of the area, nearest first. */
+export function listAreaPrices(
+  { stores }: AreaStores,
+  documents: Pick<CellDocument, "entries">[],
+): IndexedAreaPrice[] {
+  const entries = new Map(
+    documents.flatMap((document) => Object.entries(document.entries)),
+  );
+  return stores.flatMap((store) => {
+    const entry = entries.get(store.id);
+    return entry ? { ...decodeLatestPrice(entry), store } : [];
+  });
+}
+
 /** Returns each product's latest price at each store, nearest first, and the number of billed reads. */
 export async function readLatestPrices(
   firestore: Firestore,
   areaStores: AreaStores,
   productIds: string[],
-): Promise<{ pricesByProductId: Map<string, AreaPrice[]>; readCount: number }> {
+): Promise<{
+  pricesByProductId: Map<string, IndexedAreaPrice[]>;
+  readCount: number;
+}> {
   const { documents, readCount } = await findSparseDocuments(
     getPriceCellCollection(firestore),
     listDocumentIds(areaStores, productIds, [null]),
   );
   const documentsByProductId = groupBy(documents, ({ productId }) => productId);
 
-  function listPrices(productId: string): AreaPrice[] {
-    const entries: CellDocument["entries"] = Object.assign(
-      {},
-      ...(documentsByProductId[productId] ?? []).map(
-        (document) => document.entries,
-      ),
-    );
-    return areaStores.stores.flatMap((store) => {
-      const entry = entries[store.id];
-      return entry ? { ...decodeLatestPrice(entry), store } : [];
-    });
-  }
-
   return {
-    pricesByProductId: new Map(productIds.map((id) => [id, listPrices(id)])),
+    pricesByProductId: new Map(
+      productIds.map((id) => [
+        id,
+        listAreaPrices(areaStores, documentsByProductId[id] ?? []),
+      ]),
+    ),
     readCount,
   };
 }
@@ -140,7 +150,7 @@ export async function getAreaPrices(
   services: FunctionServices,
   productIds: string[],
   area: Area,
-): Promise<Map<string, AreaPrice[]>> {
+): Promise<Map<string, IndexedAreaPrice[]>> {
   const areaStores = await loadAreaStores(services, area);
   const { pricesByProductId } = await readLatestPrices(
     services.firestore,

@@ -1,4 +1,4 @@
-import type { DatedPrice, Price } from "@notinha/domain/prices/price";
+import type { DatedPrice, IndexedPrice } from "@notinha/domain/prices/price";
 import type { LocalDate } from "@notinha/domain/primitives";
 import { dropRightWhile, sumBy } from "es-toolkit";
 
@@ -8,25 +8,29 @@ import type { CellDocument } from "./collections";
 
 /** Base 36 writes the highest allowed price in five characters. */
 const RADIX = 36;
+const EDITED_FIELD = "e";
 const MAX_DAYS_IN_MONTH = 31;
 /** Firestore's limit for a document is 1,048,576 bytes. */
 const MAX_ENTRY_BYTES = 1_000_000;
 
-/** Returns an entry of `priceCells`, such as `2027-03-20,f9,0`. */
-export function encodeLatestPrice(price: Price): string {
+/** Returns an entry of `priceCells`, such as `2027-03-20,f9,0`. An edited price has a fourth field. */
+export function encodeLatestPrice(price: IndexedPrice): string {
   return [
     price.observedAt,
     price.unitPriceCents.toString(RADIX),
     price.discountCents.toString(RADIX),
+    ...(price.isEdited ? [EDITED_FIELD] : []),
   ].join(",");
 }
 
-export function decodeLatestPrice(entry: string): Price {
-  const [observedAt = "", unitPrice = "", discount = ""] = entry.split(",");
+export function decodeLatestPrice(entry: string): IndexedPrice {
+  const [observedAt = "", unitPrice = "", discount = "", edited] =
+    entry.split(",");
   return {
     observedAt,
     unitPriceCents: parseInt(unitPrice, RADIX),
     discountCents: parseInt(discount, RADIX),
+    isEdited: edited === EDITED_FIELD,
   };
 }
 

@@ -107,7 +107,7 @@ export function deriveIndex(
   setEntry(
     getOrAddDocument(documents, { productId, cellId, month: null }),
     storeId,
-    latest ? encodeLatestPrice(latest) : "",
+    latest ? encodeLatestPrice({ ...latest, isEdited: latest.edited }) : "",
   );
   if (!latest) {
     // Without a price document nothing records the entries' cell, so none may outlive it.

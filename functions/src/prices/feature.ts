@@ -10,8 +10,10 @@ import {
   getProductPrices,
   listCheaperEquivalents,
 } from "./product-prices";
+import { refreshCellSummaries } from "./refresh-cell-summaries";
 import { reportPrice } from "./report-price";
 import { searchProducts } from "./search-products";
+import { backfillKindCells } from "./sync-kind-cells";
 
 export const priceFeature: Feature<typeof priceOperations> = {
   handlers: {
@@ -23,5 +25,9 @@ export const priceFeature: Feature<typeof priceOperations> = {
     reportPrice,
     searchProducts,
   },
-  maintenanceTasks: [createResumeTask(getIndexingJobCollection)],
+  maintenanceTasks: [
+    createResumeTask(getIndexingJobCollection),
+    backfillKindCells,
+    refreshCellSummaries,
+  ],
 };

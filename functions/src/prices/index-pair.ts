@@ -25,6 +25,7 @@ import {
   type PairState,
   RECENT_OBSERVATION_COUNT,
 } from "./derive-index";
+import { prepareKindCellUpdate } from "./kind-cells";
 import { type Pair, queryVisibleObservations } from "./queries";
 
 /** Twenty years of one product's history in one cell. */
@@ -34,6 +35,8 @@ export type IndexedPair = {
   store: StoreSummary;
   /** Visible, newest first. */
   observations: Observation[];
+  /** The store's cell, and the one that it has left. */
+  cellIds: string[];
 };
 
 async function readObservations(
@@ -119,10 +122,14 @@ function writeChangedDocuments(
   }
 }
 
-/** Brings the index of one product at one store up to date, with the history of `dates`, in one transaction. */
+/**
+ * Brings the index of one product at one store up to date, with the history of `dates`, in one transaction.
+ * `family` is that of the product's kind.
+ */
 export function indexPair(
   firestore: Firestore,
   { productId, storeId }: Pair,
+  family: string | null,
   dates: LocalDate[],
 ): Promise<IndexedPair> {
   const priceReference = getStorePriceCollection(firestore, storeId).doc(
@@ -159,11 +166,25 @@ export function indexPair(
     const documents = cloneDeep(storedDocuments);
     const price = deriveIndex(documents, pair);
 
+    const kindUpdates = [];
+    for (const { cellId, month, entries } of documents.values())
+      if (family && !month)
+        kindUpdates.push(
+          await prepareKindCellUpdate(
+            firestore,
+            transaction,
+            { family, cellId },
+            { productId, entries },
+          ),
+        );
+
+    for (const update of kindUpdates) update.write();
     writeChangedDocuments(firestore, transaction, storedDocuments, documents);
     if (!isEqual(price, storedPrice)) {
       if (price) transaction.set(priceReference, price);
       else transaction.delete(priceReference);
     }
-    return { store, observations };
+    const cellIds = uniq([pair.cellId, storedPrice?.cellId ?? pair.cellId]);
+    return { store, observations, cellIds };
   });
 }

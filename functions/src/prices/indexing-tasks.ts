@@ -7,8 +7,10 @@ import { evaluateAlerts } from "../alerts/evaluate-alerts";
 import { getDocumentsById } from "../core/collection";
 import { iteratePages } from "../core/iterate-pages";
 import type { FunctionServices } from "../core/services";
+import { loadCatalogIndex } from "../products/load-catalog";
 import { getStoreCollection } from "../stores/collections";
 import { signalPriceChange } from "./cell-revisions";
+import { scheduleCellSummaries } from "./cell-summaries";
 import { checkOutlier } from "./check-outlier";
 import {
   getObservationCollection,
@@ -17,9 +19,36 @@ import {
   type PriceKey,
 } from "./collections";
 import { type IndexedPair, indexPair } from "./index-pair";
+import { getProductFamily } from "./kind-cells";
 
-/** Different products share no index document, so their transactions do not contend. */
-const CONCURRENT_PRODUCT_COUNT = 10;
+const CONCURRENT_FAMILY_COUNT = 10;
+const STORE_PAGE_SIZE = 200;
+
+/** Products of one family share a kind cell and would contend, so only different families are indexed concurrently. */
+async function indexByFamily(
+  services: FunctionServices,
+  productIds: string[],
+  index: (productId: string, family: string | null) => Promise<IndexedPair[]>,
+): Promise<void> {
+  const catalog = await loadCatalogIndex(services);
+  const getFamily = (productId: string): string | null =>
+    getProductFamily(catalog.getStoredProduct(productId));
+  const groups = Object.values(
+    groupBy(productIds, (id) => getFamily(id) ?? id),
+  );
+  const pairs: IndexedPair[] = [];
+  for (const concurrentGroups of chunk(groups, CONCURRENT_FAMILY_COUNT)) {
+    await Promise.all(
+      concurrentGroups.map(async (ids) => {
+        for (const id of ids) pairs.push(...(await index(id, getFamily(id))));
+      }),
+    );
+  }
+  await scheduleCellSummaries(
+    services,
+    pairs.flatMap(({ cellIds }) => cellIds),
+  );
+}
 
 /** Evaluates alerts when the pair's latest price is current and is one of `newObservations`. */
 async function evaluateNewPrice(
@@ -44,6 +73,7 @@ async function evaluateNewPrice(
 
 type ProductChange = {
   productId: string;
+  family: string | null;
   observations: Observation[];
   previousKeys: PriceKey[];
   evaluatesAlerts: boolean;
@@ -51,8 +81,15 @@ type ProductChange = {
 
 async function indexProduct(
   services: FunctionServices,
-  { productId, observations, previousKeys, evaluatesAlerts }: ProductChange,
-): Promise<void> {
+  {
+    productId,
+    family,
+    observations,
+    previousKeys,
+    evaluatesAlerts,
+  }: ProductChange,
+): Promise<IndexedPair[]> {
+  const pairs: IndexedPair[] = [];
   const keysByStoreId = groupBy(
     [...previousKeys, ...observations],
     ({ storeId }) => storeId,
@@ -62,10 +99,13 @@ async function indexProduct(
     const pair = await indexPair(
       services.firestore,
       { productId, storeId },
+      family,
       dates,
     );
     if (evaluatesAlerts) await evaluateNewPrice(services, pair, observations);
+    pairs.push(pair);
   }
+  return pairs;
 }
 
 /**
@@ -96,23 +136,18 @@ export async function indexObservations(
   const productIds = uniq(
     [...previousKeys, ...observations].map(({ productId }) => productId),
   );
-  for (const concurrentIds of chunk(productIds, CONCURRENT_PRODUCT_COUNT)) {
-    await Promise.all(
-      concurrentIds.map((productId) =>
-        indexProduct(services, {
-          productId,
-          observations: observations.filter(
-            (observation) => observation.productId === productId,
-          ),
-          previousKeys: previousKeys.filter(
-            (key) => key.productId === productId,
-          ),
-          // A price that moved to another store or product is not a new price.
-          evaluatesAlerts: previousKeys.length === 0,
-        }),
+  await indexByFamily(services, productIds, (productId, family) =>
+    indexProduct(services, {
+      productId,
+      family,
+      observations: observations.filter(
+        (observation) => observation.productId === productId,
       ),
-    );
-  }
+      previousKeys: previousKeys.filter((key) => key.productId === productId),
+      // A price that moved to another store or product is not a new price.
+      evaluatesAlerts: previousKeys.length === 0,
+    }),
+  );
   const stores = await getDocumentsById(
     getStoreCollection(services.firestore),
     [...previousKeys, ...observations].map(({ storeId }) => storeId),
@@ -121,11 +156,18 @@ export async function indexObservations(
 }
 
 export async function indexMovedStore(
-  { firestore }: FunctionServices,
+  services: FunctionServices,
   { storeId }: IndexingTaskOf<"storeMove">,
 ): Promise<void> {
+  const { firestore } = services;
   const prices = getStorePriceCollection(firestore, storeId);
-  for await (const page of iteratePages(prices, CONCURRENT_PRODUCT_COUNT)) {
-    await Promise.all(page.map((doc) => indexPair(firestore, doc.data(), [])));
+  for await (const page of iteratePages(prices, STORE_PAGE_SIZE)) {
+    await indexByFamily(
+      services,
+      page.map(({ id }) => id),
+      async (productId, family) => [
+        await indexPair(firestore, { productId, storeId }, family, []),
+      ],
+    );
   }
 }

@@ -3,15 +3,14 @@ import { listCheaperOffers } from "@notinha/domain/prices/equivalents";
 import { getDailyMedians } from "@notinha/domain/prices/history";
 import type { priceOperations } from "@notinha/domain/prices/operations";
 import { sortPrices } from "@notinha/domain/prices/price";
+import { partition } from "es-toolkit";
 
 import type { OperationHandler } from "../core/feature";
 import { requireProduct } from "../products/get-products";
-import { listProductsOfKind } from "../products/search-catalog";
 import { loadAreaStores, readDayPrices, readLatestPrices } from "./area-prices";
-import { listProductOffers } from "./product-offers";
+import { readKindPrices } from "./kind-prices";
 
 const MAX_LISTED_STORE_COUNT = 50;
-const MAX_EQUIVALENT_CANDIDATE_COUNT = 150;
 const MAX_EQUIVALENT_COUNT = 5;
 
 export const getProductPrices: OperationHandler<
@@ -62,17 +61,22 @@ export const listCheaperEquivalents: OperationHandler<
 > = async (services, _user, { productId, area }) => {
   const product = await requireProduct(services, productId);
   if (!product.kind) return { equivalents: [] };
-  const candidates = (await listProductsOfKind(services, product.kind))
-    .filter(({ id }) => id !== product.id)
-    .slice(0, MAX_EQUIVALENT_CANDIDATE_COUNT);
-  const [ownOffer, ...otherOffers] = await listProductOffers(
-    services,
-    [product, ...candidates],
-    area,
-    MAX_EQUIVALENT_CANDIDATE_COUNT,
-  );
-  if (!ownOffer) return { equivalents: [] };
   const today = getBrasiliaDate(services.clock.getTime());
+  const pricesByKind = await readKindPrices(
+    services,
+    await loadAreaStores(services, area),
+    [product.kind],
+  );
+  const offers = (pricesByKind.get(product.kind) ?? [])
+    .filter((other) => other.product.kind === product.kind)
+    .map(({ product, prices }) => ({
+      product,
+      bestPrice: sortPrices(prices, today)[0] ?? null,
+    }));
+  const [[ownOffer = { product, bestPrice: null }], otherOffers] = partition(
+    offers,
+    (offer) => offer.product.id === product.id,
+  );
   return {
     equivalents: listCheaperOffers(ownOffer, otherOffers, today).slice(
       0,

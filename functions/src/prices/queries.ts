@@ -7,6 +7,7 @@ import {
   type Query,
 } from "firebase-admin/firestore";
 
+import { listData } from "../core/collection";
 import { getObservationCollection } from "./collections";
 
 /** Firestore's limit for the values of an `in` filter. */
@@ -50,7 +51,7 @@ export async function findSparseDocuments<Data>(
     ),
   );
   return {
-    documents: snapshots.flatMap(({ docs }) => docs.map((doc) => doc.data())),
+    documents: snapshots.flatMap(({ docs }) => listData(docs)),
     readCount: sumBy(snapshots, ({ size }) => Math.max(size, 1)),
   };
 }

@@ -5,6 +5,7 @@ import type { DocumentReference, Firestore } from "firebase-admin/firestore";
 
 import { iteratePages } from "../core/iterate-pages";
 import type { FunctionServices } from "../core/services";
+import { loadCatalogIndex } from "../products/load-catalog";
 import { requireStore } from "../stores/find-store";
 import { createBatchWriter } from "./batch-writer";
 import { limitEntries } from "./cell-entries";
@@ -17,12 +18,24 @@ import {
   STORE_PRICE_COLLECTION_ID,
 } from "./collections";
 import { type CellDocuments, deriveIndex } from "./derive-index";
+import {
+  createKindCell,
+  getKindCellCollection,
+  getKindCellId,
+  getKindCellReference,
+  getProductFamily,
+  type KindCellKey,
+  type ProductEntries,
+} from "./kind-cells";
+import { refreshCellSummary } from "./refresh-cell-summaries";
+import { completeKindCellBackfill } from "./sync-kind-cells";
 
 const PAGE_SIZE = 5000;
 
 export const INDEX_COLLECTION_IDS = [
   getPriceCellCollection.collectionId,
   getPriceHistoryCollection.collectionId,
+  getKindCellCollection.collectionId,
   STORE_PRICE_COLLECTION_ID,
 ];
 
@@ -65,9 +78,12 @@ async function listIndexReferences(
  * Derives the whole index from the observations and deletes every other index document.
  * It uses no transactions, so a price that changes while it runs needs another run.
  */
-export async function rebuildPriceIndex({
-  firestore,
-}: Pick<FunctionServices, "firestore">): Promise<void> {
+export async function rebuildPriceIndex(
+  services: Pick<FunctionServices, "firestore" | "clock">,
+): Promise<void> {
+  const { firestore } = services;
+  const catalog = await loadCatalogIndex(services);
+  const familyEntries: (KindCellKey & ProductEntries)[] = [];
   const obsoleteReferences = await listIndexReferences(firestore);
   const writer = createBatchWriter(firestore);
   const getStoreCellId = memoize(async (storeId: string) =>
@@ -111,9 +127,21 @@ export async function rebuildPriceIndex({
         getCellReference(firestore, document),
         limitEntries(document),
       );
+    const family = getProductFamily(catalog.getStoredProduct(productId));
+    for (const { cellId, month, entries } of documents.values())
+      if (family && !month)
+        familyEntries.push({ family, cellId, productId, entries });
+  }
+
+  for (const products of Object.values(groupBy(familyEntries, getKindCellId))) {
+    const cell = products[0] && createKindCell(products[0], products);
+    if (cell) await writeDocument(getKindCellReference(firestore, cell), cell);
   }
 
   for (const reference of obsoleteReferences.values())
     await writer.delete(reference);
   await writer.flush();
+  await completeKindCellBackfill(firestore);
+  for (const cellId of uniq(familyEntries.map((entries) => entries.cellId)))
+    await refreshCellSummary(services, cellId);
 }

@@ -84,7 +84,7 @@ async function syncCatalog(firestore: Firestore): Promise<Catalog> {
 /** Returns this instance's index, with every product that was published before the call. */
 export async function loadCatalogIndex({
   firestore,
-}: FunctionServices): Promise<CatalogIndex> {
+}: Pick<FunctionServices, "firestore">): Promise<CatalogIndex> {
   return (await syncCatalog(firestore)).index;
 }
 

@@ -81,15 +81,23 @@ function decodePages(
     );
 }
 
+export async function listStoresInCells(
+  firestore: Firestore,
+  cellIds: string[],
+): Promise<AreaStore[]> {
+  const pages = await getStoreCellCollection(firestore)
+    .where("cellId", "in", cellIds)
+    .limit(MAX_PAGE_COUNT)
+    .get();
+  return decodePages(pages);
+}
+
 export async function listStoresInArea(
   { firestore }: FunctionServices,
   area: Area,
 ): Promise<AreaStore[]> {
-  const pages = await getStoreCellCollection(firestore)
-    .where("cellId", "in", listAreaCellIds(area))
-    .limit(MAX_PAGE_COUNT)
-    .get();
-  return decodePages(pages).filter((store) => isStoreInArea(store, area));
+  const stores = await listStoresInCells(firestore, listAreaCellIds(area));
+  return stores.filter((store) => isStoreInArea(store, area));
 }
 
 export async function listStoresInCity(

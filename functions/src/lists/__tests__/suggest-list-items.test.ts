@@ -70,7 +70,7 @@ test("a kind without prices comes after the priced products", async () => {
   ]);
 });
 
-test("a kind with more brands than the read budget comes first, without a price", async () => {
+test("a kind with a hundred brands comes first, with its price", async () => {
   await addPricedProducts(
     range(100).map(() => ["Arroz Branco Camil 5 kg", 2_690]),
   );
@@ -79,6 +79,6 @@ test("a kind with more brands than the read budget comes first, without a price"
 
   expect(firstSuggestion).toMatchObject({
     subject: { type: "anyBrand" },
-    lowestPriceCents: null,
+    lowestPriceCents: 2_690,
   });
 });

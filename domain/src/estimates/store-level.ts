@@ -1,0 +1,56 @@
+import { mapValues, pickBy } from "es-toolkit";
+import { z } from "zod";
+
+import {
+  type ProductCategory,
+  productCategorySchema,
+} from "../products/product";
+
+/** A price differs from its store's level by about 15%, so fewer prices leave an error above 4%. */
+export const MIN_LEVEL_PRICE_COUNT = 15;
+
+/** How a store's prices compare with the typical ones, as the natural logarithm of their ratio. */
+export type FittedLevel = {
+  logRatio: number;
+  /** The latest prices behind it. Only products that another store also sells count. */
+  priceCount: number;
+};
+
+export type FittedStoreLevel = FittedLevel & {
+  /** Of `logRatio`. */
+  standardError: number;
+  categories: Partial<Record<ProductCategory, FittedLevel>>;
+};
+
+const levelSchema = z.object({
+  /** 0.94 is 6% below typical. */
+  level: z.number().positive(),
+  priceCount: z.int(),
+});
+
+/** A store's price level as users see it. */
+export const storeLevelSchema = levelSchema.extend({
+  categories: z.partialRecord(productCategorySchema, levelSchema),
+});
+export type StoreLevel = z.infer<typeof storeLevelSchema>;
+
+function hasEnoughPrices(level?: FittedLevel): boolean {
+  return (level?.priceCount ?? 0) >= MIN_LEVEL_PRICE_COUNT;
+}
+
+function toLevel({
+  logRatio,
+  priceCount,
+}: FittedLevel): z.infer<typeof levelSchema> {
+  return { level: Number(Math.exp(logRatio).toFixed(3)), priceCount };
+}
+
+/** Returns null for a store with too few prices, and leaves out the categories with too few. */
+export function toStoreLevel(fitted: FittedStoreLevel): StoreLevel | null {
+  if (!hasEnoughPrices(fitted)) return null;
+  const categories = pickBy(fitted.categories, hasEnoughPrices) as Record<
+    ProductCategory,
+    FittedLevel
+  >;
+  return { ...toLevel(fitted), categories: mapValues(categories, toLevel) };
+}
