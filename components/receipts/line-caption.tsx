@@ -1,3 +1,4 @@
+import type { PrivateReason } from "@notinha/domain/receipts/private-reason";
 import type { ReceiptLine } from "@notinha/domain/receipts/receipt";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -13,13 +14,15 @@ type LineCaptionProps = {
   line: Pick<ReceiptLine, "qty" | "unit" | "unitPriceCents">;
   discountCents: number;
   isPrivate: boolean;
+  privateReason?: PrivateReason | null;
 };
 
-/** "2 × R$ 17,89", followed by the line's discount and whether it is private. */
+/** "2 × R$ 17,89", followed by the line's discount and why it is private. */
 export function LineCaption({
   line,
   discountCents,
   isPrivate,
+  privateReason,
 }: LineCaptionProps): ReactNode {
   const { t } = useTranslation("receipts");
   const { formatPrice, formatQuantity, formatUnitPrice } = useFormat();
@@ -42,7 +45,7 @@ export function LineCaption({
             color="secondaryText"
             style={styles.privateText}
           >
-            {t("private")}
+            {t(privateReason ? `privateReasons.${privateReason}` : "private")}
           </Text>
         </View>
       )}

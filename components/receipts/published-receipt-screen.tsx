@@ -1,7 +1,9 @@
 import { isCurrentPrice } from "@notinha/domain/prices/price";
 import type { Receipt, ReceiptLine } from "@notinha/domain/receipts/receipt";
-import { getPaidCents } from "@notinha/domain/spending/monthly-spending";
-import { sumBy } from "es-toolkit";
+import {
+  getPaidCents,
+  getSpentCents,
+} from "@notinha/domain/spending/monthly-spending";
 import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -24,6 +26,7 @@ import { ReceiptSavingsSection } from "../spending/receipt-savings-section";
 import { Banner } from "../ui/banner";
 import { Button } from "../ui/button";
 import { ButtonRow } from "../ui/button-row";
+import { IconButton } from "../ui/icon-button";
 import { ListScreen } from "../ui/list-screen";
 import { Price } from "../ui/price";
 import { ProductIcon } from "../ui/product-icon";
@@ -31,9 +34,18 @@ import { ReceiptCard } from "../ui/receipt-card";
 import { Row } from "../ui/row";
 import { Text } from "../ui/text";
 
-function PublishedLineRow({ line }: { line: ReceiptLine }): ReactNode {
+function PublishedLineRow({
+  receiptId,
+  line,
+}: {
+  receiptId: string;
+  line: ReceiptLine;
+}): ReactNode {
+  const { t } = useTranslation("receipts");
   const router = useRouter();
-  const { productId } = line;
+  const { productId, productName } = line;
+  const openLineSheet = (): void =>
+    router.push(`/receipt-line?receiptId=${receiptId}&lineId=${line.id}`);
   return (
     <Row
       title={line.productName}
@@ -46,8 +58,17 @@ function PublishedLineRow({ line }: { line: ReceiptLine }): ReactNode {
       }
       leading={<ProductIcon category={line.category} />}
       trailing={<Price size="sm" cents={getPaidCents(line)} />}
+      trailingControl={
+        <IconButton
+          variant="plain"
+          icon="pencil-outline"
+          color="primary"
+          label={t("published.editLine", { productName })}
+          onPress={openLineSheet}
+        />
+      }
       onPress={
-        productId ? () => router.push(`/product/${productId}`) : undefined
+        productId ? () => router.push(`/product/${productId}`) : openLineSheet
       }
     />
   );
@@ -85,8 +106,7 @@ function SummaryCard({
 }): ReactNode {
   const { t } = useTranslation("receipts");
   const formatPurchaseDate = useFormatPurchaseDate();
-  const { id, store, purchasedAt, lineCount, sharedLineCount, totalCents } =
-    receipt;
+  const { id, store, purchasedAt, lineCount, sharedLineCount } = receipt;
   const details = joinDetails(
     purchasedAt && formatPurchaseDate(purchasedAt),
     t("itemCount", { count: lineCount }),
@@ -103,10 +123,7 @@ function SummaryCard({
         <Text variant="label" color="secondaryText">
           {details}
         </Text>
-        <Price
-          size="lg"
-          cents={totalCents ?? sumBy(detail.lines, getPaidCents)}
-        />
+        <Price size="lg" cents={getSpentCents({ receipt, detail })} />
       </CardStrip>
     </ReceiptCard>
   );
@@ -135,7 +152,9 @@ export function PublishedReceiptScreen({
         { key: "lines", title: t("published.items"), items: detail.lines },
       ]}
       getKey={({ id }) => id}
-      renderItem={(line) => <PublishedLineRow line={line} />}
+      renderItem={(line) => (
+        <PublishedLineRow receiptId={receipt.id} line={line} />
+      )}
       listHeader={
         <>
           {actions.wasPublishRequested && <ThanksBanner receipt={receipt} />}
@@ -143,6 +162,15 @@ export function PublishedReceiptScreen({
           <SummaryCard content={content} />
           <ReceiptSavingsSection receipt={receipt} />
         </>
+      }
+      listFooter={
+        <Button
+          variant="destructive"
+          icon="trash-can-outline"
+          label={t("delete.action")}
+          isLoading={actions.hasStartedDiscarding}
+          onPress={actions.deleteReceipt}
+        />
       }
       footer={
         <ButtonRow>

@@ -5,14 +5,15 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useFormatPurchaseDate } from "@/hooks/receipts/use-format-purchase-date";
+import { usePurchaseLabel } from "@/hooks/receipts/use-purchase-label";
 import { useFormat } from "@/hooks/ui/use-format";
 import { joinDetails } from "@/libs/format/join-details";
 import { SPACING } from "@/libs/theme/tokens";
 
 import { ReadingBar } from "./reading-bar";
 import { ReceiptThumbnail } from "./receipt-thumbnail";
+import { ReceiptTotal } from "./receipt-total";
 import { Badge } from "../ui/badge";
-import { Price } from "../ui/price";
 import { Row } from "../ui/row";
 import { Text } from "../ui/text";
 
@@ -72,12 +73,15 @@ function useRowTexts(receipt: Receipt): { title: string; subtitle: string } {
   const { t } = useTranslation("receipts");
   const formatPurchaseDate = useFormatPurchaseDate();
   const scanTime = useFormat().formatTimestamp(receipt.createdAt);
+  const purchaseLabel = usePurchaseLabel(receipt);
   const { status, failReason, store, purchasedAt, lineCount } = receipt;
 
   if (status === "queued")
     return { title: t("newReceipt"), subtitle: scanTime };
   if (status === "processing")
     return { title: t("status.processing"), subtitle: scanTime };
+  if (failReason === "duplicate" && purchaseLabel)
+    return { title: t("failures.duplicate.title"), subtitle: purchaseLabel };
   if (failReason)
     return {
       title: t(`failures.${failReason}.title`),
@@ -92,7 +96,7 @@ function useRowTexts(receipt: Receipt): { title: string; subtitle: string } {
 
 export function ReceiptRow({ receipt }: { receipt: Receipt }): ReactNode {
   const router = useRouter();
-  const { id, status, imagePaths, totalCents } = receipt;
+  const { id, status, imagePaths } = receipt;
   const [imagePath] = imagePaths;
   const { title, subtitle } = useRowTexts(receipt);
   const isRead = status === "ready" || status === "published";
@@ -109,9 +113,7 @@ export function ReceiptRow({ receipt }: { receipt: Receipt }): ReactNode {
           >
             {subtitle}
           </Text>
-          {isRead && totalCents !== null && (
-            <Price size="sm" cents={totalCents} />
-          )}
+          {isRead && <ReceiptTotal receipt={receipt} />}
         </View>
       }
       leading={

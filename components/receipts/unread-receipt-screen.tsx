@@ -1,9 +1,11 @@
 import { MAX_RECEIPT_LINE_COUNT } from "@notinha/domain/reading/receipt-reading";
 import type { FailReason, Receipt } from "@notinha/domain/receipts/receipt";
+import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { usePurchaseLabel } from "@/hooks/receipts/use-purchase-label";
 import type { ReceiptActions } from "@/hooks/receipts/use-receipt-actions";
 import { useOpenTab } from "@/hooks/ui/use-open-tab";
 
@@ -13,6 +15,8 @@ import { Button, type ButtonProps } from "../ui/button";
 import { ButtonRow } from "../ui/button-row";
 import { EmptyState } from "../ui/empty-state";
 import type { IconName } from "../ui/icon";
+import { ReceiptCard } from "../ui/receipt-card";
+import { Row } from "../ui/row";
 import { Screen } from "../ui/screen";
 
 const FAILURE_ICONS: Record<FailReason, IconName> = {
@@ -48,6 +52,28 @@ function FailureNotice({ failReason }: { failReason: FailReason }): ReactNode {
       })}
       action={failReason === "processingError" ? undefined : scanAction}
     />
+  );
+}
+
+function DuplicateNotice({ receipt }: { receipt: Receipt }): ReactNode {
+  const { t } = useTranslation("receipts");
+  const router = useRouter();
+  const purchaseLabel = usePurchaseLabel(receipt);
+  const { duplicateOfId } = receipt;
+  if (!purchaseLabel && !duplicateOfId) return null;
+  return (
+    <ReceiptCard>
+      <Row
+        title={purchaseLabel || t("receipt")}
+        subtitle={duplicateOfId ? t("seeOriginal") : undefined}
+        hasChevron={duplicateOfId !== null}
+        onPress={
+          duplicateOfId
+            ? () => router.push(`/receipt/${duplicateOfId}`)
+            : undefined
+        }
+      />
+    </ReceiptCard>
   );
 }
 
@@ -103,6 +129,7 @@ export function UnreadReceiptScreen({
         </ButtonRow>
       }
     >
+      {failReason === "duplicate" && <DuplicateNotice receipt={receipt} />}
       {failReason ? (
         <FailureNotice failReason={failReason} />
       ) : (

@@ -2,7 +2,7 @@ import { AppError } from "@notinha/domain/errors";
 import { type ComponentProps, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useConfirmDiscard } from "@/hooks/receipts/use-receipt-actions";
+import { useConfirmRemoval } from "@/hooks/receipts/use-receipt-actions";
 import type { ReceiptImageSource } from "@/hooks/receipts/use-receipt-image";
 import {
   type ScanStatus,
@@ -35,7 +35,7 @@ export function UnsentScanRow({ scan }: { scan: UnsentScan }): ReactNode {
   const { t } = useTranslation(["receipts", "common"]);
   const { formatTimestamp } = useFormat();
   const getErrorMessage = useErrorMessage();
-  const confirmDiscard = useConfirmDiscard();
+  const confirmRemoval = useConfirmRemoval();
   const retryScan = useRetryScan();
   const discardScan = useDiscardScan();
   const [isMenuVisible, setIsMenuVisible] = useState(false);
@@ -71,7 +71,7 @@ export function UnsentScanRow({ scan }: { scan: UnsentScan }): ReactNode {
       icon: "trash-can-outline",
       isDestructive: true,
       async onPress() {
-        if (await confirmDiscard()) discardScan(scan);
+        if (await confirmRemoval("discard")) discardScan(scan);
       },
     },
   ];

@@ -1,4 +1,5 @@
 import { MAX_SEARCH_QUERY_LENGTH } from "@notinha/domain/prices/operations";
+import type { SaleUnit } from "@notinha/domain/products/product";
 import {
   createProductChoice,
   type ProductChoice,
@@ -7,7 +8,14 @@ import {
 import { useProductSearch } from "../prices/use-product-search";
 
 /** Returns the catalogue's products for `text`. There are none offline, where a typed name still works. */
-export function useProductSuggestions(text: string): ProductChoice[] {
+export function useProductSuggestions(
+  text: string,
+): (ProductChoice & { unit: SaleUnit })[] {
   const { data } = useProductSearch(text.slice(0, MAX_SEARCH_QUERY_LENGTH));
-  return data?.results.map(({ product }) => createProductChoice(product)) ?? [];
+  return (
+    data?.results.map(({ product }) => ({
+      ...createProductChoice(product),
+      unit: product.unit,
+    })) ?? []
+  );
 }

@@ -1,5 +1,9 @@
-import type { OperationInput } from "@notinha/domain/operations";
+import type {
+  OperationInput,
+  OperationOutput,
+} from "@notinha/domain/operations";
 import type { Receipt } from "@notinha/domain/receipts/receipt";
+import type { UseMutationResult } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { toast } from "sonner-native";
@@ -20,22 +24,35 @@ export type ReceiptActions = {
   wasPublishRequested: boolean;
   isRewardEarned: boolean;
   discardReceipt: () => Promise<void>;
+  deleteReceipt: () => Promise<void>;
+  /** Also true for a deletion. */
   hasStartedDiscarding: boolean;
   retryReceipt: () => void;
   isRetrying: boolean;
 };
 
-export function useConfirmDiscard(): () => Promise<boolean> {
+/** A pending receipt is discarded, and a published one is deleted. */
+type Removal = "discard" | "delete";
+
+export function useConfirmRemoval(): (removal: Removal) => Promise<boolean> {
   const { t } = useTranslation(["receipts", "common"]);
   const { requestConfirmation } = useServices();
-  return () =>
+  return (removal) =>
     requestConfirmation({
-      title: t("discard.title"),
-      message: t("discard.message"),
-      confirmLabel: t("discard.action"),
+      title: t(`${removal}.title`),
+      message: t(`${removal}.message`),
+      confirmLabel: t(`${removal}.action`),
       cancelLabel: t("common:cancel"),
       isDestructive: true,
     });
+}
+
+export function useUpdateReceiptLine(): UseMutationResult<
+  OperationOutput<"updateReceiptLine">,
+  Error,
+  OperationInput<"updateReceiptLine">
+> {
+  return useOperationMutation("updateReceiptLine");
 }
 
 /** Each action changes the receipt's status, so call this above the views that depend on the status. */
@@ -47,16 +64,32 @@ export function useReceiptActions(
   const showError = useErrorToast();
   const goBack = useGoBack();
   const { mediaStore } = useServices();
-  const confirmDiscard = useConfirmDiscard();
+  const confirmRemoval = useConfirmRemoval();
   const deleteDraft = useDeleteReviewDraft();
   const publishMutation = useOperationMutation("publishReceipt");
-  const discardMutation = useOperationMutation("discardReceipt");
+  const removalMutations = {
+    discard: useOperationMutation("discardReceipt"),
+    delete: useOperationMutation("deleteReceipt"),
+  };
   const retryMutation = useOperationMutation("retryReceipt");
 
   const isPublished = receipt?.status === "published";
   useEffect(() => {
     if (isPublished) deleteDraft(receiptId);
   }, [isPublished, deleteDraft, receiptId]);
+
+  async function removeReceipt(removal: Removal): Promise<void> {
+    if (!(await confirmRemoval(removal))) return;
+    await removalMutations[removal]
+      // Unlike the promise, this callback does not run once the user has left the screen.
+      .mutateAsync({ receiptId }, { onSuccess: goBack })
+      .then(() => {
+        deleteDraft(receiptId);
+        receipt?.imagePaths.forEach(mediaStore.deleteDownloads);
+        toast(t(`${removal}.done`));
+      })
+      .catch(showError);
+  }
 
   return {
     publishReceipt(input) {
@@ -66,20 +99,11 @@ export function useReceiptActions(
       publishMutation.isPending || publishMutation.isSuccess,
     wasPublishRequested: !publishMutation.isIdle,
     isRewardEarned: publishMutation.data?.rewardEarned ?? false,
-    async discardReceipt() {
-      if (!(await confirmDiscard())) return;
-      await discardMutation
-        // Unlike the promise, this callback does not run once the user has left the screen.
-        .mutateAsync({ receiptId }, { onSuccess: goBack })
-        .then(() => {
-          deleteDraft(receiptId);
-          receipt?.imagePaths.forEach(mediaStore.deleteDownloads);
-          toast(t("discard.done"));
-        })
-        .catch(showError);
-    },
-    hasStartedDiscarding:
-      discardMutation.isPending || discardMutation.isSuccess,
+    discardReceipt: () => removeReceipt("discard"),
+    deleteReceipt: () => removeReceipt("delete"),
+    hasStartedDiscarding: Object.values(removalMutations).some(
+      ({ isPending, isSuccess }) => isPending || isSuccess,
+    ),
     retryReceipt: () =>
       retryMutation.mutate({ receiptId }, { onError: showError }),
     isRetrying: retryMutation.isPending,

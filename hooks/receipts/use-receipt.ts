@@ -1,4 +1,8 @@
-import type { Receipt, ReceiptDetail } from "@notinha/domain/receipts/receipt";
+import type {
+  ReadReceipt,
+  Receipt,
+  ReceiptDetail,
+} from "@notinha/domain/receipts/receipt";
 import { useEffect, useEffectEvent } from "react";
 
 import {
@@ -10,13 +14,23 @@ import { useServices } from "@/services/services-context";
 import { useReceiptList } from "./use-receipt-list";
 import { type RemoteData, useSubscription } from "../core/use-subscription";
 
-/** A ready or published receipt with its lines. */
-export type ReadReceipt = { receipt: Receipt; detail: ReceiptDetail };
+export type { ReadReceipt };
 
 type ReceiptContent = ReadReceipt | { receipt: Receipt; detail: null };
 
 function hasDetail({ status }: Receipt): boolean {
   return status === "ready" || status === "published";
+}
+
+export function useReceiptDetail(
+  receiptId: string,
+): RemoteData<ReceiptDetail | null> {
+  const { firebase } = useServices();
+  return useSubscription(
+    "receiptDetail",
+    [receiptId],
+    createReceiptDetailSubscription(firebase, receiptId),
+  );
 }
 
 /** Subscribes to a receipt and its lines. `data` is null for a receipt that was discarded or is not the user's. */
@@ -25,11 +39,7 @@ export function useReceipt(
 ): RemoteData<ReceiptContent | null> {
   const { firebase } = useServices();
   // Firestore can register new listeners serially. The detail is first, because the pending list already has the receipt.
-  const remoteDetail = useSubscription(
-    "receiptDetail",
-    [receiptId],
-    createReceiptDetailSubscription(firebase, receiptId),
-  );
+  const remoteDetail = useReceiptDetail(receiptId);
   const remoteReceipt = useSubscription(
     "receipt",
     [receiptId],

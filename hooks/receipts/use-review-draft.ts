@@ -1,4 +1,5 @@
 import {
+  applyPrivateDefaults,
   createReviewDraft,
   type ReviewDraft,
   reviewDraftSchema,
@@ -45,14 +46,17 @@ export function useReviewDraft({ receipt, detail }: ReadReceipt): {
     () => createReviewDraft(receipt, detail, defaultShare),
     [receipt, detail, defaultShare],
   );
+  // A draft that an earlier release saved has no private defaults yet.
+  const completeDraft = (draft = initialDraft): ReviewDraft =>
+    applyPrivateDefaults(draft, detail);
 
   return {
-    draft: drafts[receipt.id] ?? initialDraft,
+    draft: completeDraft(drafts[receipt.id]),
     updateDraft: (edit) =>
       runWithErrorToast(() =>
         setDrafts((stored) => ({
           ...stored,
-          [receipt.id]: edit(stored[receipt.id] ?? initialDraft),
+          [receipt.id]: completeDraft(edit(completeDraft(stored[receipt.id]))),
         })),
       ),
   };

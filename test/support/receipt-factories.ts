@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import type { OperationInput } from "@notinha/domain/operations";
+import type { Observation } from "@notinha/domain/prices/observation";
 import type {
   ReadingResult,
   ReceiptReading,
@@ -10,8 +11,10 @@ import type {
   ReceiptDetail,
   ReceiptLine,
 } from "@notinha/domain/receipts/receipt";
-import { requireData } from "@notinha/functions/core/collection";
+import { listData, requireData } from "@notinha/functions/core/collection";
 import type { FunctionServices } from "@notinha/functions/core/services";
+import { getRewardProgressCollection } from "@notinha/functions/premium/collections";
+import { getObservationCollection } from "@notinha/functions/prices/collections";
 import {
   getReadingJobCollection,
   getReceiptCollection,
@@ -22,7 +25,7 @@ import {
   type ReadReceipt,
 } from "@notinha/functions/receipts/process-receipt";
 import { uploadImage } from "@notinha/functions/receipts/uploads";
-import { once, sumBy } from "es-toolkit";
+import { once, sortBy, sumBy } from "es-toolkit";
 import sharp from "sharp";
 
 import {
@@ -31,6 +34,7 @@ import {
   type TestBackend,
   type TestCaller,
 } from "./backend";
+import { processPendingJobs } from "./price-factories";
 import { buildLineReading } from "./reading-factories";
 
 export function createPhoto(width: number, height: number): Promise<Buffer> {
@@ -47,7 +51,10 @@ export function buildReading(
   const {
     lines = [
       buildLineReading(),
-      buildLineReading({ rawText: "ANTIALERGICO 10MG", unitPriceCents: 1890 }),
+      buildLineReading({
+        rawText: "RAPADURA ENGENHO 400G",
+        unitPriceCents: 1890,
+      }),
     ],
   } = overrides;
   return {
@@ -172,4 +179,46 @@ export async function addPublishedReceipt(
     await createReview(backend.services, receiptId),
   );
   return receiptId;
+}
+
+/** Changes one line of a published receipt as its owner would, and indexes the change. */
+export async function updateLine(
+  backend: TestBackend,
+  user: TestCaller,
+  receiptId: string,
+  lineIndex: number,
+  changes: Partial<Review["lines"][number]>,
+): Promise<void> {
+  const { lines } = await createReview(backend.services, receiptId);
+  const line = lines[lineIndex];
+  if (!line) throw new RangeError(`No line has index ${lineIndex}`);
+  await backend.callOperation(user, "updateReceiptLine", {
+    receiptId,
+    line: { ...line, amountsConfirmed: true, ...changes },
+  });
+  await processPendingJobs(backend.services);
+}
+
+/** The dearest first. */
+export async function listReceiptObservations(
+  { firestore }: FunctionServices,
+  receiptId: string,
+): Promise<Observation[]> {
+  const { docs } = await getObservationCollection(firestore)
+    .where("receiptId", "==", receiptId)
+    .get();
+  return sortBy(listData(docs), [({ unitPriceCents }) => -unitPriceCents]);
+}
+
+/** Returns the user's count toward the reward, by month. */
+export async function getRewardCounts(
+  { firestore }: FunctionServices,
+  user: TestCaller,
+): Promise<Record<string, number>> {
+  const { docs } = await getRewardProgressCollection(firestore)
+    .where("userId", "==", user.id)
+    .get();
+  return Object.fromEntries(
+    listData(docs).map(({ period, receiptCount }) => [period, receiptCount]),
+  );
 }

@@ -26,6 +26,10 @@ export function buildReceiptLine(
     candidates: [],
     shared: false,
     edited: false,
+    original: null,
+    isAdded: false,
+    isRenamed: false,
+    isReplaced: false,
     ...overrides,
   };
 }
@@ -53,6 +57,9 @@ export function buildReceiptDetail(
     accessKeyMonth: null,
     adjustmentCents: 0,
     hasMissingSection: false,
+    businessType: "grocery",
+    replacesPart: false,
+    isRedated: false,
     lines: [buildReceiptLine()],
     ...overrides,
   };

@@ -2,6 +2,7 @@ import { idSchema } from "@notinha/domain/primitives";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 
+import { PublishedLineSheet } from "@/components/receipts/published-line-sheet";
 import { ReadReceiptLoader } from "@/components/receipts/read-receipt-loader";
 import { LineSheet } from "@/components/receipts/review/line-sheet";
 import { NotFoundScreen } from "@/components/shell/not-found-screen";
@@ -11,7 +12,13 @@ export default function ReceiptLineRoute(): ReactNode {
   if (!lineId) return <NotFoundScreen />;
   return (
     <ReadReceiptLoader>
-      {(content) => <LineSheet content={content} lineId={lineId} />}
+      {(content) =>
+        content.receipt.status === "published" ? (
+          <PublishedLineSheet content={content} lineId={lineId} />
+        ) : (
+          <LineSheet content={content} lineId={lineId} />
+        )
+      }
     </ReadReceiptLoader>
   );
 }

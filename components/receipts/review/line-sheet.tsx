@@ -1,5 +1,3 @@
-import { zodResolver } from "@hookform/resolvers/zod";
-import { guessCategory } from "@notinha/domain/products/describe-product";
 import {
   createProductChoice,
   type DraftLine,
@@ -8,51 +6,21 @@ import {
   saveLine,
 } from "@notinha/domain/receipts/review/review-draft";
 import { type ReactNode, useState } from "react";
-import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { toast } from "sonner-native";
 
 import type { ReadReceipt } from "@/hooks/receipts/use-receipt";
 import { useReviewDraft } from "@/hooks/receipts/use-review-draft";
-import { useFormat } from "@/hooks/ui/use-format";
-import { useLanguage } from "@/hooks/ui/use-language";
 import { useUnsavedChangesGuard } from "@/hooks/ui/use-unsaved-changes-guard";
-import { formatQuantityInput } from "@/libs/lists/quantity-input";
 
 import { AmountFields } from "./amount-fields";
-import {
-  type LineSheetInput,
-  type LineSheetOutput,
-  lineSheetSchema,
-} from "./line-form";
+import { getLineValues, type LineSheetOutput, useLineForm } from "./line-form";
+import { PrintedLineCard } from "./printed-line-card";
 import { ProductField } from "./product-field";
 import { PhotoButton } from "../photo-viewer";
 import { Button } from "../../ui/button";
 import { ButtonRow } from "../../ui/button-row";
-import { ReceiptCard } from "../../ui/receipt-card";
-import { Row } from "../../ui/row";
 import { Sheet } from "../../ui/screen";
-import { Text } from "../../ui/text";
-
-function useDefaultValues(line: DraftLine | undefined): LineSheetInput {
-  const { formatAmount } = useFormat();
-  const language = useLanguage();
-  if (!line)
-    return {
-      productName: "",
-      chosenProduct: null,
-      qty: "1",
-      unit: "un",
-      unitPriceCents: "",
-    };
-  return {
-    productName: line.productName,
-    chosenProduct: line,
-    qty: formatQuantityInput(language, line.qty),
-    unit: line.unit,
-    unitPriceCents: formatAmount(line.unitPriceCents),
-  };
-}
 
 /** Edits the draft's line with `lineId`, or adds one under that id. */
 export function LineSheet({
@@ -66,22 +34,12 @@ export function LineSheet({
   const { draft, updateDraft } = useReviewDraft(content);
   // A snapshot from the first render, so that the sheet does not change while it closes.
   const [line] = useState(draft.lines.find(({ id }) => id === lineId));
-  const form = useForm({
-    resolver: zodResolver(lineSheetSchema),
-    defaultValues: useDefaultValues(line),
-  });
+  const form = useLineForm(line);
   const { closeSheet } = useUnsavedChangesGuard(form);
 
-  function saveValues({ chosenProduct, ...values }: LineSheetOutput): void {
-    const { productId, category } =
-      chosenProduct?.productName === values.productName
-        ? chosenProduct
-        : { productId: null, category: guessCategory(values.productName) };
-    if (
-      updateDraft((current) =>
-        saveLine(current, lineId, { ...values, productId, category }),
-      )
-    )
+  function saveValues(output: LineSheetOutput): void {
+    const values = getLineValues(output);
+    if (updateDraft((current) => saveLine(current, lineId, values)))
       closeSheet();
   }
 
@@ -120,23 +78,10 @@ export function LineSheet({
         </ButtonRow>
       }
     >
-      {line?.rawText ? (
-        <ReceiptCard>
-          <Row
-            isCompact
-            title={
-              <Text variant="badge" color="secondaryText">
-                {t("line.printed")}
-              </Text>
-            }
-            subtitle={
-              <Text selectable variant="receipt">
-                {line.rawText}
-              </Text>
-            }
-          />
-        </ReceiptCard>
-      ) : null}
+      <PrintedLineCard
+        line={content.detail.lines.find(({ id }) => id === lineId)}
+        imagePaths={content.receipt.imagePaths}
+      />
       <ProductField
         form={form}
         candidates={line?.candidates.map(createProductChoice) ?? []}

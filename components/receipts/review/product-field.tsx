@@ -7,7 +7,11 @@ import { Keyboard } from "react-native";
 
 import { useProductSuggestions } from "@/hooks/receipts/use-product-suggestions";
 
-import type { LineForm } from "./line-form";
+import {
+  type ChosenProduct,
+  getLinkedProduct,
+  type LineForm,
+} from "./line-form";
 import { RowGroup } from "../../ui/card";
 import { FormField } from "../../ui/form-field";
 import { ProductIcon } from "../../ui/product-icon";
@@ -23,14 +27,18 @@ export function ProductField({
   candidates,
 }: ProductFieldProps): ReactNode {
   const { t } = useTranslation("receipts");
-  const [name, product] = useWatch({
+  const [name, product, unit] = useWatch({
     control: form.control,
-    name: ["productName", "chosenProduct"],
+    name: ["productName", "chosenProduct", "unit"],
   });
   const [isChoosing, setIsChoosing] = useState(candidates.length > 0);
   const searchResults = useProductSuggestions(isChoosing ? name : "");
   const isNameUnchanged = name === product?.productName;
-  const linkedId = isNameUnchanged ? product.productId : null;
+  const linkedId = getLinkedProduct({
+    chosenProduct: product,
+    productName: name,
+    unit,
+  })?.productId;
   const suggestions = uniqBy(
     [...(isNameUnchanged ? candidates : []), ...searchResults],
     ({ productId }) => productId,
@@ -38,7 +46,7 @@ export function ProductField({
     .filter(({ productId }) => productId !== linkedId)
     .slice(0, MAX_SUGGESTION_COUNT);
 
-  function chooseSuggestion(suggestion: ProductChoice): void {
+  function chooseSuggestion(suggestion: ChosenProduct): void {
     form.setValue("productName", suggestion.productName, {
       shouldDirty: true,
       shouldValidate: true,

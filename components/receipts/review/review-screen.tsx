@@ -4,6 +4,7 @@ import {
   type DraftLine,
   hasOpenQuestion,
   isLineShared,
+  isReceiptShared,
   type ReviewDraft,
   setReceiptShared,
 } from "@notinha/domain/receipts/review/review-draft";
@@ -23,11 +24,9 @@ import { playErrorHaptic } from "@/libs/haptics";
 import { generateId } from "@/libs/id";
 import { useServices } from "@/services/services-context";
 
-import {
-  QuestionCard,
-  type ReviewLineProps,
-  ReviewLineRow,
-} from "./review-line";
+import { PrivateLinesBanner } from "./private-lines-banner";
+import { QuestionCard } from "./question-card";
+import { type ReviewLineProps, ReviewLineRow } from "./review-line";
 import { ReviewSummary } from "./review-summary";
 import { PhotoButton } from "../photo-viewer";
 import { Button } from "../../ui/button";
@@ -41,24 +40,28 @@ import { Switch } from "../../ui/switch";
 type ReviewProps = { content: ReadReceipt; actions: ReceiptActions };
 
 function ReceiptShareSwitch({
-  isShared,
+  draft,
   updateDraft,
 }: {
-  isShared: boolean;
+  draft: ReviewDraft;
   updateDraft: UpdateDraft;
 }): ReactNode {
   const { t } = useTranslation("receipts");
+  const isShared = isReceiptShared(draft);
+  const canSwitchOn = isReceiptShared(setReceiptShared(draft, true));
+  const offKey = canSwitchOn ? "review.shareOff" : "review.shareEachLine";
   return (
     <RowGroup>
       <Row
         title={t("review.sharePrices")}
-        subtitle={t(isShared ? "review.shareOn" : "review.shareOff")}
+        subtitle={t(isShared ? "review.shareOn" : offKey)}
         trailingControl={
           <Switch
             label={t("review.sharePrices")}
             value={isShared}
+            isDisabled={!canSwitchOn}
             onValueChange={(value) =>
-              updateDraft((draft) => setReceiptShared(draft, value))
+              updateDraft((current) => setReceiptShared(current, value))
             }
           />
         }
@@ -132,8 +135,7 @@ export function ReviewScreen({ content, actions }: ReviewProps): ReactNode {
   function getLineProps(line: DraftLine): ReviewLineProps {
     return {
       line,
-      discountCents:
-        detail.lines.find(({ id }) => id === line.id)?.discountCents ?? 0,
+      readLine: detail.lines.find(({ id }) => id === line.id),
       isShared: isLineShared(draft, line),
       updateDraft,
       onEdit: () => openLineSheet(line.id),
@@ -153,16 +155,21 @@ export function ReviewScreen({ content, actions }: ReviewProps): ReactNode {
       listHeader={
         <>
           <ReviewSummary content={content} draft={draft} />
-          <ReceiptShareSwitch
-            isShared={draft.isShared}
-            updateDraft={updateDraft}
+          <ReceiptShareSwitch draft={draft} updateDraft={updateDraft} />
+          <PrivateLinesBanner
+            draft={draft}
+            businessType={detail.businessType}
           />
           {questionLines.length > 0 && (
             <Section
               title={t("review.questions", { count: questionLines.length })}
             >
               {questionLines.map((line) => (
-                <QuestionCard key={line.id} {...getLineProps(line)} />
+                <QuestionCard
+                  key={line.id}
+                  imagePaths={receipt.imagePaths}
+                  {...getLineProps(line)}
+                />
               ))}
             </Section>
           )}

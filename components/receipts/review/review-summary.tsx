@@ -5,7 +5,10 @@ import {
   type Reconciliation,
 } from "@notinha/domain/receipts/reconciliation";
 import { getDraftDateError } from "@notinha/domain/receipts/review/publication";
-import type { ReviewDraft } from "@notinha/domain/receipts/review/review-draft";
+import {
+  isReceiptShared,
+  type ReviewDraft,
+} from "@notinha/domain/receipts/review/review-draft";
 import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -133,7 +136,7 @@ export function ReviewSummary({
           action={{ label: t("date.choose"), onPress: openDateSheet }}
         />
       )}
-      {isStale && !dateError && draft.isShared && (
+      {isStale && !dateError && isReceiptShared(draft) && (
         <Banner
           icon="clock-alert-outline"
           tone="neutral"
@@ -148,7 +151,23 @@ export function ReviewSummary({
           message={t("review.missingSectionMessage")}
         />
       )}
-      {isFragment(receipt, detail) && (
+      {detail.replacesPart && (
+        <Banner
+          icon="swap-horizontal"
+          tone="neutral"
+          title={t("review.replacesPartTitle")}
+          message={t("review.replacesPartMessage")}
+        />
+      )}
+      {receipt.isAlreadyCounted && (
+        <Banner
+          icon="information-outline"
+          tone="neutral"
+          title={t("review.fragmentTitle")}
+          message={t("review.alreadyCountedMessage")}
+        />
+      )}
+      {isFragment({ receipt, detail }) && (
         <Banner
           icon="information-outline"
           tone="neutral"

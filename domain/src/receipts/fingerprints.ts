@@ -1,88 +1,120 @@
+import { compact } from "es-toolkit";
 import { z } from "zod";
 
-import type { ReceiptReading } from "../reading/receipt-reading";
+import type { LineReading, ReceiptReading } from "../reading/receipt-reading";
 import { normalizeText } from "../text";
 
-/** Hashes of a receipt's values as read. A value that was not read has none. */
+/** Few enough to be in any photo of a receipt's top, and enough to tell one day's shoppers apart. */
+const OPENING_LINE_COUNT = 3;
+
+const hashSchema = z.string().nullable().default(null);
+
+/** Hashes of a receipt's values. A value that was not read has none. */
 export const fingerprintsSchema = z.object({
-  accessKey: z.string().nullable(),
-  /** Store, total, date and time together. */
-  purchase: z.string().nullable(),
+  accessKey: hashSchema,
+  /** Store, total, date and minute together. */
+  purchase: hashSchema,
+  /** Store, date and second together, which identify a purchase without its total. */
+  timestamp: hashSchema,
+  /** Store, date and the first line totals together, which identify a purchase without its footer. */
+  opening: hashSchema,
   /** The line totals, which identify a photo that is cropped to the items. */
   basket: z.string(),
-  date: z.string().nullable(),
-  time: z.string().nullable(),
+  date: hashSchema,
+  time: hashSchema,
 });
 export type Fingerprints = z.infer<typeof fingerprintsSchema>;
 
 /** The part that is compared between users. */
-export const fingerprintClaimSchema = fingerprintsSchema.pick({
-  accessKey: true,
-  purchase: true,
+export const sharedFingerprintsSchema = fingerprintsSchema.omit({
+  basket: true,
+  date: true,
 });
-type FingerprintClaim = z.infer<typeof fingerprintClaimSchema>;
+type SharedFingerprints = z.infer<typeof sharedFingerprintsSchema>;
+
+export type PurchaseValues = Pick<
+  ReceiptReading,
+  | "accessKey"
+  | "taxId"
+  | "storeName"
+  | "totalCents"
+  | "purchaseDate"
+  | "purchaseTime"
+> & { lines: Pick<LineReading, "lineTotalCents">[] };
 
 export function createFingerprints(
-  reading: ReceiptReading,
+  values: PurchaseValues,
   createHash: (...parts: (string | number)[]) => string,
 ): Fingerprints {
-  const {
-    accessKey,
-    taxId,
-    storeName,
-    totalCents,
-    purchaseDate,
-    purchaseTime,
-    lines,
-  } = reading;
-  const store = taxId ?? (storeName && normalizeText(storeName));
+  const { accessKey, taxId, storeName, purchaseDate, purchaseTime, lines } =
+    values;
+  const store = taxId ?? (storeName ? normalizeText(storeName) : null);
   // Not every layout prints seconds.
-  const minute = purchaseTime?.slice(0, 5) ?? null;
-  const hasPurchase = store && totalCents !== null && purchaseDate && minute;
+  const minute = purchaseTime?.slice(0, "HH:mm".length) ?? null;
+  const second = purchaseTime === minute ? null : purchaseTime;
+  const lineTotals = lines.map(({ lineTotalCents }) => lineTotalCents);
+
+  function hashIfComplete(...parts: (string | number | null)[]): string | null {
+    return parts.every((part) => part !== null) ? createHash(...parts) : null;
+  }
+
   return {
-    accessKey: accessKey && createHash("accessKey", accessKey),
-    purchase: hasPurchase
-      ? createHash("purchase", store, totalCents, purchaseDate, minute)
-      : null,
-    basket: createHash(
-      "basket",
-      ...lines.map(({ lineTotalCents }) => lineTotalCents),
+    accessKey: hashIfComplete("accessKey", accessKey),
+    purchase: hashIfComplete(
+      "purchase",
+      store,
+      values.totalCents,
+      purchaseDate,
+      minute,
     ),
-    date: purchaseDate && createHash("date", purchaseDate),
-    time: minute && createHash("time", minute),
+    timestamp: hashIfComplete("timestamp", store, purchaseDate, second),
+    opening: hashIfComplete(
+      "opening",
+      store,
+      purchaseDate,
+      ...lineTotals.slice(0, OPENING_LINE_COUNT),
+    ),
+    basket: createHash("basket", ...lineTotals),
+    date: hashIfComplete("date", purchaseDate),
+    time: hashIfComplete("time", minute),
   };
 }
 
-function areContradictory(
+/** Returns the hashes under which a published receipt is found. */
+export function listClaimIds(fingerprints: SharedFingerprints): string[] {
+  const { accessKey, purchase, timestamp, opening } = fingerprints;
+  return compact([accessKey, purchase, timestamp, opening]);
+}
+
+export function areContradictory(
   first: string | null,
   second: string | null,
 ): boolean {
   return first !== null && second !== null && first !== second;
 }
 
-/** Access keys decide when both receipts have one; otherwise store, total and timestamp do. */
+/** Access keys decide when both receipts have one. */
 export function isSamePurchase(
-  first: FingerprintClaim,
-  second: FingerprintClaim,
+  first: SharedFingerprints,
+  second: SharedFingerprints,
 ): boolean {
+  const isEqual = (field: keyof SharedFingerprints): boolean =>
+    first[field] !== null && first[field] === second[field];
   if (first.accessKey !== null && second.accessKey !== null)
-    return first.accessKey === second.accessKey;
-  return first.purchase !== null && first.purchase === second.purchase;
+    return isEqual("accessKey");
+  return (
+    isEqual("purchase") ||
+    isEqual("timestamp") ||
+    (isEqual("opening") && !areContradictory(first.time, second.time))
+  );
 }
 
-/**
- * Between one user's receipts, equal items also count unless something read tells them apart.
- * Otherwise hiding the header or the footer would earn the reward twice.
- */
-export function isSameOwnPurchase(
+/** True when a key, a date or a time shows that the receipts are of two purchases. */
+export function areDistinguishable(
   first: Fingerprints,
   second: Fingerprints,
 ): boolean {
-  const isDistinguishable = (["accessKey", "date", "time"] as const).some(
-    (field) => areContradictory(first[field], second[field]),
-  );
-  return (
-    isSamePurchase(first, second) ||
-    (first.basket === second.basket && !isDistinguishable)
+  return (["accessKey", "date", "time"] as const).some((field) =>
+    areContradictory(first[field], second[field]),
   );
 }

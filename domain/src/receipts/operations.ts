@@ -32,7 +32,7 @@ export const reviewedLineSchema = receiptLineSchema
     shared: true,
   })
   .extend({
-    /** True when the user checked or typed the amounts. Required to share a low-confidence line. */
+    /** True when the user checked or typed the amounts. Required to share a line with doubtful amounts. */
     amountsConfirmed: z.boolean(),
   });
 export type ReviewedLine = z.infer<typeof reviewedLineSchema>;
@@ -78,6 +78,20 @@ export const receiptOperations = {
       /** True when this receipt completed the monthly goal. */
       rewardEarned: z.boolean(),
     }),
+  },
+  /** Corrects a line of a published receipt, or starts or stops sharing it. */
+  updateReceiptLine: {
+    access: "user",
+    changes: ["products", "spending", "stores"],
+    input: receiptIdSchema.extend({ line: reviewedLineSchema }),
+    output: emptySchema,
+  },
+  /** Deletes a published receipt with its prices and its spending. */
+  deleteReceipt: {
+    access: "user",
+    changes: ["spending"],
+    input: receiptIdSchema,
+    output: emptySchema,
   },
   changeReceiptStore: {
     access: "user",

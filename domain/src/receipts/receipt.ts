@@ -9,6 +9,7 @@ import {
   timestampSchema,
 } from "../primitives";
 import { productMatchSchema } from "../products/product";
+import { businessTypeSchema } from "../reading/business-type";
 import {
   lineReadingSchema,
   readingFailReasonSchema,
@@ -62,18 +63,44 @@ export const receiptSchema = z.object({
   attemptCount: z.int(),
   /** Set only by version 1, for unfinished work. Maintenance replaces it with a job. */
   leaseExpiresAt: timestampSchema.nullable(),
-  /** Set for ready and published receipts. */
+  /** Of the values as read. Set for ready and published receipts. */
   fingerprints: fingerprintsSchema.nullable(),
+  /** The hashes that publication claimed, as read and as corrected. */
+  claimIds: z.array(z.string()).default([]),
+  /** For a duplicate of one of the owner's own receipts: that receipt. */
+  duplicateOfId: idSchema.nullable().default(null),
+  /** The purchase counted toward the reward in an earlier month, under a receipt that was deleted or replaced. */
+  isAlreadyCounted: z.boolean().default(false),
 });
 export type Receipt = z.infer<typeof receiptSchema>;
 
-export const receiptLineSchema = z.object({
+const lineFieldsSchema = z.object({
   id: idSchema,
   ...lineReadingSchema.shape,
   ...productMatchSchema.shape,
   shared: z.boolean(),
-  /** Added or repriced by the user without reconciling with the total as read. */
+  /** The line's amounts or product are neither as printed nor a correction. */
   edited: z.boolean(),
+});
+
+const originalLineSchema = lineFieldsSchema.pick({
+  qty: true,
+  unit: true,
+  unitPriceCents: true,
+  lineTotalCents: true,
+  productId: true,
+  edited: true,
+});
+export const ORIGINAL_LINE_FIELDS = originalLineSchema.keyof().options;
+
+export const receiptLineSchema = lineFieldsSchema.extend({
+  /** The values before the user's first review, which later corrections are judged against. Null until then. */
+  original: originalLineSchema.nullable().default(null),
+  isAdded: z.boolean().default(false),
+  /** The user chose or typed the product. */
+  isRenamed: z.boolean().default(false),
+  /** The print contradicts the user's product. */
+  isReplaced: z.boolean().default(false),
 });
 export type ReceiptLine = z.infer<typeof receiptLineSchema>;
 
@@ -87,9 +114,18 @@ export const receiptDetailSchema = z.object({
   accessKeyMonth: monthSchema.nullable(),
   adjustmentCents: z.int(),
   hasMissingSection: z.boolean(),
+  /** Null for a receipt that was read before the reader reported it. */
+  businessType: businessTypeSchema.nullable().default(null),
+  /** Publishing it replaces a part of the same receipt that the owner published before. */
+  replacesPart: z.boolean().default(false),
+  /** The user changed a purchase date that was read and possible. */
+  isRedated: z.boolean().default(false),
   lines: z.array(receiptLineSchema),
 });
 export type ReceiptDetail = z.infer<typeof receiptDetailSchema>;
+
+/** A ready or published receipt with its lines. */
+export type ReadReceipt = { receipt: Receipt; detail: ReceiptDetail };
 
 export function createQueuedReceipt(
   id: string,
@@ -114,5 +150,8 @@ export function createQueuedReceipt(
     attemptCount: 0,
     leaseExpiresAt: null,
     fingerprints: null,
+    claimIds: [],
+    duplicateOfId: null,
+    isAlreadyCounted: false,
   };
 }

@@ -1,12 +1,13 @@
-import { mapValues, sum } from "es-toolkit";
+import { mapValues, pickBy, sum, sumBy } from "es-toolkit";
 import { z } from "zod";
 
+import { getMonth } from "../calendar";
 import { centsSchema, monthSchema } from "../primitives";
 import {
   type ProductCategory,
   productCategorySchema,
 } from "../products/product";
-import type { ReceiptLine } from "../receipts/receipt";
+import type { ReadReceipt, ReceiptLine } from "../receipts/receipt";
 
 const categoryCentsSchema = z.partialRecord(productCategorySchema, centsSchema);
 export type CategoryCents = z.infer<typeof categoryCentsSchema>;
@@ -89,4 +90,47 @@ export function splitReceiptByCategory(
       cents: totalCents - sumCategories(discountedCents),
     },
   ]);
+}
+
+export function getPurchaseMonth({ receipt }: ReadReceipt): string {
+  if (!receipt.purchasedAt)
+    throw new Error(`The published receipt ${receipt.id} has no purchasedAt`);
+  return getMonth(receipt.purchasedAt);
+}
+
+/** The total, or the sum of the lines when it was not read. */
+export function getSpentCents({ receipt, detail }: ReadReceipt): number {
+  return receipt.totalCents ?? sumBy(detail.lines, getPaidCents);
+}
+
+function listReceiptAmounts({
+  receipt,
+  detail,
+}: ReadReceipt): CategoryAmount[] {
+  return listCategoryAmounts(
+    splitReceiptByCategory(detail.lines, receipt.totalCents),
+  );
+}
+
+/** Takes the `removed` receipts out of a month and puts the `added` ones in. Receipts of other months are ignored. */
+export function changeMonthlySpending(
+  { month, receiptCount, categoryCents }: MonthlySpending,
+  removed: ReadReceipt[],
+  added: ReadReceipt[],
+): MonthlySpending {
+  const isInMonth = (content: ReadReceipt): boolean =>
+    getPurchaseMonth(content) === month;
+  const removedInMonth = removed.filter(isInMonth);
+  const addedInMonth = added.filter(isInMonth);
+  const changedCents = addCategoryAmounts(categoryCents, [
+    ...addedInMonth.flatMap(listReceiptAmounts),
+    ...removedInMonth
+      .flatMap(listReceiptAmounts)
+      .map(({ category, cents }) => ({ category, cents: -cents })),
+  ]);
+  return {
+    month,
+    receiptCount: receiptCount + addedInMonth.length - removedInMonth.length,
+    categoryCents: pickBy(changedCents, (cents = 0) => cents > 0),
+  };
 }

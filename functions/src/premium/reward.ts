@@ -12,30 +12,39 @@ import {
   getRewardProgressCollection,
 } from "./collections";
 
-/** Counts one published receipt. The caller rejects duplicates and replays in the same `transaction`. */
+/**
+ * Adds `countChange` to this month's count, and grants or revokes next month's reward when it crosses the goal.
+ * The caller rejects duplicates and replays in the same `transaction`.
+ */
 export async function prepareRewardProgress(
   { firestore, clock }: FunctionServices,
   transaction: Transaction,
   userId: string,
+  countChange: number,
 ): Promise<PreparedWrite<{ rewardEarned: boolean }>> {
   const period = getBrasiliaMonth(clock.getTime());
   const reference = getRewardProgressCollection(firestore).doc(
     `${period}_${userId}`,
   );
-  const progress = (await transaction.get(reference)).data();
-  const receiptCount = (progress?.receiptCount ?? 0) + 1;
-  const rewardEarned = receiptCount === REWARD_RECEIPT_GOAL;
+  const previousCount =
+    (await transaction.get(reference)).data()?.receiptCount ?? 0;
+  const receiptCount = previousCount + countChange;
+  const wasGoalMet = previousCount >= REWARD_RECEIPT_GOAL;
+  const isGoalMet = receiptCount >= REWARD_RECEIPT_GOAL;
 
   return {
-    result: { rewardEarned },
+    result: { rewardEarned: isGoalMet && !wasGoalMet },
     write() {
-      transaction.set(reference, { userId, period, receiptCount });
-      if (!rewardEarned) return;
+      if (receiptCount > 0)
+        transaction.set(reference, { userId, period, receiptCount });
+      else transaction.delete(reference);
+      if (isGoalMet === wasGoalMet) return;
       const reward = createRewardEntitlement(userId, period);
-      transaction.set(
-        getEntitlementCollection(firestore).doc(reward.id),
-        reward,
+      const rewardReference = getEntitlementCollection(firestore).doc(
+        reward.id,
       );
+      if (isGoalMet) transaction.set(rewardReference, reward);
+      else transaction.delete(rewardReference);
     },
   };
 }

@@ -1,5 +1,5 @@
 import { idSchema, timestampSchema } from "@notinha/domain/primitives";
-import { fingerprintClaimSchema } from "@notinha/domain/receipts/fingerprints";
+import { sharedFingerprintsSchema } from "@notinha/domain/receipts/fingerprints";
 import {
   receiptDetailSchema,
   receiptSchema,
@@ -20,7 +20,10 @@ export const getReceiptDetailCollection = defineCollection(
 /** The fingerprints of published receipts, under each of their hashes, with no link to a user. */
 export const getFingerprintCollection = defineCollection(
   "receiptFingerprints",
-  fingerprintClaimSchema,
+  sharedFingerprintsSchema.extend({
+    /** The receipt was deleted after its month ended. It can be published again, but does not count again. */
+    isWithdrawn: z.boolean().default(false),
+  }),
 );
 
 /** The images uploaded for a receipt that is not submitted yet, by receipt id. */

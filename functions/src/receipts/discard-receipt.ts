@@ -3,12 +3,11 @@ import {
   PENDING_STATUSES,
   type Receipt,
 } from "@notinha/domain/receipts/receipt";
+import type { Transaction } from "firebase-admin/firestore";
 
-import { updateDocument } from "../core/collection";
 import type { OperationHandler } from "../core/feature";
 import { LEASE_DURATION_MS } from "../core/jobs";
 import type { FunctionServices } from "../core/services";
-import { getReceiptDirectory } from "./media/image-paths";
 import {
   getReadingJobCollection,
   getReceiptCollection,
@@ -18,13 +17,32 @@ import { addReceiptJob } from "./reading-jobs";
 import { deleteReadyNotification } from "./ready-notification";
 import { requireStatus } from "./require-status";
 
-/** The receipt is deleted last, so that maintenance can finish after a failure. */
+/** The receipt is deleted last, so that its job can finish after a failure. */
 export async function deleteDiscardedReceipt(
   { firestore, mediaStorage }: FunctionServices,
-  { id, userId }: Pick<Receipt, "id" | "userId">,
+  { id, imagePaths }: Receipt,
 ): Promise<void> {
-  await mediaStorage.deleteDirectory(getReceiptDirectory(userId, id));
+  for (const imagePath of imagePaths)
+    await mediaStorage.deleteDirectory(imagePath);
   await getReceiptCollection(firestore).doc(id).delete();
+}
+
+/** Returns the id of the job that deletes the receipt and its photos after `delayMs`. */
+export function markDiscarded(
+  services: FunctionServices,
+  transaction: Transaction,
+  receipt: Receipt,
+  delayMs?: number,
+): string {
+  const { firestore } = services;
+  transaction.set(getReceiptCollection(firestore).doc(receipt.id), {
+    ...receipt,
+    status: "discarded",
+    fingerprints: null,
+  });
+  transaction.delete(getReceiptDetailCollection(firestore).doc(receipt.id));
+  deleteReadyNotification(firestore, transaction, receipt.id);
+  return addReceiptJob(services, transaction, receipt, delayMs);
 }
 
 export const discardReceipt: OperationHandler<
@@ -32,22 +50,21 @@ export const discardReceipt: OperationHandler<
 > = async (services, user, { receiptId }) => {
   const { firestore } = services;
   const reference = getReceiptCollection(firestore).doc(receiptId);
-  const jobId = await firestore.runTransaction(async (transaction) => {
-    const snapshot = await transaction.get(reference);
-    const receipt = snapshot.data();
+  const discard = await firestore.runTransaction(async (transaction) => {
+    const receipt = (await transaction.get(reference)).data();
     if (receipt?.userId !== user.id) return null;
     requireStatus(receipt, [...PENDING_STATUSES, "discarded"]);
-    updateDocument(transaction, snapshot, {
-      status: "discarded",
-      fingerprints: null,
-    });
-    transaction.delete(getReceiptDetailCollection(firestore).doc(receiptId));
-    deleteReadyNotification(firestore, transaction, receiptId);
-    // Delayed, so that it runs only if this request fails before its end.
-    return addReceiptJob(services, transaction, receipt, LEASE_DURATION_MS);
+    // Delayed, so that the job runs only if this request fails before its end.
+    const jobId = markDiscarded(
+      services,
+      transaction,
+      receipt,
+      LEASE_DURATION_MS,
+    );
+    return { receipt, jobId };
   });
-  if (!jobId) return {};
-  await deleteDiscardedReceipt(services, { id: receiptId, userId: user.id });
-  await getReadingJobCollection(firestore).doc(jobId).delete();
+  if (!discard) return {};
+  await deleteDiscardedReceipt(services, discard.receipt);
+  await getReadingJobCollection(firestore).doc(discard.jobId).delete();
   return {};
 };

@@ -8,7 +8,9 @@ import { discardReceipt } from "./discard-receipt";
 import { publishReceipt } from "./publish-receipt";
 import { migrateReceiptLeases } from "./reading-jobs";
 import { retryReceipt, submitReceipt } from "./submit-receipt";
+import { updateReceiptLine } from "./update-receipt-line";
 import { deleteExpiredUploads } from "./uploads";
+import { deleteReceipt } from "./withdraw-receipt";
 
 export const receiptFeature: Feature<typeof receiptOperations> = {
   handlers: {
@@ -16,6 +18,8 @@ export const receiptFeature: Feature<typeof receiptOperations> = {
     retryReceipt,
     discardReceipt,
     publishReceipt,
+    updateReceiptLine,
+    deleteReceipt,
     changeReceiptStore,
   },
   maintenanceTasks: [

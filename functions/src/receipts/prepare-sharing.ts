@@ -1,24 +1,22 @@
-import type { LocalDate } from "@notinha/domain/primitives";
 import type {
+  ReadReceipt,
   ReceiptDetail,
   ReceiptLine,
 } from "@notinha/domain/receipts/receipt";
-import type { StoreChoice, StoreSummary } from "@notinha/domain/stores/store";
-import { zipWith } from "es-toolkit";
-import type { Transaction } from "firebase-admin/firestore";
+import { getProductPrint } from "@notinha/domain/receipts/reviewed-lines";
+import type { StoreChoice, StoreMatch } from "@notinha/domain/stores/store";
+import { areTaxIdsDifferent, parseTaxId } from "@notinha/domain/stores/tax-id";
+import { compact, partition } from "es-toolkit";
+import type { Firestore, Transaction } from "firebase-admin/firestore";
 
 import type { PreparedWrite } from "../core/collection";
 import type { FunctionServices } from "../core/services";
-import { writeReceiptObservations } from "../prices/write-observations";
+import { prepareReceiptObservations } from "../prices/receipt-observations";
+import { resolveProducts } from "../products/get-products";
 import { prepareProducts } from "../products/prepare-products";
+import { findStoreByTaxId } from "../stores/find-store";
 import { prepareStore } from "../stores/prepare-store";
-
-type Sharing = {
-  detail: ReceiptDetail;
-  choice: StoreChoice;
-  purchasedAt: LocalDate;
-  sharedLines: ReceiptLine[];
-};
+import { getChosenTaxId, getPrivateStore } from "./private-store";
 
 /** A receipt prints the discount of the whole line, and it is shown beside the price of one unit. */
 function getUnitDiscountCents({
@@ -29,50 +27,129 @@ function getUnitDiscountCents({
   return Math.min(Math.round(discountCents / qty), unitPriceCents);
 }
 
-/** Prepares everything public that a receipt creates: its store, its products and its observations. */
+/** True when the printed tax id shows that the receipt is not from the store. */
+async function isOtherBusiness(
+  firestore: Firestore,
+  transaction: Transaction,
+  detail: ReceiptDetail,
+  store: { id: string; taxId: string | null },
+): Promise<boolean> {
+  const printedTaxId = parseTaxId(detail.taxId);
+  if (store.taxId) return areTaxIdsDifferent(store.taxId, printedTaxId);
+  const issuer = await findStoreByTaxId(firestore, printedTaxId, transaction);
+  return issuer !== null && issuer.id !== store.id;
+}
+
+/** Returns all lines, each shared one with its current product. */
+async function prepareLineProducts(
+  services: FunctionServices,
+  transaction: Transaction,
+  { userId, taxId, lines }: ReceiptDetail,
+  linkedLineIds: string[],
+): Promise<PreparedWrite<ReceiptLine[]>> {
+  const [linkedLines, keptLines] = partition(
+    lines.filter(({ shared }) => shared),
+    ({ id }) => linkedLineIds.includes(id),
+  );
+  // A moderator may have merged a product since the line was published.
+  const keptProducts = await resolveProducts(
+    services.firestore,
+    compact(keptLines.map(({ productId }) => productId)),
+    transaction,
+  );
+  const products = await prepareProducts(services, transaction, {
+    userId,
+    taxId,
+    lines: linkedLines.map((line) => ({ ...line, ...getProductPrint(line) })),
+  });
+  return {
+    result: lines.map((line) => {
+      const product =
+        products.result[linkedLines.indexOf(line)] ??
+        keptProducts.get(line.productId ?? "");
+      return product
+        ? { ...line, productId: product.id, category: product.category }
+        : line;
+    }),
+    write: products.write,
+  };
+}
+
+export function prepareObservationRemoval(
+  services: FunctionServices,
+  transaction: Transaction,
+  { receipt }: ReadReceipt,
+): Promise<PreparedWrite<unknown>> {
+  return prepareReceiptObservations(services, transaction, receipt.id, null);
+}
+
+/** Makes everything public that comes from a receipt agree with its shared lines: its store, its products and its observations. */
 export async function prepareSharing(
   services: FunctionServices,
   transaction: Transaction,
-  { detail, choice, purchasedAt, sharedLines }: Sharing,
-): Promise<PreparedWrite<{ store: StoreSummary; lines: ReceiptLine[] }>> {
+  content: ReadReceipt,
+  choice: StoreChoice,
+  linkedLineIds: string[],
+): Promise<PreparedWrite<{ store: StoreMatch; lines: ReceiptLine[] }>> {
+  const { firestore } = services;
+  const { receipt, detail } = content;
   const { id: receiptId, userId, taxId } = detail;
+  if (!receipt.purchasedAt || !detail.lines.some(({ shared }) => shared)) {
+    const store = await getPrivateStore(firestore, transaction, choice);
+    const { write } = await prepareObservationRemoval(
+      services,
+      transaction,
+      content,
+    );
+    return { result: { store, lines: detail.lines }, write };
+  }
+
   const store = await prepareStore(services, transaction, {
     choice,
     taxId,
     receiptId,
     userId,
   });
-  const products = await prepareProducts(services, transaction, {
-    userId,
-    taxId,
-    lines: sharedLines,
-  });
-  const lines = zipWith(sharedLines, products.result, (line, product) => ({
-    ...line,
-    productId: product.id,
-    productName: product.canonicalName,
-    category: product.category,
-  }));
-
+  const isReceiptEdited =
+    detail.isRedated ||
+    (await isOtherBusiness(firestore, transaction, detail, {
+      id: store.result.id,
+      taxId: await getChosenTaxId(firestore, transaction, choice),
+    }));
+  const lines = await prepareLineProducts(
+    services,
+    transaction,
+    detail,
+    linkedLineIds,
+  );
+  const observations = await prepareReceiptObservations(
+    services,
+    transaction,
+    receiptId,
+    {
+      userId,
+      storeId: store.result.id,
+      observedAt: receipt.purchasedAt,
+      observedTime: detail.purchaseTime,
+      lines: lines.result.flatMap((line) =>
+        line.shared && line.productId
+          ? {
+              lineId: line.id,
+              productId: line.productId,
+              unitPriceCents: line.unitPriceCents,
+              discountCents: getUnitDiscountCents(line),
+              edited: line.edited || isReceiptEdited,
+            }
+          : [],
+      ),
+    },
+  );
   return {
-    result: { store: store.result, lines },
+    result: { store: store.result, lines: lines.result },
     write() {
       store.write();
-      products.write();
-      writeReceiptObservations(services, transaction, {
-        receiptId,
-        userId,
-        store: store.result,
-        observedAt: purchasedAt,
-        observedTime: detail.purchaseTime,
-        lines: lines.map((line) => ({
-          lineId: line.id,
-          productId: line.productId,
-          unitPriceCents: line.unitPriceCents,
-          discountCents: getUnitDiscountCents(line),
-          edited: line.edited,
-        })),
-      });
+      lines.write();
+      observations.write();
     },
   };
 }

@@ -39,3 +39,15 @@ export async function getPrivateStore(
     locationPrecision: pin ? "exact" : "city",
   };
 }
+
+/** Null for a store that publishing would create. */
+export async function getChosenTaxId(
+  firestore: Firestore,
+  transaction: Transaction,
+  choice: StoreChoice,
+): Promise<string | null> {
+  if (choice.type === "new") return null;
+  return requireData(
+    await transaction.get(getStoreCollection(firestore).doc(choice.storeId)),
+  ).taxId;
+}

@@ -1,55 +1,58 @@
 import { AppError } from "@notinha/domain/errors";
 import type { OperationOutput } from "@notinha/domain/operations";
-import { isFragment } from "@notinha/domain/receipts/fragment";
+import {
+  type Fingerprints,
+  listClaimIds,
+} from "@notinha/domain/receipts/fingerprints";
 import type { receiptOperations } from "@notinha/domain/receipts/operations";
-import { getPurchaseDateError } from "@notinha/domain/receipts/purchase-date";
-import type { Receipt } from "@notinha/domain/receipts/receipt";
-import { applyReviewedLines } from "@notinha/domain/receipts/reviewed-lines";
+import {
+  getPurchaseDateError,
+  isRedated,
+} from "@notinha/domain/receipts/purchase-date";
+import type { ReadReceipt, Receipt } from "@notinha/domain/receipts/receipt";
+import { markEditedLines } from "@notinha/domain/receipts/reviewed-lines";
+import { compact, uniq } from "es-toolkit";
 import type { Transaction } from "firebase-admin/firestore";
 import type { z } from "zod";
 
-import { requireData, requireOwnData } from "../core/collection";
+import { requireOwnData } from "../core/collection";
 import type { OperationHandler } from "../core/feature";
-import { requireUser } from "../core/require-user";
 import type { FunctionServices } from "../core/services";
 import { prepareRewardProgress } from "../premium/reward";
-import { prepareMonthlySpending } from "../spending/monthly-spending";
 import {
   getReceiptCollection,
   getReceiptDetailCollection,
 } from "./collections";
-import { claimFingerprints, isPublishedByAnyone } from "./duplicates";
-import { prepareSharing } from "./prepare-sharing";
-import { getPrivateStore } from "./private-store";
+import { listCorrectedFingerprints } from "./corrected-fingerprints";
+import {
+  claimFingerprints,
+  type EarlierSubmissions,
+  findEarlierSubmissions,
+} from "./duplicates";
+import { getChosenTaxId, getPrivateStore } from "./private-store";
+import {
+  preparePublishedReceipt,
+  requireDetail,
+  resolveReviewedLines,
+} from "./published-receipt";
+import {
+  deleteReadyNotification,
+  prepareReadyNotificationRead,
+} from "./ready-notification";
 import { failReceipt } from "./receipt-attempts";
 import { requireStatus } from "./require-status";
+import { getCountedMonth, prepareWithdrawal } from "./withdraw-receipt";
 
 type Review = z.output<typeof receiptOperations.publishReceipt.input>;
-type Publication = OperationOutput<"publishReceipt">;
+type Outcome = { receipt: Receipt; rewardEarned: boolean };
 
-function describePublication(
-  { store, sharedLineCount }: Receipt,
-  rewardEarned: boolean,
-): Publication {
-  return {
-    store: store?.id ? { ...store, id: store.id } : null,
-    sharedLineCount,
-    rewardEarned,
-  };
-}
-
-async function publishReadyReceipt(
-  services: FunctionServices,
+/** Returns the receipt with the user's date, store and lines. */
+async function applyReview(
+  { firestore, clock }: FunctionServices,
   transaction: Transaction,
-  receipt: Receipt,
-  review: Review,
-): Promise<Publication> {
-  const { firestore, clock } = services;
-  const { id, userId } = receipt;
-  const { purchasedAt, store: choice } = review;
-  const detailReference = getReceiptDetailCollection(firestore).doc(id);
-  const detail = requireData(await transaction.get(detailReference));
-
+  { receipt, detail }: ReadReceipt,
+  { purchasedAt, store: choice, lines: reviewedLines }: Review,
+): Promise<ReadReceipt> {
   const dateError = getPurchaseDateError(
     purchasedAt,
     detail.accessKeyMonth,
@@ -61,89 +64,158 @@ async function publishReadyReceipt(
       `purchasedAt ${purchasedAt} is not possible for this receipt`,
     );
 
-  const reviewedLines = applyReviewedLines(
-    review.lines,
+  const lines = await resolveReviewedLines(
+    firestore,
+    transaction,
+    reviewedLines,
     detail,
-    receipt.totalCents,
   );
-  const sharedLines = reviewedLines.filter(({ shared }) => shared);
-  const sharing =
-    sharedLines.length > 0
-      ? await prepareSharing(services, transaction, {
-          detail,
-          choice,
-          purchasedAt,
-          sharedLines,
-        })
-      : null;
-  const store =
-    sharing?.result.store ??
-    (await getPrivateStore(firestore, transaction, choice));
-  const lines = reviewedLines.map(
-    (line) =>
-      sharing?.result.lines.find((shared) => shared.id === line.id) ?? line,
-  );
-  const reward = isFragment(receipt, detail)
-    ? null
-    : await prepareRewardProgress(services, transaction, userId);
-  const spending = await prepareMonthlySpending(services, transaction, {
-    userId,
-    purchasedAt,
-    totalCents: receipt.totalCents,
-    lines,
-  });
-  await requireUser(firestore, userId, transaction);
-
-  const published: Receipt = {
-    ...receipt,
-    status: "published",
-    store,
-    purchasedAt,
-    lineCount: lines.length,
-    sharedLineCount: sharedLines.length,
-    publishedAt: clock.getTime(),
+  return {
+    receipt: {
+      ...receipt,
+      purchasedAt,
+      store: await getPrivateStore(firestore, transaction, choice),
+    },
+    detail: {
+      ...detail,
+      lines: markEditedLines(lines, { receipt, detail }),
+      isRedated: isRedated({ receipt, detail }, purchasedAt),
+    },
   };
-  transaction.set(getReceiptCollection(firestore).doc(id), published);
-  transaction.set(detailReference, { ...detail, lines });
-  if (receipt.fingerprints)
-    claimFingerprints(firestore, transaction, receipt.fingerprints);
-  sharing?.write();
-  reward?.write();
-  spending.write();
-  return describePublication(published, reward?.result.rewardEarned ?? false);
+}
+
+async function publishNewPurchase(
+  services: FunctionServices,
+  transaction: Transaction,
+  reviewed: ReadReceipt,
+  choice: Review["store"],
+  variants: Fingerprints[],
+  { parts, isAlreadyCounted }: EarlierSubmissions,
+): Promise<Outcome> {
+  const { firestore, clock } = services;
+  const now = clock.getTime();
+  const partMonths = parts.map((part) => getCountedMonth(part, now));
+  const content: ReadReceipt = {
+    ...reviewed,
+    receipt: {
+      ...reviewed.receipt,
+      status: "published",
+      publishedAt: now,
+      claimIds: uniq(variants.flatMap(listClaimIds)),
+      isAlreadyCounted: isAlreadyCounted || partMonths.includes("earlier"),
+    },
+  };
+
+  const withdrawals = [];
+  for (const part of parts)
+    withdrawals.push(await prepareWithdrawal(services, transaction, part));
+  const publication = await preparePublishedReceipt(services, transaction, {
+    content,
+    choice,
+    linkedLineIds: content.detail.lines.map(({ id }) => id),
+    predecessors: parts,
+  });
+  const reward = await prepareRewardProgress(
+    services,
+    transaction,
+    content.receipt.userId,
+    (getCountedMonth(content, now) === "current" ? 1 : 0) -
+      partMonths.filter((month) => month === "current").length,
+  );
+  const notification = await prepareReadyNotificationRead(
+    firestore,
+    transaction,
+    content.receipt.id,
+  );
+
+  // The parts release their claims before the whole takes them.
+  for (const step of [...withdrawals, publication, reward, notification])
+    step.write();
+  claimFingerprints(firestore, transaction, variants);
+  return {
+    receipt: publication.result,
+    rewardEarned: reward.result.rewardEarned,
+  };
+}
+
+/** Returns null for a duplicate, because throwing would roll back its failed status. */
+async function publishReadyReceipt(
+  services: FunctionServices,
+  transaction: Transaction,
+  receipt: Receipt,
+  review: Review,
+): Promise<Outcome | null> {
+  const { firestore } = services;
+  const detail = await requireDetail(firestore, transaction, receipt);
+  const reviewed = await applyReview(
+    services,
+    transaction,
+    { receipt, detail },
+    review,
+  );
+  const variants = compact([
+    receipt.fingerprints,
+    ...listCorrectedFingerprints(
+      reviewed,
+      detail.lines,
+      await getChosenTaxId(firestore, transaction, review.store),
+    ),
+  ]);
+  const earlier = await findEarlierSubmissions(
+    firestore,
+    transaction,
+    reviewed,
+    variants,
+    ["published"],
+  );
+  if (!earlier.isDuplicate)
+    return publishNewPurchase(
+      services,
+      transaction,
+      reviewed,
+      review.store,
+      variants,
+      earlier,
+    );
+
+  failReceipt(
+    services,
+    transaction,
+    { ...reviewed.receipt, duplicateOfId: earlier.duplicateOfId },
+    "duplicate",
+  );
+  transaction.delete(getReceiptDetailCollection(firestore).doc(receipt.id));
+  deleteReadyNotification(firestore, transaction, receipt.id);
+  return null;
+}
+
+function describePublication({
+  receipt: { store, sharedLineCount },
+  rewardEarned,
+}: Outcome): OperationOutput<"publishReceipt"> {
+  return {
+    store: store?.id ? { ...store, id: store.id } : null,
+    sharedLineCount,
+    rewardEarned,
+  };
 }
 
 export const publishReceipt: OperationHandler<
   typeof receiptOperations.publishReceipt
 > = async (services, user, review) => {
   const { firestore } = services;
-  // A duplicate is returned, not thrown, because throwing would roll back its failed status.
+  const reference = getReceiptCollection(firestore).doc(review.receiptId);
   const outcome = await firestore.runTransaction(async (transaction) => {
-    const receipt = requireOwnData(
-      await transaction.get(
-        getReceiptCollection(firestore).doc(review.receiptId),
-      ),
-      user.id,
-    );
-    if (receipt.status === "published")
-      return describePublication(receipt, false);
-    if (receipt.failReason === "duplicate") return "duplicate";
+    const receipt = requireOwnData(await transaction.get(reference), user.id);
+    if (receipt.status === "published") return { receipt, rewardEarned: false };
+    if (receipt.failReason === "duplicate") return null;
     requireStatus(receipt, ["ready"]);
-
-    if (
-      receipt.fingerprints &&
-      (await isPublishedByAnyone(firestore, transaction, receipt.fingerprints))
-    ) {
-      failReceipt(services, transaction, receipt, "duplicate");
-      transaction.delete(getReceiptDetailCollection(firestore).doc(receipt.id));
-      return "duplicate";
-    }
     return publishReadyReceipt(services, transaction, receipt, review);
   });
-  if (outcome === "duplicate")
+  if (!outcome)
     throw new AppError(
       "duplicateReceipt",
       "A receipt with the same fingerprint is already published",
     );
-  return outcome;
+  return describePublication(outcome);
 };

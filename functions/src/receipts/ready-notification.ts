@@ -1,6 +1,7 @@
 import type { Receipt } from "@notinha/domain/receipts/receipt";
 import type { Firestore, Transaction } from "firebase-admin/firestore";
 
+import { type PreparedWrite, updateDocument } from "../core/collection";
 import { createHashId } from "../core/hash";
 import type { FunctionServices } from "../core/services";
 import { getNotificationCollection } from "../notifications/collections";
@@ -32,4 +33,22 @@ export function deleteReadyNotification(
   transaction.delete(
     getNotificationCollection(firestore).doc(getNotificationId(receiptId)),
   );
+}
+
+export async function prepareReadyNotificationRead(
+  firestore: Firestore,
+  transaction: Transaction,
+  receiptId: string,
+): Promise<PreparedWrite<null>> {
+  const reference = getNotificationCollection(firestore).doc(
+    getNotificationId(receiptId),
+  );
+  const snapshot = await transaction.get(reference);
+  return {
+    result: null,
+    write() {
+      if (snapshot.exists)
+        updateDocument(transaction, snapshot, { read: true });
+    },
+  };
 }

@@ -1,9 +1,20 @@
 import type { User } from "@notinha/domain/accounts/user";
 import { getAccessKeyMonth } from "@notinha/domain/fiscal/access-key";
 import type { ReceiptReading } from "@notinha/domain/reading/receipt-reading";
-import { createFingerprints } from "@notinha/domain/receipts/fingerprints";
-import type { Receipt, ReceiptDetail } from "@notinha/domain/receipts/receipt";
-import { zipWith } from "es-toolkit";
+import {
+  createFingerprints,
+  type Fingerprints,
+} from "@notinha/domain/receipts/fingerprints";
+import { correctPrintedUnit } from "@notinha/domain/receipts/printed-units";
+import { getPrivateReason } from "@notinha/domain/receipts/private-reason";
+import {
+  type ReadReceipt,
+  type Receipt,
+  type ReceiptDetail,
+  receiptLineSchema,
+} from "@notinha/domain/receipts/receipt";
+import { partition, zipWith } from "es-toolkit";
+import type { Transaction } from "firebase-admin/firestore";
 
 import { createHashId } from "../core/hash";
 import { findUser } from "../core/require-user";
@@ -14,7 +25,8 @@ import {
   getReceiptCollection,
   getReceiptDetailCollection,
 } from "./collections";
-import { isPublishedByAnyone, isSubmittedByUser } from "./duplicates";
+import { markDiscarded } from "./discard-receipt";
+import { findEarlierSubmissions } from "./duplicates";
 import { sendReadyNotification } from "./ready-notification";
 import { failReceipt, runIfLeaseHeld } from "./receipt-attempts";
 
@@ -24,35 +36,82 @@ async function createDetail(
   receiptId: string,
   reading: ReceiptReading,
 ): Promise<ReceiptDetail> {
-  const {
-    taxId,
-    purchaseTime,
-    accessKey,
-    adjustmentCents,
-    hasMissingSection,
-    lines,
-  } = reading;
+  const { taxId, accessKey, businessType } = reading;
+  const readLines = reading.lines.map(correctPrintedUnit);
   const matches = await matchProducts(services, {
     userId: user.id,
     taxId,
-    lines,
+    lines: readLines,
+  });
+  const lines = zipWith(readLines, matches, (readLine, match, index) => {
+    const line = receiptLineSchema.parse({
+      ...readLine,
+      ...match,
+      id: createHashId(receiptId, index),
+      shared: false,
+      edited: false,
+    });
+    const isPrivate = getPrivateReason(line, businessType) !== null;
+    return { ...line, shared: user.defaultShare && !isPrivate };
   });
   return {
     id: receiptId,
     userId: user.id,
     taxId,
-    purchaseTime,
+    purchaseTime: reading.purchaseTime,
     accessKeyMonth: accessKey && getAccessKeyMonth(accessKey),
-    adjustmentCents,
-    hasMissingSection,
-    lines: zipWith(lines, matches, (line, match, index) => ({
-      ...line,
-      ...match,
-      id: createHashId(receiptId, index),
-      shared: user.defaultShare,
-      edited: false,
-    })),
+    adjustmentCents: reading.adjustmentCents,
+    hasMissingSection: reading.hasMissingSection,
+    businessType,
+    replacesPart: false,
+    isRedated: false,
+    lines,
   };
+}
+
+/** Returns false for a duplicate. */
+async function saveUnlessDuplicate(
+  services: FunctionServices,
+  transaction: Transaction,
+  { receipt, detail }: ReadReceipt,
+  fingerprints: Fingerprints,
+): Promise<boolean> {
+  const { firestore } = services;
+  const { isDuplicate, duplicateOfId, parts, isAlreadyCounted } =
+    await findEarlierSubmissions(
+      firestore,
+      transaction,
+      { receipt, detail },
+      [fingerprints],
+      ["ready", "published"],
+    );
+  if (isDuplicate) {
+    failReceipt(
+      services,
+      transaction,
+      { ...receipt, duplicateOfId },
+      "duplicate",
+    );
+    return false;
+  }
+
+  // A published part stays until the whole is published.
+  const [publishedParts, pendingParts] = partition(
+    parts.map((part) => part.receipt),
+    ({ status }) => status === "published",
+  );
+  for (const part of pendingParts) markDiscarded(services, transaction, part);
+  transaction.set(getReceiptCollection(firestore).doc(receipt.id), {
+    ...receipt,
+    status: "ready",
+    fingerprints,
+    isAlreadyCounted,
+  });
+  transaction.set(getReceiptDetailCollection(firestore).doc(receipt.id), {
+    ...detail,
+    replacesPart: publishedParts.length > 0,
+  });
+  return true;
 }
 
 /** Matches the store and the products, and leaves the receipt ready, or failed as a duplicate. Nothing public is written. */
@@ -76,36 +135,16 @@ export async function saveReading(
     purchasedAt: reading.purchaseDate,
     totalCents: reading.totalCents,
     lineCount: detail.lines.length,
+    duplicateOfId: null,
   };
 
-  const isReady = await runIfLeaseHeld(
-    services,
-    claimed,
-    async (transaction) => {
-      const isDuplicate =
-        (await isPublishedByAnyone(firestore, transaction, fingerprints)) ||
-        (await isSubmittedByUser(
-          firestore,
-          transaction,
-          user.id,
-          fingerprints,
-        ));
-      if (isDuplicate) {
-        failReceipt(services, transaction, receipt, "duplicate");
-        return false;
-      }
-      transaction.set(getReceiptCollection(firestore).doc(receipt.id), {
-        ...receipt,
-        status: "ready",
-        fingerprints,
-      });
-      transaction.set(
-        getReceiptDetailCollection(firestore).doc(receipt.id),
-        detail,
-      );
-      return true;
-    },
+  const isReady = await runIfLeaseHeld(services, claimed, (transaction) =>
+    saveUnlessDuplicate(
+      services,
+      transaction,
+      { receipt, detail },
+      fingerprints,
+    ),
   );
-
   if (isReady) await sendReadyNotification(services, receipt);
 }

@@ -19,6 +19,34 @@ export const receiptsEn = {
   sharedCount_one: "{{count}} price shared",
   sharedCount_other: "{{count}} prices shared",
   private: "Only you see this",
+  privateReasons: {
+    fee: "Not a product, so it isn't shared",
+    tokenPrice: "Free or token price, so it isn't shared",
+    illegible: "Name hard to read; correct it to share",
+    health: "Health item; only you see this",
+    unknownKind: "May be personal; only you see this",
+    notGrocer: "Only you see this",
+  },
+  privateNotes: {
+    health: {
+      title: "Health items stay private",
+      message: "Switch one on only if you want to share its price.",
+    },
+    pharmacy: {
+      title: "Pharmacy purchases stay private",
+      message:
+        "Only everyday hygiene, cleaning and grocery items start shared.",
+    },
+    unknownKind: {
+      title: "Some items stay private",
+      message:
+        "This may not be a supermarket, so only everyday grocery, hygiene and cleaning items start shared.",
+    },
+    notGrocer: {
+      title: "This isn't a supermarket receipt",
+      message: "It stays private, and still counts in your spending.",
+    },
+  },
   status: {
     waitingForConnection: "Waiting for connection",
     retrying: "Queued, trying again soon",
@@ -69,6 +97,7 @@ export const receiptsEn = {
       message: "Your photo is fine and still saved. Try again.",
     },
   },
+  seeOriginal: "See the one you sent before",
   readAgain: "Retry",
   scanAnotherReceipt: "Scan another receipt",
   takeAnotherPhoto: "Take another photo",
@@ -82,7 +111,15 @@ export const receiptsEn = {
     message: "The photo and everything read from it will be deleted.",
     done: "Receipt discarded",
   },
+  delete: {
+    action: "Delete receipt",
+    title: "Delete this receipt?",
+    message:
+      "Its photo and shared prices will be deleted. It will leave your spending and this month's goal.",
+    done: "Receipt deleted",
+  },
   photo: {
+    strip: "This item in the photo",
     view: "View photo",
     label: "Receipt photo",
     zoomIn: "Zoom in",
@@ -93,6 +130,7 @@ export const receiptsEn = {
     sharePrices: "Share prices",
     shareOn: "Without your name or the photo",
     shareOff: "This receipt stays private",
+    shareEachLine: "Choose below, item by item",
     share: "Share",
     shareLine: "Share {{productName}}",
     questions_one: "Confirm {{count}} item",
@@ -100,9 +138,6 @@ export const receiptsEn = {
     isThisProduct: "Is it this product?",
     isOneOfTheseProducts: "Is it one of these?",
     otherProduct: "Another",
-    isAmountRight: "Is this price right?",
-    amountHint: "It was hard to read, so it stays private until you check it.",
-    amountIsRight: "It's right",
     correct: "Correct it",
     lines: "Items read · tap to edit",
     discount: "{{amount}} off",
@@ -121,9 +156,24 @@ export const receiptsEn = {
     fragmentTitle: "This one won't count toward your monthly goal",
     fragmentMessage:
       "To count, the photo needs to show the bottom of the receipt.",
+    alreadyCountedMessage: "It already counted in an earlier month.",
+    replacesPartTitle: "You already published part of this receipt",
+    replacesPartMessage: "This one replaces it, so nothing counts twice.",
     missingSectionTitle: "Part of the receipt is missing",
     missingSectionMessage:
       "Some items are in none of the photos. Add them here, publish the rest, or discard it and scan again.",
+  },
+  doubts: {
+    reading: {
+      question: "Is this price right?",
+      hint: "It was hard to read, so it stays private until you check it.",
+      confirm: "It's right",
+    },
+    case: {
+      question: "Is this the price of one?",
+      hint: "If it was a case, correct the quantity and the price of each.",
+      confirm: "Yes, of one",
+    },
   },
   blockers: {
     dateMissing: "We couldn't read the purchase date.",
@@ -200,6 +250,9 @@ export const receiptsEn = {
     staleMessage_other: "{{count}} prices were shared, marked as old.",
     privateMessage: "No price was shared. The receipt counts in your spending.",
     items: "Items",
+    editLine: "Edit {{productName}}",
+    sharePrice: "Share this price",
+    lineSaved: "Item saved",
     seeOnMap: "See on map",
     createList: "Make a list",
   },

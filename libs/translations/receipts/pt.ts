@@ -21,6 +21,34 @@ export const receiptsPt: typeof receiptsEn = {
   sharedCount_one: "{{count}} preço publicado",
   sharedCount_other: "{{count}} preços publicados",
   private: "Só você vê",
+  privateReasons: {
+    fee: "Não é produto, fica só com você",
+    tokenPrice: "Brinde ou preço simbólico, fica só com você",
+    illegible: "Nome ilegível; corrija para compartilhar",
+    health: "Item de saúde, só você vê",
+    unknownKind: "Pode ser pessoal, só você vê",
+    notGrocer: "Só você vê",
+  },
+  privateNotes: {
+    health: {
+      title: "Itens de saúde ficam só com você",
+      message: "Ative um deles só se quiser compartilhar o preço.",
+    },
+    pharmacy: {
+      title: "Compras de farmácia ficam só com você",
+      message:
+        "Só itens comuns de higiene, limpeza e mercado começam compartilhados.",
+    },
+    unknownKind: {
+      title: "Alguns itens ficam só com você",
+      message:
+        "Esta nota pode não ser de mercado, então só itens comuns de mercado, higiene e limpeza começam compartilhados.",
+    },
+    notGrocer: {
+      title: "Esta nota não é de mercado",
+      message: "Ela fica só com você e entra nos seus gastos.",
+    },
+  },
   status: {
     waitingForConnection: "Aguardando conexão",
     retrying: "Na fila, nova tentativa em breve",
@@ -72,6 +100,7 @@ export const receiptsPt: typeof receiptsEn = {
       message: "O problema foi nosso, e a sua foto continua guardada.",
     },
   },
+  seeOriginal: "Ver a que você enviou antes",
   readAgain: "Ler de novo",
   scanAnotherReceipt: "Escanear outra nota",
   takeAnotherPhoto: "Tirar outra foto",
@@ -85,7 +114,15 @@ export const receiptsPt: typeof receiptsEn = {
     message: "A foto e tudo o que foi lido nela serão apagados.",
     done: "Nota descartada",
   },
+  delete: {
+    action: "Apagar nota",
+    title: "Apagar esta nota?",
+    message:
+      "A foto e os preços compartilhados serão apagados. Ela sai dos seus gastos e da meta deste mês.",
+    done: "Nota apagada",
+  },
   photo: {
+    strip: "Este item na foto",
     view: "Ver foto",
     label: "Foto da nota",
     zoomIn: "Aproximar",
@@ -96,6 +133,7 @@ export const receiptsPt: typeof receiptsEn = {
     sharePrices: "Compartilhar preços",
     shareOn: "Sem seu nome e sem a foto",
     shareOff: "Esta nota fica só com você",
+    shareEachLine: "Escolha abaixo, item por item",
     share: "Compartilhar",
     shareLine: "Compartilhar {{productName}}",
     questions_one: "Confirme {{count}} item",
@@ -103,9 +141,6 @@ export const receiptsPt: typeof receiptsEn = {
     isThisProduct: "É este produto?",
     isOneOfTheseProducts: "É um destes?",
     otherProduct: "Outro",
-    isAmountRight: "O preço está certo?",
-    amountHint: "Leitura incerta. Confira para compartilhar.",
-    amountIsRight: "Está certo",
     correct: "Corrigir",
     lines: "Itens lidos · toque para editar",
     discount: "{{amount}} de desconto",
@@ -123,9 +158,24 @@ export const receiptsPt: typeof receiptsEn = {
       "Os preços aparecem como antigos e não contam para achar o mais barato.",
     fragmentTitle: "Esta nota não conta para a meta do mês",
     fragmentMessage: "Para contar, a foto precisa mostrar o final da nota.",
+    alreadyCountedMessage: "Ela já contou em um mês anterior.",
+    replacesPartTitle: "Você já publicou uma parte desta nota",
+    replacesPartMessage: "Esta entra no lugar dela, e nada conta duas vezes.",
     missingSectionTitle: "Faltou um pedaço da nota",
     missingSectionMessage:
       "Alguns itens não aparecem em nenhuma foto. Adicione aqui, publique o resto ou descarte e escaneie de novo.",
+  },
+  doubts: {
+    reading: {
+      question: "O preço está certo?",
+      hint: "Leitura incerta. Confira para compartilhar.",
+      confirm: "Está certo",
+    },
+    case: {
+      question: "É o preço de uma unidade?",
+      hint: "Se foi caixa fechada, corrija a quantidade e o preço de cada uma.",
+      confirm: "Sim, de uma",
+    },
   },
   blockers: {
     dateMissing: "Não deu para ler a data da compra.",
@@ -206,6 +256,9 @@ export const receiptsPt: typeof receiptsEn = {
     privateMessage:
       "Nenhum preço foi compartilhado. A nota entra nos seus gastos.",
     items: "Itens",
+    editLine: "Editar {{productName}}",
+    sharePrice: "Compartilhar este preço",
+    lineSaved: "Item salvo",
     seeOnMap: "Ver no mapa",
     createList: "Criar lista",
   },

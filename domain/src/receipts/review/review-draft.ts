@@ -2,13 +2,19 @@ import { z } from "zod";
 
 import { coordinatesSchema } from "../../geography/area";
 import { localDateSchema } from "../../primitives";
-import { MIN_READING_CONFIDENCE } from "../../reading/receipt-reading";
+import type { ProductSummary } from "../../products/product";
 import { reviewedLineSchema } from "../operations";
+import {
+  getPrivateReason,
+  isBlockingReason,
+  privateReasonSchema,
+} from "../private-reason";
 import {
   type Receipt,
   type ReceiptDetail,
   receiptLineSchema,
 } from "../receipt";
+import { applyLineValues, hasDoubtfulAmounts } from "../reviewed-lines";
 import { storeMatchSchema } from "../../stores/store";
 
 const draftLineSchema = z.object({
@@ -18,8 +24,10 @@ const draftLineSchema = z.object({
     category: true,
     candidates: true,
   }).shape,
-  /** The amounts were read with low confidence. */
+  /** The amounts were read with low confidence, or may be those of a case. */
   isDoubtful: z.boolean(),
+  /** Undefined until `applyPrivateDefaults` has seen the line's current values. */
+  privateReason: privateReasonSchema.nullable().optional(),
 });
 export type DraftLine = z.infer<typeof draftLineSchema>;
 
@@ -47,12 +55,32 @@ export type ProductChoice = Pick<
 export type LineValues = ProductChoice &
   Pick<DraftLine, "qty" | "unit" | "unitPriceCents">;
 
+/** Switches off each new or changed line that starts private. The user's later choice for the line stands. */
+export function applyPrivateDefaults(
+  draft: ReviewDraft,
+  detail: ReceiptDetail,
+): ReviewDraft {
+  const lines = draft.lines.map((line) => {
+    if (line.privateReason !== undefined) return line;
+    const readLine = detail.lines.find(({ id }) => id === line.id);
+    const privateReason = getPrivateReason(
+      applyLineValues(line, readLine),
+      detail.businessType,
+    );
+    // A blocked line keeps its switch, so that correcting it shares it.
+    const isSwitchKept =
+      privateReason === null || isBlockingReason(privateReason);
+    return { ...line, privateReason, shared: line.shared && isSwitchKept };
+  });
+  return { ...draft, lines };
+}
+
 export function createReviewDraft(
   receipt: Receipt,
   detail: ReceiptDetail,
   defaultShare: boolean,
 ): ReviewDraft {
-  return {
+  const draft = {
     storeSelection: receipt.store && { store: receipt.store, pin: null },
     purchasedAt: receipt.purchasedAt,
     isShared: defaultShare,
@@ -61,17 +89,18 @@ export function createReviewDraft(
         ...line,
         shared: true,
         amountsConfirmed: false,
-        isDoubtful: line.confidence < MIN_READING_CONFIDENCE,
+        isDoubtful: hasDoubtfulAmounts(line),
       }),
     ),
   };
+  return applyPrivateDefaults(draft, detail);
 }
 
 export function createProductChoice({
   id,
   canonicalName,
   category,
-}: DraftLine["candidates"][number]): ProductChoice {
+}: Pick<ProductSummary, "id" | "canonicalName" | "category">): ProductChoice {
   return { productId: id, productName: canonicalName, category };
 }
 
@@ -79,13 +108,34 @@ export function needsAmountCheck(line: DraftLine): boolean {
   return line.isDoubtful && !line.amountsConfirmed;
 }
 
+export function canShareLine({ privateReason = null }: DraftLine): boolean {
+  return !isBlockingReason(privateReason);
+}
+
+/** A line that stays private needs no answer, unless its product would make it legible. */
 export function hasOpenQuestion(line: DraftLine): boolean {
+  if (line.privateReason === "illegible") return line.candidates.length > 0;
+  if (line.privateReason && !(line.shared && canShareLine(line))) return false;
   return needsAmountCheck(line) || line.candidates.length > 0;
 }
 
 /** A doubtful line stays private until its amounts are confirmed, whatever the switches say. */
 export function isLineShared(draft: ReviewDraft, line: DraftLine): boolean {
-  return draft.isShared && line.shared && !needsAmountCheck(line);
+  return draft.isShared && isSwitchedOn(line) && !needsAmountCheck(line);
+}
+
+/** The position of the whole-receipt switch, which is off while every line is. */
+export function isReceiptShared(draft: ReviewDraft): boolean {
+  return draft.isShared && draft.lines.some(isSwitchedOn);
+}
+
+function isSwitchedOn(line: DraftLine): boolean {
+  return line.shared && canShareLine(line);
+}
+
+/** A line that may be sensitive is shared only by its own switch. */
+export function followsReceiptSwitch({ privateReason }: DraftLine): boolean {
+  return !privateReason || privateReason === "notGrocer";
 }
 
 function updateLine(
@@ -103,9 +153,11 @@ export function setReceiptShared(
   draft: ReviewDraft,
   isShared: boolean,
 ): ReviewDraft {
-  const lines = draft.lines.some(({ shared }) => shared)
+  const lines = draft.lines.some(isSwitchedOn)
     ? draft.lines
-    : draft.lines.map((line) => ({ ...line, shared: true }));
+    : draft.lines.map((line) =>
+        followsReceiptSwitch(line) ? { ...line, shared: true } : line,
+      );
   return { ...draft, isShared, lines };
 }
 
@@ -134,7 +186,11 @@ export function chooseProduct(
   lineId: string,
   product: ProductChoice,
 ): ReviewDraft {
-  return updateLine(draft, lineId, { ...product, candidates: [] });
+  return updateLine(draft, lineId, {
+    ...product,
+    candidates: [],
+    privateReason: undefined,
+  });
 }
 
 /** Answers the line's questions. A `lineId` that the draft lacks adds a line. */
@@ -143,7 +199,12 @@ export function saveLine(
   lineId: string,
   values: LineValues,
 ): ReviewDraft {
-  const changes = { ...values, candidates: [], amountsConfirmed: true };
+  const changes = {
+    ...values,
+    candidates: [],
+    amountsConfirmed: true,
+    privateReason: undefined,
+  };
   if (draft.lines.some(({ id }) => id === lineId))
     return updateLine(draft, lineId, changes);
   return insertLine(draft, draft.lines.length, {

@@ -19,6 +19,7 @@ function countReceipt(): Promise<boolean> {
       services,
       transaction,
       USER_ID,
+      1,
     );
     write();
     return result.rewardEarned;

@@ -20,6 +20,7 @@ import {
   getReceiptDetail,
 } from "@/test/support/receipt-factories";
 
+import { getNotificationCollection } from "../../notifications/collections";
 import { getAreaPrices } from "../../prices/area-prices";
 import { listStoresInArea } from "../../stores/store-cells";
 
@@ -83,7 +84,7 @@ test("an unshared line leaves nothing outside the owner's receipt", async () => 
   await processPendingJobs(backend.services);
 
   const traces = await findDocumentsContaining(backend.services.firestore, [
-    "antial",
+    "rapadura",
     ...review.lines.slice(1).map(({ id }) => id),
     '"unitPriceCents":1890',
   ]);
@@ -176,4 +177,68 @@ test("correcting the store moves the receipt and its prices", async () => {
   expect(await listFirstLinePrices(receiptId)).toMatchObject([
     { store: { id: store.id } },
   ]);
+});
+
+test("publishing marks the ready notification as read", async () => {
+  await addPublishedReceipt(backend, user);
+
+  const { docs } = await getNotificationCollection(backend.services.firestore)
+    .where("userId", "==", user.id)
+    .get();
+
+  expect(docs.map((snapshot) => snapshot.data().read)).toEqual([true]);
+});
+
+test("a pharmacy receipt published untouched leaves its medicines in no public document", async () => {
+  const lines = [
+    "SERTRALINA 50MG",
+    "TESTE GRAVIDEZ",
+    "FORMULA MANIP JOANA PRADO",
+    "SABONETE LIRIO 85G",
+  ].map((rawText) => buildLineReading({ rawText }));
+
+  const receiptId = await addPublishedReceipt(
+    backend,
+    user,
+    buildReading({ businessType: "pharmacy", lines }),
+  );
+  await processPendingJobs(backend.services);
+
+  expect(
+    await findDocumentsContaining(backend.services.firestore, [
+      "sertralina",
+      "gravidez",
+      "joana",
+    ]),
+  ).toEqual([`receiptDetails/${receiptId}`]);
+});
+
+test("a restaurant's receipt counts for spending without creating a store", async () => {
+  await addPublishedReceipt(
+    backend,
+    user,
+    buildReading({ businessType: "foodService" }),
+  );
+
+  expect(await listStoresInArea(backend.services, AREA)).toEqual([]);
+  expect(await backend.callOperation(user, "getSpending", {})).toMatchObject({
+    months: [{ receiptCount: 1 }],
+  });
+});
+
+test("a private line counts in the category of the product that the user typed", async () => {
+  const review = await createReview(
+    backend.services,
+    await addReadReceipt(
+      backend,
+      user,
+      buildReading({ lines: [buildLineReading()] }),
+    ),
+    () => ({ shared: false, productName: "Detergente Neutro 500 ml" }),
+  );
+
+  await backend.callOperation(user, "publishReceipt", review);
+
+  const { months } = await backend.callOperation(user, "getSpending", {});
+  expect(months[0]?.categoryCents).toEqual({ cleaning: 499 });
 });

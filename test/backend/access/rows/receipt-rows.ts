@@ -1,9 +1,12 @@
-import { randomUUID } from "node:crypto";
+import { randomInt, randomUUID } from "node:crypto";
 
 import { uploadImage } from "@notinha/functions/receipts/uploads";
 
+import { createAccessKey } from "@/dev/receipt-generator/identifiers";
 import {
+  addPublishedReceipt,
   addQueuedReceipt,
+  buildReading,
   createReview,
   getSmallestPhoto,
 } from "@/test/support/receipt-factories";
@@ -51,6 +54,33 @@ export const RECEIPT_ROWS = {
     OWNER,
     ({ backend, readyReceiptId }) =>
       createReview(backend.services, readyReceiptId),
+  ],
+  updateReceiptLine: [
+    OWNER,
+    async ({ backend, publishedReceiptId }) => {
+      const { lines } = await createReview(
+        backend.services,
+        publishedReceiptId,
+      );
+      return { receiptId: publishedReceiptId, line: lines[0] };
+    },
+  ],
+  deleteReceipt: [
+    ANY_USER,
+    async ({ backend, user }) => ({
+      receiptId: await addPublishedReceipt(
+        backend,
+        user,
+        buildReading({
+          purchaseDate: "2027-03-01",
+          accessKey: createAccessKey(
+            "11222333000181",
+            "2027-03-01",
+            randomInt(1e8),
+          ),
+        }),
+      ),
+    }),
   ],
   changeReceiptStore: [
     OWNER,

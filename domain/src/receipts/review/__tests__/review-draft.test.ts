@@ -6,6 +6,7 @@ import {
 
 import type { ReceiptLine } from "../../receipt";
 import {
+  applyPrivateDefaults,
   chooseProduct,
   confirmAmounts,
   createReviewDraft,
@@ -139,4 +140,95 @@ test("inserting a removed line at its index restores the draft", () => {
   const restored = beans && insertLine(removeLine(draft, "beans"), 1, beans);
 
   expect(restored).toEqual(draft);
+});
+
+describe("private defaults", () => {
+  const medicine = buildReceiptLine({
+    id: "medicine",
+    rawText: "SERTRALINA 50MG",
+    productName: "Sertralina 50 mg",
+    confidence: 0.4,
+  });
+  const detail = buildReceiptDetail({ lines: [buildReceiptLine(), medicine] });
+  const draft = confirmAmounts(createDraft(detail.lines), "medicine");
+
+  test("a health item starts private", () => {
+    expect(listSharedIds(draft)).toEqual(["coffee"]);
+  });
+
+  test("a health item raises no question while it is private", () => {
+    expect(createDraft([medicine]).lines.map(hasOpenQuestion)).toEqual([false]);
+  });
+
+  test("the user can share a health item", () => {
+    const shared = applyPrivateDefaults(
+      setLineShared(draft, "medicine", true),
+      detail,
+    );
+
+    expect(listSharedIds(shared)).toEqual(["coffee", "medicine"]);
+  });
+
+  test("the receipt's switch shares no health item", () => {
+    const allPrivate = setLineShared(draft, "coffee", false);
+
+    expect(listSharedIds(setReceiptShared(allPrivate, true))).toEqual([
+      "coffee",
+    ]);
+  });
+
+  test("a line that is renamed to a medicine turns private", () => {
+    const renamed = saveLine(draft, "coffee", {
+      ...SOAP,
+      productName: "Dipirona 500 mg",
+    });
+
+    expect(listSharedIds(applyPrivateDefaults(renamed, detail))).toEqual([]);
+  });
+
+  test("a draft of format version 1 loses its shared health item", () => {
+    const lines = draft.lines.map(({ privateReason, ...line }) => ({
+      ...line,
+      shared: true,
+    }));
+
+    expect(
+      listSharedIds(applyPrivateDefaults({ ...draft, lines }, detail)),
+    ).toEqual(["coffee"]);
+  });
+
+  test("the receipt's switch shares a restaurant's lines", () => {
+    const restaurantDraft = createReviewDraft(
+      buildReadyReceipt(),
+      buildReceiptDetail({ businessType: "foodService" }),
+      true,
+    );
+
+    expect(listSharedIds(setReceiptShared(restaurantDraft, true))).toEqual([
+      "coffee",
+    ]);
+  });
+});
+
+describe("an illegible line of a new product", () => {
+  const detail = buildReceiptDetail({
+    lines: [
+      buildReceiptLine({
+        rawText: "ACJCHR UNIFO HEFIHAOO",
+        productName: "Acjchr Unifo Hefihaoo",
+        productId: null,
+      }),
+    ],
+  });
+  const draft = createDraft(detail.lines);
+
+  test("is not shared by its switch", () => {
+    expect(listSharedIds(setLineShared(draft, "coffee", true))).toEqual([]);
+  });
+
+  test("is shared once the user names it", () => {
+    const named = applyPrivateDefaults(saveLine(draft, "coffee", SOAP), detail);
+
+    expect(listSharedIds(named)).toEqual(["coffee"]);
+  });
 });

@@ -1,0 +1,64 @@
+import { z } from "zod";
+
+import { classifyDescription } from "../products/classify-description";
+import type { BusinessType } from "../reading/business-type";
+import type { ReceiptLine } from "./receipt";
+
+const MAX_TOKEN_PRICE_CENTS = 5;
+
+/** The user cannot share such a line as it is. */
+const blockingReasonSchema = z.enum(["fee", "tokenPrice", "illegible"]);
+
+export const privateReasonSchema = z.enum([
+  ...blockingReasonSchema.options,
+  "health",
+  "unknownKind",
+  "notGrocer",
+]);
+export type PrivateReason = z.infer<typeof privateReasonSchema>;
+
+type AssessedLine = Pick<
+  ReceiptLine,
+  | "rawText"
+  | "productId"
+  | "productName"
+  | "category"
+  | "unitPriceCents"
+  | "lineTotalCents"
+  | "discountCents"
+  | "isRenamed"
+>;
+
+export function isBlockingReason(reason: PrivateReason | null): boolean {
+  return blockingReasonSchema.safeParse(reason).success;
+}
+
+function hasTokenPrice(line: AssessedLine): boolean {
+  return (
+    line.unitPriceCents <= MAX_TOKEN_PRICE_CENTS ||
+    line.discountCents >= line.lineTotalCents
+  );
+}
+
+/** Returns why a line starts private, or null. An unknown `businessType` is not taken for a grocer's. */
+export function getPrivateReason(
+  line: AssessedLine,
+  businessType: BusinessType | null,
+): PrivateReason | null {
+  const printed = classifyDescription(line.rawText);
+  const named = classifyDescription(line.productName);
+  if (printed.isFee || named.isFee) return "fee";
+  if (hasTokenPrice(line)) return "tokenPrice";
+  if (printed.isIllegible && line.productId === null && !line.isRenamed)
+    return "illegible";
+  if (
+    printed.isHealthItem ||
+    named.isHealthItem ||
+    line.category === "pharmacy"
+  )
+    return "health";
+  if (businessType === "foodService" || businessType === "fuel")
+    return "notGrocer";
+  if (businessType !== "grocery" && !named.isGroceryKind) return "unknownKind";
+  return null;
+}
