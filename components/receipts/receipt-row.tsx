@@ -29,6 +29,7 @@ function FailureBadge({ failReason }: Pick<Receipt, "failReason">): ReactNode {
         />
       );
     case "summaryOnly":
+    case "itemsMissing":
     case "tooManyLines":
       return (
         <Badge

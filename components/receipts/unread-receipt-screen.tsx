@@ -23,6 +23,7 @@ const FAILURE_ICONS: Record<FailReason, IconName> = {
   unreadable: "blur",
   notReceipt: "help",
   summaryOnly: "text-short",
+  itemsMissing: "qrcode",
   tooManyLines: "format-list-numbered",
   duplicate: "content-copy",
   processingError: "alert",

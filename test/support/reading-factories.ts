@@ -43,6 +43,18 @@ export function buildRows(texts: string[]): TextRow[] {
   return texts.map((text) => ({ attempts: [buildRecognizedText(text)] }));
 }
 
+/** Cuts `rows` into the rows of `photoCount` overlapping photos. */
+export function splitRows(
+  rows: string[],
+  photoCount: number,
+  overlapRowCount: number,
+): string[][] {
+  const stride = Math.ceil(rows.length / photoCount);
+  return Array.from({ length: photoCount }, (_, index) =>
+    rows.slice(index * stride, (index + 1) * stride + overlapRowCount),
+  );
+}
+
 export function interpretTexts(texts: string[]): ReadingResult {
   return interpretRows(buildRows(texts), null, READING_DATE).result;
 }

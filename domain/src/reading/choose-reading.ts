@@ -1,7 +1,9 @@
 import { orderBy, sumBy } from "es-toolkit";
 
+import { getMonth } from "../calendar";
+import { getAccessKeyMonth, getAccessKeyTaxId } from "../fiscal/access-key";
 import type { Interpretation } from "./interpret-rows";
-import { MIN_READING_CONFIDENCE, type ReadingResult } from "./receipt-reading";
+import { MIN_READING_CONFIDENCE, type ReadingResult, type ReceiptReading } from "./receipt-reading";
 
 /** Outweighs any number of lines. */
 const RECONCILED_SCORE = 1000;
@@ -38,25 +40,42 @@ function scoreInterpretation({ result, isReconciled }: Interpretation): number {
   );
 }
 
-/** Takes the lines of the best interpretation of one receipt, and each header field from the best that has it. */
-export function chooseReading(
-  interpretations: Interpretation[],
-): ReadingResult {
-  const results = orderBy(interpretations, [scoreInterpretation], ["desc"]).map(
-    ({ result }) => result,
+/** True when `accessKey` is of the store and the month that `reading` has. */
+function isKeyConsistent(reading: ReceiptReading, accessKey: string): boolean {
+  const { taxId, purchaseDate } = reading;
+  return (
+    (taxId === null || taxId === getAccessKeyTaxId(accessKey)) &&
+    (purchaseDate === null || getMonth(purchaseDate) === getAccessKeyMonth(accessKey))
   );
-  return results.reduce((better, other) =>
-    "failReason" in better || "failReason" in other
-      ? better
-      : {
-          ...better,
-          storeName: better.storeName ?? other.storeName,
-          address: better.address ?? other.address,
-          taxId: better.taxId ?? other.taxId,
-          accessKey: better.accessKey ?? other.accessKey,
-          purchaseDate: better.purchaseDate ?? other.purchaseDate,
-          purchaseTime: better.purchaseTime ?? other.purchaseTime,
-          totalCents: better.totalCents ?? other.totalCents,
-        },
-  );
+}
+
+/** Fills the unread fields of `reading` with those of `other` that agree with it. */
+function completeReading(reading: ReceiptReading, other: ReceiptReading): ReceiptReading {
+  const lineSumCents = sumBy(reading.lines, (line) => line.lineTotalCents - line.discountCents);
+  const isTotalConsistent = other.totalCents === lineSumCents + other.adjustmentCents;
+  const isDateConsistent =
+    reading.accessKey === null || other.purchaseDate?.startsWith(getAccessKeyMonth(reading.accessKey));
+  const purchaseDate = reading.purchaseDate ?? (isDateConsistent ? other.purchaseDate : null);
+  const { totalCents, adjustmentCents, hasMissingSection } = other;
+  return {
+    ...reading,
+    ...(reading.totalCents === null && isTotalConsistent && { totalCents, adjustmentCents, hasMissingSection }),
+    storeName: reading.storeName ?? other.storeName,
+    address: reading.address ?? other.address,
+    taxId: reading.taxId ?? other.taxId,
+    accessKey:
+      reading.accessKey ??
+      (other.accessKey && isKeyConsistent(reading, other.accessKey) ? other.accessKey : null),
+    purchaseDate,
+    purchaseTime: reading.purchaseTime ?? (other.purchaseDate === purchaseDate ? other.purchaseTime : null),
+  };
+}
+
+/** Takes the best interpretation of one receipt, and each field that it lacks from the best other that agrees with it. */
+export function chooseReading(interpretations: Interpretation[]): ReadingResult {
+  return orderBy(interpretations, [scoreInterpretation], ["desc"])
+    .map(({ result }) => result)
+    .reduce((better, other) =>
+      "failReason" in better || "failReason" in other ? better : completeReading(better, other),
+    );
 }

@@ -44,16 +44,16 @@ export function findFailReason(
   const hasLines = items.some(({ candidates }) => candidates.length > 0);
   if (hasLines && (isFiscal || items.some(isItemized))) return null;
 
+  const isSummary = hasTitle && items.length === 0 && footerRows.some((row) => row.hasAmount);
   const textRows = [...headerRows, ...itemRows, ...footerRows].filter(
     (row) => row.text.length > 3,
   );
   const isLegible =
     meanBy(textRows, (row) => getMeanConfidence(row.attempts[0])) >=
     MIN_LEGIBLE_CONFIDENCE;
+  // A key that passes its check digit was photographed sharply, whatever the QR code's modules were read as.
+  if (header.accessKey !== null && items.length === 0 && !isSummary && !headerRows.some((row) => row.kind === "heading")) return "itemsMissing";
   if (!isLegible) return "unreadable";
   if (!isFiscal) return "notReceipt";
-  const hasTotal = footerRows.some((row) => row.hasAmount);
-  return hasTitle && hasTotal && items.length === 0
-    ? "summaryOnly"
-    : "unreadable";
+  return isSummary ? "summaryOnly" : "unreadable";
 }

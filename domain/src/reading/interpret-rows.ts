@@ -30,6 +30,8 @@ export type Interpretation = {
   result: ReadingResult;
   /** The lines add up to the total. */
   isReconciled: boolean;
+  /** They add up as they were read, without any repair. */
+  isSumConfirmed: boolean;
   /** A QR code would add the access key, or may add the total. */
   needsQrCode: boolean;
   /** The rows for which another attempt at recognition could improve the result. */
@@ -52,6 +54,7 @@ export function interpretRows(
     return {
       result: { failReason },
       isReconciled: false,
+      isSumConfirmed: false,
       needsQrCode: false,
       doubtfulRows: failReason === "unreadable" ? sections.itemRows : [],
     };
@@ -104,6 +107,7 @@ export function interpretRows(
       lines: markConflictingPrices(compact(lines)),
     },
     isReconciled,
+    isSumConfirmed,
     needsQrCode:
       isAccessKeyExpected(sections) &&
       (header.accessKey === null || !isReconciled),

@@ -63,8 +63,9 @@ function fitAssignment(
   const quantityCost = quantity
     ? getQuantityCost(quantity, qty)
     : impliedFactorCost;
+  // A price can have any number of decimals, even where it ends its row.
   const priceCost = price
-    ? getAmountCost(price, unitPriceCents)
+    ? getAmountCost({ ...price, isRowEnd: false }, unitPriceCents)
     : impliedFactorCost;
   // Some systems print the total after the item's discount.
   const totalFits = listDiscounts(assignment, evidence.discountCents).map(

@@ -1,4 +1,4 @@
-import { sortBy } from "es-toolkit";
+import { meanBy, sortBy, windowed } from "es-toolkit";
 import { distance } from "fastest-levenshtein";
 
 import { foldText } from "./keywords";
@@ -17,6 +17,10 @@ const UNMATCHED_ROW_PENALTY = 0.7;
 /** Two readings of one row differ in a smaller share of their characters than this. */
 const MAX_DIFFERENCE_SHARE = 0.2;
 const MAX_JOIN_POINT_COUNT = 8;
+
+function foldRow(row: TextRow): string {
+  return foldText(getRowText(row));
+}
 
 function scorePair(upperText: string, lowerText: string): number {
   const length = Math.max(upperText.length, lowerText.length, 1);
@@ -82,6 +86,19 @@ function alignOverlaps(
   return alignments;
 }
 
+/** Scores how well the end of `upperRows` matches the start of `lowerRows`. A long row that is identical in both scores 1. */
+export function scoreOverlap(upperRows: TextRow[], lowerRows: TextRow[]): number {
+  const alignments = alignOverlaps(upperRows.map(foldRow), lowerRows.map(foldRow));
+  return Math.max(...alignments.map(({ score }) => score));
+}
+
+/** Returns the share of `rows` that `otherRows` also has, and 0 without any. */
+export function getSharedRowShare(rows: TextRow[], otherRows: TextRow[]): number {
+  const otherTexts = otherRows.map(foldRow);
+  const isShared = (text: string) => otherTexts.some((otherText) => scorePair(text, otherText) > 0);
+  return meanBy(rows.map(foldRow), (text) => Number(isShared(text))) || 0;
+}
+
 /**
  * Lists the ways to join two consecutive photos, the most likely first. Each cuts in the middle of
  * an overlap, where both photos show whole rows. The last assumes no overlap.
@@ -90,7 +107,6 @@ export function listJoinPoints(
   upperRows: TextRow[],
   lowerRows: TextRow[],
 ): JoinPoint[] {
-  const foldRow = (row: TextRow) => foldText(getRowText(row));
   const overlaps = alignOverlaps(
     upperRows.map(foldRow),
     lowerRows.map(foldRow),
@@ -129,4 +145,12 @@ export function joinPhotos(
     );
     return rows.slice(start + repeatedCount, end);
   });
+}
+
+/** Joins `photos`, given from top to bottom, at their most likely join points. */
+export function mergePhotoRows(photos: TextRow[][]): TextRow[] {
+  const joinPoints = windowed(photos, 2).flatMap(([upperRows = [], lowerRows = []]) =>
+    listJoinPoints(upperRows, lowerRows).slice(0, 1),
+  );
+  return joinPhotos(photos, joinPoints);
 }

@@ -28,6 +28,8 @@ export type ParsedItems = {
   items: ParsedItem[];
   /** The item numbers skip some, so part of the list is in no photo or was not read. */
   hasSequenceGap: boolean;
+  /** Empty when the items are not numbered. */
+  sequenceNumbers: (number | null)[];
   surchargeCents: number;
 };
 
@@ -101,6 +103,7 @@ export function parseItems(itemRows: ClassifiedRow[]): ParsedItems {
           ]
         : [];
     }),
+    sequenceNumbers,
     hasSequenceGap: hasGap(sequenceNumbers),
     surchargeCents: sumBy(surcharges, (token) =>
       token ? parseCents(token) : 0,

@@ -60,6 +60,7 @@ export const readingFailReasonSchema = z.enum([
   "unreadable",
   "notReceipt",
   "summaryOnly",
+  "itemsMissing",
   "tooManyLines",
 ]);
 export type ReadingFailReason = z.infer<typeof readingFailReasonSchema>;

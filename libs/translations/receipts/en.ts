@@ -80,6 +80,11 @@ export const receiptsEn = {
       message:
         "This receipt shows only the total. Next time, ask the cashier for the detailed one, with the items.",
     },
+    itemsMissing: {
+      title: "The items are not in the photo",
+      summary: "only the QR code",
+      message: "This photo shows only the end of the receipt. Add a photo of the part that lists the products.",
+    },
     tooManyLines: {
       title: "Too many items",
       summary: "over the limit",

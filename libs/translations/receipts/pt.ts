@@ -82,6 +82,11 @@ export const receiptsPt: typeof receiptsEn = {
       message:
         "Esta nota só mostra o total. Na próxima compra, peça no caixa a nota completa, com os itens.",
     },
+    itemsMissing: {
+      title: "Os itens não estão na foto",
+      summary: "só o QR code",
+      message: "A foto mostra só o fim da nota. Adicione uma foto da parte que lista os produtos.",
+    },
     tooManyLines: {
       title: "Itens demais",
       summary: "acima do limite",

@@ -9,6 +9,7 @@ import {
   listReadAmounts,
   READING_DATE,
   requireReading,
+  splitRows,
 } from "@/test/support/reading-factories";
 
 import { interpretPhotos } from "../interpret-photos";
@@ -16,17 +17,6 @@ import { interpretPhotos } from "../interpret-photos";
 function readPhotos(photos: string[][]) {
   return requireReading(
     interpretPhotos(photos.map(buildRows), null, READING_DATE).result,
-  );
-}
-
-function splitRows(
-  rows: string[],
-  photoCount: number,
-  overlapRowCount: number,
-): string[][] {
-  const stride = Math.ceil(rows.length / photoCount);
-  return Array.from({ length: photoCount }, (_, index) =>
-    rows.slice(index * stride, (index + 1) * stride + overlapRowCount),
   );
 }
 
