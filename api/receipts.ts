@@ -81,8 +81,13 @@ export async function submitReceipt(
   firebase: FirebaseClient,
   receiptId: string,
   imagePaths: string[],
+  extendedReceiptId?: string,
 ): Promise<void> {
-  await callOperation(firebase, "submitReceipt", { receiptId, imagePaths });
+  await callOperation(firebase, "submitReceipt", {
+    receiptId,
+    imagePaths,
+    extendedReceiptId,
+  });
   // The server has confirmed the receipt, so a failure of this read only delays the row.
   await runRequest(firebase, () =>
     getDoc(doc(firebase.firestore, "receipts", receiptId)),

@@ -50,5 +50,15 @@ export function usePendingReceipts(): ReceiptList & { scans: UnsentScan[] } {
   const scans = useUnsentScans()
     .filter(({ payload }) => !listedIds.has(payload.receiptId))
     .reverse();
-  return { ...receipts, scans };
+  // An extended receipt is about to be replaced, so only its scan has a row.
+  const extendedIds = new Set(
+    scans
+      .filter(({ status }) => status !== "rejected")
+      .map(({ payload }) => payload.extendedReceiptId),
+  );
+  return {
+    ...receipts,
+    data: receipts.data?.filter(({ id }) => !extendedIds.has(id)),
+    scans,
+  };
 }

@@ -7,20 +7,29 @@ import { createScanSender } from "@/libs/receipts/scan-sender";
 import { useServices } from "@/services/services-context";
 
 import { useReceiptList } from "./use-receipt-list";
+import { useDeleteReviewDraft } from "./use-review-draft";
 import { useQueueProcessor } from "../core/use-queue-processor";
 
 /** Uploads queued scans and keeps the pending receipts loaded, for as long as the user is signed in. */
 export function useReceiptSync(): void {
   const { firebase, mediaStore } = useServices();
   const store = useStore();
+  const deleteReviewDraft = useDeleteReviewDraft();
   const sender = useMemo(
     () =>
       createScanSender(store, {
         putImage: mediaStore.put,
-        submitReceipt: (receiptId, imagePaths) =>
-          submitReceipt(firebase, receiptId, imagePaths),
+        async submitReceipt(receiptId, imagePaths, extendedReceiptId) {
+          await submitReceipt(
+            firebase,
+            receiptId,
+            imagePaths,
+            extendedReceiptId,
+          );
+          if (extendedReceiptId) deleteReviewDraft(extendedReceiptId);
+        },
       }),
-    [store, firebase, mediaStore],
+    [store, firebase, mediaStore, deleteReviewDraft],
   );
   useQueueProcessor(scanQueue, sender);
   useReceiptList("pending");

@@ -1,9 +1,8 @@
 import { noop } from "es-toolkit";
 import { useAtomValue, useSetAtom } from "jotai";
 
-import { generateId } from "@/libs/id";
+import { scanDraftAtom } from "@/libs/receipts/scan-draft";
 import {
-  addScanAtom,
   removeScanAtom,
   type ScanEntry,
   scanQueue,
@@ -35,16 +34,10 @@ export function useUnsentScans(): UnsentScan[] {
   return entries.map((entry) => ({ ...entry, status: getStatus(entry) }));
 }
 
+/** Includes a long receipt that is still being photographed. */
 export function useUnsentScanCount(): number {
-  return useAtomValue(scanQueue.entriesAtom).length;
-}
-
-/** Queues the photos as one receipt. */
-export function useAddScan(): (photoUris: string[]) => Promise<void> {
-  const { clock } = useServices();
-  const addScan = useSetAtom(addScanAtom);
-  return (photoUris) =>
-    addScan({ receiptId: generateId(), createdAt: clock.getTime(), photoUris });
+  const draftCount = useAtomValue(scanDraftAtom)?.filePaths.length ? 1 : 0;
+  return useAtomValue(scanQueue.entriesAtom).length + draftCount;
 }
 
 export function useRetryScan(): (entry: ScanEntry) => void {

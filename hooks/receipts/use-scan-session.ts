@@ -1,115 +1,141 @@
-import { MAX_RECEIPT_IMAGE_COUNT } from "@notinha/domain/receipts/receipt";
-import { useMutation } from "@tanstack/react-query";
-import { useState } from "react";
-import { useTranslation } from "react-i18next";
-import { toast } from "sonner-native";
-
-import { playErrorHaptic, playSuccessHaptic } from "@/libs/haptics";
 import {
-  prepareCameraPhoto,
-  type PreparedPhoto,
-  prepareGalleryPhoto,
-} from "@/libs/receipts/prepare-photo";
+  MAX_RECEIPT_IMAGE_COUNT,
+  type Receipt,
+} from "@notinha/domain/receipts/receipt";
+import { useMutation } from "@tanstack/react-query";
+import { useAtomValue, useStore } from "jotai";
+import { useRef } from "react";
+import { useTranslation } from "react-i18next";
+
+import { playSuccessHaptic } from "@/libs/haptics";
+import { generateId } from "@/libs/id";
+import {
+  addDraftPhotoAtom,
+  discardScanDraftAtom,
+  removeDraftPhotoAtom,
+  scanDraftAtom,
+  sendScanDraftAtom,
+  startScanDraftAtom,
+} from "@/libs/receipts/scan-draft";
+import { addScanAtom } from "@/libs/receipts/scan-queue";
 import type { ReceiptCameraHandle } from "@/services/receipts/types";
 import { useServices } from "@/services/services-context";
 
-import { useAddScan } from "./use-scan-queue";
+import { usePhotoSource } from "./use-photo-source";
 import { useErrorToast } from "../ui/use-error-message";
 
 export type ScanSession = {
-  /** The photos of a long receipt so far, or null while each photo is a receipt of its own. */
-  sectionUris: string[] | null;
+  /** The stored photos of a long receipt so far, or null while each photo is sent at once. */
+  draftFilePaths: string[] | null;
+  /** The photos are added to a receipt that was already read. */
+  isExtension: boolean;
   isFull: boolean;
   isBusy: boolean;
   takePhoto: (camera: ReceiptCameraHandle) => void;
   pickPhotos: () => void;
-  setSectionUris: (uris: string[]) => void;
-  sendSections: () => void;
+  removeDraftPhoto: (filePath: string) => void;
+  sendDraft: () => void;
   toggleLongReceipt: () => void;
 };
 
-/** Takes photos from the camera or the gallery through the image checks and into the queue. */
-export function useScanSession(onQueued: () => void): ScanSession {
+/** Takes photos from the camera or the gallery into the queue, as a new scan or as more of `extendedReceipt`. */
+export function useScanSession(
+  onQueued: () => void,
+  extendedReceipt?: Receipt,
+): ScanSession {
   const { t } = useTranslation(["scan", "common"]);
-  const { gallery, imageProcessor, requestConfirmation } = useServices();
-  const addScan = useAddScan();
-  const showError = useErrorToast();
-  const [sectionUris, setSectionUris] = useState<string[] | null>(null);
+  const { clock, imageProcessor, requestConfirmation } = useServices();
+  const store = useStore();
+  const photoSource = usePhotoSource();
+  const storedDraft = useAtomValue(scanDraftAtom);
+  const draft = extendedReceipt ? null : storedDraft;
   const remainingPhotoCount =
-    MAX_RECEIPT_IMAGE_COUNT - (sectionUris?.length ?? 0);
-  const { mutate: runStep, isPending } = useMutation({
-    mutationFn: (step: () => Promise<void>) => step(),
-    onError: showError,
+    MAX_RECEIPT_IMAGE_COUNT -
+    (extendedReceipt?.imagePaths ?? draft?.filePaths ?? []).length;
+  // A second tap can arrive before the render that disables the buttons.
+  const isRunningRef = useRef(false);
+  const { mutate, isPending } = useMutation({
+    mutationFn: async (step: () => Promise<void> | void) => step(),
+    onError: useErrorToast(),
+    onSettled: () => (isRunningRef.current = false),
   });
 
-  async function queueScan(photoUris: string[]): Promise<void> {
-    await addScan(photoUris);
-    setSectionUris(null);
-    photoUris.forEach(imageProcessor.deleteTemporaryFile);
+  function runStep(step: () => Promise<void> | void): void {
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
+    mutate(step);
+  }
+
+  function reportQueued(): void {
     playSuccessHaptic();
     onQueued();
   }
 
-  function confirmBlurryPhoto(): Promise<boolean> {
+  async function addPhotos(photoUris: string[]): Promise<void> {
+    if (draft) {
+      for (const uri of photoUris) await store.set(addDraftPhotoAtom, uri);
+    } else if (photoUris.length > 0) {
+      await store.set(addScanAtom, {
+        receiptId: generateId(),
+        createdAt: clock.getTime(),
+        extendedReceiptId: extendedReceipt?.id,
+        photoUris,
+      });
+      reportQueued();
+    }
+    photoUris.forEach(imageProcessor.deleteTemporaryFile);
+  }
+
+  function confirmLoss(
+    title: string,
+    confirmLabel: string,
+    count: number,
+  ): Promise<boolean> {
     return requestConfirmation({
-      title: t("blurry.title"),
-      message: t("blurry.message"),
-      confirmLabel: t("blurry.useAnyway"),
-      cancelLabel: t("blurry.retake"),
-    });
-  }
-
-  async function addPhotos(photos: PreparedPhoto[]): Promise<void> {
-    const hasBlurryPhoto = photos.some(({ isBlurry }) => isBlurry);
-    const uris = photos.map(({ uri }) => uri);
-    if (hasBlurryPhoto && !(await confirmBlurryPhoto()))
-      uris.forEach(imageProcessor.deleteTemporaryFile);
-    else if (sectionUris === null && uris.length === 1) await queueScan(uris);
-    else setSectionUris([...(sectionUris ?? []), ...uris]);
-  }
-
-  async function takePhoto(camera: ReceiptCameraHandle): Promise<void> {
-    const uri = await camera.takePhoto().catch(() => null);
-    if (uri) return addPhotos([await prepareCameraPhoto(imageProcessor, uri)]);
-    playErrorHaptic();
-    toast.error(t("captureFailed"));
-  }
-
-  async function pickPhotos(): Promise<void> {
-    const uris = await gallery.pickPhotos(remainingPhotoCount);
-    const photos: PreparedPhoto[] = [];
-    // One at a time, because each holds a full-size bitmap. Older Android pickers ignore the limit.
-    for (const uri of uris.slice(0, remainingPhotoCount))
-      photos.push(await prepareGalleryPhoto(imageProcessor, uri));
-    if (photos.length > 0) await addPhotos(photos);
-  }
-
-  function confirmDiscard(): Promise<boolean> {
-    return requestConfirmation({
-      title: t("long.discardTitle"),
-      message: t("long.discardMessage"),
-      confirmLabel: t("long.discard"),
+      title,
+      message: t("long.unsent", { count }),
+      confirmLabel,
       cancelLabel: t("common:cancel"),
       isDestructive: true,
     });
   }
 
+  async function removeDraftPhoto(filePath: string): Promise<void> {
+    if (await confirmLoss(t("long.removeTitle"), t("long.remove"), 1))
+      store.set(removeDraftPhotoAtom, filePath);
+  }
+
+  function sendDraft(): void {
+    if (store.set(sendScanDraftAtom, clock.getTime())) reportQueued();
+  }
+
   async function toggleLongReceipt(): Promise<void> {
-    if (sectionUris === null) setSectionUris([]);
-    else if (sectionUris.length === 0 || (await confirmDiscard())) {
-      sectionUris.forEach(imageProcessor.deleteTemporaryFile);
-      setSectionUris(null);
-    }
+    if (!draft) return store.set(startScanDraftAtom);
+    const count = draft.filePaths.length;
+    if (
+      count === 0 ||
+      (await confirmLoss(
+        t("long.discardTitle", { count }),
+        t("long.discard"),
+        count,
+      ))
+    )
+      store.set(discardScanDraftAtom);
   }
 
   return {
-    sectionUris,
+    draftFilePaths: draft?.filePaths ?? null,
+    isExtension: extendedReceipt !== undefined,
     isFull: remainingPhotoCount === 0,
     isBusy: isPending,
-    takePhoto: (camera) => runStep(() => takePhoto(camera)),
-    pickPhotos: () => runStep(pickPhotos),
-    setSectionUris,
-    sendSections: () => runStep(() => queueScan(sectionUris ?? [])),
-    toggleLongReceipt,
+    takePhoto: (camera) =>
+      runStep(async () => addPhotos(await photoSource.takePhoto(camera))),
+    pickPhotos: () =>
+      runStep(async () =>
+        addPhotos(await photoSource.pickPhotos(remainingPhotoCount)),
+      ),
+    removeDraftPhoto: (filePath) => runStep(() => removeDraftPhoto(filePath)),
+    sendDraft: () => runStep(sendDraft),
+    toggleLongReceipt: () => runStep(toggleLongReceipt),
   };
 }

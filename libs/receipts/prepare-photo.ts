@@ -68,3 +68,21 @@ export async function prepareGalleryPhoto(
     });
   }
 }
+
+/** Prepares one file at a time, because each holds a full-size bitmap. A refused file does not stop the others. */
+export async function prepareGalleryPhotos(
+  processor: ImageProcessor,
+  uris: string[],
+): Promise<{ photos: PreparedPhoto[]; errors: unknown[] }> {
+  const photos: PreparedPhoto[] = [];
+  const errors: unknown[] = [];
+  for (const uri of uris) {
+    try {
+      photos.push(await prepareGalleryPhoto(processor, uri));
+    } catch (error) {
+      errors.push(error);
+      processor.deleteTemporaryFile(uri);
+    }
+  }
+  return { photos, errors };
+}

@@ -9,7 +9,9 @@ import { requiredStateDirectoryAtom } from "../storage/state-file";
 const queuedScanSchema = z.object({
   receiptId: idSchema,
   createdAt: timestampSchema,
-  /** In reading order. `imagePath` is set once the photo is uploaded. */
+  /** An incomplete receipt that these photos continue. */
+  extendedReceiptId: idSchema.optional(),
+  /** Of one purchase or of several, in any order. `imagePath` is set once the photo is uploaded. */
   photos: z
     .array(z.object({ filePath: z.string(), imagePath: z.string().nullable() }))
     .min(1),
@@ -31,28 +33,53 @@ export const deleteScanPhotosAtom = atom(
   },
 );
 
-type NewScan = { receiptId: string; createdAt: number; photoUris: string[] };
-
-/** Copies the photos out of the cache, which the system may empty, before it queues the scan. */
-export const addScanAtom = atom(
+/** Copies a photo out of the cache, which the system may empty, and returns its path. */
+export const storeScanPhotoAtom = atom(
   null,
-  async (get, set, { receiptId, createdAt, photoUris }: NewScan) => {
+  async (get, _set, uri: string, receiptId: string, photoId: string) => {
     const { fileStorage } = get(requiredStateDirectoryAtom);
-    const photos: QueuedScan["photos"] = [];
+    const filePath = `${getPhotoDirectory(get, receiptId)}/${photoId}.jpg`;
     try {
-      for (const [index, uri] of photoUris.entries()) {
-        const filePath = `${getPhotoDirectory(get, receiptId)}/${index}.jpg`;
-        await fileStorage.copyFile(uri, filePath);
-        photos.push({ filePath, imagePath: null });
-      }
-      set(scanQueue.addEntryAtom, { receiptId, createdAt, photos });
+      await fileStorage.copyFile(uri, filePath);
     } catch (cause) {
-      set(deleteScanPhotosAtom, receiptId);
       throw new AppError(
         "deviceStorageFailed",
-        `Could not store the photos of receipt ${receiptId}`,
+        `Could not store a photo of receipt ${receiptId}`,
         { cause },
       );
+    }
+    return filePath;
+  },
+);
+
+type ScanFields = Omit<QueuedScan, "photos">;
+
+export const enqueueScanAtom = atom(
+  null,
+  (_get, set, fields: ScanFields, filePaths: string[]) => {
+    const photos = filePaths.map((filePath) => ({ filePath, imagePath: null }));
+    set(scanQueue.addEntryAtom, { ...fields, photos });
+  },
+);
+
+/** Stores the temporary files at `photoUris` and queues them. A failure leaves nothing behind. */
+export const addScanAtom = atom(
+  null,
+  async (
+    _get,
+    set,
+    { photoUris, ...fields }: ScanFields & { photoUris: string[] },
+  ) => {
+    const filePaths: string[] = [];
+    try {
+      for (const [index, uri] of photoUris.entries())
+        filePaths.push(
+          await set(storeScanPhotoAtom, uri, fields.receiptId, String(index)),
+        );
+      set(enqueueScanAtom, fields, filePaths);
+    } catch (error) {
+      set(deleteScanPhotosAtom, fields.receiptId);
+      throw error;
     }
   },
 );

@@ -1,9 +1,10 @@
-import { getErrorCode } from "@notinha/domain/errors";
+import { type ErrorCode, getErrorCode } from "@notinha/domain/errors";
 import type { Store } from "jotai/vanilla/store";
 
 import type { MediaStore } from "@/services/receipts/types";
 
 import {
+  addScanAtom,
   deleteScanPhotosAtom,
   type QueuedScan,
   type ScanEntry,
@@ -14,40 +15,75 @@ import { requiredStateDirectoryAtom } from "../storage/state-file";
 
 export type ScanServer = {
   putImage: MediaStore["put"];
-  submitReceipt: (receiptId: string, imagePaths: string[]) => Promise<void>;
+  submitReceipt: (
+    receiptId: string,
+    imagePaths: string[],
+    extendedReceiptId?: string,
+  ) => Promise<void>;
 };
+
+const FILE_ERROR_CODES: ErrorCode[] = [
+  "imageCorrupt",
+  "imageFileTooLarge",
+  "imageFormatUnsupported",
+  "imageTooManyPixels",
+  "imageTooSmall",
+];
 
 /** Uploads a scan's photos and then submits it. Each finished upload is saved, so that a retry skips it. */
 export function createScanSender(
   store: Store,
   server: ScanServer,
 ): QueueSender<QueuedScan> {
+  /** Returns null for a file that the server refuses, which becomes a scan of its own so that the others proceed. */
+  async function uploadPhoto(
+    scan: QueuedScan,
+    filePath: string,
+  ): Promise<string | null> {
+    const { fileStorage } = store.get(requiredStateDirectoryAtom);
+    const uri = await fileStorage.getFileUri(filePath);
+    try {
+      return await server.putImage(uri, scan.receiptId);
+    } catch (error) {
+      if (
+        scan.photos.length === 1 ||
+        !FILE_ERROR_CODES.includes(getErrorCode(error))
+      )
+        throw error;
+      // Each refusal removes a photo, so the count makes the id unique.
+      await store.set(addScanAtom, {
+        receiptId: `${scan.receiptId}-${scan.photos.length}`,
+        createdAt: scan.createdAt,
+        photoUris: [uri],
+      });
+      return null;
+    }
+  }
+
   async function sendScan(
     { sequence, payload }: ScanEntry,
     signal: AbortSignal,
   ): Promise<void> {
-    const { fileStorage } = store.get(requiredStateDirectoryAtom);
     const isCancelled = (): boolean =>
       signal.aborted ||
       !store
         .get(scanQueue.entriesAtom)
         .some((entry) => entry.sequence === sequence);
 
-    const imagePaths: string[] = [];
-    for (const { filePath, imagePath } of payload.photos) {
-      imagePaths.push(
-        imagePath ??
-          (await server.putImage(
-            await fileStorage.getFileUri(filePath),
-            payload.receiptId,
-          )),
-      );
+    let scan = payload;
+    for (const { filePath } of payload.photos.filter(
+      ({ imagePath }) => imagePath === null,
+    )) {
+      scan = recordUpload(scan, filePath, await uploadPhoto(scan, filePath));
       if (isCancelled()) return;
-      store.set(scanQueue.updateEntryAtom, sequence, {
-        payload: recordUploads(payload, imagePaths),
-      });
+      store.set(scanQueue.updateEntryAtom, sequence, { payload: scan });
     }
-    await server.submitReceipt(payload.receiptId, imagePaths);
+    const imagePaths = scan.photos.flatMap(({ imagePath }) => imagePath ?? []);
+    await server.submitReceipt(
+      scan.receiptId,
+      imagePaths,
+      scan.extendedReceiptId,
+    );
   }
 
   return {
@@ -69,11 +105,16 @@ export function createScanSender(
   };
 }
 
-function recordUploads(scan: QueuedScan, imagePaths: string[]): QueuedScan {
-  const photos = scan.photos.map((photo, index) => ({
-    ...photo,
-    imagePath: imagePaths[index] ?? photo.imagePath,
-  }));
+/** A null `imagePath` removes the photo. */
+function recordUpload(
+  scan: QueuedScan,
+  filePath: string,
+  imagePath: string | null,
+): QueuedScan {
+  const photos = scan.photos.flatMap((photo) => {
+    if (photo.filePath !== filePath) return [photo];
+    return imagePath === null ? [] : [{ filePath, imagePath }];
+  });
   return { ...scan, photos };
 }
 

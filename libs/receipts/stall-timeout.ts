@@ -1,8 +1,11 @@
 import { AppError } from "@notinha/domain/errors";
 import { milliseconds } from "date-fns";
 
-/** Also covers the wait after the last byte, when the server may start cold and decode a HEIC file. */
-export const STALL_TIMEOUT_MS = milliseconds({ seconds: 30 });
+/**
+ * On Android, progress counts the bytes that the socket has buffered, so a slow uplink is silent
+ * while the buffer drains. This equals the read and write timeouts of expo-file-system's client there.
+ */
+export const STALL_TIMEOUT_MS = milliseconds({ seconds: 60 });
 
 export type TransferMonitor = { signal: AbortSignal; onProgress: () => void };
 

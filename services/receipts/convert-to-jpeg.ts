@@ -19,7 +19,7 @@ export async function convertToJpeg(
     });
     return file.uri;
   } finally {
-    // A 12 MP bitmap holds 48 MB of native memory, which garbage collection frees too late for six photos.
+    // A 12 MP bitmap holds 48 MB of native memory, which garbage collection frees too late for a dozen photos.
     [resized, original, context].forEach((reference) => reference.release());
   }
 }

@@ -12,7 +12,6 @@ export const deviceGallery: Gallery = {
       mediaTypes: "images",
       allowsMultipleSelection: maxCount > 1,
       selectionLimit: maxCount,
-      orderedSelection: true,
       // Without re-encoding, the image checks see the file's own format and size.
       quality: 1,
       preferredAssetRepresentationMode:

@@ -83,18 +83,35 @@ export function createMediaStore(
     );
   }
 
+  async function uploadFile(
+    localUri: string,
+    receiptId: string,
+  ): Promise<string> {
+    const request = {
+      url: `${baseUrl}/${receiptId}`,
+      headers: {
+        ...(await createHeaders()),
+        "Content-Type": "application/octet-stream",
+      },
+    };
+    return runWithStallTimeout((monitor) =>
+      fileTransfer.upload(localUri, { ...request, ...monitor }),
+    );
+  }
+
   return {
     async put(localUri, receiptId) {
-      const request = {
-        url: `${baseUrl}/${receiptId}`,
-        headers: {
-          ...(await createHeaders()),
-          "Content-Type": "application/octet-stream",
-        },
-      };
-      const body = await runWithStallTimeout((monitor) =>
-        fileTransfer.upload(localUri, { ...request, ...monitor }),
-      );
+      const user = firebase.auth.currentUser;
+      let body = await uploadFile(localUri, receiptId);
+      // An upload that the system suspended can resume after its token has expired.
+      if (
+        user &&
+        user === firebase.auth.currentUser &&
+        createResponseError(body).code === "unauthenticated"
+      ) {
+        await runRequest(firebase, () => user.getIdToken(true));
+        body = await uploadFile(localUri, receiptId);
+      }
       const response = parseBody(body, uploadResponseSchema);
       if (response) return response.imagePath;
       // Inside runRequest, a refused token ends the session as it does for any other call.

@@ -33,7 +33,7 @@ export type Camera = {
 };
 
 export type Gallery = {
-  /** Returns the URIs of the unmodified files in the order chosen, or none when the user cancels. */
+  /** Returns the URIs of the unmodified files, or none when the user cancels. */
   pickPhotos: (maxCount: number) => Promise<string[]>;
 };
 

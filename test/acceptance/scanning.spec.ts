@@ -3,7 +3,14 @@ import type { Page } from "@playwright/test";
 import { Mutex } from "es-toolkit";
 
 import { createGtin } from "@/dev/receipt-generator/identifiers";
-import { renderReceiptSections } from "@/dev/receipt-generator/render-receipt";
+import {
+  renderReceipt,
+  renderReceiptSections,
+} from "@/dev/receipt-generator/render-receipt";
+import type {
+  SampleItem,
+  SampleReceipt,
+} from "@/dev/receipt-generator/sample-receipt";
 import { createPurchase, createSampleStore } from "@/dev/samples/purchase";
 import { listSampleItems } from "@/dev/samples/receipt-samples";
 
@@ -54,7 +61,7 @@ async function openCamera(app: AppDriver, user: IsolatedUser): Promise<void> {
     items: ITEMS,
     photo: "clear",
   });
-  await pressButton(app.page, "Use the camera");
+  await pressButton(app.page, "Continue");
 }
 
 /** Holds the next upload until the returned function is called. */
@@ -72,26 +79,41 @@ async function holdUpload(page: Page): Promise<() => void> {
   return () => mutex.release();
 }
 
+function createTodaysPurchase(
+  user: IsolatedUser,
+  storeName: string,
+  items: SampleItem[],
+): SampleReceipt {
+  return createPurchase(
+    createSampleStore(user.homeCity, storeName),
+    getBrasiliaDate(Date.now()),
+    items,
+  );
+}
+
+/** Returns the three photos of a long receipt, from top to bottom. */
+function renderLongReceipt(user: IsolatedUser): Promise<Buffer[]> {
+  return renderReceiptSections(
+    createTodaysPurchase(user, STORE_NAME, listSampleItems(0, 30)),
+    3,
+  );
+}
+
 async function scanLongReceipt(
   app: AppDriver,
   selectPhotos: (photos: Buffer[]) => Buffer[],
-): Promise<void> {
+): Promise<Buffer[]> {
   const user = await createIsolatedUser();
-  const purchase = createPurchase(
-    createSampleStore(user.homeCity, STORE_NAME),
-    getBrasiliaDate(Date.now()),
-    listSampleItems(0, 30),
-  );
-  const photos = selectPhotos(await renderReceiptSections(purchase, 3));
+  const photos = await renderLongReceipt(user);
   await app.signIn(user, "/scan");
   await expect(app.page.getByText("Photograph your receipt")).toBeVisible();
   await app.setSwitches({ isOnline: false });
 
-  await pickFromGallery(app.page, photos);
-  await pressButton(app.page, `Send ${photos.length} photos as one receipt`);
+  await pickFromGallery(app.page, selectPhotos(photos));
   await expect(app.page.getByText("Waiting for connection")).toBeVisible();
   await app.setSwitches({ isOnline: true });
   await openReadyReceipt(app.page, STORE_NAME);
+  return photos;
 }
 
 test("check 1: a scanned receipt is queued, then ready, and once published its store is on the map", async ({
@@ -193,4 +215,64 @@ test("feature: long receipt without its middle photo reports the missing section
   await scanLongReceipt(app, (photos) => photos.toSpliced(1, 1));
 
   await expect(page.getByText("Part of the receipt is missing")).toBeVisible();
+});
+
+test("feature: several receipts at once become one receipt each, in any order and despite a refused file", async ({
+  app,
+  page,
+}) => {
+  const user = await createIsolatedUser();
+  const [top, middle, bottom] = await renderLongReceipt(user);
+  const other = await renderReceipt(
+    createTodaysPurchase(user, "Mercado Juazeiro", ITEMS),
+  );
+  await app.signIn(user, "/scan");
+
+  await pickFromGallery(page, [
+    bottom,
+    Buffer.from("not an image"),
+    other,
+    top,
+    middle,
+  ]);
+
+  await expect(page.getByText("One photo was left out")).toBeVisible();
+  await openReadyReceipt(page, "Mercado Juazeiro");
+  await expect(page.getByText("2 items match the total")).toBeVisible();
+  await app.navigate("/receipts?tab=pending");
+  await openReadyReceipt(page, STORE_NAME);
+  await expect(page.getByText("30 items match the total")).toBeVisible();
+});
+
+test("feature: add a photo completes a receipt that lacks its middle", async ({
+  app,
+  page,
+}) => {
+  const [, middle] = await scanLongReceipt(app, (photos) =>
+    photos.toSpliced(1, 1),
+  );
+
+  await pressButton(page, "Add a photo");
+  await pickFromGallery(page, [middle]);
+
+  await openReadyReceipt(page, STORE_NAME);
+  await expect(page.getByText("30 items match the total")).toBeVisible();
+});
+
+test("feature: long receipt photos survive a restart, and a double tap sends them once", async ({
+  app,
+  page,
+}) => {
+  const user = await createIsolatedUser();
+  await openCamera(app, user);
+  await app.waitUntilCached(user.displayName);
+  await pressButton(page, "Long receipt");
+  await pressButton(page, "Take photo");
+  await expect(getButton(page, "Send 1 photo")).toBeVisible();
+  await app.setSwitches({ isOnline: false });
+
+  await app.open("/scan");
+  await getButton(page, "Send 1 photo").dblclick();
+
+  await expect(page.getByText("Waiting for connection")).toHaveCount(1);
 });

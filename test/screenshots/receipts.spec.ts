@@ -26,10 +26,10 @@ const CLOSE = /^(Fechar|Close)$/;
 
 test("scan", async ({ app, page, capture }) => {
   await app.signIn(await createUser(), "/scan");
-  await waitForText(page, /Usar a câmera|Use the camera/);
+  await waitForText(page, /^(Continuar|Continue)$/);
   await capture("scan-permission");
 
-  await pressButton(page, /Usar a câmera|Use the camera/);
+  await pressButton(page, /^(Continuar|Continue)$/);
   await waitForText(page, /QR code/);
   await capture("scan");
 

@@ -119,7 +119,7 @@ test("a scan that the server rejects", async ({ app, page, capture }) => {
     }),
   );
   await app.signIn(await createUser(), "/scan");
-  await pressButton(page, /Usar a câmera|Use the camera/);
+  await pressButton(page, /^(Continuar|Continue)$/);
   await pressButton(page, /^(Tirar foto|Take photo)$/);
   await expect(page.getByText(/^(Não enviada|Not sent)$/)).toBeVisible();
   await capture("receipts-rejected");

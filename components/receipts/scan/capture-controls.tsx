@@ -53,7 +53,7 @@ export function CaptureControls({
   const { colors } = useTheme();
   const styles = useStyles();
   const { isBusy, isFull } = session;
-  const isLongReceipt = session.sectionUris !== null;
+  const isLongReceipt = session.draftFilePaths !== null;
   const isShutterUnavailable = isFull || !isCameraReady;
 
   return (
@@ -83,17 +83,21 @@ export function CaptureControls({
           )}
         </View>
       </Touchable>
-      <SideControl
-        caption={t(isLongReceipt ? "common:cancel" : "captions.longReceipt")}
-      >
-        <IconButton
-          size="large"
-          icon={isLongReceipt ? "close" : "image-plus-outline"}
-          label={t(isLongReceipt ? "long.stop" : "long.start")}
-          isDisabled={isBusy}
-          onPress={session.toggleLongReceipt}
-        />
-      </SideControl>
+      {session.isExtension ? (
+        <View style={styles.sideControl} />
+      ) : (
+        <SideControl
+          caption={t(isLongReceipt ? "common:cancel" : "captions.longReceipt")}
+        >
+          <IconButton
+            size="large"
+            icon={isLongReceipt ? "close" : "image-plus-outline"}
+            label={t(isLongReceipt ? "long.stop" : "long.start")}
+            isDisabled={isBusy}
+            onPress={session.toggleLongReceipt}
+          />
+        </SideControl>
+      )}
     </View>
   );
 }

@@ -36,12 +36,14 @@ function useQrCodeVisibility(): [boolean, (payload: string) => void] {
 }
 
 function selectHint(
-  { isBusy, isFull, sectionUris }: ScanSession,
+  { isBusy, isFull, isExtension, draftFilePaths }: ScanSession,
   isQrCodeVisible: boolean,
 ) {
   if (isBusy) return "checking";
   if (isFull) return "longFull";
-  if (sectionUris) return sectionUris.length === 0 ? "longFirst" : "longNext";
+  if (isExtension) return "extension";
+  if (draftFilePaths)
+    return draftFilePaths.length === 0 ? "longFirst" : "longNext";
   return isQrCodeVisible ? "qrCodeFound" : "frame";
 }
 

@@ -1,4 +1,4 @@
-import { useIsFocused, useRouter } from "expo-router";
+import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -6,12 +6,9 @@ import { useRequestPushPermission } from "@/hooks/notifications/use-push-registr
 import { usePendingReceipts } from "@/hooks/receipts/use-receipt-list";
 import { useScanSession } from "@/hooks/receipts/use-scan-session";
 
-import { CameraGate } from "./camera-gate";
-import { ReceiptViewfinder } from "./receipt-viewfinder";
-import { SectionStrip } from "./section-strip";
+import { ReceiptCamera } from "./receipt-camera";
 import { Chip } from "../../ui/chip";
 import { CountBadge } from "../../ui/count-badge";
-import { DarkSurface } from "../../ui/dark-surface";
 
 function MyReceiptsChip({ onPress }: { onPress: () => void }): ReactNode {
   const { t } = useTranslation("scan");
@@ -35,42 +32,17 @@ function MyReceiptsChip({ onPress }: { onPress: () => void }): ReactNode {
 }
 
 export function ScanScreen(): ReactNode {
-  const { t } = useTranslation("scan");
   const router = useRouter();
-  const isFocused = useIsFocused();
   const openPendingReceipts = (): void => router.push("/receipts?tab=pending");
   const requestPushPermission = useRequestPushPermission();
   const session = useScanSession(() => {
     openPendingReceipts();
     requestPushPermission();
   });
-  const myReceiptsChip = <MyReceiptsChip onPress={openPendingReceipts} />;
-
   return (
-    <DarkSurface>
-      <CameraGate
-        subject="receipt"
-        barContent={myReceiptsChip}
-        alternativeAction={{
-          label: t("gallery"),
-          icon: "image-outline",
-          isLoading: session.isBusy,
-          isDisabled: session.isFull,
-          onPress: session.pickPhotos,
-        }}
-        footer={<SectionStrip session={session} />}
-      >
-        {(onCameraError) =>
-          // A tab stays mounted, and a mounted camera keeps running.
-          isFocused && (
-            <ReceiptViewfinder
-              session={session}
-              barContent={myReceiptsChip}
-              onCameraError={onCameraError}
-            />
-          )
-        }
-      </CameraGate>
-    </DarkSurface>
+    <ReceiptCamera
+      session={session}
+      barContent={<MyReceiptsChip onPress={openPendingReceipts} />}
+    />
   );
 }

@@ -3,7 +3,11 @@ import { orderBy, sumBy } from "es-toolkit";
 import { getMonth } from "../calendar";
 import { getAccessKeyMonth, getAccessKeyTaxId } from "../fiscal/access-key";
 import type { Interpretation } from "./interpret-rows";
-import { MIN_READING_CONFIDENCE, type ReadingResult, type ReceiptReading } from "./receipt-reading";
+import {
+  MIN_READING_CONFIDENCE,
+  type ReadingResult,
+  type ReceiptReading,
+} from "./receipt-reading";
 
 /** Outweighs any number of lines. */
 const RECONCILED_SCORE = 1000;
@@ -45,37 +49,56 @@ function isKeyConsistent(reading: ReceiptReading, accessKey: string): boolean {
   const { taxId, purchaseDate } = reading;
   return (
     (taxId === null || taxId === getAccessKeyTaxId(accessKey)) &&
-    (purchaseDate === null || getMonth(purchaseDate) === getAccessKeyMonth(accessKey))
+    (purchaseDate === null ||
+      getMonth(purchaseDate) === getAccessKeyMonth(accessKey))
   );
 }
 
 /** Fills the unread fields of `reading` with those of `other` that agree with it. */
-function completeReading(reading: ReceiptReading, other: ReceiptReading): ReceiptReading {
-  const lineSumCents = sumBy(reading.lines, (line) => line.lineTotalCents - line.discountCents);
-  const isTotalConsistent = other.totalCents === lineSumCents + other.adjustmentCents;
+function completeReading(
+  reading: ReceiptReading,
+  other: ReceiptReading,
+): ReceiptReading {
+  const lineSumCents = sumBy(
+    reading.lines,
+    (line) => line.lineTotalCents - line.discountCents,
+  );
+  const isTotalConsistent =
+    other.totalCents === lineSumCents + other.adjustmentCents;
   const isDateConsistent =
-    reading.accessKey === null || other.purchaseDate?.startsWith(getAccessKeyMonth(reading.accessKey));
-  const purchaseDate = reading.purchaseDate ?? (isDateConsistent ? other.purchaseDate : null);
+    reading.accessKey === null ||
+    other.purchaseDate?.startsWith(getAccessKeyMonth(reading.accessKey));
+  const purchaseDate =
+    reading.purchaseDate ?? (isDateConsistent ? other.purchaseDate : null);
   const { totalCents, adjustmentCents, hasMissingSection } = other;
   return {
     ...reading,
-    ...(reading.totalCents === null && isTotalConsistent && { totalCents, adjustmentCents, hasMissingSection }),
+    ...(reading.totalCents === null &&
+      isTotalConsistent && { totalCents, adjustmentCents, hasMissingSection }),
     storeName: reading.storeName ?? other.storeName,
     address: reading.address ?? other.address,
     taxId: reading.taxId ?? other.taxId,
     accessKey:
       reading.accessKey ??
-      (other.accessKey && isKeyConsistent(reading, other.accessKey) ? other.accessKey : null),
+      (other.accessKey && isKeyConsistent(reading, other.accessKey)
+        ? other.accessKey
+        : null),
     purchaseDate,
-    purchaseTime: reading.purchaseTime ?? (other.purchaseDate === purchaseDate ? other.purchaseTime : null),
+    purchaseTime:
+      reading.purchaseTime ??
+      (other.purchaseDate === purchaseDate ? other.purchaseTime : null),
   };
 }
 
 /** Takes the best interpretation of one receipt, and each field that it lacks from the best other that agrees with it. */
-export function chooseReading(interpretations: Interpretation[]): ReadingResult {
+export function chooseReading(
+  interpretations: Interpretation[],
+): ReadingResult {
   return orderBy(interpretations, [scoreInterpretation], ["desc"])
     .map(({ result }) => result)
     .reduce((better, other) =>
-      "failReason" in better || "failReason" in other ? better : completeReading(better, other),
+      "failReason" in better || "failReason" in other
+        ? better
+        : completeReading(better, other),
     );
 }

@@ -33,7 +33,8 @@ const QUANTITY_START = new RegExp(
   `^\\W*\\d{1,3}(?:[.,]\\d+)? *(?:${UNIT}[ .]*)?(?:X|\\d{1,4}[.,]\\d)`,
 );
 /** The tax portal's page ends the first row of each item with a label, which a row of headings has too. */
-const LABELLED_ITEM_START = /^(?!.*(?:DESCRI|PRODUTO|QTD|QUANT|UNIT)).*[A-Z]{3}.* VL\W+TOTAL$/;
+const LABELLED_ITEM_START =
+  /^(?!.*(?:DESCRI|PRODUTO|QTD|QUANT|UNIT)).*[A-Z]{3}.* VL\W+TOTAL$/;
 const MIN_LONE_CODE_LENGTH = 8;
 const UNIT_WORD = new RegExp(`^${UNIT}X?$`);
 
@@ -78,7 +79,8 @@ function describeText(
     hasShortenedTotal;
   const startsWithCode =
     LABELLED_ITEM_START.test(attempt.text) ||
-    (!isCodedDiscount(attempt.text) && beginsWithCode(cleanedText.text, hasAmount));
+    (!isCodedDiscount(attempt.text) &&
+      beginsWithCode(cleanedText.text, hasAmount));
   return {
     text: attempt.text,
     kind: startsWithCode ? "other" : findRowKind(attempt.text, hasAmount),

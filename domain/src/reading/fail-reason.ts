@@ -44,7 +44,8 @@ export function findFailReason(
   const hasLines = items.some(({ candidates }) => candidates.length > 0);
   if (hasLines && (isFiscal || items.some(isItemized))) return null;
 
-  const isSummary = hasTitle && items.length === 0 && footerRows.some((row) => row.hasAmount);
+  const isSummary =
+    hasTitle && items.length === 0 && footerRows.some((row) => row.hasAmount);
   const textRows = [...headerRows, ...itemRows, ...footerRows].filter(
     (row) => row.text.length > 3,
   );
@@ -52,7 +53,13 @@ export function findFailReason(
     meanBy(textRows, (row) => getMeanConfidence(row.attempts[0])) >=
     MIN_LEGIBLE_CONFIDENCE;
   // A key that passes its check digit was photographed sharply, whatever the QR code's modules were read as.
-  if (header.accessKey !== null && items.length === 0 && !isSummary && !headerRows.some((row) => row.kind === "heading")) return "itemsMissing";
+  if (
+    header.accessKey !== null &&
+    items.length === 0 &&
+    !isSummary &&
+    !headerRows.some((row) => row.kind === "heading")
+  )
+    return "itemsMissing";
   if (!isLegible) return "unreadable";
   if (!isFiscal) return "notReceipt";
   return isSummary ? "summaryOnly" : "unreadable";

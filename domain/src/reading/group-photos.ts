@@ -41,8 +41,13 @@ function canOverlap(upper: PhotoSummary, lower: PhotoSummary): boolean {
 
 /** Two photos of the same total overlap, even if they share no item. */
 function scoreLink(upper: PhotoSummary, lower: PhotoSummary): number {
-  const isSameTotal = upper.grossTotalCents !== null && upper.grossTotalCents === lower.grossTotalCents;
-  return scoreOverlap(upper.itemRows, lower.itemRows) + (isSameTotal ? MIN_OVERLAP_SCORE : 0);
+  const isSameTotal =
+    upper.grossTotalCents !== null &&
+    upper.grossTotalCents === lower.grossTotalCents;
+  return (
+    scoreOverlap(upper.itemRows, lower.itemRows) +
+    (isSameTotal ? MIN_OVERLAP_SCORE : 0)
+  );
 }
 
 /** Joins the photos that overlap, the longest overlap first. */
@@ -81,21 +86,33 @@ function isContainedIn(sequence: PhotoSequence, other: PhotoSequence): boolean {
 }
 
 /** Separates photos, given in any order, by purchase. Two are joined only on evidence that they show the same one. */
-export function groupPhotos(photos: RecognizedPhoto[], today: LocalDate): PhotoGroup[] {
-  if (photos.length === 1) return [{ orderedIndexes: [0], redundantIndexes: [] }];
+export function groupPhotos(
+  photos: RecognizedPhoto[],
+  today: LocalDate,
+): PhotoGroup[] {
+  if (photos.length === 1)
+    return [{ orderedIndexes: [0], redundantIndexes: [] }];
   const summaries = photos.map((photo) => summarizePhoto(photo, today));
-  const listIndexes = (sequence: PhotoSequence) => sequence.map((photo) => summaries.indexOf(photo));
+  const listIndexes = (sequence: PhotoSequence) =>
+    sequence.map((photo) => summaries.indexOf(photo));
 
   // A sequence can only be contained in a longer one, which is then already a key.
   const redundantPhotosByContainer = new Map<PhotoSequence, PhotoSummary[]>();
-  for (const sequence of sortBy(joinOverlaps(summaries), [(photos) => -listItemRows(photos).length])) {
-    const container = [...redundantPhotosByContainer.keys()].find((other) => isContainedIn(sequence, other));
+  for (const sequence of sortBy(joinOverlaps(summaries), [
+    (photos) => -listItemRows(photos).length,
+  ])) {
+    const container = [...redundantPhotosByContainer.keys()].find((other) =>
+      isContainedIn(sequence, other),
+    );
     if (container) redundantPhotosByContainer.get(container)?.push(...sequence);
     else redundantPhotosByContainer.set(sequence, []);
   }
   const sortByInput = (sequences: PhotoSequence[]) =>
     sortBy(sequences, [(sequence) => Math.min(...listIndexes(sequence))]);
-  const purchases = joinParts(sortByInput([...redundantPhotosByContainer.keys()]), today);
+  const purchases = joinParts(
+    sortByInput([...redundantPhotosByContainer.keys()]),
+    today,
+  );
   return sortByInput(purchases).map((purchase) => ({
     orderedIndexes: listIndexes(purchase),
     redundantIndexes: [...redundantPhotosByContainer]

@@ -33,12 +33,19 @@ function listSubsets(parts: Part[]): Part[][] {
 
 /** Returns the sum of the lines as a share of the total, or 1 when no total is visible. */
 function getSumRatio(parts: Part[]): number {
-  const totalCents = parts.find((part) => part.grossTotalCents)?.grossTotalCents;
-  return totalCents ? sumBy(parts, (part) => part.lineSumCents) / totalCents : 1;
+  const totalCents = parts.find(
+    (part) => part.grossTotalCents,
+  )?.grossTotalCents;
+  return totalCents
+    ? sumBy(parts, (part) => part.lineSumCents) / totalCents
+    : 1;
 }
 
 function canFollow(upper: Part, lower: Part): boolean {
-  const [upperNumber, lowerNumber] = [upper.medianItemNumber, lower.medianItemNumber];
+  const [upperNumber, lowerNumber] = [
+    upper.medianItemNumber,
+    lower.medianItemNumber,
+  ];
   return (
     (!upper.hasFooter || lower.lineSumCents === 0) &&
     (upperNumber === null || lowerNumber === null || upperNumber < lowerNumber)
@@ -48,8 +55,15 @@ function canFollow(upper: Part, lower: Part): boolean {
 function isPossible(parts: Part[]): boolean {
   return (
     getSumRatio(parts) <= MAX_SUM_RATIO &&
-    windowed(parts, 2).every(([upper, lower]) => upper && lower && canFollow(upper, lower)) &&
-    parts.every((part) => parts.every((other) => part === other || areCompatible(part.sequence, other.sequence)))
+    windowed(parts, 2).every(
+      ([upper, lower]) => upper && lower && canFollow(upper, lower),
+    ) &&
+    parts.every((part) =>
+      parts.every(
+        (other) =>
+          part === other || areCompatible(part.sequence, other.sequence),
+      ),
+    )
   );
 }
 
@@ -59,20 +73,32 @@ function listArrangements(parts: Part[], bottom: Part): Part[][] {
   const middles = parts.filter(
     (part) => !part.hasHeader && !part.hasFooter && part.lineSumCents > 0,
   );
-  const middleSubsets = listSubsets(sortBy(middles, [(part) => part.medianItemNumber ?? 0]));
+  const middleSubsets = listSubsets(
+    sortBy(middles, [(part) => part.medianItemNumber ?? 0]),
+  );
   const arrangements = [...tops, []].flatMap((top) =>
     middleSubsets.map((subset) => [...top, ...subset, bottom]),
   );
   return sortBy(
-    arrangements.filter((arrangement) => arrangement.length > 1 && isPossible(arrangement)),
+    arrangements.filter(
+      (arrangement) => arrangement.length > 1 && isPossible(arrangement),
+    ),
     [(arrangement) => Math.abs(getSumRatio(arrangement) - 1)],
   );
 }
 
-function findArrangement(parts: Part[], bottom: Part, today: LocalDate): Part[] | undefined {
+function findArrangement(
+  parts: Part[],
+  bottom: Part,
+  today: LocalDate,
+): Part[] | undefined {
   const arrangements = listArrangements(parts, bottom);
   const isSumConfirmed = (arrangement: Part[]) =>
-    interpretPhotos(arrangement.map(({ rows }) => rows), null, today).isSumConfirmed;
+    interpretPhotos(
+      arrangement.map(({ rows }) => rows),
+      null,
+      today,
+    ).isSumConfirmed;
   // With a third part from the same store, the CNPJ does not say which two belong together.
   const [top, ...otherParts] = parts.filter(
     (part) =>
@@ -82,7 +108,9 @@ function findArrangement(parts: Part[], bottom: Part, today: LocalDate): Part[] 
       areCompatible(part.sequence, bottom.sequence),
   );
   // A bottom that has every item would confirm any arrangement.
-  const checkedCount = isSumConfirmed([bottom]) ? 0 : MAX_CHECKED_ARRANGEMENT_COUNT;
+  const checkedCount = isSumConfirmed([bottom])
+    ? 0
+    : MAX_CHECKED_ARRANGEMENT_COUNT;
   return (
     arrangements.slice(0, checkedCount).find(isSumConfirmed) ??
     arrangements.find(([first]) => first === top && otherParts.length === 0)
@@ -93,7 +121,10 @@ function findArrangement(parts: Part[], bottom: Part, today: LocalDate): Part[] 
  * Joins sequences that do not overlap, when their lines add up to the total or when the header's
  * CNPJ is the one in the footer's access key.
  */
-export function joinParts(sequences: PhotoSequence[], today: LocalDate): PhotoSequence[] {
+export function joinParts(
+  sequences: PhotoSequence[],
+  today: LocalDate,
+): PhotoSequence[] {
   if (sequences.length === 1) return sequences;
   const parts = sequences.map((sequence) => summarizePart(sequence, today));
   const bottoms = parts.filter((part) => part.hasFooter && !part.hasHeader);
@@ -101,7 +132,10 @@ export function joinParts(sequences: PhotoSequence[], today: LocalDate): PhotoSe
     const freeParts = parts.filter((part) => joined.includes(part.sequence));
     const arrangement = findArrangement(freeParts, bottom, today);
     return arrangement
-      ? concatenateSequences(joined, arrangement.map((part) => part.sequence))
+      ? concatenateSequences(
+          joined,
+          arrangement.map((part) => part.sequence),
+        )
       : joined;
   }, sequences);
 }

@@ -87,15 +87,25 @@ function alignOverlaps(
 }
 
 /** Scores how well the end of `upperRows` matches the start of `lowerRows`. A long row that is identical in both scores 1. */
-export function scoreOverlap(upperRows: TextRow[], lowerRows: TextRow[]): number {
-  const alignments = alignOverlaps(upperRows.map(foldRow), lowerRows.map(foldRow));
+export function scoreOverlap(
+  upperRows: TextRow[],
+  lowerRows: TextRow[],
+): number {
+  const alignments = alignOverlaps(
+    upperRows.map(foldRow),
+    lowerRows.map(foldRow),
+  );
   return Math.max(...alignments.map(({ score }) => score));
 }
 
 /** Returns the share of `rows` that `otherRows` also has, and 0 without any. */
-export function getSharedRowShare(rows: TextRow[], otherRows: TextRow[]): number {
+export function getSharedRowShare(
+  rows: TextRow[],
+  otherRows: TextRow[],
+): number {
   const otherTexts = otherRows.map(foldRow);
-  const isShared = (text: string) => otherTexts.some((otherText) => scorePair(text, otherText) > 0);
+  const isShared = (text: string) =>
+    otherTexts.some((otherText) => scorePair(text, otherText) > 0);
   return meanBy(rows.map(foldRow), (text) => Number(isShared(text))) || 0;
 }
 
@@ -149,8 +159,9 @@ export function joinPhotos(
 
 /** Joins `photos`, given from top to bottom, at their most likely join points. */
 export function mergePhotoRows(photos: TextRow[][]): TextRow[] {
-  const joinPoints = windowed(photos, 2).flatMap(([upperRows = [], lowerRows = []]) =>
-    listJoinPoints(upperRows, lowerRows).slice(0, 1),
+  const joinPoints = windowed(photos, 2).flatMap(
+    ([upperRows = [], lowerRows = []]) =>
+      listJoinPoints(upperRows, lowerRows).slice(0, 1),
   );
   return joinPhotos(photos, joinPoints);
 }

@@ -3,7 +3,10 @@ import { areDifferentPurchases, type PhotoSummary } from "./photo-summary";
 /** Photos of one purchase, from top to bottom. */
 export type PhotoSequence = PhotoSummary[];
 
-export function areCompatible(first: PhotoSequence, second: PhotoSequence): boolean {
+export function areCompatible(
+  first: PhotoSequence,
+  second: PhotoSequence,
+): boolean {
   return !first.some((photo) =>
     second.some((other) => areDifferentPurchases(photo, other)),
   );

@@ -41,7 +41,9 @@ export function summarizePhoto(
   const totals = parseTotals(sections.footerRows, null, 0);
   // Without an amount, the rows below the payments are all taken for a header.
   const isKeySection =
-    items.length === 0 && sections.footerRows.length === 0 && header.accessKey !== null;
+    items.length === 0 &&
+    sections.footerRows.length === 0 &&
+    header.accessKey !== null;
   const hasHeader =
     !isKeySection &&
     sections.headerRows.some(
@@ -59,7 +61,9 @@ export function summarizePhoto(
     purchaseMinute: header.purchaseTime?.slice(0, "HH:mm".length) ?? null,
     grossTotalCents:
       totals.printedCents.length > 0 ? Math.max(...totals.printedCents) : null,
-    lineSumCents: sumLineTotals(items.map(({ candidates }) => candidates[0] ?? null)),
+    lineSumCents: sumLineTotals(
+      items.map(({ candidates }) => candidates[0] ?? null),
+    ),
     medianItemNumber: median(compact(sequenceNumbers)) || null,
   };
 }
@@ -70,14 +74,18 @@ export function areDifferentPurchases(
   second: PhotoSummary,
 ): boolean {
   const isDifferent = (field: keyof PhotoSummary) =>
-    first[field] !== null && second[field] !== null && first[field] !== second[field];
+    first[field] !== null &&
+    second[field] !== null &&
+    first[field] !== second[field];
   if (first.accessKey && second.accessKey) return isDifferent("accessKey");
   // The header and the footer can print different times, and a frame can cut the totals.
   const isSameSection =
-    first.hasHeader === second.hasHeader && first.hasFooter === second.hasFooter;
+    first.hasHeader === second.hasHeader &&
+    first.hasFooter === second.hasFooter;
   return (
     isDifferent("taxId") ||
     isDifferent("purchaseDate") ||
-    (isSameSection && (isDifferent("purchaseMinute") || isDifferent("grossTotalCents")))
+    (isSameSection &&
+      (isDifferent("purchaseMinute") || isDifferent("grossTotalCents")))
   );
 }

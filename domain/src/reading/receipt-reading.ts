@@ -66,3 +66,6 @@ export const readingFailReasonSchema = z.enum([
 export type ReadingFailReason = z.infer<typeof readingFailReasonSchema>;
 
 export type ReadingResult = ReceiptReading | { failReason: ReadingFailReason };
+
+/** The photos show several purchases, each of which must be read on its own. */
+export type SeveralPurchases = { imageIndexesByPurchase: number[][] };

@@ -31,7 +31,8 @@ const TRADE_WORDS = defineKeywords(
 const LEGAL_FORM = /\b(L[TI][DO][AR]|S[./] ?A|EIRELI|EPP|ME|CIA|COMPANHIA)\b/;
 const STREET_TYPE =
   /(?:^|[,-] )\W*(RU[A8]|R|A[VUY]|A.ENIDA|ROD|RODOVIA|[EI]ST|ESTR|ESTRADA|TV|TRAV|TRAVESSA|PRACA|PCA|AL|ALAMEDA|LARGO|QUADRA|QD|SITIO|BR)[ .:]/;
-const STATE_AT_END = /[-,/ ](?:A[CLMP]|BA|CE|DF|ES|GO|M[AGST]|P[ABEIR]|R[JNORS]|S[CEP]|TO)$/;
+const STATE_AT_END =
+  /[-,/ ](?:A[CLMP]|BA|CE|DF|ES|GO|M[AGST]|P[ABEIR]|R[JNORS]|S[CEP]|TO)$/;
 const POSTAL_CODE = /\d\d\.?\d{3}-?\d{3}/;
 const STREET_NUMBER = /[A-Z]{3}[, ]+(N\W? ?)?\d{1,5}\b|\bS\/N\b/;
 /** Registration numbers, phone numbers and labels, which share rows with the name and the address. */
@@ -115,7 +116,8 @@ export function findStoreFields(issuerRows: ClassifiedRow[]): {
           (text, index) =>
             index === 0 ||
             (/[A-Z]{2}/.test(text) &&
-              (POSTAL_CODE.test(text) || !STATE_AT_END.test(texts[addressStart + index - 1] ?? "")) &&
+              (POSTAL_CODE.test(text) ||
+                !STATE_AT_END.test(texts[addressStart + index - 1] ?? "")) &&
               scoreName(text) < 2 &&
               countDigits(text) <= MAX_LOCALITY_DIGIT_COUNT),
         );

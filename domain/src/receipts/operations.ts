@@ -47,6 +47,8 @@ export const receiptOperations = {
         .array(z.string().max(500))
         .min(1)
         .max(MAX_RECEIPT_IMAGE_COUNT),
+      /** An incomplete receipt whose photos the new one takes over. */
+      extendedReceiptId: idSchema.nullish(),
     }),
     output: emptySchema,
   },

@@ -17,7 +17,8 @@ import {
 import { storeMatchSchema } from "../stores/store";
 import { fingerprintsSchema } from "./fingerprints";
 
-export const MAX_RECEIPT_IMAGE_COUNT = 6;
+/** Also the limit of one scan, which can hold a week's receipts. */
+export const MAX_RECEIPT_IMAGE_COUNT = 12;
 
 const receiptStatusSchema = z.enum([
   "queued",

@@ -1,6 +1,9 @@
 import { getBrasiliaDate } from "@notinha/domain/calendar";
 import type { LocalDate } from "@notinha/domain/primitives";
-import type { ReadingResult } from "@notinha/domain/reading/receipt-reading";
+import type {
+  ReadingResult,
+  SeveralPurchases,
+} from "@notinha/domain/reading/receipt-reading";
 import type { Receipt } from "@notinha/domain/receipts/receipt";
 
 import { runJob } from "../core/jobs";
@@ -15,13 +18,14 @@ import {
   startReadingAttempt,
 } from "./receipt-attempts";
 import { saveReading } from "./save-reading";
+import { splitReceipt } from "./split-receipt";
 
 const MAX_ATTEMPT_COUNT = 3;
 
 export type ReadReceipt = (
   images: Buffer[],
   today: LocalDate,
-) => Promise<ReadingResult>;
+) => Promise<ReadingResult | SeveralPurchases>;
 
 async function loadImage(
   { mediaStorage }: FunctionServices,
@@ -58,7 +62,9 @@ async function runAttempt(
     images,
     getBrasiliaDate(services.clock.getTime()),
   );
-  if ("failReason" in result) {
+  if ("imageIndexesByPurchase" in result) {
+    await splitReceipt(services, claimed, result.imageIndexesByPurchase);
+  } else if ("failReason" in result) {
     await runIfLeaseHeld(services, claimed, (transaction) =>
       failReceipt(services, transaction, claimed, result.failReason),
     );

@@ -1,14 +1,18 @@
 import { AppError } from "@notinha/domain/errors";
 import type { receiptOperations } from "@notinha/domain/receipts/operations";
-import { createQueuedReceipt } from "@notinha/domain/receipts/receipt";
+import {
+  createQueuedReceipt,
+  MAX_RECEIPT_IMAGE_COUNT,
+} from "@notinha/domain/receipts/receipt";
 import { milliseconds } from "date-fns";
-import { isSubset, uniq } from "es-toolkit";
+import { isSubset, union } from "es-toolkit";
 
 import { requireOwnData } from "../core/collection";
 import type { OperationHandler } from "../core/feature";
 import { consumeRateLimit, type RateLimit } from "../core/rate-limit";
 import { requireUser } from "../core/require-user";
 import { getReceiptCollection, getUploadCollection } from "./collections";
+import { prepareExtension } from "./extend-receipt";
 import { enqueueReceipt } from "./reading-jobs";
 
 const RETRY_LIMIT: RateLimit = {
@@ -19,7 +23,7 @@ const RETRY_LIMIT: RateLimit = {
 
 export const submitReceipt: OperationHandler<
   typeof receiptOperations.submitReceipt
-> = async (services, user, { receiptId, imagePaths }) => {
+> = async (services, user, { receiptId, imagePaths, extendedReceiptId }) => {
   const { firestore, clock } = services;
   const uploadReference = getUploadCollection(firestore).doc(receiptId);
   await firestore.runTransaction(async (transaction) => {
@@ -40,16 +44,27 @@ export const submitReceipt: OperationHandler<
       );
     }
     await requireUser(firestore, user.id, transaction);
+    const extension = extendedReceiptId
+      ? await prepareExtension(
+          firestore,
+          transaction,
+          user.id,
+          extendedReceiptId,
+        )
+      : null;
+    const allImagePaths = union(extension?.result ?? [], imagePaths);
+    if (allImagePaths.length > MAX_RECEIPT_IMAGE_COUNT) {
+      throw new AppError(
+        "invalidInput",
+        `imagePaths and the photos of extendedReceiptId exceed ${MAX_RECEIPT_IMAGE_COUNT}`,
+      );
+    }
+    extension?.write();
     transaction.delete(uploadReference);
     enqueueReceipt(
       services,
       transaction,
-      createQueuedReceipt(
-        receiptId,
-        user.id,
-        uniq(imagePaths),
-        clock.getTime(),
-      ),
+      createQueuedReceipt(receiptId, user.id, allImagePaths, clock.getTime()),
     );
   });
   return {};

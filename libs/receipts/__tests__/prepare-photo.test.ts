@@ -17,6 +17,7 @@ import {
   prepareCameraPhoto,
   type PreparedPhoto,
   prepareGalleryPhoto,
+  prepareGalleryPhotos,
 } from "../prepare-photo";
 
 const receipt = createRandomReceipt(1, 8, "2027-03-20");
@@ -77,6 +78,15 @@ test.each([
   ["imageCorrupt", async () => clearPhoto.subarray(0, 2000)],
 ])("a gallery file is refused with %s", async (code, createFile) => {
   await expect(pickPhoto(await createFile())).rejects.toMatchObject({ code });
+});
+
+test("a refused gallery file does not drop the others", async () => {
+  const uris = [Buffer.from("not an image"), clearPhoto].map(addMemoryFile);
+
+  expect(await prepareGalleryPhotos(memoryImageProcessor, uris)).toMatchObject({
+    photos: [{ isBlurry: false }],
+    errors: [{ code: "imageFormatUnsupported" }],
+  });
 });
 
 test("an oversized file from the camera is downscaled instead of refused", async () => {

@@ -39,6 +39,10 @@ async function reconnectAndSend(): Promise<void> {
   await jest.runAllTimersAsync();
 }
 
+function listSubmissions() {
+  return server.submitReceipt.mock.calls.map((call) => call.slice(0, 2));
+}
+
 function listSubmittedIds(): string[] {
   return server.submitReceipt.mock.calls.map(([receiptId]) => receiptId);
 }
@@ -70,7 +74,7 @@ test("scans taken offline upload in order on reconnection", async () => {
 
   await reconnectAndSend();
 
-  expect(server.submitReceipt.mock.calls).toEqual([
+  expect(listSubmissions()).toEqual([
     ["first", ["image-1", "image-2"]],
     ["second", ["image-3"]],
   ]);
@@ -94,9 +98,7 @@ test("a finished upload is not repeated after a later one fails", async () => {
 
   await reconnectAndSend();
 
-  expect(server.submitReceipt.mock.calls).toEqual([
-    ["long", ["top", "image-1"]],
-  ]);
+  expect(listSubmissions()).toEqual([["long", ["top", "image-1"]]]);
 });
 
 test("a lost response is retried with the same receipt id and images", async () => {
@@ -107,7 +109,7 @@ test("a lost response is retried with the same receipt id and images", async () 
 
   await reconnectAndSend();
 
-  expect(server.submitReceipt.mock.calls).toEqual([
+  expect(listSubmissions()).toEqual([
     ["first", ["image-1"]],
     ["first", ["image-1"]],
   ]);
@@ -145,6 +147,22 @@ test("a rejected scan keeps its reason and does not block the next", async () =>
   ]);
 });
 
+test("a file that the server refuses gets its own row, and the others are submitted", async () => {
+  await addScan("week", ["camera://damaged", "camera://sound"]);
+  const refusal = new AppError("imageCorrupt", "Undecodable");
+  server.putImage
+    .mockRejectedValueOnce(refusal)
+    .mockResolvedValueOnce("sound")
+    .mockRejectedValueOnce(refusal);
+
+  await reconnectAndSend();
+
+  expect(listSubmissions()).toEqual([["week", ["sound"]]]);
+  expect(store.get(scanQueue.entriesAtom)).toMatchObject([
+    { rejectionCode: "imageCorrupt" },
+  ]);
+});
+
 test("uploads that expired on the server are sent again", async () => {
   await addScan("first");
   server.submitReceipt.mockRejectedValueOnce(
@@ -153,7 +171,7 @@ test("uploads that expired on the server are sent again", async () => {
 
   await reconnectAndSend();
 
-  expect(server.submitReceipt).toHaveBeenLastCalledWith("first", ["image-2"]);
+  expect(listSubmissions().at(-1)).toEqual(["first", ["image-2"]]);
 });
 
 test("a scan that is discarded during its upload is not submitted", async () => {

@@ -83,7 +83,8 @@ export const receiptsEn = {
     itemsMissing: {
       title: "The items are not in the photo",
       summary: "only the QR code",
-      message: "This photo shows only the end of the receipt. Add a photo of the part that lists the products.",
+      message:
+        "This photo shows only the end of the receipt. Add a photo of the part that lists the products.",
     },
     tooManyLines: {
       title: "Too many items",

@@ -85,7 +85,8 @@ export const receiptsPt: typeof receiptsEn = {
     itemsMissing: {
       title: "Os itens não estão na foto",
       summary: "só o QR code",
-      message: "A foto mostra só o fim da nota. Adicione uma foto da parte que lista os produtos.",
+      message:
+        "A foto mostra só o fim da nota. Adicione uma foto da parte que lista os produtos.",
     },
     tooManyLines: {
       title: "Itens demais",

@@ -12,27 +12,33 @@ export const scanEn = {
     checking: "Checking the photo…",
     longFirst: "Start at the top of the receipt",
     longNext: "Move down, overlapping a little",
+    extension:
+      "Photograph the missing part, overlapping a little. The review will start over.",
     longFull: "That's the limit of {{maxCount}} photos",
   },
   long: {
     start: "Long receipt",
     stop: "Back to a single photo",
-    photo: "Photo {{position}}",
+    removePhoto: "Remove photo {{position}}",
     send_one: "Send {{count}} photo",
     send_other: "Send {{count}} photos as one receipt",
-    moveEarlier: "Move earlier",
-    moveLater: "Move later",
-    remove: "Remove photo",
-    discardTitle: "Discard these photos?",
-    discardMessage: "They haven't been sent yet.",
+    removeTitle: "Remove this photo?",
+    remove: "Remove",
+    discardTitle_one: "Discard this photo?",
+    discardTitle_other: "Discard these photos?",
+    unsent_one: "It hasn't been sent yet.",
+    unsent_other: "They haven't been sent yet.",
     discard: "Discard",
   },
   blurry: {
     title: "This photo looks blurry",
+    someTitle_one: "One photo looks blurry",
+    someTitle_other: "{{count}} photos look blurry",
     message:
       "We may not be able to read every price. Hold the phone still, in good light, and try again.",
     useAnyway: "Use anyway",
     retake: "Try another",
+    sendOthers: "Only the sharp ones",
   },
   permission: {
     receiptTitle: "Photograph your receipt",
@@ -40,7 +46,7 @@ export const scanEn = {
       "We read the prices for you, so there's nothing to type. Your photos are never public.",
     barcodeTitle: "Scan a barcode",
     barcodeMessage: "Point the camera at a pack to find the product.",
-    allow: "Use the camera",
+    allow: "Continue",
     deniedTitle: "The camera is off",
     receiptDenied:
       "Allow the camera in Settings, or choose a photo from your gallery.",
@@ -49,6 +55,8 @@ export const scanEn = {
     failedMessage: "Close other apps that use it and try again.",
   },
   barcodeHint: "Point at the barcode",
+  photosLeftOut_one: "One photo was left out",
+  photosLeftOut_other: "{{count}} photos were left out",
   captureFailed: "The photo couldn't be taken. Try again.",
   errors: {
     imageFormatUnsupported:

@@ -14,27 +14,33 @@ export const scanPt: typeof scanEn = {
     checking: "Conferindo a foto…",
     longFirst: "Comece pelo topo da nota",
     longNext: "Desça, repetindo as últimas linhas",
+    extension:
+      "Fotografe a parte que falta, repetindo algumas linhas. A revisão vai recomeçar.",
     longFull: "O limite é de {{maxCount}} fotos",
   },
   long: {
     start: "Nota longa",
     stop: "Voltar para uma foto só",
-    photo: "Foto {{position}}",
+    removePhoto: "Remover a foto {{position}}",
     send_one: "Enviar {{count}} foto",
     send_other: "Enviar {{count}} fotos como uma nota",
-    moveEarlier: "Mover para antes",
-    moveLater: "Mover para depois",
-    remove: "Remover foto",
-    discardTitle: "Descartar estas fotos?",
-    discardMessage: "Elas ainda não foram enviadas.",
+    removeTitle: "Remover esta foto?",
+    remove: "Remover",
+    discardTitle_one: "Descartar esta foto?",
+    discardTitle_other: "Descartar estas fotos?",
+    unsent_one: "Ela ainda não foi enviada.",
+    unsent_other: "Elas ainda não foram enviadas.",
     discard: "Descartar",
   },
   blurry: {
     title: "A foto parece tremida",
+    someTitle_one: "Uma foto parece tremida",
+    someTitle_other: "{{count}} fotos parecem tremidas",
     message:
       "Talvez não dê para ler todos os preços. Segure firme o celular, com boa luz, e tente de novo.",
     useAnyway: "Usar assim mesmo",
     retake: "Tentar outra",
+    sendOthers: "Só as nítidas",
   },
   permission: {
     receiptTitle: "Fotografe a sua nota",
@@ -42,7 +48,7 @@ export const scanPt: typeof scanEn = {
       "A gente lê os preços e você não digita nada. Suas fotos nunca são públicas.",
     barcodeTitle: "Leia um código de barras",
     barcodeMessage: "Aponte a câmera para a embalagem e ache o produto.",
-    allow: "Usar a câmera",
+    allow: "Continuar",
     deniedTitle: "A câmera está bloqueada",
     receiptDenied:
       "Libere a câmera nas configurações do celular ou escolha uma foto da galeria.",
@@ -52,6 +58,8 @@ export const scanPt: typeof scanEn = {
     failedMessage: "Feche outros apps que usam a câmera e tente de novo.",
   },
   barcodeHint: "Aponte para o código de barras",
+  photosLeftOut_one: "Uma foto ficou de fora",
+  photosLeftOut_other: "{{count}} fotos ficaram de fora",
   captureFailed: "Não deu para tirar a foto. Tente de novo.",
   errors: {
     imageFormatUnsupported:

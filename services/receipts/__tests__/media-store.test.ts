@@ -14,8 +14,15 @@ jest.mock("firebase/auth", () => ({
   signOut: jest.fn(),
 }));
 
+let idToken: string;
+
+async function getIdToken(isRefreshForced = false): Promise<string> {
+  if (isRefreshForced) idToken = "fresh-token";
+  return idToken;
+}
+
 const firebase = {
-  auth: { currentUser: { getIdToken: async () => "id-token" } },
+  auth: { currentUser: { getIdToken } },
   functionsUrl: "https://functions.test",
 } as FirebaseClient;
 const mediaStore = createMediaStore(firebase, deviceFileTransfer);
@@ -34,6 +41,7 @@ function putPhoto(responseBody: string): Promise<string> {
 
 beforeEach(() => {
   jest.clearAllMocks();
+  idToken = "id-token";
   File.downloadFileAsync.mockImplementation(async (_url, destination) => {
     destination.write("pixels");
     return destination;
@@ -63,7 +71,16 @@ test("a captive portal's page is a transient error", async () => {
   await expect(putPhoto("<html>")).rejects.toMatchObject({ code: "internal" });
 });
 
-test("a refused ID token signs the user out", async () => {
+test("an upload with an expired ID token is repeated with a fresh one", async () => {
+  uploadFile.mockResolvedValueOnce({ body: '{"code":"unauthenticated"}' });
+
+  expect(await putPhoto('{"imagePath":"receipt-1/a"}')).toBe("receipt-1/a");
+  expect(uploadFile.mock.lastCall?.[1].headers.Authorization).toBe(
+    "Bearer fresh-token",
+  );
+});
+
+test("a refused fresh ID token signs the user out", async () => {
   await expect(putPhoto('{"code":"unauthenticated"}')).rejects.toThrow();
 
   expect(signOut).toHaveBeenCalled();

@@ -7,12 +7,20 @@ import type { ReceiptReading } from "../receipt-reading";
 const ACCESS_KEY = "35270111222333000181650010000123451123456798";
 
 /** The first pass has the more confident line, so it is chosen. */
-function chooseAmong(chosen: Partial<ReceiptReading>, other: Partial<ReceiptReading>) {
+function chooseAmong(
+  chosen: Partial<ReceiptReading>,
+  other: Partial<ReceiptReading>,
+) {
   return chooseReading(
     [chosen, other].map((fields, index) => ({
       result: buildReading({
         purchaseDate: "2027-01-09",
-        lines: [buildLineReading({ unitPriceCents: 499, confidence: 0.9 - index / 2 })],
+        lines: [
+          buildLineReading({
+            unitPriceCents: 499,
+            confidence: 0.9 - index / 2,
+          }),
+        ],
         ...fields,
       }),
       isReconciled: false,
@@ -24,20 +32,28 @@ function chooseAmong(chosen: Partial<ReceiptReading>, other: Partial<ReceiptRead
 }
 
 test("another pass's total is taken when the chosen lines add up to it", () => {
-  expect(chooseAmong({ totalCents: null }, { totalCents: 499 })).toMatchObject({ totalCents: 499 });
+  expect(chooseAmong({ totalCents: null }, { totalCents: 499 })).toMatchObject({
+    totalCents: 499,
+  });
 });
 
 test("another pass's total is ignored when the chosen lines contradict it", () => {
-  expect(chooseAmong({ totalCents: null }, { totalCents: 4990 })).toMatchObject({ totalCents: null });
+  expect(chooseAmong({ totalCents: null }, { totalCents: 4990 })).toMatchObject(
+    { totalCents: null },
+  );
 });
 
 test("another pass's key is taken when it has the chosen CNPJ and month", () => {
-  expect(chooseAmong({}, { accessKey: ACCESS_KEY })).toMatchObject({ accessKey: ACCESS_KEY });
+  expect(chooseAmong({}, { accessKey: ACCESS_KEY })).toMatchObject({
+    accessKey: ACCESS_KEY,
+  });
 });
 
 test.each([{ taxId: "12ABC34501DE35" }, { purchaseDate: "2026-12-09" }])(
   "another pass's key is ignored when the chosen reading has %j",
   (fields) => {
-    expect(chooseAmong(fields, { accessKey: ACCESS_KEY })).toMatchObject({ accessKey: null });
+    expect(chooseAmong(fields, { accessKey: ACCESS_KEY })).toMatchObject({
+      accessKey: null,
+    });
   },
 );

@@ -1,4 +1,10 @@
-import { buildRows, interpretTexts, listReadAmounts, READING_DATE, readTexts } from "@/test/support/reading-factories";
+import {
+  buildRows,
+  interpretTexts,
+  listReadAmounts,
+  READING_DATE,
+  readTexts,
+} from "@/test/support/reading-factories";
 
 import { interpretPhotos } from "../interpret-photos";
 
@@ -7,19 +13,39 @@ const KEY_ROW = ACCESS_KEY.replace(/.{4}/g, "$& ");
 
 describe("a photo of the end of a receipt", () => {
   test("with the printed key lacks the items", () => {
-    expect(interpretTexts(["Consulte pela Chave de Acesso em", KEY_ROW, "NFC-e 12345 Serie 1"])).toEqual({ failReason: "itemsMissing" });
+    expect(
+      interpretTexts([
+        "Consulte pela Chave de Acesso em",
+        KEY_ROW,
+        "NFC-e 12345 Serie 1",
+      ]),
+    ).toEqual({ failReason: "itemsMissing" });
   });
 
   test("with only the QR code lacks the items", () => {
-    const qrFields = { accessKey: ACCESS_KEY, purchaseDate: null, purchaseTime: null, totalCents: null };
+    const qrFields = {
+      accessKey: ACCESS_KEY,
+      purchaseDate: null,
+      purchaseTime: null,
+      totalCents: null,
+    };
 
-    expect(interpretPhotos([], qrFields, READING_DATE).result).toEqual({ failReason: "itemsMissing" });
+    expect(interpretPhotos([], qrFields, READING_DATE).result).toEqual({
+      failReason: "itemsMissing",
+    });
   });
 
   test("with the totals lacks the items, and is no summary receipt", () => {
-    const rows = buildRows(["VALOR TOTAL R$  12,00", "DINHEIRO  12,00", KEY_ROW, "NFC-e 12345 Serie 1"]);
+    const rows = buildRows([
+      "VALOR TOTAL R$  12,00",
+      "DINHEIRO  12,00",
+      KEY_ROW,
+      "NFC-e 12345 Serie 1",
+    ]);
 
-    expect(interpretPhotos([rows], null, READING_DATE).result).toEqual({ failReason: "itemsMissing" });
+    expect(interpretPhotos([rows], null, READING_DATE).result).toEqual({
+      failReason: "itemsMissing",
+    });
   });
 });
 
@@ -69,7 +95,10 @@ describe.each([
   });
 
   test("gives descriptions without labels", () => {
-    expect(readScreenshot().lines.map((line) => line.rawText)).toEqual(["ARROZ BRANCO SERRA 5KG", "TOMATE ITALIANO"]);
+    expect(readScreenshot().lines.map((line) => line.rawText)).toEqual([
+      "ARROZ BRANCO SERRA 5KG",
+      "TOMATE ITALIANO",
+    ]);
   });
 
   test("takes no button for the store", () => {
