@@ -5,6 +5,7 @@ import {
 } from "@notinha/domain/receipts/image-checks";
 import {
   getSharpnessSampleSize,
+  getSharpnessStrip,
   getUploadSize,
 } from "@notinha/domain/receipts/scan/photo-size";
 import { isBlurry } from "@notinha/domain/receipts/scan/sharpness";
@@ -14,7 +15,11 @@ import type { ImageProcessor } from "@/services/receipts/types";
 
 // The server encodes the photo again. At quality 0.85, the two losses together garbled small print.
 const UPLOAD_OPTIONS = { getOutputSize: getUploadSize, quality: 0.95 };
-const SAMPLE_OPTIONS = { getOutputSize: getSharpnessSampleSize, quality: 0.9 };
+const SAMPLE_OPTIONS = {
+  getOutputSize: getSharpnessSampleSize,
+  getCropRegion: getSharpnessStrip,
+  quality: 0.9,
+};
 const JPEG_FIRST_BYTE = 0xff;
 
 /** A photo that passed the image checks and is ready to upload. */

@@ -4,14 +4,15 @@ import type { JpegOptions } from "./types";
 
 export async function convertToJpeg(
   uri: string,
-  { getOutputSize, quality }: JpegOptions,
+  { getOutputSize, getCropRegion, quality }: JpegOptions,
 ): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
   const original = await context.renderAsync();
   const { width, height } = original;
-  const resized = await context
-    .resize(getOutputSize({ width, height }))
-    .renderAsync();
+  const outputSize = getOutputSize({ width, height });
+  context.resize(outputSize);
+  if (getCropRegion) context.crop(getCropRegion(outputSize));
+  const resized = await context.renderAsync();
   try {
     const file = await resized.saveAsync({
       format: SaveFormat.JPEG,

@@ -1,5 +1,6 @@
 import type { LocalDate } from "@notinha/domain/primitives";
 import type { ImageDimensions } from "@notinha/domain/receipts/image-checks";
+import type { CropRegion } from "@notinha/domain/receipts/scan/photo-size";
 import type { ComponentType, Ref } from "react";
 
 /** `denied` means that the system will not ask again, so only Settings can change it. */
@@ -40,6 +41,8 @@ export type Gallery = {
 export type JpegOptions = {
   /** Receives the size after EXIF orientation is applied. */
   getOutputSize: (size: ImageDimensions) => ImageDimensions;
+  /** Receives the output size, and returns the part of it to keep. */
+  getCropRegion?: (size: ImageDimensions) => CropRegion;
   /** From 0 to 1. */
   quality: number;
 };

@@ -26,12 +26,19 @@ export const memoryImageProcessor: ImageProcessor = {
     return { size: content.length, arrayBuffer: async () => content.buffer };
   },
   deleteTemporaryFile: (uri) => files.delete(uri),
-  async convertToJpeg(uri, { getOutputSize, quality }) {
+  async convertToJpeg(uri, { getOutputSize, getCropRegion, quality }) {
     const image = sharp(readMemoryFile(uri)).autoOrient();
     const { autoOrient } = await image.metadata();
+    const size = getOutputSize(autoOrient);
+    const { originX, originY, ...cropSize } = getCropRegion?.(size) ?? {
+      originX: 0,
+      originY: 0,
+      ...size,
+    };
     return addMemoryFile(
       await image
-        .resize({ ...getOutputSize(autoOrient), fit: "fill", kernel: "linear" })
+        .resize({ ...size, fit: "fill", kernel: "linear" })
+        .extract({ left: originX, top: originY, ...cropSize })
         .jpeg({ quality: quality * 100 })
         .toBuffer(),
     );

@@ -9,6 +9,7 @@ const mockImage = {
 const mockContext = {
   renderAsync: async () => mockImage,
   resize: jest.fn().mockReturnThis(),
+  crop: jest.fn(),
   release: jest.fn(),
 };
 
@@ -37,6 +38,23 @@ test("the output size is computed from the decoded image", async () => {
   expect(mockContext.resize).toHaveBeenCalledWith({
     width: 1500,
     height: 2000,
+  });
+});
+
+test("the crop region is computed from the output size", async () => {
+  mockImage.saveAsync.mockResolvedValue({ uri: "file:///photo.jpg" });
+
+  await convertToJpeg("file:///photo.heic", {
+    getOutputSize: () => ({ width: 30, height: 40 }),
+    getCropRegion: (size) => ({ ...size, originX: 1, originY: 2 }),
+    quality: 0.85,
+  });
+
+  expect(mockContext.crop).toHaveBeenCalledWith({
+    originX: 1,
+    originY: 2,
+    width: 30,
+    height: 40,
   });
 });
 

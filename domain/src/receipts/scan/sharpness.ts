@@ -3,10 +3,7 @@ import type { ImageDimensions } from "../image-checks";
 /** Four bytes a pixel: red, green, blue and alpha. */
 type RgbaImage = ImageDimensions & { data: Uint8Array };
 
-/**
- * 48 real receipt photos scored 0.23 to 1.32 (median 0.76). Scaled to 1 MP, they scored at most 0.16
- * after a Gaussian blur of 3 px and at most 0.20 after 13 px of simulated camera shake.
- */
+/** Below every real photo that was measured, and above every one with a blur of 3 px at 1 MP. */
 const MIN_SHARPNESS = 0.22;
 
 const BYTES_PER_PIXEL = 4;
