@@ -10,6 +10,7 @@ import { useGoBack } from "@/hooks/ui/use-go-back";
 import { playSelectionHaptic } from "@/libs/haptics";
 
 import { LocationDeniedBanner } from "./location-denied-banner";
+import { SignOutButton } from "../accounts/sign-out-button";
 import { RowGroup } from "../ui/card";
 import { EmptyState } from "../ui/empty-state";
 import { Icon } from "../ui/icon";
@@ -25,6 +26,7 @@ type CityPickerProps = {
   variant: "tab" | "sheet";
   title: string;
   message?: string;
+  footer?: ReactNode;
   onChosen?: () => void;
 };
 
@@ -32,6 +34,7 @@ function CityPicker({
   variant,
   title,
   message,
+  footer,
   onChosen,
 }: CityPickerProps): ReactNode {
   const { t } = useTranslation("accounts");
@@ -56,6 +59,7 @@ function CityPicker({
     <ListScreen
       variant={variant}
       title={title}
+      footer={!isSearching && footer}
       toolbar={
         <SearchField
           value={text}
@@ -129,6 +133,7 @@ export function FirstCityScreen(): ReactNode {
       variant="tab"
       title={t("city.firstTitle")}
       message={t("city.firstMessage")}
+      footer={<SignOutButton />}
     />
   );
 }

@@ -2,7 +2,11 @@ import type { PlanId } from "@notinha/domain/premium/plans";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useBillingRequest, usePlans } from "@/hooks/premium/use-billing";
+import {
+  useBillingRequest,
+  useIsPaymentPending,
+  usePlans,
+} from "@/hooks/premium/use-billing";
 import { usePlanPriceFormat } from "@/hooks/premium/use-plan-price-format";
 import { usePremium } from "@/hooks/premium/use-premium";
 import { useErrorMessage } from "@/hooks/ui/use-error-message";
@@ -29,6 +33,7 @@ export function PlanOffer(): ReactNode {
   const { isPremium } = usePremium();
   const plansQuery = usePlans();
   const request = useBillingRequest();
+  const outcome = useIsPaymentPending() ? "pending" : request.data;
   const [selectedId, setSelectedId] = useState<PlanId>("annual");
 
   const plans = plansQuery.data;
@@ -68,7 +73,7 @@ export function PlanOffer(): ReactNode {
       }
       footer={
         <>
-          <BillingOutcomeBanner outcome={request.data} error={request.error} />
+          <BillingOutcomeBanner outcome={outcome} error={request.error} />
           {plan && (
             <>
               <Button
@@ -77,7 +82,7 @@ export function PlanOffer(): ReactNode {
                 })}
                 isLoading={runningRequestType === "purchase"}
                 isDisabled={
-                  runningRequestType === "restore" || request.data === "pending"
+                  runningRequestType === "restore" || outcome === "pending"
                 }
                 onPress={() =>
                   request.mutate({ type: "purchase", planId: plan.id })

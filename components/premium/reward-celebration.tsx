@@ -6,6 +6,7 @@ import { View } from "react-native";
 import Animated, { ZoomIn } from "react-native-reanimated";
 
 import { useToday } from "@/hooks/core/use-today";
+import { usePremium } from "@/hooks/premium/use-premium";
 import { useRewardLabels } from "@/hooks/premium/use-reward-labels";
 import { playSuccessHaptic } from "@/libs/haptics";
 import { createStyleHook } from "@/libs/theme/theme";
@@ -23,6 +24,7 @@ export function RewardCelebration(): ReactNode {
   const { t } = useTranslation("premium");
   const styles = useStyles();
   const labels = useRewardLabels(getMonth(useToday()));
+  const isSubscribed = Boolean(usePremium().entitlement?.subscription);
   useEffect(playSuccessHaptic, []);
 
   return (
@@ -49,13 +51,18 @@ export function RewardCelebration(): ReactNode {
         <PremiumEmblem size="xl" />
       </Animated.View>
       <Text role="heading" variant="heading" color="onBrand" align="center">
-        {upperFirst(t("reward.celebration", labels))}
+        {isSubscribed
+          ? t("reward.earned")
+          : upperFirst(t("reward.celebration", labels))}
       </Text>
       <Text color="onBrandSecondary" align="center">
         {t("reward.celebrationDetail", labels)}
       </Text>
       <Text variant="label" color="highlight" align="center">
-        {t("reward.earnedDetail", labels)}
+        {t(
+          isSubscribed ? "reward.subscriberDetail" : "reward.earnedDetail",
+          labels,
+        )}
       </Text>
     </Card>
   );

@@ -4,6 +4,8 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 
+import { useUser } from "@/hooks/accounts/use-user";
+import { useLists } from "@/hooks/lists/use-lists";
 import { useOpenSubscriptionSettings } from "@/hooks/premium/use-billing";
 import { usePremium } from "@/hooks/premium/use-premium";
 import { useDeleteAccount } from "@/hooks/privacy/use-delete-account";
@@ -25,6 +27,10 @@ export function DeleteAccountScreen(): ReactNode {
   const { mutate: deleteAccount, isPending, error } = useDeleteAccount();
   const subscription = usePremium().entitlement?.subscription;
   const openSubscriptionSettings = useOpenSubscriptionSettings();
+  const { id: userId } = useUser();
+  const ownSharedLists = (useLists().data ?? []).filter(
+    ({ ownerId, members }) => ownerId === userId && members.length > 1,
+  );
   const confirmationWord = t("deletion.confirmationWord");
 
   return (
@@ -59,6 +65,23 @@ export function DeleteAccountScreen(): ReactNode {
           title={t("deletion.deleted")}
           subtitle={t("deletion.deletedDetail")}
         />
+        {ownSharedLists.map(({ id, name, members }) => (
+          <PreferenceRow
+            key={id}
+            icon="account-multiple-remove"
+            accent="red"
+            title={t("deletion.sharedList", { name })}
+            subtitle={t("deletion.sharedListDetail", {
+              names: members
+                .filter((member) => member.userId !== userId)
+                .map(
+                  ({ displayName }) =>
+                    displayName || t("deletion.unnamedMember"),
+                )
+                .join(", "),
+            })}
+          />
+        ))}
         <PreferenceRow
           icon="tag"
           accent="green"

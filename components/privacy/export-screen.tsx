@@ -45,8 +45,15 @@ function ProgressCard({
 
 export function ExportScreen(): ReactNode {
   const { t } = useTranslation(["privacy", "common"]);
-  const { status, error, progress, startExport, cancelExport, shareArchive } =
-    useDataExport();
+  const {
+    status,
+    error,
+    progress,
+    missingPhotoCount,
+    startExport,
+    cancelExport,
+    shareArchive,
+  } = useDataExport();
   const showError = useErrorToast();
 
   const footers = {
@@ -79,7 +86,16 @@ export function ExportScreen(): ReactNode {
     ),
     success: (
       <>
-        <Banner tone="success" icon="check-circle" title={t("export.ready")} />
+        <Banner
+          tone="success"
+          icon="check-circle"
+          title={t("export.ready")}
+          message={
+            missingPhotoCount > 0
+              ? t("export.missingPhotos", { count: missingPhotoCount })
+              : undefined
+          }
+        />
         <Button
           label={t("export.share")}
           icon="export-variant"

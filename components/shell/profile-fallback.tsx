@@ -1,9 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useSignOut } from "@/hooks/accounts/use-sign-out";
-
-import { Button } from "../ui/button";
+import { SignOutButton } from "../accounts/sign-out-button";
 import { ErrorState } from "../ui/error-state";
 import { Screen } from "../ui/screen";
 import { SkeletonRows } from "../ui/skeleton";
@@ -17,21 +15,11 @@ export function ProfileFallback({
   onRetry: () => unknown;
 }): ReactNode {
   const { t } = useTranslation("accounts");
-  const { confirmSignOut, isSigningOut } = useSignOut();
   return (
     <Screen
       variant="tab"
       title={t("appName")}
-      footer={
-        error && (
-          <Button
-            variant="text"
-            label={t("signOut.action")}
-            isLoading={isSigningOut}
-            onPress={confirmSignOut}
-          />
-        )
-      }
+      footer={error && <SignOutButton />}
     >
       {error ? (
         <ErrorState error={error} onRetry={onRetry} />

@@ -109,13 +109,10 @@ export function TextField({
 const useStyles = createStyleHook((colors) => ({
   input: {
     flex: 1,
-    minWidth: 0,
     minHeight: SIZES.touchTarget,
     padding: 0,
     fontSize: TYPOGRAPHY.body.fontSize,
     color: colors.text,
-    outlineWidth: 0,
-    outlineStyle: "solid",
   },
   field: { gap: SPACING.xs + SPACING.xxs },
   frame: {

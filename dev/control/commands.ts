@@ -1,3 +1,4 @@
+import { revokeSessions } from "@notinha/functions/accounts/revoke-sessions";
 import { requireUser } from "@notinha/functions/core/require-user";
 import { runMaintenanceTasks } from "@notinha/functions/run-maintenance";
 
@@ -10,6 +11,7 @@ import type { ReceiptSample } from "../samples/receipt-samples";
 import type { Scenarios } from "../scenarios/scenario";
 import { scenarios } from "../scenarios/scenarios";
 import { seedData } from "../seed/seed-data";
+import { findUserDocuments } from "./find-user-documents";
 import { reserveCity } from "./reserve-city";
 import { runUserOperation } from "./run-user-operation";
 import { createTestUser } from "./test-users";
@@ -76,6 +78,12 @@ const commands = {
   },
 
   callOperation: runUserOperation,
+
+  findUserDocuments,
+
+  /** What a password reset on another phone does to this one. */
+  revokeSessions: (services: DevServices, { userId }: { userId: string }) =>
+    revokeSessions(services, userId),
 };
 
 export type ControlCommands = typeof commands;

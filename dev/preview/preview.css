@@ -126,3 +126,10 @@ textarea:focus {
 .confirmation .destructive {
   color: light-dark(#c40013, #ff8a84);
 }
+
+/* A native text input has no focus ring and no minimum width. */
+input,
+textarea {
+  min-width: 0;
+  outline: none;
+}

@@ -30,8 +30,10 @@ const WARM_WORKER_COUNT = 4;
 type BackendOptions = {
   port: number;
   dataDirectory: string;
-  /** Keeps the data, rebuilds on change and accepts connections from the network. */
+  /** Keeps the data and rebuilds on change. */
   isInteractive: boolean;
+  /** Lets a phone, and anyone else on the network, reach the emulators. */
+  isOpenToNetwork?: boolean;
 };
 
 type Backend = { emulators: ChildProcess; callControl: CallControl };
@@ -70,6 +72,7 @@ export async function startBackend({
   port,
   dataDirectory,
   isInteractive,
+  isOpenToNetwork = false,
 }: BackendOptions): Promise<Backend> {
   const standInDirectory = join(dataDirectory, "stand-ins");
   await mkdir(standInDirectory, { recursive: true });
@@ -93,7 +96,7 @@ export async function startBackend({
   const [emulators] = await Promise.all([
     startEmulators({
       port,
-      host: isInteractive ? "0.0.0.0" : "127.0.0.1",
+      host: isOpenToNetwork ? "0.0.0.0" : "127.0.0.1",
       functionsDirectory: "functions",
       exportDirectory: isInteractive ? join(dataDirectory, "emulators") : null,
       maxHeapMegabytes: MAX_HEAP_MEGABYTES,

@@ -20,15 +20,18 @@ function waitForExpo(port: number): Promise<unknown> {
   });
 }
 
-function printSummary(port: number): void {
+function printSummary(port: number, isOpenToNetwork: boolean): void {
   const lanAddress = Object.values(networkInterfaces())
     .flat()
     .find((entry) => entry?.family === "IPv4" && !entry.internal)?.address;
+  const phoneHint = isOpenToNetwork
+    ? `http://${lanAddress ?? "localhost"}:${port} in a development build. Everyone on this network can reach the stack.`
+    : "Start with: npm run dev -- --phone";
   console.log(`
 Notinha is ready (process ${process.pid}). Ctrl-C stops it.
 
   Browser preview   http://localhost:${port}
-  Phone             http://${lanAddress ?? "localhost"}:${port} in a development build
+  Phone             ${phoneHint}
   Moderator page    ${getWebUrl({ host: "localhost", port })}/admin/
 
   Free              ${TEST_LOGINS.free.email}
@@ -42,7 +45,10 @@ Sign-in codes appear here, and in the panel that the app's DEV button opens.
 
 runCommand(async () => {
   const { values } = parseArgs({
-    options: { port: { type: "string", default: String(DEFAULT_DEV_PORT) } },
+    options: {
+      port: { type: "string", default: String(DEFAULT_DEV_PORT) },
+      phone: { type: "boolean", default: false },
+    },
   });
   const port = parsePort(values.port);
   await checkPrerequisites(port);
@@ -52,6 +58,7 @@ runCommand(async () => {
     port,
     dataDirectory: join(REPOSITORY_DIRECTORY, ".data", String(port)),
     isInteractive: true,
+    isOpenToNetwork: values.phone,
   });
   console.log(
     "Seeding… The first start writes a year of prices and takes longer.",
@@ -60,10 +67,17 @@ runCommand(async () => {
 
   const expo = startScript(
     EXPO_SCRIPT,
-    ["start", "dev", "--dev-client", "--port", String(port)],
+    [
+      "start",
+      "dev",
+      "--dev-client",
+      values.phone ? "--lan" : "--localhost",
+      "--port",
+      String(port),
+    ],
     { cwd: REPOSITORY_DIRECTORY, env: EXPO_ENVIRONMENT },
   );
-  void waitForExpo(port).then(() => printSummary(port));
+  void waitForExpo(port).then(() => printSummary(port, values.phone));
   await Promise.race([
     waitForExit(expo),
     waitForExit(emulators).then((exitCode) => {

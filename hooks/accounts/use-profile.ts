@@ -64,3 +64,7 @@ export function useUpdateSettings(): (
   const addEntry = useSetAtom(settingsQueue.addEntryAtom);
   return (changes) => runWithErrorToast(() => addEntry(changes));
 }
+
+export function useUnsentSettingCount(): number {
+  return useAtomValue(settingsQueue.entriesAtom).length;
+}

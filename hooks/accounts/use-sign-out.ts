@@ -4,9 +4,10 @@ import { useTranslation } from "react-i18next";
 import { useServices } from "@/services/services-context";
 
 import { useEndSession } from "./use-end-session";
-import { useIsOnline } from "../core/use-is-online";
+import { useUnsentSettingCount } from "./use-profile";
 import { useUnsentEditCount } from "../lists/use-edit-status";
 import { useUnregisterPushToken } from "../notifications/use-push-registration";
+import { useReviewDraftCount } from "../receipts/use-review-draft";
 import { useUnsentScanCount } from "../receipts/use-scan-queue";
 import { useErrorToast } from "../ui/use-error-message";
 
@@ -17,9 +18,12 @@ export function useSignOut(): {
 } {
   const { t } = useTranslation(["accounts", "common"]);
   const { requestConfirmation } = useServices();
-  const unsentScanCount = useUnsentScanCount();
-  const unsentEditCount = useUnsentEditCount();
-  const isOnline = useIsOnline();
+  const lossCounts = {
+    scans: useUnsentScanCount(),
+    listEdits: useUnsentEditCount(),
+    drafts: useReviewDraftCount(),
+    settings: useUnsentSettingCount(),
+  };
   const unregisterPushToken = useUnregisterPushToken();
   const endSession = useEndSession();
 
@@ -32,13 +36,15 @@ export function useSignOut(): {
   });
 
   function getWarning(): string {
-    if (unsentScanCount > 0)
-      return t("signOut.unsentScans", { count: unsentScanCount });
-    return t(
-      isOnline && unsentEditCount === 0
-        ? "signOut.message"
-        : "signOut.unsentChanges",
-    );
+    const losses = (["scans", "listEdits", "drafts", "settings"] as const)
+      .filter((name) => lossCounts[name] > 0)
+      .map(
+        (name) =>
+          `• ${t(`signOut.losses.${name}`, { count: lossCounts[name] })}`,
+      );
+    return losses.length > 0
+      ? [t("signOut.lossIntroduction"), ...losses].join("\n")
+      : t("signOut.message");
   }
 
   return {

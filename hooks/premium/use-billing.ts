@@ -9,8 +9,14 @@ import {
   useQuery,
   type UseQueryResult,
 } from "@tanstack/react-query";
+import { milliseconds } from "date-fns";
+import { attempt } from "es-toolkit";
 import { openURL } from "expo-linking";
+import { useAtom, useAtomValue, useSetAtom } from "jotai";
+import { useEffect } from "react";
+import { z } from "zod";
 
+import { createPersistedAtom } from "@/libs/storage/persisted-atom";
 import type { PurchaseOutcome, RestoreOutcome } from "@/services/premium/types";
 import { useServices } from "@/services/services-context";
 
@@ -20,6 +26,24 @@ const SUBSCRIPTION_SETTINGS_URLS: Record<BillingPlatform, string> = {
   appStore: "https://apps.apple.com/account/subscriptions",
   googlePlay: "https://play.google.com/store/account/subscriptions",
 };
+
+/** The stores cancel an unpaid purchase within three days, and tell the app nothing. Restore asks them earlier. */
+const MAX_PENDING_DURATION_MS = milliseconds({ days: 3 });
+
+const pendingSinceAtom = createPersistedAtom(
+  "pending-purchase",
+  z.int().nullable(),
+  null,
+);
+
+export function useIsPaymentPending(): boolean {
+  const { clock } = useServices();
+  const pendingSince = useAtomValue(pendingSinceAtom);
+  return (
+    pendingSince !== null &&
+    clock.getTime() < pendingSince + MAX_PENDING_DURATION_MS
+  );
+}
 
 export function usePlans(): UseQueryResult<Plan[]> {
   const { billing } = useServices();
@@ -40,13 +64,28 @@ export function useBillingRequest(): UseMutationResult<
   Error,
   BillingRequest
 > {
-  const { billing } = useServices();
+  const { billing, clock } = useServices();
+  const setPendingSince = useSetAtom(pendingSinceAtom);
   return useMutation({
+    // A full disk must not turn the store's answer into an error.
+    onSuccess: (outcome) =>
+      void attempt(() =>
+        setPendingSince(outcome === "pending" ? clock.getTime() : null),
+      ),
     mutationFn: (request): Promise<BillingOutcome> =>
       request.type === "purchase"
         ? billing.purchase(request.planId)
         : billing.restore(),
   });
+}
+
+/** An active subscription means that the pending payment was made. */
+export function useClearPendingPayment(isSubscribed: boolean): void {
+  const [pendingSince, setPendingSince] = useAtom(pendingSinceAtom);
+  useEffect(() => {
+    if (isSubscribed && pendingSince !== null)
+      attempt(() => setPendingSince(null));
+  }, [isSubscribed, pendingSince, setPendingSince]);
 }
 
 /** Returns a function that opens the store's page where a subscription is changed or cancelled. */

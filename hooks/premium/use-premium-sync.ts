@@ -4,6 +4,7 @@ import { useEffect } from "react";
 
 import { useServices } from "@/services/services-context";
 
+import { useClearPendingPayment } from "./use-billing";
 import { usePremium } from "./use-premium";
 import { useAlerts } from "../alerts/use-alerts";
 import { useIsOnline } from "../core/use-is-online";
@@ -13,7 +14,7 @@ export function usePremiumSync(): void {
   const { billing } = useServices();
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
-  usePremium();
+  useClearPendingPayment(Boolean(usePremium().entitlement?.subscription));
   useAlerts();
 
   useEffect(() => {

@@ -18,6 +18,7 @@ type DataExport = {
   error: Error | null;
   /** Null until the first receipts are in the archive. */
   progress: ExportProgress | null;
+  missingPhotoCount: number;
   startExport: () => void;
   cancelExport: () => void;
   shareArchive: () => Promise<void>;
@@ -57,7 +58,7 @@ export function useDataExport(): DataExport {
   }
   useEffect(() => discardRun, []);
 
-  const { status, error, mutate, reset } = useMutation({
+  const { status, error, data, mutate, reset } = useMutation({
     async mutationFn() {
       discardRun();
       setProgress(null);
@@ -65,13 +66,14 @@ export function useDataExport(): DataExport {
       const controller = new AbortController();
       currentRun.current = { archive, controller };
       const { signal } = controller;
-      await writeExportArchive({
+      const result = await writeExportArchive({
         source: createExportSource(services),
         appendBytes: archive.append,
         onProgress: setProgress,
         signal,
       });
       if (!signal.aborted) await archive.share();
+      return result;
     },
   });
 
@@ -79,6 +81,7 @@ export function useDataExport(): DataExport {
     status,
     error,
     progress,
+    missingPhotoCount: data?.missingPhotoCount ?? 0,
     startExport: () => mutate(),
     cancelExport() {
       discardRun();

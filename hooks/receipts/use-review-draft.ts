@@ -5,7 +5,7 @@ import {
   reviewDraftSchema,
 } from "@notinha/domain/receipts/review/review-draft";
 import { attempt, omit } from "es-toolkit";
-import { atom, useAtom, useSetAtom } from "jotai";
+import { atom, useAtom, useAtomValue, useSetAtom } from "jotai";
 import { useMemo } from "react";
 import { z } from "zod";
 
@@ -64,4 +64,8 @@ export function useReviewDraft({ receipt, detail }: ReadReceipt): {
 
 export function useDeleteReviewDraft(): (receiptId: string) => void {
   return useSetAtom(deleteDraftAtom);
+}
+
+export function useReviewDraftCount(): number {
+  return Object.keys(useAtomValue(reviewDraftsAtom)).length;
 }

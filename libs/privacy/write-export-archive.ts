@@ -5,7 +5,7 @@ import type {
 } from "@notinha/domain/operations";
 import { exportSectionSchema } from "@notinha/domain/privacy/operations";
 import { milliseconds } from "date-fns";
-import { chunk, retry } from "es-toolkit";
+import { chunk, retry, sortBy } from "es-toolkit";
 import { strToU8, Zip, ZipDeflate, ZipPassThrough } from "fflate";
 
 const PARALLEL_RECEIPT_COUNT = 4;
@@ -84,53 +84,89 @@ async function addSections(
   }
 }
 
-async function addReceipt(
-  zip: Zip,
-  receipt: ExportedReceipt,
+/** Returns null for a photo that the server does not deliver although it can be reached. */
+async function fetchPhoto(
+  imagePath: string,
   { source, signal }: ExportOptions,
-): Promise<void> {
-  const directory = `receipts/${receipt.purchasedAt ?? "undated"}_${receipt.id}`;
-  addJsonFile(zip, `${directory}/receipt.json`, receipt);
-  if (receipt.status === "discarded") return;
-  for (const [index, imagePath] of receipt.imagePaths.entries()) {
-    const image = await retry(() => source.fetchImage(imagePath), {
+): Promise<Uint8Array | null> {
+  try {
+    return await retry(() => source.fetchImage(imagePath), {
       ...RETRY_OPTIONS,
       signal,
     });
-    addFile(
-      zip,
-      new ZipPassThrough(`${directory}/photo-${index + 1}.webp`),
-      image,
-    );
+  } catch {
+    // A native download reports no status. This request throws when the cause is the connection.
+    await source.fetchSection({ section: "profile", cursor: null });
+    return null;
   }
 }
 
-async function addReceipts(zip: Zip, options: ExportOptions): Promise<void> {
-  let csv = "";
-  let exportedReceiptCount = 0;
+/** Returns the paths of the photos that are left out. */
+async function addReceipt(
+  zip: Zip,
+  { csvRows, ...receipt }: ExportedReceipt,
+  options: ExportOptions,
+): Promise<string[]> {
+  const directory = `receipts/${receipt.purchasedAt ?? "undated"}_${receipt.id}`;
+  addJsonFile(zip, `${directory}/receipt.json`, receipt);
+  if (receipt.status === "discarded") return [];
+  const missingPaths: string[] = [];
+  for (const [index, imagePath] of receipt.imagePaths.entries()) {
+    const path = `${directory}/photo-${index + 1}.webp`;
+    const photo = await fetchPhoto(imagePath, options);
+    if (photo) addFile(zip, new ZipPassThrough(path), photo);
+    else missingPaths.push(path);
+  }
+  return missingPaths;
+}
+
+function getPurchaseOrderKey({ purchasedAt, detail }: ExportedReceipt): string {
+  return `${purchasedAt ?? "undated"} ${detail?.purchaseTime ?? ""}`;
+}
+
+/** Returns the paths of the photos that are left out. */
+async function addReceipts(
+  zip: Zip,
+  options: ExportOptions,
+): Promise<string[]> {
+  let csvHeader = "";
+  const csvParts: { orderKey: string; rows: string }[] = [];
+  const missingPaths: string[] = [];
   for await (const page of fetchPages(
     (cursor) => options.source.fetchReceipts({ cursor }),
     options.signal,
   )) {
-    csv += page.csv;
+    csvHeader = page.csvHeader;
     for (const receipts of chunk(page.receipts, PARALLEL_RECEIPT_COUNT)) {
-      await Promise.all(
+      const results = await Promise.all(
         receipts.map((receipt) => addReceipt(zip, receipt, options)),
       );
-      exportedReceiptCount += receipts.length;
+      missingPaths.push(...results.flat());
+      csvParts.push(
+        ...receipts.map((receipt) => ({
+          orderKey: getPurchaseOrderKey(receipt),
+          rows: receipt.csvRows,
+        })),
+      );
       options.onProgress({
-        exportedReceiptCount,
+        exportedReceiptCount: csvParts.length,
         totalReceiptCount: page.totalReceiptCount,
       });
     }
   }
-  addFile(zip, new ZipDeflate("receipt-lines.csv"), strToU8(csv));
+  const csvRows = sortBy(csvParts, ["orderKey"]).map(({ rows }) => rows);
+  addFile(
+    zip,
+    new ZipDeflate("receipt-lines.csv"),
+    strToU8(csvHeader + csvRows.join("")),
+  );
+  return missingPaths;
 }
 
 /** Streams a ZIP archive of the user's data to `appendBytes`. Only one page and a few photos are in memory at a time. */
 export async function writeExportArchive(
   options: ExportOptions,
-): Promise<void> {
+): Promise<{ missingPhotoCount: number }> {
   const zip = new Zip((error, bytes) => {
     if (error) throw error;
     if (options.signal.aborted) return;
@@ -145,6 +181,9 @@ export async function writeExportArchive(
     }
   });
   await addSections(zip, options);
-  await addReceipts(zip, options);
+  const missingPaths = await addReceipts(zip, options);
+  if (missingPaths.length > 0)
+    addJsonFile(zip, "missing-photos.json", missingPaths);
   zip.end();
+  return { missingPhotoCount: missingPaths.length };
 }

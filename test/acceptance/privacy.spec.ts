@@ -10,6 +10,7 @@ import {
   waitForIndexedPrices,
 } from "../support/browser/receipt-steps";
 import {
+  callControl,
   createIsolatedUser,
   createUser,
   runScenario,
@@ -26,6 +27,12 @@ test("check 12: after deletion, signing in gives an empty account, and shared pr
   // The scenario's other store has five.
   await waitForIndexedPrices(user, 7 + 5);
 
+  const findUserDocuments = () =>
+    callControl("findUserDocuments", { userId: user.id });
+  expect(await findUserDocuments()).toEqual(
+    expect.arrayContaining(["receipts", "receiptDetails", "priceObservations"]),
+  );
+
   await app.open("/me");
   await pressButton(page, "Delete account");
   await expect(getButton(page, "Delete my account")).toBeDisabled();
@@ -35,6 +42,7 @@ test("check 12: after deletion, signing in gives an empty account, and shared pr
   await pressButton(page, /^Curitiba/);
   await expectMapTab(page);
 
+  await expect.poll(findUserDocuments).toEqual([]);
   await app.navigate("/receipts?tab=published");
   await expect(page.getByText("No receipts published yet")).toBeVisible();
   expect(

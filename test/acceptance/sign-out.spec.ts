@@ -9,7 +9,8 @@ import {
 } from "../support/browser/account-steps";
 import { getButton, pressButton } from "../support/browser/buttons";
 import { expect, test } from "../support/browser/fixtures";
-import { createUser } from "../support/control";
+import { READING_TIMEOUT_MS } from "../support/browser/receipt-steps";
+import { callControl, createUser } from "../support/control";
 
 test("the next user of the phone gets nothing of an unsent change", async ({
   app,
@@ -47,7 +48,7 @@ test("signing out warns about an unsent scan, which the next user does not get",
   await pressButton(page, "Back");
 
   const dialog = await requestSignOut(page);
-  await expect(dialog).toContainText("1 receipt hasn't been sent yet");
+  await expect(dialog).toContainText("1 receipt that hasn't been sent");
   await confirmSignOut(dialog);
   await app.setSwitches({ isOnline: true });
   await signInWithPassword(page, nextUser.email, TEST_PASSWORD);
@@ -55,4 +56,28 @@ test("signing out warns about an unsent scan, which the next user does not get",
   await app.navigate("/receipts");
 
   await expect(page.getByText("Nothing pending")).toBeVisible();
+});
+
+test("a password reset elsewhere keeps the unsent scan, and Sign-in says why it appeared", async ({
+  app,
+  page,
+}) => {
+  const user = await createUser();
+  await app.signIn(user, "/scan");
+  await app.setSwitches({ cameraPermission: "granted" });
+  await expect(getButton(page, "Take photo")).toBeVisible();
+  await app.setSwitches({ isOnline: false });
+  await pressButton(page, "Take photo");
+  await expect(page.getByText("Waiting for connection")).toBeVisible();
+
+  await callControl("revokeSessions", { userId: user.id });
+  await app.setSwitches({ isOnline: true });
+
+  await expect(page.getByText("Please sign in again")).toBeVisible();
+  await signInWithPassword(page, user.email, TEST_PASSWORD);
+  await expectMapTab(page);
+  await app.navigate("/receipts");
+  await expect(getButton(page, /Ready to review/)).toBeVisible({
+    timeout: READING_TIMEOUT_MS,
+  });
 });

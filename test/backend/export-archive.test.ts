@@ -18,7 +18,10 @@ import {
   TEST_TIME,
   type TestCaller,
 } from "../support/backend";
-import { addPublishedReceipt } from "../support/receipt-factories";
+import {
+  addPublishedReceipt,
+  buildReading,
+} from "../support/receipt-factories";
 
 const backend = setUpTestBackend();
 
@@ -127,4 +130,43 @@ test("a dropped request does not end the export", async () => {
   expect(await exportFiles({ ...source, fetchReceipts })).toHaveProperty([
     "receipt-lines.csv",
   ]);
+});
+
+test("a photo that is missing on the server is named in the archive", async () => {
+  const user = await backend.addUser();
+  const receiptId = await addPublishedReceipt(backend, user);
+  await backend.services.mediaStorage.deleteDirectory(user.id);
+
+  const files = await exportFiles(createSource(user));
+
+  expect(JSON.parse(files["missing-photos.json"])).toEqual([
+    `receipts/2027-03-20_${receiptId}/photo-1.webp`,
+  ]);
+});
+
+test("CSV rows are in purchase order", async () => {
+  const user = await backend.addUser();
+  for (const day of ["19", "02", "11"])
+    await addPublishedReceipt(
+      backend,
+      user,
+      buildReading({ purchaseDate: `2027-03-${day}` }),
+    );
+
+  const files = await exportFiles(createSource(user));
+
+  expect(files["receipt-lines.csv"].match(/^\d\d/gm).join()).toBe(
+    "02,02,11,11,19,19",
+  );
+});
+
+test("the archive has no push token", async () => {
+  const user = await backend.addUser({
+    pushToken: "secret-token",
+    pushPlatform: "ios",
+  });
+
+  const files = await exportFiles(createSource(user));
+
+  expect(files["profile.json"]).not.toContain("secret-token");
 });

@@ -1,9 +1,6 @@
 import "@notinha/functions/create-functions";
 import "@notinha/functions/receipts/media/firestore-media-storage";
 
-import { readdirSync, readFileSync } from "node:fs";
-import { join } from "node:path";
-
 import {
   getFormatVersion,
   parseStoredDocument,
@@ -12,33 +9,22 @@ import { defineCollection } from "@notinha/functions/core/collection";
 import { partition, uniq } from "es-toolkit";
 
 import { listCollectionIds } from "../support/collections";
+import { listLeafValues, readStoredSamples } from "../support/stored-samples";
 
 jest.mock("@notinha/functions/core/collection", () => {
   const actual = jest.requireActual("@notinha/functions/core/collection");
   return { ...actual, defineCollection: jest.fn(actual.defineCollection) };
 });
 
-const SAMPLE_DIRECTORY = join(__dirname, "../stored-data");
-
 const schemas = new Map(jest.mocked(defineCollection).mock.calls);
 
-// Each file maps collection ids to documents as a release wrote them. Add files, and never change one.
-const samples = readdirSync(SAMPLE_DIRECTORY)
-  .filter((fileName) => fileName.startsWith("firestore-"))
-  .flatMap((fileName) =>
-    Object.entries(
-      JSON.parse(
-        readFileSync(join(SAMPLE_DIRECTORY, fileName), "utf8"),
-        (_key, value) =>
-          value?.type === "Buffer" ? Buffer.from(value) : value,
-      ),
-    ),
-  )
-  .map(([collectionId, { formatVersion, ...fields }]) => ({
+const samples = readStoredSamples("firestore").map(
+  ([collectionId, { formatVersion, ...fields }]) => ({
     collectionId,
     formatVersion,
     fields,
-  }));
+  }),
+);
 
 const [currentSamples, earlierSamples] = partition(
   samples,
@@ -51,13 +37,6 @@ function openSample({ collectionId, formatVersion, fields }) {
     id: "sample",
     data: () => ({ formatVersion, ...fields }),
   });
-}
-
-function listValues(value) {
-  if (value === null) return [];
-  return typeof value === "object"
-    ? Object.values(value).flatMap(listValues)
-    : [value];
 }
 
 test("every collection has a sample", () => {
@@ -76,8 +55,8 @@ test.each(currentSamples)(
 test.each(earlierSamples)(
   "a version $formatVersion document of $collectionId keeps every value when migrated",
   (sample) => {
-    expect(listValues(openSample(sample))).toEqual(
-      expect.arrayContaining(listValues(sample.fields)),
+    expect(listLeafValues(openSample(sample))).toEqual(
+      expect.arrayContaining(listLeafValues(sample.fields)),
     );
   },
 );

@@ -4,12 +4,11 @@ import { join } from "node:path";
 import { createOfflineQueue } from "@/libs/queue/offline-queue";
 import { createPersistedAtom } from "@/libs/storage/persisted-atom";
 
-// The file records what version 1 wrote. Add a sample for new state, and never change an existing one.
-import samples from "../stored-data/device-version-1.json";
 import {
   createMemoryFileStorage,
   createStateStore,
 } from "../support/memory-file-storage";
+import { readStoredSamples } from "../support/stored-samples";
 
 jest.mock("@/libs/queue/offline-queue", () => ({
   createOfflineQueue: jest.fn(
@@ -22,7 +21,7 @@ jest.mock("@/libs/storage/persisted-atom", () => ({
   ),
 }));
 
-const samplesByFileName: Record<string, { value: unknown }> = samples;
+const samples = readStoredSamples("device");
 
 /** Loads every module that declares persisted state, so that the mocks record the declarations. */
 function loadStateModules(directory: string): void {
@@ -45,33 +44,32 @@ function listDeclarations<State>(
 loadStateModules(join(__dirname, "../../hooks"));
 loadStateModules(join(__dirname, "../../libs"));
 
-function createStoreWithSample(fileName: string) {
-  const fileStorage = createMemoryFileStorage();
-  fileStorage.writeText(
-    `users/test/${fileName}`,
-    JSON.stringify(samplesByFileName[fileName]),
+const atomsByFileName = new Map([
+  ...listDeclarations(createPersistedAtom).map(([name, atom]) => [
+    `${name}.json`,
+    atom,
+  ]),
+  ...listDeclarations(createOfflineQueue).map(([name, queue]) => [
+    `${name}/1.json`,
+    queue.entriesAtom,
+  ]),
+]);
+
+test("every state file has a sample", () => {
+  expect(new Set(samples.map(([fileName]) => fileName))).toEqual(
+    new Set(atomsByFileName.keys()),
   );
-  return createStateStore(fileStorage);
-}
+});
 
-test.each(listDeclarations(createPersistedAtom))(
-  "a version 1 file of %s opens whole",
-  (name, atom) => {
-    const fileName = `${name}.json`;
+test.each(samples)("a sample of %s opens whole", (fileName, sample) => {
+  const fileStorage = createMemoryFileStorage();
+  fileStorage.writeText(`users/test/${fileName}`, JSON.stringify(sample));
 
-    expect([createStoreWithSample(fileName).get(atom)]).toMatchObject([
-      samplesByFileName[fileName]?.value,
-    ]);
-  },
-);
+  const state = createStateStore(fileStorage).get(
+    atomsByFileName.get(fileName),
+  );
 
-test.each(listDeclarations(createOfflineQueue))(
-  "a version 1 entry of %s opens whole",
-  (name, queue) => {
-    const fileName = `${name}/1.json`;
-
-    expect(
-      createStoreWithSample(fileName).get(queue.entriesAtom),
-    ).toMatchObject([samplesByFileName[fileName]?.value]);
-  },
-);
+  expect([state]).toMatchObject([
+    fileName.includes("/") ? [sample.value] : sample.value,
+  ]);
+});

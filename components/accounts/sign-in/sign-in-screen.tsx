@@ -4,6 +4,8 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useAuthUserId } from "@/hooks/accounts/use-auth-user-id";
+import { useHasOpenSession } from "@/hooks/accounts/use-open-session";
 import {
   type CredentialMethod,
   useCredentialSignIn,
@@ -14,6 +16,7 @@ import { SIZES, SPACING } from "@/libs/theme/tokens";
 
 import { LegalNotice } from "./legal-notice";
 import { SignInArtwork } from "./sign-in-artwork";
+import { Banner } from "../../ui/banner";
 import { Button, type ButtonProps } from "../../ui/button";
 import { LightStatusBar } from "../../ui/light-status-bar";
 import { Text } from "../../ui/text";
@@ -29,6 +32,8 @@ export function SignInScreen(): ReactNode {
   const router = useRouter();
   const methods = useSignInMethods();
   const signIn = useCredentialSignIn();
+  const [hasOpenSession, setHasOpenSession] = useHasOpenSession();
+  const wasSessionEnded = useAuthUserId() === null && hasOpenSession;
 
   function getCredentialButtonProps(method: CredentialMethod): ButtonProps {
     const isRunning = signIn.isPending && signIn.variables === method;
@@ -49,7 +54,9 @@ export function SignInScreen(): ReactNode {
       <LightStatusBar />
       <View style={[styles.hero, { paddingTop: insets.top + SPACING.lg }]}>
         <View style={styles.artwork}>
-          {height >= MIN_HEIGHT_FOR_ARTWORK && <SignInArtwork />}
+          {height >= MIN_HEIGHT_FOR_ARTWORK && !wasSessionEnded && (
+            <SignInArtwork />
+          )}
         </View>
         <Text role="heading" variant="display" color="onBrand">
           {t("appName")}
@@ -64,6 +71,15 @@ export function SignInScreen(): ReactNode {
           { paddingBottom: Math.max(insets.bottom, SPACING.xl) },
         ]}
       >
+        {wasSessionEnded && (
+          <Banner
+            tone="warning"
+            icon="lock-reset"
+            title={t("signIn.endedTitle")}
+            message={t("signIn.endedMessage")}
+            onDismiss={() => setHasOpenSession(false)}
+          />
+        )}
         {methods.apple && (
           <Button
             variant="inverse"

@@ -13,6 +13,8 @@ export const ACCOUNT_ERROR_CODES = [
   "codeExpired",
   "codeAttemptsExceeded",
   "codeDeliveryFailed",
+  "codeRecipientRefused",
+  "accountDeleted",
   "credentialsInvalid",
   "providerFailed",
   "passkeyRejected",

@@ -55,7 +55,10 @@ export function createUser(
   return {
     id: authSubject,
     authSubject,
-    displayName: displayName.slice(0, MAX_DISPLAY_NAME_LENGTH),
+    // The cut can fall inside an emoji, and leave half of its surrogate pair.
+    displayName: displayName
+      .slice(0, MAX_DISPLAY_NAME_LENGTH)
+      .replace(/\p{Cs}/u, ""),
     createdAt: now,
     homeCity: null,
     radiusKm: DEFAULT_RADIUS_KM,

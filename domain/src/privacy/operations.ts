@@ -38,10 +38,12 @@ export const privacyOperations = {
     input: z.object({ cursor: cursorSchema }),
     output: z.object({
       receipts: z.array(
-        receiptSchema.extend({ detail: receiptDetailSchema.nullable() }),
+        receiptSchema.extend({
+          detail: receiptDetailSchema.nullable(),
+          csvRows: z.string(),
+        }),
       ),
-      /** The page's part of the CSV file. The first page's part starts with the header. */
-      csv: z.string(),
+      csvHeader: z.string(),
       totalReceiptCount: z.int(),
       nextCursor: cursorSchema,
     }),

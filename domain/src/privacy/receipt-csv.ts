@@ -1,10 +1,13 @@
-import { stringify } from "csv-stringify/sync";
+import { type Options, stringify } from "csv-stringify/sync";
 
 import { formatCnpj } from "../fiscal/cnpj";
 import type { Language } from "../primitives";
 import type { Receipt, ReceiptDetail } from "../receipts/receipt";
 
-type ExportedReceipt = Pick<Receipt, "status" | "store" | "purchasedAt"> & {
+type ExportedReceipt = Pick<
+  Receipt,
+  "id" | "status" | "store" | "purchasedAt"
+> & {
   detail: Pick<ReceiptDetail, "taxId" | "lines"> | null;
 };
 
@@ -23,7 +26,11 @@ const TEXTS = {
       "Total",
       "Desconto",
       "Compartilhado",
+      "Nota",
+      "Situação",
     ],
+    published: "publicada",
+    unpublished: "em revisão",
     yes: "sim",
     no: "não",
   },
@@ -41,7 +48,11 @@ const TEXTS = {
       "Total",
       "Discount",
       "Shared",
+      "Receipt",
+      "Status",
     ],
+    published: "published",
+    unpublished: "in review",
     yes: "yes",
     no: "no",
   },
@@ -52,7 +63,7 @@ function formatDecimal(value: number, fractionDigitCount: number): string {
 }
 
 function createRows(
-  { status, store, purchasedAt, detail }: ExportedReceipt,
+  { id, status, store, purchasedAt, detail }: ExportedReceipt,
   language: Language,
 ): (string | null)[][] {
   if (!detail) return [];
@@ -72,21 +83,29 @@ function createRows(
     status === "published" && line.shared
       ? TEXTS[language].yes
       : TEXTS[language].no,
+    id,
+    status === "published"
+      ? TEXTS[language].published
+      : TEXTS[language].unpublished,
   ]);
 }
 
-/** Writes one row per receipt line as a Brazilian spreadsheet expects: semicolons, decimal commas and a byte order mark. */
+/** As a Brazilian spreadsheet expects, with decimal commas in the cells and a byte order mark before the header. */
+const CSV_OPTIONS: Options = {
+  delimiter: ";",
+  record_delimiter: "windows",
+  quoted_match: /[\r\n]/,
+  escape_formulas: true,
+};
+
+export function createCsvHeader(language: Language): string {
+  return stringify([TEXTS[language].header], { ...CSV_OPTIONS, bom: true });
+}
+
+/** Writes one row per receipt line. */
 export function createReceiptCsv(
-  receipts: ExportedReceipt[],
+  receipt: ExportedReceipt,
   language: Language,
-  hasHeader: boolean,
 ): string {
-  const rows = receipts.flatMap((receipt) => createRows(receipt, language));
-  return stringify(hasHeader ? [TEXTS[language].header, ...rows] : rows, {
-    bom: hasHeader,
-    delimiter: ";",
-    record_delimiter: "windows",
-    quoted_match: /[\r\n]/,
-    escape_formulas: true,
-  });
+  return stringify(createRows(receipt, language), CSV_OPTIONS);
 }

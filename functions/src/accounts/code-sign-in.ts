@@ -5,6 +5,7 @@ import type {
 import { AppError } from "@notinha/domain/errors";
 import { milliseconds } from "date-fns";
 import * as logger from "firebase-functions/logger";
+import type { SMTPError } from "nodemailer/lib/smtp-connection";
 
 import { consumeRateLimit, type RateLimit } from "../core/rate-limit";
 import type { FunctionServices } from "../core/services";
@@ -53,13 +54,18 @@ export async function sendCode(
       });
   } catch (cause) {
     // An SMTP error's message can quote the address, so only its code is logged.
-    logger.error("Sign-in code delivery failed", {
-      channel,
-      errorCode: cause instanceof Error && "code" in cause ? cause.code : null,
-    });
-    throw new AppError("codeDeliveryFailed", `The ${channel} sender failed`, {
-      cause,
-    });
+    const {
+      code: errorCode = null,
+      command,
+      responseCode = 0,
+    } = cause as SMTPError;
+    logger.error("Sign-in code delivery failed", { channel, errorCode });
+    const isRecipientRefused = command === "RCPT TO" && responseCode >= 500;
+    throw new AppError(
+      isRecipientRefused ? "codeRecipientRefused" : "codeDeliveryFailed",
+      `The ${channel} sender failed`,
+      { cause },
+    );
   }
   return { requestToken };
 }

@@ -5,7 +5,7 @@ import type { UserRecord } from "firebase-admin/auth";
 
 import type { OperationHandler } from "../core/feature";
 import { getUserCollection } from "./collections";
-import { requireAccount } from "./require-account";
+import { findAccount } from "./require-account";
 import { getSessionsValidFrom } from "./revoke-sessions";
 
 /** Firebase's own API creates such accounts without limit, and each would count as a user in reports and confirmations. */
@@ -27,11 +27,16 @@ export const createProfile: OperationHandler<
   const reference = getUserCollection(firestore).doc(identity.id);
   await firestore.runTransaction(async (transaction) => {
     if ((await transaction.get(reference)).exists) return;
-    const account = await requireAccount(auth, identity.id);
-    if (isUnverifiedPasswordAccount(account))
+    const account = await findAccount(auth, { uid: identity.id });
+    if (!account)
+      throw new AppError(
+        "accountDeleted",
+        "The ID token's account was deleted",
+      );
+    if (account.disabled || isUnverifiedPasswordAccount(account))
       throw new AppError(
         "unauthenticated",
-        "The account's email is not verified",
+        "The account is disabled, or its email is not verified",
       );
     transaction.create(reference, {
       ...createUser(

@@ -5,6 +5,7 @@ import { milliseconds } from "date-fns";
 import { sortBy } from "es-toolkit";
 import type { UserRecord } from "firebase-admin/auth";
 
+import { listData } from "../core/collection";
 import type { OperationHandlers } from "../core/feature";
 import { createHashId } from "../core/hash";
 import { consumeRateLimit, type RateLimit } from "../core/rate-limit";
@@ -55,10 +56,7 @@ export const listPasskeys: Handlers["listPasskeys"] = async (
 ) => {
   const { docs } = await queryUserPasskeys(firestore, user.id).get();
   return {
-    passkeys: sortBy(
-      docs.map((document) => document.data()),
-      ["createdAt"],
-    ),
+    passkeys: sortBy(listData(docs), ["createdAt"]),
   };
 };
 

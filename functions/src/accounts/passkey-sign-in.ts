@@ -5,6 +5,7 @@ import type {
 } from "@notinha/domain/accounts/passkey";
 import { AppError } from "@notinha/domain/errors";
 
+import { updateDocumentIfExists } from "../core/collection";
 import { createHashId } from "../core/hash";
 import type { FunctionServices } from "../core/services";
 import { getPasskeyCollection } from "./collections";
@@ -49,6 +50,9 @@ export async function finishPasskeySignIn(
   );
   // A custom token for a deleted uid would create that account again.
   await requireAccount(auth, passkey.userId);
-  await reference.update({ counter, lastUsedAt: clock.getTime() });
+  await updateDocumentIfExists(reference, {
+    counter,
+    lastUsedAt: clock.getTime(),
+  });
   return { customToken: await auth.createCustomToken(passkey.userId) };
 }

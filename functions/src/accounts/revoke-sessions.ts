@@ -1,6 +1,6 @@
 import type { UserRecord } from "firebase-admin/auth";
 
-import { findUser } from "../core/require-user";
+import { updateDocumentIfExists } from "../core/collection";
 import type { FunctionServices } from "../core/services";
 import { NO_PUSH_TOKEN } from "../notifications/push-tokens";
 import { getUserCollection } from "./collections";
@@ -19,11 +19,8 @@ export async function revokeSessions(
 ): Promise<void> {
   await auth.revokeRefreshTokens(userId);
   const sessionsValidFrom = getSessionsValidFrom(await auth.getUser(userId));
-  await firestore.runTransaction(async (transaction) => {
-    if (!(await findUser(firestore, userId, transaction))) return;
-    transaction.update(getUserCollection(firestore).doc(userId), {
-      sessionsValidFrom,
-      ...NO_PUSH_TOKEN,
-    });
+  await updateDocumentIfExists(getUserCollection(firestore).doc(userId), {
+    sessionsValidFrom,
+    ...NO_PUSH_TOKEN,
   });
 }

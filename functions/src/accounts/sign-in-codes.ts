@@ -61,7 +61,8 @@ export async function redeemCode(
       if (stored.attemptCount >= MAX_CODE_ATTEMPT_COUNT)
         return "codeAttemptsExceeded";
       if (stored.codeHash !== hashCode(attempt)) {
-        transaction.update(reference, {
+        transaction.set(reference, {
+          ...stored,
           attemptCount: stored.attemptCount + 1,
         });
         return "codeIncorrect";

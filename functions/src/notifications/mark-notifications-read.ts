@@ -8,12 +8,19 @@ export const markNotificationsRead: OperationHandler<
   typeof notificationOperations.markNotificationsRead
 > = async ({ firestore }, user, { notificationIds }) => {
   const collection = getNotificationCollection(firestore);
-  const notifications = await getDocumentsById(collection, notificationIds);
-  const batch = firestore.batch();
-  for (const { id, userId, read } of notifications.values()) {
-    if (userId === user.id && !read)
-      batch.update(collection.doc(id), { read: true });
-  }
-  await batch.commit();
+  await firestore.runTransaction(async (transaction) => {
+    const notifications = await getDocumentsById(
+      collection,
+      notificationIds,
+      transaction,
+    );
+    for (const notification of notifications.values()) {
+      if (notification.userId === user.id && !notification.read)
+        transaction.set(collection.doc(notification.id), {
+          ...notification,
+          read: true,
+        });
+    }
+  });
   return {};
 };

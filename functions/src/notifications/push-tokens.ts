@@ -1,6 +1,7 @@
 import type { notificationOperations } from "@notinha/domain/notifications/operations";
 
 import { getUserCollection } from "../accounts/collections";
+import { updateDocument } from "../core/collection";
 import type { OperationHandler } from "../core/feature";
 import { findUser } from "../core/require-user";
 import type { FunctionServices } from "../core/services";
@@ -18,8 +19,9 @@ export const registerPushToken: OperationHandler<
     );
     const [holder] = holders.docs;
     if (holder?.id === user.id) return;
-    if (holder) transaction.update(holder.ref, NO_PUSH_TOKEN);
-    transaction.update(users.doc(user.id), {
+    const profile = await transaction.get(users.doc(user.id));
+    if (holder) updateDocument(transaction, holder, NO_PUSH_TOKEN);
+    updateDocument(transaction, profile, {
       pushToken: token,
       pushPlatform: platform,
     });
@@ -36,7 +38,8 @@ export async function removePushToken(
   const reference = getUserCollection(firestore).doc(userId);
   await firestore.runTransaction(async (transaction) => {
     const user = await findUser(firestore, userId, transaction);
-    if (user?.pushToken === token) transaction.update(reference, NO_PUSH_TOKEN);
+    if (user?.pushToken === token)
+      transaction.set(reference, { ...user, ...NO_PUSH_TOKEN });
   });
 }
 

@@ -1,6 +1,7 @@
 import { AppError } from "@notinha/domain/errors";
 import { isPremium } from "@notinha/domain/premium/entitlement";
 
+import { listData } from "../core/collection";
 import type { FunctionServices } from "../core/services";
 import { getEntitlementCollection } from "./collections";
 
@@ -17,10 +18,7 @@ export async function hasPremium(
     .where("activeUntil", ">", now)
     .limit(MAX_UNEXPIRED_ENTITLEMENT_COUNT)
     .get();
-  return isPremium(
-    unexpired.docs.map((snapshot) => snapshot.data()),
-    now,
-  );
+  return isPremium(listData(unexpired.docs), now);
 }
 
 export async function requirePremium(

@@ -50,8 +50,14 @@ export const refreshPlaySubscriptions: MaintenanceTask = async (services) => {
       } catch (error) {
         logger.warn("Subscription refresh failed", { reason: String(error) });
         const isTokenInvalid = getErrorCode(error) === "purchaseInvalid";
-        await snapshot.ref.update({
-          "state.refreshAt": isTokenInvalid ? null : now + RETRY_DELAY_MS,
+        await services.firestore.runTransaction(async (transaction) => {
+          const stored = (await transaction.get(snapshot.ref)).data();
+          const refreshAt = isTokenInvalid ? null : now + RETRY_DELAY_MS;
+          if (stored)
+            transaction.set(snapshot.ref, {
+              ...stored,
+              state: { ...stored.state, refreshAt },
+            });
         });
       }
     }),

@@ -37,6 +37,7 @@ const ERROR_TEXT_KEYS: Partial<
   codeAttemptsExceeded: "codeExpired",
   rateLimited: "rateLimited",
   codeDeliveryFailed: "codeDeliveryFailed",
+  codeRecipientRefused: "codeDeliveryFailed",
 };
 
 function renderAddressForm(texts: DeletionPageTexts, address: string): string {

@@ -3,12 +3,20 @@ import type {
   ExportSection,
   privacyOperations,
 } from "@notinha/domain/privacy/operations";
-import { createReceiptCsv } from "@notinha/domain/privacy/receipt-csv";
+import {
+  createCsvHeader,
+  createReceiptCsv,
+} from "@notinha/domain/privacy/receipt-csv";
+import { omit } from "es-toolkit";
 import { FieldPath, type Query } from "firebase-admin/firestore";
 
 import { exportCredentials } from "../accounts/export-credentials";
 import { getAlertCollection } from "../alerts/collections";
-import { type CollectionGetter, getDocumentsById } from "../core/collection";
+import {
+  type CollectionGetter,
+  getDocumentsById,
+  listData,
+} from "../core/collection";
 import type { OperationHandler } from "../core/feature";
 import type { FunctionServices } from "../core/services";
 import { exportUserLists } from "../lists/export-user-lists";
@@ -48,7 +56,7 @@ async function readPage<Data>(
   const ordered = query.orderBy(FieldPath.documentId()).limit(pageSize);
   const { docs } = await (cursor ? ordered.startAfter(cursor) : ordered).get();
   return {
-    records: docs.map((snapshot) => snapshot.data()),
+    records: listData(docs),
     nextCursor: docs[pageSize - 1]?.id ?? null,
   };
 }
@@ -98,7 +106,10 @@ const readProductConfirmations: SectionReader = async (
 };
 
 const SECTION_READERS: Record<ExportSection, SectionReader> = {
-  profile: async (_services, user) => ({ records: [user], nextCursor: null }),
+  profile: async (_services, user) => ({
+    records: [omit(user, ["pushToken"])],
+    nextCursor: null,
+  }),
   credentials: createRecordReader(exportCredentials),
   lists: createRecordReader(exportUserLists),
   priceObservations: createCollectionReader(getObservationCollection),
@@ -134,8 +145,11 @@ export const exportReceipts: OperationHandler<
     detail: details.get(receipt.id) ?? null,
   }));
   return {
-    receipts,
-    csv: createReceiptCsv(receipts, user.language, cursor === null),
+    receipts: receipts.map((receipt) => ({
+      ...receipt,
+      csvRows: createReceiptCsv(receipt, user.language),
+    })),
+    csvHeader: createCsvHeader(user.language),
     totalReceiptCount: total.data().count,
     nextCursor,
   };

@@ -9,6 +9,9 @@ export const accountsEn = {
     phone: "Use phone",
     passkey: "Use passkey",
     action: "Sign in",
+    endedTitle: "Please sign in again",
+    endedMessage:
+      "Your session ended, for example because your password was changed. Unsent receipts and edits are still on this phone.",
     legalNotice:
       "Your photos are never public. By continuing, you accept the <terms>Terms</terms> and the <privacy>Privacy Policy</privacy>.",
   },
@@ -159,19 +162,27 @@ export const accountsEn = {
     title: "Sign out?",
     message:
       "Your receipts and lists stay in your account, and are removed from this phone.",
-    unsentChanges:
-      "Changes to your lists and settings that haven't been sent yet will be lost.",
-    unsentScans_one:
-      "{{count}} receipt hasn't been sent yet. If you sign out now, it will be deleted.",
-    unsentScans_other:
-      "{{count}} receipts haven't been sent yet. If you sign out now, they will be deleted.",
+    lossIntroduction: "If you sign out now, you lose:",
+    losses: {
+      scans_one: "1 receipt that hasn't been sent",
+      scans_other: "{{count}} receipts that haven't been sent",
+      listEdits_one: "1 list change that hasn't been sent",
+      listEdits_other: "{{count}} list changes that haven't been sent",
+      drafts_one: "your edits to 1 receipt in review",
+      drafts_other: "your edits to {{count}} receipts in review",
+      settings_one: "1 setting that hasn't been sent",
+      settings_other: "{{count}} settings that haven't been sent",
+    },
   },
   errors: {
     codeIncorrect: "That code isn't right. Check it and try again.",
     codeExpired: "That code has expired. Ask for a new one.",
     codeAttemptsExceeded: "Too many wrong codes. Ask for a new one.",
     codeDeliveryFailed:
-      "We couldn't send the code. Check what you entered and try again.",
+      "We can't send codes right now. The problem is on our side: try again in a few minutes, or sign in another way.",
+    codeRecipientRefused:
+      "That address doesn't accept messages. Check what you entered.",
+    accountDeleted: "This account was deleted.",
     credentialsInvalid: "That e-mail and password don't match.",
     providerFailed: "That sign-in didn't finish. Try again or use another way.",
     passkeyRejected: "The passkey didn't work. Try again or use another way.",

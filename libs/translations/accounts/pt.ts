@@ -11,6 +11,9 @@ export const accountsPt: typeof accountsEn = {
     phone: "Usar celular",
     passkey: "Usar passkey",
     action: "Entrar",
+    endedTitle: "Entre de novo",
+    endedMessage:
+      "Sua sessão terminou, por exemplo porque a senha foi trocada. As notas e alterações não enviadas continuam neste celular.",
     legalNotice:
       "Suas fotos nunca são públicas. Ao continuar, você aceita os <terms>Termos</terms> e a <privacy>Política de Privacidade</privacy>.",
   },
@@ -161,19 +164,27 @@ export const accountsPt: typeof accountsEn = {
     title: "Sair da conta?",
     message:
       "Suas notas e listas ficam guardadas na sua conta, para quando você voltar.",
-    unsentChanges:
-      "As alterações em listas e ajustes que ainda não foram enviadas serão perdidas.",
-    unsentScans_one:
-      "{{count}} nota ainda não foi enviada. Se você sair agora, ela será apagada.",
-    unsentScans_other:
-      "{{count}} notas ainda não foram enviadas. Se você sair agora, elas serão apagadas.",
+    lossIntroduction: "Se sair agora, você perde:",
+    losses: {
+      scans_one: "1 nota ainda não enviada",
+      scans_other: "{{count}} notas ainda não enviadas",
+      listEdits_one: "1 alteração de lista ainda não enviada",
+      listEdits_other: "{{count}} alterações de lista ainda não enviadas",
+      drafts_one: "o que você editou em 1 nota em revisão",
+      drafts_other: "o que você editou em {{count}} notas em revisão",
+      settings_one: "1 ajuste ainda não enviado",
+      settings_other: "{{count}} ajustes ainda não enviados",
+    },
   },
   errors: {
     codeIncorrect: "Código incorreto. Confira e tente de novo.",
     codeExpired: "Este código expirou. Peça outro.",
     codeAttemptsExceeded: "Você errou o código muitas vezes. Peça outro.",
     codeDeliveryFailed:
-      "Não conseguimos enviar o código. Confira o que você digitou e tente de novo.",
+      "Não conseguimos enviar códigos agora. O problema é nosso: tente em alguns minutos ou entre de outro jeito.",
+    codeRecipientRefused:
+      "Esse endereço não aceita mensagens. Confira o que você digitou.",
+    accountDeleted: "Esta conta foi excluída.",
     credentialsInvalid: "E-mail ou senha incorretos.",
     providerFailed: "Não deu para entrar. Tente de novo ou use outra opção.",
     passkeyRejected:

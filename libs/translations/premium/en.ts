@@ -71,6 +71,8 @@ export const premiumEn = {
     earned: "Goal reached",
     earnedDetail:
       "Your Premium runs from {{nextMonth}} 1 to {{nextMonth}} {{nextMonthLastDay}}.",
+    subscriberDetail:
+      "You have Premium in {{nextMonth}} even if you cancel. Your subscription keeps charging until you cancel it in the store.",
     celebration: "{{nextMonth}} is on us!",
     celebrationDetail:
       "That's {{goal}} receipts this month. Thanks for helping your neighbours save.",

@@ -73,6 +73,8 @@ export const premiumPt: typeof premiumEn = {
     earned: "Meta batida",
     earnedDetail:
       "Seu Premium vale de 1º a {{nextMonthLastDay}} de {{nextMonth}}.",
+    subscriberDetail:
+      "Você tem Premium em {{nextMonth}} mesmo se cancelar. A assinatura continua sendo cobrada até você cancelar na loja.",
     celebration: "{{nextMonth}} é por nossa conta!",
     celebrationDetail:
       "Foram {{goal}} notas neste mês. Obrigado por ajudar a vizinhança a economizar.",

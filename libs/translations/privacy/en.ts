@@ -15,6 +15,9 @@ export const privacyEn = {
     progress: "{{exportedReceiptCount}} of {{totalReceiptCount}} receipts",
     keepOpen: "Keep this screen open until it finishes.",
     ready: "Your file is ready",
+    missingPhotos_one: "1 photo could not be downloaded. The file says which.",
+    missingPhotos_other:
+      "{{count}} photos could not be downloaded. The file says which.",
     share: "Save or share",
     failed: "The export did not finish",
   },
@@ -23,6 +26,9 @@ export const privacyEn = {
     deleted: "Deleted for good",
     deletedDetail:
       "Your profile, receipts, photos, own lists, alerts and any Premium that you earned.",
+    sharedList: "The list “{{name}}” goes too",
+    sharedListDetail: "Also for {{names}}.",
+    unnamedMember: "a member without a name",
     kept: "The prices you shared stay",
     keptDetail: "They keep helping other shoppers, with no link to you.",
     subscription: "Cancel your subscription in the store",

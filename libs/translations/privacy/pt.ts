@@ -17,6 +17,9 @@ export const privacyPt: typeof privacyEn = {
     progress: "{{exportedReceiptCount}} de {{totalReceiptCount}} notas",
     keepOpen: "Deixe esta tela aberta até terminar.",
     ready: "Seu arquivo está pronto",
+    missingPhotos_one: "1 foto não pôde ser baixada. O arquivo diz qual.",
+    missingPhotos_other:
+      "{{count}} fotos não puderam ser baixadas. O arquivo diz quais.",
     share: "Salvar ou compartilhar",
     failed: "A exportação não terminou",
   },
@@ -25,6 +28,9 @@ export const privacyPt: typeof privacyEn = {
     deleted: "Apagamos de vez",
     deletedDetail:
       "Seu perfil, suas notas, fotos, listas, alertas e o Premium que você ganhou.",
+    sharedList: "A lista “{{name}}” também some",
+    sharedListDetail: "Inclusive para {{names}}.",
+    unnamedMember: "um membro sem nome",
     kept: "Os preços compartilhados ficam",
     keptDetail:
       "Eles seguem ajudando outras pessoas, sem nenhuma ligação com você.",

@@ -201,14 +201,16 @@ describe("sending a code", () => {
     });
   });
 
-  test("reports a mail server that refuses the message", async () => {
+  test.each([
+    ["codeRecipientRefused", { command: "RCPT TO", responseCode: 550 }],
+    ["codeDeliveryFailed", { command: "RCPT TO", responseCode: 451 }],
+    ["codeDeliveryFailed", { command: "CONN", code: "ESOCKET" }],
+  ])("reports %s for the SMTP failure %j", async (code, failure) => {
     backend.services.mailSender = {
-      sendMail: () => Promise.reject(new Error("550 No such mailbox")),
+      sendMail: () => Promise.reject(Object.assign(new Error("SMTP"), failure)),
     };
 
-    await expect(receiveCode(backend)).rejects.toMatchObject({
-      code: "codeDeliveryFailed",
-    });
+    await expect(receiveCode(backend)).rejects.toMatchObject({ code });
   });
 });
 

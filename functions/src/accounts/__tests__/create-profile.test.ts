@@ -31,7 +31,7 @@ test("the token of a deleted account creates no profile", async () => {
     { language: "pt" },
   );
 
-  await expect(result).rejects.toMatchObject({ code: "unauthenticated" });
+  await expect(result).rejects.toMatchObject({ code: "accountDeleted" });
 });
 
 test("a password account with an unverified address gets no profile", async () => {

@@ -92,7 +92,7 @@ test("a token issued before the deletion is refused at once", async () => {
 
   await expect(
     backend.callOperation(user, "createProfile", { language: "pt" }),
-  ).rejects.toMatchObject({ code: "unauthenticated" });
+  ).rejects.toMatchObject({ code: "accountDeleted" });
   await expect(addQueuedReceipt(backend, user)).rejects.toMatchObject({
     code: "unauthenticated",
   });
