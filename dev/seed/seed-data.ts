@@ -7,6 +7,7 @@ import { z } from "zod";
 import type { DevServices } from "../functions/dev-services";
 import { addSeedProducts, addSeedStore } from "./add-catalog";
 import { importPrices } from "./import-prices";
+import { importSampleCatalog } from "./import-sample-catalog";
 import { HISTORY_DAY_COUNT, listPrices, type SeedCatalog } from "./list-prices";
 import { SEED_PRODUCTS } from "./products";
 import { seedLogins } from "./seed-logins";
@@ -30,6 +31,7 @@ async function seedCatalog(services: DevServices): Promise<SeedState> {
     const { id } = await addSeedStore(services, store);
     storeIds.push(id);
   }
+  await importSampleCatalog(services);
   const products = await addSeedProducts(services, SEED_PRODUCTS);
   return {
     storeIds,

@@ -12,15 +12,17 @@ import {
 } from "../src/imports/import-report";
 import { setModeratorRole } from "../src/moderation/role";
 import { rebuildPriceIndex } from "../src/prices/rebuild-index";
-import { rebuildSearchIndex } from "../src/products/load-catalog";
+import { importCatalog } from "../src/products/catalog-entries";
+import { rebuildSearchIndex } from "../src/products/rebuild-catalog";
 import { rebuildStoreCells } from "../src/stores/rebuild-store-cells";
 
 const USAGE = `Usage: npm run operator -- --project PROJECT_ID COMMAND
 
   grant-moderator EMAIL    Gives an account the moderator role
   revoke-moderator EMAIL   Takes the role away
+  import-catalog FILE      Names barcodes from the columns gtin, name, brand and quantity
   rebuild-price-index      Derives the price index again from the observations
-  rebuild-search-index     Writes the search snapshot again from the products
+  rebuild-search-index     Reads the products again with the present vocabulary, and writes their snapshot
   rebuild-store-cells      Writes the map's cells again from the stores`;
 
 function parseEmail(text: string | undefined): string {
@@ -49,6 +51,10 @@ async function runCommand([name, argument]: string[]): Promise<string> {
     case "revoke-moderator":
       await setModeratorRole(getAuth(), parseEmail(argument), false);
       return "Revoked, with immediate effect.";
+    case "import-catalog":
+      return runImport(argument, (bytes) =>
+        importCatalog(getFirestore(), bytes),
+      );
     case "rebuild-price-index":
       await rebuildPriceIndex({
         firestore: getFirestore(),

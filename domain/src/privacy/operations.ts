@@ -12,6 +12,7 @@ export const exportSectionSchema = z.enum([
   "priceObservations",
   "priceFlags",
   "productConfirmations",
+  "productNameProposals",
   "storePinVotes",
   "monthlySpending",
   "alerts",

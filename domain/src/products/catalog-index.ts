@@ -28,9 +28,13 @@ export class CatalogIndex {
     return this.productsByPosition.length;
   }
 
+  removeProduct(id: string): void {
+    const position = this.positionsById.get(id);
+    if (position !== undefined) this.productsByPosition[position] = null;
+  }
+
   setProduct(product: CatalogProduct): void {
-    const oldPosition = this.positionsById.get(product.id);
-    if (oldPosition !== undefined) this.productsByPosition[oldPosition] = null;
+    this.removeProduct(product.id);
     const position = this.productsByPosition.push(product) - 1;
     this.positionsById.set(product.id, position);
     if (product.barcode) this.idsByBarcode.set(product.barcode, product.id);

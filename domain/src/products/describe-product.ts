@@ -56,7 +56,8 @@ function getBaseKind({ kind, isKindCertain }: Description): Kind | null {
   return isKindCertain && kind?.category !== "pharmacy" ? kind : null;
 }
 
-function formatKind(description: Description): string | null {
+/** Returns the kind with its variants, as products store it. */
+export function formatKind(description: Description): string | null {
   const kind = getBaseKind(description);
   return (
     kind && [kind.label, ...listVariants(description.words, kind)].join(" ")

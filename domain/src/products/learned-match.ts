@@ -15,6 +15,8 @@ export const learnedMatchSchema = z.object({
   confirmations: z.array(z.object({ userId: idSchema, productId: idSchema })),
   /** The users in `confirmations`, for account deletion to query. */
   userIds: z.array(idSchema),
+  /** The products in `confirmations`, for a product's removal to query. */
+  confirmedProductIds: z.array(idSchema).default([]),
 });
 export type LearnedMatch = z.infer<typeof learnedMatchSchema>;
 
@@ -26,11 +28,18 @@ function replaceConfirmations(
     ...match,
     confirmations,
     userIds: confirmations.map(({ userId }) => userId),
+    confirmedProductIds: confirmations.map(({ productId }) => productId),
   };
 }
 
 export function createLearnedMatch(description: string): LearnedMatch {
-  return { description, productId: null, confirmations: [], userIds: [] };
+  return {
+    description,
+    productId: null,
+    confirmations: [],
+    userIds: [],
+    confirmedProductIds: [],
+  };
 }
 
 export function getConfirmedProductId(
@@ -51,6 +60,18 @@ export function removeConfirmation(
     match,
     match.confirmations.filter(
       (confirmation) => confirmation.userId !== userId,
+    ),
+  );
+}
+
+export function removeMatchedProduct(
+  match: LearnedMatch,
+  productId: string,
+): LearnedMatch {
+  return replaceConfirmations(
+    match.productId === productId ? { ...match, productId: null } : match,
+    match.confirmations.filter(
+      (confirmation) => confirmation.productId !== productId,
     ),
   );
 }

@@ -12,6 +12,7 @@ import { type Candidate, findCandidates } from "./find-candidates";
 import { measureEvidence } from "./match-evidence";
 import type { SaleUnit } from "./product";
 import {
+  isPlausibleCandidate,
   isSameDescription,
   isUnrelatedProduct,
   hasIdentityConflict,
@@ -31,7 +32,13 @@ const NEW_PRODUCT_ODDS = 0.5;
 /** Keeps an unrelated product below the confidence at which candidates are offered. */
 const UNRELATED_PRODUCT_FACTOR = 0.04;
 
-export type TextMatch = { product: CatalogProduct; confidence: number };
+export type TextMatch = {
+  product: CatalogProduct;
+  confidence: number;
+  /** False when the line shows another brand, size, kind or variant, or too little to tell. */
+  isPlausible: boolean;
+  isLikely: boolean;
+};
 
 function getConfidenceFactor(comparison: Comparison): number {
   if (isUnrelatedProduct(comparison)) return UNRELATED_PRODUCT_FACTOR;
@@ -59,7 +66,12 @@ export function rankCandidates(
       const confidence = (odds / totalOdds) * getConfidenceFactor(comparison);
       const minConfidence =
         isSame && sameCount === 1 ? SAME_DESCRIPTION_CONFIDENCE : 0;
-      return { product, confidence: Math.max(confidence, minConfidence) };
+      return {
+        product,
+        confidence: Math.max(confidence, minConfidence),
+        isPlausible: isSame || isPlausibleCandidate(comparison),
+        isLikely: odds > totalOdds / 2,
+      };
     });
 }
 

@@ -23,6 +23,10 @@ function isUnusualVariant({ role, text }: Term): boolean {
   return role === "variant" && !USUAL_VARIANT_TERMS.has(text);
 }
 
+function isBrand({ role }: Term): boolean {
+  return role === "brand";
+}
+
 /** Includes the usual variants, which may be omitted but not replaced. */
 function isVariantOrName(term: Term): boolean {
   return term.group !== null || isName(term);
@@ -75,7 +79,7 @@ function isBrandShownByBarcode({
 
 /** A shared unknown word may be a plain descriptor, so it does not replace a well-known brand that the line omits. */
 function omitsKnownBrand({ product }: Comparison): boolean {
-  const brandTerms = product.terms.filter(({ role }) => role === "brand");
+  const brandTerms = product.terms.filter(isBrand);
   return (
     product.hasKnownBrand &&
     brandTerms.every((term) => product.missingTerms.includes(term))
@@ -114,6 +118,31 @@ export function hasIdentityConflict(comparison: Comparison): boolean {
     hasConflict(comparison, isVariantOrName) ||
     hasConflict(comparison, ({ role }) => role === "number") ||
     hasConflict(comparison, ({ role }) => role === "container")
+  );
+}
+
+/** A line that names no brand may be of any, but only an equal size makes the question worth asking. */
+function mayHaveSameBrand(comparison: Comparison): boolean {
+  const { line, sizeRelation } = comparison;
+  if (hasSharedName(comparison))
+    return !hasConflict(comparison, isName) && !line.missingTerms.some(isBrand);
+  return (
+    sizeRelation === "equal" &&
+    !line.missingTerms.some((term) => isBrand(term) || term.role === "unknown")
+  );
+}
+
+/** True when the two differ at most in what the line omits, so that a user may be asked whether they are one. */
+export function isPlausibleCandidate(comparison: Comparison): boolean {
+  const { line, sizeRelation } = comparison;
+  return (
+    sizeRelation !== "different" &&
+    sizeRelation !== "otherPack" &&
+    !hasOtherKind(comparison) &&
+    mayHaveSameBrand(comparison) &&
+    !line.missingTerms.some(({ group }) => group === "diet") &&
+    !hasConflict(comparison, ({ group }) => group !== null) &&
+    !hasConflict(comparison, ({ role }) => role === "number")
   );
 }
 

@@ -8,7 +8,7 @@ import { ADJECTIVE_FLAVORS } from "./vocabulary/descriptors";
 import { KINDS_NAMED_BY_FLAVOR } from "./vocabulary/kinds";
 import { inflectForKind, type Kind } from "./vocabulary/lexicon";
 
-const FALLBACK_NAME = "Produto";
+export const FALLBACK_NAME = "Produto";
 
 /** Outside groceries a single abbreviated word may mean anything, so it is expanded only beside a known kind. */
 function expandWord(word: Word, kind: Kind | null): string {

@@ -73,11 +73,12 @@ export const productMatchSchema = z.object({
   category: productCategorySchema,
   /** Products for the user to confirm, best first. Empty when there is nothing to ask. */
   candidates: z.array(
-    productSummarySchema.pick({
-      id: true,
-      canonicalName: true,
-      category: true,
-    }),
+    productSummarySchema
+      .pick({ id: true, canonicalName: true, category: true })
+      .extend({
+        /** True for the one candidate, if any, that is likelier than all others and a new product together. */
+        isLikely: z.boolean().default(false),
+      }),
   ),
 });
 export type ProductMatch = z.infer<typeof productMatchSchema>;

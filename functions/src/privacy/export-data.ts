@@ -29,7 +29,10 @@ import {
   getFlagCollection,
   getObservationCollection,
 } from "../prices/collections";
-import { getLearnedMatchCollection } from "../products/collections";
+import {
+  getLearnedMatchCollection,
+  getProductNameProposalCollection,
+} from "../products/collections";
 import {
   getReceiptCollection,
   getReceiptDetailCollection,
@@ -115,6 +118,9 @@ const SECTION_READERS: Record<ExportSection, SectionReader> = {
   priceObservations: createCollectionReader(getObservationCollection),
   priceFlags: createCollectionReader(getFlagCollection),
   productConfirmations: readProductConfirmations,
+  productNameProposals: createCollectionReader(
+    getProductNameProposalCollection,
+  ),
   storePinVotes: createCollectionReader(getPinVoteCollection),
   monthlySpending: createCollectionReader(getMonthlySpendingCollection),
   alerts: createCollectionReader(getAlertCollection),

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { gunzipSync, gzipSync } from "node:zlib";
 
 import type { CatalogProduct } from "@notinha/domain/products/catalog-index";
+import { repairProductName } from "@notinha/domain/products/stored-product";
 import { chunk, range } from "es-toolkit";
 import type { Firestore } from "firebase-admin/firestore";
 
@@ -26,6 +27,17 @@ export async function getSnapshotTime(firestore: Firestore): Promise<number> {
   return (await getManifestReference(firestore).get()).data()?.syncedAt ?? 0;
 }
 
+/** A page is not validated, for the sake of cold starts, so the one fault that version 1 allowed is repaired here. */
+function parsePage(content: string): CatalogProduct[] {
+  const products = JSON.parse(
+    gunzipSync(Buffer.from(content, "base64")).toString(),
+  ) as CatalogProduct[];
+  return products.map((product) => ({
+    ...product,
+    canonicalName: repairProductName(product.canonicalName),
+  }));
+}
+
 /** Returns an empty snapshot when there is none or a page is missing, so that the products themselves are read. */
 export async function readCatalogSnapshot(
   firestore: Firestore,
@@ -41,11 +53,8 @@ export async function readCatalogSnapshot(
     pageIds,
   );
   if (pages.size < manifest.pageCount) return emptySnapshot;
-  const products = [...pages.values()].flatMap(
-    (page) =>
-      JSON.parse(
-        gunzipSync(Buffer.from(page.products, "base64")).toString(),
-      ) as CatalogProduct[],
+  const products = [...pages.values()].flatMap((page) =>
+    parsePage(page.products),
   );
   return { products, syncedAt: manifest.syncedAt };
 }

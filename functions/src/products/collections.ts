@@ -1,7 +1,10 @@
 import { idSchema } from "@notinha/domain/primitives";
-import type { CatalogProduct } from "@notinha/domain/products/catalog-index";
 import { learnedMatchSchema } from "@notinha/domain/products/learned-match";
-import { productSummarySchema } from "@notinha/domain/products/product";
+import { productNameSchema } from "@notinha/domain/products/product";
+import {
+  type StoredProduct,
+  storedProductSchema,
+} from "@notinha/domain/products/stored-product";
 import {
   type DocumentReference,
   FieldValue,
@@ -11,15 +14,36 @@ import { z } from "zod";
 
 import { defineCollection } from "../core/collection";
 
-/** Documents also have `updatedAt`, which only `writeProduct` sets and only the index's query reads. */
+/** Documents also have `updatedAt`, which only `writeProduct` sets and only queries read. */
 export const getProductCollection = defineCollection(
   "products",
-  productSummarySchema.extend({ mergedIntoId: idSchema.nullable() }),
+  storedProductSchema,
 );
 
 export const getLearnedMatchCollection = defineCollection(
   "learnedMatches",
   learnedMatchSchema,
+);
+
+const nameProposalSchema = z.object({
+  id: idSchema,
+  productId: idSchema,
+  userId: idSchema,
+  name: productNameSchema,
+  createdAt: z.int(),
+});
+export type ProductNameProposal = z.infer<typeof nameProposalSchema>;
+
+/** A typed name that only its author sees, until a second user types it or a moderator approves it. */
+export const getProductNameProposalCollection = defineCollection(
+  "productNameProposals",
+  nameProposalSchema,
+);
+
+/** The operator's catalogue, by barcode. An entry is no product, so Search never sees it. */
+export const getCatalogEntryCollection = defineCollection(
+  "catalogEntries",
+  z.object({ name: productNameSchema }),
 );
 
 /** The one document, `current`, that names the newest complete snapshot of the products. */
@@ -36,8 +60,8 @@ export const getCatalogPageCollection = defineCollection(
 
 type ProductWriter = {
   set: (
-    reference: DocumentReference<CatalogProduct>,
-    product: CatalogProduct,
+    reference: DocumentReference<StoredProduct>,
+    product: StoredProduct,
   ) => unknown;
 };
 
@@ -45,10 +69,10 @@ type ProductWriter = {
 export function writeProduct(
   firestore: Firestore,
   writer: ProductWriter,
-  product: CatalogProduct,
+  product: z.input<typeof storedProductSchema>,
 ): void {
   const stampedProduct = {
-    ...product,
+    ...storedProductSchema.parse(product),
     updatedAt: FieldValue.serverTimestamp(),
   };
   writer.set(getProductCollection(firestore).doc(product.id), stampedProduct);

@@ -1,17 +1,26 @@
 import { AppError } from "@notinha/domain/errors";
-import type { CatalogProduct } from "@notinha/domain/products/catalog-index";
 import type { ProductSummary } from "@notinha/domain/products/product";
+import type { StoredProduct } from "@notinha/domain/products/stored-product";
 import type { Firestore, Transaction } from "firebase-admin/firestore";
 
 import { getDocumentsById } from "../core/collection";
 import type { FunctionServices } from "../core/services";
 import { getProductCollection } from "./collections";
 
-export function toProductSummary({
-  mergedIntoId,
-  ...summary
-}: CatalogProduct): ProductSummary {
-  return summary;
+export function toProductSummary(product: ProductSummary): ProductSummary {
+  const { id, canonicalName, barcode, brand, unit } = product;
+  const { imageUrl, category, size, kind } = product;
+  return {
+    id,
+    canonicalName,
+    barcode,
+    brand,
+    unit,
+    imageUrl,
+    category,
+    size,
+    kind,
+  };
 }
 
 /** Returns the products that exist, by requested id. A merged id gives the product that it was merged into. */
@@ -19,11 +28,14 @@ export async function resolveProducts(
   firestore: Firestore,
   ids: string[],
   transaction?: Transaction,
-): Promise<Map<string, CatalogProduct>> {
-  const products = await getDocumentsById(
+): Promise<Map<string, StoredProduct>> {
+  const documents = await getDocumentsById(
     getProductCollection(firestore),
     ids,
     transaction,
+  );
+  const products = new Map(
+    [...documents].filter(([, { isRemoved }]) => !isRemoved),
   );
   const targetIds = [...products.values()].flatMap(
     ({ mergedIntoId }) => mergedIntoId ?? [],

@@ -6,11 +6,14 @@ import type { LineReading } from "@notinha/domain/reading/receipt-reading";
 import { getEditSimilarity } from "@notinha/domain/search/word-similarity";
 import { getChainId } from "@notinha/domain/stores/tax-id";
 import { normalizeText } from "@notinha/domain/text";
+import type { DocumentReference, Transaction } from "firebase-admin/firestore";
 
+import { deleteMatchingDocuments } from "../core/delete-documents";
 import { drainQuery } from "../core/drain-query";
 import { createHashId } from "../core/hash";
 import type { FunctionServices } from "../core/services";
 import { getLearnedMatchCollection } from "./collections";
+import { queryProposals } from "./name-proposals";
 
 /** A misread or reused code belongs to another product, which shows in the description beside it. */
 const MIN_CODE_DESCRIPTION_SIMILARITY = 0.7;
@@ -63,22 +66,34 @@ export function appliesToLine(
   );
 }
 
-/** Removes the user's own confirmations. Products and the matches that apply to everyone link to no user. */
-export function anonymizeUserProducts(
+/** Deletes a match that leads to no product, because its description may be all that is left of a private line. */
+export function saveLearnedMatch(
+  transaction: Transaction,
+  reference: DocumentReference<LearnedMatch>,
+  match: LearnedMatch,
+): void {
+  if (match.productId === null && match.confirmations.length === 0)
+    transaction.delete(reference);
+  else transaction.set(reference, match);
+}
+
+/** Removes the user's own confirmations and typed names. Products and the matches that apply to everyone link to no user. */
+export async function anonymizeUserProducts(
   { firestore }: FunctionServices,
   userId: string,
 ): Promise<void> {
-  return drainQuery(
+  await drainQuery(
     getLearnedMatchCollection(firestore).where(
       "userIds",
       "array-contains",
       userId,
     ),
-    (transaction, snapshot) => {
-      const match = removeConfirmation(snapshot.data(), userId);
-      if (match.productId === null && match.confirmations.length === 0)
-        transaction.delete(snapshot.ref);
-      else transaction.set(snapshot.ref, match);
-    },
+    (transaction, snapshot) =>
+      saveLearnedMatch(
+        transaction,
+        snapshot.ref,
+        removeConfirmation(snapshot.data(), userId),
+      ),
   );
+  await deleteMatchingDocuments(queryProposals(firestore, "userId", userId));
 }

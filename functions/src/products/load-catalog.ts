@@ -2,6 +2,7 @@ import {
   CatalogIndex,
   type CatalogProduct,
 } from "@notinha/domain/products/catalog-index";
+import type { StoredProduct } from "@notinha/domain/products/stored-product";
 import { milliseconds } from "date-fns";
 import { isEqual } from "es-toolkit";
 import {
@@ -10,14 +11,15 @@ import {
   Timestamp,
 } from "firebase-admin/firestore";
 
+import { listData } from "../core/collection";
 import type { FunctionServices } from "../core/services";
 import {
-  type CatalogSnapshot,
   getSnapshotTime,
   readCatalogSnapshot,
   writeCatalogSnapshot,
 } from "./catalog-snapshot";
 import { getProductCollection } from "./collections";
+import { toProductSummary } from "./get-products";
 
 const CHANGE_PAGE_SIZE = 2000;
 
@@ -40,13 +42,13 @@ function queryChanges(firestore: Firestore, syncedAt: number) {
 async function readChanges(
   firestore: Firestore,
   syncedAt: number,
-): Promise<CatalogSnapshot> {
+): Promise<{ products: StoredProduct[]; syncedAt: number }> {
   const query = queryChanges(firestore, syncedAt).limit(CHANGE_PAGE_SIZE);
-  const products: CatalogProduct[] = [];
-  let page: QuerySnapshot<CatalogProduct> = await query.get();
+  const products: StoredProduct[] = [];
+  let page: QuerySnapshot<StoredProduct> = await query.get();
   const readTime = page.readTime.toMillis();
   for (;;) {
-    products.push(...page.docs.map((snapshot) => snapshot.data()));
+    products.push(...listData(page.docs));
     if (page.size < CHANGE_PAGE_SIZE)
       return {
         products,
@@ -54,6 +56,17 @@ async function readChanges(
       };
     page = await query.startAfter(page.docs.at(-1)).get();
   }
+}
+
+function toCatalogProduct(product: StoredProduct): CatalogProduct {
+  return { ...toProductSummary(product), mergedIntoId: product.mergedIntoId };
+}
+
+function applyChange(index: CatalogIndex, storedProduct: StoredProduct): void {
+  const product = toCatalogProduct(storedProduct);
+  if (storedProduct.isRemoved) index.removeProduct(product.id);
+  else if (!isEqual(index.getStoredProduct(product.id), product))
+    index.setProduct(product);
 }
 
 async function openCatalog(firestore: Firestore): Promise<Catalog> {
@@ -74,9 +87,7 @@ async function syncCatalog(firestore: Firestore): Promise<Catalog> {
   const changes = await readChanges(firestore, catalog.syncedAt);
   // A concurrent call may already have applied a later read.
   if (changes.syncedAt < catalog.syncedAt) return catalog;
-  for (const product of changes.products)
-    if (!isEqual(catalog.index.getStoredProduct(product.id), product))
-      catalog.index.setProduct(product);
+  changes.products.forEach((product) => applyChange(catalog.index, product));
   catalog.syncedAt = changes.syncedAt;
   return catalog;
 }
@@ -108,11 +119,14 @@ export async function refreshCatalogSnapshot({
 }
 
 /** Writes a snapshot from the product documents alone, and returns their number. */
-export async function rebuildSearchIndex({
-  firestore,
-}: Pick<FunctionServices, "firestore">): Promise<number> {
-  const snapshot = await readChanges(firestore, 0);
-  await writeCatalogSnapshot(firestore, snapshot);
+export async function rewriteCatalogSnapshot(
+  firestore: Firestore,
+): Promise<number> {
+  const changes = await readChanges(firestore, 0);
+  const products = changes.products
+    .filter(({ isRemoved }) => !isRemoved)
+    .map(toCatalogProduct);
+  await writeCatalogSnapshot(firestore, { ...changes, products });
   catalogsByDatabase.delete(firestore);
-  return snapshot.products.length;
+  return products.length;
 }

@@ -1,21 +1,19 @@
-import type {
-  CatalogIndex,
-  CatalogProduct,
-} from "@notinha/domain/products/catalog-index";
-import { guessCategory } from "@notinha/domain/products/describe-product";
+import type { CatalogIndex } from "@notinha/domain/products/catalog-index";
 import {
   getConfirmedProductId,
   type LearnedMatch,
 } from "@notinha/domain/products/learned-match";
-import { matchText } from "@notinha/domain/products/match-text";
+import type { NamedLine } from "@notinha/domain/products/line-name";
 import {
-  MIN_MATCH_CONFIDENCE,
-  type ProductMatch,
-} from "@notinha/domain/products/product";
-import { formatProductName } from "@notinha/domain/products/product-name";
+  createProductMatch,
+  matchLineText,
+  matchLooseGoods,
+} from "@notinha/domain/products/match-line";
+import type { ProductMatch } from "@notinha/domain/products/product";
 
 import { getDocumentsById } from "../core/collection";
 import type { FunctionServices } from "../core/services";
+import { addImportedNames } from "./catalog-entries";
 import { getLearnedMatchCollection } from "./collections";
 import {
   appliesToLine,
@@ -23,99 +21,69 @@ import {
   type PrintedLine,
 } from "./learned-matches";
 import { loadCatalogIndex } from "./load-catalog";
+import { getOwnProductNames } from "./name-proposals";
 
-/** Below this confidence a candidate is not offered in Review. */
-const MIN_CANDIDATE_CONFIDENCE = 0.05;
+type MatchRequest = {
+  userId: string;
+  taxId: string | null;
+  lines: PrintedLine[];
+};
 
-function createMatch({
-  id,
-  canonicalName,
-  category,
-}: CatalogProduct): ProductMatch {
-  return {
-    productId: id,
-    productName: canonicalName,
-    category,
-    candidates: [],
-  };
+function matchFirstProduct(
+  index: CatalogIndex,
+  productIds: (string | null | undefined)[],
+): ProductMatch | null {
+  const [product] = productIds.flatMap(
+    (id) => (id && index.getProduct(id)) || [],
+  );
+  return product ? createProductMatch(product) : null;
 }
 
-/** The user's own confirmations come before what applies to everyone. */
-function findLearnedProduct(
+function matchLine(
   index: CatalogIndex,
-  matches: LearnedMatch[],
+  line: NamedLine,
+  learnedMatches: LearnedMatch[],
   userId: string,
-): CatalogProduct | undefined {
-  const productIds = [
-    ...matches.map((match) => getConfirmedProductId(match, userId)),
-    ...matches.map(({ productId }) => productId),
-  ];
-  return productIds.flatMap((id) => (id && index.getProduct(id)) || [])[0];
-}
-
-function matchLineText(
-  index: CatalogIndex,
-  { rawText, barcode, unit }: PrintedLine,
 ): ProductMatch {
-  const textMatches = matchText(index, rawText, unit);
-  // Another barcode is nearly always another product, so only the user can say that it is the same.
-  const hasOtherBarcode = (product: CatalogProduct) =>
-    barcode !== null && product.barcode !== null;
-  const [best] = textMatches;
-  if (
-    best &&
-    best.confidence >= MIN_MATCH_CONFIDENCE &&
-    !hasOtherBarcode(best.product)
-  )
-    return createMatch(best.product);
-  const candidates = textMatches
-    .filter(
-      ({ product, confidence }) =>
-        confidence >=
-        (hasOtherBarcode(product)
-          ? MIN_MATCH_CONFIDENCE
-          : MIN_CANDIDATE_CONFIDENCE),
-    )
-    .map(({ product: { id, canonicalName, category } }) => ({
-      id,
-      canonicalName,
-      category,
-    }));
-  return {
-    productId: null,
-    productName: formatProductName(rawText),
-    category: guessCategory(rawText),
-    candidates,
-  };
+  return (
+    matchFirstProduct(
+      index,
+      learnedMatches.map((match) => getConfirmedProductId(match, userId)),
+    ) ??
+    matchLooseGoods(index, line) ??
+    matchFirstProduct(index, [
+      index.getProductByBarcode(line.barcode ?? "")?.id,
+      ...learnedMatches.map(({ productId }) => productId),
+    ]) ??
+    matchLineText(index, line)
+  );
 }
 
-/** Proposes a product for each line: by barcode, then by what the line was confirmed as, then by text. */
+/** Proposes a product for each line, in the order that docs/matching.md gives. It writes nothing. */
 export async function matchProducts(
   services: FunctionServices,
-  {
-    userId,
-    taxId,
-    lines,
-  }: { userId: string; taxId: string | null; lines: PrintedLine[] },
+  { userId, taxId, lines }: MatchRequest,
 ): Promise<ProductMatch[]> {
+  const { firestore } = services;
   const index = await loadCatalogIndex(services);
-  const findByBarcode = ({ barcode }: PrintedLine) =>
-    barcode ? index.getProductByBarcode(barcode) : null;
+  const lacksKnownBarcode = ({ barcode }: PrintedLine) =>
+    !index.getProductByBarcode(barcode ?? "");
   const keyIds = lines
-    .filter((line) => !findByBarcode(line))
+    .filter(lacksKnownBarcode)
     .flatMap((line) => listMatchKeys(line, taxId).map(({ id }) => id));
-  const learnedMatches = await getDocumentsById(
-    getLearnedMatchCollection(services.firestore),
-    keyIds,
-  );
+  const [namedLines, learnedMatches, ownNames] = await Promise.all([
+    addImportedNames(firestore, lines, lacksKnownBarcode),
+    getDocumentsById(getLearnedMatchCollection(firestore), keyIds),
+    getOwnProductNames(firestore, userId),
+  ]);
 
-  return lines.map((line) => {
+  return namedLines.map((line) => {
     const lineMatches = listMatchKeys(line, taxId).flatMap((key) => {
       const match = learnedMatches.get(key.id);
       return match && appliesToLine(match, key, line) ? [match] : [];
     });
-    const product =
-      findByBarcode(line) ?? findLearnedProduct(index, lineMatches, userId);
-    return product ? createMatch(product) : matchLineText(index, line);
+    const match = matchLine(index, line, lineMatches, userId);
+    const ownName = ownNames.get(match.productId ?? "");
+    return { ...match, productName: ownName ?? match.productName };
   });
 }

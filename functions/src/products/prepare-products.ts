@@ -1,134 +1,78 @@
-import { AppError } from "@notinha/domain/errors";
-import {
-  CatalogIndex,
-  type CatalogProduct,
-} from "@notinha/domain/products/catalog-index";
-import { describeProduct } from "@notinha/domain/products/describe-product";
 import {
   confirmProduct,
   createLearnedMatch,
   type LearnedMatch,
 } from "@notinha/domain/products/learned-match";
-import { matchText } from "@notinha/domain/products/match-text";
-import {
-  MIN_MATCH_CONFIDENCE,
-  type ProductSummary,
-} from "@notinha/domain/products/product";
-import { respellProductName } from "@notinha/domain/products/respell-name";
+import type { ProductSummary } from "@notinha/domain/products/product";
+import type { StoredProduct } from "@notinha/domain/products/stored-product";
 import { normalizeText } from "@notinha/domain/text";
 import { isEqual } from "es-toolkit";
 import type { Firestore, Transaction } from "firebase-admin/firestore";
 
 import { getDocumentsById, type PreparedWrite } from "../core/collection";
-import { createHashId } from "../core/hash";
 import type { FunctionServices } from "../core/services";
+import { addImportedNames } from "./catalog-entries";
 import { getLearnedMatchCollection, writeProduct } from "./collections";
 import { resolveProducts, toProductSummary } from "./get-products";
+import { appliesToLine, listMatchKeys } from "./learned-matches";
+import { prepareNameProposals } from "./prepare-name-proposals";
 import {
-  appliesToLine,
-  listMatchKeys,
-  type PrintedLine,
-} from "./learned-matches";
-
-const PRODUCT_ID_LENGTH = 20;
-
-/** `productId` is null for a line that becomes its own product, under `productName`. */
-export type PublishedLine = PrintedLine & {
-  productId: string | null;
-  productName: string;
-};
+  getProductId,
+  omitLooseBarcode,
+  type PublishedLine,
+  type ResolvedLine,
+  resolveLines,
+} from "./resolve-lines";
 
 type ProductRequest = {
   userId: string;
   taxId: string | null;
   lines: PublishedLine[];
 };
-type ResolvedLine = {
-  line: PublishedLine;
-  product: CatalogProduct;
-  isNewProduct: boolean;
+
+type LineProducts = {
+  lines: PublishedLine[];
+  storedProducts: Map<string, StoredProduct>;
 };
 
-/** Concurrent publications of one new product derive the same id, so that one creates it and the other finds it. */
-function getProductId({
-  productId,
-  barcode,
-  productName,
-  unit,
-}: PublishedLine): string {
-  if (productId) return productId;
-  const hash = barcode
-    ? createHashId(barcode)
-    : createHashId(normalizeText(productName) || productName, unit);
-  return hash.slice(0, PRODUCT_ID_LENGTH);
-}
-
-function createProduct(line: PublishedLine): CatalogProduct {
-  if (line.productId)
-    throw new AppError(
-      "notFound",
-      `No product with productId ${line.productId}`,
-    );
-  const canonicalName = respellProductName(line.productName);
-  return {
-    id: getProductId(line),
-    canonicalName,
-    barcode: line.barcode,
-    unit: line.unit,
-    imageUrl: null,
-    mergedIntoId: null,
-    ...describeProduct(canonicalName, line.unit),
-  };
-}
-
-/** A product learns its barcode from one receipt only when the printed text names it too. */
-function canAdoptBarcode(
-  product: CatalogProduct,
-  { barcode, rawText, unit }: PublishedLine,
-): boolean {
-  if (!barcode || product.barcode) return false;
-  const [match] = matchText(new CatalogIndex([product]), rawText, unit);
-  return match !== undefined && match.confidence >= MIN_MATCH_CONFIDENCE;
-}
-
-function resolveLines(
+/** A line becomes its own product when the chosen one was removed, or has another unit: a price per kilogram is not one per pack. */
+async function readLineProducts(
+  firestore: Firestore,
+  transaction: Transaction,
   lines: PublishedLine[],
-  storedProducts: Map<string, CatalogProduct>,
-) {
-  const changedProducts = new Map<string, CatalogProduct>();
-  const resolvedLines = lines.map((line): ResolvedLine => {
-    const storedProduct = storedProducts.get(getProductId(line));
-    const currentProduct =
-      changedProducts.get(storedProduct?.id ?? getProductId(line)) ??
-      storedProduct ??
-      createProduct(line);
-    const product = canAdoptBarcode(currentProduct, line)
-      ? { ...currentProduct, barcode: line.barcode }
-      : currentProduct;
-    if (product !== storedProduct) changedProducts.set(product.id, product);
-    return { line, product, isNewProduct: !storedProduct };
-  });
-  return { resolvedLines, changedProducts };
+): Promise<LineProducts> {
+  const storedProducts = await resolveProducts(
+    firestore,
+    lines.map(getProductId),
+    transaction,
+  );
+  const hasUnusableProduct = ({ productId, unit }: PublishedLine): boolean =>
+    productId !== null && storedProducts.get(productId)?.unit !== unit;
+  if (!lines.some(hasUnusableProduct)) return { lines, storedProducts };
+  return readLineProducts(
+    firestore,
+    transaction,
+    lines.map((line) =>
+      hasUnusableProduct(line) ? { ...line, productId: null } : line,
+    ),
+  );
 }
 
+/** Returns the matches that the lines change, by id. */
 function learnMatches(
   { userId, taxId }: ProductRequest,
   resolvedLines: ResolvedLine[],
   storedMatches: Map<string, LearnedMatch>,
-) {
+): [string, LearnedMatch][] {
   const matches = new Map(storedMatches);
-  for (const { line, product, isNewProduct } of resolvedLines) {
+  for (const { line, productId, isNewProduct } of resolvedLines) {
     for (const key of listMatchKeys(line, taxId)) {
       const match =
         matches.get(key.id) ?? createLearnedMatch(normalizeText(line.rawText));
       if (appliesToLine(match, key, line))
         matches.set(
           key.id,
-          confirmProduct(match, {
-            userId,
-            productId: product.id,
-            isNewProduct,
-          }),
+          confirmProduct(match, { userId, productId, isNewProduct }),
         );
     }
   }
@@ -137,72 +81,77 @@ function learnMatches(
   );
 }
 
-/** A price per kilogram is not a price per pack, so a line in another unit than its product becomes its own product. */
-async function readLineProducts(
-  firestore: Firestore,
-  transaction: Transaction,
-  lines: PublishedLine[],
-): Promise<{
-  lines: PublishedLine[];
-  storedProducts: Map<string, CatalogProduct>;
-}> {
-  const storedProducts = await resolveProducts(
-    firestore,
-    lines.map(getProductId),
-    transaction,
-  );
-  const hasOtherUnit = ({ productId, unit }: PublishedLine): boolean => {
-    const product = productId ? storedProducts.get(productId) : undefined;
-    return product !== undefined && product.unit !== unit;
-  };
-  if (!lines.some(hasOtherUnit)) return { lines, storedProducts };
-  return readLineProducts(
-    firestore,
-    transaction,
-    lines.map((line) =>
-      hasOtherUnit(line) ? { ...line, productId: null } : line,
-    ),
-  );
-}
-
-/** Returns the product of each shared line, creating the new ones and updating the learned matches. */
+/** Returns the product of each shared line. It creates the new ones, improves the names of the others, and updates the learned matches. */
 export async function prepareProducts(
-  { firestore }: FunctionServices,
+  services: FunctionServices,
   transaction: Transaction,
   request: ProductRequest,
 ): Promise<PreparedWrite<ProductSummary[]>> {
-  const { taxId } = request;
+  const { firestore } = services;
+  const { userId, taxId } = request;
   const matchCollection = getLearnedMatchCollection(firestore);
   const { lines, storedProducts } = await readLineProducts(
     firestore,
     transaction,
-    request.lines,
+    request.lines.map(omitLooseBarcode),
   );
-  const { resolvedLines, changedProducts } = resolveLines(
+  const lacksKnownBarcode = (line: PublishedLine): boolean =>
+    !line.barcode ||
+    line.barcode !== storedProducts.get(getProductId(line))?.barcode;
+  const namedLines = await addImportedNames(
+    firestore,
     lines,
+    lacksKnownBarcode,
+    transaction,
+  );
+  const storedMatches = await getDocumentsById(
+    matchCollection,
+    lines
+      .filter(lacksKnownBarcode)
+      .flatMap((line) => listMatchKeys(line, taxId).map(({ id }) => id)),
+    transaction,
+  );
+
+  const { resolvedLines, products } = resolveLines(
+    namedLines,
     storedProducts,
+    (line, productId) =>
+      listMatchKeys(line, taxId).some((key) => {
+        const match = storedMatches.get(key.id);
+        return (
+          match?.productId === productId && appliesToLine(match, key, line)
+        );
+      }),
   );
-  const linesToLearn = resolvedLines.filter(
-    ({ line, product }) => !line.barcode || line.barcode !== product.barcode,
-  );
-  const keyIds = linesToLearn.flatMap(({ line }) =>
-    listMatchKeys(line, taxId).map(({ id }) => id),
-  );
+  const proposals = await prepareNameProposals(services, transaction, {
+    userId,
+    resolvedLines,
+    products,
+  });
   const changedMatches = learnMatches(
     request,
-    linesToLearn,
-    await getDocumentsById(matchCollection, keyIds, transaction),
+    resolvedLines.filter(
+      ({ line, productId }) =>
+        !line.barcode || line.barcode !== products.get(productId)?.barcode,
+    ),
+    storedMatches,
+  );
+  const unchangedProducts = new Map(
+    [...storedProducts.values()].map((product) => [product.id, product]),
   );
 
   return {
-    result: resolvedLines.map(({ product }) => toProductSummary(product)),
+    result: resolvedLines.flatMap(({ productId }) => {
+      const product = proposals.result.get(productId);
+      return product ? toProductSummary(product) : [];
+    }),
     write() {
-      changedProducts.forEach((product) =>
-        writeProduct(firestore, transaction, product),
-      );
-      changedMatches.forEach(([id, match]) =>
-        transaction.set(matchCollection.doc(id), match),
-      );
+      for (const [id, product] of proposals.result)
+        if (!isEqual(product, unchangedProducts.get(id)))
+          writeProduct(firestore, transaction, product);
+      for (const [id, match] of changedMatches)
+        transaction.set(matchCollection.doc(id), match);
+      proposals.write();
     },
   };
 }

@@ -1,32 +1,55 @@
 import { AppError } from "@notinha/domain/errors";
-import { describeProduct } from "@notinha/domain/products/describe-product";
 import type { ProductSummary } from "@notinha/domain/products/product";
-import { collapseWhitespace } from "@notinha/domain/spelling";
+import {
+  deriveProduct,
+  type StoredProduct,
+} from "@notinha/domain/products/stored-product";
+import { cleanText } from "@notinha/domain/text";
+import { isEqual } from "es-toolkit";
+import type { Firestore } from "firebase-admin/firestore";
 
 import { requireData } from "../core/collection";
+import { deleteMatchingDocuments } from "../core/delete-documents";
 import type { FunctionServices } from "../core/services";
 import { getProductCollection, writeProduct } from "./collections";
 import { toProductSummary } from "./get-products";
+import { queryProposals } from "./name-proposals";
 
-/** The brand, category, size and kind follow the new name. */
-export function renameProduct(
-  { firestore }: FunctionServices,
+/** Applies `change` to the current document, unless the product was removed, and writes only a difference. */
+export function changeProduct(
+  firestore: Firestore,
   productId: string,
-  name: string,
-): Promise<ProductSummary> {
+  change: (product: StoredProduct) => StoredProduct,
+): Promise<StoredProduct> {
   return firestore.runTransaction(async (transaction) => {
     const product = requireData(
       await transaction.get(getProductCollection(firestore).doc(productId)),
     );
-    const canonicalName = collapseWhitespace(name);
-    const renamedProduct = {
-      ...product,
-      canonicalName,
-      ...describeProduct(canonicalName, product.unit),
-    };
-    writeProduct(firestore, transaction, renamedProduct);
-    return toProductSummary(renamedProduct);
+    const changedProduct = product.isRemoved ? product : change(product);
+    if (!isEqual(changedProduct, product))
+      writeProduct(firestore, transaction, changedProduct);
+    return changedProduct;
   });
+}
+
+/** Gives a product a moderator's name, which no reading replaces. The brand, category, size and kind follow it. */
+export async function renameProduct(
+  { firestore }: FunctionServices,
+  productId: string,
+  name: string,
+): Promise<ProductSummary> {
+  const renamedProduct = await changeProduct(firestore, productId, (product) =>
+    deriveProduct({
+      ...product,
+      canonicalName: cleanText(name),
+      readings: [],
+      isNameFinal: true,
+    }),
+  );
+  await deleteMatchingDocuments(
+    queryProposals(firestore, "productId", productId),
+  );
+  return toProductSummary(renamedProduct);
 }
 
 /** From now on the source's id, barcode and learned matches lead to the target. Repeating a merge changes nothing. */

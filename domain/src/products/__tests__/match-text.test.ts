@@ -82,7 +82,7 @@ test.each([
   ],
   ["product line", "SAB LUX LIRIO 85G", "Sabonete Lux Orquídea 85 g"],
   ["stage", "APTAMIL 2 800G", "Aptamil 1 800 g"],
-])("another %s is offered but never matched", (_case, rawText, name) => {
+])("another %s is ranked but never matched", (_case, rawText, name) => {
   const matches = matchText(createIndex([name]), rawText, "un");
   expect(matches).toHaveLength(1);
   expect(matches[0].confidence).toBeLessThan(MIN_MATCH_CONFIDENCE);

@@ -11,7 +11,7 @@ export const VARIANT_GROUPS = {
     Parboilizado|parb|parbo|parboil|parbol|parbolizado|parborizado, Arbóreo, Carioca|carioquinha, Fradinho,
     Refinado/a|refin, Cristal|crist, Demerara, Mascavo,
     Extra Virgem|ext virgem|ex virgem|ext virg|extra virg|ex virg|ext vir|ex vir|e virgem|e v, Virgem, Grego,
-    Angus, Caipira|caip, Bovino/a|bov, Suíno/a|suin|sui=Porco,
+    Angus, Primeira|1a, Segunda|2a, Caipira|caip, Bovino/a|bov, Suíno/a|suin|sui=Porco,
     Extra Forte|ext forte|ex forte|extra fort|e forte|ext fort|ex fort|ext for|extra f,
     Meio Amargo|m amargo|meio amar|meio amarg|meio am|m amar|m amarg, Amargo, Tinto|tto, Rosé, Puro Malte|p malte,
     Duplo Malte|d malte, Malzbier|malzb, Escuro/a, Weiss, Bock, Noturno/a=Noite, IPA, Azedo, Aerossol|aero|aer|aerosol, Roll-on, Folha Dupla|f dupla|fd dupla|fl dupla,

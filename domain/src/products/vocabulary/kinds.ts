@@ -39,8 +39,8 @@ export const UNFLAVORED_KINDS = new Set(
 
 /** Nouns that begin the names of unrelated goods, as in "Creme de Parafina", so that another noun leaves the kind in doubt. */
 export const GENERIC_KINDS = new Set(
-  `Água Mineral, Calda, Cera, Cereal, Doce, Farinha, Leite, Massa, Milho, Óleo, Ovo, Pano, Pastilha, Sal,
-  Salgado, Soja`.split(/,\s+/),
+  `Água Mineral, Bife, Calda, Carne, Cera, Cereal, Doce, Espetinho, Farinha, Filé, Frango, Leite, Massa, Milho, Óleo, Ovo,
+  Pano, Pastilha, Peixe, Sal, Salgado, Soja`.split(/,\s+/),
 );
 
 /** The variant that a kind has when its description names none. */

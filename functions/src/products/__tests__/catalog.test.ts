@@ -6,7 +6,8 @@ import { addProduct, buildProduct } from "@/test/support/catalog-factories";
 import { readCatalogSnapshot, writeCatalogSnapshot } from "../catalog-snapshot";
 import { getCatalogPageCollection, writeProduct } from "../collections";
 import { getProducts } from "../get-products";
-import { rebuildSearchIndex, refreshCatalogSnapshot } from "../load-catalog";
+import { refreshCatalogSnapshot } from "../load-catalog";
+import { rebuildSearchIndex } from "../rebuild-catalog";
 import { listEquivalentProducts, searchCatalog } from "../search-catalog";
 import { markProductMerged, renameProduct } from "../update-product";
 
@@ -30,7 +31,7 @@ describe("search", () => {
     expect(await search("0 789123 4567895")).toEqual([product]);
   });
 
-  test("forgets a product's old name", async () => {
+  test("does not find a renamed product by its old name", async () => {
     const { id } = await addProduct(backend.services);
     await search("arroz");
     await renameProduct(backend.services, id, "Feijão Preto Camil 1 kg");

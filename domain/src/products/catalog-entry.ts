@@ -1,0 +1,51 @@
+import { z } from "zod";
+
+import { parseGlobalGtin } from "../fiscal/gtin";
+import { getQueryWords } from "../search/filter-by-query";
+import { createTextSchema } from "../text";
+import { formatPrintedSize, splitPrintedSize } from "./printed-size";
+import { formatProductName } from "./product-name";
+
+const MAX_CELL_LENGTH = 500;
+
+/** A row of a catalogue file, such as an extract of Open Food Facts. */
+export const catalogRowSchema = z.object({
+  gtin: z.string().transform((text, context) => {
+    // A spreadsheet may save a number with a zero fraction or with digit groups.
+    const digits = text.replace(/[.,]00?$/, "").replace(/[\s.,']/g, "");
+    const barcode = /^\d+$/.test(digits) ? parseGlobalGtin(digits) : null;
+    if (barcode) return barcode;
+    context.addIssue(
+      /\de\+/i.test(text)
+        ? "The spreadsheet rounded the number; format the column as text"
+        : "Not a global GTIN with a valid check digit",
+    );
+    return z.NEVER;
+  }),
+  name: createTextSchema(MAX_CELL_LENGTH).regex(/\p{L}/u, "Has no letters"),
+  brand: createTextSchema(MAX_CELL_LENGTH),
+  quantity: createTextSchema(MAX_CELL_LENGTH),
+});
+
+type CatalogRow = Record<"name" | "brand" | "quantity", string>;
+
+/** Returns the name with the quantity, unless it has its own. A count of pieces does not replace a weight. */
+export function appendQuantity({ name, quantity }: CatalogRow): string {
+  const { size } = splitPrintedSize(quantity);
+  const nameSize = splitPrintedSize(name).size;
+  const needsSize =
+    size &&
+    (!nameSize || (nameSize.item.unit === "un" && size.item.unit === "g"));
+  return needsSize ? `${name} ${formatPrintedSize(size)}` : name;
+}
+
+/** Returns a row's full name. Of several brands, separated by commas, the first is the product's own. */
+export function formatCatalogName(row: CatalogRow): string {
+  const nameWords = getQueryWords(row.name);
+  const brands = row.brand.split(",");
+  const hasBrand = brands.some((brand) =>
+    getQueryWords(brand).some((word) => nameWords.includes(word)),
+  );
+  const name = hasBrand ? row.name : `${row.name} ${brands[0] ?? ""}`;
+  return formatProductName(appendQuantity({ ...row, name }));
+}

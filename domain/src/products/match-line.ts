@@ -1,0 +1,93 @@
+import { minBy } from "es-toolkit";
+
+import type { CatalogIndex, CatalogProduct } from "./catalog-index";
+import { guessCategory } from "./describe-product";
+import { type NamedLine, proposeLineName } from "./line-name";
+import { findLooseGoods } from "./loose-goods";
+import { matchText, type TextMatch } from "./match-text";
+import { MIN_MATCH_CONFIDENCE, type ProductMatch } from "./product";
+
+/** Below this confidence a candidate is not worth a question. */
+const MIN_CANDIDATE_CONFIDENCE = 0.05;
+
+export function createProductMatch({
+  id,
+  canonicalName,
+  category,
+}: CatalogProduct): ProductMatch {
+  return {
+    productId: id,
+    productName: canonicalName,
+    category,
+    candidates: [],
+  };
+}
+
+function createNewProductMatch(
+  line: NamedLine,
+  candidates: TextMatch[],
+): ProductMatch {
+  const productName = proposeLineName(line);
+  return {
+    productId: null,
+    productName,
+    category: guessCategory(productName),
+    candidates: candidates.map(
+      ({ product: { id, canonicalName, category }, isLikely }) => ({
+        id,
+        canonicalName,
+        category,
+        isLikely,
+      }),
+    ),
+  };
+}
+
+/** Returns the one product of a line of loose goods, new or not, or null for any other line. */
+export function matchLooseGoods(
+  index: CatalogIndex,
+  line: NamedLine,
+): ProductMatch | null {
+  const goods = findLooseGoods(line);
+  if (!goods) return null;
+  const products = index
+    .listProductsOfKind(goods.kind)
+    .filter(
+      ({ canonicalName, barcode, unit }) =>
+        unit === line.unit &&
+        findLooseGoods({ rawText: canonicalName, barcode, unit }) !== null,
+    )
+    .sort((first, second) => first.id.localeCompare(second.id));
+  // Earlier releases made one product of each spelling. All new prices go to the one with the plainest name.
+  const product = minBy(products, ({ canonicalName }) => canonicalName.length);
+  return product
+    ? createProductMatch(product)
+    : createNewProductMatch(line, []);
+}
+
+/** Matches a line by its text alone, or else proposes a new product with the candidates that the line does not contradict. */
+export function matchLineText(
+  index: CatalogIndex,
+  line: NamedLine,
+): ProductMatch {
+  const textMatches = matchText(index, line.rawText, line.unit);
+  // Another barcode is nearly always another product, so only the user can say that it is the same.
+  const hasOtherBarcode = (product: CatalogProduct) =>
+    line.barcode !== null && product.barcode !== null;
+  const [best] = textMatches;
+  if (
+    best &&
+    best.confidence >= MIN_MATCH_CONFIDENCE &&
+    !hasOtherBarcode(best.product)
+  )
+    return createProductMatch(best.product);
+  const candidates = textMatches.filter(
+    ({ product, confidence, isPlausible }) =>
+      isPlausible &&
+      confidence >=
+        (hasOtherBarcode(product)
+          ? MIN_MATCH_CONFIDENCE
+          : MIN_CANDIDATE_CONFIDENCE),
+  );
+  return createNewProductMatch(line, candidates);
+}
