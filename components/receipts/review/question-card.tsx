@@ -83,6 +83,7 @@ function ProductQuestion(props: ReviewLineProps): ReactNode {
         {line.candidates.map((candidate) => (
           <Chip
             key={candidate.id}
+            isSuggested={candidate.isLikely}
             label={candidate.canonicalName}
             onPress={() =>
               updateDraft((draft) =>
