@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { useAddPhotoAction } from "@/hooks/receipts/use-add-photo-action";
 import { usePurchaseLabel } from "@/hooks/receipts/use-purchase-label";
 import type { ReceiptActions } from "@/hooks/receipts/use-receipt-actions";
 import { useOpenTab } from "@/hooks/ui/use-open-tab";
@@ -31,9 +32,16 @@ const FAILURE_ICONS: Record<FailReason, IconName> = {
 
 const PHOTO_FAIL_REASONS: FailReason[] = ["unreadable", "notReceipt"];
 
-function FailureNotice({ failReason }: { failReason: FailReason }): ReactNode {
+function FailureNotice({
+  receipt,
+  failReason,
+}: {
+  receipt: Receipt;
+  failReason: FailReason;
+}): ReactNode {
   const { t } = useTranslation("receipts");
   const openTab = useOpenTab();
+  const addPhotoAction = useAddPhotoAction(receipt);
   const scanAction: ButtonProps = {
     label: t(
       PHOTO_FAIL_REASONS.includes(failReason)
@@ -42,6 +50,7 @@ function FailureNotice({ failReason }: { failReason: FailReason }): ReactNode {
     ),
     icon: "camera",
     onPress: () => openTab("/scan"),
+    ...(failReason === "itemsMissing" && addPhotoAction),
   };
   return (
     <EmptyState
@@ -132,7 +141,7 @@ export function UnreadReceiptScreen({
     >
       {failReason === "duplicate" && <DuplicateNotice receipt={receipt} />}
       {failReason ? (
-        <FailureNotice failReason={failReason} />
+        <FailureNotice receipt={receipt} failReason={failReason} />
       ) : (
         <ProgressNotice isQueued={receipt.status === "queued"} />
       )}

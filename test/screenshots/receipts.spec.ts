@@ -22,6 +22,7 @@ async function selectSample(app: AppDriver, photo: string): Promise<void> {
 }
 
 const SHUTTER = /^(Tirar foto|Take photo)$/;
+const ADD_PHOTO = /^(Adicionar uma foto|Add a photo)$/;
 const CLOSE = /^(Fechar|Close)$/;
 
 test("scan", async ({ app, page, capture }) => {
@@ -60,6 +61,28 @@ test("scan", async ({ app, page, capture }) => {
   await app.open("/scan");
   await waitForText(page, /configurações|Settings/);
   await capture("scan-denied");
+});
+
+test("add a photo", async ({ app, page, capture }) => {
+  const user = await createUser();
+  const { failedIds } = await runScenario("receiptStates", user);
+  const { path } = await runScenario("incompleteReceipt", user);
+  await app.signIn(user, `/receipt/${failedIds.itemsMissing}`);
+  await waitForText(page, ADD_PHOTO);
+  await capture("receipt-items-missing");
+
+  await app.navigate(path);
+  await waitForText(page, /Faltou um pedaço|Part of the receipt/);
+  await capture("review-missing-section");
+
+  await pressButton(page, ADD_PHOTO);
+  await pressButton(page, /^(Continuar|Continue)$/);
+  await waitForText(page, /parte que falta|missing part/);
+  await capture("add-photo");
+
+  await pickFromGallery(page, [Buffer.from("one"), Buffer.from("two")]);
+  await waitForText(page, /JPEG/);
+  await capture("scan-photos-left-out");
 });
 
 test("my receipts", async ({ app, page, capture }) => {

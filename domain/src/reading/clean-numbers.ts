@@ -40,8 +40,8 @@ const IGNORED_FIELDS = [
   /#[\d. ]+#[\d. ]+#/g,
   // The currency sign, column separators, and specks from the rows above and below.
   /R\$|\bRS(?= ?-?\d)|[=|_]|(?<=\d)'(?=\w)/g,
-  // The labels `Qtde.:`, `UN:`, `Vl. Unit.:` and `Vl. Total`.
-  /\b[QO0][TI]DE?\b[.:]*|\bUN:|\b[VU][LIT1]?R?[. ]+(?:UN[I1]T|T[O0]TAL)\b[.,:]*/g,
+  // Labels such as `Qtde.:`, `UN:`, `Vl. Unit.:` and `Vl. Total`.
+  /\b[QO0][TI]DE?\b[.:]*|\b(?:UN|UNIT|TOTAL|^COD(?:IGO)?)\.?:|\b[VU][LIT1]?R?[. ]+(?:UN[I1]T|T[O0]TAL)\b[.,:]*/g,
 ];
 
 const LOST_SEPARATORS = [

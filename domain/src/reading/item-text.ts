@@ -49,12 +49,15 @@ const EXTRA_CODES = /\( ?\d{6,} ?\)/g;
 const MISREAD_GRAM_SIGN = /(?<= [1-9]\d?[05])6(?= |$)/;
 /** What remains of `1,000UN X` when the quantity was misread. */
 const TRAILING_UNIT = new RegExp(`(?:^| )[\\d.,]* ?${UNIT} ?X *$`);
-/** `1 UN`. `1KG` and `1L` are sizes. */
-const TRAILING_QUANTITY = new RegExp(` +1 ?(?:${COUNT_UNIT})? ?X? *$`);
+/** `1 UN` or `UN`. `1KG` and `1L` are sizes. */
+const TRAILING_QUANTITY = new RegExp(` +(?:1 ?(?:${COUNT_UNIT})? ?X?|UN) *$`);
 /** The `2 UN` of `2 UN ARROZ`. */
 const QUANTITY_BEFORE_DESCRIPTION = new RegExp(
   `^[\\d.,]+ *(?:${UNIT})? *X? +(?!${UNIT}\\b)(?=[A-Z]{3})`,
 );
+
+/** A word, a code or a size, which a description that wraps can leave before the amounts. */
+const DESCRIPTION_PART = /[A-Z]{3}|\d{6}|\d(?:K?G|M?L) |\bC\/\d/;
 
 /** `starts` are the positions of the amounts in `row`. Only a quantity can come before the description. */
 function removeRowAmounts(
@@ -88,7 +91,7 @@ function removeAmounts(
       row,
       rowTokens.map((token) => token.start),
     );
-    return /[A-Z]{3}|\d{6}/.test(part.text) ? part : sliceText(part, 0, 0);
+    return DESCRIPTION_PART.test(part.text) ? part : sliceText(part, 0, 0);
   });
   return removeMatches(joinTexts(parts, " "), /(?<= ) +/g);
 }

@@ -145,7 +145,7 @@ function isDiscount({ text, folded, hasAmount }: Row): boolean {
 function isTotal({ text, folded }: Row): boolean {
   return (
     TOTALS.isPrefixOf(folded) ||
-    /[UV]ALOR TOTAL/.test(text) ||
+    /[UV]ALOR TOTAL|^ITENS\b.*TOTAL/.test(text) ||
     FOLDED_TOTAL_LABEL.test(foldText(text.replace(TRAILING_AMOUNT, "")))
   );
 }

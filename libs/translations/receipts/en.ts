@@ -167,7 +167,7 @@ export const receiptsEn = {
     replacesPartMessage: "This one replaces it, so nothing counts twice.",
     missingSectionTitle: "Part of the receipt is missing",
     missingSectionMessage:
-      "Some items are in none of the photos. Add them here, publish the rest, or discard it and scan again.",
+      "Some items are in none of the photos. Photograph them, type them in, or publish the rest.",
   },
   doubts: {
     reading: {

@@ -169,7 +169,7 @@ export const receiptsPt: typeof receiptsEn = {
     replacesPartMessage: "Esta entra no lugar dela, e nada conta duas vezes.",
     missingSectionTitle: "Faltou um pedaço da nota",
     missingSectionMessage:
-      "Alguns itens não aparecem em nenhuma foto. Adicione aqui, publique o resto ou descarte e escaneie de novo.",
+      "Alguns itens não aparecem em nenhuma foto. Fotografe, digite ou publique o resto.",
   },
   doubts: {
     reading: {

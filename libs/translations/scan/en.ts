@@ -2,6 +2,7 @@ export const scanEn = {
   myReceipts: "My receipts",
   myReceiptsPending: "My receipts, {{pendingCount}} pending",
   takePhoto: "Take photo",
+  addPhoto: "Add a photo",
   gallery: "Choose from gallery",
   captions: { gallery: "Gallery", longReceipt: "Long receipt" },
   torchOn: "Turn on the torch",

@@ -4,6 +4,7 @@ export const scanPt: typeof scanEn = {
   myReceipts: "Minhas notas",
   myReceiptsPending: "Minhas notas, pendentes: {{pendingCount}}",
   takePhoto: "Tirar foto",
+  addPhoto: "Adicionar uma foto",
   gallery: "Escolher da galeria",
   captions: { gallery: "Galeria", longReceipt: "Nota longa" },
   torchOn: "Ligar a lanterna",
