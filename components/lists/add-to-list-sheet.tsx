@@ -43,7 +43,7 @@ function AddToListForm({ subject, lists }: AddToListFormProps): ReactNode {
   const { closeSheet } = useUnsavedChangesGuard(form);
 
   const submitItem = form.handleSubmit(({ qty }) => {
-    if (addToList(selectedList, subject, qty)) closeSheet();
+    if (addToList(selectedList, [{ subject, qty }])) closeSheet();
   });
 
   function describeList({ items }: ShoppingList): string {

@@ -22,6 +22,7 @@ import { LineCaption } from "./line-caption";
 import { PhotoButton } from "./photo-viewer";
 import { PinChip, ReceiptStoreRow } from "./store-rows";
 import { RewardCelebration } from "../premium/reward-celebration";
+import { PriceChangesSection } from "../purchases/price-changes-section";
 import { ReceiptSavingsSection } from "../spending/receipt-savings-section";
 import { Banner } from "../ui/banner";
 import { Button } from "../ui/button";
@@ -160,6 +161,7 @@ export function PublishedReceiptScreen({
           {actions.wasPublishRequested && <ThanksBanner receipt={receipt} />}
           {actions.isRewardEarned && <RewardCelebration />}
           <SummaryCard content={content} />
+          <PriceChangesSection receiptId={receipt.id} />
           <ReceiptSavingsSection receipt={receipt} />
         </>
       }

@@ -7,6 +7,7 @@ import { useLocationSync } from "@/hooks/location/use-location-sync";
 import { useNotificationSync } from "@/hooks/notifications/use-notification-sync";
 import { usePremiumSync } from "@/hooks/premium/use-premium-sync";
 import { usePriceSync } from "@/hooks/prices/use-price-sync";
+import { usePurchaseMonths } from "@/hooks/purchases/use-purchases";
 import { useReceiptSync } from "@/hooks/receipts/use-receipt-sync";
 import { useServices } from "@/services/services-context";
 
@@ -17,6 +18,7 @@ function BackgroundSync(): ReactNode {
   useLanguageSync();
   useLocationSync();
   usePriceSync();
+  usePurchaseMonths();
   useReceiptSync();
   useListSync();
   usePremiumSync();

@@ -5,16 +5,10 @@ import {
 } from "@notinha/domain/spending/monthly-spending";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
-import { BAR_CHART_SIZES } from "@/libs/theme/tokens";
-
+import { ShareRow } from "./share-row";
 import { RowGroup } from "../ui/card";
-import { Price } from "../ui/price";
 import { ProductIcon } from "../ui/product-icon";
-import { ProgressBar } from "../ui/progress-bar";
-import { Row } from "../ui/row";
-import { Text } from "../ui/text";
 
 export function CategorySpendingList({
   categoryCents,
@@ -26,31 +20,14 @@ export function CategorySpendingList({
   return (
     <RowGroup>
       {listCategoryAmounts(categoryCents).map(({ category, cents }) => (
-        <Row
+        <ShareRow
           key={category}
           title={t(`categories.${category}`)}
           leading={<ProductIcon category={category} />}
-          trailing={
-            <>
-              <Price size="sm" cents={cents} />
-              <Text variant="caption" color="secondaryText">
-                {Math.max(Math.round((100 * cents) / totalCents), 1)}%
-              </Text>
-            </>
-          }
-        >
-          <ProgressBar
-            progress={cents / totalCents}
-            label={t(`categories.${category}`)}
-            style={styles.bar}
-          />
-        </Row>
+          cents={cents}
+          totalCents={totalCents}
+        />
       ))}
     </RowGroup>
   );
 }
-
-// A fixed width keeps the bars comparable beside amounts of different lengths.
-const styles = StyleSheet.create({
-  bar: { width: BAR_CHART_SIZES.shareBarWidth, maxWidth: "100%" },
-});

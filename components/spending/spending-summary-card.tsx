@@ -34,7 +34,7 @@ export function SpendingSummaryCard(): ReactNode {
             <Price size="sm" cents={sumCategories(newest.categoryCents)} />
           )
         }
-        onPress={() => router.push("/spending")}
+        onPress={() => router.push("/purchases?tab=spending")}
       />
     </RowGroup>
   );

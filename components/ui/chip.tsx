@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 
 import { playSelectionHaptic } from "@/libs/haptics";
 import { useTheme } from "@/libs/theme/theme";
@@ -70,7 +70,24 @@ export function ChipRow({ children }: { children: ReactNode }): ReactNode {
   return <View style={styles.row}>{children}</View>;
 }
 
+/** One line of chips that scrolls from one edge of the screen to the other. */
+export function ChipScroller({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.scrollerContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 const styles = StyleSheet.create({
+  scroller: { flexGrow: 0, marginHorizontal: -SPACING.gutter },
+  scrollerContent: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter },
   touchTarget: {
     minHeight: SIZES.touchTarget,
     maxWidth: "100%",

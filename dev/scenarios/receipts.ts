@@ -159,7 +159,7 @@ export const receiptScenarios = {
         );
         await publishPurchase(services, user, purchase, { isShared: false });
       }
-      return { path: "/spending" };
+      return { path: "/purchases?tab=spending" };
     },
   },
 } satisfies Scenarios;

@@ -2,10 +2,12 @@ import { listScenarios } from "./lists";
 import { moderationScenarios } from "./moderation";
 import { premiumScenarios } from "./premium";
 import { priceScenarios } from "./prices";
+import { purchaseScenarios } from "./purchases";
 import { receiptScenarios } from "./receipts";
 
 export const scenarios = {
   ...receiptScenarios,
+  ...purchaseScenarios,
   ...priceScenarios,
   ...listScenarios,
   ...premiumScenarios,

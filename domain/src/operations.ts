@@ -8,6 +8,7 @@ import { notificationOperations } from "./notifications/operations";
 import { premiumOperations } from "./premium/operations";
 import { priceOperations } from "./prices/operations";
 import { privacyOperations } from "./privacy/operations";
+import { purchaseOperations } from "./purchases/operations";
 import { receiptOperations } from "./receipts/operations";
 import { spendingOperations } from "./spending/operations";
 import { storeOperations } from "./stores/operations";
@@ -22,6 +23,7 @@ export const operations = {
   ...premiumOperations,
   ...priceOperations,
   ...privacyOperations,
+  ...purchaseOperations,
   ...receiptOperations,
   ...spendingOperations,
   ...storeOperations,

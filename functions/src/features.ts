@@ -10,6 +10,7 @@ import { premiumFeature } from "./premium/feature";
 import { priceFeature } from "./prices/feature";
 import { privacyFeature } from "./privacy/feature";
 import { productFeature } from "./products/feature";
+import { purchaseFeature } from "./purchases/feature";
 import { receiptFeature } from "./receipts/feature";
 import { spendingFeature } from "./spending/feature";
 import { storeFeature } from "./stores/feature";
@@ -24,6 +25,7 @@ export const features: Omit<Feature<never>, "handlers">[] = [
   priceFeature,
   privacyFeature,
   productFeature,
+  purchaseFeature,
   receiptFeature,
   spendingFeature,
   storeFeature,
@@ -38,6 +40,7 @@ export const operationHandlers: OperationHandlers<typeof operations> = {
   ...premiumFeature.handlers,
   ...priceFeature.handlers,
   ...privacyFeature.handlers,
+  ...purchaseFeature.handlers,
   ...receiptFeature.handlers,
   ...spendingFeature.handlers,
   ...storeFeature.handlers,

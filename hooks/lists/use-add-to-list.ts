@@ -9,21 +9,24 @@ import { playSuccessHaptic } from "@/libs/haptics";
 import { useCreateList } from "./use-change-list";
 import { useItemActions } from "./use-item-actions";
 
-/** Adds an item from outside its list, to a new list when `list` is null. Returns false when it was refused. */
+/** Adds items from outside their list, to a new list when `list` is null. Returns false when one was refused. */
 export function useAddToList(): (
   list: ShoppingList | null,
-  subject: ListSubject,
-  qty: number,
+  items: { subject: ListSubject; qty: number }[],
 ) => boolean {
   const { t } = useTranslation("lists");
   const router = useRouter();
   const createList = useCreateList();
   const { addItem } = useItemActions();
 
-  return (list, subject, qty) => {
+  return (list, items) => {
     const name = list?.name ?? t("addToList.defaultName");
     const listId = list?.id ?? createList(name);
-    if (!listId || !addItem(listId, subject, qty)) return false;
+    if (
+      !listId ||
+      !items.every(({ subject, qty }) => addItem(listId, subject, qty))
+    )
+      return false;
 
     playSuccessHaptic();
     const toastId = toast.success(t("addToList.added", { name }), {

@@ -11,6 +11,7 @@ import {
 } from "@/libs/format/dates";
 import {
   formatAmount,
+  formatChangeRate,
   formatDistance,
   formatNumber,
   formatPackSize,
@@ -32,6 +33,8 @@ function createFormatters(
   return {
     formatNumber: partial(formatNumber, language),
     formatAmount: partial(formatAmount, language),
+    formatChangeRate: (rate: number, fractionDigitCount?: number) =>
+      formatChangeRate(language, rate, fractionDigitCount),
     formatPrice: partial(formatPrice, language),
     formatUnitPrice: partial(formatUnitPrice, language),
     formatPricePerMeasure: partial(formatPricePerMeasure, language),

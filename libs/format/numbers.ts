@@ -112,3 +112,14 @@ export function formatDistance(
     ? formatMeasure(language, roundedMeters, "m")
     : formatMeasure(language, Math.round(meters / 100) / 10, "km");
 }
+
+/** "+4,2%" or "−30%". */
+export function formatChangeRate(
+  language: Language,
+  rate: number,
+  fractionDigitCount = 0,
+): string {
+  const percent = Number((100 * rate).toFixed(fractionDigitCount));
+  const sign = percent === 0 ? "" : percent > 0 ? "+" : "−";
+  return `${sign}${formatNumber(language, Math.abs(percent))}%`;
+}

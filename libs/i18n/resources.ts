@@ -18,6 +18,8 @@ import { pricesEn } from "../translations/prices/en";
 import { pricesPt } from "../translations/prices/pt";
 import { privacyEn } from "../translations/privacy/en";
 import { privacyPt } from "../translations/privacy/pt";
+import { purchasesEn } from "../translations/purchases/en";
+import { purchasesPt } from "../translations/purchases/pt";
 import { receiptsEn } from "../translations/receipts/en";
 import { receiptsPt } from "../translations/receipts/pt";
 import { scanEn } from "../translations/scan/en";
@@ -35,6 +37,7 @@ const ENGLISH = {
   premium: premiumEn,
   prices: pricesEn,
   privacy: privacyEn,
+  purchases: purchasesEn,
   receipts: receiptsEn,
   scan: scanEn,
   spending: spendingEn,
@@ -51,6 +54,7 @@ const PORTUGUESE: Namespaces = {
   premium: premiumPt,
   prices: pricesPt,
   privacy: privacyPt,
+  purchases: purchasesPt,
   receipts: receiptsPt,
   scan: scanPt,
   spending: spendingPt,

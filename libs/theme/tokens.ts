@@ -132,3 +132,8 @@ export const BAR_CHART_SIZES = {
   barWidth: 28,
   shareBarWidth: 160,
 } as const;
+
+export const SPARKLINE_SIZES = {
+  row: { width: 52, height: 24 },
+  card: { width: 120, height: 48 },
+} as const;

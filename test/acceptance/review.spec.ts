@@ -20,7 +20,7 @@ test("feature: receipt savings show what was cheaper nearby, and the receipt cou
   await expect(
     getButton(page, /Arroz Branco.*Atacado Sul.*25\.40 instead of/),
   ).toBeVisible();
-  await app.navigate("/spending");
+  await app.navigate("/purchases?tab=spending");
   await expect(
     page.getByRole("progressbar", { name: "Rice and beans" }),
   ).toBeVisible();

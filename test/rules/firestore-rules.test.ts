@@ -69,6 +69,7 @@ const READERS: Record<string, Role[]> = {
   prices: NOBODY,
   productNameProposals: NOBODY,
   products: NOBODY,
+  purchaseMonths: NOBODY,
   rateLimits: NOBODY,
   readingJobs: NOBODY,
   receiptFingerprints: NOBODY,

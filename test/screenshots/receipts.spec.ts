@@ -176,13 +176,13 @@ test("published receipt", async ({ app, page, capture }) => {
 
 test("spending", async ({ app, page, capture }) => {
   const user = await createUser();
-  await app.signIn(user, "/spending");
+  await app.signIn(user, "/purchases?tab=spending");
   await waitForText(page, /para onde vai|where your money/);
   await capture("spending-empty");
 
   const regularUser = await createUser();
   await runScenario("spendingHistory", regularUser);
-  await app.signIn(regularUser, "/spending");
+  await app.signIn(regularUser, "/purchases?tab=spending");
   await waitForText(page, /Por categoria|By category/);
   await capture("spending");
 

@@ -34,7 +34,7 @@ async function createPopulatedUser(): Promise<PopulatedUser> {
     store: `/store/${stores[0]?.id}`,
     receipts: "/receipts",
     review: review.path,
-    spending: "/spending",
+    spending: "/purchases?tab=spending",
     list: `/list/${listId}`,
     comparison: `/comparison/${listId}`,
     alerts: "/alerts",

@@ -25,8 +25,8 @@ export function ActivitySection(): ReactNode {
       <PreferenceRow
         icon="chart-bar"
         accent="blue"
-        title={t("me.spending")}
-        onPress={() => router.push("/spending")}
+        title={t("me.purchases")}
+        onPress={() => router.push("/purchases")}
       />
       <PreferenceRow
         icon="bell-ring"

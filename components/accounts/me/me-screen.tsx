@@ -10,6 +10,7 @@ import {
   NotificationSection,
   SharingSection,
 } from "./setting-sections";
+import { SummaryCard } from "./summary-card";
 import { NotificationButton } from "../../notifications/notification-button";
 import { PlanStatusCard } from "../../premium/plan-status-card";
 import { Screen } from "../../ui/screen";
@@ -24,6 +25,7 @@ export function MeScreen(): ReactNode {
       actions={<NotificationButton />}
     >
       <ProfileCard />
+      <SummaryCard />
       <PlanStatusCard />
       <ActivitySection />
       <NearbySection />

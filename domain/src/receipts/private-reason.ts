@@ -33,7 +33,7 @@ export function isBlockingReason(reason: PrivateReason | null): boolean {
   return blockingReasonSchema.safeParse(reason).success;
 }
 
-function hasTokenPrice(line: AssessedLine): boolean {
+export function hasTokenPrice(line: AssessedLine): boolean {
   return (
     line.unitPriceCents <= MAX_TOKEN_PRICE_CENTS ||
     line.discountCents >= line.lineTotalCents

@@ -27,7 +27,10 @@ import {
   getReceiptDetailCollection,
   getUploadCollection,
 } from "../receipts/collections";
-import { getMonthlySpendingCollection } from "../spending/collections";
+import {
+  getMonthlySpendingCollection,
+  getPurchaseMonthCollection,
+} from "../spending/collections";
 import { anonymizeUserStores } from "../stores/anonymize-user-stores";
 import { getAccountDeletionCollection } from "./collections";
 
@@ -40,6 +43,7 @@ const OWNED_COLLECTIONS = [
   getReceiptCollection,
   getReceiptDetailCollection,
   getMonthlySpendingCollection,
+  getPurchaseMonthCollection,
   getAlertCollection,
   getAlertCooldownCollection,
   getNotificationCollection,

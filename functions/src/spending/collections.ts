@@ -13,3 +13,9 @@ export const getMonthlySpendingCollection = defineCollection(
     revision: z.string().default(""),
   }),
 );
+
+/** A cache for My purchases, with the id of its `monthlySpending` document. `content` is a `PurchaseMonth`, as gzipped JSON in Base64. */
+export const getPurchaseMonthCollection = defineCollection(
+  "purchaseMonths",
+  z.object({ userId: idSchema, content: z.string() }),
+);

@@ -10,7 +10,10 @@ import type { Transaction } from "firebase-admin/firestore";
 
 import { getDocumentsById, type PreparedWrite } from "../core/collection";
 import type { FunctionServices } from "../core/services";
-import { getMonthlySpendingCollection } from "./collections";
+import {
+  getMonthlySpendingCollection,
+  getPurchaseMonthCollection,
+} from "./collections";
 
 /** Published receipts of one user, with shared and private lines alike. A corrected receipt is in both lists. */
 export type SpendingChange = {
@@ -40,6 +43,9 @@ export async function prepareSpendingChange(
     write() {
       for (const month of months) {
         const reference = collection.doc(getDocumentId(month));
+        transaction.delete(
+          getPurchaseMonthCollection(firestore).doc(reference.id),
+        );
         const spending = changeMonthlySpending(
           storedMonths.get(reference.id) ?? {
             month,

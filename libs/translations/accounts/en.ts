@@ -86,7 +86,15 @@ export const accountsEn = {
     addName: "Add your name",
     editName: "Edit name",
     receipts: "My receipts",
-    spending: "Spending",
+    summary: {
+      spent: "Spent in {{month}}",
+      ownInflation: "Your inflation",
+      inflation_one: "Your inflation in 1 month",
+      inflation_other: "Your inflation in {{count}} months",
+      notYet: "Not yet",
+      shared: "Prices shared",
+    },
+    purchases: "My purchases",
     alerts: "Alerts",
     nearby: "Nearby",
     locationNote:

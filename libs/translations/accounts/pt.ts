@@ -88,7 +88,15 @@ export const accountsPt: typeof accountsEn = {
     addName: "Adicione seu nome",
     editName: "Editar nome",
     receipts: "Minhas notas",
-    spending: "Meus gastos",
+    summary: {
+      spent: "Gastos em {{month}}",
+      ownInflation: "Sua inflação",
+      inflation_one: "Sua inflação em 1 mês",
+      inflation_other: "Sua inflação em {{count}} meses",
+      notYet: "Ainda não",
+      shared: "Preços compartilhados",
+    },
+    purchases: "Minhas compras",
     alerts: "Alertas",
     nearby: "Por perto",
     locationNote:

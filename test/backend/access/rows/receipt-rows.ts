@@ -96,5 +96,6 @@ export const RECEIPT_ROWS = {
       radiusKm: 5,
     }),
   ],
+  syncPurchases: [ANY_USER, () => ({ knownMonths: [] })],
   getSpending: [ANY_USER, createEmptyInput],
 } satisfies OperationRows;

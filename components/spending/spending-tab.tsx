@@ -3,20 +3,20 @@ import { getSpendingTrend } from "@notinha/domain/spending/spending-trend";
 import { upperFirst } from "es-toolkit";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
 
 import { useSpending } from "@/hooks/spending/use-spending";
 import { useFormat } from "@/hooks/ui/use-format";
 import { useOpenTab } from "@/hooks/ui/use-open-tab";
-import { SIZES, SPACING } from "@/libs/theme/tokens";
+import { SIZES } from "@/libs/theme/tokens";
 
 import { CategorySpendingList } from "./category-spending-list";
 import { MonthBars } from "./month-bars";
 import { MonthOverviewCard } from "./month-overview-card";
-import { Chip } from "../ui/chip";
+import { Chip, ChipScroller } from "../ui/chip";
 import { EmptyState } from "../ui/empty-state";
 import { RemoteContent } from "../ui/remote-content";
 import { Screen } from "../ui/screen";
+import type { ScreenFrameProps } from "../ui/screen-frame";
 import { Section } from "../ui/section";
 import { Skeleton, SkeletonRows } from "../ui/skeleton";
 
@@ -45,12 +45,7 @@ function SpendingReport({ months }: { months: MonthlySpending[] }): ReactNode {
   return (
     <>
       {months.length > 1 && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          style={styles.chipScroller}
-          contentContainerStyle={styles.chips}
-        >
+        <ChipScroller>
           {months.map(({ month }) => (
             <Chip
               key={month}
@@ -60,7 +55,7 @@ function SpendingReport({ months }: { months: MonthlySpending[] }): ReactNode {
               onPress={() => setChosenMonth(month)}
             />
           ))}
-        </ScrollView>
+        </ChipScroller>
       )}
       <MonthOverviewCard spending={selected} months={months} />
       <Section title={t("byMonth")}>
@@ -77,8 +72,7 @@ function SpendingReport({ months }: { months: MonthlySpending[] }): ReactNode {
   );
 }
 
-export function SpendingScreen(): ReactNode {
-  const { t } = useTranslation("spending");
+export function SpendingTab(frameProps: ScreenFrameProps): ReactNode {
   const spending = useSpending();
   const skeleton = (
     <>
@@ -87,15 +81,10 @@ export function SpendingScreen(): ReactNode {
     </>
   );
   return (
-    <Screen title={t("title")} onRefresh={spending.refetch}>
+    <Screen {...frameProps} onRefresh={spending.refetch}>
       <RemoteContent remote={spending} skeleton={skeleton}>
         {({ months }) => <SpendingReport months={months} />}
       </RemoteContent>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  chipScroller: { flexGrow: 0, marginHorizontal: -SPACING.gutter },
-  chips: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter },
-});

@@ -1,1 +1,0 @@
-export { SpendingScreen as default } from "@/components/spending/spending-screen";
