@@ -19,8 +19,8 @@ import {
 } from "../receipt-reading";
 
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 6 };
-/** Every layout prints a description of this length whole. */
-const UNTRUNCATED_LENGTH = 19;
+/** Every layout has room for 19 characters of a description. */
+const UNTRUNCATED_WORDS = /^.{1,19}(?= |$)/;
 const receiptArbitrary = fc
   .tuple(fc.nat(100_000), fc.integer({ min: 1, max: 25 }))
   .map(([seed, lineCount]) =>
@@ -48,9 +48,7 @@ describe.each(LAYOUT_NAMES)(
         fc.property(receiptArbitrary, (receipt) => {
           const items = receipt.items.map((item) => ({
             ...item,
-            description: item.description
-              .slice(0, UNTRUNCATED_LENGTH)
-              .replace(/\W+$/, ""),
+            description: item.description.match(UNTRUNCATED_WORDS)?.[0] ?? "",
           }));
 
           const { lines } = readTexts(
