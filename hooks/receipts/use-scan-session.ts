@@ -73,7 +73,8 @@ export function useScanSession(
 
   async function addPhotos(photoUris: string[]): Promise<void> {
     if (draft) {
-      for (const uri of photoUris) await store.set(addDraftPhotoAtom, uri);
+      for (const uri of photoUris)
+        await store.set(addDraftPhotoAtom, uri, generateId());
     } else if (photoUris.length > 0) {
       await store.set(addScanAtom, {
         receiptId: generateId(),
@@ -110,7 +111,7 @@ export function useScanSession(
   }
 
   async function toggleLongReceipt(): Promise<void> {
-    if (!draft) return store.set(startScanDraftAtom);
+    if (!draft) return store.set(startScanDraftAtom, generateId());
     const count = draft.filePaths.length;
     if (
       count === 0 ||

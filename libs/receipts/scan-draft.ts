@@ -3,7 +3,6 @@ import { without } from "es-toolkit";
 import { atom } from "jotai";
 import { z } from "zod";
 
-import { generateId } from "../id";
 import { createPersistedAtom } from "../storage/persisted-atom";
 import { requiredStateDirectoryAtom } from "../storage/state-file";
 import {
@@ -19,21 +18,24 @@ export const scanDraftAtom = createPersistedAtom(
   null,
 );
 
-export const startScanDraftAtom = atom(null, (_get, set) => {
-  set(scanDraftAtom, { receiptId: generateId(), filePaths: [] });
+export const startScanDraftAtom = atom(null, (_get, set, receiptId: string) => {
+  set(scanDraftAtom, { receiptId, filePaths: [] });
 });
 
-export const addDraftPhotoAtom = atom(null, async (get, set, uri: string) => {
-  const draft = get(scanDraftAtom);
-  if (!draft) return;
-  const filePath = await set(
-    storeScanPhotoAtom,
-    uri,
-    draft.receiptId,
-    generateId(),
-  );
-  set(scanDraftAtom, { ...draft, filePaths: [...draft.filePaths, filePath] });
-});
+export const addDraftPhotoAtom = atom(
+  null,
+  async (get, set, uri: string, photoId: string) => {
+    const draft = get(scanDraftAtom);
+    if (!draft) return;
+    const filePath = await set(
+      storeScanPhotoAtom,
+      uri,
+      draft.receiptId,
+      photoId,
+    );
+    set(scanDraftAtom, { ...draft, filePaths: [...draft.filePaths, filePath] });
+  },
+);
 
 export const removeDraftPhotoAtom = atom(null, (get, set, filePath: string) => {
   set(

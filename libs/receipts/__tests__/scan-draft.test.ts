@@ -12,16 +12,12 @@ import {
 } from "../scan-draft";
 import { scanQueue } from "../scan-queue";
 
-jest.mock("expo-crypto", () => ({
-  getRandomBytes: jest.requireActual("node:crypto").randomBytes,
-}));
-
 async function createDraft() {
   const fileStorage = createMemoryFileStorage();
   const store = createStateStore(fileStorage);
-  store.set(startScanDraftAtom);
-  await store.set(addDraftPhotoAtom, "camera://top");
-  await store.set(addDraftPhotoAtom, "camera://bottom");
+  store.set(startScanDraftAtom, "receipt-1");
+  await store.set(addDraftPhotoAtom, "camera://top", "top");
+  await store.set(addDraftPhotoAtom, "camera://bottom", "bottom");
   const readPhotos = (filePaths: string[] = []) =>
     filePaths.map(fileStorage.readText);
   return { fileStorage, store, readPhotos };
