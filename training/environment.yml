@@ -1,0 +1,13 @@
+name: notinha-training
+channels:
+  - conda-forge
+  - nodefaults
+dependencies:
+  - python=3.12
+  - pytorch-cpu=2.10
+  - onnx=1.21
+  - pillow=12
+  - py-opencv=4.13
+  - numpy=2
+  - ruff=0.16
+  - mypy=1.20
