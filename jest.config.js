@@ -14,7 +14,6 @@ const ES_MODULE_PACKAGES = [
   "image-dimensions",
   "jose",
   "kdbush",
-  "onnx-buf",
   "supercluster",
   "uuid",
 ];

@@ -7,6 +7,7 @@ import { range } from "es-toolkit";
 import { context } from "esbuild";
 
 import {
+  copyModels,
   getBundleOptions,
   getPageBuildArguments,
   VITE_SCRIPT,
@@ -43,6 +44,7 @@ async function buildFunctions(
   shouldWatch: boolean,
 ): Promise<void> {
   await writeManifest(outputDirectory, parseInt(process.versions.node));
+  await copyModels(outputDirectory);
   const bundler = await context(
     getBundleOptions("dev/functions/index.ts", outputDirectory),
   );

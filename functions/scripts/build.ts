@@ -11,6 +11,7 @@ import {
   SECRET_NAMES_FILE_NAME,
 } from "../src/production-configuration";
 import {
+  copyModels,
   getBundleOptions,
   getPageBuildArguments,
   REPOSITORY_DIRECTORY,
@@ -43,6 +44,7 @@ async function buildDeployment(): Promise<void> {
   await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
   await build(getBundleOptions("functions/src/index.ts", OUTPUT_DIRECTORY));
   await writeManifest(OUTPUT_DIRECTORY, NODE_MAJOR_VERSION);
+  await copyModels(OUTPUT_DIRECTORY);
   await writeSecretNames();
   execFileSync(
     process.execPath,

@@ -1,70 +1,46 @@
 import {
+  type CharacterProbabilities,
   COLUMN_GAP,
   createCertainText,
   joinTexts,
   type RecognizedText,
 } from "@notinha/domain/reading/text-row";
-import { deburr, mean } from "es-toolkit";
+import { mean, range } from "es-toolkit";
 
-/** The recogniser's output classes that can occur on a receipt. Class 0 is the CTC blank. */
-type Alphabet = { classIndexes: number[]; characters: string[] };
-
-type StepProbabilities = Record<string, number>;
+/** `pitch` is the mean advance between the characters of a word, in steps. It is NaN when no word has two. */
+export type DecodedText = RecognizedText & { pitch: number };
 
 type Glyph = {
   character: string;
-  probabilities: StepProbabilities;
+  probabilities: CharacterProbabilities;
   /** In steps. */
   position: number;
-  /** That of a space between the previous glyph and this one. */
-  spaceProbability: number;
+  isAfterSpace: boolean;
 };
 
 const BLANK = "";
-const MIN_ALTERNATIVE_PROBABILITY = 0.001;
-/** The model underestimates spaces. */
-const MIN_SPACE_PROBABILITY = 0.05;
-const CERTAIN_SPACE_PROBABILITY = 0.7;
-/** Both are relative to the advance between the letters of a word. */
-const MIN_SPACE_ADVANCE = 1.3;
+/** The recogniser's classes: the CTC blank, then `ALPHABET` of training/row_text.py. */
+export const CLASSES = [BLANK, ...String.fromCharCode(...range(32, 96)), "|"];
+const MIN_ALTERNATIVE_LOG_PROBABILITY = Math.log(0.001);
+/** A space can be spread over several steps, and be the likeliest class at none. */
+const MIN_SPACE_PROBABILITY = 0.5;
+/** In pitches. */
 const MIN_COLUMN_ADVANCE = 4;
-const NARROW_CHARACTER = /[I1JL]/;
-
-/** Folds case, accents and full-width forms, so that equivalent classes pool their probability. */
-export function createAlphabet(dictionary: string[]): Alphabet {
-  const classes = [BLANK, ...dictionary, " "];
-  const latinClasses = classes
-    .map((entry, classIndex) => ({
-      classIndex,
-      character: deburr(entry.normalize("NFKC"))
-        .toUpperCase()
-        .replace("×", "X"),
-    }))
-    .filter(
-      ({ classIndex, character }) =>
-        classIndex === 0 || /^[ -~]$/.test(character),
-    );
-  return {
-    classIndexes: latinClasses.map(({ classIndex }) => classIndex),
-    characters: latinClasses.map(({ character }) => character),
-  };
-}
 
 function readStep(
   output: Float32Array,
-  offset: number,
-  alphabet: Alphabet,
-): StepProbabilities {
-  const probabilities: StepProbabilities = {};
-  for (const [index, character] of alphabet.characters.entries()) {
-    const probability = output[offset + index] ?? 0;
-    if (probability >= MIN_ALTERNATIVE_PROBABILITY)
-      probabilities[character] = (probabilities[character] ?? 0) + probability;
-  }
+  stepIndex: number,
+): CharacterProbabilities {
+  const probabilities: Record<string, number> = {};
+  CLASSES.forEach((character, classIndex) => {
+    const logProbability = output[stepIndex * CLASSES.length + classIndex] ?? 0;
+    if (logProbability >= MIN_ALTERNATIVE_LOG_PROBABILITY)
+      probabilities[character] = Math.exp(logProbability);
+  });
   return probabilities;
 }
 
-function findBestCharacter(probabilities: StepProbabilities): string {
+function findBestCharacter(probabilities: CharacterProbabilities): string {
   return Object.keys(probabilities).reduce(
     (best, character) =>
       (probabilities[character] ?? 0) > (probabilities[best] ?? 0)
@@ -75,30 +51,22 @@ function findBestCharacter(probabilities: StepProbabilities): string {
 }
 
 /** Decodes by greedy CTC, leaving out the spaces. */
-function listGlyphs(output: Float32Array, alphabet: Alphabet): Glyph[] {
+function listGlyphs(output: Float32Array): Glyph[] {
   const glyphs: Glyph[] = [];
   let previousCharacter = BLANK;
   let spaceProbability = 0;
-  for (
-    let stepIndex = 0;
-    stepIndex * alphabet.characters.length < output.length;
-    stepIndex++
-  ) {
-    const probabilities = readStep(
-      output,
-      stepIndex * alphabet.characters.length,
-      alphabet,
-    );
+  for (const stepIndex of range(output.length / CLASSES.length)) {
+    const probabilities = readStep(output, stepIndex);
     const character = findBestCharacter(probabilities);
     const lastGlyph = glyphs.at(-1);
     if (character === BLANK || character === " ") {
-      spaceProbability = Math.max(spaceProbability, probabilities[" "] ?? 0);
+      spaceProbability += probabilities[" "] ?? 0;
     } else if (character !== previousCharacter || !lastGlyph) {
       glyphs.push({
         character,
         probabilities,
         position: stepIndex,
-        spaceProbability,
+        isAfterSpace: spaceProbability >= MIN_SPACE_PROBABILITY,
       });
       spaceProbability = 0;
     } else {
@@ -115,54 +83,25 @@ function listGlyphs(output: Float32Array, alphabet: Alphabet): Glyph[] {
   return glyphs;
 }
 
-/** The model sees a space beside a narrow letter of a monospace font, so the glyphs' positions must agree. */
-function hasSpaceBetween(
-  previous: Glyph,
-  glyph: Glyph,
-  pitch: number,
-): boolean {
-  const isBesideNarrowGlyph = NARROW_CHARACTER.test(
-    previous.character + glyph.character,
+/** Decodes the recogniser's log probabilities, keeping the alternatives of each character. */
+export function decodeText(output: Float32Array): DecodedText {
+  const glyphs = listGlyphs(output);
+  const getAdvance = (glyph: Glyph, index: number) =>
+    glyph.position - (glyphs[index - 1]?.position ?? 0);
+  const pitch = mean(
+    glyphs.flatMap((glyph, index) =>
+      index === 0 || glyph.isAfterSpace ? [] : [getAdvance(glyph, index)],
+    ),
   );
-  const isAdjacent =
-    glyph.position - previous.position <= MIN_SPACE_ADVANCE * pitch;
-  return (
-    glyph.spaceProbability >
-    (isBesideNarrowGlyph && isAdjacent
-      ? CERTAIN_SPACE_PROBABILITY
-      : MIN_SPACE_PROBABILITY)
-  );
-}
-
-/** Decodes the recogniser's output for the classes of `alphabet`, keeping the alternatives of each character. */
-export function decodeText(
-  output: Float32Array,
-  alphabet: Alphabet,
-): RecognizedText {
-  const glyphs = listGlyphs(output, alphabet);
-  const letterAdvances = glyphs.flatMap(
-    ({ position, spaceProbability }, index) => {
-      const previous = glyphs[index - 1];
-      return previous && spaceProbability <= MIN_SPACE_PROBABILITY
-        ? [position - previous.position]
-        : [];
-    },
-  );
-  const pitch = mean(letterAdvances) || 1;
   const parts = glyphs.flatMap((glyph, index) => {
-    const previous = glyphs[index - 1];
     const part = {
       text: glyph.character,
       probabilities: [glyph.probabilities],
     };
-    if (
-      previous &&
-      glyph.position - previous.position > MIN_COLUMN_ADVANCE * pitch
-    )
+    if (index === 0) return [part];
+    if (getAdvance(glyph, index) > MIN_COLUMN_ADVANCE * pitch)
       return [createCertainText(COLUMN_GAP), part];
-    return previous && hasSpaceBetween(previous, glyph, pitch)
-      ? [createCertainText(" "), part]
-      : [part];
+    return glyph.isAfterSpace ? [createCertainText(" "), part] : [part];
   });
-  return joinTexts(parts, "");
+  return { ...joinTexts(parts, ""), pitch };
 }

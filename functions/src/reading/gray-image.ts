@@ -37,24 +37,3 @@ export function resizeGrayImage(
     ),
   );
 }
-
-/** Interpolates bilinearly. A position outside the image takes the value of the nearest edge. */
-export function samplePixel(
-  { data, width, height }: GrayImage,
-  x: number,
-  y: number,
-): number {
-  const clampedX = Math.max(0, Math.min(width - 1.001, x));
-  const clampedY = Math.max(0, Math.min(height - 1.001, y));
-  const column = Math.floor(clampedX);
-  const row = Math.floor(clampedY);
-  const weightX = clampedX - column;
-  const weightY = clampedY - row;
-  const index = row * width + column;
-  const upper =
-    (data[index] ?? 0) * (1 - weightX) + (data[index + 1] ?? 0) * weightX;
-  const lower =
-    (data[index + width] ?? 0) * (1 - weightX) +
-    (data[index + width + 1] ?? 0) * weightX;
-  return upper * (1 - weightY) + lower * weightY;
-}

@@ -17,7 +17,7 @@ export type BoxRow = TextBox[];
 
 /** All three are in mask thicknesses. */
 const MAX_LEVEL_DIFFERENCE = 1.15;
-const MAX_MERGED_GAP = 3;
+const MAX_MERGED_GAP = 6;
 const NEIGHBORHOOD_HEIGHT = 20;
 /** The column of amounts begins after this share of the text's width. */
 const AMOUNT_COLUMN_START = 0.75;

@@ -1,7 +1,7 @@
-import { getMeanConfidence } from "@notinha/domain/reading/text-row";
-import { clamp, meanBy, median, sortBy, sumBy } from "es-toolkit";
+import { listCharacterConfidences } from "@notinha/domain/reading/text-row";
+import { clamp, median, sortBy, sumBy } from "es-toolkit";
 
-import type { CropStyle } from "./crop-text";
+import { type CropStyle, STEP_WIDTH } from "./crop-text";
 import { detectTextRegions } from "./detect-text";
 import { type BoxRow, groupRows } from "./group-rows";
 import { flipView, type PageView } from "./page-view";
@@ -12,27 +12,28 @@ import { fitTextBox, flipBox, getBoxWidth, type TextBox } from "./text-box";
 export type Page = {
   view: PageView;
   rows: BoxRow[];
-  /** In mask thicknesses. */
+  /** That of the usual font, in pixels of the page. */
   characterWidth: number;
 };
 
-type Probe = { confidence: number; characterWidth: number };
-
-const PROBE_COUNT = 4;
-/** In mask thicknesses. */
-const PROBE_LENGTH = 14;
-const PROBE_STYLE: CropStyle = {
-  heightFactor: 2.6,
-  stretch: 1,
-  isContrastStretched: false,
+/** A view in one of its two orientations, and how well its text reads. */
+type Probe = {
+  view: PageView;
+  boxes: TextBox[];
+  legibility: number;
+  characterWidth: number;
 };
-/** Upright probes score 0.83 to 0.99 on real photos, and upside-down ones at most 0.60. */
-const MIN_UPRIGHT_CONFIDENCE = 0.8;
-const MIN_CHARACTER_WIDTH = 0.8;
-const MAX_CHARACTER_WIDTH = 1.7;
-/** The mask is too thin where the detector is unsure, and too thick where rows touch. Relative to the neighbours' median. */
+
+const PROBE_COUNT = 5;
+/** In mask thicknesses. */
+const PROBE_LENGTH = 16;
+const PROBE_STYLE: CropStyle = { heightFactor: 2.6, scale: 0.75 };
+/** In pixels of the page. */
+const MIN_CHARACTER_WIDTH = 8;
+const MAX_CHARACTER_WIDTH = 36;
+/** The mask is too thin where the detector is unsure. Relative to the neighbours' median. */
 const MIN_RELATIVE_THICKNESS = 0.85;
-const MAX_RELATIVE_THICKNESS = 1.5;
+const MAX_RELATIVE_THICKNESS = 2;
 const NEIGHBOR_COUNT = 12;
 
 /** `boxes` are from top to bottom. The comparison is local because perspective changes the text's size. */
@@ -70,46 +71,46 @@ async function probeText(view: PageView, boxes: TextBox[]): Promise<Probe> {
   const texts = await Promise.all(
     samples.map((box) => recognizeBox(view, box, PROBE_STYLE)),
   );
-  const characterWidth =
-    sumBy(samples, (box) => getBoxWidth(box) / box.thickness + 1) /
-    sumBy(texts, ({ text }) => text.length);
+  const pitch = median(texts.map((text) => text.pitch).filter(Number.isFinite));
   return {
-    confidence: meanBy(texts, getMeanConfidence),
+    view,
+    boxes,
+    legibility: sumBy(
+      texts.flatMap(listCharacterConfidences),
+      (confidence) => confidence ** 4,
+    ),
     characterWidth: clamp(
-      characterWidth,
+      (pitch * STEP_WIDTH) / PROBE_STYLE.scale || 0,
       MIN_CHARACTER_WIDTH,
       MAX_CHARACTER_WIDTH,
     ),
   };
 }
 
-/** Finds the rows of a straightened view, and turns it over if it is upside down. Returns null when it has no text. */
-export async function locateRows(
+/** Returns the runs of text of a straightened view, which the detector sees resized by `detectionScale`. */
+export async function detectBoxes(
   view: PageView,
   detectionScale: number,
-): Promise<Page | null> {
-  const boxes = smoothThicknesses(
-    (await detectTextRegions(view, detectionScale)).map(fitTextBox),
-  );
-  if (boxes.length === 0) return null;
+): Promise<TextBox[]> {
+  const regions = await detectTextRegions(view, detectionScale);
+  return smoothThicknesses(regions.map(fitTextBox));
+}
+
+/** Groups `boxes` into rows, and turns the view over if it is upside down. */
+export async function locateRows(
+  view: PageView,
+  boxes: TextBox[],
+): Promise<Page> {
   const probe = await probeText(view, boxes);
-  if (probe.confidence < MIN_UPRIGHT_CONFIDENCE) {
-    const flippedView = flipView(view);
-    const flippedBoxes = boxes.map((box) => flipBox(box, view));
-    const { confidence, characterWidth } = await probeText(
-      flippedView,
-      flippedBoxes,
-    );
-    if (confidence > probe.confidence)
-      return {
-        view: flippedView,
-        rows: groupRows(flippedBoxes),
-        characterWidth,
-      };
-  }
+  const flippedProbe = await probeText(
+    flipView(view),
+    boxes.map((box) => flipBox(box, view)),
+  );
+  const upright =
+    probe.legibility >= flippedProbe.legibility ? probe : flippedProbe;
   return {
-    view,
-    rows: groupRows(boxes),
-    characterWidth: probe.characterWidth,
+    view: upright.view,
+    rows: groupRows(upright.boxes),
+    characterWidth: upright.characterWidth,
   };
 }

@@ -57,9 +57,15 @@ export async function normalizeImage(
     Math.sqrt(MAX_STORED_PIXEL_COUNT / (width * height)),
     MAX_WEBP_SIDE / Math.max(width, height),
   );
+  // Decoded once, because the decoder of a progressive JPEG holds 6 bytes for each of its pixels.
+  const { data, info } = await source
+    .resize({ width: Math.max(1, Math.floor(width * scale)) })
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  const pixels = sharp(data, { raw: info });
   const [image, thumbnail] = await Promise.all([
-    encodeWithinByteLimit(source, width * scale),
-    source
+    encodeWithinByteLimit(pixels, info.width),
+    pixels
       .clone()
       .resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE, { position: "top" })
       .webp({ effort: WEBP_EFFORT })

@@ -1,9 +1,6 @@
-import {
-  type GrayImage,
-  type Point,
-  resizeGrayImage,
-  samplePixel,
-} from "./gray-image";
+import { range } from "es-toolkit";
+
+import { type GrayImage, type Point, resizeGrayImage } from "./gray-image";
 
 /**
  * A rotated and scaled rectangle of a photo. Its pixels are sampled on demand, because the
@@ -19,29 +16,66 @@ export type PageView = {
   height: number;
 };
 
-export function sampleView(
-  { photo, origin, step }: PageView,
+export function getPhotoPoint(
+  { origin, step }: PageView,
+  { x, y }: Point,
+): Point {
+  return {
+    x: origin.x + x * step.x - y * step.y,
+    y: origin.y + x * step.y + y * step.x,
+  };
+}
+
+/** Interpolates bilinearly. A position outside the image takes the value of the nearest edge. */
+function samplePixel(
+  { data, width, height }: GrayImage,
   x: number,
   y: number,
 ): number {
-  return samplePixel(
-    photo,
-    origin.x + x * step.x - y * step.y,
-    origin.y + x * step.y + y * step.x,
-  );
+  const clampedX = Math.max(0, Math.min(width - 1.001, x));
+  const clampedY = Math.max(0, Math.min(height - 1.001, y));
+  const column = Math.floor(clampedX);
+  const row = Math.floor(clampedY);
+  const weightX = clampedX - column;
+  const weightY = clampedY - row;
+  const index = row * width + column;
+  const upper =
+    (data[index] ?? 0) * (1 - weightX) + (data[index + 1] ?? 0) * weightX;
+  const lower =
+    (data[index + width] ?? 0) * (1 - weightX) +
+    (data[index + width + 1] ?? 0) * weightX;
+  return upper * (1 - weightY) + lower * weightY;
+}
+
+/** Returns an image whose columns run down `view` from `columnTops`, in `height` steps of `pixelHeight`. */
+export function sampleColumns(
+  view: PageView,
+  columnTops: Point[],
+  pixelHeight: number,
+  height: number,
+): GrayImage {
+  const { photo, step } = view;
+  const width = columnTops.length;
+  const data = new Uint8Array(width * height);
+  const [deltaX, deltaY] = [-pixelHeight * step.y, pixelHeight * step.x];
+  columnTops.forEach((top, column) => {
+    const { x, y } = getPhotoPoint(view, top);
+    for (let row = 0; row < height; row++)
+      data[row * width + column] = samplePixel(
+        photo,
+        x + row * deltaX,
+        y + row * deltaY,
+      );
+  });
+  return { data, width, height };
 }
 
 /** Returns `view` rotated by 180°. */
 export function flipView(view: PageView): PageView {
-  const { origin, step } = view;
-  const right = view.width - 1;
-  const bottom = view.height - 1;
+  const { step, width, height } = view;
   return {
     ...view,
-    origin: {
-      x: origin.x + right * step.x - bottom * step.y,
-      y: origin.y + right * step.y + bottom * step.x,
-    },
+    origin: getPhotoPoint(view, { x: width - 1, y: height - 1 }),
     step: { x: -step.x, y: -step.y },
   };
 }
@@ -78,19 +112,26 @@ export async function renderView(
   const source = await limitPixelDensity(view, width / view.width);
   const pixelWidth = view.width / width;
   const pixelHeight = view.height / height;
-  const data = new Uint8Array(width * height);
-  for (let row = 0; row < height; row++)
-    for (let column = 0; column < width; column++)
-      data[row * width + column] = sampleView(
-        source,
-        (column + 0.5) * pixelWidth - 0.5,
-        (row + 0.5) * pixelHeight - 0.5,
-      );
-  return { data, width, height };
+  const columnTops = range(width).map((column) => ({
+    x: (column + 0.5) * pixelWidth - 0.5,
+    y: 0.5 * pixelHeight - 0.5,
+  }));
+  return sampleColumns(source, columnTops, pixelHeight, height);
 }
 
 /** Returns a view of the whole of `photo`, unrotated and unscaled. */
 export function createPhotoView(photo: GrayImage): PageView {
   const { width, height } = photo;
   return { photo, origin: { x: 0, y: 0 }, step: { x: 1, y: 0 }, width, height };
+}
+
+/** Returns a view of the whole of `photo`, whose rows are the photo's columns. */
+export function createSidewaysView(photo: GrayImage): PageView {
+  return {
+    photo,
+    origin: { x: photo.width - 1, y: 0 },
+    step: { x: 0, y: 1 },
+    width: photo.height,
+    height: photo.width,
+  };
 }

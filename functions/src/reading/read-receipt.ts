@@ -4,98 +4,45 @@ import {
   chooseReading,
   isFinalInterpretation,
 } from "@notinha/domain/reading/choose-reading";
+import { groupPhotos } from "@notinha/domain/reading/group-photos";
 import { interpretPhotos } from "@notinha/domain/reading/interpret-photos";
-import type { Interpretation } from "@notinha/domain/reading/interpret-rows";
-import type { ReadingResult } from "@notinha/domain/reading/receipt-reading";
+import type { RecognizedPhoto } from "@notinha/domain/reading/photo-summary";
+import type {
+  ReadingResult,
+  SeveralPurchases,
+} from "@notinha/domain/reading/receipt-reading";
+import type { TextRow } from "@notinha/domain/reading/text-row";
 
 import { decodeGrayImage, type GrayImage, openGrayImage } from "./gray-image";
-import { locateRows } from "./locate-rows";
 import { readEnlargedQrCode, readQrCode } from "./read-qr-code";
-import {
-  type RecognizedPage,
-  recognizePage,
-  RETRY_STYLES,
-  retryRows,
-} from "./recognize-page";
-import { straightenPage } from "./straighten-page";
-import { traceRows } from "./trace-rows";
+import { recognizePhoto, type Resolution } from "./recognize-photo";
 
-/** `detectionScale` is relative to the straightened page. */
-type Resolution = { surveyPixelCount: number; detectionScale: number };
+type Photo = RecognizedPhoto & { image: GrayImage; imageIndex: number };
 
 const FIRST_RESOLUTION: Resolution = {
-  surveyPixelCount: 300_000,
-  detectionScale: 0.56,
+  coarsePixelCount: 300_000,
+  detectionScale: 0.45,
 };
-/** Finds smaller text, at three times the cost. */
+/** Finds smaller text and separates rows that touch, at twice the cost. */
 const SECOND_RESOLUTION: Resolution = {
-  surveyPixelCount: 1_000_000,
-  detectionScale: 0.72,
+  coarsePixelCount: 900_000,
+  detectionScale: 0.58,
 };
 /** On sharp's scale. A photo without text is of something else when it is this sharp, and otherwise blurred. */
 const MIN_SHARPNESS = 1.5;
 
-/** The QR code is near the end of the receipt, so the search starts at the last photo. */
-async function findQrFields(
-  photos: GrayImage[],
-  readFields: (photo: GrayImage) => Promise<QrFields | null>,
-): Promise<QrFields | null> {
-  for (const photo of photos.slice(-2).reverse()) {
-    const qrFields = await readFields(photo);
+/** The QR code is near the end of the receipt, so only the last two photos are searched. */
+async function findSmallQrCode(photos: Photo[]): Promise<QrFields | null> {
+  for (const { image } of photos.slice(-2).reverse()) {
+    const qrFields = await readEnlargedQrCode(image);
     if (qrFields) return qrFields;
   }
   return null;
 }
 
-/** One photo at a time, which bounds memory. */
-async function recognizePages(
-  photos: GrayImage[],
-  resolution: Resolution,
-  pendingQrFields: Promise<QrFields | null>,
-): Promise<RecognizedPage[]> {
-  const pages: RecognizedPage[] = [];
-  for (const photo of photos) {
-    const view = await straightenPage(photo, resolution.surveyPixelCount);
-    const page = view && (await locateRows(view, resolution.detectionScale));
-    if (page) pages.push(await recognizePage(page, await pendingQrFields));
-  }
-  return pages;
-}
-
-async function recognizeTracedPages(
-  pages: RecognizedPage[],
-  qrFields: QrFields | null,
-): Promise<RecognizedPage[]> {
-  const tracedPages: RecognizedPage[] = [];
-  for (const { page } of pages)
-    tracedPages.push(
-      await recognizePage({ ...page, rows: traceRows(page) }, qrFields),
-    );
-  return tracedPages;
-}
-
-/** Interprets the pages, recognising doubtful rows again until none is left or the styles run out. */
-async function interpretWithRetries(
-  pages: RecognizedPage[],
-  qrFields: QrFields | null,
-  today: LocalDate,
-): Promise<Interpretation> {
-  const photoRows = pages.map(({ rows }) => rows);
-  let interpretation = interpretPhotos(photoRows, qrFields, today);
-  for (const style of RETRY_STYLES) {
-    const { doubtfulRows } = interpretation;
-    if (doubtfulRows.length === 0) break;
-    await Promise.all(
-      pages.map((page) => retryRows(page, doubtfulRows, style)),
-    );
-    interpretation = interpretPhotos(photoRows, qrFields, today);
-  }
-  return interpretation;
-}
-
-async function explainAbsentText(photos: GrayImage[]): Promise<ReadingResult> {
+async function explainAbsentText(photos: Photo[]): Promise<ReadingResult> {
   const statistics = await Promise.all(
-    photos.map((photo) => openGrayImage(photo).stats()),
+    photos.map(({ image }) => openGrayImage(image).stats()),
   );
   return {
     failReason: statistics.some(({ sharpness }) => sharpness >= MIN_SHARPNESS)
@@ -104,50 +51,61 @@ async function explainAbsentText(photos: GrayImage[]): Promise<ReadingResult> {
   };
 }
 
-/** Reads one receipt from its stored photos, which overlap and are ordered from top to bottom. */
+/** Interprets the `photos` of one purchase, from top to bottom, and recognises them again if the result is doubtful. */
+async function readPurchase(
+  photos: Photo[],
+  today: LocalDate,
+): Promise<ReadingResult> {
+  const firstRows = photos.map(({ rows }) => rows);
+  let qrFields = photos.findLast((photo) => photo.qrFields)?.qrFields ?? null;
+  let interpretation = interpretPhotos(firstRows, qrFields, today);
+  if (!qrFields && interpretation.needsQrCode) {
+    qrFields = await findSmallQrCode(photos);
+    if (qrFields) interpretation = interpretPhotos(firstRows, qrFields, today);
+  }
+  if (isFinalInterpretation(interpretation)) return interpretation.result;
+
+  const secondRows: TextRow[][] = [];
+  for (const { image, imageIndex } of photos) {
+    const rows = await recognizePhoto(image, imageIndex, SECOND_RESOLUTION);
+    if (!rows) return { failReason: "tooManyLines" };
+    secondRows.push(rows);
+  }
+  if (!qrFields && [...firstRows, ...secondRows].flat().length === 0)
+    return explainAbsentText(photos);
+  return chooseReading([
+    interpretation,
+    interpretPhotos(secondRows, qrFields, today),
+  ]);
+}
+
+/** Reads a receipt from its stored photos, in any order, or separates them when they show several. */
 export async function readReceipt(
   images: Buffer[],
   today: LocalDate,
-): Promise<ReadingResult> {
-  const photos = await Promise.all(images.map(decodeGrayImage));
-  // The QR code is decoded on this thread while the workers detect text.
-  const pendingQrFields = findQrFields(photos, readQrCode);
-  const [quickQrFields, pages] = await Promise.all([
-    pendingQrFields,
-    recognizePages(photos, FIRST_RESOLUTION, pendingQrFields),
-  ]);
-  let interpretation = await interpretWithRetries(pages, quickQrFields, today);
-  const qrFields =
-    quickQrFields ??
-    (interpretation.needsQrCode
-      ? await findQrFields(photos, readEnlargedQrCode)
-      : null);
-  if (qrFields !== quickQrFields)
-    interpretation = interpretPhotos(
-      pages.map(({ rows }) => rows),
-      qrFields,
-      today,
-    );
-  const interpretations = [interpretation];
-  const isFinished = () => interpretations.some(isFinalInterpretation);
-
-  if (!isFinished()) {
-    const tracedPages = await recognizeTracedPages(pages, qrFields);
-    interpretations.push(
-      await interpretWithRetries(tracedPages, qrFields, today),
-    );
+): Promise<ReadingResult | SeveralPurchases> {
+  const photos: Photo[] = [];
+  // One photo at a time, which bounds memory.
+  for (const [imageIndex, bytes] of images.entries()) {
+    const image = await decodeGrayImage(bytes);
+    const [rows, qrFields] = await Promise.all([
+      recognizePhoto(image, imageIndex, FIRST_RESOLUTION),
+      readQrCode(image),
+    ]);
+    if (!rows) return { failReason: "tooManyLines" };
+    photos.push({ image, imageIndex, rows, qrFields });
   }
-  if (!isFinished()) {
-    const secondPages = await recognizePages(
-      photos,
-      SECOND_RESOLUTION,
-      Promise.resolve(qrFields),
-    );
-    if (pages.length + secondPages.length === 0)
-      return explainAbsentText(photos);
-    interpretations.push(
-      await interpretWithRetries(secondPages, qrFields, today),
-    );
-  }
-  return chooseReading(interpretations);
+  const groups = groupPhotos(photos, today);
+  if (groups.length > 1)
+    return {
+      imageIndexesByPurchase: groups.map((group) => [
+        ...group.orderedIndexes,
+        ...group.redundantIndexes,
+      ]),
+    };
+  const orderedIndexes = groups.flatMap((group) => group.orderedIndexes);
+  return readPurchase(
+    orderedIndexes.flatMap((index) => photos[index] ?? []),
+    today,
+  );
 }

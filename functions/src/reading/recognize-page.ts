@@ -1,97 +1,42 @@
-import type { QrFields } from "@notinha/domain/fiscal/qr-payload";
-import {
-  type ClassifiedRow,
-  classifyRow,
-} from "@notinha/domain/reading/classify-row";
-import { hasEveryField } from "@notinha/domain/reading/read-header";
 import {
   addAttempt,
-  type RecognizedText,
+  listCharacterConfidences,
   type TextRow,
 } from "@notinha/domain/reading/text-row";
-import { noop } from "es-toolkit";
 
-import { computeStretch } from "./crop-text";
-import type { BoxRow } from "./group-rows";
-import { WORKER_COUNT } from "./inference-pool";
 import type { Page } from "./locate-rows";
-import { recognizeRow } from "./recognize-text";
+import { type AttemptStyle, recognizeRow } from "./recognize-text";
+import { getRowRegion } from "./row-region";
 
-/** `pitch` is a character's width in the crop, in pixels. */
-type AttemptStyle = {
-  heightFactor: number;
-  pitch: number;
-  isContrastStretched: boolean;
-};
-
-export type RecognizedPage = { page: Page; rows: TextRow[] };
-
-/** A pitch of 17 reads real photos as well as 22 in three quarters of the time. At 14, repeated digits merge. */
-const FIRST_STYLE: AttemptStyle = {
-  heightFactor: 2.6,
-  pitch: 17.5,
-  isContrastStretched: false,
-};
-
-/** Far from the first style and from each other, so that their errors differ. */
-export const RETRY_STYLES: AttemptStyle[] = [
-  { heightFactor: 2.2, pitch: 23, isContrastStretched: true },
-  { heightFactor: 3.3, pitch: 20, isContrastStretched: true },
+const FIRST_STYLE: AttemptStyle = { heightFactor: 2.6, pitch: 10.8 };
+/** On either side of the first style, so that their errors differ. */
+const RETRY_STYLES: AttemptStyle[] = [
+  { heightFactor: 2.3, pitch: 12 },
+  { heightFactor: 3.1, pitch: 10 },
 ];
+const MIN_CLEAR_CONFIDENCE = 0.8;
 
-/** One more than the workers, so that none is idle while this thread crops and classifies. */
-const MAX_PENDING_ROW_COUNT = WORKER_COUNT + 1;
-
-function recognizeInStyle(
-  page: Page,
-  row: BoxRow,
-  style: AttemptStyle,
-): Promise<RecognizedText> {
-  return recognizeRow(page.view, row, {
-    ...style,
-    stretch: computeStretch(
-      style.pitch,
-      page.characterWidth,
-      style.heightFactor,
-    ),
-  });
+function isClear({ attempts: [bestAttempt] }: TextRow): boolean {
+  return (
+    Math.min(...listCharacterConfidences(bestAttempt)) >= MIN_CLEAR_CONFIDENCE
+  );
 }
 
-/** Recognises rows from the top, and stops where the rest can hold nothing that a reading uses. */
+/** Recognises every row, and again in another crop while one of its characters is doubtful. */
 export async function recognizePage(
   page: Page,
-  qrFields: QrFields | null,
-): Promise<RecognizedPage> {
-  const recognizeFirstAttempt = async (row: BoxRow) =>
-    classifyRow({ attempts: [await recognizeInStyle(page, row, FIRST_STYLE)] });
-  const startedRows: Promise<ClassifiedRow>[] = [];
-  const finishedRows: ClassifiedRow[] = [];
-  for (const row of page.rows) {
-    const startedRow = recognizeFirstAttempt(row);
-    // A failure is thrown where the row is awaited, and must not count as unhandled until then.
-    startedRow.catch(noop);
-    startedRows.push(startedRow);
-    const oldestRow = startedRows.at(-MAX_PENDING_ROW_COUNT);
-    if (!oldestRow) continue;
-    finishedRows.push(await oldestRow);
-    if (hasEveryField(finishedRows, qrFields)) break;
+  imageIndex: number,
+): Promise<TextRow[]> {
+  const rows: TextRow[] = [];
+  for (const boxRow of page.rows) {
+    const row: TextRow = {
+      attempts: [await recognizeRow(page, boxRow, FIRST_STYLE)],
+      region: getRowRegion(page.view, boxRow, imageIndex),
+    };
+    for (const style of RETRY_STYLES)
+      if (!isClear(row))
+        addAttempt(row, await recognizeRow(page, boxRow, style));
+    rows.push(row);
   }
-  const rows = await Promise.all(startedRows);
-  return { page, rows: rows.map(({ attempts }) => ({ attempts })) };
-}
-
-/** Adds an attempt to each of the page's rows that is in `doubtfulRows`. */
-export async function retryRows(
-  { page, rows }: RecognizedPage,
-  doubtfulRows: TextRow[],
-  style: AttemptStyle,
-): Promise<void> {
-  const doubtfulAttempts = new Set(doubtfulRows.map((row) => row.attempts));
-  await Promise.all(
-    page.rows.map(async (boxRow, index) => {
-      const row = rows[index];
-      if (row && doubtfulAttempts.has(row.attempts))
-        addAttempt(row, await recognizeInStyle(page, boxRow, style));
-    }),
-  );
+  return rows;
 }

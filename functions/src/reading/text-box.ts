@@ -1,4 +1,4 @@
-import { meanBy, median } from "es-toolkit";
+import { meanBy, median, range } from "es-toolkit";
 
 import type { TextRegion } from "./detect-text";
 import type { Point } from "./gray-image";
@@ -8,7 +8,7 @@ import type { PageView } from "./page-view";
 export type TextBox = {
   left: number;
   right: number;
-  /** The thickness of the detector's mask, which is about half the text's height. */
+  /** The thickness of the detector's mask, which is 0.55 of the capitals' height. */
   thickness: number;
   /** From left to right, with at least one point. */
   centerLine: Point[];
@@ -23,30 +23,25 @@ const MAX_HORIZONTAL_OVERLAP = 1.5;
 /** The length of one segment of a centre line, in pixels of the page. */
 const SEGMENT_LENGTH = 80;
 
-export function fitTextBox({ points, pixelSize }: TextRegion): TextBox {
-  const left =
-    points.reduce((minimum, { x }) => Math.min(minimum, x), Infinity) -
-    pixelSize / 2;
-  const right =
-    points.reduce((maximum, { x }) => Math.max(maximum, x), -Infinity) +
-    pixelSize / 2;
-  const segmentCount = Math.ceil((right - left) / SEGMENT_LENGTH);
-  const segmentLength = (right - left) / segmentCount;
-  const segments = Array.from({ length: segmentCount }, (): Point[] => []);
-  for (const point of points)
-    segments[Math.floor((point.x - left) / segmentLength)]?.push(point);
+export function fitTextBox({ columns, columnWidth }: TextRegion): TextBox {
+  const width = columns.length * columnWidth;
+  const center = meanBy(columns, ({ x }) => x);
+  const segmentCount = Math.ceil(width / SEGMENT_LENGTH);
+  const getSegment = (index: number) =>
+    columns.slice(
+      (index * columns.length) / segmentCount,
+      ((index + 1) * columns.length) / segmentCount,
+    );
   return {
-    left,
-    right,
-    thickness: median(
-      segments.map(
-        (segment) => (segment.length * pixelSize ** 2) / segmentLength,
-      ),
-    ),
-    centerLine: segments.map((segment) => ({
-      x: meanBy(segment, ({ x }) => x),
-      y: meanBy(segment, ({ y }) => y),
-    })),
+    left: center - width / 2,
+    right: center + width / 2,
+    thickness: median(columns.map(({ height }) => height)),
+    centerLine: range(segmentCount)
+      .map(getSegment)
+      .map((segment) => ({
+        x: meanBy(segment, ({ x }) => x),
+        y: meanBy(segment, ({ y }) => y),
+      })),
   };
 }
 

@@ -1,7 +1,6 @@
 import { readFile } from "node:fs/promises";
 import path from "node:path";
 
-import type { ReadingResult } from "@notinha/domain/reading/receipt-reading";
 import sharp from "sharp";
 
 import { createRandomReceipt } from "@/dev/receipt-generator/random-receipt";
@@ -26,7 +25,7 @@ import { readReceipt } from "../read-receipt";
 const LONG_RECEIPT_TIMEOUT_MS = 180_000;
 const receipt = createRandomReceipt(1, 4, READING_DATE);
 
-async function readPhotos(...photos: Buffer[]): Promise<ReadingResult> {
+async function readPhotos(...photos: Buffer[]) {
   const storedImages = await Promise.all(photos.map(normalizeImage));
   return readReceipt(
     storedImages.map(({ image }) => image),
