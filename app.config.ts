@@ -14,6 +14,8 @@ const PERMISSION_TEXTS = {
       "O Notinha abre suas fotos para você escolher a foto de uma nota.",
     NSLocationWhenInUseUsageDescription:
       "O Notinha usa sua localização para mostrar mercados e preços perto de você.",
+    NSMotionUsageDescription:
+      "O Notinha não pede dados de movimento. Eles fazem parte do recurso de localização, usado só para mostrar mercados perto de você.",
   },
   en: {
     NSCameraUsageDescription:
@@ -22,6 +24,8 @@ const PERMISSION_TEXTS = {
       "Notinha opens your photos so that you can pick a photo of a receipt.",
     NSLocationWhenInUseUsageDescription:
       "Notinha uses your location to show stores and prices near you.",
+    NSMotionUsageDescription:
+      "Notinha does not ask for motion data. It is part of the location feature, which is used only to show stores near you.",
   },
 };
 
@@ -30,10 +34,28 @@ const webHost = webUrl ? new URL(webUrl).hostname : null;
 const googleIosClientId = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID;
 const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
 
-// Android draws even Mapbox's tiles through Google's map view, which crashes the app without a key.
-if (process.env.EAS_BUILD_PLATFORM === "android" && !androidGoogleMapsApiKey)
+/** The app throws at launch without these. EAS does not upload `.env`, so its build checks them. */
+function listRequiredSettings(platform: string): string[] {
+  return [
+    "EXPO_PUBLIC_FIREBASE_API_KEY",
+    "EXPO_PUBLIC_FIREBASE_APP_ID",
+    "EXPO_PUBLIC_FIREBASE_PROJECT_ID",
+    "EXPO_PUBLIC_WEB_URL",
+    ...(process.env.EXPO_PUBLIC_MAPBOX_ACCESS_TOKEN
+      ? ["EXPO_PUBLIC_MAPBOX_LOGO_URL"]
+      : []),
+    // Android draws even Mapbox's tiles through Google's map view.
+    ...(platform === "android" ? ["GOOGLE_MAPS_ANDROID_API_KEY"] : []),
+  ];
+}
+
+const { EAS_BUILD_PLATFORM: buildPlatform, ...settings } = process.env;
+const missingSettings = buildPlatform
+  ? listRequiredSettings(buildPlatform).filter((name) => !settings[name])
+  : [];
+if (missingSettings.length > 0)
   throw new Error(
-    "The setting GOOGLE_MAPS_ANDROID_API_KEY is missing. See docs/configuration.md.",
+    `These settings are missing: ${missingSettings.join(", ")}. See docs/configuration.md.`,
   );
 
 const plugins: ExpoConfig["plugins"] = [
@@ -69,7 +91,8 @@ const plugins: ExpoConfig["plugins"] = [
         PERMISSION_TEXTS.pt.NSLocationWhenInUseUsageDescription,
       locationAlwaysAndWhenInUsePermission: false,
       locationAlwaysPermission: false,
-      motionUsagePermission: false,
+      // expo-location links CoreMotion, so App Store Connect refuses a build without this text.
+      motionUsagePermission: PERMISSION_TEXTS.pt.NSMotionUsageDescription,
     },
   ],
   [

@@ -11,7 +11,7 @@ export function PaywallScreen(): ReactNode {
   const subscription = usePremium().entitlement?.subscription;
   useOnPremiumStart(useGoBack());
   return subscription ? (
-    <SubscriptionOverview platform={subscription.platform} />
+    <SubscriptionOverview {...subscription} />
   ) : (
     <PlanOffer />
   );

@@ -15,6 +15,7 @@ export function createAccountStandIns(mailSender: MailSender): AccountServices {
       appStoreUrl: null,
       androidCertificateFingerprints: [Array(32).fill("AB").join(":")],
     },
+    loadBalancerAddresses: [],
     operator: { name: "Notinha", contactEmail: "privacidade@notinha.example" },
   };
 }

@@ -19,8 +19,10 @@ import {
   SECRET_NAMES_FILE_NAME,
 } from "./production-configuration";
 
-// Secret Manager provides these as environment variables.
 setGlobalOptions({
+  // Cloud Run refuses a function whose instances could exceed the regional quota, which a new project has low.
+  maxInstances: 10,
+  // Secret Manager provides these as environment variables.
   secrets: JSON.parse(
     readFileSync(join(__dirname, SECRET_NAMES_FILE_NAME), "utf8"),
   ),

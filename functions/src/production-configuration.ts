@@ -24,6 +24,16 @@ const fingerprintSchema = z
   .toUpperCase()
   .regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/);
 
+function createListSchema(
+  itemSchema: z.ZodType<string, string>,
+): z.ZodType<string[]> {
+  return z
+    .string()
+    .transform((list) => list.split(","))
+    .pipe(z.array(itemSchema))
+    .default([]);
+}
+
 const commonSchema = z.object({
   GCLOUD_PROJECT: z.string(),
   WEB_URL: z.url({ protocol: /^https$/ }),
@@ -34,11 +44,13 @@ const commonSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string(),
   SMS_GATEWAY_ADDRESS: z.string().includes("{number}").optional(),
-  ANDROID_CERTIFICATE_FINGERPRINTS: z
-    .string()
-    .transform((list) => list.split(","))
-    .pipe(z.array(fingerprintSchema))
-    .default([]),
+  LOAD_BALANCER_ADDRESSES: createListSchema(
+    z
+      .string()
+      .trim()
+      .pipe(z.union([z.ipv4(), z.ipv6()])),
+  ),
+  ANDROID_CERTIFICATE_FINGERPRINTS: createListSchema(fingerprintSchema),
 });
 
 const iosSchema = z.object({

@@ -6,7 +6,7 @@ import { useErrorToast } from "./use-error-message";
 import { useLanguage } from "./use-language";
 
 /** Returns a function that opens one of the app's web pages in the in-app browser, in the app's language. */
-export function useOpenWebPage(): (page: "privacy" | "terms") => void {
+export function useOpenWebPage(): (page: "help" | "privacy" | "terms") => void {
   const { webUrl } = useServices();
   const language = useLanguage();
   const showError = useErrorToast();

@@ -11,6 +11,9 @@ import type { PasskeyProvider } from "./types";
 /** The library has no error codes: both platforms name a dismissed prompt in the message. */
 const CANCELLATION_PATTERN = /cancel/i;
 
+/** On iOS the library throws this before any prompt when neither Face ID nor Touch ID is set up. */
+const NO_BIOMETRICS_PATTERN = /Biometrics must be enabled/;
+
 async function runPrompt<Result>(
   prompt: Promise<unknown>,
   schema: z.ZodType<Result>,
@@ -19,9 +22,15 @@ async function runPrompt<Result>(
     return schema.nullable().parse(await prompt);
   } catch (cause) {
     if (CANCELLATION_PATTERN.test(String(cause))) return null;
-    throw new AppError("passkeyRejected", "The passkey prompt failed", {
-      cause,
-    });
+    throw new AppError(
+      NO_BIOMETRICS_PATTERN.test(String(cause))
+        ? "passkeyNeedsBiometrics"
+        : "passkeyRejected",
+      "The passkey prompt failed",
+      {
+        cause,
+      },
+    );
   }
 }
 

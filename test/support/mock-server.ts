@@ -1,7 +1,7 @@
 import { once } from "node:events";
 import { createServer, type IncomingHttpHeaders } from "node:http";
 import { createServer as createHttp2Server } from "node:http2";
-import type { AddressInfo, Server } from "node:net";
+import type { AddressInfo, Server, Socket } from "node:net";
 import type { Readable } from "node:stream";
 import { text } from "node:stream/consumers";
 
@@ -16,6 +16,7 @@ type MockResponse = { status: number; body?: unknown };
 type MockServer = {
   url: string;
   requests: MockRequest[];
+  sockets: Socket[];
   getResponse: (request: MockRequest) => MockResponse;
 };
 
@@ -44,9 +45,12 @@ export function setUpMockServer(protocol: "http1" | "http2"): MockServer {
     await once(server.listen(0, "127.0.0.1"), "listening");
     mock.url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
     mock.requests = [];
+    mock.sockets = [];
+    server.on("connection", (socket) => mock.sockets.push(socket));
     mock.getResponse = () => ({ status: 200 });
   });
   afterEach(() => {
+    mock.sockets.forEach((socket) => socket.destroy());
     server.close();
   });
   return mock;

@@ -46,6 +46,12 @@ export function AboutSection(): ReactNode {
     <Section title={t("me.about")}>
       <RowGroup>
         <PreferenceRow
+          icon="lifebuoy"
+          accent="green"
+          title={t("me.help")}
+          onPress={() => openWebPage("help")}
+        />
+        <PreferenceRow
           icon="shield-lock"
           accent="blue"
           title={t("me.privacy")}

@@ -13,6 +13,7 @@ import {
 } from "@/hooks/accounts/use-sign-in";
 import { createStyleHook } from "@/libs/theme/theme";
 import { SIZES, SPACING } from "@/libs/theme/tokens";
+import { useServices } from "@/services/services-context";
 
 import { LegalNotice } from "./legal-notice";
 import { SignInArtwork } from "./sign-in-artwork";
@@ -30,6 +31,7 @@ export function SignInScreen(): ReactNode {
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const router = useRouter();
+  const { AppleButton } = useServices();
   const methods = useSignInMethods();
   const signIn = useCredentialSignIn();
   const [hasOpenSession, setHasOpenSession] = useHasOpenSession();
@@ -81,10 +83,10 @@ export function SignInScreen(): ReactNode {
           />
         )}
         {methods.apple && (
-          <Button
-            variant="inverse"
-            icon="apple"
-            {...getCredentialButtonProps("apple")}
+          <AppleButton
+            onPress={() => {
+              if (!signIn.isPending) signIn.mutate("apple");
+            }}
           />
         )}
         {methods.google && (

@@ -2,6 +2,7 @@ import type { AccountServices } from "@/services/accounts/types";
 import type { CoreServices } from "@/services/core/types";
 
 import { devStore } from "../../dev-store";
+import { DrawnAppleButton } from "./apple-button";
 import { providerEmailAtom } from "./provider-email";
 import { createSoftwareAuthenticator } from "./software-authenticator";
 
@@ -17,6 +18,7 @@ export function createBrowserAccountServices({
   fileStorage,
 }: CoreServices): AccountServices {
   return {
+    AppleButton: DrawnAppleButton,
     requestGoogleIdToken: async () => createEmulatorIdToken("Gabriela Nunes"),
     requestAppleCredential: async () => ({
       idToken: createEmulatorIdToken(),

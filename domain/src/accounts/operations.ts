@@ -18,6 +18,7 @@ export const ACCOUNT_ERROR_CODES = [
   "credentialsInvalid",
   "providerFailed",
   "passkeyRejected",
+  "passkeyNeedsBiometrics",
   "passkeyLimitReached",
   "passkeyUnavailable",
   "locationUnavailable",

@@ -81,5 +81,9 @@ export function handleAuthenticationRequest(
   services: FunctionServices,
   { rawRequest, data }: CallableRequest<unknown>,
 ): Promise<unknown> {
-  return runAuthentication(services, getClientAddress(rawRequest), data);
+  return runAuthentication(
+    services,
+    getClientAddress(rawRequest, services.loadBalancerAddresses),
+    data,
+  );
 }

@@ -29,6 +29,8 @@ export type AccountServices = {
   smsSender: SmsSender | null;
   appleTokenClient: AppleTokenClient | null;
   appIdentity: AppIdentity;
+  /** Empty unless `WEB_URL` is a custom domain. */
+  loadBalancerAddresses: string[];
   /** The operator that the privacy policy and the terms name. */
   operator: { name: string; contactEmail: string };
 };
@@ -62,6 +64,7 @@ export function createAccountServices(
       androidCertificateFingerprints:
         configuration.ANDROID_CERTIFICATE_FINGERPRINTS,
     },
+    loadBalancerAddresses: configuration.LOAD_BALANCER_ADDRESSES,
     operator: {
       name: configuration.OPERATOR_NAME,
       contactEmail: configuration.CONTACT_EMAIL,

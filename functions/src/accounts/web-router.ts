@@ -2,6 +2,7 @@ import { Router } from "express";
 
 import type { FunctionServices } from "../core/services";
 import { getPageLanguage, sendPage } from "../web/page";
+import { HELP } from "./legal/help";
 import { PRIVACY_POLICY } from "./legal/privacy-policy";
 import { renderLegalDocument } from "./legal/legal-document";
 import { TERMS_OF_USE } from "./legal/terms-of-use";
@@ -65,6 +66,7 @@ export function createAccountRouter({
     response.json(createAndroidAssetLinks(appIdentity));
   });
   for (const [path, translations] of Object.entries({
+    "/help": HELP,
     "/privacy": PRIVACY_POLICY,
     "/terms": TERMS_OF_USE,
   })) {

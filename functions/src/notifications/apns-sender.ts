@@ -1,8 +1,13 @@
 import { createPrivateKey } from "node:crypto";
-import { connect, type OutgoingHttpHeaders } from "node:http2";
+import {
+  type ClientHttp2Session,
+  connect,
+  type OutgoingHttpHeaders,
+} from "node:http2";
 import { text } from "node:stream/consumers";
 
 import { milliseconds } from "date-fns";
+import { noop } from "es-toolkit";
 import { SignJWT } from "jose";
 
 import type { Clock } from "../core/services";
@@ -44,38 +49,64 @@ function createProviderTokenCache({
   };
 }
 
-/** Opens a connection per request, because a function's idle connections are dropped without notice. */
+/** Apple treats a connection per push as an attack, but a function's idle connection is dropped without notice. */
+const MAX_IDLE_MS = milliseconds({ minutes: 1 });
+
+function createSessionCache({
+  baseUrl,
+  clock,
+}: ApnsOptions): () => ClientHttp2Session {
+  let session: ClientHttp2Session | null = null;
+  let lastUsedAt = 0;
+  return function getSession() {
+    const now = clock.getTime();
+    if (
+      !session ||
+      session.closed ||
+      session.destroyed ||
+      now - lastUsedAt > MAX_IDLE_MS
+    ) {
+      session?.destroy();
+      // A session's error also reaches its open requests, which report it.
+      session = connect(baseUrl).on("error", noop);
+      session.unref();
+    }
+    lastUsedAt = now;
+    return session;
+  };
+}
+
 async function postHttp2(
-  baseUrl: string,
+  session: ClientHttp2Session,
   headers: OutgoingHttpHeaders,
   body: string,
 ): Promise<{ status: number | undefined; body: string }> {
-  const session = connect(baseUrl);
+  let status: number | undefined;
+  const stream = session.request(
+    { ...headers, ":method": "POST" },
+    { signal: AbortSignal.timeout(PUSH_TIMEOUT_MS) },
+  );
+  stream.on("response", (responseHeaders) => {
+    status = responseHeaders[":status"];
+  });
+  stream.end(body);
   try {
-    return await new Promise((resolve, reject) => {
-      session.on("error", reject);
-      let status: number | undefined;
-      const stream = session.request(
-        { ...headers, ":method": "POST" },
-        { signal: AbortSignal.timeout(PUSH_TIMEOUT_MS) },
-      );
-      stream.on("response", (responseHeaders) => {
-        status = responseHeaders[":status"];
-      });
-      text(stream).then((body) => resolve({ status, body }), reject);
-      stream.end(body);
-    });
-  } finally {
-    session.destroy();
+    const responseBody = await text(stream);
+    return { status, body: responseBody };
+  } catch (error) {
+    // The next push must not wait on the same dead connection.
+    session.close();
+    throw error;
   }
 }
 
 export function createApnsSender(options: ApnsOptions): PushSender {
   const getProviderToken = createProviderTokenCache(options);
+  const getSession = createSessionCache(options);
   return {
     async send(token, { title, body, notificationId, link }) {
       const response = await postHttp2(
-        options.baseUrl,
+        getSession(),
         {
           ":path": `/3/device/${token}`,
           authorization: `bearer ${await getProviderToken()}`,

@@ -99,7 +99,7 @@ async function submitForm(
     if (!requestToken) {
       const output = await runAuthentication(
         services,
-        getClientAddress(request),
+        getClientAddress(request, services.loadBalancerAddresses),
         { name: "sendCode", input: { recipient, language } },
       );
       return renderCodeForm(

@@ -113,6 +113,7 @@ export const accountsEn = {
     account: "Account",
     exportData: "Export my data",
     deleteAccount: "Delete account",
+    help: "Help and contact",
     about: "About",
     privacy: "Privacy policy",
     terms: "Terms of use",
@@ -194,6 +195,8 @@ export const accountsEn = {
     credentialsInvalid: "That e-mail and password don't match.",
     providerFailed: "That sign-in didn't finish. Try again or use another way.",
     passkeyRejected: "The passkey didn't work. Try again or use another way.",
+    passkeyNeedsBiometrics:
+      "Passkeys need Face ID or Touch ID. Turn one on in Settings, or sign in another way.",
     passkeyLimitReached:
       "You have the most passkeys allowed. Remove one first.",
     passkeyUnavailable:

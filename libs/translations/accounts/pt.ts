@@ -115,6 +115,7 @@ export const accountsPt: typeof accountsEn = {
     account: "Conta",
     exportData: "Exportar meus dados",
     deleteAccount: "Excluir conta",
+    help: "Ajuda e contato",
     about: "Sobre",
     privacy: "Política de privacidade",
     terms: "Termos de uso",
@@ -197,6 +198,8 @@ export const accountsPt: typeof accountsEn = {
     providerFailed: "Não deu para entrar. Tente de novo ou use outra opção.",
     passkeyRejected:
       "A passkey não funcionou. Tente de novo ou use outra opção.",
+    passkeyNeedsBiometrics:
+      "As chaves de acesso precisam de Face ID ou Touch ID. Ative um deles nos Ajustes ou entre de outro jeito.",
     passkeyLimitReached: "Você chegou ao limite de passkeys. Remova uma antes.",
     passkeyUnavailable:
       "Para criar uma passkey, entre antes com um código enviado para o seu e-mail.",

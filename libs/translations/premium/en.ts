@@ -14,6 +14,10 @@ export const premiumEn = {
       annual: "Subscribe for {{price}} a year",
       monthly: "Subscribe for {{price}} a month",
     },
+    change: {
+      annual: "Switch to annual: {{price}} a year",
+      monthly: "Switch to monthly: {{price}} a month",
+    },
     renewalTerms:
       "Renews automatically until you cancel in your app store, at least 24 hours before renewal.",
     terms: "Terms",

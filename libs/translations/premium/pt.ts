@@ -16,6 +16,10 @@ export const premiumPt: typeof premiumEn = {
       annual: "Assinar por {{price}} ao ano",
       monthly: "Assinar por {{price}} ao mês",
     },
+    change: {
+      annual: "Mudar para o anual: {{price}} por ano",
+      monthly: "Mudar para o mensal: {{price}} por mês",
+    },
     renewalTerms:
       "Renovação automática. Cancele quando quiser na loja de apps, até 24 horas antes de renovar.",
     terms: "Termos",

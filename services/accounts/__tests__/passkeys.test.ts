@@ -23,3 +23,11 @@ test("any other native error is passkeyRejected", async () => {
     code: "passkeyRejected",
   });
 });
+
+test("an iPhone without biometrics gets its own error", async () => {
+  jest.mocked(get).mockRejectedValue(new Error("Biometrics must be enabled"));
+
+  await expect(devicePasskeys.getAssertion(OPTIONS)).rejects.toMatchObject({
+    code: "passkeyNeedsBiometrics",
+  });
+});

@@ -65,6 +65,7 @@ const MEDIA_ROWS: Record<string, Row> = {
 const WEB_ROWS: Record<string, Row> = {
   "GET /.well-known/apple-app-site-association": [createStatuses(200)],
   "GET /.well-known/assetlinks.json": [createStatuses(200)],
+  "GET /help": [createStatuses(200)],
   "GET /privacy": [createStatuses(200)],
   "GET /terms": [createStatuses(200)],
   "GET /account-deletion": [createStatuses(200)],

@@ -48,6 +48,26 @@ describe("APNs", () => {
     ]);
   });
 
+  test("consecutive pushes share a connection", async () => {
+    const sender = createSender();
+
+    await sender.send("abc123", MESSAGE);
+    await sender.send("def456", MESSAGE);
+
+    expect(server.sockets).toHaveLength(1);
+  });
+
+  test("a connection that was idle for minutes is replaced", async () => {
+    const getTime = jest.fn(() => Date.parse("2027-03-20T12:00Z"));
+    const sender = createSender(getTime);
+    await sender.send("abc123", MESSAGE);
+    getTime.mockReturnValue(Date.parse("2027-03-20T12:05Z"));
+
+    await sender.send("abc123", MESSAGE);
+
+    expect(server.sockets).toHaveLength(2);
+  });
+
   test("the link is under the key that expo-notifications reads", async () => {
     await createSender().send("abc123", MESSAGE);
 
