@@ -9,14 +9,16 @@ import { Brand } from "./components/brand";
 import { Button } from "./components/button";
 import { Icon } from "./components/icon";
 import { NoticeProvider } from "./components/notice";
+import { QueueCount } from "./components/queue-chips";
 import { MESSAGES } from "./messages/messages";
+import { NamesPage } from "./names/names-page";
 import { PricesPage } from "./prices/prices-page";
-import { QueueCount } from "./prices/queue-count";
 import { ProductsPage } from "./products/products-page";
 import { StoresPage } from "./stores/stores-page";
 
 const SECTIONS = [
   { name: "prices", Content: PricesPage },
+  { name: "names", Content: NamesPage },
   { name: "stores", Content: StoresPage },
   { name: "products", Content: ProductsPage },
   { name: "activity", Content: ActivityPage },
@@ -29,7 +31,10 @@ function subscribeToHash(listener: () => void): () => void {
 
 export function Workspace({ email }: { email: string | null }): ReactNode {
   const { auth } = useBackend();
-  const { data: counts } = useOperationQuery("countQueuedPrices", {});
+  const counts: Record<string, Record<string, number> | undefined> = {
+    prices: useOperationQuery("countQueuedPrices", {}).data,
+    names: useOperationQuery("countQueuedNames", {}).data,
+  };
   const hash = useSyncExternalStore(subscribeToHash, () => location.hash);
   const section =
     SECTIONS.find(({ name }) => `#${name}` === hash) ?? SECTIONS[0];
@@ -48,9 +53,7 @@ export function Workspace({ email }: { email: string | null }): ReactNode {
               >
                 <Icon name={name} />
                 {MESSAGES[name].title}
-                {name === "prices" && (
-                  <QueueCount count={sum(Object.values(counts ?? {}))} />
-                )}
+                <QueueCount count={sum(Object.values(counts[name] ?? {}))} />
               </a>
             ))}
           </nav>

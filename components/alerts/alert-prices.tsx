@@ -2,11 +2,14 @@ import {
   type AlertCondition,
   isConditionMet,
 } from "@notinha/domain/alerts/alert";
+import type { DatedPrice } from "@notinha/domain/prices/price";
 import type { SaleUnit } from "@notinha/domain/products/product";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useFormat } from "@/hooks/ui/use-format";
+import { joinDetails } from "@/libs/format/join-details";
 import { createStyleHook } from "@/libs/theme/theme";
 import { RADII, SPACING } from "@/libs/theme/tokens";
 
@@ -47,18 +50,20 @@ function PriceCell({
 
 type AlertPricesProps = {
   condition: AlertCondition;
-  bestPriceCents: number | null;
+  bestPrice: DatedPrice | null;
   unit: SaleUnit;
 };
 
-/** The alert's threshold beside today's best price. */
+/** The alert's threshold beside the lowest current price and its age. */
 export function AlertPrices({
   condition,
-  bestPriceCents,
+  bestPrice,
   unit,
 }: AlertPricesProps): ReactNode {
   const { t } = useTranslation("alerts");
   const styles = useStyles();
+  const { formatAge } = useFormat();
+  const bestPriceCents = bestPrice?.unitPriceCents ?? null;
   const isThresholdReached =
     bestPriceCents !== null && isConditionMet(condition, bestPriceCents, null);
   return (
@@ -70,7 +75,10 @@ export function AlertPrices({
         unit={unit}
       />
       <PriceCell
-        label={t(isThresholdReached ? "reached" : "bestPrice")}
+        label={joinDetails(
+          t(isThresholdReached ? "reached" : "bestPrice"),
+          bestPrice && formatAge(bestPrice.observedAt),
+        )}
         cents={bestPriceCents}
         fallback="—"
         unit={unit}

@@ -1,11 +1,10 @@
 import type { Alert } from "@notinha/domain/alerts/alert";
 import type { AreaPrice } from "@notinha/domain/prices/price";
+import { formatStoreLabel } from "@notinha/domain/stores/branch-label";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useAlertToggle } from "@/hooks/alerts/use-alerts";
-import { useFormat } from "@/hooks/ui/use-format";
-import { joinDetails } from "@/libs/format/join-details";
 
 import { AlertPrices } from "./alert-prices";
 import { IconTile } from "../ui/icon-tile";
@@ -26,15 +25,13 @@ export function AlertRow({
   onPress,
 }: AlertRowProps): ReactNode {
   const { t } = useTranslation("alerts");
-  const { formatAge } = useFormat();
   const { isEnabled, setEnabled } = useAlertToggle(alert);
   const { target, condition } = alert;
 
   function getSubtitle(): string | null {
     if (!isEnabled) return t("paused");
     if (target.type === "list") return t("anyItemDrop");
-    if (bestPrice)
-      return joinDetails(bestPrice.store.name, formatAge(bestPrice.observedAt));
+    if (bestPrice) return formatStoreLabel(bestPrice.store);
     return bestPrice === null ? t("noPrice") : null;
   }
 
@@ -62,7 +59,7 @@ export function AlertRow({
       {target.type === "product" && (
         <AlertPrices
           condition={condition}
-          bestPriceCents={bestPrice?.unitPriceCents ?? null}
+          bestPrice={bestPrice ?? null}
           unit={target.unit}
         />
       )}

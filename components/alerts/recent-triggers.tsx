@@ -34,7 +34,9 @@ export function RecentTriggers(): ReactNode {
               trigger.storeName,
               formatTimestamp(trigger.sentAt),
             )}
-            trailing={<Price cents={trigger.unitPriceCents} />}
+            trailing={
+              <Price cents={trigger.unitPriceCents} unit={trigger.unit} />
+            }
             onPress={() => router.push(`/product/${trigger.targetId}`)}
           />
         ))}

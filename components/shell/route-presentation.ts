@@ -8,6 +8,7 @@ const REFERENCE_SCREEN_HEIGHT = 844;
 const SHEET_HEIGHT_RATIOS: Record<string, number> = {
   "(sheets)/radius": 0.54,
   "(sheets)/report-price": 0.8,
+  "(sheets)/report-name": 0.8,
   "(sheets)/receipt-date": 0.8,
   "(sheets)/list-item": 0.75,
   "(sheets)/list-members": 0.75,

@@ -45,7 +45,7 @@ export function usePriceDrops(): UseQueryResult<
 }
 
 export function useReportPrice(): UseMutationResult<
-  object,
+  OperationOutput<"reportPrice">,
   Error,
   PriceReport
 > {

@@ -36,7 +36,7 @@ test("check 9: a price of 3.79 under a 4.00 alert sends a notification that open
     await createIsolatedUser({ language: "en" }),
   );
 
-  await tapPush(page, "Price drop: Leite");
+  await tapPush(page, "Below R$4.00: Leite");
 
   await expect(page).toHaveURL(`/product/${productId}`);
   await expect(
@@ -52,7 +52,7 @@ test("feature: a notification shows an unread badge until its list has been open
   await app.navigate("/me");
 
   await pressButton(page, "Notifications, 1 unread");
-  await expect(getButton(page, /^Price drop: Leite/)).toBeVisible();
+  await expect(getButton(page, /^Below R\$4\.00: Leite/)).toBeVisible();
   await pressButton(page, "Back");
 
   await expect(getButton(page, "Notifications")).toBeVisible();

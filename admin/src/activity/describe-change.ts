@@ -2,6 +2,7 @@ import type { ModerationChange } from "@notinha/domain/moderation/action";
 import { formatPin } from "@notinha/domain/moderation/pin";
 
 import { formatPrice } from "../messages/format";
+import { MESSAGES } from "../messages/messages";
 
 function describeDifference(before: string, after: string): string[] {
   return before === after ? [] : [`${before} → ${after}`];
@@ -24,6 +25,10 @@ export function describeChange(change: ModerationChange): string[] {
         ...describeDifference(before.address, after.address),
         ...describeDifference(formatPin(before), formatPin(after)),
       ];
+    }
+    case "dismissName": {
+      const { dismissals, removed } = MESSAGES.names;
+      return [change.publicName ?? removed, dismissals[change.queue]];
     }
     case "renameProduct":
       return [change.name, `${change.product.name} → ${change.name}`];

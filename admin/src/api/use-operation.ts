@@ -20,9 +20,13 @@ import { useBackend } from "./backend";
 import { callFunction } from "./call-function";
 
 type Name = keyof typeof moderationOperations;
-type PagedName = "listQueuedPrices" | "listModerationActions";
+type PagedName = "listQueuedPrices" | "findPrices" | "listModerationActions";
 type ActionName =
-  "setPriceHidden" | "editStore" | "renameProduct" | "mergeProducts";
+  | "setPriceHidden"
+  | "dismissName"
+  | "editStore"
+  | "renameProduct"
+  | "mergeProducts";
 
 /** A null `input` disables the query. */
 export function useOperationQuery<QueryName extends Name>(

@@ -28,16 +28,24 @@ export const ENGLISH_MESSAGES = {
       outlier: "Outliers",
       edited: "Edited",
       hidden: "Hidden",
+      all: "Find a price",
     },
     queueDescriptions: {
       flagged:
         "Shoppers reported these prices. Three reports hide a price until you decide.",
       outlier:
-        "More than three times the median, or less than a third. Hidden until another receipt confirms them.",
+        "Over three times the state's median, under a third of it, or edited to more than 20% below it. Hidden until another account confirms them.",
       edited:
-        "The shopper added or changed the line, and it does not add up to the receipt's total.",
+        "The shopper changed the line, the product, the store or the date from what the receipt shows. They fire no alert.",
       hidden: "Prices that a moderator hid. Any of them can be restored.",
+      all: "Any price of a product, whether or not it is in a queue.",
     },
+    seePrices: "See prices",
+    allStores: "All stores",
+    oneStore: "One store",
+    noPrices: "This product has no price here.",
+    decisionScope:
+      "A decision covers this store's current prices of this amount.",
     emptyTitle: "Nothing to review",
     empty:
       "This queue is empty. New prices appear here as receipts are published.",
@@ -70,6 +78,33 @@ export const ENGLISH_MESSAGES = {
     hiddenNotice: "Price hidden. You can restore it under Hidden.",
     shownNotice: "The price is visible in the app.",
   },
+  names: {
+    title: "Names",
+    queues: { reported: "Reported", typed: "Typed" },
+    queueDescriptions: {
+      reported:
+        "Shoppers reported these names. Everyone sees them until you change them.",
+      typed:
+        "A shopper typed these names, and the receipt does not show them. Only the author sees one until you approve it.",
+    },
+    empty: "No name is waiting in this queue.",
+    subjectTypes: { store: "Store", product: "Product" },
+    reasons: {
+      wrongName: "Wrong name",
+      offensive: "Offensive",
+      personalData: "Personal data",
+      other: "Other reason",
+    },
+    publicName: (name: string): string => `Others see: ${name}`,
+    removed: "No longer exists",
+    approve: "Approve name",
+    approvedNotice: "Everyone sees this name now.",
+    dismiss: { reported: "Keep name", typed: "Reject name" },
+    dismissals: {
+      reported: "Reported name kept.",
+      typed: "Typed name rejected.",
+    },
+  },
   stores: {
     title: "Stores",
     description: "Correct a store's name, address or pin.",
@@ -87,6 +122,8 @@ export const ENGLISH_MESSAGES = {
     pinError: "Enter a point in Brazil, such as -25.4196, -49.2709.",
     pinHint:
       "Paste coordinates, or click the diagram. Shoppers cannot move a pin that you place.",
+    confirmLongMove: (distance: string): string =>
+      `Yes, move this store and its prices by ${distance}.`,
     diagram: "The pin and the stores around it",
     openMap: "Check on OpenStreetMap",
     approximate: "Approximate location",
@@ -133,6 +170,7 @@ export const ENGLISH_MESSAGES = {
     types: {
       hidePrice: "Hid a price",
       showPrice: "Approved a price",
+      dismissName: "Reviewed a name",
       editStore: "Edited a store",
       renameProduct: "Renamed a product",
       mergeProducts: "Merged products",

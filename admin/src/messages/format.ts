@@ -13,6 +13,11 @@ const changeFormat = new Intl.NumberFormat(LANGUAGE, {
   style: "percent",
   signDisplay: "exceptZero",
 });
+const distanceFormat = new Intl.NumberFormat(LANGUAGE, {
+  style: "unit",
+  unit: "kilometer",
+  maximumFractionDigits: 0,
+});
 // A date without a time parses as midnight UTC.
 const dateFormat = new Intl.DateTimeFormat(LANGUAGE, {
   day: "numeric",
@@ -30,6 +35,10 @@ export function formatPrice(cents: number, unit: SaleUnit = "un"): string {
 
 export function formatChange(cents: number, referenceCents: number): string {
   return changeFormat.format(cents / referenceCents - 1);
+}
+
+export function formatDistance(meters: number): string {
+  return distanceFormat.format(meters / 1000);
 }
 
 export function formatDate(date: LocalDate): string {

@@ -28,17 +28,25 @@ export const PORTUGUESE_MESSAGES: Messages = {
       outlier: "Fora da curva",
       edited: "Editados",
       hidden: "Ocultados",
+      all: "Buscar preço",
     },
     queueDescriptions: {
       flagged:
         "Preços que as pessoas denunciaram. Três denúncias ocultam o preço até a sua decisão.",
       outlier:
-        "Mais que o triplo da mediana, ou menos que um terço. Ficam ocultos até outra nota confirmar.",
+        "Mais que o triplo da mediana do estado, menos que um terço ou editados para mais de 20% abaixo dela. Ficam ocultos até outra conta confirmar.",
       edited:
-        "A linha foi incluída ou alterada na revisão e não fecha com o total da nota.",
+        "A linha, o produto, o mercado ou a data foram alterados e diferem da nota. Não disparam alertas.",
       hidden:
         "Preços que a moderação ocultou. Qualquer um pode ser restaurado.",
+      all: "Qualquer preço de um produto, esteja ou não em uma fila.",
     },
+    seePrices: "Ver preços",
+    allStores: "Todos os mercados",
+    oneStore: "Um mercado",
+    noPrices: "Este produto não tem preço aqui.",
+    decisionScope:
+      "A decisão vale para os preços atuais deste mercado com este valor.",
     emptyTitle: "Nada para revisar",
     empty:
       "Esta fila está vazia. Novos preços aparecem aqui conforme as notas são publicadas.",
@@ -70,6 +78,33 @@ export const PORTUGUESE_MESSAGES: Messages = {
     hiddenNotice: "Preço ocultado. Dá para restaurar em Ocultados.",
     shownNotice: "O preço está visível no app.",
   },
+  names: {
+    title: "Nomes",
+    queues: { reported: "Denunciados", typed: "Digitados" },
+    queueDescriptions: {
+      reported:
+        "Nomes que as pessoas denunciaram. Continuam públicos até você alterar.",
+      typed:
+        "Nomes digitados que não aparecem na nota. Só quem digitou os vê até você aprovar.",
+    },
+    empty: "Nenhum nome esperando nesta fila.",
+    subjectTypes: { store: "Mercado", product: "Produto" },
+    reasons: {
+      wrongName: "Nome errado",
+      offensive: "Ofensivo",
+      personalData: "Dados pessoais",
+      other: "Outro motivo",
+    },
+    publicName: (name) => `Os outros veem: ${name}`,
+    removed: "Não existe mais",
+    approve: "Aprovar nome",
+    approvedNotice: "Agora todos veem este nome.",
+    dismiss: { reported: "Manter nome", typed: "Recusar nome" },
+    dismissals: {
+      reported: "Nome denunciado mantido.",
+      typed: "Nome digitado recusado.",
+    },
+  },
   stores: {
     title: "Mercados",
     description: "Corrija o nome, o endereço ou o pino de um mercado.",
@@ -87,6 +122,8 @@ export const PORTUGUESE_MESSAGES: Messages = {
     pinError: "Digite um ponto no Brasil, como -25.4196, -49.2709.",
     pinHint:
       "Cole as coordenadas ou clique no diagrama. Ninguém move pelo app um pino que você colocar.",
+    confirmLongMove: (distance) =>
+      `Sim, mover este mercado e seus preços por ${distance}.`,
     diagram: "O pino e os mercados ao redor",
     openMap: "Conferir no OpenStreetMap",
     approximate: "Local aproximado",
@@ -135,6 +172,7 @@ export const PORTUGUESE_MESSAGES: Messages = {
     types: {
       hidePrice: "Ocultou preço",
       showPrice: "Aprovou preço",
+      dismissName: "Revisou nome",
       editStore: "Editou mercado",
       renameProduct: "Renomeou produto",
       mergeProducts: "Juntou produtos",

@@ -42,6 +42,7 @@ function PriceDecision({ price }: { price: QueuedPrice }): ReactNode {
   return (
     <>
       <ErrorBanner error={hide.error ?? show.error} />
+      <p className="caption">{TEXTS.decisionScope}</p>
       <div className="actions">
         {price.hiddenReason !== "moderator" && (
           <Button

@@ -1,37 +1,47 @@
-import {
-  type QueueName,
-  queueNameSchema,
-} from "@notinha/domain/moderation/operations";
+import type { QueueName } from "@notinha/domain/moderation/operations";
 import { type ReactNode, useState } from "react";
 
-import { useOperationQuery } from "../api/use-operation";
+import { useOperationQuery, usePagedQuery } from "../api/use-operation";
 import { Page } from "../components/page";
+import { QueueChips } from "../components/queue-chips";
+import { EmptyState } from "../components/states";
 import { MESSAGES } from "../messages/messages";
-import { PriceQueue } from "./price-queue";
-import { QueueCount } from "./queue-count";
+import { PriceFinder } from "./price-finder";
+import { PriceList } from "./price-list";
+
+const TEXTS = MESSAGES.prices;
+
+function PriceQueue({ queue }: { queue: QueueName }): ReactNode {
+  return (
+    <PriceList
+      pages={usePagedQuery("listQueuedPrices", { queue })}
+      empty={
+        <EmptyState
+          icon="check"
+          title={TEXTS.emptyTitle}
+          message={TEXTS.empty}
+        />
+      }
+    />
+  );
+}
 
 export function PricesPage(): ReactNode {
-  const [queue, setQueue] = useState<QueueName>("flagged");
+  const [queue, setQueue] = useState<QueueName | "all">("flagged");
   const { data: counts } = useOperationQuery("countQueuedPrices", {});
   return (
-    <Page
-      title={MESSAGES.prices.title}
-      description={MESSAGES.prices.queueDescriptions[queue]}
-    >
-      <div className="chips">
-        {queueNameSchema.options.map((name) => (
-          <button
-            key={name}
-            className="chip"
-            aria-pressed={name === queue}
-            onClick={() => setQueue(name)}
-          >
-            {MESSAGES.prices.queues[name]}
-            {name !== "hidden" && <QueueCount count={counts?.[name]} />}
-          </button>
-        ))}
-      </div>
-      <PriceQueue key={queue} queue={queue} />
+    <Page title={TEXTS.title} description={TEXTS.queueDescriptions[queue]}>
+      <QueueChips
+        labels={TEXTS.queues}
+        counts={counts}
+        selectedName={queue}
+        onSelect={setQueue}
+      />
+      {queue === "all" ? (
+        <PriceFinder />
+      ) : (
+        <PriceQueue key={queue} queue={queue} />
+      )}
     </Page>
   );
 }

@@ -1,4 +1,9 @@
-import { formatPin, parsePin } from "@notinha/domain/moderation/pin";
+import { getDistanceMeters } from "@notinha/domain/geography/distance";
+import {
+  formatPin,
+  LONG_MOVE_METERS,
+  parsePin,
+} from "@notinha/domain/moderation/pin";
 import {
   storeAddressSchema,
   storeNameSchema,
@@ -11,22 +16,26 @@ import { Button } from "../components/button";
 import { Field } from "../components/field";
 import { FormDialog } from "../components/form-dialog";
 import { useShowNotice } from "../components/notice";
+import { formatDistance } from "../messages/format";
 import { MESSAGES } from "../messages/messages";
 import { PinDiagram } from "./pin-diagram";
 
 const TEXTS = MESSAGES.stores;
 
 function EditStoreDialog({
-  store,
+  initialStore,
   onClose,
 }: {
-  store: StoreSummary;
+  initialStore: StoreSummary;
   onClose: () => void;
 }): ReactNode {
   const showNotice = useShowNotice();
+  // Only the fields that differ from this version are sent, also when the page refreshes meanwhile.
+  const [store] = useState(initialStore);
   const [name, setName] = useState(store.name);
   const [address, setAddress] = useState(store.address);
   const [pinText, setPinText] = useState(formatPin(store));
+  const [confirmedPinText, setConfirmedPinText] = useState<string | null>(null);
   const action = useAction("editStore", () => {
     showNotice(TEXTS.savedNotice);
     onClose();
@@ -36,24 +45,23 @@ function EditStoreDialog({
   const isNameValid = storeNameSchema.safeParse(name).success;
   const isAddressValid = storeAddressSchema.safeParse(address).success;
   const isPinMoved = pin !== null && formatPin(pin) !== formatPin(store);
-  const isChanged =
-    isPinMoved ||
-    name.trim() !== store.name ||
-    address.trim() !== store.address;
+  const moveMeters = pin ? getDistanceMeters(store, pin) : 0;
+  const isLongMove = moveMeters > LONG_MOVE_METERS;
+  const isMoveConfirmed = confirmedPinText === pinText;
+  const changes = {
+    name: name.trim() === store.name ? null : name,
+    address: address.trim() === store.address ? null : address,
+    pin: isPinMoved ? pin : null,
+  };
+  const isChanged = Object.values(changes).some((value) => value !== null);
+  const isValid = isNameValid && isAddressValid && pin !== null;
 
   return (
     <FormDialog
       title={TEXTS.edit}
       action={action}
-      canSubmit={isChanged && isNameValid && isAddressValid && pin !== null}
-      onSubmit={() =>
-        action.mutate({
-          storeId: store.id,
-          name,
-          address,
-          pin: isPinMoved ? pin : null,
-        })
-      }
+      canSubmit={isChanged && isValid && (!isLongMove || isMoveConfirmed)}
+      onSubmit={() => action.mutate({ storeId: store.id, ...changes })}
       onClose={onClose}
     >
       <Field
@@ -79,6 +87,18 @@ function EditStoreDialog({
         pin={pin ?? store}
         onMove={(coordinates) => setPinText(formatPin(coordinates))}
       />
+      {isLongMove && (
+        <label className="banner warning checkbox">
+          <input
+            type="checkbox"
+            checked={isMoveConfirmed}
+            onChange={({ target }) =>
+              setConfirmedPinText(target.checked ? pinText : null)
+            }
+          />
+          {TEXTS.confirmLongMove(formatDistance(moveMeters))}
+        </label>
+      )}
     </FormDialog>
   );
 }
@@ -91,7 +111,10 @@ export function EditStoreButton({ store }: { store: StoreSummary }): ReactNode {
         {TEXTS.edit}
       </Button>
       {isOpen && (
-        <EditStoreDialog store={store} onClose={() => setIsOpen(false)} />
+        <EditStoreDialog
+          initialStore={store}
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   );

@@ -1,108 +1,18 @@
-import type { City } from "@notinha/domain/geography/area";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 
-import { useOperationQuery } from "../api/use-operation";
-import { Button } from "../components/button";
 import { Page } from "../components/page";
-import { SearchField } from "../components/search-field";
-import { EmptyState, RemoteContent } from "../components/states";
 import { MESSAGES } from "../messages/messages";
 import { EditStoreButton } from "./edit-store-button";
+import { StoreSearch } from "./store-search";
 
 const TEXTS = MESSAGES.stores;
 
-function CityPicker({
-  onSelect,
-}: {
-  onSelect: (city: City) => void;
-}): ReactNode {
-  const [query, setQuery] = useState("");
-  const results = useOperationQuery("findCities", query ? { query } : null);
-  return (
-    <>
-      <SearchField label={TEXTS.searchCity} onSearch={setQuery} />
-      {query ? (
-        <RemoteContent remote={results}>
-          {({ cities }) =>
-            cities.length === 0 ? (
-              <EmptyState icon="search" message={MESSAGES.noResults} />
-            ) : (
-              <ul className="card rows">
-                {cities.map((city) => (
-                  <li key={city.id}>
-                    <button className="row" onClick={() => onSelect(city)}>
-                      <strong>
-                        {city.name}, {city.stateCode}
-                      </strong>
-                    </button>
-                  </li>
-                ))}
-              </ul>
-            )
-          }
-        </RemoteContent>
-      ) : (
-        <EmptyState
-          icon="stores"
-          title={TEXTS.emptyTitle}
-          message={TEXTS.empty}
-        />
-      )}
-    </>
-  );
-}
-
-function StoreList({ cityId }: { cityId: string }): ReactNode {
-  const [query, setQuery] = useState("");
-  const results = useOperationQuery("findStores", { cityId, query });
-  return (
-    <>
-      <SearchField label={TEXTS.search} onSearch={setQuery} />
-      <RemoteContent remote={results}>
-        {({ stores }) =>
-          stores.length === 0 ? (
-            <EmptyState icon="search" message={TEXTS.noStores} />
-          ) : (
-            <ul className="card rows">
-              {stores.map((store) => (
-                <li key={store.id} className="row">
-                  <span className="stack-tight">
-                    <strong>{store.name}</strong>
-                    <span className="caption">{store.address}</span>
-                  </span>
-                  {store.locationPrecision !== "exact" && (
-                    <span className="badge warning">{TEXTS.approximate}</span>
-                  )}
-                  <EditStoreButton store={store} />
-                </li>
-              ))}
-            </ul>
-          )
-        }
-      </RemoteContent>
-    </>
-  );
-}
-
 export function StoresPage(): ReactNode {
-  const [city, setCity] = useState<City | null>(null);
   return (
     <Page title={TEXTS.title} description={TEXTS.description}>
-      {city ? (
-        <>
-          <div className="chips">
-            <h2>
-              {city.name}, {city.stateCode}
-            </h2>
-            <Button variant="text" onClick={() => setCity(null)}>
-              {MESSAGES.change}
-            </Button>
-          </div>
-          <StoreList cityId={city.id} />
-        </>
-      ) : (
-        <CityPicker onSelect={setCity} />
-      )}
+      <StoreSearch
+        renderAction={(store) => <EditStoreButton store={store} />}
+      />
     </Page>
   );
 }

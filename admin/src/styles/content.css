@@ -86,6 +86,20 @@ th,
   border-radius: var(--radius-input);
 }
 
+.checkbox {
+  display: flex;
+  align-items: center;
+  gap: var(--space-3);
+  font-weight: 600;
+
+  input {
+    flex: none;
+    width: 20px;
+    height: 20px;
+    accent-color: var(--warning);
+  }
+}
+
 .empty-state {
   display: grid;
   justify-items: center;

@@ -1,10 +1,10 @@
 import { addLocalDays } from "@notinha/domain/calendar";
 import {
-  getTrendPercent,
   HISTORY_DAY_COUNTS,
   type HistoryDayCount,
   type HistoryPoint,
 } from "@notinha/domain/prices/history";
+import type { Trend } from "@notinha/domain/prices/trend";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -26,26 +26,26 @@ import { HistoryChart } from "./history-chart";
 /** The plot and its row of dates. Every state has this height, so that changing the period moves nothing. */
 const BODY_HEIGHT = SIZES.chart + TYPOGRAPHY.footnote.lineHeight;
 
-function TrendBadge({
-  points,
-  period,
-}: {
-  points: HistoryPoint[];
-  period: string;
-}): ReactNode {
+const DAYS_IN_MONTH = 30;
+
+function TrendBadge({ percent, dayCount }: Trend): ReactNode {
   const { t } = useTranslation("prices");
-  const trendPercent = getTrendPercent(points);
-  if (trendPercent === null) return null;
-  if (trendPercent === 0)
+  const period =
+    dayCount < 2 * DAYS_IN_MONTH
+      ? t("history.spanDays", { count: dayCount })
+      : t("history.spanMonths", {
+          count: Math.round(dayCount / DAYS_IN_MONTH),
+        });
+  if (percent === 0)
     return (
       <Badge
         tone="neutral"
         icon="trending-neutral"
-        label={t("history.stable")}
+        label={t("history.stable", { period })}
       />
     );
-  const isDrop = trendPercent < 0;
-  const values = { percent: Math.abs(trendPercent), period };
+  const isDrop = percent < 0;
+  const values = { percent: Math.abs(percent), period };
   return (
     <View
       accessible
@@ -61,7 +61,7 @@ function TrendBadge({
 }
 
 type HistoryCardProps = {
-  history: RemoteData<{ points: HistoryPoint[] }>;
+  history: RemoteData<{ points: HistoryPoint[]; trend: Trend | null }>;
   dayCount: HistoryDayCount;
   onDayCountChange: (dayCount: HistoryDayCount) => void;
 };
@@ -126,10 +126,7 @@ export function HistoryCard({
             })}
           </Text>
         ) : (
-          <TrendBadge
-            points={points}
-            period={t(`history.periods.days${dayCount}`)}
-          />
+          history.data?.trend && <TrendBadge {...history.data.trend} />
         )}
       </View>
       <View style={styles.body}>{renderBody()}</View>

@@ -3,11 +3,13 @@ import {
   type HistoryDayCount,
 } from "@notinha/domain/prices/history";
 import { isCurrentPrice } from "@notinha/domain/prices/price";
+import type { ProductSummary } from "@notinha/domain/products/product";
 import { useRouter } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { HeroSkeleton } from "@/components/prices/hero";
+import { YouPaidSection } from "@/components/purchases/you-paid-section";
 import { Button } from "@/components/ui/button";
 import { ButtonRow } from "@/components/ui/button-row";
 import { IconButton } from "@/components/ui/icon-button";
@@ -16,6 +18,7 @@ import { Screen } from "@/components/ui/screen";
 import { Skeleton, SkeletonRows } from "@/components/ui/skeleton";
 import { useAlert } from "@/hooks/alerts/use-alerts";
 import { useToday } from "@/hooks/core/use-today";
+import { useOpenNameReport } from "@/hooks/moderation/use-report-name";
 import {
   useCheaperEquivalents,
   usePriceHistory,
@@ -37,6 +40,21 @@ function ProductSkeleton(): ReactNode {
       <SkeletonRows rowCount={3} leadingShape="circle" />
       <Skeleton height={2 * SIZES.chart} radius="card" />
     </>
+  );
+}
+
+function ReportNameButton({ product }: { product: ProductSummary }): ReactNode {
+  const { t } = useTranslation("prices");
+  const openNameReport = useOpenNameReport();
+  return (
+    <Button
+      variant="text"
+      icon="flag-outline"
+      label={t("nameReport.title")}
+      onPress={() =>
+        openNameReport("product", product.id, product.canonicalName)
+      }
+    />
   );
 }
 
@@ -109,6 +127,7 @@ export function ProductScreen({ productId }: { productId: string }): ReactNode {
         {(productPrices) => (
           <>
             <NearbyPrices {...productPrices} />
+            <YouPaidSection product={productPrices.product} />
             <HistoryCard
               history={history}
               dayCount={dayCount}
@@ -121,6 +140,7 @@ export function ProductScreen({ productId }: { productId: string }): ReactNode {
               )}
               equivalents={equivalents.data?.equivalents ?? []}
             />
+            <ReportNameButton product={productPrices.product} />
           </>
         )}
       </RemoteContent>

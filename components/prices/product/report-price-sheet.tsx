@@ -1,19 +1,15 @@
-import {
-  type FlagReason,
-  flagReasonSchema,
-} from "@notinha/domain/prices/observation";
-import type { PriceReport } from "@notinha/domain/prices/operations";
-import { type ReactNode, useState } from "react";
+import { flagReasonSchema } from "@notinha/domain/prices/observation";
+import type {
+  PriceReport,
+  ReportOutcome,
+} from "@notinha/domain/prices/operations";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { toast } from "sonner-native";
 
+import { ReportSheet } from "@/components/moderation/report-sheet";
 import { ProductRow } from "@/components/prices/product-row";
-import { Button } from "@/components/ui/button";
 import { RowGroup } from "@/components/ui/card";
-import { ChoiceRow } from "@/components/ui/choice-row";
-import { ErrorBanner } from "@/components/ui/error-banner";
-import { Sheet } from "@/components/ui/screen";
-import { Section } from "@/components/ui/section";
 import { useProductPrices, useReportPrice } from "@/hooks/prices/use-prices";
 import { useGoBack } from "@/hooks/ui/use-go-back";
 import { playSuccessHaptic } from "@/libs/haptics";
@@ -48,43 +44,29 @@ export function ReportPriceSheet({
   const { t } = useTranslation("prices");
   const goBack = useGoBack();
   const report = useReportPrice();
-  const [reason, setReason] = useState<FlagReason>("wrongPrice");
 
-  function confirmReport(): void {
-    playSuccessHaptic();
-    toast.success(t("report.sent"));
+  function showOutcome({ outcome }: { outcome: ReportOutcome }): void {
+    const message = t(`report.outcomes.${outcome}`);
+    if (outcome === "recorded") {
+      playSuccessHaptic();
+      toast.success(message);
+    } else toast.info(message);
     goBack();
   }
 
   return (
-    <Sheet
+    <ReportSheet
       title={t("report.title")}
-      footer={
-        <>
-          <ErrorBanner error={report.error} />
-          <Button
-            label={t("report.send")}
-            isLoading={report.isPending}
-            onPress={() =>
-              report.mutate({ ...price, reason }, { onSuccess: confirmReport })
-            }
-          />
-        </>
+      note={t("report.note")}
+      reasons={flagReasonSchema.options}
+      initialReason="wrongPrice"
+      getReasonLabel={(reason) => t(`report.reasons.${reason}`)}
+      request={report}
+      onSend={(reason) =>
+        report.mutate({ ...price, reason }, { onSuccess: showOutcome })
       }
     >
       <ReportedPriceCard {...price} />
-      <Section title={t("report.question")} footnote={t("report.note")}>
-        <RowGroup role="radiogroup">
-          {flagReasonSchema.options.map((option) => (
-            <ChoiceRow
-              key={option}
-              title={t(`report.reasons.${option}`)}
-              isSelected={option === reason}
-              onPress={() => setReason(option)}
-            />
-          ))}
-        </RowGroup>
-      </Section>
-    </Sheet>
+    </ReportSheet>
   );
 }

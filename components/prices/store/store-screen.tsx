@@ -8,10 +8,12 @@ import { useTranslation } from "react-i18next";
 import { HeroSkeleton } from "@/components/prices/hero";
 import { ProductRow } from "@/components/prices/product-row";
 import { EmptyState } from "@/components/ui/empty-state";
+import { IconButton } from "@/components/ui/icon-button";
 import { ListScreen } from "@/components/ui/list-screen";
 import { SearchField } from "@/components/ui/search-field";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { useToday } from "@/hooks/core/use-today";
+import { useOpenNameReport } from "@/hooks/moderation/use-report-name";
 import { useStorePrices } from "@/hooks/prices/use-store-prices";
 import { useDebouncedValue } from "@/hooks/ui/use-debounced-value";
 import { useOpenTab } from "@/hooks/ui/use-open-tab";
@@ -22,6 +24,7 @@ export function StoreScreen({ storeId }: { storeId: string }): ReactNode {
   const { t } = useTranslation("prices");
   const router = useRouter();
   const openTab = useOpenTab();
+  const openNameReport = useOpenNameReport();
   const today = useToday();
   const [text, setText] = useState("");
   const query = useDebouncedValue(text.trim());
@@ -46,6 +49,15 @@ export function StoreScreen({ storeId }: { storeId: string }): ReactNode {
           <StoreHero store={store} />
         ) : (
           !overview.error && <HeroSkeleton radius="full" />
+        )
+      }
+      actions={
+        store && (
+          <IconButton
+            icon="flag-outline"
+            label={t("nameReport.title")}
+            onPress={() => openNameReport("store", store.id, store.name)}
+          />
         )
       }
       remote={prices}

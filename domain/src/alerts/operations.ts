@@ -9,7 +9,7 @@ import { alertConditionSchema } from "./alert";
 export const ALERT_ERROR_CODES = ["alertLimitReached"] as const;
 
 export const alertOperations = {
-  /** Creates the caller's alert for the product, or replaces its condition and resumes it. */
+  /** Creates the caller's alert for the product, or replaces its condition. A paused alert stays paused. */
   setProductAlert: {
     access: "premium",
     changes: ["alerts"],

@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { coordinatesSchema } from "../geography/area";
 import { idSchema, priceCentsSchema, timestampSchema } from "../primitives";
+import { nameDismissalSchema } from "./names";
 
 const namedEntitySchema = z.object({ id: idSchema, name: z.string() });
 
@@ -34,6 +35,11 @@ const moderationChangeSchema = z.discriminatedUnion("type", [
     type: z.literal("mergeProducts"),
     source: namedEntitySchema,
     target: namedEntitySchema,
+  }),
+  nameDismissalSchema.extend({
+    type: z.literal("dismissName"),
+    /** The subject's public name; null when it no longer exists. */
+    publicName: z.string().nullable(),
   }),
 ]);
 export type ModerationChange = z.infer<typeof moderationChangeSchema>;

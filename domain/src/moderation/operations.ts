@@ -12,6 +12,13 @@ import {
   storeSummarySchema,
 } from "../stores/store";
 import { moderationActionSchema } from "./action";
+import {
+  nameDismissalSchema,
+  nameQueueSchema,
+  nameReportReasonSchema,
+  nameSubjectSchema,
+  queuedNameSchema,
+} from "./names";
 import { pinSchema } from "./pin";
 
 export const MAX_QUERY_LENGTH = 100;
@@ -48,6 +55,11 @@ const querySchema = z.string().trim().max(MAX_QUERY_LENGTH);
 /** The id of the last document of the previous page. */
 const cursorSchema = idSchema.nullable();
 
+const pricePageSchema = z.object({
+  prices: z.array(queuedPriceSchema),
+  nextCursor: cursorSchema,
+});
+
 /** The client generates `actionId`, so that a replayed request is recorded and applied once. */
 const actionInputSchema = z.object({ actionId: idSchema });
 
@@ -60,16 +72,23 @@ export const moderationOperations = {
   listQueuedPrices: {
     access: "moderator",
     input: z.object({ queue: queueNameSchema, cursor: cursorSchema }),
-    output: z.object({
-      prices: z.array(queuedPriceSchema),
-      nextCursor: cursorSchema,
+    output: pricePageSchema,
+  },
+  /** Lists a product's prices, hidden or not, newest purchase first. */
+  findPrices: {
+    access: "moderator",
+    input: z.object({
+      productId: idSchema,
+      storeId: idSchema.nullable(),
+      cursor: cursorSchema,
     }),
+    output: pricePageSchema,
   },
   getPriceContext: {
     access: "moderator",
     input: z.object({ observationId: idSchema }),
     output: z.object({
-      /** The product's 30-day median, as the outlier rule computes it. */
+      /** The median that the outlier rule compares the price with. */
       medianCents: priceCentsSchema.nullable(),
       firstDate: localDateSchema,
       lastDate: localDateSchema,
@@ -93,6 +112,27 @@ export const moderationOperations = {
     }),
     output: emptySchema,
   },
+  reportName: {
+    access: "user",
+    input: nameSubjectSchema.extend({ reason: nameReportReasonSchema }),
+    output: emptySchema,
+  },
+  countQueuedNames: {
+    access: "moderator",
+    input: emptySchema,
+    output: z.record(nameQueueSchema, z.int()),
+  },
+  /** Returns the oldest names. A decision takes one out, so the queue needs no cursor. */
+  listQueuedNames: {
+    access: "moderator",
+    input: z.object({ queue: nameQueueSchema }),
+    output: z.object({ names: z.array(queuedNameSchema) }),
+  },
+  dismissName: {
+    access: "moderator",
+    input: actionInputSchema.extend(nameDismissalSchema.shape),
+    output: emptySchema,
+  },
   findCities: {
     access: "moderator",
     input: z.object({ query: querySchema }),
@@ -112,9 +152,9 @@ export const moderationOperations = {
     access: "moderator",
     input: actionInputSchema.extend({
       storeId: idSchema,
-      name: storeNameSchema,
-      address: storeAddressSchema,
-      /** Null leaves the pin where it is. */
+      /** A null field stays as it is, so that it keeps another moderator's change. */
+      name: storeNameSchema.nullable(),
+      address: storeAddressSchema.nullable(),
       pin: pinSchema.nullable(),
     }),
     output: emptySchema,

@@ -22,3 +22,6 @@ export function parsePin(text: string): Coordinates | null {
 export function formatPin({ lat, lng }: Coordinates): string {
   return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 }
+
+/** Farther than a pin is usually off, and nearer than a wrong digit of the first decimal moves it (11 km). */
+export const LONG_MOVE_METERS = 2000;

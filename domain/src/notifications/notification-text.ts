@@ -1,13 +1,17 @@
 import type { Language } from "../primitives";
+import type { SaleUnit } from "../products/product";
 import type { NotificationContent } from "./notification";
 
 export type NotificationText = { title: string; body: string };
 
-function formatPrice(cents: number, locale: string): string {
-  return (cents / 100).toLocaleString(locale, {
+const UNIT_SUFFIXES = { un: "", kg: "/kg", l: "/L" };
+
+function formatPrice(cents: number, unit: SaleUnit, locale: string): string {
+  const amount = (cents / 100).toLocaleString(locale, {
     style: "currency",
     currency: "BRL",
   });
+  return amount + UNIT_SUFFIXES[unit];
 }
 
 function formatPortugueseText(content: NotificationContent): NotificationText {
@@ -24,9 +28,13 @@ function formatPortugueseText(content: NotificationContent): NotificationText {
       const list = content.listName
         ? ` Está na lista ${content.listName}.`
         : "";
+      const { thresholdPriceCents, unit } = content;
+      const reason = thresholdPriceCents
+        ? `Abaixo de ${formatPrice(thresholdPriceCents, unit, "pt-BR")}`
+        : "Baixou";
       return {
-        title: `Baixou: ${content.productName}`,
-        body: `${content.storeName} está vendendo por ${formatPrice(content.unitPriceCents, "pt-BR")}.${list}`,
+        title: `${reason}: ${content.productName}`,
+        body: `${content.storeName} está vendendo por ${formatPrice(content.unitPriceCents, unit, "pt-BR")}.${list}`,
       };
     }
     case "listInvite":
@@ -51,9 +59,13 @@ function formatEnglishText(content: NotificationContent): NotificationText {
       const list = content.listName
         ? ` It is on your list ${content.listName}.`
         : "";
+      const { thresholdPriceCents, unit } = content;
+      const reason = thresholdPriceCents
+        ? `Below ${formatPrice(thresholdPriceCents, unit, "en-US")}`
+        : "Price drop";
       return {
-        title: `Price drop: ${content.productName}`,
-        body: `Now ${formatPrice(content.unitPriceCents, "en-US")} at ${content.storeName}.${list}`,
+        title: `${reason}: ${content.productName}`,
+        body: `Now ${formatPrice(content.unitPriceCents, unit, "en-US")} at ${content.storeName}.${list}`,
       };
     }
     case "listInvite":

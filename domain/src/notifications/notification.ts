@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { idSchema, priceCentsSchema, timestampSchema } from "../primitives";
+import { saleUnitSchema } from "../products/product";
 
 export const ANDROID_CHANNEL_ID = "default";
 
@@ -18,6 +19,9 @@ const notificationContentSchema = z.discriminatedUnion("type", [
     productName: z.string(),
     storeName: z.string(),
     unitPriceCents: priceCentsSchema,
+    unit: saleUnitSchema.default("un"),
+    /** The threshold that the price is below, which it can reach by rising. Null for a drop. */
+    thresholdPriceCents: priceCentsSchema.nullable().default(null),
     /** Null when the product's own alert fired. */
     listName: z.string().nullable(),
   }),

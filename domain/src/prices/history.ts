@@ -49,16 +49,3 @@ export function getDailyMedians(dayPrices: DatedPrice[]): HistoryPoint[] {
     }))
     .sort((first, second) => first.date.localeCompare(second.date));
 }
-
-/** One day's median can come from a single store, so each end of the trend is the median of a few days. */
-const TREND_POINT_COUNT = 3;
-
-/** Returns the change from the start to the end of `points` in whole percent, or null with fewer than two. */
-export function getTrendPercent(points: HistoryPoint[]): number | null {
-  if (points.length < 2) return null;
-  const endCount = Math.min(TREND_POINT_COUNT, Math.floor(points.length / 2));
-  const values = points.map(({ medianCents }) => medianCents);
-  const ratio =
-    median(values.slice(-endCount)) / median(values.slice(0, endCount));
-  return Math.round(ratio * 100) - 100;
-}

@@ -1,4 +1,4 @@
-import { isEqual } from "es-toolkit";
+import { isEqual, union } from "es-toolkit";
 import { z } from "zod";
 
 import {
@@ -141,20 +141,19 @@ export function correctObservation(
   );
 }
 
-export function addFlag(
-  observation: Observation,
+/** Adds one user's report to the observations of one price. When one of them has its third, all are hidden. */
+export function addFlags(
+  observations: Observation[],
   reason: FlagReason,
-): Observation {
-  const flagged: Observation = {
+): Observation[] {
+  const flagged = observations.map((observation): Observation => ({
     ...observation,
     flags: observation.flags + 1,
     flagReasons: [...observation.flagReasons, reason],
-    reviewQueues: [
-      ...new Set([...observation.reviewQueues, "flagged" as const]),
-    ],
-  };
-  return flagged.flags >= FLAG_COUNT_TO_HIDE
-    ? setHiddenReason(flagged, "flags")
+    reviewQueues: union(observation.reviewQueues, ["flagged"]),
+  }));
+  return flagged.some(({ flags }) => flags >= FLAG_COUNT_TO_HIDE)
+    ? flagged.map((observation) => setHiddenReason(observation, "flags"))
     : flagged;
 }
 

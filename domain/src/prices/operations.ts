@@ -1,13 +1,14 @@
 import { z } from "zod";
 
 import { areaSchema } from "../geography/area";
-import { emptySchema, type OperationContracts } from "../operation";
+import { type OperationContracts } from "../operation";
 import { idSchema, localDateSchema, priceCentsSchema } from "../primitives";
 import { productSummarySchema } from "../products/product";
 import { storeSummarySchema } from "../stores/store";
 import { historyDayCountSchema, historyPointSchema } from "./history";
 import { flagReasonSchema } from "./observation";
 import { areaPriceSchema, priceSchema } from "./price";
+import { trendSchema } from "./trend";
 
 export const PRICE_ERROR_CODES = ["tooManyReports"] as const;
 
@@ -49,6 +50,18 @@ export const priceReportSchema = z.object({
 });
 export type PriceReport = z.infer<typeof priceReportSchema>;
 
+/**
+ * - `alreadyReviewed`: a moderator restored the price after the caller's earlier report.
+ * - `notShown`: the price was hidden, corrected or withdrawn meanwhile.
+ */
+const reportOutcomeSchema = z.enum([
+  "recorded",
+  "alreadyReported",
+  "alreadyReviewed",
+  "notShown",
+]);
+export type ReportOutcome = z.infer<typeof reportOutcomeSchema>;
+
 export const priceOperations = {
   searchProducts: {
     access: "user",
@@ -73,7 +86,10 @@ export const priceOperations = {
     access: "user",
     dependsOn: ["prices"],
     input: productAreaSchema.extend({ dayCount: historyDayCountSchema }),
-    output: z.object({ points: z.array(historyPointSchema) }),
+    output: z.object({
+      points: z.array(historyPointSchema),
+      trend: trendSchema.nullable(),
+    }),
   },
   listCheaperEquivalents: {
     access: "user",
@@ -105,6 +121,6 @@ export const priceOperations = {
     access: "user",
     changes: ["prices"],
     input: priceReportSchema,
-    output: emptySchema,
+    output: z.object({ outcome: reportOutcomeSchema }),
   },
 } satisfies OperationContracts;

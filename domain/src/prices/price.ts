@@ -11,7 +11,7 @@ import {
 import { storeSummarySchema } from "../stores/store";
 
 /** A price is current through this many days after its purchase date. */
-const CURRENT_PRICE_DAY_COUNT = 7;
+export const CURRENT_PRICE_DAY_COUNT = 7;
 
 /** The public fields of an observation. `discountCents` is shown beside the price and never ranked. */
 export const priceSchema = z.object({

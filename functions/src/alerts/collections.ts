@@ -4,13 +4,12 @@ import {
   type AlertTarget,
   MAX_ALERT_COUNT,
 } from "@notinha/domain/alerts/alert";
-import { idSchema, timestampSchema } from "@notinha/domain/primitives";
+import { alertCooldownSchema } from "@notinha/domain/alerts/cooldown";
 import type {
   DocumentReference,
   Firestore,
   Query,
 } from "firebase-admin/firestore";
-import { z } from "zod";
 
 import { defineCollection } from "../core/collection";
 import { createHashId } from "../core/hash";
@@ -20,7 +19,7 @@ export const getAlertCollection = defineCollection("alerts", alertSchema);
 /** One document per user and product, so that the 24 h limit spans a user's alerts and outlives them. */
 export const getAlertCooldownCollection = defineCollection(
   "alertCooldowns",
-  z.object({ userId: idSchema, expiresAt: timestampSchema }),
+  alertCooldownSchema,
 );
 
 /** The id is derived, so that a user has one alert per product or list. */

@@ -1,38 +1,86 @@
 import type { Alert } from "@notinha/domain/alerts/alert";
 import { getBrasiliaDate } from "@notinha/domain/calendar";
 import type { Area } from "@notinha/domain/geography/area";
-import { findCheapestPrice } from "@notinha/domain/prices/price";
+import {
+  type DatedPrice,
+  findCheapestPrice,
+  isCurrentPrice,
+} from "@notinha/domain/prices/price";
 import type { ProductSummary } from "@notinha/domain/products/product";
-import { compact, memoize } from "es-toolkit";
+import { compact, memoize, partition } from "es-toolkit";
 
+import { listData } from "../core/collection";
 import type { FunctionServices } from "../core/services";
 import { getAreaPrices } from "../prices/area-prices";
+import { RECENT_OBSERVATION_COUNT } from "../prices/derive-index";
+import type { PriceChange } from "../prices/price-change";
+import { type Pair, queryVisibleObservations } from "../prices/queries";
 import { listEquivalentProducts } from "../products/search-catalog";
-import type { PriceChange } from "./price-change";
 
 /** Bounds the price reads for one any-brand item. */
 const MAX_EQUIVALENT_COUNT = 400;
 
-/** The index already holds `change`, so its entry is replaced with the price that the store had before. */
+export type DropLimitReader = (
+  alert: Alert,
+  area: Area,
+) => Promise<number | null>;
+
+/** Returns the pair's latest unedited price among those that were published before `change`. */
+async function findEarlierPrice(
+  { firestore }: FunctionServices,
+  pair: Pair,
+  change: PriceChange,
+): Promise<DatedPrice | null> {
+  const { docs } = await queryVisibleObservations(firestore, pair)
+    .limit(RECENT_OBSERVATION_COUNT)
+    .get();
+  const earlierPrice = listData(docs).find(
+    ({ id, publishedAt, edited }) =>
+      !edited &&
+      (publishedAt === change.publishedAt
+        ? id < change.id
+        : publishedAt < change.publishedAt),
+  );
+  return earlierPrice ?? null;
+}
+
+/**
+ * The index already holds `change`, so its entry is replaced with the price that the store had before. So is
+ * an equal price that was published after it: otherwise two simultaneous drops would each hide the other.
+ */
 async function readPreviousLowestCents(
   services: FunctionServices,
   change: PriceChange,
   productIds: string[],
   area: Area,
 ): Promise<number | null> {
+  const today = getBrasiliaDate(services.clock.getTime());
   const pricesByProductId = await getAreaPrices(services, productIds, area);
-  const unchangedPrices = [...pricesByProductId].flatMap(
-    ([productId, prices]) =>
-      prices.filter(
-        ({ store }) =>
-          productId !== change.productId || store.id !== change.store.id,
-      ),
+  const otherPrices = [...pricesByProductId]
+    .flatMap(([productId, prices]) =>
+      prices.map((price) => ({ ...price, productId, storeId: price.store.id })),
+    )
+    .filter(
+      (price) =>
+        !price.isEdited &&
+        isCurrentPrice(price, today) &&
+        (price.productId !== change.productId ||
+          price.storeId !== change.storeId),
+    );
+  const [equalPrices, differentPrices] = partition(
+    otherPrices,
+    ({ unitPriceCents }) => unitPriceCents === change.unitPriceCents,
   );
-  const cheapest = findCheapestPrice(
-    compact([change.previousPrice, ...unchangedPrices]),
-    getBrasiliaDate(services.clock.getTime()),
+  let lowest = findCheapestPrice(
+    compact([change.previousPrice, ...differentPrices]),
+    today,
   );
-  return cheapest?.unitPriceCents ?? null;
+  for (const pair of equalPrices) {
+    if (lowest && lowest.unitPriceCents <= change.unitPriceCents) break;
+    const earlierPrice = await findEarlierPrice(services, pair, change);
+    lowest = findCheapestPrice(compact([lowest, earlierPrice]), today);
+  }
+  return lowest?.unitPriceCents ?? null;
 }
 
 /**
@@ -43,7 +91,7 @@ export function createDropLimitReader(
   services: FunctionServices,
   change: PriceChange,
   product: ProductSummary,
-): (alert: Alert, area: Area) => Promise<number | null> {
+): DropLimitReader {
   // Most users of a city have the same area: its centre and the default radius.
   const cacheOptions = { getCacheKey: JSON.stringify };
   const getProductLowestCents = memoize(

@@ -6,78 +6,124 @@ import { getAnyBrandItemId } from "@notinha/domain/lists/list-item";
 import type { ProductSummary } from "@notinha/domain/products/product";
 import type { StoreSummary } from "@notinha/domain/stores/store";
 import { isStoreInArea } from "@notinha/domain/stores/store-area";
-import { compact } from "es-toolkit";
-import { Filter } from "firebase-admin/firestore";
+import { chunk, compact, intersection, uniq } from "es-toolkit";
+import { Filter, type Firestore } from "firebase-admin/firestore";
 
+import { listData } from "../core/collection";
 import { iteratePages } from "../core/iterate-pages";
 import { findUser } from "../core/require-user";
 import type { FunctionServices } from "../core/services";
 import { hasPremium } from "../premium/premium-status";
-import { requireProduct } from "../products/get-products";
+import type { PriceChange } from "../prices/price-change";
+import { MAX_IN_VALUE_COUNT } from "../prices/queries";
+import { loadCatalogIndex } from "../products/load-catalog";
 import { getAlertCollection } from "./collections";
-import { createDropLimitReader } from "./drop-limit";
+import { createDropLimitReader, type DropLimitReader } from "./drop-limit";
 import { fireAlert } from "./fire-alert";
-import type { PriceChange } from "./price-change";
 
 /** The alerts of one page are evaluated concurrently. */
 const PAGE_SIZE = 50;
 
-/** One filter for the alerts that watch the product itself, and one for those that watch any brand of it. */
-function listProductFilters(
-  productId: string,
-  { kind, size, unit }: ProductSummary,
-): Filter[] {
-  const itemId = kind && getAnyBrandItemId({ kind, size, unit });
-  return compact([
-    Filter.where("productIds", "array-contains", productId),
-    itemId && Filter.where("anyBrandItemIds", "array-contains", itemId),
+const WATCH_FIELDS = ["productIds", "anyBrandItemIds"] as const;
+type WatchField = (typeof WATCH_FIELDS)[number];
+
+/** A change, with the values by which an alert's watch fields select it. */
+type WatchedChange = Record<WatchField, string[]> & {
+  change: PriceChange;
+  product: ProductSummary;
+  readDropLimitCents: DropLimitReader;
+};
+
+/** Yields the active alerts whose `field` has one of `values`, and whose users could have the store in their area at any radius. */
+async function* iterateNearbyAlerts(
+  firestore: Firestore,
+  store: StoreSummary,
+  field: WatchField,
+  values: string[],
+): AsyncGenerator<Alert[]> {
+  const locationFilters = compact([
+    ...listCellIds(store, MAX_RADIUS_KM).map((cellId) =>
+      Filter.where("cellId", "==", cellId),
+    ),
+    store.locationPrecision === "city" &&
+      Filter.where("cityId", "==", store.cityId),
   ]);
+  const query = getAlertCollection(firestore)
+    .where("active", "==", true)
+    .where(Filter.or(...locationFilters));
+  // Firestore's limit applies to the product of a query's disjunctions.
+  const valueCount = Math.floor(MAX_IN_VALUE_COUNT / locationFilters.length);
+  for (const chunkValues of chunk(uniq(values), valueCount)) {
+    const chunkQuery = query.where(field, "array-contains-any", chunkValues);
+    for await (const page of iteratePages(chunkQuery, PAGE_SIZE))
+      yield listData(page);
+  }
 }
 
-/** Selects the alerts whose users could have the store in their area, at any radius. */
-function createLocationFilter(store: StoreSummary): Filter {
-  const isNear = Filter.where(
-    "cellId",
-    "in",
-    listCellIds(store, MAX_RADIUS_KM),
-  );
-  return store.locationPrecision === "city"
-    ? Filter.or(isNear, Filter.where("cityId", "==", store.cityId))
-    : isNear;
-}
-
-/** Notifies the users whose alerts `change` meets. Replayed and concurrent calls notify once. */
-export async function evaluateAlerts(
+async function evaluateAlert(
   services: FunctionServices,
-  change: PriceChange,
+  alert: Alert,
+  store: StoreSummary,
+  watchedChanges: WatchedChange[],
 ): Promise<void> {
-  const { firestore } = services;
-  const { productId, store, unitPriceCents } = change;
-  const product = await requireProduct(services, productId);
-  const readDropLimitCents = createDropLimitReader(services, change, product);
-
-  async function evaluateAlert(alert: Alert): Promise<void> {
-    const { userId, condition } = alert;
-    const user = await findUser(firestore, userId);
-    const area = user && getUserArea(user);
-    if (!area || !isStoreInArea(store, area)) return;
+  const { userId, condition } = alert;
+  const user = await findUser(services.firestore, userId);
+  const area = user && getUserArea(user);
+  if (!area || !isStoreInArea(store, area)) return;
+  for (const { change, product, readDropLimitCents } of watchedChanges) {
+    // The buyer knows the price, and its notification would use up the day's one.
+    if (change.userId === userId) continue;
     const dropLimitCents =
       condition.mode === "anyDrop"
         ? await readDropLimitCents(alert, area)
         : null;
-    if (!isConditionMet(condition, unitPriceCents, dropLimitCents)) return;
+    if (!isConditionMet(condition, change.unitPriceCents, dropLimitCents))
+      continue;
     if (!(await hasPremium(services, userId))) return;
-    await fireAlert(services, alert, change, product.canonicalName);
+    await fireAlert(services, alert, { ...change, product, store });
+  }
+}
+
+/** Notifies the users whose alerts the store's `changes` meet. Replayed and concurrent calls notify once. */
+export async function evaluateAlerts(
+  services: FunctionServices,
+  store: StoreSummary,
+  changes: PriceChange[],
+): Promise<void> {
+  if (changes.length === 0) return;
+  const catalog = await loadCatalogIndex(services);
+  const watchedChanges = changes.flatMap((change): WatchedChange[] => {
+    const product = catalog.getProduct(change.productId);
+    if (!product) return [];
+    const { kind } = product;
+    return [
+      {
+        change,
+        product,
+        productIds: [change.productId],
+        anyBrandItemIds: kind ? [getAnyBrandItemId({ ...product, kind })] : [],
+        readDropLimitCents: createDropLimitReader(services, change, product),
+      },
+    ];
+  });
+
+  // A list's alert can be in the results of several queries.
+  const evaluatedIds = new Set<string>();
+  async function evaluateOnce(alert: Alert): Promise<void> {
+    if (evaluatedIds.has(alert.id)) return;
+    evaluatedIds.add(alert.id);
+    const alertChanges = watchedChanges.filter((watched) =>
+      WATCH_FIELDS.some(
+        (field) => intersection(alert[field], watched[field]).length > 0,
+      ),
+    );
+    await evaluateAlert(services, alert, store, alertChanges);
   }
 
-  const nearbyAlerts = getAlertCollection(firestore)
-    .where("active", "==", true)
-    .where(createLocationFilter(store));
-  for (const filter of listProductFilters(productId, product)) {
-    for await (const page of iteratePages(
-      nearbyAlerts.where(filter),
-      PAGE_SIZE,
-    ))
-      await Promise.all(page.map((snapshot) => evaluateAlert(snapshot.data())));
+  for (const field of WATCH_FIELDS) {
+    const values = watchedChanges.flatMap((watched) => watched[field]);
+    const pages = iterateNearbyAlerts(services.firestore, store, field, values);
+    for await (const alerts of pages)
+      await Promise.all(alerts.map(evaluateOnce));
   }
 }

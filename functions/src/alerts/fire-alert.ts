@@ -1,54 +1,57 @@
 import type { Alert } from "@notinha/domain/alerts/alert";
-import { milliseconds } from "date-fns";
+import { createCooldown, isCoolingDown } from "@notinha/domain/alerts/cooldown";
+import type { ProductSummary } from "@notinha/domain/products/product";
+import { formatStoreLabel } from "@notinha/domain/stores/branch-label";
+import type { StoreSummary } from "@notinha/domain/stores/store";
 
+import { updateDocument } from "../core/collection";
 import { createHashId } from "../core/hash";
 import type { FunctionServices } from "../core/services";
 import {
   prepareNotification,
   pushNotification,
 } from "../notifications/send-notification";
+import type { PriceChange } from "../prices/price-change";
 import { getAlertCollection, getAlertCooldownCollection } from "./collections";
-import type { PriceChange } from "./price-change";
 
-const COOLDOWN_MS = milliseconds({ hours: 24 });
-
-/** Notifies the alert's user, unless they were notified of the product within 24 h, or of `change` at any time. */
+/** Notifies the alert's user, unless the product is cooling down for them, or they were notified of `change` at any time. */
 export async function fireAlert(
   services: FunctionServices,
-  alert: Alert,
-  change: PriceChange,
-  productName: string,
+  { id: alertId, userId, condition, target }: Alert,
+  change: PriceChange & { product: ProductSummary; store: StoreSummary },
 ): Promise<void> {
   const { firestore, clock } = services;
-  const { userId } = alert;
-  const alertReference = getAlertCollection(firestore).doc(alert.id);
+  const { productId, product, store, unitPriceCents } = change;
   const cooldownReference = getAlertCooldownCollection(firestore).doc(
-    createHashId(userId, change.productId),
+    createHashId(userId, productId),
   );
 
   const delivery = await firestore.runTransaction(async (transaction) => {
     const now = clock.getTime();
     const cooldown = (await transaction.get(cooldownReference)).data();
-    if (cooldown && cooldown.expiresAt > now) return null;
-    if (!(await transaction.get(alertReference)).data()?.active) return null;
+    if (cooldown && isCoolingDown(cooldown, condition, unitPriceCents, now))
+      return null;
+    const alertSnapshot = await transaction.get(
+      getAlertCollection(firestore).doc(alertId),
+    );
+    if (!alertSnapshot.data()?.active) return null;
     const notification = await prepareNotification(services, transaction, {
-      id: createHashId("priceDrop", userId, change.observationId),
+      id: createHashId("priceDrop", userId, change.id),
       userId,
       type: "priceDrop",
-      targetId: change.productId,
-      productName,
-      storeName: change.store.name,
-      unitPriceCents: change.unitPriceCents,
-      listName: alert.target.type === "list" ? alert.target.name : null,
+      targetId: productId,
+      productName: product.canonicalName,
+      storeName: formatStoreLabel(store),
+      unitPriceCents,
+      unit: product.unit,
+      thresholdPriceCents: condition.thresholdPriceCents,
+      listName: target.type === "list" ? target.name : null,
     });
     if (!notification) return null;
 
     notification.write();
-    transaction.set(cooldownReference, {
-      userId,
-      expiresAt: now + COOLDOWN_MS,
-    });
-    transaction.update(alertReference, { lastNotifiedAt: now });
+    transaction.set(cooldownReference, createCooldown(userId, change, now));
+    updateDocument(transaction, alertSnapshot, { lastNotifiedAt: now });
     return notification.result;
   });
   if (delivery) await pushNotification(services, delivery);

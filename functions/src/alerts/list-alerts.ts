@@ -48,6 +48,7 @@ export const setListAlert: OperationHandler<
     await saveAlert(services, transaction, user.id, {
       ...fields,
       condition: ANY_DROP,
+      active: true,
     });
   });
   return {};

@@ -11,12 +11,12 @@ import type { FunctionServices } from "../core/services";
 import { getAlertLocation } from "./alert-location";
 import { queryUserAlerts, getAlertReference } from "./collections";
 
-/** Creates the user's alert for `fields.target`, or replaces and resumes the existing one. */
+/** Creates the user's alert for `fields.target`, or replaces the existing one, which stays paused unless `fields.active` is set. */
 export async function saveAlert(
   { firestore, clock }: FunctionServices,
   transaction: Transaction,
   userId: string,
-  fields: AlertTargetFields & Pick<Alert, "condition">,
+  fields: AlertTargetFields & Pick<Alert, "condition"> & { active?: true },
 ): Promise<void> {
   const user = await requireUser(firestore, userId, transaction);
   const reference = getAlertReference(firestore, userId, fields.target);
@@ -36,7 +36,7 @@ export async function saveAlert(
     ...getAlertLocation(user),
     id: reference.id,
     userId,
-    active: true,
+    active: fields.active ?? existing?.active ?? true,
     createdAt: existing?.createdAt ?? clock.getTime(),
     lastNotifiedAt: existing?.lastNotifiedAt ?? null,
   });

@@ -8,6 +8,7 @@ import {
 } from "../prices/update-observations";
 import { markProductMerged, renameProduct } from "../products/update-product";
 import { updateStore } from "../stores/update-store";
+import { deleteNameReport, deleteQueuedName } from "./name-reports";
 
 /** Applying a change twice has the effect of applying it once. */
 export async function applyChange(
@@ -22,15 +23,31 @@ export async function applyChange(
       return;
     }
     case "editStore": {
-      const { name, address, lat, lng } = change.after;
-      const isMoved = lat !== change.before.lat || lng !== change.before.lng;
-      const pin = isMoved ? { lat, lng } : null;
-      await updateStore(services, change.storeId, { name, address, pin });
+      const { before, after } = change;
+      const { name, address, lat, lng } = after;
+      const isMoved = lat !== before.lat || lng !== before.lng;
+      await updateStore(services, change.storeId, {
+        name: name === before.name ? null : name,
+        address: address === before.address ? null : address,
+        pin: isMoved ? { lat, lng } : null,
+      });
+      if (name !== before.name || address !== before.address)
+        await deleteNameReport(services, {
+          subjectType: "store",
+          subjectId: change.storeId,
+        });
       return;
     }
     case "renameProduct":
       await renameProduct(services, change.product.id, change.name);
       await syncProductAlerts(services, change.product.id);
+      await deleteNameReport(services, {
+        subjectType: "product",
+        subjectId: change.product.id,
+      });
+      return;
+    case "dismissName":
+      await deleteQueuedName(services, change);
       return;
     case "mergeProducts": {
       const { source, target } = change;

@@ -2,9 +2,16 @@ import type { moderationOperations } from "@notinha/domain/moderation/operations
 
 import type { Feature } from "../core/feature";
 import { listModerationActions } from "./list-actions";
+import {
+  countQueuedNames,
+  dismissName,
+  listQueuedNames,
+} from "./name-handlers";
+import { reportName } from "./name-reports";
 import { createPageRouter } from "./page-router";
 import {
   countQueuedPrices,
+  findPrices,
   getPriceContext,
   listQueuedPrices,
   setPriceHidden,
@@ -22,8 +29,13 @@ export const moderationFeature: Feature<typeof moderationOperations> = {
   handlers: {
     countQueuedPrices,
     listQueuedPrices,
+    findPrices,
     getPriceContext,
     setPriceHidden,
+    reportName,
+    countQueuedNames,
+    listQueuedNames,
+    dismissName,
     findCities,
     findStores,
     listNeighboringStores,

@@ -3,6 +3,7 @@ import { MAX_RADIUS_KM } from "@notinha/domain/geography/area";
 import {
   MAX_QUEUE_COUNT,
   type moderationOperations,
+  type QueuedPrice,
   type QueueName,
 } from "@notinha/domain/moderation/operations";
 import { getDailyMedians } from "@notinha/domain/prices/history";
@@ -11,10 +12,14 @@ import type { Firestore, Query } from "firebase-admin/firestore";
 
 import { getDocumentsById, requireData } from "../core/collection";
 import type { OperationHandlers } from "../core/feature";
+import type { FunctionServices } from "../core/services";
 import { loadAreaStores, readDayPrices } from "../prices/area-prices";
-import { getProductMedianCents } from "../prices/check-outlier";
+import { getReferenceMedianCents } from "../prices/check-outliers";
 import { getObservationCollection } from "../prices/collections";
-import { queryVisibleObservations } from "../prices/queries";
+import {
+  queryPairObservations,
+  queryVisibleObservations,
+} from "../prices/queries";
 import { getProducts, requireProduct } from "../products/get-products";
 import { getStoreCollection } from "../stores/collections";
 import { requireStore } from "../stores/find-store";
@@ -62,15 +67,15 @@ export const countQueuedPrices: Handlers["countQueuedPrices"] = async ({
   return { flagged, outlier, edited };
 };
 
-export const listQueuedPrices: Handlers["listQueuedPrices"] = async (
-  services,
-  _moderator,
-  { queue, cursor },
-) => {
+async function readPricePage(
+  services: FunctionServices,
+  query: Query<Observation>,
+  cursor: string | null,
+): Promise<{ prices: QueuedPrice[]; nextCursor: string | null }> {
   const { firestore } = services;
   const { documents: observations, nextCursor } = await readPage(
     getObservationCollection(firestore),
-    queryQueue(firestore, queue),
+    query,
     cursor,
   );
   const [products, stores] = await Promise.all([
@@ -89,6 +94,24 @@ export const listQueuedPrices: Handlers["listQueuedPrices"] = async (
     return product && store ? [{ ...observation, product, store }] : [];
   });
   return { prices, nextCursor };
+}
+
+export const listQueuedPrices: Handlers["listQueuedPrices"] = (
+  services,
+  _moderator,
+  { queue, cursor },
+) => readPricePage(services, queryQueue(services.firestore, queue), cursor);
+
+export const findPrices: Handlers["findPrices"] = (
+  services,
+  _moderator,
+  { productId, storeId, cursor },
+) => {
+  const { firestore } = services;
+  const query = storeId
+    ? queryPairObservations(firestore, { productId, storeId })
+    : getObservationCollection(firestore).where("productId", "==", productId);
+  return readPricePage(services, query.orderBy("orderKey", "desc"), cursor);
 };
 
 export const getPriceContext: Handlers["getPriceContext"] = async (
@@ -106,7 +129,7 @@ export const getPriceContext: Handlers["getPriceContext"] = async (
   const firstDate = addLocalDays(lastDate, 1 - HISTORY_DAY_COUNT);
 
   const [medianCents, areaStores, storeObservations] = await Promise.all([
-    getProductMedianCents(services, productId),
+    getReferenceMedianCents(services, observation),
     loadAreaStores(services, { ...store, radiusKm: MAX_RADIUS_KM }),
     queryVisibleObservations(firestore, observation)
       .limit(MAX_STORE_PRICE_COUNT + 1)

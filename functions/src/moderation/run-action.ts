@@ -36,17 +36,22 @@ export async function runAction(
   describeChange: () => Promise<ModerationChange>,
 ): Promise<Record<string, never>> {
   const reference = getActionCollection(services.firestore).doc(id);
-  let action = (await reference.get()).data();
-  if (!action) {
-    action = {
-      id,
-      moderatorId,
-      createdAt: services.clock.getTime(),
-      change: await describeChange(),
-      isCompleted: false,
-    };
-    await reference.create(action);
-  }
+  // A transaction, because a double click sends the same id twice at once.
+  const action = await services.firestore.runTransaction(
+    async (transaction) => {
+      const storedAction = (await transaction.get(reference)).data();
+      if (storedAction) return storedAction;
+      const newAction = {
+        id,
+        moderatorId,
+        createdAt: services.clock.getTime(),
+        change: await describeChange(),
+        isCompleted: false,
+      };
+      transaction.create(reference, newAction);
+      return newAction;
+    },
+  );
   if (!action.isCompleted) await completeAction(services, action);
   return {};
 }

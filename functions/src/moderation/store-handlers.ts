@@ -59,6 +59,11 @@ export const editStore: Handlers["editStore"] = (
   runAction(services, { id: actionId, moderatorId: moderator.id }, async () => {
     const store = await requireStore(services.firestore, storeId);
     const before = pick(store, ["name", "address", "lat", "lng"]);
-    const after = { ...before, name, address, ...pin };
+    const after = {
+      ...before,
+      name: name ?? before.name,
+      address: address ?? before.address,
+      ...pin,
+    };
     return { type: "editStore", storeId, before, after };
   });

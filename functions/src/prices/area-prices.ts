@@ -14,7 +14,7 @@ import type { Firestore } from "firebase-admin/firestore";
 
 import type { FunctionServices } from "../core/services";
 import { listStoresInArea } from "../stores/store-cells";
-import { decodeDayPrices, decodeLatestPrice } from "./cell-entries";
+import { decodeDayPrices, decodeLatestPrice, getYear } from "./cell-entries";
 import {
   type CellDocument,
   getCellDocumentId,
@@ -49,11 +49,11 @@ export async function loadAreaStores(
 function listDocumentIds(
   { storesByCellId }: AreaStores,
   productIds: string[],
-  months: (string | null)[],
+  periods: (string | null)[],
 ): string[] {
   return uniq(productIds).flatMap((productId) =>
     Object.keys(storesByCellId).flatMap((cellId) =>
-      months.map((month) => getCellDocumentId({ productId, cellId, month })),
+      periods.map((period) => getCellDocumentId({ productId, cellId, period })),
     ),
   );
 }
@@ -98,14 +98,15 @@ export async function readLatestPrices(
   };
 }
 
-function listMonths(firstDate: LocalDate, lastDate: LocalDate): string[] {
-  const months = new Set<string>();
+/** Returns the years that the dates touch, and their months, whose documents exist until indexing merges them. */
+function listPeriods(firstDate: LocalDate, lastDate: LocalDate): string[] {
+  const periods = new Set<string>();
   for (let date = firstDate; date <= lastDate; date = addLocalDays(date, 1))
-    months.add(getMonth(date));
-  return [...months];
+    periods.add(getYear(date)).add(getMonth(date));
+  return [...periods];
 }
 
-/** Returns each product's price for every store and day from `firstDate` through `lastDate`. */
+/** Returns each product's last unedited price for every store and day from `firstDate` through `lastDate`. */
 export async function readDayPrices(
   firestore: Firestore,
   areaStores: AreaStores,
@@ -114,19 +115,19 @@ export async function readDayPrices(
 ): Promise<Map<string, StoreDayPrice[]>> {
   const { documents } = await findSparseDocuments(
     getPriceHistoryCollection(firestore),
-    listDocumentIds(areaStores, productIds, listMonths(firstDate, lastDate)),
+    listDocumentIds(areaStores, productIds, listPeriods(firstDate, lastDate)),
   );
   const documentsByProductId = groupBy(documents, ({ productId }) => productId);
 
   function listPrices({
     cellId,
-    month,
+    period,
     entries,
   }: CellDocument): StoreDayPrice[] {
     return (areaStores.storesByCellId[cellId] ?? []).flatMap((store) => {
       const entry = entries[store.id];
-      if (!entry || !month) return [];
-      return decodeDayPrices(entry, month)
+      if (!entry || !period) return [];
+      return decodeDayPrices(entry, period)
         .filter(
           ({ observedAt }) => observedAt >= firstDate && observedAt <= lastDate,
         )

@@ -1,6 +1,7 @@
 import type { DatedPrice, IndexedPrice } from "@notinha/domain/prices/price";
 import type { LocalDate } from "@notinha/domain/primitives";
-import { dropRightWhile, sumBy } from "es-toolkit";
+import { milliseconds } from "date-fns";
+import { memoize, range, sortBy, sumBy } from "es-toolkit";
 
 import type { CellDocument } from "./collections";
 
@@ -9,7 +10,7 @@ import type { CellDocument } from "./collections";
 /** Base 36 writes the highest allowed price in five characters. */
 const RADIX = 36;
 const EDITED_FIELD = "e";
-const MAX_DAYS_IN_MONTH = 31;
+const DAY_MS = milliseconds({ days: 1 });
 /** Firestore's limit for a document is 1,048,576 bytes. */
 const MAX_ENTRY_BYTES = 1_000_000;
 
@@ -34,34 +35,50 @@ export function decodeLatestPrice(entry: string): IndexedPrice {
   };
 }
 
-/**
- * Returns the `priceHistory` entry with the price of `date` replaced, or removed when `unitPriceCents`
- * is null. The entry has one field for each day of the month: `,,f9` is 5.49 on the 3rd.
- */
-export function setDayPrice(
-  entry: string,
-  date: LocalDate,
-  unitPriceCents: number | null,
-): string {
-  const storedFields = entry.split(",");
-  const fields = Array.from(
-    { length: MAX_DAYS_IN_MONTH },
-    (_, dayIndex) => storedFields[dayIndex] ?? "",
-  );
-  fields[Number(date.slice(-2)) - 1] = unitPriceCents?.toString(RADIX) ?? "";
-  return dropRightWhile(fields, (field) => field === "").join(",");
+export function getYear(dateOrMonth: string): string {
+  return dateOrMonth.slice(0, 4);
 }
 
-/** Returns the prices of a `priceHistory` entry, oldest first. */
-export function decodeDayPrices(entry: string, month: string): DatedPrice[] {
-  return entry.split(",").flatMap((field, dayIndex) =>
-    field === ""
+export function listMonths(year: string): string[] {
+  return range(1, 13).map(
+    (month) => `${year}-${String(month).padStart(2, "0")}`,
+  );
+}
+
+/**
+ * Returns the `priceHistory` entry of one store's `prices` in `period`, a year or a month. The entry has one field
+ * for each day from the period's first, and `N+` before a price skips N days: `2+f9,fa` is 5.49 on the 3rd and 5.50 on the 4th.
+ */
+export function encodeDayPrices(prices: DatedPrice[], period: string): string {
+  let nextDayTime = Date.parse(period);
+  return sortBy(prices, ["observedAt"])
+    .map(({ observedAt, unitPriceCents }) => {
+      const skippedDayCount = (Date.parse(observedAt) - nextDayTime) / DAY_MS;
+      nextDayTime = Date.parse(observedAt) + DAY_MS;
+      const price = unitPriceCents.toString(RADIX);
+      return skippedDayCount > 0 ? `${skippedDayCount}+${price}` : price;
+    })
+    .join(",");
+}
+
+// Memoised because a year of a dense area has the same few hundred dates in thousands of entries.
+const formatDayTime = memoize((time: number): LocalDate =>
+  new Date(time).toISOString().slice(0, 10),
+);
+
+/** Returns the prices of a `priceHistory` entry, oldest first. An empty field is a day without a price. */
+export function decodeDayPrices(entry: string, period: string): DatedPrice[] {
+  let dayTime = Date.parse(period) - DAY_MS;
+  return entry.split(",").flatMap((field) => {
+    const [price = "", skippedDayCount = 0] = field.split("+").reverse();
+    dayTime += (1 + Number(skippedDayCount)) * DAY_MS;
+    return price === ""
       ? []
       : {
-          observedAt: `${month}-${String(dayIndex + 1).padStart(2, "0")}`,
-          unitPriceCents: parseInt(field, RADIX),
-        },
-  );
+          observedAt: formatDayTime(dayTime),
+          unitPriceCents: parseInt(price, RADIX),
+        };
+  });
 }
 
 /** Ids and entries are ASCII, and Firestore adds one byte to each string. */
@@ -69,9 +86,9 @@ function getEntryBytes([storeId, entry]: [string, string]): number {
   return storeId.length + entry.length + 2;
 }
 
-function getLastDate(entry: string, month: string | null): string {
-  const price = month
-    ? decodeDayPrices(entry, month).at(-1)
+function getLastDate(entry: string, period: string | null): string {
+  const price = period
+    ? decodeDayPrices(entry, period).at(-1)
     : decodeLatestPrice(entry);
   return price?.observedAt ?? "";
 }
@@ -84,7 +101,7 @@ export function limitEntries(document: CellDocument): CellDocument {
   const newestFirst = entries
     .map((entry) => ({
       entry,
-      sortKey: `${getLastDate(entry[1], document.month)} ${entry[0]}`,
+      sortKey: `${getLastDate(entry[1], document.period)} ${entry[0]}`,
     }))
     .sort((first, second) => second.sortKey.localeCompare(first.sortKey));
   const keptEntries: CellDocument["entries"] = {};

@@ -1,7 +1,9 @@
 import {
   flagReasonSchema,
+  type Observation,
   observationSchema,
 } from "@notinha/domain/prices/observation";
+import { isOutlier } from "@notinha/domain/prices/outliers";
 import { priceSchema } from "@notinha/domain/prices/price";
 import {
   idSchema,
@@ -22,9 +24,17 @@ import { defineCollection } from "../core/collection";
 import { jobStateSchema } from "../core/jobs";
 import { getStoreCollection } from "../stores/collections";
 
+/** Version 1 did not record whether a moderator or a confirmation showed an outlier, so none is hidden again. */
+function approveVisibleOutlier(value: Record<string, unknown>): Observation {
+  const observation = observationSchema.parse(value);
+  const { hidden, isApproved, unitPriceCents, medianCents } = observation;
+  const isShownOutlier = !hidden && isOutlier(unitPriceCents, medianCents);
+  return { ...observation, isApproved: isApproved || isShownOutlier };
+}
+
 export const getObservationCollection = defineCollection(
   "priceObservations",
-  observationSchema,
+  withMigrations(observationSchema, [approveVisibleOutlier]),
 );
 
 export const getFlagCollection = defineCollection(
@@ -38,13 +48,16 @@ export const getFlagCollection = defineCollection(
 );
 
 /** `entries` maps a store's id to a string of `cell-entries.ts`. */
-const cellDocumentSchema = z.object({
-  productId: idSchema,
-  cellId: z.string(),
-  /** Null in `priceCells`. */
-  month: monthSchema.nullable(),
-  entries: z.record(z.string(), z.string()),
-});
+const cellDocumentSchema = withMigrations(
+  z.object({
+    productId: idSchema,
+    cellId: z.string(),
+    /** A year in `priceHistory`, or a month until indexing merges it into its year. Null in `priceCells`. */
+    period: z.union([z.string().regex(/^\d{4}$/), monthSchema]).nullable(),
+    entries: z.record(z.string(), z.string()),
+  }),
+  [({ month, ...fields }) => ({ ...fields, period: month })],
+);
 export type CellDocument = z.infer<typeof cellDocumentSchema>;
 export type CellKey = Omit<CellDocument, "entries">;
 
@@ -60,16 +73,16 @@ export const getPriceHistoryCollection = defineCollection(
 export function getCellDocumentId({
   productId,
   cellId,
-  month,
+  period,
 }: CellKey): string {
-  return month ? `${productId}_${cellId}_${month}` : `${productId}_${cellId}`;
+  return period ? `${productId}_${cellId}_${period}` : `${productId}_${cellId}`;
 }
 
 export function getCellReference(
   firestore: Firestore,
   key: CellKey,
 ): DocumentReference<CellDocument> {
-  const getCollection = key.month
+  const getCollection = key.period
     ? getPriceHistoryCollection
     : getPriceCellCollection;
   return getCollection(firestore).doc(getCellDocumentId(key));
@@ -110,7 +123,7 @@ const indexingTaskSchema = z.discriminatedUnion("type", [
     observationIds: z.array(idSchema),
     /** The receipt that is told when the job ends. */
     receiptId: idSchema.nullable().default(null),
-    /** Where those observations were before a move or a merge. */
+    /** Where those observations were before a correction, a merge or their deletion. */
     previousKeys: z.array(priceKeySchema),
   }),
   z.object({ type: z.literal("storeMove"), storeId: idSchema }),

@@ -1,9 +1,15 @@
-import { countDaysBetween, getMonth } from "@notinha/domain/calendar";
+import { countDaysBetween } from "@notinha/domain/calendar";
 import type { Observation } from "@notinha/domain/prices/observation";
+import type { DatedPrice } from "@notinha/domain/prices/price";
 import type { LocalDate } from "@notinha/domain/primitives";
-import { omit } from "es-toolkit";
+import { groupBy, omit } from "es-toolkit";
 
-import { encodeLatestPrice, setDayPrice } from "./cell-entries";
+import {
+  decodeDayPrices,
+  encodeDayPrices,
+  encodeLatestPrice,
+  getYear,
+} from "./cell-entries";
 import {
   type CellDocument,
   type CellKey,
@@ -12,7 +18,7 @@ import {
 } from "./collections";
 
 /** How many of a pair's latest observations are searched for the price before a drop. */
-export const RECENT_OBSERVATION_COUNT = 4;
+export const RECENT_OBSERVATION_COUNT = 3;
 const MAX_DROP_INTERVAL_DAY_COUNT = 30;
 
 /** Documents of `priceCells` and `priceHistory` in memory, by id. */
@@ -25,7 +31,7 @@ export type PairState = {
   cellId: string;
   /** The dates whose history is to be derived again. */
   dates: LocalDate[];
-  /** Visible observations, newest first: at least the latest few, and the last one of each of `dates`. */
+  /** Visible observations, newest first: at least the latest few, and the last unedited one of each of `dates`. */
   observations: Observation[];
 };
 
@@ -49,6 +55,38 @@ function setEntry(
   else document.entries[storeId] = entry;
 }
 
+/** Replaces the store's prices on `dates`, all of one year, with `prices`. */
+function setDayPrices(
+  documents: CellDocuments,
+  key: CellKey & { period: string },
+  storeId: string,
+  dates: LocalDate[],
+  prices: DatedPrice[],
+): void {
+  const document = getOrAddDocument(documents, key);
+  const otherPrices = decodeDayPrices(
+    document.entries[storeId] ?? "",
+    key.period,
+  ).filter(({ observedAt }) => !dates.includes(observedAt));
+  setEntry(
+    document,
+    storeId,
+    encodeDayPrices([...otherPrices, ...prices], key.period),
+  );
+}
+
+/** Empties each month's document into that of its year. */
+function mergeMonths(documents: CellDocuments): void {
+  for (const document of [...documents.values()]) {
+    const { productId, cellId, period } = document;
+    if (!period || period === getYear(period)) continue;
+    const key = { productId, cellId, period: getYear(period) };
+    for (const [storeId, entry] of Object.entries(document.entries))
+      setDayPrices(documents, key, storeId, [], decodeDayPrices(entry, period));
+    document.entries = {};
+  }
+}
+
 /** Moves the store's entries out of the documents of any cell other than its own. */
 function relocateEntries(
   documents: CellDocuments,
@@ -57,7 +95,7 @@ function relocateEntries(
   for (const document of [...documents.values()]) {
     const entry = document.entries[storeId];
     if (document.cellId === cellId || entry === undefined) continue;
-    const key = { productId, cellId, month: document.month };
+    const key = { productId, cellId, period: document.period };
     setEntry(getOrAddDocument(documents, key), storeId, entry);
     setEntry(document, storeId, "");
   }
@@ -67,9 +105,13 @@ function findPriceBeforeDrop(
   latest: Observation,
   observations: Observation[],
 ): number | null {
+  if (latest.edited) return null;
   const previous = observations
     .slice(0, RECENT_OBSERVATION_COUNT)
-    .find(({ unitPriceCents }) => unitPriceCents !== latest.unitPriceCents);
+    .find(
+      ({ edited, unitPriceCents }) =>
+        !edited && unitPriceCents !== latest.unitPriceCents,
+    );
   if (!previous || previous.unitPriceCents < latest.unitPriceCents) return null;
   const dayCount = countDaysBetween(previous.observedAt, latest.observedAt);
   return dayCount <= MAX_DROP_INTERVAL_DAY_COUNT
@@ -87,25 +129,24 @@ export function deriveIndex(
   pair: PairState,
 ): StorePrice | null {
   const { productId, storeId, cellId, dates, observations } = pair;
+  mergeMonths(documents);
   relocateEntries(documents, pair);
 
-  for (const date of dates) {
-    const key = { productId, cellId, month: getMonth(date) };
-    const document = getOrAddDocument(documents, key);
-    const lastOfDay = observations.find(
-      ({ observedAt }) => observedAt === date,
+  for (const [period, yearDates] of Object.entries(groupBy(dates, getYear))) {
+    // History is a median, which no edited price feeds.
+    const prices = yearDates.flatMap(
+      (date) =>
+        observations.find(
+          ({ observedAt, edited }) => observedAt === date && !edited,
+        ) ?? [],
     );
-    const cents = lastOfDay?.unitPriceCents ?? null;
-    setEntry(
-      document,
-      storeId,
-      setDayPrice(document.entries[storeId] ?? "", date, cents),
-    );
+    const key = { productId, cellId, period };
+    setDayPrices(documents, key, storeId, yearDates, prices);
   }
 
   const [latest] = observations;
   setEntry(
-    getOrAddDocument(documents, { productId, cellId, month: null }),
+    getOrAddDocument(documents, { productId, cellId, period: null }),
     storeId,
     latest ? encodeLatestPrice({ ...latest, isEdited: latest.edited }) : "",
   );

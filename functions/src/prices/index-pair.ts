@@ -1,4 +1,3 @@
-import { getMonth } from "@notinha/domain/calendar";
 import { getCellId } from "@notinha/domain/geography/cells";
 import {
   getOrderKeyLimit,
@@ -9,9 +8,8 @@ import type { StoreSummary } from "@notinha/domain/stores/store";
 import { cloneDeep, isEqual, uniq } from "es-toolkit";
 import type { Firestore, Transaction } from "firebase-admin/firestore";
 
-import { requireData } from "../core/collection";
-import { getStoreCollection } from "../stores/collections";
-import { limitEntries } from "./cell-entries";
+import { listData } from "../core/collection";
+import { getYear, limitEntries, listMonths } from "./cell-entries";
 import {
   type CellDocument,
   getCellDocumentId,
@@ -26,13 +24,16 @@ import {
   RECENT_OBSERVATION_COUNT,
 } from "./derive-index";
 import { prepareKindCellUpdate } from "./kind-cells";
-import { type Pair, queryVisibleObservations } from "./queries";
+import {
+  findSparseDocuments,
+  type Pair,
+  queryVisibleObservations,
+} from "./queries";
 
-/** Twenty years of one product's history in one cell. */
-const MAX_MONTH_COUNT = 240;
+/** Twenty years of one product's history in one cell, if it is still stored by month. */
+const MAX_PERIOD_COUNT = 240;
 
 export type IndexedPair = {
-  store: StoreSummary;
   /** Visible, newest first. */
   observations: Observation[];
   /** The store's cell, and the one that it has left. */
@@ -47,28 +48,30 @@ async function readObservations(
 ): Promise<Observation[]> {
   const query = queryVisibleObservations(firestore, pair);
   const { docs } = await transaction.get(query.limit(RECENT_OBSERVATION_COUNT));
-  const recent = docs.map((doc) => doc.data());
-  if (recent.length < RECENT_OBSERVATION_COUNT) return recent;
+  const recent = listData(docs);
+  if (docs.length < RECENT_OBSERVATION_COUNT) return recent;
 
   const missingDates = dates.filter(
-    (date) => !recent.some(({ observedAt }) => observedAt === date),
+    (date) =>
+      !recent.some(({ observedAt, edited }) => observedAt === date && !edited),
   );
   const observations = [...recent];
   for (const date of missingDates) {
     const lastOfDay = await transaction.get(
       query
+        .where("edited", "==", false)
         .where("orderKey", ">", date)
         .where("orderKey", "<", getOrderKeyLimit(date))
         .limit(1),
     );
-    observations.push(...lastOfDay.docs.map((doc) => doc.data()));
+    observations.push(...listData(lastOfDay.docs));
   }
   return observations;
 }
 
 /**
  * Reads the documents that `deriveIndex` can change. When the store has moved or has lost
- * its last price, that includes every month.
+ * its last price, that includes every year.
  */
 async function readCellDocuments(
   firestore: Firestore,
@@ -80,14 +83,14 @@ async function readCellDocuments(
   const latestKeys = cellIds.map((id) => ({
     productId,
     cellId: id,
-    month: null,
+    period: null,
   }));
-  const monthKeys = uniq(dates.map(getMonth)).map((month) => ({
+  const yearKeys = uniq(dates.map(getYear)).map((period) => ({
     productId,
     cellId,
-    month,
+    period,
   }));
-  const references = [...latestKeys, ...monthKeys].map((key) =>
+  const references = [...latestKeys, ...yearKeys].map((key) =>
     getCellReference(firestore, key),
   );
   const snapshots = await transaction.getAll(...references);
@@ -99,11 +102,24 @@ async function readCellDocuments(
       getPriceHistoryCollection(firestore)
         .where("productId", "==", productId)
         .where("cellId", "in", cellIds)
-        .limit(MAX_MONTH_COUNT * cellIds.length),
+        .limit(MAX_PERIOD_COUNT * cellIds.length),
     );
     snapshots.push(...history.docs);
   }
-  return snapshots.flatMap((snapshot) => snapshot.data() ?? []);
+  const documents = listData(snapshots);
+  const storedIds = documents.map(getCellDocumentId);
+  // Only a transaction that holds a year's document changes its months, so they need no lock.
+  const months = await findSparseDocuments(
+    getPriceHistoryCollection(firestore),
+    yearKeys
+      .filter((key) => !storedIds.includes(getCellDocumentId(key)))
+      .flatMap(({ period: year }) =>
+        listMonths(year).map((period) =>
+          getCellDocumentId({ productId, cellId, period }),
+        ),
+      ),
+  );
+  return [...documents, ...months.documents];
 }
 
 function writeChangedDocuments(
@@ -128,17 +144,18 @@ function writeChangedDocuments(
  */
 export function indexPair(
   firestore: Firestore,
-  { productId, storeId }: Pair,
-  family: string | null,
-  dates: LocalDate[],
+  store: StoreSummary,
+  {
+    productId,
+    family,
+    dates,
+  }: { productId: string; family: string | null; dates: LocalDate[] },
 ): Promise<IndexedPair> {
+  const storeId = store.id;
   const priceReference = getStorePriceCollection(firestore, storeId).doc(
     productId,
   );
   return firestore.runTransaction(async (transaction) => {
-    const store = requireData(
-      await transaction.get(getStoreCollection(firestore).doc(storeId)),
-    );
     const storedPrice = (await transaction.get(priceReference)).data() ?? null;
     const observations = await readObservations(
       firestore,
@@ -167,8 +184,8 @@ export function indexPair(
     const price = deriveIndex(documents, pair);
 
     const kindUpdates = [];
-    for (const { cellId, month, entries } of documents.values())
-      if (family && !month)
+    for (const { cellId, period, entries } of documents.values())
+      if (family && !period)
         kindUpdates.push(
           await prepareKindCellUpdate(
             firestore,
@@ -185,6 +202,6 @@ export function indexPair(
       else transaction.delete(priceReference);
     }
     const cellIds = uniq([pair.cellId, storedPrice?.cellId ?? pair.cellId]);
-    return { store, observations, cellIds };
+    return { observations, cellIds };
   });
 }

@@ -1,4 +1,4 @@
-import { updateDocument } from "../core/collection";
+import { listData, updateDocument } from "../core/collection";
 import { runJob } from "../core/jobs";
 import type { FunctionServices } from "../core/services";
 import {
@@ -27,7 +27,7 @@ async function mergeProduct(
         if (docs.length === 0) return null;
         for (const snapshot of docs)
           updateDocument(transaction, snapshot, { productId: targetProductId });
-        const observations = docs.map((doc) => doc.data());
+        const observations = listData(docs);
         return writeObservationJob(
           services,
           transaction,

@@ -1,46 +1,52 @@
 import { getBrasiliaDate } from "@notinha/domain/calendar";
+import { getCellId } from "@notinha/domain/geography/cells";
 import type { Observation } from "@notinha/domain/prices/observation";
 import { isCurrentPrice } from "@notinha/domain/prices/price";
-import { chunk, groupBy, uniq } from "es-toolkit";
+import type { StoreSummary } from "@notinha/domain/stores/store";
+import { chunk, groupBy, mapValues, uniq } from "es-toolkit";
 
 import { evaluateAlerts } from "../alerts/evaluate-alerts";
-import { getDocumentsById } from "../core/collection";
 import { iteratePages } from "../core/iterate-pages";
 import type { FunctionServices } from "../core/services";
 import { loadCatalogIndex } from "../products/load-catalog";
-import { getStoreCollection } from "../stores/collections";
+import { requireStore } from "../stores/find-store";
 import { signalPriceChange } from "./cell-revisions";
 import { scheduleCellSummaries } from "./cell-summaries";
-import { checkOutlier } from "./check-outlier";
-import {
-  getObservationCollection,
-  getStorePriceCollection,
-  type IndexingTaskOf,
-  type PriceKey,
-} from "./collections";
+import { checkOutliers } from "./check-outliers";
+import { getStorePriceCollection, type IndexingTaskOf } from "./collections";
 import { type IndexedPair, indexPair } from "./index-pair";
 import { getProductFamily } from "./kind-cells";
+import type { PriceChange } from "./price-change";
+import { removeUnusedProduct } from "./remove-unused-product";
+import { removeUnusedStore } from "./remove-unused-store";
 
 const CONCURRENT_FAMILY_COUNT = 10;
 const STORE_PAGE_SIZE = 200;
 
+/** For each product to index, the dates whose history is derived again. */
+type DatesByProductId = Record<string, string[]>;
+
 /** Products of one family share a kind cell and would contend, so only different families are indexed concurrently. */
-async function indexByFamily(
+async function indexPairs(
   services: FunctionServices,
-  productIds: string[],
-  index: (productId: string, family: string | null) => Promise<IndexedPair[]>,
-): Promise<void> {
+  store: StoreSummary,
+  datesByProductId: DatesByProductId,
+): Promise<IndexedPair[]> {
   const catalog = await loadCatalogIndex(services);
-  const getFamily = (productId: string): string | null =>
-    getProductFamily(catalog.getStoredProduct(productId));
-  const groups = Object.values(
-    groupBy(productIds, (id) => getFamily(id) ?? id),
+  const products = Object.entries(datesByProductId).map(([id, dates]) => ({
+    productId: id,
+    family: getProductFamily(catalog.getStoredProduct(id)),
+    dates,
+  }));
+  const families = Object.values(
+    groupBy(products, ({ family, productId }) => family ?? productId),
   );
   const pairs: IndexedPair[] = [];
-  for (const concurrentGroups of chunk(groups, CONCURRENT_FAMILY_COUNT)) {
+  for (const concurrentFamilies of chunk(families, CONCURRENT_FAMILY_COUNT)) {
     await Promise.all(
-      concurrentGroups.map(async (ids) => {
-        for (const id of ids) pairs.push(...(await index(id, getFamily(id))));
+      concurrentFamilies.map(async (familyProducts) => {
+        for (const product of familyProducts)
+          pairs.push(await indexPair(services.firestore, store, product));
       }),
     );
   }
@@ -48,111 +54,75 @@ async function indexByFamily(
     services,
     pairs.flatMap(({ cellIds }) => cellIds),
   );
-}
-
-/** Evaluates alerts when the pair's latest price is current and is one of `newObservations`. */
-async function evaluateNewPrice(
-  services: FunctionServices,
-  { store, observations }: IndexedPair,
-  newObservations: Observation[],
-): Promise<void> {
-  const newIds = new Set(newObservations.map(({ id }) => id));
-  const [latest] = observations;
-  const today = getBrasiliaDate(services.clock.getTime());
-  if (!latest || !newIds.has(latest.id) || !isCurrentPrice(latest, today))
-    return;
-  await evaluateAlerts(services, {
-    observationId: latest.id,
-    productId: latest.productId,
-    store,
-    unitPriceCents: latest.unitPriceCents,
-    observedAt: latest.observedAt,
-    previousPrice: observations.find(({ id }) => !newIds.has(id)) ?? null,
-  });
-}
-
-type ProductChange = {
-  productId: string;
-  family: string | null;
-  observations: Observation[];
-  previousKeys: PriceKey[];
-  evaluatesAlerts: boolean;
-};
-
-async function indexProduct(
-  services: FunctionServices,
-  {
-    productId,
-    family,
-    observations,
-    previousKeys,
-    evaluatesAlerts,
-  }: ProductChange,
-): Promise<IndexedPair[]> {
-  const pairs: IndexedPair[] = [];
-  const keysByStoreId = groupBy(
-    [...previousKeys, ...observations],
-    ({ storeId }) => storeId,
-  );
-  for (const [storeId, keys] of Object.entries(keysByStoreId)) {
-    const dates = uniq(keys.map(({ observedAt }) => observedAt));
-    const pair = await indexPair(
-      services.firestore,
-      { productId, storeId },
-      family,
-      dates,
-    );
-    if (evaluatesAlerts) await evaluateNewPrice(services, pair, observations);
-    pairs.push(pair);
-  }
   return pairs;
 }
 
-/**
- * Returns `observations` and the outliers that they confirm. The checks run one at a time: each queries the
- * collection that it writes to, and concurrent ones time out on the emulator's locks.
- */
-async function checkOutliers(
+/** Reads the store before and after, not in each pair's transaction, and starts again if it changed cell meanwhile. */
+async function indexStorePrices(
   services: FunctionServices,
-  observations: Observation[],
-): Promise<Observation[]> {
-  const changedObservations = [...observations];
-  for (const observation of observations) {
-    if (observation.hiddenReason === "unchecked")
-      changedObservations.push(...(await checkOutlier(services, observation)));
-  }
-  return changedObservations;
+  storeId: string,
+  datesByProductId: DatesByProductId,
+): Promise<{ store: StoreSummary; pairs: IndexedPair[] }> {
+  const store = await requireStore(services.firestore, storeId);
+  const pairs = await indexPairs(services, store, datesByProductId);
+  const storeAfter = await requireStore(services.firestore, storeId);
+  return getCellId(storeAfter) === getCellId(store)
+    ? { store, pairs }
+    : indexStorePrices(services, storeId, datesByProductId);
+}
+
+/** Returns the latest prices of `pairs` that are current, as printed, and among `newObservations`. */
+function listPriceChanges(
+  pairs: IndexedPair[],
+  newObservations: Observation[],
+  today: string,
+): PriceChange[] {
+  const newIds = new Set(newObservations.map(({ id }) => id));
+  return pairs.flatMap(({ observations }) => {
+    const [latest] = observations;
+    if (!latest || latest.edited || !newIds.has(latest.id)) return [];
+    const previousPrice =
+      observations.find(({ id, edited }) => !edited && !newIds.has(id)) ?? null;
+    return isCurrentPrice(latest, today) ? { ...latest, previousPrice } : [];
+  });
 }
 
 export async function indexObservations(
   services: FunctionServices,
-  { observationIds, previousKeys }: IndexingTaskOf<"observations">,
+  task: IndexingTaskOf<"observations">,
 ): Promise<void> {
-  const collection = getObservationCollection(services.firestore);
-  const storedObservations = await getDocumentsById(collection, observationIds);
-  const observations = await checkOutliers(services, [
-    ...storedObservations.values(),
-  ]);
-  const productIds = uniq(
-    [...previousKeys, ...observations].map(({ productId }) => productId),
+  const { previousKeys } = task;
+  const today = getBrasiliaDate(services.clock.getTime());
+  const observations = await checkOutliers(services, task);
+  const keysByStoreId = groupBy(
+    [...previousKeys, ...observations],
+    ({ storeId }) => storeId,
   );
-  await indexByFamily(services, productIds, (productId, family) =>
-    indexProduct(services, {
-      productId,
-      family,
-      observations: observations.filter(
-        (observation) => observation.productId === productId,
-      ),
-      previousKeys: previousKeys.filter((key) => key.productId === productId),
-      // A price that moved to another store or product is not a new price.
-      evaluatesAlerts: previousKeys.length === 0,
-    }),
-  );
-  const stores = await getDocumentsById(
-    getStoreCollection(services.firestore),
-    [...previousKeys, ...observations].map(({ storeId }) => storeId),
-  );
-  await signalPriceChange(services.firestore, [...stores.values()]);
+  const stores: StoreSummary[] = [];
+  for (const [storeId, keys] of Object.entries(keysByStoreId)) {
+    const datesByProductId = mapValues(
+      groupBy(keys, ({ productId }) => productId),
+      (productKeys) => uniq(productKeys.map(({ observedAt }) => observedAt)),
+    );
+    const { store, pairs } = await indexStorePrices(
+      services,
+      storeId,
+      datesByProductId,
+    );
+    stores.push(store);
+    // A corrected or merged price is not a new price.
+    if (previousKeys.length === 0)
+      await evaluateAlerts(
+        services,
+        store,
+        listPriceChanges(pairs, observations, today),
+      );
+  }
+  for (const storeId of uniq(previousKeys.map((key) => key.storeId)))
+    await removeUnusedStore(services, storeId);
+  for (const productId of uniq(previousKeys.map((key) => key.productId)))
+    await removeUnusedProduct(services, productId);
+  await signalPriceChange(services.firestore, stores);
 }
 
 export async function indexMovedStore(
@@ -162,12 +132,8 @@ export async function indexMovedStore(
   const { firestore } = services;
   const prices = getStorePriceCollection(firestore, storeId);
   for await (const page of iteratePages(prices, STORE_PAGE_SIZE)) {
-    await indexByFamily(
-      services,
-      page.map(({ id }) => id),
-      async (productId, family) => [
-        await indexPair(firestore, { productId, storeId }, family, []),
-      ],
-    );
+    const datesByProductId = Object.fromEntries(page.map(({ id }) => [id, []]));
+    await indexStorePrices(services, storeId, datesByProductId);
   }
+  await signalPriceChange(firestore, [await requireStore(firestore, storeId)]);
 }

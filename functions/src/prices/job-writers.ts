@@ -1,4 +1,5 @@
 import type { Observation } from "@notinha/domain/prices/observation";
+import { uniq } from "es-toolkit";
 import type { Transaction } from "firebase-admin/firestore";
 
 import { addJob } from "../core/jobs";
@@ -14,17 +15,18 @@ export function writeIndexingJob(
   return addJob(services, transaction, getIndexingJobCollection, task);
 }
 
-/** `previousObservations` are the versions from before a change of product or store. */
+/** `previousObservations` are the versions from before a correction, a merge or a deletion. */
 export function writeObservationJob(
   services: FunctionServices,
   transaction: Transaction,
   observations: Observation[],
   previousObservations: Observation[] = [],
 ): string {
+  const allVersions = [...observations, ...previousObservations];
   return writeIndexingJob(services, transaction, {
     type: "observations",
-    observationIds: observations.map(({ id }) => id),
-    receiptId: observations[0]?.receiptId ?? null,
+    observationIds: uniq(allVersions.map(({ id }) => id)),
+    receiptId: allVersions[0]?.receiptId ?? null,
     previousKeys: previousObservations.map(
       ({ productId, storeId, observedAt }) => ({
         productId,

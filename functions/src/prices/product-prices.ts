@@ -3,7 +3,8 @@ import { listCheaperOffers } from "@notinha/domain/prices/equivalents";
 import { getDailyMedians } from "@notinha/domain/prices/history";
 import type { priceOperations } from "@notinha/domain/prices/operations";
 import { sortPrices } from "@notinha/domain/prices/price";
-import { partition } from "es-toolkit";
+import { getTrend } from "@notinha/domain/prices/trend";
+import { groupBy , partition } from "es-toolkit";
 
 import type { OperationHandler } from "../core/feature";
 import { requireProduct } from "../products/get-products";
@@ -53,7 +54,10 @@ export const getPriceHistory: OperationHandler<
     [product.id],
     [addLocalDays(today, 1 - dayCount), today],
   );
-  return { points: getDailyMedians(dayPrices.get(product.id) ?? []) };
+  const prices = dayPrices.get(product.id) ?? [];
+  const points = getDailyMedians(prices);
+  const pricesByStore = Object.values(groupBy(prices, ({ store }) => store.id));
+  return { points, trend: getTrend(pricesByStore, points) };
 };
 
 export const listCheaperEquivalents: OperationHandler<

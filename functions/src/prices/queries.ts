@@ -1,4 +1,10 @@
 import type { Observation } from "@notinha/domain/prices/observation";
+import {
+  type DatedPrice,
+  getOldestCurrentDate,
+  isCurrentPrice,
+} from "@notinha/domain/prices/price";
+import type { LocalDate } from "@notinha/domain/primitives";
 import { chunk, sumBy } from "es-toolkit";
 import {
   type CollectionReference,
@@ -32,6 +38,28 @@ export function queryVisibleObservations(
   return queryPairObservations(firestore, pair)
     .where("hidden", "==", false)
     .orderBy("orderKey", "desc");
+}
+
+/** Bounds the writes of one report or decision. */
+const MAX_COVERED_OBSERVATION_COUNT = 200;
+
+/**
+ * Returns the query for what a report or a decision about `price` covers: the store's observations of
+ * that amount that are current, or no older than `price`. Newest first.
+ */
+export function queryCoveredObservations(
+  firestore: Firestore,
+  price: Pair & DatedPrice,
+  today: LocalDate,
+): Query<Observation> {
+  const firstDate = isCurrentPrice(price, today)
+    ? getOldestCurrentDate(today)
+    : price.observedAt;
+  return queryPairObservations(firestore, price)
+    .where("unitPriceCents", "==", price.unitPriceCents)
+    .where("orderKey", ">", firstDate)
+    .orderBy("orderKey", "desc")
+    .limit(MAX_COVERED_OBSERVATION_COUNT);
 }
 
 /**

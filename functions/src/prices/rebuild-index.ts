@@ -1,8 +1,10 @@
 import { getCellId } from "@notinha/domain/geography/cells";
 import type { Observation } from "@notinha/domain/prices/observation";
-import { groupBy, memoize, uniq } from "es-toolkit";
+import type { StoreSummary } from "@notinha/domain/stores/store";
+import { groupBy, uniq } from "es-toolkit";
 import type { DocumentReference, Firestore } from "firebase-admin/firestore";
 
+import { listData } from "../core/collection";
 import { iteratePages } from "../core/iterate-pages";
 import type { FunctionServices } from "../core/services";
 import { loadCatalogIndex } from "../products/load-catalog";
@@ -27,6 +29,11 @@ import {
   type KindCellKey,
   type ProductEntries,
 } from "./kind-cells";
+import {
+  buildSampleDocument,
+  getSampleCollection,
+  selectStoredSamples,
+} from "./price-samples";
 import { refreshCellSummary } from "./refresh-cell-summaries";
 import { completeKindCellBackfill } from "./sync-kind-cells";
 
@@ -36,20 +43,20 @@ export const INDEX_COLLECTION_IDS = [
   getPriceCellCollection.collectionId,
   getPriceHistoryCollection.collectionId,
   getKindCellCollection.collectionId,
+  getSampleCollection.collectionId,
   STORE_PRICE_COLLECTION_ID,
 ];
 
-/** Yields each product's id with its visible observations, newest first. */
+/** Yields each product's id with its observations, newest first. */
 async function* iterateProducts(
   firestore: Firestore,
 ): AsyncGenerator<[string, Observation[]]> {
   const query = getObservationCollection(firestore)
-    .where("hidden", "==", false)
     .orderBy("productId")
     .orderBy("orderKey", "desc");
   let product: [string, Observation[]] | null = null;
   for await (const page of iteratePages(query, PAGE_SIZE)) {
-    for (const observation of page.map((doc) => doc.data())) {
+    for (const observation of listData(page)) {
       if (product && product[0] !== observation.productId) {
         yield product;
         product = null;
@@ -86,9 +93,13 @@ export async function rebuildPriceIndex(
   const familyEntries: (KindCellKey & ProductEntries)[] = [];
   const obsoleteReferences = await listIndexReferences(firestore);
   const writer = createBatchWriter(firestore);
-  const getStoreCellId = memoize(async (storeId: string) =>
-    getCellId(await requireStore(firestore, storeId)),
-  );
+  const stores = new Map<string, StoreSummary>();
+  async function loadStore(storeId: string): Promise<StoreSummary> {
+    const store =
+      stores.get(storeId) ?? (await requireStore(firestore, storeId));
+    stores.set(storeId, store);
+    return store;
+  }
 
   async function writeDocument<Data extends object>(
     reference: DocumentReference<Data>,
@@ -106,13 +117,14 @@ export async function rebuildPriceIndex(
       productObservations,
       ({ storeId }) => storeId,
     );
-    for (const [storeId, observations] of Object.entries(
+    for (const [storeId, storeObservations] of Object.entries(
       observationsByStoreId,
     )) {
+      const observations = storeObservations.filter(({ hidden }) => !hidden);
       const price = deriveIndex(documents, {
         productId,
         storeId,
-        cellId: await getStoreCellId(storeId),
+        cellId: getCellId(await loadStore(storeId)),
         dates: uniq(observations.map(({ observedAt }) => observedAt)),
         observations,
       });
@@ -123,13 +135,20 @@ export async function rebuildPriceIndex(
         );
     }
     for (const document of documents.values())
+      if (Object.keys(document.entries).length > 0)
+        await writeDocument(
+          getCellReference(firestore, document),
+          limitEntries(document),
+        );
+    const samples = selectStoredSamples(productObservations, stores);
+    if (samples.length > 0)
       await writeDocument(
-        getCellReference(firestore, document),
-        limitEntries(document),
+        getSampleCollection(firestore).doc(productId),
+        buildSampleDocument(samples),
       );
     const family = getProductFamily(catalog.getStoredProduct(productId));
-    for (const { cellId, month, entries } of documents.values())
-      if (family && !month)
+    for (const { cellId, period, entries } of documents.values())
+      if (family && !period)
         familyEntries.push({ family, cellId, productId, entries });
   }
 

@@ -8,7 +8,7 @@ import { MAX_RECEIPT_LINE_COUNT } from "@notinha/domain/reading/receipt-reading"
 import { differenceWith, isEqual, sortBy, uniqBy } from "es-toolkit";
 import type { Transaction } from "firebase-admin/firestore";
 
-import type { PreparedWrite } from "../core/collection";
+import { listData, type PreparedWrite } from "../core/collection";
 import type { FunctionServices } from "../core/services";
 import { getObservationCollection } from "./collections";
 import { writeObservationJob } from "./job-writers";
@@ -74,7 +74,7 @@ export async function prepareReceiptObservations(
       .where("receiptId", "==", receiptId)
       .limit(MAX_RECEIPT_LINE_COUNT),
   );
-  const stored = docs.map((doc) => doc.data());
+  const stored = listData(docs);
   const observations = publication
     ? buildObservations(services, receiptId, publication, stored)
     : [];

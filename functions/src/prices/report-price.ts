@@ -1,15 +1,28 @@
-import { addFlag } from "@notinha/domain/prices/observation";
-import type { priceOperations } from "@notinha/domain/prices/operations";
+import { getBrasiliaDate } from "@notinha/domain/calendar";
+import {
+  addFlags,
+  isRejected,
+  type Observation,
+} from "@notinha/domain/prices/observation";
+import type {
+  priceOperations,
+  PriceReport,
+  ReportOutcome,
+} from "@notinha/domain/prices/operations";
 import { milliseconds } from "date-fns";
+import type { Transaction } from "firebase-admin/firestore";
 
+import { getDocumentsById, listData } from "../core/collection";
 import type { OperationHandler } from "../core/feature";
 import { createHashId } from "../core/hash";
 import { consumeRateLimit, type RateLimit } from "../core/rate-limit";
 import { requireUser } from "../core/require-user";
+import type { FunctionServices } from "../core/services";
+import { getProducts } from "../products/get-products";
 import { getFlagCollection, getObservationCollection } from "./collections";
 import { processIndexingJob } from "./indexing-jobs";
 import { writeObservationJob } from "./job-writers";
-import { queryVisibleObservations } from "./queries";
+import { queryCoveredObservations } from "./queries";
 
 export const REPORT_RATE_LIMIT: RateLimit = {
   name: "reportPrice",
@@ -18,50 +31,77 @@ export const REPORT_RATE_LIMIT: RateLimit = {
   errorCode: "tooManyReports",
 };
 
-/** Covers the observations published since the user's screen was loaded. */
-const MAX_CANDIDATE_COUNT = 10;
-
-/** Flags the observation that the user saw. A price that is no longer visible needs no report. */
-export const reportPrice: OperationHandler<
-  typeof priceOperations.reportPrice
-> = async (services, user, report) => {
+/** Flags the observations that the report covers and that the user has not flagged yet. */
+async function recordReport(
+  services: FunctionServices,
+  transaction: Transaction,
+  userId: string,
+  report: PriceReport,
+): Promise<{ outcome: ReportOutcome; jobId?: string }> {
   const { firestore, clock } = services;
-  await consumeRateLimit(services, REPORT_RATE_LIMIT, user.id);
+  const now = clock.getTime();
+  const { docs } = await transaction.get(
+    queryCoveredObservations(firestore, report, getBrasiliaDate(now)),
+  );
+  const observations = listData(docs).filter(
+    (observation) => !isRejected(observation),
+  );
+  if (observations.every(({ hidden }) => hidden))
+    return { outcome: "notShown" };
 
-  const jobId = await firestore.runTransaction(async (transaction) => {
-    await requireUser(firestore, user.id, transaction);
-    const { docs } = await transaction.get(
-      queryVisibleObservations(firestore, report).limit(MAX_CANDIDATE_COUNT),
-    );
-    const observation = docs
-      .map((doc) => doc.data())
-      .find(
-        ({ observedAt, unitPriceCents }) =>
-          observedAt === report.observedAt &&
-          unitPriceCents === report.unitPriceCents,
-      );
-    if (!observation) return null;
+  const flagCollection = getFlagCollection(firestore);
+  const getFlagId = ({ id }: Observation): string => createHashId(id, userId);
+  const earlierFlags = await getDocumentsById(
+    flagCollection,
+    observations.map(getFlagId),
+    transaction,
+  );
+  const flagged = addFlags(
+    observations.filter((item) => !earlierFlags.has(getFlagId(item))),
+    report.reason,
+  );
+  if (flagged.length === 0) {
+    const isPending = observations.some(({ flags }) => flags > 0);
+    return { outcome: isPending ? "alreadyReported" : "alreadyReviewed" };
+  }
 
-    const flagReference = getFlagCollection(firestore).doc(
-      createHashId(observation.id, user.id),
-    );
-    if ((await transaction.get(flagReference)).exists) return null;
-
-    const flagged = addFlag(observation, report.reason);
-    transaction.create(flagReference, {
-      userId: user.id,
+  for (const observation of flagged) {
+    transaction.create(flagCollection.doc(getFlagId(observation)), {
+      userId,
       observationId: observation.id,
       reason: report.reason,
-      createdAt: clock.getTime(),
+      createdAt: now,
     });
     transaction.set(
       getObservationCollection(firestore).doc(observation.id),
-      flagged,
+      observation,
     );
-    return flagged.hidden
-      ? writeObservationJob(services, transaction, [flagged])
-      : null;
-  });
+  }
+  if (!flagged.some(isRejected)) return { outcome: "recorded" };
+  const jobId = writeObservationJob(services, transaction, flagged);
+  return { outcome: "recorded", jobId };
+}
+
+export const reportPrice: OperationHandler<
+  typeof priceOperations.reportPrice
+> = async (services, user, report) => {
+  const { firestore } = services;
+  await consumeRateLimit(services, REPORT_RATE_LIMIT, user.id);
+  // A merged product's observations have the id of the product that stays.
+  const product = (await getProducts(services, [report.productId])).get(
+    report.productId,
+  );
+  if (!product) return { outcome: "notShown" };
+
+  const { outcome, jobId } = await firestore.runTransaction(
+    async (transaction) => {
+      await requireUser(firestore, user.id, transaction);
+      return recordReport(services, transaction, user.id, {
+        ...report,
+        productId: product.id,
+      });
+    },
+  );
   if (jobId) await processIndexingJob(services, jobId);
-  return {};
+  return { outcome };
 };

@@ -1,78 +1,47 @@
+import { getBrasiliaDate } from "@notinha/domain/calendar";
 import { AppError } from "@notinha/domain/errors";
-import {
-  applyModeratorDecision,
-  type Observation,
-  setHiddenReason,
-} from "@notinha/domain/prices/observation";
-import { isOutlier } from "@notinha/domain/prices/outliers";
-import { MAX_RECEIPT_LINE_COUNT } from "@notinha/domain/reading/receipt-reading";
-import type { Transaction } from "firebase-admin/firestore";
+import { applyModeratorDecision } from "@notinha/domain/prices/observation";
+import { uniqBy } from "es-toolkit";
 
-import { type PreparedWrite, requireData } from "../core/collection";
+import { listData, requireData, updateDocument } from "../core/collection";
 import { drainQuery } from "../core/drain-query";
 import type { FunctionServices } from "../core/services";
 import { getFlagCollection, getObservationCollection } from "./collections";
 import { processIndexingJob } from "./indexing-jobs";
 import { writeIndexingJob, writeObservationJob } from "./job-writers";
+import { prepareSampleAnonymization } from "./price-samples";
+import { queryCoveredObservations } from "./queries";
 
-/** Applies a moderator's decision, and indexes it without waiting for the trigger. */
+const ANONYMIZATION_PAGE_SIZE = 50;
+
+/** Applies a moderator's decision to every observation that it covers, and indexes them without waiting for the trigger. */
 export async function setObservationHidden(
   services: FunctionServices,
   observationId: string,
   hidden: boolean,
 ): Promise<void> {
-  const reference = getObservationCollection(services.firestore).doc(
-    observationId,
-  );
-  const jobId = await services.firestore.runTransaction(async (transaction) => {
-    const observation = requireData(await transaction.get(reference));
-    transaction.set(reference, applyModeratorDecision(observation, hidden));
-    return writeObservationJob(services, transaction, [observation]);
+  const { firestore, clock } = services;
+  const collection = getObservationCollection(firestore);
+  const today = getBrasiliaDate(clock.getTime());
+  const jobId = await firestore.runTransaction(async (transaction) => {
+    const observation = requireData(
+      await transaction.get(collection.doc(observationId)),
+    );
+    const { docs } = await transaction.get(
+      queryCoveredObservations(firestore, observation, today),
+    );
+    const observations = uniqBy(
+      [observation, ...listData(docs)],
+      ({ id }) => id,
+    );
+    for (const covered of observations)
+      transaction.set(
+        collection.doc(covered.id),
+        applyModeratorDecision(covered, hidden),
+      );
+    return writeObservationJob(services, transaction, observations);
   });
   await processIndexingJob(services, jobId);
-}
-
-/** A confirmation holds for one store, so an outlier is checked again at the new one. */
-function moveObservation(
-  observation: Observation,
-  storeId: string,
-): Observation {
-  const { unitPriceCents, medianCents, hiddenReason } = observation;
-  const needsCheck =
-    isOutlier(unitPriceCents, medianCents) &&
-    (hiddenReason === null || hiddenReason === "outlier");
-  const moved = { ...observation, storeId };
-  return needsCheck ? setHiddenReason(moved, "unchecked") : moved;
-}
-
-/** Moves a published receipt's prices to a store. Indexing a long receipt can outlast a request, so the trigger does it. */
-export async function prepareObservationMove(
-  services: FunctionServices,
-  transaction: Transaction,
-  receiptId: string,
-  storeId: string,
-): Promise<PreparedWrite<null>> {
-  const collection = getObservationCollection(services.firestore);
-  const { docs } = await transaction.get(
-    collection
-      .where("receiptId", "==", receiptId)
-      .limit(MAX_RECEIPT_LINE_COUNT),
-  );
-  const observations = docs
-    .map((doc) => doc.data())
-    .filter((observation) => observation.storeId !== storeId);
-  return {
-    result: null,
-    write() {
-      if (observations.length === 0) return;
-      for (const observation of observations)
-        transaction.set(
-          collection.doc(observation.id),
-          moveObservation(observation, storeId),
-        );
-      writeObservationJob(services, transaction, observations, observations);
-    },
-  };
 }
 
 /** Gives the source product's observations to the target, and indexes them without waiting for the trigger. */
@@ -96,20 +65,34 @@ export async function mergeProductObservations(
   await processIndexingJob(services, jobId);
 }
 
-/** Unlinks the user's observations and deletes the user's flags. Prices and flag counts stay. */
+/** Unlinks the user's observations and deletes the user's flags. Prices, verdicts and flag counts stay. */
 export async function anonymizeUserObservations(
   { firestore }: FunctionServices,
   userId: string,
 ): Promise<void> {
-  await drainQuery(
-    getObservationCollection(firestore).where("userId", "==", userId),
-    (transaction, { ref }) =>
-      transaction.update(ref, {
-        userId: null,
-        receiptId: null,
-        sourceLineId: null,
-      }),
-  );
+  const pageQuery = getObservationCollection(firestore)
+    .where("userId", "==", userId)
+    .limit(ANONYMIZATION_PAGE_SIZE);
+  let observationCount: number;
+  do {
+    observationCount = await firestore.runTransaction(async (transaction) => {
+      const { docs } = await transaction.get(pageQuery);
+      const samples = await prepareSampleAnonymization(
+        firestore,
+        transaction,
+        userId,
+        docs.map((doc) => doc.data().productId),
+      );
+      samples.write();
+      for (const snapshot of docs)
+        updateDocument(transaction, snapshot, {
+          userId: null,
+          receiptId: null,
+          sourceLineId: null,
+        });
+      return docs.length;
+    });
+  } while (observationCount === ANONYMIZATION_PAGE_SIZE);
   await drainQuery(
     getFlagCollection(firestore).where("userId", "==", userId),
     (transaction, { ref }) => transaction.delete(ref),

@@ -64,7 +64,10 @@ export const pricesEn = {
     change: "{{percent}}% in {{period}}",
     fell: "Down {{percent}}% in {{period}}",
     rose: "Up {{percent}}% in {{period}}",
-    stable: "Stable",
+    stable: "Stable over {{period}}",
+    spanDays_one: "{{count}} day",
+    spanDays_other: "{{count}} days",
+    spanMonths: "{{count}} months",
     point_one: "{{date}} · {{count}} store",
     point_other: "{{date}} · median of {{count}} stores",
     summary:
@@ -91,7 +94,24 @@ export const pricesEn = {
     },
     note: "Reports are anonymous. A price that three people report is hidden until a moderator checks it.",
     send: "Send report",
-    sent: "Thanks! We'll check this price.",
+    outcomes: {
+      recorded: "Thanks! We'll check this price.",
+      alreadyReported: "You've already reported this price.",
+      alreadyReviewed: "A moderator checked your report and kept this price.",
+      notShown: "This price is no longer shown.",
+    },
+  },
+  nameReport: {
+    title: "Report this name",
+    subjectTypes: { store: "Store", product: "Product" },
+    reasons: {
+      wrongName: "The name is wrong",
+      offensive: "It's offensive",
+      personalData: "It shows personal information",
+      other: "Something else",
+    },
+    note: "Reports are anonymous. A moderator checks the name and corrects it if needed.",
+    sent: "Thanks! We'll check this name.",
   },
   errors: {
     tooManyReports: "You've sent a lot of reports today. Try again tomorrow.",

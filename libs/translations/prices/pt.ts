@@ -68,7 +68,10 @@ export const pricesPt: typeof pricesEn = {
     change: "{{percent}}% em {{period}}",
     fell: "Caiu {{percent}}% em {{period}}",
     rose: "Subiu {{percent}}% em {{period}}",
-    stable: "Estável",
+    stable: "Estável em {{period}}",
+    spanDays_one: "{{count}} dia",
+    spanDays_other: "{{count}} dias",
+    spanMonths: "{{count}} meses",
     point_one: "{{date}} · {{count}} mercado",
     point_other: "{{date}} · mediana de {{count}} mercados",
     summary:
@@ -96,7 +99,25 @@ export const pricesPt: typeof pricesEn = {
     },
     note: "A denúncia é anônima. Um preço denunciado por três pessoas fica oculto até a moderação conferir.",
     send: "Enviar denúncia",
-    sent: "Valeu! Vamos conferir este preço.",
+    outcomes: {
+      recorded: "Valeu! Vamos conferir este preço.",
+      alreadyReported: "Você já denunciou este preço.",
+      alreadyReviewed:
+        "A moderação conferiu sua denúncia e manteve este preço.",
+      notShown: "Este preço não aparece mais no app.",
+    },
+  },
+  nameReport: {
+    title: "Denunciar este nome",
+    subjectTypes: { store: "Mercado", product: "Produto" },
+    reasons: {
+      wrongName: "O nome está errado",
+      offensive: "É ofensivo",
+      personalData: "Mostra dados pessoais",
+      other: "Outro motivo",
+    },
+    note: "A denúncia é anônima. A moderação confere o nome e corrige se precisar.",
+    sent: "Valeu! Vamos conferir este nome.",
   },
   errors: {
     tooManyReports:

@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+import { escapeRegExp } from "es-toolkit";
 
 import { pressButton } from "./buttons";
 
@@ -21,5 +22,5 @@ export async function waitForPushRegistration(
 /** Taps the push whose title starts with `title`. The dev panel keeps it, whereas its banner expires. */
 export async function tapPush(page: Page, title: string): Promise<void> {
   await pressButton(page, "Dev panel");
-  await pressButton(page, new RegExp(`^Tap "${title}`));
+  await pressButton(page, new RegExp(`^Tap "${escapeRegExp(title)}`));
 }

@@ -1,5 +1,7 @@
 import type { UserSettings } from "@notinha/domain/accounts/user";
 import { type AlertCondition, ANY_DROP } from "@notinha/domain/alerts/alert";
+import { formatNotificationText } from "@notinha/domain/notifications/notification-text";
+import { createObservation } from "@notinha/domain/prices/observation";
 
 import {
   buildThreshold,
@@ -37,14 +39,23 @@ function getNotifiedPrices(): Promise<number[]> {
 }
 
 function evaluateObservation(observationId: string): Promise<void> {
-  return evaluateAlerts(backend.services, {
-    observationId,
+  const observation = createObservation({
+    id: observationId,
     productId: backend.product.id,
-    store: backend.store,
+    storeId: backend.store.id,
     unitPriceCents: 379,
+    discountCents: 0,
     observedAt: TEST_DATE,
-    previousPrice: null,
+    observedTime: null,
+    publishedAt: TEST_TIME,
+    userId: null,
+    receiptId: null,
+    sourceLineId: null,
+    edited: false,
   });
+  return evaluateAlerts(backend.services, backend.store, [
+    { ...observation, previousPrice: null },
+  ]);
 }
 
 /** Writes as a client does, then does the work of the `updateAlertLocations` trigger. */
@@ -67,7 +78,7 @@ describe("a threshold", () => {
       {
         targetId: backend.product.id,
         productName: backend.product.canonicalName,
-        storeName: backend.store.name,
+        storeName: "Mercado Bom Dia (Centro)",
         unitPriceCents: 379,
       },
     ]);
@@ -95,6 +106,20 @@ describe("a threshold", () => {
     expect(await getNotifiedPrices()).toEqual([]);
   });
 
+  test("an edited price does not notify", async () => {
+    await backend.addPrice(379, { edited: true });
+
+    expect(await getNotifiedPrices()).toEqual([]);
+  });
+
+  test("the user's own receipt leaves the day's notification to another one", async () => {
+    await backend.addPrice(359, { userId: backend.user.id });
+
+    await backend.addPrice(379);
+
+    expect(await getNotifiedPrices()).toEqual([379]);
+  });
+
   test("a stale price does not notify", async () => {
     await backend.addPrice(379, { ageInDays: 8 });
 
@@ -111,6 +136,48 @@ describe("a threshold", () => {
 });
 
 describe("any drop", () => {
+  test("two stores that drop to one price at once notify once", async () => {
+    const { services } = backend;
+    const stores = [backend.store, await addStore(services)];
+    for (const store of stores) await backend.addPrice(499, { store });
+    const changes = [];
+    for (const store of stores)
+      changes.push({
+        store,
+        observation: await backend.addPrice(449, { store }),
+      });
+    await setAlert(ANY_DROP);
+    const previousPrice = { unitPriceCents: 499, observedAt: TEST_DATE };
+
+    await Promise.all(
+      changes.map(({ store, observation }) =>
+        evaluateAlerts(services, store, [{ ...observation, previousPrice }]),
+      ),
+    );
+
+    expect(await getNotifiedPrices()).toEqual([449]);
+  });
+
+  test("matching another store's earlier price is no drop", async () => {
+    await backend.addPrice(449, { store: await addStore(backend.services) });
+    await backend.addPrice(499);
+    await setAlert(ANY_DROP);
+
+    await backend.addPrice(449);
+
+    expect(await getNotifiedPrices()).toEqual([]);
+  });
+
+  test("a return from an edited price is no drop", async () => {
+    await backend.addPrice(499);
+    await backend.addPrice(599, { edited: true });
+    await setAlert(ANY_DROP);
+
+    await backend.addPrice(499);
+
+    expect(await getNotifiedPrices()).toEqual([]);
+  });
+
   test.each([
     [498, [498]],
     [499, []],
@@ -161,6 +228,22 @@ describe("the 24 h limit", () => {
 
     expect(await getNotifiedPrices()).toEqual(expected);
   });
+
+  test.each([
+    ["2027-03-22T12:00:00-03:00", 398, [349]],
+    ["2027-03-27T23:59:59-03:00", 349, [349]],
+    ["2027-03-28T00:00:00-03:00", 398, [349, 398]],
+  ])(
+    "at %s, %i after an announced 349 gives %j",
+    async (isoTime, cents, expected) => {
+      await backend.addPrice(349);
+      backend.setTime(isoTime);
+
+      await backend.addPrice(cents);
+
+      expect(await getNotifiedPrices()).toEqual(expected);
+    },
+  );
 
   test("concurrent triggers notify once", async () => {
     await Promise.all([
@@ -249,5 +332,36 @@ describe("the user's area", () => {
     });
 
     expect(await getNotifiedPrices()).toEqual([379]);
+  });
+});
+
+test("editing a paused alert keeps it paused", async () => {
+  await setAlert();
+  const [alert] = await listAlerts(backend.services, backend.user.id);
+  await backend.callOperation(backend.user, "setAlertActive", {
+    alertId: alert.id,
+    active: false,
+  });
+
+  await setAlert(buildThreshold(450));
+
+  expect(await listAlerts(backend.services, backend.user.id)).toMatchObject([
+    { active: false, condition: { thresholdPriceCents: 450 } },
+  ]);
+});
+
+test("a weighed product's notification names the threshold and the unit", async () => {
+  backend.product = await addProduct(backend.services, { unit: "kg" });
+  await setAlert();
+
+  await backend.addPrice(398);
+
+  const [notification] = await listNotifications(
+    backend.services,
+    backend.user.id,
+  );
+  expect(formatNotificationText(notification, "pt")).toEqual({
+    title: expect.stringMatching(/^Abaixo de R\$\s4,00\/kg: /),
+    body: expect.stringMatching(/R\$\s3,98\/kg\.$/),
   });
 });

@@ -8,6 +8,7 @@ import {
   listAlerts,
   listNotifiedPrices,
 } from "@/test/support/alert-factories";
+import { TEST_DATE } from "@/test/support/backend";
 import { addProduct } from "@/test/support/catalog-factories";
 import {
   addListMember,
@@ -24,6 +25,10 @@ import {
 import { listNotifications } from "@/test/support/notification-factories";
 import { grantPremium } from "@/test/support/premium-factories";
 import { setUpPriceBackend } from "@/test/support/price-backend";
+import {
+  processPendingJobs,
+  setReceiptObservations,
+} from "@/test/support/price-factories";
 
 import { deleteUserLists } from "../../lists/delete-user-lists";
 import { markProductMerged } from "../../products/update-product";
@@ -198,6 +203,29 @@ describe("an any-brand item of coffee at 18.00", () => {
     await backend.addPrice(1900, { product });
 
     expect(await listNotifiedPrices(backend.services, owner.id)).toEqual([]);
+  });
+
+  test("one receipt that lowers two brands to one price notifies once", async () => {
+    const otherBrand = await addCoffeePrice("Café Melitta 500 g", 1900);
+
+    await setReceiptObservations(backend.services, "receipt-1", {
+      userId: "buyer",
+      storeId: backend.store.id,
+      observedAt: TEST_DATE,
+      observedTime: null,
+      lines: [coffee, otherBrand].map(({ id }) => ({
+        lineId: id,
+        productId: id,
+        unitPriceCents: 1500,
+        discountCents: 0,
+        edited: false,
+      })),
+    });
+    await processPendingJobs(backend.services);
+
+    expect(await listNotifiedPrices(backend.services, owner.id)).toEqual([
+      1500,
+    ]);
   });
 
   test("another size does not notify", async () => {

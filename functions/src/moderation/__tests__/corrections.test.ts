@@ -110,6 +110,30 @@ describe("stores", () => {
     ).toMatchObject({ stores: [{ id, locationPrecision: "city" }] });
   });
 
+  test("a corrected address keeps another moderator's rename", async () => {
+    const { id } = await addStore(backend.services);
+    const edit = { storeId: id, name: null, address: null, pin: null };
+
+    await Promise.all(
+      [{ name: "Mercado Boa Noite" }, { address: "Rua Nova, 1" }].map((field) =>
+        backend.callOperation(moderator, "editStore", {
+          ...edit,
+          ...field,
+          actionId: randomUUID(),
+        }),
+      ),
+    );
+
+    expect(
+      await backend.callOperation(moderator, "findStores", {
+        cityId: TEST_CITY.id,
+        query: "",
+      }),
+    ).toMatchObject({
+      stores: [{ name: "Mercado Boa Noite", address: "Rua Nova, 1" }],
+    });
+  });
+
   test("a store is not its own neighbour", async () => {
     const store = await addStore(backend.services);
     const neighbor = await addStore(backend.services, {

@@ -158,11 +158,11 @@ test("restoring an outlier shows it", async () => {
 
 test("the next page continues after a price that was decided meanwhile", async () => {
   const ids = await Promise.all(
-    range(PAGE_SIZE + 1).map(() =>
+    range(PAGE_SIZE + 1).map((index) =>
       publishPrice(backend.services, {
         product,
         store,
-        unitPriceCents: 2590,
+        unitPriceCents: 2590 + index,
         edited: true,
       }),
     ),
@@ -173,5 +173,49 @@ test("the next page continues after a price that was decided meanwhile", async (
   expect(await listQueue("edited", nextCursor)).toMatchObject({
     prices: [{ id: ids[0] }],
     nextCursor: null,
+  });
+});
+
+test("a double click on Restore records one action and no error", async () => {
+  const { id } = await addStorePrice(2590);
+  await setHidden(id, true);
+  const input = { actionId: randomUUID(), observationId: id, hidden: false };
+
+  await Promise.all([
+    backend.callOperation(moderator, "setPriceHidden", input),
+    backend.callOperation(moderator, "setPriceHidden", input),
+  ]);
+
+  const { actions } = await backend.callOperation(
+    moderator,
+    "listModerationActions",
+    { cursor: null },
+  );
+  expect(
+    actions.filter(({ change }) => change.type === "showPrice"),
+  ).toMatchObject([{ isCompleted: true }]);
+});
+
+describe("findPrices", () => {
+  async function findAmounts(storeId: string | null) {
+    const { prices } = await backend.callOperation(moderator, "findPrices", {
+      productId: product.id,
+      storeId,
+      cursor: null,
+    });
+    return prices.map(({ unitPriceCents }) => unitPriceCents);
+  }
+
+  beforeEach(async () => {
+    await addStorePrice(2590, { ageInDays: 1 });
+    await addStorePrice(2490, { store: await addStore(backend.services) });
+  });
+
+  test("lists the prices that are in no queue, newest first", async () => {
+    expect(await findAmounts(null)).toEqual([2490, 2590]);
+  });
+
+  test("lists only the chosen store's prices", async () => {
+    expect(await findAmounts(store.id)).toEqual([2590]);
   });
 });

@@ -9,7 +9,9 @@ import { setModeratorRole } from "../role";
 
 const backend = setUpTestBackend();
 
-test.each(Object.keys(moderationOperations) as OperationName[])(
+const { reportName, ...moderatorOperations } = moderationOperations;
+
+test.each(Object.keys(moderatorOperations) as OperationName[])(
   "%s is refused for a user without the role",
   async (name) => {
     const user = await backend.addUser();

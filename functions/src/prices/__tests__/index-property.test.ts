@@ -1,22 +1,33 @@
 import { randomUUID } from "node:crypto";
 
+import { judgeSamples } from "@notinha/domain/prices/outliers";
 import type { ProductSummary } from "@notinha/domain/products/product";
 import type { StoreSummary } from "@notinha/domain/stores/store";
+import { groupBy, keyBy } from "es-toolkit";
 import fc from "fast-check";
 
 import { createTestBackend, TEST_CITY } from "@/test/support/backend";
 import { addProduct, addStore } from "@/test/support/catalog-factories";
 import {
+  addPrice,
   processPendingJobs,
   publishPrice,
   setReceiptObservations,
+  TEST_AREA,
 } from "@/test/support/price-factories";
 
+import { listData } from "../../core/collection";
 import type { FunctionServices } from "../../core/services";
 import { updateStore } from "../../stores/update-store";
-import { getIndexingJobCollection, type IndexingTask } from "../collections";
+import { getAreaPrices } from "../area-prices";
+import {
+  getIndexingJobCollection,
+  getObservationCollection,
+  type IndexingTask,
+} from "../collections";
 import { processIndexingJob } from "../indexing-jobs";
 import { writeIndexingJob } from "../job-writers";
+import { createSamples } from "../price-samples";
 import { INDEX_COLLECTION_IDS, rebuildPriceIndex } from "../rebuild-index";
 import {
   mergeProductObservations,
@@ -43,9 +54,10 @@ const stepArbitrary = fc.oneof(
       publication: selector,
       product: selector,
       store: selector,
-      // The extremes are outliers, and the ages cover three months.
+      // The extremes are outliers, and the ages cover two years.
       unitPriceCents: fc.constantFrom(100, 480, 500, 520, 2000),
-      ageInDays: fc.constantFrom(0, 0, 1, 8, 25, 60),
+      ageInDays: fc.constantFrom(0, 0, 1, 8, 25, 60, 90),
+      edited: fc.constantFrom(false, false, false, true),
     }),
   },
   {
@@ -178,36 +190,116 @@ async function readIndex({
   );
 }
 
-test("after any sequence of changes, with jobs late, reordered or replayed, the index equals a rebuilt one", async () => {
+/** Runs `run` against a new backend with two products and two stores. */
+async function runScenario<Result>(
+  run: (scenario: Scenario) => Promise<Result>,
+): Promise<Result> {
+  const { services, dispose } = createTestBackend();
+  try {
+    return await run({
+      services,
+      products: [await addProduct(services), await addProduct(services)],
+      stores: [await addStore(services), await addStore(services)],
+      publications: [],
+      tasks: [],
+    });
+  } finally {
+    await dispose();
+  }
+}
+
+async function listObservations({ firestore }: FunctionServices) {
+  return listData(
+    (await getObservationCollection(firestore).limit(100).get()).docs,
+  );
+}
+
+/** Returns the observations whose stored verdict differs from one reached from scratch. */
+async function listMisjudgedSamples({ services, stores }: Scenario) {
+  const observations = await listObservations(services);
+  const storesById = new Map(stores.map((store) => [store.id, store]));
+  const storedById = keyBy(observations, ({ id }) => id);
+  return Object.values(groupBy(observations, ({ productId }) => productId))
+    .flatMap((group) => judgeSamples(createSamples(group, storesById)))
+    .filter(({ id, hidden }) => storedById[id]?.hidden !== hidden);
+}
+
+test("after any sequence of changes, with jobs late, reordered or replayed, verdicts and index equal rebuilt ones", async () => {
   const property = fc.asyncProperty(
     fc.array(stepArbitrary, { minLength: 15, maxLength: 30 }),
-    async (steps) => {
-      const { services, dispose } = createTestBackend();
-      try {
-        const products = [
-          await addProduct(services),
-          await addProduct(services),
-        ];
-        const stores = [await addStore(services), await addStore(services)];
-        const scenario: Scenario = {
-          services,
-          products,
-          stores,
-          publications: [],
-          tasks: [],
-        };
+    (steps) =>
+      runScenario(async (scenario) => {
+        const { services } = scenario;
         for (const step of steps) await runStep(scenario, step);
         await processPendingJobs(services);
         const incrementalIndex = await readIndex(services);
 
         await rebuildPriceIndex(services);
 
+        expect(await listMisjudgedSamples(scenario)).toEqual([]);
         expect(incrementalIndex).toEqual(await readIndex(services));
-      } finally {
-        await dispose();
-      }
-    },
+      }),
   );
 
   await fc.assert(property, { seed: 4, numRuns: 12, endOnFailure: true });
-}, 180_000);
+}, 300_000);
+
+test("the visible prices do not depend on the order of publication", async () => {
+  const purchaseArbitrary = fc.record({
+    unitPriceCents: fc.constantFrom(100, 110, 390, 500, 2000, 2100),
+    ageInDays: fc.constantFrom(0, 1, 20, 45),
+    store: selector,
+    userId: fc.constantFrom("ana", "bia", "caio"),
+    edited: fc.constantFrom(false, false, true),
+  });
+  // Each purchase has its own printed time, because publication order breaks a tie.
+  const ordersArbitrary = fc
+    .array(purchaseArbitrary, { minLength: 5, maxLength: 8 })
+    .map((purchases) =>
+      purchases.map((purchase, index) => ({
+        ...purchase,
+        observedTime: `10:0${index}`,
+      })),
+    )
+    .chain((purchases) =>
+      fc.tuple(
+        fc.constant(purchases),
+        fc.shuffledSubarray(purchases, { minLength: purchases.length }),
+      ),
+    );
+
+  const property = fc.asyncProperty(ordersArbitrary, async (orders) => {
+    const [first, second] = await Promise.all(
+      orders.map((purchases) =>
+        runScenario(async ({ services, products, stores }) => {
+          const product = selectItem(products, 0);
+          for (const purchase of purchases)
+            await addPrice(services, {
+              ...purchase,
+              product,
+              store: selectItem(stores, purchase.store),
+            });
+          const areaPrices = await getAreaPrices(
+            services,
+            [product.id],
+            TEST_AREA,
+          );
+          return {
+            visibleTimes: (await listObservations(services))
+              .filter(({ hidden }) => !hidden)
+              .map(({ orderKey }) => orderKey.split(" ")[1])
+              .sort(),
+            latestAmounts: areaPrices
+              .get(product.id)
+              ?.map(({ unitPriceCents }) => unitPriceCents)
+              .sort(),
+          };
+        }),
+      ),
+    );
+
+    expect(second).toEqual(first);
+  });
+
+  await fc.assert(property, { seed: 4, numRuns: 6, endOnFailure: true });
+}, 300_000);

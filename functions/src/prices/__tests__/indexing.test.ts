@@ -1,13 +1,13 @@
+import { getCellId } from "@notinha/domain/geography/cells";
+
 import { TEST_CITY, TEST_DATE } from "@/test/support/backend";
-import { addProduct, addStore } from "@/test/support/catalog-factories";
+import { addProduct } from "@/test/support/catalog-factories";
 import { setUpPriceBackend } from "@/test/support/price-backend";
-import {
-  processPendingJobs,
-  TEST_AREA,
-} from "@/test/support/price-factories";
+import { processPendingJobs, TEST_AREA } from "@/test/support/price-factories";
 
 import { updateStore } from "../../stores/update-store";
 import { getAreaPrices } from "../area-prices";
+import { getPriceHistoryCollection } from "../collections";
 import {
   mergeProductObservations,
   setObservationHidden,
@@ -101,4 +101,51 @@ test("merging gives the target the newer price of the two products", async () =>
   );
 
   expect(await backend.listShownPrices()).toEqual([499]);
+});
+
+test("history has the day's last unedited price, however many edited ones follow", async () => {
+  await backend.addPrice(549);
+
+  for (const cents of [559, 569, 579])
+    await backend.addPrice(cents, { edited: true });
+
+  expect(await backend.getHistory()).toMatchObject([{ medianCents: 549 }]);
+});
+
+describe("history that is stored by month", () => {
+  function listHistoryDocuments() {
+    return getPriceHistoryCollection(backend.services.firestore)
+      .limit(10)
+      .get();
+  }
+
+  beforeEach(() => {
+    const { services, product, store } = backend;
+    const cellId = getCellId(store);
+    return services.firestore
+      .doc(`priceHistory/${product.id}_${cellId}_2027-03`)
+      .set({
+        productId: product.id,
+        cellId,
+        month: "2027-03",
+        entries: { [store.id]: ",,f9" },
+        formatVersion: 1,
+      });
+  });
+
+  test("is shown", async () => {
+    expect(await backend.getHistory()).toMatchObject([
+      { date: "2027-03-03", medianCents: 549 },
+    ]);
+  });
+
+  test("is merged into its year by the next price", async () => {
+    await backend.addPrice(499);
+
+    expect((await listHistoryDocuments()).size).toBe(1);
+    expect(await backend.getHistory()).toMatchObject([
+      { date: "2027-03-03", medianCents: 549 },
+      { date: TEST_DATE, medianCents: 499 },
+    ]);
+  });
 });

@@ -136,6 +136,19 @@ describe("listPriceDrops", () => {
     ).drops;
   }
 
+  test.each([
+    ["to", false, true],
+    ["from", true, false],
+  ])(
+    "a fall %s an edited price is no drop",
+    async (_name, isFirstEdited, isSecondEdited) => {
+      await backend.addPrice(549, { ageInDays: 1, edited: isFirstEdited });
+      await backend.addPrice(499, { edited: isSecondEdited });
+
+      expect(await listDrops()).toEqual([]);
+    },
+  );
+
   test("keeps a drop after a second receipt repeats the lower price", async () => {
     await backend.addPrice(2599, { ageInDays: 5 });
     await backend.addPrice(2199, { ageInDays: 1 });

@@ -94,3 +94,29 @@ test("an unchanged receipt writes no indexing job", async () => {
     .get();
   expect(jobs.size).toBe(0);
 });
+
+describe("after a withdrawal", () => {
+  async function withdrawAndList() {
+    const { services, user } = backend;
+    await backend.addPrice(499, receipt);
+    await setReceiptObservations(services, receipt.receiptId, null);
+    await processPendingJobs(services);
+    const search = { query: "arroz", area: TEST_AREA };
+    return {
+      ...(await backend.callOperation(user, "searchProducts", search)),
+      ...(await backend.callOperation(user, "listNearbyStores", TEST_AREA)),
+    };
+  }
+
+  test("a product and a store that nothing else uses are gone", async () => {
+    expect(await withdrawAndList()).toMatchObject({ results: [], stores: [] });
+  });
+
+  test("a product and a store with another price stay", async () => {
+    await backend.addPrice(549);
+
+    const { results, stores } = await withdrawAndList();
+
+    expect([results.length, stores.length]).toEqual([1, 1]);
+  });
+});

@@ -2,12 +2,15 @@ import type { User } from "@notinha/domain/accounts/user";
 import { range } from "es-toolkit";
 
 import { TEST_DATE } from "@/test/support/backend";
+import { addProduct, addStore } from "@/test/support/catalog-factories";
 import { setUpPriceBackend } from "@/test/support/price-backend";
 import { getObservation } from "@/test/support/price-factories";
 
+import { markProductMerged } from "../../products/update-product";
 import { REPORT_RATE_LIMIT } from "../report-price";
 import {
   anonymizeUserObservations,
+  mergeProductObservations,
   setObservationHidden,
 } from "../update-observations";
 
@@ -90,6 +93,101 @@ test("a report does not reach a newer price that the user has not seen", async (
   });
 });
 
+test("three reports hide every current receipt of that amount", async () => {
+  await backend.addPrice(549, { ageInDays: 3 });
+  await backend.addPrice(499, { ageInDays: 1 });
+  await backend.addPrice(499);
+
+  await reportAsNewUsers(3);
+
+  expect(await backend.listShownPrices()).toEqual([549]);
+});
+
+test("a receipt of that amount that arrives between the reports is hidden with the first", async () => {
+  await backend.addPrice(499);
+  await reportAsNewUsers(2);
+  await backend.addPrice(499);
+
+  await reportPrice(backend.user);
+
+  expect(await backend.listShownPrices()).toEqual([]);
+});
+
+test("a moderator's decision covers every current receipt of that amount", async () => {
+  await backend.addPrice(549, { ageInDays: 3 });
+  await backend.addPrice(499, { ageInDays: 1 });
+  const { id } = await backend.addPrice(499);
+
+  await setObservationHidden(backend.services, id, true);
+
+  expect(await backend.listShownPrices()).toEqual([549]);
+});
+
+test.each([
+  ["a stale receipt of that amount", async () => ({ ageInDays: 8 })],
+  [
+    "that amount at another store",
+    async () => ({ store: await addStore(backend.services) }),
+  ],
+])("a decision does not cover %s", async (_name, createOptions) => {
+  const other = await backend.addPrice(499, await createOptions());
+  const { id } = await backend.addPrice(499);
+
+  await setObservationHidden(backend.services, id, true);
+
+  expect(await getObservation(backend.services, other.id)).toMatchObject({
+    hidden: false,
+  });
+});
+
+test("a report that names a merged product reaches its price", async () => {
+  const { services, product } = backend;
+  const target = await addProduct(services);
+  const { id } = await backend.addPrice(499);
+  await markProductMerged(services, product.id, target.id);
+  await mergeProductObservations(services, product.id, target.id);
+
+  await reportPrice(backend.user);
+
+  expect(await getObservation(services, id)).toMatchObject({ flags: 1 });
+});
+
+describe("the outcome of a report", () => {
+  test("is alreadyReported for the same user's second one", async () => {
+    await backend.addPrice(499);
+    await reportPrice(backend.user);
+
+    expect(await reportPrice(backend.user)).toEqual({
+      outcome: "alreadyReported",
+    });
+  });
+
+  test("is alreadyReviewed once a moderator answered the user's first one", async () => {
+    const { id } = await backend.addPrice(499);
+    await reportPrice(backend.user);
+    await setObservationHidden(backend.services, id, false);
+
+    expect(await reportPrice(backend.user)).toEqual({
+      outcome: "alreadyReviewed",
+    });
+  });
+
+  test("is recorded for a new user's report of a restored price", async () => {
+    const { id } = await backend.addPrice(499);
+    await reportAsNewUsers(3);
+    await setObservationHidden(backend.services, id, false);
+
+    expect(await reportPrice(backend.user)).toEqual({ outcome: "recorded" });
+  });
+
+  test("is notShown for a price that was hidden meanwhile", async () => {
+    const { id } = await backend.addPrice(499);
+    await setObservationHidden(backend.services, id, true);
+
+    expect(await reportPrice(backend.user)).toEqual({ outcome: "notShown" });
+  });
+});
+
 test("reports past the daily limit are refused", async () => {
   await repeatReport(REPORT_RATE_LIMIT.maxRequestCount);
 
@@ -103,6 +201,7 @@ describe("anonymizeUserObservations", () => {
     const collectionIds = [
       "priceObservations",
       "priceFlags",
+      "priceSamples",
       "priceCells",
       "priceHistory",
       "prices",

@@ -7,6 +7,7 @@ import { addProduct } from "@/test/support/catalog-factories";
 
 import type { AccessFixture } from "../access-fixture";
 import {
+  ANY_USER,
   createEmptyInput,
   findUserDocumentId,
   MODERATOR,
@@ -34,6 +35,10 @@ async function createMerge({ backend, product }: AccessFixture) {
 export const MODERATION_ROWS = {
   countQueuedPrices: [MODERATOR, createEmptyInput],
   listQueuedPrices: [MODERATOR, () => ({ queue: "flagged", cursor: null })],
+  findPrices: [
+    MODERATOR,
+    ({ product }) => ({ productId: product.id, storeId: null, cursor: null }),
+  ],
   getPriceContext: [
     MODERATOR,
     async (fixture) => ({ observationId: await getObservationId(fixture) }),
@@ -44,6 +49,26 @@ export const MODERATION_ROWS = {
       actionId: randomUUID(),
       observationId: await getObservationId(fixture),
       hidden: true,
+    }),
+  ],
+  reportName: [
+    ANY_USER,
+    ({ store }) => ({
+      subjectType: "store",
+      subjectId: store.id,
+      reason: "other",
+    }),
+  ],
+  countQueuedNames: [MODERATOR, createEmptyInput],
+  listQueuedNames: [MODERATOR, () => ({ queue: "reported" })],
+  dismissName: [
+    MODERATOR,
+    ({ store }) => ({
+      actionId: randomUUID(),
+      queue: "reported",
+      entryId: `store_${store.id}`,
+      subjectType: "store",
+      subjectId: store.id,
     }),
   ],
   findCities: [MODERATOR, () => ({ query: "curitiba" })],

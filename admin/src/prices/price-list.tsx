@@ -1,18 +1,21 @@
-import type { QueueName } from "@notinha/domain/moderation/operations";
+import type { OperationOutput } from "@notinha/domain/operations";
+import type {
+  InfiniteData,
+  UseInfiniteQueryResult,
+} from "@tanstack/react-query";
 import { type ReactNode, useState } from "react";
 
-import { usePagedQuery } from "../api/use-operation";
-import {
-  EmptyState,
-  LoadMoreButton,
-  RemoteContent,
-} from "../components/states";
+import { LoadMoreButton, RemoteContent } from "../components/states";
 import { formatDate, formatPrice } from "../messages/format";
 import { MESSAGES } from "../messages/messages";
 import { PriceDetails } from "./price-details";
 
-export function PriceQueue({ queue }: { queue: QueueName }): ReactNode {
-  const pages = usePagedQuery("listQueuedPrices", { queue });
+type PriceListProps = {
+  pages: UseInfiniteQueryResult<InfiniteData<OperationOutput<"findPrices">>>;
+  empty: ReactNode;
+};
+
+export function PriceList({ pages, empty }: PriceListProps): ReactNode {
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const prices = pages.data?.pages.flatMap((page) => page.prices) ?? [];
   // A decided price leaves the queue, and the first one takes its place.
@@ -43,10 +46,11 @@ export function PriceQueue({ queue }: { queue: QueueName }): ReactNode {
                           {formatPrice(price.unitPriceCents, product.unit)}
                         </strong>
                         <span className="caption">
-                          {price.flagReasons.length > 0 &&
-                            MESSAGES.prices.reportCount(
-                              price.flagReasons.length,
-                            )}
+                          {price.flagReasons.length > 0
+                            ? MESSAGES.prices.reportCount(
+                                price.flagReasons.length,
+                              )
+                            : price.hidden && MESSAGES.prices.hidden}
                         </span>
                       </span>
                     </button>
@@ -58,11 +62,7 @@ export function PriceQueue({ queue }: { queue: QueueName }): ReactNode {
             <PriceDetails key={selectedPrice.id} price={selectedPrice} />
           </div>
         ) : (
-          <EmptyState
-            icon="check"
-            title={MESSAGES.prices.emptyTitle}
-            message={MESSAGES.prices.empty}
-          />
+          empty
         )
       }
     </RemoteContent>
