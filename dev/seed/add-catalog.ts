@@ -24,11 +24,11 @@ function commitWrite<Result>(
   });
 }
 
-export function addSeedStore(
+export async function addSeedStore(
   services: FunctionServices,
   { name, streetAddress, taxId, lat, lng }: SeedStore,
 ): Promise<StoreSummary> {
-  return commitWrite(services, (transaction) =>
+  const { store } = await commitWrite(services, (transaction) =>
     prepareStore(services, transaction, {
       choice: {
         type: "new",
@@ -38,10 +38,17 @@ export function addSeedStore(
         pin: { lat, lng },
       },
       taxId,
+      printedStore: {
+        name,
+        address: streetAddress,
+        cityId: SEED_CITY.id,
+        cepPrefix: null,
+      },
       receiptId: SEED_ID,
       userId: SEED_ID,
     }),
   );
+  return store;
 }
 
 /** Returns the products in the order of `products`. */

@@ -10,6 +10,7 @@ import { importPrices } from "./import-prices";
 import { importSampleCatalog } from "./import-sample-catalog";
 import { HISTORY_DAY_COUNT, listPrices, type SeedCatalog } from "./list-prices";
 import { SEED_PRODUCTS } from "./products";
+import { seedImports } from "./seed-imports";
 import { seedLogins } from "./seed-logins";
 import { seedReviewQueues } from "./seed-review-queues";
 import { SEED_STORES } from "./stores";
@@ -26,6 +27,7 @@ type SeedState = z.infer<typeof seedStateSchema>;
 const getSeedCollection = defineCollection("devSeed", seedStateSchema);
 
 async function seedCatalog(services: DevServices): Promise<SeedState> {
+  await seedImports(services);
   const storeIds = [];
   for (const store of SEED_STORES) {
     const { id } = await addSeedStore(services, store);

@@ -6,6 +6,7 @@ import { LIST_ERROR_CODES } from "./lists/operations";
 import { PREMIUM_ERROR_CODES } from "./premium/operations";
 import { PRICE_ERROR_CODES } from "./prices/operations";
 import { RECEIPT_ERROR_CODES } from "./receipts/operations";
+import { STORE_ERROR_CODES } from "./stores/operations";
 
 const COMMON_ERROR_CODES = [
   "unauthenticated",
@@ -28,6 +29,7 @@ export const errorCodeSchema = z.enum([
   ...PREMIUM_ERROR_CODES,
   ...PRICE_ERROR_CODES,
   ...RECEIPT_ERROR_CODES,
+  ...STORE_ERROR_CODES,
 ]);
 export type ErrorCode = z.infer<typeof errorCodeSchema>;
 

@@ -14,16 +14,24 @@ import { setModeratorRole } from "../src/moderation/role";
 import { rebuildPriceIndex } from "../src/prices/rebuild-index";
 import { importCatalog } from "../src/products/catalog-entries";
 import { rebuildSearchIndex } from "../src/products/rebuild-catalog";
+import {
+  importCepPrefixes,
+  importNeighborhoods,
+} from "../src/stores/import-centers";
+import { importStores } from "../src/stores/import-stores";
 import { rebuildStoreCells } from "../src/stores/rebuild-store-cells";
 
 const USAGE = `Usage: npm run operator -- --project PROJECT_ID COMMAND
 
-  grant-moderator EMAIL    Gives an account the moderator role
-  revoke-moderator EMAIL   Takes the role away
-  import-catalog FILE      Names barcodes from the columns gtin, name, brand and quantity
-  rebuild-price-index      Derives the price index again from the observations
-  rebuild-search-index     Reads the products again with the present vocabulary, and writes their snapshot
-  rebuild-store-cells      Writes the map's cells again from the stores`;
+  grant-moderator EMAIL       Gives an account the moderator role
+  revoke-moderator EMAIL      Takes the role away
+  import-catalog FILE         Names barcodes from the columns gtin, name, brand and quantity
+  import-neighborhoods FILE   Imports neighbourhood centres from a CSV or TSV file
+  import-cep-prefixes FILE    Imports CEP prefix centres from a CSV or TSV file
+  import-stores FILE          Imports supermarkets from OpenStreetMap GeoJSON
+  rebuild-price-index         Derives the price index again from the observations
+  rebuild-search-index        Reads the products again with the present vocabulary, and writes their snapshot
+  rebuild-store-cells         Writes the map's cells again from the stores`;
 
 function parseEmail(text: string | undefined): string {
   const { data: email } = emailSchema.safeParse(text);
@@ -32,7 +40,7 @@ function parseEmail(text: string | undefined): string {
 }
 
 /** A skipped row makes the command exit with 1, after the other rows are imported. */
-export async function runImport(
+async function runImport(
   filePath: string | undefined,
   importFile: (bytes: Buffer) => Promise<ImportReport>,
 ): Promise<string> {
@@ -54,6 +62,21 @@ async function runCommand([name, argument]: string[]): Promise<string> {
     case "import-catalog":
       return runImport(argument, (bytes) =>
         importCatalog(getFirestore(), bytes),
+      );
+    case "import-neighborhoods":
+      return runImport(argument, (bytes) =>
+        importNeighborhoods(getFirestore(), bytes),
+      );
+    case "import-cep-prefixes":
+      return runImport(argument, (bytes) =>
+        importCepPrefixes(getFirestore(), bytes),
+      );
+    case "import-stores":
+      return runImport(argument, (bytes) =>
+        importStores(
+          { firestore: getFirestore(), clock: { getTime: Date.now } },
+          bytes,
+        ),
       );
     case "rebuild-price-index":
       await rebuildPriceIndex({

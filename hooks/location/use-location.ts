@@ -12,7 +12,7 @@ import { z } from "zod";
 import { REQUEST_TIMEOUT_MS } from "@/api/request";
 import { createPersistedAtom } from "@/libs/storage/persisted-atom";
 import { useServices } from "@/services/services-context";
-import type { LocationService } from "@/services/shell/types";
+import type { LocationService, PositionOptions } from "@/services/shell/types";
 
 import { useUpdateSettings } from "../accounts/use-profile";
 import { useUser } from "../accounts/use-user";
@@ -27,7 +27,7 @@ export const isLocationDeniedAtom = createPersistedAtom(
 
 export async function findPosition(
   location: LocationService,
-  options: { shouldPrompt: boolean },
+  options: PositionOptions,
 ): Promise<Coordinates> {
   try {
     return await withTimeout(

@@ -8,7 +8,10 @@ import { useServices } from "@/services/services-context";
 import { findPosition } from "../location/use-location";
 
 /** Finds the device once, without storing its position or changing the user's location consent. */
-export function useDevicePosition(onFound: (position: Coordinates) => void): {
+export function useDevicePosition(
+  onFound: (position: Coordinates) => void,
+  { isPrecise } = { isPrecise: false },
+): {
   locateDevice: () => void;
   isLocating: boolean;
 } {
@@ -19,10 +22,13 @@ export function useDevicePosition(onFound: (position: Coordinates) => void): {
       const permission = await location.requestPermission();
       if (permission !== "granted")
         throw new Error(`The location permission is ${permission}`);
-      return findPosition(location, { shouldPrompt: true });
+      return findPosition(location, { shouldPrompt: true, isPrecise });
     },
     onSuccess: onFound,
-    onError: () => toast.error(t("pin.locationUnavailable")),
+    onError: () =>
+      toast.error(
+        t(isPrecise ? "pin.locationImprecise" : "pin.locationUnavailable"),
+      ),
   });
   return { locateDevice: () => mutate(), isLocating: isPending };
 }

@@ -12,6 +12,7 @@ import { playSuccessHaptic } from "@/libs/haptics";
 import { useServices } from "@/services/services-context";
 
 import { useDeleteReviewDraft } from "./use-review-draft";
+import { useStoreOutcomeToast } from "./use-store-outcome-toast";
 import { useOperationMutation } from "../core/use-operation";
 import { useErrorToast } from "../ui/use-error-message";
 import { useGoBack } from "../ui/use-go-back";
@@ -66,6 +67,7 @@ export function useReceiptActions(
   const { mediaStore } = useServices();
   const confirmRemoval = useConfirmRemoval();
   const deleteDraft = useDeleteReviewDraft();
+  const showStoreOutcomes = useStoreOutcomeToast();
   const publishMutation = useOperationMutation("publishReceipt");
   const removalMutations = {
     discard: useOperationMutation("discardReceipt"),
@@ -93,7 +95,10 @@ export function useReceiptActions(
 
   return {
     publishReceipt(input) {
-      publishMutation.mutateAsync(input).then(playSuccessHaptic, showError);
+      publishMutation.mutateAsync(input).then(({ storeOutcomes }) => {
+        playSuccessHaptic();
+        showStoreOutcomes(storeOutcomes);
+      }, showError);
     },
     hasStartedPublishing:
       publishMutation.isPending || publishMutation.isSuccess,

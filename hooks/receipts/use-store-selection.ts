@@ -16,6 +16,7 @@ import { useServices } from "@/services/services-context";
 
 import type { ReadReceipt } from "./use-receipt";
 import { useReviewDraft } from "./use-review-draft";
+import { useStoreOutcomeToast } from "./use-store-outcome-toast";
 import { useOperationMutation, useOperationQuery } from "../core/use-operation";
 import type { RemoteData } from "../core/use-subscription";
 import { useDebouncedValue } from "../ui/use-debounced-value";
@@ -31,6 +32,7 @@ export type StoreSelector = {
 export function useStoreSelector(content: ReadReceipt): StoreSelector {
   const { t } = useTranslation("receipts");
   const showError = useErrorToast();
+  const showOutcomes = useStoreOutcomeToast();
   const { draft, updateDraft } = useReviewDraft(content);
   const changeMutation = useOperationMutation("changeReceiptStore");
   const { id: receiptId, status, store } = content.receipt;
@@ -52,8 +54,11 @@ export function useStoreSelector(content: ReadReceipt): StoreSelector {
         { receiptId, store: createStoreChoice(selection) },
         {
           onError: showError,
-          onSuccess() {
-            toast.success(t("store.changed"));
+          onSuccess(outcomes) {
+            if (!showOutcomes(outcomes))
+              toast.success(
+                t(outcomes.isChanged ? "store.changed" : "store.unchanged"),
+              );
             onSaved();
           },
         },

@@ -10,18 +10,25 @@ import {
 import type { LocationService } from "./types";
 
 const MAX_POSITION_AGE_MS = milliseconds({ minutes: 2 });
+/** Indoors a phone is accurate to tens of metres; with only the approximate permission, to kilometres. */
+const MAX_PRECISE_ERROR_METERS = 100;
 
 export const deviceLocation: LocationService = {
   getPermission: async () => (await getForegroundPermissionsAsync()).status,
   requestPermission: async () =>
     (await requestForegroundPermissionsAsync()).status,
-  async getPosition({ shouldPrompt }) {
+  async getPosition({ shouldPrompt, isPrecise }) {
+    const recentPosition = isPrecise
+      ? null
+      : await getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS });
     const { coords } =
-      (await getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS })) ??
+      recentPosition ??
       (await getCurrentPositionAsync({
-        accuracy: Accuracy.Balanced,
+        accuracy: isPrecise ? Accuracy.High : Accuracy.Balanced,
         mayShowUserSettingsDialog: shouldPrompt,
       }));
+    if (isPrecise && (coords.accuracy ?? Infinity) > MAX_PRECISE_ERROR_METERS)
+      throw new Error(`The position's accuracy is ${coords.accuracy} m`);
     return { lat: coords.latitude, lng: coords.longitude };
   },
 };

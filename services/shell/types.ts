@@ -15,12 +15,19 @@ export type StackNavigatorProps = {
 
 export type LocationPermission = "granted" | "denied" | "undetermined";
 
+export type PositionOptions = {
+  /** Lets Android offer to switch location on. */
+  shouldPrompt: boolean;
+  /** Requires a new position that is accurate enough for a store's pin. */
+  isPrecise?: boolean;
+};
+
 export type LocationService = {
   getPermission: () => Promise<LocationPermission>;
   /** Shows the system's prompt if it still can. */
   requestPermission: () => Promise<LocationPermission>;
-  /** Rejects when the position cannot be found. With `shouldPrompt`, Android offers to switch location on. */
-  getPosition: (options: { shouldPrompt: boolean }) => Promise<Coordinates>;
+  /** Rejects when the position cannot be found. */
+  getPosition: (options: PositionOptions) => Promise<Coordinates>;
 };
 
 export type ShellServices = {

@@ -51,6 +51,8 @@ const READERS: Record<string, Role[]> = {
   catalogManifests: NOBODY,
   catalogPages: NOBODY,
   cellSummaries: NOBODY,
+  cepPrefixes: NOBODY,
+  cityNeighborhoods: NOBODY,
   indexBackfills: NOBODY,
   indexingJobs: NOBODY,
   kindCells: NOBODY,
@@ -79,6 +81,7 @@ const READERS: Record<string, Role[]> = {
   refunds: NOBODY,
   signInCodes: NOBODY,
   storeCells: NOBODY,
+  storeNameProposals: NOBODY,
   stores: NOBODY,
   subscriptions: NOBODY,
 };

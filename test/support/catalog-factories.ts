@@ -49,6 +49,9 @@ function buildStoreDocument(
   return {
     ...buildStore(),
     taxId: null,
+    nameSource: "confirmed",
+    addressSource: "confirmed",
+    readings: [],
     isPinConfirmed: false,
     isListed: true,
     isImported: false,

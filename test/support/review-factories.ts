@@ -53,6 +53,7 @@ export function buildReceiptDetail(
     id: "receipt",
     userId: "user",
     taxId: null,
+    printedStore: null,
     purchaseTime: null,
     accessKeyMonth: null,
     adjustmentCents: 0,

@@ -34,6 +34,13 @@ const CREDITS = [
     accent: "green",
   },
   {
+    key: "addresses",
+    name: "IBGE (CNEFE), CEP Aberto",
+    url: "https://www.cepaberto.com",
+    icon: "mailbox",
+    accent: "blue",
+  },
+  {
     key: "reading",
     name: "PaddleOCR",
     url: "https://github.com/PaddlePaddle/PaddleOCR",

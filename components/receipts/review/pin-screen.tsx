@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useDevicePosition } from "@/hooks/receipts/use-device-position";
 import { useFormatStoreAddress } from "@/hooks/receipts/use-format-store-address";
 import type { ReadReceipt } from "@/hooks/receipts/use-receipt";
+import { useSavePin } from "@/hooks/receipts/use-store-pin";
 import {
   type StoreSelector,
   useStoreSelector,
@@ -51,6 +52,7 @@ function PinEditor({
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();
   const formatStoreAddress = useFormatStoreAddress();
+  const savePin = useSavePin(selector);
   const mapRef = useRef<MapHandle>(null);
   const [initialRegion] = useState(
     createRegion(
@@ -104,9 +106,7 @@ function PinEditor({
             label={t("pin.confirm")}
             isLoading={selector.isSaving}
             style={styles.button}
-            onPress={() =>
-              selector.saveSelection({ store, pin: center }, goBack)
-            }
+            onPress={() => savePin(center, goBack)}
           />
         ) : (
           <Button

@@ -21,6 +21,7 @@ import { useFormat } from "@/hooks/ui/use-format";
 import { SPACING } from "@/libs/theme/tokens";
 import { useServices } from "@/services/services-context";
 
+import { AtStoreChip } from "./at-store-chip";
 import { CardStrip } from "../card-strip";
 import { PinChip, ReceiptStoreRow } from "../store-rows";
 import { Badge } from "../../ui/badge";
@@ -109,6 +110,7 @@ export function ReviewSummary({
                   onPress={openDateSheet}
                 />
               )}
+              <AtStoreChip content={{ receipt, detail }} />
               {storeSelection && (
                 <PinChip receiptId={receipt.id} selection={storeSelection} />
               )}

@@ -1,11 +1,15 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { getCity } from "@notinha/domain/cities/cities";
 import { citySchema } from "@notinha/domain/geography/area";
+import type { StoreSelection } from "@notinha/domain/receipts/review/review-draft";
 import {
+  MAX_STORE_NAME_LENGTH,
   storeAddressSchema,
-  type StoreMatch,
   storeNameSchema,
+  type StoreTexts,
 } from "@notinha/domain/stores/store";
+import { createNeutralName } from "@notinha/domain/stores/store-texts";
+import { createTextSchema } from "@notinha/domain/text";
 import type { ReactNode } from "react";
 import { Controller, useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -21,29 +25,40 @@ import { CityField } from "./city-field";
 import { Button } from "../../ui/button";
 import { FormField } from "../../ui/form-field";
 import { Sheet } from "../../ui/screen";
+import { Footnote } from "../../ui/section";
 
 const storeFormSchema = z.object({
   name: storeNameSchema,
   address: storeAddressSchema,
   city: citySchema.nullable().pipe(citySchema),
 });
+const unnamedStoreFormSchema = storeFormSchema.extend({
+  name: createTextSchema(MAX_STORE_NAME_LENGTH),
+});
 
-type StoreFields = Pick<StoreMatch, "name" | "address"> & {
-  cityId: string | null;
+type StoreFormProps = {
+  /** The store to correct. Without it, the form starts from `newStore`. */
+  editedSelection: StoreSelection | null;
+  newStore: StoreTexts & { cityId: string | null };
+  /** A store with a tax id can be published under a neutral name. */
+  isNameRequired: boolean;
+  selector: StoreSelector;
 };
 
-/** Describes a store that is not in the picker. */
+/** Describes a store that is not in the picker, or corrects the selected one. */
 export function StoreForm({
-  initialFields,
+  editedSelection,
+  newStore,
+  isNameRequired,
   selector,
-}: {
-  initialFields: StoreFields;
-  selector: StoreSelector;
-}): ReactNode {
+}: StoreFormProps): ReactNode {
+  const initialFields = editedSelection?.store ?? newStore;
   const { t } = useTranslation(["receipts", "common"]);
   const geocodeMutation = useGeocodeStore();
   const form = useForm({
-    resolver: zodResolver(storeFormSchema),
+    resolver: zodResolver(
+      isNameRequired ? storeFormSchema : unnamedStoreFormSchema,
+    ),
     defaultValues: {
       name: initialFields.name,
       address: initialFields.address,
@@ -54,28 +69,36 @@ export function StoreForm({
   const { closeSheet } = useUnsavedChangesGuard(form);
 
   function saveStore({
-    name,
     address,
     city,
+    ...fields
   }: z.output<typeof storeFormSchema>): void {
-    // Correcting only the name keeps the pin that the user placed.
-    const isSameLocation =
-      initialFields === selector.selection?.store &&
-      address === initialFields.address &&
-      city.id === initialFields.cityId;
-    const pin = isSameLocation ? (selector.selection?.pin ?? null) : null;
+    const name = fields.name || createNeutralName(address, city);
+    // A known store stays itself in its city, and a new one keeps its location and pin at the same address.
+    const keepsLocation =
+      editedSelection?.store.cityId === city.id &&
+      (editedSelection.store.id !== null ||
+        editedSelection.store.address === address);
+    if (keepsLocation) {
+      const store = { ...editedSelection.store, name, address };
+      selector.saveSelection(
+        { ...editedSelection, store, isCorrected: true },
+        closeSheet,
+      );
+      return;
+    }
     geocodeMutation.mutate(
       { name, address, cityId: city.id },
       {
         onSuccess: (store) =>
-          selector.saveSelection({ store, pin }, closeSheet),
+          selector.saveSelection({ store, pin: null }, closeSheet),
       },
     );
   }
 
   return (
     <Sheet
-      title={t("store.newTitle")}
+      title={t(editedSelection ? "store.editTitle" : "store.newTitle")}
       footer={
         <Button
           label={t("common:save")}
@@ -88,6 +111,7 @@ export function StoreForm({
         control={control}
         name="name"
         label={t("store.name")}
+        placeholder={isNameRequired ? undefined : t("store.nameOptional")}
         invalidMessage={t("store.nameInvalid")}
         autoCapitalize="words"
         returnKeyType="next"
@@ -112,6 +136,7 @@ export function StoreForm({
           />
         )}
       />
+      <Footnote>{t("store.typedHint")}</Footnote>
     </Sheet>
   );
 }

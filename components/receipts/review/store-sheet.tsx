@@ -107,7 +107,7 @@ function StorePicker({ selector }: { selector: StoreSelector }): ReactNode {
       getKey={({ id }) => id}
       renderItem={renderStore}
       listHeader={
-        current?.id === null && (
+        current && (
           <RowGroup>
             <Row
               hasChevron
@@ -146,14 +146,19 @@ export function StoreSheet({ content }: { content: ReadReceipt }): ReactNode {
   if (!form) return <StorePicker selector={selector} />;
 
   const currentStore = selector.selection?.store;
+  const { printedStore, taxId } = content.detail;
+  // A header that lacks only its city starts the form, so that nothing but the city is asked.
+  const printedTexts = currentStore ? null : printedStore;
   const newStore = {
-    name: storeName,
-    address: "",
-    cityId: (currentStore ?? userArea).cityId,
+    name: storeName || (printedTexts?.name ?? ""),
+    address: printedTexts?.address ?? "",
+    cityId: currentStore?.cityId ?? (taxId ? null : userArea.cityId),
   };
   return (
     <StoreForm
-      initialFields={form === "edit" && currentStore ? currentStore : newStore}
+      editedSelection={form === "edit" ? selector.selection : null}
+      newStore={newStore}
+      isNameRequired={taxId === null}
       selector={selector}
     />
   );

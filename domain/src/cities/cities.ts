@@ -40,6 +40,12 @@ export function getCity(id: string): City | null {
   return getCitiesById().get(id) ?? null;
 }
 
+/** `stateId` is the state's IBGE code. */
+export function getCapital(stateId: string): City | null {
+  const capitalId = CAPITAL_IDS.find((id) => id.startsWith(stateId));
+  return capitalId ? getCity(capitalId) : null;
+}
+
 function matchesWords(
   { city, normalizedName }: IndexedCity,
   queryWords: string[],
@@ -71,11 +77,28 @@ export function searchCities(query: string): City[] {
 }
 
 /** Compares on a flat projection, which orders neighbouring cities as the true distance does. */
-export function findNearestCity({ lat, lng }: Coordinates): City {
+function createDistanceKey({
+  lat,
+  lng,
+}: Coordinates): (entry: IndexedCity) => number {
   const longitudeScale = Math.cos((lat * Math.PI) / 180);
-  const nearest = minBy(listIndexedCities(), ({ city }) =>
-    Math.hypot(city.lat - lat, (city.lng - lng) * longitudeScale),
-  );
+  return ({ city }) =>
+    Math.hypot(city.lat - lat, (city.lng - lng) * longitudeScale);
+}
+
+export function findNearestCity(point: Coordinates): City {
+  const nearest = minBy(listIndexedCities(), createDistanceKey(point));
   if (!nearest) throw new Error("cities.generated.json has no cities");
   return nearest.city;
+}
+
+/** Returns the cities whose centre is within `maxDegrees` of latitude, or as far in any direction. */
+export function listCitiesAround(
+  point: Coordinates,
+  maxDegrees: number,
+): City[] {
+  const getDistanceKey = createDistanceKey(point);
+  return listIndexedCities()
+    .filter((entry) => getDistanceKey(entry) <= maxDegrees)
+    .map(({ city }) => city);
 }

@@ -14,6 +14,7 @@ export const exportSectionSchema = z.enum([
   "productConfirmations",
   "productNameProposals",
   "storePinVotes",
+  "storeNameProposals",
   "monthlySpending",
   "alerts",
   "notifications",

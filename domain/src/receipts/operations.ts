@@ -3,7 +3,11 @@ import { z } from "zod";
 import { emptySchema, type OperationContracts } from "../operation";
 import { idSchema, localDateSchema } from "../primitives";
 import { MAX_RECEIPT_LINE_COUNT } from "../reading/receipt-reading";
-import { storeChoiceSchema, storeSummarySchema } from "../stores/store";
+import {
+  storeChoiceSchema,
+  storeOutcomesSchema,
+  storeSummarySchema,
+} from "../stores/store";
 import { MAX_RECEIPT_IMAGE_COUNT, receiptLineSchema } from "./receipt";
 
 export const RECEIPT_ERROR_CODES = [
@@ -76,6 +80,7 @@ export const receiptOperations = {
     output: z.object({
       /** Null when no line was shared and the store is not public yet. */
       store: storeSummarySchema.nullable(),
+      storeOutcomes: storeOutcomesSchema,
       sharedLineCount: z.int(),
       /** True when this receipt completed the monthly goal. */
       rewardEarned: z.boolean(),
@@ -99,6 +104,6 @@ export const receiptOperations = {
     access: "user",
     changes: ["prices", "spending", "stores"],
     input: receiptIdSchema.extend({ store: storeChoiceSchema }),
-    output: emptySchema,
+    output: storeOutcomesSchema.extend({ isChanged: z.boolean() }),
   },
 } satisfies OperationContracts;

@@ -14,7 +14,7 @@ import {
   lineReadingSchema,
   readingFailReasonSchema,
 } from "../reading/receipt-reading";
-import { storeMatchSchema } from "../stores/store";
+import { printedStoreSchema, storeMatchSchema } from "../stores/store";
 import { fingerprintsSchema } from "./fingerprints";
 
 /** Also the limit of one scan, which can hold a week's receipts. */
@@ -110,6 +110,8 @@ export const receiptDetailSchema = z.object({
   id: idSchema,
   userId: idSchema,
   taxId: z.string().nullable(),
+  /** What the header says of the store. Null for a receipt that was read before headers were kept. */
+  printedStore: printedStoreSchema.nullable().default(null),
   purchaseTime: localTimeSchema.nullable(),
   /** The month inside the access key, which the purchase date must be in. */
   accessKeyMonth: monthSchema.nullable(),

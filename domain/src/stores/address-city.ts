@@ -1,100 +1,200 @@
-import { maxBy, minBy, once } from "es-toolkit";
+import { maxBy, sortBy } from "es-toolkit";
+import { distance } from "fastest-levenshtein";
 
-import { type IndexedCity, listIndexedCities } from "../cities/cities";
+import { getCapital, listIndexedCities } from "../cities/cities";
 import type { City } from "../geography/area";
 import { getDistanceMeters } from "../geography/distance";
-import { getEditSimilarity } from "../search/word-similarity";
+import { STATES } from "../geography/states";
 import { normalizeText } from "../text";
+import { expandPlaceAbbreviations } from "./place-words";
 
 const MAX_CITY_WORD_COUNT = 6;
-const MIN_MISREAD_CITY_SIMILARITY = 0.8;
+/** The share of a name's letters that may be misread, among one state's cities and among all. */
+const MAX_ERROR_RATE_IN_STATE = 0.25;
+const MAX_ERROR_RATE = 0.13;
+/** In letters: "São José dos Pinhais" with one error outweighs "Pinhais" with none. */
+const ERROR_COST = 4;
+const MIN_TRUNCATED_NAME_LENGTH = 6;
 const MAX_NEIGHBORING_CITY_METERS = 100_000;
 const HOUSE_NUMBER_PATTERN = /\d|\bs\/?n\b/i;
+const SEPARATOR_PATTERN = /[,;/]|\s-|-\s/g;
+/** It is one municipality, whose districts are printed where a city would be. */
+export const FEDERAL_DISTRICT_ID = "53";
 
-/** The city that ends an address, and the text before it. */
+/** The city of an address, and the text before it. */
 type CitySplit = { city: City; remainder: string };
 
-/** `nearbyCity` selects among cities of the same name. `stateId` is the IBGE code that begins an access key and every city id of its state. */
-export type CityHints = { nearbyCity: City | null; stateId: string | null };
+export type CityHints = {
+  /** Selects among cities of the same name. */
+  nearbyCity: City | null;
+  /** The state of the access key, which no printed text overrides. */
+  stateId: string | null;
+  /** What the CEP says, which may be misread. */
+  cepRegion: { stateId: string; isCapital: boolean } | null;
+};
 
-type Ending = { name: string; remainder: string };
-
-const getStateCodes = once(
-  () => new Set(listIndexedCities().map(({ city }) => city.stateCode)),
-);
+type Ending = { name: string; remainder: string; hasSeparator: boolean };
 
 /** Returns the last word of `text`, the last two words and so on, longest first. */
 function listEndings(text: string): Ending[] {
   return [...text.matchAll(/[\p{L}\d]+/gu)]
     .slice(-MAX_CITY_WORD_COUNT)
-    .map(({ index }) => ({
-      name: normalizeText(text.slice(index)),
-      remainder: text.slice(0, index),
-    }));
+    .map(({ index }) => {
+      const ending = text.slice(index).replace(/[^\p{L}\d]+$/u, "");
+      return {
+        name: normalizeText(expandPlaceAbbreviations(ending)),
+        remainder: text.slice(0, index),
+        hasSeparator: ending.search(SEPARATOR_PATTERN) !== -1,
+      };
+    });
 }
 
-function findCityInState(
-  text: string,
-  isInState: (city: City) => boolean,
-): CitySplit | null {
-  const stateCities = listIndexedCities().filter(({ city }) => isInState(city));
-  const candidates = listEndings(text).flatMap(({ name, remainder }) =>
-    stateCities.map(({ city, normalizedName }) => ({
-      city,
-      remainder,
-      similarity: getEditSimilarity(name, normalizedName),
+/** Returns the cities that may end `text`, the most likely first. */
+function listEndingCities(text: string, stateId: string | null): CitySplit[] {
+  const maxErrorRate = stateId ? MAX_ERROR_RATE_IN_STATE : MAX_ERROR_RATE;
+  const cities = listIndexedCities().filter(({ city }) =>
+    city.id.startsWith(stateId ?? ""),
+  );
+  const matches = listEndings(text).flatMap(
+    ({ name, remainder, hasSeparator }) =>
+      cities.flatMap(({ city, normalizedName }) => {
+        const { length } = normalizedName;
+        const maxErrorCount = Math.floor((length - 1) * maxErrorRate);
+        if (Math.abs(name.length - length) > maxErrorCount) return [];
+        const errorCount = distance(name, normalizedName);
+        if (errorCount > maxErrorCount) return [];
+        // "Vila Nova - Campinas" is not a misread "Nova Campina".
+        const isDoubtful = hasSeparator && errorCount > 0;
+        const score = isDoubtful
+          ? -errorCount
+          : length - ERROR_COST * errorCount;
+        return { city, remainder, score };
+      }),
+  );
+  const bestScore = maxBy(matches, ({ score }) => score)?.score;
+  return matches.filter(({ score }) => score === bestScore);
+}
+
+/** Returns each state that `address` names by its code or ends with in full, last first, with the text before it. */
+function listStateMentions(
+  address: string,
+): { stateId: string; text: string; isFullName: boolean }[] {
+  const codeMentions = [
+    ...address.matchAll(/(?<![\p{L}\d])[a-z]{2}(?![\p{L}\d])/giu),
+  ].flatMap(({ 0: word, index }) =>
+    STATES.filter(({ code }) => code === word.toUpperCase()).map(({ id }) => ({
+      stateId: id,
+      text: address.slice(0, index),
+      isFullName: false,
     })),
   );
-  const best = maxBy(candidates, ({ similarity }) => similarity);
-  return best && best.similarity >= MIN_MISREAD_CITY_SIMILARITY ? best : null;
+  const nameMentions = listEndings(address).flatMap(({ name, remainder }) =>
+    STATES.filter((state) => normalizeText(state.name) === name).map(
+      ({ id }) => ({ stateId: id, text: remainder, isFullName: true }),
+    ),
+  );
+  return [...codeMentions.reverse(), ...nameMentions];
 }
 
-/**
- * Many streets and neighbourhoods share a city's name. Without a state, the name counts only after the house number,
- * and then only when the city is nearby or a neighbourhood precedes it.
- */
-function findCityWithoutState(
-  text: string,
-  nearbyCity: City | null,
+function findCityBeforeState(
+  address: string,
+  { stateId: keyStateId, cepRegion }: CityHints,
 ): CitySplit | null {
-  const getDistance = ({ city }: IndexedCity) =>
-    nearbyCity ? getDistanceMeters(city, nearbyCity) : Infinity;
-  for (const { name, remainder } of listEndings(text)) {
-    const sameNameCities = listIndexedCities().filter(
-      ({ normalizedName }) => normalizedName === name,
-    );
-    const nearest = minBy(sameNameCities, getDistance);
-    if (!nearest || !HOUSE_NUMBER_PATTERN.test(remainder)) continue;
-    const followsNeighborhood = /\d.*\p{L}{3}\s*[,-][\s,-]*$/u.test(remainder);
+  for (const mention of listStateMentions(address)) {
+    const stateId = keyStateId ?? mention.stateId;
+    const capital = getCapital(stateId);
+    const [split] = listEndingCities(mention.text, stateId);
+    // In the capital's CEP range, "Socorro - São Paulo" is a neighbourhood and its city.
+    const isNeighborhood =
+      mention.isFullName && cepRegion?.isCapital && split?.city !== capital;
+    if (split && !isNeighborhood) return split;
     if (
-      getDistance(nearest) <= MAX_NEIGHBORING_CITY_METERS ||
-      (followsNeighborhood && sameNameCities.length === 1) ||
-      !nearbyCity
+      capital &&
+      stateId === mention.stateId &&
+      stateId === FEDERAL_DISTRICT_ID
     )
-      return { city: nearest.city, remainder };
+      return { city: capital, remainder: mention.text };
   }
   return null;
 }
 
-/** Finds the city in a printed address. */
-export function splitCity(
+/** Returns `address`, then without a misread state code, then without each trailing segment. */
+function listShortenedTexts(address: string): string[] {
+  const separators = [...address.matchAll(SEPARATOR_PATTERN)].reverse();
+  return [
+    address,
+    address.replace(/[^\p{L}\d]+[\p{L}\d]{1,2}$/u, ""),
+    ...separators.map(({ index }) => address.slice(0, index)),
+  ];
+}
+
+function followsNeighborhood({ remainder }: CitySplit): boolean {
+  return /\d.*\p{L}{3}\s*[,-][\s,-]*$/u.test(remainder);
+}
+
+/**
+ * Many streets and neighbourhoods share a city's name, so without a printed state a name counts only after the house
+ * number. When the state is unknown, the city must also be nearby or follow a neighbourhood.
+ */
+function findCityWithoutState(
   address: string,
-  { nearbyCity, stateId }: CityHints,
+  { nearbyCity, stateId, cepRegion }: CityHints,
 ): CitySplit | null {
-  const stateMatches = [
-    ...address.matchAll(/(?<![\p{L}\d])[a-z]{2}(?![\p{L}\d])/giu),
-  ].filter(([code]) => getStateCodes().has(code.toUpperCase()));
-  for (const match of stateMatches.reverse()) {
-    const split = findCityInState(
-      address.slice(0, match.index),
-      ({ stateCode }) => stateCode === match[0].toUpperCase(),
+  const likelyStateId = stateId ?? cepRegion?.stateId ?? null;
+  const cepCapital = cepRegion?.isCapital && getCapital(cepRegion.stateId);
+  const getDistance = ({ city }: CitySplit): number =>
+    nearbyCity ? getDistanceMeters(city, nearbyCity) : 0;
+
+  for (const [index, text] of listShortenedTexts(address).entries()) {
+    const splits = listEndingCities(text, likelyStateId).filter(
+      ({ remainder }) => HOUSE_NUMBER_PATTERN.test(remainder),
     );
-    if (split) return split;
+    const [split] = sortBy(splits, [
+      getDistance,
+      ({ city }) => Number(city !== getCapital(city.id.slice(0, 2))),
+    ]);
+    if (!split) continue;
+    const isLastSegment = index < 2;
+    const isLikely =
+      likelyStateId !== null ||
+      getDistance(split) <= MAX_NEIGHBORING_CITY_METERS;
+    if (
+      split.city === cepCapital ||
+      (followsNeighborhood(split) && (isLikely || splits.length === 1)) ||
+      (isLastSegment && isLikely && !cepCapital)
+    )
+      return split;
   }
-  if (!stateId) return findCityWithoutState(address, nearbyCity);
-  const split = findCityInState(
-    address.replace(/\W+\p{L}{1,2}$/u, ""),
-    ({ id }) => id.startsWith(stateId),
+  return null;
+}
+
+/** Printers cut a long address at the paper's edge. */
+function findTruncatedCity(
+  address: string,
+  { stateId, cepRegion }: CityHints,
+): CitySplit | null {
+  const likelyStateId = stateId ?? cepRegion?.stateId;
+  const ending = listEndings(address).find(({ hasSeparator }) => !hasSeparator);
+  if (!likelyStateId || !ending) return null;
+  const [match, ...otherMatches] = listIndexedCities().filter(
+    ({ city, normalizedName }) =>
+      city.id.startsWith(likelyStateId) &&
+      normalizedName.startsWith(ending.name),
   );
-  return split && HOUSE_NUMBER_PATTERN.test(split.remainder) ? split : null;
+  const split = match && { city: match.city, remainder: ending.remainder };
+  return split &&
+    otherMatches.length === 0 &&
+    ending.name.length >= MIN_TRUNCATED_NAME_LENGTH &&
+    followsNeighborhood(split)
+    ? split
+    : null;
+}
+
+/** Finds the city that a printed address names. */
+export function splitCity(address: string, hints: CityHints): CitySplit | null {
+  return (
+    findCityBeforeState(address, hints) ??
+    findCityWithoutState(address, hints) ??
+    findTruncatedCity(address, hints)
+  );
 }

@@ -1,9 +1,15 @@
 import type { City } from "../geography/area";
+import { findCepRegion } from "../geography/states";
+import { restoreDigits } from "../reading/lookalikes";
 import { getEditSimilarity } from "../search/word-similarity";
 import { collapseWhitespace } from "../spelling";
 import { normalizeText } from "../text";
 import { type CityHints, splitCity } from "./address-city";
-import { expandAbbreviations, formatPlaceName } from "./place-words";
+import {
+  expandAbbreviations,
+  expandPlaceAbbreviations,
+  formatPlaceName,
+} from "./place-words";
 import { MAX_STORE_ADDRESS_LENGTH } from "./store";
 
 const MIN_PLACE_SIMILARITY = 0.8;
@@ -32,41 +38,11 @@ const STREET_TYPES = new Map(
   }),
 );
 
-const ABBREVIATIONS = new Map(
-  Object.entries({
-    dr: "doutor",
-    prof: "professor",
-    pres: "presidente",
-    gov: "governador",
-    sen: "senador",
-    dep: "deputado",
-    ver: "vereador",
-    pref: "prefeito",
-    eng: "engenheiro",
-    cel: "coronel",
-    gal: "general",
-    gen: "general",
-    mal: "marechal",
-    alm: "almirante",
-    brig: "brigadeiro",
-    cap: "capitão",
-    visc: "visconde",
-    sta: "santa",
-    sto: "santo",
-    sra: "senhora",
-    jd: "jardim",
-    jard: "jardim",
-    vl: "vila",
-    pq: "parque",
-    cj: "conjunto",
-    conj: "conjunto",
-  }),
-);
-
+const CEP_PATTERN = /(?<![\d(])(\d{2})\.?(\d{3}) ?-? ?\d{3}(?!\d)/;
 const CONTACT_PATTERN =
-  /\b(cep\W*)?\d{2}\.?\d{3}-?\d{3}\b|\bcep\b|(\b(fone|tel|telefone|fax|cnpj|ie|im)\b|\(\d{2,3}\)).*$/gi;
+  /\bcep\W*\d[\d.-]*|\b\d{2}\.?\d{3} ?-? ?\d{3}\b|\bcep\b|[,-] ?brasil\W*$|(\b(fone|tel|telefone|fax|cnpj|ie|im)\b|\(\d{2,3}\)).*$/gi;
 const COMPLEMENT_PATTERN =
-  /\b(lojas?|ljs?|sala|bloco|bl|box|lote|lt|quadra|qd|galp[aã]o|piso|andar)\b\W*(\d+\w?|[a-z])\b|\b(t[eé]rreo|bairro)\b:?/gi;
+  /\b(lojas?|ljs?|sala|bloco|bl|box|lote|lt|quadra|qd|galp[aã]o|piso|andar)\b\W*(\d+\w?|[a-z])\b|\b(t[eé]rreo|bairro(?!\s+(alto|novo|d[aeo]s?)\b))\b:?/gi;
 
 /** A number is part of the street's name in "Rua 25 de Março", "Rua 7" and "BR 116". */
 const HOUSE_NUMBER_PATTERN =
@@ -74,14 +50,20 @@ const HOUSE_NUMBER_PATTERN =
 
 const SEPARATOR_PATTERN = /,|\s-|-\s/;
 
+/** Separates words from numbers, and reads a letter that stands for a digit. A house number's suffix is never O or I. */
+function repairNumbers(text: string): string {
+  return text
+    .replace(/(?<=\p{L}{4})(?=\d{2,}(?![\p{L}\d]))/gu, " ")
+    .replace(/(?<=(?<![\p{L}\d])\d{2,})(?=\p{L}{4})/gu, " ")
+    .replace(/\b(?=\w*\d)[\dOI]+(?:[SBZ]+\d[\dOI]*)?\b/g, restoreDigits);
+}
+
 function trimPunctuation(text: string): string {
   return collapseWhitespace(text).replace(/^[^\p{L}\d]+|[^\p{L}\d]+$/gu, "");
 }
 
 function formatPlace(text: string): string {
-  return formatPlaceName(
-    trimPunctuation(expandAbbreviations(text, ABBREVIATIONS)),
-  );
+  return formatPlaceName(trimPunctuation(expandPlaceAbbreviations(text)));
 }
 
 function findNeighborhood(text: string): string {
@@ -117,7 +99,11 @@ export function parseAddress(text: string): Address {
   };
 }
 
-function formatAddress({ street, houseNumber, neighborhood }: Address): string {
+export function formatAddress({
+  street,
+  houseNumber,
+  neighborhood,
+}: Address): string {
   const streetLine = houseNumber ? `${street}, ${houseNumber}` : street;
   return [streetLine, neighborhood]
     .filter(Boolean)
@@ -125,22 +111,36 @@ function formatAddress({ street, houseNumber, neighborhood }: Address): string {
     .slice(0, MAX_STORE_ADDRESS_LENGTH);
 }
 
+/** Returns the first five digits of the CEP in `address`. */
+export function findCepPrefix(address: string): string | null {
+  const match = CEP_PATTERN.exec(repairNumbers(address));
+  return match && `${match[1]}${match[2]}`;
+}
+
 /** Returns the readable street address of a receipt's header, and its city when one is printed. */
 export function readPrintedAddress(
   printedAddress: string,
-  hints: CityHints,
+  hints: Omit<CityHints, "cepRegion">,
 ): { address: string; city: City | null } {
   const text = trimPunctuation(
-    collapseWhitespace(printedAddress).replace(CONTACT_PATTERN, " "),
+    repairNumbers(collapseWhitespace(printedAddress)).replace(
+      CONTACT_PATTERN,
+      " ",
+    ),
   );
-  const split = splitCity(text, hints);
+  const cepPrefix = findCepPrefix(printedAddress);
+  const split = splitCity(text, {
+    ...hints,
+    cepRegion: cepPrefix ? findCepRegion(cepPrefix) : null,
+  });
   return {
     address: formatAddress(parseAddress(split?.remainder ?? text)),
     city: split?.city ?? null,
   };
 }
 
-function getPlaceKey(name: string): string {
+/** Drops what printers and people leave out of a street's or neighbourhood's name. */
+export function getPlaceKey(name: string): string {
   return normalizeText(name).replace(
     /^(rua|avenida|alameda|rodovia|estrada|travessa)\b|\bd[aeo]s?\b| /g,
     "",

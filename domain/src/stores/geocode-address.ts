@@ -1,12 +1,26 @@
-import { maxBy, meanBy, minBy } from "es-toolkit";
+import { compact, maxBy, meanBy, minBy } from "es-toolkit";
 
 import type { City, Coordinates } from "../geography/area";
+import { getDistanceMeters } from "../geography/distance";
 import { type Address, arePlacesAlike, parseAddress } from "./address";
+import { findNeighborhood, type Neighborhood } from "./neighborhoods";
+import { isPinNearCity } from "./pin-votes";
 import type { LocationPrecision, StoreSummary } from "./store";
 
-type StoreLocation = Coordinates & {
+export type StoreLocation = Coordinates & {
   locationPrecision: LocationPrecision;
 };
+
+/** What is known of the city that an address is in. */
+export type GeocodingData = {
+  stores: StoreSummary[];
+  neighborhoods: Neighborhood[];
+  /** The centre of the address's CEP prefix. A city-wide one is further from most stores than the city's centre is. */
+  cepCenter: (Coordinates & { isCityWide: boolean }) | null;
+};
+
+/** A neighbourhood and a CEP prefix that are further apart do not overlap, so one of them is misread. */
+const MAX_OVERLAP_METERS = 3000;
 
 /** The address and location of a store whose pin a user placed. */
 type PinnedAddress = Address & Coordinates;
@@ -47,14 +61,35 @@ function locateOnStreet(
   };
 }
 
-/** Locates an address by the exactly located stores of its street, then of its neighbourhood, then at the city's centre. */
+/** The address is in both areas, so between their centres when both are known. */
+function locateByImportedCenters(
+  neighborhoodName: string,
+  city: City,
+  { neighborhoods, cepCenter }: GeocodingData,
+): Coordinates | null {
+  const [center, otherCenter] = compact([
+    findNeighborhood(neighborhoodName, neighborhoods),
+    cepCenter?.isCityWide === false &&
+      isPinNearCity(cepCenter, city) &&
+      cepCenter,
+  ]);
+  if (!center) return null;
+  const isOverlapping =
+    otherCenter && getDistanceMeters(center, otherCenter) <= MAX_OVERLAP_METERS;
+  return getCentroid(isOverlapping ? [center, otherCenter] : [center]);
+}
+
+/**
+ * Locates an address by the exactly located stores of its street, then by the imported neighbourhoods and CEP
+ * prefixes, then by the stores of its neighbourhood, then at the city's centre.
+ */
 export function geocodeAddress(
   address: string,
   city: City,
-  cityStores: StoreSummary[],
+  data: GeocodingData,
 ): StoreLocation {
   const { street, houseNumber, neighborhood } = parseAddress(address);
-  const pinnedAddresses = cityStores
+  const pinnedAddresses = data.stores
     .filter(({ locationPrecision }) => locationPrecision === "exact")
     .map((store) => ({
       ...parseAddress(store.address),
@@ -70,6 +105,9 @@ export function geocodeAddress(
       ...locateOnStreet(houseNumber, streetPinnedAddresses),
       locationPrecision: "street",
     };
+
+  const center = locateByImportedCenters(neighborhood, city, data);
+  if (center) return { ...center, locationPrecision: "neighborhood" };
 
   const neighborhoodPinnedAddresses = pinnedAddresses.filter((pinnedAddress) =>
     arePlacesAlike(pinnedAddress.neighborhood, neighborhood),

@@ -13,6 +13,8 @@ export const MAX_NEARBY_STORE_COUNT = 3000;
 export const MAX_STORE_RESULT_COUNT = 30;
 export const MAX_STORE_QUERY_LENGTH = 80;
 
+export const STORE_ERROR_CODES = ["pinOutsideCity"] as const;
+
 const storeListSchema = z.object({ stores: z.array(storeSummarySchema) });
 
 export const storeOperations = {

@@ -11,8 +11,43 @@ const PLACE_SPELLINGS = indexSpellings(`
   Jacarepaguá Méier Niterói Icaraí Jundiaí Itajaí Guará Tamandaré Nóbrega Bonifácio Epitácio Rebouças Chácara
   Condomínio Núcleo Paraíso Saúde Área Comércio Farmácia Açougue Açúcar Pão Pães Café Família Irmãos Irmã
   Econômico Preço Ótimo Único Líder Fácil Hortifrúti Assaí Atacadão Zé Pérola Gêneros Alimentícios
-  Depósito Comestíveis Mamãe Empório Açaí Março Armazém Conveniência Varejão Sacolão
+  Depósito Comestíveis Mamãe Empório Açaí Março Armazém Conveniência Varejão Sacolão Farmacêuticos
+  Universitária Jaraguá Mercês Portão Sítio Cívico Botânico Amâncio Cássia Nápoles Petrópolis Estação
 `);
+
+const PLACE_ABBREVIATIONS = new Map(
+  Object.entries({
+    dr: "doutor",
+    prof: "professor",
+    pres: "presidente",
+    gov: "governador",
+    sen: "senador",
+    dep: "deputado",
+    ver: "vereador",
+    pref: "prefeito",
+    eng: "engenheiro",
+    cel: "coronel",
+    gal: "general",
+    gen: "general",
+    mal: "marechal",
+    alm: "almirante",
+    brig: "brigadeiro",
+    cap: "capitão",
+    visc: "visconde",
+    sta: "santa",
+    sto: "santo",
+    sra: "senhora",
+    cid: "cidade",
+    res: "residencial",
+    resid: "residencial",
+    jd: "jardim",
+    jard: "jardim",
+    vl: "vila",
+    pq: "parque",
+    cj: "conjunto",
+    conj: "conjunto",
+  }),
+);
 
 export function formatPlaceName(text: string): string {
   return upperFirst(
@@ -31,4 +66,8 @@ export function expandAbbreviations(
     const expansion = expansions.get(deburr(word).toLowerCase());
     return expansion ? `${expansion} ` : match;
   });
+}
+
+export function expandPlaceAbbreviations(text: string): string {
+  return expandAbbreviations(text, PLACE_ABBREVIATIONS);
 }

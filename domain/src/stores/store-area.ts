@@ -21,10 +21,10 @@ export function isStoreInArea(store: StoreSummary, area: Area): boolean {
   return getDistanceMeters(area, store) <= area.radiusKm * 1000;
 }
 
-export function sortStoresByDistance(
-  stores: StoreSummary[],
+export function sortStoresByDistance<Store extends StoreSummary>(
+  stores: Store[],
   area: Area,
-): StoreSummary[] {
+): Store[] {
   const entries = stores.map((store) => ({
     store,
     distanceMeters: getDistanceMeters(area, store),

@@ -13,7 +13,11 @@ const LEGAL_FORM_PATTERN =
 
 /** The line of business that follows the name, as in "Comércio de Alimentos". */
 const ACTIVITY_PATTERN =
-  /(?<!\bd[aeo])\s(com|con(?=\.)|coml|com[eé]rcio|comercial|ind|ind[uú]stria|dist|distr|distrib|distribuidora|importa[cç][aã]o|empreendimentos|participa[cç][oõ]es)\b.*$/i;
+  /(?<!\bd[aeo])\s(com|con(?=\.)|coml|com[eé]rcio|comercial|ind|ind[uú]stria|dist|distr|distrib|distribuidora|importa[cç][aã]o|empreendimentos|participa[cç][oõ]es|produtos|prod|g[eê]neros)\b.*$/i;
+
+/** An address row that was taken for the name, possibly after a stray letter. */
+const STREET_PATTERN =
+  /^(\S\s)?(av|avenida|rua|rod|rodovia|estrada|travessa)\b[\s.:].*\d/i;
 
 const ABBREVIATIONS = new Map(
   Object.entries({
@@ -62,10 +66,16 @@ function repairStoreTypeWords(name: string): string {
   });
 }
 
-function getDistinctiveText(name: string): string {
+/** Returns the normalised words of `name` that identify the store. */
+export function listDistinctiveWords(name: string): string[] {
   return normalizeText(name)
     .replace(GENERIC_WORD_PATTERN, "")
-    .replaceAll(" ", "");
+    .split(" ")
+    .filter(Boolean);
+}
+
+function getDistinctiveText(name: string): string {
+  return listDistinctiveWords(name).join("");
 }
 
 /** Removes the legal form and the line of business. Returns null when no letter remains. */
@@ -86,9 +96,10 @@ function shortenLegalName(printedName: string): string | null {
   return /\p{L}/u.test(name) ? formatPlaceName(name) : null;
 }
 
-/** Turns a printed name into the name that a shopper uses. Returns null when it has no letters. */
+/** Turns a printed name into the name that a shopper uses. Returns null when it has no letters or is an address. */
 export function formatStoreName(printedName: string): string | null {
   const name = collapseWhitespace(printedName);
+  if (STREET_PATTERN.test(name)) return null;
   const isTradeName = findLegalName(name) !== null;
   return isTradeName ? name : (findTradeName(name) ?? shortenLegalName(name));
 }

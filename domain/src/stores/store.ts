@@ -37,11 +37,41 @@ export const storeMatchSchema = storeSummarySchema.extend({
 });
 export type StoreMatch = z.infer<typeof storeMatchSchema>;
 
+/** What one receipt's header says of its store. */
+export const printedStoreSchema = z.object({
+  name: storeNameSchema.nullable(),
+  address: storeAddressSchema,
+  /** Null when the receipt does not show the city. */
+  cityId: idSchema.nullable(),
+  cepPrefix: z.string().length(5).nullable(),
+});
+export type PrintedStore = z.infer<typeof printedStoreSchema>;
+
+export const storeTextsSchema = storeSummarySchema.pick({
+  name: true,
+  address: true,
+});
+export type StoreTexts = z.infer<typeof storeTextsSchema>;
+
+/** What became of a typed name or address and of a pin; null when there was none. */
+export const storeOutcomesSchema = z.object({
+  /** `pending` shows to its author alone until a second user or a moderator agrees. */
+  nameOutcome: z.enum(["applied", "pending", "otherStore"]).nullable(),
+  /** `locked` when the pin is confirmed, and `otherStore` when the receipt has another tax id. */
+  pinOutcome: z.enum(["applied", "locked", "otherStore"]).nullable(),
+});
+export type StoreOutcomes = z.infer<typeof storeOutcomesSchema>;
+export const NO_STORE_OUTCOMES: StoreOutcomes = {
+  nameOutcome: null,
+  pinOutcome: null,
+};
+
 /** The store that the user chose in Review. `pin` is a location that the user confirmed on the map. */
 export const storeChoiceSchema = z.discriminatedUnion("type", [
   z.object({
     type: z.literal("existing"),
     storeId: idSchema,
+    correction: storeTextsSchema.nullish(),
     pin: coordinatesSchema.nullable(),
   }),
   z.object({

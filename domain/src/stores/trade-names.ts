@@ -131,3 +131,12 @@ export function findLegalName(tradeName: string): string | null {
       ?.legalName ?? null
   );
 }
+
+/** True for a company whose stores have different names, so that one branch does not name another. */
+export function hasSeveralBanners(name: string): boolean {
+  const legalName = normalizeLegalName(findLegalName(name) ?? name);
+  // A public name may be the legal name without its line of business.
+  return INDEXED_CHAINS.some(
+    ({ chain, key }) => chain.banners && `${key} `.startsWith(`${legalName} `),
+  );
+}

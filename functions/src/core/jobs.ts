@@ -35,7 +35,7 @@ export type JobQueue<Task> = CollectionGetter<Job<Task>>;
 
 /** Writes a job with the change that needs it, and returns its id. With `delayMs`, maintenance starts it. */
 export function addJob<Task>(
-  { firestore, clock }: FunctionServices,
+  { firestore, clock }: Pick<FunctionServices, "firestore" | "clock">,
   transaction: Transaction,
   getQueue: JobQueue<Task>,
   task: NoInfer<Task>,

@@ -4,7 +4,7 @@ import { normalizeText } from "@notinha/domain/text";
 import { decodeBuffer } from "encoding-sniffer";
 import { isEqual, maxBy } from "es-toolkit";
 import Papa from "papaparse";
-import type { z } from "zod";
+import { z } from "zod";
 
 import type { RowError } from "./import-report";
 
@@ -72,8 +72,8 @@ function describeIssues(
 }
 
 /**
- * Reads a CSV or TSV file as spreadsheets save it. The keys of `rowSchema` name the required columns, and each cell
- * reaches it as trimmed text. A row that it rejects is reported by its number, and does not stop the others.
+ * Reads a CSV or TSV file as spreadsheets save it. The keys of `rowSchema` name the columns, and each cell reaches it
+ * as trimmed text; the cells of a missing optional column are empty. A row that it rejects is reported by its number, and does not stop the others.
  */
 export function readTable<Schema extends z.ZodObject>(
   bytes: Buffer,
@@ -81,7 +81,12 @@ export function readTable<Schema extends z.ZodObject>(
 ): Table<z.output<Schema>> {
   const text = decodeText(bytes).normalize().replace(/\r\n?/g, "\n");
   const columnNames = Object.keys(rowSchema.shape);
-  const header = findHeader(text, columnNames);
+  const header = findHeader(
+    text,
+    columnNames.filter(
+      (name) => !z.safeParse(rowSchema.shape[name], undefined).success,
+    ),
+  );
   const columns = columnNames.map(
     (name) => [name, header.keys.indexOf(getColumnKey(name))] as const,
   );

@@ -8,7 +8,7 @@ import { getIndexingJobCollection, type IndexingTask } from "./collections";
 
 /** Returns the id of the new job. */
 export function writeIndexingJob(
-  services: FunctionServices,
+  services: Pick<FunctionServices, "firestore" | "clock">,
   transaction: Transaction,
   task: IndexingTask,
 ): string {
@@ -39,7 +39,7 @@ export function writeObservationJob(
 
 /** Call it in the transaction that moves the store to another cell. */
 export function writeStoreMoveJob(
-  services: FunctionServices,
+  services: Pick<FunctionServices, "firestore" | "clock">,
   transaction: Transaction,
   storeId: string,
 ): void {

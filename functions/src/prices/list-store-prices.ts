@@ -11,6 +11,7 @@ import type { FunctionServices } from "../core/services";
 import { getProducts } from "../products/get-products";
 import { searchCatalog } from "../products/search-catalog";
 import { requireListedStore } from "../stores/find-store";
+import { loadOwnNames } from "../stores/name-proposals";
 import { getStorePriceCollection } from "./collections";
 import { findSparseDocuments } from "./queries";
 
@@ -72,12 +73,13 @@ async function searchStore(
 
 export const listStorePrices: OperationHandler<
   typeof priceOperations.listStorePrices
-> = async (services, _user, { storeId, query, cursor }) => {
-  const [store, page] = await Promise.all([
+> = async (services, user, { storeId, query, cursor }) => {
+  const [store, applyOwnName, page] = await Promise.all([
     requireListedStore(services.firestore, storeId),
+    loadOwnNames(services.firestore, user.id),
     query
       ? searchStore(services, storeId, query)
       : readPage(services, storeId, cursor),
   ]);
-  return { store, ...page };
+  return { store: applyOwnName(store), ...page };
 };

@@ -1,9 +1,8 @@
 import type { FunctionServices } from "../core/services";
-import { getStoreCollection } from "../stores/collections";
-import { prepareStoreSave } from "../stores/save-store";
+import { unlistStore } from "../stores/unlist-store";
 import { getObservationCollection } from "./collections";
 
-/** Takes a store that no observation names off the map, and removes its link to its creator. An imported store stays. */
+/** Takes the store off the map when no observation names it. */
 export function removeUnusedStore(
   services: FunctionServices,
   storeId: string,
@@ -15,17 +14,6 @@ export function removeUnusedStore(
         .where("storeId", "==", storeId)
         .limit(1),
     );
-    if (!observations.empty) return;
-    const store = (
-      await transaction.get(getStoreCollection(firestore).doc(storeId))
-    ).data();
-    if (!store?.isListed || store.isImported) return;
-    const save = await prepareStoreSave(
-      services,
-      transaction,
-      { ...store, isListed: false, creatorId: null, createdFrom: null },
-      store,
-    );
-    save.write();
+    if (observations.empty) await unlistStore(services, transaction, storeId);
   });
 }

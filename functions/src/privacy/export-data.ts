@@ -38,7 +38,10 @@ import {
   getReceiptDetailCollection,
 } from "../receipts/collections";
 import { getMonthlySpendingCollection } from "../spending/collections";
-import { getPinVoteCollection } from "../stores/collections";
+import {
+  getPinVoteCollection,
+  getStoreNameProposalCollection,
+} from "../stores/collections";
 
 const RECORD_PAGE_SIZE = 1000;
 /** Twenty receipts of 400 lines make a response of about 4 MB. */
@@ -122,6 +125,7 @@ const SECTION_READERS: Record<ExportSection, SectionReader> = {
     getProductNameProposalCollection,
   ),
   storePinVotes: createCollectionReader(getPinVoteCollection),
+  storeNameProposals: createCollectionReader(getStoreNameProposalCollection),
   monthlySpending: createCollectionReader(getMonthlySpendingCollection),
   alerts: createCollectionReader(getAlertCollection),
   notifications: createCollectionReader(getNotificationCollection),

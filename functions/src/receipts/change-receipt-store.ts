@@ -1,5 +1,6 @@
 import type { receiptOperations } from "@notinha/domain/receipts/operations";
 import { milliseconds } from "date-fns";
+import { isEqual } from "es-toolkit";
 
 import type { OperationHandler } from "../core/feature";
 import { consumeRateLimit, type RateLimit } from "../core/rate-limit";
@@ -20,7 +21,7 @@ export const changeReceiptStore: OperationHandler<
 > = async (services, user, { receiptId, store: choice }) => {
   const { firestore } = services;
   await consumeRateLimit(services, STORE_CHANGE_LIMIT, user.id);
-  await firestore.runTransaction(async (transaction) => {
+  return firestore.runTransaction(async (transaction) => {
     const content = await requirePublishedReceipt(
       firestore,
       transaction,
@@ -34,6 +35,10 @@ export const changeReceiptStore: OperationHandler<
       predecessors: [content],
     });
     change.write();
+    const { receipt, storeOutcomes } = change.result;
+    return {
+      ...storeOutcomes,
+      isChanged: !isEqual(receipt.store, content.receipt.store),
+    };
   });
-  return {};
 };

@@ -4,7 +4,12 @@ import type {
   ReceiptLine,
 } from "@notinha/domain/receipts/receipt";
 import { getProductPrint } from "@notinha/domain/receipts/reviewed-lines";
-import type { StoreChoice, StoreMatch } from "@notinha/domain/stores/store";
+import {
+  NO_STORE_OUTCOMES,
+  type StoreChoice,
+  type StoreMatch,
+  type StoreOutcomes,
+} from "@notinha/domain/stores/store";
 import { areTaxIdsDifferent, parseTaxId } from "@notinha/domain/stores/tax-id";
 import { compact, partition } from "es-toolkit";
 import type { Firestore, Transaction } from "firebase-admin/firestore";
@@ -16,7 +21,7 @@ import { resolveProducts } from "../products/get-products";
 import { prepareProducts } from "../products/prepare-products";
 import { findStoreByTaxId } from "../stores/find-store";
 import { prepareStore } from "../stores/prepare-store";
-import { getChosenTaxId, getPrivateStore } from "./private-store";
+import { getPrivateStore } from "./private-store";
 
 /** A receipt prints the discount of the whole line, and it is shown beside the price of one unit. */
 function getUnitDiscountCents({
@@ -90,10 +95,16 @@ export async function prepareSharing(
   content: ReadReceipt,
   choice: StoreChoice,
   linkedLineIds: string[],
-): Promise<PreparedWrite<{ store: StoreMatch; lines: ReceiptLine[] }>> {
+): Promise<
+  PreparedWrite<{
+    store: StoreMatch;
+    storeOutcomes: StoreOutcomes;
+    lines: ReceiptLine[];
+  }>
+> {
   const { firestore } = services;
   const { receipt, detail } = content;
-  const { id: receiptId, userId, taxId } = detail;
+  const { id: receiptId, userId, taxId, printedStore } = detail;
   if (!receipt.purchasedAt || !detail.lines.some(({ shared }) => shared)) {
     const store = await getPrivateStore(firestore, transaction, choice);
     const { write } = await prepareObservationRemoval(
@@ -101,20 +112,24 @@ export async function prepareSharing(
       transaction,
       content,
     );
-    return { result: { store, lines: detail.lines }, write };
+    return {
+      result: { store, storeOutcomes: NO_STORE_OUTCOMES, lines: detail.lines },
+      write,
+    };
   }
 
   const store = await prepareStore(services, transaction, {
     choice,
     taxId,
+    printedStore,
     receiptId,
     userId,
   });
   const isReceiptEdited =
     detail.isRedated ||
     (await isOtherBusiness(firestore, transaction, detail, {
-      id: store.result.id,
-      taxId: await getChosenTaxId(firestore, transaction, choice),
+      id: store.result.store.id,
+      taxId: store.result.taxId,
     }));
   const lines = await prepareLineProducts(
     services,
@@ -128,7 +143,7 @@ export async function prepareSharing(
     receiptId,
     {
       userId,
-      storeId: store.result.id,
+      storeId: store.result.store.id,
       observedAt: receipt.purchasedAt,
       observedTime: detail.purchaseTime,
       lines: lines.result.flatMap((line) =>
@@ -145,7 +160,11 @@ export async function prepareSharing(
     },
   );
   return {
-    result: { store: store.result, lines: lines.result },
+    result: {
+      store: store.result.store,
+      storeOutcomes: store.result.outcomes,
+      lines: lines.result,
+    },
     write() {
       store.write();
       lines.write();

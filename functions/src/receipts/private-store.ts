@@ -1,5 +1,4 @@
-import { getCity } from "@notinha/domain/cities/cities";
-import { AppError } from "@notinha/domain/errors";
+import { findCepPrefix } from "@notinha/domain/stores/address";
 import {
   type StoreChoice,
   type StoreMatch,
@@ -9,6 +8,8 @@ import type { Firestore, Transaction } from "firebase-admin/firestore";
 
 import { requireData } from "../core/collection";
 import { getStoreCollection } from "../stores/collections";
+import { requireCity } from "../stores/find-store";
+import { locateAddress } from "../stores/locate-store";
 
 /** Describes the chosen store for a receipt that shares no line, which must create and move nothing public. */
 export async function getPrivateStore(
@@ -16,28 +17,30 @@ export async function getPrivateStore(
   transaction: Transaction,
   choice: StoreChoice,
 ): Promise<StoreMatch> {
-  if (choice.type === "existing") {
-    return storeSummarySchema.parse(
-      requireData(
-        await transaction.get(
-          getStoreCollection(firestore).doc(choice.storeId),
-        ),
-      ),
-    );
-  }
-  const { name, address, cityId, pin } = choice;
-  const location = pin ?? getCity(cityId);
-  if (!location)
-    throw new AppError("invalidInput", `No city has cityId ${cityId}`);
-  return {
-    id: null,
-    name,
-    address,
-    cityId,
-    lat: location.lat,
-    lng: location.lng,
-    locationPrecision: pin ? "exact" : "city",
+  const pinLocation = choice.pin && {
+    ...choice.pin,
+    locationPrecision: "exact" as const,
   };
+  if (choice.type === "existing") {
+    const store = requireData(
+      await transaction.get(getStoreCollection(firestore).doc(choice.storeId)),
+    );
+    return storeSummarySchema.parse({
+      ...store,
+      ...choice.correction,
+      ...pinLocation,
+    });
+  }
+  const { name, address, cityId } = choice;
+  const city = requireCity(cityId);
+  const location =
+    pinLocation ??
+    (await locateAddress(
+      firestore,
+      { address, cepPrefix: findCepPrefix(address) },
+      city,
+    ));
+  return { id: null, name, address, cityId, ...location };
 }
 
 /** Null for a store that publishing would create. */

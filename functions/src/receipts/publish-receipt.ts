@@ -11,6 +11,11 @@ import {
 } from "@notinha/domain/receipts/purchase-date";
 import type { ReadReceipt, Receipt } from "@notinha/domain/receipts/receipt";
 import { markEditedLines } from "@notinha/domain/receipts/reviewed-lines";
+import { recoverPrintedStore } from "@notinha/domain/stores/printed-store";
+import {
+  NO_STORE_OUTCOMES,
+  type StoreOutcomes,
+} from "@notinha/domain/stores/store";
 import { compact, uniq } from "es-toolkit";
 import type { Transaction } from "firebase-admin/firestore";
 import type { z } from "zod";
@@ -44,7 +49,11 @@ import { requireStatus } from "./require-status";
 import { getCountedMonth, prepareWithdrawal } from "./withdraw-receipt";
 
 type Review = z.output<typeof receiptOperations.publishReceipt.input>;
-type Outcome = { receipt: Receipt; rewardEarned: boolean };
+type Outcome = {
+  receipt: Receipt;
+  storeOutcomes: StoreOutcomes;
+  rewardEarned: boolean;
+};
 
 /** Returns the receipt with the user's date, store and lines. */
 async function applyReview(
@@ -78,6 +87,7 @@ async function applyReview(
     },
     detail: {
       ...detail,
+      printedStore: detail.printedStore ?? recoverPrintedStore(receipt.store),
       lines: markEditedLines(lines, { receipt, detail }),
       isRedated: isRedated({ receipt, detail }, purchasedAt),
     },
@@ -133,7 +143,7 @@ async function publishNewPurchase(
     step.write();
   claimFingerprints(firestore, transaction, variants);
   return {
-    receipt: publication.result,
+    ...publication.result,
     rewardEarned: reward.result.rewardEarned,
   };
 }
@@ -191,10 +201,12 @@ async function publishReadyReceipt(
 
 function describePublication({
   receipt: { store, sharedLineCount },
+  storeOutcomes,
   rewardEarned,
 }: Outcome): OperationOutput<"publishReceipt"> {
   return {
     store: store?.id ? { ...store, id: store.id } : null,
+    storeOutcomes,
     sharedLineCount,
     rewardEarned,
   };
@@ -207,7 +219,8 @@ export const publishReceipt: OperationHandler<
   const reference = getReceiptCollection(firestore).doc(review.receiptId);
   const outcome = await firestore.runTransaction(async (transaction) => {
     const receipt = requireOwnData(await transaction.get(reference), user.id);
-    if (receipt.status === "published") return { receipt, rewardEarned: false };
+    if (receipt.status === "published")
+      return { receipt, storeOutcomes: NO_STORE_OUTCOMES, rewardEarned: false };
     if (receipt.failReason === "duplicate") return null;
     requireStatus(receipt, ["ready"]);
     return publishReadyReceipt(services, transaction, receipt, review);

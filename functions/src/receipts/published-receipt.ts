@@ -9,7 +9,7 @@ import {
   applyReviewedLine,
   isProductChanged,
 } from "@notinha/domain/receipts/reviewed-lines";
-import type { StoreChoice } from "@notinha/domain/stores/store";
+import type { StoreChoice, StoreOutcomes } from "@notinha/domain/stores/store";
 import { compact } from "es-toolkit";
 import type { Firestore, Transaction } from "firebase-admin/firestore";
 
@@ -93,7 +93,7 @@ export async function preparePublishedReceipt(
   services: FunctionServices,
   transaction: Transaction,
   { content, choice, linkedLineIds, predecessors }: ReceiptVersion,
-): Promise<PreparedWrite<Receipt>> {
+): Promise<PreparedWrite<{ receipt: Receipt; storeOutcomes: StoreOutcomes }>> {
   const { firestore } = services;
   const sharing = await prepareSharing(
     services,
@@ -102,7 +102,7 @@ export async function preparePublishedReceipt(
     choice,
     linkedLineIds,
   );
-  const { store, lines } = sharing.result;
+  const { store, storeOutcomes, lines } = sharing.result;
   const detail = { ...content.detail, lines };
   const receipt: Receipt = {
     ...content.receipt,
@@ -118,7 +118,7 @@ export async function preparePublishedReceipt(
   await requireUser(firestore, receipt.userId, transaction);
 
   return {
-    result: receipt,
+    result: { receipt, storeOutcomes },
     write() {
       transaction.set(getReceiptCollection(firestore).doc(receipt.id), receipt);
       transaction.set(

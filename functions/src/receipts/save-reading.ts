@@ -35,7 +35,7 @@ async function createDetail(
   user: User,
   receiptId: string,
   reading: ReceiptReading,
-): Promise<ReceiptDetail> {
+): Promise<Omit<ReceiptDetail, "printedStore">> {
   const { taxId, accessKey, businessType } = reading;
   const readLines = reading.lines.map(correctPrintedUnit);
   const matches = await matchProducts(services, {
@@ -124,10 +124,11 @@ export async function saveReading(
   const user = await findUser(firestore, claimed.userId);
   if (!user) return;
 
-  const [store, detail] = await Promise.all([
-    matchStore(services, reading, user.homeCity?.id ?? null),
+  const [{ store, printedStore }, lineDetail] = await Promise.all([
+    matchStore(services, reading, user),
     createDetail(services, user, claimed.id, reading),
   ]);
+  const detail = { ...lineDetail, printedStore };
   const fingerprints = createFingerprints(reading, createHashId);
   const receipt: Receipt = {
     ...claimed,

@@ -9,7 +9,7 @@ import {
 import { areTaxIdsDifferent } from "@notinha/domain/stores/tax-id";
 import type { Firestore, Transaction } from "firebase-admin/firestore";
 
-import { getDocumentsById, requireData } from "../core/collection";
+import { getDocumentsById, listData, requireData } from "../core/collection";
 import { getStoreCollection, type Store } from "./collections";
 
 const MAX_CANDIDATE_COUNT = 10;
@@ -48,7 +48,7 @@ export async function findStoreByTaxId(
     .where("taxId", "==", taxId)
     .limit(1);
   const { docs } = await (transaction ? transaction.get(query) : query.get());
-  return docs[0]?.data() ?? null;
+  return listData(docs)[0] ?? null;
 }
 
 /** Finds the store of that name and location, unless its tax id shows that it is another business. */

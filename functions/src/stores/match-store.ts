@@ -1,43 +1,66 @@
-import { geocodeAddress } from "@notinha/domain/stores/geocode-address";
+import type { User } from "@notinha/domain/accounts/user";
+import { findCepPrefix } from "@notinha/domain/stores/address";
 import {
   describePrintedStore,
   type PrintedHeader,
 } from "@notinha/domain/stores/printed-store";
 import {
+  type PrintedStore,
   type StoreMatch,
   storeMatchSchema,
 } from "@notinha/domain/stores/store";
 import { parseTaxId } from "@notinha/domain/stores/tax-id";
 
 import type { FunctionServices } from "../core/services";
-import { findStoreByDescription, findStoreByTaxId } from "./find-store";
-import { listStoresInCity } from "./store-cells";
+import { addReading } from "./add-reading";
+import { buildUnnamedStore } from "./build-store";
+import { findPrintedStore } from "./find-printed-store";
+import { findStoreByTaxId } from "./find-store";
+import { findCepCenter, improveLocation } from "./locate-store";
+import { loadOwnNames } from "./name-proposals";
 
-/** Returns a known store, the store that publishing would create, or null when the user has to be asked. */
+/** Stands for the ids that only publishing assigns. */
+const PREVIEW_ID = "preview";
+
+/** Returns the store as publishing would leave it, or null when the user has to be asked, and what the header says. */
 export async function matchStore(
-  { firestore }: FunctionServices,
+  { firestore, clock }: FunctionServices,
   header: PrintedHeader,
-  fallbackCityId: string | null,
-): Promise<StoreMatch | null> {
+  user: Pick<User, "id" | "homeCity">,
+): Promise<{ store: StoreMatch | null; printedStore: PrintedStore }> {
   const taxId = parseTaxId(header.taxId);
-  const taxIdStore = await findStoreByTaxId(firestore, taxId);
-  if (taxIdStore) return storeMatchSchema.parse(taxIdStore);
-
-  const { name, address, city } = describePrintedStore(header, fallbackCityId);
-  if (!name || !city) return null;
-
-  const cityStores = await listStoresInCity(firestore, city.id);
-  const store = await findStoreByDescription(
-    firestore,
-    { name, address, pin: null, taxId },
-    cityStores,
+  const [taxIdStore, cepCenter, applyOwnName] = await Promise.all([
+    findStoreByTaxId(firestore, taxId),
+    findCepCenter(firestore, findCepPrefix(header.address ?? "")),
+    loadOwnNames(firestore, user.id),
+  ]);
+  const { printedStore, city } = describePrintedStore(
+    header,
+    user.homeCity?.id ?? null,
+    cepCenter,
   );
-  if (store) return storeMatchSchema.parse(store);
+  const knownStore =
+    taxIdStore ??
+    (city &&
+      (await findPrintedStore(firestore, { ...printedStore, taxId }, city)));
+  const isIdentified = taxId !== null || printedStore.name !== null;
+  const previousStore =
+    knownStore ??
+    (city && isIdentified
+      ? { ...buildUnnamedStore(PREVIEW_ID, city, clock.getTime()), taxId }
+      : null);
+  if (!previousStore) return { store: null, printedStore };
+
+  const store = await improveLocation(
+    firestore,
+    await addReading(firestore, previousStore, printedStore, PREVIEW_ID),
+    previousStore,
+  );
   return {
-    id: null,
-    name,
-    address,
-    cityId: city.id,
-    ...geocodeAddress(address, city, cityStores),
+    store: storeMatchSchema.parse({
+      ...applyOwnName(store),
+      id: knownStore?.id ?? null,
+    }),
+    printedStore,
   };
 }

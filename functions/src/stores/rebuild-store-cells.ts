@@ -1,5 +1,6 @@
 import type { Firestore } from "firebase-admin/firestore";
 
+import { listData } from "../core/collection";
 import { iteratePages } from "../core/iterate-pages";
 import { getStoreCollection } from "./collections";
 import { writeStoreCells } from "./store-cells";
@@ -13,7 +14,7 @@ export async function rebuildStoreCells(firestore: Firestore): Promise<number> {
     getStoreCollection(firestore),
     PAGE_SIZE,
   )) {
-    const stores = page.map((snapshot) => snapshot.data());
+    const stores = listData(page);
     await writeStoreCells(firestore, stores);
     listedCount += stores.filter(({ isListed }) => isListed).length;
   }

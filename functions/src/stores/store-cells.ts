@@ -16,6 +16,7 @@ import type {
   Transaction,
 } from "firebase-admin/firestore";
 
+import { listData } from "../core/collection";
 import type { FunctionServices } from "../core/services";
 import { getStoreCellCollection, type Store } from "./collections";
 
@@ -53,10 +54,7 @@ function encodeStores(stores: AreaStore[]): string {
 function decodePages(
   pages: QuerySnapshot<{ pageIndex: number; storesJson: string }>,
 ): AreaStore[] {
-  return sortBy(
-    pages.docs.map((page) => page.data()),
-    ["pageIndex"],
-  )
+  return sortBy(listData(pages.docs), ["pageIndex"])
     .flatMap(({ storesJson }) => JSON.parse(storesJson) as StoreRow[])
     .map(
       ([

@@ -236,6 +236,15 @@ export const receiptsEn = {
     city: "City",
     cityInvalid: "Pick a city from the list.",
     changed: "Store corrected",
+    unchanged: "The store was already like this",
+    editTitle: "Correct the store",
+    nameOptional: "Optional",
+    typedHint:
+      "A name or address that differs from the receipt shows only to you, until another shopper or a moderator confirms it.",
+    namePending:
+      "Saved for you. Others will see it once another shopper or a moderator confirms it.",
+    otherTaxId:
+      "This receipt is from another company, so the store's name and location stay as they were.",
   },
   pin: {
     place: "Place on the map",
@@ -244,6 +253,12 @@ export const receiptsEn = {
     title: "Where is the store?",
     hint: "Drag the map until the pin is on the store's entrance.",
     locationUnavailable: "We couldn't get your location. Drag the map instead.",
+    locationImprecise:
+      "We couldn't get your precise location. Place the store on the map instead.",
+    atStore: "I'm at the store now",
+    locating: "Finding you…",
+    outsideCity: "That spot is too far from {{cityName}}, the store's city.",
+    locked: "The location didn't change, because it was already confirmed.",
     useMyLocation: "Use my location",
     confirm: "The store is here",
     zoomIn: "Zoom in to place the pin",
@@ -263,6 +278,7 @@ export const receiptsEn = {
     createList: "Make a list",
   },
   errors: {
+    pinOutsideCity: "The pin is too far from the store's city. Adjust it.",
     receiptStatusConflict: "This receipt has changed since you opened it.",
     duplicateReceipt: "This receipt was already submitted.",
     purchaseDateInFuture: "The purchase date can't be in the future.",

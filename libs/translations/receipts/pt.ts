@@ -239,6 +239,15 @@ export const receiptsPt: typeof receiptsEn = {
     city: "Cidade",
     cityInvalid: "Escolha uma cidade da lista.",
     changed: "Mercado corrigido",
+    unchanged: "O mercado já estava assim",
+    editTitle: "Corrigir mercado",
+    nameOptional: "Opcional",
+    typedHint:
+      "Um nome ou endereço diferente do que está na nota aparece só para você, até outra pessoa ou a moderação confirmar.",
+    namePending:
+      "Salvo para você. Os outros vão ver quando outra pessoa ou a moderação confirmar.",
+    otherTaxId:
+      "Esta nota é de outro CNPJ, então o nome e o local do mercado não mudaram.",
   },
   pin: {
     place: "Marcar no mapa",
@@ -248,6 +257,13 @@ export const receiptsPt: typeof receiptsEn = {
     hint: "Arraste o mapa até o pino ficar na entrada do mercado.",
     locationUnavailable:
       "Não deu para achar você. Arraste o mapa até o mercado.",
+    locationImprecise:
+      "Não deu para achar sua localização exata. Marque o mercado no mapa.",
+    atStore: "Estou no mercado agora",
+    locating: "Procurando você…",
+    outsideCity:
+      "Esse ponto fica longe demais de {{cityName}}, a cidade do mercado.",
+    locked: "O local não mudou, porque já foi confirmado.",
     useMyLocation: "Usar minha localização",
     confirm: "O mercado fica aqui",
     zoomIn: "Aproxime para marcar o local",
@@ -269,6 +285,8 @@ export const receiptsPt: typeof receiptsEn = {
     createList: "Criar lista",
   },
   errors: {
+    pinOutsideCity:
+      "O pino está longe demais da cidade do mercado. Ajuste o local.",
     receiptStatusConflict: "Esta nota mudou depois que você abriu.",
     duplicateReceipt: "Esta nota já foi enviada.",
     purchaseDateInFuture: "A data da compra não pode estar no futuro.",

@@ -49,3 +49,13 @@ test("a request without shouldPrompt opens no settings dialog", async () => {
     expect.objectContaining({ mayShowUserSettingsDialog: false }),
   );
 });
+
+test("an approximate position is refused when a precise one is required", async () => {
+  jest.mocked(getCurrentPositionAsync).mockResolvedValue({
+    coords: { latitude: -19.9, longitude: -43.9, accuracy: 2000 },
+  } as LocationObject);
+
+  await expect(
+    deviceLocation.getPosition({ shouldPrompt: true, isPrecise: true }),
+  ).rejects.toThrow("2000 m");
+});

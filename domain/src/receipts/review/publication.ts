@@ -22,11 +22,20 @@ export function getDraftDateError(
     : getPurchaseDateError(purchasedAt, accessKeyMonth, now);
 }
 
-export function createStoreChoice({ store, pin }: StoreSelection): StoreChoice {
+export function createStoreChoice({
+  store,
+  pin,
+  isCorrected,
+}: StoreSelection): StoreChoice {
   const { id, name, address, cityId } = store;
   return id === null
     ? { type: "new", name, address, cityId, pin }
-    : { type: "existing", storeId: id, pin };
+    : {
+        type: "existing",
+        storeId: id,
+        pin,
+        ...(isCorrected && { correction: { name, address } }),
+      };
 }
 
 /** Returns the input of `publishReceipt`, or the first thing that the user must supply. */

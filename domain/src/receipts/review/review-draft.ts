@@ -35,6 +35,8 @@ const storeSelectionSchema = z.object({
   store: storeMatchSchema,
   /** The location that the user confirmed on the map. */
   pin: coordinatesSchema.nullable(),
+  /** True when the user typed the name or address of a known store. */
+  isCorrected: z.boolean().optional(),
 });
 export type StoreSelection = z.infer<typeof storeSelectionSchema>;
 

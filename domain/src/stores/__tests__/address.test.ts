@@ -22,6 +22,11 @@ test.each([
     "Rua do Ouro, 970 - Serra",
     "Belo Horizonte",
   ],
+  [
+    "RUA UM, 8 - BAIRRO ALTO - CURITIBA/PR",
+    "Rua Um, 8 - Bairro Alto",
+    "Curitiba",
+  ],
   ["R 7, 45, SETOR OESTE, GOIANIA/GO", "Rua 7, 45 - Setor Oeste", "Goiânia"],
   [
     "ROD BR 116 KM 12, S/N, PINHEIRINHO, CURITIBA-PR",

@@ -13,8 +13,13 @@ const HEADER = {
   address: "R DAS FLORES, 100, CENTRO, CURITIBA - PR",
 };
 
-function matchHeader(overrides = {}) {
-  return matchStore(backend.services, { ...HEADER, ...overrides }, null);
+async function matchHeader(overrides = {}, homeCity = null) {
+  const { store } = await matchStore(
+    backend.services,
+    { ...HEADER, ...overrides },
+    { id: "ana", homeCity },
+  );
+  return store;
 }
 
 test("the tax id decides, whatever the name and address", async () => {
@@ -57,24 +62,33 @@ test("a store with no neighbours is proposed at its city's centre, under a reada
 });
 
 test("the user's city is used when none is printed", async () => {
-  expect(
-    await matchStore(
-      backend.services,
-      { ...HEADER, address: null },
-      TEST_CITY.id,
-    ),
-  ).toMatchObject({ cityId: TEST_CITY.id });
+  expect(await matchHeader({ address: null }, TEST_CITY)).toMatchObject({
+    cityId: TEST_CITY.id,
+  });
 });
 
 test("the user's city is not used when the access key is from another state", async () => {
-  const header = {
-    ...HEADER,
-    address: null,
-    accessKey: "35270111222333000181650010000123451123456798",
-  };
-  expect(await matchStore(backend.services, header, TEST_CITY.id)).toBeNull();
+  const accessKey = "35270111222333000181650010000123451123456798";
+  expect(await matchHeader({ address: null, accessKey }, TEST_CITY)).toBeNull();
 });
 
-test("an unread name is not guessed", async () => {
-  expect(await matchHeader({ storeName: null })).toBeNull();
+test("a legible tax id without a name gets a neutral name", async () => {
+  expect(await matchHeader({ storeName: null })).toMatchObject({
+    name: "Mercado na Rua das Flores",
+  });
+});
+
+test("a store with neither a name nor a tax id is asked for", async () => {
+  expect(await matchHeader({ storeName: null, taxId: null })).toBeNull();
+});
+
+test("a new branch is proposed under its chain's name", async () => {
+  await addStore(backend.services, {
+    name: "Super Manhã",
+    address: "Rua Um, 1",
+    taxId: "11222333000262",
+  });
+  expect(
+    await matchHeader({ address: "AV DO SOL, 9, CURITIBA - PR" }),
+  ).toMatchObject({ id: null, name: "Super Manhã" });
 });

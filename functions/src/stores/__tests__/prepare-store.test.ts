@@ -7,7 +7,13 @@ import { getPinVoteCollection, getStoreCollection } from "../collections";
 import { requireStore } from "../find-store";
 import { listStoresInArea } from "../store-cells";
 import { updateStore } from "../update-store";
-import { NEW_STORE, OTHER_TAX_ID, publishStore, TAX_ID } from "./publish-store";
+import {
+  commitStore,
+  NEW_STORE,
+  OTHER_TAX_ID,
+  publishStore,
+  TAX_ID,
+} from "./publish-store";
 
 const backend = setUpTestBackend();
 
@@ -58,7 +64,7 @@ describe("a new store", () => {
         { ...NEW_STORE, name: "Super Manhã" },
         { taxId: TAX_ID },
       ),
-    ).toEqual(store);
+    ).toMatchObject({ id: store.id });
   });
 
   test("is created without the tax id when the user replaced both name and address", async () => {
@@ -72,7 +78,6 @@ describe("a new store", () => {
       taxId: TAX_ID,
     });
     expect(await requireStore(backend.services.firestore, id)).toMatchObject({
-      name: "Super Manhã",
       taxId: null,
     });
   });
@@ -84,11 +89,15 @@ describe("a new store", () => {
     "pinned %d m from a store of the same name leaves %d stores",
     async (meters, expectedCount) => {
       await addStore(backend.services);
-      await publishStore(backend.services, {
-        ...NEW_STORE,
-        address: "",
-        pin: getPinNorthOfCenter(meters),
-      });
+      await publishStore(
+        backend.services,
+        {
+          ...NEW_STORE,
+          address: "",
+          pin: getPinNorthOfCenter(meters),
+        },
+        { printed: { address: "" } },
+      );
       expect(await countStores()).toBe(expectedCount);
     },
   );
@@ -144,9 +153,30 @@ describe("a pin", () => {
     ).toMatchObject(pin);
   });
 
+  test("far from the store's city is refused", async () => {
+    const { id } = await addStore(backend.services);
+    await expect(
+      publishStore(backend.services, {
+        type: "existing",
+        storeId: id,
+        pin: { lat: 48.86, lng: 2.35 },
+      }),
+    ).rejects.toMatchObject({ code: "pinOutsideCity" });
+  });
+
+  test("on a confirmed store is reported as locked", async () => {
+    const { id } = await addStore(backend.services, { isPinConfirmed: true });
+    const { outcomes } = await commitStore(backend.services, {
+      type: "existing",
+      storeId: id,
+      pin: getPinNorthOfCenter(500),
+    });
+    expect(outcomes.pinOutcome).toBe("locked");
+  });
+
   test("in another cell takes the store out of its old area", async () => {
     const { id } = await addStore(backend.services);
-    await placePin(id, "ana", 60_000);
+    await placePin(id, "ana", 30_000);
     expect(
       await listStoresInArea(backend.services, {
         ...TEST_CITY,
@@ -158,7 +188,7 @@ describe("a pin", () => {
 
   test("in another cell starts moving the store's prices", async () => {
     const { id } = await addStore(backend.services);
-    await placePin(id, "ana", 60_000);
+    await placePin(id, "ana", 30_000);
     const jobs = await getIndexingJobCollection(
       backend.services.firestore,
     ).get();

@@ -1,4 +1,10 @@
-import type { StoreChoice, StoreSummary } from "@notinha/domain/stores/store";
+import { randomUUID } from "node:crypto";
+
+import type {
+  PrintedStore,
+  StoreChoice,
+  StoreSummary,
+} from "@notinha/domain/stores/store";
 
 import { TEST_CITY } from "@/test/support/backend";
 
@@ -16,23 +22,43 @@ export const NEW_STORE = {
   pin: null,
 } as const;
 
-/** Runs the store step of a publication. */
-export function publishStore(
+export const PRINTED_STORE: PrintedStore = {
+  name: NEW_STORE.name,
+  address: NEW_STORE.address,
+  cityId: TEST_CITY.id,
+  cepPrefix: null,
+};
+
+type ReceiptOptions = {
+  userId?: string;
+  taxId?: string | null;
+  /** Overrides of `PRINTED_STORE`, or null for a receipt without a header. */
+  printed?: Partial<PrintedStore> | null;
+};
+
+/** Runs the store step of a new receipt's publication. */
+export function commitStore(
   services: FunctionServices,
   choice: StoreChoice,
-  {
-    userId = "ana",
-    taxId = null,
-  }: { userId?: string; taxId?: string | null } = {},
-): Promise<StoreSummary> {
+  { userId = "ana", taxId = null, printed = {} }: ReceiptOptions = {},
+): Promise<Awaited<ReturnType<typeof prepareStore>>["result"]> {
+  const receiptId = randomUUID();
   return services.firestore.runTransaction(async (transaction) => {
     const { result, write } = await prepareStore(services, transaction, {
       choice,
       taxId,
+      printedStore: printed && { ...PRINTED_STORE, ...printed },
       userId,
-      receiptId: `receipt-of-${userId}`,
+      receiptId,
     });
     write();
     return result;
   });
+}
+
+/** Returns the store as its publisher sees it. */
+export async function publishStore(
+  ...parameters: Parameters<typeof commitStore>
+): Promise<StoreSummary> {
+  return (await commitStore(...parameters)).store;
 }
