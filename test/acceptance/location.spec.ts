@@ -1,3 +1,5 @@
+import { searchCities } from "@notinha/domain/cities/cities";
+
 import {
   createEmail,
   expectMapTab,
@@ -21,6 +23,11 @@ test("check 11: with location denied, the map centres on the picked city and sho
 
   await expectMapTab(page);
   await expect(getButton(page, /Florianópolis/)).toBeVisible();
+  const [{ lat, lng }] = searchCities("Florianópolis");
+  await expect(page.getByTestId("map")).toHaveAttribute(
+    "data-center",
+    `${lat.toFixed(4)},${lng.toFixed(4)}`,
+  );
   await expect(
     page.getByText("Showing prices around Florianópolis."),
   ).toBeVisible();

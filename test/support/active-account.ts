@@ -82,7 +82,7 @@ async function addSubscription(
   return token;
 }
 
-/** Publishes a receipt that creates a store with a pin, confirms a product and keeps one line private. */
+/** Publishes a receipt that creates a store with a pin and a typed name, confirms a product and keeps one line private. */
 async function publishReceipt(
   backend: TestBackend,
   user: User,
@@ -94,10 +94,11 @@ async function publishReceipt(
     receiptId,
     (_line, index) => (index === 0 ? { productId } : { shared: false }),
   );
+  assert(review.store.type === "new");
   const pin = { lat: TEST_CITY.lat + 0.01, lng: TEST_CITY.lng };
   const { store } = await backend.callOperation(user, "publishReceipt", {
     ...review,
-    store: { ...review.store, pin },
+    store: { ...review.store, name: "Mercado do Bairro", pin },
   });
   await processPendingJobs(backend.services);
   assert(store);

@@ -15,6 +15,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useToday } from "@/hooks/core/use-today";
+import { useAddPhotoAction } from "@/hooks/receipts/use-add-photo-action";
 import { useFormatPurchaseDate } from "@/hooks/receipts/use-format-purchase-date";
 import type { ReadReceipt } from "@/hooks/receipts/use-receipt";
 import { useFormat } from "@/hooks/ui/use-format";
@@ -77,6 +78,7 @@ export function ReviewSummary({
   const { t } = useTranslation("receipts");
   const router = useRouter();
   const { clock } = useServices();
+  const addPhotoAction = useAddPhotoAction(receipt);
   const today = useToday();
   const formatPurchaseDate = useFormatPurchaseDate();
   const { storeSelection, purchasedAt, lines } = draft;
@@ -151,6 +153,7 @@ export function ReviewSummary({
           icon="content-cut"
           title={t("review.missingSectionTitle")}
           message={t("review.missingSectionMessage")}
+          action={addPhotoAction}
         />
       )}
       {detail.replacesPart && (

@@ -40,32 +40,6 @@ const ABBREVIATIONS = new Map(
 const GENERIC_WORD_PATTERN =
   /\b((super|hiper|mini)?mercados?|super|hiper|mercadinho|mercearia|atacadista|atacado|comercial|lojas?|rede|cia|companhia|d[aeo]s?|e)\b/g;
 
-const STORE_TYPE_WORDS = [
-  "supermercado",
-  "supermercados",
-  "hipermercado",
-  "mercado",
-  "mercearia",
-  "comercio",
-  "comercial",
-  "alimentos",
-  "atacadista",
-  "distribuidora",
-  "farmacia",
-];
-
-/** Thermal print makes M look like N or H. */
-function repairStoreTypeWords(name: string): string {
-  return name.replace(/[a-z]{7,}/gi, (word) => {
-    const misreading = word.toLowerCase().replace(/[mh]/g, "n");
-    return (
-      STORE_TYPE_WORDS.find(
-        (typeWord) => typeWord.replace(/[mh]/g, "n") === misreading,
-      ) ?? word
-    );
-  });
-}
-
 /** Returns the normalised words of `name` that identify the store. */
 export function listDistinctiveWords(name: string): string[] {
   return normalizeText(name)
@@ -80,9 +54,10 @@ function getDistinctiveText(name: string): string {
 
 /** Removes the legal form and the line of business. Returns null when no letter remains. */
 function shortenLegalName(printedName: string): string | null {
-  const companyName = repairStoreTypeWords(
-    collapseWhitespace(printedName),
-  ).replace(LEGAL_FORM_PATTERN, "");
+  const companyName = collapseWhitespace(printedName).replace(
+    LEGAL_FORM_PATTERN,
+    "",
+  );
   const shortName = companyName.replace(ACTIVITY_PATTERN, "");
   const isShortNameEnough = getDistinctiveText(shortName).length >= 2;
   const name = collapseWhitespace(

@@ -8,7 +8,7 @@ test.each([
   ["BOM PRECO COM. DE ALIMENTOS S/A", "Bom Preço"],
   ["IRMAOS TEIXEIRA E CIA LTDA LJ 12", "Irmãos Teixeira"],
   ["COMERCIAL TRES RIOS EIRELI", "Comercial Três Rios"],
-  ["SUPERNERCADOS JK CON. DE AL INENTOS", "Supermercados JK"],
+  ["SUPERMERCADOS JK CON. DE AL INENTOS", "Supermercados JK"],
   ["SUPERMERCADOS JK S.A.", "Supermercados JK"],
 ])("%s reads as %s", (printedName, expectedName) => {
   expect(formatStoreName(printedName)).toBe(expectedName);
