@@ -1,6 +1,7 @@
 import { isValidGtin } from "@notinha/domain/fiscal/gtin";
 import type { ProductOffer } from "@notinha/domain/prices/operations";
 import { isCurrentPrice } from "@notinha/domain/prices/price";
+import { partitionByQueryKind } from "@notinha/domain/products/query-kind";
 import { partition } from "es-toolkit";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -69,14 +70,20 @@ export function SearchResults({
         />
       );
     }
-    const [currentOffers, otherOffers] = partition(
+    const [directOffers, relatedOffers] = partitionByQueryKind(
+      text,
       results,
+      ({ product }) => product.kind,
+    );
+    const [currentOffers, otherOffers] = partition(
+      directOffers,
       ({ bestPrice }) => bestPrice !== null && isCurrentPrice(bestPrice, today),
     );
     return (
       <>
         {renderSection(t("search.nearby"), currentOffers)}
         {renderSection(t("search.notNearby"), otherOffers)}
+        {renderSection(t("search.related"), relatedOffers)}
       </>
     );
   }

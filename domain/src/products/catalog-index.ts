@@ -1,5 +1,6 @@
 import { getQueryWords } from "../search/filter-by-query";
 import { getCompanyPrefix } from "./company-prefix";
+import { splitKind } from "./describe-product";
 import type { ProductSummary } from "./product";
 import { translateTerm } from "./vocabulary/foreign-words";
 
@@ -40,9 +41,10 @@ export class CatalogIndex {
     if (product.barcode) this.idsByBarcode.set(product.barcode, product.id);
 
     const { canonicalName, brand, kind, mergedIntoId } = product;
+    const broaderKind = splitKind(kind ?? "")?.baseKind.broaderKind?.label;
     const words = mergedIntoId
       ? []
-      : getQueryWords(`${canonicalName} ${brand ?? ""} ${kind ?? ""}`);
+      : getQueryWords([canonicalName, brand, kind, broaderKind].join(" "));
     const terms = new Set([...words, ...words.map(translateTerm)]);
     this.termCounts.push(terms.size);
     this.companyPrefixes.push(getCompanyPrefix(product.barcode));

@@ -1,4 +1,4 @@
-import { sortBy, uniq } from "es-toolkit";
+import { memoize, sortBy, uniq } from "es-toolkit";
 
 import { type Description, parseDescription } from "./parse-description";
 import { getTotalSize } from "./printed-size";
@@ -69,10 +69,10 @@ export function findBaseKind(text: string): Kind | null {
   return getBaseKind(parseDescription(text));
 }
 
+type KindParts = { baseKind: Kind; variants: string[] };
+
 /** Splits a stored kind, such as "Leite Integral Zero Lactose". */
-export function splitKind(
-  kind: string,
-): { baseKind: Kind; variants: string[] } | null {
+export const splitKind = memoize((kind: string): KindParts | null => {
   const labelWords = kind.split(" ");
   const [baseKind] = labelWords.flatMap(
     (_word, index) =>
@@ -86,7 +86,7 @@ export function splitKind(
     baseKind,
     variants: words.length > 0 ? listVariants(words, baseKind) : [],
   };
-}
+});
 
 /** Derives what the catalogue stores about a product from its name. Goods sold by weight or volume have no pack size. */
 export function describeProduct(

@@ -12,6 +12,7 @@ import { type Candidate, findCandidates } from "./find-candidates";
 import { measureEvidence } from "./match-evidence";
 import type { SaleUnit } from "./product";
 import {
+  isCompleteMatch,
   isPlausibleCandidate,
   isSameDescription,
   isUnrelatedProduct,
@@ -29,6 +30,10 @@ const SAME_DESCRIPTION_CONFIDENCE = 0.8;
 /** The weights were fitted against odds of 1, before `hasIdentityConflict` removes many wrong matches. */
 const NEW_PRODUCT_ODDS = 0.5;
 
+/** A match with an unexplained word or size needs a share of 0.8: between 0.6 and 0.8, a quarter of them were wrong. */
+const INCOMPLETE_MATCH_EXPONENT =
+  Math.log(MIN_MATCH_CONFIDENCE) / Math.log(0.8);
+
 /** Keeps an unrelated product below the confidence at which candidates are offered. */
 const UNRELATED_PRODUCT_FACTOR = 0.04;
 
@@ -40,9 +45,13 @@ export type TextMatch = {
   isLikely: boolean;
 };
 
-function getConfidenceFactor(comparison: Comparison): number {
-  if (isUnrelatedProduct(comparison)) return UNRELATED_PRODUCT_FACTOR;
-  return hasIdentityConflict(comparison) ? OTHER_PRODUCT_FACTOR : 1;
+/** `share` is the candidate's part of all odds. */
+function computeConfidence(comparison: Comparison, share: number): number {
+  if (isUnrelatedProduct(comparison)) return share * UNRELATED_PRODUCT_FACTOR;
+  if (hasIdentityConflict(comparison)) return share * OTHER_PRODUCT_FACTOR;
+  return isCompleteMatch(comparison)
+    ? share
+    : share ** INCOMPLETE_MATCH_EXPONENT;
 }
 
 /** Returns the likeliest of one line's candidates first, each with the confidence that it is the line's product. */
@@ -55,7 +64,8 @@ export function rankCandidates(
     odds: computeOdds(measureEvidence(candidate.comparison), weights),
     isSame: isSameDescription(candidate.comparison),
   }));
-  const totalOdds = NEW_PRODUCT_ODDS + sumBy(candidates, ({ odds }) => odds);
+  const candidateOdds = sumBy(candidates, ({ odds }) => odds);
+  const totalOdds = NEW_PRODUCT_ODDS + candidateOdds;
   const sameCount = candidates.filter(({ isSame }) => isSame).length;
   return sortBy(candidates, [
     ({ isSame }) => Number(!isSame),
@@ -63,9 +73,9 @@ export function rankCandidates(
   ])
     .slice(0, MAX_MATCH_COUNT)
     .map(({ product, comparison, odds, isSame }) => {
-      const confidence = (odds / totalOdds) * getConfidenceFactor(comparison);
-      const minConfidence =
-        isSame && sameCount === 1 ? SAME_DESCRIPTION_CONFIDENCE : 0;
+      const confidence = computeConfidence(comparison, odds / totalOdds);
+      const isOnlySame = isSame && sameCount === 1 && odds > candidateOdds / 2;
+      const minConfidence = isOnlySame ? SAME_DESCRIPTION_CONFIDENCE : 0;
       return {
         product,
         confidence: Math.max(confidence, minConfidence),

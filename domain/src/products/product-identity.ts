@@ -77,21 +77,27 @@ function isBrandShownByBarcode({
   );
 }
 
-/** A shared unknown word may be a plain descriptor, so it does not replace a well-known brand that the line omits. */
-function omitsKnownBrand({ product }: Comparison): boolean {
-  const brandTerms = product.terms.filter(isBrand);
+/** A shared unknown word may be a plain descriptor, so it does not replace a well-known brand that the other side omits. */
+function hasUnsharedBrand(profile: ComparedProfile): boolean {
   return (
-    product.hasKnownBrand &&
-    brandTerms.every((term) => product.missingTerms.includes(term))
+    profile.hasKnownBrand &&
+    profile.terms
+      .filter(isBrand)
+      .every((term) => profile.missingTerms.includes(term))
   );
 }
 
 function hasOtherBrand(comparison: Comparison): boolean {
-  if (omitsKnownBrand(comparison)) return true;
-  if (hasSharedName(comparison)) return hasConflict(comparison, isName);
-  return (
-    hasMissingTerm(comparison, isName) && !isBrandShownByBarcode(comparison)
-  );
+  const { line, product, sizeRelation } = comparison;
+  if (hasUnsharedBrand(product)) return true;
+  if (hasUnsharedBrand(line) || !hasSharedName(comparison))
+    return (
+      hasMissingTerm(comparison, isName) && !isBrandShownByBarcode(comparison)
+    );
+  // A word on one side only may name another product line, unless the line also gives a size.
+  return sizeRelation === "equal" || sizeRelation === "lineOnly"
+    ? hasConflict(comparison, isName)
+    : hasMissingTerm(comparison, (term) => isName(term) && !isBrand(term));
 }
 
 /** "SABONETE 85G C/6" may be six soaps. */
@@ -152,6 +158,17 @@ export function isUnrelatedProduct(comparison: Comparison): boolean {
   if (!line.kind || !product.kind || line.kind === product.kind) return false;
   return (
     !areKindsRelated(line.kind, product.kind) && !hasSharedName(comparison)
+  );
+}
+
+/** True when the sizes are equal, and each side has every name and number of the other. */
+export function isCompleteMatch(comparison: Comparison): boolean {
+  return (
+    comparison.sizeRelation === "equal" &&
+    !hasMissingTerm(
+      comparison,
+      (term) => isName(term) || term.role === "number",
+    )
   );
 }
 

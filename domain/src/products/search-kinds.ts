@@ -3,8 +3,10 @@ import { groupBy, sortBy } from "es-toolkit";
 import { filterByQuery, getQueryWords } from "../search/filter-by-query";
 import { getTypedWordSimilarity } from "../search/word-similarity";
 import type { CatalogIndex, CatalogProduct } from "./catalog-index";
+import { findBaseKind } from "./describe-product";
 import { formatPackSize } from "./pack-size";
 import type { ProductKind } from "./product";
+import { getKindRelevance } from "./query-kind";
 import { normalizeQuerySize } from "./search-names";
 
 type KindOption = ProductKind & { productCount: number };
@@ -37,7 +39,7 @@ function listKindOptions(index: CatalogIndex, kind: string): KindOption[] {
   );
 }
 
-/** Suggests kinds with their sizes: first those that begin with the query's first word, then those with most brands. */
+/** Suggests kinds with their sizes: first the one that the query names, then those that begin with the query's first word, then those with most brands. */
 export function searchProductKinds(
   index: CatalogIndex,
   query: string,
@@ -57,7 +59,9 @@ export function searchProductKinds(
     normalizedQuery,
     (option) => `${option.kind} ${formatAmount(option)}`,
   );
+  const queryKind = findBaseKind(query);
   return sortBy(matches, [
+    ({ kind }) => -getKindRelevance(queryKind, kind),
     ({ kind }) =>
       -getTypedWordSimilarity(firstWord, getQueryWords(kind)[0] ?? ""),
     ({ productCount }) => -productCount,

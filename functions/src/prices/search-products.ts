@@ -1,6 +1,7 @@
 import { getBrasiliaDate } from "@notinha/domain/calendar";
 import { sortOffers } from "@notinha/domain/prices/offer";
 import type { priceOperations } from "@notinha/domain/prices/operations";
+import { partitionByQueryKind } from "@notinha/domain/products/query-kind";
 
 import type { OperationHandler } from "../core/feature";
 import { searchCatalog } from "../products/search-catalog";
@@ -20,5 +21,10 @@ export const searchProducts: OperationHandler<
     area,
     MAX_RESULT_COUNT,
   );
-  return { results: sortOffers(offers, today).slice(0, MAX_RESULT_COUNT) };
+  const results = partitionByQueryKind(
+    query,
+    offers,
+    ({ product }) => product.kind,
+  ).flatMap((group) => sortOffers(group, today));
+  return { results: results.slice(0, MAX_RESULT_COUNT) };
 };

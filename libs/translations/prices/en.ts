@@ -24,6 +24,7 @@ export const pricesEn = {
     drop: "Down {{amount}}",
     nearby: "Near you",
     notNearby: "No current price nearby",
+    related: "Related products",
     noPrice: "No price within {{radius}}",
     startTitle: "What do you need?",
     startMessage:

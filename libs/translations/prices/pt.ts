@@ -26,6 +26,7 @@ export const pricesPt: typeof pricesEn = {
     drop: "Caiu {{amount}}",
     nearby: "Perto de você",
     notNearby: "Sem preço atual por perto",
+    related: "Produtos relacionados",
     noPrice: "Sem preço em até {{radius}}",
     startTitle: "O que você procura?",
     startMessage:

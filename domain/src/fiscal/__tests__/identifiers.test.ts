@@ -67,6 +67,11 @@ describe("a global GTIN", () => {
     ["07891234567895", "7891234567895"],
     ["0000078912342", "78912342"],
     ["036000291452", "0036000291452"],
+    ["012000001291", "0012000001291"],
+    ["0034000002405", "0034000002405"],
+    ["3000001234562", "3000001234562"],
+    ["4000001234561", "4000001234561"],
+    ["0000040084107", "40084107"],
     ["17891234567892", "17891234567892"],
   ])("printed as %s is %s", (code, gtin) => {
     expect(parseGlobalGtin(code)).toBe(gtin);
@@ -76,6 +81,7 @@ describe("a global GTIN", () => {
     ["a scale code", "2001234500005"],
     ["a zero-padded store code", "0000000012348"],
     ["a store code with a prefix", "5000000012343"],
+    ["an 8-digit store code", "10006702"],
     ["a code with letters", "ABC-123"],
   ])("is never %s", (_, code) => {
     expect(parseGlobalGtin(code)).toBeNull();

@@ -41,6 +41,23 @@ describe("products", () => {
     expect(searchNames("leite").at(-1)).toBe("Doce de Leite Itambé 400 g");
   });
 
+  test.each([
+    ["tomate", "Tomate", ["Extrato de Tomate 340 g", "Tomate Pelado 400 g"]],
+    ["café", "Café Torrado e Moído Serra Alta 500 g", ["Café Solúvel 50 g"]],
+    ["frango", "Sobrecoxa", ["Caldo de Frango 57 g"]],
+    ["carne", "Alcatra", ["Macarrão Instantâneo Carne 85 g"]],
+  ])("%s ranks %s first", (query, expectedName, otherNames) => {
+    const index = createIndex([...otherNames, expectedName]);
+
+    expect(searchProductNames(index, query, 10)[0].id).toBe(expectedName);
+  });
+
+  test("a known word is not taken for a typing error", () => {
+    const index = createIndex(["Coxa de Frango"]);
+
+    expect(searchProductNames(index, "coca cola", 10)).toEqual([]);
+  });
+
   test.each(["", "?!", "xyzzy"])("%j finds nothing", (query) => {
     expect(searchNames(query)).toEqual([]);
   });
