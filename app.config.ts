@@ -49,7 +49,8 @@ function listRequiredSettings(platform: string): string[] {
   ];
 }
 
-const { EAS_BUILD_PLATFORM: buildPlatform, ...settings } = process.env;
+const settings = process.env;
+const buildPlatform = settings.EAS_BUILD_PLATFORM;
 const missingSettings = buildPlatform
   ? listRequiredSettings(buildPlatform).filter((name) => !settings[name])
   : [];
