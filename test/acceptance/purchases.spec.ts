@@ -18,6 +18,7 @@ test("feature: my purchases show what changed between two receipts in an empty c
   await app.setSwitches({ isOnline: false });
   await app.navigate("/purchases");
   await page.getByRole("searchbox").fill("cafe");
+  await expect(page.getByText("Everything you bought")).toBeHidden();
   await pressButton(page, /^Café Serra Alta.*today/);
   await expect(
     page.getByText(/From R\$\s7\.99 to R\$\s9\.95 in 2 purchases/),
@@ -31,6 +32,7 @@ test("due items go to a list with one tap", async ({ app, page }) => {
   await pressButton(page, "Add all 3 to the list");
 
   await expect(page.getByText("Usually runs out now")).toBeHidden();
-  await pressButton(page, /^Open/);
+  await app.navigate("/lists");
+  await pressButton(page, /^My list/);
   await expect(page.getByRole("checkbox")).toHaveCount(3);
 });
