@@ -14,6 +14,7 @@ export const TONES = {
   error: { background: "errorContainer", foreground: "error" },
   neutral: { background: "fill", foreground: "onFill" },
   highlight: { background: "highlight", foreground: "onHighlight" },
+  onBrand: { background: "onBrand", foreground: "brand" },
 } satisfies Record<string, { background: ColorName; foreground: ColorName }>;
 export type Tone = keyof typeof TONES;
 

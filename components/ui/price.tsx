@@ -4,10 +4,13 @@ import { StyleSheet, Text, View } from "react-native";
 
 import { useLanguage } from "@/hooks/ui/use-language";
 import {
+  CENTS_PER_REAL,
   CURRENCY_SYMBOL,
   formatAmount,
+  formatEstimate,
   formatUnitPrice,
   formatUnitSuffix,
+  markApproximate,
 } from "@/libs/format/numbers";
 import type { ColorName } from "@/libs/theme/palette";
 import { useTheme } from "@/libs/theme/theme";
@@ -31,6 +34,8 @@ type PriceProps = {
   size?: PriceSize;
   color?: ColorName;
   unit?: SaleUnit;
+  /** An estimate gets "≈": `approximate` for one item, and `whole`, in whole reais, for a total. */
+  precision?: "exact" | "approximate" | "whole";
 };
 
 /** A shelf price: small symbol, large reais and raised centavos, which a screen reader speaks as one amount. */
@@ -39,10 +44,17 @@ export function Price({
   size = "md",
   color = "text",
   unit = "un",
+  precision = "exact",
 }: PriceProps): ReactNode {
   const language = useLanguage();
   const { colors } = useTheme();
-  const amount = formatAmount(language, cents);
+  const isWhole = precision === "whole";
+  const amount = formatAmount(
+    language,
+    isWhole ? Math.round(cents / CENTS_PER_REAL) * CENTS_PER_REAL : cents,
+  );
+  const markPrecision = (text: string): string =>
+    precision === "exact" ? text : markApproximate(text);
   const fontSize = PRICE_SIZES[size];
   const smallFontSize = Math.max(
     MIN_SMALL_PART_SIZE,
@@ -62,28 +74,34 @@ export function Price({
   return (
     <View
       accessible
-      aria-label={formatUnitPrice(language, cents, unit)}
+      aria-label={
+        isWhole
+          ? formatEstimate(language, cents)
+          : markPrecision(formatUnitPrice(language, cents, unit))
+      }
       style={styles.price}
     >
       <Text {...textProps} style={[smallStyle, styles.symbol]}>
-        {CURRENCY_SYMBOL}
+        {markPrecision(CURRENCY_SYMBOL)}
       </Text>
       <Text {...textProps} style={largeStyle}>
         {amount.slice(0, -CENTAVOS_LENGTH)}
       </Text>
-      <Text
-        {...textProps}
-        style={[
-          smallStyle,
-          {
-            transform: [
-              { translateY: (smallFontSize - fontSize) * DIGIT_HEIGHT_RATIO },
-            ],
-          },
-        ]}
-      >
-        {amount.slice(-CENTAVOS_LENGTH)}
-      </Text>
+      {!isWhole && (
+        <Text
+          {...textProps}
+          style={[
+            smallStyle,
+            {
+              transform: [
+                { translateY: (smallFontSize - fontSize) * DIGIT_HEIGHT_RATIO },
+              ],
+            },
+          ]}
+        >
+          {amount.slice(-CENTAVOS_LENGTH)}
+        </Text>
+      )}
       {unit !== "un" && (
         <Text {...textProps} style={[smallStyle, styles.unit]}>
           {formatUnitSuffix(unit)}

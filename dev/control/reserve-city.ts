@@ -9,7 +9,7 @@ import { defineCollection } from "@notinha/functions/core/collection";
 import type { FunctionServices } from "@notinha/functions/core/services";
 import { z } from "zod";
 
-import { SEED_CITY } from "../seed/city";
+import { SEED_CITY, SPARSE_SEED_CITY } from "../seed/city";
 
 /** The areas of two cities do not overlap at any radius. */
 const MIN_DISTANCE_METERS = 2 * MAX_RADIUS_KM * 1000;
@@ -33,12 +33,13 @@ function findFreeCity(reservedCities: City[]): City | undefined {
     );
 }
 
-/** Returns a city far from the seeded one and from every city that an earlier call returned. */
+/** Returns a city far from the seeded ones and from every city that an earlier call returned. */
 export function reserveCity({ firestore }: FunctionServices): Promise<City> {
   const reference = getReservationCollection(firestore).doc("state");
   return firestore.runTransaction(async (transaction) => {
     const cities = (await transaction.get(reference)).data()?.cities ?? [
       SEED_CITY,
+      SPARSE_SEED_CITY,
     ];
     const city = findFreeCity(cities);
     if (!city)

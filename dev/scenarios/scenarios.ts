@@ -1,3 +1,4 @@
+import { comparisonScenarios } from "./comparison";
 import { listScenarios } from "./lists";
 import { moderationScenarios } from "./moderation";
 import { premiumScenarios } from "./premium";
@@ -10,6 +11,7 @@ export const scenarios = {
   ...purchaseScenarios,
   ...priceScenarios,
   ...listScenarios,
+  ...comparisonScenarios,
   ...premiumScenarios,
   ...moderationScenarios,
 };

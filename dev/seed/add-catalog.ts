@@ -6,7 +6,6 @@ import { prepareProducts } from "@notinha/functions/products/prepare-products";
 import { prepareStore } from "@notinha/functions/stores/prepare-store";
 import type { Transaction } from "firebase-admin/firestore";
 
-import { SEED_CITY } from "./city";
 import type { SeedProduct } from "./products";
 import type { SeedStore } from "./stores";
 
@@ -26,7 +25,7 @@ function commitWrite<Result>(
 
 export async function addSeedStore(
   services: FunctionServices,
-  { name, streetAddress, taxId, lat, lng }: SeedStore,
+  { name, streetAddress, taxId, cityId, lat, lng }: SeedStore,
 ): Promise<StoreSummary> {
   const { store } = await commitWrite(services, (transaction) =>
     prepareStore(services, transaction, {
@@ -34,14 +33,14 @@ export async function addSeedStore(
         type: "new",
         name,
         address: streetAddress,
-        cityId: SEED_CITY.id,
+        cityId,
         pin: { lat, lng },
       },
       taxId,
       printedStore: {
         name,
         address: streetAddress,
-        cityId: SEED_CITY.id,
+        cityId,
         cepPrefix: null,
       },
       receiptId: SEED_ID,

@@ -2,21 +2,26 @@ import { countDaysBetween, getBrasiliaDate } from "@notinha/domain/calendar";
 import { idSchema, localDateSchema } from "@notinha/domain/primitives";
 import { defineCollection } from "@notinha/functions/core/collection";
 import { getProducts } from "@notinha/functions/products/get-products";
+import { partition } from "es-toolkit";
 import { z } from "zod";
 
 import type { DevServices } from "../functions/dev-services";
 import { addSeedProducts, addSeedStore } from "./add-catalog";
+import { SEED_CITY } from "./city";
 import { importPrices } from "./import-prices";
 import { importSampleCatalog } from "./import-sample-catalog";
 import { HISTORY_DAY_COUNT, listPrices, type SeedCatalog } from "./list-prices";
+import { listReceiptPrices } from "./list-receipt-prices";
 import { SEED_PRODUCTS } from "./products";
 import { seedImports } from "./seed-imports";
 import { seedLogins } from "./seed-logins";
 import { seedReviewQueues } from "./seed-review-queues";
-import { SEED_STORES } from "./stores";
+import { SEED_STORES, SPARSE_CITY_STORES } from "./stores";
+
+const ALL_STORES = [...SEED_STORES, ...SPARSE_CITY_STORES];
 
 const seedStateSchema = z.object({
-  /** In the order of `SEED_STORES` and `SEED_PRODUCTS`. */
+  /** In the order of `ALL_STORES` and `SEED_PRODUCTS`. */
   storeIds: z.array(idSchema),
   productIds: z.array(idSchema),
   lastPriceDate: localDateSchema.nullable(),
@@ -29,7 +34,7 @@ const getSeedCollection = defineCollection("devSeed", seedStateSchema);
 async function seedCatalog(services: DevServices): Promise<SeedState> {
   await seedImports(services);
   const storeIds = [];
-  for (const store of SEED_STORES) {
+  for (const store of ALL_STORES) {
     const { id } = await addSeedStore(services, store);
     storeIds.push(id);
   }
@@ -49,7 +54,7 @@ async function loadCatalog(
 ): Promise<SeedCatalog> {
   const productsById = await getProducts(services, productIds);
   return {
-    stores: SEED_STORES.flatMap((store, index) => {
+    stores: ALL_STORES.flatMap((store, index) => {
       const id = storeIds[index];
       return id ? { ...store, id } : [];
     }),
@@ -60,7 +65,7 @@ async function loadCatalog(
   };
 }
 
-/** Creates the city's stores, products, prices and test logins, or adds the prices of the days since the last run. */
+/** Creates both cities' stores, products, prices and test logins, or adds the prices of the days since the last run. */
 export async function seedData(services: DevServices): Promise<void> {
   const reference = getSeedCollection(services.firestore).doc("state");
   const state = (await reference.get()).data() ?? (await seedCatalog(services));
@@ -70,8 +75,16 @@ export async function seedData(services: DevServices): Promise<void> {
     : HISTORY_DAY_COUNT;
   if (dayCount <= 0) return;
 
-  const catalog = await loadCatalog(services, state);
-  await importPrices(services, listPrices(catalog, today, dayCount));
+  const { products, stores: allStores } = await loadCatalog(services, state);
+  const [stores, sparseStores] = partition(
+    allStores,
+    ({ cityId }) => cityId === SEED_CITY.id,
+  );
+  const catalog = { products, stores };
+  await importPrices(services, [
+    ...listPrices(catalog, today, dayCount),
+    ...listReceiptPrices({ products, stores: sparseStores }, today, dayCount),
+  ]);
   const shopperIds = await seedLogins(services);
   if (!state.lastPriceDate)
     await seedReviewQueues(services, catalog, shopperIds);

@@ -1,9 +1,13 @@
+import type { City } from "@notinha/domain/geography/area";
+
 import { createCnpj } from "../receipt-generator/identifiers";
 import type { SampleStore } from "../receipt-generator/sample-receipt";
+import { SEED_CITY, SPARSE_SEED_CITY } from "./city";
 
 export type SeedStore = SampleStore & {
   /** `address` without the city. */
   streetAddress: string;
+  cityId: string;
   lat: number;
   lng: number;
   /** The chain's prices relative to the city's average. */
@@ -12,8 +16,10 @@ export type SeedStore = SampleStore & {
 
 type Branch = [street: string, neighborhood: string, lat: number, lng: number];
 
+type Chain = { name: string; priceFactor: number; branches: Branch[] };
+
 /** Fictional chains on real streets of Curitiba. */
-const CHAINS: { name: string; priceFactor: number; branches: Branch[] }[] = [
+const CHAINS: Chain[] = [
   {
     name: "Mercado Boa Prosa",
     priceFactor: 0.97,
@@ -94,18 +100,78 @@ const CHAINS: { name: string; priceFactor: number; branches: Branch[] }[] = [
   },
 ];
 
+/** Fictional chains on real streets of Ponta Grossa. The most visited come first. */
+const SPARSE_CITY_CHAINS: Chain[] = [
+  {
+    name: "Supermercado Vila Velha",
+    priceFactor: 1,
+    branches: [
+      ["Avenida Vicente Machado, 610", "Centro", -25.0936, -50.1648],
+      [
+        "Avenida General Carlos Cavalcanti, 2150",
+        "Uvaranas",
+        -25.0915,
+        -50.1296,
+      ],
+    ],
+  },
+  {
+    name: "Atacado Campos Gerais",
+    priceFactor: 0.9,
+    branches: [
+      ["Avenida Visconde de Mauá, 2480", "Oficinas", -25.1198, -50.1561],
+      ["Avenida Dom Pedro II, 1120", "Nova Rússia", -25.0812, -50.1869],
+    ],
+  },
+  {
+    name: "Mercado Tropeiro",
+    priceFactor: 0.95,
+    branches: [
+      ["Avenida Monteiro Lobato, 1340", "Jardim Carvalho", -25.0731, -50.1512],
+    ],
+  },
+  {
+    name: "Empório Furnas",
+    priceFactor: 1.14,
+    branches: [["Rua Balduíno Taques, 1890", "Órfãs", -25.0824, -50.1633]],
+  },
+  {
+    name: "Mercadinho da Ronda",
+    priceFactor: 1.05,
+    branches: [
+      ["Avenida Visconde de Taunay, 1460", "Ronda", -25.1027, -50.1775],
+    ],
+  },
+];
+
 /** Keeps the seed's identifiers apart from the low numbers that tests use. */
 export const SEED_IDENTIFIER_OFFSET = 900_000;
 
-export const SEED_STORES: SeedStore[] = CHAINS.flatMap(
-  ({ name, priceFactor, branches }, chainIndex) =>
+function listStores(
+  city: City,
+  chains: Chain[],
+  firstChainIndex: number,
+): SeedStore[] {
+  return chains.flatMap(({ name, priceFactor, branches }, index) =>
     branches.map(([street, neighborhood, lat, lng], branchIndex) => ({
       name,
-      taxId: createCnpj(SEED_IDENTIFIER_OFFSET + chainIndex, branchIndex + 1),
-      address: `${street}, ${neighborhood}, Curitiba - PR`,
+      taxId: createCnpj(
+        SEED_IDENTIFIER_OFFSET + firstChainIndex + index,
+        branchIndex + 1,
+      ),
+      address: `${street}, ${neighborhood}, ${city.name} - ${city.stateCode}`,
       streetAddress: `${street}, ${neighborhood}`,
+      cityId: city.id,
       lat,
       lng,
       priceFactor,
     })),
+  );
+}
+
+export const SEED_STORES = listStores(SEED_CITY, CHAINS, 0);
+export const SPARSE_CITY_STORES = listStores(
+  SPARSE_SEED_CITY,
+  SPARSE_CITY_CHAINS,
+  CHAINS.length,
 );

@@ -2,6 +2,7 @@ import type { z } from "zod";
 
 import { accountOperations } from "./accounts/operations";
 import { alertOperations } from "./alerts/operations";
+import { comparisonOperations } from "./lists/comparison-operations";
 import { listOperations } from "./lists/operations";
 import { moderationOperations } from "./moderation/operations";
 import { notificationOperations } from "./notifications/operations";
@@ -17,6 +18,7 @@ import { storeOperations } from "./stores/operations";
 export const operations = {
   ...accountOperations,
   ...alertOperations,
+  ...comparisonOperations,
   ...listOperations,
   ...moderationOperations,
   ...notificationOperations,

@@ -3,6 +3,7 @@ import type { operations } from "@notinha/domain/operations";
 import { accountFeature } from "./accounts/feature";
 import { alertFeature } from "./alerts/feature";
 import type { Feature, OperationHandlers } from "./core/feature";
+import { comparisonFeature } from "./lists/comparison-feature";
 import { listFeature } from "./lists/feature";
 import { moderationFeature } from "./moderation/feature";
 import { notificationFeature } from "./notifications/feature";
@@ -18,6 +19,7 @@ import { storeFeature } from "./stores/feature";
 export const features: Omit<Feature<never>, "handlers">[] = [
   accountFeature,
   alertFeature,
+  comparisonFeature,
   listFeature,
   moderationFeature,
   notificationFeature,
@@ -34,6 +36,7 @@ export const features: Omit<Feature<never>, "handlers">[] = [
 export const operationHandlers: OperationHandlers<typeof operations> = {
   ...accountFeature.handlers,
   ...alertFeature.handlers,
+  ...comparisonFeature.handlers,
   ...listFeature.handlers,
   ...moderationFeature.handlers,
   ...notificationFeature.handlers,

@@ -1,6 +1,7 @@
 import type {
   Comparison,
   ComparisonItem,
+  ComparisonView,
   StoreBreakdown,
 } from "@notinha/domain/lists/comparison";
 import { useInfiniteQuery } from "@tanstack/react-query";
@@ -13,7 +14,7 @@ import { useOperationQuery } from "../core/use-operation";
 import type { RemoteData } from "../core/use-subscription";
 import { useArea } from "../accounts/use-user";
 
-/** `data.ranking` has all the pages loaded so far. */
+/** The rankings in `data` have all the pages loaded so far. */
 export function useComparison(
   items: ComparisonItem[],
 ): RemoteData<Comparison> & {
@@ -34,7 +35,14 @@ export function useComparison(
   return {
     data: pages[0] && {
       ...pages[0],
-      ranking: pages.flatMap(({ ranking }) => ranking),
+      current: {
+        ...pages[0].current,
+        ranking: pages.flatMap(({ current }) => current.ranking),
+      },
+      estimate: {
+        ...pages[0].estimate,
+        ranking: pages.flatMap(({ estimate }) => estimate.ranking),
+      },
     },
     dataUpdatedAt: query.dataUpdatedAt,
     error: query.error,
@@ -49,7 +57,8 @@ export function useComparison(
 export function useCartBreakdown(
   items: ComparisonItem[],
   storeIds: string[],
+  view: ComparisonView,
 ): RemoteData<{ stores: StoreBreakdown[] }> {
   const area = useArea();
-  return useOperationQuery("getCartBreakdown", { items, area, storeIds });
+  return useOperationQuery("getCartBreakdown", { items, area, storeIds, view });
 }

@@ -1,30 +1,37 @@
+import type { CartLine } from "@notinha/domain/estimates/cart-line";
 import {
+  type ComparisonItem,
   getComparisonItems,
-  type Offer,
 } from "@notinha/domain/lists/comparison";
-import {
-  type ComparableSubject,
-  getItemId,
-} from "@notinha/domain/lists/list-item";
+import type { ItemPrices } from "@notinha/domain/lists/comparison-operations";
+import { getItemId } from "@notinha/domain/lists/list-item";
 import type { ShoppingList } from "@notinha/domain/lists/shopping-list";
 import { isCurrentPrice } from "@notinha/domain/prices/price";
 import { useMutation, useQuery, useQueryClient } from "@tanstack/react-query";
+import { zipObject } from "es-toolkit";
 import { useEffect, useEffectEvent } from "react";
 
 import { callOperation } from "@/api/operations";
 import { useServices } from "@/services/services-context";
 
+import { useArea } from "../accounts/use-user";
 import { cacheKeys } from "../core/cache-keys";
 import { useToday } from "../core/use-today";
-import { useArea } from "../accounts/use-user";
 
-type OffersByItemId = Record<string, Offer | null>;
+type PricesByItemKey = Record<string, ItemPrices>;
 
+/** Each getter returns null when there is nothing nearby, and undefined until the item has been looked up. */
 type LowestPrices = {
-  /** Returns null without a current price nearby, and undefined until the item has been looked up. */
-  getLowestOffer: (itemId: string) => Offer | null | undefined;
+  getLowestOffer: (itemId: string) => CartLine | null | undefined;
+  getEstimate: (itemId: string) => ItemPrices["estimate"] | undefined;
+  getProduct: (itemId: string) => ItemPrices["product"] | undefined;
   refetch: () => unknown;
 };
+
+/** The quantity is part of the key, because it decides which packs are cheapest. */
+function getItemKey({ subject, qty }: ComparisonItem): string {
+  return `${getItemId(subject)} ${qty}`;
+}
 
 /** One cache entry serves the whole list, so its prices survive edits and stay available offline. */
 export function useLowestPrices(list: ShoppingList): LowestPrices {
@@ -33,48 +40,58 @@ export function useLowestPrices(list: ShoppingList): LowestPrices {
   const area = useArea();
   const today = useToday();
   const queryKey = cacheKeys.operationCall("getLowestPrices", [list.id, area]);
-  const listSubjects = getComparisonItems(list.items).map(
-    ({ subject }) => subject,
-  );
+  const listItems = getComparisonItems(list.items);
 
-  async function fetchOffers(
-    subjects: ComparableSubject[],
-  ): Promise<OffersByItemId> {
-    const input = { subjects, area };
-    return (await callOperation(firebase, "getLowestPrices", input))
-      .offersByItemId;
+  async function fetchPrices(
+    items: ComparisonItem[],
+  ): Promise<PricesByItemKey> {
+    const { itemPrices } = await callOperation(firebase, "getLowestPrices", {
+      items,
+      area,
+    });
+    return zipObject(items.map(getItemKey), itemPrices);
   }
 
   const { data, dataUpdatedAt, isFetching, refetch } = useQuery({
     queryKey,
-    queryFn: () => fetchOffers(listSubjects),
-    enabled: listSubjects.length > 0,
+    queryFn: () => fetchPrices(listItems),
+    enabled: listItems.length > 0,
   });
-  const { mutate: addOffers } = useMutation({
-    mutationFn: fetchOffers,
-    onSuccess: (offers) =>
-      queryClient.setQueryData<OffersByItemId>(
+  const { mutate: addPrices } = useMutation({
+    mutationFn: fetchPrices,
+    onSuccess: (prices) =>
+      queryClient.setQueryData<PricesByItemKey>(
         queryKey,
-        (cached) => ({ ...cached, ...offers }),
+        (cached) => ({ ...cached, ...prices }),
         { updatedAt: dataUpdatedAt },
       ),
   });
 
   // An added item is looked up alone, which costs a few reads where the whole list costs hundreds.
-  const addedSubjects = listSubjects.filter(
-    (subject) => data && !(getItemId(subject) in data),
+  const addedItems = listItems.filter(
+    (item) => data && !(getItemKey(item) in data),
   );
-  const addedItemIds = addedSubjects.map(getItemId).join();
-  const fetchAddedOffers = useEffectEvent(() => addOffers(addedSubjects));
+  const addedKeys = addedItems.map(getItemKey).join();
+  const fetchAddedPrices = useEffectEvent(() => addPrices(addedItems));
   useEffect(() => {
-    if (addedItemIds !== "" && !isFetching) fetchAddedOffers();
-  }, [addedItemIds, isFetching]);
+    if (addedKeys !== "" && !isFetching) fetchAddedPrices();
+  }, [addedKeys, isFetching]);
 
+  const pricesByItemId = new Map(
+    listItems.map((item) => [
+      getItemId(item.subject),
+      data?.[getItemKey(item)],
+    ]),
+  );
   return {
     refetch,
     getLowestOffer(itemId) {
-      const offer = data?.[itemId];
-      return offer && (isCurrentPrice(offer, today) ? offer : null);
+      const offer = pricesByItemId.get(itemId)?.lowestOffer;
+      const isStale =
+        offer?.lastPrice && !isCurrentPrice(offer.lastPrice, today);
+      return isStale ? null : offer;
     },
+    getEstimate: (itemId) => pricesByItemId.get(itemId)?.estimate,
+    getProduct: (itemId) => pricesByItemId.get(itemId)?.product,
   };
 }

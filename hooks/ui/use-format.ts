@@ -13,12 +13,14 @@ import {
   formatAmount,
   formatChangeRate,
   formatDistance,
+  formatEstimate,
   formatNumber,
   formatPackSize,
   formatPrice,
   formatPricePerMeasure,
   formatQuantity,
   formatUnitPrice,
+  formatWholeReais,
 } from "@/libs/format/numbers";
 import { useServices } from "@/services/services-context";
 
@@ -36,6 +38,8 @@ function createFormatters(
     formatChangeRate: (rate: number, fractionDigitCount?: number) =>
       formatChangeRate(language, rate, fractionDigitCount),
     formatPrice: partial(formatPrice, language),
+    formatWholeReais: partial(formatWholeReais, language),
+    formatEstimate: partial(formatEstimate, language),
     formatUnitPrice: partial(formatUnitPrice, language),
     formatPricePerMeasure: partial(formatPricePerMeasure, language),
     formatQuantity: partial(formatQuantity, language),

@@ -6,6 +6,7 @@ import { memoize } from "es-toolkit";
 import { i18n } from "../i18n/i18n";
 
 export const CURRENCY_SYMBOL = "R$";
+export const CENTS_PER_REAL = 100;
 const NO_BREAK_SPACE = "\u00A0";
 const UNIT_SYMBOLS = { un: "un", kg: "kg", l: "L", g: "g", ml: "ml" };
 
@@ -37,6 +38,21 @@ export function formatPrice(language: Language, cents: number): string {
     NO_BREAK_SPACE +
     formatAmount(language, Math.abs(cents))
   );
+}
+
+/** "R$ 241". */
+export function formatWholeReais(language: Language, cents: number): string {
+  const reais = formatNumber(language, Math.round(cents / CENTS_PER_REAL));
+  return CURRENCY_SYMBOL + NO_BREAK_SPACE + reais;
+}
+
+export function markApproximate(amount: string): string {
+  return `≈${NO_BREAK_SPACE}${amount}`;
+}
+
+/** An estimated total: "≈ R$ 241". */
+export function formatEstimate(language: Language, cents: number): string {
+  return markApproximate(formatWholeReais(language, cents));
 }
 
 /** "/kg" or "/L", and nothing for a pack. */

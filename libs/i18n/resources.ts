@@ -6,6 +6,8 @@ import { alertsEn } from "../translations/alerts/en";
 import { alertsPt } from "../translations/alerts/pt";
 import { commonEn } from "../translations/common/en";
 import { commonPt } from "../translations/common/pt";
+import { comparisonEn } from "../translations/comparison/en";
+import { comparisonPt } from "../translations/comparison/pt";
 import { listsEn } from "../translations/lists/en";
 import { listsPt } from "../translations/lists/pt";
 import { mapEn } from "../translations/map/en";
@@ -31,6 +33,7 @@ const ENGLISH = {
   accounts: accountsEn,
   alerts: alertsEn,
   common: commonEn,
+  comparison: comparisonEn,
   lists: listsEn,
   map: mapEn,
   notifications: notificationsEn,
@@ -48,6 +51,7 @@ const PORTUGUESE: Namespaces = {
   accounts: accountsPt,
   alerts: alertsPt,
   common: commonPt,
+  comparison: comparisonPt,
   lists: listsPt,
   map: mapPt,
   notifications: notificationsPt,

@@ -1,8 +1,10 @@
 import type {
   ComparisonItem,
+  ComparisonView,
   StoreBreakdown,
 } from "@notinha/domain/lists/comparison";
 import { getItemId } from "@notinha/domain/lists/list-item";
+import { formatStoreLabel } from "@notinha/domain/stores/branch-label";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -43,11 +45,13 @@ function listMissingEntries(
 function Breakdown({
   list,
   items,
+  listItems,
   storeIds,
-}: ComparedList & { storeIds: string[] }): ReactNode {
-  const { t } = useTranslation(["lists", "prices"]);
+  view,
+}: ComparedList & { storeIds: string[]; view: ComparisonView }): ReactNode {
+  const { t } = useTranslation(["comparison", "prices"]);
   const openDirections = useOpenDirections();
-  const breakdown = useCartBreakdown(items, storeIds);
+  const breakdown = useCartBreakdown(items, storeIds, view);
   const stores = breakdown.data?.stores;
   const isPair = storeIds.length > 1;
   const singleStore = isPair ? undefined : stores?.[0]?.store;
@@ -56,13 +60,18 @@ function Breakdown({
     ...stores.map((storeBreakdown) => ({
       key: storeBreakdown.store.id,
       title: isPair
-        ? t("breakdown.buyAt", { storeName: storeBreakdown.store.name })
+        ? t("breakdown.buyAt", {
+            storeName: formatStoreLabel(
+              storeBreakdown.store,
+              stores.map(({ store }) => store),
+            ),
+          })
         : t("breakdown.items"),
       items: listStoreEntries(items, storeBreakdown),
     })),
     {
       key: "missing",
-      title: t("breakdown.missing"),
+      title: t(`breakdown.missing.${view}`),
       items: listMissingEntries(items, stores),
     },
   ];
@@ -73,12 +82,20 @@ function Breakdown({
       title={t(isPair ? "breakdown.pairTitle" : "breakdown.title")}
       remote={breakdown}
       listHeader={
-        stores && <BreakdownSummary stores={stores} itemCount={items.length} />
+        stores && (
+          <BreakdownSummary
+            stores={stores}
+            view={view}
+            itemCount={items.length}
+          />
+        )
       }
       sections={sections ?? []}
       getKey={({ item }) => getItemId(item.subject)}
       renderItem={(entry) => <BreakdownRow {...entry} />}
-      listFooter={stores && <ExcludedItems list={list} />}
+      listFooter={
+        stores && <ExcludedItems listId={list.id} items={listItems} />
+      }
       footer={
         singleStore && (
           <Button
@@ -94,14 +111,23 @@ function Breakdown({
 
 /** Shows the list's prices at one store, or what to buy at each of two. */
 export function BreakdownScreen(): ReactNode {
-  const { id, storeIds = "" } = useLocalSearchParams<{
+  const {
+    id,
+    storeIds = "",
+    view,
+  } = useLocalSearchParams<{
     id: string;
     storeIds?: string;
+    view?: string;
   }>();
   return (
     <ComparisonGate listId={id}>
       {(comparedList) => (
-        <Breakdown {...comparedList} storeIds={storeIds.split(",")} />
+        <Breakdown
+          {...comparedList}
+          storeIds={storeIds.split(",")}
+          view={view === "estimate" ? "estimate" : "current"}
+        />
       )}
     </ComparisonGate>
   );

@@ -1,4 +1,8 @@
-import type { StoreBreakdown } from "@notinha/domain/lists/comparison";
+import { countPrices } from "@notinha/domain/lists/compare-estimates";
+import type {
+  ComparisonView,
+  StoreBreakdown,
+} from "@notinha/domain/lists/comparison";
 import { sumBy } from "es-toolkit";
 import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
@@ -8,46 +12,82 @@ import { StoreAvatar } from "@/components/ui/avatar";
 import { RowGroup } from "@/components/ui/card";
 import { Price } from "@/components/ui/price";
 import { Row } from "@/components/ui/row";
+import { useStoreDetails } from "@/hooks/lists/use-store-details";
 import { useFormat } from "@/hooks/ui/use-format";
 import { joinDetails } from "@/libs/format/join-details";
 
-type BreakdownSummaryProps = { stores: StoreBreakdown[]; itemCount: number };
+import { usePriceCountLabel } from "./price-count-bar";
+
+type BreakdownSummaryProps = {
+  stores: StoreBreakdown[];
+  view: ComparisonView;
+  itemCount: number;
+};
 
 export function BreakdownSummary({
   stores,
+  view,
   itemCount,
 }: BreakdownSummaryProps): ReactNode {
-  const { t } = useTranslation("lists");
+  const { t } = useTranslation("comparison");
   const router = useRouter();
   const { formatDistance } = useFormat();
-  const pricedItemCount = sumBy(stores, ({ lines }) => lines.length);
+  const getStoreDetails = useStoreDetails(stores);
+  const getPriceCountLabel = usePriceCountLabel();
+  const lines = stores.flatMap((breakdown) => breakdown.lines);
   const isPair = stores.length > 1;
-  const isComplete = pricedItemCount === itemCount;
+  const isEstimate = view === "estimate";
+  const isComplete = lines.length === itemCount;
+  const precision = isEstimate ? "whole" : "exact";
+  const currentTitle = isComplete ? "total" : "partialTotal";
+
+  function describeStore(breakdown: StoreBreakdown): string {
+    const { store, distanceMeters } = breakdown;
+    return isPair
+      ? joinDetails(
+          getStoreDetails(breakdown),
+          t("itemCount", { count: breakdown.lines.length }),
+        )
+      : joinDetails(
+          formatDistance(distanceMeters, store.locationPrecision),
+          store.address,
+        );
+  }
 
   return (
     <RowGroup>
-      {stores.map(({ store, distanceMeters, totalCents, lines }) => (
+      {stores.map((breakdown) => (
         <Row
-          key={store.id}
-          leading={<StoreAvatar name={store.name} />}
-          title={store.name}
-          subtitle={joinDetails(
-            formatDistance(distanceMeters, store.locationPrecision),
-            isPair ? t("itemCount", { count: lines.length }) : store.address,
-          )}
-          trailing={isPair && <Price cents={totalCents} size="sm" />}
+          key={breakdown.store.id}
+          leading={<StoreAvatar name={breakdown.store.name} />}
+          title={breakdown.store.name}
+          subtitle={describeStore(breakdown)}
+          trailing={
+            isPair && (
+              <Price
+                cents={breakdown.totalCents}
+                precision={precision}
+                size="sm"
+              />
+            )
+          }
           hasChevron={!isPair}
-          onPress={() => router.push(`/store/${store.id}`)}
+          onPress={() => router.push(`/store/${breakdown.store.id}`)}
         />
       ))}
       <Row
-        title={t(isComplete ? "breakdown.total" : "breakdown.partialTotal")}
-        subtitle={t("comparison.coverageLabel", { pricedItemCount, itemCount })}
+        title={t(`breakdown.${isEstimate ? "estimatedTotal" : currentTitle}`)}
+        subtitle={
+          isEstimate
+            ? getPriceCountLabel(countPrices(lines))
+            : t("coverageLabel", { pricedItemCount: lines.length, itemCount })
+        }
         trailing={
           <Price
             cents={sumBy(stores, ({ totalCents }) => totalCents)}
+            precision={precision}
             size="lg"
-            color={isComplete ? "primary" : "secondaryText"}
+            color={isComplete || isEstimate ? "primary" : "secondaryText"}
           />
         }
       />

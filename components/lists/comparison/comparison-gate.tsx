@@ -2,8 +2,11 @@ import {
   type ComparisonItem,
   getComparisonItems,
 } from "@notinha/domain/lists/comparison";
-import type { ShoppingList } from "@notinha/domain/lists/shopping-list";
-import { useRouter } from "expo-router";
+import type {
+  ListItem,
+  ShoppingList,
+} from "@notinha/domain/lists/shopping-list";
+import { useLocalSearchParams, useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -16,11 +19,32 @@ import { usePremium } from "@/hooks/premium/use-premium";
 import { ComparisonSkeleton } from "./comparison-skeleton";
 import { ExcludedItems } from "./excluded-items";
 
-/** `items` is never empty. */
-export type ComparedList = { list: ShoppingList; items: ComparisonItem[] };
+export type ComparedList = {
+  list: ShoppingList;
+  /** `remaining` leaves out the items that are in the cart. */
+  scope: "all" | "remaining";
+  /** The items in scope. */
+  listItems: ListItem[];
+  /** Those of them that can have prices. Never empty. */
+  items: ComparisonItem[];
+};
+
+/** Falls back to all items when none of the remaining ones can be compared. */
+function selectItems(list: ShoppingList, scope?: string): ComparedList {
+  const remainingItems = list.items.filter(({ checked }) => !checked);
+  const items = getComparisonItems(remainingItems);
+  return scope === "remaining" && items.length > 0
+    ? { list, scope, listItems: remainingItems, items }
+    : {
+        list,
+        scope: "all",
+        listItems: list.items,
+        items: getComparisonItems(list.items),
+      };
+}
 
 function PremiumRequiredState(): ReactNode {
-  const { t } = useTranslation("lists");
+  const { t } = useTranslation("comparison");
   const router = useRouter();
   const { entitlements } = usePremium();
   if (!entitlements.data)
@@ -31,10 +55,10 @@ function PremiumRequiredState(): ReactNode {
     <EmptyState
       illustration="map"
       icon="crown"
-      title={t("comparison.premiumTitle")}
-      message={t("comparison.premiumMessage")}
+      title={t("premiumTitle")}
+      message={t("premiumMessage")}
       action={{
-        label: t("comparison.premiumAction"),
+        label: t("premiumAction"),
         onPress: () => router.push("/paywall"),
       }}
     />
@@ -42,15 +66,15 @@ function PremiumRequiredState(): ReactNode {
 }
 
 function NoProductsState({ list }: { list: ShoppingList }): ReactNode {
-  const { t } = useTranslation("lists");
+  const { t } = useTranslation("comparison");
   return (
     <>
       <EmptyState
         illustration="search"
-        title={t("comparison.noProductsTitle")}
-        message={t("comparison.noProductsMessage")}
+        title={t("noProductsTitle")}
+        message={t("noProductsMessage")}
       />
-      <ExcludedItems list={list} />
+      <ExcludedItems listId={list.id} items={list.items} />
     </>
   );
 }
@@ -67,11 +91,13 @@ export function ComparisonGate({
   children,
 }: ComparisonGateProps): ReactNode {
   const { isPremium } = usePremium();
+  const { scope } = useLocalSearchParams<{ scope?: string }>();
   return (
     <ListLoader listId={listId} variant="compact">
       {(list) => {
-        const items = getComparisonItems(list.items);
-        if (isPremium && items.length > 0) return children({ list, items });
+        const comparedList = selectItems(list, scope);
+        if (isPremium && comparedList.items.length > 0)
+          return children(comparedList);
         return (
           <Screen variant="compact" title={list.name}>
             {isPremium ? (

@@ -1,92 +1,88 @@
-import type { RankedStore } from "@notinha/domain/lists/comparison";
-import { partition } from "es-toolkit";
+import {
+  type Comparison,
+  type ComparisonView,
+  comparisonViewSchema,
+  getDefaultView,
+  type NearbyStore,
+} from "@notinha/domain/lists/comparison";
 import { useLocalSearchParams, useRouter } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Banner } from "@/components/ui/banner";
 import { EmptyState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
 import { ListScreen } from "@/components/ui/list-screen";
 import { Footnote } from "@/components/ui/section";
+import { SegmentedControl } from "@/components/ui/segmented-control";
 import { SkeletonRows } from "@/components/ui/skeleton";
-import { useComparison } from "@/hooks/lists/use-comparison";
 import { useArea } from "@/hooks/accounts/use-user";
+import { useComparison } from "@/hooks/lists/use-comparison";
 import { useOpenTab } from "@/hooks/ui/use-open-tab";
 
-import { CheapestStoreCard } from "./cheapest-store-card";
 import { type ComparedList, ComparisonGate } from "./comparison-gate";
 import { ComparisonSkeleton } from "./comparison-skeleton";
+import { useCurrentView, useEstimateView } from "./comparison-views";
 import { ExcludedItems } from "./excluded-items";
-import { RankedStoreRow } from "./ranked-store-row";
-import { StorePairRow } from "./store-pair-row";
+import { ScopeChips } from "./scope-chips";
+
+const EMPTY_COMPARISON: Comparison = {
+  current: { ranking: [], savingCents: null, bestPair: null },
+  estimate: {
+    ranking: [],
+    unpricedItemIds: [],
+    typicalTotalCents: null,
+    bestPair: null,
+  },
+  nextPageIndex: null,
+};
 
 function NoPricesState(): ReactNode {
-  const { t } = useTranslation("lists");
+  const { t } = useTranslation("comparison");
   const router = useRouter();
   const openTab = useOpenTab();
   const { radiusKm } = useArea();
   return (
     <EmptyState
       illustration="map"
-      title={t("comparison.noPricesTitle")}
-      message={t("comparison.noPricesMessage", { radiusKm })}
+      title={t("noPricesTitle")}
+      message={t("noPricesMessage", { radiusKm })}
       action={{
-        label: t("comparison.changeRadius"),
+        label: t("changeRadius"),
         onPress: () => router.push("/radius"),
       }}
       secondaryAction={{
-        label: t("comparison.scanReceipt"),
+        label: t("scanReceipt"),
         onPress: () => openTab("/scan"),
       }}
     />
   );
 }
 
-function StoreRanking({ list, items }: ComparedList): ReactNode {
-  const { t } = useTranslation("lists");
+function StoreRanking(comparedList: ComparedList): ReactNode {
+  const { list, items, listItems, scope } = comparedList;
+  const { t } = useTranslation("comparison");
   const router = useRouter();
-  const { radiusKm } = useArea();
-  const comparison = useComparison(items);
-  const { ranking = [], bestPair, savingCents = null } = comparison.data ?? {};
-  const itemCount = items.length;
-  const [[cheapestStore = null, ...completeStores], partialStores] = partition(
-    ranking,
-    ({ pricedItemCount }) => pricedItemCount === itemCount,
-  );
+  const remote = useComparison(items);
+  const comparison = remote.data ?? EMPTY_COMPARISON;
+  const [chosenView, setChosenView] = useState<ComparisonView | null>(null);
+  const view = chosenView ?? getDefaultView(comparison, items.length);
+  const hasPrices =
+    comparison.current.ranking.length + comparison.estimate.ranking.length > 0;
 
-  function openBreakdown(stores: Pick<RankedStore, "store">[]): void {
+  function openBreakdown(stores: NearbyStore[]): void {
     const storeIds = stores.map(({ store }) => store.id).join();
-    router.push(`/breakdown/${list.id}?storeIds=${storeIds}`);
+    router.push({
+      pathname: "/breakdown/[id]",
+      params: { id: list.id, storeIds, view, scope },
+    });
   }
 
-  const summary = (
-    <>
-      {cheapestStore ? (
-        <CheapestStoreCard
-          rankedStore={cheapestStore}
-          savingCents={savingCents}
-          onPress={() => openBreakdown([cheapestStore])}
-        />
-      ) : (
-        <Banner
-          tone="neutral"
-          icon="information-outline"
-          title={t("comparison.noCompleteStoreTitle")}
-          message={t("comparison.noCompleteStoreMessage")}
-        />
-      )}
-      {bestPair && (
-        <StorePairRow
-          pair={bestPair}
-          itemCount={itemCount}
-          cheapestStore={cheapestStore}
-          onPress={() => openBreakdown(bestPair.stores)}
-        />
-      )}
-      <ExcludedItems list={list} isCollapsible />
-    </>
-  );
+  const input = { ...comparedList, comparison, onOpen: openBreakdown };
+  const views = {
+    current: useCurrentView(input),
+    estimate: useEstimateView(input),
+  };
+  const { summary, notes, sections, footnote } = views[view];
 
   return (
     <ListScreen
@@ -95,46 +91,42 @@ function StoreRanking({ list, items }: ComparedList): ReactNode {
       actions={
         <IconButton
           icon="tune-variant"
-          label={t("comparison.changeRadius")}
+          label={t("changeRadius")}
           onPress={() => router.push("/radius")}
         />
       }
-      remote={comparison}
+      remote={remote}
       skeleton={<ComparisonSkeleton />}
-      listHeader={ranking.length > 0 && summary}
-      sections={[
-        {
-          key: "complete",
-          title: t("comparison.complete"),
-          items: completeStores,
-        },
-        {
-          key: "partial",
-          title: t("comparison.partial"),
-          items: partialStores,
-        },
-      ]}
-      getKey={({ store }) => store.id}
-      renderItem={(rankedStore) => (
-        <RankedStoreRow
-          rankedStore={rankedStore}
-          itemCount={itemCount}
-          cheapestTotalCents={cheapestStore?.totalCents ?? 0}
-          onPress={() => openBreakdown([rankedStore])}
-        />
-      )}
-      empty={ranking.length === 0 && <NoPricesState />}
-      onEndReached={comparison.loadNextPage}
+      listHeader={
+        <>
+          <ScopeChips list={list} scope={scope} />
+          {hasPrices && (
+            <>
+              {summary}
+              <SegmentedControl
+                options={comparisonViewSchema.options.map((value) => ({
+                  value,
+                  label: t(`views.${value}`),
+                }))}
+                value={view}
+                onValueChange={setChosenView}
+              />
+              {notes}
+              <ExcludedItems listId={list.id} items={listItems} isCollapsible />
+            </>
+          )}
+        </>
+      }
+      sections={sections}
+      getKey={({ storeId }) => storeId}
+      renderItem={({ content }) => content}
+      empty={!hasPrices && <NoPricesState />}
+      onEndReached={remote.loadNextPage}
       listFooter={
-        comparison.isLoadingNextPage ? (
+        remote.isLoadingNextPage ? (
           <SkeletonRows rowCount={2} leadingShape="circle" />
         ) : (
-          ranking.length > 0 && (
-            <Footnote>
-              {t("comparison.basis", { radiusKm })}
-              {savingCents ? ` ${t("comparison.savingBasis")}` : ""}
-            </Footnote>
-          )
+          hasPrices && <Footnote>{footnote}</Footnote>
         )
       }
     />

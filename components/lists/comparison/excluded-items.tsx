@@ -1,4 +1,4 @@
-import type { ShoppingList } from "@notinha/domain/lists/shopping-list";
+import type { ListItem } from "@notinha/domain/lists/shopping-list";
 import { useRouter } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -13,28 +13,30 @@ import { Text } from "@/components/ui/text";
 import { useSubjectName } from "@/hooks/lists/use-subject-name";
 
 type ExcludedItemsProps = {
-  list: ShoppingList;
+  listId: string;
+  items: ListItem[];
   /** Shows the items as one row until it is pressed, which keeps the ranking in view. */
   isCollapsible?: boolean;
 };
 
 /** Names the free-text items, which have no prices, and offers to pick a product for each. */
 export function ExcludedItems({
-  list,
+  listId,
+  items: listItems,
   isCollapsible = false,
 }: ExcludedItemsProps): ReactNode {
-  const { t } = useTranslation("lists");
+  const { t } = useTranslation("comparison");
   const router = useRouter();
   const getSubjectName = useSubjectName();
   const [isExpanded, setIsExpanded] = useState(!isCollapsible);
-  const items = list.items.filter(({ subject }) => subject.type === "freeText");
+  const items = listItems.filter(({ subject }) => subject.type === "freeText");
   const [firstItem] = items;
   if (!firstItem) return null;
 
   function openProductPicker(itemId: string): void {
     router.push({
       pathname: "/list-product",
-      params: { listId: list.id, itemId },
+      params: { listId, itemId },
     });
   }
 
@@ -44,7 +46,7 @@ export function ExcludedItems({
       <RowGroup>
         <Row
           leading={<IconTile icon="pencil-outline" accent="amber" />}
-          title={t("comparison.excludedCount", { count: items.length })}
+          title={t("excluded.count", { count: items.length })}
           subtitle={
             <Text variant="caption" color="secondaryText" numberOfLines={2}>
               {items.map(({ subject }) => getSubjectName(subject)).join(", ")}
@@ -60,13 +62,13 @@ export function ExcludedItems({
     );
   }
   return (
-    <Section title={t("comparison.excluded")}>
+    <Section title={t("excluded.title")}>
       <RowGroup>
         {items.map(({ id: itemId, subject }) => (
           <SubjectRow
             key={itemId}
             subject={subject}
-            subtitle={t("detail.chooseProduct")}
+            subtitle={t("excluded.chooseProduct")}
             hasChevron
             onPress={() => openProductPicker(itemId)}
           />

@@ -8,6 +8,7 @@ import { Price } from "@/components/ui/price";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Row } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
+import { useStoreDetails } from "@/hooks/lists/use-store-details";
 import { useFormat } from "@/hooks/ui/use-format";
 import { useIsLayoutNarrow } from "@/hooks/ui/use-is-layout-narrow";
 import { joinDetails } from "@/libs/format/join-details";
@@ -16,25 +17,28 @@ import { SIZES, SPACING } from "@/libs/theme/tokens";
 type RankedStoreRowProps = {
   rankedStore: RankedStore;
   itemCount: number;
-  cheapestTotalCents: number;
+  ranking: RankedStore[];
   onPress: () => void;
 };
 
 export function RankedStoreRow({
-  rankedStore: { store, distanceMeters, totalCents, pricedItemCount },
+  rankedStore,
   itemCount,
-  cheapestTotalCents,
+  ranking,
   onPress,
 }: RankedStoreRowProps): ReactNode {
-  const { t } = useTranslation("lists");
-  const { formatDistance, formatPrice } = useFormat();
+  const { t } = useTranslation("comparison");
+  const { formatPrice } = useFormat();
+  const getStoreDetails = useStoreDetails(ranking);
+  const { store, totalCents, pricedItemCount } = rankedStore;
+  const cheapestTotalCents = ranking[0]?.totalCents ?? 0;
   const isNarrow = useIsLayoutNarrow();
   const isComplete = pricedItemCount === itemCount;
   const counts = { pricedItemCount, itemCount };
 
   function describeTotal(): string {
-    if (!isComplete) return t("comparison.partialTotal");
-    if (totalCents === cheapestTotalCents) return t("comparison.sameTotal");
+    if (!isComplete) return t("current.partialTotal");
+    if (totalCents === cheapestTotalCents) return t("current.sameTotal");
     return `+ ${formatPrice(totalCents - cheapestTotalCents)}`;
   }
 
@@ -46,15 +50,12 @@ export function RankedStoreRow({
         <View style={styles.coverage}>
           <ProgressBar
             progress={pricedItemCount / itemCount}
-            label={t("comparison.coverageLabel", counts)}
+            label={t("coverageLabel", counts)}
             color={isComplete ? "primary" : "warningAccent"}
             style={styles.bar}
           />
           <Text variant="caption" color="secondaryText">
-            {joinDetails(
-              t("comparison.coverage", counts),
-              formatDistance(distanceMeters, store.locationPrecision),
-            )}
+            {joinDetails(t("coverage", counts), getStoreDetails(rankedStore))}
           </Text>
         </View>
       }

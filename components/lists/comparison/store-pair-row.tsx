@@ -1,4 +1,8 @@
-import type { RankedStore, StorePair } from "@notinha/domain/lists/comparison";
+import type {
+  ComparisonView,
+  StorePair,
+} from "@notinha/domain/lists/comparison";
+import { formatStoreLabel } from "@notinha/domain/stores/branch-label";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -9,40 +13,44 @@ import { useFormat } from "@/hooks/ui/use-format";
 
 type StorePairRowProps = {
   pair: StorePair;
+  view: ComparisonView;
   itemCount: number;
-  /** Null when no single store has the whole list. */
-  cheapestStore: RankedStore | null;
+  /** The best single store's total. Null when no store has every item. */
+  bestTotalCents: number | null;
   onPress: () => void;
 };
 
 export function StorePairRow({
   pair: { stores, totalCents, pricedItemCount },
+  view,
   itemCount,
-  cheapestStore,
+  bestTotalCents,
   onPress,
 }: StorePairRowProps): ReactNode {
-  const { t } = useTranslation("lists");
-  const { formatPrice } = useFormat();
+  const { t } = useTranslation("comparison");
+  const { formatEstimate, formatPrice } = useFormat();
+  const formatTotal = view === "estimate" ? formatEstimate : formatPrice;
+  const [{ store: first }, { store: second }] = stores;
   const names = {
-    firstName: stores[0].store.name,
-    secondName: stores[1].store.name,
+    firstName: formatStoreLabel(first, [second]),
+    secondName: formatStoreLabel(second, [first]),
   };
 
   function describeBenefit(): string {
-    if (cheapestStore) {
-      const price = formatPrice(cheapestStore.totalCents - totalCents);
-      return t("comparison.pairSaving", { ...names, price });
+    if (bestTotalCents !== null) {
+      const price = formatTotal(bestTotalCents - totalCents);
+      return t("pair.saving", { ...names, price });
     }
     return pricedItemCount === itemCount
-      ? t("comparison.pairCompletes", names)
-      : t("comparison.pairPartial", { ...names, pricedItemCount, itemCount });
+      ? t("pair.completes", names)
+      : t("pair.partial", { ...names, pricedItemCount, itemCount });
   }
 
   return (
     <RowGroup>
       <Row
         leading={<IconTile icon="call-split" accent="green" />}
-        title={t("comparison.pairTitle", { price: formatPrice(totalCents) })}
+        title={t("pair.title", { price: formatTotal(totalCents) })}
         subtitle={describeBenefit()}
         hasChevron
         onPress={onPress}

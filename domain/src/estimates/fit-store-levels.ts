@@ -5,15 +5,23 @@ import type { FittedStoreLevel } from "./store-level";
 
 /*
  * log price = product level + store level + noise, and a store's level = its chain's + its own part.
- * The deviations below are those of the natural logarithm.
+ * The deviations below are those of the natural logarithm, rounded from three months of shelf prices at
+ * 65 supermarkets. That of a category is assumed.
  */
-const CHAIN_DEVIATION = 0.06;
-const BRANCH_DEVIATION = 0.025;
-const CATEGORY_DEVIATION = 0.05;
-const NOISE_DEVIATION = 0.15;
+const CHAIN_DEVIATION = 0.08;
+const BRANCH_DEVIATION = 0.02;
+const CATEGORY_DEVIATION = 0.07;
+const NOISE_DEVIATION = 0.2;
 /** A promotion or a misread pack size counts for no more than this. */
 const MAX_RESIDUAL = 0.4;
 const PASS_COUNT = 8;
+
+export const UNKNOWN_STORE_LEVEL: FittedStoreLevel = {
+  logRatio: 0,
+  standardError: Math.hypot(CHAIN_DEVIATION, BRANCH_DEVIATION),
+  priceCount: 0,
+  categories: {},
+};
 
 /** One product's latest price at each store that has one. */
 export type ProductSamples = {
@@ -48,12 +56,12 @@ function listResiduals(
   });
 }
 
-/** Shrinks each branch's mean residual toward the chain's, and the chain's toward typical. */
+/** Shrinks each branch's mean residual toward the chain's, and the chain's toward typical. A branch without prices has its chain's level. */
 function fitChain(branches: [string, Residual[]][]): [string, Level][] {
   const means = branches.map(([storeId, residuals]) => {
     const variance =
       BRANCH_DEVIATION ** 2 + NOISE_DEVIATION ** 2 / residuals.length;
-    const mean = meanBy(residuals, ({ value }) => value);
+    const mean = residuals.length && meanBy(residuals, ({ value }) => value);
     return { storeId, priceCount: residuals.length, mean, variance };
   });
   const chainVariance =
@@ -88,14 +96,17 @@ function fitCategories(
 }
 
 /**
- * Returns the level of each store that shares a product with another store, by store id.
- * A store without an entry in `chainIds` is a chain of its own.
+ * Returns the level of each store whose chain shares a product with another store, by store id.
+ * `chainIds` has every store's chain, or null for an independent store.
  */
 export function fitStoreLevels(
   products: ProductSamples[],
   chainIds: Map<string, string | null>,
 ): Map<string, FittedStoreLevel> {
   const sharedProducts = products.filter(({ prices }) => prices.length > 1);
+  const chains = Object.values(
+    groupBy([...chainIds.keys()], (id) => chainIds.get(id) ?? id),
+  );
   let levels = new Map<string, Level>();
   let residualsByStoreId: Record<string, Residual[]> = {};
   for (let pass = 0; pass < PASS_COUNT; pass++) {
@@ -103,11 +114,13 @@ export function fitStoreLevels(
       listResiduals(sharedProducts, levels),
       ({ storeId }) => storeId,
     );
-    const chains = groupBy(
-      Object.entries(residualsByStoreId),
-      ([storeId]) => chainIds.get(storeId) ?? storeId,
+    levels = new Map(
+      chains.flatMap((storeIds) =>
+        storeIds.some((id) => id in residualsByStoreId)
+          ? fitChain(storeIds.map((id) => [id, residualsByStoreId[id] ?? []]))
+          : [],
+      ),
     );
-    levels = new Map(Object.values(chains).flatMap(fitChain));
   }
   return new Map(
     [...levels].map(([storeId, level]) => [

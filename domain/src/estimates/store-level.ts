@@ -6,7 +6,7 @@ import {
   productCategorySchema,
 } from "../products/product";
 
-/** A price differs from its store's level by about 15%, so fewer prices leave an error above 4%. */
+/** A price differs from its store's level by about 17%, so fewer prices leave an error above 4%. */
 export const MIN_LEVEL_PRICE_COUNT = 15;
 
 /** How a store's prices compare with the typical ones, as the natural logarithm of their ratio. */

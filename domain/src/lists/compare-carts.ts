@@ -1,25 +1,26 @@
 import { isNotNil, minBy, orderBy, sum, sumBy, zip } from "es-toolkit";
 
-import { multiplyPrice } from "../primitives";
+import type { CartLine } from "../estimates/cart-line";
 import { findBestPair, type LineTotals } from "./best-pair";
-import {
-  type BreakdownLine,
-  type Cart,
-  type Comparison,
-  type ComparisonItem,
-  type NearbyStore,
-  type Offer,
-  type RankedStore,
-  RANKING_PAGE_SIZE,
-  type StoreBreakdown,
-  type StorePair,
+import type {
+  Cart,
+  ComparisonItem,
+  CurrentComparison,
+  NearbyStore,
+  RankedStore,
+  StoreBreakdown,
+  StorePair,
 } from "./comparison";
 import { getItemId } from "./list-item";
 
-/** `offers` has one entry for each item, null where the store has no current price. */
-export type StoreOffers = NearbyStore & { offers: (Offer | null)[] };
+/** `lines` has one entry for each item, null where the store has no price. */
+export type StoreLines = NearbyStore & { lines: (CartLine | null)[] };
 
-type StoreCart = RankedStore & { lineTotals: LineTotals };
+type StoreCart = RankedStore & StoreLines;
+
+function listLineTotals({ lines }: StoreLines): LineTotals {
+  return lines.map((line) => line?.totalCents ?? null);
+}
 
 function sumCart(lineTotals: LineTotals): Cart {
   const pricedTotals = lineTotals.filter(isNotNil);
@@ -30,17 +31,11 @@ function sumCart(lineTotals: LineTotals): Cart {
 }
 
 /** Full coverage first, by total; then partial coverage, by coverage and total. The nearer store wins a tie. */
-function rankStores(
-  items: ComparisonItem[],
-  stores: StoreOffers[],
-): StoreCart[] {
-  const carts = stores.map(({ store, distanceMeters, offers }) => {
-    const lineTotals = items.map(({ qty }, index) => {
-      const offer = offers[index];
-      return offer ? multiplyPrice(qty, offer.unitPriceCents) : null;
-    });
-    return { store, distanceMeters, lineTotals, ...sumCart(lineTotals) };
-  });
+function rankStores(stores: StoreLines[]): StoreCart[] {
+  const carts = stores.map((store) => ({
+    ...store,
+    ...sumCart(listLineTotals(store)),
+  }));
   return orderBy(
     carts.filter(({ pricedItemCount }) => pricedItemCount > 0),
     ["pricedItemCount", "totalCents", "distanceMeters"],
@@ -48,23 +43,30 @@ function rankStores(
   );
 }
 
-/** A pair is offered when it prices more items than the first store, or the whole list for less. */
-function findStorePair(
-  ranking: StoreCart[],
-  itemCount: number,
-): StorePair | null {
-  const indexes = findBestPair(ranking.map(({ lineTotals }) => lineTotals));
+/** Returns the two stores that together price the most items at the lowest total, when they beat every single store. */
+export function findStorePair(ranking: StoreLines[]): StorePair | null {
+  const indexes = findBestPair(ranking.map(listLineTotals));
   const [first, second] = indexes?.map((index) => ranking[index]) ?? [];
   if (!first || !second) return null;
 
   const cart = sumCart(
-    zip(first.lineTotals, second.lineTotals).map(
+    zip(listLineTotals(first), listLineTotals(second)).map(
       (totals) => minBy(totals.filter(isNotNil), (total) => total) ?? null,
     ),
   );
-  const isComplete = cart.pricedItemCount === itemCount;
-  const addsItems = cart.pricedItemCount > (ranking[0]?.pricedItemCount ?? 0);
-  return isComplete || addsItems ? { ...cart, stores: [first, second] } : null;
+  return { ...cart, stores: [first, second] };
+}
+
+/** A pair is offered when it prices more items than the first store, or the whole list for less. */
+function findUsefulPair(
+  ranking: StoreCart[],
+  itemCount: number,
+): StorePair | null {
+  const pair = findStorePair(ranking);
+  if (!pair) return null;
+  const isComplete = pair.pricedItemCount === itemCount;
+  const addsItems = pair.pricedItemCount > (ranking[0]?.pricedItemCount ?? 0);
+  return isComplete || addsItems ? pair : null;
 }
 
 function getSavingCents(
@@ -80,47 +82,44 @@ function getSavingCents(
     : null;
 }
 
-/** Returns one page of the ranking. Only the first page has `bestPair`. */
 export function compareCarts(
-  items: ComparisonItem[],
-  stores: StoreOffers[],
-  pageIndex: number,
-): Comparison {
-  const ranking = rankStores(items, stores);
-  const pageEnd = (pageIndex + 1) * RANKING_PAGE_SIZE;
+  stores: StoreLines[],
+  itemCount: number,
+): CurrentComparison {
+  const ranking = rankStores(stores);
   return {
-    itemCount: items.length,
-    ranking: ranking.slice(pageEnd - RANKING_PAGE_SIZE, pageEnd),
-    nextPageIndex: pageEnd < ranking.length ? pageIndex + 1 : null,
-    savingCents: getSavingCents(ranking, items.length),
-    bestPair: pageIndex === 0 ? findStorePair(ranking, items.length) : null,
+    ranking,
+    savingCents: getSavingCents(ranking, itemCount),
+    bestPair: findUsefulPair(ranking, itemCount),
   };
+}
+
+export function createBreakdown(
+  items: ComparisonItem[],
+  storeLines: StoreLines,
+): StoreBreakdown {
+  const lines = items.flatMap(({ subject }, index) => {
+    const line = storeLines.lines[index];
+    return line ? { ...line, itemId: getItemId(subject) } : [];
+  });
+  const totalCents = sumBy(lines, (line) => line.totalCents);
+  return { ...storeLines, totalCents, lines };
 }
 
 /** Assigns each item to the cheapest of `stores`, and to the first of them on a tie. */
 export function splitCart(
   items: ComparisonItem[],
-  stores: StoreOffers[],
-  productNames: Map<string, string>,
+  stores: StoreLines[],
 ): StoreBreakdown[] {
   const cheapestStores = items.map((_item, index) =>
-    minBy(stores, ({ offers }) => offers[index]?.unitPriceCents ?? Infinity),
+    minBy(stores, ({ lines }) => lines[index]?.totalCents ?? Infinity),
   );
-  return stores.map((storeOffers) => {
-    const { store, distanceMeters, offers } = storeOffers;
-    const lines = items.flatMap(({ subject, qty }, index): BreakdownLine[] => {
-      const offer = offers[index];
-      if (!offer || cheapestStores[index] !== storeOffers) return [];
-      return [
-        {
-          ...offer,
-          itemId: getItemId(subject),
-          productName: productNames.get(offer.productId) ?? "",
-          totalCents: multiplyPrice(qty, offer.unitPriceCents),
-        },
-      ];
-    });
-    const totalCents = sumBy(lines, (line) => line.totalCents);
-    return { store, distanceMeters, totalCents, lines };
-  });
+  return stores.map((store) =>
+    createBreakdown(items, {
+      ...store,
+      lines: store.lines.map((line, index) =>
+        cheapestStores[index] === store ? line : null,
+      ),
+    }),
+  );
 }

@@ -1,14 +1,13 @@
 import { z } from "zod";
 
-import {
-  centsSchema,
-  idSchema,
-  localDateSchema,
-  priceCentsSchema,
-  quantitySchema,
-} from "../primitives";
+import { cartLineSchema } from "../estimates/cart-line";
+import { centsSchema, quantitySchema } from "../primitives";
 import { storeSummarySchema } from "../stores/store";
-import { comparableSubjectSchema, type ItemContent } from "./list-item";
+import {
+  comparableSubjectSchema,
+  type ItemContent,
+  itemIdSchema,
+} from "./list-item";
 
 /** Keeps a response below 100 KB, even when every name and address has the maximum length. */
 export const RANKING_PAGE_SIZE = 50;
@@ -18,14 +17,6 @@ export const comparisonItemSchema = z.object({
   qty: quantitySchema,
 });
 export type ComparisonItem = z.infer<typeof comparisonItemSchema>;
-
-/** A store's cheapest current price for an item. For an any-brand item, `productId` is the chosen product. */
-export const offerSchema = z.object({
-  productId: idSchema,
-  unitPriceCents: priceCentsSchema,
-  observedAt: localDateSchema,
-});
-export type Offer = z.infer<typeof offerSchema>;
 
 const nearbyStoreSchema = z.object({
   store: storeSummarySchema,
@@ -48,21 +39,56 @@ const storePairSchema = cartSchema.extend({
 });
 export type StorePair = z.infer<typeof storePairSchema>;
 
-export const comparisonSchema = z.object({
-  itemCount: z.int(),
+const currentComparisonSchema = z.object({
   ranking: z.array(rankedStoreSchema),
-  nextPageIndex: z.int().nullable(),
   /** The highest full-coverage total minus the lowest. Null with fewer than two such stores. */
   savingCents: centsSchema.nullable(),
   bestPair: storePairSchema.nullable(),
 });
+export type CurrentComparison = z.infer<typeof currentComparisonSchema>;
+
+const totalRangeSchema = z.object({
+  totalCents: centsSchema,
+  minTotalCents: centsSchema,
+  maxTotalCents: centsSchema,
+});
+export type TotalRange = z.infer<typeof totalRangeSchema>;
+
+const estimatedStoreSchema = nearbyStoreSchema.extend({
+  ...totalRangeSchema.shape,
+  /** How many lines have a current price, an older one, or none of the store's own. */
+  priceCounts: z.object({
+    current: z.int(),
+    older: z.int(),
+    estimated: z.int(),
+  }),
+  hasEnoughEvidence: z.boolean(),
+});
+export type EstimatedStore = z.infer<typeof estimatedStoreSchema>;
+
+const estimatedComparisonSchema = z.object({
+  /** The stores with enough evidence first, each part by total. */
+  ranking: z.array(estimatedStoreSchema),
+  /** The items that have no price at any store, and that the totals therefore leave out. */
+  unpricedItemIds: z.array(itemIdSchema),
+  /** The median total of the stores with enough evidence. Null with fewer than two. */
+  typicalTotalCents: centsSchema.nullable(),
+  bestPair: storePairSchema.nullable(),
+});
+export type EstimatedComparison = z.infer<typeof estimatedComparisonSchema>;
+
+/** Both rankings are paged together. */
+export const comparisonSchema = z.object({
+  current: currentComparisonSchema,
+  estimate: estimatedComparisonSchema,
+  nextPageIndex: z.int().nullable(),
+});
 export type Comparison = z.infer<typeof comparisonSchema>;
 
-const breakdownLineSchema = offerSchema.extend({
-  itemId: z.string(),
-  productName: z.string(),
-  totalCents: centsSchema,
-});
+export const comparisonViewSchema = z.enum(["estimate", "current"]);
+export type ComparisonView = z.infer<typeof comparisonViewSchema>;
+
+const breakdownLineSchema = cartLineSchema.extend({ itemId: itemIdSchema });
 export type BreakdownLine = z.infer<typeof breakdownLineSchema>;
 
 /** What to buy at one store. */
@@ -76,5 +102,23 @@ export type StoreBreakdown = z.infer<typeof storeBreakdownSchema>;
 export function getComparisonItems(items: ItemContent[]): ComparisonItem[] {
   return items.flatMap(({ subject, qty }) =>
     subject.type === "freeText" ? [] : [{ subject, qty }],
+  );
+}
+
+/** Comparison opens on current prices when a store has one for every item. */
+export function getDefaultView(
+  { current }: Comparison,
+  itemCount: number,
+): ComparisonView {
+  const isCovered = current.ranking[0]?.pricedItemCount === itemCount;
+  return isCovered ? "current" : "estimate";
+}
+
+/** Returns whether each total is within the other's range. */
+export function areTotalsAlike(first: TotalRange, second: TotalRange): boolean {
+  const includes = (range: TotalRange, cents: number): boolean =>
+    range.minTotalCents <= cents && cents <= range.maxTotalCents;
+  return (
+    includes(first, second.totalCents) && includes(second, first.totalCents)
   );
 }

@@ -5,19 +5,12 @@ import { areaSchema } from "../geography/area";
 import { emptySchema, type OperationContracts } from "../operation";
 import { idSchema, priceCentsSchema } from "../primitives";
 import {
-  comparisonItemSchema,
-  comparisonSchema,
-  offerSchema,
-  storeBreakdownSchema,
-} from "./comparison";
-import {
   inviteLinkSchema,
   invitePreviewSchema,
   inviteStatusSchema,
 } from "./invite";
 import { listEditSchema } from "./list-edit";
 import { comparableSubjectSchema, MAX_FREE_TEXT_LENGTH } from "./list-item";
-import { MAX_LIST_ITEM_COUNT } from "./shopping-list";
 
 export const LIST_ERROR_CODES = [
   "listUnavailable",
@@ -33,12 +26,6 @@ const itemSuggestionSchema = z.object({
   lowestPriceCents: priceCentsSchema.nullable(),
 });
 export type ItemSuggestion = z.infer<typeof itemSuggestionSchema>;
-
-/** The request carries the items, so that edits which are still queued are compared too. */
-const comparisonInputSchema = z.object({
-  items: z.array(comparisonItemSchema).min(1).max(MAX_LIST_ITEM_COUNT),
-  area: areaSchema,
-});
 
 export const listOperations = {
   editList: {
@@ -78,32 +65,5 @@ export const listOperations = {
       area: areaSchema,
     }),
     output: z.object({ suggestions: z.array(itemSuggestionSchema) }),
-  },
-  getLowestPrices: {
-    access: "user",
-    dependsOn: ["prices"],
-    input: z.object({
-      subjects: z.array(comparableSubjectSchema).max(MAX_LIST_ITEM_COUNT),
-      area: areaSchema,
-    }),
-    output: z.object({
-      offersByItemId: z.record(z.string(), offerSchema.nullable()),
-    }),
-  },
-  compareStores: {
-    access: "premium",
-    dependsOn: ["prices", "stores"],
-    input: comparisonInputSchema.extend({
-      pageIndex: z.int().min(0).max(1000),
-    }),
-    output: comparisonSchema,
-  },
-  getCartBreakdown: {
-    access: "premium",
-    dependsOn: ["prices", "stores"],
-    input: comparisonInputSchema.extend({
-      storeIds: z.array(idSchema).min(1).max(2),
-    }),
-    output: z.object({ stores: z.array(storeBreakdownSchema) }),
   },
 } satisfies OperationContracts;

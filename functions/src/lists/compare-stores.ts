@@ -1,13 +1,38 @@
+import { estimateCarts } from "@notinha/domain/estimates/estimate-carts";
+import { getDistanceMeters } from "@notinha/domain/geography/distance";
 import { compareCarts } from "@notinha/domain/lists/compare-carts";
-import type { listOperations } from "@notinha/domain/lists/operations";
+import { compareEstimates } from "@notinha/domain/lists/compare-estimates";
+import { RANKING_PAGE_SIZE } from "@notinha/domain/lists/comparison";
+import type { comparisonOperations } from "@notinha/domain/lists/comparison-operations";
 
 import type { OperationHandler } from "../core/feature";
-import { readAreaOffers } from "./store-offers";
+import { listCurrentLines, readListPrices } from "./list-prices";
 
 export const compareStores: OperationHandler<
-  typeof listOperations.compareStores
+  typeof comparisonOperations.compareStores
 > = async (services, _user, { items, area, pageIndex }) => {
-  const subjects = items.map(({ subject }) => subject);
-  const stores = await readAreaOffers(services, subjects, area);
-  return compareCarts(items, stores, pageIndex);
+  const prices = await readListPrices(services, items, area);
+  const current = compareCarts(
+    listCurrentLines(prices, prices.stores, area),
+    items.length,
+  );
+  const estimate = compareEstimates(
+    items,
+    estimateCarts(prices).map((cart) => ({
+      ...cart,
+      distanceMeters: getDistanceMeters(area, cart.store),
+    })),
+  );
+
+  const pageStart = pageIndex * RANKING_PAGE_SIZE;
+  const pageEnd = pageStart + RANKING_PAGE_SIZE;
+  const storeCount = Math.max(current.ranking.length, estimate.ranking.length);
+  return {
+    current: { ...current, ranking: current.ranking.slice(pageStart, pageEnd) },
+    estimate: {
+      ...estimate,
+      ranking: estimate.ranking.slice(pageStart, pageEnd),
+    },
+    nextPageIndex: pageEnd < storeCount ? pageIndex + 1 : null,
+  };
 };

@@ -2,12 +2,9 @@ import type { listOperations } from "@notinha/domain/lists/operations";
 
 import type { Feature } from "../core/feature";
 import { acceptInvite } from "./accept-invite";
-import { compareStores } from "./compare-stores";
 import { createInvite } from "./create-invite";
 import { deleteOldInvites } from "./delete-old-invites";
 import { editList } from "./edit-list";
-import { getCartBreakdown } from "./get-cart-breakdown";
-import { getLowestPrices } from "./get-lowest-prices";
 import { createInviteRouter } from "./invite-page";
 import { describeInvite } from "./invite-records";
 import { suggestListItems } from "./suggest-list-items";
@@ -20,9 +17,6 @@ export const listFeature: Feature<typeof listOperations> = {
       describeInvite(services, link, user.id),
     acceptInvite,
     suggestListItems,
-    getLowestPrices,
-    compareStores,
-    getCartBreakdown,
   },
   createWebRouter: createInviteRouter,
   maintenanceTasks: [deleteOldInvites],

@@ -1,39 +1,79 @@
 import { AppError } from "@notinha/domain/errors";
-import { getCellId } from "@notinha/domain/geography/cells";
-import { splitCart } from "@notinha/domain/lists/compare-carts";
-import type { listOperations } from "@notinha/domain/lists/operations";
-import { groupBy, uniq } from "es-toolkit";
+import {
+  createItemEstimators,
+  estimateCart,
+} from "@notinha/domain/estimates/estimate-carts";
+import type { Area } from "@notinha/domain/geography/area";
+import { getDistanceMeters } from "@notinha/domain/geography/distance";
+import {
+  createBreakdown,
+  splitCart,
+  type StoreLines,
+} from "@notinha/domain/lists/compare-carts";
+import type { comparisonOperations } from "@notinha/domain/lists/comparison-operations";
+import type { AreaStore } from "@notinha/domain/stores/store";
+import { isStoreInArea } from "@notinha/domain/stores/store-area";
+import { uniq } from "es-toolkit";
 
-import type { OperationHandler } from "../core/feature";
-import { listStoresInArea } from "../stores/store-cells";
-import { readStoreOffers } from "./store-offers";
-import { listProductsBySubject } from "./subject-products";
+import type { OperationHandlers } from "../core/feature";
+import { requireStore } from "../stores/find-store";
+import {
+  listCurrentLines,
+  type ListPrices,
+  readListPrices,
+} from "./list-prices";
 
-/** Reads prices only in the cells of `storeIds`. */
-export const getCartBreakdown: OperationHandler<
-  typeof listOperations.getCartBreakdown
-> = async (services, _user, { items, area, storeIds }) => {
-  const [nearbyStores, productsByItem] = await Promise.all([
-    listStoresInArea(services, area),
-    listProductsBySubject(
-      services,
-      items.map(({ subject }) => subject),
-    ),
-  ]);
-  const stores = uniq(storeIds).map((storeId) => {
-    const store = nearbyStores.find(({ id }) => id === storeId);
-    if (!store)
-      throw new AppError("notFound", `Store ${storeId} is not in the area`);
-    return store;
-  });
-  const storeOffers = await readStoreOffers(
+type Handlers = OperationHandlers<typeof comparisonOperations>;
+
+function requireAreaStore({ stores }: ListPrices, storeId: string): AreaStore {
+  const store = stores.find(({ id }) => id === storeId);
+  if (!store)
+    throw new AppError("notFound", `Store ${storeId} is not in the area`);
+  return store;
+}
+
+function listEstimatedLines(
+  prices: ListPrices,
+  stores: AreaStore[],
+  area: Area,
+): StoreLines[] {
+  const estimators = createItemEstimators(prices);
+  return stores.map((store) => ({
+    ...estimateCart(estimators, store, prices.levels),
+    distanceMeters: getDistanceMeters(area, store),
+  }));
+}
+
+/** Reads the whole area, so that its totals equal those of `compareStores`. */
+export const getCartBreakdown: Handlers["getCartBreakdown"] = async (
+  services,
+  _user,
+  { items, area, storeIds, view },
+) => {
+  const prices = await readListPrices(services, items, area);
+  const stores = uniq(storeIds).map((id) => requireAreaStore(prices, id));
+  const listLines = view === "current" ? listCurrentLines : listEstimatedLines;
+  return { stores: splitCart(items, listLines(prices, stores, area)) };
+};
+
+/** A store outside `area` is estimated from the prices around it. */
+export const getStoreCart: Handlers["getStoreCart"] = async (
+  services,
+  _user,
+  { items, area, storeId },
+) => {
+  const store = await requireStore(services.firestore, storeId);
+  const { lat, lng, cityId } = store;
+  const prices = await readListPrices(
     services,
-    area,
-    { stores, storesByCellId: groupBy(stores, getCellId) },
-    productsByItem,
+    items,
+    isStoreInArea(store, area) ? area : { ...area, lat, lng, cityId },
   );
-  const productNames = new Map(
-    productsByItem.flat().map(({ id, canonicalName }) => [id, canonicalName]),
+  const cart = estimateCart(
+    createItemEstimators(prices),
+    requireAreaStore(prices, storeId),
+    prices.levels,
   );
-  return { stores: splitCart(items, storeOffers, productNames) };
+  const distanceMeters = getDistanceMeters(area, store);
+  return createBreakdown(items, { ...cart, distanceMeters });
 };

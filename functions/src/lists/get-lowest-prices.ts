@@ -1,18 +1,29 @@
-import { getItemId } from "@notinha/domain/lists/list-item";
-import type { listOperations } from "@notinha/domain/lists/operations";
-import { minBy, zipObject } from "es-toolkit";
+import { createItemEstimators } from "@notinha/domain/estimates/estimate-carts";
+import type { comparisonOperations } from "@notinha/domain/lists/comparison-operations";
+import { findCurrentLines } from "@notinha/domain/lists/current-lines";
+import { getMeasurePrice } from "@notinha/domain/prices/measure-price";
+import { minBy } from "es-toolkit";
 
 import type { OperationHandler } from "../core/feature";
-import { readAreaOffers } from "./store-offers";
+import { readListPrices } from "./list-prices";
 
 export const getLowestPrices: OperationHandler<
-  typeof listOperations.getLowestPrices
-> = async (services, _user, { subjects, area }) => {
-  if (subjects.length === 0) return { offersByItemId: {} };
-  const stores = await readAreaOffers(services, subjects, area);
-  const lowestOffers = subjects.map((_subject, index) => {
-    const itemOffers = stores.flatMap(({ offers }) => offers[index] ?? []);
-    return minBy(itemOffers, ({ unitPriceCents }) => unitPriceCents) ?? null;
+  typeof comparisonOperations.getLowestPrices
+> = async (services, _user, { items, area }) => {
+  const prices = await readListPrices(services, items, area);
+  const estimators = createItemEstimators(prices);
+  const itemPrices = items.map(({ subject }, index) => {
+    const options = prices.optionsByItem[index] ?? [];
+    const offers = [...findCurrentLines(options, prices.today).values()];
+    const typical = estimators[index]?.typicalLine ?? null;
+    return {
+      product: (subject.type === "product" && options[0]?.product) || null,
+      lowestOffer: minBy(offers, ({ totalCents }) => totalCents) ?? null,
+      estimate: typical && {
+        typicalCents: typical.totalCents,
+        measurePrice: getMeasurePrice(typical.product, typical.unitPriceCents),
+      },
+    };
   });
-  return { offersByItemId: zipObject(subjects.map(getItemId), lowestOffers) };
+  return { itemPrices };
 };

@@ -1,6 +1,7 @@
 import type { OperationName } from "@notinha/domain/operations";
 
 import { ACCOUNT_ROWS } from "./rows/account-rows";
+import { COMPARISON_ROWS } from "./rows/comparison-rows";
 import { LIST_ROWS } from "./rows/list-rows";
 import { MODERATION_ROWS } from "./rows/moderation-rows";
 import { PREMIUM_ROWS } from "./rows/premium-rows";
@@ -15,6 +16,7 @@ export const OPERATION_ROWS: Record<OperationName, OperationRow> = {
   ...RECEIPT_ROWS,
   ...PRICE_ROWS,
   ...LIST_ROWS,
+  ...COMPARISON_ROWS,
   ...PREMIUM_ROWS,
   ...MODERATION_ROWS,
   ...PRIVACY_ROWS,

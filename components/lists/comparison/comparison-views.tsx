@@ -1,0 +1,160 @@
+import type { Comparison, NearbyStore } from "@notinha/domain/lists/comparison";
+import { partition } from "es-toolkit";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useArea } from "@/hooks/accounts/use-user";
+
+import type { ComparedList } from "./comparison-gate";
+import { CurrentSummary } from "./current-summary";
+import { EstimateSummary } from "./estimate-summary";
+import { EstimatedStoreRow } from "./estimated-store-row";
+import { RankedStoreRow } from "./ranked-store-row";
+import { StorePairRow } from "./store-pair-row";
+import { UnpricedItems } from "./unpriced-items";
+
+export type StoreRow = { storeId: string; content: ReactNode };
+
+/** What one view puts into the Comparison screen. */
+export type ViewContent = {
+  bestStore: NearbyStore | null;
+  summary: ReactNode;
+  notes: ReactNode;
+  sections: { key: string; title?: string; items: StoreRow[] }[];
+  footnote: string;
+};
+
+type ViewInput = ComparedList & {
+  comparison: Comparison;
+  onOpen: (stores: NearbyStore[]) => void;
+};
+
+export function useCurrentView({
+  comparison: { current },
+  items,
+  listItems,
+  onOpen,
+}: ViewInput): ViewContent {
+  const { t } = useTranslation("comparison");
+  const { radiusKm } = useArea();
+  const { ranking, bestPair, savingCents } = current;
+  const itemCount = items.length;
+  const [[bestStore = null, ...completeStores], partialStores] = partition(
+    ranking,
+    ({ pricedItemCount }) => pricedItemCount === itemCount,
+  );
+  const listRows = (stores: typeof ranking): StoreRow[] =>
+    stores.map((rankedStore) => ({
+      storeId: rankedStore.store.id,
+      content: (
+        <RankedStoreRow
+          rankedStore={rankedStore}
+          ranking={ranking}
+          itemCount={itemCount}
+          onPress={() => onOpen([rankedStore])}
+        />
+      ),
+    }));
+
+  return {
+    bestStore,
+    summary: (
+      <CurrentSummary
+        comparison={current}
+        itemCount={itemCount}
+        listItemCount={listItems.length}
+        onOpen={onOpen}
+      />
+    ),
+    notes: bestPair && (
+      <StorePairRow
+        pair={bestPair}
+        view="current"
+        itemCount={itemCount}
+        bestTotalCents={bestStore?.totalCents ?? null}
+        onPress={() => onOpen(bestPair.stores)}
+      />
+    ),
+    sections: [
+      {
+        key: "complete",
+        title:
+          itemCount === listItems.length
+            ? t("current.complete")
+            : t("current.completeForPart", { count: itemCount }),
+        items: listRows(completeStores),
+      },
+      {
+        key: "partial",
+        title: t("current.partial"),
+        items: listRows(partialStores),
+      },
+    ],
+    footnote: [
+      t("current.basis", { radiusKm }),
+      ...(savingCents ? [t("current.savingBasis")] : []),
+    ].join(" "),
+  };
+}
+
+export function useEstimateView({
+  comparison: { estimate },
+  items,
+  listItems,
+  onOpen,
+}: ViewInput): ViewContent {
+  const { t } = useTranslation("comparison");
+  const { radiusKm } = useArea();
+  const { ranking, bestPair, unpricedItemIds } = estimate;
+  const itemCount = items.length - unpricedItemIds.length;
+  const [[bestStore = null, ...reliableStores], uncertainStores] = partition(
+    ranking,
+    ({ hasEnoughEvidence }) => hasEnoughEvidence,
+  );
+  const listRows = (stores: typeof ranking): StoreRow[] =>
+    stores.map((estimatedStore) => ({
+      storeId: estimatedStore.store.id,
+      content: (
+        <EstimatedStoreRow
+          estimatedStore={estimatedStore}
+          estimate={estimate}
+          onPress={() => onOpen([estimatedStore])}
+        />
+      ),
+    }));
+
+  return {
+    bestStore,
+    summary: (
+      <EstimateSummary
+        estimate={estimate}
+        itemCount={itemCount}
+        listItemCount={listItems.length}
+        onOpen={onOpen}
+      />
+    ),
+    notes: (
+      <>
+        {bestPair && (
+          <StorePairRow
+            pair={bestPair}
+            view="estimate"
+            itemCount={itemCount}
+            bestTotalCents={bestStore?.totalCents ?? null}
+            onPress={() => onOpen(bestPair.stores)}
+          />
+        )}
+        <UnpricedItems items={items} itemIds={unpricedItemIds} />
+      </>
+    ),
+    sections: [
+      { key: "reliable", items: listRows(reliableStores) },
+      {
+        key: "uncertain",
+        title: t("estimate.fewPrices"),
+        items: listRows(uncertainStores),
+      },
+    ],
+    footnote: t("estimate.basis", { radiusKm }),
+  };
+}

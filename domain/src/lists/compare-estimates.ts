@@ -1,0 +1,50 @@
+import { isNotNil, median } from "es-toolkit";
+
+import type { CartLine } from "../estimates/cart-line";
+import type { EstimatedCart } from "../estimates/estimate-carts";
+import { findStorePair } from "./compare-carts";
+import type {
+  ComparisonItem,
+  EstimatedComparison,
+  EstimatedStore,
+  NearbyStore,
+  StorePair,
+} from "./comparison";
+import { getItemId } from "./list-item";
+
+/** A smaller estimated saving is not worth a second store, and would round to nothing. */
+const MIN_PAIR_SAVING_CENTS = 200;
+
+type NearbyCart = NearbyStore & Omit<EstimatedCart<unknown>, "store">;
+
+export function countPrices(lines: CartLine[]): EstimatedStore["priceCounts"] {
+  const current = lines.filter(({ source }) => source === "current").length;
+  const older = lines.filter(({ source }) => source === "older").length;
+  return { current, older, estimated: lines.length - current - older };
+}
+
+function findEstimatedPair(carts: NearbyCart[]): StorePair | null {
+  const pair = findStorePair(carts);
+  const savingCents = (carts[0]?.totalCents ?? 0) - (pair?.totalCents ?? 0);
+  return savingCents >= MIN_PAIR_SAVING_CENTS ? pair : null;
+}
+
+/** `carts` are in the order of `estimateCarts`. */
+export function compareEstimates(
+  items: ComparisonItem[],
+  carts: NearbyCart[],
+): EstimatedComparison {
+  const reliableCarts = carts.filter((cart) => cart.hasEnoughEvidence);
+  const totals = reliableCarts.map(({ totalCents }) => totalCents);
+  return {
+    ranking: carts.map(({ lines, ...cart }) => ({
+      ...cart,
+      priceCounts: countPrices(lines.filter(isNotNil)),
+    })),
+    unpricedItemIds: items
+      .filter((_item, index) => !carts[0]?.lines[index])
+      .map(({ subject }) => getItemId(subject)),
+    typicalTotalCents: totals.length > 1 ? Math.round(median(totals)) : null,
+    bestPair: findEstimatedPair(reliableCarts),
+  };
+}

@@ -1,0 +1,70 @@
+import { z } from "zod";
+
+import { cartLineSchema } from "../estimates/cart-line";
+import { areaSchema } from "../geography/area";
+import type { OperationContracts } from "../operation";
+import { centsSchema, idSchema } from "../primitives";
+import { productSummarySchema, saleUnitSchema } from "../products/product";
+import {
+  comparisonItemSchema,
+  comparisonSchema,
+  comparisonViewSchema,
+  storeBreakdownSchema,
+} from "./comparison";
+import { MAX_LIST_ITEM_COUNT } from "./shopping-list";
+
+/** The request carries the items, so that edits which are still queued are compared too. */
+const cartInputSchema = z.object({
+  items: z.array(comparisonItemSchema).min(1).max(MAX_LIST_ITEM_COUNT),
+  area: areaSchema,
+});
+
+/** Names no store, because which store to choose is a Premium answer. */
+const itemPricesSchema = z.object({
+  /** A product item's product as it is now, after renames and merges. */
+  product: productSummarySchema.nullable(),
+  /** The cheapest way to buy the item at a current price nearby. */
+  lowestOffer: cartLineSchema.nullable(),
+  /** What the whole item typically costs nearby, and its price per kilogram, litre or piece. */
+  estimate: z
+    .object({
+      typicalCents: centsSchema,
+      measurePrice: z
+        .object({ cents: centsSchema, unit: saleUnitSchema })
+        .nullable(),
+    })
+    .nullable(),
+});
+export type ItemPrices = z.infer<typeof itemPricesSchema>;
+
+export const comparisonOperations = {
+  getLowestPrices: {
+    access: "user",
+    dependsOn: ["prices", "products"],
+    input: cartInputSchema,
+    /** In the order of `items`. */
+    output: z.object({ itemPrices: z.array(itemPricesSchema) }),
+  },
+  /** The estimate at one store that the user chose. An item without any price nearby has no line. */
+  getStoreCart: {
+    access: "user",
+    dependsOn: ["prices", "stores"],
+    input: cartInputSchema.extend({ storeId: idSchema }),
+    output: storeBreakdownSchema,
+  },
+  compareStores: {
+    access: "premium",
+    dependsOn: ["prices", "stores"],
+    input: cartInputSchema.extend({ pageIndex: z.int().min(0).max(1000) }),
+    output: comparisonSchema,
+  },
+  getCartBreakdown: {
+    access: "premium",
+    dependsOn: ["prices", "stores"],
+    input: cartInputSchema.extend({
+      storeIds: z.array(idSchema).min(1).max(2),
+      view: comparisonViewSchema,
+    }),
+    output: z.object({ stores: z.array(storeBreakdownSchema) }),
+  },
+} satisfies OperationContracts;

@@ -1,0 +1,107 @@
+import { getBrasiliaDate } from "@notinha/domain/calendar";
+import {
+  type EstimateInput,
+  fitOptionLevels,
+} from "@notinha/domain/estimates/estimate-carts";
+import type { Area } from "@notinha/domain/geography/area";
+import { getDistanceMeters } from "@notinha/domain/geography/distance";
+import type { StoreLines } from "@notinha/domain/lists/compare-carts";
+import type { ComparisonItem } from "@notinha/domain/lists/comparison";
+import { findCurrentLines } from "@notinha/domain/lists/current-lines";
+import { getPurchaseQuantity } from "@notinha/domain/lists/item-amount";
+import type { AreaStore } from "@notinha/domain/stores/store";
+
+import type { FunctionServices } from "../core/services";
+import {
+  type AreaStores,
+  loadAreaStores,
+  readLatestPrices,
+} from "../prices/area-prices";
+import { readFittedLevels } from "../prices/cell-summaries";
+import { type ProductPrices, readKindPrices } from "../prices/kind-prices";
+import { getProducts } from "../products/get-products";
+
+/** Everything that a list's comparison reads. `stores` are nearest first. */
+export type ListPrices = EstimateInput<AreaStore>;
+
+/** Returns the prices by requested id. A merged product gives its target's. */
+async function readProductPrices(
+  services: FunctionServices,
+  areaStores: AreaStores,
+  productIds: string[],
+): Promise<Map<string, ProductPrices[]>> {
+  const products = await getProducts(services, productIds);
+  const { pricesByProductId } = await readLatestPrices(
+    services.firestore,
+    areaStores,
+    [...products.values()].map(({ id }) => id),
+  );
+  return new Map(
+    [...products].map(([id, product]) => [
+      id,
+      [{ product, prices: pricesByProductId.get(product.id) ?? [] }],
+    ]),
+  );
+}
+
+/** Reads at most one document for each item and cell, and each cell's summary. */
+export async function readListPrices(
+  services: FunctionServices,
+  items: ComparisonItem[],
+  area: Area,
+): Promise<ListPrices> {
+  const today = getBrasiliaDate(services.clock.getTime());
+  const areaStores = await loadAreaStores(services, area);
+  const subjects = items.map(({ subject }) => subject);
+  const [pricesByProductId, pricesByKind, storedLevels] = await Promise.all([
+    readProductPrices(
+      services,
+      areaStores,
+      subjects.flatMap((subject) =>
+        subject.type === "product" ? subject.productId : [],
+      ),
+    ),
+    readKindPrices(
+      services,
+      areaStores,
+      subjects.flatMap((subject) =>
+        subject.type === "anyBrand" ? subject.kind : [],
+      ),
+    ),
+    readFittedLevels(services.firestore, areaStores),
+  ]);
+
+  const optionsByItem = items.map(({ subject, qty }) => {
+    const products =
+      subject.type === "product"
+        ? pricesByProductId.get(subject.productId)
+        : pricesByKind.get(subject.kind);
+    return (products ?? []).flatMap((option) => {
+      const quantity = getPurchaseQuantity(subject, qty, option.product);
+      return quantity ? { ...option, quantity } : [];
+    });
+  });
+  const { stores } = areaStores;
+  // A new area has no levels until maintenance has run.
+  const levels =
+    storedLevels.size > 0
+      ? storedLevels
+      : fitOptionLevels(optionsByItem.flat(), stores, today);
+  return { optionsByItem, stores, levels, today };
+}
+
+/** Returns each of `stores` with its current price for each item. */
+export function listCurrentLines(
+  { optionsByItem, today }: ListPrices,
+  stores: AreaStore[],
+  area: Area,
+): StoreLines[] {
+  const linesByItem = optionsByItem.map((options) =>
+    findCurrentLines(options, today),
+  );
+  return stores.map((store) => ({
+    store,
+    distanceMeters: getDistanceMeters(area, store),
+    lines: linesByItem.map((lines) => lines.get(store.id) ?? null),
+  }));
+}
