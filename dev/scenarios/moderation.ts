@@ -1,4 +1,5 @@
 import { faker } from "@faker-js/faker/locale/pt_BR";
+import { getStoreNameProposalCollection } from "@notinha/functions/stores/collections";
 
 import { addProduct, addStore } from "@/test/support/catalog-factories";
 import { addPrice } from "@/test/support/price-factories";
@@ -11,7 +12,7 @@ const TYPICAL_PRICE_CENTS = 1000;
 
 export const moderationScenarios = {
   reportedPrice: {
-    title: "Moderation: a reported price and a duplicate product",
+    title: "Moderation: a reported price, a typed name and a duplicate product",
     async run(services, user) {
       const { id: cityId, lat, lng } = user.homeCity ?? SEED_CITY;
       // Products are shared by all cities, so each run uses a brand of its own.
@@ -45,6 +46,16 @@ export const moderationScenarios = {
         },
         [user.id],
       );
+      await getStoreNameProposalCollection(services.firestore)
+        .doc(store.id)
+        .set({
+          id: store.id,
+          storeId: store.id,
+          userId: user.id,
+          name: `Mercadinho do ${brand}`,
+          address: null,
+          createdAt: services.clock.getTime(),
+        });
       return { path: `/product/${product.id}`, store, product, duplicate };
     },
   },

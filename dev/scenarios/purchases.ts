@@ -21,7 +21,7 @@ const AGES_IN_DAYS = [126, 105, 84, 63, 42, 21, 1];
 /** The last receipt leaves out this many items, which are then due. */
 const DUE_ITEM_COUNT = 3;
 
-function createPastPurchase(
+export function createPastPurchase(
   { clock }: FunctionServices,
   { homeCity }: User,
   storeIndex: number,

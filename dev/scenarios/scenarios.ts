@@ -5,11 +5,13 @@ import { premiumScenarios } from "./premium";
 import { priceScenarios } from "./prices";
 import { purchaseScenarios } from "./purchases";
 import { receiptScenarios } from "./receipts";
+import { shelfPriceScenarios } from "./shelf-price";
 
 export const scenarios = {
   ...receiptScenarios,
   ...purchaseScenarios,
   ...priceScenarios,
+  ...shelfPriceScenarios,
   ...listScenarios,
   ...comparisonScenarios,
   ...premiumScenarios,

@@ -1,6 +1,9 @@
 import type { OperationOutput } from "@notinha/domain/operations";
 import type { HistoryDayCount } from "@notinha/domain/prices/history";
-import type { PriceReport } from "@notinha/domain/prices/operations";
+import type {
+  PriceReport,
+  ShelfSubject,
+} from "@notinha/domain/prices/operations";
 import type { UseMutationResult, UseQueryResult } from "@tanstack/react-query";
 
 import { useOperationMutation, useOperationQuery } from "../core/use-operation";
@@ -36,6 +39,13 @@ export function useCheaperEquivalents(
     productId,
     area: useArea(),
   });
+}
+
+export function useShelfPrices(
+  subject: ShelfSubject | null,
+): UseQueryResult<OperationOutput<"getShelfPrices">> {
+  const area = useArea();
+  return useOperationQuery("getShelfPrices", subject && { subject, area });
 }
 
 export function usePriceDrops(): UseQueryResult<

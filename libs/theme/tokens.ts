@@ -35,6 +35,7 @@ export const SIZES = {
   chart: 120,
   chartAxis: 36,
   chartDot: 5,
+  priceField: 170,
   pinPointer: 10,
   pinLabel: 170,
 } as const;

@@ -5,7 +5,7 @@ import { round } from "es-toolkit";
 
 import type { TestUser } from "@/dev/control/test-users";
 
-import { pressButton } from "../support/browser/buttons";
+import { getButton, pressButton } from "../support/browser/buttons";
 import { expect, test } from "../support/browser/fixtures";
 import {
   DESKTOP_VIEWPORT,
@@ -149,4 +149,81 @@ test("moderation: a rename that fails offline keeps its text and can be retried"
   expect(await getProductPrices(shopper, product)).toMatchObject({
     product: { canonicalName: "Geleia de Uva 230 g" },
   });
+});
+
+test("moderation: a price that is in no queue is found and hidden", async ({
+  page,
+}) => {
+  const { shopper, product } = await signInAsModerator(page);
+  await pressButton(page, "Find a price");
+  await page.getByRole("searchbox").fill(product.canonicalName);
+  await pressButton(
+    page.getByRole("listitem").filter({ hasText: product.canonicalName }),
+    "See prices",
+  );
+
+  await pressButton(page, /R\$16\.00/);
+  await pressButton(page, "Hide price");
+  await expect(page.getByRole("status")).toContainText("Price hidden");
+  await pressButton(page, /R\$10\.00/);
+  await pressButton(page, "Hide price");
+
+  await expect
+    .poll(() => getProductPrices(shopper, product))
+    .toMatchObject({ prices: [] });
+});
+
+test("moderation: a long move of a store waits for a confirmation", async ({
+  page,
+}) => {
+  const { product, store } = await signInAsModerator(page);
+  await pressButton(page, new RegExp(product.canonicalName));
+  await pressButton(page, "Edit store");
+
+  await page
+    .getByLabel("Pin (latitude, longitude)")
+    .fill(`${store.lat + 0.1}, ${store.lng}`);
+
+  await expect(getButton(page, "Save")).toBeDisabled();
+  await page
+    .getByLabel("Yes, move this store and its prices by 11 km.")
+    .check();
+  await expect(getButton(page, "Save")).toBeEnabled();
+});
+
+test("moderation: an approved typed name becomes public", async ({ page }) => {
+  const { shopper, product, store } = await signInAsModerator(page);
+  await page.getByRole("link", { name: "Names" }).click();
+  await pressButton(page, /^Typed/);
+
+  await pressButton(
+    page.getByRole("listitem").filter({ hasText: store.name }),
+    "Approve name",
+  );
+
+  await expect(page.getByRole("status")).toContainText("Everyone sees");
+  expect(await getProductPrices(shopper, product)).toMatchObject({
+    stores: [{ name: expect.stringMatching(/^Mercadinho do /) }],
+  });
+});
+
+test("moderation: a name that a shopper reports in the app is queued", async ({
+  app,
+  page,
+}) => {
+  const shopper = await createIsolatedUser();
+  const { store } = await runScenario("reportedPrice", shopper);
+  await app.signIn(shopper, `/store/${store.id}`);
+
+  await pressButton(page, "Report this name");
+  await page.getByRole("radio", { name: "It's offensive" }).click();
+  await pressButton(page, "Send report");
+  await expect(page.getByText("We'll check this name")).toBeVisible();
+
+  await openModeratorPage(page);
+  await signInWithCode(page, (await createUser({ isModerator: true })).email);
+  await page.getByRole("link", { name: "Names" }).click();
+  await expect(
+    page.getByRole("listitem").filter({ hasText: store.name }),
+  ).toContainText("Offensive");
 });

@@ -1,13 +1,18 @@
 import type { Page } from "@playwright/test";
 
-import { getButton } from "../support/browser/buttons";
+import { getButton, pressButton } from "../support/browser/buttons";
 import { expect, test } from "../support/browser/fixtures";
 import {
   DESKTOP_VIEWPORT,
   openModeratorPage,
   signInWithCode,
 } from "../support/browser/moderator-page";
-import { createUser } from "../support/control";
+import {
+  callOperation,
+  createIsolatedUser,
+  createUser,
+  runScenario,
+} from "../support/control";
 
 function openSection(page: Page, name: string) {
   return page.locator(`nav a[href="#${name}"]`).click();
@@ -39,6 +44,29 @@ test("moderator page", async ({ page, capture }, { project }) => {
   await expect(page.getByRole("table")).toBeVisible();
   await capture("moderation-activity");
 
+  await openSection(page, "prices");
+  await pressButton(page, /Find a price|Buscar preço/);
+  await page.getByRole("searchbox").fill("arroz branco");
+  await getButton(page, /See prices|Ver preços/)
+    .first()
+    .click();
+  await expect(page.locator(".chart")).toBeVisible();
+  await capture("moderation-find-price");
+
+  const shopper = await createIsolatedUser();
+  const { product } = await runScenario("reportedPrice", shopper);
+  await callOperation(shopper, "reportName", {
+    subjectType: "product",
+    subjectId: product.id,
+    reason: "wrongName",
+  });
+  await openSection(page, "names");
+  await expect(page.getByRole("listitem").first()).toBeVisible();
+  await capture("moderation-reported-names");
+  await pressButton(page, /^(Typed|Digitados)/);
+  await expect(page.getByText(/^Mercadinho do/).first()).toBeVisible();
+  await capture("moderation-typed-names");
+
   await openSection(page, "stores");
   await capture("moderation-stores-empty");
   await page.getByRole("searchbox").fill("curitiba");
@@ -53,6 +81,9 @@ test("moderator page", async ({ page, capture }, { project }) => {
     .click();
   await expect(page.locator(".series-point").first()).toBeAttached();
   await capture("moderation-edit-store");
+  await page.getByLabel(/latitude/).fill("-23.55, -46.63");
+  await page.getByRole("checkbox").scrollIntoViewIfNeeded();
+  await capture("moderation-long-move");
   await page.keyboard.press("Escape");
 
   await openSection(page, "products");

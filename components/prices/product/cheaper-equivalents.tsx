@@ -12,7 +12,7 @@ import { Section } from "@/components/ui/section";
 import { useFormat } from "@/hooks/ui/use-format";
 
 type CheaperEquivalentsProps = {
-  product: ProductSummary;
+  product: Pick<ProductSummary, "unit" | "size">;
   /** Without a current price to compare with, `equivalents` are not known to be cheaper. */
   hasCurrentPrice: boolean;
   equivalents: ProductOffer[];

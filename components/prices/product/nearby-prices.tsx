@@ -30,7 +30,8 @@ export function NearbyPrices({
   product,
   prices,
   stores,
-}: ProductPrices): ReactNode {
+  title,
+}: ProductPrices & { title?: string }): ReactNode {
   const { t } = useTranslation("prices");
   const router = useRouter();
   const today = useToday();
@@ -97,7 +98,7 @@ export function NearbyPrices({
   }
 
   return (
-    <Section footnote={t("product.pricesNote", { radius })}>
+    <Section title={title} footnote={t("product.pricesNote", { radius })}>
       {!cheapestPrice && (
         <Banner
           icon="clock-alert-outline"
@@ -110,6 +111,7 @@ export function NearbyPrices({
             key={price.store.id}
             product={product}
             price={price}
+            listedStores={stores}
             cheapestPrice={cheapestPrice}
             onPress={() => openMenu(price)}
           />

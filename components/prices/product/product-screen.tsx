@@ -9,6 +9,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { HeroSkeleton } from "@/components/prices/hero";
+import { ShelfPriceRow } from "@/components/prices/shelf/shelf-price-row";
 import { YouPaidSection } from "@/components/purchases/you-paid-section";
 import { Button } from "@/components/ui/button";
 import { ButtonRow } from "@/components/ui/button-row";
@@ -128,6 +129,7 @@ export function ProductScreen({ productId }: { productId: string }): ReactNode {
           <>
             <NearbyPrices {...productPrices} />
             <YouPaidSection product={productPrices.product} />
+            <ShelfPriceRow productId={productPrices.product.id} />
             <HistoryCard
               history={history}
               dayCount={dayCount}

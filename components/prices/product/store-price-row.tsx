@@ -4,6 +4,8 @@ import type {
 } from "@notinha/domain/prices/price";
 import { getPriceLevel } from "@notinha/domain/prices/price-level";
 import type { ProductSummary } from "@notinha/domain/products/product";
+import { getBranchName } from "@notinha/domain/stores/branch-label";
+import type { StoreSummary } from "@notinha/domain/stores/store";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -21,6 +23,8 @@ import { joinDetails } from "@/libs/format/join-details";
 type StorePriceRowProps = {
   product: ProductSummary;
   price: AreaPrice;
+  /** Tells apart two branches of a chain. */
+  listedStores: StoreSummary[];
   cheapestPrice: PriceFields | null;
   onPress: () => void;
 };
@@ -28,6 +32,7 @@ type StorePriceRowProps = {
 export function StorePriceRow({
   product,
   price,
+  listedStores,
   cheapestPrice,
   onPress,
 }: StorePriceRowProps): ReactNode {
@@ -48,6 +53,7 @@ export function StorePriceRow({
       title={store.name}
       titleColor={color}
       subtitle={joinDetails(
+        getBranchName(store, listedStores),
         formatStoreDistance(store),
         formatAge(observedAt),
         showsMeasurePrice && formatMeasurePrice(product, unitPriceCents),

@@ -4,6 +4,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 
+import { ShelfPriceRow } from "@/components/prices/shelf/shelf-price-row";
 import { BarcodeScanner } from "@/components/receipts/scan/barcode-scanner";
 import { IconButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/screen";
@@ -62,6 +63,7 @@ export function SearchScreen(): ReactNode {
       ) : (
         <>
           <CommonSearches onSelect={setText} />
+          <ShelfPriceRow />
           <RecentSearches onSelect={setText} />
           <PriceDrops drops={drops} onSelect={openProduct} />
         </>

@@ -3,7 +3,11 @@ import { z } from "zod";
 import { areaSchema } from "../geography/area";
 import { type OperationContracts } from "../operation";
 import { idSchema, localDateSchema, priceCentsSchema } from "../primitives";
-import { productSummarySchema } from "../products/product";
+import {
+  productNameSchema,
+  productSummarySchema,
+  saleUnitSchema,
+} from "../products/product";
 import { storeSummarySchema } from "../stores/store";
 import { historyDayCountSchema, historyPointSchema } from "./history";
 import { flagReasonSchema } from "./observation";
@@ -23,6 +27,31 @@ const productOfferSchema = z.object({
   bestPrice: areaPriceSchema.nullable(),
 });
 export type ProductOffer = z.infer<typeof productOfferSchema>;
+
+const productPricesSchema = z.object({
+  /** Its id differs from `productId` after a merge. */
+  product: productSummarySchema,
+  /** Every store's price, in the order of `sortPrices`, nearest first among equals. */
+  prices: z.array(priceSchema.extend({ storeId: idSchema })),
+  /** The stores of the first prices only. Map already has the others. */
+  stores: z.array(storeSummarySchema),
+});
+
+const shelfSubjectSchema = z.discriminatedUnion("type", [
+  z.object({
+    type: z.literal("barcode"),
+    barcode: z.string().regex(/^\d{8,14}$/),
+  }),
+  z.object({ type: z.literal("product"), productId: idSchema }),
+  z.object({ type: z.literal("kind"), kind: productNameSchema }),
+]);
+export type ShelfSubject = z.infer<typeof shelfSubjectSchema>;
+
+/** A price per kilogram of a very small pack can exceed the limit of a price. */
+const shelfReferenceSchema = z.object({
+  unitPriceCents: z.int().positive(),
+  observedAt: localDateSchema,
+});
 
 const priceDropSchema = z.object({
   product: productSummarySchema,
@@ -73,14 +102,7 @@ export const priceOperations = {
     access: "user",
     dependsOn: ["prices", "products", "stores"],
     input: productAreaSchema,
-    output: z.object({
-      /** Its id differs from `productId` after a merge. */
-      product: productSummarySchema,
-      /** Every store's price, in the order of `sortPrices`, nearest first among equals. */
-      prices: z.array(priceSchema.extend({ storeId: idSchema })),
-      /** The stores of the first prices only. Map already has the others. */
-      stores: z.array(storeSummarySchema),
-    }),
+    output: productPricesSchema,
   },
   getPriceHistory: {
     access: "user",
@@ -96,6 +118,20 @@ export const priceOperations = {
     dependsOn: ["prices", "products"],
     input: productAreaSchema,
     output: z.object({ equivalents: z.array(productOfferSchema) }),
+  },
+  getShelfPrices: {
+    access: "user",
+    dependsOn: ["prices", "products", "stores"],
+    input: z.object({ subject: shelfSubjectSchema, area: areaSchema }),
+    output: z.object({
+      /** Null for a kind and for an unknown barcode. */
+      productPrices: productPricesSchema.nullable(),
+      productReferences: z.array(shelfReferenceSchema),
+      kindReferences: z.array(
+        shelfReferenceSchema.extend({ unit: saleUnitSchema }),
+      ),
+      kindOffers: z.array(productOfferSchema),
+    }),
   },
   listPriceDrops: {
     access: "user",

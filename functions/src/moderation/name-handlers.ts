@@ -13,6 +13,7 @@ import { getProductNameProposalCollection } from "../products/collections";
 import { getProducts } from "../products/get-products";
 import {
   getStoreCollection,
+  getStoreNameProposalCollection,
 } from "../stores/collections";
 import { getNameReportCollection } from "./collections";
 import { findNamedSubject } from "./name-reports";
@@ -39,10 +40,17 @@ async function readReportedNames({
 async function readTypedNames({
   firestore,
 }: FunctionServices): Promise<StoredName[]> {
-  const productProposals = await readOldest(
-    getProductNameProposalCollection(firestore),
-  );
+  const [storeProposals, productProposals] = await Promise.all([
+    readOldest(getStoreNameProposalCollection(firestore)),
+    readOldest(getProductNameProposalCollection(firestore)),
+  ]);
   const names: StoredName[] = [
+    ...storeProposals.map((proposal) => ({
+      ...proposal,
+      subjectType: "store" as const,
+      subjectId: proposal.storeId,
+      reasons: [],
+    })),
     ...productProposals.map((proposal) => ({
       ...proposal,
       subjectType: "product" as const,
@@ -61,11 +69,12 @@ async function countDocuments(query: Query<unknown>): Promise<number> {
 export const countQueuedNames: Handlers["countQueuedNames"] = async ({
   firestore,
 }) => {
-  const [reported, productCount] = await Promise.all([
+  const [reported, storeCount, productCount] = await Promise.all([
     countDocuments(getNameReportCollection(firestore)),
+    countDocuments(getStoreNameProposalCollection(firestore)),
     countDocuments(getProductNameProposalCollection(firestore)),
   ]);
-  return { reported, typed: productCount };
+  return { reported, typed: storeCount + productCount };
 };
 
 export const listQueuedNames: Handlers["listQueuedNames"] = async (

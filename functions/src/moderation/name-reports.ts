@@ -14,6 +14,7 @@ import { getProductNameProposalCollection } from "../products/collections";
 import { getProducts } from "../products/get-products";
 import {
   getStoreCollection,
+  getStoreNameProposalCollection,
 } from "../stores/collections";
 import { getNameReportCollection } from "./collections";
 
@@ -72,6 +73,9 @@ export async function deleteQueuedName(
 ): Promise<void> {
   if (dismissal.queue === "reported")
     return deleteNameReport(services, dismissal);
-  const getCollection = getProductNameProposalCollection;
+  const getCollection =
+    dismissal.subjectType === "store"
+      ? getStoreNameProposalCollection
+      : getProductNameProposalCollection;
   await getCollection(services.firestore).doc(dismissal.entryId).delete();
 }

@@ -13,12 +13,14 @@ import {
 import { refreshCellSummaries } from "./refresh-cell-summaries";
 import { reportPrice } from "./report-price";
 import { searchProducts } from "./search-products";
+import { getShelfPrices } from "./shelf-prices";
 import { backfillKindCells } from "./sync-kind-cells";
 
 export const priceFeature: Feature<typeof priceOperations> = {
   handlers: {
     getPriceHistory,
     getProductPrices,
+    getShelfPrices,
     listCheaperEquivalents,
     listPriceDrops,
     listStorePrices,

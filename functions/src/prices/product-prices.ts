@@ -1,10 +1,13 @@
 import { addLocalDays, getBrasiliaDate } from "@notinha/domain/calendar";
+import type { OperationOutput } from "@notinha/domain/operations";
 import { listCheaperOffers } from "@notinha/domain/prices/equivalents";
 import { getDailyMedians } from "@notinha/domain/prices/history";
 import type { priceOperations } from "@notinha/domain/prices/operations";
-import { sortPrices } from "@notinha/domain/prices/price";
+import { type AreaPrice, sortPrices } from "@notinha/domain/prices/price";
 import { getTrend } from "@notinha/domain/prices/trend";
-import { groupBy , partition } from "es-toolkit";
+import type { LocalDate } from "@notinha/domain/primitives";
+import type { ProductSummary } from "@notinha/domain/products/product";
+import { groupBy, partition } from "es-toolkit";
 
 import type { OperationHandler } from "../core/feature";
 import { requireProduct } from "../products/get-products";
@@ -13,6 +16,22 @@ import { readKindPrices } from "./kind-prices";
 
 const MAX_LISTED_STORE_COUNT = 50;
 const MAX_EQUIVALENT_COUNT = 5;
+
+export function describeProductPrices(
+  product: ProductSummary,
+  areaPrices: AreaPrice[],
+  today: LocalDate,
+): OperationOutput<"getProductPrices"> {
+  const prices = sortPrices(areaPrices, today);
+  return {
+    product,
+    prices: prices.map(({ store, ...price }) => ({
+      ...price,
+      storeId: store.id,
+    })),
+    stores: prices.slice(0, MAX_LISTED_STORE_COUNT).map(({ store }) => store),
+  };
+}
 
 export const getProductPrices: OperationHandler<
   typeof priceOperations.getProductPrices
@@ -26,18 +45,11 @@ export const getProductPrices: OperationHandler<
     areaStores,
     [product.id],
   );
-  const prices = sortPrices(
+  return describeProductPrices(
+    product,
     pricesByProductId.get(product.id) ?? [],
     getBrasiliaDate(services.clock.getTime()),
   );
-  return {
-    product,
-    prices: prices.map(({ store, ...price }) => ({
-      ...price,
-      storeId: store.id,
-    })),
-    stores: prices.slice(0, MAX_LISTED_STORE_COUNT).map(({ store }) => store),
-  };
 };
 
 export const getPriceHistory: OperationHandler<

@@ -84,6 +84,50 @@ export const pricesEn = {
     emptyMessage: "Shopped here? Scan your receipt and be the first.",
     noMatchMessage: "Nobody has shared that product at this store yet.",
   },
+  shelf: {
+    title: "Is this price good?",
+    scanHint: "Scan a product on the shelf",
+    typeHint: "Type the price on the shelf",
+    emptyTitle: "Check a shelf price",
+    emptyMessage:
+      "Scan the barcode and type the price. We compare it with prices nearby and with what you paid.",
+    scan: "Scan barcode",
+    scanAnother: "Scan another product",
+    noBarcode: "It has no barcode",
+    unknownTitle: "We don't know this barcode yet",
+    unknownMessage:
+      "Say what it is and its size to compare it with other brands.",
+    kind: "What is it?",
+    kindPlaceholder: "Café, arroz, detergente…",
+    noKind: "We don't know that kind. Try one word, in Portuguese.",
+    size: "Size",
+    sizeHint: "As on the pack. For a price per kilo, enter 1 kg.",
+    sizeInvalid: "Enter a number, such as 500 or 1.5.",
+    sizeUnits: { g: "g", kg: "kg", ml: "ml", l: "L", un: "units" },
+    price: "Shelf price",
+    priceInvalid: "Enter a price, such as 4.99.",
+    grades: { good: "Good price", typical: "Typical", high: "Expensive" },
+    lowest: "Lowest {{price}}",
+    highest: "Highest {{price}}",
+    rank: "{{price}} is lower than {{higherCount}} of {{priceCount}} prices.",
+    lastRank: "No price nearby is higher than {{price}}.",
+    own: {
+      less: "{{amount}} less than you paid ({{age}}).",
+      more: "{{amount}} more than you paid ({{age}}).",
+      same: "The same as you paid ({{age}}).",
+    },
+    measures: { kg: "per kilo", l: "per litre", un: "per unit" },
+    productBasis:
+      "Based on {{priceCount}} prices of this product within {{radius}}, from the last {{dayCount}} days.",
+    kindBasis:
+      "Based on {{priceCount}} prices of {{kind}} of any brand, {{measure}}, within {{radius}}, from the last {{dayCount}} days.",
+    ownBasis:
+      "Too few prices of this product within {{radius}}, so this is based on your last purchase.",
+    tooFew:
+      "Too few prices within {{radius}} to say. It takes three from the last 30 days.",
+    privacy: "The price that you type isn't published.",
+    nearby: "Nearby",
+  },
   report: {
     title: "Report this price",
     question: "What's wrong?",

@@ -27,6 +27,13 @@ export const PRICE_ROWS = {
     (fixture) => ({ ...createProductInput(fixture), dayCount: 30 }),
   ],
   listCheaperEquivalents: [ANY_USER, createProductInput],
+  getShelfPrices: [
+    ANY_USER,
+    ({ product }) => ({
+      subject: { type: "product", productId: product.id },
+      area,
+    }),
+  ],
   listPriceDrops: [ANY_USER, () => ({ area })],
   listStorePrices: [
     ANY_USER,
