@@ -73,19 +73,14 @@ export async function addReadyReceipt(
   return receipt.id;
 }
 
-/** Publishes `purchase` without any edit, and waits until its prices are indexed. */
-export async function publishPurchase(
+/** Publishes the ready receipt `id` without any edit, and waits until its prices are indexed. */
+export async function publishReadyReceipt(
   services: FunctionServices,
   user: User,
-  purchase: SampleReceipt,
+  id: string,
   { isShared }: { isShared: boolean },
 ): Promise<void> {
   const { firestore, clock } = services;
-  const id = await addReadyReceipt(
-    services,
-    user,
-    createSampleReading(purchase),
-  );
   const receipt = requireData(
     await getReceiptCollection(firestore).doc(id).get(),
   );
@@ -105,4 +100,15 @@ export async function publishPurchase(
     input: publication.input,
   });
   await processPendingJobs(services);
+}
+
+export async function publishPurchase(
+  services: FunctionServices,
+  user: User,
+  purchase: SampleReceipt,
+  options: { isShared: boolean },
+): Promise<void> {
+  const reading = createSampleReading(purchase);
+  const id = await addReadyReceipt(services, user, reading);
+  await publishReadyReceipt(services, user, id, options);
 }

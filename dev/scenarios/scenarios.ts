@@ -3,6 +3,7 @@ import { listScenarios } from "./lists";
 import { moderationScenarios } from "./moderation";
 import { premiumScenarios } from "./premium";
 import { priceScenarios } from "./prices";
+import { productScenarios } from "./products";
 import { purchaseScenarios } from "./purchases";
 import { receiptScenarios } from "./receipts";
 import { shelfPriceScenarios } from "./shelf-price";
@@ -10,6 +11,7 @@ import { shelfPriceScenarios } from "./shelf-price";
 export const scenarios = {
   ...receiptScenarios,
   ...purchaseScenarios,
+  ...productScenarios,
   ...priceScenarios,
   ...shelfPriceScenarios,
   ...listScenarios,

@@ -115,6 +115,10 @@ test("Search and Product in the seeded city", async ({
   await expect(page.getByText(/“xyzzy”/)).toBeVisible();
   await capture("search-empty");
 
+  await page.getByRole("searchbox").fill("tomate");
+  await expect(page.getByText(/relacionados|Related/)).toBeVisible();
+  await capture("search-related");
+
   await page.getByRole("searchbox").fill("cafe");
   await expect(page.getByText(SEEDED_PRODUCT_NAME).first()).toBeVisible();
   await capture("search-results");

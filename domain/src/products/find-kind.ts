@@ -2,7 +2,10 @@ import { groupBy, sortBy } from "es-toolkit";
 import { distance } from "fastest-levenshtein";
 
 import { singularizeWord } from "../search/word-similarity";
+import type { PackSize } from "./product";
 import type { Word } from "./read-words";
+import { AMBIGUOUS_ABBREVIATION_PATTERN } from "./vocabulary/abbreviations";
+import { FOOD_KINDS } from "./vocabulary/food-kinds";
 import { TYPICAL_VARIANTS } from "./vocabulary/kinds";
 import {
   getPhraseKey,
@@ -11,7 +14,9 @@ import {
   KIND_WORD_READINGS,
   type KindName,
   KIND_NAMES,
+  WORD_SPELLINGS,
 } from "./vocabulary/lexicon";
+import { isPlausibleSize } from "./vocabulary/size-ranges";
 
 const MIN_TRUNCATED_HEAD_LENGTH = 5;
 const MIN_TRUNCATED_MODIFIER_LENGTH = 3;
@@ -20,6 +25,8 @@ const MIN_MISREAD_LENGTH = 6;
 
 /** `words` are the description's words that name the kind; there are none when a brand implies it. */
 export type KindMatch = { kind: Kind; words: Word[] };
+
+type KindClues = { impliedKind?: Kind; size?: PackSize };
 
 const KIND_NAMES_BY_HEAD = new Map(
   Object.entries(groupBy(KIND_NAMES, ({ terms }) => terms[0] ?? "")),
@@ -38,11 +45,13 @@ const BRAND_ADJECTIVES = new Set([
 ]);
 const HEAD_TERMS = [...KIND_NAMES_BY_HEAD.keys()];
 
-/** Another last letter makes another word, as in "bolinha" and "bolinho". */
+/** Another first or last letter makes another word, as in "rolinho", "bolinho" and "bolinha". */
 function isMisreading(text: string, term: string): boolean {
   return (
     text.length >= MIN_MISREAD_LENGTH &&
+    text[0] === term[0] &&
     text.at(-1) === term.at(-1) &&
+    !WORD_SPELLINGS.has(text) &&
     distance(text, term) === 1
   );
 }
@@ -116,8 +125,8 @@ export function findTypicalVariant(
   );
 }
 
-/** A single letter names a kind only with the word after it. */
-function isSupportedInitial(
+/** True when the next word continues the kind's name or is one of its typical variants. */
+function isSupportedByNextWord(
   { kind, words }: KindMatch,
   [nextWord]: Word[],
 ): boolean {
@@ -127,22 +136,31 @@ function isSupportedInitial(
     : findTypicalVariant(nextWord, kind) !== undefined;
 }
 
-/** Prefers the kind that uses most words, then the nearest words, then one that a brand implies, then the likeliest reading. */
+/**
+ * Prefers the kind that uses most words, then the nearest words, then one that a brand implies, then one that
+ * has the size and a typical variant, then the likeliest reading.
+ */
 function findKindAt(
   head: Word,
   laterWords: Word[],
-  impliedKind: Kind | undefined,
+  { impliedKind, size }: KindClues,
 ): KindMatch | null {
   const matches = listHeadTerms(head)
     .flatMap((term) => KIND_NAMES_BY_HEAD.get(term) ?? [])
     .flatMap((name) => matchKindName(name, head, laterWords) ?? [])
     .filter(
-      (match) => head.text.length > 1 || isSupportedInitial(match, laterWords),
+      (match) =>
+        !AMBIGUOUS_ABBREVIATION_PATTERN.test(head.text) ||
+        isSupportedByNextWord(match, laterWords),
     );
   const [best] = sortBy(matches, [
     ({ words }) => -words.length,
     ({ words }) => Math.max(...words.map((word) => laterWords.indexOf(word))),
     ({ kind }) => Number(kind !== impliedKind),
+    ({ kind }) => Number(kind.category !== impliedKind?.category),
+    ({ kind }) => Number(size !== undefined && !isPlausibleSize(kind, size)),
+    ({ kind }) =>
+      Number(!laterWords.some((word) => findTypicalVariant(word, kind))),
   ]);
   if (!best) return null;
   const isNarrowedByBrand =
@@ -167,7 +185,10 @@ function isFlavorOfBrand(
   { kind, words: [head, ...modifiers] }: KindMatch,
   earlierWords: Word[],
 ): boolean {
-  if (modifiers.length > 0 || head?.role === "kind" || head?.role === "unknown")
+  const isNoun = head?.role === "kind" || head?.role === "unknown";
+  const followsBrand = earlierWords.at(-1)?.role === "brand";
+  const isFood = kind.category in FOOD_KINDS;
+  if (modifiers.length > 0 || (isNoun && (followsBrand || !isFood)))
     return false;
   return earlierWords.some(
     ({ role, impliedKind }) =>
@@ -182,7 +203,7 @@ function narrowKind(match: KindMatch, laterWords: Word[]): KindMatch {
     .map((word, index) =>
       word.role === "brand"
         ? null
-        : findKindAt(word, laterWords.slice(index + 1), undefined),
+        : findKindAt(word, laterWords.slice(index + 1), {}),
     )
     .find((laterMatch) => laterMatch?.kind.broaderKind === match.kind);
   return narrowerMatch
@@ -191,14 +212,14 @@ function narrowKind(match: KindMatch, laterWords: Word[]): KindMatch {
 }
 
 /** Portuguese puts the head noun first, so the earliest noun decides: "Chocolate ao Leite" is chocolate. */
-export function findKind(words: Word[]): KindMatch | null {
+export function findKind(words: Word[], size?: PackSize): KindMatch | null {
   const impliedKind = words.find((word) => word.impliedKind)?.impliedKind;
   for (const [index, word] of words.entries()) {
     const isLaterLetter = index > 0 && word.text.length === 1;
     const isConnector = word.role === "connector" && word.text.length > 1;
     if (word.role === "brand" || isConnector || isLaterLetter) continue;
     const laterWords = omitBrandEndings(words.slice(index + 1));
-    const match = findKindAt(word, laterWords, impliedKind);
+    const match = findKindAt(word, laterWords, { impliedKind, size });
     if (match && !isFlavorOfBrand(match, words.slice(0, index)))
       return narrowKind(match, laterWords);
   }

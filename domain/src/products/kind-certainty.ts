@@ -49,11 +49,13 @@ function hasUnknownComplement(words: Word[], kind: Kind): boolean {
 
 /** True when the words after the kind suggest that it only begins the name of something else. */
 export function hasOtherNoun(words: Word[], kind: Kind): boolean {
-  // "Biscoito Dog Chow" is pet food.
-  const hasPetBrand = words.some(
-    ({ impliedKind }) => impliedKind?.category === "pet",
-  );
-  if (hasPetBrand && kind.category !== "pet") return true;
+  // "Biscoito Dog Chow" is pet food, and "Leite Aptamil" is infant formula.
+  const brandCategory = words.find(({ impliedKind }) => impliedKind)
+    ?.impliedKind?.category;
+  const isSpecialFood =
+    brandCategory === "pet" ||
+    (brandCategory === "baby" && GENERIC_KINDS.has(kind.label));
+  if (isSpecialFood && kind.category !== brandCategory) return true;
   if (!kind.isLoose && !GENERIC_KINDS.has(kind.label)) return false;
   const kindTerms = getTerms(kind.label);
   // A noun before an unknown word most often begins a brand, as in "Doce Brisa". A cut may name another, as in

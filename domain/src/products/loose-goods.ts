@@ -26,7 +26,11 @@ export function findLooseGoods({
 
   const isCut = baseKind.category === "meat" || baseKind.category === "fish";
   const hasBrand = words.some(({ role }) => role === "brand");
-  if (isCut && (hasBrand || unit === "un")) return null;
+  // "Carne Moída Patinho" and "Carne Moída Acém" are two products of one kind.
+  const hasOtherNoun = words.some(
+    ({ role, isKindName }) => role === "kind" && !isKindName,
+  );
+  if (isCut && (hasBrand || hasOtherNoun || unit === "un")) return null;
 
   // An unknown word is usually a grade or an origin. It is the cut in "Carne X", and a brand on a tray with a barcode.
   const hasUnknownWord = words.some(

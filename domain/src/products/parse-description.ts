@@ -114,7 +114,7 @@ export function parseDescription(text: string): Description {
   const printedWords = readWords(
     size ? remainder.replace(/(?<=\p{L}.*)\blt\b/giu, "lata") : remainder,
   );
-  const match = findKind(printedWords);
+  const match = findKind(printedWords, size?.item);
   if (!match)
     return { words: printedWords, kind: null, isKindCertain: false, size };
   const { kind } = match;

@@ -1,4 +1,10 @@
-import { dropRightWhile, partition, uniqBy, upperFirst } from "es-toolkit";
+import {
+  dropRightWhile,
+  dropWhile,
+  partition,
+  uniqBy,
+  upperFirst,
+} from "es-toolkit";
 
 import { parseDescription } from "./parse-description";
 import { formatPrintedSize } from "./printed-size";
@@ -73,7 +79,11 @@ export function formatProductName(rawText: string): string {
   } = parseDescription(rawText);
   const words = reorderWords(
     dropRightWhile(
-      removeRepeatedWords(printedWords),
+      // A leading number is a code that the reader left in the description.
+      dropWhile(
+        removeRepeatedWords(printedWords),
+        ({ role }) => role === "number" && kind !== null,
+      ),
       ({ role }) => role === "connector",
     ),
     isKindCertain,

@@ -1,5 +1,6 @@
 import { normalizeText } from "../text";
 import { repairMisreading } from "./repair-misreading";
+import { PHRASE_EXPANSIONS } from "./vocabulary/abbreviations";
 import { OMITTED_WORDS } from "./vocabulary/descriptors";
 
 /** `text` is the normalised form of `printed`. */
@@ -11,6 +12,9 @@ const TOKEN_PATTERN = /\d+[.,]\d+\p{L}*%?|[\p{L}\d]+(?:%|(?<=\b[csp])\/)?/giu;
 /** The position before the number in "TRADICIONAL200". */
 const ATTACHED_NUMBER_PATTERN = /(?<=\p{L}{3})(?=\d{2}|\d$)/u;
 
+/** "Leve 4, pague 3". */
+const PROMOTION_PATTERN = /^lv?\d+pg?\d*$/;
+
 function repairWord(printed: string): string {
   const text = normalizeText(printed);
   const repairedText = repairMisreading(text);
@@ -19,8 +23,12 @@ function repairWord(printed: string): string {
 
 /** Splits a description into words and numbers, repairs OCR errors and drops sale units. */
 export function splitTokens(description: string): Token[] {
+  const expandedText = PHRASE_EXPANSIONS.reduce(
+    (text, [pattern, words]) => text.replace(pattern, words),
+    description,
+  );
   const printedWords =
-    description.replace(/['’`´]/g, "").match(TOKEN_PATTERN) ?? [];
+    expandedText.replace(/['’`´]/g, "").match(TOKEN_PATTERN) ?? [];
   return printedWords
     .map(repairWord)
     .flatMap((printed) => printed.split(ATTACHED_NUMBER_PATTERN))
@@ -28,5 +36,7 @@ export function splitTokens(description: string): Token[] {
       printed,
       text: normalizeText(printed) || printed.toLowerCase(),
     }))
-    .filter(({ text }) => !OMITTED_WORDS.has(text));
+    .filter(
+      ({ text }) => !OMITTED_WORDS.has(text) && !PROMOTION_PATTERN.test(text),
+    );
 }

@@ -50,6 +50,7 @@ describe("loose goods", () => {
     ["PIMENTAO VERM KG", "Pimentão Vermelho"],
     ["ACEM BOV PRECOCE KG", "Acém"],
     ["COSTELA SUINA KG", "Costela Suína"],
+    ["COXA S/COXA FGO CONG KG", "Coxa e Sobrecoxa"],
     ["PAO FRANC F PROP", "Pão Francês"],
   ])("%s is %s", (rawText, expectedName) => {
     expect(findName(rawText)).toBe(expectedName);
@@ -59,6 +60,7 @@ describe("loose goods", () => {
     ["a pack", "MACA GALA 1KG", "un", null],
     ["a branded cut", "PICANHA FRIBOI KG", "kg", null],
     ["an unknown cut", "CARNE BANANINHO KG", "kg", null],
+    ["a cut of a cut", "BIFE ALCATRA KG", "kg", null],
     ["a grower's tray", "UVA GRAND VALLE", "un", "7891234567895"],
     ["packaged goods", "PRESUNTO KG", "kg", null],
   ])("%s is not loose", (_case, rawText, unit, barcode) => {

@@ -18,6 +18,7 @@ test.each([
   ["YAKULT 80G YAKULT 80G", "Yakult 80 g"],
   ["BOLO COCO C/ RECHEIO COCO", "Bolo de Coco com Recheio Coco"],
   ["OVOS VMOS C/20", "Ovos Vermelhos 20 un"],
+  ["12300 SUCO UVA 1L L4P3", "Suco de Uva 1 L"],
   ["OVO LAR C/12", "Ovo Lar 12 un"],
   ["JOGO CAMA INF", "Jogo Cama Inf"],
 ])("%s is named %s", (rawText, expectedName) => {

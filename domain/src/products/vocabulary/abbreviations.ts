@@ -1,7 +1,6 @@
 /**
  * Point-of-sale abbreviations of the words in kinds.ts. The readings after `=` are separated by `/`, likeliest first;
- * the following words choose among them, as in "SAB PO" and "SAB LUX". A single letter counts only before the
- * kind's next word or a typical variant, as in "L FERM" and "S LARANJA".
+ * the following words choose among them, as in "SAB PO" and "SAB LUX".
  */
 export const ABBREVIATIONS = `
   a=acucar/arroz abac=abacaxi/abacate abob=abobora/abobrinha abobr=abobrinha abs=absorvente abso=absorvente
@@ -43,7 +42,7 @@ export const ABBREVIATIONS = `
   lamp=lampada lar=laranja las=lasanha lasagna=lasanha lasan=lasanha lav=lava lei=leite leit=leite lenc=lenco
   lent=lentilha lete=leite lg=linguica lim=limao/limpador limp=limpador/limpa limpad=limpador lin=linguica
   ling=linguica lingui=linguica liq=liquido lix=lixo loc=locao lomb=lombo louc=louca lt=leite lte=leite lust=lustra
-  m=molho/macarrao mac=macarrao macar=macarrao macarao=macarrao macarr=macarrao mai=maionese maio=maionese
+  m=molho/macarrao mac=macarrao/maca macar=macarrao macarao=macarrao macarr=macarrao mai=maionese maio=maionese
   maion=maionese maiz=maisena maizena=maisena mam=mamao mand=mandioca mant=manteiga mante=manteiga marg=margarina
   marga=margarina marsh=marshmallow masc=mascara/mascar mass=massa milh=milho min=mineral/minas miner=mineral
   mist=mistura mlh=molho mn=minas moid=moida mol=molho molh=molho mort=mortadela most=mostarda mozarela=mussarela
@@ -63,10 +62,22 @@ export const ABBREVIATIONS = `
   salgad=salgadinho/salgado sals=salsicha salsi=salsicha san=sanitaria sand=sanduiche/sandalia sanit=sanitaria
   sapon=saponaceo sard=sardinha sb=sabao/sabonete sbn=sabonete sbt=sabonete sc=saco scoxa=sobrecoxa sh=shampoo
   sha=shampoo sham=shampoo shamp=shampoo shp=shampoo sobcoxa=sobrecoxa sobr=sobremesa/sobrecoxa sobrec=sobrecoxa
-  sobrem=sobremesa sol=soluvel/solar solu=soluvel soluv=soluvel sor=sorvete sorv=sorvete sorve=sorvete spag=espaguete
+  sobrecx=sobrecoxa sobrem=sobremesa sol=soluvel/solar solu=soluvel soluv=soluvel sor=sorvete sorv=sorvete sorve=sorvete spag=espaguete
   spaghetti=espaguete spaguetti=espaguete su=suco suc=suco supl=suplemento tab=tablete tabl=tablete talh=talharim
   tap=tapioca/tapete tapi=tapioca tem=tempero temp=tempero tint=tintura tlh=toalha toa=toalha toal=toalha tom=tomate
   toma=tomate ton=tonica torr=torrada torrad=torrada tosc=toscana tr=trigo trig=trigo ume=umedecido/umedecida
-  umed=umedecido/umedecida umedec=umedecido/umedecida vass=vassoura veg=vegetal vh=vinho vin=vinho vina=vinagre
+  umed=umedecido/umedecida umedec=umedecido/umedecida vass=vassoura vd=verde vde=verde veg=vegetal vh=vinho vin=vinho vina=vinagre
   vinag=vinagre vinh=vinho vit=vitamina vnh=vinho vod=vodka waf=wafer waffer=wafer whisk=whisky whiskey=whisky
   wisky=whisky xampu=shampoo xpe=xarope yog=iogurte yogurt=iogurte yogurte=iogurte`;
+
+/** An initial, or the abbreviation of "caixa", counts only before the kind's next word or a typical variant: "L FERM", "S LARANJA". */
+export const AMBIGUOUS_ABBREVIATION_PATTERN = /^([a-z]|cx)$/;
+
+/** Abbreviations that span several printed words, or stand for several. */
+export const PHRASE_EXPANSIONS: [RegExp, string][] = [
+  [/\bs[/.] ?(coxa|cx)\b/gi, "sobrecoxa"],
+  [/\bd['. ] ?[aá]gua\b/gi, "dagua"],
+  [/\bc[. ] ?crac?k\w*/gi, "cream cracker"],
+  [/\bm(ulti?)?[. ] ?uso\b/gi, "multiuso"],
+  [/^p\.?h\b/i, "papel higienico"],
+];

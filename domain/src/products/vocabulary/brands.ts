@@ -16,7 +16,9 @@ export const BRANDS_BY_KIND: Record<string, string> = {
   Azeite: "Borges, Carbonell, Cocinero, Filippo Berio",
   Bala: "7 Belo, Butter Toffees, Docile, Fini, Freegells, Fruittella, Halls, Haribo, Mentos, Skittles, Tic Tac, Dadinho, Gomets, Icekiss",
   "Barra de Cereal": "Nutry",
+  "Barra de Frutas": "Supino",
   "Batata Chips": "Lay's, Pringles, Ruffles, Sensações, Stax",
+  "Batata Pré-Frita": "Bem Brasil, McCain",
   Biscoito: `
     Belvita, Bono, Calipso, Chocolícia, Club Social, Negresco, Nikito, Oreo, Passatempo, Pit Stop, Salclic, Tostines, Trakinas, Treloso, Triunfo,
     Amori, Bocadinho, Chocooky, Tortinhas, Tortini, Tucs`,
@@ -97,7 +99,7 @@ export const BRANDS_BY_KIND: Record<string, string> = {
   Suco: "AdeS, Dafruta, Del Valle|d valle|del vale, Do Bem, Kapo, Maguary, Prats, Su Fresh, Tampico, Tial",
   Tempero: "Ajinomoto, Fondor, Knorr, Maggi, Sazón",
   Tintura: "Cor & Ton, Koleston, Maxton, Nutrisse",
-  Tortilha: "Rap10",
+  Tortilha: "Rap 10",
   Uísque:
     "Ballantine's, Chivas, Jack Daniel's, Johnnie Walker|j walker, Old Parr, White Horse",
   Vinho:
@@ -119,7 +121,7 @@ export const OTHER_BRANDS = `
   Itaiquara, Italac, Itambé, Jandaia, Jasmine, Johnson's, Josapar, Jussara, Kellogg's, Kicaldo, Kisabor, Kitano,
   Kleenex, Kopenhagen, Korin, L'Oréal, La Violetera, Leão, Lebre, Leitbom, Liane, Líder, Lillo, Limppano, Linea,
   Listerine, Liza, Mabel, Mãe Terra, Mais Coco, Mantiqueira, Maratá, Marba, Marilan, Massa Leve, Maturatta, Mavalério,
-  Mazola, McCain, Mili, Minuano, Moça, Mococa, Molico, Monange, Montevérgine, Namorado, Natural One, Nesfit, Nestlé,
+  Mazola, Mili, Minuano, Moça, Mococa, Molico, Monange, Montevérgine, Namorado, Natural One, Nesfit, Nestlé,
   Neutrogena, Neutrox, Neve, Niely, Ninfa, Ninho, Nita, Nivea, Novex, Nutrata, Nutrella, Oderich, Olé, Oral-B,
   Palmeiron, Palmolive, Pamplona, Panco, Parati, Parmalat, Peccin, Perdigão, Perfex, Personal, Petybon, Pif Paf,
   Pinduca, Piracanjuba, Piraquê, Plusvita, Poços de Caldas, Polenghi, Porto Alegre, Prato Fino, Predilecta, Président,

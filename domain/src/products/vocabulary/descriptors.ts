@@ -17,7 +17,7 @@ export const VARIANT_GROUPS = {
     Duplo Malte|d malte, Malzbier|malzb, Escuro/a, Weiss, Bock, Noturno/a=Noite, IPA, Azedo, Aerossol|aero|aer|aerosol, Roll-on, Folha Dupla|f dupla|fd dupla|fl dupla,
     Folha Simples|f simples, Folha Tripla|f tripla`,
   color: `
-    Branco/a|bco|bca|bc|branc|bran, Preto/a|pto|pta, Vermelho/a|verm|vm|vmo, Verde|vde|vds, Amarelo/a, Roxo/a, Azul`,
+    Branco/a|bco|bca|bc|branc|bran, Preto/a|pto|pta|prt, Vermelho/a|verm|vm|vmo, Verde|vde|vds, Amarelo/a, Roxo/a, Azul`,
   form: `
     Ralado/a|ral, Sólido/a, Fatiado/a|fat, Defumado/a|def, Cozido/a|coz, Temperado/a, Concentrado/a|conc, Seco/a, Suave,
     Refil, Desidratado/a|desid, Assado/a, Frito/a, Descascado/a, Picado/a`,
@@ -69,7 +69,7 @@ export const OPTIONAL_WORDS = `
   Sortido/a|sort, Adoçado/a, Salgado/a, Sêmola, Comprimidos|cp|cpr|cpd, Gotas|gts, Crocante|croc, Premium|prem,
   Econômico/a|econ, Caseiro/a, Pasteurizado/a, Cartela, Comum, Conserva, Multi, Pouch, Squeeze, Display, Fatias, Pedaço|pedac,
   Recheio, Retornável|ret|retorn, Triturado/a, Tamanho|tam, Mini, Kit, Avulso/a, Solto/a,
-  Diversos|div, Maço, Peça, Graúdo/a, Miúdo/a, Selecionado/a|selec, Hidropônico/a, Lavado/a, Saco, Sacola, Copo`;
+  Diversos|div, Maço, Peça, Graúdo/a, Miúdo/a, Selecionado/a|selec, Hidropônico/a, Lavado/a, Saco, Sacola, Copo, Mais`;
 
 /** Sale units and advertising, which say nothing in a product's name. */
 export const OMITTED_WORDS = new Set([
@@ -85,6 +85,7 @@ export const OMITTED_WORDS = new Set([
   "promo",
   "promocao",
   "oferta",
+  "ev",
   "flv",
   "kilo",
   "quilo",
@@ -109,10 +110,10 @@ export const ADJECTIVE_FLAVORS = new Set([
   "Picante",
 ]);
 
-/** Other words of product names that have an accent. */
+/** Other words of product names that have an accent or resemble a kind. */
 export const ACCENTED_WORDS = `
   Ácido Águia Alívio Cárie Diária Diário Império Lámen Recém Xerém Aço Acrílico Alcoólica Alcoólico Alérgico Amazônia Antibactéria Antisséptico Árabe Arábica Aromático Ativação
-  Atlântico Automático Avó Balsâmico Básico Bebê Bebês Botânico Braço Búfala Cabeça Caçarola Caçula Calça Cálcio
+  Atlântico Automático Avó Balsâmico Básico Bebê Bebês Botânico Braço Búfala Cabeça Caçarola Caçula Calça Cálcio Cozinha Tortinha
   Califórnia Câmera Capitão Cápsulas Cardápio Cerâmica Chinês Cítrica Cítricas Cítrico Cítricos Colágeno Criança
   Crianças Dália Dr Delícia Delícias Descartáveis Dietético Dinâmico Dúzia Econômica Econômico Elástico Elétrica Elétrico
   Energética Específico Esperança Estética Exótico Fácil Família Fantástico Flexível Flúor Força Fotográfico Francês

@@ -21,7 +21,7 @@ export const FOOD_KINDS = {
     Pepino (Pepino Japonês), Pequi, Pera (Pera Portuguesa; Pera Williams), Pêssego, Pimenta Dedo-de-Moça,
     Pimenta de Cheiro, Pimentão, Pinha|fruta do conde, Pinhão, Pitaia|pitaya, Quiabo, Rabanete, Repolho, Romã, Rúcula,
     Salsa|salsinha, Seriguela, Tâmara, Tamarindo, Tangerina|mexerica|bergamota|ponkan|ponca|pokan|murcote,
-    Tomate (Tomate Cereja|tomatinho; Tomate Grape; Tomate Italiano|tomate saladete; Tomate Caqui), Tomilho, Umbu,
+    Tomate|tomate salada (Tomate Cereja|tomatinho; Tomate Grape; Tomate Italiano|tomate saladete; Tomate Caqui), Tomilho, Umbu,
     Uva (Uva Crimson; Uva Itália; Uva Niágara; Uva Red Globe; Uva Rubi; Uva Thompson; Uva Vitória), Vagem`,
   meat: `
     Carne (Acém; Alcatra; Bife; Capa de Filé|capa contra file; Carne Moída|moida; Chuleta; Contrafilé|contra file;
@@ -62,7 +62,7 @@ export const FOOD_KINDS = {
     Arroz à Grega, Arroz Carreteiro, Bolinho, Bolo, Brigadeiro, Broa, Broinha, Brownie, Chineque, Chipa, Chocotone,
     Churros, Colomba, Coxinha, Croissant, Croquete, Cuca, Cueca Virada, Donut, Empada|empadinha, Empadão, Empanada,
     Enroladinho, Esfiha|esfirra, Feijão Tropeiro, Folhado, Mousse, Muffin, Pamonha, Panetone, Pastel, Pavê, Quiche,
-    Quindim, Risole, Rocambole, Rosca, Salada, Salada de Frutas, Salgado, Salpicão, Sanduíche, Sonho, Suspiro, Torrada,
+    Quindim, Risole, Rocambole, Rosca, Salada, Salada de Frutas, Salgado, Salpicão, Sanduíche, Grissini, Sonho, Suspiro, Torrada,
     Torta, Tortilha|tortilla|wrap`,
   grains: `
     Arroz, Aveia|aveia em flocos, Canjica|milho canjica, Canjiquinha|quirera|quirerinha|xerem, Cereal,
@@ -84,7 +84,7 @@ export const FOOD_KINDS = {
     Farinha de Linhaça, Farinha de Mandioca, Farinha de Milho, Farinha de Rosca, Farinha de Trigo|trigo, Farinha Láctea,
     Farinha Panko|panko, Farofa, Fécula, Feijoada, Fermento, Fermento Biológico, Figo em Calda,
     Flocão|flocao de milho|flocos de milho, Flocão de Arroz, Frutas Cristalizadas, Fubá, Glucose, Gordura Vegetal,
-    Leite de Coco, Mel, Melado, Milho Verde|milho em conserva, Mistura para Bolo|massa para bolo,
+    Leite de Coco, Mel, Melado, Milho Verde|milho em conserva|milho lata|milho sache, Mistura para Bolo|massa para bolo,
     Mistura para Pão de Queijo, Molho de Tomate,
     Óleo (Óleo de Algodão; Óleo de Canola; Óleo de Girassol; Óleo de Milho; Óleo de Soja), Óleo Composto, Óleo de Coco,
     Palmito, Passata, Pepino em Conserva|picles, Pêssego em Calda, Abacaxi em Calda, Polenta, Polpa de Tomate, Polvilho,
@@ -107,11 +107,11 @@ export const FOOD_KINDS = {
     Biscoito|bolacha (Biscoito Água e Sal; Biscoito Amanteigado; Biscoito Champanhe; Biscoito Cream Cracker|cream cracker;
     Biscoito de Polvilho; Biscoito Maisena; Biscoito Maria; Biscoito Recheado; Biscoito Wafer|wafer;
     Cookie|biscoito cookie; Rosquinha; Sequilho|biscoito sequilho), Castanha (Castanha de Caju; Castanha-do-Pará),
-    Mix de Castanhas|mix nuts, Nozes, Pipoca|popcorn, Pipoca de Micro-ondas|pipoca microondas, Pipoca Doce, Pistache,
+    Mix de Castanhas|mix nuts, Nozes, Pipoca|popcorn|pop corn, Pipoca de Micro-ondas|pipoca microondas, Pipoca Doce, Pistache,
     Salgadinho, Snack, Torresmo`,
   sweets: `
     Alfajor, Arroz Doce, Bala|jujuba, Bananada|bananinha, Bombom, Calda, Chiclete|goma de mascar|chicle,
-    Chocolate|barra de chocolate|tablete, Cobertura, Cocada, Confeito, Creme de Avelã, Doce, Doce de Leite|dc leite,
+    Chocolate|barra de chocolate|tablete, Cobertura, Cocada, Compota, Confeito, Creme de Avelã, Doce, Doce de Leite|dc leite,
     Drops, Gelatina, Geleia, Geleia de Mocotó, Goiabada, Granulado|chocolate granulado, Maria-Mole, Marmelada,
     Marshmallow, Ovo de Páscoa, Paçoca|pacoquinha, Pasta de Amendoim, Pastilha, Pé de Moça, Pé de Moleque,
     Pingo de Leite, Pirulito, Pudim, Rapadura, Sobremesa, Torrone, Trufa`,

@@ -123,12 +123,16 @@ export const INTERCHANGEABLE_KINDS = [
 export const TYPICAL_VARIANTS = new Map([
   ["Açúcar", ["Cristal", "Refinado", "Demerara", "Mascavo"]],
   ["Arroz", ["Branco", "Parboilizado", "Integral"]],
+  ["Azeite", ["Extra Virgem", "Virgem"]],
+  ["Azeitona", ["Verde", "Preto", "Com Caroço", "Sem Caroço", "Fatiado"]],
+  ["Cebola", ["Branco", "Amarelo", "Roxo"]],
   ["Feijão", ["Carioca", "Preto", "Branco", "Fradinho"]],
   ["Iogurte", ["Grego", "Desnatado", "Morango"]],
   ["Leite", ["Integral", "Desnatado", "Semidesnatado"]],
   ["Leite em Pó", ["Integral", "Desnatado"]],
   ["Linguiça", ["Calabresa", "Defumado", "Suíno"]],
   ["Ovo", ["Branco", "Vermelho", "Caipira"]],
+  ["Pimentão", ["Verde", "Vermelho", "Amarelo"]],
   ["Suco", ["Laranja", "Uva", "Maracujá", "Pêssego", "Goiaba", "Caju"]],
   ["Vinho", ["Tinto", "Branco", "Seco", "Suave"]],
 ]);

@@ -32,7 +32,7 @@ const KINDS_BY_SIZE_RANGE: [SizeRange, string][] = [
     [100, 5000],
     "Azeite, Café, Creme de Leite, Leite Condensado, Leite em Pó, Manteiga, Margarina, Molho de Tomate, Pão de Forma, Requeijão",
   ],
-  [[40, 1000], "Sabonete, Desodorante"],
+  [[40, 600], "Sabonete, Desodorante"],
   [[80, 2000], "Sabão em Barra"],
   [[18, 400], "Creme Dental"],
 ];
