@@ -1,0 +1,95 @@
+import { groupBy, uniq } from "es-toolkit";
+import { distance } from "fastest-levenshtein";
+
+import {
+  KIND_NAMES,
+  PHRASES_BY_SPELLING,
+} from "../../products/vocabulary/lexicon";
+import { isTypoOf, singularizeWord } from "../../search/word-similarity";
+import { COLLOQUIAL_NAMES } from "../vocabulary/colloquial-names";
+
+const MIN_PHONETIC_LENGTH = 3;
+/** Shorter words are too often other words: "cueca" is not "cuca". */
+const MIN_TYPO_LENGTH = 6;
+/** Replacing one letter makes another word more often than adding or dropping one does: "cortina" and "corvina". */
+const MIN_SUBSTITUTION_LENGTH = 8;
+
+/** Letters that sound alike in Brazilian Portuguese, in the order in which they are replaced. */
+const SOUND_RULES: [RegExp, string][] = [
+  [/[cs]h/g, "x"],
+  [/(?<![ln])h/g, ""],
+  [/s?c(?=[eiy])|z/g, "s"],
+  [/qu(?=[eiy])|[cq]/g, "k"],
+  [/g(?=[eiy])/g, "j"],
+  [/ou/g, "o"],
+  [/[eiy]+/g, "i"],
+  [/l(?![aiouh])/g, "u"],
+  [/o$/, "u"],
+  [/m(?![aiou])/g, "n"],
+  [/(.)\1+/g, "$1"],
+];
+
+/** Returns the same key for normalised words that are pronounced alike. */
+function getPhoneticKey(word: string): string {
+  return SOUND_RULES.reduce((key, rule) => key.replace(...rule), word);
+}
+
+const NAME_WORDS = uniq(
+  [...KIND_NAMES, ...COLLOQUIAL_NAMES].flatMap(({ terms }) => terms),
+);
+const WORDS = uniq([
+  ...NAME_WORDS,
+  ...[...PHRASES_BY_SPELLING]
+    .filter(([, { role, impliedKind }]) => role === "variant" || impliedKind)
+    .map(([spelling]) => spelling),
+]);
+const KNOWN_WORDS = new Set([...WORDS, ...PHRASES_BY_SPELLING.keys()]);
+const WORDS_BY_SOUND = new Map(Object.entries(groupBy(WORDS, getPhoneticKey)));
+
+/** A "c" may have lost its cedilla, so it also stands for the "s" that it sounds like: "assucar" is "açúcar". */
+function findHomophone(word: string): string | undefined {
+  return [word, word.replace(/ss?(?=[aou])(?<!^s)/, "c"), word.replace(/(?<=.)c(?=[aou])/, "ss")]
+    .map((spelling) => WORDS_BY_SOUND.get(getPhoneticKey(spelling))?.[0])
+    .find(Boolean);
+}
+
+/** "Suquinho" is "suco", and "pãozinho" is "pão". */
+function findDiminutiveBase(word: string): string | undefined {
+  const [, stem, gender] = /^(.{3,}?)z?inh([oa])$/.exec(word) ?? [];
+  if (!stem) return undefined;
+  const hardStem = stem.replace(/qu$/, "c").replace(/gu$/, "g");
+  return [stem, `${hardStem}${gender}`, `${stem}e`, singularizeWord(`${stem}s`)].find((base) =>
+    NAME_WORDS.includes(base),
+  );
+}
+
+function isSlip(word: string, candidate: string): boolean {
+  if (word[0] !== candidate[0] || !isTypoOf(word, candidate)) return false;
+  if (word.length !== candidate.length) return distance(word, candidate) === 1;
+  const isTransposition = [...word].sort().join() === [...candidate].sort().join();
+  return (
+    isTransposition ||
+    (word.length >= MIN_SUBSTITUTION_LENGTH && distance(word, candidate) === 1)
+  );
+}
+
+function findSlip(word: string): string | undefined {
+  if (word.length < MIN_TYPO_LENGTH) return undefined;
+  const candidates = WORDS.filter((candidate) => isSlip(word, candidate));
+  return uniq(candidates.map(getPhoneticKey)).length === 1 ? candidates[0] : undefined;
+}
+
+/** Returns the vocabulary's word for a normalised word that is misspelled, and null when it is known or has no clear match. */
+export function correctSpelling(word: string): string | null {
+  const singular = singularizeWord(word);
+  if (word.length < MIN_PHONETIC_LENGTH || KNOWN_WORDS.has(word) || KNOWN_WORDS.has(singular))
+    return null;
+  return (
+    findHomophone(singular) ??
+    findHomophone(word) ??
+    findDiminutiveBase(singular) ??
+    findSlip(singular) ??
+    findSlip(word) ??
+    null
+  );
+}

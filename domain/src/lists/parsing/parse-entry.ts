@@ -1,0 +1,69 @@
+import { compact } from "es-toolkit";
+
+import { readKind, type WrittenKind } from "./read-kind";
+import { splitQuantity, type WrittenQuantity } from "./written-quantity";
+
+/** One item, as it was written. Without `kind` it is free text, which `name` holds. */
+export type WrittenEntry = WrittenQuantity & {
+  text: string;
+  name: string;
+  kind: WrittenKind | null;
+  note: string;
+};
+
+const EMOJI_PATTERN = /[\p{Extended_Pictographic}\u{1F3FB}-\u{1F3FF}\u200D\uFE0F]/gu;
+const REQUEST_PATTERN =
+  /^(?:(?:oi|ol[áa]|amor|bom dia|boa tarde|boa noite|por favor|e|ah|tamb[ée]m|tbm?|mais|eu|me|pode|n[ãa]o esque[cç](?:e|a|er)(?: d[eoa]s?)?|lembrar? de|(?:preciso|precisa|precisamos)(?: de)?|tem que|quero|queria|(?:t[áa] |est[áa] )?falta(?:m|ndo)?|acabou|acabaram|compr(?:ar|a|e)|traz(?:er)?|traga|peg(?:ar|a|ue)|levar|[oa]s?|uns|umas|algum|alguma|alguns|algumas|um pouco de)[,!:]? )+/iu;
+const COURTESY_PATTERN = / (?:por favor|pfv?r?|tamb[ée]m|tbm?|a gosto)$/iu;
+/** What follows the name in brackets, or after a dash, a colon or "ou". */
+const REMARK_PATTERN = /\(([^()]*)\)?|(?: [-–—] ?|[#:=]| (?=ou |se |que ))(.*)$/gu;
+
+function splitRemarks(name: string): { head: string; remarks: string[] } {
+  const remarks = [...name.matchAll(REMARK_PATTERN)].map(([, enclosed, trailing]) =>
+    (enclosed ?? trailing ?? "").replace(/^[\s,:=-]+|[\s,:=-]+$/g, ""),
+  );
+  return { head: name.replace(REMARK_PATTERN, " "), remarks: compact(remarks) };
+}
+
+/** A remark may narrow the kind, as in "carne (maminha)" and "leite - desnatado". */
+function readNamedKind(name: string): Pick<WrittenEntry, "kind" | "note"> {
+  const { head, remarks } = splitRemarks(name);
+  const kind = readKind(head);
+  if (!kind) return { kind, note: "" };
+  const [firstRemark = "", ...otherRemarks] = remarks;
+  const narrowerKind = [readKind(`${head} ${firstRemark}`), readKind(firstRemark)].find(
+    (candidate) =>
+      candidate?.category === kind.category &&
+      candidate.kind !== kind.kind &&
+      candidate.details === kind.details &&
+      (candidate.kind.startsWith(kind.baseKind) || kind.baseKind === "Carne"),
+  );
+  return {
+    kind: narrowerKind ?? kind,
+    note: compact([kind.details, ...(narrowerKind ? otherRemarks : remarks)]).join(", "),
+  };
+}
+
+/** Free text keeps its measures, and gives up only a whole count. */
+function createFreeTextEntry(text: string, quantity: WrittenQuantity): WrittenEntry {
+  const [, count, name = text] = /^(\d{1,3}) ?[x×]? (?!de )(.+)$/i.exec(text) ?? [];
+  const isCounted = Number(count) === quantity.count && quantity.countUnit === null;
+  return { ...quantity, text, name: isCounted ? name : text, kind: null, note: "" };
+}
+
+export function parseEntry(text: string): WrittenEntry {
+  const request = text
+    .replace(EMOJI_PATTERN, " ")
+    .replace(/ +/g, " ")
+    .trim()
+    .replace(REQUEST_PATTERN, "")
+    .replace(COURTESY_PATTERN, "");
+  const { name, ...quantity } = splitQuantity(request);
+  const namedKind = readNamedKind(name.replace(/^[-–—:=] ?|^de /i, ""));
+  if (namedKind.kind) return { ...quantity, ...namedKind, text, name };
+  // The quantity may have been part of the name, as in "3 corações" and "meio da asa".
+  const wholeKind = readNamedKind(request);
+  return wholeKind.kind
+    ? { count: null, countUnit: null, size: null, ...wholeKind, text, name: request }
+    : createFreeTextEntry(text, quantity);
+}

@@ -1,0 +1,63 @@
+import { readWords } from "../../products/read-words";
+import { cleanRows, isHeadingText, isSmallTalk } from "./clean-row";
+import { parseEntry, type WrittenEntry } from "./parse-entry";
+
+export type ListEntry = WrittenEntry & { isChecked: boolean };
+
+/** About 80 characters for each item of a full list. */
+export const MAX_LIST_TEXT_LENGTH = 16_000;
+
+/** Captures what separates items, outside brackets, numbers and "c/". */
+const SEPARATOR_PATTERN =
+  /((?:(?<!\d),|,(?!\d)|[;!?+•]|(?<=\p{L}{3})\. |(?<!\d|\b[cps])\/| e (?!mei[oa](?: de|$)|1\/2)| & ) ?)(?![^(]*\))/iu;
+
+/** "Desnatado" and "2 caixas" describe the item before them. */
+function isDescription({ name, count, size }: WrittenEntry, previous: WrittenEntry): boolean {
+  if (count === null && size === null)
+    return readWords(name).every(({ role }) => role !== "unknown" && role !== "kind");
+  return previous.count === null && parseEntry(`${previous.text} ${name}`).note === previous.note;
+}
+
+/** Returns whether `entry` belongs to `previous`, as in "biscoito água e sal" and "café torrado e moído". */
+function isContinuation(previous: WrittenEntry, separator: string, entry: WrittenEntry): boolean {
+  const isConjunction = /[e&]/i.test(separator);
+  if (!previous.kind) return !entry.kind && isConjunction;
+  if (!entry.kind) return isDescription(entry, previous);
+  if (!isConjunction || entry.count !== null || entry.size !== null) return false;
+  const joinedKind = parseEntry(previous.text + separator + entry.text).kind;
+  const isOneName = joinedKind?.baseKind !== previous.kind.baseKind && / e /.test(joinedKind?.baseKind ?? "");
+  const words = readWords(entry.name);
+  return isOneName || (previous.kind.endsWithFlavor && words.length === 1 && words[0]?.group === "flavor" && / de \S+$/i.test(previous.text));
+}
+
+/** Drops the "Limpeza:" of "Limpeza: detergente, sabão". */
+function removeLabel(text: string): string {
+  const [, label = "", items = text] = /^([^:]+): ?(.+)$/.exec(text) ?? [];
+  return isHeadingText(label) ? items : text;
+}
+
+function parseRow(rowText: string): WrittenEntry[] {
+  const text = removeLabel(rowText);
+  const parts = text.split(SEPARATOR_PATTERN);
+  const entries: WrittenEntry[] = [];
+  for (let index = 0; index < parts.length; index += 2) {
+    const part = parts[index]?.trim() ?? "";
+    if (part === "") continue;
+    const separator = parts[index - 1] ?? "";
+    const entry = parseEntry(part);
+    const previous = entries.at(-1);
+    if (previous && isContinuation(previous, separator, entry))
+      entries.splice(-1, 1, parseEntry(previous.text + separator + part));
+    else entries.push(entry);
+  }
+  if (entries.some(({ kind }) => kind))
+    return entries.filter((entry) => entry.kind ?? !isSmallTalk(entry.text));
+  return [parseEntry(text)];
+}
+
+/** Reads a typed or pasted list. Headings and separators give no entry, and what is not understood is free text. */
+export function parseList(text: string): ListEntry[] {
+  return cleanRows(text).flatMap(({ text: rowText, isChecked }) =>
+    parseRow(rowText).map((entry) => ({ ...entry, isChecked })),
+  );
+}
