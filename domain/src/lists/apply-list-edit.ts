@@ -4,7 +4,7 @@ import { AppError } from "../errors";
 import type { ListEdit } from "./list-edit";
 import { type ListEditor, removeListEditor } from "./membership";
 import { isListMember, type ShoppingList } from "./shopping-list";
-import { writeItems } from "./write-items";
+import { checkItems, writeItems } from "./write-items";
 
 /** A queue replays only its first entry, so this covers the other members' edits during one retry. */
 const MAX_RECENT_EDIT_COUNT = 50;
@@ -50,6 +50,12 @@ function applyChange(
         : list;
     case "writeItems":
       return writeItems(list, change.items, change.removedItemIds, editedAt);
+    case "checkItems":
+      return checkItems(list, change.itemIds, {
+        checked: change.checked,
+        checkedAt: editedAt,
+        checkedBy: change.checked ? editor.id : null,
+      });
     case "removeMember":
       requireOwner(list, editor);
       return removeListEditor(list, change.userId);

@@ -9,6 +9,7 @@ import {
 } from "./shopping-list";
 
 export const INVITE_LIFETIME_MS = milliseconds({ days: 7 });
+export const MAX_RECEIVED_INVITE_COUNT = 20;
 
 /** `code` can be any text, so that a truncated link gets the answer of an unknown code. */
 export const inviteLinkSchema = z.object({
@@ -22,6 +23,14 @@ export const inviteSchema = z.object({
   listId: idSchema,
   userId: idSchema,
   usedBy: idSchema.nullable(),
+  isRevoked: z.boolean().default(false),
+  /** The members who were removed while the invite was open. */
+  excludedUserIds: z.array(idSchema).default([]),
+  /** Lets an addressed invite wait for its account. It is erased when the invite is used, is revoked or expires. */
+  recipient: z
+    .object({ email: z.string(), code: z.string(), expiresAt: timestampSchema })
+    .nullable()
+    .default(null),
   createdAt: timestampSchema,
   expiresAt: timestampSchema,
 });
@@ -31,6 +40,8 @@ export const inviteStatusSchema = z.enum([
   "valid",
   "expired",
   "used",
+  "revoked",
+  "listDeleted",
   "full",
   "alreadyMember",
 ]);
@@ -45,11 +56,19 @@ export const invitePreviewSchema = z.object({
 });
 export type InvitePreview = z.infer<typeof invitePreviewSchema>;
 
-/**
- * An unknown code reads as expired, because old invites are deleted. So does the invite of a
- * former member, who could otherwise return with a code created before the removal.
- * `userId` is null for a visitor of the landing page.
- */
+export const openInviteSchema = z.object({
+  id: idSchema,
+  inviterId: idSchema,
+  /** Null for a link. */
+  email: z.string().nullable(),
+  createdAt: timestampSchema,
+});
+export type OpenInvite = z.infer<typeof openInviteSchema>;
+
+export const receivedInviteSchema = inviteLinkSchema.extend({ preview: invitePreviewSchema });
+export type ReceivedInvite = z.infer<typeof receivedInviteSchema>;
+
+/** An unknown code reads as expired, because old invites are deleted. `userId` is null for a visitor of the landing page. */
 export function getInviteStatus(
   invite: Invite | null,
   list: ShoppingList | null,
@@ -58,13 +77,12 @@ export function getInviteStatus(
 ): InviteStatus {
   if (invite?.usedBy) return "used";
   if (list && userId && isListMember(list, userId)) return "alreadyMember";
-  if (
-    !invite ||
-    !list ||
-    invite.expiresAt <= now ||
-    !isListMember(list, invite.userId)
-  )
-    return "expired";
+  if (!invite) return "expired";
+  if (!list) return "listDeleted";
+  const isExcluded = userId !== null && invite.excludedUserIds.includes(userId);
+  if (invite.isRevoked || isExcluded || !isListMember(list, invite.userId))
+    return "revoked";
+  if (invite.expiresAt <= now) return "expired";
   return list.members.length < MAX_LIST_MEMBER_COUNT ? "valid" : "full";
 }
 

@@ -1,3 +1,4 @@
+import { compact } from "es-toolkit";
 import { z } from "zod";
 
 import {
@@ -13,7 +14,7 @@ import {
   type ProductSummary,
   saleUnitSchema,
 } from "../products/product";
-import { normalizeText } from "../text";
+import { normalizeText, truncateText } from "../text";
 
 export const MAX_FREE_TEXT_LENGTH = 120;
 export const MAX_NOTE_LENGTH = 120;
@@ -76,6 +77,10 @@ export const itemContentSchema = z.object({
 });
 export type ItemContent = z.infer<typeof itemContentSchema>;
 
+/** A write without `checked` leaves it as it is. */
+export const itemWriteSchema = itemContentSchema.partial({ checked: true });
+export type ItemWrite = z.infer<typeof itemWriteSchema>;
+
 export const itemIdSchema = z.string().min(1).max(500);
 
 function getProductItemId(productId: string): string {
@@ -99,9 +104,15 @@ export function getItemId(subject: ListSubject): string {
     case "anyBrand":
       return getAnyBrandItemId(subject);
     case "freeText":
-      // Text without Latin letters or digits, such as an emoji, normalises to an empty string.
-      return `freeText:${normalizeText(subject.freeText) || subject.freeText}`;
+      return `text:${subject.freeText.normalize("NFC").toLowerCase().replace(/\s+/g, " ")}`;
   }
+}
+
+/** The id that version 1 gave, which its queued removals and its tombstones still hold. It ignored accents and emoji. */
+export function getVersion1ItemId(subject: ListSubject): string {
+  return subject.type === "freeText"
+    ? `freeText:${normalizeText(subject.freeText) || subject.freeText}`
+    : getItemId(subject);
 }
 
 export function createProductSubject({
@@ -126,19 +137,30 @@ export function addQuantities(first: number, second: number): number {
   return Math.min(roundQuantity(first + second), MAX_QUANTITY);
 }
 
-/** Adding a subject that is still to buy raises its quantity. One that was already bought starts again. */
-export function createAddedItem(
-  items: ItemContent[],
-  subject: ListSubject,
-  qty: number,
-): ItemContent {
-  const itemId = getItemId(subject);
-  const existing = items.find(
-    (item) => !item.checked && getItemId(item.subject) === itemId,
-  );
-  return {
-    subject,
-    qty: addQuantities(existing?.qty ?? 0, qty),
-    checked: false,
-  };
+function joinNotes(first = "", second = ""): string {
+  const notes = first.includes(second) ? [first] : compact([first, second]);
+  return truncateText(notes.join(", "), MAX_NOTE_LENGTH);
+}
+
+/**
+ * Returns the row that results from adding `added` to `items`. Two rows that are both still to buy, or both bought,
+ * add up. Otherwise the one that is still to buy remains.
+ */
+export function mergeItems(items: ItemContent[], added: ItemContent): ItemContent {
+  const itemId = getItemId(added.subject);
+  const existing = items.find(({ subject }) => getItemId(subject) === itemId);
+  if (!existing) return added;
+  if (existing.checked !== added.checked) return added.checked ? existing : added;
+  const note = joinNotes(existing.note, added.note);
+  return { ...added, qty: addQuantities(existing.qty, added.qty), ...(note && { note }) };
+}
+
+/** Returns the rows that adding all of `addedItems` to `items` writes. */
+export function mergeAllItems(items: ItemContent[], addedItems: ItemContent[]): ItemContent[] {
+  const mergedItems = new Map<string, ItemContent>();
+  for (const added of addedItems) {
+    const merged = mergeItems([...mergedItems.values(), ...items], added);
+    mergedItems.set(getItemId(added.subject), merged);
+  }
+  return [...mergedItems.values()];
 }

@@ -37,6 +37,9 @@ export function removeListEditor(
   return {
     ...list,
     members: list.members.filter((member) => member.userId !== userId),
+    items: list.items.map((item) =>
+      item.checkedBy === userId ? { ...item, checkedBy: null } : item,
+    ),
   };
 }
 

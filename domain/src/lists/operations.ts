@@ -8,6 +8,9 @@ import {
   inviteLinkSchema,
   invitePreviewSchema,
   inviteStatusSchema,
+  MAX_RECEIVED_INVITE_COUNT,
+  openInviteSchema,
+  receivedInviteSchema,
 } from "./invite";
 import { listEditSchema } from "./list-edit";
 import { comparableSubjectSchema, MAX_FREE_TEXT_LENGTH } from "./list-item";
@@ -19,6 +22,8 @@ export const LIST_ERROR_CODES = [
   "listMemberLimitReached",
   "inviteExpired",
   "inviteUsed",
+  "inviteRevoked",
+  "inviteDeliveryFailed",
 ] as const;
 
 const itemSuggestionSchema = z.object({
@@ -33,6 +38,11 @@ export const listOperations = {
     input: listEditSchema,
     /** `revision` is the first one that contains the edit, or null when there was nothing to write. */
     output: z.object({ revision: z.int().nullable() }),
+  },
+  syncListProducts: {
+    access: "user",
+    input: z.object({ listId: idSchema }),
+    output: emptySchema,
   },
   /** The client generates `code`, so that a replayed request finds the same invite. */
   createInvite: {
@@ -56,6 +66,22 @@ export const listOperations = {
     access: "user",
     input: inviteLinkSchema,
     output: emptySchema,
+  },
+  listOpenInvites: {
+    access: "user",
+    input: z.object({ listId: idSchema }),
+    output: z.object({ invites: z.array(openInviteSchema) }),
+  },
+  revokeInvite: {
+    access: "user",
+    input: z.object({ listId: idSchema, inviteId: idSchema }),
+    output: emptySchema,
+  },
+  /** `links` are the invites that the phone knows of. */
+  listReceivedInvites: {
+    access: "user",
+    input: z.object({ links: z.array(inviteLinkSchema).max(MAX_RECEIVED_INVITE_COUNT) }),
+    output: z.object({ invites: z.array(receivedInviteSchema) }),
   },
   suggestListItems: {
     access: "user",

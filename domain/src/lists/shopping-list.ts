@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { idSchema, timestampSchema } from "../primitives";
-import { itemContentSchema, itemIdSchema } from "./list-item";
+import { getItemId, itemContentSchema, itemIdSchema } from "./list-item";
 
 export const MAX_LIST_ITEM_COUNT = 200;
 export const MAX_LIST_MEMBER_COUNT = 10;
@@ -18,6 +18,10 @@ export const listNameSchema = z
 const listItemSchema = itemContentSchema.extend({
   id: itemIdSchema,
   editedAt: timestampSchema,
+  /** When `checked` was written. Without it, `editedAt` says. */
+  checkedAt: timestampSchema.optional(),
+  /** The member who put the item in the cart. */
+  checkedBy: idSchema.nullable().optional(),
 });
 export type ListItem = z.infer<typeof listItemSchema>;
 
@@ -35,7 +39,8 @@ export const shoppingListSchema = z.object({
   name: listNameSchema,
   renamedAt: timestampSchema,
   members: z.array(listMemberSchema),
-  items: z.array(listItemSchema),
+  /** The ids are derived again, because version 1 gave free text others. */
+  items: z.array(listItemSchema.overwrite((item) => ({ ...item, id: getItemId(item.subject) }))),
   /** Removed items, which keep an older edit from bringing them back. */
   tombstones: z.array(listItemSchema.pick({ id: true, editedAt: true })),
   /** The latest applied edits, so that a replay changes nothing. */

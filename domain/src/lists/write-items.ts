@@ -1,16 +1,62 @@
 import { sortBy, takeRight } from "es-toolkit";
 
 import { AppError } from "../errors";
-import { getItemId, type ItemContent } from "./list-item";
-import { MAX_LIST_ITEM_COUNT, type ShoppingList } from "./shopping-list";
+import { getItemId, getVersion1ItemId, type ItemWrite } from "./list-item";
+import {
+  type ListItem,
+  MAX_LIST_ITEM_COUNT,
+  type ShoppingList,
+} from "./shopping-list";
 
 /** Enough for a full list to be cleared twice while a member is offline. */
 export const MAX_TOMBSTONE_COUNT = 2 * MAX_LIST_ITEM_COUNT;
 
+type Check = Pick<ListItem, "checked" | "checkedAt" | "checkedBy">;
+
+/** `checked` has its own time, so that checking an item and changing it do not undo each other. */
+function applyCheck(item: ListItem, check: Required<Check>): ListItem {
+  return check.checkedAt >= (item.checkedAt ?? item.editedAt)
+    ? { ...item, ...check }
+    : item;
+}
+
+function applyWrite(
+  existing: ListItem | undefined,
+  { checked, ...content }: ItemWrite,
+  editedAt: number,
+): ListItem {
+  const item =
+    existing && existing.editedAt > editedAt
+      ? existing
+      : {
+          ...content,
+          id: getItemId(content.subject),
+          editedAt,
+          checked: existing?.checked ?? false,
+          checkedAt: existing?.checkedAt ?? existing?.editedAt ?? editedAt,
+          checkedBy: existing?.checkedBy ?? null,
+        };
+  return checked === undefined
+    ? item
+    : applyCheck(item, { checked, checkedAt: editedAt, checkedBy: null });
+}
+
+/** Changes only `checked`. An item that is no longer on the list stays removed. */
+export function checkItems(
+  list: ShoppingList,
+  itemIds: string[],
+  check: Required<Check>,
+): ShoppingList {
+  const items = list.items.map((item) =>
+    itemIds.includes(item.id) ? applyCheck(item, check) : item,
+  );
+  return { ...list, items };
+}
+
 /** Writes and removes items. For each item the later `editedAt` wins, and the later arrival breaks a tie. */
 export function writeItems(
   list: ShoppingList,
-  writtenItems: ItemContent[],
+  writtenItems: ItemWrite[],
   removedItemIds: string[],
   editedAt: number,
 ): ShoppingList {
@@ -20,16 +66,24 @@ export function writeItems(
   );
   const isLatestWrite = (id: string): boolean =>
     editedAt >= ((items.get(id) ?? tombstones.get(id))?.editedAt ?? 0);
+  const idsByVersion1Id = new Map(
+    list.items.map(({ id, subject }) => [getVersion1ItemId(subject), id]),
+  );
 
-  for (const id of removedItemIds.filter(isLatestWrite)) {
+  for (const removedId of removedItemIds) {
+    const id = idsByVersion1Id.get(removedId) ?? removedId;
+    if (!isLatestWrite(id)) continue;
     items.delete(id);
     tombstones.set(id, { id, editedAt });
   }
-  for (const item of writtenItems) {
-    const id = getItemId(item.subject);
-    if (!isLatestWrite(id)) continue;
+  for (const write of writtenItems) {
+    const id = getItemId(write.subject);
+    const existing = items.get(id);
+    const isRemovedLater =
+      !existing && ![id, getVersion1ItemId(write.subject)].every(isLatestWrite);
+    if (isRemovedLater) continue;
     tombstones.delete(id);
-    items.set(id, { ...item, id, editedAt });
+    items.set(id, applyWrite(existing, write, editedAt));
   }
   if (items.size > MAX_LIST_ITEM_COUNT) {
     throw new AppError(

@@ -27,15 +27,20 @@ export const acceptInvite: OperationHandler<
     if (status === "alreadyMember") return;
     if (status === "used")
       throw new AppError("inviteUsed", "The invite code was already used");
-    if (status === "expired" || !list)
+    if (status === "revoked")
+      throw new AppError("inviteRevoked", "The invite was revoked");
+    if (status === "expired")
       throw new AppError("inviteExpired", "The code is unknown or expired");
+    if (!list) throw new AppError("listUnavailable", "The list was deleted");
 
-    const joinedList = addListEditor(list, user);
-    await requireUser(firestore, user.id, transaction);
+    // Read in the transaction, because the name that the invite asked for may be saved at this moment.
+    const currentUser = await requireUser(firestore, user.id, transaction);
+    const joinedList = addListEditor(list, currentUser);
     requireListCapacity(await countUserLists(firestore, transaction, user.id));
     saveList(firestore, transaction, advanceRevision(joinedList, now));
     transaction.update(getInviteReference(firestore, link), {
       usedBy: user.id,
+      recipient: null,
     });
   });
   return {};

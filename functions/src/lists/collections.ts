@@ -1,5 +1,7 @@
+import { AppError } from "@notinha/domain/errors";
 import { type Invite, inviteSchema } from "@notinha/domain/lists/invite";
 import {
+  isListMember,
   MAX_USER_LIST_COUNT,
   type ShoppingList,
   shoppingListSchema,
@@ -22,6 +24,19 @@ export const getInviteCollection = defineCollection(
   "listInvites",
   inviteSchema,
 );
+
+export async function requireMemberList(
+  firestore: Firestore,
+  listId: string,
+  userId: string,
+  transaction?: Transaction,
+): Promise<ShoppingList> {
+  const reference = getListCollection(firestore).doc(listId);
+  const list = (await (transaction?.get(reference) ?? reference.get())).data();
+  if (!list || !isListMember(list, userId))
+    throw new AppError("listUnavailable", "The caller is not a member of listId");
+  return list;
+}
 
 export function queryUserLists(
   firestore: Firestore,

@@ -1,4 +1,3 @@
-import { AppError } from "@notinha/domain/errors";
 import { INVITE_LIFETIME_MS } from "@notinha/domain/lists/invite";
 import { requireMemberCapacity } from "@notinha/domain/lists/membership";
 import type { listOperations } from "@notinha/domain/lists/operations";
@@ -11,7 +10,8 @@ import type { OperationHandler } from "../core/feature";
 import { consumeRateLimit, type RateLimit } from "../core/rate-limit";
 import { requireUser } from "../core/require-user";
 import { sendNotification } from "../notifications/send-notification";
-import { getListCollection } from "./collections";
+import { requireMemberList } from "./collections";
+import { sendInviteMail } from "./invite-mail";
 import { getInviteReference } from "./invite-records";
 
 const INVITE_RATE_LIMIT: RateLimit = {
@@ -38,30 +38,31 @@ export const createInvite: OperationHandler<
 
   const list = await firestore.runTransaction(async (transaction) => {
     await requireUser(firestore, user.id, transaction);
-    const storedList = (
-      await transaction.get(getListCollection(firestore).doc(listId))
-    ).data();
-    if (!storedList || !isListMember(storedList, user.id))
-      throw new AppError(
-        "listUnavailable",
-        "The caller is not a member of listId",
-      );
+    const storedList = await requireMemberList(firestore, listId, user.id, transaction);
     if ((await transaction.get(inviteReference)).exists) return storedList;
 
     requireMemberCapacity(storedList);
     const now = clock.getTime();
+    const expiresAt = now + INVITE_LIFETIME_MS;
     transaction.create(inviteReference, {
       listId,
       userId: user.id,
       usedBy: null,
+      isRevoked: false,
+      excludedUserIds: [],
+      recipient: email ? { email, code, expiresAt } : null,
       createdAt: now,
-      expiresAt: now + INVITE_LIFETIME_MS,
+      expiresAt,
     });
     return storedList;
   });
 
-  const recipientId = email && (await findVerifiedUserId(auth, email));
-  if (recipientId && !isListMember(list, recipientId)) {
+  if (!email) return {};
+  const recipientId = await findVerifiedUserId(auth, email);
+  if (!recipientId) {
+    const link = { listId, code };
+    await sendInviteMail(services, { email, inviter: user, listName: list.name, link });
+  } else if (!isListMember(list, recipientId)) {
     await sendNotification(services, {
       id: inviteReference.id,
       userId: recipientId,

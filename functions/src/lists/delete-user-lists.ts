@@ -1,13 +1,14 @@
 import { removeListEditor } from "@notinha/domain/lists/membership";
 import { advanceRevision } from "@notinha/domain/lists/shopping-list";
+import { without } from "es-toolkit";
 
 import { syncListAlerts } from "../alerts/list-alerts";
 import { drainQuery } from "../core/drain-query";
 import type { FunctionServices } from "../core/services";
 import { getNotificationCollection } from "../notifications/collections";
-import { queryUserLists, queryUserInvites, saveList } from "./collections";
+import { getInviteCollection, queryUserLists, queryUserInvites, saveList } from "./collections";
 
-/** Deletes the user's own lists, memberships and invites. Items carry no author, so nothing else names the user. */
+/** Deletes the user's own lists, memberships and invites. Leaving a list takes the user's id off its items. */
 export async function deleteUserLists(
   services: FunctionServices,
   userId: string,
@@ -25,6 +26,13 @@ export async function deleteUserLists(
   );
   for (const listId of listIds) await syncListAlerts(services, listId);
 
+  await drainQuery(
+    getInviteCollection(firestore).where("excludedUserIds", "array-contains", userId),
+    (transaction, snapshot) =>
+      transaction.update(snapshot.ref, {
+        excludedUserIds: without(snapshot.data().excludedUserIds, userId),
+      }),
+  );
   for (const field of ["userId", "usedBy"] as const) {
     await drainQuery(
       queryUserInvites(firestore, field, userId),

@@ -16,6 +16,7 @@ import type { OperationHandler } from "../core/feature";
 import { requireUser } from "../core/require-user";
 import type { FunctionServices } from "../core/services";
 import { countUserLists, getListCollection, saveList } from "./collections";
+import { excludeFromInvites } from "./open-invites";
 
 /** The same object twice means that there was nothing to write. */
 type EditResult = { before: ShoppingList | null; after: ShoppingList | null };
@@ -37,6 +38,10 @@ async function writeEdit(
   if (!before) {
     await requireUser(firestore, user.id, transaction);
     requireListCapacity(await countUserLists(firestore, transaction, user.id));
+  }
+  if (edit.change.type === "removeMember") {
+    const member = { listId: edit.listId, userId: edit.change.userId };
+    await excludeFromInvites(firestore, transaction, member, now);
   }
   if (after) saveList(firestore, transaction, advanceRevision(after, now));
   else transaction.delete(reference);

@@ -12,7 +12,7 @@ type ExportedLists = {
     memberCount: number;
     createdAt: number;
     updatedAt: number;
-    items: ListItem[];
+    items: Omit<ListItem, "checkedBy">[];
   }[];
   invites: (Pick<Invite, "listId" | "createdAt" | "expiresAt"> & {
     direction: "sent" | "accepted";
@@ -35,7 +35,7 @@ export async function exportUserLists(
         snapshot.data();
       const role = ownerId === userId ? "owner" : "editor";
       const memberCount = members.length;
-      return { id, name, role, memberCount, createdAt, updatedAt, items };
+      return { id, name, role, memberCount, createdAt, updatedAt, items: items.map(({ checkedBy, ...item }) => item) };
     }),
     invites: [...sent.docs, ...accepted.docs].map((snapshot) => {
       const { listId, createdAt, expiresAt, usedBy } = snapshot.data();

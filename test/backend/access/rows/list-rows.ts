@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto";
 
+import { createHashId } from "@notinha/functions/core/hash";
+
 import { createInviteLink } from "@/test/support/list-backend";
 import { buildEdit, buildItem, LIST_ID } from "@/test/support/list-factories";
 import { TEST_AREA as area } from "@/test/support/price-factories";
@@ -34,5 +36,15 @@ export const LIST_ROWS = {
     createOutcomes("inviteExpired", { editor: "ok", owner: "ok" }),
     () => ({ listId: LIST_ID, code: "guessed-code" }),
   ],
+  listOpenInvites: [LIST_MEMBERS, () => ({ listId: LIST_ID })],
+  revokeInvite: [
+    createOutcomes("listUnavailable", { editor: "notFound", owner: "ok" }),
+    async (fixture) => {
+      const { code } = await createInviteInput(fixture);
+      return { listId: LIST_ID, inviteId: createHashId(LIST_ID, code) };
+    },
+  ],
+  listReceivedInvites: [ANY_USER, () => ({ links: [] })],
+  syncListProducts: [LIST_MEMBERS, () => ({ listId: LIST_ID })],
   suggestListItems: [ANY_USER, () => ({ query: "arroz", area })],
 } satisfies OperationRows;
