@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 export const MAX_PRICE_CENTS = 10_000_000;
+export const MIN_QUANTITY = 0.001;
 export const MAX_QUANTITY = 10_000;
 
 /** Safe as a Firestore document id, a map key and a URL path segment. */
@@ -28,7 +29,7 @@ export function roundQuantity(quantity: number): number {
 
 export const quantitySchema = z
   .number()
-  .min(0.001)
+  .min(MIN_QUANTITY)
   .max(MAX_QUANTITY)
   .overwrite(roundQuantity);
 

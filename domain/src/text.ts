@@ -37,3 +37,8 @@ export function createTextSchema(maxLength: number): z.ZodString {
     .overwrite(cleanText)
     .max(maxLength);
 }
+
+/** Cuts `text` to `maxLength` UTF-16 units, and never inside a character. */
+export function truncateText(text: string, maxLength: number): string {
+  return text.slice(0, maxLength).replace(/\p{Cs}$/u, "");
+}

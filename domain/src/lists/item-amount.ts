@@ -1,6 +1,7 @@
 import { roundQuantity } from "../primitives";
 import type { PackSize, ProductSummary, SaleUnit } from "../products/product";
-import { getKindFamily, splitKind } from "./item-kind";
+import { getKindEntry } from "../products/vocabulary/lexicon";
+import { getBaseKind } from "./item-kind";
 import type { AnyBrandSubject, ComparableSubject } from "./list-item";
 import { PIECE_GRAMS_BY_KIND } from "./vocabulary/piece-weights";
 
@@ -14,16 +15,16 @@ const SALE_UNIT_SIZES: Record<SaleUnit, PackSize> = {
 };
 
 export function getPieceGrams(kind: string): number | null {
-  return (
-    PIECE_GRAMS_BY_KIND.get(splitKind(kind).baseKind) ??
-    PIECE_GRAMS_BY_KIND.get(getKindFamily(kind)) ??
-    null
-  );
+  const baseKind = getBaseKind(kind);
+  if (!baseKind) return null;
+  // A roll's weight is not that of every bread, nor a chicken's that of its cuts.
+  const grams = baseKind.category === "produce" ? getKindEntry(PIECE_GRAMS_BY_KIND, baseKind) : PIECE_GRAMS_BY_KIND.get(baseKind.label);
+  return grams ?? null;
 }
 
 /** Returns the whole amount that an item asks for. */
 export function getItemAmount(
-  { size, unit }: AnyBrandSubject,
+  { size, unit }: Pick<AnyBrandSubject, "size" | "unit">,
   qty: number,
 ): PackSize {
   const unitSize = size ?? SALE_UNIT_SIZES[unit];

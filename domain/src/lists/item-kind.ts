@@ -1,41 +1,40 @@
 import { isSubset, memoize } from "es-toolkit";
 
-import { KIND_NAMES } from "../products/vocabulary/lexicon";
-import { FAMILIES_BY_VARIETY } from "./vocabulary/varieties";
+import { splitKind } from "../products/describe-product";
+import { getPhraseKey, type Kind, PHRASES_BY_SPELLING } from "../products/vocabulary/lexicon";
 
-/** A kind as the catalogue writes it, in parts: "Feijão Preto" is the kind "Feijão" with the variant "Preto". */
-type KindParts = { baseKind: string; variantWords: string[] };
+/** The kinds of the catalogue are few, and a comparison splits each of them many times. */
+const splitKindOnce = memoize(splitKind);
 
-const KIND_LABELS = new Set(KIND_NAMES.map(({ kind }) => kind.label));
-
-export const splitKind = memoize((kind: string): KindParts => {
-  const words = kind.split(" ");
-  const baseWordCount =
-    words.findLastIndex((_word, index) =>
-      KIND_LABELS.has(words.slice(0, index + 1).join(" ")),
-    ) + 1 || words.length;
-  return {
-    baseKind: words.slice(0, baseWordCount).join(" "),
-    variantWords: words.slice(baseWordCount),
-  };
-});
+/** Returns "Feijão" for "Feijão Preto", and null for a kind that the vocabulary lacks. */
+export function getBaseKind(kind: string): Kind | null {
+  return splitKindOnce(kind)?.baseKind ?? null;
+}
 
 /** Returns the widest kind that includes `kind`: "Banana" for "Banana Prata Orgânica". */
 export function getKindFamily(kind: string): string {
-  const { baseKind } = splitKind(kind);
-  return FAMILIES_BY_VARIETY.get(baseKind) ?? baseKind;
+  const baseKind = getBaseKind(kind);
+  return (baseKind?.broaderKind ?? baseKind)?.label ?? kind;
+}
+
+/** Nobody who writes "coca" or "água" means the diet or the sparkling one. */
+function isOnlyOnRequest(variant: string): boolean {
+  return variant === "Com Gás" || PHRASES_BY_SPELLING.get(getPhraseKey(variant))?.group === "diet";
 }
 
 /** Returns whether a product of `productKind` serves an item of `itemKind`. What the item leaves open matches anything. */
-export function isKindIncluded(
-  itemKind: string,
-  productKind: string | null,
-): boolean {
-  if (productKind === null) return false;
-  const item = splitKind(itemKind);
-  const product = splitKind(productKind);
+export function isKindIncluded(itemKind: string, productKind: string | null): boolean {
+  const item = splitKindOnce(itemKind);
+  const product = splitKindOnce(productKind ?? "");
+  if (!item || !product) return itemKind === productKind;
   return (
-    [product.baseKind, getKindFamily(productKind)].includes(item.baseKind) &&
-    isSubset(product.variantWords, item.variantWords)
+    [product.baseKind, product.baseKind.broaderKind].includes(item.baseKind) &&
+    isSubset(product.variants, item.variants) &&
+    isSubset(item.variants, product.variants.filter(isOnlyOnRequest))
   );
+}
+
+/** Loose goods have no brand. */
+export function isLooseKind(kind: string): boolean {
+  return getBaseKind(kind)?.isLoose ?? false;
 }

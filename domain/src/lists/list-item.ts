@@ -14,7 +14,8 @@ import {
   type ProductSummary,
   saleUnitSchema,
 } from "../products/product";
-import { normalizeText, truncateText } from "../text";
+import { cleanText, createTextSchema, normalizeText, truncateText } from "../text";
+import { createListTextSchema } from "./stored-text";
 
 export const MAX_FREE_TEXT_LENGTH = 120;
 export const MAX_NOTE_LENGTH = 120;
@@ -47,7 +48,7 @@ export type AnyBrandSubject = z.infer<typeof anyBrandSubjectSchema>;
 
 export const freeTextSubjectSchema = z.object({
   type: z.literal("freeText"),
-  freeText: z.string().trim().min(1).max(MAX_FREE_TEXT_LENGTH),
+  freeText: createListTextSchema(MAX_FREE_TEXT_LENGTH),
   ...displayFields,
 });
 
@@ -71,9 +72,9 @@ export const itemContentSchema = z.object({
   subject: listSubjectSchema,
   qty: quantitySchema,
   checked: z.boolean(),
-  note: z.string().trim().max(MAX_NOTE_LENGTH).optional(),
+  note: createTextSchema(MAX_NOTE_LENGTH).optional(),
   /** The words that were understood as `subject`, which "keep as text" restores. */
-  typedText: z.string().trim().max(MAX_FREE_TEXT_LENGTH).optional(),
+  typedText: createTextSchema(MAX_FREE_TEXT_LENGTH).optional(),
 });
 export type ItemContent = z.infer<typeof itemContentSchema>;
 
@@ -104,7 +105,7 @@ export function getItemId(subject: ListSubject): string {
     case "anyBrand":
       return getAnyBrandItemId(subject);
     case "freeText":
-      return `text:${subject.freeText.normalize("NFC").toLowerCase().replace(/\s+/g, " ")}`;
+      return `text:${cleanText(subject.freeText).toLowerCase()}`;
   }
 }
 

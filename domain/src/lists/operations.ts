@@ -47,6 +47,7 @@ export const listOperations = {
   /** The client generates `code`, so that a replayed request finds the same invite. */
   createInvite: {
     access: "user",
+    changes: ["invites"],
     input: z.object({
       listId: idSchema,
       code: z.uuidv4(),
@@ -64,22 +65,26 @@ export const listOperations = {
   },
   acceptInvite: {
     access: "user",
+    changes: ["invites"],
     input: inviteLinkSchema,
     output: emptySchema,
   },
   listOpenInvites: {
     access: "user",
+    dependsOn: ["invites"],
     input: z.object({ listId: idSchema }),
     output: z.object({ invites: z.array(openInviteSchema) }),
   },
   revokeInvite: {
     access: "user",
+    changes: ["invites"],
     input: z.object({ listId: idSchema, inviteId: idSchema }),
     output: emptySchema,
   },
   /** `links` are the invites that the phone knows of. */
   listReceivedInvites: {
     access: "user",
+    dependsOn: ["invites"],
     input: z.object({ links: z.array(inviteLinkSchema).max(MAX_RECEIVED_INVITE_COUNT) }),
     output: z.object({ invites: z.array(receivedInviteSchema) }),
   },

@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { idSchema, timestampSchema } from "../primitives";
 import { getItemId, itemContentSchema, itemIdSchema } from "./list-item";
+import { createListTextSchema } from "./stored-text";
 
 export const MAX_LIST_ITEM_COUNT = 200;
 export const MAX_LIST_MEMBER_COUNT = 10;
@@ -9,11 +10,7 @@ export const MAX_LIST_NAME_LENGTH = 60;
 /** Own and shared lists together. The app keeps all of them on the device. */
 export const MAX_USER_LIST_COUNT = 50;
 
-export const listNameSchema = z
-  .string()
-  .trim()
-  .min(1)
-  .max(MAX_LIST_NAME_LENGTH);
+export const listNameSchema = createListTextSchema(MAX_LIST_NAME_LENGTH);
 
 const listItemSchema = itemContentSchema.extend({
   id: itemIdSchema,

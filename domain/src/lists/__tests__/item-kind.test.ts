@@ -14,6 +14,7 @@ test.each([
   ["Leite Integral", "Leite Desnatado"],
   ["Banana Prata", "Banana Nanica"],
   ["Tomate", "Tomate Pelado"],
+  ["Refrigerante Cola", "Refrigerante Cola Zero"],
 ])("%s does not include %s", (itemKind, productKind) => {
   expect(isKindIncluded(itemKind, productKind)).toBe(false);
 });

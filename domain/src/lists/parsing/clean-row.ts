@@ -1,4 +1,4 @@
-import { normalizeText } from "../../text";
+import { cleanText, normalizeText } from "../../text";
 import {
   ITEM_SECTION_WORDS,
   SECTION_WORDS,
@@ -50,11 +50,7 @@ function isHeading(line: string, text: string): boolean {
 }
 
 function cleanLine(rawLine: string): Row[] {
-  const line = rawLine
-    .replace(/[\u200B\u200E\u200F\uFEFF]/g, "")
-    .replace(/[\s|]+/g, " ")
-    .trim()
-    .replace(CHAT_PREFIX_PATTERN, "");
+  const line = cleanText(rawLine.replaceAll("|", " ")).replace(CHAT_PREFIX_PATTERN, "");
   const text = line
     .replace(BULLET_PATTERN, "")
     .replace(/[*_~]+/g, " ")
@@ -84,7 +80,7 @@ function hasRowNumbers(rows: Row[]): boolean {
 
 /** Returns the rows of `text` that hold items, without bullets, check boxes, row numbers and prices. */
 export function cleanRows(text: string): Row[] {
-  const rows = text.normalize("NFC").split(/[\r\n\u2028\u2029]+/).flatMap(cleanLine);
+  const rows = text.split(/[\r\n\u2028\u2029]+/).flatMap(cleanLine);
   const replacement = hasRowNumbers(rows) ? "" : "$1 ";
   return rows.map((row) => ({ ...row, text: row.text.replace(LEADING_NUMBER_PATTERN, replacement) }));
 }

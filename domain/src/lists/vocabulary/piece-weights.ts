@@ -1,4 +1,4 @@
-/** The usual weight, in grams, of one piece, bunch or tray of a kind that stores may sell by weight. A variety has its family's. */
+/** The usual weight, in grams, of one piece, bunch or tray of a kind that stores may sell by weight. A variety of produce has its broader kind's. */
 const PIECE_WEIGHTS = `
   Abacate 600, Abacaxi 1500, Abóbora 2000, Abobrinha 300, Acelga 900, Agrião 200, Alface 300, Alho 50, Alho-Poró 250,
   Ameixa 70, Baguete 250, Banana 120, Banana da Terra 250, Batata 170, Batata Baroa 120, Batata Doce 300,

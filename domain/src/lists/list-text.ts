@@ -1,0 +1,41 @@
+import { compact, memoize } from "es-toolkit";
+
+import { formatPackSize } from "../products/pack-size";
+import { formatProductName } from "../products/product-name";
+import { getItemAmount } from "./item-amount";
+import { groupItems } from "./item-groups";
+import type { ItemContent, ListSubject } from "./list-item";
+import type { ShoppingList } from "./shopping-list";
+
+/** Writes a stored kind as a shopper would: "Suco de Uva" for "Suco Uva". */
+export const formatKindName = memoize(formatProductName);
+
+export function getSubjectTitle(subject: ListSubject): string {
+  switch (subject.type) {
+    case "product":
+      return subject.name;
+    case "anyBrand":
+      return formatKindName(subject.kind);
+    case "freeText":
+      return subject.freeText;
+  }
+}
+
+function formatItemRow({ subject, qty, checked, note }: ItemContent): string {
+  const isCounted = subject.unit === "un";
+  const size = isCounted ? subject.type === "anyBrand" && subject.size : getItemAmount({ size: null, unit: subject.unit }, qty);
+  const hasCount = isCounted && (qty !== 1 || (subject.type === "anyBrand" && !subject.size));
+  return compact([
+    checked ? "- [x]" : "-",
+    hasCount && `${String(qty).replace(".", ",")} ×`,
+    getSubjectTitle(subject),
+    size && (size.unit === "un" ? `com ${size.amount}` : formatPackSize(size)),
+    note && `(${note})`,
+  ]).join(" ");
+}
+
+/** Writes a list as plain text, in the form that `parseList` reads. */
+export function formatListText({ name, items }: ShoppingList): string {
+  const rows = groupItems(items).flatMap((group) => group.items.map(formatItemRow));
+  return [`${name}:`, ...rows].join("\n");
+}
