@@ -25,6 +25,7 @@ import { useUnsavedChangesGuard } from "@/hooks/ui/use-unsaved-changes-guard";
 
 import { ListIcon } from "./list-icon";
 import { ListLoader } from "./list-loader";
+import { OpenInvites } from "./open-invites";
 
 const formSchema = z.object({ email: emailSchema });
 
@@ -114,6 +115,7 @@ function InviteForm({ list }: { list: ShoppingList }): ReactNode {
           message={t("invite.sentMessage", { email: sender.sentEmail })}
         />
       )}
+      <OpenInvites list={list} />
     </Sheet>
   );
 }

@@ -1,84 +1,115 @@
-import { createFreeTextSubject } from "@notinha/domain/lists/free-text";
 import {
-  type ListSubject,
+  type ComparableSubject,
+  type ItemContent,
   MAX_FREE_TEXT_LENGTH,
 } from "@notinha/domain/lists/list-item";
+import { MAX_LIST_TEXT_LENGTH } from "@notinha/domain/lists/parsing/parse-list";
+import { replaceSubject } from "@notinha/domain/lists/replace-subject";
+import {
+  createFreeTextItems,
+  createTypedItems,
+  getSuggestionQuery,
+} from "@notinha/domain/lists/typed-items";
 import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import type { TextInput } from "react-native";
+import { StyleSheet, type TextInput } from "react-native";
 import { toast } from "sonner-native";
 
 import { BarcodeScanner } from "@/components/receipts/scan/barcode-scanner";
 import { Banner } from "@/components/ui/banner";
-import { RowGroup } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
-import { Row } from "@/components/ui/row";
 import { SearchField } from "@/components/ui/search-field";
 import { useBarcodeLookup } from "@/hooks/lists/use-barcode-lookup";
 import { useItemActions } from "@/hooks/lists/use-item-actions";
-import type { ItemEntry } from "@/hooks/lists/use-item-entry";
+import type { Confirmation, ItemEntry } from "@/hooks/lists/use-item-entry";
+import { useItemLabels } from "@/hooks/lists/use-item-labels";
 import { useItemSuggestions } from "@/hooks/lists/use-item-suggestions";
-import { useSubjectName } from "@/hooks/lists/use-subject-name";
-import { useFormat } from "@/hooks/ui/use-format";
+import { usePurchaseHabits } from "@/hooks/lists/use-purchase-habits";
+import { useUndoToast } from "@/hooks/lists/use-undo-toast";
 import { playImpactHaptic } from "@/libs/haptics";
+import { SPACING } from "@/libs/theme/tokens";
 
 import { SuggestionRows } from "./suggestion-rows";
+import { TypedItemPreview } from "./typed-item-preview";
 
 type ItemComposerProps = { listId: string; entry: ItemEntry };
 
-/** Adds items by name or barcode. The keyboard stays open from one item to the next. */
+function countLines(text: string): number {
+  return text.split("\n").length;
+}
+
+/** Adds items that are typed, pasted or scanned. The keyboard stays open from one typed item to the next. */
 export function ItemComposer({ listId, entry }: ItemComposerProps): ReactNode {
-  const { t } = useTranslation("lists");
-  const { formatQuantity } = useFormat();
-  const getSubjectName = useSubjectName();
-  const { addItem } = useItemActions();
-  const suggestions = useItemSuggestions(entry.text);
+  const { t } = useTranslation(["lists", "common"]);
+  const getItemLabels = useItemLabels();
+  const { addItems } = useItemActions();
+  const showUndoToast = useUndoToast();
+  const habits = usePurchaseHabits();
   const barcodeLookup = useBarcodeLookup(addScannedSubject);
   const [isScanning, setIsScanning] = useState(false);
   const inputRef = useRef<TextInput>(null);
-  const freeText = entry.text.trim();
+  const text = entry.text.trim();
+  const typedItems = createTypedItems(text, habits);
+  const suggestions = useItemSuggestions(
+    typedItems.length === 1 ? getSuggestionQuery(text) : "",
+  );
 
-  function addSubject(
-    subject: ListSubject,
-    showConfirmation: (message: string) => void,
-  ): void {
-    const item = addItem(listId, subject, 1);
-    if (!item) return;
+  function addToList(items: ItemContent[]): Confirmation | null {
+    const addition = items.length > 0 ? addItems(listId, items) : null;
+    const [firstItem] = addition?.items ?? [];
+    if (!addition || !firstItem) return null;
     playImpactHaptic();
-    const name = getSubjectName(subject);
-    const quantity = formatQuantity(item.qty, subject.unit);
-    showConfirmation(
-      t(item.qty === 1 ? "detail.added" : "detail.addedAgain", {
-        name,
-        quantity,
-      }),
-    );
-  }
-
-  function addScannedSubject(subject: ListSubject): void {
-    addSubject(subject, toast.success);
+    const name = getItemLabels(firstItem).summary;
+    return {
+      message: t("detail.added", { name, count: addition.items.length }),
+      undo: addition.undo,
+    };
   }
 
   // A toast would cover the field that the next item is typed into.
-  function addTypedSubject(subject: ListSubject): void {
-    addSubject(subject, entry.confirmAddition);
+  function addTypedItems(items: ItemContent[]): void {
+    const confirmation = addToList(items);
+    if (confirmation) entry.confirmAddition(confirmation);
     inputRef.current?.focus();
   }
 
-  function addFreeText(): void {
-    if (freeText !== "") addTypedSubject(createFreeTextSubject(freeText));
+  function addScannedSubject(subject: ComparableSubject): void {
+    const confirmation = addToList([{ subject, qty: 1, checked: false }]);
+    if (confirmation) showUndoToast(confirmation.message, confirmation.undo);
+  }
+
+  function addPastedText(pastedText: string): void {
+    const items = createTypedItems(pastedText, habits);
+    if (items.length === 0) toast(t("detail.nothingPasted"));
+    const confirmation = addToList(items);
+    if (!confirmation) return entry.setText(pastedText);
+    entry.finishEntry();
+    showUndoToast(confirmation.message, confirmation.undo);
+  }
+
+  function changeText(newText: string): void {
+    if (newText.length > MAX_LIST_TEXT_LENGTH)
+      toast.error(t("detail.textTooLong"));
+    else if (countLines(newText) <= countLines(entry.text))
+      entry.setText(newText);
+    else if (countLines(newText.trim()) > 1) addPastedText(newText);
+    else addTypedItems(createTypedItems(newText, habits));
   }
 
   return (
     <>
+      {/* A single-line field would drop the line breaks of a paste. */}
       <SearchField
         ref={inputRef}
+        multiline
+        numberOfLines={1}
         value={entry.text}
-        placeholder={t("detail.addItem")}
-        maxLength={MAX_FREE_TEXT_LENGTH}
+        aria-label={t("detail.addItem")}
+        placeholder={t("detail.addItemPlaceholder")}
         returnKeyType="next"
         submitBehavior="submit"
+        style={styles.input}
         leading={<Icon name="plus" color="primary" />}
         trailing={
           <IconButton
@@ -90,27 +121,36 @@ export function ItemComposer({ listId, entry }: ItemComposerProps): ReactNode {
             onPress={() => setIsScanning(true)}
           />
         }
-        onChangeText={entry.setText}
+        onChangeText={changeText}
         onFocus={entry.startEntry}
-        onSubmitEditing={addFreeText}
+        onSubmitEditing={() => addTypedItems(typedItems)}
       />
-      {freeText === "" && entry.confirmation !== null && (
-        <Banner tone="success" icon="check-circle" title={entry.confirmation} />
+      {text === "" && entry.confirmation && (
+        <Banner
+          tone="success"
+          icon="check-circle"
+          title={entry.confirmation.message}
+          action={{ label: t("common:undo"), onPress: entry.undoAddition }}
+        />
       )}
-      {freeText !== "" && (
-        <>
-          <RowGroup>
-            <Row
-              isCompact
-              leading={<Icon name="pencil-outline" color="secondaryText" />}
-              title={t("detail.addFreeText", { text: freeText })}
-              trailing={<Icon name="keyboard-return" color="outline" />}
-              onPress={addFreeText}
-            />
-          </RowGroup>
-          <SuggestionRows {...suggestions} onSelect={addTypedSubject} />
-        </>
+      {text !== "" && text.length <= MAX_FREE_TEXT_LENGTH && (
+        <TypedItemPreview
+          text={text}
+          items={typedItems}
+          onAddItems={() => addTypedItems(typedItems)}
+          onAddAsText={() => addTypedItems(createFreeTextItems(text, 1, false))}
+        />
       )}
+      <SuggestionRows
+        {...suggestions}
+        onSelect={(subject) =>
+          addTypedItems(
+            typedItems.map(({ note, ...item }) =>
+              replaceSubject(item, subject),
+            ),
+          )
+        }
+      />
       <BarcodeScanner
         isVisible={isScanning}
         onBarcodeScanned={barcodeLookup.lookUpBarcode}
@@ -119,3 +159,7 @@ export function ItemComposer({ listId, entry }: ItemComposerProps): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  input: { paddingTop: SPACING.md, paddingBottom: SPACING.md },
+});

@@ -1,14 +1,19 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { createFreeTextSubject } from "@notinha/domain/lists/free-text";
-import { createItemFormSchema } from "@notinha/domain/lists/item-form";
+import { applyItemForm, itemFormSchema } from "@notinha/domain/lists/item-form";
+import { isAnyBrand } from "@notinha/domain/lists/item-kind";
 import {
   getItemId,
+  type ItemContent,
   MAX_FREE_TEXT_LENGTH,
+  MAX_NOTE_LENGTH,
 } from "@notinha/domain/lists/list-item";
+import { getSubjectTitle } from "@notinha/domain/lists/list-text";
+import { keepAsText } from "@notinha/domain/lists/replace-subject";
 import type { ListItem } from "@notinha/domain/lists/shopping-list";
+import { formatPackSize } from "@notinha/domain/products/pack-size";
 import { useLocalSearchParams, useRouter } from "expo-router";
 import type { ReactNode } from "react";
-import { useForm } from "react-hook-form";
+import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/button";
@@ -19,13 +24,15 @@ import { Sheet } from "@/components/ui/screen";
 import { useItemActions } from "@/hooks/lists/use-item-actions";
 import { useLanguage } from "@/hooks/ui/use-language";
 import { useUnsavedChangesGuard } from "@/hooks/ui/use-unsaved-changes-guard";
+import { joinDetails } from "@/libs/format/join-details";
 import { formatQuantityInput } from "@/libs/lists/quantity-input";
 
 import { ItemLoader, type ItemParams } from "./item-loader";
+import { KindChips, SizeField, UnitControl } from "./kind-fields";
 import { QuantityField } from "./quantity-field";
 import { SubjectRow } from "./subject-row";
 
-function ItemForm({
+function ItemEditor({
   listId,
   item,
 }: {
@@ -36,30 +43,38 @@ function ItemForm({
   const router = useRouter();
   const { updateItem, removeItems } = useItemActions();
   const language = useLanguage();
-  const { subject } = item;
+  const { subject, typedText } = item;
+  const kindSubject = subject.type === "anyBrand" ? subject : null;
   const form = useForm({
-    resolver: zodResolver(createItemFormSchema(subject)),
+    resolver: zodResolver(itemFormSchema),
     defaultValues: {
+      name: kindSubject?.kind ?? getSubjectTitle(subject),
       qty: formatQuantityInput(language, item.qty),
-      freeText: subject.type === "freeText" ? subject.freeText : "",
+      size: kindSubject?.size ? formatPackSize(kindSubject.size) : "",
+      unit: subject.unit,
+      note: item.note ?? "",
     },
   });
   const { closeSheet, disableGuard } = useUnsavedChangesGuard(form);
   const {
     control,
     handleSubmit,
-    formState: { isDirty, dirtyFields },
+    formState: { isDirty },
   } = form;
+  const [name, unit] = useWatch({ control, name: ["name", "unit"] });
 
-  /** Saves what was typed, then calls `onSaved` with the item's id, which derives from its text. */
-  function saveItem(onSaved: (itemId: string) => void): void {
-    void handleSubmit(({ qty, freeText }) => {
-      const newSubject = dirtyFields.freeText
-        ? createFreeTextSubject(freeText)
-        : subject;
-      if (isDirty && !updateItem(listId, item, newSubject, qty)) return;
+  /** Saves the form, then calls `onSaved` with the item's id, which derives from its subject. */
+  function saveItem(
+    onSaved: (itemId: string) => void,
+    convertItem?: (content: ItemContent) => ItemContent,
+  ): void {
+    void handleSubmit((values) => {
+      const editedContent = applyItemForm(item, values);
+      const content = convertItem?.(editedContent) ?? editedContent;
+      if ((isDirty || convertItem) && !updateItem(listId, item, content))
+        return;
       disableGuard();
-      onSaved(getItemId(newSubject));
+      onSaved(getItemId(content.subject));
     })();
   }
 
@@ -82,17 +97,38 @@ function ItemForm({
       {subject.type === "freeText" ? (
         <FormField
           control={control}
-          name="freeText"
+          name="name"
           label={t("item.name")}
           invalidMessage={t("item.nameInvalid")}
           maxLength={MAX_FREE_TEXT_LENGTH}
         />
       ) : (
         <RowGroup>
-          <SubjectRow subject={subject} />
+          <SubjectRow
+            subject={
+              kindSubject ? { ...kindSubject, kind: name, size: null } : subject
+            }
+            subtitle={
+              joinDetails(
+                isAnyBrand(subject) && t("anyBrand"),
+                typedText && t("item.typedText", { text: typedText }),
+              ) || undefined
+            }
+          />
         </RowGroup>
       )}
-      <QuantityField control={control} name="qty" unit={subject.unit} />
+      {kindSubject && <KindChips form={form} subject={kindSubject} />}
+      {kindSubject && <UnitControl form={form} subject={kindSubject} />}
+      <QuantityField control={control} name="qty" unit={unit} />
+      {kindSubject && <SizeField form={form} subject={kindSubject} />}
+      <FormField
+        control={control}
+        name="note"
+        label={t("item.note")}
+        placeholder={t("item.notePlaceholder")}
+        invalidMessage={t("item.noteInvalid")}
+        maxLength={MAX_NOTE_LENGTH}
+      />
       <RowGroup>
         {subject.type === "product" && (
           <PreferenceRow
@@ -114,6 +150,14 @@ function ItemForm({
           )}
           onPress={() => saveItem(openProductPicker)}
         />
+        {kindSubject && (
+          <PreferenceRow
+            icon="format-text"
+            accent="amber"
+            title={t("item.keepAsText")}
+            onPress={() => saveItem(closeSheet, keepAsText)}
+          />
+        )}
         <PreferenceRow
           isDestructive
           icon="trash-can"
@@ -130,7 +174,7 @@ export function ItemSheet(): ReactNode {
   const { listId, itemId } = useLocalSearchParams<ItemParams>();
   return (
     <ItemLoader listId={listId} itemId={itemId}>
-      {(item) => <ItemForm listId={listId} item={item} />}
+      {(item) => <ItemEditor listId={listId} item={item} />}
     </ItemLoader>
   );
 }

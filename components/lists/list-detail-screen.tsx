@@ -1,4 +1,3 @@
-import { groupItems } from "@notinha/domain/lists/item-groups";
 import type {
   ListItem,
   ShoppingList,
@@ -6,6 +5,7 @@ import type {
 import { useLocalSearchParams, useRouter } from "expo-router";
 import { type ReactNode, useCallback } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { ListAlertSwitch } from "@/components/alerts/list-alert-switch";
 import { CommonSearches } from "@/components/prices/search/common-searches";
@@ -14,23 +14,27 @@ import { RowGroup } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
 import { ListScreen } from "@/components/ui/list-screen";
+import { Touchable } from "@/components/ui/touchable";
+import { useChecklist } from "@/hooks/lists/use-checklist";
 import { useUnsentItemIds } from "@/hooks/lists/use-edit-status";
-import { useItemActions } from "@/hooks/lists/use-item-actions";
 import { useItemEntry } from "@/hooks/lists/use-item-entry";
 import { useLowestPrices } from "@/hooks/lists/use-lowest-prices";
 import { usePriceDropCheck } from "@/hooks/lists/use-price-drop-check";
+import { useProductSync } from "@/hooks/lists/use-product-sync";
 import { useAndroidBackAction } from "@/hooks/ui/use-android-back-action";
 import { useGoBack } from "@/hooks/ui/use-go-back";
-import { playSelectionHaptic } from "@/libs/haptics";
+import { SIZES } from "@/libs/theme/tokens";
 
-import { CompareButton } from "./compare-button";
 import { EditStatusBanners } from "./edit-status-banners";
 import { InviteScreen } from "./invite-screen";
 import { ItemComposer } from "./item-composer";
 import { ItemRow } from "./item-row";
-import { ListHero } from "./list-hero";
+import { ListFooter } from "./list-footer";
 import { ListLoader } from "./list-loader";
 import { ListMenu } from "./list-menu";
+import { MemberAvatars } from "./member-avatars";
+
+const MAX_HEADER_AVATAR_COUNT = 2;
 
 function ListActions({ list }: { list: ShoppingList }): ReactNode {
   const { t } = useTranslation("lists");
@@ -38,11 +42,25 @@ function ListActions({ list }: { list: ShoppingList }): ReactNode {
   const goBack = useGoBack();
   return (
     <>
-      <IconButton
-        icon="account-plus-outline"
-        label={t("invite.action")}
-        onPress={() => router.push(`/list-invite?listId=${list.id}`)}
-      />
+      {list.members.length > 1 ? (
+        <Touchable
+          aria-label={t("memberCount", { count: list.members.length })}
+          accessibilityHint={t("members.title")}
+          style={styles.members}
+          onPress={() => router.push(`/list-members?listId=${list.id}`)}
+        >
+          <MemberAvatars
+            members={list.members.slice(0, MAX_HEADER_AVATAR_COUNT)}
+            backdrop="background"
+          />
+        </Touchable>
+      ) : (
+        <IconButton
+          icon="account-plus-outline"
+          label={t("invite.action")}
+          onPress={() => router.push(`/list-invite?listId=${list.id}`)}
+        />
+      )}
       <ListMenu list={list} variant="glass" onListRemoved={goBack} />
     </>
   );
@@ -52,7 +70,7 @@ function ListDetail({ list }: { list: ShoppingList }): ReactNode {
   const { t } = useTranslation(["lists", "common"]);
   const router = useRouter();
   const entry = useItemEntry();
-  const { setItemsChecked } = useItemActions();
+  const { sections, toggleItem } = useChecklist(list);
   const prices = useLowestPrices(list);
   const isPriceDrop = usePriceDropCheck();
   const unsentItemIds = useUnsentItemIds(list.id);
@@ -60,14 +78,8 @@ function ListDetail({ list }: { list: ShoppingList }): ReactNode {
   const isSuggesting = entry.text.trim() !== "";
   const hasItems = list.items.length > 0;
   useAndroidBackAction(entry.isActive, entry.finishEntry);
+  useProductSync(list);
 
-  const toggleItem = useCallback(
-    (item: ListItem) => {
-      playSelectionHaptic();
-      setItemsChecked(listId, [item], !item.checked);
-    },
-    [listId, setItemsChecked],
-  );
   const editItem = useCallback(
     ({ id: itemId }: ListItem) =>
       router.push({ pathname: "/list-item", params: { listId, itemId } }),
@@ -88,18 +100,10 @@ function ListDetail({ list }: { list: ShoppingList }): ReactNode {
     );
   }
 
-  const sections = groupItems(list.items).map(({ key, items }) => ({
-    key,
-    title:
-      key === "checked" ? t("detail.inCart") : t(`common:categories.${key}`),
-    items,
-  }));
-
   return (
     <ListScreen
-      variant={entry.isActive ? "compact" : "stack"}
+      variant="compact"
       title={list.name}
-      hero={<ListHero list={list} />}
       actions={
         entry.isActive ? (
           <Button
@@ -141,7 +145,7 @@ function ListDetail({ list }: { list: ShoppingList }): ReactNode {
           </RowGroup>
         )
       }
-      footer={hasItems && !entry.isActive && <CompareButton listId={listId} />}
+      footer={hasItems && !entry.isActive && <ListFooter list={list} />}
     />
   );
 }
@@ -157,3 +161,7 @@ export function ListDetailScreen(): ReactNode {
     <ListLoader listId={id}>{(list) => <ListDetail list={list} />}</ListLoader>
   );
 }
+
+const styles = StyleSheet.create({
+  members: { minHeight: SIZES.touchTarget, justifyContent: "center" },
+});

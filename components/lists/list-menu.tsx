@@ -1,3 +1,4 @@
+import { formatListText } from "@notinha/domain/lists/list-text";
 import type { ShoppingList } from "@notinha/domain/lists/shopping-list";
 import { compact } from "es-toolkit";
 import { useRouter } from "expo-router";
@@ -9,6 +10,8 @@ import { IconButton } from "@/components/ui/icon-button";
 import { useItemActions } from "@/hooks/lists/use-item-actions";
 import { useMembershipActions } from "@/hooks/lists/use-membership-actions";
 import { useUser } from "@/hooks/accounts/use-user";
+import { useErrorToast } from "@/hooks/ui/use-error-message";
+import { useServices } from "@/services/services-context";
 
 type ListMenuProps = {
   list: ShoppingList;
@@ -25,6 +28,8 @@ export function ListMenu({
 }: ListMenuProps): ReactNode {
   const { t } = useTranslation("lists");
   const router = useRouter();
+  const { shareText } = useServices();
+  const showError = useErrorToast();
   const isOwner = useUser().id === list.ownerId;
   const { setItemsChecked, removeItems } = useItemActions();
   const { deleteList, leaveList } = useMembershipActions(list);
@@ -45,6 +50,11 @@ export function ListMenu({
       label: t("menu.members"),
       icon: "account-multiple-outline",
       onPress: () => router.push(`/list-members?listId=${list.id}`),
+    },
+    list.items.length > 0 && {
+      label: t("menu.copyAsText"),
+      icon: "content-copy",
+      onPress: () => shareText(formatListText(list)).catch(showError),
     },
     checkedItems.length > 0 && {
       label: t("menu.uncheckAll"),

@@ -1,9 +1,9 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import {
-  listNameSchema,
   MAX_LIST_NAME_LENGTH,
   type ShoppingList,
 } from "@notinha/domain/lists/shopping-list";
+import { createTextSchema } from "@notinha/domain/text";
 import { useLocalSearchParams, useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
@@ -20,7 +20,9 @@ import { playSuccessHaptic } from "@/libs/haptics";
 
 import { ListLoader } from "./list-loader";
 
-const formSchema = z.object({ name: listNameSchema });
+const formSchema = z.object({
+  name: createTextSchema(MAX_LIST_NAME_LENGTH).min(1),
+});
 type NameValues = z.infer<typeof formSchema>;
 
 const NAME_SUGGESTION_KEYS = ["month", "week", "produce", "barbecue"] as const;

@@ -18,6 +18,7 @@ import { useMembershipActions } from "@/hooks/lists/use-membership-actions";
 import { useUser } from "@/hooks/accounts/use-user";
 
 import { ListLoader } from "./list-loader";
+import { OpenInvites } from "./open-invites";
 
 function MemberRow({
   list,
@@ -82,6 +83,7 @@ function Members({ list }: { list: ShoppingList }): ReactNode {
           ))}
         </RowGroup>
       </Section>
+      <OpenInvites list={list} />
     </Sheet>
   );
 }

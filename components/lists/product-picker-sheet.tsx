@@ -3,13 +3,13 @@ import {
   type ComparableSubject,
   MAX_FREE_TEXT_LENGTH,
 } from "@notinha/domain/lists/list-item";
+import { replaceSubject } from "@notinha/domain/lists/replace-subject";
 import type { ListItem } from "@notinha/domain/lists/shopping-list";
 import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { EmptyState } from "@/components/ui/empty-state";
-import { ErrorState } from "@/components/ui/error-state";
 import { Sheet } from "@/components/ui/screen";
 import { SearchField } from "@/components/ui/search-field";
 import { useItemActions } from "@/hooks/lists/use-item-actions";
@@ -33,10 +33,13 @@ function ProductPicker({
   const [text, setText] = useState(() => getSearchText(item.subject));
   const search = useItemSuggestions(text);
   const hasNoResult =
-    text.trim() !== "" && search.suggestions.length === 0 && !search.isLoading;
+    text.trim() !== "" &&
+    search.suggestions.length === 0 &&
+    !search.isLoading &&
+    !search.error;
 
   function selectSubject(subject: ComparableSubject): void {
-    if (!updateItem(listId, item, subject, item.qty)) return;
+    if (!updateItem(listId, item, replaceSubject(item, subject))) return;
     playImpactHaptic();
     goBack();
   }
@@ -54,21 +57,18 @@ function ProductPicker({
       }
     >
       <SuggestionRows {...search} onSelect={selectSubject} />
-      {hasNoResult &&
-        (search.error ? (
-          <ErrorState error={search.error} onRetry={search.refetch} />
-        ) : (
-          <EmptyState
-            illustration="search"
-            title={t("productPicker.emptyTitle")}
-            message={t("productPicker.emptyMessage")}
-          />
-        ))}
+      {hasNoResult && (
+        <EmptyState
+          illustration="search"
+          title={t("productPicker.emptyTitle")}
+          message={t("productPicker.emptyMessage")}
+        />
+      )}
     </Sheet>
   );
 }
 
-/** Replaces an item by a product or an any-brand item, and keeps its quantity. */
+/** Replaces an item by a product or a kind, and keeps its amount. */
 export function ProductPickerSheet(): ReactNode {
   const { listId, itemId } = useLocalSearchParams<ItemParams>();
   return (

@@ -1,11 +1,13 @@
+import { isAnyBrand } from "@notinha/domain/lists/item-kind";
 import type { ListSubject } from "@notinha/domain/lists/list-item";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ProductIcon } from "@/components/ui/product-icon";
 import { Row, type RowProps } from "@/components/ui/row";
 import { useSubjectName } from "@/hooks/lists/use-subject-name";
 import { useIsLayoutNarrow } from "@/hooks/ui/use-is-layout-narrow";
+
+import { SubjectIcon } from "./subject-icon";
 
 type SubjectRowProps = Omit<RowProps, "title" | "leading"> & {
   subject: ListSubject;
@@ -21,9 +23,9 @@ export function SubjectRow({
   const hasIcon = !(isNarrow && rowProps.trailing);
   return (
     <Row
-      leading={hasIcon && <ProductIcon category={subject.category} />}
+      leading={hasIcon && <SubjectIcon subject={subject} />}
       title={getSubjectName(subject)}
-      subtitle={subject.type === "anyBrand" ? t("anyBrand") : undefined}
+      subtitle={isAnyBrand(subject) ? t("anyBrand") : undefined}
       {...rowProps}
     />
   );

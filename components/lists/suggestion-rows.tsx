@@ -1,3 +1,4 @@
+import { isAnyBrand } from "@notinha/domain/lists/item-kind";
 import {
   type ComparableSubject,
   getItemId,
@@ -7,11 +8,13 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Badge } from "@/components/ui/badge";
+import { Banner } from "@/components/ui/banner";
 import { RowGroup } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Section } from "@/components/ui/section";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import type { ItemSuggestions } from "@/hooks/lists/use-item-suggestions";
+import { useErrorMessage } from "@/hooks/ui/use-error-message";
 import { useFormat } from "@/hooks/ui/use-format";
 
 import { SubjectRow } from "./subject-row";
@@ -31,7 +34,7 @@ function SuggestionRow({
       subject={subject}
       subtitle={price ? t("fromPrice", { price }) : undefined}
       trailing={
-        subject.type === "anyBrand" ? (
+        isAnyBrand(subject) ? (
           <Badge label={t("anyBrand")} />
         ) : (
           <Icon name="plus" color="primary" />
@@ -46,26 +49,42 @@ export function SuggestionRows({
   suggestions,
   source,
   isLoading,
+  error,
+  refetch,
   onSelect,
 }: SelectionProps & ItemSuggestions): ReactNode {
-  const { t } = useTranslation("lists");
-  if (suggestions.length === 0)
-    return isLoading && <SkeletonRows rowCount={3} />;
+  const { t } = useTranslation(["lists", "common"]);
+  const getErrorMessage = useErrorMessage();
   return (
-    <Section
-      title={t(
-        source === "server" ? "detail.suggestions" : "detail.savedSuggestions",
+    <>
+      {suggestions.length > 0 && (
+        <Section
+          title={t(
+            source === "server"
+              ? "detail.suggestions"
+              : "detail.savedSuggestions",
+          )}
+        >
+          <RowGroup>
+            {suggestions.map((suggestion) => (
+              <SuggestionRow
+                key={getItemId(suggestion.subject)}
+                suggestion={suggestion}
+                onSelect={onSelect}
+              />
+            ))}
+          </RowGroup>
+        </Section>
       )}
-    >
-      <RowGroup>
-        {suggestions.map((suggestion) => (
-          <SuggestionRow
-            key={getItemId(suggestion.subject)}
-            suggestion={suggestion}
-            onSelect={onSelect}
-          />
-        ))}
-      </RowGroup>
-    </Section>
+      {isLoading && <SkeletonRows rowCount={3} />}
+      {error && (
+        <Banner
+          icon="alert-circle-outline"
+          title={t("detail.suggestionsFailed")}
+          message={getErrorMessage(error)}
+          action={{ label: t("common:retry"), onPress: refetch }}
+        />
+      )}
+    </>
   );
 }

@@ -26,6 +26,8 @@ export type RowProps = Pick<
   trailingControl?: ReactNode;
   hasChevron?: boolean;
   isCompact?: boolean;
+  /** Fits two lines into the height of a compact row, for a long checklist. */
+  isDense?: boolean;
   onPress?: () => void;
   onLongPress?: () => void;
 };
@@ -41,6 +43,7 @@ export function Row({
   trailingControl,
   hasChevron = false,
   isCompact = false,
+  isDense = false,
   onPress,
   onLongPress,
   ...accessibilityProps
@@ -50,6 +53,7 @@ export function Row({
   const contentStyle = [
     styles.content,
     isCompact && styles.compact,
+    isDense && styles.dense,
     Boolean(leadingControl) && styles.afterControl,
     Boolean(trailingControl) && styles.beforeControl,
   ];
@@ -125,6 +129,7 @@ const useStyles = createStyleHook((colors) => ({
     paddingVertical: SPACING.sm + SPACING.xxs,
   },
   compact: { minHeight: SIZES.button },
+  dense: { minHeight: SIZES.button, paddingVertical: SPACING.xs },
   afterControl: { paddingLeft: SPACING.xxs },
   beforeControl: { paddingRight: SPACING.sm },
   pressed: { backgroundColor: colors.fill },

@@ -7,6 +7,7 @@ import {
   MAX_LIST_NAME_LENGTH,
 } from "@notinha/domain/lists/shopping-list";
 import type { Receipt } from "@notinha/domain/receipts/receipt";
+import { truncateText } from "@notinha/domain/text";
 import { useRouter } from "expo-router";
 import { useTranslation } from "react-i18next";
 import { toast } from "sonner-native";
@@ -30,7 +31,7 @@ export function useCreateListFromReceipt(): (
       : t("fromReceipt.defaultName");
     const items = createReceiptItems(lines);
     const listId = createList(
-      name.slice(0, MAX_LIST_NAME_LENGTH),
+      truncateText(name, MAX_LIST_NAME_LENGTH),
       items.slice(0, MAX_LIST_ITEM_COUNT),
     );
     if (!listId) return;

@@ -47,11 +47,12 @@ export function useEditStatus(listId: string | null): EditStatus {
 }
 
 export function useUnsentItemIds(listId: string): Set<string> {
-  const itemIds = useEditStatus(listId).delayedEdits.flatMap(({ change }) =>
-    "items" in change
+  const itemIds = useEditStatus(listId).delayedEdits.flatMap(({ change }) => {
+    if (change.type === "checkItems") return change.itemIds;
+    return "items" in change
       ? change.items.map(({ subject }) => getItemId(subject))
-      : [],
-  );
+      : [];
+  });
   return new Set(itemIds);
 }
 

@@ -1,7 +1,7 @@
 import { getInvitePath } from "@notinha/domain/lists/invite";
 import type { ShoppingList } from "@notinha/domain/lists/shopping-list";
 import type { OperationOutput } from "@notinha/domain/operations";
-import { useRef } from "react";
+import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 
 import { generateId } from "@/libs/id";
@@ -10,6 +10,7 @@ import { useServices } from "@/services/services-context";
 import { useOperationMutation, useOperationQuery } from "../core/use-operation";
 import type { RemoteData } from "../core/use-subscription";
 import { useErrorToast } from "../ui/use-error-message";
+import { useSaveSeenInvite } from "./use-pending-invites";
 
 type InviteSender = {
   shareInvite: () => void;
@@ -82,6 +83,11 @@ export function useReceivedInvite(
     { gcTime: 0 },
   );
   const acceptance = useOperationMutation("acceptInvite");
+  const saveSeenInvite = useSaveSeenInvite();
+  const isValid = invite.data?.status === "valid";
+  useEffect(() => {
+    if (isValid) saveSeenInvite({ listId, code }, false);
+  }, [isValid, listId, code, saveSeenInvite]);
 
   return {
     invite,

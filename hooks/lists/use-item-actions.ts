@@ -1,34 +1,36 @@
 import {
-  createAddedItem,
   getItemId,
   type ItemContent,
+  type ItemWrite,
   type ListSubject,
+  mergeAllItems,
+  mergeItems,
 } from "@notinha/domain/lists/list-item";
 import type { ListItem } from "@notinha/domain/lists/shopping-list";
+import { difference, omit } from "es-toolkit";
 import { useStore } from "jotai";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { toast } from "sonner-native";
 
 import { getOptimisticLists } from "@/libs/lists/queue-list-edit";
 
 import { useUser } from "../accounts/use-user";
 import { useChangeList } from "./use-change-list";
+import { useUndoToast } from "./use-undo-toast";
+
+/** `items` are the rows with their total quantities. */
+export type Addition = { items: ItemContent[]; undo: () => void };
 
 type ItemActions = {
-  /** Returns the item with its total quantity, or null when it was refused. */
+  /** Adds all of `items` in one edit, or returns null when it was refused. */
+  addItems: (listId: string, items: ItemContent[]) => Addition | null;
   addItem: (
     listId: string,
     subject: ListSubject,
     qty: number,
-  ) => ItemContent | null;
-  /** When `subject` is already another row of the list, the two rows become one. */
-  updateItem: (
-    listId: string,
-    item: ListItem,
-    subject: ListSubject,
-    qty: number,
-  ) => boolean;
+  ) => Addition | null;
+  /** When `content` is already another row of the list, the two rows become one. */
+  updateItem: (listId: string, item: ListItem, content: ItemContent) => boolean;
   setItemsChecked: (
     listId: string,
     items: ListItem[],
@@ -40,10 +42,11 @@ type ItemActions = {
 
 /** The actions keep their identity while the list changes, so that they re-render no row. */
 export function useItemActions(): ItemActions {
-  const { t } = useTranslation(["lists", "common"]);
+  const { t } = useTranslation("lists");
   const store = useStore();
   const user = useUser();
   const changeList = useChangeList();
+  const showUndoToast = useUndoToast();
 
   return useMemo(() => {
     function getItems(listId: string): ListItem[] {
@@ -53,42 +56,50 @@ export function useItemActions(): ItemActions {
 
     function writeItems(
       listId: string,
-      items: ItemContent[],
+      items: ItemWrite[],
       removedItemIds: string[] = [],
     ): boolean {
       return changeList(listId, { type: "writeItems", items, removedItemIds });
     }
 
+    function addItems(
+      listId: string,
+      addedItems: ItemContent[],
+    ): Addition | null {
+      const previousItems = getItems(listId);
+      const items = mergeAllItems(previousItems, addedItems);
+      if (!writeItems(listId, items)) return null;
+      const itemIds = items.map(({ subject }) => getItemId(subject));
+      const raisedItems = previousItems.filter(({ id }) =>
+        itemIds.includes(id),
+      );
+      const newItemIds = difference(
+        itemIds,
+        raisedItems.map(({ id }) => id),
+      );
+      return { items, undo: () => writeItems(listId, raisedItems, newItemIds) };
+    }
+
     return {
-      addItem(listId, subject, qty) {
-        const item = createAddedItem(getItems(listId), subject, qty);
-        return writeItems(listId, [item]) ? item : null;
-      },
-      updateItem(listId, { id, checked }, subject, qty) {
-        if (getItemId(subject) === id)
-          return writeItems(listId, [{ subject, qty, checked }]);
-        const item = createAddedItem(getItems(listId), subject, qty);
-        return writeItems(listId, [item], [id]);
+      addItems,
+      addItem: (listId, subject, qty) =>
+        addItems(listId, [{ subject, qty, checked: false }]),
+      updateItem(listId, { id }, content) {
+        return getItemId(content.subject) === id
+          ? writeItems(listId, [omit(content, ["checked"])])
+          : writeItems(listId, [mergeItems(getItems(listId), content)], [id]);
       },
       setItemsChecked(listId, items, checked) {
-        writeItems(
-          listId,
-          items.map(({ subject, qty }) => ({ subject, qty, checked })),
-        );
+        const itemIds = items.map(({ id }) => id);
+        changeList(listId, { type: "checkItems", itemIds, checked });
       },
       removeItems(listId, items) {
         const itemIds = items.map(({ id }) => id);
-        if (!writeItems(listId, [], itemIds)) return;
-        const toastId = toast(t("detail.removed", { count: items.length }), {
-          action: {
-            label: t("common:undo"),
-            onClick() {
-              writeItems(listId, items);
-              toast.dismiss(toastId);
-            },
-          },
-        });
+        if (writeItems(listId, [], itemIds))
+          showUndoToast(t("detail.removed", { count: items.length }), () =>
+            writeItems(listId, items),
+          );
       },
     };
-  }, [t, store, user, changeList]);
+  }, [t, store, user, changeList, showUndoToast]);
 }

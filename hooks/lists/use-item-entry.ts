@@ -1,15 +1,18 @@
 import { useCallback, useEffect, useState } from "react";
 import { Keyboard } from "react-native";
 
+export type Confirmation = { message: string; undo: () => void };
+
 export type ItemEntry = {
   text: string;
   /** True from the field's focus until the keyboard closes with no text left. */
   isActive: boolean;
   /** Names the item that was last added, until the entry ends. */
-  confirmation: string | null;
+  confirmation: Confirmation | null;
   setText: (text: string) => void;
   startEntry: () => void;
-  confirmAddition: (confirmation: string) => void;
+  confirmAddition: (confirmation: Confirmation) => void;
+  undoAddition: () => void;
   finishEntry: () => void;
 };
 
@@ -17,7 +20,7 @@ export type ItemEntry = {
 export function useItemEntry(): ItemEntry {
   const [text, setText] = useState("");
   const [isKeyboardOpen, setIsKeyboardOpen] = useState(false);
-  const [confirmation, setConfirmation] = useState<string | null>(null);
+  const [confirmation, setConfirmation] = useState<Confirmation | null>(null);
 
   const closeKeyboard = useCallback(() => {
     Keyboard.dismiss();
@@ -38,9 +41,13 @@ export function useItemEntry(): ItemEntry {
     confirmation,
     setText,
     startEntry: () => setIsKeyboardOpen(true),
-    confirmAddition(message) {
+    confirmAddition(newConfirmation) {
       setText("");
-      setConfirmation(message);
+      setConfirmation(newConfirmation);
+    },
+    undoAddition() {
+      confirmation?.undo();
+      setConfirmation(null);
     },
     finishEntry() {
       closeKeyboard();

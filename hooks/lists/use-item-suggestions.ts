@@ -1,11 +1,10 @@
 import type { ItemSuggestion } from "@notinha/domain/lists/operations";
 import { searchSavedSubjects } from "@notinha/domain/lists/saved-subjects";
-import { keepPreviousData } from "@tanstack/react-query";
 
+import { useArea } from "../accounts/use-user";
 import { useIsOnline } from "../core/use-is-online";
 import { useOperationQuery } from "../core/use-operation";
 import { SEARCH_CACHE_TIME_MS } from "../prices/use-product-search";
-import { useArea } from "../accounts/use-user";
 import { useDebouncedValue } from "../ui/use-debounced-value";
 import { useLists } from "./use-lists";
 
@@ -18,26 +17,34 @@ export type ItemSuggestions = {
   refetch: () => unknown;
 };
 
+/** The suggestions are always those of `text`, and never those of an earlier word. */
 export function useItemSuggestions(text: string): ItemSuggestions {
   const area = useArea();
   const lists = useLists().data ?? [];
   const isOnline = useIsOnline();
-  const query = useDebouncedValue(text.trim());
+  const query = text.trim();
+  const isSettled = useDebouncedValue(query) === query;
   const { data, error, refetch } = useOperationQuery(
     "suggestListItems",
-    query === "" ? null : { query, area },
-    { placeholderData: keepPreviousData, gcTime: SEARCH_CACHE_TIME_MS },
+    query !== "" && isSettled ? { query, area } : null,
+    { gcTime: SEARCH_CACHE_TIME_MS },
   );
 
-  if (data && query !== "")
-    return { ...data, source: "server", isLoading: false, error, refetch };
+  if (data)
+    return {
+      ...data,
+      source: "server",
+      isLoading: false,
+      error: null,
+      refetch,
+    };
   return {
-    suggestions: searchSavedSubjects(lists, text).map((subject) => ({
+    suggestions: searchSavedSubjects(lists, query).map((subject) => ({
       subject,
       lowestPriceCents: null,
     })),
     source: "saved",
-    isLoading: text.trim() !== "" && isOnline && !error,
+    isLoading: query !== "" && isOnline && !error,
     error,
     refetch,
   };

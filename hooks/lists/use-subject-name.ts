@@ -1,4 +1,5 @@
 import type { ListSubject } from "@notinha/domain/lists/list-item";
+import { getSubjectTitle } from "@notinha/domain/lists/list-text";
 
 import { useFormat } from "../ui/use-format";
 
@@ -6,15 +7,9 @@ import { useFormat } from "../ui/use-format";
 export function useSubjectName(): (subject: ListSubject) => string {
   const { formatPackSize } = useFormat();
   return (subject) => {
-    switch (subject.type) {
-      case "product":
-        return subject.name;
-      case "anyBrand":
-        return subject.size
-          ? `${subject.kind} ${formatPackSize(subject.size)}`
-          : subject.kind;
-      case "freeText":
-        return subject.freeText;
-    }
+    const title = getSubjectTitle(subject);
+    return subject.type === "anyBrand" && subject.size
+      ? `${title} ${formatPackSize(subject.size)}`
+      : title;
   };
 }

@@ -65,7 +65,9 @@ export const openInviteSchema = z.object({
 });
 export type OpenInvite = z.infer<typeof openInviteSchema>;
 
-export const receivedInviteSchema = inviteLinkSchema.extend({ preview: invitePreviewSchema });
+export const receivedInviteSchema = inviteLinkSchema.extend({
+  preview: invitePreviewSchema,
+});
 export type ReceivedInvite = z.infer<typeof receivedInviteSchema>;
 
 /** An unknown code reads as expired, because old invites are deleted. `userId` is null for a visitor of the landing page. */

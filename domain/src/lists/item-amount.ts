@@ -18,7 +18,10 @@ export function getPieceGrams(kind: string): number | null {
   const baseKind = getBaseKind(kind);
   if (!baseKind) return null;
   // A roll's weight is not that of every bread, nor a chicken's that of its cuts.
-  const grams = baseKind.category === "produce" ? getKindEntry(PIECE_GRAMS_BY_KIND, baseKind) : PIECE_GRAMS_BY_KIND.get(baseKind.label);
+  const grams =
+    baseKind.category === "produce"
+      ? getKindEntry(PIECE_GRAMS_BY_KIND, baseKind)
+      : PIECE_GRAMS_BY_KIND.get(baseKind.label);
   return grams ?? null;
 }
 

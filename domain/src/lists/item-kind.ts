@@ -1,7 +1,13 @@
 import { isSubset, memoize } from "es-toolkit";
 
 import { splitKind } from "../products/describe-product";
-import { getPhraseKey, type Kind, PHRASES_BY_SPELLING } from "../products/vocabulary/lexicon";
+import type { ProductKind } from "../products/product";
+import {
+  getPhraseKey,
+  type Kind,
+  PHRASES_BY_SPELLING,
+} from "../products/vocabulary/lexicon";
+import type { ListSubject } from "./list-item";
 
 /** The kinds of the catalogue are few, and a comparison splits each of them many times. */
 const splitKindOnce = memoize(splitKind);
@@ -19,11 +25,17 @@ export function getKindFamily(kind: string): string {
 
 /** Nobody who writes "coca" or "água" means the diet or the sparkling one. */
 function isOnlyOnRequest(variant: string): boolean {
-  return variant === "Com Gás" || PHRASES_BY_SPELLING.get(getPhraseKey(variant))?.group === "diet";
+  return (
+    variant === "Com Gás" ||
+    PHRASES_BY_SPELLING.get(getPhraseKey(variant))?.group === "diet"
+  );
 }
 
 /** Returns whether a product of `productKind` serves an item of `itemKind`. What the item leaves open matches anything. */
-export function isKindIncluded(itemKind: string, productKind: string | null): boolean {
+export function isKindIncluded(
+  itemKind: string,
+  productKind: string | null,
+): boolean {
   const item = splitKindOnce(itemKind);
   const product = splitKindOnce(productKind ?? "");
   if (!item || !product) return itemKind === productKind;
@@ -37,4 +49,17 @@ export function isKindIncluded(itemKind: string, productKind: string | null): bo
 /** Loose goods have no brand. */
 export function isLooseKind(kind: string): boolean {
   return getBaseKind(kind)?.isLoose ?? false;
+}
+
+/** True when an item without a size counts pieces, such as rolls or eggs, and not packs. */
+export function isCountedKind({
+  kind,
+  category,
+}: Pick<ProductKind, "kind" | "category">): boolean {
+  return isLooseKind(kind) || category === "eggs";
+}
+
+/** True for a kind whose products have brands. */
+export function isAnyBrand(subject: ListSubject): boolean {
+  return subject.type === "anyBrand" && !isLooseKind(subject.kind);
 }

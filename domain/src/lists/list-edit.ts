@@ -22,7 +22,11 @@ const listChangeSchema = z.discriminatedUnion("type", [
     items: z.array(itemWriteSchema).max(MAX_LIST_ITEM_COUNT),
     removedItemIds: itemIdsSchema,
   }),
-  z.object({ type: z.literal("checkItems"), itemIds: itemIdsSchema, checked: z.boolean() }),
+  z.object({
+    type: z.literal("checkItems"),
+    itemIds: itemIdsSchema,
+    checked: z.boolean(),
+  }),
   z.object({ type: z.literal("removeMember"), userId: idSchema }),
   z.object({ type: z.literal("leave") }),
   z.object({ type: z.literal("delete") }),

@@ -14,7 +14,12 @@ import {
   type ProductSummary,
   saleUnitSchema,
 } from "../products/product";
-import { cleanText, createTextSchema, normalizeText, truncateText } from "../text";
+import {
+  cleanText,
+  createTextSchema,
+  normalizeText,
+  truncateText,
+} from "../text";
 import { createListTextSchema } from "./stored-text";
 
 export const MAX_FREE_TEXT_LENGTH = 120;
@@ -38,7 +43,7 @@ export type ProductSubject = z.infer<typeof productSubjectSchema>;
  * A kind, of any brand and pack size. The item's amount is `qty` times `size`. Without a `size`, `qty` counts
  * kilograms, litres or pieces, as `unit` says.
  */
-const anyBrandSubjectSchema = z.object({
+export const anyBrandSubjectSchema = z.object({
   type: z.literal("anyBrand"),
   kind: productNameSchema,
   size: packSizeSchema.nullable(),
@@ -46,7 +51,7 @@ const anyBrandSubjectSchema = z.object({
 });
 export type AnyBrandSubject = z.infer<typeof anyBrandSubjectSchema>;
 
-export const freeTextSubjectSchema = z.object({
+const freeTextSubjectSchema = z.object({
   type: z.literal("freeText"),
   freeText: createListTextSchema(MAX_FREE_TEXT_LENGTH),
   ...displayFields,
@@ -147,17 +152,28 @@ function joinNotes(first = "", second = ""): string {
  * Returns the row that results from adding `added` to `items`. Two rows that are both still to buy, or both bought,
  * add up. Otherwise the one that is still to buy remains.
  */
-export function mergeItems(items: ItemContent[], added: ItemContent): ItemContent {
+export function mergeItems(
+  items: ItemContent[],
+  added: ItemContent,
+): ItemContent {
   const itemId = getItemId(added.subject);
   const existing = items.find(({ subject }) => getItemId(subject) === itemId);
   if (!existing) return added;
-  if (existing.checked !== added.checked) return added.checked ? existing : added;
+  if (existing.checked !== added.checked)
+    return added.checked ? existing : added;
   const note = joinNotes(existing.note, added.note);
-  return { ...added, qty: addQuantities(existing.qty, added.qty), ...(note && { note }) };
+  return {
+    ...added,
+    qty: addQuantities(existing.qty, added.qty),
+    ...(note && { note }),
+  };
 }
 
 /** Returns the rows that adding all of `addedItems` to `items` writes. */
-export function mergeAllItems(items: ItemContent[], addedItems: ItemContent[]): ItemContent[] {
+export function mergeAllItems(
+  items: ItemContent[],
+  addedItems: ItemContent[],
+): ItemContent[] {
   const mergedItems = new Map<string, ItemContent>();
   for (const added of addedItems) {
     const merged = mergeItems([...mergedItems.values(), ...items], added);

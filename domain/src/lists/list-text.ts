@@ -23,8 +23,11 @@ export function getSubjectTitle(subject: ListSubject): string {
 
 function formatItemRow({ subject, qty, checked, note }: ItemContent): string {
   const isCounted = subject.unit === "un";
-  const size = isCounted ? subject.type === "anyBrand" && subject.size : getItemAmount({ size: null, unit: subject.unit }, qty);
-  const hasCount = isCounted && (qty !== 1 || (subject.type === "anyBrand" && !subject.size));
+  const size = isCounted
+    ? subject.type === "anyBrand" && subject.size
+    : getItemAmount({ size: null, unit: subject.unit }, qty);
+  const hasCount =
+    isCounted && (qty !== 1 || (subject.type === "anyBrand" && !subject.size));
   return compact([
     checked ? "- [x]" : "-",
     hasCount && `${String(qty).replace(".", ",")} ×`,
@@ -36,6 +39,8 @@ function formatItemRow({ subject, qty, checked, note }: ItemContent): string {
 
 /** Writes a list as plain text, in the form that `parseList` reads. */
 export function formatListText({ name, items }: ShoppingList): string {
-  const rows = groupItems(items).flatMap((group) => group.items.map(formatItemRow));
+  const rows = groupItems(items).flatMap((group) =>
+    group.items.map(formatItemRow),
+  );
   return [`${name}:`, ...rows].join("\n");
 }

@@ -13,7 +13,11 @@ import {
   receivedInviteSchema,
 } from "./invite";
 import { listEditSchema } from "./list-edit";
-import { comparableSubjectSchema, MAX_FREE_TEXT_LENGTH } from "./list-item";
+import {
+  anyBrandSubjectSchema,
+  comparableSubjectSchema,
+  MAX_FREE_TEXT_LENGTH,
+} from "./list-item";
 
 export const LIST_ERROR_CODES = [
   "listUnavailable",
@@ -85,8 +89,18 @@ export const listOperations = {
   listReceivedInvites: {
     access: "user",
     dependsOn: ["invites"],
-    input: z.object({ links: z.array(inviteLinkSchema).max(MAX_RECEIVED_INVITE_COUNT) }),
+    input: z.object({
+      links: z.array(inviteLinkSchema).max(MAX_RECEIVED_INVITE_COUNT),
+    }),
     output: z.object({ invites: z.array(receivedInviteSchema) }),
+  },
+  /** The kinds and sizes with most prices in the area, most first. */
+  listPopularKinds: {
+    access: "user",
+    input: z.object({ area: areaSchema }),
+    output: z.object({
+      kinds: z.array(anyBrandSubjectSchema.omit({ type: true })),
+    }),
   },
   suggestListItems: {
     access: "user",

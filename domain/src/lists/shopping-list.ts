@@ -37,7 +37,12 @@ export const shoppingListSchema = z.object({
   renamedAt: timestampSchema,
   members: z.array(listMemberSchema),
   /** The ids are derived again, because version 1 gave free text others. */
-  items: z.array(listItemSchema.overwrite((item) => ({ ...item, id: getItemId(item.subject) }))),
+  items: z.array(
+    listItemSchema.overwrite((item) => ({
+      ...item,
+      id: getItemId(item.subject),
+    })),
+  ),
   /** Removed items, which keep an older edit from bringing them back. */
   tombstones: z.array(listItemSchema.pick({ id: true, editedAt: true })),
   /** The latest applied edits, so that a replay changes nothing. */

@@ -1,6 +1,11 @@
 import type { PackSize, ProductKind } from "../products/product";
 import { getItemAmount } from "./item-amount";
-import { getBaseKind, getKindFamily, isKindIncluded, isLooseKind } from "./item-kind";
+import {
+  getBaseKind,
+  getKindFamily,
+  isKindIncluded,
+  isLooseKind,
+} from "./item-kind";
 import {
   DEFAULT_LOOSE_PURCHASES,
   DEFAULT_PACK_PURCHASES,
@@ -31,7 +36,10 @@ function findIncluded<Purchase extends { kind: string }>(
 }
 
 /** Sliced bread is not bought like rolls, so only another variety of the same sort of goods lends its size. */
-function findDefault(purchases: DefaultPurchase[], kind: string): DefaultPurchase | undefined {
+function findDefault(
+  purchases: DefaultPurchase[],
+  kind: string,
+): DefaultPurchase | undefined {
   const baseLabel = getBaseKind(kind)?.label ?? kind;
   return (
     findIncluded(purchases, kind) ??
@@ -48,23 +56,44 @@ function findDefault(purchases: DefaultPurchase[], kind: string): DefaultPurchas
  * The user's own habit always narrows a kind. What others buy does so only where the variant matters enough for the
  * vocabulary to have a default: beans are black in Rio, but any detergent will do.
  */
-function chooseKind(writtenKind: string, { own, nearby }: PurchaseHabits): string {
+function chooseKind(
+  writtenKind: string,
+  { own, nearby }: PurchaseHabits,
+): string {
   const defaultKind =
-    findIncluded([...DEFAULT_PACK_PURCHASES, ...DEFAULT_LOOSE_PURCHASES], writtenKind)?.kind ?? writtenKind;
-  const nearbyPurchase = defaultKind === writtenKind ? undefined : findIncluded(nearby, writtenKind);
-  return (findIncluded(own, writtenKind) ?? nearbyPurchase)?.kind ?? defaultKind;
+    findIncluded(
+      [...DEFAULT_PACK_PURCHASES, ...DEFAULT_LOOSE_PURCHASES],
+      writtenKind,
+    )?.kind ?? writtenKind;
+  const nearbyPurchase =
+    defaultKind === writtenKind ? undefined : findIncluded(nearby, writtenKind);
+  return (
+    (findIncluded(own, writtenKind) ?? nearbyPurchase)?.kind ?? defaultKind
+  );
 }
 
 /** Fills in what `writtenKind` leaves open from the user's purchases, then those nearby, then the vocabulary. */
-export function findUsualPurchase(writtenKind: string, habits: PurchaseHabits): UsualPurchase {
+export function findUsualPurchase(
+  writtenKind: string,
+  habits: PurchaseHabits,
+): UsualPurchase {
   const kind = chooseKind(writtenKind, habits);
   const ownPurchase = findIncluded(habits.own, kind);
   const defaultAmount = findDefault(DEFAULT_LOOSE_PURCHASES, kind)?.size;
   if (defaultAmount || isLooseKind(kind)) {
-    const ownAmount = ownPurchase && getItemAmount(ownPurchase, ownPurchase.qty);
-    return { kind, isPacked: false, size: ownAmount ?? defaultAmount ?? DEFAULT_LOOSE_AMOUNT };
+    const ownAmount =
+      ownPurchase && getItemAmount(ownPurchase, ownPurchase.qty);
+    return {
+      kind,
+      isPacked: false,
+      size: ownAmount ?? defaultAmount ?? DEFAULT_LOOSE_AMOUNT,
+    };
   }
   const defaultSize = findDefault(DEFAULT_PACK_PURCHASES, kind)?.size;
   const nearbySize = defaultSize && findIncluded(habits.nearby, kind)?.size;
-  return { kind, isPacked: true, size: ownPurchase?.size ?? nearbySize ?? defaultSize ?? null };
+  return {
+    kind,
+    isPacked: true,
+    size: ownPurchase?.size ?? nearbySize ?? defaultSize ?? null,
+  };
 }

@@ -29,7 +29,7 @@ export const acceptInvite: OperationHandler<
       throw new AppError("inviteUsed", "The invite code was already used");
     if (status === "revoked")
       throw new AppError("inviteRevoked", "The invite was revoked");
-    if (status === "expired")
+    if (status === "expired" || !invite)
       throw new AppError("inviteExpired", "The code is unknown or expired");
     if (!list) throw new AppError("listUnavailable", "The list was deleted");
 
@@ -38,7 +38,8 @@ export const acceptInvite: OperationHandler<
     const joinedList = addListEditor(list, currentUser);
     requireListCapacity(await countUserLists(firestore, transaction, user.id));
     saveList(firestore, transaction, advanceRevision(joinedList, now));
-    transaction.update(getInviteReference(firestore, link), {
+    transaction.set(getInviteReference(firestore, link), {
+      ...invite,
       usedBy: user.id,
       recipient: null,
     });

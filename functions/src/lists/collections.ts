@@ -34,7 +34,10 @@ export async function requireMemberList(
   const reference = getListCollection(firestore).doc(listId);
   const list = (await (transaction?.get(reference) ?? reference.get())).data();
   if (!list || !isListMember(list, userId))
-    throw new AppError("listUnavailable", "The caller is not a member of listId");
+    throw new AppError(
+      "listUnavailable",
+      "The caller is not a member of listId",
+    );
   return list;
 }
 

@@ -38,7 +38,12 @@ export const createInvite: OperationHandler<
 
   const list = await firestore.runTransaction(async (transaction) => {
     await requireUser(firestore, user.id, transaction);
-    const storedList = await requireMemberList(firestore, listId, user.id, transaction);
+    const storedList = await requireMemberList(
+      firestore,
+      listId,
+      user.id,
+      transaction,
+    );
     if ((await transaction.get(inviteReference)).exists) return storedList;
 
     requireMemberCapacity(storedList);
@@ -61,7 +66,12 @@ export const createInvite: OperationHandler<
   const recipientId = await findVerifiedUserId(auth, email);
   if (!recipientId) {
     const link = { listId, code };
-    await sendInviteMail(services, { email, inviter: user, listName: list.name, link });
+    await sendInviteMail(services, {
+      email,
+      inviter: user,
+      listName: list.name,
+      link,
+    });
   } else if (!isListMember(list, recipientId)) {
     await sendNotification(services, {
       id: inviteReference.id,

@@ -3,10 +3,16 @@ import { advanceRevision } from "@notinha/domain/lists/shopping-list";
 import { without } from "es-toolkit";
 
 import { syncListAlerts } from "../alerts/list-alerts";
+import { updateDocument } from "../core/collection";
 import { drainQuery } from "../core/drain-query";
 import type { FunctionServices } from "../core/services";
 import { getNotificationCollection } from "../notifications/collections";
-import { getInviteCollection, queryUserLists, queryUserInvites, saveList } from "./collections";
+import {
+  getInviteCollection,
+  queryUserLists,
+  queryUserInvites,
+  saveList,
+} from "./collections";
 
 /** Deletes the user's own lists, memberships and invites. Leaving a list takes the user's id off its items. */
 export async function deleteUserLists(
@@ -27,9 +33,13 @@ export async function deleteUserLists(
   for (const listId of listIds) await syncListAlerts(services, listId);
 
   await drainQuery(
-    getInviteCollection(firestore).where("excludedUserIds", "array-contains", userId),
+    getInviteCollection(firestore).where(
+      "excludedUserIds",
+      "array-contains",
+      userId,
+    ),
     (transaction, snapshot) =>
-      transaction.update(snapshot.ref, {
+      updateDocument(transaction, snapshot, {
         excludedUserIds: without(snapshot.data().excludedUserIds, userId),
       }),
   );

@@ -35,7 +35,15 @@ export async function exportUserLists(
         snapshot.data();
       const role = ownerId === userId ? "owner" : "editor";
       const memberCount = members.length;
-      return { id, name, role, memberCount, createdAt, updatedAt, items: items.map(({ checkedBy, ...item }) => item) };
+      return {
+        id,
+        name,
+        role,
+        memberCount,
+        createdAt,
+        updatedAt,
+        items: items.map(({ checkedBy, ...item }) => item),
+      };
     }),
     invites: [...sent.docs, ...accepted.docs].map((snapshot) => {
       const { listId, createdAt, expiresAt, usedBy } = snapshot.data();

@@ -6,7 +6,12 @@ import * as logger from "firebase-functions/logger";
 import type { FunctionServices } from "../core/services";
 import { INVITE_TEXTS } from "./invite-texts";
 
-type InviteMail = { email: string; inviter: User; listName: string; link: InviteLink };
+type InviteMail = {
+  email: string;
+  inviter: User;
+  listName: string;
+  link: InviteLink;
+};
 
 /** The mail is plain text with a fixed subject, because users write the two names in it. */
 export async function sendInviteMail(
@@ -21,10 +26,16 @@ export async function sendInviteMail(
     texts.mailFootnote,
   ];
   try {
-    await mailSender.sendMail({ to: email, subject: texts.mailSubject, text: paragraphs.join("\n\n") });
+    await mailSender.sendMail({
+      to: email,
+      subject: texts.mailSubject,
+      text: paragraphs.join("\n\n"),
+    });
   } catch (cause) {
     // An SMTP error's message can quote the address, so it is not logged.
     logger.error("Invite delivery failed");
-    throw new AppError("inviteDeliveryFailed", "The mail sender failed", { cause });
+    throw new AppError("inviteDeliveryFailed", "The mail sender failed", {
+      cause,
+    });
   }
 }

@@ -3,6 +3,7 @@ import type { listOperations } from "@notinha/domain/lists/operations";
 import { uniqBy } from "es-toolkit";
 
 import { requireAccount } from "../accounts/require-account";
+import { listData } from "../core/collection";
 import type { OperationHandler } from "../core/feature";
 import type { FunctionServices } from "../core/services";
 import { getInviteCollection } from "./collections";
@@ -18,10 +19,9 @@ async function listAddressedLinks(
     .where("recipient.email", "==", email.toLowerCase())
     .limit(MAX_RECEIVED_INVITE_COUNT)
     .get();
-  return docs.flatMap((snapshot) => {
-    const { listId, recipient } = snapshot.data();
-    return recipient ? [{ listId, code: recipient.code }] : [];
-  });
+  return listData(docs).flatMap(({ listId, recipient }) =>
+    recipient ? { listId, code: recipient.code } : [],
+  );
 }
 
 /** Returns the invites that the caller can still accept, among `links` and those sent to the account's address. */
@@ -30,10 +30,12 @@ export const listReceivedInvites: OperationHandler<
 > = async (services, user, { links }) => {
   const addressedLinks = await listAddressedLinks(services, user.id);
   const invites = await Promise.all(
-    uniqBy([...addressedLinks, ...links], ({ code }) => code).map(async (link) => {
-      const { preview } = await describeInvite(services, link, user.id);
-      return preview ? [{ ...link, preview }] : [];
-    }),
+    uniqBy([...addressedLinks, ...links], ({ code }) => code).map(
+      async (link) => {
+        const { preview } = await describeInvite(services, link, user.id);
+        return preview ? [{ ...link, preview }] : [];
+      },
+    ),
   );
   return { invites: invites.flat() };
 };

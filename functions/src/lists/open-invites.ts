@@ -1,8 +1,5 @@
 import { AppError } from "@notinha/domain/errors";
-import {
-  getInviteStatus,
-  type Invite,
-} from "@notinha/domain/lists/invite";
+import { getInviteStatus, type Invite } from "@notinha/domain/lists/invite";
 import type { listOperations } from "@notinha/domain/lists/operations";
 import type { ShoppingList } from "@notinha/domain/lists/shopping-list";
 import { orderBy, union } from "es-toolkit";
@@ -22,8 +19,14 @@ function queryUnexpiredInvites(
 }
 
 /** The owner manages every invite of a list, and an editor their own. */
-function canManageInvite(list: ShoppingList, invite: Invite, userId: string): boolean {
-  return invite.listId === list.id && [list.ownerId, invite.userId].includes(userId);
+function canManageInvite(
+  list: ShoppingList,
+  invite: Invite,
+  userId: string,
+): boolean {
+  return (
+    invite.listId === list.id && [list.ownerId, invite.userId].includes(userId)
+  );
 }
 
 export const listOpenInvites: OperationHandler<
@@ -37,7 +40,9 @@ export const listOpenInvites: OperationHandler<
   const invites = docs
     .map((snapshot) => ({ ...snapshot.data(), id: snapshot.id }))
     .filter((invite) => canManageInvite(list, invite, user.id))
-    .filter((invite) => ["valid", "full"].includes(getInviteStatus(invite, list, null, now)))
+    .filter((invite) =>
+      ["valid", "full"].includes(getInviteStatus(invite, list, null, now)),
+    )
     .map(({ id, userId, recipient, createdAt }) => ({
       id,
       inviterId: userId,
@@ -52,12 +57,23 @@ export const revokeInvite: OperationHandler<
 > = async ({ firestore }, user, { listId, inviteId }) => {
   const reference = getInviteCollection(firestore).doc(inviteId);
   await firestore.runTransaction(async (transaction) => {
-    const list = await requireMemberList(firestore, listId, user.id, transaction);
+    const list = await requireMemberList(
+      firestore,
+      listId,
+      user.id,
+      transaction,
+    );
     const invite = (await transaction.get(reference)).data();
     if (!invite || !canManageInvite(list, invite, user.id))
-      throw new AppError("notFound", "The caller manages no invite with inviteId");
+      throw new AppError(
+        "notFound",
+        "The caller manages no invite with inviteId",
+      );
     if (invite.usedBy)
-      throw new AppError("inviteUsed", "The invite was accepted before it was revoked");
+      throw new AppError(
+        "inviteUsed",
+        "The invite was accepted before it was revoked",
+      );
     transaction.set(reference, { ...invite, isRevoked: true, recipient: null });
   });
   return {};
@@ -70,7 +86,9 @@ export async function excludeFromInvites(
   { listId, userId }: { listId: string; userId: string },
   now: number,
 ): Promise<void> {
-  const { docs } = await transaction.get(queryUnexpiredInvites(firestore, listId, now));
+  const { docs } = await transaction.get(
+    queryUnexpiredInvites(firestore, listId, now),
+  );
   for (const snapshot of docs) {
     const invite = snapshot.data();
     const excludedUserIds = union(invite.excludedUserIds, [userId]);

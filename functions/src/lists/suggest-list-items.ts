@@ -15,8 +15,11 @@ import { compact, keyBy, partition, uniqBy, zipWith } from "es-toolkit";
 
 import type { OperationHandler } from "../core/feature";
 import { listProductOffers } from "../prices/product-offers";
-import { searchCatalog, searchKinds } from "../products/search-catalog";
-import { listProductsBySubject } from "./subject-products";
+import {
+  listEquivalentProducts,
+  searchCatalog,
+  searchKinds,
+} from "../products/search-catalog";
 
 const MAX_ANY_BRAND_COUNT = 3;
 const MAX_PRODUCT_COUNT = 10;
@@ -90,7 +93,9 @@ export const suggestListItems: OperationHandler<
   const subjects = kinds
     .slice(0, MAX_ANY_BRAND_COUNT)
     .map((kind): AnyBrandSubject => ({ type: "anyBrand", ...kind }));
-  const equivalentsBySubject = await listProductsBySubject(services, subjects);
+  const equivalentsBySubject = await Promise.all(
+    subjects.map((subject) => listEquivalentProducts(services, subject)),
+  );
   const priorityProducts = uniqBy(
     [
       ...candidates.slice(0, MAX_PRODUCT_COUNT),

@@ -14,9 +14,18 @@ export const syncListProducts: OperationHandler<
   const { firestore, clock } = services;
   const catalog = await loadCatalogIndex(services);
   const isChanged = await firestore.runTransaction(async (transaction) => {
-    const list = await requireMemberList(firestore, listId, user.id, transaction);
+    const list = await requireMemberList(
+      firestore,
+      listId,
+      user.id,
+      transaction,
+    );
     const now = clock.getTime();
-    const currentList = followProducts(list, (id) => catalog.getProduct(id), now);
+    const currentList = followProducts(
+      list,
+      (id) => catalog.getProduct(id),
+      now,
+    );
     if (currentList !== list)
       saveList(firestore, transaction, advanceRevision(currentList, now));
     return currentList !== list;

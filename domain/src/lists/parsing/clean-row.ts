@@ -14,7 +14,8 @@ const CHAT_PREFIX_PATTERN =
 const BULLET_PATTERN =
   /^(?:(?:[-–—+•·◦‣⁃▪▫●○■□►▸➤→>☐☑☒✓✔✅❌⬜]\uFE0F?|\d\uFE0F?\u20E3|\*(?![^*]*\*)|\*(?= )|[[(] ?[xv]? ?[\])]) ?)+/iu;
 const CHECKED_PATTERN = /^[^\p{L}\d]*(?:[[(] ?x ?[\])]|☒|~[^~]+~)/iu;
-const ORDINAL_PATTERN = /^(?:\d{1,3}[º°]? ?(?:\.(?!\d)|\))|[a-z]\)|\d{1,3}[º°]) ?-? ?/i;
+const ORDINAL_PATTERN =
+  /^(?:\d{1,3}[º°]? ?(?:\.(?!\d)|\))|[a-z]\)|\d{1,3}[º°]) ?-? ?/i;
 const LEADING_NUMBER_PATTERN = /^(\d{1,3}) ?([-–—] ?(?=\D)| (?=\p{L}))/u;
 const PRICE_PATTERN = /R\$ ?\d[\d.,]*|\d[\d.,]* reais/gi;
 const TRAILING_MARK_PATTERN = /(?:[ .]ok|[ .;,!✓✔✅\uFE0F-])+$/iu;
@@ -30,7 +31,8 @@ function isSectionName(words: string[]): boolean {
   const sectionWords = words.filter((word) => !TALK_WORDS.has(word));
   return (
     sectionWords.every((word) => SECTION_WORDS.has(word)) &&
-    (sectionWords.length === 0 || sectionWords.some((word) => !ITEM_SECTION_WORDS.has(word)))
+    (sectionWords.length === 0 ||
+      sectionWords.some((word) => !ITEM_SECTION_WORDS.has(word)))
   );
 }
 
@@ -39,7 +41,10 @@ export function isHeadingText(text: string): boolean {
   const words = normalizeText(text.replace(/\(.*\)/, ""))
     .split(" ")
     .filter((word) => /[a-z]/.test(word));
-  return words.length > 0 && (/^list(a|inha)$/.test(words[0] ?? "") || isSectionName(words));
+  return (
+    words.length > 0 &&
+    (/^list(a|inha)$/.test(words[0] ?? "") || isSectionName(words))
+  );
 }
 
 /** A bullet makes an item of a section's name: "- frutas" is something to buy. */
@@ -50,7 +55,10 @@ function isHeading(line: string, text: string): boolean {
 }
 
 function cleanLine(rawLine: string): Row[] {
-  const line = cleanText(rawLine.replaceAll("|", " ")).replace(CHAT_PREFIX_PATTERN, "");
+  const line = cleanText(rawLine.replaceAll("|", " ")).replace(
+    CHAT_PREFIX_PATTERN,
+    "",
+  );
   const text = line
     .replace(BULLET_PATTERN, "")
     .replace(/[*_~]+/g, " ")
@@ -61,17 +69,23 @@ function cleanLine(rawLine: string): Row[] {
     .replace(TRAILING_MARK_PATTERN, "")
     .replace(/ +/g, " ")
     .trim();
-  return isHeading(line, text) ? [] : [{ text, isChecked: CHECKED_PATTERN.test(line) }];
+  return isHeading(line, text)
+    ? []
+    : [{ text, isChecked: CHECKED_PATTERN.test(line) }];
 }
 
 /** "1 - café, 2 - leite" numbers the rows, and "2 - café, 2 - leite" gives quantities. */
 function hasRowNumbers(rows: Row[]): boolean {
   const matches = rows.flatMap(({ text }) => {
     const match = LEADING_NUMBER_PATTERN.exec(text);
-    return match ? [{ number: Number(match[1]), hasDash: match[2] !== " " }] : [];
+    return match
+      ? [{ number: Number(match[1]), hasDash: match[2] !== " " }]
+      : [];
   });
   if (matches.every(({ hasDash }) => hasDash))
-    return matches.every(({ number }, index) => number > (matches[index - 1]?.number ?? 0));
+    return matches.every(
+      ({ number }, index) => number > (matches[index - 1]?.number ?? 0),
+    );
   return (
     matches.length >= MIN_UNMARKED_NUMBERING_LENGTH &&
     matches.every(({ number }, index) => number === index + 1)
@@ -82,5 +96,8 @@ function hasRowNumbers(rows: Row[]): boolean {
 export function cleanRows(text: string): Row[] {
   const rows = text.split(/[\r\n\u2028\u2029]+/).flatMap(cleanLine);
   const replacement = hasRowNumbers(rows) ? "" : "$1 ";
-  return rows.map((row) => ({ ...row, text: row.text.replace(LEADING_NUMBER_PATTERN, replacement) }));
+  return rows.map((row) => ({
+    ...row,
+    text: row.text.replace(LEADING_NUMBER_PATTERN, replacement),
+  }));
 }

@@ -48,7 +48,11 @@ const WORDS_BY_SOUND = new Map(Object.entries(groupBy(WORDS, getPhoneticKey)));
 
 /** A "c" may have lost its cedilla, so it also stands for the "s" that it sounds like: "assucar" is "açúcar". */
 function findHomophone(word: string): string | undefined {
-  return [word, word.replace(/ss?(?=[aou])(?<!^s)/, "c"), word.replace(/(?<=.)c(?=[aou])/, "ss")]
+  return [
+    word,
+    word.replace(/ss?(?=[aou])(?<!^s)/, "c"),
+    word.replace(/(?<=.)c(?=[aou])/, "ss"),
+  ]
     .map((spelling) => WORDS_BY_SOUND.get(getPhoneticKey(spelling))?.[0])
     .find(Boolean);
 }
@@ -58,15 +62,19 @@ function findDiminutiveBase(word: string): string | undefined {
   const [, stem, gender] = /^(.{3,}?)z?inh([oa])$/.exec(word) ?? [];
   if (!stem) return undefined;
   const hardStem = stem.replace(/qu$/, "c").replace(/gu$/, "g");
-  return [stem, `${hardStem}${gender}`, `${stem}e`, singularizeWord(`${stem}s`)].find((base) =>
-    NAME_WORDS.includes(base),
-  );
+  return [
+    stem,
+    `${hardStem}${gender}`,
+    `${stem}e`,
+    singularizeWord(`${stem}s`),
+  ].find((base) => NAME_WORDS.includes(base));
 }
 
 function isSlip(word: string, candidate: string): boolean {
   if (word[0] !== candidate[0] || !isTypoOf(word, candidate)) return false;
   if (word.length !== candidate.length) return distance(word, candidate) === 1;
-  const isTransposition = [...word].sort().join() === [...candidate].sort().join();
+  const isTransposition =
+    [...word].sort().join() === [...candidate].sort().join();
   return (
     isTransposition ||
     (word.length >= MIN_SUBSTITUTION_LENGTH && distance(word, candidate) === 1)
@@ -76,13 +84,19 @@ function isSlip(word: string, candidate: string): boolean {
 function findSlip(word: string): string | undefined {
   if (word.length < MIN_TYPO_LENGTH) return undefined;
   const candidates = WORDS.filter((candidate) => isSlip(word, candidate));
-  return uniq(candidates.map(getPhoneticKey)).length === 1 ? candidates[0] : undefined;
+  return uniq(candidates.map(getPhoneticKey)).length === 1
+    ? candidates[0]
+    : undefined;
 }
 
 /** Returns the vocabulary's word for a normalised word that is misspelled, and null when it is known or has no clear match. */
 export function correctSpelling(word: string): string | null {
   const singular = singularizeWord(word);
-  if (word.length < MIN_PHONETIC_LENGTH || KNOWN_WORDS.has(word) || KNOWN_WORDS.has(singular))
+  if (
+    word.length < MIN_PHONETIC_LENGTH ||
+    KNOWN_WORDS.has(word) ||
+    KNOWN_WORDS.has(singular)
+  )
     return null;
   return (
     findHomophone(singular) ??

@@ -11,16 +11,19 @@ export type WrittenEntry = WrittenQuantity & {
   note: string;
 };
 
-const EMOJI_PATTERN = /[\p{Extended_Pictographic}\u{1F3FB}-\u{1F3FF}\u200D\uFE0F]/gu;
+const EMOJI_PATTERN =
+  /[\p{Extended_Pictographic}\u{1F3FB}-\u{1F3FF}\u200D\uFE0F]/gu;
 const REQUEST_PATTERN =
   /^(?:(?:oi|ol[áa]|amor|bom dia|boa tarde|boa noite|por favor|e|ah|tamb[ée]m|tbm?|mais|eu|me|pode|n[ãa]o esque[cç](?:e|a|er)(?: d[eoa]s?)?|lembrar? de|(?:preciso|precisa|precisamos)(?: de)?|tem que|quero|queria|(?:t[áa] |est[áa] )?falta(?:m|ndo)?|acabou|acabaram|compr(?:ar|a|e)|traz(?:er)?|traga|peg(?:ar|a|ue)|levar|[oa]s?|uns|umas|algum|alguma|alguns|algumas|um pouco de)[,!:]? )+/iu;
 const COURTESY_PATTERN = / (?:por favor|pfv?r?|tamb[ée]m|tbm?|a gosto)$/iu;
 /** What follows the name in brackets, or after a dash, a colon or "ou". */
-const REMARK_PATTERN = /\(([^()]*)\)?|(?: [-–—] ?|[#:=]| (?=ou |se |que ))(.*)$/gu;
+const REMARK_PATTERN =
+  /\(([^()]*)\)?|(?: [-–—] ?|[#:=]| (?=ou |se |que ))(.*)$/gu;
 
 function splitRemarks(name: string): { head: string; remarks: string[] } {
-  const remarks = [...name.matchAll(REMARK_PATTERN)].map(([, enclosed, trailing]) =>
-    (enclosed ?? trailing ?? "").replace(/^[\s,:=-]+|[\s,:=-]+$/g, ""),
+  const remarks = [...name.matchAll(REMARK_PATTERN)].map(
+    ([, enclosed, trailing]) =>
+      (enclosed ?? trailing ?? "").replace(/^[\s,:=-]+|[\s,:=-]+$/g, ""),
   );
   return { head: name.replace(REMARK_PATTERN, " "), remarks: compact(remarks) };
 }
@@ -31,7 +34,10 @@ function readNamedKind(name: string): Pick<WrittenEntry, "kind" | "note"> {
   const kind = readKind(head);
   if (!kind) return { kind, note: "" };
   const [firstRemark = "", ...otherRemarks] = remarks;
-  const narrowerKind = [readKind(`${head} ${firstRemark}`), readKind(firstRemark)].find(
+  const narrowerKind = [
+    readKind(`${head} ${firstRemark}`),
+    readKind(firstRemark),
+  ].find(
     (candidate) =>
       candidate?.category === kind.category &&
       candidate.kind !== kind.kind &&
@@ -40,15 +46,29 @@ function readNamedKind(name: string): Pick<WrittenEntry, "kind" | "note"> {
   );
   return {
     kind: narrowerKind ?? kind,
-    note: compact([kind.details, ...(narrowerKind ? otherRemarks : remarks)]).join(", "),
+    note: compact([
+      kind.details,
+      ...(narrowerKind ? otherRemarks : remarks),
+    ]).join(", "),
   };
 }
 
 /** Free text keeps its measures, and gives up only a whole count. */
-function createFreeTextEntry(text: string, quantity: WrittenQuantity): WrittenEntry {
-  const [, count, name = text] = /^(\d{1,3}) ?[x×]? (?!de )(.+)$/i.exec(text) ?? [];
-  const isCounted = Number(count) === quantity.count && quantity.countUnit === null;
-  return { ...quantity, text, name: isCounted ? name : text, kind: null, note: "" };
+function createFreeTextEntry(
+  text: string,
+  quantity: WrittenQuantity,
+): WrittenEntry {
+  const [, count, name = text] =
+    /^(\d{1,3}) ?[x×]? (?!de )(.+)$/i.exec(text) ?? [];
+  const isCounted =
+    Number(count) === quantity.count && quantity.countUnit === null;
+  return {
+    ...quantity,
+    text,
+    name: isCounted ? name : text,
+    kind: null,
+    note: "",
+  };
 }
 
 export function parseEntry(text: string): WrittenEntry {
@@ -64,6 +84,13 @@ export function parseEntry(text: string): WrittenEntry {
   // The quantity may have been part of the name, as in "3 corações" and "meio da asa".
   const wholeKind = readNamedKind(request);
   return wholeKind.kind
-    ? { count: null, countUnit: null, size: null, ...wholeKind, text, name: request }
+    ? {
+        count: null,
+        countUnit: null,
+        size: null,
+        ...wholeKind,
+        text,
+        name: request,
+      }
     : createFreeTextEntry(text, quantity);
 }

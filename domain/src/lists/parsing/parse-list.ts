@@ -12,22 +12,43 @@ const SEPARATOR_PATTERN =
   /((?:(?<!\d),|,(?!\d)|[;!?+•]|(?<=\p{L}{3})\. |(?<!\d|\b[cps])\/| e (?!mei[oa](?: de|$)|1\/2)| & ) ?)(?![^(]*\))/iu;
 
 /** "Desnatado" and "2 caixas" describe the item before them. */
-function isDescription({ name, count, size }: WrittenEntry, previous: WrittenEntry): boolean {
+function isDescription(
+  { name, count, size }: WrittenEntry,
+  previous: WrittenEntry,
+): boolean {
   if (count === null && size === null)
-    return readWords(name).every(({ role }) => role !== "unknown" && role !== "kind");
-  return previous.count === null && parseEntry(`${previous.text} ${name}`).note === previous.note;
+    return readWords(name).every(
+      ({ role }) => role !== "unknown" && role !== "kind",
+    );
+  return (
+    previous.count === null &&
+    parseEntry(`${previous.text} ${name}`).note === previous.note
+  );
 }
 
 /** Returns whether `entry` belongs to `previous`, as in "biscoito água e sal" and "café torrado e moído". */
-function isContinuation(previous: WrittenEntry, separator: string, entry: WrittenEntry): boolean {
+function isContinuation(
+  previous: WrittenEntry,
+  separator: string,
+  entry: WrittenEntry,
+): boolean {
   const isConjunction = /[e&]/i.test(separator);
   if (!previous.kind) return !entry.kind && isConjunction;
   if (!entry.kind) return isDescription(entry, previous);
-  if (!isConjunction || entry.count !== null || entry.size !== null) return false;
+  if (!isConjunction || entry.count !== null || entry.size !== null)
+    return false;
   const joinedKind = parseEntry(previous.text + separator + entry.text).kind;
-  const isOneName = joinedKind?.baseKind !== previous.kind.baseKind && / e /.test(joinedKind?.baseKind ?? "");
+  const isOneName =
+    joinedKind?.baseKind !== previous.kind.baseKind &&
+    / e /.test(joinedKind?.baseKind ?? "");
   const words = readWords(entry.name);
-  return isOneName || (previous.kind.endsWithFlavor && words.length === 1 && words[0]?.group === "flavor" && / de \S+$/i.test(previous.text));
+  return (
+    isOneName ||
+    (previous.kind.endsWithFlavor &&
+      words.length === 1 &&
+      words[0]?.group === "flavor" &&
+      / de \S+$/i.test(previous.text))
+  );
 }
 
 /** Drops the "Limpeza:" of "Limpeza: detergente, sabão". */

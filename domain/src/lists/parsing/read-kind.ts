@@ -12,7 +12,10 @@ import {
 } from "../../products/vocabulary/lexicon";
 import { normalizeText } from "../../text";
 import { COLLOQUIAL_NAMES } from "../vocabulary/colloquial-names";
-import { KINDS_WITH_ANY_COMPLEMENT, VAGUE_KINDS } from "../vocabulary/complements";
+import {
+  KINDS_WITH_ANY_COMPLEMENT,
+  VAGUE_KINDS,
+} from "../vocabulary/complements";
 import { correctSpelling } from "./correct-spelling";
 
 /** `kind` is `baseKind` with the variants that were written. `details` are the other words, such as a brand. */
@@ -41,23 +44,36 @@ const PREPOSITION_SPELLINGS: Record<string, string> = {
 /** By their terms without spaces, so that "sobre-coxa" and "couveflor" are found. */
 const LABELS_BY_NAME = new Map([
   ...KIND_NAMES.map(({ kind, terms }) => [terms.join(""), kind.label] as const),
-  ...COLLOQUIAL_NAMES.map(({ label, terms }) => [terms.join(""), label] as const),
+  ...COLLOQUIAL_NAMES.map(
+    ({ label, terms }) => [terms.join(""), label] as const,
+  ),
 ]);
 
 function splitWords(name: string): string[] {
-  const words = name.replace(/['’`´]/g, "").match(/\b[cps]\/|[\p{L}\d]+(?:[.,]\d+)?%?/giu) ?? [];
+  const words =
+    name
+      .replace(/['’`´]/g, "")
+      .match(/\b[cps]\/|[\p{L}\d]+(?:[.,]\d+)?%?/giu) ?? [];
   return words.map((word, index) => {
-    const preposition = index < words.length - 1 && PREPOSITION_SPELLINGS[word.toLowerCase()];
+    const preposition =
+      index < words.length - 1 && PREPOSITION_SPELLINGS[word.toLowerCase()];
     return preposition || (correctSpelling(normalizeText(word)) ?? word);
   });
 }
 
 /** Writes the longest name that `words` begin with as the vocabulary does. */
 function replaceLeadingName(words: string[]): string {
-  for (const wordCount of range(Math.min(words.length, MAX_NAME_WORD_COUNT), 0, -1)) {
+  for (const wordCount of range(
+    Math.min(words.length, MAX_NAME_WORD_COUNT),
+    0,
+    -1,
+  )) {
     const endsWithTerm = getTerms(words[wordCount - 1] ?? "").length > 0;
-    const label = LABELS_BY_NAME.get(getTerms(words.slice(0, wordCount).join(" ")).join(""));
-    if (label && endsWithTerm) return [label, ...words.slice(wordCount)].join(" ");
+    const label = LABELS_BY_NAME.get(
+      getTerms(words.slice(0, wordCount).join(" ")).join(""),
+    );
+    if (label && endsWithTerm)
+      return [label, ...words.slice(wordCount)].join(" ");
   }
   return words.join(" ");
 }
@@ -70,53 +86,80 @@ function isConnector({ role }: Word): boolean {
 function findHeadIndex(words: Word[], kind: Kind): number {
   const nameIndex = words.findIndex(({ isKindName }) => isKindName);
   const headIndex =
-    nameIndex >= 0 ? nameIndex : words.findIndex(({ impliedKind }) => impliedKind === kind);
+    nameIndex >= 0
+      ? nameIndex
+      : words.findIndex(({ impliedKind }) => impliedKind === kind);
   const isLeading = words
     .slice(0, headIndex)
-    .every(({ role }) => role === "brand" || role === "container" || role === "optional");
+    .every(
+      ({ role }) =>
+        role === "brand" || role === "container" || role === "optional",
+    );
   return isLeading ? headIndex : -1;
 }
 
 /** "Óleo de Motor" is not oil, and "Creme Facial" is not any cream. "Chá de Boldo" is still tea. */
 function hasOtherMeaning(kind: Kind, [next, afterNext]: Word[]): boolean {
   if (!next || KINDS_WITH_ANY_COMPLEMENT.has(kind.label)) return false;
-  const isNoun = (word?: Word): boolean => word?.role === "unknown" || word?.role === "kind";
-  const hasComplement = isConnector(next) && next.text === "de" && isNoun(afterNext);
-  return hasComplement || (VAGUE_KINDS.has(kind.label) && isNoun(isConnector(next) ? afterNext : next));
+  const isNoun = (word?: Word): boolean =>
+    word?.role === "unknown" || word?.role === "kind";
+  const hasComplement =
+    isConnector(next) && next.text === "de" && isNoun(afterNext);
+  return (
+    hasComplement ||
+    (VAGUE_KINDS.has(kind.label) &&
+      isNoun(isConnector(next) ? afterNext : next))
+  );
 }
 
 /** Receipts seldom print how a thing is cut or prepared, so "presunto fatiado" is any ham, with a note. */
-function isComparedVariant({ role, group, meaning }: Word, { category }: Kind): boolean {
+function isComparedVariant(
+  { role, group, meaning }: Word,
+  { category }: Kind,
+): boolean {
   if (role !== "variant") return false;
   if (category === "produce") return group === "color" || group === "diet";
   return group !== "form" || category === "alcohol" || meaning === "Ralado";
 }
 
 function formatKind(kind: Kind, words: Word[]): string {
-  const variants = words.filter((word) => isComparedVariant(word, kind)).map(({ meaning }) => meaning);
+  const variants = words
+    .filter((word) => isComparedVariant(word, kind))
+    .map(({ meaning }) => meaning);
   const hasFlavor = words.some(({ group }) => group === "flavor");
-  const brandFlavors = hasFlavor ? [] : words.flatMap(({ meaning }) => FLAVORS_BY_BRAND.get(meaning) ?? []);
+  const brandFlavors = hasFlavor
+    ? []
+    : words.flatMap(({ meaning }) => FLAVORS_BY_BRAND.get(meaning) ?? []);
   const name = [kind.label, ...brandFlavors, ...variants].join(" ");
-  return name === kind.label ? name : (describeProduct(name, "un").kind ?? kind.label);
+  return name === kind.label
+    ? name
+    : (describeProduct(name, "un").kind ?? kind.label);
 }
 
 function formatDetails(kind: Kind, words: Word[]): string {
-  const details = words.filter((word) => !word.isKindName && !isComparedVariant(word, kind));
+  const details = words.filter(
+    (word) => !word.isKindName && !isComparedVariant(word, kind),
+  );
   const trimmedDetails = dropRightWhile(
     dropWhile(details, ({ text }) => /^(de|e|em)$/.test(text)),
     isConnector,
   );
   return trimmedDetails
-    .map(({ role, label, printed }) => (role === "brand" ? label : printed.toLowerCase()))
+    .map(({ role, label, printed }) =>
+      role === "brand" ? label : printed.toLowerCase(),
+    )
     .join(" ");
 }
 
 /** Reads an item's name, without its quantity. Returns null unless the kind is clear: a wrong kind is worse than none. */
 export function readKind(name: string): WrittenKind | null {
-  const { words, kind } = parseDescription(replaceLeadingName(splitWords(name)));
+  const { words, kind } = parseDescription(
+    replaceLeadingName(splitWords(name)),
+  );
   if (!kind) return null;
   const headIndex = findHeadIndex(words, kind);
-  if (headIndex < 0 || hasOtherMeaning(kind, words.slice(headIndex + 1))) return null;
+  if (headIndex < 0 || hasOtherMeaning(kind, words.slice(headIndex + 1)))
+    return null;
   return {
     baseKind: kind.label,
     kind: formatKind(kind, words),

@@ -32,9 +32,11 @@ const END = String.raw`(?![\p{L}\d])`;
 const DIGITS = String.raw`\d+ \d/\d|\d/\d|\d+(?:[.,]\d+)?|\d? ?[½¼¾]`;
 const NUMBER = `(${DIGITS}|(?:${[...NUMBERS_BY_WORD.keys()].join("|")})${END})`;
 const AND_HALF = String.raw`( e (?:mei[oa]|1/2)${END})?`;
-const APPROXIMATELY = "(?:(?:com )?(?:cerca de|aprox[a-z.]*|mais ou menos|un?s|umas) )?";
+const APPROXIMATELY =
+  "(?:(?:com )?(?:cerca de|aprox[a-z.]*|mais ou menos|un?s|umas) )?";
 const OF = "(?: d[eoa]s?(?= ))?";
-const MEASURE_UNIT = "(k[gl]?s?|(?:qu|k)ilos?|kilogramas?|quilogramas?|gr?s?|gramas?|mls?|l|lts?|litros?)";
+const MEASURE_UNIT =
+  "(k[gl]?s?|(?:qu|k)ilos?|kilogramas?|quilogramas?|gr?s?|gramas?|mls?|l|lts?|litros?)";
 
 function createPattern(source: string): RegExp {
   return new RegExp(source, "iu");
@@ -76,7 +78,9 @@ function parseNumber(text: string): number {
   );
   if (fraction)
     return Number(fraction[1] ?? 0) + Number(fraction[2]) / Number(fraction[3]);
-  return NUMBERS_BY_WORD.get(text.toLowerCase()) ?? Number(text.replace(",", "."));
+  return (
+    NUMBERS_BY_WORD.get(text.toLowerCase()) ?? Number(text.replace(",", "."))
+  );
 }
 
 function splitMatch<Value>(
@@ -88,11 +92,19 @@ function splitMatch<Value>(
   const value = match && parseMatch(match);
   return {
     value,
-    remainder: value ? text.replace(pattern, " ").replace(/ +/g, " ").trim() : text,
+    remainder: value
+      ? text.replace(pattern, " ").replace(/ +/g, " ").trim()
+      : text,
   };
 }
 
-function parseMeasure([, number = "", halfBefore, unit = "", halfAfter]: RegExpExecArray): PackSize | null {
+function parseMeasure([
+  ,
+  number = "",
+  halfBefore,
+  unit = "",
+  halfAfter,
+]: RegExpExecArray): PackSize | null {
   const isLarge = /^[kql]/i.test(unit);
   // "1.500 g" has a thousands separator, and "1.500 kg" a decimal one.
   const digits = isLarge ? number : number.replace(/\.(?=\d{3}$)/, "");
@@ -103,14 +115,29 @@ function parseMeasure([, number = "", halfBefore, unit = "", halfAfter]: RegExpE
     : null;
 }
 
-function createCount(count: number, countUnit: CountUnit, maxCount = MAX_COUNT): Count | null {
+function createCount(
+  count: number,
+  countUnit: CountUnit,
+  maxCount = MAX_COUNT,
+): Count | null {
   const roundedCount = roundQuantity(count);
-  return roundedCount > 0 && roundedCount <= maxCount ? { count: roundedCount, countUnit } : null;
+  return roundedCount > 0 && roundedCount <= maxCount
+    ? { count: roundedCount, countUnit }
+    : null;
 }
 
-function parseDozens([, number = "1", word = "", half]: RegExpExecArray): Count | null {
-  const groupSize = { dez: 10, cen: 100 }[normalizeText(word).slice(0, 3)] ?? 12;
-  return createCount((parseNumber(number) + (half ? 0.5 : 0)) * groupSize, "piece");
+function parseDozens([
+  ,
+  number = "1",
+  word = "",
+  half,
+]: RegExpExecArray): Count | null {
+  const groupSize =
+    { dez: 10, cen: 100 }[normalizeText(word).slice(0, 3)] ?? 12;
+  return createCount(
+    (parseNumber(number) + (half ? 0.5 : 0)) * groupSize,
+    "piece",
+  );
 }
 
 /** Takes the first count that `text` has, from the most explicit form to the least. */
@@ -118,10 +145,16 @@ function splitCount(text: string): Split<Count> {
   const splits = [
     splitMatch(text, DOZEN_PATTERN, parseDozens),
     ...COUNT_UNIT_PATTERNS.map(({ pattern, countUnit }) =>
-      splitMatch(text, pattern, ([, number = "1"]) => createCount(parseNumber(number), countUnit)),
+      splitMatch(text, pattern, ([, number = "1"]) =>
+        createCount(parseNumber(number), countUnit),
+      ),
     ),
-    splitMatch(text, MULTIPLIER_PATTERN, ([, before, after]) => createCount(Number(before ?? after), null)),
-    splitMatch(text, LEADING_NUMBER_PATTERN, ([, number = ""]) => createCount(parseNumber(number), null)),
+    splitMatch(text, MULTIPLIER_PATTERN, ([, before, after]) =>
+      createCount(Number(before ?? after), null),
+    ),
+    splitMatch(text, LEADING_NUMBER_PATTERN, ([, number = ""]) =>
+      createCount(parseNumber(number), null),
+    ),
     splitMatch(text, TRAILING_NUMBER_PATTERN, ([, enclosed, last = ""]) =>
       enclosed
         ? createCount(parseNumber(enclosed), null)
@@ -132,10 +165,15 @@ function splitCount(text: string): Split<Count> {
 }
 
 /** Separates the quantity of one item from its name, wherever in `text` it stands. */
-export function splitQuantity(text: string): WrittenQuantity & { name: string } {
+export function splitQuantity(
+  text: string,
+): WrittenQuantity & { name: string } {
   const measure = splitMatch(text, MEASURE_PATTERN, parseMeasure);
-  const content = splitMatch(measure.remainder, PACK_CONTENT_PATTERN, ([, count]): PackSize | null =>
-    Number(count) > 0 ? { amount: Number(count), unit: "un" } : null,
+  const content = splitMatch(
+    measure.remainder,
+    PACK_CONTENT_PATTERN,
+    ([, count]): PackSize | null =>
+      Number(count) > 0 ? { amount: Number(count), unit: "un" } : null,
   );
   const { value, remainder } = splitCount(content.remainder);
   const quantity = { count: null, countUnit: null, ...value, name: remainder };

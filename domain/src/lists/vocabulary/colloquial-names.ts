@@ -23,7 +23,8 @@ const NAMES_BY_LABEL = {
   Batata: "batatinha, batata comum",
   "Batata Baroa": "batata salsa",
   "Batata Pré-Frita": "batata para fritar, batata frita congelada",
-  "Biscoito Cream Cracker": "creme cracker, biscoito de sal, bolacha de sal, biscoito salgado, bolacha salgada",
+  "Biscoito Cream Cracker":
+    "creme cracker, biscoito de sal, bolacha de sal, biscoito salgado, bolacha salgada",
   "Biscoito Maisena": "biscoito maizena, bolacha maizena",
   Bisteca: "bisteca de porco, costeleta",
   Cachaça: "pinga",
@@ -31,7 +32,8 @@ const NAMES_BY_LABEL = {
   "Café em Cápsula": "cápsula",
   Caldo: "caldo em cubo, cubo de caldo",
   Canela: "canela em pau, pau de canela",
-  Carne: "carne de boi, carne de vaca, carne vermelha, carne de panela, carne de primeira, carne de segunda",
+  Carne:
+    "carne de boi, carne de vaca, carne vermelha, carne de panela, carne de primeira, carne de segunda",
   "Carne Moída": "guisado, boi ralado, patinho moído, acém moído",
   "Carne Seca": "jabá",
   "Carne Suína": "carne de porco",
@@ -48,7 +50,8 @@ const NAMES_BY_LABEL = {
   Desodorante: "desod, antitranspirante",
   Detergente: "deterg, detergente de louça, sabão de louça",
   "Enxaguante Bucal": "enxaguante, listerine, enxaguatório",
-  Esponja: "bucha, bucha de louça, esponja de louça, esponja de pia, esponja de lavar louça",
+  Esponja:
+    "bucha, bucha de louça, esponja de louça, esponja de pia, esponja de lavar louça",
   "Esponja de Aço": "bom bril",
   "Extrato de Tomate": "extrato, massa de tomate",
   "Farinha de Mandioca": "farinha de mesa, farinha d'água",
@@ -56,13 +59,15 @@ const NAMES_BY_LABEL = {
   "Farinha de Trigo": "trigo, farinha branca",
   Fermento: "pó royal, fermento de bolo, fermento químico",
   "Fermento Biológico": "fermento de pão",
-  "Filme PVC": "plástico filme, papel filme, filme plástico, insulfilm de cozinha",
+  "Filme PVC":
+    "plástico filme, papel filme, filme plástico, insulfilm de cozinha",
   "Filtro de Café": "filtro melitta, coador de café",
   "Fio Dental": "fita dental",
   Flocão: "milharina",
   Frango: "galinha, galeto",
   "Hastes Flexíveis": "cotonete",
-  Inseticida: "veneno de barata, veneno de mosquito, mata inseto, mata mosquito, mata barata",
+  Inseticida:
+    "veneno de barata, veneno de mosquito, mata inseto, mata mosquito, mata barata",
   Iogurte: "danone, yogurt, iorgute, yogurte",
   Ketchup: "catchup, catchupe, quetchup",
   "Leite Condensado": "leite moça",
@@ -77,7 +82,8 @@ const NAMES_BY_LABEL = {
   "Massa para Lasanha": "macarrão de lasanha",
   "Milho de Pipoca": "pipoca de panela",
   "Milho Verde": "milho, milho de lata",
-  "Mistura para Bolo": "massa de bolo, bolo de caixinha, bolo de pacote, massa pronta de bolo",
+  "Mistura para Bolo":
+    "massa de bolo, bolo de caixinha, bolo de pacote, massa pronta de bolo",
   "Molho de Tomate": "molho pronto, molho vermelho",
   Odorizador: "cheirinho, aromatizador, aromatizante, purificador de ar",
   Óleo: "óleo de cozinha, óleo vegetal",
@@ -101,11 +107,13 @@ const NAMES_BY_LABEL = {
   "Queijo Coalho": "coalho",
   "Queijo Cottage": "cottage",
   "Queijo Minas Frescal": "queijo branco, queijo fresco",
-  "Queijo Mussarela": "muçarela, mozarela, mozzarella, queijo muçarela, queijo mozarela",
+  "Queijo Mussarela":
+    "muçarela, mozarela, mozzarella, queijo muçarela, queijo mozarela",
   "Queijo Processado": "polenguinho",
   "Ração Cães": "ração de cachorro, comida de cachorro",
   "Ração Gatos": "ração de gato, comida de gato, sachê de gato",
-  "Refresco em Pó": "suco de pacotinho, suco de saquinho, suco de pacote, suco tang",
+  "Refresco em Pó":
+    "suco de pacotinho, suco de saquinho, suco de pacote, suco tang",
   Refrigerante: "refri",
   Requeijão: "catupiry",
   "Sabão em Pó": "omo, sabão de roupa, sabão de máquina",

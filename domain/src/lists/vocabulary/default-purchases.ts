@@ -28,7 +28,10 @@ export type DefaultPurchase = { kind: string; size: PackSize };
 function parsePurchases(text: string): DefaultPurchase[] {
   return text.split(",").map((entry) => {
     const words = entry.trim().split(" ");
-    const size = packSizeSchema.parse({ amount: Number(words.at(-2)), unit: words.at(-1) });
+    const size = packSizeSchema.parse({
+      amount: Number(words.at(-2)),
+      unit: words.at(-1),
+    });
     return { kind: words.slice(0, -2).join(" "), size };
   });
 }

@@ -34,7 +34,9 @@ export const PACK_WORDS = createAlternatives(`
   long ?neck, copo(?=s? de requeij), peda[çc]o`);
 
 /** Several packs that are sold wrapped together. */
-export const BUNDLE_WORDS = createAlternatives("fardo, fardinho, fd, engradado, pack");
+export const BUNDLE_WORDS = createAlternatives(
+  "fardo, fardinho, fd, engradado, pack",
+);
 
 export const PORTION_WORDS = createAlternatives(String.raw`
   (?:x[íi]caras?|x[íi]c\.?|colher(?:es)?|col\.)(?: (?:de |\()(?:sopa|ch[áa]|caf[ée]|sobremesa)\)?(?= de ))?(?!s? (?:de pau|descart)), copo(?=s? de (?!vidro|pl[áa]s|papel)), dente,

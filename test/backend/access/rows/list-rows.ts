@@ -46,5 +46,6 @@ export const LIST_ROWS = {
   ],
   listReceivedInvites: [ANY_USER, () => ({ links: [] })],
   syncListProducts: [LIST_MEMBERS, () => ({ listId: LIST_ID })],
+  listPopularKinds: [ANY_USER, () => ({ area })],
   suggestListItems: [ANY_USER, () => ({ query: "arroz", area })],
 } satisfies OperationRows;
