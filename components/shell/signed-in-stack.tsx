@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
 
 import { useLanguageSync } from "@/hooks/accounts/use-language-sync";
+import { useResumePendingLink } from "@/hooks/accounts/use-sign-in-redirect";
 import { useListSync } from "@/hooks/lists/use-list-sync";
 import { useLocationSync } from "@/hooks/location/use-location-sync";
 import { useNotificationSync } from "@/hooks/notifications/use-notification-sync";
@@ -15,6 +16,7 @@ import { getPresentation } from "./route-presentation";
 
 /** A separate component, so that the state of these hooks does not re-render the stack. */
 function BackgroundSync(): ReactNode {
+  useResumePendingLink();
   useLanguageSync();
   useLocationSync();
   usePriceSync();

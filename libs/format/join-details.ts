@@ -1,4 +1,6 @@
 /** "850 m · hoje". Absent parts are left out. */
-export function joinDetails(...parts: (string | null | false)[]): string {
+export function joinDetails(
+  ...parts: (string | null | undefined | false)[]
+): string {
   return parts.filter(Boolean).join(" · ");
 }

@@ -1,7 +1,7 @@
 /** The words of the landing page and of the mail. */
 export const INVITE_TEXTS = {
   pt: {
-    formatTitle: (inviter: string, list: string) =>
+    formatTitle: (inviter: string, list: string): string =>
       `${inviter || "Alguém"} convidou você para a lista “${list}”`,
     description:
       "No Notinha, vocês editam a mesma lista de compras e descobrem onde ela sai mais barata.",
@@ -13,7 +13,7 @@ export const INVITE_TEXTS = {
       "Ele venceu, foi usado ou cancelado, ou a lista está cheia ou foi excluída. Peça um novo convite.",
   },
   en: {
-    formatTitle: (inviter: string, list: string) =>
+    formatTitle: (inviter: string, list: string): string =>
       `${inviter || "Someone"} invited you to the list “${list}”`,
     description:
       "On Notinha you edit one shopping list together and find where it costs least.",

@@ -8,6 +8,9 @@ import type { Firestore, Query, Transaction } from "firebase-admin/firestore";
 import type { OperationHandler } from "../core/feature";
 import { getInviteCollection, requireMemberList } from "./collections";
 
+/** Above what 10 members can create in 7 days, at 30 a day each. */
+const MAX_UNEXPIRED_INVITE_COUNT = 2_500;
+
 function queryUnexpiredInvites(
   firestore: Firestore,
   listId: string,
@@ -15,7 +18,7 @@ function queryUnexpiredInvites(
 ): Query<Invite> {
   return getInviteCollection(firestore)
     .where("listId", "==", listId)
-    .where("expiresAt", ">", now);
+    .where("expiresAt", ">", now).limit(MAX_UNEXPIRED_INVITE_COUNT);
 }
 
 /** The owner manages every invite of a list, and an editor their own. */

@@ -3,7 +3,7 @@ import { buildItem, buildList } from "@/test/support/list-factories";
 import { createFreeTextSubject } from "../free-text";
 import { groupItems } from "../item-groups";
 
-test("items are grouped by category, with the checked ones last", () => {
+test("items are grouped by aisle, with the checked ones last", () => {
   const { items } = buildList([
     buildItem("sugar", { checked: true }),
     buildItem("flour"),
@@ -13,8 +13,8 @@ test("items are grouped by category, with the checked ones last", () => {
   const groups = groupItems(items);
 
   expect(groups).toMatchObject([
-    { key: "produce", items: [{ id: "freeText:banana" }] },
-    { key: "pantry", items: [{ id: "product:flour" }] },
+    { key: "produce", items: [{ id: "text:banana" }] },
+    { key: "grocery", items: [{ id: "product:flour" }] },
     { key: "checked", items: [{ id: "product:sugar" }] },
   ]);
 });

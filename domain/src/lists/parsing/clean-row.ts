@@ -14,10 +14,12 @@ const CHAT_PREFIX_PATTERN =
 const BULLET_PATTERN =
   /^(?:(?:[-–—+•·◦‣⁃▪▫●○■□►▸➤→>☐☑☒✓✔✅❌⬜]\uFE0F?|\d\uFE0F?\u20E3|\*(?![^*]*\*)|\*(?= )|[[(] ?[xv]? ?[\])]) ?)+/iu;
 const CHECKED_PATTERN = /^[^\p{L}\d]*(?:[[(] ?x ?[\])]|☒|~[^~]+~)/iu;
+/** "1.", "1)", "a)", "1º", and a number that another quantity follows: "3 500 g de tomate". */
 const ORDINAL_PATTERN =
-  /^(?:\d{1,3}[º°]? ?(?:\.(?!\d)|\))|[a-z]\)|\d{1,3}[º°]) ?-? ?/i;
+  /^(?:\d{1,3}[º°]? ?(?:\.(?!\d)|\))|[a-z]\)|\d{1,3}[º°]|\d{1,3} (?=[\d.,]+ ?\p{L}+ de )) ?-? ?/iu;
 const LEADING_NUMBER_PATTERN = /^(\d{1,3}) ?([-–—] ?(?=\D)| (?=\p{L}))/u;
-const PRICE_PATTERN = /R\$ ?\d[\d.,]*|\d[\d.,]* reais/gi;
+const PRICE_PATTERN =
+  /R\$ ?\d[\d.,]*|\d[\d.,]* reais|(?<=\p{L}) \d+,\d\d(?=$|[,;] )/giu;
 const TRAILING_MARK_PATTERN = /(?:[ .]ok|[ .;,!✓✔✅\uFE0F-])+$/iu;
 /** Fewer rows that count 1, 2, 3 may well be quantities. */
 const MIN_UNMARKED_NUMBERING_LENGTH = 4;
@@ -38,7 +40,7 @@ function isSectionName(words: string[]): boolean {
 
 /** Returns whether `text` only names a list or a part of one, or is small talk. */
 export function isHeadingText(text: string): boolean {
-  const words = normalizeText(text.replace(/\(.*\)/, ""))
+  const words = normalizeText(text)
     .split(" ")
     .filter((word) => /[a-z]/.test(word));
   return (

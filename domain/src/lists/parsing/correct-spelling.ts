@@ -3,6 +3,8 @@ import { distance } from "fastest-levenshtein";
 
 import {
   KIND_NAMES,
+  KIND_WORD_READINGS,
+  PHRASES_BY_ABBREVIATION,
   PHRASES_BY_SPELLING,
 } from "../../products/vocabulary/lexicon";
 import { isTypoOf, singularizeWord } from "../../search/word-similarity";
@@ -11,8 +13,9 @@ import { COLLOQUIAL_NAMES } from "../vocabulary/colloquial-names";
 const MIN_PHONETIC_LENGTH = 3;
 /** Shorter words are too often other words: "cueca" is not "cuca". */
 const MIN_TYPO_LENGTH = 6;
-/** Replacing one letter makes another word more often than adding or dropping one does: "cortina" and "corvina". */
+/** Below this, a wrong letter must be a neighbouring key: "cortina" is not "corvina". */
 const MIN_SUBSTITUTION_LENGTH = 8;
+const KEYBOARD_ROWS = "qwertyuiop asdfghjkl zxcvbnm";
 
 /** Letters that sound alike in Brazilian Portuguese, in the order in which they are replaced. */
 const SOUND_RULES: [RegExp, string][] = [
@@ -43,7 +46,20 @@ const WORDS = uniq([
     .filter(([, { role, impliedKind }]) => role === "variant" || impliedKind)
     .map(([spelling]) => spelling),
 ]);
-const KNOWN_WORDS = new Set([...WORDS, ...PHRASES_BY_SPELLING.keys()]);
+/** Other things that people buy, which would pass for a misspelled grocery. */
+const LOOKALIKE_WORDS = [
+  "carrinho",
+ 
+  "linha",
+ 
+  "mouse",
+  "tablet",
+];
+const KNOWN_WORDS = new Set([
+  ...WORDS,
+  ...PHRASES_BY_SPELLING.keys(),
+  ...LOOKALIKE_WORDS,
+]);
 const WORDS_BY_SOUND = new Map(Object.entries(groupBy(WORDS, getPhoneticKey)));
 
 /** A "c" may have lost its cedilla, so it also stands for the "s" that it sounds like: "assucar" is "açúcar". */
@@ -75,9 +91,17 @@ function isSlip(word: string, candidate: string): boolean {
   if (word.length !== candidate.length) return distance(word, candidate) === 1;
   const isTransposition =
     [...word].sort().join() === [...candidate].sort().join();
+  if (isTransposition) return true;
+  const index = [...word].findIndex(
+    (letter, position) => letter !== candidate[position],
+  );
+  const keyDistance = Math.abs(
+    KEYBOARD_ROWS.indexOf(word.charAt(index)) -
+      KEYBOARD_ROWS.indexOf(candidate.charAt(index)),
+  );
   return (
-    isTransposition ||
-    (word.length >= MIN_SUBSTITUTION_LENGTH && distance(word, candidate) === 1)
+    distance(word, candidate) === 1 &&
+    (word.length >= MIN_SUBSTITUTION_LENGTH || keyDistance === 1)
   );
 }
 
@@ -106,4 +130,10 @@ export function correctSpelling(word: string): string | null {
     findSlip(word) ??
     null
   );
+}
+
+/** False for a word that only the receipts' reader takes for a name, as it takes "tomada" for a misread "pomada". */
+export function isNameWord(word: string): boolean {
+  const isAbbreviation = KIND_WORD_READINGS.has(word) || PHRASES_BY_ABBREVIATION.has(word);
+  return isAbbreviation || NAME_WORDS.includes(singularizeWord(word));
 }

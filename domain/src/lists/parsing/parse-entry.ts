@@ -1,6 +1,7 @@
 import { compact } from "es-toolkit";
 
-import { readKind, type WrittenKind } from "./read-kind";
+import type { ProductCategory } from "../../products/product";
+import { isWholeName, readKind, type WrittenKind } from "./read-kind";
 import { splitQuantity, type WrittenQuantity } from "./written-quantity";
 
 /** One item, as it was written. Without `kind` it is free text, which `name` holds. */
@@ -10,6 +11,9 @@ export type WrittenEntry = WrittenQuantity & {
   kind: WrittenKind | null;
   note: string;
 };
+
+const MIN_GRAM_COUNT = 100;
+const WEIGHED_CATEGORIES: ProductCategory[] = ["deli", "meat", "fish"];
 
 const EMOJI_PATTERN =
   /[\p{Extended_Pictographic}\u{1F3FB}-\u{1F3FF}\u200D\uFE0F]/gu;
@@ -53,7 +57,7 @@ function readNamedKind(name: string): Pick<WrittenEntry, "kind" | "note"> {
   };
 }
 
-/** Free text keeps its measures, and gives up only a whole count. */
+/** Free text keeps its words, and gives up only a plain count before them. */
 function createFreeTextEntry(
   text: string,
   quantity: WrittenQuantity,
@@ -62,13 +66,33 @@ function createFreeTextEntry(
     /^(\d{1,3}) ?[x×]? (?!de )(.+)$/i.exec(text) ?? [];
   const isCounted =
     Number(count) === quantity.count && quantity.countUnit === null;
+  // "Meia" is a sock unless a grocery follows.
+  const isFraction = !Number.isInteger(quantity.count);
   return {
     ...quantity,
+    ...(isFraction && { count: null }),
     text,
     name: isCounted ? name : text,
     kind: null,
     note: "",
   };
+}
+
+/** "300 de mussarela" is how people ask for grams at the counter. */
+function readCountAsGrams(
+  quantity: WrittenQuantity,
+  { category }: WrittenKind,
+): WrittenQuantity {
+  const { count, countUnit, size } = quantity;
+  const isWeight =
+    count !== null &&
+    count >= MIN_GRAM_COUNT &&
+    !countUnit &&
+    !size &&
+    WEIGHED_CATEGORIES.includes(category);
+  return isWeight
+    ? { count: null, countUnit: null, size: { amount: count, unit: "g" } }
+    : quantity;
 }
 
 export function parseEntry(text: string): WrittenEntry {
@@ -78,19 +102,11 @@ export function parseEntry(text: string): WrittenEntry {
     .trim()
     .replace(REQUEST_PATTERN, "")
     .replace(COURTESY_PATTERN, "");
-  const { name, ...quantity } = splitQuantity(request);
-  const namedKind = readNamedKind(name.replace(/^[-–—:=] ?|^de /i, ""));
-  if (namedKind.kind) return { ...quantity, ...namedKind, text, name };
-  // The quantity may have been part of the name, as in "3 corações" and "meio da asa".
-  const wholeKind = readNamedKind(request);
-  return wholeKind.kind
-    ? {
-        count: null,
-        countUnit: null,
-        size: null,
-        ...wholeKind,
-        text,
-        name: request,
-      }
+  const { name, ...quantity } = isWholeName(request)
+    ? { name: request, count: null, countUnit: null, size: null }
+    : splitQuantity(request);
+  const { kind, note } = readNamedKind(name.replace(/^[-–—:=] ?|^de /i, ""));
+  return kind
+    ? { ...readCountAsGrams(quantity, kind), text, name, kind, note }
     : createFreeTextEntry(text, quantity);
 }

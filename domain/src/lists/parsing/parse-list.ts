@@ -1,6 +1,7 @@
 import { readWords } from "../../products/read-words";
 import { cleanRows, isHeadingText, isSmallTalk } from "./clean-row";
 import { parseEntry, type WrittenEntry } from "./parse-entry";
+import { joinCompoundNumbers } from "./written-quantity";
 
 export type ListEntry = WrittenEntry & { isChecked: boolean };
 
@@ -10,6 +11,9 @@ export const MAX_LIST_TEXT_LENGTH = 16_000;
 /** Captures what separates items, outside brackets, numbers and "c/". */
 const SEPARATOR_PATTERN =
   /((?:(?<!\d),|,(?!\d)|[;!?+•]|(?<=\p{L}{3})\. |(?<!\d|\b[cps])\/| e (?!mei[oa](?: de|$)|1\/2)| & ) ?)(?![^(]*\))/iu;
+
+const REMARK_START_PATTERN =
+  /^(?:se|que|mas|ou|pra|para|sem|com|d[eoa]s?|bem|s[óo]|n[ãa]o|qualquer|aquel[ea]s?|[oa] mais) /i;
 
 /** "Desnatado" and "2 caixas" describe the item before them. */
 function isDescription(
@@ -34,7 +38,10 @@ function isContinuation(
 ): boolean {
   const isConjunction = /[e&]/i.test(separator);
   if (!previous.kind) return !entry.kind && isConjunction;
-  if (!entry.kind) return isDescription(entry, previous);
+  if (!entry.kind)
+    return (
+      REMARK_START_PATTERN.test(entry.text) || isDescription(entry, previous)
+    );
   if (!isConjunction || entry.count !== null || entry.size !== null)
     return false;
   const joinedKind = parseEntry(previous.text + separator + entry.text).kind;
@@ -51,14 +58,15 @@ function isContinuation(
   );
 }
 
-/** Drops the "Limpeza:" of "Limpeza: detergente, sabão". */
+/** Drops the label of "Limpeza: detergente, sabão" and of "Frutas (banana, maçã)". */
 function removeLabel(text: string): string {
-  const [, label = "", items = text] = /^([^:]+): ?(.+)$/.exec(text) ?? [];
-  return isHeadingText(label) ? items : text;
+  const [, label = "", afterColon, enclosed] =
+    /^([^:(]+)(?:: ?(.+)|\(([^()]+)\))$/.exec(text) ?? [];
+  return isHeadingText(label) ? (afterColon ?? enclosed ?? text) : text;
 }
 
 function parseRow(rowText: string): WrittenEntry[] {
-  const text = removeLabel(rowText);
+  const text = joinCompoundNumbers(removeLabel(rowText));
   const parts = text.split(SEPARATOR_PATTERN);
   const entries: WrittenEntry[] = [];
   for (let index = 0; index < parts.length; index += 2) {
@@ -73,7 +81,7 @@ function parseRow(rowText: string): WrittenEntry[] {
   }
   if (entries.some(({ kind }) => kind))
     return entries.filter((entry) => entry.kind ?? !isSmallTalk(entry.text));
-  return [parseEntry(text)];
+  return [parseEntry(rowText)];
 }
 
 /** Reads a typed or pasted list. Headings and separators give no entry, and what is not understood is free text. */

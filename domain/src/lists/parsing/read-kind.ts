@@ -6,9 +6,11 @@ import type { ProductCategory } from "../../products/product";
 import type { Word } from "../../products/read-words";
 import { FLAVORS_BY_BRAND } from "../../products/vocabulary/brands";
 import {
+  getPhraseKey,
   getTerms,
   type Kind,
   KIND_NAMES,
+  PHRASES_BY_SPELLING,
 } from "../../products/vocabulary/lexicon";
 import { normalizeText } from "../../text";
 import { COLLOQUIAL_NAMES } from "../vocabulary/colloquial-names";
@@ -16,7 +18,7 @@ import {
   KINDS_WITH_ANY_COMPLEMENT,
   VAGUE_KINDS,
 } from "../vocabulary/complements";
-import { correctSpelling } from "./correct-spelling";
+import { correctSpelling, isNameWord } from "./correct-spelling";
 
 /** `kind` is `baseKind` with the variants that were written. `details` are the other words, such as a brand. */
 export type WrittenKind = {
@@ -48,6 +50,10 @@ const LABELS_BY_NAME = new Map([
     ({ label, terms }) => [terms.join(""), label] as const,
   ),
 ]);
+
+/** "Bife de alcatra" is alcatra, cut into steaks. */
+const CUT_PATTERN =
+  /^(bifes?|iscas?|tiras?|cubos?|medalh(?:ão|ões|ao|oes)) de (.+)/i;
 
 function splitWords(name: string): string[] {
   const words =
@@ -95,7 +101,9 @@ function findHeadIndex(words: Word[], kind: Kind): number {
       ({ role }) =>
         role === "brand" || role === "container" || role === "optional",
     );
-  return isLeading ? headIndex : -1;
+  const isSpelled =
+    nameIndex < 0 || isNameWord(words[nameIndex]?.text.split(" ")[0] ?? "");
+  return isLeading && isSpelled ? headIndex : -1;
 }
 
 /** "Óleo de Motor" is not oil, and "Creme Facial" is not any cream. "Chá de Boldo" is still tea. */
@@ -151,10 +159,17 @@ function formatDetails(kind: Kind, words: Word[]): string {
     .join(" ");
 }
 
+/** Returns whether all of `text` is one name, even if it begins like a quantity: "3 Corações", "Meio da Asa". */
+export function isWholeName(text: string): boolean {
+  const isBrand =
+    PHRASES_BY_SPELLING.get(getPhraseKey(text))?.impliedKind !== undefined;
+  return isBrand || LABELS_BY_NAME.has(getTerms(text).join(""));
+}
+
 /** Reads an item's name, without its quantity. Returns null unless the kind is clear: a wrong kind is worse than none. */
 export function readKind(name: string): WrittenKind | null {
   const { words, kind } = parseDescription(
-    replaceLeadingName(splitWords(name)),
+    replaceLeadingName(splitWords(name.replace(CUT_PATTERN, "$2 em $1"))),
   );
   if (!kind) return null;
   const headIndex = findHeadIndex(words, kind);

@@ -1,3 +1,5 @@
+import { sum } from "es-toolkit";
+
 import { roundQuantity } from "../../primitives";
 import type { PackSize } from "../../products/product";
 import { normalizeText } from "../../text";
@@ -31,6 +33,9 @@ const START = String.raw`(?<![\p{L}\d.,/])`;
 const END = String.raw`(?![\p{L}\d])`;
 const DIGITS = String.raw`\d+ \d/\d|\d/\d|\d+(?:[.,]\d+)?|\d? ?[½¼¾]`;
 const NUMBER = `(${DIGITS}|(?:${[...NUMBERS_BY_WORD.keys()].join("|")})${END})`;
+const WHOLE_NUMBER_WORDS = [...NUMBERS_BY_WORD]
+  .flatMap(([word, value]) => (value >= 1 ? word : []))
+  .join("|");
 const AND_HALF = String.raw`( e (?:mei[oa]|1/2)${END})?`;
 const APPROXIMATELY =
   "(?:(?:com )?(?:cerca de|aprox[a-z.]*|mais ou menos|un?s|umas) )?";
@@ -42,6 +47,10 @@ function createPattern(source: string): RegExp {
   return new RegExp(source, "iu");
 }
 
+const COMPOUND_NUMBER_PATTERN = new RegExp(
+  `${START}(?:cento|${WHOLE_NUMBER_WORDS})(?: e (?:${WHOLE_NUMBER_WORDS}))+${END}`,
+  "giu",
+);
 const MEASURE_PATTERN = createPattern(
   String.raw`(?:${START}|(?<=\p{L}{3}|\dx))(?:de )?${APPROXIMATELY}${NUMBER}${AND_HALF} ?(?:de )?${MEASURE_UNIT}${END}\.?${AND_HALF}(?: cada${END})?${OF}`,
 );
@@ -81,6 +90,16 @@ function parseNumber(text: string): number {
   return (
     NUMBERS_BY_WORD.get(text.toLowerCase()) ?? Number(text.replace(",", "."))
   );
+}
+
+/** Writes "duzentos e cinquenta" as 250, so that its "e" separates no items. */
+export function joinCompoundNumbers(text: string): string {
+  return text.replace(COMPOUND_NUMBER_PATTERN, (compound) => {
+    const numbers = compound
+      .split(/ e /i)
+      .map((word) => (/^cento$/i.test(word) ? 100 : parseNumber(word)));
+    return String(sum(numbers));
+  });
 }
 
 function splitMatch<Value>(

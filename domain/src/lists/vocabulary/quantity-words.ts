@@ -1,6 +1,6 @@
 const NUMBER_WORDS = `
   meio=0.5 meia=0.5 metade=0.5 um=1 uma=1 dois=2 duas=2 três=3 tres=3 quatro=4 cinco=5 seis=6 sete=7 oito=8 nove=9 dez=10
-  onze=11 doze=12 quinze=15 dezesseis=16 dezoito=18 vinte=20 trinta=30 cinquenta=50 cem=100 duzentos=200 duzentas=200
+  onze=11 doze=12 quinze=15 dezesseis=16 dezoito=18 vinte=20 trinta=30 quarenta=40 cinquenta=50 sessenta=60 cem=100 duzentos=200 duzentas=200
   trezentos=300 trezentas=300 quatrocentos=400 quatrocentas=400 quinhentos=500 quinhentas=500 seiscentos=600
   setecentos=700 oitocentos=800`;
 

@@ -162,7 +162,7 @@ describe("accepting", () => {
 
     const result = backend.callOperation(editor, "acceptInvite", link);
 
-    await expect(result).rejects.toMatchObject({ code: "inviteExpired" });
+    await expect(result).rejects.toMatchObject({ code: "inviteRevoked" });
   });
 
   test("a member who opens an invite does not use it up", async () => {

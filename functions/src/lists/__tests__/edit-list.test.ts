@@ -124,3 +124,15 @@ test("a user at the list limit cannot create another", async () => {
 
   await expect(result).rejects.toMatchObject({ code: "listLimitReached" });
 });
+
+test("text with a lone surrogate is invalid input", async () => {
+  const owner = await addListOwner(backend);
+
+  const result = backend.callOperation(
+    owner,
+    "editList",
+    buildEdit({ type: "rename", name: "Feira \ud83c" }),
+  );
+
+  await expect(result).rejects.toMatchObject({ code: "invalidInput" });
+});

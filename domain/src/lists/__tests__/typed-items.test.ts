@@ -1,0 +1,159 @@
+import fc from "fast-check";
+
+import { buildKindSubject, buildList } from "@/test/support/list-factories";
+
+import { getItemId, itemContentSchema, mergeAllItems } from "../list-item";
+import { formatListText } from "../list-text";
+import { keepAsText, replaceSubject } from "../replace-subject";
+import { createTypedItems } from "../typed-items";
+import { NO_HABITS, type PurchaseHabits } from "../usual-purchase";
+
+function createItem(text: string, habits: Partial<PurchaseHabits> = {}) {
+  const [item] = createTypedItems(text, { ...NO_HABITS, ...habits });
+  if (!item) throw new Error(`"${text}" gave no item`);
+  return item;
+}
+
+function buildPackedKind(kind: string, grams: number) {
+  return buildKindSubject(kind, { size: { amount: grams, unit: "g" } });
+}
+
+test.each([
+  ["2 leites", "anyBrand:leite integral:1000ml", 2],
+  ["leite desnatado", "anyBrand:leite desnatado:1000ml", 1],
+  ["arroz", "anyBrand:arroz branco:5000g", 1],
+  ["2 arroz integral 1kg", "anyBrand:arroz integral:1000g", 2],
+  ["coca 2l", "anyBrand:refrigerante cola:2000ml", 1],
+  ["1 fardo de cerveja", "anyBrand:cerveja:350ml", 12],
+  ["2 shampoos", "anyBrand:shampoo:un", 2],
+  ["10 pão francês", "anyBrand:pao frances:un", 10],
+  ["pão", "anyBrand:pao frances:un", 6],
+  ["2 pão de forma", "anyBrand:pao de forma:un", 2],
+  ["tomate", "anyBrand:tomate:kg", 1],
+  ["mussarela 300g", "anyBrand:queijo mussarela:kg", 0.3],
+  ["2 bandejas de morango", "anyBrand:morango:kg", 0.5],
+  ["meia dúzia de ovos", "anyBrand:ovo:un", 6],
+  ["1 bandeja com 30 ovos", "anyBrand:ovo:un", 30],
+  ["2 papel higiênico", "anyBrand:papel higienico:12un", 2],
+  ["papel higiênico 16 rolos", "anyBrand:papel higienico:un", 16],
+  ["2 xícaras de açúcar", "anyBrand:acucar:1000g", 1],
+  ["2 camisetas", "text:camisetas", 2],
+  ["dipirona 500mg", "text:dipirona 500mg", 1],
+  ["frutas", "text:frutas", 1],
+])("%s adds %s, times %d", (text, itemId, qty) => {
+  const item = createItem(text);
+
+  expect([getItemId(item.subject), item.qty]).toEqual([itemId, qty]);
+});
+
+test.each([
+  ["café pilão", "Pilão"],
+  ["banana bem madura", "bem madura"],
+  ["tomate (para molho)", "para molho"],
+  ["saco de lixo 50l", "50 L"],
+])("%s keeps “%s” as its note", (text, note) => {
+  expect(createItem(text).note).toBe(note);
+});
+
+test("what is bought nearby comes before the vocabulary's default", () => {
+  const blackBeans = buildPackedKind("Feijão Preto", 500);
+
+  const item = createItem("feijão", { nearby: [blackBeans] });
+
+  expect(item.subject).toMatchObject({
+    kind: "Feijão Preto",
+    size: blackBeans.size,
+  });
+});
+
+test("the user's own purchase comes before what is bought nearby", () => {
+  const item = createItem("arroz", {
+    own: [{ ...buildPackedKind("Arroz Parboilizado", 1_000), qty: 2 }],
+    nearby: [buildPackedKind("Arroz Branco", 5_000)],
+  });
+
+  expect(item.subject).toMatchObject({
+    kind: "Arroz Parboilizado",
+    size: { amount: 1_000 },
+  });
+});
+
+test("a written variant is never replaced by a habit", () => {
+  const own = [{ ...buildPackedKind("Feijão Preto", 1_000), qty: 1 }];
+
+  expect(createItem("feijão carioca", { own }).subject).toMatchObject({
+    kind: "Feijão Carioca",
+  });
+});
+
+test("ten rolls are half a kilogram of a bread that is weighed", () => {
+  const bread = {
+    type: "product",
+    productId: "bread",
+    name: "Pão Francês",
+    category: "bakery",
+    unit: "kg",
+  } as const;
+
+  expect(replaceSubject(createItem("10 pão francês"), bread).qty).toBe(0.5);
+});
+
+test("keeping an item as text restores what was typed", () => {
+  expect(keepAsText(createItem("2 leites"))).toMatchObject({
+    subject: { freeText: "2 leites" },
+    qty: 1,
+  });
+});
+
+test("a row past the length limit loses no word", () => {
+  const text = "lembrete 🍞".repeat(30);
+
+  const items = createTypedItems(text, NO_HABITS);
+
+  expect(
+    items
+      .map(({ subject }) => "freeText" in subject && subject.freeText)
+      .join(" "),
+  ).toBe(text);
+});
+
+test("a list that is copied as text and pasted has the same items", () => {
+  const text =
+    "2 leites\n[x] 10 pães\n1,5 kg de tomate (bem maduro)\nsuco de uva\n2 papel higiênico\novos\n3 camisetas";
+  const list = buildList(createTypedItems(text, NO_HABITS));
+
+  const pastedItems = createTypedItems(formatListText(list), NO_HABITS);
+
+  expect(pastedItems).toHaveLength(list.items.length);
+  for (const {
+    id,
+    editedAt,
+    checkedAt,
+    checkedBy,
+    typedText,
+    ...content
+  } of list.items)
+    expect(pastedItems).toContainEqual(expect.objectContaining(content));
+});
+
+test("any text gives only items that the server accepts", () => {
+  const wordArbitrary = fc.oneof(
+    fc.constantFrom(
+      ..."arroz ovos leite pão de e , ( ) - \n kg g ml x dúzia meio fardo com 0 1/0 0,0001 999999 2 c/ :".split(
+        " ",
+      ),
+    ),
+    fc.string({ unit: "grapheme", maxLength: 6 }),
+  );
+
+  fc.assert(
+    fc.property(fc.array(wordArbitrary, { maxLength: 10 }), (words) => {
+      for (const item of mergeAllItems(
+        [],
+        createTypedItems(words.join(" "), NO_HABITS),
+      ))
+        itemContentSchema.parse(item);
+    }),
+    { seed: 15, numRuns: 500 },
+  );
+});
