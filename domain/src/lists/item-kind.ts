@@ -31,18 +31,32 @@ function isOnlyOnRequest(variant: string): boolean {
   );
 }
 
+/** Returns whether `kind` is `openKind`, or one of its varieties or variants. */
+export function isNarrowerKind(openKind: string, kind: string | null): boolean {
+  const open = splitKindOnce(openKind);
+  const narrow = splitKindOnce(kind ?? "");
+  if (!open || !narrow) return openKind === kind;
+  return (
+    [narrow.baseKind, narrow.baseKind.broaderKind].includes(open.baseKind) &&
+    isSubset(narrow.variants, open.variants)
+  );
+}
+
+function listRequestedVariants(kind: string | null): string[] {
+  return splitKindOnce(kind ?? "")?.variants.filter(isOnlyOnRequest) ?? [];
+}
+
 /** Returns whether a product of `productKind` serves an item of `itemKind`. What the item leaves open matches anything. */
 export function isKindIncluded(
   itemKind: string,
   productKind: string | null,
 ): boolean {
-  const item = splitKindOnce(itemKind);
-  const product = splitKindOnce(productKind ?? "");
-  if (!item || !product) return itemKind === productKind;
   return (
-    [product.baseKind, product.baseKind.broaderKind].includes(item.baseKind) &&
-    isSubset(product.variants, item.variants) &&
-    isSubset(item.variants, product.variants.filter(isOnlyOnRequest))
+    isNarrowerKind(itemKind, productKind) &&
+    isSubset(
+      listRequestedVariants(itemKind),
+      listRequestedVariants(productKind),
+    )
   );
 }
 

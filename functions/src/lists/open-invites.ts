@@ -18,7 +18,8 @@ function queryUnexpiredInvites(
 ): Query<Invite> {
   return getInviteCollection(firestore)
     .where("listId", "==", listId)
-    .where("expiresAt", ">", now).limit(MAX_UNEXPIRED_INVITE_COUNT);
+    .where("expiresAt", ">", now)
+    .limit(MAX_UNEXPIRED_INVITE_COUNT);
 }
 
 /** The owner manages every invite of a list, and an editor their own. */

@@ -47,14 +47,7 @@ const WORDS = uniq([
     .map(([spelling]) => spelling),
 ]);
 /** Other things that people buy, which would pass for a misspelled grocery. */
-const LOOKALIKE_WORDS = [
-  "carrinho",
- 
-  "linha",
- 
-  "mouse",
-  "tablet",
-];
+const LOOKALIKE_WORDS = ["carrinho", "linha", "mouse", "tablet"];
 const KNOWN_WORDS = new Set([
   ...WORDS,
   ...PHRASES_BY_SPELLING.keys(),
@@ -134,6 +127,7 @@ export function correctSpelling(word: string): string | null {
 
 /** False for a word that only the receipts' reader takes for a name, as it takes "tomada" for a misread "pomada". */
 export function isNameWord(word: string): boolean {
-  const isAbbreviation = KIND_WORD_READINGS.has(word) || PHRASES_BY_ABBREVIATION.has(word);
+  const isAbbreviation =
+    KIND_WORD_READINGS.has(word) || PHRASES_BY_ABBREVIATION.has(word);
   return isAbbreviation || NAME_WORDS.includes(singularizeWord(word));
 }
