@@ -15,14 +15,12 @@ import type { SaleUnit } from "@notinha/domain/products/product";
 import type { ReactNode } from "react";
 import { type UseFormReturn, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet } from "react-native";
 
-import { Chip } from "@/components/ui/chip";
+import { Chip, ChipScroller } from "@/components/ui/chip";
 import { FormField } from "@/components/ui/form-field";
 import { SegmentedControl } from "@/components/ui/segmented-control";
 import { useLanguage } from "@/hooks/ui/use-language";
 import { formatQuantityInput } from "@/libs/lists/quantity-input";
-import { SPACING } from "@/libs/theme/tokens";
 
 type ItemForm = UseFormReturn<ItemFormInput, unknown, ItemFormValues>;
 type KindFieldProps = { form: ItemForm; subject: AnyBrandSubject };
@@ -33,13 +31,7 @@ export function KindChips({ form, subject }: KindFieldProps): ReactNode {
   const kinds = listKindOptions(subject.kind);
   if (kinds.length === 1) return null;
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scrollView}
-      contentContainerStyle={styles.chips}
-    >
+    <ChipScroller>
       {kinds.map((kind) => (
         <Chip
           key={kind}
@@ -49,7 +41,7 @@ export function KindChips({ form, subject }: KindFieldProps): ReactNode {
           onPress={() => form.setValue("name", kind, { shouldDirty: true })}
         />
       ))}
-    </ScrollView>
+    </ChipScroller>
   );
 }
 
@@ -100,8 +92,3 @@ export function SizeField({ form, subject }: KindFieldProps): ReactNode {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, marginHorizontal: -SPACING.gutter },
-  chips: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter },
-});

@@ -25,6 +25,7 @@ import { useAndroidBackAction } from "@/hooks/ui/use-android-back-action";
 import { useGoBack } from "@/hooks/ui/use-go-back";
 import { SIZES } from "@/libs/theme/tokens";
 
+import { DueItemChips } from "./due-item-chips";
 import { EditStatusBanners } from "./edit-status-banners";
 import { InviteScreen } from "./invite-screen";
 import { ItemComposer } from "./item-composer";
@@ -120,6 +121,7 @@ function ListDetail({ list }: { list: ShoppingList }): ReactNode {
         <>
           <ItemComposer listId={listId} entry={entry} />
           {!isSuggesting && <EditStatusBanners listId={listId} />}
+          {!isSuggesting && <DueItemChips listId={listId} />}
           {!isSuggesting && (entry.isActive || !hasItems) && (
             <CommonSearches onSelect={entry.setText} />
           )}

@@ -1,8 +1,11 @@
+import { listOwnKinds } from "@notinha/domain/lists/own-purchases";
 import type { PurchaseHabits } from "@notinha/domain/lists/usual-purchase";
 import { milliseconds } from "date-fns";
+import { useMemo } from "react";
 
 import { useArea } from "../accounts/use-user";
 import { useOperationQuery } from "../core/use-operation";
+import { usePurchaseHistory } from "../purchases/use-purchases";
 
 /** What a neighbourhood buys changes slowly. */
 const POPULAR_KINDS_STALE_TIME_MS = milliseconds({ days: 1 });
@@ -15,5 +18,7 @@ export function usePurchaseHabits(): PurchaseHabits {
     { area },
     { staleTime: POPULAR_KINDS_STALE_TIME_MS },
   );
-  return { own: [], nearby: data?.kinds ?? [] };
+  const history = usePurchaseHistory();
+  const own = useMemo(() => listOwnKinds(history), [history]);
+  return { own, nearby: data?.kinds ?? [] };
 }

@@ -1,3 +1,4 @@
+import { isKindIncluded } from "@notinha/domain/lists/item-kind";
 import { getItemId } from "@notinha/domain/lists/list-item";
 import {
   type DueItem,
@@ -25,7 +26,8 @@ export function useDueItems(): DueItem[] {
       !listedSubjects.some(
         (listed) =>
           getItemId(listed) === getItemId(subject) ||
-          (listed.type === "anyBrand" && listed.kind === history.product.kind),
+          (listed.type === "anyBrand" &&
+            isKindIncluded(listed.kind, history.product.kind)),
       ),
   );
 }

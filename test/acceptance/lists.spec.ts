@@ -20,7 +20,7 @@ async function createList(page: Page, name: string): Promise<void> {
   await page.keyboard.press("Enter");
 }
 
-async function addNote(page: Page, text: string): Promise<void> {
+async function addItem(page: Page, text: string): Promise<void> {
   await page.getByRole("searchbox", { name: "Add item" }).fill(text);
   await page.keyboard.press("Enter");
   await pressButton(page, "Done");
@@ -77,15 +77,36 @@ test("check 10: an invited user joins from the notification, and the code works 
   ).toBeVisible();
 });
 
-test("an invite link survives sign-up", async ({ app, page }) => {
+test("an invite link survives restarts during sign-up, and asks for a name", async ({
+  app,
+  page,
+}) => {
   const { path } = await runScenario("listInvite", await createUser());
   await app.open(path);
+  await expect(getButton(page, "Continue with e-mail")).toBeVisible();
+  await app.open("/");
   await signInWithCode(page, createEmail());
+  await expect(getButton(page, "Recife, PE")).toBeVisible();
+  await app.open("/");
   await pressButton(page, "Recife, PE");
 
+  await page.getByRole("textbox", { name: "Your name" }).fill("Rita");
   await pressButton(page, "Accept");
 
-  await expect(page.getByRole("checkbox", { name: "picanha" })).toBeVisible();
+  await pressButton(page, "2 people");
+  await expect(page.getByText("Rita (you)Editor")).toBeVisible();
+});
+
+test("an invite link stays in Lists after Not now", async ({ app, page }) => {
+  const { path } = await runScenario("listInvite", await createUser());
+  await app.signIn(await createUser({ language: "en" }), path);
+
+  await pressButton(page, "Not now");
+  await page.getByRole("tab", { name: "Lists" }).click();
+
+  await expect(
+    getButton(page, /Churrasco.*Bruno Lima invited you/),
+  ).toBeVisible();
 });
 
 test("an editor's offline edit survives a restart and then reaches the owner", async ({
@@ -102,7 +123,7 @@ test("an editor's offline edit survives a restart and then reaches the owner", a
   await app.waitUntilCached(editor.displayName);
 
   await app.setSwitches({ isOnline: false });
-  await addNote(page, "gelo");
+  await addItem(page, "gelo");
   await expect(page.getByRole("checkbox", { name: "gelo" })).toBeVisible();
   await app.open(`/list/${listId}`);
   await expect(page.getByRole("checkbox", { name: "gelo" })).toBeVisible();

@@ -2,6 +2,8 @@ import { randomUUID } from "node:crypto";
 
 import type { ItemContent } from "@notinha/domain/lists/list-item";
 import { MAX_LIST_ITEM_COUNT } from "@notinha/domain/lists/shopping-list";
+import { createTypedItems } from "@notinha/domain/lists/typed-items";
+import { NO_HABITS } from "@notinha/domain/lists/usual-purchase";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { range } from "es-toolkit";
 
@@ -30,7 +32,7 @@ async function renderList(items: ItemContent[], services?: Partial<Services>) {
     path: `/list/${listId}`,
     services,
   });
-  await screen.findByPlaceholderText("Add item");
+  await screen.findByLabelText("Add item");
   return { user, listId, services: renderedServices };
 }
 
@@ -40,9 +42,9 @@ function buildFullList(): ItemContent[] {
   );
 }
 
-function addFreeText(text: string): void {
-  fireEvent.changeText(screen.getByPlaceholderText("Add item"), text);
-  fireEvent(screen.getByPlaceholderText("Add item"), "submitEditing");
+function submitText(text: string): void {
+  fireEvent.changeText(screen.getByLabelText("Add item"), text);
+  fireEvent(screen.getByLabelText("Add item"), "submitEditing");
 }
 
 function listRenderedRowNames(): string[] {
@@ -59,7 +61,7 @@ test("checking an item of a 200-item list re-renders no other row", async () => 
   jest.mocked(Touchable).mockClear();
 
   fireEvent.press(checkbox);
-  await screen.findByText("1 of 200 in the cart");
+  await screen.findByText("1 of 200");
   // The snapshot of a later edit shows that the checked item's snapshot has been rendered too.
   await waitFor(() =>
     expect(
@@ -79,7 +81,7 @@ test("checking an item of a 200-item list re-renders no other row", async () => 
 test("adding an item again raises its quantity", async () => {
   await renderList([{ ...buildFreeTextItem("ice"), qty: 6 }]);
 
-  addFreeText("Ice");
+  submitText("Ice");
 
   expect(await screen.findByText("7")).toBeOnTheScreen();
 });
@@ -87,7 +89,7 @@ test("adding an item again raises its quantity", async () => {
 test("a full list says why it refuses an item", async () => {
   await renderList(buildFullList());
 
-  addFreeText("ice");
+  submitText("ice");
 
   expect(await screen.findByText(/holds up to 200 items/)).toBeOnTheScreen();
 });
@@ -136,6 +138,53 @@ test("Lists shows an invite that the user has not opened", async () => {
   await renderApp({ user, path: "/lists" });
 
   expect(
-    await screen.findByRole("button", { name: /Bruno Lima.*Churrasco/ }),
+    await screen.findByRole("button", { name: /Churrasco.*Bruno Lima/ }),
   ).toBeOnTheScreen();
+});
+
+test("Enter adds what the text means", async () => {
+  await renderList([]);
+
+  submitText("2 leites");
+
+  expect(
+    await screen.findByRole("checkbox", { name: /^Leite Integral 1\sL$/ }),
+  ).toBeOnTheScreen();
+});
+
+test("one Undo takes back a whole paste", async () => {
+  await renderList([{ ...buildFreeTextItem("ice"), qty: 6 }]);
+  fireEvent.changeText(
+    screen.getByLabelText("Add item"),
+    "- arroz\n- feijão\n- ice",
+  );
+  await screen.findByText("3 items added");
+
+  fireEvent.press(screen.getByText("Undo"));
+
+  await waitFor(() => expect(screen.getAllByRole("checkbox")).toHaveLength(1));
+  expect(screen.getByText("6")).toBeOnTheScreen();
+});
+
+test("an understood item can be kept as the text that was typed", async () => {
+  await renderList(createTypedItems("nescau grande", NO_HABITS));
+  fireEvent.press(await screen.findByText(/^Achocolatado/));
+
+  fireEvent.press(await screen.findByText("Keep as plain text"));
+
+  expect(
+    await screen.findByRole("checkbox", { name: "nescau grande" }),
+  ).toBeOnTheScreen();
+});
+
+test("a double tap checks one item", async () => {
+  await renderList([buildFreeTextItem("first"), buildFreeTextItem("second")]);
+  await screen.findByRole("checkbox", { name: "first" });
+
+  fireEvent.press(screen.getAllByRole("checkbox")[0]);
+  fireEvent.press(screen.getAllByRole("checkbox")[0]);
+
+  await screen.findByText("In the cart");
+  expect(screen.getByRole("checkbox", { name: "first" })).toBeChecked();
+  expect(screen.getByRole("checkbox", { name: "second" })).not.toBeChecked();
 });

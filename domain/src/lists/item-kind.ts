@@ -1,4 +1,4 @@
-import { isSubset, memoize } from "es-toolkit";
+import { isSubset } from "es-toolkit";
 
 import { splitKind } from "../products/describe-product";
 import type { ProductKind } from "../products/product";
@@ -9,12 +9,9 @@ import {
 } from "../products/vocabulary/lexicon";
 import type { ListSubject } from "./list-item";
 
-/** The kinds of the catalogue are few, and a comparison splits each of them many times. */
-const splitKindOnce = memoize(splitKind);
-
 /** Returns "Feijão" for "Feijão Preto", and null for a kind that the vocabulary lacks. */
 export function getBaseKind(kind: string): Kind | null {
-  return splitKindOnce(kind)?.baseKind ?? null;
+  return splitKind(kind)?.baseKind ?? null;
 }
 
 /** Returns the widest kind that includes `kind`: "Banana" for "Banana Prata Orgânica". */
@@ -33,8 +30,8 @@ function isOnlyOnRequest(variant: string): boolean {
 
 /** Returns whether `kind` is `openKind`, or one of its varieties or variants. */
 export function isNarrowerKind(openKind: string, kind: string | null): boolean {
-  const open = splitKindOnce(openKind);
-  const narrow = splitKindOnce(kind ?? "");
+  const open = splitKind(openKind);
+  const narrow = splitKind(kind ?? "");
   if (!open || !narrow) return openKind === kind;
   return (
     [narrow.baseKind, narrow.baseKind.broaderKind].includes(open.baseKind) &&
@@ -43,7 +40,7 @@ export function isNarrowerKind(openKind: string, kind: string | null): boolean {
 }
 
 function listRequestedVariants(kind: string | null): string[] {
-  return splitKindOnce(kind ?? "")?.variants.filter(isOnlyOnRequest) ?? [];
+  return splitKind(kind ?? "")?.variants.filter(isOnlyOnRequest) ?? [];
 }
 
 /** Returns whether a product of `productKind` serves an item of `itemKind`. What the item leaves open matches anything. */

@@ -5,6 +5,7 @@ import {
   getKindFamily,
   isKindIncluded,
   isLooseKind,
+  isNarrowerKind,
 } from "./item-kind";
 import {
   DEFAULT_LOOSE_PURCHASES,
@@ -67,9 +68,8 @@ function chooseKind(
     )?.kind ?? writtenKind;
   const nearbyPurchase =
     defaultKind === writtenKind ? undefined : findIncluded(nearby, writtenKind);
-  return (
-    (findIncluded(own, writtenKind) ?? nearbyPurchase)?.kind ?? defaultKind
-  );
+  const ownPurchase = own.find(({ kind }) => isNarrowerKind(writtenKind, kind));
+  return (ownPurchase ?? nearbyPurchase)?.kind ?? defaultKind;
 }
 
 /** Fills in what `writtenKind` leaves open from the user's purchases, then those nearby, then the vocabulary. */

@@ -11,6 +11,7 @@ import { getCurrentPriceCents, sortOffers } from "@notinha/domain/prices/offer";
 import type { ProductOffer } from "@notinha/domain/prices/operations";
 import type { LocalDate } from "@notinha/domain/primitives";
 import type { ProductSummary } from "@notinha/domain/products/product";
+import { partitionByQueryKind } from "@notinha/domain/products/query-kind";
 import { compact, keyBy, partition, uniqBy, zipWith } from "es-toolkit";
 
 import type { OperationHandler } from "../core/feature";
@@ -28,7 +29,10 @@ const MAX_CANDIDATE_COUNT = 150;
 type OffersByProductId = Record<string, ProductOffer>;
 
 /** `isUnpriced` is true when the subject is known to have no current price nearby. */
-type RankedSuggestion = ItemSuggestion & { isUnpriced: boolean };
+type RankedSuggestion = ItemSuggestion & {
+  kind: string | null;
+  isUnpriced: boolean;
+};
 
 /** The price is left out unless the read budget reached every brand, since it might not be the lowest. */
 function suggestAnyBrandItem(
@@ -39,13 +43,19 @@ function suggestAnyBrandItem(
 ): RankedSuggestion {
   const offers = compact(equivalents.map(({ id }) => offersByProductId[id]));
   if (offers.length < equivalents.length)
-    return { subject, lowestPriceCents: null, isUnpriced: false };
+    return {
+      subject,
+      kind: subject.kind,
+      lowestPriceCents: null,
+      isUnpriced: false,
+    };
   const prices = compact(
     offers.map((offer) => getCurrentPriceCents(offer, today)),
   );
   const isUnpriced = prices.length === 0;
   return {
     subject,
+    kind: subject.kind,
     lowestPriceCents: isUnpriced ? null : Math.min(...prices),
     isUnpriced,
   };
@@ -63,6 +73,7 @@ function suggestProducts(
       const lowestPriceCents = getCurrentPriceCents(offer, today);
       return {
         subject: createProductSubject(offer.product),
+        kind: offer.product.kind,
         lowestPriceCents,
         isUnpriced: lowestPriceCents === null,
       };
@@ -82,7 +93,7 @@ function isSameChoice(
   );
 }
 
-/** Any-brand items come before products, and unpriced suggestions last. All share one budget of price reads. */
+/** The kind that was typed comes first. Within it and within the rest, any-brand items lead and unpriced ones trail. All share one budget of price reads. */
 export const suggestListItems: OperationHandler<
   typeof listOperations.suggestListItems
 > = async (services, _user, { query, area }) => {
@@ -119,9 +130,14 @@ export const suggestListItems: OperationHandler<
     (subject, equivalents) =>
       suggestAnyBrandItem(subject, equivalents, offersByProductId, today),
   ).filter((item) => !products.some((product) => isSameChoice(item, product)));
-  const [unpriced, others] = partition(
+  const groups = partitionByQueryKind(
+    query,
     [...anyBrandItems, ...products],
-    ({ isUnpriced }) => isUnpriced,
+    ({ kind }) => kind,
   );
-  return { suggestions: [...others, ...unpriced] };
+  return {
+    suggestions: groups.flatMap((group) =>
+      partition(group, ({ isUnpriced }) => !isUnpriced).flat(),
+    ),
+  };
 };

@@ -10,6 +10,7 @@ export const listsEn = {
   allChecked: "Everything's in the cart",
   anyBrand: "Any brand",
   fromPrice: "from {{price}}",
+  youPaid: "you paid {{price}}",
   noPrice: "No recent price",
   aisles: {
     produce: "Fruit and veg",
@@ -71,6 +72,7 @@ export const listsEn = {
   },
   detail: {
     addItem: "Add item",
+    addDueItem: "Add {{name}}, which you usually buy about now",
     scanBarcode: "Scan a barcode",
     barcodeUnknown: "Nobody has shared this product yet. Type its name.",
     addFreeText: "Add “{{text}}”",

@@ -12,6 +12,7 @@ export const listsPt: typeof listsEn = {
   allChecked: "Tudo no carrinho",
   anyBrand: "Qualquer marca",
   fromPrice: "a partir de {{price}}",
+  youPaid: "você pagou {{price}}",
   noPrice: "Sem preço recente",
   aisles: {
     produce: "Hortifrúti",
@@ -74,6 +75,7 @@ export const listsPt: typeof listsEn = {
   },
   detail: {
     addItem: "Adicionar item",
+    addDueItem: "Adicionar {{name}}, que você costuma comprar por agora",
     scanBarcode: "Ler código de barras",
     barcodeUnknown: "Ninguém compartilhou esse produto ainda. Digite o nome.",
     addFreeText: "Anotar “{{text}}”",

@@ -78,6 +78,14 @@ test("the user's own purchase comes before what is bought nearby", () => {
   });
 });
 
+test("a diet variant that the user buys is the default", () => {
+  const own = [{ ...buildKindSubject("Leite Integral Zero Lactose"), qty: 6 }];
+
+  expect(createItem("leite", { own }).subject).toMatchObject({
+    kind: "Leite Integral Zero Lactose",
+  });
+});
+
 test("a written variant is never replaced by a habit", () => {
   const own = [{ ...buildPackedKind("Feijão Preto", 1_000), qty: 1 }];
 

@@ -82,3 +82,12 @@ test("a kind with a hundred brands comes first, with its price", async () => {
     lowestPriceCents: 2_690,
   });
 });
+
+test("the kind that was typed comes before a kind that only contains its name", async () => {
+  await addPricedProducts([["Extrato de Tomate Elefante 340 g", 590]]);
+  await addProduct(backend.services, { canonicalName: "Tomate", unit: "kg" });
+
+  const [firstSuggestion] = await suggestItems("tomate");
+
+  expect(firstSuggestion).toMatchObject({ subject: { name: "Tomate" } });
+});

@@ -1,9 +1,11 @@
 import { createProductSubject } from "@notinha/domain/lists/list-item";
 
 import { setUpTestBackend } from "@/test/support/backend";
-import { addProduct } from "@/test/support/catalog-factories";
+import { addProduct, buildProduct } from "@/test/support/catalog-factories";
 import { addListOwner, readList } from "@/test/support/list-backend";
 import { buildItem, LIST_ID } from "@/test/support/list-factories";
+
+import { writeProduct } from "../../products/collections";
 
 const backend = setUpTestBackend();
 
@@ -27,9 +29,10 @@ test("a row takes its product's current name", async () => {
 
 test("the rows of two merged products become one", async () => {
   const target = await addProduct(backend.services);
-  const source = await addProduct(backend.services, {
-    mergedIntoId: target.id,
-  });
+  const source = { ...buildProduct(), mergedIntoId: target.id };
+  const batch = backend.services.firestore.batch();
+  writeProduct(backend.services.firestore, batch, source);
+  await batch.commit();
 
   const list = await syncItems([
     buildItem(source.id, { qty: 2 }),
