@@ -19,7 +19,7 @@ import { useChecklist } from "@/hooks/lists/use-checklist";
 import { useUnsentItemIds } from "@/hooks/lists/use-edit-status";
 import { useItemEntry } from "@/hooks/lists/use-item-entry";
 import { useLowestPrices } from "@/hooks/lists/use-lowest-prices";
-import { usePriceDropCheck } from "@/hooks/lists/use-price-drop-check";
+import { usePriceCaption } from "@/hooks/lists/use-price-caption";
 import { useProductSync } from "@/hooks/lists/use-product-sync";
 import { useAndroidBackAction } from "@/hooks/ui/use-android-back-action";
 import { useGoBack } from "@/hooks/ui/use-go-back";
@@ -73,7 +73,7 @@ function ListDetail({ list }: { list: ShoppingList }): ReactNode {
   const entry = useItemEntry();
   const { sections, toggleItem } = useChecklist(list);
   const prices = useLowestPrices(list);
-  const isPriceDrop = usePriceDropCheck();
+  const getPriceCaption = usePriceCaption(prices);
   const unsentItemIds = useUnsentItemIds(list.id);
   const listId = list.id;
   const isSuggesting = entry.text.trim() !== "";
@@ -88,12 +88,10 @@ function ListDetail({ list }: { list: ShoppingList }): ReactNode {
   );
 
   function renderItem(item: ListItem): ReactNode {
-    const offer = prices.getLowestOffer(item.id);
     return (
       <ItemRow
         item={item}
-        lowestPriceCents={offer && offer.unitPriceCents}
-        hasPriceDropped={offer ? isPriceDrop(offer) : false}
+        priceCaption={getPriceCaption(item)}
         isUnsent={unsentItemIds.has(item.id)}
         onToggle={toggleItem}
         onEdit={editItem}
@@ -147,7 +145,10 @@ function ListDetail({ list }: { list: ShoppingList }): ReactNode {
           </RowGroup>
         )
       }
-      footer={hasItems && !entry.isActive && <ListFooter list={list} />}
+      footer={
+        hasItems &&
+        !entry.isActive && <ListFooter list={list} prices={prices} />
+      }
     />
   );
 }

@@ -21,10 +21,9 @@ import { useToday } from "../core/use-today";
 type PricesByItemKey = Record<string, ItemPrices>;
 
 /** Each getter returns null when there is nothing nearby, and undefined until the item has been looked up. */
-type LowestPrices = {
+export type LowestPrices = {
   getLowestOffer: (itemId: string) => CartLine | null | undefined;
   getEstimate: (itemId: string) => ItemPrices["estimate"] | undefined;
-  getProduct: (itemId: string) => ItemPrices["product"] | undefined;
   refetch: () => unknown;
 };
 
@@ -92,6 +91,5 @@ export function useLowestPrices(list: ShoppingList): LowestPrices {
       return isStale ? null : offer;
     },
     getEstimate: (itemId) => pricesByItemId.get(itemId)?.estimate,
-    getProduct: (itemId) => pricesByItemId.get(itemId)?.product,
   };
 }

@@ -188,5 +188,5 @@ test("feature: list from receipt has its items with their lowest prices", async 
     page.getByRole("heading", { name: "Shopping at Mercado do Bairro" }),
   ).toBeVisible();
   await expect(page.getByRole("checkbox")).toHaveCount(3);
-  await expect(getButton(page, /Arroz Branco.*from R\$/)).toBeVisible();
+  await expect(getButton(page, /Arroz Branco.*you paid R\$/)).toBeVisible();
 });

@@ -61,7 +61,7 @@ test("checking an item of a 200-item list re-renders no other row", async () => 
   jest.mocked(Touchable).mockClear();
 
   fireEvent.press(checkbox);
-  await screen.findByText("1 of 200");
+  await screen.findByRole("checkbox", { name: "item 1", checked: true });
   // The snapshot of a later edit shows that the checked item's snapshot has been rendered too.
   await waitFor(() =>
     expect(

@@ -11,6 +11,7 @@ export const listsEn = {
   anyBrand: "Any brand",
   fromPrice: "from {{price}}",
   youPaid: "you paid {{price}}",
+  aboutPrice: "about {{price}}",
   noPrice: "No recent price",
   aisles: {
     produce: "Fruit and veg",
@@ -85,7 +86,7 @@ export const listsEn = {
     nothingPasted: "That text has only headings, and no items.",
     textTooLong: "That text is too long. A list holds up to 200 items.",
     suggestionsFailed: "Suggestions didn't load",
-    checkedCount: "{{checkedCount}} of {{itemCount}}",
+    pricedCount: "{{pricedCount}} of {{itemCount}} items",
     chooseProduct: "Choose a product to compare",
     noProduct: "Choose a product",
     droppedTo: "Dropped to {{price}}",

@@ -13,6 +13,7 @@ export const listsPt: typeof listsEn = {
   anyBrand: "Qualquer marca",
   fromPrice: "a partir de {{price}}",
   youPaid: "você pagou {{price}}",
+  aboutPrice: "cerca de {{price}}",
   noPrice: "Sem preço recente",
   aisles: {
     produce: "Hortifrúti",
@@ -88,7 +89,7 @@ export const listsPt: typeof listsEn = {
     nothingPasted: "Esse texto só tem títulos, sem nenhum item.",
     textTooLong: "Esse texto é longo demais. Cabem até 200 itens em uma lista.",
     suggestionsFailed: "As sugestões não carregaram",
-    checkedCount: "{{checkedCount}} de {{itemCount}}",
+    pricedCount: "{{pricedCount}} de {{itemCount}} itens",
     chooseProduct: "Escolher produto para comparar",
     noProduct: "Escolher produto",
     droppedTo: "Baixou para {{price}}",

@@ -7,7 +7,9 @@ import { usePurchaseHistory } from "../purchases/use-purchases";
 import { useFormat } from "../ui/use-format";
 
 /** Returns a function that says what the user last paid for a subject. A pack of another size is priced by measure. */
-export function usePaidCaption(): (subject: ListSubject) => string | null {
+export function usePaidPrice(): (
+  subject: ListSubject,
+) => { unitPriceCents: number; caption: string } | null {
   const { t } = useTranslation("lists");
   const { formatUnitPrice, formatPricePerMeasure } = useFormat();
   const history = usePurchaseHistory();
@@ -22,6 +24,6 @@ export function usePaidCaption(): (subject: ListSubject) => string | null {
     const price = hasOtherSize
       ? formatPricePerMeasure(unitPriceCents, size)
       : formatUnitPrice(unitPriceCents, unit);
-    return t("youPaid", { price });
+    return { unitPriceCents, caption: t("youPaid", { price }) };
   };
 }
