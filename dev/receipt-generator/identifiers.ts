@@ -35,10 +35,11 @@ export function createAccessKey(
   taxId: string,
   date: LocalDate,
   receiptNumber: number,
+  stateId: string = SAO_PAULO_STATE_CODE,
 ): string {
   return appendAccessKeyCheckDigit(
     [
-      SAO_PAULO_STATE_CODE,
+      stateId,
       date.slice(2, 4) + date.slice(5, 7),
       taxId,
       NFCE_MODEL,

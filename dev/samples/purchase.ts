@@ -2,6 +2,7 @@ import { randomInt } from "node:crypto";
 
 import { parseGlobalGtin } from "@notinha/domain/fiscal/gtin";
 import type { City } from "@notinha/domain/geography/area";
+import { STATES } from "@notinha/domain/geography/states";
 import type { LocalDate } from "@notinha/domain/primitives";
 import type { ReceiptReading } from "@notinha/domain/reading/receipt-reading";
 
@@ -37,7 +38,14 @@ export function createPurchase(
   items: SampleItem[],
 ): SampleReceipt {
   const receiptNumber = randomInt(MAX_RECEIPT_NUMBER);
-  const accessKey = createAccessKey(store.taxId, date, receiptNumber);
+  // The key's state outranks the printed one, so the two must agree.
+  const state = STATES.find(({ code }) => store.address.endsWith(code));
+  const accessKey = createAccessKey(
+    store.taxId,
+    date,
+    receiptNumber,
+    state?.id,
+  );
   return { store, date, time: "09:40:12", accessKey, items };
 }
 
