@@ -85,4 +85,40 @@ export const productScenarios = {
       return { path };
     },
   },
+
+  relatedProducts: {
+    title:
+      "Products: aubergines, and a cheaper preserve that shares their name",
+    async run(services, user) {
+      const store = createSampleStore(
+        user.homeCity ?? SEED_CITY,
+        "Atacado Sul",
+        1,
+      );
+      const today = getBrasiliaDate(services.clock.getTime());
+      const items = [
+        {
+          code: "41",
+          description: "PATE DE BERINJELA 100G",
+          qty: 1,
+          unit: "UN",
+          unitPriceCents: 499,
+        },
+        {
+          code: "42",
+          description: "BERINJELA KG",
+          qty: 0.6,
+          unit: "KG",
+          unitPriceCents: 799,
+        },
+      ];
+      await publishPurchase(
+        services,
+        user,
+        createPurchase(store, today, items),
+        { isShared: true },
+      );
+      return { path: "/search" };
+    },
+  },
 } satisfies Scenarios;
