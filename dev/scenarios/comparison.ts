@@ -16,6 +16,7 @@ import { listReceiptPrices } from "../seed/list-receipt-prices";
 import { SEED_PRODUCTS } from "../seed/products";
 import { SPARSE_CITY_STORES } from "../seed/stores";
 import { addList } from "./add-list";
+import { purchaseScenarios } from "./purchases";
 import type { Scenarios } from "./scenario";
 
 const SCENARIO_PRODUCT_COUNT = 60;
@@ -90,6 +91,17 @@ export const comparisonScenarios = {
       );
       const items = WEEKLY_ROWS.map(createKindItem);
       const listId = await addList(services, user, "Compra da semana", items);
+      return { path: `/comparison/${listId}`, listId };
+    },
+  },
+
+  ownPrices: {
+    title: "Estimate: only your own private purchases, at two stores",
+    async run(services, user) {
+      await purchaseScenarios.regularPurchases.run(services, user);
+      await grantPremium(services, user.id);
+      const items = WEEKLY_ROWS.slice(0, 8).map(createKindItem);
+      const listId = await addList(services, user, "Básicos", items);
       return { path: `/comparison/${listId}`, listId };
     },
   },

@@ -2,8 +2,12 @@ import type {
   Comparison,
   ComparisonItem,
   ComparisonView,
-  StoreBreakdown,
 } from "@notinha/domain/lists/comparison";
+import { selectOwnPrices } from "@notinha/domain/lists/own-prices";
+import type {
+  OperationInput,
+  OperationOutput,
+} from "@notinha/domain/operations";
 import { useInfiniteQuery } from "@tanstack/react-query";
 
 import { callOperation } from "@/api/operations";
@@ -12,7 +16,20 @@ import { useServices } from "@/services/services-context";
 import { cacheKeys } from "../core/cache-keys";
 import { useOperationQuery } from "../core/use-operation";
 import type { RemoteData } from "../core/use-subscription";
+import { useToday } from "../core/use-today";
+import { usePurchaseHistory } from "../purchases/use-purchases";
 import { useArea } from "../accounts/use-user";
+
+function useComparisonInput(
+  items: ComparisonItem[],
+): Omit<OperationInput<"compareStores">, "pageIndex"> {
+  const history = usePurchaseHistory();
+  const today = useToday();
+  const ownPrices = items.map(({ subject }) =>
+    selectOwnPrices(history, subject, today),
+  );
+  return { items, ownPrices, area: useArea() };
+}
 
 /** The rankings in `data` have all the pages loaded so far. */
 export function useComparison(
@@ -22,7 +39,7 @@ export function useComparison(
   loadNextPage: () => void;
 } {
   const { firebase } = useServices();
-  const input = { items, area: useArea() };
+  const input = useComparisonInput(items);
   const query = useInfiniteQuery({
     queryKey: cacheKeys.operationPages("compareStores", input),
     queryFn: ({ pageParam: pageIndex }) =>
@@ -58,7 +75,7 @@ export function useCartBreakdown(
   items: ComparisonItem[],
   storeIds: string[],
   view: ComparisonView,
-): RemoteData<{ stores: StoreBreakdown[] }> {
-  const area = useArea();
-  return useOperationQuery("getCartBreakdown", { items, area, storeIds, view });
+): RemoteData<OperationOutput<"getCartBreakdown">> {
+  const input = useComparisonInput(items);
+  return useOperationQuery("getCartBreakdown", { ...input, storeIds, view });
 }

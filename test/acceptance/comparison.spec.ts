@@ -56,3 +56,38 @@ test("a comparison that leaves out free text makes no claim about the whole list
   await expect(page.getByText("For 6 of the list’s 7 items")).toBeVisible();
   await expect(page.getByText(/whole list/)).toBeHidden();
 });
+
+test("feature: cheapest per kg leads a search for a kind, with chips for its variants", async ({
+  app,
+  page,
+}) => {
+  const user = await createIsolatedUser();
+  await runScenario("ricePrices", user);
+  await app.signIn(user, "/search");
+
+  await page.getByRole("searchbox").fill("arroz");
+
+  await expect(getButton(page, /^Arroz .*\/kg/)).toHaveText([
+    /Arroz Integral Dona Cida.*3\.98\/kgCheapest/,
+    /Arroz Branco Pampeano.*4\.78\/kg$/,
+    /Arroz Branco Dona Cida.*4\.98\/kg$/,
+    /Arroz Branco Três Rios.*5\.38\/kg$/,
+  ]);
+
+  await pressButton(page, /^Branco$/);
+
+  await expect(getButton(page, /Cheapest/)).toHaveText(/Arroz Branco Pampeano/);
+});
+
+test("in a city without prices, a comparison uses the user's own purchases", async ({
+  app,
+  page,
+}) => {
+  const user = await createIsolatedUser();
+  const { path } = await runScenario("ownPrices", user);
+
+  await app.signIn(user, path);
+
+  await expect(page.getByText("From your own purchases")).toBeVisible();
+  await expect(getButton(page, /^Likely to cost least/)).toBeVisible();
+});

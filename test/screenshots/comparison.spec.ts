@@ -80,3 +80,18 @@ test("comparisons without a complete store", async ({ app, page, capture }) => {
   await waitForText(page, /Ainda sem preços|No prices nearby yet/);
   await capture("comparison-no-prices");
 });
+
+test("a kind by price per kg", async ({ app, page, capture }) => {
+  await app.signIn(await createUser(), "/search");
+  await page.getByRole("searchbox").fill("arroz");
+  await waitForText(page, /por kg|per kg/);
+  await capture("search-kind");
+});
+
+test("the user's own prices", async ({ app, page, capture }) => {
+  const user = await createUser({ homeCity: findCity("Guarapuava") });
+  const { path } = await runScenario("ownPrices", user);
+  await app.signIn(user, path);
+  await waitForText(page, /Pelas suas compras|From your own/);
+  await capture("estimate-own-prices");
+});

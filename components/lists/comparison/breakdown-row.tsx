@@ -24,7 +24,8 @@ export type BreakdownEntry = {
 export function BreakdownRow({
   item: { subject },
   line,
-}: BreakdownEntry): ReactNode {
+  isPublic,
+}: BreakdownEntry & { isPublic: boolean }): ReactNode {
   const router = useRouter();
   const { formatQuantity, formatUnitPrice } = useFormat();
   const describeSource = usePriceSource();
@@ -51,7 +52,9 @@ export function BreakdownRow({
           color={isCurrent ? "text" : "secondaryText"}
         />
       }
-      onPress={() => router.push(`/product/${product.id}`)}
+      onPress={
+        isPublic ? () => router.push(`/product/${product.id}`) : undefined
+      }
     />
   );
 }

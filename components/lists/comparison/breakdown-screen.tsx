@@ -53,6 +53,7 @@ function Breakdown({
   const openDirections = useOpenDirections();
   const breakdown = useCartBreakdown(items, storeIds, view);
   const stores = breakdown.data?.stores;
+  const isPublic = !breakdown.data?.isFromOwnPrices;
   const isPair = storeIds.length > 1;
   const singleStore = isPair ? undefined : stores?.[0]?.store;
 
@@ -86,13 +87,14 @@ function Breakdown({
           <BreakdownSummary
             stores={stores}
             view={view}
+            isPublic={isPublic}
             itemCount={items.length}
           />
         )
       }
       sections={sections ?? []}
       getKey={({ item }) => getItemId(item.subject)}
-      renderItem={(entry) => <BreakdownRow {...entry} />}
+      renderItem={(entry) => <BreakdownRow {...entry} isPublic={isPublic} />}
       listFooter={
         stores && <ExcludedItems listId={list.id} items={listItems} />
       }

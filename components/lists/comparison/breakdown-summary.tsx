@@ -22,12 +22,15 @@ type BreakdownSummaryProps = {
   stores: StoreBreakdown[];
   view: ComparisonView;
   itemCount: number;
+  /** A private store has no screen to open. */
+  isPublic: boolean;
 };
 
 export function BreakdownSummary({
   stores,
   view,
   itemCount,
+  isPublic,
 }: BreakdownSummaryProps): ReactNode {
   const { t } = useTranslation("comparison");
   const router = useRouter();
@@ -71,8 +74,12 @@ export function BreakdownSummary({
               />
             )
           }
-          hasChevron={!isPair}
-          onPress={() => router.push(`/store/${breakdown.store.id}`)}
+          hasChevron={isPublic && !isPair}
+          onPress={
+            isPublic
+              ? () => router.push(`/store/${breakdown.store.id}`)
+              : undefined
+          }
         />
       ))}
       <Row

@@ -33,6 +33,7 @@ const EMPTY_COMPARISON: Comparison = {
     typicalTotalCents: null,
     bestPair: null,
   },
+  isFromOwnPrices: false,
   nextPageIndex: null,
 };
 

@@ -3,6 +3,7 @@ import { partition } from "es-toolkit";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { Banner } from "@/components/ui/banner";
 import { useArea } from "@/hooks/accounts/use-user";
 
 import type { ComparedList } from "./comparison-gate";
@@ -98,7 +99,7 @@ export function useCurrentView({
 }
 
 export function useEstimateView({
-  comparison: { estimate },
+  comparison: { estimate, isFromOwnPrices },
   items,
   listItems,
   onOpen,
@@ -135,6 +136,14 @@ export function useEstimateView({
     ),
     notes: (
       <>
+        {isFromOwnPrices && (
+          <Banner
+            tone="neutral"
+            icon="receipt-text-outline"
+            title={t("estimate.ownBasisTitle")}
+            message={t("estimate.ownBasisMessage")}
+          />
+        )}
         {bestPair && (
           <StorePairRow
             pair={bestPair}
@@ -155,6 +164,8 @@ export function useEstimateView({
         items: listRows(uncertainStores),
       },
     ],
-    footnote: t("estimate.basis", { radiusKm }),
+    footnote: t(isFromOwnPrices ? "estimate.ownBasis" : "estimate.basis", {
+      radiusKm,
+    }),
   };
 }

@@ -1,4 +1,5 @@
 import { isValidGtin } from "@notinha/domain/fiscal/gtin";
+import type { OperationOutput } from "@notinha/domain/operations";
 import type { ProductOffer } from "@notinha/domain/prices/operations";
 import { isCurrentPrice } from "@notinha/domain/prices/price";
 import { partitionByQueryKind } from "@notinha/domain/products/query-kind";
@@ -15,9 +16,11 @@ import type { RemoteData } from "@/hooks/core/use-subscription";
 import { useToday } from "@/hooks/core/use-today";
 import { useOpenTab } from "@/hooks/ui/use-open-tab";
 
+import { KindOffersSection } from "./kind-offers";
+
 type SearchResultsProps = {
   text: string;
-  search: RemoteData<{ results: ProductOffer[] }>;
+  search: RemoteData<OperationOutput<"searchProducts">>;
   onSelect: (productId: string) => void;
 };
 
@@ -48,8 +51,14 @@ export function SearchResults({
     );
   }
 
-  function renderResults({ results }: { results: ProductOffer[] }): ReactNode {
-    if (results.length === 0) {
+  function renderResults({
+    results,
+    kindOffers,
+  }: OperationOutput<"searchProducts">): ReactNode {
+    const kindProductIds = new Set(
+      kindOffers?.offers.map(({ product }) => product.id),
+    );
+    if (results.length + kindProductIds.size === 0) {
       const isBarcode = isValidGtin(text.trim());
       return (
         <EmptyState
@@ -76,11 +85,14 @@ export function SearchResults({
       ({ product }) => product.kind,
     );
     const [currentOffers, otherOffers] = partition(
-      directOffers,
+      directOffers.filter(({ product }) => !kindProductIds.has(product.id)),
       ({ bestPrice }) => bestPrice !== null && isCurrentPrice(bestPrice, today),
     );
     return (
       <>
+        {kindOffers && (
+          <KindOffersSection {...kindOffers} onSelect={onSelect} />
+        )}
         {renderSection(t("search.nearby"), currentOffers)}
         {renderSection(t("search.notNearby"), otherOffers)}
         {renderSection(t("search.related"), relatedOffers)}

@@ -11,12 +11,18 @@ import {
   comparisonViewSchema,
   storeBreakdownSchema,
 } from "./comparison";
+import { ownPricesSchema } from "./own-prices";
 import { MAX_LIST_ITEM_COUNT } from "./shopping-list";
 
 /** The request carries the items, so that edits which are still queued are compared too. */
 const cartInputSchema = z.object({
   items: z.array(comparisonItemSchema).min(1).max(MAX_LIST_ITEM_COUNT),
   area: areaSchema,
+});
+
+const comparisonInputSchema = cartInputSchema.extend({
+  /** In the order of `items`. The phone has the user's purchases, so sending them costs no reads. */
+  ownPrices: z.array(ownPricesSchema).max(MAX_LIST_ITEM_COUNT).default([]),
 });
 
 /** Names no store, because which store to choose is a Premium answer. */
@@ -55,16 +61,21 @@ export const comparisonOperations = {
   compareStores: {
     access: "premium",
     dependsOn: ["prices", "stores"],
-    input: cartInputSchema.extend({ pageIndex: z.int().min(0).max(1000) }),
+    input: comparisonInputSchema.extend({
+      pageIndex: z.int().min(0).max(1000),
+    }),
     output: comparisonSchema,
   },
   getCartBreakdown: {
     access: "premium",
     dependsOn: ["prices", "stores"],
-    input: cartInputSchema.extend({
+    input: comparisonInputSchema.extend({
       storeIds: z.array(idSchema).min(1).max(2),
       view: comparisonViewSchema,
     }),
-    output: z.object({ stores: z.array(storeBreakdownSchema) }),
+    output: z.object({
+      stores: z.array(storeBreakdownSchema),
+      isFromOwnPrices: z.boolean(),
+    }),
   },
 } satisfies OperationContracts;

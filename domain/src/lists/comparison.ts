@@ -81,6 +81,8 @@ export type EstimatedComparison = z.infer<typeof estimatedComparisonSchema>;
 export const comparisonSchema = z.object({
   current: currentComparisonSchema,
   estimate: estimatedComparisonSchema,
+  /** Whether the estimate rests on the user's own purchases, whose stores and products may be private. */
+  isFromOwnPrices: z.boolean(),
   nextPageIndex: z.int().nullable(),
 });
 export type Comparison = z.infer<typeof comparisonSchema>;

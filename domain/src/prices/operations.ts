@@ -53,6 +53,13 @@ const shelfReferenceSchema = z.object({
   observedAt: localDateSchema,
 });
 
+/** For a search that names a kind: its cheapest products by price per kilogram, litre or piece. */
+const kindOffersSchema = z.object({
+  kind: z.string(),
+  offers: z.array(productOfferSchema),
+});
+export type KindOffers = z.infer<typeof kindOffersSchema>;
+
 const priceDropSchema = z.object({
   product: productSummarySchema,
   price: areaPriceSchema,
@@ -96,7 +103,10 @@ export const priceOperations = {
     access: "user",
     dependsOn: ["prices", "products"],
     input: z.object({ query: searchQuerySchema.min(1), area: areaSchema }),
-    output: z.object({ results: z.array(productOfferSchema) }),
+    output: z.object({
+      results: z.array(productOfferSchema),
+      kindOffers: kindOffersSchema.nullable(),
+    }),
   },
   getProductPrices: {
     access: "user",

@@ -6,19 +6,25 @@ import { RANKING_PAGE_SIZE } from "@notinha/domain/lists/comparison";
 import type { comparisonOperations } from "@notinha/domain/lists/comparison-operations";
 
 import type { OperationHandler } from "../core/feature";
-import { listCurrentLines, readListPrices } from "./list-prices";
+import {
+  listCurrentLines,
+  readListPrices,
+  selectEstimatePrices,
+} from "./list-prices";
 
 export const compareStores: OperationHandler<
   typeof comparisonOperations.compareStores
-> = async (services, _user, { items, area, pageIndex }) => {
+> = async (services, _user, input) => {
+  const { items, area, pageIndex } = input;
   const prices = await readListPrices(services, items, area);
   const current = compareCarts(
     listCurrentLines(prices, prices.stores, area),
     items.length,
   );
+  const estimatePrices = selectEstimatePrices(prices, input);
   const estimate = compareEstimates(
     items,
-    estimateCarts(prices).map((cart) => ({
+    estimateCarts(estimatePrices).map((cart) => ({
       ...cart,
       distanceMeters: getDistanceMeters(area, cart.store),
     })),
@@ -33,6 +39,7 @@ export const compareStores: OperationHandler<
       ...estimate,
       ranking: estimate.ranking.slice(pageStart, pageEnd),
     },
+    isFromOwnPrices: estimatePrices !== prices,
     nextPageIndex: pageEnd < storeCount ? pageIndex + 1 : null,
   };
 };

@@ -21,6 +21,7 @@ import {
   listCurrentLines,
   type ListPrices,
   readListPrices,
+  selectEstimatePrices,
 } from "./list-prices";
 
 type Handlers = OperationHandlers<typeof comparisonOperations>;
@@ -48,12 +49,18 @@ function listEstimatedLines(
 export const getCartBreakdown: Handlers["getCartBreakdown"] = async (
   services,
   _user,
-  { items, area, storeIds, view },
+  input,
 ) => {
-  const prices = await readListPrices(services, items, area);
+  const { items, area, storeIds, view } = input;
+  const shared = await readListPrices(services, items, area);
+  const prices =
+    view === "current" ? shared : selectEstimatePrices(shared, input);
   const stores = uniq(storeIds).map((id) => requireAreaStore(prices, id));
   const listLines = view === "current" ? listCurrentLines : listEstimatedLines;
-  return { stores: splitCart(items, listLines(prices, stores, area)) };
+  return {
+    stores: splitCart(items, listLines(prices, stores, area)),
+    isFromOwnPrices: prices !== shared,
+  };
 };
 
 /** A store outside `area` is estimated from the prices around it. */

@@ -3,12 +3,17 @@ import {
   type EstimateInput,
   fitOptionLevels,
 } from "@notinha/domain/estimates/estimate-carts";
+import { isPriceSample } from "@notinha/domain/estimates/price-sample";
 import type { Area } from "@notinha/domain/geography/area";
 import { getDistanceMeters } from "@notinha/domain/geography/distance";
 import type { StoreLines } from "@notinha/domain/lists/compare-carts";
 import type { ComparisonItem } from "@notinha/domain/lists/comparison";
 import { findCurrentLines } from "@notinha/domain/lists/current-lines";
 import { getPurchaseQuantity } from "@notinha/domain/lists/item-amount";
+import {
+  createOwnEstimateInput,
+  type OwnPrices,
+} from "@notinha/domain/lists/own-prices";
 import type { AreaStore } from "@notinha/domain/stores/store";
 
 import type { FunctionServices } from "../core/services";
@@ -88,6 +93,27 @@ export async function readListPrices(
       ? storedLevels
       : fitOptionLevels(optionsByItem.flat(), stores, today);
   return { optionsByItem, stores, levels, today };
+}
+
+function countPricedItems({ optionsByItem, today }: ListPrices): number {
+  return optionsByItem.filter((options) =>
+    options.some(({ prices }) =>
+      prices.some((price) => isPriceSample(price, today)),
+    ),
+  ).length;
+}
+
+/** Returns the user's own prices when they cover more items than the `shared` ones, and otherwise `shared`. */
+export function selectEstimatePrices(
+  shared: ListPrices,
+  {
+    items,
+    ownPrices,
+    area,
+  }: { items: ComparisonItem[]; ownPrices: OwnPrices[]; area: Area },
+): ListPrices {
+  const own = createOwnEstimateInput(items, ownPrices, area, shared.today);
+  return countPricedItems(own) > countPricedItems(shared) ? own : shared;
 }
 
 /** Returns each of `stores` with its current price for each item. */

@@ -66,10 +66,13 @@ export function listAreaPrices(
   const entries = new Map(
     documents.flatMap((document) => Object.entries(document.entries)),
   );
-  return stores.flatMap((store) => {
-    const entry = entries.get(store.id);
-    return entry ? { ...decodeLatestPrice(entry), store } : [];
-  });
+  if (entries.size === 0) return [];
+  return stores
+    .filter(({ id }) => entries.has(id))
+    .map((store) => ({
+      ...decodeLatestPrice(entries.get(store.id) ?? ""),
+      store,
+    }));
 }
 
 /** Returns each product's latest price at each store, nearest first, and the number of billed reads. */

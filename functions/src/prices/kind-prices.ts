@@ -38,6 +38,22 @@ export function readKindCells(
   return findSparseDocuments(getKindCellCollection(firestore), uniq(ids));
 }
 
+/** Returns every product that `kind` includes, from memory. */
+export async function listIncludedProducts(
+  services: FunctionServices,
+  kind: string,
+): Promise<ProductSummary[]> {
+  const catalog = await loadCatalogIndex(services);
+  const family = getKindFamily(kind);
+  return catalog
+    .listKinds()
+    .filter(
+      (other) => getKindFamily(other) === family && isKindIncluded(kind, other),
+    )
+    .flatMap((other) => catalog.listProductsOfKind(other))
+    .map(toProductSummary);
+}
+
 /**
  * Returns, for each of `kinds`, the products that it includes and that have a price in the area.
  * It costs at most one read for each kind and cell, whatever the number of brands.

@@ -1,10 +1,20 @@
 import { getBrasiliaDate } from "@notinha/domain/calendar";
+import {
+  parseKindQuery,
+  rankKindOffers,
+} from "@notinha/domain/prices/kind-offers";
 import { sortOffers } from "@notinha/domain/prices/offer";
-import type { priceOperations } from "@notinha/domain/prices/operations";
+import type {
+  priceOperations,
+  ProductOffer,
+} from "@notinha/domain/prices/operations";
+import type { ProductSummary } from "@notinha/domain/products/product";
 import { partitionByQueryKind } from "@notinha/domain/products/query-kind";
+import { uniqBy } from "es-toolkit";
 
 import type { OperationHandler } from "../core/feature";
 import { searchCatalog } from "../products/search-catalog";
+import { listIncludedProducts } from "./kind-prices";
 import { listProductOffers } from "./product-offers";
 
 const MAX_CANDIDATE_COUNT = 150;
@@ -14,17 +24,32 @@ export const searchProducts: OperationHandler<
   typeof priceOperations.searchProducts
 > = async (services, _user, { query, area }) => {
   const today = getBrasiliaDate(services.clock.getTime());
-  const candidates = await searchCatalog(services, query, MAX_CANDIDATE_COUNT);
+  const kindQuery = parseKindQuery(query);
+  const [candidates, kindProducts] = await Promise.all([
+    searchCatalog(services, query, MAX_CANDIDATE_COUNT),
+    kindQuery ? listIncludedProducts(services, kindQuery.kind) : [],
+  ]);
+  // The kind's products share their documents, so all of them cost the reads of one.
   const offers = await listProductOffers(
     services,
-    candidates,
+    uniqBy([...kindProducts, ...candidates], ({ id }) => id),
     area,
     MAX_RESULT_COUNT,
   );
+  const offersById = new Map(offers.map((offer) => [offer.product.id, offer]));
+  const listOffers = (products: ProductSummary[]): ProductOffer[] =>
+    products.flatMap(({ id }) => offersById.get(id) ?? []);
+
   const results = partitionByQueryKind(
     query,
-    offers,
+    listOffers(candidates),
     ({ product }) => product.kind,
   ).flatMap((group) => sortOffers(group, today));
-  return { results: results.slice(0, MAX_RESULT_COUNT) };
+  return {
+    results: results.slice(0, MAX_RESULT_COUNT),
+    kindOffers: kindQuery && {
+      kind: kindQuery.kind,
+      offers: rankKindOffers(listOffers(kindProducts), kindQuery.size, today),
+    },
+  };
 };

@@ -58,9 +58,11 @@ export const comparisonEn = {
     unpricedTitle_other: "{{count}} items have no price nearby",
     basis:
       "An estimate from prices of the last 2 months within {{radiusKm}} km, each chain’s other stores and each store’s price level. A store may not stock an item that was not seen there.",
+    ownBasis:
+      "An estimate from your purchases of the last 2 months within {{radiusKm}} km. Only you see it.",
     ownBasisTitle: "From your own purchases",
     ownBasisMessage:
-      "Nobody has shared these items nearby yet, so this uses what you paid.",
+      "Few of these items have shared prices nearby, so this uses what you paid.",
   },
   pair: {
     title: "At 2 stores: {{price}}",

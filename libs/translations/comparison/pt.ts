@@ -60,9 +60,11 @@ export const comparisonPt: typeof comparisonEn = {
     unpricedTitle_other: "{{count}} itens sem preço por perto",
     basis:
       "Estimativa com os preços dos últimos 2 meses em até {{radiusKm}} km, as outras lojas de cada rede e o nível de preço de cada mercado. Um item que não foi visto em um mercado pode estar em falta lá.",
+    ownBasis:
+      "Estimativa com as suas compras dos últimos 2 meses em até {{radiusKm}} km. Só você vê.",
     ownBasisTitle: "Pelas suas compras",
     ownBasisMessage:
-      "Ninguém compartilhou esses itens por perto ainda, então usamos o que você pagou.",
+      "Faltam preços compartilhados desses itens por perto, então usamos o que você pagou.",
   },
   pair: {
     title: "Em 2 mercados: {{price}}",

@@ -24,6 +24,12 @@ export const pricesEn = {
     drop: "Down {{amount}}",
     nearby: "Near you",
     notNearby: "No current price nearby",
+    kindTitle: {
+      kg: "{{kind}}: lowest price per kg",
+      l: "{{kind}}: lowest price per litre",
+      un: "{{kind}}: lowest price per piece",
+    },
+    allVariants: "All",
     related: "Related products",
     noPrice: "No price within {{radius}}",
     startTitle: "What do you need?",

@@ -26,6 +26,12 @@ export const pricesPt: typeof pricesEn = {
     drop: "Caiu {{amount}}",
     nearby: "Perto de você",
     notNearby: "Sem preço atual por perto",
+    kindTitle: {
+      kg: "{{kind}}: mais em conta por kg",
+      l: "{{kind}}: mais em conta por litro",
+      un: "{{kind}}: mais em conta por unidade",
+    },
+    allVariants: "Todos",
     related: "Produtos relacionados",
     noPrice: "Sem preço em até {{radius}}",
     startTitle: "O que você procura?",

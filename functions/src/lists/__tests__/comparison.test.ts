@@ -17,6 +17,7 @@ import {
   addProduct,
   addStore,
   addStoresInBulk,
+  buildProduct,
 } from "@/test/support/catalog-factories";
 import { grantPremium } from "@/test/support/premium-factories";
 import { addPrice, TEST_AREA } from "@/test/support/price-factories";
@@ -283,6 +284,62 @@ describe("the estimate", () => {
     const { estimate } = await compareStores([createItem(product)]);
 
     expect(estimate.ranking).toEqual([]);
+  });
+
+  describe("with the user's own prices", () => {
+    const rice = buildProduct();
+    const buildOwnPrice = (name: string, unitPriceCents: number) => ({
+      store: { ...buildStore({ name }), id: null },
+      unitPriceCents,
+      observedAt: TEST_DATE,
+    });
+    const input = {
+      items: [createAnyBrandItem(rice)],
+      ownPrices: [
+        [
+          {
+            product: { ...rice, id: null },
+            prices: [
+              buildOwnPrice("Caro", 2_900),
+              buildOwnPrice("Barato", 2_100),
+            ],
+          },
+        ],
+      ],
+      area,
+      pageIndex: 0,
+    };
+
+    test("ranks private stores when nothing is shared nearby", async () => {
+      const comparison = await backend.callOperation(
+        user,
+        "compareStores",
+        input,
+      );
+
+      expect(comparison).toMatchObject({
+        isFromOwnPrices: true,
+        current: { ranking: [] },
+        estimate: {
+          ranking: [
+            { store: { name: "Barato" }, totalCents: 2_100 },
+            { store: { name: "Caro" } },
+          ],
+        },
+      });
+    });
+
+    test("prefers shared prices that cover as many items", async () => {
+      await addSparsePrices();
+
+      const comparison = await backend.callOperation(
+        user,
+        "compareStores",
+        input,
+      );
+
+      expect(comparison.isFromOwnPrices).toBe(false);
+    });
   });
 
   test("is free at one chosen store", async () => {
