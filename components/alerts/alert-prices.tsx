@@ -1,6 +1,6 @@
 import {
   type AlertCondition,
-  isConditionMet,
+  isBelowThreshold,
 } from "@notinha/domain/alerts/alert";
 import type { DatedPrice } from "@notinha/domain/prices/price";
 import type { SaleUnit } from "@notinha/domain/products/product";
@@ -65,7 +65,7 @@ export function AlertPrices({
   const { formatAge } = useFormat();
   const bestPriceCents = bestPrice?.unitPriceCents ?? null;
   const isThresholdReached =
-    bestPriceCents !== null && isConditionMet(condition, bestPriceCents, null);
+    bestPriceCents !== null && isBelowThreshold(condition, bestPriceCents);
   return (
     <View style={styles.cells}>
       <PriceCell

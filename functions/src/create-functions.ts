@@ -16,6 +16,7 @@ import type { GetServices } from "./core/services";
 import { createWebApp } from "./create-web-app";
 import { runOperation } from "./dispatch-operation";
 import { syncMemberName } from "./lists/sync-member-name";
+import { processMergeJob } from "./moderation/run-action";
 import { markReceiptIndexed } from "./receipts/mark-receipt-indexed";
 import { createMediaApp } from "./receipts/media/create-media-app";
 import { processIndexingJob } from "./prices/indexing-jobs";
@@ -100,6 +101,15 @@ export function createFunctions(
       },
       ({ params }) =>
         processIndexingJob(getServices(), params.jobId, markReceiptIndexed),
+    ),
+    resumeMerge: onDocumentCreated(
+      {
+        region,
+        document: "mergeJobs/{jobId}",
+        memory: "1GiB",
+        timeoutSeconds: JOB_TIMEOUT_SECONDS,
+      },
+      ({ params }) => processMergeJob(getServices(), params.jobId),
     ),
     eraseAccount: onDocumentCreated(
       {

@@ -59,6 +59,7 @@ const READERS: Record<string, Role[]> = {
   learnedMatches: NOBODY,
   listInvites: NOBODY,
   mediaFiles: NOBODY,
+  mergeJobs: NOBODY,
   moderationActions: NOBODY,
   monthlySpending: NOBODY,
   nameReports: NOBODY,

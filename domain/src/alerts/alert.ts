@@ -1,8 +1,11 @@
+import { uniq } from "es-toolkit";
 import { z } from "zod";
 
-import { itemIdSchema } from "../lists/list-item";
+import { getKindFamily } from "../lists/item-kind";
 import { idSchema, priceCentsSchema, timestampSchema } from "../primitives";
+import { describeProduct } from "../products/describe-product";
 import { productCategorySchema, saleUnitSchema } from "../products/product";
+import { withMigrations } from "../stored-format";
 
 export const MAX_ALERT_COUNT = 100;
 
@@ -39,37 +42,56 @@ const alertTargetSchema = z.discriminatedUnion("type", [
 ]);
 export type AlertTarget = z.infer<typeof alertTargetSchema>;
 
-/** Watches one product, or every item of a list. */
-export const alertSchema = alertLocationSchema.extend({
+export function getKindFields(kinds: string[]): {
+  kinds: string[];
+  kindFamilies: string[];
+} {
+  return { kinds: uniq(kinds), kindFamilies: uniq(kinds.map(getKindFamily)) };
+}
+
+/** Version 1 watched item ids such as `anyBrand:arroz branco:5000g`. */
+function replaceItemIdsWithKinds({
+  anyBrandItemIds = [],
+  ...fields
+}: Record<string, unknown>): unknown {
+  const kinds = z
+    .array(z.string())
+    .parse(anyBrandItemIds)
+    .flatMap((id) => describeProduct(id.split(":")[1] ?? "", "un").kind ?? []);
+  return { ...fields, ...getKindFields(kinds) };
+}
+
+const alertFieldsSchema = alertLocationSchema.extend({
   id: idSchema,
   userId: idSchema,
   target: alertTargetSchema,
   productIds: z.array(idSchema),
-  /** A list's any-brand items, which also match the products that are created later. */
-  anyBrandItemIds: z.array(itemIdSchema).default([]),
+  /** Those of a list's any-brand items, which also match the products that are created later. */
+  kinds: z.array(z.string()),
+  /** Evaluation selects alerts by these, then checks `kinds`. */
+  kindFamilies: z.array(z.string()),
   condition: alertConditionSchema,
   /** The user's choice. A lapse of Premium pauses alerts without changing it. */
   active: z.boolean(),
   createdAt: timestampSchema,
   lastNotifiedAt: timestampSchema.nullable(),
 });
+
+/** Watches one product, or every item of a list. */
+export const alertSchema = withMigrations(alertFieldsSchema, [
+  replaceItemIdsWithKinds,
+]);
 export type Alert = z.infer<typeof alertSchema>;
 
 /** The fields that copy the watched product or list. */
 export type AlertTargetFields = Pick<
   Alert,
-  "target" | "productIds" | "anyBrandItemIds"
+  "target" | "productIds" | "kinds" | "kindFamilies"
 >;
 
-/** `previousLowestCents` is null when the area had no current price, so that nothing can have dropped. */
-export function isConditionMet(
-  condition: AlertCondition,
+export function isBelowThreshold(
+  { thresholdPriceCents }: AlertCondition,
   unitPriceCents: number,
-  previousLowestCents: number | null,
 ): boolean {
-  const limitCents =
-    condition.mode === "belowThreshold"
-      ? condition.thresholdPriceCents
-      : previousLowestCents;
-  return limitCents !== null && unitPriceCents < limitCents;
+  return thresholdPriceCents !== null && unitPriceCents < thresholdPriceCents;
 }

@@ -3,6 +3,7 @@ import { getUserArea } from "@notinha/domain/accounts/user-area";
 import type { AlertLocation } from "@notinha/domain/alerts/alert";
 import { getCellId } from "@notinha/domain/geography/cells";
 
+import { updateDocument } from "../core/collection";
 import { findUser } from "../core/require-user";
 import type { FunctionServices } from "../core/services";
 import { queryUserAlerts } from "./collections";
@@ -25,7 +26,7 @@ export async function syncAlertLocations(
     for (const snapshot of alerts.docs) {
       const { cellId, cityId } = snapshot.data();
       if (cellId !== location.cellId || cityId !== location.cityId)
-        transaction.update(snapshot.ref, location);
+        updateDocument(transaction, snapshot, location);
     }
   });
 }

@@ -1,8 +1,7 @@
 import { getUserArea } from "@notinha/domain/accounts/user-area";
-import { type Alert, isConditionMet } from "@notinha/domain/alerts/alert";
+import { type Alert, isBelowThreshold } from "@notinha/domain/alerts/alert";
 import { MAX_RADIUS_KM } from "@notinha/domain/geography/area";
 import { listCellIds } from "@notinha/domain/geography/cells";
-import { getAnyBrandItemId } from "@notinha/domain/lists/list-item";
 import type { ProductSummary } from "@notinha/domain/products/product";
 import type { StoreSummary } from "@notinha/domain/stores/store";
 import { isStoreInArea } from "@notinha/domain/stores/store-area";
@@ -14,24 +13,25 @@ import { iteratePages } from "../core/iterate-pages";
 import { findUser } from "../core/require-user";
 import type { FunctionServices } from "../core/services";
 import { hasPremium } from "../premium/premium-status";
+import { getProductFamily } from "../prices/kind-cells";
 import type { PriceChange } from "../prices/price-change";
 import { MAX_IN_VALUE_COUNT } from "../prices/queries";
 import { loadCatalogIndex } from "../products/load-catalog";
 import { getAlertCollection } from "./collections";
-import { createDropLimitReader, type DropLimitReader } from "./drop-limit";
+import { createDropDetector, type DropDetector } from "./detect-drop";
 import { fireAlert } from "./fire-alert";
 
 /** The alerts of one page are evaluated concurrently. */
 const PAGE_SIZE = 50;
 
-const WATCH_FIELDS = ["productIds", "anyBrandItemIds"] as const;
+const WATCH_FIELDS = ["productIds", "kindFamilies"] as const;
 type WatchField = (typeof WATCH_FIELDS)[number];
 
 /** A change, with the values by which an alert's watch fields select it. */
 type WatchedChange = Record<WatchField, string[]> & {
   change: PriceChange;
   product: ProductSummary;
-  readDropLimitCents: DropLimitReader;
+  isDrop: DropDetector;
 };
 
 /** Yields the active alerts whose `field` has one of `values`, and whose users could have the store in their area at any radius. */
@@ -70,15 +70,14 @@ async function evaluateAlert(
   const user = await findUser(services.firestore, userId);
   const area = user && getUserArea(user);
   if (!area || !isStoreInArea(store, area)) return;
-  for (const { change, product, readDropLimitCents } of watchedChanges) {
+  for (const { change, product, isDrop } of watchedChanges) {
     // The buyer knows the price, and its notification would use up the day's one.
     if (change.userId === userId) continue;
-    const dropLimitCents =
+    const isConditionMet =
       condition.mode === "anyDrop"
-        ? await readDropLimitCents(alert, area)
-        : null;
-    if (!isConditionMet(condition, change.unitPriceCents, dropLimitCents))
-      continue;
+        ? await isDrop(alert, area)
+        : isBelowThreshold(condition, change.unitPriceCents);
+    if (!isConditionMet) continue;
     if (!(await hasPremium(services, userId))) return;
     await fireAlert(services, alert, { ...change, product, store });
   }
@@ -95,14 +94,13 @@ export async function evaluateAlerts(
   const watchedChanges = changes.flatMap((change): WatchedChange[] => {
     const product = catalog.getProduct(change.productId);
     if (!product) return [];
-    const { kind } = product;
     return [
       {
         change,
         product,
         productIds: [change.productId],
-        anyBrandItemIds: kind ? [getAnyBrandItemId({ ...product, kind })] : [],
-        readDropLimitCents: createDropLimitReader(services, change, product),
+        kindFamilies: compact([getProductFamily(product)]),
+        isDrop: createDropDetector(services, change, product),
       },
     ];
   });

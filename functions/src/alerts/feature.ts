@@ -2,7 +2,8 @@ import type { alertOperations } from "@notinha/domain/alerts/operations";
 
 import { createExpiryTask } from "../core/expiry";
 import type { Feature } from "../core/feature";
-import { getAlertCooldownCollection } from "./collections";
+import { createUpgradeTask } from "../core/upgrade-documents";
+import { getAlertCollection, getAlertCooldownCollection } from "./collections";
 import { setListAlert } from "./list-alerts";
 import { getAlertPrices, setProductAlert } from "./product-alerts";
 import { deleteAlert, setAlertActive } from "./update-alert";
@@ -15,5 +16,8 @@ export const alertFeature: Feature<typeof alertOperations> = {
     deleteAlert,
     getAlertPrices,
   },
-  maintenanceTasks: [createExpiryTask(getAlertCooldownCollection)],
+  maintenanceTasks: [
+    createExpiryTask(getAlertCooldownCollection),
+    createUpgradeTask(getAlertCollection),
+  ],
 };

@@ -1,4 +1,8 @@
-import { type AlertTargetFields, ANY_DROP } from "@notinha/domain/alerts/alert";
+import {
+  type AlertTargetFields,
+  ANY_DROP,
+  getKindFields,
+} from "@notinha/domain/alerts/alert";
 import type { alertOperations } from "@notinha/domain/alerts/operations";
 import { AppError } from "@notinha/domain/errors";
 import {
@@ -8,6 +12,7 @@ import {
 } from "@notinha/domain/lists/shopping-list";
 import { uniq } from "es-toolkit";
 
+import { updateDocument } from "../core/collection";
 import type { OperationHandler } from "../core/feature";
 import type { FunctionServices } from "../core/services";
 import { getListCollection } from "../lists/collections";
@@ -28,9 +33,11 @@ async function getListAlertFields(
   return {
     target: { type: "list", id, name },
     productIds: uniq([...products.values()].map((product) => product.id)),
-    anyBrandItemIds: items
-      .filter(({ subject }) => subject.type === "anyBrand")
-      .map((item) => item.id),
+    ...getKindFields(
+      items.flatMap(({ subject }) =>
+        subject.type === "anyBrand" ? subject.kind : [],
+      ),
+    ),
   };
 }
 
@@ -74,7 +81,7 @@ export async function syncListAlerts(
     const fields = list && (await getListAlertFields(services, list));
     for (const snapshot of alerts.docs) {
       if (fields && isListMember(list, snapshot.data().userId))
-        transaction.update(snapshot.ref, fields);
+        updateDocument(transaction, snapshot, fields);
       else transaction.delete(snapshot.ref);
     }
   });

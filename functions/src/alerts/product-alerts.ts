@@ -4,6 +4,7 @@ import { getBrasiliaDate } from "@notinha/domain/calendar";
 import { findCheapestPrice } from "@notinha/domain/prices/price";
 import type { ProductSummary } from "@notinha/domain/products/product";
 
+import { listData } from "../core/collection";
 import type { OperationHandler } from "../core/feature";
 import { getAreaPrices } from "../prices/area-prices";
 import { requireProduct } from "../products/get-products";
@@ -19,7 +20,8 @@ export function getProductAlertFields({
   return {
     target: { type: "product", id, name: canonicalName, category, unit },
     productIds: [id],
-    anyBrandItemIds: [],
+    kinds: [],
+    kindFamilies: [],
   };
 }
 
@@ -39,8 +41,8 @@ export const getAlertPrices: OperationHandler<
   typeof alertOperations.getAlertPrices
 > = async (services, user, { area }) => {
   const alerts = await queryUserAlerts(services.firestore, user.id).get();
-  const productIds = alerts.docs
-    .map((snapshot) => snapshot.data().target)
+  const productIds = listData(alerts.docs)
+    .map(({ target }) => target)
     .filter(({ type }) => type === "product")
     .map(({ id }) => id);
   if (productIds.length === 0) return { prices: {} };

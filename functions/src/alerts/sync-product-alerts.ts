@@ -24,12 +24,12 @@ function updateAlert(
       const productIds = alert.productIds.map((id) =>
         id === productId ? product.id : id,
       );
-      transaction.update(reference, { productIds: uniq(productIds) });
+      transaction.set(reference, { ...alert, productIds: uniq(productIds) });
       return;
     }
     const fields = getProductAlertFields(product);
     if (product.id === productId) {
-      transaction.update(reference, fields);
+      transaction.set(reference, { ...alert, ...fields });
       return;
     }
     // A user who watches both merged products keeps the alert that they set on the remaining one.

@@ -11,8 +11,8 @@ export const setAlertActive: OperationHandler<
   if (active) await requirePremium(services, user.id);
   const reference = getAlertCollection(services.firestore).doc(alertId);
   await services.firestore.runTransaction(async (transaction) => {
-    requireOwnData(await transaction.get(reference), user.id);
-    transaction.update(reference, { active });
+    const alert = requireOwnData(await transaction.get(reference), user.id);
+    transaction.set(reference, { ...alert, active });
   });
   return {};
 };

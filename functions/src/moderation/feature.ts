@@ -1,6 +1,8 @@
 import type { moderationOperations } from "@notinha/domain/moderation/operations";
 
 import type { Feature } from "../core/feature";
+import { createResumeTask } from "../core/jobs";
+import { getMergeJobCollection } from "./collections";
 import { listModerationActions } from "./list-actions";
 import {
   countQueuedNames,
@@ -17,7 +19,6 @@ import {
   setPriceHidden,
 } from "./price-handlers";
 import { findProducts, mergeProducts, renameProduct } from "./product-handlers";
-import { resumeMerges } from "./run-action";
 import {
   editStore,
   findCities,
@@ -45,6 +46,6 @@ export const moderationFeature: Feature<typeof moderationOperations> = {
     mergeProducts,
     listModerationActions,
   },
-  maintenanceTasks: [resumeMerges],
+  maintenanceTasks: [createResumeTask(getMergeJobCollection)],
   createWebRouter: createPageRouter,
 };

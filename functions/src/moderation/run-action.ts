@@ -3,16 +3,12 @@ import type {
   ModerationAction,
   ModerationChange,
 } from "@notinha/domain/moderation/action";
-import { milliseconds } from "date-fns";
 
-import type { MaintenanceTask } from "../core/feature";
+import { updateDocumentIfExists } from "../core/collection";
+import { addJob, LEASE_DURATION_MS, runJob } from "../core/jobs";
 import type { FunctionServices } from "../core/services";
 import { applyChange } from "./apply-change";
-import { getActionCollection } from "./collections";
-
-/** Longer than a request can run. */
-export const RESUME_DELAY_MS = milliseconds({ minutes: 5 });
-const MAX_RESUMED_ACTION_COUNT = 10;
+import { getActionCollection, getMergeJobCollection } from "./collections";
 
 async function completeAction(
   services: FunctionServices,
@@ -26,7 +22,7 @@ async function completeAction(
     if (error instanceof AppError) await reference.delete();
     throw error;
   }
-  await reference.update({ isCompleted: true });
+  await updateDocumentIfExists(reference, { isCompleted: true });
 }
 
 /** Records the change that `describeChange` returns, then applies it. A replay of a completed action does nothing. */
@@ -49,6 +45,15 @@ export async function runAction(
         isCompleted: false,
       };
       transaction.create(reference, newAction);
+      // Only a merge has several steps. Resuming another action could undo a later decision.
+      if (newAction.change.type === "mergeProducts")
+        addJob(
+          services,
+          transaction,
+          getMergeJobCollection,
+          { actionId: id },
+          LEASE_DURATION_MS,
+        );
       return newAction;
     },
   );
@@ -56,16 +61,18 @@ export async function runAction(
   return {};
 }
 
-/** Only a merge has several steps. Resuming another action could undo a later decision. */
-export const resumeMerges: MaintenanceTask = async (services) => {
-  const { docs } = await getActionCollection(services.firestore)
-    .where("isCompleted", "==", false)
-    .where("change.type", "==", "mergeProducts")
-    .limit(MAX_RESUMED_ACTION_COUNT)
-    .get();
-  const latestStartTime = services.clock.getTime() - RESUME_DELAY_MS;
-  for (const action of docs.map((snapshot) => snapshot.data())) {
-    if (action.createdAt <= latestStartTime)
-      await completeAction(services, action);
-  }
-};
+export function processMergeJob(
+  services: FunctionServices,
+  jobId: string,
+): Promise<void> {
+  return runJob(
+    services,
+    getMergeJobCollection,
+    jobId,
+    async ({ actionId }) => {
+      const reference = getActionCollection(services.firestore).doc(actionId);
+      const action = (await reference.get()).data();
+      if (action && !action.isCompleted) await completeAction(services, action);
+    },
+  );
+}

@@ -30,8 +30,10 @@ import {
   setReceiptObservations,
 } from "@/test/support/price-factories";
 
+import { createUpgradeTask } from "../../core/upgrade-documents";
 import { deleteUserLists } from "../../lists/delete-user-lists";
 import { markProductMerged } from "../../products/update-product";
+import { getAlertCollection } from "../collections";
 import { syncProductAlerts } from "../sync-product-alerts";
 
 const backend = setUpPriceBackend();
@@ -228,9 +230,55 @@ describe("an any-brand item of coffee at 18.00", () => {
     ]);
   });
 
-  test("another size does not notify", async () => {
-    await addCoffeePrice("Café Melitta 250 g", 1000);
+  test.each([
+    [1000, []],
+    [850, [850]],
+  ])("half the size at %i notifies %j", async (unitPriceCents, expected) => {
+    await addCoffeePrice("Café Melitta 250 g", unitPriceCents);
 
-    expect(await listNotifiedPrices(backend.services, owner.id)).toEqual([]);
+    expect(await listNotifiedPrices(backend.services, owner.id)).toEqual(
+      expected,
+    );
   });
+
+  test("an alert of version 1 notifies after maintenance", async () => {
+    const { services } = backend;
+    const [{ kinds, kindFamilies, ...alert }] = await listAlerts(
+      services,
+      owner.id,
+    );
+    await services.firestore.doc(`alerts/${alert.id}`).set({
+      ...alert,
+      anyBrandItemIds: ["anyBrand:cafe:500g"],
+      formatVersion: 1,
+    });
+    await createUpgradeTask(getAlertCollection)(services);
+
+    await addCoffeePrice("Café Melitta 500 g", 1600);
+
+    expect(await listNotifiedPrices(services, owner.id)).toEqual([1600]);
+  });
+});
+
+test("an item of 2 kg of beans notifies for a pack of any variety", async () => {
+  const subject = {
+    type: "anyBrand",
+    kind: "Feijão",
+    size: null,
+    unit: "kg",
+    category: "grains",
+  };
+  await backend.callOperation(
+    owner,
+    "editList",
+    buildWriteEdit({ subject, qty: 2, checked: false }),
+  );
+
+  await lowerPrice(
+    await addProduct(backend.services, {
+      canonicalName: "Feijão Preto Camil 1 kg",
+    }),
+  );
+
+  expect(await listNotifiedPrices(backend.services, owner.id)).toEqual([379]);
 });

@@ -8,9 +8,10 @@ import {
 } from "@/test/support/moderation-factories";
 import { addPrice, TEST_AREA } from "@/test/support/price-factories";
 
+import { createResumeTask } from "../../core/jobs";
 import { getAreaPrices } from "../../prices/area-prices";
-import { getActionCollection } from "../collections";
-import { RESUME_DELAY_MS, resumeMerges } from "../run-action";
+import { getMergeJobCollection } from "../collections";
+import { processMergeJob } from "../run-action";
 
 const backend = setUpTestBackend();
 let moderator: TestModerator;
@@ -186,21 +187,22 @@ describe("products", () => {
 
   test("maintenance finishes a merge that was interrupted", async () => {
     const { source, target } = await addDuplicateWithPrice(319);
-    await getActionCollection(backend.services.firestore)
-      .doc("interrupted")
-      .set({
-        id: "interrupted",
-        moderatorId: moderator.id,
-        createdAt: TEST_TIME - RESUME_DELAY_MS,
-        change: {
-          type: "mergeProducts",
-          source: { id: source.id, name: source.canonicalName },
-          target: { id: target.id, name: target.canonicalName },
-        },
-        isCompleted: false,
-      });
+    const { services } = backend;
+    const runTransaction = services.firestore.runTransaction.bind(
+      services.firestore,
+    );
+    // The record and the product's mark are written, and then the worker stops.
+    jest
+      .spyOn(services.firestore, "runTransaction")
+      .mockImplementationOnce(runTransaction)
+      .mockImplementationOnce(runTransaction)
+      .mockRejectedValueOnce(new Error("The worker stopped"));
+    await expect(mergeProducts(source, target)).rejects.toThrow();
+    backend.setTime("2027-03-20T12:06:00-03:00");
 
-    await resumeMerges(backend.services);
+    await createResumeTask(getMergeJobCollection)(services);
+    const jobs = await getMergeJobCollection(services.firestore).limit(1).get();
+    await processMergeJob(services, jobs.docs[0].id);
 
     expect(await listPrices(target)).toMatchObject([{ unitPriceCents: 319 }]);
   });
