@@ -18,8 +18,7 @@ FONT_COUNT = 500
 
 
 def add_upsampled(features: torch.Tensor, coarse_features: torch.Tensor) -> torch.Tensor:
-    upsampled: torch.Tensor = nn.functional.interpolate(coarse_features, scale_factor=2)
-    return features + upsampled
+    return features + nn.functional.interpolate(coarse_features, scale_factor=2)
 
 
 class Detector(Network):

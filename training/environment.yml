@@ -9,5 +9,3 @@ dependencies:
   - pillow=12
   - py-opencv=4.13
   - numpy=2
-  - ruff=0.16
-  - mypy=1.20

@@ -9,8 +9,8 @@ import numpy as np
 from numpy.typing import NDArray
 from PIL import Image, ImageDraw, ImageFont
 
-type Ink = NDArray[np.float32]
-type Glyphs = dict[str, Ink]
+Ink = NDArray[np.float32]
+Glyphs = dict[str, Ink]
 
 CELL_WIDTH = 16
 CELL_HEIGHT = 48

@@ -6,7 +6,7 @@ from pathlib import Path
 import torch
 from torch import nn
 
-type Batch = list[torch.Tensor]
+Batch = list[torch.Tensor]
 
 
 class Network(nn.Module, ABC):

@@ -113,8 +113,8 @@ def print_row(random: Random, ink: Ink) -> Ink:
 
 def project_row(random: Random, ink: Ink) -> Ink:
     """Returns the crop's area at the resolution of a photo, out of focus and slightly askew."""
-    # In pixels of the photo. Below a pitch of 4.5, people cannot read a row either.
-    pitch = random.uniform(4.5, 8) if random.random() < 0.35 else random.uniform(8, 16)
+    # In pixels of the photo. Below a pitch of about 4, people cannot read a row either.
+    pitch = random.uniform(3.8, 8) if random.random() < 0.38 else random.uniform(8, 16)
     scale_x = pitch / CELL_WIDTH
     scale_y = max(6.5, pitch * random.triangular(0.9, 2.5, 1.8)) / CAPITAL_HEIGHT
     sigma = random.triangular(0.35, 0.35 + 0.11 * pitch, 0.45)

@@ -32,7 +32,7 @@ def read_vocabulary(file_pattern: str) -> list[str]:
     source = "".join(path.read_text() for path in sorted(VOCABULARY_DIRECTORY.glob(file_pattern)))
     code = re.sub(r"/\*.*?\*/|//.*?\n|import .*?;", "", source, flags=re.DOTALL)
     literals = ",".join(re.findall(r'[`"]([^`"]*)[`"]', code))
-    return [entry.strip() for entry in re.split(r"[,|\n]", literals) if entry.strip()]
+    return [entry.strip() for entry in re.split(r"[,|();=\n]", literals) if entry.strip()]
 
 
 def read_grammar() -> dict[str, list[str]]:
@@ -47,7 +47,7 @@ class TextGenerator:
         words = WORD_LIST_PATH.read_text().split()
         word_lists = {
             "corpus": [line.split("\t")[0] for line in corpus_path.read_text().splitlines()[1:]],
-            "kind": read_vocabulary("kinds.ts"),
+            "kind": read_vocabulary("*food-kinds.ts"),
             "brand": read_vocabulary("brands.ts"),
             "descriptor": read_vocabulary("descriptors.ts"),
             "word": [word for word in words if len(word) < 10],

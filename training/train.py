@@ -17,7 +17,7 @@ from recognizer import Recognizer, RowBatches
 from row_text import TextGenerator
 
 REPOSITORY_DIRECTORY = Path(__file__).parent.parent
-STEP_COUNTS = {"recognizer": 18_000, "detector": 9_000}
+STEP_COUNTS = {"recognizer": 13_500, "detector": 9_000}
 PEAK_LEARNING_RATE = 0.004
 WARMUP_STEP_COUNT = 60
 DECAY_SHARE = 0.7
@@ -67,7 +67,7 @@ def train_model(
     for step, batch in zip(steps, loader, strict=True):
         loss = model.compute_loss(batch)
         model.zero_grad()
-        torch.autograd.backward(loss)
+        loss.backward()
         torch.nn.utils.clip_grad_norm_(model.parameters(), 1)
         learning_rate = compute_learning_rate(step, step_count)
         adam.param_groups[0]["lr"] = learning_rate
