@@ -20,9 +20,12 @@ export function isFinalInterpretation({
   isReconciled,
 }: Interpretation): boolean {
   if ("failReason" in result) return result.failReason !== "unreadable";
-  const isStoreIncomplete =
-    result.taxId !== null &&
-    (result.storeName === null || result.address === null);
+  const isHeaderIncomplete = [
+    result.taxId,
+    result.storeName,
+    result.address,
+    result.purchaseDate,
+  ].includes(null);
   const endsBeforeTotals =
     result.totalCents === null && result.hasMissingSection;
   const doubtfulLines = result.lines.filter(
@@ -30,7 +33,7 @@ export function isFinalInterpretation({
   );
   return (
     (isReconciled || endsBeforeTotals) &&
-    !isStoreIncomplete &&
+    !isHeaderIncomplete &&
     doubtfulLines.length <= MAX_DOUBTFUL_SHARE * result.lines.length
   );
 }

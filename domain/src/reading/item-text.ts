@@ -1,6 +1,7 @@
 import type { FieldAssignment } from "./assign-fields";
 import { countDigits, restoreDigits, restoreLetters } from "./lookalikes";
 import { MAX_LINE_TEXT_LENGTH } from "./receipt-reading";
+import { respellWords } from "./respell-words";
 import {
   getMeanConfidence,
   joinTexts,
@@ -141,7 +142,9 @@ export function parseItemText(
   const prefix = isNumbered
     ? (SEQUENCE_NUMBER.exec(source.text)?.[0] ?? "")
     : "";
-  const { code, remainder } = extractCode(sliceText(source, prefix.length));
+  const { code, remainder } = extractCode(
+    respellWords(sliceText(source, prefix.length)),
+  );
   return {
     code: code && countDigits(code.text) > 0 ? code : null,
     legibility:

@@ -9,19 +9,21 @@ export function openGrayImage({ data, width, height }: GrayImage): Sharp {
   // Without this, sharp processes three identical channels.
   return sharp(data, {
     raw: { width, height, channels: 1 },
-  }).pipelineColourspace("b-w");
+  })
+    .pipelineColourspace("b-w")
+    .toColourspace("b-w");
 }
 
 export async function renderGrayImage(pipeline: Sharp): Promise<GrayImage> {
   const { data, info } = await pipeline
-    .toColourspace("b-w")
     .raw()
     .toBuffer({ resolveWithObject: true });
   return { data, width: info.width, height: info.height };
 }
 
+/** The green channel is close to the luminance, which takes as long to compute as the image to decode. */
 export function decodeGrayImage(bytes: Buffer): Promise<GrayImage> {
-  return renderGrayImage(sharp(bytes).removeAlpha());
+  return renderGrayImage(sharp(bytes).extractChannel("green"));
 }
 
 export function resizeGrayImage(

@@ -29,6 +29,8 @@ const MAX_COARSE_PIXEL_COUNT = 3_000_000;
 const MIN_COARSE_THICKNESS = 3;
 const MIN_LINE_ASPECT_RATIO = 8;
 const MIN_LINE_COUNT = 3;
+/** About ten full rows, in mask thicknesses. The detector finds far less across sideways text. */
+const MIN_RECEIPT_LINE_LENGTH = 400;
 
 /** Fits the line by least squares. */
 function fitAxis(view: PageView, { columns, columnWidth }: TextRegion): Axis {
@@ -59,20 +61,23 @@ function getMedianThickness(axes: Axis[]): number {
   return median(selectLines(axes).map(({ thickness }) => thickness));
 }
 
+/** In mask thicknesses. */
 function getLineLength(axes: Axis[]): number {
-  return sumBy(selectLines(axes), ({ length }) => length);
+  return sumBy(
+    selectLines(axes),
+    ({ length, thickness }) => length / thickness,
+  );
 }
 
-/** Tries the photo as it is and sideways, and returns the result with more text. */
+/** Tries the photo sideways too when it has little text as it is, and returns the result with more. */
 async function detectAxes(photo: GrayImage, scale: number): Promise<Axis[]> {
   const detectInView = async (view: PageView) =>
     (await detectTextRegions(view, scale)).map((region) =>
       fitAxis(view, region),
     );
-  const [axes, sidewaysAxes] = await Promise.all([
-    detectInView(createPhotoView(photo)),
-    detectInView(createSidewaysView(photo)),
-  ]);
+  const axes = await detectInView(createPhotoView(photo));
+  if (getLineLength(axes) >= MIN_RECEIPT_LINE_LENGTH) return axes;
+  const sidewaysAxes = await detectInView(createSidewaysView(photo));
   return getLineLength(axes) >= getLineLength(sidewaysAxes)
     ? axes
     : sidewaysAxes;

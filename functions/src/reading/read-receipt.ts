@@ -15,18 +15,22 @@ import type { TextRow } from "@notinha/domain/reading/text-row";
 
 import { decodeGrayImage, type GrayImage, openGrayImage } from "./gray-image";
 import { readEnlargedQrCode, readQrCode } from "./read-qr-code";
-import { recognizePhoto, type Resolution } from "./recognize-photo";
+import { recognizePhoto, type PassSettings } from "./recognize-photo";
 
 type Photo = RecognizedPhoto & { image: GrayImage; imageIndex: number };
 
-const FIRST_RESOLUTION: Resolution = {
+const FIRST_PASS: PassSettings = {
   coarsePixelCount: 300_000,
   detectionScale: 0.45,
+  heightFactor: 2.65,
+  pitch: 11.6,
 };
-/** Finds smaller text and separates rows that touch, at twice the cost. */
-const SECOND_RESOLUTION: Resolution = {
+/** Finds smaller text, separates rows that touch and crops them differently, at twice the cost. */
+const SECOND_PASS: PassSettings = {
   coarsePixelCount: 900_000,
   detectionScale: 0.58,
+  heightFactor: 2.3,
+  pitch: 12.4,
 };
 /** On sharp's scale. A photo without text is of something else when it is this sharp, and otherwise blurred. */
 const MIN_SHARPNESS = 1.5;
@@ -67,7 +71,7 @@ async function readPurchase(
 
   const secondRows: TextRow[][] = [];
   for (const { image, imageIndex } of photos) {
-    const rows = await recognizePhoto(image, imageIndex, SECOND_RESOLUTION);
+    const rows = await recognizePhoto(image, imageIndex, SECOND_PASS);
     if (!rows) return { failReason: "tooManyLines" };
     secondRows.push(rows);
   }
@@ -89,7 +93,7 @@ export async function readReceipt(
   for (const [imageIndex, bytes] of images.entries()) {
     const image = await decodeGrayImage(bytes);
     const [rows, qrFields] = await Promise.all([
-      recognizePhoto(image, imageIndex, FIRST_RESOLUTION),
+      recognizePhoto(image, imageIndex, FIRST_PASS),
       readQrCode(image),
     ]);
     if (!rows) return { failReason: "tooManyLines" };

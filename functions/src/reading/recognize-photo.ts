@@ -4,12 +4,13 @@ import { sumBy } from "es-toolkit";
 import type { GrayImage } from "./gray-image";
 import { detectBoxes, locateRows } from "./locate-rows";
 import { measureText } from "./measure-text";
-import { recognizePage } from "./recognize-page";
+import { type RowStyle, recognizeRow } from "./recognize-text";
+import { getRowRegion } from "./row-region";
 import { straightenPage } from "./straighten-page";
 import { getBoxWidth } from "./text-box";
 
-/** How closely a photo is searched for text. */
-export type Resolution = {
+/** The settings of one pass over a photo. */
+export type PassSettings = RowStyle & {
   /** The size at which the text's direction and size are measured. */
   coarsePixelCount: number;
   /** The size at which rows are detected, relative to the straightened page. */
@@ -26,14 +27,22 @@ const MAX_TEXT_LENGTH = 24_000;
 export async function recognizePhoto(
   photo: GrayImage,
   imageIndex: number,
-  { coarsePixelCount, detectionScale }: Resolution,
+  settings: PassSettings,
 ): Promise<TextRow[] | null> {
-  const geometry = await measureText(photo, coarsePixelCount);
+  const geometry = await measureText(photo, settings.coarsePixelCount);
   if (!geometry) return [];
   const view = await straightenPage(photo, geometry);
-  const boxes = await detectBoxes(view, detectionScale);
+  const boxes = await detectBoxes(view, settings.detectionScale);
   if (boxes.length === 0) return [];
   const textLength = sumBy(boxes, (box) => getBoxWidth(box) / box.thickness);
   if (textLength > MAX_TEXT_LENGTH) return null;
-  return recognizePage(await locateRows(view, boxes), imageIndex);
+
+  const page = await locateRows(view, boxes);
+  const rows: TextRow[] = [];
+  for (const boxRow of page.rows)
+    rows.push({
+      attempts: [await recognizeRow(page, boxRow, settings)],
+      region: getRowRegion(page.view, boxRow, imageIndex),
+    });
+  return rows;
 }

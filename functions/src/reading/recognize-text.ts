@@ -14,8 +14,8 @@ import type { PageView } from "./page-view";
 import { runModel } from "./run-model";
 import type { TextBox } from "./text-box";
 
-/** `pitch` is a character's width in the crop, in pixels. */
-export type AttemptStyle = { heightFactor: number; pitch: number };
+/** `heightFactor` is the crop's height in mask thicknesses, and `pitch` a character's width in the crop, in pixels. */
+export type RowStyle = { heightFactor: number; pitch: number };
 
 /** A box is cropped again when its font is this much narrower or wider than the page's. */
 const MIN_RELATIVE_PITCH = 0.85;
@@ -34,7 +34,7 @@ export async function recognizeBox(
 async function recognizeAtPitch(
   { view, characterWidth }: Page,
   box: TextBox,
-  { heightFactor, pitch }: AttemptStyle,
+  { heightFactor, pitch }: RowStyle,
 ): Promise<RecognizedText> {
   const scale = pitch / characterWidth;
   const text = await recognizeBox(view, box, { heightFactor, scale });
@@ -47,7 +47,7 @@ async function recognizeAtPitch(
 export async function recognizeRow(
   page: Page,
   row: BoxRow,
-  style: AttemptStyle,
+  style: RowStyle,
 ): Promise<RecognizedText> {
   const parts = await Promise.all(
     row.map((box) => recognizeAtPitch(page, box, style)),
