@@ -35,6 +35,7 @@ const GROUP_CONSTRAINTS = {
   ],
   published: [
     where("status", "==", "published"),
+    orderBy("purchasedAt", "desc"),
     orderBy("publishedAt", "desc"),
   ],
 };

@@ -55,6 +55,11 @@ export function LineCaption({
 
 const styles = StyleSheet.create({
   caption: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.sm },
-  privateNote: { flexDirection: "row", alignItems: "center", gap: SPACING.xxs },
+  privateNote: {
+    maxWidth: "100%",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.xxs,
+  },
   privateText: { flexShrink: 1 },
 });

@@ -1,14 +1,15 @@
+import { getMonth } from "@notinha/domain/calendar";
 import type { Receipt } from "@notinha/domain/receipts/receipt";
+import { groupBy, upperFirst } from "es-toolkit";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { ReceiptGroup } from "@/api/receipts";
 import { useIsOnline } from "@/hooks/core/use-is-online";
-import {
-  usePendingReceipts,
-  useReceiptList,
-} from "@/hooks/receipts/use-receipt-list";
+import { usePendingReceipts } from "@/hooks/receipts/use-receipt-list";
+import { useReceiptSearch } from "@/hooks/receipts/use-receipt-search";
 import type { UnsentScan } from "@/hooks/receipts/use-scan-queue";
+import { useFormat } from "@/hooks/ui/use-format";
 import { useOpenTab } from "@/hooks/ui/use-open-tab";
 
 import { ReceiptRow } from "./receipt-row";
@@ -17,10 +18,12 @@ import { RewardProgressCard } from "../premium/reward-progress-card";
 import { SpendingSummaryCard } from "../spending/spending-summary-card";
 import { EmptyState } from "../ui/empty-state";
 import { ListScreen } from "../ui/list-screen";
+import { SearchField } from "../ui/search-field";
 import { SegmentedControl } from "../ui/segmented-control";
 import { SkeletonRows } from "../ui/skeleton";
 
 const GROUPS: ReceiptGroup[] = ["pending", "published"];
+const MAX_QUERY_LENGTH = 80;
 
 type ListItem = UnsentScan | Receipt;
 
@@ -37,26 +40,66 @@ function renderRow(item: ListItem): ReactNode {
   );
 }
 
+function EmptyGroup({ group }: { group: ReceiptGroup }): ReactNode {
+  const { t } = useTranslation("receipts");
+  const openTab = useOpenTab();
+  return (
+    <EmptyState
+      illustration={group === "pending" ? "receipt" : "published"}
+      title={t(`empty.${group}Title`)}
+      message={t(`empty.${group}Message`)}
+      action={{
+        label: t("scanReceipt"),
+        icon: "line-scan",
+        onPress: () => openTab("/scan"),
+      }}
+    />
+  );
+}
+
+function NoMatches({ query }: { query: string }): ReactNode {
+  const { t } = useTranslation("receipts");
+  return (
+    <EmptyState
+      illustration="receipt"
+      icon="magnify"
+      title={t("search.emptyTitle", { query })}
+      message={t("search.emptyMessage")}
+    />
+  );
+}
+
 export function MyReceiptsScreen({
   initialGroup,
 }: {
   initialGroup: ReceiptGroup;
 }): ReactNode {
   const { t } = useTranslation("receipts");
-  const openTab = useOpenTab();
+  const { formatDate } = useFormat();
   const isOnline = useIsOnline();
   const [group, setGroup] = useState(initialGroup);
+  const [query, setQuery] = useState("");
   const pending = usePendingReceipts();
-  const published = useReceiptList("published");
+  const published = useReceiptSearch(query);
   const isPending = group === "pending";
   const list = isPending ? pending : published;
   const items = [...(isPending ? pending.scans : []), ...(list.data ?? [])];
+  const monthSections = Object.entries(
+    groupBy(published.data ?? [], ({ purchasedAt }) =>
+      getMonth(purchasedAt ?? ""),
+    ),
+  ).map(([month, receipts]) => ({
+    key: month,
+    title: upperFirst(formatDate(month, "monthYear")),
+    items: receipts,
+  }));
+  const isSearching = !isPending && query.trim() !== "";
 
   return (
-    <ListScreen
+    <ListScreen<ListItem>
       title={t("title")}
       remote={list}
-      sections={[{ key: group, items }]}
+      sections={isPending ? [{ key: group, items }] : monthSections}
       getKey={getReceiptId}
       renderItem={renderRow}
       onEndReached={list.loadNextPage}
@@ -71,23 +114,28 @@ export function MyReceiptsScreen({
             onValueChange={setGroup}
           />
           {isPending && isOnline && <RewardProgressCard />}
-          {!isPending && items.length > 0 && <SpendingSummaryCard />}
+          {!isPending && (items.length > 0 || query !== "") && (
+            <SearchField
+              value={query}
+              onChangeText={setQuery}
+              maxLength={MAX_QUERY_LENGTH}
+              placeholder={t("search.placeholder")}
+            />
+          )}
+          {!isPending && !isSearching && items.length > 0 && (
+            <SpendingSummaryCard />
+          )}
         </>
       }
       listFooter={
         list.hasNextPage && !list.error && <SkeletonRows rowCount={1} />
       }
       empty={
-        <EmptyState
-          illustration={isPending ? "receipt" : "published"}
-          title={t(`empty.${group}Title`)}
-          message={t(`empty.${group}Message`)}
-          action={{
-            label: t("scanReceipt"),
-            icon: "line-scan",
-            onPress: () => openTab("/scan"),
-          }}
-        />
+        isSearching ? (
+          !list.hasNextPage && <NoMatches query={query.trim()} />
+        ) : (
+          <EmptyGroup group={group} />
+        )
       }
     />
   );

@@ -32,6 +32,32 @@ const UNCERTAIN_ITEM: SampleItem = {
   unitPriceCents: 1849,
 };
 
+const HEALTH_RECEIPT_ITEMS = createItems([
+  ["COCADA BAIANINHA 200G", 975],
+  ["PACOCA ROLHA FESTANCA 300G", 1190],
+  ["DIPIRONA 500MG 10 COMP", 649],
+  ["BRINDE COPO DE VIDRO", 1],
+  ["BSCT RCHDQ XNTL 13OG", 389],
+  ["SACOLA PLASTICA", 15],
+]);
+
+const PHARMACY_ITEMS = createItems([
+  ["SERTRALINA 50MG", 4290],
+  ["TESTE GRAVIDEZ", 1590],
+  ["FORMULA MANIP JOANA PRADO", 8900],
+  ["SABONETE LIRIO DO VALE 85G", 329],
+]);
+
+function createItems(prices: [string, number][]): SampleItem[] {
+  return prices.map(([description, unitPriceCents], index) => ({
+    code: String(7200 + index),
+    description,
+    qty: 1,
+    unit: "UN",
+    unitPriceCents,
+  }));
+}
+
 function getStore({ homeCity }: User, index: 0 | 1): SampleStore {
   return createSampleStore(homeCity ?? SEED_CITY, STORE_NAMES[index], index);
 }
@@ -97,6 +123,86 @@ export const receiptScenarios = {
         purchase,
       );
       return { path: `/receipt/${receiptId}` };
+    },
+  },
+
+  healthReceipt: {
+    title: "Review: a medicine, a gift, an illegible line and a bag",
+    async run(services, user) {
+      const purchase = createOwnPurchase(services, user, HEALTH_RECEIPT_ITEMS);
+      const receiptId = await addReadyReceipt(
+        services,
+        user,
+        createSampleReading(purchase),
+      );
+      return { path: `/receipt/${receiptId}` };
+    },
+  },
+
+  pharmacyReceipt: {
+    title: "Review: a pharmacy",
+    async run(services, user) {
+      const purchase = {
+        ...createOwnPurchase(services, user, PHARMACY_ITEMS),
+        store: createSampleStore(user.homeCity ?? SEED_CITY, "Drogaria Ipê", 2),
+      };
+      const receiptId = await addReadyReceipt(services, user, {
+        ...createSampleReading(purchase),
+        businessType: "pharmacy",
+      });
+      return { path: `/receipt/${receiptId}` };
+    },
+  },
+
+  rareProductReceipt: {
+    title: "Review: one product that no other receipt has",
+    async run(services, user) {
+      const items = createItems([["GELEIA DE JABUTICABA 320G", 1890]]);
+      const purchase = createOwnPurchase(services, user, items);
+      const receiptId = await addReadyReceipt(
+        services,
+        user,
+        createSampleReading(purchase),
+      );
+      return { path: `/receipt/${receiptId}` };
+    },
+  },
+
+  duplicateReceipt: {
+    title: "Receipts: one with an unread total, and its duplicate",
+    async run(services, user) {
+      const reading = {
+        ...createSampleReading(
+          createOwnPurchase(services, user, listSampleItems(0, 6)),
+        ),
+        totalCents: null,
+      };
+      await addReadyReceipt(services, user, reading);
+      await addReadyReceipt(services, user, reading);
+      return { path: "/receipts" };
+    },
+  },
+
+  publishedReceipts: {
+    title: "Receipts: three of two stores, published out of purchase order",
+    async run(services, user) {
+      for (const [storeIndex, ageInDays] of [
+        [0, 0],
+        [0, 45],
+        [1, 3],
+      ] as const) {
+        const purchase = {
+          ...createOwnPurchase(
+            services,
+            user,
+            listSampleItems(ageInDays, 8),
+            ageInDays,
+          ),
+          store: getStore(user, storeIndex),
+        };
+        await publishPurchase(services, user, purchase, { isShared: false });
+      }
+      return { path: "/receipts?tab=published" };
     },
   },
 

@@ -13,7 +13,7 @@ import { useUser } from "../accounts/use-user";
 
 const FIRST_PAGE_SIZE = 30;
 
-type ReceiptList = RemoteData<Receipt[]> & {
+export type ReceiptList = RemoteData<Receipt[]> & {
   hasNextPage: boolean;
   loadNextPage: () => void;
 };

@@ -18,6 +18,7 @@ import type { AppDriver } from "../support/browser/app-driver";
 import { getButton, pressButton } from "../support/browser/buttons";
 import { expect, test } from "../support/browser/fixtures";
 import {
+  expectNoPublicTrace,
   openReadyReceipt,
   pickFromGallery,
   publishPrices,
@@ -52,13 +53,17 @@ const ITEMS = [
 // Each test waits for the OCR.
 test.slow();
 
-async function openCamera(app: AppDriver, user: IsolatedUser): Promise<void> {
+async function openCamera(
+  app: AppDriver,
+  user: IsolatedUser,
+  items: SampleItem[] = ITEMS,
+): Promise<void> {
   await app.signIn(user, "/scan");
   await app.setReceiptSample({
     title: "Test",
     store: createSampleStore(user.homeCity, STORE_NAME),
     date: null,
-    items: ITEMS,
+    items,
     photo: "clear",
   });
   await pressButton(app.page, "Continue");
@@ -176,11 +181,19 @@ test("check 3: a second account finds no price for a line that was not shared", 
   secondApp,
 }) => {
   const user = await createIsolatedUser();
-  await openCamera(app, user);
+  // No other test publishes this product, so any trace of it comes from this receipt.
+  const privateItem = {
+    code: createGtin(7109),
+    description: "GOIABADA TAMARINEIRA 600G",
+    qty: 1,
+    unit: "UN",
+    unitPriceCents: 1235,
+  };
+  await openCamera(app, user, [...ITEMS.slice(0, 1), privateItem]);
   await pressButton(page, "Take photo");
   await openReadyReceipt(page, STORE_NAME);
 
-  await page.getByRole("switch", { name: /Share Rapadura/ }).click();
+  await page.getByRole("switch", { name: /Share Goiabada/ }).click();
   await publishPrices(page, 1);
 
   // The shared line proves that the receipt's prices are indexed before the private one is looked for.
@@ -192,11 +205,11 @@ test("check 3: a second account finds no price for a line that was not shared", 
   await expect(
     getButton(neighborPage, /Tapioca.*Mercado Mandacaru/),
   ).toBeVisible();
-  await neighborPage.getByRole("searchbox").fill("rapadura engenho");
+  await neighborPage.getByRole("searchbox").fill("tamarineira");
   await expect(
-    neighborPage.getByText(/No results for “rapadura|No price within/),
+    neighborPage.getByText("No results for “tamarineira”"),
   ).toBeVisible();
-  await expect(neighborPage.getByText(/Mercado Mandacaru/)).toHaveCount(0);
+  await expectNoPublicTrace(neighbor, "tamarineira");
 });
 
 test("feature: long receipt in three overlapping photos, taken offline, has each item once", async ({

@@ -22,7 +22,7 @@ import {
 } from "@notinha/functions/receipts/collections";
 import {
   processReadingJob,
-  type ReadReceipt,
+  type ReceiptReader,
 } from "@notinha/functions/receipts/process-receipt";
 import { uploadImage } from "@notinha/functions/receipts/uploads";
 import { once, sortBy, sumBy } from "es-toolkit";
@@ -113,7 +113,7 @@ export async function addQueuedReceipt(
 /** Does what the `processReceipt` trigger would for each job that exists now. */
 export async function runReadingJobs(
   services: FunctionServices,
-  readReceipt: ReadReceipt,
+  readReceipt: ReceiptReader,
 ): Promise<void> {
   for (const { id } of await getReadingJobCollection(
     services.firestore,
@@ -129,7 +129,11 @@ export async function addReadReceipt(
   result: ReadingResult = buildReading(),
 ): Promise<string> {
   const receiptId = await addQueuedReceipt(backend, user);
-  await runReadingJobs(backend.services, async () => result);
+  const jobs = await getReadingJobCollection(backend.services.firestore)
+    .where("task.receiptId", "==", receiptId)
+    .get();
+  for (const { id } of jobs.docs)
+    await processReadingJob(backend.services, id, async () => result);
   return receiptId;
 }
 

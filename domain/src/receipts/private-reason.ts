@@ -14,6 +14,7 @@ export const privateReasonSchema = z.enum([
   "health",
   "unknownKind",
   "notGrocer",
+  "privateBefore",
 ]);
 export type PrivateReason = z.infer<typeof privateReasonSchema>;
 
@@ -61,4 +62,19 @@ export function getPrivateReason(
     return "notGrocer";
   if (businessType !== "grocery" && !named.isGroceryKind) return "unknownKind";
   return null;
+}
+
+/** Keeps private what the user kept private in a published part of the same receipt. A line is recognised by its total. */
+export function inheritPrivateLines(
+  lines: ReceiptLine[],
+  partLines: ReceiptLine[],
+): ReceiptLine[] {
+  const privateTotals = partLines
+    .filter(({ shared }) => !shared)
+    .map((line) => (line.original ?? line).lineTotalCents);
+  return lines.map((line) =>
+    !line.privateReason && privateTotals.includes(line.lineTotalCents)
+      ? { ...line, shared: false, privateReason: "privateBefore" }
+      : line,
+  );
 }

@@ -16,6 +16,7 @@ import {
 } from "../reading/receipt-reading";
 import { printedStoreSchema, storeMatchSchema } from "../stores/store";
 import { fingerprintsSchema } from "./fingerprints";
+import { privateReasonSchema } from "./private-reason";
 
 /** Also the limit of one scan, which can hold a week's receipts. */
 export const MAX_RECEIPT_IMAGE_COUNT = 12;
@@ -97,6 +98,8 @@ export const ORIGINAL_LINE_FIELDS = originalLineSchema.keyof().options;
 export const receiptLineSchema = lineFieldsSchema.extend({
   /** The values before the user's first review, which later corrections are judged against. Null until then. */
   original: originalLineSchema.nullable().default(null),
+  /** Why the line started private, which spares the phone the classification. Absent for an earlier release's reading. */
+  privateReason: privateReasonSchema.nullable().optional(),
   isAdded: z.boolean().default(false),
   /** The user chose or typed the product. */
   isRenamed: z.boolean().default(false),

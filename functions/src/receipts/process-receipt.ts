@@ -22,7 +22,7 @@ import { splitReceipt } from "./split-receipt";
 
 const MAX_ATTEMPT_COUNT = 3;
 
-export type ReadReceipt = (
+export type ReceiptReader = (
   images: Buffer[],
   today: LocalDate,
 ) => Promise<ReadingResult | SeveralPurchases>;
@@ -42,7 +42,7 @@ async function loadImage(
 async function runAttempt(
   services: FunctionServices,
   claimed: Receipt,
-  readReceipt: ReadReceipt,
+  readReceipt: ReceiptReader,
 ): Promise<void> {
   if (claimed.attemptCount > MAX_ATTEMPT_COUNT) {
     await runIfLeaseHeld(services, claimed, (transaction) =>
@@ -77,7 +77,7 @@ async function runAttempt(
 export function processReadingJob(
   services: FunctionServices,
   jobId: string,
-  readReceipt: ReadReceipt,
+  readReceipt: ReceiptReader,
 ): Promise<void> {
   return runJob(
     services,

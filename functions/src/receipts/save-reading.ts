@@ -6,7 +6,10 @@ import {
   type Fingerprints,
 } from "@notinha/domain/receipts/fingerprints";
 import { correctPrintedUnit } from "@notinha/domain/receipts/printed-units";
-import { getPrivateReason } from "@notinha/domain/receipts/private-reason";
+import {
+  getPrivateReason,
+  inheritPrivateLines,
+} from "@notinha/domain/receipts/private-reason";
 import {
   type ReadReceipt,
   type Receipt,
@@ -51,8 +54,12 @@ async function createDetail(
       shared: false,
       edited: false,
     });
-    const isPrivate = getPrivateReason(line, businessType) !== null;
-    return { ...line, shared: user.defaultShare && !isPrivate };
+    const privateReason = getPrivateReason(line, businessType);
+    return {
+      ...line,
+      privateReason,
+      shared: user.defaultShare && !privateReason,
+    };
   });
   return {
     id: receiptId,
@@ -97,10 +104,11 @@ async function saveUnlessDuplicate(
 
   // A published part stays until the whole is published.
   const [publishedParts, pendingParts] = partition(
-    parts.map((part) => part.receipt),
-    ({ status }) => status === "published",
+    parts,
+    (part) => part.receipt.status === "published",
   );
-  for (const part of pendingParts) markDiscarded(services, transaction, part);
+  for (const part of pendingParts)
+    markDiscarded(services, transaction, part.receipt);
   transaction.set(getReceiptCollection(firestore).doc(receipt.id), {
     ...receipt,
     status: "ready",
@@ -110,6 +118,10 @@ async function saveUnlessDuplicate(
   transaction.set(getReceiptDetailCollection(firestore).doc(receipt.id), {
     ...detail,
     replacesPart: publishedParts.length > 0,
+    lines: inheritPrivateLines(
+      detail.lines,
+      publishedParts.flatMap((part) => part.detail.lines),
+    ),
   });
   return true;
 }

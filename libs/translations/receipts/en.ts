@@ -10,6 +10,11 @@ export const receiptsEn = {
     publishedMessage:
       "Publish a receipt to see what was cheaper nearby and to help your neighbours.",
   },
+  search: {
+    placeholder: "Store, date or total",
+    emptyTitle: "No receipt matches “{{query}}”",
+    emptyMessage: "Try the store's name, its street, a month or the total.",
+  },
   newReceipt: "New receipt",
   unknownStore: "Store to be confirmed",
   itemCount_one: "{{count}} item",
@@ -20,17 +25,18 @@ export const receiptsEn = {
   sharedCount_other: "{{count}} prices shared",
   private: "Only you see this",
   privateReasons: {
-    fee: "Not a product, so it isn't shared",
-    tokenPrice: "Free or token price, so it isn't shared",
-    illegible: "Name hard to read; correct it to share",
+    fee: "Fee or bag; only you see this",
+    tokenPrice: "Token price; only you see this",
+    illegible: "Illegible; tap to correct",
     health: "Health item; only you see this",
     unknownKind: "May be personal; only you see this",
+    privateBefore: "Only you see this, as before",
     notGrocer: "Only you see this",
   },
   privateNotes: {
     health: {
       title: "Health items stay private",
-      message: "Switch one on only if you want to share its price.",
+      message: "You can share them one by one.",
     },
     pharmacy: {
       title: "Pharmacy purchases stay private",

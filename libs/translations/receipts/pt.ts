@@ -12,6 +12,11 @@ export const receiptsPt: typeof receiptsEn = {
     publishedMessage:
       "Publique uma nota para ver o que estava mais barato por perto e ajudar a vizinhança.",
   },
+  search: {
+    placeholder: "Mercado, data ou total",
+    emptyTitle: "Nenhuma nota com “{{query}}”",
+    emptyMessage: "Tente o nome do mercado, a rua, um mês ou o total.",
+  },
   newReceipt: "Nota nova",
   unknownStore: "Mercado a confirmar",
   itemCount_one: "{{count}} item",
@@ -22,17 +27,18 @@ export const receiptsPt: typeof receiptsEn = {
   sharedCount_other: "{{count}} preços publicados",
   private: "Só você vê",
   privateReasons: {
-    fee: "Não é produto, fica só com você",
-    tokenPrice: "Brinde ou preço simbólico, fica só com você",
-    illegible: "Nome ilegível; corrija para compartilhar",
+    fee: "Taxa ou sacola, só você vê",
+    tokenPrice: "Preço simbólico, só você vê",
+    illegible: "Ilegível, toque para corrigir",
     health: "Item de saúde, só você vê",
     unknownKind: "Pode ser pessoal, só você vê",
+    privateBefore: "Só você vê, como antes",
     notGrocer: "Só você vê",
   },
   privateNotes: {
     health: {
       title: "Itens de saúde ficam só com você",
-      message: "Ative um deles só se quiser compartilhar o preço.",
+      message: "Se quiser, compartilhe um por um.",
     },
     pharmacy: {
       title: "Compras de farmácia ficam só com você",

@@ -2,7 +2,6 @@ import { getUserArea } from "@notinha/domain/accounts/user-area";
 import { areaSchema } from "@notinha/domain/geography/area";
 import type { Page } from "@playwright/test";
 import { milliseconds } from "date-fns";
-import { sum } from "es-toolkit";
 
 import type { TestUser } from "@/dev/control/test-users";
 
@@ -46,7 +45,7 @@ export async function publishPrices(
   await expect(page.getByText("Published. Thank you!")).toBeVisible();
 }
 
-async function countNearbyPrices(user: TestUser): Promise<number> {
+async function listNearbyPrices(user: TestUser) {
   const area = areaSchema.parse(getUserArea(user));
   const { stores } = await callOperation(user, "listNearbyStores", area);
   const pages = await Promise.all(
@@ -58,7 +57,23 @@ async function countNearbyPrices(user: TestUser): Promise<number> {
       }),
     ),
   );
-  return sum(pages.map(({ items }) => items.length));
+  return { stores, prices: pages.flatMap(({ items }) => items) };
+}
+
+/** Waits until `word` is in nothing that `user` gets from the map, the stores' prices or the product search. */
+export function expectNoPublicTrace(
+  user: TestUser,
+  word: string,
+): Promise<void> {
+  const area = areaSchema.parse(getUserArea(user));
+  return expect
+    .poll(async () =>
+      JSON.stringify([
+        await listNearbyPrices(user),
+        await callOperation(user, "searchProducts", { query: word, area }),
+      ]),
+    )
+    .not.toMatch(new RegExp(word, "i"));
 }
 
 /** A trigger indexes the prices after publication, and a screen that opens earlier caches their absence. */
@@ -66,5 +81,7 @@ export function waitForIndexedPrices(
   user: TestUser,
   priceCount: number,
 ): Promise<void> {
-  return expect.poll(() => countNearbyPrices(user)).toBe(priceCount);
+  return expect
+    .poll(async () => (await listNearbyPrices(user)).prices)
+    .toHaveLength(priceCount);
 }

@@ -7,6 +7,7 @@ import { reviewedLineSchema } from "../operations";
 import {
   getPrivateReason,
   isBlockingReason,
+  type PrivateReason,
   privateReasonSchema,
 } from "../private-reason";
 import {
@@ -57,6 +58,11 @@ export type ProductChoice = Pick<
 export type LineValues = ProductChoice &
   Pick<DraftLine, "qty" | "unit" | "unitPriceCents">;
 
+/** A blocked line keeps its switch on, so that correcting it shares it. */
+function startsSwitchedOn(privateReason: PrivateReason | null = null): boolean {
+  return privateReason === null || isBlockingReason(privateReason);
+}
+
 /** Switches off each new or changed line that starts private. The user's later choice for the line stands. */
 export function applyPrivateDefaults(
   draft: ReviewDraft,
@@ -69,10 +75,8 @@ export function applyPrivateDefaults(
       applyLineValues(line, readLine),
       detail.businessType,
     );
-    // A blocked line keeps its switch, so that correcting it shares it.
-    const isSwitchKept =
-      privateReason === null || isBlockingReason(privateReason);
-    return { ...line, privateReason, shared: line.shared && isSwitchKept };
+    const shared = line.shared && startsSwitchedOn(privateReason);
+    return { ...line, privateReason, shared };
   });
   return { ...draft, lines };
 }
@@ -89,7 +93,7 @@ export function createReviewDraft(
     lines: detail.lines.map((line) =>
       draftLineSchema.parse({
         ...line,
-        shared: true,
+        shared: startsSwitchedOn(line.privateReason),
         amountsConfirmed: false,
         isDoubtful: hasDoubtfulAmounts(line),
       }),
@@ -136,7 +140,7 @@ function isSwitchedOn(line: DraftLine): boolean {
 }
 
 /** A line that may be sensitive is shared only by its own switch. */
-export function followsReceiptSwitch({ privateReason }: DraftLine): boolean {
+function followsReceiptSwitch({ privateReason }: DraftLine): boolean {
   return !privateReason || privateReason === "notGrocer";
 }
 

@@ -10,6 +10,7 @@ import {
   getReceipt,
   getRewardCounts,
   listReceiptObservations,
+  updateLine,
 } from "@/test/support/receipt-factories";
 
 import { createHashId } from "../../core/hash";
@@ -349,6 +350,22 @@ describe("the whole of a receipt", () => {
     expect(await getRewardCounts(backend.services, user)).toEqual({
       "2027-03": 1,
     });
+  });
+
+  test("keeps private a line that was private in its published part", async () => {
+    const user = await backend.addUser();
+    const partId = await addPublishedReceipt(backend, user, topPart);
+    await updateLine(backend, user, partId, 0, { shared: false });
+
+    const wholeId = await addPublishedReceipt(backend, user, whole);
+
+    const observations = await listReceiptObservations(
+      backend.services,
+      wholeId,
+    );
+    expect(observations.map(({ unitPriceCents }) => unitPriceCents)).toEqual([
+      1300, 1200, 1100,
+    ]);
   });
 
   test("leaves its published part until it is published itself", async () => {

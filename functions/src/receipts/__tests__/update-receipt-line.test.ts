@@ -1,6 +1,7 @@
 import type { User } from "@notinha/domain/accounts/user";
 
 import { setUpTestBackend } from "@/test/support/backend";
+import { findDocumentsContaining } from "@/test/support/database-dump";
 import { processPendingJobs, TEST_AREA } from "@/test/support/price-factories";
 import { buildLineReading } from "@/test/support/reading-factories";
 import {
@@ -92,6 +93,17 @@ test("a line that is no longer shared has no price", async () => {
   expect(
     await listReceiptObservations(backend.services, receiptId),
   ).toMatchObject([{ unitPriceCents: 499 }]);
+});
+
+test("a line that is no longer shared remains only on the owner's receipt", async () => {
+  const receiptId = await addPublishedReceipt(backend, user);
+  await processPendingJobs(backend.services);
+
+  await updateLine(backend, user, receiptId, 1, { shared: false });
+
+  expect(
+    await findDocumentsContaining(backend.services.firestore, ["rapadura"]),
+  ).toEqual([`receiptDetails/${receiptId}`]);
 });
 
 test("a line can be shared again", async () => {

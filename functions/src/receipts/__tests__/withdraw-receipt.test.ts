@@ -6,7 +6,7 @@ import {
   listEntitlements,
   setRewardProgress,
 } from "@/test/support/premium-factories";
-import { processPendingJobs } from "@/test/support/price-factories";
+import { processPendingJobs, TEST_AREA } from "@/test/support/price-factories";
 import {
   addPublishedReceipt,
   addReadReceipt,
@@ -16,6 +16,8 @@ import {
   listReceiptObservations,
   runReadingJobs,
 } from "@/test/support/receipt-factories";
+
+import { listStoresInArea } from "../../stores/store-cells";
 
 const backend = setUpTestBackend();
 let user: User;
@@ -43,6 +45,20 @@ test("deleting a receipt deletes its record, its lines and its photo", async () 
 
   // A store records the id of the receipt that created it.
   expect(paths.filter((path) => !path.startsWith("stores/"))).toEqual([]);
+});
+
+test("products that no other receipt has go with it", async () => {
+  await publishAndDelete();
+
+  expect(
+    await findDocumentsContaining(backend.services.firestore, ["rapadura"]),
+  ).toEqual([]);
+});
+
+test("a store without other prices leaves the map", async () => {
+  await publishAndDelete();
+
+  expect(await listStoresInArea(backend.services, TEST_AREA)).toEqual([]);
 });
 
 test("another receipt of the same products keeps its prices", async () => {

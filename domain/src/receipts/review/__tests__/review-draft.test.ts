@@ -156,6 +156,12 @@ describe("private defaults", () => {
     expect(listSharedIds(draft)).toEqual(["coffee"]);
   });
 
+  test("a line starts private for the reason stored with its reading", () => {
+    const line = buildReceiptLine({ privateReason: "unknownKind" });
+
+    expect(listSharedIds(createDraft([line]))).toEqual([]);
+  });
+
   test("a health item raises no question while it is private", () => {
     expect(createDraft([medicine]).lines.map(hasOpenQuestion)).toEqual([false]);
   });
