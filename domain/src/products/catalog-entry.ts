@@ -47,5 +47,5 @@ export function formatCatalogName(row: CatalogRow): string {
     getQueryWords(brand).some((word) => nameWords.includes(word)),
   );
   const name = hasBrand ? row.name : `${row.name} ${brands[0] ?? ""}`;
-  return formatProductName(appendQuantity({ ...row, name }));
+  return formatProductName(appendQuantity({ ...row, name }).normalize("NFKC"));
 }
