@@ -1,5 +1,6 @@
 import { groupBy } from "es-toolkit";
 
+import { foldConfusions, isFrequentConfusion } from "../reading/confusions";
 import { singularizeWord } from "../search/word-similarity";
 import {
   KIND_WORD_READINGS,
@@ -10,19 +11,7 @@ import {
   WORD_SPELLINGS,
 } from "./vocabulary/lexicon";
 
-/** OCR confuses the characters of each group in thermal print. */
-const CONFUSABLE_GROUPS = ["uv", "mnhw", "od0", "il1", "s5", "b8"];
-
-const GROUP_BY_CHARACTER = new Map(
-  CONFUSABLE_GROUPS.flatMap((group) =>
-    [...group].map((character) => [character, group] as const),
-  ),
-);
-
-/** Nearly every U for a V and H for an M is an OCR error, so these and digits are repaired in any known word. */
-const FREQUENT_MISREADINGS = ["uv", "hm"];
-
-/** With other letters, a short word is too often a real one: "CAMA" and "CANA", "GRAMADO" and the brand "GRANADO". */
+/** With a less frequent confusion, a short word is too often a real one: "CAMA" and "CANA", "GRAMADO" and the brand "GRANADO". */
 const MIN_LENGTH_PER_RARE_MISREADING = 5;
 const MIN_BRAND_LENGTH_PER_RARE_MISREADING = 8;
 
@@ -31,19 +20,9 @@ const MIN_WORD_LENGTH = 3;
 /** At least two letters, and no leading amount. */
 const WORD_PATTERN = /^(?!\d\d).*[a-z].*[a-z]/;
 
-const LETTERS_BY_DIGIT: Record<string, string> = {
-  0: "o",
-  1: "i",
-  5: "s",
-  8: "b",
-};
-
 /** Returns a key that is equal for words that differ only in confusable characters. */
 function getConfusionKey(word: string): string {
-  return Array.from(
-    word,
-    (character) => GROUP_BY_CHARACTER.get(character)?.[0] ?? character,
-  ).join("");
+  return foldConfusions(word.toUpperCase()).toLowerCase();
 }
 
 const KNOWN_WORDS = new Set([
@@ -65,8 +44,7 @@ function countRareMisreadings(word: string, knownWord: string): number {
   return [...word].filter(
     (character, index) =>
       character !== knownWord[index] &&
-      !/\d/.test(character) &&
-      !FREQUENT_MISREADINGS.includes(character + knownWord.charAt(index)),
+      !isFrequentConfusion(character, knownWord.charAt(index)),
   ).length;
 }
 
@@ -86,7 +64,7 @@ function isLikelyMisreading(word: string, knownWord: string): boolean {
 /** A digit between two letters is a misread letter even in an unknown word. */
 function replaceInnerDigits(word: string): string {
   return word.length > MIN_WORD_LENGTH && /^[a-z]+([0158][a-z]+)+$/.test(word)
-    ? word.replace(/\d/g, (digit) => LETTERS_BY_DIGIT[digit] ?? digit)
+    ? word.replace(/\d/g, getConfusionKey)
     : word;
 }
 

@@ -62,23 +62,6 @@ function resemblesField(token: FieldToken): boolean {
   );
 }
 
-function canBeTotal(token: FieldToken): boolean {
-  return (
-    token.isRowEnd &&
-    (token.decimalCount > 0 || (token.text.length >= 3 && !token.isAfterLetter))
-  );
-}
-
-/** A whole number after a times sign or a unit can have lost its separator. */
-function canBePrice(token: FieldToken): boolean {
-  const isAfterUnit = token.unit !== null && !token.isBeforeUnit;
-  return (
-    token.decimalCount > 0 ||
-    (token.isAfterTimesSign && token.text.length >= 2) ||
-    (isAfterUnit && /^[1-9]\d{2,3}$/.test(token.text))
-  );
-}
-
 /** Returns the numbers that can be the quantity: next to the price, or a tax code away from the total. */
 function listQuantityTokens(
   tokens: FieldToken[],
@@ -155,8 +138,11 @@ export function listFieldAssignments(
 ): FieldAssignment[] {
   const tokens = rows.flatMap(listFieldTokens);
   const assignments: FieldAssignment[] = [];
-  const totals = tokens.filter(canBeTotal).slice(0, MAX_TOKENS_PER_FIELD);
-  const prices = tokens.filter(canBePrice).slice(0, MAX_TOKENS_PER_FIELD);
+  const decimals = tokens.filter((token) => token.decimalCount > 0);
+  const totals = decimals
+    .filter((token) => token.isRowEnd)
+    .slice(0, MAX_TOKENS_PER_FIELD);
+  const prices = decimals.slice(0, MAX_TOKENS_PER_FIELD);
   for (const total of [...totals, null]) {
     for (const price of [...prices.filter((token) => token !== total), null]) {
       if (!total && !price) continue;

@@ -3,7 +3,6 @@ import { maxBy } from "es-toolkit";
 import { roundQuantity } from "../primitives";
 import { type ItemText, parseItemText } from "./item-text";
 import type { LineCandidate } from "./line-candidates";
-import { restoreDigits } from "./lookalikes";
 import type { ParsedItem } from "./parse-items";
 import { mergeRegions } from "./photo-region";
 import { readBarcode } from "./read-barcode";
@@ -25,14 +24,6 @@ function listItemTexts(item: ParsedItem, choice: LineCandidate): ItemText[] {
   });
 }
 
-/** A single letter among digits is a misread digit. */
-function formatCode(code: string): string {
-  return (/^\d+[A-Z]\d*$/.test(code) ? restoreDigits(code) : code).slice(
-    0,
-    MAX_CODE_LENGTH,
-  );
-}
-
 /** `confidence` is that of the amounts. */
 export function buildLine(
   item: ParsedItem,
@@ -52,7 +43,7 @@ export function buildLine(
   const printedUnit = choice.assignment.quantity?.unit ?? null;
   return {
     rawText: bestText?.description ?? "",
-    code: barcode ?? (codes[0] ? formatCode(codes[0].text) : null),
+    code: barcode ?? codes[0]?.text.slice(0, MAX_CODE_LENGTH) ?? null,
     barcode,
     qty,
     unit: getSaleUnit(printedUnit, qty),

@@ -78,7 +78,13 @@ function completeReading(
     ...reading,
     ...(reading.totalCents === null &&
       isTotalConsistent && { totalCents, adjustmentCents, hasMissingSection }),
-    storeName: reading.storeName ?? other.storeName,
+    // A pass that missed the address saw the header worse.
+    storeName:
+      (reading.address === null && other.address !== null
+        ? other.storeName
+        : null) ??
+      reading.storeName ??
+      other.storeName,
     address: reading.address ?? other.address,
     taxId: reading.taxId ?? other.taxId,
     accessKey:

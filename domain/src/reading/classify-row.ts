@@ -1,4 +1,4 @@
-import { countDigits } from "./lookalikes";
+import { countDigits } from "./confusions";
 import { cleanNumbers } from "./clean-numbers";
 import { isAmount, listNumberTokens } from "./number-tokens";
 import { findRowKind, isCodedDiscount, type RowKind } from "./row-kind";

@@ -16,14 +16,13 @@ const NAME_SCORE = 1.1;
 const LABEL_SCORE = 0.6;
 /** A grocer's receipt has a few lines of any type, so a type needs more than this to beat `other`. */
 const DEFAULT_SCORE = 0.25;
-/** Restaurants and general stores sell these too. */
-const COMMON_CATEGORIES: ProductCategory[] = [
-  "beverages",
-  "alcohol",
-  "household",
-  "personalCare",
-];
-const COMMON_CATEGORY_SCORE = 0.5;
+/** How strongly a category shows a grocer, where it is less than 1: other businesses sell these too. */
+const CATEGORY_SCORES: Partial<Record<ProductCategory, number>> = {
+  beverages: 0.5,
+  alcohol: 0.5,
+  personalCare: 0.5,
+  household: 0.2,
+};
 const MEDICINE_DOSE = /\d ?MC?G\b/;
 
 function containsWord(texts: string[], foldedWords: string[]): boolean {
@@ -42,14 +41,14 @@ function classifyLine(line: Line): { type: BusinessType; score: number } {
       containsWord([line.rawText], BUSINESS_WORDS[option].items),
   );
   if (type) return { type, score: 1 };
-  const category = parseDescription(line.rawText).kind?.category;
-  if (category === "pharmacy" || MEDICINE_DOSE.test(line.rawText))
+  const { kind, size } = parseDescription(line.rawText);
+  if (kind?.category === "pharmacy" || MEDICINE_DOSE.test(line.rawText))
     return { type: "pharmacy", score: 1 };
-  if (!category) return { type: "grocery", score: line.unit === "kg" ? 1 : 0 };
-  return {
-    type: "grocery",
-    score: COMMON_CATEGORIES.includes(category) ? COMMON_CATEGORY_SCORE : 1,
-  };
+  if (!kind) return { type: "grocery", score: line.unit === "kg" ? 1 : 0 };
+  // A shop's drink has a volume or a barcode.
+  if (kind.category === "beverages" && !size && !line.barcode)
+    return { type: "foodService", score: 1 };
+  return { type: "grocery", score: CATEGORY_SCORES[kind.category] ?? 1 };
 }
 
 /** Classifies the issuer by the trade in its name, the labels that its trade prints, and what it sold. */

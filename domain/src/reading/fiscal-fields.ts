@@ -7,7 +7,7 @@ import {
 } from "../fiscal/access-key";
 import { isValidCnpj } from "../fiscal/cnpj";
 import type { ClassifiedRow } from "./classify-row";
-import { countDigits, restoreDigits } from "./lookalikes";
+import { countDigits, restoreDigits } from "./confusions";
 import { repairDigits } from "./repair-digits";
 import {
   joinTexts,
@@ -35,7 +35,7 @@ function listKeySpellings(text: string): string[] {
 }
 
 /** Returns the rows that hold the access key or a part of it. */
-export function findKeyRows(rows: ClassifiedRow[]): ClassifiedRow[] {
+function findKeyRows(rows: ClassifiedRow[]): ClassifiedRow[] {
   return rows.filter(
     (row) =>
       !row.hasAmount &&

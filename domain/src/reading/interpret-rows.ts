@@ -4,7 +4,6 @@ import type { QrFields } from "../fiscal/qr-payload";
 import type { LocalDate } from "../primitives";
 import { buildLine } from "./build-line";
 import { classifyRow } from "./classify-row";
-import { listDoubtfulItemRows } from "./doubtful-rows";
 import { findFailReason } from "./fail-reason";
 import { findBusinessType } from "./find-business-type";
 import {
@@ -13,11 +12,7 @@ import {
   type SumCheck,
 } from "./line-confidence";
 import { parseItems } from "./parse-items";
-import {
-  isAccessKeyExpected,
-  listDoubtfulHeaderRows,
-  readHeader,
-} from "./read-header";
+import { isAccessKeyExpected, readHeader } from "./read-header";
 import type { ReadingResult } from "./receipt-reading";
 import { reconcileItems } from "./reconcile-items";
 import { removeNotes } from "./remove-notes";
@@ -34,8 +29,6 @@ export type Interpretation = {
   isSumConfirmed: boolean;
   /** A QR code would add the access key, or may add the total. */
   needsQrCode: boolean;
-  /** The rows for which another attempt at recognition could improve the result. */
-  doubtfulRows: TextRow[];
 };
 
 /** Turns the recognised rows of a whole receipt into a reading. No row about the buyer or the payment is in the result. */
@@ -56,7 +49,6 @@ export function interpretRows(
       isReconciled: false,
       isSumConfirmed: false,
       needsQrCode: false,
-      doubtfulRows: failReason === "unreadable" ? sections.itemRows : [],
     };
   }
 
@@ -111,12 +103,5 @@ export function interpretRows(
     needsQrCode:
       isAccessKeyExpected(sections) &&
       (header.accessKey === null || !isReconciled),
-    doubtfulRows: [
-      ...listDoubtfulHeaderRows(header, sections),
-      ...items.flatMap((item, index) =>
-        listDoubtfulItemRows(item, lines[index] ?? null, isSumConfirmed),
-      ),
-      ...(isSumConfirmed ? [] : totals.rows),
-    ],
   };
 }

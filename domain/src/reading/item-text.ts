@@ -1,5 +1,5 @@
 import type { FieldAssignment } from "./assign-fields";
-import { countDigits, restoreDigits, restoreLetters } from "./lookalikes";
+import { countDigits, restoreDigits, restoreLetters } from "./confusions";
 import { MAX_LINE_TEXT_LENGTH } from "./receipt-reading";
 import { respellWords } from "./respell-words";
 import {
@@ -29,6 +29,8 @@ const CODE_PATTERNS = [
   /^\W*\S{1,4} (\d{13,14})(?= [A-Z])/d,
   // 13 or 14 digits with stray spaces, where the last is not the first of the description.
   /^\W*((?:\d ?){12,13}\d)(?!\d|[A-Z]{1,2}\b)(?<! \d)/d,
+  // A code with a suffix: `1234567.0`.
+  /^\W*(\d{5,})\.\d /d,
   // A long code that may be joined to the description.
   /^\W*((?:\d ?){12}\d|\d{8,})(?![\dA-Z]{0,4}\d)/d,
   // A long code with misread digits, in two parts or in one.
@@ -42,8 +44,8 @@ const CODE_PATTERNS = [
 ];
 /** Digits and punctuation, and the letters that have lookalikes even in clear print. */
 const ALWAYS_DOUBTFUL_CHARACTERS = /[^A-Z]|[OUVMNH]/g;
-/** `F1 A` or `T18`. */
-const TAX_CODES = /(?: +(?:[FIN][1I]|T\d\d?))+(?: +[AT])? *$/;
+/** `F1 A` or `T18`. `T1` is a grade of rice or beans. */
+const TAX_CODES = /(?: +(?:[FIN][1I]|T\d\d))+(?: +[AT])? *$/;
 /** `(1234567)`, a second code after the description. */
 const EXTRA_CODES = /\( ?\d{6,} ?\)/g;
 /** The 6 of `5006` or `3956`. */

@@ -1,22 +1,12 @@
 import { distance } from "fastest-levenshtein";
 
-/** Characters that the recogniser confuses, each group folded to its first. */
-const CONFUSION_GROUPS = ["O0DQ", "I1LT", "UV", "NMH", "S5$", "G6", "B8"];
-const FOLDED_CHARACTERS = new Map(
-  CONFUSION_GROUPS.flatMap((group) =>
-    [...group].map((character) => [character, group[0]]),
-  ),
-);
+import { foldConfusions } from "./confusions";
+
 const CHARACTERS_PER_ERROR = 7;
 
 /** Drops spaces and punctuation, and folds confusable characters, so that `UALOR A PA6AR` equals `VALOR A PAGAR`. */
 export function foldText(text: string): string {
-  return text
-    .replace(/[^A-Z0-9$]/g, "")
-    .replace(
-      /./g,
-      (character) => FOLDED_CHARACTERS.get(character) ?? character,
-    );
+  return foldConfusions(text.replace(/[^A-Z0-9$]/g, ""));
 }
 
 function matchesAt(

@@ -18,7 +18,6 @@ const ODDS_WEIGHT = 0.6;
 const LOST_DIGIT_COST = 4.5;
 const LOST_SEPARATOR_COST = 1;
 const EXTRA_CHARACTER_COST = 4.5;
-const TRAILING_SYMBOL_COST = 0.7;
 /** The cost of a token that has nothing to do with the value. */
 const UNRELATED_TOKEN_COST = 8;
 const MAX_EDIT_COUNT = 2;
@@ -55,14 +54,7 @@ function computeEditCost(token: NumberToken, expected: string): number {
     costs.push((costs.at(-1) ?? 0) + getLostCost(character));
   for (const [tokenIndex, actual] of [...token.text].entries()) {
     const previousCosts = costs;
-    const isTrailingSymbol =
-      token.isRowEnd &&
-      token.decimalCount === 3 &&
-      tokenIndex === token.text.length - 1;
-    const extraCost = isTrailingSymbol
-      ? TRAILING_SYMBOL_COST
-      : EXTRA_CHARACTER_COST;
-    costs = [(previousCosts[0] ?? 0) + extraCost];
+    costs = [(previousCosts[0] ?? 0) + EXTRA_CHARACTER_COST];
     for (const [index, character] of [...expected].entries()) {
       costs.push(
         Math.min(
@@ -72,7 +64,7 @@ function computeEditCost(token: NumberToken, expected: string): number {
               character,
               token.probabilities[tokenIndex],
             ),
-          (previousCosts[index + 1] ?? 0) + extraCost,
+          (previousCosts[index + 1] ?? 0) + EXTRA_CHARACTER_COST,
           (costs[index] ?? 0) + getLostCost(character),
         ),
       );

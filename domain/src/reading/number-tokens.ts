@@ -53,10 +53,9 @@ export function listNumberTokens(row: RecognizedText): NumberToken[] {
     const isBeforeTimesSign =
       TIMES_SIGN_AFTER.test(textAfter) ||
       (index === 0 && TIMES_SIGN_BEFORE_DESCRIPTION.test(textAfter));
-    // No size has a leading zero, so `075G` is an amount that lost its separator.
-    const canBeSize = decimalCount < 2 && !/^0\d/.test(digits);
     const isRowEnd =
-      ROW_END.test(textAfter) && !(canBeSize && SIZE_AFTER.test(textAfter));
+      ROW_END.test(textAfter) &&
+      !(decimalCount < 2 && SIZE_AFTER.test(textAfter));
     return {
       text,
       probabilities: sliceText(row, index, end).probabilities,
@@ -80,12 +79,9 @@ export function listNumberTokens(row: RecognizedText): NumberToken[] {
   });
 }
 
-/** True for a number printed like money: two decimals, or three at the end of a row (a stray symbol). */
+/** True for a number printed like money. */
 export function isAmount(token: NumberToken): boolean {
-  return (
-    (token.decimalCount === 2 && !token.isSize) ||
-    (token.decimalCount === 3 && token.isRowEnd)
-  );
+  return token.decimalCount === 2 && !token.isSize;
 }
 
 /** True for a number with a unit or before a times sign. */
@@ -114,10 +110,5 @@ export function listPlausibleTokens(row: RecognizedText): NumberToken[] {
 
 /** Returns the amount that ends `row`, such as that of a total or a discount. */
 export function findLastAmount(row: RecognizedText): NumberToken | null {
-  const tokens = listPlausibleTokens(row);
-  return (
-    tokens.findLast(isAmount) ??
-    tokens.find((token) => token.isRowEnd && /^\d{3,6}$/.test(token.text)) ??
-    null
-  );
+  return listPlausibleTokens(row).findLast(isAmount) ?? null;
 }

@@ -25,19 +25,18 @@ type DateCandidate = {
   date: LocalDate;
   time: string | null;
   dayText: RecognizedText;
-  confidence: number;
   weight: number;
 };
 
 /** Matched without spaces. `/` is often read as 7 or 1, and a dotted date needs its full year, unlike a version number. */
 const DATE_PATTERN =
-  /(?<day>\d\d)(?:\/\d\d[/71.]|[71]\d\d\/|[.-]\d\d[.-](?=20\d\d))(?<year>20[1-9]\d|\d\d(?![:/]))(?:\D{0,6}(?<time>\d\d[:.]\d\d(?::\d\d)?))?/g;
+  /(?<day>\d\d)(?:\/\d\d[/71.,]|[71]\d\d\/|[.-]\d\d[.-](?=20\d\d))(?<year>20[1-9]\d|\d\d(?![:/]))(?:\D{0,6}(?<time>\d\d[:.]\d\d(?::\d\d)?))?/g;
 const DAY_AND_MONTH_LENGTH = "dd/MM/".length;
 const EXPIRY_LABEL = /VALID|VENC|\bATE\b|SORTEIO|CONSULTA:/;
 
 function listDateCandidates(attempt: RecognizedText): DateCandidate[] {
   if (EXPIRY_LABEL.test(attempt.text)) return [];
-  const compactText = removeMatches(attempt, / /g);
+  const compactText = removeMatches(attempt, / |,(?=\/)/g);
   return [
     ...compactText.text.replaceAll("O", "0").matchAll(DATE_PATTERN),
   ].flatMap((match) => {
@@ -58,19 +57,9 @@ function listDateCandidates(attempt: RecognizedText): DateCandidate[] {
     );
     const weight = confidence * (time ? 2 : 1) * (year.length === 4 ? 2 : 1);
     return date
-      ? [{ date, time, dayText: sliceText(dateText, 0, 2), confidence, weight }]
+      ? [{ date, time, dayText: sliceText(dateText, 0, 2), weight }]
       : [];
   });
-}
-
-/** Returns 0 unless `row` has a date with a time. */
-export function getDateConfidence(row: TextRow): number {
-  return Math.max(
-    0,
-    ...row.attempts
-      .flatMap(listDateCandidates)
-      .map(({ time, confidence }) => (time ? confidence : 0)),
-  );
 }
 
 /** The access key's month is protected by a check digit, so it corrects one misread digit. */

@@ -5,7 +5,7 @@ import {
   isBrazilianGtin,
   parseGlobalGtin,
 } from "../fiscal/gtin";
-import { restoreDigits } from "./lookalikes";
+import { restoreDigits } from "./confusions";
 import { repairDigits } from "./repair-digits";
 import {
   createCertainText,
@@ -19,7 +19,7 @@ const BRAZILIAN_PREFIX = "789";
 const MIN_FOREIGN_CONFIDENCE = 0.9;
 
 /** True for a code that is, or nearly is, a Brazilian GTIN-13. Scale codes, which start with 2, never are. */
-export function resemblesBrazilianGtin(code: string): boolean {
+function resemblesBrazilianGtin(code: string): boolean {
   const digits = restoreDigits(code).replace(/^0+/, "");
   return (
     Math.abs(digits.length - GTIN_13_LENGTH) <= 1 &&

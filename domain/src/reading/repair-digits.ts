@@ -1,6 +1,6 @@
 import { maxBy, sortBy, sumBy } from "es-toolkit";
 
-import { restoreDigits } from "./lookalikes";
+import { restoreDigits } from "./confusions";
 import type { CharacterProbabilities, RecognizedText } from "./text-row";
 
 type Spelling = { digits: string; probability: number };

@@ -24,7 +24,11 @@ const HEADER_FIELD =
   /C[NMH]P ?J|\d\d\/\d\d\/\d\d|\d\d:\d\d|\d{3}\/\d{4}|\d{3}\.\d{3}\.\d/;
 
 function isPricedItemRow(row: ClassifiedRow): boolean {
-  return row.kind === "other" && row.hasAmount && !HEADER_FIELD.test(row.text);
+  return (
+    row.kind === "other" &&
+    row.hasAmount &&
+    !HEADER_FIELD.test(row.text.replaceAll(". ", "."))
+  );
 }
 
 /** A running subtotal, or a wrapped description that reads like a total, has more items after it. */

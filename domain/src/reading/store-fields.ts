@@ -8,7 +8,7 @@ import { findTradeName } from "../stores/trade-names";
 import type { ClassifiedRow } from "./classify-row";
 import { respellHeaderWords } from "./header-words";
 import { defineKeywords, foldText } from "./keywords";
-import { countDigits, restoreLetters } from "./lookalikes";
+import { countDigits, restoreLetters } from "./confusions";
 import { getMeanConfidence } from "./text-row";
 
 const MAX_ADDRESS_ROW_COUNT = 3;
@@ -32,18 +32,18 @@ const LEGAL_FORM = /\b(L[TI][DO][AR]|S[./] ?A|EIRELI|EPP|ME|CIA|COMPANHIA)\b/;
 const STREET_TYPE =
   /(?:^|[,-] )\W*(RU[A8]|R|A[VUY]|A.ENIDA|ROD|RODOVIA|[EI]ST|ESTR|ESTRADA|TV|TRAV|TRAVESSA|PRACA|PCA|AL|ALAMEDA|LARGO|QUADRA|QD|SITIO|BR)[ .:]/;
 const STATE_AT_END =
-  /[-,/ ](?:A[CLMP]|BA|CE|DF|ES|GO|M[AGST]|P[ABEIR]|R[JNORS]|S[CEP]|TO)$/;
+  /[-,/] ?(?:A[CLMP]|BA|CE|DF|ES|GO|M[AGST]|P[ABEIR]|R[JNORS]|S[CEP]|TO)$/;
 const POSTAL_CODE = /\d\d\.?\d{3}-?\d{3}/;
-const STREET_NUMBER = /[A-Z]{3}[, ]+(N\W? ?)?\d{1,5}\b|\bS\/N\b/;
+const STREET_NUMBER = /[A-Z]{3}[, ]+(NO?\W? ?)?\d{1,5}\b|\bS\/N\b/;
 /** Registration numbers, phone numbers and labels, which share rows with the name and the address. */
 const OTHER_FIELDS = [
   /(C?[NMH]P ?J?\W*)?\w\w[. ]+\w{3}[. ]+\w{3} ?[/7.] ?\w{3} ?\w ?- ?\w\w|C[NMH]P ?J\W*[\d\W]*/g,
-  /(\b[I1TL]\.? ?[EFM]\b|INSC\w*\.?( EST\w*)?)[.: ]*(\d[\d. /-]{5,}|ISENTO)/g,
+  /(\b[I1TL]\.? ?[EFM]\b|\bE(?=:)|INSC\w*\.?( EST\w*)?)[.: ]*(\d[\d. /-]{5,}|ISENTO)/g,
   /\b(TEL\w*|F[O0]NE)\b.*|\(\d\d ?\) ?\d{4,5}-?\d{4}/g,
   /^\W*E[NMH]D(EREC[O0])? ?[.:]+|_/g,
 ];
 const TRANSACTION_FIELD =
-  /\d\d\/\d\d\/\d\d|\d\d:\d\d|\b(C[O0]{2}|PD[VU]|CAIXA|OPERADOR)\b|EX[TI]RA[TI][O0]|L[O0]JA[=:+-]|WWW|HTTP/;
+  /\d\d\/\d\d\/\d\d|\d\d:\d\d|\b(C[O0]{2}|PD[VU]|CAIXA|OPERADOR)\b|E.[TI]RA[TI][O0] N|L[O0]JA[^\w ]|WWW|HTTP/;
 
 /** Returns the header rows that are about the issuer: those before the title, the buyer and the items. */
 export function selectIssuerRows(headerRows: ClassifiedRow[]): ClassifiedRow[] {

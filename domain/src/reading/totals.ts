@@ -6,7 +6,6 @@ import type { RowKind } from "./row-kind";
 
 /** What the totals section and the QR code say. */
 export type Totals = {
-  rows: ClassifiedRow[];
   /** Every reading of a subtotal, a total or the amount payable. */
   printedCents: number[];
   /** The readings of the row that states the amount payable. */
@@ -94,7 +93,6 @@ export function parseTotals(
     .filter((row) => SUM_KINDS.includes(row.kind) || row.kind === "other")
     .flatMap(listAmounts);
   return {
-    rows: compact([...sumRows, paymentRow]),
     printedCents: uniq(
       compact([...printedAmounts.map(parseCents), qrTotalCents]),
     ),

@@ -1,6 +1,6 @@
 import type { City } from "../geography/area";
 import { findCepRegion } from "../geography/states";
-import { restoreDigits } from "../reading/lookalikes";
+import { restoreDigits } from "../reading/confusions";
 import { getEditSimilarity } from "../search/word-similarity";
 import { collapseWhitespace } from "../spelling";
 import { normalizeText } from "../text";

@@ -33,6 +33,7 @@ test.each([
   [["ARROZ BRANCO 5KG", "FEIJAO PRETO 1KG"], "grocery"],
   [["SERTRALINA 50MG", "SABONETE 85G"], "pharmacy"],
   [["BUFFET LIVRE", "REFRIGERANTE LATA"], "foodService"],
+  [["SUCO DE UVA", "REFRIGERANTE M"], "foodService"],
   [["GASOLINA COMUM"], "fuel"],
   [["CABO HDMI", "SUPORTE ARTICULADO"], "other"],
 ])(

@@ -26,7 +26,6 @@ function chooseAmong(
       isReconciled: false,
       isSumConfirmed: false,
       needsQrCode: false,
-      doubtfulRows: [],
     })),
   );
 }
