@@ -40,7 +40,7 @@ export function buildRecognizedText(printedText: string): RecognizedText {
 }
 
 export function buildRows(texts: string[]): TextRow[] {
-  return texts.map((text) => ({ attempts: [buildRecognizedText(text)] }));
+  return texts.map(buildRecognizedText);
 }
 
 /** Cuts `rows` into the rows of `photoCount` overlapping photos. */

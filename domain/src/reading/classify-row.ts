@@ -2,11 +2,10 @@ import { countDigits } from "./confusions";
 import { cleanNumbers } from "./clean-numbers";
 import { isAmount, listNumberTokens } from "./number-tokens";
 import { findRowKind, isCodedDiscount, type RowKind } from "./row-kind";
-import { getRowText, type RecognizedText, type TextRow } from "./text-row";
+import type { TextRow } from "./text-row";
 import { UNIT } from "./units";
 
 export type ClassifiedRow = TextRow & {
-  text: string;
   kind: RowKind;
   /** Begins with an item number and a code, or with a long code. */
   startsWithCode: boolean;
@@ -58,10 +57,8 @@ function beginsWithCode(text: string, hasAmount: boolean): boolean {
   );
 }
 
-function describeText(
-  attempt: RecognizedText,
-): Omit<ClassifiedRow, keyof TextRow> {
-  const cleanedText = cleanNumbers(attempt);
+export function classifyRow(row: TextRow): ClassifiedRow {
+  const cleanedText = cleanNumbers(row);
   const tokens = listNumberTokens(cleanedText);
   const amountCount = tokens.filter(isAmount).length;
   const hasProduct = tokens.some(
@@ -78,31 +75,14 @@ function describeText(
     ) ||
     hasShortenedTotal;
   const startsWithCode =
-    LABELLED_ITEM_START.test(attempt.text) ||
-    (!isCodedDiscount(attempt.text) &&
-      beginsWithCode(cleanedText.text, hasAmount));
+    LABELLED_ITEM_START.test(row.text) ||
+    (!isCodedDiscount(row.text) && beginsWithCode(cleanedText.text, hasAmount));
   return {
-    text: attempt.text,
-    kind: startsWithCode ? "other" : findRowKind(attempt.text, hasAmount),
+    ...row,
+    kind: startsWithCode ? "other" : findRowKind(row.text, hasAmount),
     startsWithCode,
     hasDescription: hasDescription(cleanedText.text),
     hasAmount,
     hasUnitPrice: hasProduct || amountCount > 1,
-  };
-}
-
-/** A keyword or an amount counts when any attempt has it. */
-export function classifyRow(row: TextRow): ClassifiedRow {
-  const descriptions = row.attempts.map(describeText);
-  return {
-    ...row,
-    text: getRowText(row),
-    kind: descriptions.find(({ kind }) => kind !== "other")?.kind ?? "other",
-    startsWithCode: descriptions.some(({ startsWithCode }) => startsWithCode),
-    hasDescription: descriptions.every(
-      (description) => description.hasDescription,
-    ),
-    hasAmount: descriptions.some(({ hasAmount }) => hasAmount),
-    hasUnitPrice: descriptions.some(({ hasUnitPrice }) => hasUnitPrice),
   };
 }

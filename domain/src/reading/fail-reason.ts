@@ -50,8 +50,7 @@ export function findFailReason(
     (row) => row.text.length > 3,
   );
   const isLegible =
-    meanBy(textRows, (row) => getMeanConfidence(row.attempts[0])) >=
-    MIN_LEGIBLE_CONFIDENCE;
+    meanBy(textRows, (row) => getMeanConfidence(row)) >= MIN_LEGIBLE_CONFIDENCE;
   // A key that passes its check digit was photographed sharply, whatever the QR code's modules were read as.
   if (
     header.accessKey !== null &&

@@ -52,14 +52,12 @@ function listKeyTexts(rows: ClassifiedRow[]): string[] {
       .slice(rowIndex + 1, rowIndex + MAX_KEY_ROW_COUNT)
       .map(({ text }) => text)
       .join("");
-    return row.attempts.flatMap(({ text }) => {
-      const characters = (text + continuation).replace(/[^A-Z\d]/g, "");
-      // The key can follow a label or a speck that was read as a digit.
-      const firstDigitIndex = Math.max(0, characters.search(/\d{4}/));
-      return uniq([0, firstDigitIndex, firstDigitIndex + 1]).flatMap((start) =>
-        listKeySpellings(characters.slice(start, start + ACCESS_KEY_LENGTH)),
-      );
-    });
+    const characters = (row.text + continuation).replace(/[^A-Z\d]/g, "");
+    // The key can follow a label or a speck that was read as a digit.
+    const firstDigitIndex = Math.max(0, characters.search(/\d{4}/));
+    return uniq([0, firstDigitIndex, firstDigitIndex + 1]).flatMap((start) =>
+      listKeySpellings(characters.slice(start, start + ACCESS_KEY_LENGTH)),
+    );
   });
 }
 
@@ -80,8 +78,8 @@ export function listKeyTaxIds(rows: ClassifiedRow[]): string[] {
 }
 
 /** Lists the runs of 14 characters that follow the label or are punctuated like a CNPJ. */
-function listCnpjTexts(attempt: RecognizedText): RecognizedText[] {
-  const compactText = removeMatches(attempt, / /g);
+function listCnpjTexts(row: RecognizedText): RecognizedText[] {
+  const compactText = removeMatches(row, / /g);
   return [...compactText.text.matchAll(CNPJ_PATTERN)].flatMap((match) => {
     const spans = [1, 2, 3, 5, 6]
       .map((group) => match.indices?.[group])
@@ -103,9 +101,7 @@ function listCnpjTexts(attempt: RecognizedText): RecognizedText[] {
 }
 
 export function hasCnpj(row: ClassifiedRow): boolean {
-  return (
-    listCnpjTexts(row.attempts[0]).length > 0 || /C[NMH]P ?J/.test(row.text)
-  );
+  return listCnpjTexts(row).length > 0 || /C[NMH]P ?J/.test(row.text);
 }
 
 /**
@@ -116,9 +112,7 @@ export function findTaxId(
   issuerRows: ClassifiedRow[],
   keySectionRows: ClassifiedRow[],
 ): string | null {
-  const cnpjTexts = issuerRows.flatMap((row) =>
-    row.attempts.flatMap(listCnpjTexts),
-  );
+  const cnpjTexts = issuerRows.flatMap(listCnpjTexts);
   const spellings = [
     ...cnpjTexts.flatMap(({ text }) => [restoreDigits(text), text]),
     ...listKeyTaxIds(keySectionRows),

@@ -16,7 +16,7 @@ export function interpretPhotos(
   today: LocalDate,
 ): Interpretation {
   const photoRows = photos
-    .map((rows) => rows.filter((row) => row.attempts[0].text !== ""))
+    .map((rows) => rows.filter((row) => row.text !== ""))
     .filter((rows) => rows.length > 0);
   const joinPointOptions = windowed(photoRows, 2).map(
     ([upperRows = [], lowerRows = []]) => listJoinPoints(upperRows, lowerRows),

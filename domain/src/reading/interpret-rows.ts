@@ -18,7 +18,7 @@ import { reconcileItems } from "./reconcile-items";
 import { removeNotes } from "./remove-notes";
 import { resolveTotal } from "./resolve-total";
 import { splitSections } from "./split-sections";
-import { getRowText, type TextRow } from "./text-row";
+import type { TextRow } from "./text-row";
 import { parseTotals } from "./totals";
 
 export type Interpretation = {
@@ -38,7 +38,7 @@ export function interpretRows(
   today: LocalDate,
 ): Interpretation {
   const sections = splitSections(
-    textRows.filter((row) => getRowText(row) !== "").map(classifyRow),
+    textRows.filter((row) => row.text !== "").map(classifyRow),
   );
   const header = readHeader(sections, qrFields, today);
   const parsedItems = parseItems(sections.itemRows);

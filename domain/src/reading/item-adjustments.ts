@@ -17,12 +17,9 @@ const ITEM_REFERENCE = /(?:[I1T]TE[MNH]\W*|^(?=\d{3} DESC))(\d{1,3})(?![\d.,])/;
 
 /** The row can also have the net total (`Desconto 1,99 8,90`) or the discount per unit (`2 X 0,50 1,00`). */
 function readDiscountCents(row: ClassifiedRow): number {
-  const amountLists = row.attempts.map((attempt) =>
-    listPlausibleTokens(attempt).filter(isAmount),
+  const amounts = listPlausibleTokens(row).filter(
+    (token) => isAmount(token) && !token.isAfterTimesSign,
   );
-  const amounts = (
-    amountLists.find((tokens) => tokens.length > 0) ?? []
-  ).filter((token) => !token.isAfterTimesSign);
   const negativeAmount = amounts.findLast((token) => token.isNegative);
   if (negativeAmount) return parseCents(negativeAmount);
   return amounts.length > 0 ? Math.min(...amounts.map(parseCents)) : 0;
@@ -30,13 +27,11 @@ function readDiscountCents(row: ClassifiedRow): number {
 
 /** Returns the latest of `blocks` that has the amount of `row`, or -1. */
 function findIndexByAmount(row: ClassifiedRow, blocks: ItemBlock[]): number {
-  const amountText = findLastAmount(row.attempts[0])?.text;
+  const amountText = findLastAmount(row)?.text;
   return blocks.findLastIndex(
     ({ rows }) =>
       amountText &&
-      rows.some(
-        ({ attempts }) => findLastAmount(attempts[0])?.text === amountText,
-      ),
+      rows.some((itemRow) => findLastAmount(itemRow)?.text === amountText),
   );
 }
 

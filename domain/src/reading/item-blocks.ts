@@ -17,7 +17,6 @@ export type ItemBlock = {
 
 const MIN_TEXT_CONFIDENCE = 0.7;
 const MAX_DESCRIPTION_ROW_COUNT = 3;
-const MIN_LAYOUT_SHARE = 0.6;
 /** Between a description and its amounts, such a row is another code of the same item. */
 const LONE_CODE = /^\W*\d+\W*$/;
 
@@ -29,12 +28,12 @@ function isItemText(row: ClassifiedRow): boolean {
     row.kind !== "consumer" &&
     row.kind !== "title" &&
     /\w.*\w/.test(row.text) &&
-    getMeanConfidence(row.attempts[0]) >= MIN_TEXT_CONFIDENCE
+    getMeanConfidence(row) >= MIN_TEXT_CONFIDENCE
   );
 }
 
 function getLastAmountCents(row: ClassifiedRow | undefined): number | null {
-  const token = row && findLastAmount(row.attempts[0]);
+  const token = row && findLastAmount(row);
   return token ? parseCents(token) : null;
 }
 
@@ -50,7 +49,7 @@ function isAdjustment(row: ClassifiedRow): boolean {
     !row.startsWithCode &&
     !row.hasUnitPrice &&
     row.hasAmount &&
-    findLastAmount(row.attempts[0])?.isNegative === true
+    findLastAmount(row)?.isNegative === true
   );
 }
 
@@ -72,9 +71,7 @@ function isQuantityOf(
   row: ClassifiedRow,
   totalRow: ClassifiedRow | undefined,
 ): boolean {
-  const [quantity, price, ...otherTokens] = listNumberTokens(
-    cleanNumbers(row.attempts[0]),
-  );
+  const [quantity, price, ...otherTokens] = listNumberTokens(cleanNumbers(row));
   if (
     row.hasDescription ||
     !quantity ||
@@ -118,26 +115,8 @@ function startsNewItem(
   );
 }
 
-/** Where the amounts have rows of their own, a word on such a row is a misread unit or label. */
-function ignoreSpuriousWords(rows: ClassifiedRow[]): ClassifiedRow[] {
-  const pricedRows = rows.filter((row) => row.hasUnitPrice);
-  if (
-    pricedRows.filter((row) => !row.hasDescription).length <
-    MIN_LAYOUT_SHARE * pricedRows.length
-  )
-    return rows;
-  return rows.map((row, index) => {
-    const followsText = rows[index - 1]?.hasAmount === false;
-    return row.hasUnitPrice && !row.startsWithCode && followsText
-      ? { ...row, hasDescription: false }
-      : row;
-  });
-}
-
 export function groupItemRows(itemRows: ClassifiedRow[]): ItemBlock[] {
-  const rows = ignoreSpuriousWords(
-    itemRows.filter((row) => isAdjustment(row) || isItemText(row)),
-  );
+  const rows = itemRows.filter((row) => isAdjustment(row) || isItemText(row));
   const blocks: ItemBlock[] = [];
   for (const [index, row] of rows.entries()) {
     const block = blocks.at(-1);

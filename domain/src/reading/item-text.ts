@@ -30,7 +30,7 @@ const CODE_PATTERNS = [
   // 13 or 14 digits with stray spaces, where the last is not the first of the description.
   /^\W*((?:\d ?){12,13}\d)(?!\d|[A-Z]{1,2}\b)(?<! \d)/d,
   // A code with a suffix: `1234567.0`.
-  /^\W*(\d{5,})\.\d /d,
+  /^\W*(\d{5,})[. ]0 /d,
   // A long code that may be joined to the description.
   /^\W*((?:\d ?){12}\d|\d{8,})(?![\dA-Z]{0,4}\d)/d,
   // A long code with misread digits, in two parts or in one.
@@ -42,7 +42,7 @@ const CODE_PATTERNS = [
   // A long code after the description.
   /(?<!\S)(\d{8,14})(?!\S)/d,
 ];
-/** Digits and punctuation, and the letters that have lookalikes even in clear print. */
+/** Digits and punctuation, and the letters that are confused even in clear print. */
 const ALWAYS_DOUBTFUL_CHARACTERS = /[^A-Z]|[OUVMNH]/g;
 /** `F1 A` or `T18`. `T1` is a grade of rice or beans. */
 const TAX_CODES = /(?: +(?:[FIN][1I]|T\d\d))+(?: +[AT])? *$/;
@@ -79,13 +79,13 @@ function removeRowAmounts(
 /** Returns the rows without the amounts, and without whatever follows them on a row. */
 function removeAmounts(
   rows: RecognizedText[],
-  assignment: FieldAssignment | null,
+  assignment: FieldAssignment,
 ): RecognizedText {
-  const tokens = assignment
-    ? [assignment.quantity, assignment.price, assignment.total].filter(
-        (token) => token !== null,
-      )
-    : [];
+  const tokens = [
+    assignment.quantity,
+    assignment.price,
+    assignment.total,
+  ].filter((token) => token !== null);
   const parts = rows.map((row, rowIndex) => {
     const rowTokens = tokens.filter((token) => token.rowIndex === rowIndex);
     if (rowTokens.length === 0)
@@ -137,7 +137,7 @@ function normalizeDescription(text: string, hasQuantity: boolean): string {
 /** Splits an item's cleaned rows into code and description. */
 export function parseItemText(
   rows: RecognizedText[],
-  assignment: FieldAssignment | null,
+  assignment: FieldAssignment,
   isNumbered: boolean,
 ): ItemText {
   const source = removeAmounts(rows, assignment);
@@ -151,6 +151,6 @@ export function parseItemText(
     code: code && countDigits(code.text) > 0 ? code : null,
     legibility:
       getMeanConfidence(removeMatches(source, ALWAYS_DOUBTFUL_CHARACTERS)) || 1,
-    description: normalizeDescription(remainder, Boolean(assignment?.quantity)),
+    description: normalizeDescription(remainder, assignment.quantity !== null),
   };
 }

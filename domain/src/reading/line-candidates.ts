@@ -1,4 +1,4 @@
-import { compact, meanBy, minBy, sortBy, uniqBy } from "es-toolkit";
+import { minBy, sortBy, uniqBy } from "es-toolkit";
 
 import type { FieldAssignment } from "./assign-fields";
 import {
@@ -11,18 +11,17 @@ import { getAmountCost, getQuantityCost } from "./misreading-cost";
 import { parseCents } from "./number-tokens";
 import { isWeightUnit } from "./units";
 
-/** What was read of an item's amounts: the assignments of each attempt, and its discount rows' sum. */
+/** What was read of an item's amounts: the assignments of its numbers, and its discount rows' sum. */
 export type AmountEvidence = {
-  attempts: FieldAssignment[][];
+  assignments: FieldAssignment[];
   discountCents: number;
 };
 
 /** Amounts that multiply correctly, with the cost of the misreadings that they imply. */
 export type LineCandidate = Amounts & {
   cost: number;
-  /** The assignment that fits best, and the attempt that it is from. */
+  /** The assignment that fits best. */
   assignment: FieldAssignment;
-  attemptIndex: number;
   /** A discount printed between the price and the total. */
   inlineDiscountCents: number;
   /** All three amounts were read as they are, so the multiplication confirms them. */
@@ -32,8 +31,6 @@ export type LineCandidate = Amounts & {
 const UNREAD_FACTOR_COST = 4;
 const UNEXPECTED_FRACTION_COST = 2;
 const NET_TOTAL_COST = 1;
-/** The cost in an attempt that read no amounts. */
-const UNREAD_LINE_COST = 12;
 const UNREAD_ASSIGNMENT: FieldAssignment = {
   quantity: null,
   price: null,
@@ -55,7 +52,6 @@ function fitAssignment(
   amounts: Amounts,
   assignment: FieldAssignment,
   evidence: AmountEvidence,
-  attemptIndex: number,
 ): LineCandidate {
   const { qty, unitPriceCents, lineTotalCents } = amounts;
   const { quantity, price, total } = assignment;
@@ -95,7 +91,6 @@ function fitAssignment(
       roundingCost +
       (isFractionUnexpected ? UNEXPECTED_FRACTION_COST : 0),
     assignment,
-    attemptIndex,
     inlineDiscountCents:
       totalFit.discountCents === evidence.discountCents
         ? 0
@@ -109,40 +104,19 @@ function fitAssignment(
   };
 }
 
-function fitAttempt(
+function findBestFit(
   amounts: Amounts,
   evidence: AmountEvidence,
-  attemptIndex: number,
 ): LineCandidate | null {
   let bestFit: LineCandidate | null = null;
-  for (const assignment of evidence.attempts[attemptIndex] ?? []) {
+  for (const assignment of evidence.assignments) {
     const bestCost: number = bestFit?.cost ?? Infinity;
     // The assignments are sorted by cost, so no later one can fit better.
     if (assignment.cost >= bestCost) break;
-    const fit = fitAssignment(amounts, assignment, evidence, attemptIndex);
+    const fit = fitAssignment(amounts, assignment, evidence);
     if (fit.cost < bestCost) bestFit = fit;
   }
   return bestFit;
-}
-
-/** The cost is the mean over the attempts, so one misreading does not outweigh two agreeing readings. */
-function evaluateAmounts(
-  amounts: Amounts,
-  evidence: AmountEvidence,
-): LineCandidate[] {
-  const fits = evidence.attempts.map((_, attemptIndex) =>
-    fitAttempt(amounts, evidence, attemptIndex),
-  );
-  const bestFit = minBy(compact(fits), ({ cost }) => cost);
-  if (!bestFit) return [];
-  return [
-    {
-      ...bestFit,
-      cost: meanBy(fits, (fit) =>
-        Math.min(fit?.cost ?? Infinity, bestFit.cost + UNREAD_LINE_COST),
-      ),
-    },
-  ];
 }
 
 function rankAmounts(
@@ -159,7 +133,7 @@ function rankAmounts(
       `${qty} ${unitPriceCents} ${lineTotalCents}`,
   );
   return sortBy(
-    distinctAmounts.flatMap((amounts) => evaluateAmounts(amounts, evidence)),
+    distinctAmounts.flatMap((amounts) => findBestFit(amounts, evidence) ?? []),
     ["cost"],
   );
 }
@@ -178,7 +152,7 @@ function listGrossTotals(
 
 /** Lists the readings of an item's amounts, the most likely first. */
 export function listLineCandidates(evidence: AmountEvidence): LineCandidate[] {
-  const assignments = evidence.attempts.flat();
+  const { assignments } = evidence;
   const rankFrom = (sources: FieldAssignment[]) =>
     rankAmounts(
       sources.flatMap((assignment) =>
@@ -193,9 +167,7 @@ export function listLineCandidates(evidence: AmountEvidence): LineCandidate[] {
   const usualCandidates = rankFrom(assignments.slice(0, 1));
   const [best] = usualCandidates;
   const isVerifiedAsRead =
-    evidence.attempts.length === 1 &&
-    best?.isVerified &&
-    best.assignment === assignments[0];
+    best?.isVerified && best.assignment === assignments[0];
   return isVerifiedAsRead ? usualCandidates : rankFrom(assignments);
 }
 
@@ -204,19 +176,19 @@ export function findCandidateWithTotal(
   evidence: AmountEvidence,
   lineTotalCents: number,
 ): LineCandidate | null {
-  const attempts =
-    evidence.attempts.flat().length > 0
-      ? evidence.attempts
-      : [[UNREAD_ASSIGNMENT]];
-  const amountsList = attempts
-    .flat()
-    .flatMap((assignment) => deriveAmounts(assignment, [lineTotalCents]));
+  const assignments =
+    evidence.assignments.length > 0
+      ? evidence.assignments
+      : [UNREAD_ASSIGNMENT];
+  const amountsList = assignments.flatMap((assignment) =>
+    deriveAmounts(assignment, [lineTotalCents]),
+  );
   return (
     rankAmounts(
       amountsList.filter(
         (amounts) => amounts.lineTotalCents === lineTotalCents,
       ),
-      { ...evidence, attempts },
+      { ...evidence, assignments },
     )[0] ?? null
   );
 }

@@ -2,7 +2,7 @@ import { meanBy, sortBy, windowed } from "es-toolkit";
 import { distance } from "fastest-levenshtein";
 
 import { foldText } from "./keywords";
-import { getRowText, type TextRow } from "./text-row";
+import type { TextRow } from "./text-row";
 
 /** Where to join two photos: the upper one's rows before `upperEnd`, then the lower one's from `lowerStart`. */
 type JoinPoint = { upperEnd: number; lowerStart: number };
@@ -19,7 +19,7 @@ const MAX_DIFFERENCE_SHARE = 0.2;
 const MAX_JOIN_POINT_COUNT = 8;
 
 function foldRow(row: TextRow): string {
-  return foldText(getRowText(row));
+  return foldText(row.text);
 }
 
 function scorePair(upperText: string, lowerText: string): number {

@@ -1,4 +1,4 @@
-import { range, sumBy, windowed } from "es-toolkit";
+import { sumBy, windowed } from "es-toolkit";
 
 import { listFieldAssignments } from "./assign-fields";
 import type { ClassifiedRow } from "./classify-row";
@@ -15,8 +15,7 @@ import { findLastAmount, parseCents } from "./number-tokens";
 import type { RecognizedText } from "./text-row";
 
 export type ParsedItem = ItemBlock & {
-  /** The cleaned rows of each attempt. */
-  attempts: RecognizedText[][];
+  cleanedRows: RecognizedText[];
   isNumbered: boolean;
   evidence: AmountEvidence;
   /** The most likely first. Empty when no amount was read. */
@@ -62,21 +61,14 @@ function parseItem(
   discountCents: number,
   isNumbered: boolean,
 ): ParsedItem {
-  const attemptCount = Math.max(
-    ...block.rows.map((row) => row.attempts.length),
-  );
-  const attempts = range(attemptCount).map((index) =>
-    block.rows.map((row) =>
-      cleanNumbers(row.attempts[index] ?? row.attempts[0]),
-    ),
-  );
+  const cleanedRows = block.rows.map(cleanNumbers);
   const evidence = {
-    attempts: attempts.map(listFieldAssignments),
+    assignments: listFieldAssignments(cleanedRows),
     discountCents,
   };
   return {
     ...block,
-    attempts,
+    cleanedRows,
     isNumbered,
     evidence,
     candidates: listLineCandidates(evidence),
@@ -89,7 +81,7 @@ export function parseItems(itemRows: ClassifiedRow[]): ParsedItems {
   const adjustments = resolveAdjustments(blocks, sequenceNumbers);
   const surcharges = itemRows
     .filter(({ kind }) => kind === "surcharge")
-    .map(({ attempts }) => findLastAmount(attempts[0]));
+    .map(findLastAmount);
   return {
     items: blocks.flatMap((block, index) => {
       const adjustment = adjustments[index];

@@ -8,7 +8,7 @@ import { parseItems } from "./parse-items";
 import { readHeader } from "./read-header";
 import { sumLineTotals } from "./reconcile-items";
 import { splitSections } from "./split-sections";
-import { getRowText, type TextRow } from "./text-row";
+import type { TextRow } from "./text-row";
 import { parseTotals } from "./totals";
 
 export type RecognizedPhoto = { rows: TextRow[]; qrFields: QrFields | null };
@@ -34,7 +34,7 @@ export function summarizePhoto(
   { rows: allRows, qrFields }: RecognizedPhoto,
   today: LocalDate,
 ): PhotoSummary {
-  const rows = allRows.filter((row) => getRowText(row) !== "");
+  const rows = allRows.filter((row) => row.text !== "");
   const sections = splitSections(rows.map(classifyRow));
   const header = readHeader(sections, qrFields, today);
   const { items, sequenceNumbers } = parseItems(sections.itemRows);

@@ -34,9 +34,9 @@ const DATE_PATTERN =
 const DAY_AND_MONTH_LENGTH = "dd/MM/".length;
 const EXPIRY_LABEL = /VALID|VENC|\bATE\b|SORTEIO|CONSULTA:/;
 
-function listDateCandidates(attempt: RecognizedText): DateCandidate[] {
-  if (EXPIRY_LABEL.test(attempt.text)) return [];
-  const compactText = removeMatches(attempt, / |,(?=\/)/g);
+function listDateCandidates(row: RecognizedText): DateCandidate[] {
+  if (EXPIRY_LABEL.test(row.text)) return [];
+  const compactText = removeMatches(row, / |,(?=\/)/g);
   return [
     ...compactText.text.replaceAll("O", "0").matchAll(DATE_PATTERN),
   ].flatMap((match) => {
@@ -102,7 +102,7 @@ export function findPurchaseTime(
   // Fernando de Noronha is an hour ahead of Brasília.
   const latestDate = addLocalDays(today, 1);
   const candidates = rows
-    .flatMap((row) => row.attempts.flatMap(listDateCandidates))
+    .flatMap(listDateCandidates)
     .map((candidate) =>
       correctFutureDay(
         keyMonth ? correctMonth(candidate, keyMonth) : candidate,

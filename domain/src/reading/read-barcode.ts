@@ -51,13 +51,7 @@ function repairBrazilianGtin(code: RecognizedText): string | null {
   );
 }
 
-/** Returns the global GTIN that the attempts at an item's code agree on, or null. */
-export function readBarcode(codes: RecognizedText[]): string | null {
-  for (const readCode of [readUnrepaired, repairBrazilianGtin]) {
-    const [gtin, ...otherGtins] = new Set(
-      codes.map(readCode).filter((result) => result !== null),
-    );
-    if (gtin) return otherGtins.length === 0 ? gtin : null;
-  }
-  return null;
+/** Returns the global GTIN that an item's `code` is, or null. */
+export function readBarcode(code: RecognizedText): string | null {
+  return readUnrepaired(code) ?? repairBrazilianGtin(code);
 }

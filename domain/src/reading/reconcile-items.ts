@@ -98,7 +98,7 @@ function listSingleItemRepairs(
     if (best?.isVerified || unpricedCount > (best ? 0 : 1)) return [];
     // Numbers that gave no reading, such as `000`, are no evidence against any total.
     const candidate = findCandidateWithTotal(
-      best ? evidence : { ...evidence, attempts: [] },
+      best ? evidence : { ...evidence, assignments: [] },
       (best?.lineTotalCents ?? 0) + sumChange,
     );
     return candidate
@@ -182,11 +182,11 @@ export function reconcileItems(
   if (!repair || repair.cost > MAX_REPAIR_COST) {
     const discountCents = sumDiscounts(items, choices);
     const sumCents = sumLineTotals(choices);
-    const paidCents = totals.paymentTokens.map(parseCents);
+    const paidCents = totals.paymentToken && parseCents(totals.paymentToken);
     return {
       ...unrepaired,
-      isReconciled: listAdjustments(totals, discountCents).some((adjustment) =>
-        paidCents.includes(sumCents + adjustment),
+      isReconciled: listAdjustments(totals, discountCents).some(
+        (adjustment) => paidCents === sumCents + adjustment,
       ),
     };
   }

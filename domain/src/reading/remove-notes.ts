@@ -23,15 +23,11 @@ export function removeNotes(
   totals: Totals,
 ): ParsedItems {
   const { items } = parsedItems;
-  const noteAttempts = new Set(
-    items
-      .filter(resemblesNote)
-      .flatMap(({ rows }) => rows.map((row) => row.attempts)),
+  const noteRows = new Set(
+    items.filter(resemblesNote).flatMap(({ rows }) => rows),
   );
-  if (noteAttempts.size === 0) return parsedItems;
-  const remainder = parseItems(
-    itemRows.filter((row) => !noteAttempts.has(row.attempts)),
-  );
+  if (noteRows.size === 0) return parsedItems;
+  const remainder = parseItems(itemRows.filter((row) => !noteRows.has(row)));
   return remainder.items.length > 0 && isExactSum(remainder.items, totals)
     ? remainder
     : parsedItems;

@@ -1,4 +1,4 @@
-import { meanBy, minBy } from "es-toolkit";
+import { compact, minBy } from "es-toolkit";
 
 import { getAmountCost } from "./misreading-cost";
 import { type NumberToken, parseCents } from "./number-tokens";
@@ -28,8 +28,8 @@ const MAX_CORRECTION_COST = 2;
 const MIN_LEGIBLE_CONFIDENCE = 0.75;
 const MAX_MISREAD_SHARE = 0.15;
 
-function getMeanCost(tokens: NumberToken[], cents: number): number {
-  return meanBy(tokens, (token) => getAmountCost(token, cents)) || 0;
+function getTokenCost(token: NumberToken | null, cents: number): number {
+  return token ? getAmountCost(token, cents) : 0;
 }
 
 /** Chooses the amount payable among its readings and `expectedCents`, the values that the lines lead to. An illegible total is null. */
@@ -38,20 +38,20 @@ function choosePayableCents(
   expectedCents: number[],
   disagreementCost: number,
 ): number | null {
-  const { payableTokens, paymentTokens, impliedPayableCents, qrTotalCents } =
+  const { payableToken, paymentToken, impliedPayableCents, qrTotalCents } =
     totals;
   if (qrTotalCents !== null) return qrTotalCents;
   if (impliedPayableCents !== null) return impliedPayableCents;
-  const tokens = [...payableTokens, ...paymentTokens];
-  if (payableTokens.length === 0)
+  const tokens = compact([payableToken, paymentToken]);
+  if (!payableToken)
     return (
       [...tokens.map(parseCents), ...totals.printedCents].find((cents) =>
         expectedCents.includes(cents),
       ) ?? null
     );
   const getCost = (cents: number) =>
-    getMeanCost(payableTokens, cents) +
-    PAYMENT_WEIGHT * getMeanCost(paymentTokens, cents) +
+    getTokenCost(payableToken, cents) +
+    PAYMENT_WEIGHT * getTokenCost(paymentToken, cents) +
     (expectedCents.includes(cents) ? 0 : disagreementCost);
   const legibleCents = tokens
     .filter((token) => getMeanConfidence(token) >= MIN_LEGIBLE_CONFIDENCE)

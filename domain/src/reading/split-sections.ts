@@ -36,9 +36,7 @@ function isTotalsStart(rows: ClassifiedRow[], index: number): boolean {
   const [row, ...nextRows] = rows.slice(index, index + MAX_ITEM_ROW_COUNT);
   if (!row || !FOOTER_KINDS.includes(row.kind)) return false;
   const isLoyaltyDiscount =
-    row.kind === "consumer" &&
-    row.hasAmount &&
-    findLastAmount(row.attempts[0])?.isNegative;
+    row.kind === "consumer" && row.hasAmount && findLastAmount(row)?.isNegative;
   const isItemStart = (next: ClassifiedRow) =>
     (next.startsWithCode && next.hasDescription) ||
     (!row.hasAmount && next.kind === "other" && next.hasUnitPrice);

@@ -61,7 +61,7 @@ export function selectIssuerRows(headerRows: ClassifiedRow[]): ClassifiedRow[] {
 }
 
 function cleanText(row: ClassifiedRow): string {
-  if (getMeanConfidence(row.attempts[0]) < MIN_CONFIDENCE) return "";
+  if (getMeanConfidence(row) < MIN_CONFIDENCE) return "";
   const text = OTHER_FIELDS.reduce(
     (result, pattern) => result.replace(pattern, " "),
     row.text,

@@ -1,27 +1,21 @@
-import { meanBy, sumBy } from "es-toolkit";
+import { meanBy } from "es-toolkit";
 
 import type { PhotoRegion } from "./photo-region";
 
 /** The probability of each character that the recogniser considered at one position. */
 export type CharacterProbabilities = Readonly<Record<string, number>>;
 
-/** One attempt at recognising a row. `probabilities` has an entry for each character of `text`. */
+/** `probabilities` has an entry for each character of `text`. */
 export type RecognizedText = {
   text: string;
   probabilities: CharacterProbabilities[];
 };
 
-/** A printed row, with every attempt at recognising it, the most confident first. */
-export type TextRow = {
-  attempts: [RecognizedText, ...RecognizedText[]];
-  region?: PhotoRegion;
-};
+/** A printed row. */
+export type TextRow = RecognizedText & { region?: PhotoRegion };
 
 /** Separates parts of a row that are printed far apart, such as columns. */
 export const COLUMN_GAP = "  ";
-
-/** A character below this counts against its attempt. */
-const MIN_USEFUL_CONFIDENCE = 0.7;
 
 export function createCertainText(text: string): RecognizedText {
   return {
@@ -70,23 +64,6 @@ export function getMeanConfidence(recognizedText: RecognizedText): number {
       listCharacterConfidences(recognizedText),
       (confidence) => confidence,
     ) || 0
-  );
-}
-
-export function getRowText(row: TextRow): string {
-  return row.attempts[0].text;
-}
-
-/** Adds `attempt` to `row`, in place. A confident attempt that lost part of the row ranks low. */
-export function addAttempt(row: TextRow, attempt: RecognizedText): void {
-  const scoreAttempt = (text: RecognizedText) =>
-    sumBy(
-      listCharacterConfidences(text),
-      (confidence) => confidence - MIN_USEFUL_CONFIDENCE,
-    );
-  row.attempts.push(attempt);
-  row.attempts.sort(
-    (first, second) => scoreAttempt(second) - scoreAttempt(first),
   );
 }
 

@@ -6,11 +6,10 @@ import type { RowKind } from "./row-kind";
 
 /** What the totals section and the QR code say. */
 export type Totals = {
-  /** Every reading of a subtotal, a total or the amount payable. */
+  /** The subtotal, the total and the amount payable. */
   printedCents: number[];
-  /** The readings of the row that states the amount payable. */
-  payableTokens: NumberToken[];
-  paymentTokens: NumberToken[];
+  payableToken: NumberToken | null;
+  paymentToken: NumberToken | null;
   /** The total minus the discounts after it, on a receipt that does not print the result. */
   impliedPayableCents: number | null;
   qrTotalCents: number | null;
@@ -22,16 +21,12 @@ export type Totals = {
 const MAX_TOTALS_ROW_COUNT = 10;
 const SUM_KINDS: RowKind[] = ["subtotal", "total", "payable"];
 
-function listAmounts(row: ClassifiedRow | undefined): NumberToken[] {
-  return (row?.attempts ?? [])
-    .map(findLastAmount)
-    .filter((token) => token !== null);
+function listCents(rows: ClassifiedRow[]): number[] {
+  return compact(rows.map(findLastAmount)).map(parseCents);
 }
 
 function sumAmounts(rows: ClassifiedRow[], kind: RowKind): number {
-  const amounts = rows
-    .filter((row) => row.kind === kind)
-    .flatMap((row) => listAmounts(row).slice(0, 1).map(parseCents));
+  const amounts = listCents(rows.filter((row) => row.kind === kind));
   // `Desconto` and `Total de descontos` can state the same amount.
   return sumBy(uniq(amounts), (cents) => cents);
 }
@@ -73,7 +68,7 @@ export function parseTotals(
     footerRows.slice(0, MAX_TOTALS_ROW_COUNT),
   );
   const sumRows = selectSumRows(sectionRows);
-  const pricedRows = sumRows.filter((row) => listAmounts(row).length > 0);
+  const pricedRows = sumRows.filter((row) => findLastAmount(row) !== null);
   const paymentRow = sectionRows.find(
     (row) => row.kind === "payment" && row.hasAmount,
   );
@@ -86,18 +81,18 @@ export function parseTotals(
       : [];
   const laterAdjustmentCents =
     sumAmounts(laterRows, "surcharge") - sumAmounts(laterRows, "discount");
-  const [finalAmount] = listAmounts(finalRow);
-  const isImplied = finalAmount !== undefined && laterAdjustmentCents !== 0;
+  const finalAmount = finalRow ? findLastAmount(finalRow) : null;
+  const isImplied = finalAmount !== null && laterAdjustmentCents !== 0;
   // A row whose label was misread can still be a total.
-  const printedAmounts = pricedRows
-    .filter((row) => SUM_KINDS.includes(row.kind) || row.kind === "other")
-    .flatMap(listAmounts);
-  return {
-    printedCents: uniq(
-      compact([...printedAmounts.map(parseCents), qrTotalCents]),
+  const printedCents = listCents(
+    pricedRows.filter(
+      (row) => SUM_KINDS.includes(row.kind) || row.kind === "other",
     ),
-    payableTokens: isImplied ? [] : listAmounts(finalRow),
-    paymentTokens: listAmounts(paymentRow),
+  );
+  return {
+    printedCents: uniq(compact([...printedCents, qrTotalCents])),
+    payableToken: isImplied ? null : finalAmount,
+    paymentToken: paymentRow ? findLastAmount(paymentRow) : null,
     impliedPayableCents: isImplied
       ? Math.max(0, parseCents(finalAmount) + laterAdjustmentCents)
       : null,

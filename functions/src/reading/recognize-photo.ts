@@ -41,7 +41,7 @@ export async function recognizePhoto(
   const rows: TextRow[] = [];
   for (const boxRow of page.rows)
     rows.push({
-      attempts: [await recognizeRow(page, boxRow, settings)],
+      ...(await recognizeRow(page, boxRow, settings)),
       region: getRowRegion(page.view, boxRow, imageIndex),
     });
   return rows;
