@@ -16,6 +16,7 @@ import { loadCatalogIndex } from "../products/load-catalog";
 import { listStoresInCells } from "../stores/store-cells";
 import { encodeWithinBytes } from "./bounded-json";
 import { decodeLatestPrice } from "./cell-entries";
+import { signalPriceChange } from "./cell-revisions";
 import {
   getCellSummaryCollection,
   type LevelEntry,
@@ -150,5 +151,9 @@ export async function refreshCellSummaries(
     .orderBy("refreshAt")
     .limit(MAX_REFRESHED_CELL_COUNT)
     .get();
-  for (const { id } of docs) await refreshCellSummary(services, id);
+  for (const { id } of docs) {
+    await refreshCellSummary(services, id);
+    const stores = await listStoresInCells(services.firestore, [id]);
+    await signalPriceChange(services.firestore, stores);
+  }
 }
