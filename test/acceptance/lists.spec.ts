@@ -167,8 +167,8 @@ test("feature: two stores split a list when each is cheaper for one item", async
   await pressButton(page, /At 2 stores: R\$\s49\.00.*R\$\s6\.00 less/);
 
   await expect(page.getByRole("heading", { name: /^Buy at/ })).toHaveText([
-    "Buy at Mercado Vila Nova",
-    "Buy at Atacado Sul",
+    "Buy at Mercado Vila Nova (Centro)",
+    "Buy at Atacado Sul (Centro)",
   ]);
   await expect(getButton(page, /Café Solúvel.*15\.00/)).toBeVisible();
   await expect(getButton(page, /Azeite de Oliva.*34\.00/)).toBeVisible();
