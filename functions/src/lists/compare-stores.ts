@@ -8,15 +8,15 @@ import type { comparisonOperations } from "@notinha/domain/lists/comparison-oper
 import type { OperationHandler } from "../core/feature";
 import {
   listCurrentLines,
-  readListPrices,
+  readUserListPrices,
   selectEstimatePrices,
 } from "./list-prices";
 
 export const compareStores: OperationHandler<
   typeof comparisonOperations.compareStores
-> = async (services, _user, input) => {
+> = async (services, user, input) => {
   const { items, area, pageIndex } = input;
-  const prices = await readListPrices(services, items, area);
+  const prices = await readUserListPrices(services, user.id, items, area);
   const current = compareCarts(
     listCurrentLines(prices, prices.stores, area),
     items.length,

@@ -20,7 +20,7 @@ import { requireStore } from "../stores/find-store";
 import {
   listCurrentLines,
   type ListPrices,
-  readListPrices,
+  readUserListPrices,
   selectEstimatePrices,
 } from "./list-prices";
 
@@ -48,11 +48,11 @@ function listEstimatedLines(
 /** Reads the whole area, so that its totals equal those of `compareStores`. */
 export const getCartBreakdown: Handlers["getCartBreakdown"] = async (
   services,
-  _user,
+  user,
   input,
 ) => {
   const { items, area, storeIds, view } = input;
-  const shared = await readListPrices(services, items, area);
+  const shared = await readUserListPrices(services, user.id, items, area);
   const prices =
     view === "current" ? shared : selectEstimatePrices(shared, input);
   const stores = uniq(storeIds).map((id) => requireAreaStore(prices, id));
@@ -66,13 +66,14 @@ export const getCartBreakdown: Handlers["getCartBreakdown"] = async (
 /** A store outside `area` is estimated from the prices around it. */
 export const getStoreCart: Handlers["getStoreCart"] = async (
   services,
-  _user,
+  user,
   { items, area, storeId },
 ) => {
   const store = await requireStore(services.firestore, storeId);
   const { lat, lng, cityId } = store;
-  const prices = await readListPrices(
+  const prices = await readUserListPrices(
     services,
+    user.id,
     items,
     isStoreInArea(store, area) ? area : { ...area, lat, lng, cityId },
   );

@@ -25,6 +25,7 @@ import {
 import { readFittedLevels } from "../prices/cell-summaries";
 import { type ProductPrices, readKindPrices } from "../prices/kind-prices";
 import { getProducts } from "../products/get-products";
+import { loadOwnNames } from "../stores/name-proposals";
 
 /** Everything that a list's comparison reads. `stores` are nearest first. */
 export type ListPrices = EstimateInput<AreaStore>;
@@ -93,6 +94,20 @@ export async function readListPrices(
       ? storedLevels
       : fitOptionLevels(optionsByItem.flat(), stores, today);
   return { optionsByItem, stores, levels, today };
+}
+
+/** `readListPrices`, with the store names that `userId` typed. */
+export async function readUserListPrices(
+  services: FunctionServices,
+  userId: string,
+  items: ComparisonItem[],
+  area: Area,
+): Promise<ListPrices> {
+  const [prices, applyOwnName] = await Promise.all([
+    readListPrices(services, items, area),
+    loadOwnNames(services.firestore, userId),
+  ]);
+  return { ...prices, stores: prices.stores.map(applyOwnName) };
 }
 
 function countPricedItems({ optionsByItem, today }: ListPrices): number {
