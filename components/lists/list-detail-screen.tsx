@@ -3,7 +3,7 @@ import type {
   ShoppingList,
 } from "@notinha/domain/lists/shopping-list";
 import { useLocalSearchParams, useRouter } from "expo-router";
-import { type ReactNode, useCallback } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -69,9 +69,8 @@ function ListActions({ list }: { list: ShoppingList }): ReactNode {
 
 function ListDetail({ list }: { list: ShoppingList }): ReactNode {
   const { t } = useTranslation(["lists", "common"]);
-  const router = useRouter();
   const entry = useItemEntry();
-  const { sections, toggleItem } = useChecklist(list);
+  const { sections, toggleItem, editItem } = useChecklist(list);
   const prices = useLowestPrices(list);
   const getPriceCaption = usePriceCaption(prices);
   const unsentItemIds = useUnsentItemIds(list.id);
@@ -80,12 +79,6 @@ function ListDetail({ list }: { list: ShoppingList }): ReactNode {
   const hasItems = list.items.length > 0;
   useAndroidBackAction(entry.isActive, entry.finishEntry);
   useProductSync(list);
-
-  const editItem = useCallback(
-    ({ id: itemId }: ListItem) =>
-      router.push({ pathname: "/list-item", params: { listId, itemId } }),
-    [listId, router],
-  );
 
   function renderItem(item: ListItem): ReactNode {
     return (

@@ -1,16 +1,18 @@
 import type { ShoppingList } from "@notinha/domain/lists/shopping-list";
 import { sumBy } from "es-toolkit";
+import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { Button } from "@/components/ui/button";
+import { IconButton } from "@/components/ui/icon-button";
 import { Price } from "@/components/ui/price";
 import { Text } from "@/components/ui/text";
 import type { LowestPrices } from "@/hooks/lists/use-lowest-prices";
+import { usePremiumAction } from "@/hooks/premium/use-premium-action";
 import { useIsLayoutNarrow } from "@/hooks/ui/use-is-layout-narrow";
 import { SPACING } from "@/libs/theme/tokens";
-
-import { CompareButton } from "./compare-button";
 
 export function ListFooter({
   list,
@@ -20,6 +22,8 @@ export function ListFooter({
   prices: LowestPrices;
 }): ReactNode {
   const { t } = useTranslation("lists");
+  const router = useRouter();
+  const runWithPremium = usePremiumAction();
   const isNarrow = useIsLayoutNarrow();
   const itemCount = list.items.length;
   const estimates = list.items.flatMap(
@@ -42,15 +46,28 @@ export function ListFooter({
           />
         )}
       </View>
-      <View style={!isNarrow && styles.action}>
-        <CompareButton listId={list.id} />
+      <View style={[styles.inline, !isNarrow && styles.flexible]}>
+        <IconButton
+          size="large"
+          icon="cart-outline"
+          color="primary"
+          label={t("shopping.start")}
+          onPress={() => router.push(`/shop/${list.id}`)}
+        />
+        <Button
+          label={t("detail.compare")}
+          style={styles.flexible}
+          onPress={() =>
+            runWithPremium(() => router.push(`/comparison/${list.id}`))
+          }
+        />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  inline: { flexDirection: "row", alignItems: "center", gap: SPACING.lg },
+  inline: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
   stacked: { gap: SPACING.xs },
-  action: { flex: 1 },
+  flexible: { flex: 1 },
 });

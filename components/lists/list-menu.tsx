@@ -52,6 +52,11 @@ export function ListMenu({
       onPress: () => router.push(`/list-members?listId=${list.id}`),
     },
     list.items.length > 0 && {
+      label: t("shopping.start"),
+      icon: "cart-outline",
+      onPress: () => router.push(`/shop/${list.id}`),
+    },
+    list.items.length > 0 && {
       label: t("menu.copyAsText"),
       icon: "content-copy",
       onPress: () => shareText(formatListText(list)).catch(showError),

@@ -21,6 +21,7 @@ import { CardStrip } from "./card-strip";
 import { LineCaption } from "./line-caption";
 import { PhotoButton } from "./photo-viewer";
 import { PinChip, ReceiptStoreRow } from "./store-rows";
+import { ClearBoughtOffer } from "../lists/clear-bought-offer";
 import { RewardCelebration } from "../premium/reward-celebration";
 import { PriceChangesSection } from "../purchases/price-changes-section";
 import { ReceiptSavingsSection } from "../spending/receipt-savings-section";
@@ -160,6 +161,9 @@ export function PublishedReceiptScreen({
         <>
           {actions.wasPublishRequested && <ThanksBanner receipt={receipt} />}
           {actions.isRewardEarned && <RewardCelebration />}
+          {actions.wasPublishRequested && (
+            <ClearBoughtOffer lines={detail.lines} />
+          )}
           <SummaryCard content={content} />
           <PriceChangesSection receiptId={receipt.id} />
           <ReceiptSavingsSection receipt={receipt} />

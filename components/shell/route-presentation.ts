@@ -10,7 +10,6 @@ const SHEET_HEIGHT_RATIOS: Record<string, number> = {
   "(sheets)/report-price": 0.8,
   "(sheets)/report-name": 0.8,
   "(sheets)/receipt-date": 0.8,
-  "(sheets)/list-item": 0.75,
   "(sheets)/list-members": 0.75,
   "(sheets)/add-to-list": 0.85,
   "(sheets)/language": 0.45,
@@ -18,7 +17,7 @@ const SHEET_HEIGHT_RATIOS: Record<string, number> = {
 };
 
 /** Android lifts a short sheet for the keyboard, and the sheet's footer would rise a second time. */
-const SHORT_SHEETS_WITH_FIELDS = ["(sheets)/list-item", "(sheets)/add-to-list"];
+const SHORT_SHEETS_WITH_FIELDS = ["(sheets)/add-to-list"];
 
 export function getPresentation(
   routeName: string,

@@ -7,6 +7,7 @@ import { productScenarios } from "./products";
 import { purchaseScenarios } from "./purchases";
 import { receiptScenarios } from "./receipts";
 import { shelfPriceScenarios } from "./shelf-price";
+import { shoppingScenarios } from "./shopping";
 
 export const scenarios = {
   ...receiptScenarios,
@@ -15,6 +16,7 @@ export const scenarios = {
   ...priceScenarios,
   ...shelfPriceScenarios,
   ...listScenarios,
+  ...shoppingScenarios,
   ...comparisonScenarios,
   ...premiumScenarios,
   ...moderationScenarios,

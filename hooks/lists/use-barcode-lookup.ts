@@ -1,4 +1,4 @@
-import type { ComparableSubject } from "@notinha/domain/lists/list-item";
+import type { ProductSubject } from "@notinha/domain/lists/list-item";
 import { useTranslation } from "react-i18next";
 import { toast } from "sonner-native";
 
@@ -7,9 +7,10 @@ import { useArea } from "../accounts/use-user";
 import { useErrorToast } from "../ui/use-error-message";
 
 /** Calls `onFound` with the scanned product, or says why there is none. */
-export function useBarcodeLookup(
-  onFound: (subject: ComparableSubject) => void,
-): { lookUpBarcode: (barcode: string) => void; isLoading: boolean } {
+export function useBarcodeLookup(onFound: (subject: ProductSubject) => void): {
+  lookUpBarcode: (barcode: string) => void;
+  isLoading: boolean;
+} {
   const { t } = useTranslation("lists");
   const area = useArea();
   const showError = useErrorToast();
@@ -22,10 +23,10 @@ export function useBarcodeLookup(
         { query: barcode, area },
         {
           onSuccess({ suggestions }) {
-            const match = suggestions.find(
-              ({ subject }) => subject.type === "product",
-            );
-            if (match) onFound(match.subject);
+            const match = suggestions
+              .map(({ subject }) => subject)
+              .find((subject) => subject.type === "product");
+            if (match) onFound(match);
             else toast(t("detail.barcodeUnknown"));
           },
           onError: showError,

@@ -3,6 +3,7 @@ import type {
   ListItem,
   ShoppingList,
 } from "@notinha/domain/lists/shopping-list";
+import { useRouter } from "expo-router";
 import { useCallback, useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -16,11 +17,13 @@ const ROW_MOVE_DELAY_MS = 700;
 type Checklist = {
   sections: { key: string; title: string; items: ListItem[] }[];
   toggleItem: (item: ListItem) => void;
+  editItem: (item: ListItem) => void;
 };
 
 /** A checked row stays in its section until the taps pause, so that a double tap neither hits the next row nor unchecks it. */
 export function useChecklist({ id: listId, items }: ShoppingList): Checklist {
   const { t } = useTranslation("lists");
+  const router = useRouter();
   const { setItemsChecked } = useItemActions();
   const [checksBeforeTaps, setChecksBeforeTaps] = useState<Record<
     string,
@@ -48,12 +51,19 @@ export function useChecklist({ id: listId, items }: ShoppingList): Checklist {
     [listId, setItemsChecked],
   );
 
+  const editItem = useCallback(
+    ({ id: itemId }: ListItem) =>
+      router.push({ pathname: "/list-item", params: { listId, itemId } }),
+    [listId, router],
+  );
+
   const groups = groupItems(
     items,
     ({ id, checked }) => checksBeforeTaps?.[id] ?? checked,
   );
   return {
     toggleItem,
+    editItem,
     sections: groups.map((group) => ({
       ...group,
       title: t(`aisles.${group.key}`),

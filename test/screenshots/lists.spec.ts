@@ -79,10 +79,10 @@ test("a shared list", async ({ app, page, capture }) => {
   await pressLastButton(page, /Pronto|Done/);
 
   await pressLastButton(page, /Maçã Fuji/);
-  await page.getByRole("textbox").fill("0");
+  await page.getByRole("textbox").first().fill("0");
   await pressLastButton(page, /Salvar|Save/);
   await capture("list-item");
-  await page.getByRole("textbox").fill("2,5");
+  await page.getByRole("textbox").first().fill("2,5");
   await pressLastButton(page, /Trocar produto|Change product/);
   await waitForText(page, /Sugestões|Suggestions/);
   await capture("list-product");
@@ -131,6 +131,14 @@ test("invites", async ({ app, page, capture }) => {
   await app.signIn(user, path);
   await waitForText(page, /convidou você|invited you/);
   await capture("invite");
+
+  await app.signIn(await createUser({ displayName: "" }), path);
+  await waitForText(page, /Seu nome|Your name/);
+  await capture("invite-name");
+  await app.navigate("/lists");
+  await waitForText(page, /Churrasco/);
+  await capture("lists-invite");
+  await app.signIn(user, path);
 
   await app.navigate(getInvitePath({ listId, code: "unknown" }));
   await waitForText(page, /venceu|has expired/);

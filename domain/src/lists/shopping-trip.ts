@@ -1,0 +1,68 @@
+import { sumBy } from "es-toolkit";
+
+import type { CartLine } from "../estimates/cart-line";
+import { multiplyPrice } from "../primitives";
+import { normalizeText } from "../text";
+import type { BreakdownLine } from "./comparison";
+import { getPurchaseQuantity } from "./item-amount";
+import type { ListItem } from "./shopping-list";
+
+export type TripTotal = {
+  totalCents: number;
+  /** False when a price in the total is not one that was seen at the store this week. */
+  isExact: boolean;
+  unpricedCount: number;
+};
+
+/** Returns each item's line, by item id, for the quantity that the item has now. So an edit needs no connection. */
+export function priceTripItems(
+  items: ListItem[],
+  storeLines: BreakdownLine[],
+): Map<string, CartLine> {
+  return new Map(
+    items.flatMap(({ id, subject, qty }) => {
+      const line = storeLines.find(({ itemId }) => itemId === id);
+      if (!line || subject.type === "freeText") return [];
+      const quantity = getPurchaseQuantity(subject, qty, line.product);
+      if (quantity === null) return [];
+      return [
+        [
+          id,
+          {
+            ...line,
+            quantity,
+            totalCents: multiplyPrice(quantity, line.unitPriceCents),
+          },
+        ],
+      ];
+    }),
+  );
+}
+
+export function sumTripItems(
+  items: ListItem[],
+  linesByItemId: Map<string, CartLine>,
+): TripTotal {
+  const lines = items.flatMap(({ id }) => linesByItemId.get(id) ?? []);
+  return {
+    totalCents: sumBy(lines, ({ totalCents }) => totalCents),
+    isExact:
+      lines.length === items.length &&
+      lines.every(({ source }) => source === "current"),
+    unpricedCount: items.length - lines.length,
+  };
+}
+
+/** Returns the words of a product's name that `itemName` lacks, which are mostly its brand: "Campo Sereno". */
+export function getDistinctWords(
+  productName: string,
+  itemName: string,
+): string {
+  const itemWords = new Set(itemName.split(/\s/).map(normalizeText));
+  const [name = "", size = ""] = productName.split(/ (?=[\d,]+ \p{L}+$)/u);
+  const words = name
+    .split(" ")
+    .filter((word) => !itemWords.has(normalizeText(word)));
+  const hasSize = normalizeText(itemName).includes(normalizeText(size));
+  return [...words, ...(hasSize ? [] : [size])].join(" ");
+}
