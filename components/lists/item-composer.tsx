@@ -1,8 +1,4 @@
-import {
-  type ComparableSubject,
-  type ItemContent,
-  MAX_FREE_TEXT_LENGTH,
-} from "@notinha/domain/lists/list-item";
+import type { ComparableSubject, ItemContent } from "@notinha/domain/lists/list-item";
 import { MAX_LIST_TEXT_LENGTH } from "@notinha/domain/lists/parsing/parse-list";
 import { replaceSubject } from "@notinha/domain/lists/replace-subject";
 import {
@@ -133,7 +129,7 @@ export function ItemComposer({ listId, entry }: ItemComposerProps): ReactNode {
           action={{ label: t("common:undo"), onPress: entry.undoAddition }}
         />
       )}
-      {text !== "" && text.length <= MAX_FREE_TEXT_LENGTH && (
+      {text !== "" && (
         <TypedItemPreview
           text={text}
           items={typedItems}

@@ -1,6 +1,7 @@
 import { compact } from "es-toolkit";
 
 import type { ProductCategory } from "../../products/product";
+import { MAX_FREE_TEXT_LENGTH } from "../list-item";
 import { isWholeName, readKind, type WrittenKind } from "./read-kind";
 import { splitQuantity, type WrittenQuantity } from "./written-quantity";
 
@@ -12,6 +13,7 @@ export type WrittenEntry = WrittenQuantity & {
   note: string;
 };
 
+const NO_QUANTITY: WrittenQuantity = { count: null, countUnit: null, size: null };
 const MIN_GRAM_COUNT = 100;
 const WEIGHED_CATEGORIES: ProductCategory[] = ["deli", "meat", "fish"];
 
@@ -96,6 +98,7 @@ function readCountAsGrams(
 }
 
 export function parseEntry(text: string): WrittenEntry {
+  if (text.length > MAX_FREE_TEXT_LENGTH) return createFreeTextEntry(text, NO_QUANTITY);
   const request = text
     .replace(EMOJI_PATTERN, " ")
     .replace(/ +/g, " ")
@@ -103,7 +106,7 @@ export function parseEntry(text: string): WrittenEntry {
     .replace(REQUEST_PATTERN, "")
     .replace(COURTESY_PATTERN, "");
   const { name, ...quantity } = isWholeName(request)
-    ? { name: request, count: null, countUnit: null, size: null }
+    ? { ...NO_QUANTITY, name: request }
     : splitQuantity(request);
   const { kind, note } = readNamedKind(name.replace(/^[-–—:=] ?|^de /i, ""));
   return kind

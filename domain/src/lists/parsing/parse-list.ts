@@ -1,6 +1,8 @@
 import { readWords } from "../../products/read-words";
+import { MAX_FREE_TEXT_LENGTH } from "../list-item";
 import { cleanRows, isHeadingText, isSmallTalk } from "./clean-row";
 import { parseEntry, type WrittenEntry } from "./parse-entry";
+import { splitRun } from "./split-run";
 import { joinCompoundNumbers } from "./written-quantity";
 
 export type ListEntry = WrittenEntry & { isChecked: boolean };
@@ -10,7 +12,7 @@ export const MAX_LIST_TEXT_LENGTH = 16_000;
 
 /** Captures what separates items, outside brackets, numbers and "c/". */
 const SEPARATOR_PATTERN =
-  /((?:(?<!\d),|,(?!\d)|[;!?+•]|(?<=\p{L}{3})\. |(?<!\d|\b[cps])\/| e (?!mei[oa](?: de|$)|1\/2)| & ) ?)(?![^(]*\))/iu;
+  /((?:(?<!\d),|,(?!\d)|[;!?+•]|(?<=\p{L}{3})\. |(?<!\d|\b[cps])\/| e (?!mei[oa](?: de|$)|1\/2)| & ) ?)(?![^(]{0,120}\))/iu;
 
 const REMARK_START_PATTERN =
   /^(?:se|que|mas|ou|pra|para|sem|com|d[eoa]s?|bem|s[óo]|n[ãa]o|qualquer|aquel[ea]s?|[oa] mais) /i;
@@ -36,6 +38,7 @@ function isContinuation(
   separator: string,
   entry: WrittenEntry,
 ): boolean {
+  if (previous.text.length + entry.text.length > MAX_FREE_TEXT_LENGTH) return false;
   const isConjunction = /[e&]/i.test(separator);
   if (!previous.kind) return !entry.kind && isConjunction;
   if (!entry.kind)
@@ -79,9 +82,10 @@ function parseRow(rowText: string): WrittenEntry[] {
       entries.splice(-1, 1, parseEntry(previous.text + separator + part));
     else entries.push(entry);
   }
-  if (entries.some(({ kind }) => kind))
-    return entries.filter((entry) => entry.kind ?? !isSmallTalk(entry.text));
-  return [parseEntry(rowText)];
+  const items = entries.flatMap(splitRun);
+  return items.some(({ kind }) => kind)
+    ? items.filter((item) => item.kind ?? !isSmallTalk(item.text))
+    : [parseEntry(rowText)];
 }
 
 /** Reads a typed or pasted list. Headings and separators give no entry, and what is not understood is free text. */

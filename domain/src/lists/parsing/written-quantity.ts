@@ -5,6 +5,7 @@ import type { PackSize } from "../../products/product";
 import { normalizeText } from "../../text";
 import {
   BUNDLE_WORDS,
+  CANNED_GOODS,
   NUMBERS_BY_WORD,
   PACK_WORDS,
   PIECE_WORDS,
@@ -41,7 +42,7 @@ const APPROXIMATELY =
   "(?:(?:com )?(?:cerca de|aprox[a-z.]*|mais ou menos|un?s|umas) )?";
 const OF = "(?: d[eoa]s?(?= ))?";
 const MEASURE_UNIT =
-  "(k[gl]?s?|(?:qu|k)ilos?|kilogramas?|quilogramas?|gr?s?|gramas?|mls?|l|lts?|litros?)";
+  `(k[gl]?s?|(?:qu|k)ilo(?:grama)?s?|gr?s?|gramas?|mls?|l|lts?(?!s?${CANNED_GOODS})|litros?)`;
 
 function createPattern(source: string): RegExp {
   return new RegExp(source, "iu");

@@ -23,4 +23,5 @@ export const TALK_WORDS = createWordSet(`
   favor filha filho gente hoje isso item itens la lembrar lista listinha mae mais me mensal mercado mes meu midia minha
   na nao no noite nome o obg obrigada obrigado oculta oi ok ola os pai para passa pf pfv pode por pra preciso precisa
   precisamos preco pro produto qtd qtde quantidade que quero queria realizar se segue semana semanal so subtotal
-  supermercado ta tarde tem total traz trazer tudo unidade valeu valor vc voce`);
+  supermercado ta tarde tem total traz trazer tudo unidade valeu valor vc voce
+  segunda terca quarta quinta sexta sabado domingo`);

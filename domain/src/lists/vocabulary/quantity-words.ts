@@ -26,11 +26,15 @@ export const PIECE_WORDS = createAlternatives(`
   unidade, unid, und, uni, un, u, rolo, cabe[çc]a, ma[çc]o, p[ée](?!s? de (?:porco|galinha|frango|mo)), pe[çc]a, espiga(?!s? de milho),
   ramo, molho(?=s? de (?:coentro|cebolinha|salsa|salsinha|cheiro|couve|r[úu]cula|agri|espinafre|hortel|manjeric)), par, pare`);
 
+/** Before these, "lt" is a can and not a litre. */
+export const CANNED_GOODS = " de (?:milho|ervilha|seleta|atum|sardinha|extrato|molho|creme de leite|leite (?:cond|mo[çc]a|em p|ninho))";
+
 export const PACK_WORDS = createAlternatives(`
+  lt(?=s?${CANNED_GOODS}),
   pacote, pacotinho, pacot[ãa]o, pcte, pct, pac, pc, p[çc]t, pt, caixa(?!s? de (?:som|ferramenta)), caixinha, cx, cxa, lata(?!s? de lixo), latinha, lat[ãa]o, lat[õo]e,
   garrafa(?!s? t[ée]rmica), garrafinha, garraf[ãa]o, grf, gal[ãa]o, gal[õo]e, vidro, vidrinho, pote, potinho, frasco, tubo, sach[êe], envelope,
   saco(?!s? (?:de |para |pra |p/ ?)?(?:lixo|freezer|congel|alimento|pl[áa]stico|zip)), saquinho, bandeja, bdj, bdja, cartela, pente(?=s? de ovo),
-  cacho, penca, barra(?!s? de (?:cerea|prote))(?=s? de| *$), tablete, embalagem, embalagen, refil(?= de), refi(?=s de), bisnaga(?=s? de),
+  cacho, penca, barra(?!s? de (?:cerea|prote|sab[ãa]o))(?=s? de| *$), tablete, embalagem, embalagen, refil(?= de), refi(?=s de), bisnaga(?=s? de),
   long ?neck, copo(?=s? de requeij), peda[çc]o`);
 
 /** Several packs that are sold wrapped together. */
