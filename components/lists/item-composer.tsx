@@ -1,4 +1,7 @@
-import type { ComparableSubject, ItemContent } from "@notinha/domain/lists/list-item";
+import type {
+  ComparableSubject,
+  ItemContent,
+} from "@notinha/domain/lists/list-item";
 import { MAX_LIST_TEXT_LENGTH } from "@notinha/domain/lists/parsing/parse-list";
 import { replaceSubject } from "@notinha/domain/lists/replace-subject";
 import {

@@ -151,7 +151,6 @@ function createEntryItems(
   // The catalogue gives medicines no kind, because one never replaces another.
   const isKept =
     category === "pharmacy" ||
-    
     note.length > MAX_NOTE_LENGTH ||
     qty > MAX_QUANTITY;
   if (isKept) return createFreeTextItems(text, 1, checked);

@@ -13,7 +13,11 @@ export type WrittenEntry = WrittenQuantity & {
   note: string;
 };
 
-const NO_QUANTITY: WrittenQuantity = { count: null, countUnit: null, size: null };
+const NO_QUANTITY: WrittenQuantity = {
+  count: null,
+  countUnit: null,
+  size: null,
+};
 const MIN_GRAM_COUNT = 100;
 const WEIGHED_CATEGORIES: ProductCategory[] = ["deli", "meat", "fish"];
 
@@ -98,7 +102,8 @@ function readCountAsGrams(
 }
 
 export function parseEntry(text: string): WrittenEntry {
-  if (text.length > MAX_FREE_TEXT_LENGTH) return createFreeTextEntry(text, NO_QUANTITY);
+  if (text.length > MAX_FREE_TEXT_LENGTH)
+    return createFreeTextEntry(text, NO_QUANTITY);
   const request = text
     .replace(EMOJI_PATTERN, " ")
     .replace(/ +/g, " ")

@@ -38,7 +38,8 @@ function isContinuation(
   separator: string,
   entry: WrittenEntry,
 ): boolean {
-  if (previous.text.length + entry.text.length > MAX_FREE_TEXT_LENGTH) return false;
+  if (previous.text.length + entry.text.length > MAX_FREE_TEXT_LENGTH)
+    return false;
   const isConjunction = /[e&]/i.test(separator);
   if (!previous.kind) return !entry.kind && isConjunction;
   if (!entry.kind)

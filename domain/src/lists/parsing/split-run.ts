@@ -18,7 +18,13 @@ const MIN_CERTAIN_RUN_LENGTH = 3;
 function findLeadingEntry(words: string[]): WrittenEntry | undefined {
   return range(Math.min(words.length, MAX_ITEM_WORD_COUNT), 0, -1)
     .map((wordCount) => parseEntry(words.slice(0, wordCount).join(" ")))
-    .find(({ kind, name, text }) => kind && isWholeName(name) && text.endsWith(name) && !/^(de|com|em) | (de|com|em)$/i.test(text));
+    .find(
+      ({ kind, name, text }) =>
+        kind &&
+        isWholeName(name) &&
+        text.endsWith(name) &&
+        !/^(de|com|em) | (de|com|em)$/i.test(text),
+    );
 }
 
 /** "Suco laranja" and "1 pizza 4 queijos" are one item, because the second name may be a flavour of the first. "Arroz feijão" is two. */
@@ -26,14 +32,26 @@ function areSeparateItems([first, second]: WrittenEntry[]): boolean {
   if (!first?.kind || !second?.kind) return false;
   const { baseKind, category } = first.kind;
   const hasNoFlavors = UNFLAVORED_KINDS.has(baseKind) || category === "produce";
-  const hasTwoCounts = first.count !== null && second.count !== null && !PHRASES_BY_ABBREVIATION.has(normalizeText(second.text));
-  return hasTwoCounts || (hasNoFlavors && getKindFamily(baseKind) !== getKindFamily(second.kind.baseKind));
+  const hasTwoCounts =
+    first.count !== null &&
+    second.count !== null &&
+    !PHRASES_BY_ABBREVIATION.has(normalizeText(second.text));
+  return (
+    hasTwoCounts ||
+    (hasNoFlavors &&
+      getKindFamily(baseKind) !== getKindFamily(second.kind.baseKind))
+  );
 }
 
 /** Splits items that only spaces separate, as dictation writes them: "arroz feijão 2 leites". */
 export function splitRun(entry: WrittenEntry): WrittenEntry[] {
   let words = entry.text.split(" ");
-  if (words.length === 1 || words.length > MAX_RUN_WORD_COUNT || isWholeName(entry.name)) return [entry];
+  if (
+    words.length === 1 ||
+    words.length > MAX_RUN_WORD_COUNT ||
+    isWholeName(entry.name)
+  )
+    return [entry];
   const entries: WrittenEntry[] = [];
   while (words.length > 0) {
     const leadingEntry = findLeadingEntry(words);
@@ -41,5 +59,7 @@ export function splitRun(entry: WrittenEntry): WrittenEntry[] {
     entries.push(leadingEntry);
     words = words.slice(leadingEntry.text.split(" ").length);
   }
-  return entries.length >= MIN_CERTAIN_RUN_LENGTH || areSeparateItems(entries) ? entries : [entry];
+  return entries.length >= MIN_CERTAIN_RUN_LENGTH || areSeparateItems(entries)
+    ? entries
+    : [entry];
 }

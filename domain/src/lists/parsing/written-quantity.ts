@@ -41,8 +41,7 @@ const AND_HALF = String.raw`( e (?:mei[oa]|1/2)${END})?`;
 const APPROXIMATELY =
   "(?:(?:com )?(?:cerca de|aprox[a-z.]*|mais ou menos|un?s|umas) )?";
 const OF = "(?: d[eoa]s?(?= ))?";
-const MEASURE_UNIT =
-  `(k[gl]?s?|(?:qu|k)ilo(?:grama)?s?|gr?s?|gramas?|mls?|l|lts?(?!s?${CANNED_GOODS})|litros?)`;
+const MEASURE_UNIT = `(k[gl]?s?|(?:qu|k)ilo(?:grama)?s?|gr?s?|gramas?|mls?|l|lts?(?!s?${CANNED_GOODS})|litros?)`;
 
 function createPattern(source: string): RegExp {
   return new RegExp(source, "iu");

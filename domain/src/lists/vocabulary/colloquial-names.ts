@@ -68,7 +68,8 @@ const NAMES_BY_LABEL = {
   "Leite Condensado": "leite moça",
   "Leite em Pó": "leite ninho, ninho",
   Leite: "leite de caixinha, leite de caixa, leite de saquinho, leite de vaca",
-  "Leite Vegetal": "leite de amêndoa, leite de aveia, leite de arroz, leite de castanha",
+  "Leite Vegetal":
+    "leite de amêndoa, leite de aveia, leite de arroz, leite de castanha",
   "Lenço Umedecido": "lencinho, lencinho umedecido, lenço de bebê",
   "Limpa-Vidros": "limpador de vidro",
   Macarrão: "macarronada",

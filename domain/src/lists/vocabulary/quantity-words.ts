@@ -27,7 +27,8 @@ export const PIECE_WORDS = createAlternatives(`
   ramo, molho(?=s? de (?:coentro|cebolinha|salsa|salsinha|cheiro|couve|r[úu]cula|agri|espinafre|hortel|manjeric)), par, pare`);
 
 /** Before these, "lt" is a can and not a litre. */
-export const CANNED_GOODS = " de (?:milho|ervilha|seleta|atum|sardinha|extrato|molho|creme de leite|leite (?:cond|mo[çc]a|em p|ninho))";
+export const CANNED_GOODS =
+  " de (?:milho|ervilha|seleta|atum|sardinha|extrato|molho|creme de leite|leite (?:cond|mo[çc]a|em p|ninho))";
 
 export const PACK_WORDS = createAlternatives(`
   lt(?=s?${CANNED_GOODS}),
