@@ -1,6 +1,6 @@
 import { getQueryWords } from "../search/filter-by-query";
 import { getCompanyPrefix } from "./company-prefix";
-import { splitKind } from "./describe-product";
+import { getStoredBaseKind } from "./describe-product";
 import type { ProductSummary } from "./product";
 import { translateTerm } from "./vocabulary/foreign-words";
 
@@ -41,7 +41,7 @@ export class CatalogIndex {
     if (product.barcode) this.idsByBarcode.set(product.barcode, product.id);
 
     const { canonicalName, brand, kind, mergedIntoId } = product;
-    const broaderKind = splitKind(kind ?? "")?.baseKind.broaderKind?.label;
+    const broaderKind = getStoredBaseKind(kind ?? "")?.broaderKind?.label;
     const words = mergedIntoId
       ? []
       : getQueryWords([canonicalName, brand, kind, broaderKind].join(" "));

@@ -69,17 +69,21 @@ export function findBaseKind(text: string): Kind | null {
   return getBaseKind(parseDescription(text));
 }
 
+/** Returns the longest label that a stored kind begins with. */
+export const getStoredBaseKind = memoize((kind: string): Kind | null => {
+  const words = kind.split(" ");
+  const [baseKind = null] = words.flatMap(
+    (_word, index) =>
+      getKindByLabel(words.slice(0, words.length - index).join(" ")) ?? [],
+  );
+  return baseKind;
+});
+
 type KindParts = { baseKind: Kind; variants: string[] };
 
 /** Splits a stored kind, such as "Leite Integral Zero Lactose". */
 export const splitKind = memoize((kind: string): KindParts | null => {
-  const labelWords = kind.split(" ");
-  const [baseKind] = labelWords.flatMap(
-    (_word, index) =>
-      getKindByLabel(
-        labelWords.slice(0, labelWords.length - index).join(" "),
-      ) ?? [],
-  );
+  const baseKind = getStoredBaseKind(kind);
   if (!baseKind) return null;
   const words = readWords(kind.slice(baseKind.label.length));
   return {

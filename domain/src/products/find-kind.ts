@@ -6,8 +6,9 @@ import type { PackSize } from "./product";
 import type { Word } from "./read-words";
 import { AMBIGUOUS_ABBREVIATION_PATTERN } from "./vocabulary/abbreviations";
 import { FOOD_KINDS } from "./vocabulary/food-kinds";
-import { TYPICAL_VARIANTS } from "./vocabulary/kinds";
+import { KINDS_BY_SIZE_UNIT, TYPICAL_VARIANTS } from "./vocabulary/kinds";
 import {
+  getKindByLabel,
   getPhraseKey,
   getTerms,
   type Kind,
@@ -212,7 +213,7 @@ function narrowKind(match: KindMatch, laterWords: Word[]): KindMatch {
 }
 
 /** Portuguese puts the head noun first, so the earliest noun decides: "Chocolate ao Leite" is chocolate. */
-export function findKind(words: Word[], size?: PackSize): KindMatch | null {
+function findLeadingKind(words: Word[], size?: PackSize): KindMatch | null {
   const impliedKind = words.find((word) => word.impliedKind)?.impliedKind;
   for (const [index, word] of words.entries()) {
     const isLaterLetter = index > 0 && word.text.length === 1;
@@ -224,4 +225,13 @@ export function findKind(words: Word[], size?: PackSize): KindMatch | null {
       return narrowKind(match, laterWords);
   }
   return impliedKind ? { kind: impliedKind, words: [] } : null;
+}
+
+export function findKind(words: Word[], size?: PackSize): KindMatch | null {
+  const match = findLeadingKind(words, size);
+  if (!match || !size) return match;
+  const kind = getKindByLabel(
+    KINDS_BY_SIZE_UNIT.get(match.kind.label)?.[size.unit] ?? "",
+  );
+  return kind && isPlausibleSize(kind, size) ? { ...match, kind } : match;
 }

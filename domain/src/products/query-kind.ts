@@ -1,6 +1,6 @@
 import { partition } from "es-toolkit";
 
-import { findBaseKind, splitKind } from "./describe-product";
+import { findBaseKind, getStoredBaseKind } from "./describe-product";
 import type { Kind } from "./vocabulary/lexicon";
 
 const NARROWER_KIND_RELEVANCE = 0.9;
@@ -10,7 +10,7 @@ export function getKindRelevance(
   queryKind: Kind | null,
   kind: string | null,
 ): number {
-  const baseKind = queryKind && kind ? splitKind(kind)?.baseKind : undefined;
+  const baseKind = queryKind && kind ? getStoredBaseKind(kind) : null;
   if (!baseKind) return 0;
   if (baseKind === queryKind) return 1;
   return baseKind.broaderKind === queryKind ? NARROWER_KIND_RELEVANCE : 0;

@@ -1,4 +1,4 @@
-import type { ProductCategory } from "../product";
+import type { PackSize, ProductCategory } from "../product";
 import { FOOD_KINDS } from "./food-kinds";
 import { NON_FOOD_KINDS } from "./non-food-kinds";
 
@@ -100,6 +100,17 @@ export const KINDS_BY_VARIANT = new Map([
   ["Guaraná", "Refrigerante"],
   ["Calabresa", "Linguiça"],
   ["Cheddar", "Queijo"],
+]);
+
+/** Kinds that come as a powder and as a liquid, which the unit of the size tells apart. */
+export const KINDS_BY_SIZE_UNIT = new Map<
+  string,
+  Partial<Record<PackSize["unit"], string>>
+>([
+  ["Achocolatado", { g: "Achocolatado em Pó" }],
+  ["Lava-Roupas", { g: "Sabão em Pó", ml: "Sabão Líquido" }],
+  ["Refresco", { g: "Refresco em Pó" }],
+  ["Suco", { g: "Refresco em Pó" }],
 ]);
 
 /** Legally distinct kinds whose names stores use interchangeably. */

@@ -34,6 +34,7 @@ const KINDS_BY_SIZE_RANGE: [SizeRange, string][] = [
   ],
   [[40, 600], "Sabonete, Desodorante"],
   [[80, 2000], "Sabão em Barra"],
+  [[5, 120], "Refresco em Pó"],
   [[18, 400], "Creme Dental"],
 ];
 
