@@ -9,7 +9,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useFormat } from "@/hooks/ui/use-format";
-import { joinDetails } from "@/libs/format/join-details";
 import { createStyleHook } from "@/libs/theme/theme";
 import { RADII, SPACING } from "@/libs/theme/tokens";
 
@@ -22,6 +21,7 @@ type PriceCellProps = {
   /** Shown when `cents` is null. */
   fallback: string;
   unit: SaleUnit;
+  age?: string;
   isHighlighted?: boolean;
 };
 
@@ -30,19 +30,28 @@ function PriceCell({
   cents,
   fallback,
   unit,
+  age,
   isHighlighted = false,
 }: PriceCellProps): ReactNode {
   const styles = useStyles();
+  const labelColor = isHighlighted ? "onHighlight" : "onFill";
   const color = isHighlighted ? "onHighlight" : "text";
   return (
     <View accessible style={[styles.cell, isHighlighted && styles.highlighted]}>
-      <Text variant="badge" color={isHighlighted ? "onHighlight" : "onFill"}>
+      <Text variant="badge" color={labelColor}>
         {label}
       </Text>
       {cents === null ? (
         <Text variant="row">{fallback}</Text>
       ) : (
-        <Price cents={cents} unit={unit} color={color} />
+        <View style={styles.amount}>
+          <Price cents={cents} unit={unit} color={color} />
+          {age !== undefined && (
+            <Text variant="caption" color={labelColor}>
+              {age}
+            </Text>
+          )}
+        </View>
       )}
     </View>
   );
@@ -75,10 +84,8 @@ export function AlertPrices({
         unit={unit}
       />
       <PriceCell
-        label={joinDetails(
-          t(isThresholdReached ? "reached" : "bestPrice"),
-          bestPrice && formatAge(bestPrice.observedAt),
-        )}
+        label={t(isThresholdReached ? "reached" : "bestPrice")}
+        age={bestPrice ? formatAge(bestPrice.observedAt) : undefined}
         cents={bestPriceCents}
         fallback="—"
         unit={unit}
@@ -104,6 +111,12 @@ const useStyles = createStyleHook((colors) => ({
     paddingVertical: SPACING.sm,
     borderRadius: RADII.input,
     backgroundColor: colors.fill,
+  },
+  amount: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    columnGap: SPACING.sm,
   },
   highlighted: { backgroundColor: colors.highlight },
 }));

@@ -17,6 +17,7 @@ test("feature: shelf price is judged against nearby prices and the user's own, a
   const user = await createIsolatedUser();
   const { barcode, productId } = await runScenario("shelfPrice", user);
   await app.signIn(user, "/search");
+  await app.setSwitches({ cameraPermission: "granted" });
   await pressButton(page, /^Is this price good\?/);
   await scanBarcode(page, barcode);
 
@@ -42,8 +43,10 @@ test("a shelf price with an unknown barcode is compared with its kind per kilogr
   page,
 }) => {
   const user = await createIsolatedUser();
-  const { path, unknownBarcode } = await runScenario("shelfPrice", user);
-  await app.signIn(user, path);
+  const { unknownBarcode } = await runScenario("shelfPrice", user);
+  await app.signIn(user, "/search");
+  await app.setSwitches({ cameraPermission: "granted" });
+  await pressButton(page, /^Is this price good\?/);
   await scanBarcode(page, unknownBarcode);
   await page.getByLabel("What is it?").fill("cafe soluvel");
   await pressButton(page, "Café Solúvel");

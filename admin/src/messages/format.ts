@@ -16,7 +16,7 @@ const changeFormat = new Intl.NumberFormat(LANGUAGE, {
 const distanceFormat = new Intl.NumberFormat(LANGUAGE, {
   style: "unit",
   unit: "kilometer",
-  maximumFractionDigits: 0,
+  maximumSignificantDigits: 2,
 });
 // A date without a time parses as midnight UTC.
 const dateFormat = new Intl.DateTimeFormat(LANGUAGE, {

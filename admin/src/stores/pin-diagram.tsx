@@ -3,12 +3,14 @@ import type { StoreSummary } from "@notinha/domain/stores/store";
 import type { MouseEvent, ReactNode } from "react";
 
 import { useOperationQuery } from "../api/use-operation";
+import { formatDistance } from "../messages/format";
 import { MESSAGES } from "../messages/messages";
 
 const WIDTH = 480;
 const HEIGHT = 200;
 const METERS_PER_DEGREE = 111_320;
 const MIN_METERS_PER_UNIT = 8;
+const MAX_NEIGHBOR_METERS_PER_UNIT = 30;
 const GRID_SIZE = 50;
 const LABEL_OFFSET = 18;
 /** The share of the diagram, from its centre, within which the pin stays. */
@@ -43,6 +45,12 @@ export function PinDiagram({ store, pin, onMove }: PinDiagramProps): ReactNode {
     Math.abs(getEastMeters(point)) / metersPerUnit < WIDTH / 2 - LABEL_OFFSET &&
     Math.abs(getSouthMeters(point)) / metersPerUnit < HEIGHT / 2 - LABEL_OFFSET;
 
+  // Zoomed far out, the neighbours would cover each other.
+  const drawnNeighbors =
+    metersPerUnit > MAX_NEIGHBOR_METERS_PER_UNIT
+      ? []
+      : (neighbors?.stores.filter(isInsideDiagram) ?? []);
+
   function movePin({ currentTarget, clientX, clientY }: MouseEvent): void {
     const { left, top, width, height } = currentTarget.getBoundingClientRect();
     const metersPerPixel = (metersPerUnit * WIDTH) / width;
@@ -72,7 +80,7 @@ export function PinDiagram({ store, pin, onMove }: PinDiagramProps): ReactNode {
           <path className="grid-line" d={`M0 ${GRID_SIZE}V0H${GRID_SIZE}`} />
         </pattern>
         <rect x="-50%" y="-50%" width="100%" height="100%" fill="url(#grid)" />
-        {neighbors?.stores.filter(isInsideDiagram).map((neighbor) => (
+        {drawnNeighbors.map((neighbor) => (
           <g key={neighbor.id} transform={getTransform(neighbor)}>
             <circle className="series-point" r={4} />
             {/* The label extends toward the centre, so that no edge cuts it. */}
@@ -89,7 +97,7 @@ export function PinDiagram({ store, pin, onMove }: PinDiagramProps): ReactNode {
         <g transform={`translate(${12 - WIDTH / 2} ${HEIGHT / 2 - 12})`}>
           <path className="saved-location" d={`M0-4V0H${GRID_SIZE}V-4`} />
           <text x={GRID_SIZE + 6}>
-            {Math.round(GRID_SIZE * metersPerUnit)} m
+            {formatDistance(GRID_SIZE * metersPerUnit)}
           </text>
         </g>
       </svg>

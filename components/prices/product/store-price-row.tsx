@@ -44,7 +44,10 @@ export function StorePriceRow({
   const isNarrow = useIsLayoutNarrow();
   const isStale = level === "stale";
   // The screen's heading already gives the cheapest price per measure.
-  const showsMeasurePrice = !isStale && level !== "cheapest";
+  const measurePrice =
+    isStale || level === "cheapest"
+      ? null
+      : formatMeasurePrice(product, unitPriceCents);
   const color = isStale ? "secondaryText" : "text";
   const extraCents = unitPriceCents - (cheapestPrice?.unitPriceCents ?? 0);
 
@@ -56,7 +59,6 @@ export function StorePriceRow({
         getBranchName(store, listedStores),
         formatStoreDistance(store),
         formatAge(observedAt),
-        showsMeasurePrice && formatMeasurePrice(product, unitPriceCents),
       )}
       leading={!isNarrow && <StoreAvatar name={store.name} isMuted={isStale} />}
       trailing={
@@ -73,6 +75,11 @@ export function StorePriceRow({
       }
       onPress={onPress}
     >
+      {measurePrice !== null && (
+        <Text variant="caption" color="secondaryText">
+          {measurePrice}
+        </Text>
+      )}
       {discountCents > 0 && (
         <Text variant="caption" color="primary">
           {t("discount", { amount: formatPrice(discountCents) })}

@@ -3,12 +3,10 @@ import type { Firestore, Query } from "firebase-admin/firestore";
 
 import { listData } from "../core/collection";
 import { createHashId } from "../core/hash";
-import type { FunctionServices } from "../core/services";
 import {
   getProductNameProposalCollection,
   type ProductNameProposal,
 } from "./collections";
-import { resolveProducts } from "./get-products";
 
 /** The limit on the proposals that one request reads for a user or a product. */
 const MAX_PROPOSAL_COUNT = 100;
@@ -37,39 +35,4 @@ export async function getOwnProductNames(
   return new Map(
     listData(docs).map(({ productId, name }) => [productId, name]),
   );
-}
-
-/** Returns the oldest proposals, each with the name that others see. */
-export async function listProductNameProposals(
-  { firestore }: FunctionServices,
-  limit: number,
-): Promise<(Omit<ProductNameProposal, "userId"> & { currentName: string })[]> {
-  const { docs } = await getProductNameProposalCollection(firestore)
-    .orderBy("createdAt")
-    .limit(limit)
-    .get();
-  const proposals = listData(docs);
-  const products = await resolveProducts(
-    firestore,
-    proposals.map(({ productId }) => productId),
-  );
-  return proposals.flatMap(({ userId, ...proposal }) => {
-    const product = products.get(proposal.productId);
-    return product ? { ...proposal, currentName: product.canonicalName } : [];
-  });
-}
-
-export async function countProductNameProposals(
-  { firestore }: FunctionServices,
-  limit: number = MAX_PROPOSAL_COUNT,
-): Promise<number> {
-  const query = getProductNameProposalCollection(firestore).limit(limit);
-  return (await query.count().get()).data().count;
-}
-
-export async function rejectProductNameProposal(
-  { firestore }: FunctionServices,
-  proposalId: string,
-): Promise<void> {
-  await getProductNameProposalCollection(firestore).doc(proposalId).delete();
 }
