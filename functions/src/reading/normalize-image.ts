@@ -13,6 +13,9 @@ const REDUCED_WEBP_QUALITY = 50;
 const WEBP_EFFORT = 1;
 const RETRY_SCALE = 0.8;
 
+// The cache would keep the decoders of earlier photos, each with up to 300 MB.
+sharp.cache(false);
+
 function isHeif(bytes: Buffer): boolean {
   return bytes.toString("latin1", 4, 8) === "ftyp";
 }

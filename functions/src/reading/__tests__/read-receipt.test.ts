@@ -19,19 +19,9 @@ import {
   requireReading,
 } from "@/test/support/reading-factories";
 
-import { normalizeImage } from "../normalize-image";
-import { readReceipt } from "../read-receipt";
+import { readPhotos } from "./read-photos";
 
-const LONG_RECEIPT_TIMEOUT_MS = 180_000;
 const receipt = createRandomReceipt(1, 4, READING_DATE);
-
-async function readPhotos(...photos: Buffer[]) {
-  const storedImages = await Promise.all(photos.map(normalizeImage));
-  return readReceipt(
-    storedImages.map(({ image }) => image),
-    READING_DATE,
-  );
-}
 
 it("reads every field of a photo on a table", async () => {
   expect(
@@ -103,20 +93,16 @@ it("reads the same lines from a HEIC photo", async () => {
   );
 });
 
-it(
-  "reads 120 lines in 4 photos with none lost or doubled",
-  async () => {
-    const longReceipt = createRandomReceipt(2, 120, READING_DATE);
-    const photos = await renderReceiptSections(longReceipt, 4, {
-      ...TABLE_PHOTO,
-      layout: "oneRow",
-    });
-    expect(
-      listReadAmounts(requireReading(await readPhotos(...photos))),
-    ).toEqual(listPrintedAmounts(longReceipt));
-  },
-  LONG_RECEIPT_TIMEOUT_MS,
-);
+it("reads 120 lines in 4 photos with none lost or doubled", async () => {
+  const longReceipt = createRandomReceipt(2, 120, READING_DATE);
+  const photos = await renderReceiptSections(longReceipt, 4, {
+    ...TABLE_PHOTO,
+    layout: "oneRow",
+  });
+  expect(listReadAmounts(requireReading(await readPhotos(...photos)))).toEqual(
+    listPrintedAmounts(longReceipt),
+  );
+});
 
 it.each<[string, string, () => Promise<Buffer>]>([
   ["a blurry photo", "unreadable", () => renderReceipt(receipt, BLURRY_PHOTO)],
@@ -129,3 +115,74 @@ it.each<[string, string, () => Promise<Buffer>]>([
 ])("rejects %s as %s", async (_, failReason, renderPhoto) => {
   expect(await readPhotos(await renderPhoto())).toEqual({ failReason });
 });
+
+it("refuses an 800 × 30,000 image of text", async () => {
+  const strip = await sharp(
+    await renderReceipt(createRandomReceipt(3, 25, READING_DATE)),
+  )
+    .extract({ left: 50, top: 400, width: 800, height: 1000 })
+    .toBuffer();
+  const photo = await sharp(strip)
+    .extend({ bottom: 29_000, extendWith: "repeat" })
+    .toBuffer();
+
+  expect(await readPhotos(photo)).toEqual({ failReason: "tooManyLines" });
+});
+
+it("says that the items are missing from a photo of the QR code and the key", async () => {
+  const wholePhoto = sharp(await renderReceipt(receipt));
+  const { width, height } = await wholePhoto.metadata();
+  const photo = await wholePhoto
+    .extract({ left: 0, top: height - 400, width, height: 400 })
+    .toBuffer();
+
+  expect(await readPhotos(photo)).toEqual({ failReason: "itemsMissing" });
+});
+
+it("separates the photos of two purchases", async () => {
+  const photos = await Promise.all(
+    [receipt, createRandomReceipt(4, 2, READING_DATE)].map((sample) =>
+      renderReceipt(sample),
+    ),
+  );
+
+  expect(await readPhotos(...photos)).toEqual({
+    imageIndexesByPurchase: [[0], [1]],
+  });
+});
+
+it.each([90, 180])(
+  "gives a line the region that shows it in a photo rotated by %i°",
+  async (degrees) => {
+    const photo = await sharp(
+      await renderReceipt(receipt, { layout: "oneRow" }),
+    )
+      .rotate(degrees)
+      .toBuffer();
+    const { width, height } = await sharp(photo).metadata();
+    const { lines } = requireReading(await readPhotos(photo));
+    const { region } = lines[1];
+
+    const cover = {
+      width: Math.round(region.width * width),
+      height: Math.round(region.height * height),
+      channels: 3,
+      background: "white",
+    };
+    const coveredPhoto = await sharp(photo)
+      .composite([
+        {
+          input: { create: cover },
+          left: Math.round(region.left * width),
+          top: Math.round(region.top * height),
+        },
+      ])
+      .toBuffer();
+
+    expect(
+      requireReading(await readPhotos(coveredPhoto)).lines.map(
+        (line) => line.rawText,
+      ),
+    ).toEqual(lines.toSpliced(1, 1).map((line) => line.rawText));
+  },
+);
