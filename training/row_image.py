@@ -46,7 +46,9 @@ def choose_glyphs(random: Random, library: FontLibrary, text: str) -> Glyphs:
     similar_fonts = fonts[max(0, font_index - 10) : font_index + 10]
     mixing_rate = random.choice([0, 0, 0.3, 0.7])
     reshaping_rate = random.choice([0, 0.7])
-    spacing = np.zeros((CELL_HEIGHT, random.choice([0, 0, 0, 0, 1, 2, 3])), np.float32)
+    # Some printers widen a heading by spacing its letters.
+    spacing_width = random.randint(5, 16) if random.random() < 0.03 else random.choice([0, 0, 0, 0, 1, 2, 3])
+    spacing = np.zeros((CELL_HEIGHT, spacing_width), np.float32)
     glyphs: Glyphs = {}
     for character in sorted(set(text)):
         font = random.choice(similar_fonts) if random.random() < mixing_rate else fonts[font_index]
