@@ -19,7 +19,8 @@ export function isFinalInterpretation({
   result,
   isReconciled,
 }: Interpretation): boolean {
-  if ("failReason" in result) return result.failReason !== "unreadable";
+  // One misread amount can make a short receipt look like a summary or a slip.
+  if ("failReason" in result) return result.failReason === "tooManyLines";
   const isHeaderIncomplete = [
     result.taxId,
     result.storeName,

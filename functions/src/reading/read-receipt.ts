@@ -36,7 +36,7 @@ const SECOND_PASS: PassSettings = {
 const MIN_SHARPNESS = 1.5;
 
 /** The QR code is near the end of the receipt, so only the last two photos are searched. */
-async function findSmallQrCode(photos: Photo[]): Promise<QrFields | null> {
+async function findEnlargedQrCode(photos: Photo[]): Promise<QrFields | null> {
   for (const { image } of photos.slice(-2).reverse()) {
     const qrFields = await readEnlargedQrCode(image);
     if (qrFields) return qrFields;
@@ -64,7 +64,7 @@ async function readPurchase(
   let qrFields = photos.findLast((photo) => photo.qrFields)?.qrFields ?? null;
   let interpretation = interpretPhotos(firstRows, qrFields, today);
   if (!qrFields && interpretation.needsQrCode) {
-    qrFields = await findSmallQrCode(photos);
+    qrFields = await findEnlargedQrCode(photos);
     if (qrFields) interpretation = interpretPhotos(firstRows, qrFields, today);
   }
   if (isFinalInterpretation(interpretation)) return interpretation.result;

@@ -10,6 +10,7 @@ type ModelName = "detector" | "recognizer";
 const THREAD_COUNT = 2;
 
 const loadSession = memoize((modelName: ModelName) => {
+  // The runtime reads this when it creates its first session.
   process.env.ORT_DISABLE_TELEMETRY = "1";
   return InferenceSession.create(require.resolve(`#models/${modelName}.onnx`), {
     intraOpNumThreads: THREAD_COUNT,
