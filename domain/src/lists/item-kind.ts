@@ -20,11 +20,18 @@ export function getKindFamily(kind: string): string {
   return (baseKind?.broaderKind ?? baseKind)?.label ?? kind;
 }
 
-/** Nobody who writes "coca" or "água" means the diet or the sparkling one. */
-function isOnlyOnRequest(variant: string): boolean {
+/** Nobody who writes "coca", "água", "costela" or "leite" means the diet, sparkling, pork or almond one. */
+function isOnlyOnRequest(
+  variant: string,
+  { label, category, isLoose }: Kind,
+): boolean {
+  const phrase = PHRASES_BY_SPELLING.get(getPhraseKey(variant));
+  const isOtherSource =
+    phrase?.group === "flavor" || phrase?.meaning === "Suíno";
   return (
     variant === "Com Gás" ||
-    PHRASES_BY_SPELLING.get(getPhraseKey(variant))?.group === "diet"
+    phrase?.group === "diet" ||
+    (isOtherSource && (label === "Leite" || (category === "meat" && isLoose)))
   );
 }
 
@@ -40,7 +47,12 @@ export function isNarrowerKind(openKind: string, kind: string | null): boolean {
 }
 
 function listRequestedVariants(kind: string | null): string[] {
-  return splitKind(kind ?? "")?.variants.filter(isOnlyOnRequest) ?? [];
+  const parts = splitKind(kind ?? "");
+  return (
+    parts?.variants.filter((variant) =>
+      isOnlyOnRequest(variant, parts.baseKind),
+    ) ?? []
+  );
 }
 
 /** Returns whether a product of `productKind` serves an item of `itemKind`. What the item leaves open matches anything. */

@@ -6,7 +6,7 @@ import type { PackSize } from "../products/product";
 import { cleanText, truncateText } from "../text";
 import { createFreeTextSubject } from "./free-text";
 import { getPieceGrams } from "./item-amount";
-import { isLooseKind } from "./item-kind";
+import { getBaseKind, isLooseKind } from "./item-kind";
 import {
   type AnyBrandSubject,
   type ItemContent,
@@ -147,7 +147,7 @@ function createEntryItems(
     entry.countUnit === "portion"
       ? text
       : compact([capacity && formatPackSize(capacity), entry.note]).join(", ");
-  const { category } = writtenKind;
+  const category = getBaseKind(usual.kind)?.category ?? writtenKind.category;
   // The catalogue gives medicines no kind, because one never replaces another.
   const isKept =
     category === "pharmacy" ||

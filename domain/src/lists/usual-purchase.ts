@@ -8,6 +8,7 @@ import {
   isNarrowerKind,
 } from "./item-kind";
 import {
+  DEFAULT_KINDS,
   DEFAULT_LOOSE_PURCHASES,
   DEFAULT_PACK_PURCHASES,
   type DefaultPurchase,
@@ -77,7 +78,10 @@ export function findUsualPurchase(
   writtenKind: string,
   habits: PurchaseHabits,
 ): UsualPurchase {
-  const kind = chooseKind(writtenKind, habits);
+  const kind = chooseKind(
+    DEFAULT_KINDS.get(writtenKind) ?? writtenKind,
+    habits,
+  );
   const ownPurchase = findIncluded(habits.own, kind);
   const defaultAmount = findDefault(DEFAULT_LOOSE_PURCHASES, kind)?.size;
   if (defaultAmount || isLooseKind(kind)) {

@@ -36,38 +36,44 @@ export const createInvite: OperationHandler<
   await consumeRateLimit(services, INVITE_RATE_LIMIT, user.id);
   const inviteReference = getInviteReference(firestore, { listId, code });
 
-  const list = await firestore.runTransaction(async (transaction) => {
-    await requireUser(firestore, user.id, transaction);
-    const storedList = await requireMemberList(
-      firestore,
-      listId,
-      user.id,
-      transaction,
-    );
-    if ((await transaction.get(inviteReference)).exists) return storedList;
+  const { list, recipient } = await firestore.runTransaction(
+    async (transaction) => {
+      await requireUser(firestore, user.id, transaction);
+      const storedList = await requireMemberList(
+        firestore,
+        listId,
+        user.id,
+        transaction,
+      );
+      const storedInvite = (await transaction.get(inviteReference)).data();
+      if (storedInvite)
+        return { list: storedList, recipient: storedInvite.recipient };
 
-    requireMemberCapacity(storedList);
-    const now = clock.getTime();
-    const expiresAt = now + INVITE_LIFETIME_MS;
-    transaction.create(inviteReference, {
-      listId,
-      userId: user.id,
-      usedBy: null,
-      isRevoked: false,
-      excludedUserIds: [],
-      recipient: email ? { email, code, expiresAt } : null,
-      createdAt: now,
-      expiresAt,
-    });
-    return storedList;
-  });
+      requireMemberCapacity(storedList);
+      const now = clock.getTime();
+      const expiresAt = now + INVITE_LIFETIME_MS;
+      const newRecipient = email ? { email, code, expiresAt } : null;
+      transaction.create(inviteReference, {
+        listId,
+        userId: user.id,
+        usedBy: null,
+        isRevoked: false,
+        excludedUserIds: [],
+        recipient: newRecipient,
+        createdAt: now,
+        expiresAt,
+      });
+      return { list: storedList, recipient: newRecipient };
+    },
+  );
 
-  if (!email) return {};
-  const recipientId = await findVerifiedUserId(auth, email);
+  // A retry delivers again, because the first attempt may have failed after the write.
+  if (!recipient) return {};
+  const recipientId = await findVerifiedUserId(auth, recipient.email);
   if (!recipientId) {
     const link = { listId, code };
     await sendInviteMail(services, {
-      email,
+      email: recipient.email,
       inviter: user,
       listName: list.name,
       link,

@@ -5,6 +5,7 @@ import type { ShoppingList } from "@notinha/domain/lists/shopping-list";
 import { orderBy, union } from "es-toolkit";
 import type { Firestore, Query, Transaction } from "firebase-admin/firestore";
 
+import { findData } from "../core/collection";
 import type { OperationHandler } from "../core/feature";
 import { getInviteCollection, requireMemberList } from "./collections";
 
@@ -42,7 +43,10 @@ export const listOpenInvites: OperationHandler<
     queryUnexpiredInvites(firestore, listId, now).get(),
   ]);
   const invites = docs
-    .map((snapshot) => ({ ...snapshot.data(), id: snapshot.id }))
+    .flatMap((snapshot) => {
+      const invite = findData(snapshot);
+      return invite ? { ...invite, id: snapshot.id } : [];
+    })
     .filter((invite) => canManageInvite(list, invite, user.id))
     .filter((invite) =>
       ["valid", "full"].includes(getInviteStatus(invite, list, null, now)),
@@ -94,7 +98,8 @@ export async function excludeFromInvites(
     queryUnexpiredInvites(firestore, listId, now),
   );
   for (const snapshot of docs) {
-    const invite = snapshot.data();
+    const invite = findData(snapshot);
+    if (!invite) continue;
     const excludedUserIds = union(invite.excludedUserIds, [userId]);
     transaction.set(snapshot.ref, { ...invite, excludedUserIds });
   }

@@ -14,6 +14,9 @@ test.each([
   ["Leite Integral", "Leite Desnatado"],
   ["Banana Prata", "Banana Nanica"],
   ["Tomate", "Tomate Pelado"],
+  ["Costela", "Costela Suína"],
+  ["Carne Moída", "Carne Moída Frango"],
+  ["Leite", "Leite Amêndoa"],
   ["Refrigerante Cola", "Refrigerante Cola Zero"],
 ])("%s does not include %s", (itemKind, productKind) => {
   expect(isKindIncluded(itemKind, productKind)).toBe(false);

@@ -25,6 +25,7 @@ test.each([
   ["2 arroz integral 1kg", "anyBrand:arroz integral:1000g", 2],
   ["coca 2l", "anyBrand:refrigerante cola:2000ml", 1],
   ["1 fardo de cerveja", "anyBrand:cerveja:350ml", 12],
+  ["sabão", "anyBrand:sabao em po:800g", 1],
   ["2 shampoos", "anyBrand:shampoo:un", 2],
   ["10 pão francês", "anyBrand:pao frances:un", 10],
   ["pão", "anyBrand:pao frances:un", 6],

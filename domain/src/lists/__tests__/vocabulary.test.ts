@@ -3,7 +3,7 @@ import { getBaseKind } from "../item-kind";
 import { COLLOQUIAL_NAMES } from "../vocabulary/colloquial-names";
 import {
   KINDS_WITH_ANY_COMPLEMENT,
-  VAGUE_KINDS,
+  AMBIGUOUS_KINDS,
 } from "../vocabulary/complements";
 import {
   DEFAULT_LOOSE_PURCHASES,
@@ -14,7 +14,7 @@ import { PIECE_GRAMS_BY_KIND } from "../vocabulary/piece-weights";
 test("every label is a kind of the product vocabulary", () => {
   const labels = [
     ...KINDS_WITH_ANY_COMPLEMENT,
-    ...VAGUE_KINDS,
+    ...AMBIGUOUS_KINDS,
     ...PIECE_GRAMS_BY_KIND.keys(),
   ];
 

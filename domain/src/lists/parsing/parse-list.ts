@@ -46,8 +46,7 @@ function isContinuation(
     return (
       REMARK_START_PATTERN.test(entry.text) || isDescription(entry, previous)
     );
-  if (!isConjunction || entry.count !== null || entry.size !== null)
-    return false;
+  if (!isConjunction) return false;
   const joinedKind = parseEntry(previous.text + separator + entry.text).kind;
   const isOneName =
     joinedKind?.baseKind !== previous.kind.baseKind &&
@@ -56,6 +55,7 @@ function isContinuation(
   return (
     isOneName ||
     (previous.kind.endsWithFlavor &&
+      entry.count === null &&
       words.length === 1 &&
       words[0]?.group === "flavor" &&
       / de \S+$/i.test(previous.text))

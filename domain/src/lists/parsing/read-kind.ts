@@ -16,7 +16,7 @@ import { normalizeText } from "../../text";
 import { COLLOQUIAL_NAMES } from "../vocabulary/colloquial-names";
 import {
   KINDS_WITH_ANY_COMPLEMENT,
-  VAGUE_KINDS,
+  AMBIGUOUS_KINDS,
 } from "../vocabulary/complements";
 import { correctSpelling, isNameWord } from "./correct-spelling";
 
@@ -115,7 +115,7 @@ function hasOtherMeaning(kind: Kind, [next, afterNext]: Word[]): boolean {
     isConnector(next) && next.text === "de" && isNoun(afterNext);
   return (
     hasComplement ||
-    (VAGUE_KINDS.has(kind.label) &&
+    (AMBIGUOUS_KINDS.has(kind.label) &&
       isNoun(isConnector(next) ? afterNext : next))
   );
 }

@@ -1,7 +1,10 @@
 import { range } from "es-toolkit";
 
 import { UNFLAVORED_KINDS } from "../../products/vocabulary/kinds";
-import { PHRASES_BY_ABBREVIATION } from "../../products/vocabulary/lexicon";
+import {
+  getTerms,
+  PHRASES_BY_ABBREVIATION,
+} from "../../products/vocabulary/lexicon";
 import { normalizeText } from "../../text";
 import { getKindFamily } from "../item-kind";
 import { parseEntry, type WrittenEntry } from "./parse-entry";
@@ -14,16 +17,22 @@ const MAX_RUN_WORD_COUNT = 100;
 /** Nobody writes two flavours after a name without "e", so three names in a row are three items. */
 const MIN_CERTAIN_RUN_LENGTH = 3;
 
+/** True when `words` neither begin nor end with a preposition, which would tie them to their neighbours. */
+function isSelfContained(words: string[]): boolean {
+  return [words[0], words.at(-1)].every(
+    (word) => getTerms(word ?? "").length > 0,
+  );
+}
+
 /** Returns the longest item at the start of `words` that is a whole name, with or without a quantity before it. */
 function findLeadingEntry(words: string[]): WrittenEntry | undefined {
   return range(Math.min(words.length, MAX_ITEM_WORD_COUNT), 0, -1)
-    .map((wordCount) => parseEntry(words.slice(0, wordCount).join(" ")))
+    .map((wordCount) => words.slice(0, wordCount))
+    .filter(isSelfContained)
+    .map((leadingWords) => parseEntry(leadingWords.join(" ")))
     .find(
       ({ kind, name, text }) =>
-        kind &&
-        isWholeName(name) &&
-        text.endsWith(name) &&
-        !/^(de|com|em) | (de|com|em)$/i.test(text),
+        kind && isWholeName(name) && text.endsWith(name) && !text.includes("("),
     );
 }
 

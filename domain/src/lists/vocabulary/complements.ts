@@ -11,6 +11,6 @@ export const KINDS_WITH_ANY_COMPLEMENT = createKindSet(`
   Saco de Lixo, Salgadinho, Shampoo, Sopa, Sorvete, Suco, Tempero, Torta, Vassoura, Vela, Vinagre, Vinho`);
 
 /** Kinds whose name also begins the names of unrelated things: "Massa Corrida", "Bateria do Carro", "Água Raz". */
-export const VAGUE_KINDS = createKindSet(`
+export const AMBIGUOUS_KINDS = createKindSet(`
   Água Mineral, Bateria, Bebida, Cera, Cobertura, Copo, Creme, Doce, Espeto, Filé, Loção, Massa, Molho, Óleo,
   Pastilha, Removedor, Rosca, Semente, Toalha`);

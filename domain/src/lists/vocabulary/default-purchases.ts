@@ -23,6 +23,16 @@ const DEFAULT_AMOUNTS = `
   Pão Francês 6 un, Peito de Peru 200 g, Pepino 500 g, Pimentão 2 un, Presunto 200 g, Queijo Mussarela 300 g,
   Quiabo 500 g, Repolho 1 un, Rúcula 1 un, Salsa 1 un, Salsicha 500 g, Tomilho 1 un, Uva 500 g, Vagem 500 g`;
 
+/** Names that hardly a product has alone, with the kind that most people mean. */
+export const DEFAULT_KINDS = new Map([
+  ["Farinha", "Farinha de Trigo"],
+  ["Lava-Roupas", "Sabão em Pó"],
+  ["Massa", "Macarrão"],
+  ["Molho", "Molho de Tomate"],
+  ["Pipoca", "Milho de Pipoca"],
+  ["Sabão", "Sabão em Pó"],
+]);
+
 export type DefaultPurchase = { kind: string; size: PackSize };
 
 function parsePurchases(text: string): DefaultPurchase[] {
