@@ -19,7 +19,7 @@ export type ClassifiedRow = TextRow & {
 const NUMBER_AND_CODE = /^\W*[0-3]\d\d +\d{2,}(?: |$)/;
 const CODE_STARTS = [
   // An item number, which may be misread, and a code: `[0O2] AB-123`.
-  /^\W{0,3}[\dOUGILJ]{1,4}(?!,\d{3} )\W{1,4}(?=[A-Z]{0,4}-?\d)[\dA-Z(-]{2,}(?: |$)/,
+  /^\W{0,3}[\dOUGILJ]{1,4}(?!,\d{3} )\W{1,4}(?=[A-Z]{0,4}-?\d)[\dA-Z(:-]{2,}(?: |$)/,
   // A code of four characters or more, unlike a size such as `500ML`.
   /^\W{0,3}(?=\w*\d{3})\w{4,}(?<=\d|\w{12})(?: |$)/,
   // An item number and a code with a suffix: `4 1234567.0`.

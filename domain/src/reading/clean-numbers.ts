@@ -48,6 +48,8 @@ const LOST_SEPARATORS = [
 /** `1.OO0UN` or `1,S9`. */
 const NUMBER_WITH_LOOKALIKES =
   /(?<![A-WYZ\d.,])[\dOISB]{1,4}[.,][\dOQDUCISBZ]{2,4}?(?=$|[^A-Z\d]|UN|K[G9]|X)/g;
+/** `TUN` or `I X`. */
+const MISREAD_ONE = /(?<=^| )[ILT](?= ?UN\b| X )/g;
 
 /** Repairs the spelling of numbers, and blanks the fields that are neither description nor amounts. */
 export function cleanNumbers(source: RecognizedText): RecognizedText {
@@ -60,9 +62,11 @@ export function cleanNumbers(source: RecognizedText): RecognizedText {
     (result, pattern) =>
       result.replace(pattern, (match) => " ".repeat(match.length)),
     text,
-  ).replace(NUMBER_WITH_LOOKALIKES, (match) =>
-    countDigits(match) > 0 ? restoreDigits(match) : match,
-  );
+  )
+    .replace(NUMBER_WITH_LOOKALIKES, (match) =>
+      countDigits(match) > 0 ? restoreDigits(match) : match,
+    )
+    .replace(MISREAD_ONE, "1");
   return {
     text: LOST_SEPARATORS.reduce(
       (result, pattern) => result.replace(pattern, ","),

@@ -41,11 +41,14 @@ export function findFailReason(
     header.accessKey !== null ||
     listKeyTaxIds(footerRows).length > 0 ||
     footerRows.some((row) => TAX_DISCLOSURE.test(row.text));
-  const hasLines = items.some(({ candidates }) => candidates.length > 0);
+  const hasTotal = footerRows.some((row) => row.hasAmount);
+  // The total supplies the amount of an only item.
+  const hasLines =
+    items.some(({ candidates }) => candidates.length > 0) ||
+    (items.length === 1 && hasTotal);
   if (hasLines && (isFiscal || items.some(isItemized))) return null;
 
-  const isSummary =
-    hasTitle && items.length === 0 && footerRows.some((row) => row.hasAmount);
+  const isSummary = hasTitle && items.length === 0 && hasTotal;
   const textRows = [...headerRows, ...itemRows, ...footerRows].filter(
     (row) => row.text.length > 3,
   );

@@ -1,5 +1,3 @@
-import { compact } from "es-toolkit";
-
 import type { QrFields } from "../fiscal/qr-payload";
 import type { LocalDate } from "../primitives";
 import { buildLine } from "./build-line";
@@ -13,7 +11,7 @@ import {
 } from "./line-confidence";
 import { parseItems } from "./parse-items";
 import { isAccessKeyExpected, readHeader } from "./read-header";
-import type { ReadingResult } from "./receipt-reading";
+import type { ReadingFailReason, ReadingResult } from "./receipt-reading";
 import { reconcileItems } from "./reconcile-items";
 import { removeNotes } from "./remove-notes";
 import { resolveTotal } from "./resolve-total";
@@ -31,6 +29,15 @@ export type Interpretation = {
   needsQrCode: boolean;
 };
 
+function createFailure(failReason: ReadingFailReason): Interpretation {
+  return {
+    result: { failReason },
+    isReconciled: false,
+    isSumConfirmed: false,
+    needsQrCode: false,
+  };
+}
+
 /** Turns the recognised rows of a whole receipt into a reading. No row about the buyer or the payment is in the result. */
 export function interpretRows(
   textRows: TextRow[],
@@ -43,14 +50,7 @@ export function interpretRows(
   const header = readHeader(sections, qrFields, today);
   const parsedItems = parseItems(sections.itemRows);
   const failReason = findFailReason(sections, header, parsedItems.items);
-  if (failReason) {
-    return {
-      result: { failReason },
-      isReconciled: false,
-      isSumConfirmed: false,
-      needsQrCode: false,
-    };
-  }
+  if (failReason) return createFailure(failReason);
 
   const totals = parseTotals(
     sections.footerRows,
@@ -77,9 +77,9 @@ export function interpretRows(
       return unconfirmedIndexes.includes(index) ? "disagrees" : "agrees";
     return totalCents === null || hasMissingSection ? "unknown" : "disagrees";
   };
-  const lines = items.map((item, index) => {
+  const lines = items.flatMap((item, index) => {
     const choice = choices[index];
-    if (!choice) return null;
+    if (!choice) return [];
     const confidence = rateLine(
       choice,
       item.candidates,
@@ -88,15 +88,16 @@ export function interpretRows(
     );
     return buildLine(item, choice, confidence);
   });
+  if (lines.length === 0) return createFailure("unreadable");
   const isSumConfirmed = isReconciled && isConfirmed && !isRepaired;
   return {
     result: {
       ...header,
-      businessType: findBusinessType(sections, header.address, compact(lines)),
+      businessType: findBusinessType(sections, header.address, lines),
       totalCents,
       adjustmentCents,
       hasMissingSection,
-      lines: markConflictingPrices(compact(lines)),
+      lines: markConflictingPrices(lines),
     },
     isReconciled,
     isSumConfirmed,

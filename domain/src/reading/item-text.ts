@@ -53,7 +53,9 @@ const MISREAD_GRAM_SIGN = /(?<= [1-9]\d?[05])6(?= |$)/;
 /** What remains of `1,000UN X` when the quantity was misread. */
 const TRAILING_UNIT = new RegExp(`(?:^| )[\\d.,]* ?${UNIT} ?X *$`);
 /** `1 UN` or `UN`. `1KG` and `1L` are sizes. */
-const TRAILING_QUANTITY = new RegExp(` +(?:1 ?(?:${COUNT_UNIT})|1 ?X|UN) *$`);
+const TRAILING_QUANTITY = new RegExp(
+  ` +(?:1(?:[.,]0+)? ?(?:${COUNT_UNIT})\\b[^A-Z]*|1 ?X|UN) *$`,
+);
 /** The `2 UN` of `2 UN ARROZ`. */
 const QUANTITY_BEFORE_DESCRIPTION = new RegExp(
   `^[\\d.,]+ *(?:${UNIT})? *X? +(?!${UNIT}\\b)(?=[A-Z]{3})`,

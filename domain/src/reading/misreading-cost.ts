@@ -18,6 +18,7 @@ const ODDS_WEIGHT = 0.6;
 const LOST_DIGIT_COST = 4.5;
 const LOST_SEPARATOR_COST = 1;
 const EXTRA_CHARACTER_COST = 4.5;
+const TRAILING_SYMBOL_COST = 0.7;
 /** The cost of a token that has nothing to do with the value. */
 const UNRELATED_TOKEN_COST = 8;
 const MAX_EDIT_COUNT = 2;
@@ -89,6 +90,8 @@ export function getAmountCost(token: NumberToken, cents: number): number {
     Math.abs(parseNumber(token) * 100 - cents) < 1
   )
     return 0;
+  if (token.isRowEnd && token.decimalCount === 3 && parseCents(token) === cents)
+    return TRAILING_SYMBOL_COST;
   const decimalCount = token.isRowEnd ? 2 : Math.max(2, token.decimalCount);
   return computeEditCost(token, formatDecimal(cents / 100, decimalCount));
 }

@@ -79,9 +79,12 @@ export function listNumberTokens(row: RecognizedText): NumberToken[] {
   });
 }
 
-/** True for a number printed like money. */
+/** True for a number printed like money: two decimals, or three at the end of a row, where a symbol was read as a digit. */
 export function isAmount(token: NumberToken): boolean {
-  return token.decimalCount === 2 && !token.isSize;
+  return (
+    (token.decimalCount === 2 && !token.isSize) ||
+    (token.decimalCount === 3 && token.isRowEnd)
+  );
 }
 
 /** True for a number with a unit or before a times sign. */

@@ -43,7 +43,7 @@ const OTHER_FIELDS = [
   /^\W*E[NMH]D(EREC[O0])? ?[.:]+|_/g,
 ];
 const TRANSACTION_FIELD =
-  /\d\d\/\d\d\/\d\d|\d\d:\d\d|\b(C[O0]{2}|PD[VU]|CAIXA|OPERADOR)\b|E.[TI]RA[TI][O0] N|L[O0]JA[^\w ]|WWW|HTTP/;
+  /\d\d\/\d\d\/\d\d|\d\d:\d\d|\b(C[O0]{2}|PD[VU]|CAIXA|OPERADOR)\b|E.[TI]RA[TI][O0] N|L[O0]JA[^\w ]|WWW\.|HTTP/;
 
 /** Returns the header rows that are about the issuer: those before the title, the buyer and the items. */
 export function selectIssuerRows(headerRows: ClassifiedRow[]): ClassifiedRow[] {

@@ -141,3 +141,9 @@ it("does not take a code that touches an amount for the total", () => {
   ]);
   expect(reading.totalCents).toBeNull();
 });
+
+it("takes the unread amount of an only item from the total", () => {
+  expect(
+    readBody(["1 78905016 LEITE 1UN F1  468G", "TOTAL  4,68"]).lines,
+  ).toMatchObject([{ lineTotalCents: 468 }]);
+});
