@@ -119,8 +119,8 @@ describe("a typed name", () => {
 
   test("is public when it completes the print", async () => {
     expect(
-      await publishTyped("CAFE SERRANIN 500G", "café serraninho 500 g"),
-    ).toMatchObject({ canonicalName: "Café Serraninho 500 g" });
+      await publishTyped("CAFE PIL 500G", "café pilão 500 g"),
+    ).toMatchObject({ canonicalName: "Café Pilão 500 g" });
   });
 
   test("that adds words leaves the printed name public", async () => {
