@@ -4,13 +4,13 @@ import { StyleSheet, Text, View } from "react-native";
 
 import { useLanguage } from "@/hooks/ui/use-language";
 import {
-  CENTS_PER_REAL,
   CURRENCY_SYMBOL,
   formatAmount,
   formatEstimate,
   formatUnitPrice,
   formatUnitSuffix,
   markApproximate,
+  roundToReais,
 } from "@/libs/format/numbers";
 import type { ColorName } from "@/libs/theme/palette";
 import { useTheme } from "@/libs/theme/theme";
@@ -51,7 +51,7 @@ export function Price({
   const isWhole = precision === "whole";
   const amount = formatAmount(
     language,
-    isWhole ? Math.round(cents / CENTS_PER_REAL) * CENTS_PER_REAL : cents,
+    isWhole ? roundToReais(cents) : cents,
   );
   const markPrecision = (text: string): string =>
     precision === "exact" ? text : markApproximate(text);

@@ -6,7 +6,7 @@ import { memoize } from "es-toolkit";
 import { i18n } from "../i18n/i18n";
 
 export const CURRENCY_SYMBOL = "R$";
-export const CENTS_PER_REAL = 100;
+const CENTS_PER_REAL = 100;
 const NO_BREAK_SPACE = "\u00A0";
 const UNIT_SYMBOLS = { un: "un", kg: "kg", l: "L", g: "g", ml: "ml" };
 
@@ -40,9 +40,14 @@ export function formatPrice(language: Language, cents: number): string {
   );
 }
 
+/** Round estimates before subtracting them, so that the amounts on a screen add up. */
+export function roundToReais(cents: number): number {
+  return Math.round(cents / CENTS_PER_REAL) * CENTS_PER_REAL;
+}
+
 /** "R$ 241". */
 export function formatWholeReais(language: Language, cents: number): string {
-  const reais = formatNumber(language, Math.round(cents / CENTS_PER_REAL));
+  const reais = formatNumber(language, roundToReais(cents) / CENTS_PER_REAL);
   return CURRENCY_SYMBOL + NO_BREAK_SPACE + reais;
 }
 

@@ -13,7 +13,6 @@ import { usePriceSource } from "@/hooks/lists/use-price-source";
 import { useFormat } from "@/hooks/ui/use-format";
 import { useIsLayoutNarrow } from "@/hooks/ui/use-is-layout-narrow";
 import { joinDetails } from "@/libs/format/join-details";
-import { markApproximate } from "@/libs/format/numbers";
 
 /** `line` is null for an item that the stores have no price for. */
 export type BreakdownEntry = {
@@ -27,7 +26,7 @@ export function BreakdownRow({
   isPublic,
 }: BreakdownEntry & { isPublic: boolean }): ReactNode {
   const router = useRouter();
-  const { formatQuantity, formatUnitPrice } = useFormat();
+  const { formatPackSize, formatQuantity, formatUnitPrice } = useFormat();
   const describeSource = usePriceSource();
   const isNarrow = useIsLayoutNarrow();
   if (!line) return <SubjectRow subject={subject} titleColor="secondaryText" />;
@@ -35,13 +34,14 @@ export function BreakdownRow({
   const { product, source } = line;
   const isCurrent = source === "current";
   const quantity = formatQuantity(line.quantity, product.unit);
+  const amount = product.unit === "un" ? formatPackSize({ amount: line.quantity, unit: "un" }) : quantity;
   const unitPrice = formatUnitPrice(line.unitPriceCents, product.unit);
   return (
     <Row
       leading={!isNarrow && <ProductIcon {...product} size="md" />}
       title={product.canonicalName}
       subtitle={joinDetails(
-        `${quantity} × ${isCurrent ? unitPrice : markApproximate(unitPrice)}`,
+        isCurrent ? `${quantity} × ${unitPrice}` : amount,
         describeSource(line),
       )}
       trailing={

@@ -13,7 +13,7 @@ import { Text } from "@/components/ui/text";
 import { useArea } from "@/hooks/accounts/use-user";
 import { useStoreDetails } from "@/hooks/lists/use-store-details";
 import { useFormat } from "@/hooks/ui/use-format";
-import { CENTS_PER_REAL } from "@/libs/format/numbers";
+import { roundToReais } from "@/libs/format/numbers";
 import { RADII } from "@/libs/theme/tokens";
 
 import { BestStoreCard } from "./best-store-card";
@@ -52,7 +52,7 @@ export function EstimateSummary({
     );
   }
 
-  const savingCents = (typicalTotalCents ?? 0) - best.totalCents;
+  const savingCents = roundToReais(typicalTotalCents ?? 0) - roundToReais(best.totalCents);
   return (
     <BestStoreCard
       tag={
@@ -81,7 +81,7 @@ export function EstimateSummary({
         </View>
       }
       saving={
-        savingCents >= CENTS_PER_REAL
+        savingCents > 0
           ? {
               label: t("estimate.belowTypical"),
               amount: formatEstimate(savingCents),

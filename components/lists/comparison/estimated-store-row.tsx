@@ -15,8 +15,9 @@ import { useStoreDetails } from "@/hooks/lists/use-store-details";
 import { useFormat } from "@/hooks/ui/use-format";
 import { useIsLayoutNarrow } from "@/hooks/ui/use-is-layout-narrow";
 import { joinDetails } from "@/libs/format/join-details";
+import { roundToReais } from "@/libs/format/numbers";
 import type { ColorName } from "@/libs/theme/palette";
-import { SIZES } from "@/libs/theme/tokens";
+import { TILE_SIZES } from "@/libs/theme/tokens";
 
 import { usePriceCountLabel } from "./price-count-bar";
 import { RangeBar } from "./range-bar";
@@ -49,7 +50,7 @@ export function EstimatedStoreRow({
     const isAboveTypical =
       estimatedStore.minTotalCents > (typicalTotalCents ?? Infinity);
     return {
-      label: `+ ${formatWholeReais(totalCents - best.totalCents)}`,
+      label: `+ ${formatWholeReais(roundToReais(totalCents) - roundToReais(best.totalCents))}`,
       color: isAboveTypical ? "error" : "warning",
     };
   }
@@ -61,8 +62,8 @@ export function EstimatedStoreRow({
       title={store.name}
       subtitle={joinDetails(
         getStoreDetails(estimatedStore),
-        t("estimate.seenCount", {
-          count: seenCount,
+        t("coverage", {
+          pricedItemCount: seenCount,
           itemCount: seenCount + priceCounts.estimated,
         }),
       )}
@@ -101,5 +102,5 @@ export function EstimatedStoreRow({
 
 const styles = StyleSheet.create({
   // An equal width in every row gives the range bars one scale.
-  total: { minWidth: 2 * SIZES.touchTarget, alignItems: "flex-end" },
+  total: { minWidth: TILE_SIZES.xl, alignItems: "flex-end" },
 });

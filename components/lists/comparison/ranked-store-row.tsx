@@ -11,7 +11,6 @@ import { Text } from "@/components/ui/text";
 import { useStoreDetails } from "@/hooks/lists/use-store-details";
 import { useFormat } from "@/hooks/ui/use-format";
 import { useIsLayoutNarrow } from "@/hooks/ui/use-is-layout-narrow";
-import { joinDetails } from "@/libs/format/join-details";
 import { SIZES, SPACING } from "@/libs/theme/tokens";
 
 type RankedStoreRowProps = {
@@ -46,19 +45,7 @@ export function RankedStoreRow({
     <Row
       leading={!isNarrow && <StoreAvatar name={store.name} />}
       title={store.name}
-      subtitle={
-        <View style={styles.coverage}>
-          <ProgressBar
-            progress={pricedItemCount / itemCount}
-            label={t("coverageLabel", counts)}
-            color={isComplete ? "primary" : "warningAccent"}
-            style={styles.bar}
-          />
-          <Text variant="caption" color="secondaryText">
-            {joinDetails(t("coverage", counts), getStoreDetails(rankedStore))}
-          </Text>
-        </View>
-      }
+      subtitle={getStoreDetails(rankedStore)}
       trailing={
         <>
           <Price
@@ -71,7 +58,19 @@ export function RankedStoreRow({
         </>
       }
       onPress={onPress}
-    />
+    >
+      <View style={styles.coverage}>
+        <ProgressBar
+          progress={pricedItemCount / itemCount}
+          label={t("coverageLabel", counts)}
+          color={isComplete ? "primary" : "warningAccent"}
+          style={styles.bar}
+        />
+        <Text variant="caption" color="secondaryText">
+          {t("coverage", counts)}
+        </Text>
+      </View>
+    </Row>
   );
 }
 

@@ -3,6 +3,7 @@ import type {
   StorePair,
 } from "@notinha/domain/lists/comparison";
 import { formatStoreLabel } from "@notinha/domain/stores/branch-label";
+import { identity } from "es-toolkit";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -10,6 +11,7 @@ import { RowGroup } from "@/components/ui/card";
 import { IconTile } from "@/components/ui/icon-tile";
 import { Row } from "@/components/ui/row";
 import { useFormat } from "@/hooks/ui/use-format";
+import { roundToReais } from "@/libs/format/numbers";
 
 type StorePairRowProps = {
   pair: StorePair;
@@ -30,6 +32,7 @@ export function StorePairRow({
   const { t } = useTranslation("comparison");
   const { formatEstimate, formatPrice } = useFormat();
   const formatTotal = view === "estimate" ? formatEstimate : formatPrice;
+  const roundTotal = view === "estimate" ? roundToReais : identity;
   const [{ store: first }, { store: second }] = stores;
   const names = {
     firstName: formatStoreLabel(first, [second]),
@@ -38,7 +41,7 @@ export function StorePairRow({
 
   function describeBenefit(): string {
     if (bestTotalCents !== null) {
-      const price = formatTotal(bestTotalCents - totalCents);
+      const price = formatTotal(roundTotal(bestTotalCents) - roundTotal(totalCents));
       return t("pair.saving", { ...names, price });
     }
     return pricedItemCount === itemCount

@@ -1,4 +1,4 @@
-import { isNotNil, medianBy, sortBy, sumBy, uniqBy } from "es-toolkit";
+import { isNotNil, meanBy, sortBy, sumBy, uniqBy } from "es-toolkit";
 
 import type { LocalDate } from "../primitives";
 import { fitStoreLevels, UNKNOWN_STORE_LEVEL } from "./fit-store-levels";
@@ -34,7 +34,7 @@ export type EstimatedCart<Store> = {
   lines: (EstimatedLine | null)[];
   totalCents: number;
   minTotalCents: number;
-  /** Allows a median line for each item that `totalCents` leaves out. */
+  /** Allows an average line for each item that `totalCents` leaves out. */
   maxTotalCents: number;
   /** Whether the total rests on enough prices to recommend the store. */
   hasEnoughEvidence: boolean;
@@ -111,7 +111,7 @@ export function estimateCart<Store extends ChainStore>(
   const unpricedCents =
     pricedLines.length &&
     (lines.length - pricedLines.length) *
-      medianBy(pricedLines, (line) => line.totalCents);
+      meanBy(pricedLines, (line) => line.totalCents);
   const ownPriceCount = pricedLines.filter(({ lastPrice }) => lastPrice).length;
   return {
     store,

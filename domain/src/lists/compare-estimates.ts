@@ -12,8 +12,9 @@ import type {
 } from "./comparison";
 import { getItemId } from "./list-item";
 
-/** A smaller estimated saving is not worth a second store, and would round to nothing. */
+/** A smaller estimated saving is not worth a second store. */
 const MIN_PAIR_SAVING_CENTS = 200;
+const MIN_PAIR_SAVING_SHARE = 0.02;
 
 type NearbyCart = NearbyStore & Omit<EstimatedCart<unknown>, "store">;
 
@@ -25,8 +26,9 @@ export function countPrices(lines: CartLine[]): EstimatedStore["priceCounts"] {
 
 function findEstimatedPair(carts: NearbyCart[]): StorePair | null {
   const pair = findStorePair(carts);
-  const savingCents = (carts[0]?.totalCents ?? 0) - (pair?.totalCents ?? 0);
-  return savingCents >= MIN_PAIR_SAVING_CENTS ? pair : null;
+  const bestCents = carts[0]?.totalCents ?? 0;
+  const minSavingCents = Math.max(MIN_PAIR_SAVING_CENTS, bestCents * MIN_PAIR_SAVING_SHARE);
+  return pair && bestCents - pair.totalCents >= minSavingCents ? pair : null;
 }
 
 /** `carts` are in the order of `estimateCarts`. */

@@ -43,7 +43,6 @@ export const comparisonEn = {
     olderCount_other: "{{count}} older",
     estimatedCount_one: "{{count}} estimated",
     estimatedCount_other: "{{count}} estimated",
-    seenCount: "{{count}}/{{itemCount}} seen",
     alike: "about the same",
     uncertain: "uncertain",
     fewPrices: "Too few prices to recommend",
@@ -57,7 +56,7 @@ export const comparisonEn = {
     unpricedTitle_one: "{{count}} item has no price nearby",
     unpricedTitle_other: "{{count}} items have no price nearby",
     basis:
-      "An estimate from prices of the last 2 months within {{radiusKm}} km, each chain’s other stores and each store’s price level. A store may not stock an item that was not seen there.",
+      "An estimate from prices of the last 2 months within {{radiusKm}} km, each chain’s other stores and each store’s price level. A store may not stock an item that was not seen there. A count such as 18/24 says how many were.",
     ownBasis:
       "An estimate from your purchases of the last 2 months within {{radiusKm}} km. Only you see it.",
     ownBasisTitle: "From your own purchases",

@@ -45,7 +45,6 @@ export const comparisonPt: typeof comparisonEn = {
     olderCount_other: "{{count}} antigos",
     estimatedCount_one: "{{count}} estimado",
     estimatedCount_other: "{{count}} estimados",
-    seenCount: "{{count}}/{{itemCount}} vistos",
     alike: "quase igual",
     uncertain: "incerto",
     fewPrices: "Poucos preços para recomendar",
@@ -59,7 +58,7 @@ export const comparisonPt: typeof comparisonEn = {
     unpricedTitle_one: "{{count}} item sem preço por perto",
     unpricedTitle_other: "{{count}} itens sem preço por perto",
     basis:
-      "Estimativa com os preços dos últimos 2 meses em até {{radiusKm}} km, as outras lojas de cada rede e o nível de preço de cada mercado. Um item que não foi visto em um mercado pode estar em falta lá.",
+      "Estimativa com os preços dos últimos 2 meses em até {{radiusKm}} km, as outras lojas de cada rede e o nível de preço de cada mercado. Um item que não foi visto em um mercado pode estar em falta lá. A contagem, como 18/24, diz quantos foram vistos.",
     ownBasis:
       "Estimativa com as suas compras dos últimos 2 meses em até {{radiusKm}} km. Só você vê.",
     ownBasisTitle: "Pelas suas compras",
