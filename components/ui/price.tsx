@@ -49,10 +49,7 @@ export function Price({
   const language = useLanguage();
   const { colors } = useTheme();
   const isWhole = precision === "whole";
-  const amount = formatAmount(
-    language,
-    isWhole ? roundToReais(cents) : cents,
-  );
+  const amount = formatAmount(language, isWhole ? roundToReais(cents) : cents);
   const markPrecision = (text: string): string =>
     precision === "exact" ? text : markApproximate(text);
   const fontSize = PRICE_SIZES[size];

@@ -91,3 +91,13 @@ test("in a city without prices, a comparison uses the user's own purchases", asy
   await expect(page.getByText("From your own purchases")).toBeVisible();
   await expect(getButton(page, /^Likely to cost least/)).toBeVisible();
 });
+
+test("the best store opens in shopping mode", async ({ app, page }) => {
+  const user = await createIsolatedUser();
+  const { listId } = await runScenario("smartList", user);
+  await app.signIn(user, `/comparison/${listId}`);
+
+  await pressButton(page, "Shop at Mercado Completo");
+
+  await expect(page.getByRole("checkbox")).toHaveCount(3);
+});

@@ -36,7 +36,7 @@ test("check 6: the store with the whole list ranks above a cheaper partial one",
 
   await pressButton(page, "Find cheapest store");
 
-  await expect(getButton(page, /Mercado (Completo|Parcial)/)).toHaveText([
+  await expect(getButton(page, /Mercado (Completo|Parcial).*\/3/)).toHaveText([
     /^Cheapest.*Mercado Completo.*3\/3 items.*30\.00/,
     /Mercado Parcial.*2\/3.*20\.00partial/,
   ]);

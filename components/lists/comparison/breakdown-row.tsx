@@ -34,7 +34,10 @@ export function BreakdownRow({
   const { product, source } = line;
   const isCurrent = source === "current";
   const quantity = formatQuantity(line.quantity, product.unit);
-  const amount = product.unit === "un" ? formatPackSize({ amount: line.quantity, unit: "un" }) : quantity;
+  const amount =
+    product.unit === "un"
+      ? formatPackSize({ amount: line.quantity, unit: "un" })
+      : quantity;
   const unitPrice = formatUnitPrice(line.unitPriceCents, product.unit);
   return (
     <Row

@@ -10,6 +10,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/ui/button";
+import { ButtonRow } from "@/components/ui/button-row";
 import { ListScreen } from "@/components/ui/list-screen";
 import { useCartBreakdown } from "@/hooks/lists/use-comparison";
 import { useOpenDirections } from "@/hooks/prices/use-open-directions";
@@ -18,6 +19,7 @@ import { type BreakdownEntry, BreakdownRow } from "./breakdown-row";
 import { BreakdownSummary } from "./breakdown-summary";
 import { type ComparedList, ComparisonGate } from "./comparison-gate";
 import { ExcludedItems } from "./excluded-items";
+import { ShopButton } from "./shop-button";
 
 function listStoreEntries(
   items: ComparisonItem[],
@@ -100,11 +102,21 @@ function Breakdown({
       }
       footer={
         singleStore && (
-          <Button
-            icon="directions"
-            label={t("prices:directions")}
-            onPress={() => openDirections(singleStore)}
-          />
+          <ButtonRow>
+            <Button
+              variant="secondary"
+              icon="directions"
+              label={t("prices:directions")}
+              onPress={() => openDirections(singleStore)}
+            />
+            {isPublic && (
+              <ShopButton
+                listId={list.id}
+                storeId={singleStore.id}
+                label={t("shopHere")}
+              />
+            )}
+          </ButtonRow>
         )
       }
     />

@@ -24,6 +24,7 @@ import { ComparisonSkeleton } from "./comparison-skeleton";
 import { useCurrentView, useEstimateView } from "./comparison-views";
 import { ExcludedItems } from "./excluded-items";
 import { ScopeChips } from "./scope-chips";
+import { ShopButton } from "./shop-button";
 
 const EMPTY_COMPARISON: Comparison = {
   current: { ranking: [], savingCents: null, bestPair: null },
@@ -83,7 +84,7 @@ function StoreRanking(comparedList: ComparedList): ReactNode {
     current: useCurrentView(input),
     estimate: useEstimateView(input),
   };
-  const { summary, notes, sections, footnote } = views[view];
+  const { shopStore, summary, notes, sections, footnote } = views[view];
 
   return (
     <ListScreen
@@ -122,6 +123,15 @@ function StoreRanking(comparedList: ComparedList): ReactNode {
       getKey={({ storeId }) => storeId}
       renderItem={({ content }) => content}
       empty={!hasPrices && <NoPricesState />}
+      footer={
+        shopStore && (
+          <ShopButton
+            listId={list.id}
+            storeId={shopStore.id}
+            label={t("shopAt", { storeName: shopStore.name })}
+          />
+        )
+      }
       onEndReached={remote.loadNextPage}
       listFooter={
         remote.isLoadingNextPage ? (

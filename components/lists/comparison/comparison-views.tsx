@@ -1,4 +1,5 @@
 import type { Comparison, NearbyStore } from "@notinha/domain/lists/comparison";
+import type { StoreSummary } from "@notinha/domain/stores/store";
 import { partition } from "es-toolkit";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -18,7 +19,8 @@ export type StoreRow = { storeId: string; content: ReactNode };
 
 /** What one view puts into the Comparison screen. */
 export type ViewContent = {
-  bestStore: NearbyStore | null;
+  /** The best store, unless it may be private. */
+  shopStore: StoreSummary | null;
   summary: ReactNode;
   notes: ReactNode;
   sections: { key: string; title?: string; items: StoreRow[] }[];
@@ -58,7 +60,7 @@ export function useCurrentView({
     }));
 
   return {
-    bestStore,
+    shopStore: bestStore?.store ?? null,
     summary: (
       <CurrentSummary
         comparison={current}
@@ -125,7 +127,7 @@ export function useEstimateView({
     }));
 
   return {
-    bestStore,
+    shopStore: isFromOwnPrices ? null : (bestStore?.store ?? null),
     summary: (
       <EstimateSummary
         estimate={estimate}

@@ -52,7 +52,8 @@ export function EstimateSummary({
     );
   }
 
-  const savingCents = roundToReais(typicalTotalCents ?? 0) - roundToReais(best.totalCents);
+  const savingCents =
+    roundToReais(typicalTotalCents ?? 0) - roundToReais(best.totalCents);
   return (
     <BestStoreCard
       tag={

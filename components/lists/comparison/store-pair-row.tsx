@@ -41,7 +41,9 @@ export function StorePairRow({
 
   function describeBenefit(): string {
     if (bestTotalCents !== null) {
-      const price = formatTotal(roundTotal(bestTotalCents) - roundTotal(totalCents));
+      const price = formatTotal(
+        roundTotal(bestTotalCents) - roundTotal(totalCents),
+      );
       return t("pair.saving", { ...names, price });
     }
     return pricedItemCount === itemCount

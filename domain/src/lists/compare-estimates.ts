@@ -27,7 +27,10 @@ export function countPrices(lines: CartLine[]): EstimatedStore["priceCounts"] {
 function findEstimatedPair(carts: NearbyCart[]): StorePair | null {
   const pair = findStorePair(carts);
   const bestCents = carts[0]?.totalCents ?? 0;
-  const minSavingCents = Math.max(MIN_PAIR_SAVING_CENTS, bestCents * MIN_PAIR_SAVING_SHARE);
+  const minSavingCents = Math.max(
+    MIN_PAIR_SAVING_CENTS,
+    bestCents * MIN_PAIR_SAVING_SHARE,
+  );
   return pair && bestCents - pair.totalCents >= minSavingCents ? pair : null;
 }
 

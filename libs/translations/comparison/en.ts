@@ -3,6 +3,7 @@ export const comparisonEn = {
   scanReceipt: "Scan a receipt",
   seeItems: "See item by item",
   shopAt: "Shop at {{storeName}}",
+  shopHere: "Shop here",
   coverage: "{{pricedItemCount}}/{{itemCount}}",
   coverageLabel: "{{pricedItemCount}}/{{itemCount}} items",
   itemCount_one: "{{count}} item",

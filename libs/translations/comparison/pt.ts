@@ -5,6 +5,7 @@ export const comparisonPt: typeof comparisonEn = {
   scanReceipt: "Escanear nota",
   seeItems: "Ver item por item",
   shopAt: "Comprar no {{storeName}}",
+  shopHere: "Comprar aqui",
   coverage: "{{pricedItemCount}}/{{itemCount}}",
   coverageLabel: "{{pricedItemCount}}/{{itemCount}} itens",
   itemCount_one: "{{count}} item",

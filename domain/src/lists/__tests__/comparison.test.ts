@@ -10,7 +10,11 @@ function buildCart([firstCents, secondCents], hasEnoughEvidence = true) {
   return {
     store: buildStore(),
     distanceMeters: 1_000,
-    lines: [firstCents, secondCents].map((totalCents) => ({ product, totalCents, source: "level" })),
+    lines: [firstCents, secondCents].map((totalCents) => ({
+      product,
+      totalCents,
+      source: "level",
+    })),
     totalCents: firstCents + secondCents,
     hasEnoughEvidence,
   };
@@ -18,15 +22,29 @@ function buildCart([firstCents, secondCents], hasEnoughEvidence = true) {
 
 test.each([
   { name: "saves R$ 10", cart: buildCart([9_000, 12_000]), expected: 19_000 },
-  { name: "saves under 2%", cart: buildCart([9_700, 12_000]), expected: undefined },
-  { name: "has too few prices", cart: buildCart([9_000, 12_000], false), expected: undefined },
-])("with a second store that $name, the pair's total is $expected", ({ cart, expected }) => {
-  const items = getComparisonItems(buildItems(2));
+  {
+    name: "saves under 2%",
+    cart: buildCart([9_700, 12_000]),
+    expected: undefined,
+  },
+  {
+    name: "has too few prices",
+    cart: buildCart([9_000, 12_000], false),
+    expected: undefined,
+  },
+])(
+  "with a second store that $name, the pair's total is $expected",
+  ({ cart, expected }) => {
+    const items = getComparisonItems(buildItems(2));
 
-  const { bestPair } = compareEstimates(items, [buildCart([10_000, 10_000]), cart]);
+    const { bestPair } = compareEstimates(items, [
+      buildCart([10_000, 10_000]),
+      cart,
+    ]);
 
-  expect(bestPair?.totalCents).toBe(expected);
-});
+    expect(bestPair?.totalCents).toBe(expected);
+  },
+);
 
 test.each([
   { name: "within each other's range", totalCents: 24_700, expected: true },
