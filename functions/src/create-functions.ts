@@ -9,6 +9,7 @@ import { onSchedule } from "firebase-functions/scheduler";
 
 import { handleAuthenticationRequest } from "./accounts/authenticate-user";
 import { syncAlertLocations } from "./alerts/alert-location";
+import { syncProductAlerts } from "./alerts/sync-product-alerts";
 import { createCallableHandler } from "./core/callable";
 import { getIdentity } from "./core/identity";
 import { JOB_TIMEOUT_SECONDS } from "./core/jobs";
@@ -80,7 +81,7 @@ export function createFunctions(
           await syncMemberName(getServices(), params.userId);
       },
     ),
-    updateProductFamily: onDocumentUpdated(
+    propagateProductChange: onDocumentUpdated(
       { region, document: "products/{productId}", memory: "1GiB", retry: true },
       async ({ data, params }) => {
         const kind = data?.before.get("kind") as string | null;
@@ -89,6 +90,10 @@ export function createFunctions(
             id: params.productId,
             kind,
           });
+        if (
+          data?.before.get("canonicalName") !== data?.after.get("canonicalName")
+        )
+          await syncProductAlerts(getServices(), params.productId);
       },
     ),
     indexReceiptPrices: onDocumentCreated(

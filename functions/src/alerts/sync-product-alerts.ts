@@ -5,7 +5,7 @@ import type { DocumentReference } from "firebase-admin/firestore";
 
 import { iteratePages } from "../core/iterate-pages";
 import type { FunctionServices } from "../core/services";
-import { requireProduct } from "../products/get-products";
+import { getProducts } from "../products/get-products";
 import { getAlertCollection, getAlertReference } from "./collections";
 import { getProductAlertFields } from "./product-alerts";
 
@@ -53,7 +53,8 @@ export async function syncProductAlerts(
   services: FunctionServices,
   productId: string,
 ): Promise<void> {
-  const product = await requireProduct(services, productId);
+  const product = (await getProducts(services, [productId])).get(productId);
+  if (!product) return;
   const query = getAlertCollection(services.firestore).where(
     "productIds",
     "array-contains",
