@@ -1,3 +1,4 @@
+import { getErrorCode } from "@notinha/domain/errors";
 import { getSavingCents } from "@notinha/domain/prices/price";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -6,6 +7,7 @@ import { StyleSheet, View } from "react-native";
 import { EmptyAreaCard } from "@/components/prices/empty-area-card";
 import { InlineError } from "@/components/prices/inline-error";
 import { Tag } from "@/components/ui/badge";
+import { Banner } from "@/components/ui/banner";
 import { Card, RowGroup } from "@/components/ui/card";
 import { IconTile } from "@/components/ui/icon-tile";
 import { Row } from "@/components/ui/row";
@@ -13,20 +15,21 @@ import { SkeletonRows } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import type { RemoteData } from "@/hooks/core/use-subscription";
 import { useToday } from "@/hooks/core/use-today";
-import type { MapContent } from "@/hooks/map/use-map-content";
 import { usePriceLabels } from "@/hooks/prices/use-price-labels";
 import { useUser } from "@/hooks/accounts/use-user";
 import { useFormat } from "@/hooks/ui/use-format";
+import type { MapContent } from "@/libs/map/map-content";
 import type { StorePin } from "@/libs/map/store-pins";
 import { SPACING } from "@/libs/theme/tokens";
 
 import { PinRow } from "./pin-row";
+import { RankingCard } from "./ranking-card";
 
 function CheapestCard({
   content,
   pin,
 }: {
-  content: MapContent;
+  content: MapContent & { type: "prices" };
   pin: StorePin;
 }): ReactNode {
   const { t } = useTranslation(["map", "common"]);
@@ -44,31 +47,38 @@ function CheapestCard({
           </Text>
         )}
       </View>
-      <PinRow pin={pin} unit={content.product?.unit} />
+      <PinRow pin={pin} unit={content.unit} />
     </Card>
   );
 }
 
-/** Shows the cheapest store, the focused store or the number of stores, or why the map has none. */
+/** Shows the cheapest store, the focused store, the ranking or the number of stores, or why the map has none. */
 export function MapCard({
   remote: { data: content, error, refetch },
 }: {
   remote: RemoteData<MapContent>;
 }): ReactNode {
-  const { t } = useTranslation("map");
+  const { t } = useTranslation(["map", "common"]);
   const { radius } = usePriceLabels();
   const { homeCity } = useUser();
-  if (!content)
-    return error ? (
-      <InlineError error={error} onRetry={refetch} />
-    ) : (
-      <SkeletonRows rowCount={1} leadingShape="circle" />
+  if (!content || (content.type === "stores" && !content.isComplete)) {
+    if (!error) return <SkeletonRows rowCount={1} leadingShape="circle" />;
+    if (getErrorCode(error) !== "offline")
+      return <InlineError error={error} onRetry={refetch} />;
+    return (
+      <Banner
+        icon="cloud-off-outline"
+        title={t("notLoaded.title")}
+        message={t("notLoaded.message")}
+        action={{ label: t("common:retry"), onPress: refetch }}
+      />
     );
+  }
 
-  const { product, pins, highlightedPin } = content;
-  if (product && highlightedPin)
+  const { pins, highlightedPin } = content;
+  if (content.type === "prices" && highlightedPin)
     return <CheapestCard content={content} pin={highlightedPin} />;
-  if (product)
+  if (content.type === "prices")
     return (
       <EmptyAreaCard
         icon="tag-search"
@@ -76,12 +86,14 @@ export function MapCard({
         message={t("noCurrentPrice.message", { radius })}
       />
     );
-  if (highlightedPin)
+  if (content.isFocused && highlightedPin)
     return (
       <RowGroup>
         <PinRow pin={highlightedPin} />
       </RowGroup>
     );
+  if (content.ranking.length > 0)
+    return <RankingCard ranking={content.ranking} storeCount={pins.length} />;
   if (pins.length === 0) {
     const title = homeCity
       ? t("empty.title", { city: homeCity.name })

@@ -1,3 +1,4 @@
+import { findBaseKind } from "@notinha/domain/products/describe-product";
 import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,13 +12,13 @@ import { SPACING } from "@/libs/theme/tokens";
 
 type MapChipsProps = {
   showsSearches: boolean;
-  onSearch: (query: string) => void;
+  onSelectKind: (kind: string) => void;
 };
 
-/** The radius, the city, and the common searches. */
+/** The radius, the city, and the staples, each of which filters the map by its kind. */
 export function MapChips({
   showsSearches,
-  onSearch,
+  onSelectKind,
 }: MapChipsProps): ReactNode {
   const { t } = useTranslation("map");
   const router = useRouter();
@@ -55,7 +56,7 @@ export function MapChips({
             icon={icon}
             label={label}
             accessibilityLabel={t("searchLabel", { label })}
-            onPress={() => onSearch(query)}
+            onPress={() => onSelectKind(findBaseKind(query)?.label ?? query)}
           />
         ))}
     </ScrollView>

@@ -1,9 +1,13 @@
 import { MAX_SEARCH_QUERY_LENGTH } from "@notinha/domain/prices/operations";
-import type { ProductSummary } from "@notinha/domain/products/product";
+import { findBaseKind } from "@notinha/domain/products/describe-product";
+import type {
+  ProductSummary,
+  SaleUnit,
+} from "@notinha/domain/products/product";
 import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Glass } from "@/components/ui/glass";
 import { IconButton } from "@/components/ui/icon-button";
@@ -12,6 +16,7 @@ import { SearchField } from "@/components/ui/search-field";
 import { Skeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { joinDetails } from "@/libs/format/join-details";
 import { MAX_FONT_SCALES, RADII, SIZES, SPACING } from "@/libs/theme/tokens";
 
 export function FilterField({
@@ -34,13 +39,46 @@ export function FilterField({
   );
 }
 
-/** The product that the map is filtered by. `product` is null until it has loaded. */
+function KindLabel({
+  kind,
+  unit,
+}: {
+  kind: string;
+  unit: SaleUnit | undefined;
+}): ReactNode {
+  const { t } = useTranslation("map");
+  return (
+    <View style={styles.product}>
+      <ProductIcon
+        category={findBaseKind(kind)?.category ?? "other"}
+        size="sm"
+      />
+      <Text
+        variant="label"
+        numberOfLines={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.large}
+        style={styles.name}
+      >
+        {joinDetails(
+          t("kind.title", { kind }),
+          unit ? t(`kind.per.${unit}`) : null,
+        )}
+      </Text>
+    </View>
+  );
+}
+
+/** The product or kind that the map is filtered by. `product` is null until it has loaded. */
 export function ActiveFilter({
   product,
+  kind,
+  unit,
   hasError,
   onClear,
 }: {
   product: ProductSummary | null;
+  kind: string | null;
+  unit: SaleUnit | undefined;
   hasError: boolean;
   onClear: () => void;
 }): ReactNode {
@@ -67,6 +105,8 @@ export function ActiveFilter({
             {product.canonicalName}
           </Text>
         </Touchable>
+      ) : kind ? (
+        <KindLabel kind={kind} unit={unit} />
       ) : hasError ? (
         <Text color="secondaryText" numberOfLines={1} style={styles.name}>
           {t("unloadedFilter")}

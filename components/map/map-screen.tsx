@@ -9,7 +9,7 @@ import { useMapContent } from "@/hooks/map/use-map-content";
 import { useMapRegion } from "@/hooks/map/use-map-region";
 import { useArea, useUser } from "@/hooks/accounts/use-user";
 import { useAndroidBackAction } from "@/hooks/ui/use-android-back-action";
-import type { MapParams } from "@/libs/map/map-params";
+import type { MapFilter, MapParams } from "@/libs/map/map-params";
 import { getExpansionRegion, type StoreMarker } from "@/libs/map/store-marker";
 import type { StorePin } from "@/libs/map/store-pins";
 import { createStyleHook, useTheme } from "@/libs/theme/theme";
@@ -27,35 +27,45 @@ import { UserLocationMarker } from "./user-location-marker";
 
 const NO_FOCUS_PARAMS = { storeId: undefined, lat: undefined, lng: undefined };
 
-export function MapScreen({ productId, focus }: MapParams): ReactNode {
+export function MapScreen(params: MapParams): ReactNode {
+  const { productId, kind } = params;
+  const hasFilter = productId !== null || kind !== null;
   const styles = useStyles();
   const { colors } = useTheme();
   const router = useRouter();
   const insets = useSafeAreaInsets();
   const area = useArea();
   const { lastLocation } = useUser();
-  const remote = useMapContent(productId, focus?.storeId ?? null);
+  const remote = useMapContent(params);
   const content = remote.data;
+  const priceContent = content?.type === "prices" ? content : null;
+  const [controlsBottom, setControlsBottom] = useState(0);
   const { mapRef, initialRegion, region, onRegionChange, showArea } =
     useMapRegion({
-      productId,
-      focus,
-      cheapestStore: productId
-        ? (content?.highlightedPin?.store ?? null)
-        : null,
+      ...params,
+      cheapestStore: priceContent?.highlightedPin?.store ?? null,
+      controlsBottom,
+      hasRanking:
+        content?.type === "stores" &&
+        !content.isFocused &&
+        content.ranking.length > 0,
       onFocusLeave: () => router.setParams(NO_FOCUS_PARAMS),
     });
   const [filterText, setFilterText] = useState("");
   const [selectedPins, setSelectedPins] = useState<StorePin[]>([]);
-  const isSearching = !productId && filterText.trim() !== "";
+  const isSearching = !hasFilter && filterText.trim() !== "";
   useAndroidBackAction(isSearching, () => setFilterText(""));
   // A new filter or area replaces the pins, which closes the list.
   const listedPins = content?.pins.filter((pin) => selectedPins.includes(pin));
 
-  function setFilter(newProductId?: string): void {
+  function setFilter(filter: MapFilter): void {
     Keyboard.dismiss();
     setFilterText("");
-    router.setParams({ productId: newProductId, ...NO_FOCUS_PARAMS });
+    router.setParams({
+      productId: filter.productId,
+      kind: filter.kind,
+      ...NO_FOCUS_PARAMS,
+    });
   }
 
   function openMarker({ pin, pins }: StoreMarker): void {
@@ -98,12 +108,19 @@ export function MapScreen({ productId, focus }: MapParams): ReactNode {
           isSearching && styles.searchOverlay,
         ]}
       >
-        <View style={styles.controls}>
-          {productId ? (
+        <View
+          style={styles.controls}
+          onLayout={({ nativeEvent: { layout } }) =>
+            setControlsBottom(layout.y + layout.height)
+          }
+        >
+          {hasFilter ? (
             <ActiveFilter
-              product={content?.product ?? null}
+              product={priceContent?.product ?? null}
+              kind={kind}
+              unit={priceContent?.unit}
               hasError={remote.error !== null}
-              onClear={() => setFilter()}
+              onClear={() => setFilter({})}
             />
           ) : (
             <FilterField text={filterText} onChangeText={setFilterText} />
@@ -111,8 +128,8 @@ export function MapScreen({ productId, focus }: MapParams): ReactNode {
           {!isSearching && (
             <>
               <MapChips
-                showsSearches={!productId && Boolean(content?.pins.length)}
-                onSearch={setFilterText}
+                showsSearches={!hasFilter && Boolean(content?.pins.length)}
+                onSelectKind={(chosenKind) => setFilter({ kind: chosenKind })}
               />
               <LocationDeniedBanner />
               <CachedDataBanner remote={remote} />
@@ -130,7 +147,7 @@ export function MapScreen({ productId, focus }: MapParams): ReactNode {
             {listedPins?.length ? (
               <StoreListCard
                 pins={listedPins}
-                unit={content?.product?.unit}
+                unit={priceContent?.unit}
                 onClose={() => setSelectedPins([])}
               />
             ) : (

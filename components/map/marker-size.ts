@@ -57,8 +57,8 @@ export function estimateMarkerSize(
 
   function measureContent(): MarkerSize {
     if (!pin) return measureCluster();
-    if (!pin.price) return measureAvatarPin();
-    if (pin.price.level !== "cheapest")
+    if (!pin.price && !pin.store.level) return measureAvatarPin();
+    if (pin.price?.level !== "cheapest")
       return measureText(label, "label", SPACING.lg, SPACING.sm);
     const crownWidth = ICON_SIZES.sm + SPACING.xs;
     return measureText(label, "headline", crownWidth + SPACING.xl, SPACING.md);

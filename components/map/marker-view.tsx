@@ -1,3 +1,7 @@
+import {
+  getLevelGrade,
+  type LevelGrade,
+} from "@notinha/domain/map/level-grade";
 import type { PriceLevel } from "@notinha/domain/prices/price-level";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -5,7 +9,11 @@ import { View } from "react-native";
 import { StoreAvatar } from "@/components/ui/avatar";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
-import { getMarkerPrice, type StoreMarker } from "@/libs/map/store-marker";
+import {
+  getMarkerLevel,
+  getMarkerPrice,
+  type StoreMarker,
+} from "@/libs/map/store-marker";
 import type { StorePin } from "@/libs/map/store-pins";
 import type { ColorName } from "@/libs/theme/palette";
 import { createStyleHook, useTheme } from "@/libs/theme/theme";
@@ -17,15 +25,23 @@ import {
   SPACING,
 } from "@/libs/theme/tokens";
 
-const LEVEL_COLORS: Record<
-  PriceLevel,
-  { background: ColorName; foreground: ColorName }
-> = {
+type MarkerColors = { background: ColorName; foreground: ColorName };
+
+const LEVEL_COLORS: Record<PriceLevel, MarkerColors> = {
   cheapest: { background: "highlight", foreground: "onHighlight" },
   low: { background: "priceLow", foreground: "onAccent" },
   medium: { background: "priceMedium", foreground: "onAccent" },
   high: { background: "priceHigh", foreground: "onAccent" },
   stale: { background: "priceStale", foreground: "onAccent" },
+};
+const GRADE_COLORS: Record<LevelGrade, MarkerColors> = {
+  below: LEVEL_COLORS.low,
+  typical: LEVEL_COLORS.stale,
+  above: LEVEL_COLORS.high,
+};
+const NEUTRAL_COLORS: MarkerColors = {
+  background: "surface",
+  foreground: "text",
 };
 const TEXT_PROPS = {
   maxFontSizeMultiplier: MAX_FONT_SCALES.fixed,
@@ -34,6 +50,15 @@ const TEXT_PROPS = {
 
 type MarkerViewProps = { marker: StoreMarker; label: string };
 type PinProps = MarkerViewProps & { pin: StorePin };
+
+function getMarkerColors(marker: StoreMarker): MarkerColors {
+  const percent = getMarkerLevel(marker);
+  if (percent !== null) return GRADE_COLORS[getLevelGrade(percent)];
+  const hasFilter = marker.pins.some(({ price }) => price);
+  return hasFilter
+    ? LEVEL_COLORS[getMarkerPrice(marker)?.level ?? "stale"]
+    : NEUTRAL_COLORS;
+}
 
 /** A pill that points at its store, unless it was displaced. An approximate location has a dashed outline instead. */
 function PinShape({
@@ -84,7 +109,7 @@ function PinPill({
   label,
 }: PinProps): ReactNode {
   const styles = useStyles();
-  if (!price)
+  if (!price && !store.level)
     return (
       <PinShape marker={marker} color="surface">
         <StoreAvatar name={store.name} size="sm" />
@@ -96,8 +121,8 @@ function PinPill({
       </PinShape>
     );
 
-  const { background, foreground } = LEVEL_COLORS[price.level];
-  const isCheapest = price.level === "cheapest";
+  const { background, foreground } = getMarkerColors(marker);
+  const isCheapest = price?.level === "cheapest";
   return (
     <PinShape marker={marker} color={background}>
       <View style={[styles.price, isCheapest && styles.cheapestPrice]}>
@@ -114,26 +139,24 @@ function PinPill({
   );
 }
 
-/** The number of stores, and with a filter their lowest current price. */
+/** The number of stores, and their lowest current price or price level. */
 function ClusterPill({ marker, label }: MarkerViewProps): ReactNode {
   const styles = useStyles();
-  const price = getMarkerPrice(marker);
-  const hasFilter = marker.pins.some((pin) => pin.price);
-  const { background, foreground } =
-    LEVEL_COLORS[price?.level ?? (hasFilter ? "stale" : "low")];
+  const hasLabel = label !== "";
+  const { background, foreground } = getMarkerColors(marker);
   const backgroundColor = useTheme().colors[background];
   return (
     <View style={[styles.pill, styles.solidOutline, { backgroundColor }]}>
-      <View style={[styles.count, price && styles.countBesidePrice]}>
+      <View style={[styles.count, hasLabel && styles.countBesidePrice]}>
         <Text
           {...TEXT_PROPS}
-          variant={price ? "badge" : "headline"}
-          color={price ? "onHighlight" : foreground}
+          variant={hasLabel ? "badge" : "headline"}
+          color={hasLabel ? "onHighlight" : foreground}
         >
           {marker.pins.length}
         </Text>
       </View>
-      {price && (
+      {hasLabel && (
         <Text
           {...TEXT_PROPS}
           variant="label"

@@ -3,6 +3,7 @@ import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { StoreRow } from "@/components/stores/store-row";
 import { StoreAvatar } from "@/components/ui/avatar";
 import { Price } from "@/components/ui/price";
 import { Row } from "@/components/ui/row";
@@ -25,28 +26,28 @@ export function PinRow({
   const { formatAge } = useFormat();
   const { formatStoreDistance } = usePriceLabels();
   const isNarrow = useIsLayoutNarrow();
-  const isStale = price?.level === "stale";
+  if (!price) return <StoreRow store={store} />;
+  const isStale = price.level === "stale";
+  const details = joinDetails(
+    store.branchName,
+    formatStoreDistance(store),
+    t("cheapest.seen", { age: formatAge(price.observedAt) }),
+  );
   return (
     <Row
       title={store.name}
-      subtitle={joinDetails(
-        formatStoreDistance(store),
-        price
-          ? t("cheapest.seen", { age: formatAge(price.observedAt) })
-          : store.address,
-      )}
+      subtitle={
+        price.productName ? `${price.productName}\n${details}` : details
+      }
       leading={!isNarrow && <StoreAvatar name={store.name} isMuted={isStale} />}
       trailing={
-        price && (
-          <Price
-            cents={price.unitPriceCents}
-            unit={unit}
-            size={price.level === "cheapest" && !isNarrow ? "lg" : "md"}
-            color={isStale ? "secondaryText" : "text"}
-          />
-        )
+        <Price
+          cents={price.unitPriceCents}
+          unit={unit}
+          size={price.level === "cheapest" && !isNarrow ? "lg" : "md"}
+          color={isStale ? "secondaryText" : "text"}
+        />
       }
-      hasChevron={!price}
       onPress={() => router.push(`/store/${store.id}`)}
     />
   );

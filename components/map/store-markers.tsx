@@ -1,8 +1,8 @@
 import { type ReactNode, useMemo } from "react";
 import { useWindowDimensions } from "react-native";
 
-import type { MapContent } from "@/hooks/map/use-map-content";
 import { useMarkerLabels } from "@/hooks/map/use-marker-labels";
+import type { MapContent } from "@/libs/map/map-content";
 import { getMarkerAnchor, layOutMarkers } from "@/libs/map/marker-layout";
 import { createPinIndex, listVisibleMarkers } from "@/libs/map/pin-clusters";
 import { getZoom } from "@/libs/map/projection";
@@ -24,14 +24,17 @@ type StoreMarkersProps = {
 };
 
 export function StoreMarkers({
-  content: { pins, highlightedPin },
+  content,
   region,
   onPress,
 }: StoreMarkersProps): ReactNode {
+  const { pins, highlightedPin } = content;
   const { MapMarker } = useServices();
   const { colorScheme } = useTheme();
   const { width, fontScale } = useWindowDimensions();
-  const { getMarkerLabel, describeMarker } = useMarkerLabels();
+  const { getMarkerLabel, describeMarker } = useMarkerLabels(
+    content.type === "prices" ? content.unit : undefined,
+  );
   const index = useMemo(
     () => createPinIndex(pins.filter((pin) => pin !== highlightedPin)),
     [pins, highlightedPin],

@@ -8,6 +8,7 @@ import { purchaseScenarios } from "./purchases";
 import { receiptScenarios } from "./receipts";
 import { shelfPriceScenarios } from "./shelf-price";
 import { shoppingScenarios } from "./shopping";
+import { storeScenarios } from "./stores";
 
 export const scenarios = {
   ...receiptScenarios,
@@ -15,6 +16,7 @@ export const scenarios = {
   ...productScenarios,
   ...priceScenarios,
   ...shelfPriceScenarios,
+  ...storeScenarios,
   ...listScenarios,
   ...shoppingScenarios,
   ...comparisonScenarios,

@@ -4,6 +4,7 @@ import { accountOperations } from "./accounts/operations";
 import { alertOperations } from "./alerts/operations";
 import { comparisonOperations } from "./lists/comparison-operations";
 import { listOperations } from "./lists/operations";
+import { mapOperations } from "./map/operations";
 import { moderationOperations } from "./moderation/operations";
 import { notificationOperations } from "./notifications/operations";
 import { premiumOperations } from "./premium/operations";
@@ -20,6 +21,7 @@ export const operations = {
   ...alertOperations,
   ...comparisonOperations,
   ...listOperations,
+  ...mapOperations,
   ...moderationOperations,
   ...notificationOperations,
   ...premiumOperations,

@@ -5,6 +5,7 @@ import { alertFeature } from "./alerts/feature";
 import type { Feature, OperationHandlers } from "./core/feature";
 import { comparisonFeature } from "./lists/comparison-feature";
 import { listFeature } from "./lists/feature";
+import { mapFeature } from "./map/feature";
 import { moderationFeature } from "./moderation/feature";
 import { notificationFeature } from "./notifications/feature";
 import { premiumFeature } from "./premium/feature";
@@ -21,6 +22,7 @@ export const features: Omit<Feature<never>, "handlers">[] = [
   alertFeature,
   comparisonFeature,
   listFeature,
+  mapFeature,
   moderationFeature,
   notificationFeature,
   premiumFeature,
@@ -38,6 +40,7 @@ export const operationHandlers: OperationHandlers<typeof operations> = {
   ...alertFeature.handlers,
   ...comparisonFeature.handlers,
   ...listFeature.handlers,
+  ...mapFeature.handlers,
   ...moderationFeature.handlers,
   ...notificationFeature.handlers,
   ...premiumFeature.handlers,

@@ -1,5 +1,5 @@
 import { areaSchema, type Coordinates } from "@notinha/domain/geography/area";
-import type { StoreSummary } from "@notinha/domain/stores/store";
+import { getDistanceMeters } from "@notinha/domain/geography/distance";
 import { attempt, isEqual } from "es-toolkit";
 import { useStore } from "jotai";
 import {
@@ -27,8 +27,12 @@ import type { MapHandle } from "@/services/map/types";
 import { useArea } from "../accounts/use-user";
 
 const FOCUS_RADIUS_KM = 0.8;
-/** The points that keep a pin clear of the side edges, and of the controls at the top and bottom. */
-const PIN_MARGINS = { horizontal: 72, vertical: 190 };
+/** A native map reports a centre that differs slightly from the one that it was given. */
+const MAX_UNMOVED_METERS = 50;
+/** The points that keep a pin clear of the side edges, of the card at the bottom, and with its own height of the controls. */
+const PIN_MARGINS = { horizontal: 72, bottom: 190, top: 64 };
+/** Centres the area between the controls and the ranking card, in points. */
+const RANKING_SHIFT = 100;
 
 /** The phone has the tiles of this view, so opening there also works without a connection. */
 const lastViewAtom = createPersistedAtom(
@@ -48,19 +52,27 @@ function useOnChange(value: unknown, listener: () => void): void {
 }
 
 /** Returns a function that pans an area's region, which spans the screen's width, until nothing covers `pin`. */
-function useRevealPin(): (region: MapRegion, pin: Coordinates) => MapRegion {
+function useRevealPin(
+  controlsBottom: number,
+): (region: MapRegion, pin: Coordinates) => MapRegion {
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const mapHeight = height - insets.top - insets.bottom;
   return (region, pin) =>
     panRegionTowards(region, pin, {
-      lat: Math.max(0, mapHeight / 2 - PIN_MARGINS.vertical) / width,
+      north:
+        (insets.top + mapHeight / 2 - controlsBottom - PIN_MARGINS.top) / width,
+      south: (mapHeight / 2 - PIN_MARGINS.bottom) / width,
       lng: (width / 2 - PIN_MARGINS.horizontal) / width,
     });
 }
 
 type MapRegionOptions = MapParams & {
-  cheapestStore: StoreSummary | null;
+  cheapestStore: (Coordinates & { id: string }) | null;
+  /** Where the controls and banners over the top of the map end, in points. */
+  controlsBottom: number;
+  /** True while the tall ranking card covers the bottom of the map. */
+  hasRanking: boolean;
   /** Called when `focus` goes out of view. */
   onFocusLeave: () => void;
 };
@@ -78,33 +90,46 @@ type MapRegionControls = {
 export function useMapRegion({
   focus,
   productId,
+  kind,
   cheapestStore,
+  controlsBottom,
+  hasRanking,
   onFocusLeave,
 }: MapRegionOptions): MapRegionControls {
   const area = useArea();
   const store = useStore();
-  const revealPin = useRevealPin();
+  const revealPin = useRevealPin(controlsBottom);
+  const { width } = useWindowDimensions();
   const mapRef = useRef<MapHandle>(null);
   const areaRegion = createRegion(area, area.radiusKm);
+  const rankingShift = hasRanking
+    ? (areaRegion.latDelta * RANKING_SHIFT) / width
+    : 0;
   const overviewRegion = cheapestStore
     ? revealPin(areaRegion, cheapestStore)
-    : areaRegion;
+    : { ...areaRegion, lat: areaRegion.lat - rankingShift };
   const targetRegion = focus
     ? createRegion(focus, FOCUS_RADIUS_KM)
     : overviewRegion;
+  const targetId = focus?.storeId ?? productId ?? kind;
   const [initialRegion] = useState(() => {
     const lastView = store.get(lastViewAtom);
-    const isRestorable =
-      !focus && !productId && lastView && isEqual(lastView.area, area);
+    const isRestorable = !targetId && lastView && isEqual(lastView.area, area);
     return isRestorable ? lastView.region : targetRegion;
   });
   const [region, setRegion] = useState(initialRegion);
   const showArea = () => mapRef.current?.moveTo(overviewRegion);
 
-  const targetId = focus?.storeId ?? productId;
   useOnChange(area, showArea);
-  useOnChange([targetId, cheapestStore?.id], () => {
-    if (targetId) mapRef.current?.moveTo(targetRegion);
+  useOnChange(
+    [targetId, cheapestStore?.id, cheapestStore && controlsBottom],
+    () => {
+      if (targetId) mapRef.current?.moveTo(targetRegion);
+    },
+  );
+  useOnChange(hasRanking, () => {
+    const isUnmoved = getDistanceMeters(region, area) <= MAX_UNMOVED_METERS;
+    if (hasRanking && isUnmoved) showArea();
   });
 
   function onRegionChange(newRegion: MapRegion): void {

@@ -1,38 +1,53 @@
-import type { OperationOutput } from "@notinha/domain/operations";
+import type { Area } from "@notinha/domain/geography/area";
+import {
+  type MapStore,
+  type PackedStores,
+  unpackStores,
+} from "@notinha/domain/map/map-store";
+import { isStoreInArea } from "@notinha/domain/stores/store-area";
 import { type QueryClient, useQueryClient } from "@tanstack/react-query";
 import { maxBy } from "es-toolkit";
+import { useMemo } from "react";
 
 import { cacheKeys } from "../core/cache-keys";
 import { useOperationQuery } from "../core/use-operation";
 import type { RemoteData } from "../core/use-subscription";
-import { useArea } from "../accounts/use-user";
 
-type StoreList = OperationOutput<"listNearbyStores">;
-
-type NearbyStores = RemoteData<StoreList>;
+type NearbyStores = {
+  stores: MapStore[];
+  /** False when `stores` are only those that an earlier area had in common with this one. */
+  isComplete: boolean;
+};
 
 function findLastResult(
   queryClient: QueryClient,
-): Pick<NearbyStores, "data" | "dataUpdatedAt"> | null {
+): { data: unknown; dataUpdatedAt: number } | undefined {
   const queries = queryClient
     .getQueryCache()
     .findAll({ queryKey: cacheKeys.operation("listNearbyStores") });
-  const state = maxBy(queries, (query) => query.state.dataUpdatedAt)?.state;
-  return state
-    ? {
-        data: state.data as StoreList | undefined,
-        dataUpdatedAt: state.dataUpdatedAt,
-      }
-    : null;
+  return maxBy(queries, ({ state }) => state.dataUpdatedAt)?.state;
 }
 
-/** The area can change while the device is offline, so a failed request falls back to the last cached area's stores. */
-export function useNearbyStores(): NearbyStores {
+/** The area can change while the device is offline, so a failed request falls back to the last cached area's stores. A null `area` disables it. */
+export function useNearbyStores(area: Area | null): RemoteData<NearbyStores> {
   const queryClient = useQueryClient();
-  const { data, dataUpdatedAt, error, refetch } = useOperationQuery(
+  const { error, refetch, ...result } = useOperationQuery(
     "listNearbyStores",
-    useArea(),
+    area,
   );
-  const lastResult = error && !data ? findLastResult(queryClient) : null;
-  return { data, dataUpdatedAt, error, refetch, ...lastResult };
+  const isComplete = result.data !== undefined;
+  const source =
+    (error && !isComplete ? findLastResult(queryClient) : undefined) ?? result;
+  const packedStores = source.data as PackedStores | undefined;
+
+  const data = useMemo(() => {
+    if (!packedStores || !area) return undefined;
+    const stores = unpackStores(packedStores);
+    if (isComplete) return { stores, isComplete };
+    const knownStores = stores.filter((store) => isStoreInArea(store, area));
+    return knownStores.length > 0
+      ? { stores: knownStores, isComplete }
+      : undefined;
+  }, [packedStores, area, isComplete]);
+  return { data, error, refetch, dataUpdatedAt: source.dataUpdatedAt };
 }

@@ -11,7 +11,7 @@ type PriceLabels = {
   /** The user's radius: "5 km". */
   radius: string;
   /** A store that is known only by its city gets the city's name, unless that is the user's own. */
-  formatStoreDistance: (store: StoreSummary) => string;
+  formatStoreDistance: (store: Omit<StoreSummary, "address">) => string;
   /** "R$ 35,78/kg". Null when the size is unknown, or when it would repeat the price. */
   formatMeasurePrice: (
     product: ProductSummary,

@@ -27,3 +27,17 @@ export function getStoreInitials(name: string): string {
     : firstWord.slice(0, 2);
   return initials.toUpperCase();
 }
+
+const STORE_TYPE_PATTERN =
+  /^(((super|hiper|mini)?mercados?|super|hiper|mercad(ão|inho)|mercearia|atacad(o|ista)|empório|armazém)\s+)+(d[aeo]s?\s+)?/i;
+const MAX_SHORT_NAME_LENGTH = 14;
+
+/** Fits a pin: "Atacado Gralha Azul" gives "Gralha Azul". */
+export function getShortStoreName(name: string): string {
+  const shortName = /^Mercado (na|em) /.test(name)
+    ? "Mercado"
+    : name.replace(STORE_TYPE_PATTERN, "");
+  return shortName.length > MAX_SHORT_NAME_LENGTH
+    ? `${shortName.slice(0, MAX_SHORT_NAME_LENGTH - 1).trim()}…`
+    : shortName;
+}

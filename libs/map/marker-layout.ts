@@ -95,11 +95,19 @@ function resolveOverlaps(
   return boxes;
 }
 
+/** A level says little without its store's name, so it gets one at any zoom level. */
+function canShowName({ pin }: StoreMarker, { zoom }: Viewport): boolean {
+  return (
+    pin?.price === null &&
+    (pin.store.level !== null || zoom >= MIN_ZOOM_FOR_NAMES)
+  );
+}
+
 /** Shows the name of each store without a price whose wider marker overlaps no other. */
 function addNames(boxes: MarkerBox[], viewport: Viewport): MarkerBox[] {
   const namedBoxes = [...boxes];
   for (const [index, box] of boxes.entries()) {
-    if (!box.marker.pin || box.marker.pin.price) continue;
+    if (!canShowName(box.marker, viewport)) continue;
     const namedBox = createBox({ ...box.marker, showsName: true }, viewport);
     const hasRoom = namedBoxes.every(
       (other) => other === box || !isOverlapping(namedBox, other),
@@ -123,8 +131,5 @@ export function layOutMarkers(
     );
   const boxes = resolveOverlaps(markers, highlightedBox, viewport);
   if (highlightedBox) boxes.push(highlightedBox);
-  const showsNames = viewport.zoom >= MIN_ZOOM_FOR_NAMES;
-  return (showsNames ? addNames(boxes, viewport) : boxes).map(
-    ({ marker }) => marker,
-  );
+  return addNames(boxes, viewport).map(({ marker }) => marker);
 }

@@ -38,17 +38,18 @@ export function isInRegion(
   );
 }
 
-/** Moves `region` the least that brings `target` within `maxOffset` of its centre, in fractions of its deltas. */
+/** Moves `region` the least that brings `target` within `maxOffset` of its centre, in fractions of its deltas. When the limits conflict, the northern one holds. */
 export function panRegionTowards(
   region: MapRegion,
   target: Coordinates,
-  maxOffset: { lat: number; lng: number },
+  maxOffset: { north: number; south: number; lng: number },
 ): MapRegion {
-  const latOffset = maxOffset.lat * region.latDelta;
+  const minLat = target.lat - maxOffset.north * region.latDelta;
+  const maxLat = target.lat + maxOffset.south * region.latDelta;
   const lngOffset = maxOffset.lng * region.lngDelta;
   return {
     ...region,
-    lat: clamp(region.lat, target.lat - latOffset, target.lat + latOffset),
+    lat: Math.max(minLat, Math.min(region.lat, maxLat)),
     lng: clamp(region.lng, target.lng - lngOffset, target.lng + lngOffset),
   };
 }

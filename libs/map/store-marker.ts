@@ -46,6 +46,14 @@ export function getMarkerPrice({ pin, pins }: StoreMarker): PinPrice | null {
   return minBy(currentPrices, ({ unitPriceCents }) => unitPriceCents) ?? null;
 }
 
+/** Without a filter, returns the price level of the marker's own store, or a cluster's lowest, in percent. */
+export function getMarkerLevel({ pins }: StoreMarker): number | null {
+  const levels = pins.flatMap(({ store, price }) =>
+    price ? [] : (store.level ?? []),
+  );
+  return minBy(levels, ({ percent }) => percent)?.percent ?? null;
+}
+
 /** Returns a region around `pins` that is at most half as wide as `region`, or null when they share a location. */
 export function getExpansionRegion(
   pins: StorePin[],

@@ -21,7 +21,7 @@ import { useReducedMotion } from "react-native-reanimated";
 import type { MapRegion } from "@/libs/map/region";
 import { DURATIONS_MS } from "@/libs/theme/tokens";
 
-import { type MapboxSettings, TILE_SIZE } from "./mapbox-settings";
+import { getTileSize, type MapboxSettings } from "./mapbox-settings";
 import { isScreenReaderEnabledAtom } from "./screen-reader";
 import { getTileCacheUri } from "./tile-cache";
 import type { MapMarkerProps, MapViewProps } from "./types";
@@ -43,7 +43,9 @@ function convertToNativeRegion(region: MapRegion): Region {
   };
 }
 
-export function NativeMapView({
+type NativeMapProps = MapViewProps & { mapbox: MapboxSettings | null };
+
+function MapInstance({
   ref,
   mapbox,
   initialRegion,
@@ -52,8 +54,9 @@ export function NativeMapView({
   insets,
   onRegionChange,
   children,
-}: MapViewProps & { mapbox: MapboxSettings | null }): ReactNode {
+}: NativeMapProps): ReactNode {
   const mapRef = useRef<NativeMap>(null);
+  const [mountedRegion] = useState(initialRegion);
   const [isReady, setIsReady] = useState(false);
   const durationMs = useReducedMotion() ? 1 : DURATIONS_MS.medium;
   // A map that has been covered since launch may not have loaded, and would drop the move.
@@ -80,7 +83,7 @@ export function NativeMapView({
     <NativeMap
       ref={mapRef}
       style={StyleSheet.absoluteFill}
-      initialRegion={convertToNativeRegion(initialRegion)}
+      initialRegion={convertToNativeRegion(mountedRegion)}
       mapType={mapbox && Platform.OS === "android" ? "none" : "standard"}
       userInterfaceStyle={colorScheme}
       // Google Maps rejects padding before it has loaded.
@@ -111,7 +114,7 @@ export function NativeMapView({
         <UrlTile
           key={colorScheme}
           urlTemplate={mapbox.tileUrlTemplates[colorScheme]}
-          tileSize={TILE_SIZE}
+          tileSize={getTileSize()}
           tileCachePath={getTileCacheUri(colorScheme)}
           tileCacheMaxAge={TILE_REFRESH_SECONDS}
           shouldReplaceMapContent
@@ -128,6 +131,22 @@ export function NativeMapView({
       )}
       {children}
     </NativeMap>
+  );
+}
+
+/** Google Maps reads its colour scheme once, so on Android a new scheme mounts a new map at the last region. */
+export function NativeMapView(props: NativeMapProps): ReactNode {
+  const [lastRegion, setLastRegion] = useState(props.initialRegion);
+  return (
+    <MapInstance
+      key={Platform.OS === "android" ? props.colorScheme : undefined}
+      {...props}
+      initialRegion={lastRegion}
+      onRegionChange={(region) => {
+        setLastRegion(region);
+        props.onRegionChange?.(region);
+      }}
+    />
   );
 }
 

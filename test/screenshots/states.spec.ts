@@ -1,5 +1,6 @@
 import { getUserArea } from "@notinha/domain/accounts/user-area";
 import { areaSchema } from "@notinha/domain/geography/area";
+import { unpackStores } from "@notinha/domain/map/map-store";
 import type { Page, Route } from "@playwright/test";
 
 import type { TestUser } from "@/dev/control/test-users";
@@ -24,7 +25,9 @@ async function createPopulatedUser(): Promise<PopulatedUser> {
   await runScenario("lastReceipt", user);
   await runScenario("premiumWithAlerts", user);
   const area = areaSchema.parse(getUserArea(user));
-  const { stores } = await callOperation(user, "listNearbyStores", area);
+  const stores = unpackStores(
+    await callOperation(user, "listNearbyStores", area),
+  );
   const screenPaths = {
     map: `/?productId=${productId}`,
     search: "/search",

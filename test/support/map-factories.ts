@@ -1,3 +1,5 @@
+import { convertToMapStore } from "@notinha/domain/map/map-store";
+
 import type { PinPrice, StorePin } from "@/libs/map/store-pins";
 
 import { buildStore } from "./store-factories";
@@ -11,10 +13,12 @@ export function buildPin(
   price: Pick<PinPrice, "unitPriceCents" | "level"> | null = null,
 ): StorePin {
   return {
-    store: buildStore({
-      lat: MAP_CENTER.lat + latOffset,
-      lng: MAP_CENTER.lng + lngOffset,
-    }),
+    store: convertToMapStore(
+      buildStore({
+        lat: MAP_CENTER.lat + latOffset,
+        lng: MAP_CENTER.lng + lngOffset,
+      }),
+    ),
     price: price && { ...price, discountCents: 0, observedAt: "2027-03-20" },
   };
 }

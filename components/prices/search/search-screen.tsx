@@ -6,9 +6,11 @@ import { Keyboard } from "react-native";
 
 import { ShelfPriceRow } from "@/components/prices/shelf/shelf-price-row";
 import { BarcodeScanner } from "@/components/receipts/scan/barcode-scanner";
+import { StoreResults } from "@/components/stores/store-results";
 import { IconButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/screen";
 import { SearchField } from "@/components/ui/search-field";
+import { useStoreMatches } from "@/hooks/map/use-store-matches";
 import { usePriceDrops } from "@/hooks/prices/use-prices";
 import { useProductSearch } from "@/hooks/prices/use-product-search";
 import { useRecentSearches } from "@/hooks/prices/use-recent-searches";
@@ -24,6 +26,9 @@ export function SearchScreen(): ReactNode {
   const [text, setText] = useState("");
   const [isScanning, setIsScanning] = useState(false);
   const search = useProductSearch(text);
+  const stores = useStoreMatches(text);
+  const findsOnlyStores =
+    stores.length > 0 && search.data?.results.length === 0;
   const drops = usePriceDrops();
   const { addRecentSearch } = useRecentSearches();
   const isSearching = text.trim() !== "";
@@ -59,7 +64,12 @@ export function SearchScreen(): ReactNode {
       }
     >
       {isSearching ? (
-        <SearchResults text={text} search={search} onSelect={openProduct} />
+        <>
+          <StoreResults stores={stores} />
+          {!findsOnlyStores && (
+            <SearchResults text={text} search={search} onSelect={openProduct} />
+          )}
+        </>
       ) : (
         <>
           <CommonSearches onSelect={setText} />

@@ -12,6 +12,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { ListScreen } from "@/components/ui/list-screen";
 import { SearchField } from "@/components/ui/search-field";
 import { SkeletonRows } from "@/components/ui/skeleton";
+import { useOperationQuery } from "@/hooks/core/use-operation";
 import { useToday } from "@/hooks/core/use-today";
 import { useOpenNameReport } from "@/hooks/moderation/use-report-name";
 import { useStorePrices } from "@/hooks/prices/use-store-prices";
@@ -19,6 +20,7 @@ import { useDebouncedValue } from "@/hooks/ui/use-debounced-value";
 import { useOpenTab } from "@/hooks/ui/use-open-tab";
 
 import { StoreHero } from "./store-hero";
+import { StoreLevelCard } from "./store-level-card";
 
 export function StoreScreen({ storeId }: { storeId: string }): ReactNode {
   const { t } = useTranslation("prices");
@@ -31,6 +33,7 @@ export function StoreScreen({ storeId }: { storeId: string }): ReactNode {
   // The header keeps its store while a search loads or fails.
   const overview = useStorePrices(storeId);
   const prices = useStorePrices(storeId, query);
+  const level = useOperationQuery("getStoreLevel", { storeId }).data?.level;
   const store = overview.data?.store;
   const [currentItems, staleItems] = partition(
     prices.data?.items ?? [],
@@ -63,12 +66,15 @@ export function StoreScreen({ storeId }: { storeId: string }): ReactNode {
       remote={prices}
       listHeader={
         Boolean(overview.data?.items.length) && (
-          <SearchField
-            value={text}
-            onChangeText={setText}
-            maxLength={MAX_SEARCH_QUERY_LENGTH}
-            placeholder={t("store.searchPlaceholder")}
-          />
+          <>
+            {level && <StoreLevelCard level={level} />}
+            <SearchField
+              value={text}
+              onChangeText={setText}
+              maxLength={MAX_SEARCH_QUERY_LENGTH}
+              placeholder={t("store.searchPlaceholder")}
+            />
+          </>
         )
       }
       sections={[

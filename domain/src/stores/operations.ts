@@ -9,22 +9,12 @@ import {
   storeSummarySchema,
 } from "./store";
 
-export const MAX_NEARBY_STORE_COUNT = 3000;
 export const MAX_STORE_RESULT_COUNT = 30;
 export const MAX_STORE_QUERY_LENGTH = 80;
 
 export const STORE_ERROR_CODES = ["pinOutsideCity"] as const;
 
-const storeListSchema = z.object({ stores: z.array(storeSummarySchema) });
-
 export const storeOperations = {
-  /** Nearest first. */
-  listNearbyStores: {
-    access: "user",
-    dependsOn: ["stores"],
-    input: areaSchema,
-    output: storeListSchema,
-  },
   /** Searches names and addresses within the largest radius of `area`. An empty query returns the nearest stores. */
   searchStores: {
     access: "user",
@@ -33,7 +23,7 @@ export const storeOperations = {
       query: z.string().max(MAX_STORE_QUERY_LENGTH),
       area: areaSchema,
     }),
-    output: storeListSchema,
+    output: z.object({ stores: z.array(storeSummarySchema) }),
   },
   /** Returns where the pin of a new store starts. */
   geocodeStore: {

@@ -15,7 +15,10 @@ export function listAreaCellIds(area: Area): string[] {
   ]);
 }
 
-export function isStoreInArea(store: StoreSummary, area: Area): boolean {
+export function isStoreInArea(
+  store: Omit<StoreSummary, "address">,
+  area: Area,
+): boolean {
   if (store.locationPrecision === "city" && store.cityId === area.cityId)
     return true;
   return getDistanceMeters(area, store) <= area.radiusKm * 1000;

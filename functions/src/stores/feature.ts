@@ -1,8 +1,8 @@
 import type { storeOperations } from "@notinha/domain/stores/operations";
 
 import type { Feature } from "../core/feature";
-import { geocodeStore, listNearbyStores, searchStores } from "./store-handlers";
+import { geocodeStore, searchStores } from "./store-handlers";
 
 export const storeFeature: Feature<typeof storeOperations> = {
-  handlers: { geocodeStore, listNearbyStores, searchStores },
+  handlers: { geocodeStore, searchStores },
 };

@@ -18,5 +18,9 @@ test("a link's malformed parameters count as absent", () => {
     lng: "east",
   };
 
-  expect(parseMapParams(params)).toEqual({ productId: null, focus: null });
+  expect(parseMapParams(params)).toEqual({
+    productId: null,
+    kind: null,
+    focus: null,
+  });
 });

@@ -13,7 +13,37 @@ export const mapEn = {
     approximate: "approximate location",
     dayCount: "{{dayCount}} d",
     cluster: "{{storeCount}} stores",
+    clusterLevel: "{{storeCount}} stores, the lowest: {{level}}",
     clusterFrom: "{{storeCount}} stores, from {{price}}",
+  },
+  levels: {
+    title: "Best value nearby",
+    summary_one:
+      "{{count, number}} store within {{radius}}, against typical prices",
+    summary_other:
+      "{{count, number}} stores within {{radius}}, against typical prices",
+    explanation:
+      "Each store within {{radius}}, compared with the typical price of the same products.",
+    below: "{{percent}}% below typical prices",
+    typical: "About typical prices",
+    above: "{{percent}}% above typical prices",
+    priceCount_one: "{{count, number}} price",
+    priceCount_other: "{{count, number}} prices",
+    basis_one: "From {{count, number}} product that other stores also sell",
+    basis_other: "From {{count, number}} products that other stores also sell",
+    allCategories_one: "See the category",
+    allCategories_other: "See all {{count}} categories",
+    tooFewPrices: "Too few prices to compare",
+  },
+  kind: {
+    title: "{{kind}}, any brand",
+    message: "The lowest price at each store",
+    per: { kg: "per kg", l: "per litre", un: "per piece" },
+  },
+  storeResults: { title: "Stores", showMore: "More stores" },
+  notLoaded: {
+    title: "Not loaded",
+    message: "This area's stores and prices need a connection.",
   },
   summary: {
     title_one: "{{count, number}} store within {{radius}}",

@@ -15,7 +15,38 @@ export const mapPt: typeof mapEn = {
     approximate: "localização aproximada",
     dayCount: "{{dayCount}} d",
     cluster: "{{storeCount}} mercados",
+    clusterLevel: "{{storeCount}} mercados, o mais em conta: {{level}}",
     clusterFrom: "{{storeCount}} mercados, a partir de {{price}}",
+  },
+  levels: {
+    title: "Mais em conta por perto",
+    summary_one:
+      "{{count, number}} mercado em até {{radius}}, frente ao preço típico",
+    summary_other:
+      "{{count, number}} mercados em até {{radius}}, frente ao preço típico",
+    explanation:
+      "Cada mercado em até {{radius}}, comparado ao preço típico dos mesmos produtos.",
+    below: "{{percent}}% abaixo do preço típico",
+    typical: "Perto do preço típico",
+    above: "{{percent}}% acima do preço típico",
+    priceCount_one: "{{count, number}} preço",
+    priceCount_other: "{{count, number}} preços",
+    basis_one: "Em {{count, number}} produto que outros mercados também vendem",
+    basis_other:
+      "Em {{count, number}} produtos que outros mercados também vendem",
+    allCategories_one: "Ver a categoria",
+    allCategories_other: "Ver as {{count}} categorias",
+    tooFewPrices: "Poucos preços para comparar",
+  },
+  kind: {
+    title: "{{kind}}, qualquer marca",
+    message: "O menor preço de cada mercado",
+    per: { kg: "por kg", l: "por litro", un: "por unidade" },
+  },
+  storeResults: { title: "Mercados", showMore: "Mais mercados" },
+  notLoaded: {
+    title: "Não carregado",
+    message: "Os mercados e os preços desta área precisam de internet.",
   },
   summary: {
     title_one: "{{count, number}} mercado em até {{radius}}",

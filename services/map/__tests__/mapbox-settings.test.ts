@@ -1,3 +1,5 @@
+import { Platform } from "react-native";
+
 import { loadMapboxSettings } from "../mapbox-settings";
 
 afterEach(() => jest.restoreAllMocks());
@@ -17,15 +19,22 @@ test("a token without the logo is refused by the setting's name", () => {
   expect(loadMapboxSettings).toThrow("EXPO_PUBLIC_MAPBOX_LOGO_URL");
 });
 
-test("the tile URL has the configured style and the token", () => {
-  jest.replaceProperty(process, "env", {
-    NODE_ENV: "test",
-    EXPO_PUBLIC_MAPBOX_ACCESS_TOKEN: "pk.token",
-    EXPO_PUBLIC_MAPBOX_LOGO_URL: "https://notinha.example/mapbox-logo.svg",
-    EXPO_PUBLIC_MAPBOX_DARK_STYLE: "notinha/night",
-  });
+test.each([
+  ["ios", 512],
+  ["android", 256],
+])(
+  "the tile URL on %s has the configured style, the size %d and the token",
+  (platform, size) => {
+    jest.replaceProperty(Platform, "OS", platform);
+    jest.replaceProperty(process, "env", {
+      NODE_ENV: "test",
+      EXPO_PUBLIC_MAPBOX_ACCESS_TOKEN: "pk.token",
+      EXPO_PUBLIC_MAPBOX_LOGO_URL: "https://notinha.example/mapbox-logo.svg",
+      EXPO_PUBLIC_MAPBOX_DARK_STYLE: "notinha/night",
+    });
 
-  expect(loadMapboxSettings()?.tileUrlTemplates.dark).toBe(
-    "https://api.mapbox.com/styles/v1/notinha/night/tiles/512/{z}/{x}/{y}@2x?access_token=pk.token",
-  );
-});
+    expect(loadMapboxSettings()?.tileUrlTemplates.dark).toBe(
+      `https://api.mapbox.com/styles/v1/notinha/night/tiles/${size}/{z}/{x}/{y}@2x?access_token=pk.token`,
+    );
+  },
+);

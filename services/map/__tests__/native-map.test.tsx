@@ -1,7 +1,12 @@
-import { render, screen, waitFor } from "@testing-library/react-native";
+import {
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from "@testing-library/react-native";
 import { Provider } from "jotai";
 import { createRef } from "react";
-import { AccessibilityInfo } from "react-native";
+import { AccessibilityInfo, Platform } from "react-native";
 
 import { createRegion } from "@/libs/map/region";
 
@@ -81,4 +86,28 @@ test("a move that precedes the map's loading runs once it has loaded", () => {
       expect.any(Number),
     ],
   ]);
+});
+
+test("on Android a new colour scheme mounts a new map at the region in view", () => {
+  const platform = jest.replaceProperty(Platform, "OS", "android");
+  const renderMap = (colorScheme: "light" | "dark") => (
+    <NativeMapView
+      mapbox={null}
+      colorScheme={colorScheme}
+      initialRegion={createRegion(CENTER, 5)}
+    />
+  );
+  const region = {
+    latitude: -8,
+    longitude: -35,
+    latitudeDelta: 1,
+    longitudeDelta: 1,
+  };
+  render(renderMap("light"));
+  fireEvent(screen.getByTestId("native-map"), "regionChangeComplete", region);
+
+  screen.rerender(renderMap("dark"));
+  platform.restore();
+
+  expect(screen.getByTestId("native-map")).toHaveProp("initialRegion", region);
 });

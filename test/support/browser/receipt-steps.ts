@@ -1,5 +1,6 @@
 import { getUserArea } from "@notinha/domain/accounts/user-area";
 import { areaSchema } from "@notinha/domain/geography/area";
+import { unpackStores } from "@notinha/domain/map/map-store";
 import type { Page } from "@playwright/test";
 import { milliseconds } from "date-fns";
 
@@ -47,7 +48,9 @@ export async function publishPrices(
 
 async function listNearbyPrices(user: TestUser) {
   const area = areaSchema.parse(getUserArea(user));
-  const { stores } = await callOperation(user, "listNearbyStores", area);
+  const stores = unpackStores(
+    await callOperation(user, "listNearbyStores", area),
+  );
   const pages = await Promise.all(
     stores.map(({ id }) =>
       callOperation(user, "listStorePrices", {

@@ -1,10 +1,11 @@
+import { unpackStores } from "@notinha/domain/map/map-store";
+
 import { setUpTestBackend, TEST_CITY } from "@/test/support/backend";
 import { addStore } from "@/test/support/catalog-factories";
 
 import { anonymizeUserStores } from "../anonymize-user-stores";
 import { getStoreNameProposalCollection } from "../collections";
 import { listStoresInCity } from "../store-cells";
-import { listStoresForUser } from "../store-handlers";
 import { updateStore } from "../update-store";
 import {
   commitStore,
@@ -193,12 +194,14 @@ describe("a typed name", () => {
   });
 
   test("shows to its author at once", async () => {
-    await publishStore(backend.services, {
-      ...NEW_STORE,
-      name: "Mercado do Zé",
-    });
+    const user = await backend.addUser();
+    await publishStore(
+      backend.services,
+      { ...NEW_STORE, name: "Mercado do Zé" },
+      { userId: user.id },
+    );
     expect(
-      await listStoresForUser(backend.services, "ana", AREA),
+      unpackStores(await backend.callOperation(user, "listNearbyStores", AREA)),
     ).toMatchObject([{ name: "Mercado do Zé" }]);
   });
 

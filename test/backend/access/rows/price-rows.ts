@@ -11,6 +11,8 @@ const createProductInput = ({ product }: AccessFixture) => ({
 
 export const PRICE_ROWS = {
   listNearbyStores: [ANY_USER, () => area],
+  getKindPrices: [ANY_USER, () => ({ kind: "Arroz", area })],
+  getStoreLevel: [ANY_USER, ({ store }) => ({ storeId: store.id })],
   searchStores: [ANY_USER, () => ({ query: "boa", area })],
   geocodeStore: [
     ANY_USER,

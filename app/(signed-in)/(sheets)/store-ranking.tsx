@@ -1,0 +1,1 @@
+export { StoreRankingSheet as default } from "@/components/stores/store-ranking-sheet";
