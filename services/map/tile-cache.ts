@@ -3,8 +3,6 @@ import { Directory, type File, Paths } from "expo-file-system";
 
 import type { ColorScheme } from "@/libs/theme/palette";
 
-import { getTileSize } from "./mapbox-settings";
-
 /** Mapbox's terms allow a device to keep a tile for 30 days, and react-native-maps evicts nothing. */
 const MAX_TILE_AGE_MS = milliseconds({ days: 30 });
 
@@ -12,10 +10,9 @@ function getCacheDirectory(): Directory {
   return new Directory(Paths.cache, "map-tiles");
 }
 
-/** Tiles are stored by zoom and position alone, so each style and size has its own directory. */
+/** Tiles are stored by zoom and position alone, so each style has its own directory. */
 export function getTileCacheUri(colorScheme: ColorScheme): string {
-  return new Directory(getCacheDirectory(), `${colorScheme}-${getTileSize()}`)
-    .uri;
+  return new Directory(getCacheDirectory(), colorScheme).uri;
 }
 
 function listFiles(directory: Directory): File[] {

@@ -96,6 +96,11 @@ function listStateMentions(
   return [...codeMentions.reverse(), ...nameMentions];
 }
 
+function isWholeSegment({ city }: CitySplit, text: string): boolean {
+  const segments = text.split(SEPARATOR_PATTERN).map(normalizeText).filter(Boolean);
+  return segments.at(-1) === normalizeText(city.name);
+}
+
 function findCityBeforeState(
   address: string,
   { stateId: keyStateId, cepRegion }: CityHints,
@@ -104,15 +109,19 @@ function findCityBeforeState(
     const stateId = keyStateId ?? mention.stateId;
     const capital = getCapital(stateId);
     const [split] = listEndingCities(mention.text, stateId);
-    // In the capital's CEP range, "Socorro - São Paulo" is a neighbourhood and its city.
+    // "São Paulo" is a city too. What precedes it is a neighbourhood, unless it is exactly another city outside the capital's CEP range.
+    const mayNameCapital =
+      mention.isFullName &&
+      STATES.some(({ id, name }) => id === stateId && name === capital?.name);
     const isNeighborhood =
-      mention.isFullName && cepRegion?.isCapital && split?.city !== capital;
+      mayNameCapital &&
+      split?.city !== capital &&
+      (cepRegion?.isCapital || !split || !isWholeSegment(split, mention.text));
     if (split && !isNeighborhood) return split;
-    if (
-      capital &&
-      stateId === mention.stateId &&
-      stateId === FEDERAL_DISTRICT_ID
-    )
+    // Without a separator before it, "DF" may be a misread "DE".
+    const isFederalDistrict =
+      [stateId, mention.stateId].every((id) => id === FEDERAL_DISTRICT_ID) && /[,/-]\s*$/.test(mention.text);
+    if (capital && isFederalDistrict)
       return { city: capital, remainder: mention.text };
   }
   return null;

@@ -5,6 +5,7 @@ import { findCepRegion } from "../geography/states";
 import type { ReceiptReading } from "../reading/receipt-reading";
 import { findCepPrefix, readPrintedAddress } from "./address";
 import { FEDERAL_DISTRICT_ID } from "./address-city";
+import { applyChainName } from "./chain-names";
 import type { PrintedStore, StoreMatch } from "./store";
 import { formatStoreName } from "./store-name";
 
@@ -66,7 +67,7 @@ export function describePrintedStore(
   const printedCity = city ?? keepInState(findImpliedCity(cepPrefix, stateId));
   return {
     printedStore: {
-      name: formatStoreName(header.storeName ?? ""),
+      name: applyChainName(formatStoreName(header.storeName ?? ""), header.taxId),
       address,
       cityId: printedCity?.id ?? null,
       cepPrefix,

@@ -1,3 +1,5 @@
+import { distance } from "fastest-levenshtein";
+
 import { getEditSimilarity } from "../search/word-similarity";
 import { collapseWhitespace } from "../spelling";
 import { normalizeText } from "../text";
@@ -18,6 +20,12 @@ const ACTIVITY_PATTERN =
 /** An address row that was taken for the name, possibly after a stray letter. */
 const STREET_PATTERN =
   /^(\S\s)?(av|avenida|rua|rod|rodovia|estrada|travessa)\b[\s.:].*\d/i;
+
+/** No name has these, so what follows is a code, another field or noise. */
+const STRAY_SYMBOL_PATTERN = /[*=#<>|[\]{}].*$|\([^)]*$/;
+
+/** Long enough that one wrong letter leaves no other word. */
+const STORE_TYPE_WORDS = ["atacadista", "deposito", "distribuidora", "drogaria", "farmacia", "hipermercado", "hortifruti", "mercearia", "panificadora", "supermercado", "supermercados"];
 
 const ABBREVIATIONS = new Map(
   Object.entries({
@@ -40,6 +48,14 @@ const ABBREVIATIONS = new Map(
 const GENERIC_WORD_PATTERN =
   /\b((super|hiper|mini)?mercados?|super|hiper|mercadinho|mercearia|atacadista|atacado|comercial|lojas?|rede|cia|companhia|d[aeo]s?|e)\b/g;
 
+function respellStoreTypes(name: string): string {
+  return name.replace(/[\p{L}\d]+/gu, (word) => {
+    const text = normalizeText(word);
+    const typeWord = STORE_TYPE_WORDS.find((other) => other.length === text.length && distance(other, text) === 1);
+    return typeWord ?? word;
+  });
+}
+
 /** Returns the normalised words of `name` that identify the store. */
 export function listDistinctiveWords(name: string): string[] {
   return normalizeText(name)
@@ -54,7 +70,7 @@ function getDistinctiveText(name: string): string {
 
 /** Removes the legal form and the line of business. Returns null when no letter remains. */
 function shortenLegalName(printedName: string): string | null {
-  const companyName = collapseWhitespace(printedName).replace(
+  const companyName = respellStoreTypes(collapseWhitespace(printedName)).replace(
     LEGAL_FORM_PATTERN,
     "",
   );
@@ -71,10 +87,10 @@ function shortenLegalName(printedName: string): string | null {
   return /\p{L}/u.test(name) ? formatPlaceName(name) : null;
 }
 
-/** Turns a printed name into the name that a shopper uses. Returns null when it has no letters or is an address. */
+/** Turns a printed name into the name that a shopper uses. Returns null when it names no particular store, or is an address. */
 export function formatStoreName(printedName: string): string | null {
-  const name = collapseWhitespace(printedName);
-  if (STREET_PATTERN.test(name)) return null;
+  const name = collapseWhitespace(printedName).replace(STRAY_SYMBOL_PATTERN, "").trim();
+  if (STREET_PATTERN.test(name) || getDistinctiveText(name) === "") return null;
   const isTradeName = findLegalName(name) !== null;
   return isTradeName ? name : (findTradeName(name) ?? shortenLegalName(name));
 }

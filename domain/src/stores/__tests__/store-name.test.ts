@@ -9,6 +9,9 @@ test.each([
   ["IRMAOS TEIXEIRA E CIA LTDA LJ 12", "Irmãos Teixeira"],
   ["COMERCIAL TRES RIOS EIRELI", "Comercial Três Rios"],
   ["SUPERMERCADOS JK CON. DE AL INENTOS", "Supermercados JK"],
+  ["MERCFARIA DO SOL (FILIA1 2", "Mercearia do Sol"],
+  ["LOJA*0031", null],
+  ["A AV SETE DE SETEMBRO7", null],
   ["SUPERMERCADOS JK S.A.", "Supermercados JK"],
 ])("%s reads as %s", (printedName, expectedName) => {
   expect(formatStoreName(printedName)).toBe(expectedName);
