@@ -10,7 +10,7 @@ import { deleteExpiredTiles } from "./tile-cache";
 import type { MapServices, MapViewProps } from "./types";
 
 export function createMapServices({ clock }: CoreServices): MapServices {
-  const mapbox = loadMapboxSettings();
+  const mapbox = loadMapboxSettings(Platform.OS);
   // Listing the cache blocks the JavaScript thread, so it waits until the user leaves the app.
   AppState.addEventListener("change", (state) => {
     if (state === "background") deleteExpiredTiles(clock.getTime());

@@ -21,7 +21,7 @@ import { useReducedMotion } from "react-native-reanimated";
 import type { MapRegion } from "@/libs/map/region";
 import { DURATIONS_MS } from "@/libs/theme/tokens";
 
-import { getTileSize, type MapboxSettings } from "./mapbox-settings";
+import type { MapboxSettings } from "./mapbox-settings";
 import { isScreenReaderEnabledAtom } from "./screen-reader";
 import { getTileCacheUri } from "./tile-cache";
 import type { MapMarkerProps, MapViewProps } from "./types";
@@ -114,7 +114,7 @@ function MapInstance({
         <UrlTile
           key={colorScheme}
           urlTemplate={mapbox.tileUrlTemplates[colorScheme]}
-          tileSize={getTileSize()}
+          tileSize={mapbox.tileSize}
           tileCachePath={getTileCacheUri(colorScheme)}
           tileCacheMaxAge={TILE_REFRESH_SECONDS}
           shouldReplaceMapContent

@@ -1,5 +1,3 @@
-import { Platform } from "react-native";
-
 import { loadMapboxSettings } from "../mapbox-settings";
 
 afterEach(() => jest.restoreAllMocks());
@@ -7,7 +5,7 @@ afterEach(() => jest.restoreAllMocks());
 test("without a token there are no Mapbox tiles", () => {
   jest.replaceProperty(process, "env", { NODE_ENV: "test" });
 
-  expect(loadMapboxSettings()).toBeNull();
+  expect(loadMapboxSettings("ios")).toBeNull();
 });
 
 test("a token without the logo is refused by the setting's name", () => {
@@ -16,7 +14,7 @@ test("a token without the logo is refused by the setting's name", () => {
     EXPO_PUBLIC_MAPBOX_ACCESS_TOKEN: "pk.token",
   });
 
-  expect(loadMapboxSettings).toThrow("EXPO_PUBLIC_MAPBOX_LOGO_URL");
+  expect(() => loadMapboxSettings("ios")).toThrow("EXPO_PUBLIC_MAPBOX_LOGO_URL");
 });
 
 test.each([
@@ -25,7 +23,6 @@ test.each([
 ])(
   "the tile URL on %s has the configured style, the size %d and the token",
   (platform, size) => {
-    jest.replaceProperty(Platform, "OS", platform);
     jest.replaceProperty(process, "env", {
       NODE_ENV: "test",
       EXPO_PUBLIC_MAPBOX_ACCESS_TOKEN: "pk.token",
@@ -33,7 +30,7 @@ test.each([
       EXPO_PUBLIC_MAPBOX_DARK_STYLE: "notinha/night",
     });
 
-    expect(loadMapboxSettings()?.tileUrlTemplates.dark).toBe(
+    expect(loadMapboxSettings(platform)?.tileUrlTemplates.dark).toBe(
       `https://api.mapbox.com/styles/v1/notinha/night/tiles/${size}/{z}/{x}/{y}@2x?access_token=pk.token`,
     );
   },
