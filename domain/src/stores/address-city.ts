@@ -97,7 +97,10 @@ function listStateMentions(
 }
 
 function isWholeSegment({ city }: CitySplit, text: string): boolean {
-  const segments = text.split(SEPARATOR_PATTERN).map(normalizeText).filter(Boolean);
+  const segments = text
+    .split(SEPARATOR_PATTERN)
+    .map(normalizeText)
+    .filter(Boolean);
   return segments.at(-1) === normalizeText(city.name);
 }
 
@@ -120,7 +123,8 @@ function findCityBeforeState(
     if (split && !isNeighborhood) return split;
     // Without a separator before it, "DF" may be a misread "DE".
     const isFederalDistrict =
-      [stateId, mention.stateId].every((id) => id === FEDERAL_DISTRICT_ID) && /[,/-]\s*$/.test(mention.text);
+      [stateId, mention.stateId].every((id) => id === FEDERAL_DISTRICT_ID) &&
+      /[,/-]\s*$/.test(mention.text);
     if (capital && isFederalDistrict)
       return { city: capital, remainder: mention.text };
   }

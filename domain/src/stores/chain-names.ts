@@ -34,7 +34,10 @@ const NAMES_BY_CHAIN_ID = new Map([
 ]);
 
 /** A CNPJ has check digits and a name has none, so a large company's name replaces a reading that lacks it or a banner. */
-export function applyChainName(readName: string | null, taxId: string | null): string | null {
+export function applyChainName(
+  readName: string | null,
+  taxId: string | null,
+): string | null {
   const chainName = NAMES_BY_CHAIN_ID.get(getChainId(taxId) ?? "");
   if (!chainName || !readName) return chainName ?? readName;
   const readWords = normalizeText(readName).split(" ");

@@ -67,7 +67,10 @@ export function describePrintedStore(
   const printedCity = city ?? keepInState(findImpliedCity(cepPrefix, stateId));
   return {
     printedStore: {
-      name: applyChainName(formatStoreName(header.storeName ?? ""), header.taxId),
+      name: applyChainName(
+        formatStoreName(header.storeName ?? ""),
+        header.taxId,
+      ),
       address,
       cityId: printedCity?.id ?? null,
       cepPrefix,

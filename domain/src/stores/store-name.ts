@@ -25,7 +25,19 @@ const STREET_PATTERN =
 const STRAY_SYMBOL_PATTERN = /[*=#<>|[\]{}].*$|\([^)]*$/;
 
 /** Long enough that one wrong letter leaves no other word. */
-const STORE_TYPE_WORDS = ["atacadista", "deposito", "distribuidora", "drogaria", "farmacia", "hipermercado", "hortifruti", "mercearia", "panificadora", "supermercado", "supermercados"];
+const STORE_TYPE_WORDS = [
+  "atacadista",
+  "deposito",
+  "distribuidora",
+  "drogaria",
+  "farmacia",
+  "hipermercado",
+  "hortifruti",
+  "mercearia",
+  "panificadora",
+  "supermercado",
+  "supermercados",
+];
 
 const ABBREVIATIONS = new Map(
   Object.entries({
@@ -51,7 +63,9 @@ const GENERIC_WORD_PATTERN =
 function respellStoreTypes(name: string): string {
   return name.replace(/[\p{L}\d]+/gu, (word) => {
     const text = normalizeText(word);
-    const typeWord = STORE_TYPE_WORDS.find((other) => other.length === text.length && distance(other, text) === 1);
+    const typeWord = STORE_TYPE_WORDS.find(
+      (other) => other.length === text.length && distance(other, text) === 1,
+    );
     return typeWord ?? word;
   });
 }
@@ -70,10 +84,9 @@ function getDistinctiveText(name: string): string {
 
 /** Removes the legal form and the line of business. Returns null when no letter remains. */
 function shortenLegalName(printedName: string): string | null {
-  const companyName = respellStoreTypes(collapseWhitespace(printedName)).replace(
-    LEGAL_FORM_PATTERN,
-    "",
-  );
+  const companyName = respellStoreTypes(
+    collapseWhitespace(printedName),
+  ).replace(LEGAL_FORM_PATTERN, "");
   const shortName = companyName.replace(ACTIVITY_PATTERN, "");
   const isShortNameEnough = getDistinctiveText(shortName).length >= 2;
   const name = collapseWhitespace(
@@ -89,7 +102,9 @@ function shortenLegalName(printedName: string): string | null {
 
 /** Turns a printed name into the name that a shopper uses. Returns null when it names no particular store, or is an address. */
 export function formatStoreName(printedName: string): string | null {
-  const name = collapseWhitespace(printedName).replace(STRAY_SYMBOL_PATTERN, "").trim();
+  const name = collapseWhitespace(printedName)
+    .replace(STRAY_SYMBOL_PATTERN, "")
+    .trim();
   if (STREET_PATTERN.test(name) || getDistinctiveText(name) === "") return null;
   const isTradeName = findLegalName(name) !== null;
   return isTradeName ? name : (findTradeName(name) ?? shortenLegalName(name));

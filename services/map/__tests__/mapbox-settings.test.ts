@@ -14,7 +14,9 @@ test("a token without the logo is refused by the setting's name", () => {
     EXPO_PUBLIC_MAPBOX_ACCESS_TOKEN: "pk.token",
   });
 
-  expect(() => loadMapboxSettings("ios")).toThrow("EXPO_PUBLIC_MAPBOX_LOGO_URL");
+  expect(() => loadMapboxSettings("ios")).toThrow(
+    "EXPO_PUBLIC_MAPBOX_LOGO_URL",
+  );
 });
 
 test.each([

@@ -30,8 +30,16 @@ test.each([
     "RUA DIREITA, 10, BOM RETIRO - SAO PAULO",
     "São Paulo",
   ],
-  ["a capital after a neighbourhood that resembles a city", "RUA UM, 9, SANTO AMARO - SAO PAULO", "São Paulo"],
-  ["a state named like its capital", "RUA UM, 9, CENTRO, GUARULHOS - SAO PAULO", "Guarulhos"],
+  [
+    "a capital after a neighbourhood that resembles a city",
+    "RUA UM, 9, SANTO AMARO - SAO PAULO",
+    "São Paulo",
+  ],
+  [
+    "a state named like its capital",
+    "RUA UM, 9, CENTRO, GUARULHOS - SAO PAULO",
+    "Guarulhos",
+  ],
   ["a capital's CEP", "AV AMAZONAS, 900, CEP: 30180-001", "Belo Horizonte"],
   [
     "a capital's CEP after a city's namesake",
@@ -128,7 +136,10 @@ test.each([
   ["a misread name", "C0NDDR SUPER CENTER", "76189406000126", "Condor"],
   ["its own name", "CARREFOUR EXPRESS", "45543915000181", "Carrefour Express"],
   ["one of its banners", "Prezunic", "39346861000161", "Prezunic"],
-])("a large company with %s is named well", (_case, storeName, taxId, expected) => {
-  const header = { storeName, taxId, address: null, accessKey: null };
-  expect(describePrintedStore(header, null).printedStore.name).toBe(expected);
-});
+])(
+  "a large company with %s is named well",
+  (_case, storeName, taxId, expected) => {
+    const header = { storeName, taxId, address: null, accessKey: null };
+    expect(describePrintedStore(header, null).printedStore.name).toBe(expected);
+  },
+);
