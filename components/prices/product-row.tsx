@@ -4,6 +4,7 @@ import {
   type Price as PriceFields,
 } from "@notinha/domain/prices/price";
 import type { ProductSummary } from "@notinha/domain/products/product";
+import { formatStoreLabel } from "@notinha/domain/stores/branch-label";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -58,7 +59,7 @@ function PriceDetails({
       <View style={!isStacked && styles.details}>
         {store && (
           <Text variant="caption" color={color} numberOfLines={2}>
-            {store.name}
+            {formatStoreLabel(store)}
           </Text>
         )}
         <Text variant="caption" color="secondaryText">

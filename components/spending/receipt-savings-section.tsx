@@ -4,6 +4,7 @@ import type {
   ReceiptSavings,
   SavingsItem,
 } from "@notinha/domain/spending/receipt-savings";
+import { formatStoreLabel } from "@notinha/domain/stores/branch-label";
 import {
   type LocationPrecision,
   locationPrecisionSchema,
@@ -67,7 +68,7 @@ function SavingsRow({
   return (
     <Row
       title={item.productName}
-      subtitle={`${joinDetails(store.name, distance)}\n${prices}`}
+      subtitle={`${joinDetails(formatStoreLabel(store), distance)}\n${prices}`}
       leading={<ProductIcon category={item.category} />}
       onPress={() => router.push(`/product/${item.productId}`)}
     >

@@ -1,4 +1,4 @@
-import { convertToMapStore } from "@notinha/domain/map/map-store";
+import { convertToMapStores } from "@notinha/domain/map/map-store";
 import { useMemo } from "react";
 
 import {
@@ -50,7 +50,7 @@ export function useMapContent({
         : undefined;
     const focusedStore =
       nearbyFocusedStore ??
-      (distantFocusedStore && convertToMapStore(distantFocusedStore));
+      (distantFocusedStore && convertToMapStores([distantFocusedStore])[0]);
     return nearby && createStoreContent(nearby, focusedStore);
   }, [
     productId,

@@ -1,6 +1,6 @@
 import { rankStores } from "@notinha/domain/map/level-grade";
 import {
-  convertToMapStore,
+  convertToMapStores,
   type MapStore,
 } from "@notinha/domain/map/map-store";
 import type { OperationOutput } from "@notinha/domain/operations";
@@ -70,7 +70,7 @@ export function createProductContent(
 ): MapContent {
   const knownStores = unionBy(
     nearbyStores,
-    stores.map((store) => convertToMapStore(store)),
+    convertToMapStores(stores),
     ({ id }) => id,
   );
   return createPriceContent(

@@ -1,5 +1,3 @@
-import { convertToMapStore } from "@notinha/domain/map/map-store";
-
 import type { PinPrice, StorePin } from "@/libs/map/store-pins";
 
 import { buildStore } from "./store-factories";
@@ -13,12 +11,14 @@ export function buildPin(
   price: Pick<PinPrice, "unitPriceCents" | "level"> | null = null,
 ): StorePin {
   return {
-    store: convertToMapStore(
-      buildStore({
+    store: {
+      ...buildStore({
         lat: MAP_CENTER.lat + latOffset,
         lng: MAP_CENTER.lng + lngOffset,
       }),
-    ),
+      branchName: null,
+      level: null,
+    },
     price: price && { ...price, discountCents: 0, observedAt: "2027-03-20" },
   };
 }

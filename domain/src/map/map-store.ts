@@ -1,7 +1,8 @@
+import { omit } from "es-toolkit";
 import { z } from "zod";
 
 import { type Coordinates, coordinatesSchema } from "../geography/area";
-import { getBranchName } from "../stores/branch-label";
+import { listBranchNames } from "../stores/branch-label";
 import { locationPrecisionSchema, type StoreSummary } from "../stores/store";
 
 /** How a store's prices compare with the typical ones. */
@@ -57,11 +58,16 @@ export function convertToMapLevel({
   return { percent: Math.round((level - 1) * 100) + 0, priceCount };
 }
 
-export function convertToMapStore(
-  { address, ...store }: StoreSummary,
-  level: MapLevel | null = null,
-): MapStore {
-  return { ...store, branchName: getBranchName({ ...store, address }), level };
+export function convertToMapStores(
+  stores: StoreSummary[],
+  getLevel: (storeId: string) => MapLevel | null = () => null,
+): MapStore[] {
+  const branchNames = listBranchNames(stores);
+  return stores.map((store, index) => ({
+    ...omit(store, ["address"]),
+    branchName: branchNames[index] ?? null,
+    level: getLevel(store.id),
+  }));
 }
 
 export function packStores(

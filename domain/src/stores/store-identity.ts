@@ -68,6 +68,17 @@ function areNamesRelated(first: string, second: string): boolean {
   );
 }
 
+/** Decides for a store that has a pin already. */
+export function isSameMappedStore(
+  store: StoreSummary,
+  mappedStore: StoreSummary,
+): boolean {
+  return (
+    areNamesRelated(store.name, mappedStore.name) &&
+    isSameLocation(store, { ...mappedStore, pin: mappedStore })
+  );
+}
+
 /**
  * Finds the mapped store that a receipt is from. `estimate` is the receipt's geocoded address, which decides only for
  * a store that is mapped without a street. Returns null when several fit.

@@ -20,8 +20,8 @@ import { hasSeveralBanners } from "./trade-names";
  * Where a public name or address comes from, weakest first.
  * - `neutral`: nothing legible is known yet.
  * - `printed`: the best of the store's own readings.
- * - `inherited`: from another branch's print, or of unknown origin. Readings only correct its spelling.
- * - `confirmed`: imported, typed in agreement with the print, or typed by two users.
+ * - `inherited`: from another branch's print, one user's respelling, or of unknown origin. Readings only correct its spelling.
+ * - `confirmed`: imported, or typed by two users.
  * - `moderator`: final.
  */
 export const textSourceSchema = z.enum([
@@ -38,7 +38,7 @@ export type SourcedTexts = StoreTexts & {
   addressSource: TextSource;
 };
 
-export function isSourceConfirmed(source: TextSource): boolean {
+function isSourceConfirmed(source: TextSource): boolean {
   return source === "confirmed" || source === "moderator";
 }
 

@@ -3,13 +3,11 @@ import { deburr } from "es-toolkit";
 import type { City } from "../geography/area";
 import { foldText } from "../reading/keywords";
 import { getEditSimilarity } from "../search/word-similarity";
-import { normalizeText } from "../text";
 import { areAddressesAlike, formatAddress, parseAddress } from "./address";
 import type { PrintedStore, StoreChoice, StoreTexts } from "./store";
 import { listDistinctiveWords } from "./store-name";
 import {
   createNeutralName,
-  isSourceConfirmed,
   renameNeutralStore,
   type SourcedTexts,
   type TextSource,
@@ -49,9 +47,9 @@ export function findTypedTexts(
   };
 }
 
-/** True when `typedText` only respells or shortens `printedText`, so that no message can ride on a real name. */
+/** True when `typedText` only respells `printedText`, so that no message can ride on a real name. */
 function agreesWithPrint(typedText: string, printedText: string): boolean {
-  const printedWords = normalizeText(printedText).split(" ");
+  const printedWords = listDistinctiveWords(printedText);
   const typedWords = listDistinctiveWords(typedText);
   const isPrinted = (word: string): boolean =>
     printedWords.some((printedWord) =>
@@ -65,7 +63,7 @@ function agreesWithPrint(typedText: string, printedText: string): boolean {
   return (
     PLAIN_TEXT_PATTERN.test(typedText) &&
     typedWords.length > 0 &&
-    typedWords.length <= printedWords.length &&
+    typedWords.length === printedWords.length &&
     typedWords.every(isPrinted)
   );
 }
@@ -78,16 +76,15 @@ function areTextsEqual(first: string | null, second: string): boolean {
   );
 }
 
-/** One user's agreement with the print does not undo what an import or two users gave. */
-function canBecomePublic(
+/** Returns the source that a typed text becomes public with, or null. One user's spelling stays open to later readings. */
+function getTypedSource(
   source: TextSource,
   isPrinted: boolean,
   isSeconded: boolean,
-): boolean {
-  return (
-    source !== "moderator" &&
-    (isSeconded || (isPrinted && !isSourceConfirmed(source)))
-  );
+): TextSource | null {
+  if (source === "moderator") return null;
+  if (isSeconded) return "confirmed";
+  return isPrinted && source !== "confirmed" ? "inherited" : null;
 }
 
 function normalizeAddress(address: string | null): string | null {
@@ -110,16 +107,16 @@ export function applyTypedTexts(
 ): SourcedTexts {
   const address = normalizeAddress(typedAddress);
   const printedAddress = printedStore?.address ?? "";
-  const isNamePublic =
+  const nameSource =
     name &&
-    canBecomePublic(
+    getTypedSource(
       store.nameSource,
       agreesWithPrint(name, printedStore?.name ?? ""),
       otherProposals.some((other) => areTextsEqual(other.name, name)),
     );
-  const isAddressPublic =
+  const addressSource =
     address &&
-    canBecomePublic(
+    getTypedSource(
       store.addressSource,
       agreesWithPrint(address, printedAddress) &&
         areAddressesAlike(address, printedAddress),
@@ -130,8 +127,8 @@ export function applyTypedTexts(
   return renameNeutralStore(
     {
       ...store,
-      ...(isNamePublic && { name, nameSource: "confirmed" }),
-      ...(isAddressPublic && { address, addressSource: "confirmed" }),
+      ...(nameSource && { name, nameSource }),
+      ...(addressSource && { address, addressSource }),
     },
     city,
   );

@@ -4,7 +4,11 @@ import { z } from "zod";
 export const decimalCellSchema = z
   .string()
   .transform((text) => text.replace("−", "-").replace(",", "."))
-  .pipe(z.string().regex(/^[-+]?\d+(\.\d+)?(e[-+]?\d+)?$/i, "Expected a decimal number"))
+  .pipe(
+    z
+      .string()
+      .regex(/^[-+]?\d+(\.\d+)?(e[-+]?\d+)?$/i, "Expected a decimal number"),
+  )
   .transform(Number);
 
 /** A count that may have thousands separators or an empty fraction. An empty cell, or a missing column, is null. */

@@ -3,7 +3,7 @@ import { getCellId } from "@notinha/domain/geography/cells";
 import { listKindOffers } from "@notinha/domain/map/kind-offers";
 import {
   convertToMapLevel,
-  convertToMapStore,
+  convertToMapStores,
   packStores,
 } from "@notinha/domain/map/map-store";
 import {
@@ -31,15 +31,13 @@ export const listNearbyStores: Handlers["listNearbyStores"] = async (
     loadOwnNames(services.firestore, user.id),
   ]);
   const levels = await readStoreLevels(services.firestore, areaStores);
-  const stores = areaStores.stores
-    .slice(0, MAX_NEARBY_STORE_COUNT)
-    .map((store) => {
-      const level = levels.get(store.id);
-      return convertToMapStore(
-        applyOwnName(store),
-        level && convertToMapLevel(level),
-      );
-    });
+  const stores = convertToMapStores(
+    areaStores.stores.slice(0, MAX_NEARBY_STORE_COUNT).map(applyOwnName),
+    (storeId) => {
+      const level = levels.get(storeId);
+      return level ? convertToMapLevel(level) : null;
+    },
+  );
   return packStores(stores, area);
 };
 

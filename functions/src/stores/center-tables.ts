@@ -23,7 +23,9 @@ const coordinateColumns = {
 };
 
 const neighborhoodRowSchema = z.object({
-  ibgeCode: countCellSchema.transform(String).refine(getCity, "No city has this IBGE code"),
+  ibgeCode: countCellSchema
+    .transform(String)
+    .refine(getCity, "No city has this IBGE code"),
   bairro: createTextSchema(MAX_NEIGHBORHOOD_NAME_LENGTH).min(1),
   ...coordinateColumns,
   addressCount: countCellSchema,

@@ -8,10 +8,18 @@ import type { Neighborhood } from "@notinha/domain/stores/neighborhoods";
 import type { StoreSummary } from "@notinha/domain/stores/store";
 import {
   findMappedStore,
-  isSameStore,
+  isSameMappedStore,
 } from "@notinha/domain/stores/store-identity";
 import { normalizeText } from "@notinha/domain/text";
-import { groupBy, isEqual, memoize, minBy, pick } from "es-toolkit";
+import {
+  groupBy,
+  isEqual,
+  memoize,
+  minBy,
+  partition,
+  pick,
+  pull,
+} from "es-toolkit";
 
 import { findData, getDocumentsById } from "../core/collection";
 import type { ImportReport } from "../imports/import-report";
@@ -71,18 +79,6 @@ function buildImportedStore(
   };
 }
 
-/** Finds the store that receipts created before the import, or the same building mapped twice. */
-function findKnownStore(
-  store: Store,
-  knownStores: StoreSummary[],
-): StoreSummary | undefined {
-  return knownStores.find((known) =>
-    known.locationPrecision === "exact"
-      ? isSameStore(known, { ...store, pin: store })
-      : findMappedStore([store], known, known),
-  );
-}
-
 /** Gives a known store the mapped location if it has no pin, and refreshes an imported one that nobody has touched. */
 function mergeImportedStore(storedStore: Store, store: Store): Store {
   if (storedStore.locationPrecision !== "exact")
@@ -122,7 +118,10 @@ async function importCityStores(
   stores: Store[],
 ): Promise<void> {
   const { firestore } = services;
-  const knownStores: StoreSummary[] = await listStoresInCity(firestore, cityId);
+  const [pinnedStores, approximateStores] = partition(
+    await listStoresInCity(firestore, cityId),
+    ({ locationPrecision }) => locationPrecision === "exact",
+  );
   const storedStores = await getDocumentsById(
     getStoreCollection(firestore),
     stores.map(({ id }) => id),
@@ -130,14 +129,20 @@ async function importCityStores(
   const newStores: Store[] = [];
   for (const store of stores) {
     const storedStore = storedStores.get(store.id);
-    const knownStore =
-      storedStore ?? findKnownStore(store, [...knownStores, ...newStores]);
-    const needsUpdate = storedStore
-      ? !isEqual(mergeImportedStore(storedStore, store), storedStore)
-      : knownStore?.locationPrecision !== "exact";
-    if (!knownStore) newStores.push(store);
-    else if (needsUpdate)
-      await updateKnownStore(services, knownStore.id, store);
+    const isKnown = (known: StoreSummary): boolean =>
+      isSameMappedStore(known, store);
+    if (!storedStore) {
+      // Receipts may have created the store first, and a building is often mapped twice.
+      if (!pinnedStores.some(isKnown) && !newStores.some(isKnown))
+        newStores.push(store);
+    } else if (!isEqual(mergeImportedStore(storedStore, store), storedStore))
+      await updateKnownStore(services, store.id, store);
+  }
+  for (const knownStore of approximateStores) {
+    const store = findMappedStore(newStores, knownStore, knownStore);
+    if (!store) continue;
+    pull(newStores, [store]);
+    await updateKnownStore(services, knownStore.id, store);
   }
   await createStores(firestore, newStores);
 }

@@ -18,6 +18,8 @@ import {
 import { requireCity } from "./find-store";
 
 const MAX_PROPOSAL_COUNT = 50;
+/** Each is a read whenever the map loads. */
+const MAX_OWN_NAME_COUNT = 10;
 
 type NamedStore = StoreTexts & { id: string };
 
@@ -41,7 +43,8 @@ export async function loadOwnNames(
 ): Promise<<Named extends NamedStore>(store: Named) => Named> {
   const { docs } = await getStoreNameProposalCollection(firestore)
     .where("userId", "==", userId)
-    .limit(MAX_PROPOSAL_COUNT)
+    .orderBy("createdAt", "desc")
+    .limit(MAX_OWN_NAME_COUNT)
     .get();
   const proposals = keyBy(listData(docs), ({ storeId }) => storeId);
   return (store) => applyProposal(store, proposals[store.id]);

@@ -23,7 +23,13 @@ export async function unlistStore(
   const save = await prepareStoreSave(
     services,
     transaction,
-    { ...store, isListed: false, creatorId: null, createdFrom: null },
+    {
+      ...store,
+      isListed: false,
+      readings: [],
+      creatorId: null,
+      createdFrom: null,
+    },
     store,
   );
   save.write();

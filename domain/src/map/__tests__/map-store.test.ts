@@ -5,7 +5,7 @@ import { buildStore } from "@/test/support/store-factories";
 
 import { listKindOffers } from "../kind-offers";
 import {
-  convertToMapStore,
+  convertToMapStores,
   packedStoresSchema,
   packStores,
   unpackStores,
@@ -42,12 +42,12 @@ test("packed stores unpack unchanged, to a metre", () => {
 });
 
 describe("a search for stores", () => {
-  const stores = [
-    ["Supermercado Grimpa", "Centro"],
-    ["Supermercado Grimpa", "Portão"],
-    ["Mercado Leme", "Centro"],
-  ].map(([name, neighborhood]) =>
-    convertToMapStore(
+  const stores = convertToMapStores(
+    [
+      ["Supermercado Grimpa", "Centro"],
+      ["Supermercado Grimpa", "Portão"],
+      ["Mercado Leme", "Centro"],
+    ].map(([name, neighborhood]) =>
       buildStore({ name, address: `Rua Um, 1 - ${neighborhood}` }),
     ),
   );

@@ -1,4 +1,4 @@
-import { formatStoreLabel } from "../branch-label";
+import { formatStoreLabel, listBranchNames } from "../branch-label";
 
 const name = "Mercadão do Piá";
 
@@ -28,4 +28,15 @@ test("a name that contains the street does not repeat it", () => {
       address: "Rua Natal, 15",
     }),
   ).toBe("Mercado na Rua Natal");
+});
+
+test("in a long list only branches that share a neighbourhood get their streets", () => {
+  const addresses = [
+    "Rua Um, 1 - Cajuru",
+    "Rua Dois, 2 - Cajuru",
+    "Rua Três, 3 - Batel",
+  ];
+  expect(
+    listBranchNames(addresses.map((address) => ({ name, address }))),
+  ).toEqual(["Rua Um", "Rua Dois", "Batel"]);
 });

@@ -183,6 +183,31 @@ describe("an imported store", () => {
     expect(await listStores()).toHaveLength(2);
   });
 
+  test("gives no pin to a known store that two branches fit", async () => {
+    await importCentro();
+    await publishStore(backend.services, NEW_STORE, { taxId: TAX_ID });
+    const tags = { "addr:street": undefined };
+    await importFeatures(
+      buildFeature(tags),
+      buildFeature(tags, { lat: -25.45, lng: -49.26 }, "node/2"),
+    );
+    expect(
+      (await listStores()).map(({ locationPrecision }) => locationPrecision),
+    ).toEqual(["neighborhood", "exact", "exact"]);
+  });
+
+  test("that receipts know by a longer name gets no twin from a repeated import", async () => {
+    const printed = { name: "Bom Dia Super Center" };
+    await publishStore(
+      backend.services,
+      { ...NEW_STORE, ...printed },
+      { taxId: TAX_ID, printed },
+    );
+    await importFeatures(buildFeature());
+    await importFeatures(buildFeature());
+    expect(await listStores()).toHaveLength(1);
+  });
+
   test("that receipts created first gets the mapped location and no twin", async () => {
     await publishStore(backend.services, NEW_STORE, { taxId: TAX_ID });
     await importFeatures(buildFeature());

@@ -208,6 +208,7 @@ describe("a typed name", () => {
   test.each([
     ["Mercado Bom Dia", "applied"],
     ["Supermercado Bom Dia", "applied"],
+    ["Mercado Dia", "pending"],
     ["Mercado Bom Dia Ladrão", "pending"],
     ["Mercado Bom Dia Ltda 99999-0000", "pending"],
     ["Mercado Bom Dia 🖕", "pending"],
@@ -216,6 +217,13 @@ describe("a typed name", () => {
     const { id } = await publishHeader(printed);
     const { outcomes } = await correctStore(id, { name }, { printed });
     expect(outcomes.nameOutcome).toBe(expected);
+  });
+
+  test("that one user misspelled is healed by later readings", async () => {
+    const printed = { name: "Mercado Primavera" };
+    const { id } = await publishHeader(printed);
+    await correctStore(id, { name: "Mercado Primaveru" }, { printed });
+    expect((await publishHeader(printed)).name).toBe("Mercado Primavera");
   });
 
   test("becomes public when a second account gives it", async () => {
