@@ -20,7 +20,7 @@ import { useToday } from "../core/use-today";
 import { usePurchaseHistory } from "../purchases/use-purchases";
 import { useArea } from "../accounts/use-user";
 
-function useComparisonInput(
+export function useComparisonInput(
   items: ComparisonItem[],
 ): Omit<OperationInput<"compareStores">, "pageIndex"> {
   const history = usePurchaseHistory();

@@ -9,10 +9,10 @@ import { useEffect } from "react";
 import { callOperation } from "@/api/operations";
 import { useServices } from "@/services/services-context";
 
-import { useArea } from "../accounts/use-user";
 import { cacheKeys } from "../core/cache-keys";
 import { useIsOnline } from "../core/use-is-online";
 import type { RemoteData } from "../core/use-subscription";
+import { useComparisonInput } from "./use-comparison";
 
 /**
  * A list's prices at one store. One cache entry serves the list whatever its edits, so that the prices stay in an aisle
@@ -23,9 +23,9 @@ export function useStoreCart(
   storeId: string | null,
 ): RemoteData<StoreBreakdown> {
   const { firebase } = useServices();
-  const area = useArea();
   const isOnline = useIsOnline();
   const items = getComparisonItems(list.items);
+  const input = useComparisonInput(items);
   const itemKeys = list.items
     .flatMap(({ id, subject, qty }) =>
       subject.type === "freeText" ? [] : `${id} ${qty}`,
@@ -38,8 +38,7 @@ export function useStoreCart(
         ? skipToken
         : async () => ({
             ...(await callOperation(firebase, "getStoreCart", {
-              items,
-              area,
+              ...input,
               storeId,
             })),
             itemKeys,

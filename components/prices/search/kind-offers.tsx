@@ -13,7 +13,7 @@ import { Chip, ChipScroller } from "@/components/ui/chip";
 import { Section } from "@/components/ui/section";
 import { Text } from "@/components/ui/text";
 import { useToday } from "@/hooks/core/use-today";
-import { usePriceLabels } from "@/hooks/prices/use-price-labels";
+import { useFormat } from "@/hooks/ui/use-format";
 
 type KindOffersSectionProps = KindOffers & {
   onSelect: (productId: string) => void;
@@ -34,7 +34,7 @@ export function KindOffersSection({
 }: KindOffersSectionProps): ReactNode {
   const { t } = useTranslation(["prices", "common"]);
   const today = useToday();
-  const { formatMeasurePrice } = usePriceLabels();
+  const { formatPricePerMeasure } = useFormat();
   const [chosenVariant, setChosenVariant] = useState<string | null>(null);
   const variants = uniq(offers.flatMap(({ product }) => product.kind ?? []));
   const variant = variants.find((name) => name === chosenVariant) ?? null;
@@ -67,7 +67,9 @@ export function KindOffersSection({
       <RowGroup>
         {shownOffers.map(({ product, bestPrice }, index) => {
           const measurePrice =
-            bestPrice && formatMeasurePrice(product, bestPrice.unitPriceCents);
+            bestPrice &&
+            product.size &&
+            formatPricePerMeasure(bestPrice.unitPriceCents, product.size);
           return (
             <ProductRow
               key={product.id}

@@ -14,8 +14,8 @@ import { type FittedStoreLevel, MIN_LEVEL_PRICE_COUNT } from "./store-level";
 
 /** In standard deviations. The lowest of many estimates is too low more often than too high. */
 const RANGE = { below: 1, above: 1.7 };
-/** A store whose level rests on few prices needs its own price for this share of the items. */
-const MIN_OWN_PRICE_SHARE = 0.5;
+/** The share of the items that a recommendation needs prices for: at the store itself, unless its level is known. */
+export const MIN_PRICED_SHARE = 0.5;
 
 type ChainStore = { id: string; chainId: string | null };
 
@@ -113,6 +113,10 @@ export function estimateCart<Store extends ChainStore>(
     (lines.length - pricedLines.length) *
       meanBy(pricedLines, (line) => line.totalCents);
   const ownPriceCount = pricedLines.filter(({ lastPrice }) => lastPrice).length;
+  const evidenceCount =
+    level.priceCount >= MIN_LEVEL_PRICE_COUNT
+      ? pricedLines.length
+      : ownPriceCount;
   return {
     store,
     lines,
@@ -121,9 +125,7 @@ export function estimateCart<Store extends ChainStore>(
     maxTotalCents: Math.round(
       totalCents + RANGE.above * deviationCents + unpricedCents,
     ),
-    hasEnoughEvidence:
-      level.priceCount >= MIN_LEVEL_PRICE_COUNT ||
-      ownPriceCount >= pricedLines.length * MIN_OWN_PRICE_SHARE,
+    hasEnoughEvidence: evidenceCount >= lines.length * MIN_PRICED_SHARE,
   };
 }
 

@@ -4,7 +4,7 @@ import { cartLineSchema } from "../estimates/cart-line";
 import { areaSchema } from "../geography/area";
 import type { OperationContracts } from "../operation";
 import { centsSchema, idSchema } from "../primitives";
-import { productSummarySchema, saleUnitSchema } from "../products/product";
+import { saleUnitSchema } from "../products/product";
 import {
   comparisonItemSchema,
   comparisonSchema,
@@ -27,8 +27,6 @@ const comparisonInputSchema = cartInputSchema.extend({
 
 /** Names no store, because which store to choose is a Premium answer. */
 const itemPricesSchema = z.object({
-  /** A product item's product as it is now, after renames and merges. */
-  product: productSummarySchema.nullable(),
   /** The cheapest way to buy the item at a current price nearby. */
   lowestOffer: cartLineSchema.nullable(),
   /** What the whole item typically costs nearby, and its price per kilogram, litre or piece. */
@@ -55,7 +53,7 @@ export const comparisonOperations = {
   getStoreCart: {
     access: "user",
     dependsOn: ["prices", "stores"],
-    input: cartInputSchema.extend({ storeId: idSchema }),
+    input: comparisonInputSchema.extend({ storeId: idSchema }),
     output: storeBreakdownSchema,
   },
   compareStores: {

@@ -67,21 +67,25 @@ export const getCartBreakdown: Handlers["getCartBreakdown"] = async (
 export const getStoreCart: Handlers["getStoreCart"] = async (
   services,
   user,
-  { items, area, storeId },
+  { items, ownPrices, area: userArea, storeId },
 ) => {
   const store = await requireStore(services.firestore, storeId);
   const { lat, lng, cityId } = store;
-  const prices = await readUserListPrices(
-    services,
-    user.id,
-    items,
-    isStoreInArea(store, area) ? area : { ...area, lat, lng, cityId },
+  const area = isStoreInArea(store, userArea)
+    ? userArea
+    : { ...userArea, lat, lng, cityId };
+  const prices = selectEstimatePrices(
+    await readUserListPrices(services, user.id, items, area),
+    { items, ownPrices, area },
   );
   const cart = estimateCart(
     createItemEstimators(prices),
-    requireAreaStore(prices, storeId),
+    prices.stores.find(({ id }) => id === storeId) ?? {
+      ...store,
+      chainId: null,
+    },
     prices.levels,
   );
-  const distanceMeters = getDistanceMeters(area, store);
+  const distanceMeters = getDistanceMeters(userArea, store);
   return createBreakdown(items, { ...cart, distanceMeters });
 };

@@ -12,12 +12,10 @@ export const getLowestPrices: OperationHandler<
 > = async (services, _user, { items, area }) => {
   const prices = await readListPrices(services, items, area);
   const estimators = createItemEstimators(prices);
-  const itemPrices = items.map(({ subject }, index) => {
-    const options = prices.optionsByItem[index] ?? [];
+  const itemPrices = prices.optionsByItem.map((options, index) => {
     const offers = [...findCurrentLines(options, prices.today).values()];
     const typical = estimators[index]?.typicalLine ?? null;
     return {
-      product: (subject.type === "product" && options[0]?.product) || null,
       lowestOffer: minBy(offers, ({ totalCents }) => totalCents) ?? null,
       estimate: typical && {
         typicalCents: typical.totalCents,

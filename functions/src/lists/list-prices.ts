@@ -2,6 +2,7 @@ import { getBrasiliaDate } from "@notinha/domain/calendar";
 import {
   type EstimateInput,
   fitOptionLevels,
+  MIN_PRICED_SHARE,
 } from "@notinha/domain/estimates/estimate-carts";
 import { isPriceSample } from "@notinha/domain/estimates/price-sample";
 import type { Area } from "@notinha/domain/geography/area";
@@ -118,7 +119,7 @@ function countPricedItems({ optionsByItem, today }: ListPrices): number {
   ).length;
 }
 
-/** Returns the user's own prices when they cover more items than the `shared` ones, and otherwise `shared`. */
+/** Returns the user's own prices when the `shared` ones cover too few items and they cover more, and otherwise `shared`. */
 export function selectEstimatePrices(
   shared: ListPrices,
   {
@@ -127,8 +128,10 @@ export function selectEstimatePrices(
     area,
   }: { items: ComparisonItem[]; ownPrices: OwnPrices[]; area: Area },
 ): ListPrices {
+  const sharedCount = countPricedItems(shared);
+  if (sharedCount >= items.length * MIN_PRICED_SHARE) return shared;
   const own = createOwnEstimateInput(items, ownPrices, area, shared.today);
-  return countPricedItems(own) > countPricedItems(shared) ? own : shared;
+  return countPricedItems(own) > sharedCount ? own : shared;
 }
 
 /** Returns each of `stores` with its current price for each item. */

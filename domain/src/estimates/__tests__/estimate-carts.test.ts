@@ -136,6 +136,12 @@ describe("evidence", () => {
     ]);
   });
 
+  test("no store is recommended when most items have no price", () => {
+    const [cart] = estimate([[buildOption("rice", [["a", 2_000]])], [], []]);
+
+    expect(cart.hasEnoughEvidence).toBe(false);
+  });
+
   test("prices older than 60 days give no estimate", () => {
     expect(estimate([[buildOption("rice", [["a", 2_000, 61]])]])).toEqual([]);
   });
