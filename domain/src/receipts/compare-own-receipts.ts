@@ -9,6 +9,8 @@ import type { ReadReceipt, ReceiptDetail } from "./receipt";
 
 /** Two photos of one receipt are read alike but for a few lines, such as the one that the frame cuts. */
 const MIN_COMMON_LINE_SHARE = 0.8;
+/** Unrelated baskets often share an amount or two, such as 4,99. */
+const MIN_COMMON_LINE_COUNT = 3;
 
 function countLineTotals({ lines }: ReceiptDetail): Record<string, number> {
   return countBy(lines, ({ lineTotalCents }) => String(lineTotalCents));
@@ -23,6 +25,7 @@ function isPartOf(part: ReceiptDetail, whole: ReceiptDetail): boolean {
   );
   return (
     part.hasMissingSection &&
+    commonCount >= MIN_COMMON_LINE_COUNT &&
     commonCount >= MIN_COMMON_LINE_SHARE * part.lines.length
   );
 }

@@ -124,8 +124,12 @@ export function markEditedLines(
   lines: ReceiptLine[],
   { receipt, detail }: ReadReceipt,
 ): ReceiptLine[] {
-  // An amount of the user's own could make any repair add up.
+  const keptIds = new Set(lines.map(({ id }) => id));
+  // An amount of the user's own, or the removal of a clear line, could make any repair add up.
   const areRepairsReconciled =
+    detail.lines.every(
+      (line) => keptIds.has(line.id) || hasDoubtfulAmounts(line),
+    ) &&
     !lines.some((line) => getAmountSource(line) === "user") &&
     reconcileLines(
       lines,

@@ -9,6 +9,7 @@ import {
 import { reviewedLineSchema, type ReviewedLine } from "../operations";
 import type { ReceiptLine } from "../receipt";
 import {
+  applyLineValues,
   applyReviewedLine,
   getProductPrint,
   markEditedLines,
@@ -83,6 +84,23 @@ test("an added line is edited even when it adds up", () => {
     { edited: false },
     { edited: true },
   ]);
+});
+
+test("removing a clear line cannot make a repair add up", () => {
+  const detail = buildReceiptDetail({
+    lines: [DOUBTFUL, { ...CLEAR, id: "removed" }],
+  });
+  const repaired = applyLineValues(
+    { ...DOUBTFUL, unitPriceCents: 2000 },
+    DOUBTFUL,
+  );
+
+  const lines = markEditedLines([repaired], {
+    receipt: buildReadyReceipt({ totalCents: 2000 }),
+    detail,
+  });
+
+  expect(lines).toMatchObject([{ edited: true }]);
 });
 
 test("an added line cannot make a repair add up", () => {
