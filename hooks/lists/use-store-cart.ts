@@ -21,7 +21,7 @@ import { useComparisonInput } from "./use-comparison";
 export function useStoreCart(
   list: ShoppingList,
   storeId: string | null,
-): RemoteData<StoreBreakdown> {
+): RemoteData<StoreBreakdown> & { isLoading: boolean } {
   const { firebase } = useServices();
   const isOnline = useIsOnline();
   const items = getComparisonItems(list.items);
@@ -31,19 +31,20 @@ export function useStoreCart(
       subject.type === "freeText" ? [] : `${id} ${qty}`,
     )
     .join();
-  const { data, dataUpdatedAt, error, isFetching, refetch } = useQuery({
-    queryKey: cacheKeys.operationCall("getStoreCart", [list.id, storeId]),
-    queryFn:
-      storeId === null || items.length === 0
-        ? skipToken
-        : async () => ({
-            ...(await callOperation(firebase, "getStoreCart", {
-              ...input,
-              storeId,
-            })),
-            itemKeys,
-          }),
-  });
+  const { data, dataUpdatedAt, error, isFetching, isLoading, refetch } =
+    useQuery({
+      queryKey: cacheKeys.operationCall("getStoreCart", [list.id, storeId]),
+      queryFn:
+        storeId === null || items.length === 0
+          ? skipToken
+          : async () => ({
+              ...(await callOperation(firebase, "getStoreCart", {
+                ...input,
+                storeId,
+              })),
+              itemKeys,
+            }),
+    });
 
   const isOutdated =
     data !== undefined && items.length > 0 && data.itemKeys !== itemKeys;
@@ -52,5 +53,5 @@ export function useStoreCart(
     if (isOutdated && canRefetch) void refetch();
   }, [isOutdated, canRefetch, refetch]);
 
-  return { data, dataUpdatedAt, error, refetch };
+  return { data, dataUpdatedAt, error, isLoading, refetch };
 }

@@ -10,7 +10,12 @@ import { range } from "es-toolkit";
 import { Touchable } from "@/components/ui/touchable";
 import type { Services } from "@/services/services";
 
-import { callOperation, createUser, runScenario } from "../support/control";
+import {
+  callOperation,
+  createIsolatedUser,
+  createUser,
+  runScenario,
+} from "../support/control";
 import {
   buildCreateEdit,
   buildEdit,
@@ -187,4 +192,19 @@ test("a double tap checks one item", async () => {
   await screen.findByText("In the cart");
   expect(screen.getByRole("checkbox", { name: "first" })).toBeChecked();
   expect(screen.getByRole("checkbox", { name: "second" })).not.toBeChecked();
+});
+
+test("the suggestions of an earlier word leave with that word", async () => {
+  const user = await createIsolatedUser({ language: "en" });
+  const { path } = await runScenario("ricePrices", user);
+  await renderApp({ user, path });
+  fireEvent.changeText(
+    await screen.findByLabelText("Add item"),
+    "arroz pampeano",
+  );
+  await screen.findByText(/^Arroz Branco Pampeano/);
+
+  fireEvent.changeText(screen.getByLabelText("Add item"), "tomate");
+
+  expect(screen.queryByText(/^Arroz Branco Pampeano/)).toBeNull();
 });

@@ -38,8 +38,9 @@ export const ShoppingRow = memo(function ShoppingRow({
   const isCurrent = line?.source === "current";
 
   /** Says which brand to take, and how many packs when that is not the item's own count. */
-  function formatPick({ product, quantity }: CartLine): string {
-    if (subject.type === "product") return "";
+  function formatPick({ product, quantity, lastPrice }: CartLine): string {
+    // An estimate rests on a brand that nobody has seen at this store.
+    if (subject.type === "product" || !lastPrice) return "";
     const words = getDistinctWords(product.canonicalName, summary);
     const hasOtherCount =
       product.unit === "un" && quantity > 1 && quantity !== qty;

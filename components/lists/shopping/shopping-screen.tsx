@@ -14,6 +14,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
 import { ListScreen } from "@/components/ui/list-screen";
 import { useUser } from "@/hooks/accounts/use-user";
+import { useToday } from "@/hooks/core/use-today";
 import { useChecklist } from "@/hooks/lists/use-checklist";
 import { useUnsentItemIds } from "@/hooks/lists/use-edit-status";
 import { useStoreCart } from "@/hooks/lists/use-store-cart";
@@ -51,7 +52,11 @@ function ShoppingTrip({
   const { sections, toggleItem, editItem } = useChecklist(list);
   const unsentItemIds = useUnsentItemIds(list.id);
   const cart = useStoreCart(list, storeId);
-  const linesByItemId = priceTripItems(list.items, cart.data?.lines ?? []);
+  const linesByItemId = priceTripItems(
+    list.items,
+    cart.data?.lines ?? [],
+    useToday(),
+  );
 
   function renderItem(item: ListItem): ReactNode {
     const checker = list.members.find(
@@ -82,7 +87,11 @@ function ShoppingTrip({
       }
       toolbar={
         list.items.length > 0 && (
-          <TripSummary items={list.items} linesByItemId={linesByItemId} />
+          <TripSummary
+            isLoading={cart.isLoading}
+            items={list.items}
+            linesByItemId={linesByItemId}
+          />
         )
       }
       listHeader={

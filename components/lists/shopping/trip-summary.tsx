@@ -8,16 +8,19 @@ import { StyleSheet, View } from "react-native";
 import { Card } from "@/components/ui/card";
 import { Price } from "@/components/ui/price";
 import { ProgressBar } from "@/components/ui/progress-bar";
+import { Skeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { SPACING } from "@/libs/theme/tokens";
 
 type TripSummaryProps = {
+  isLoading: boolean;
   items: ListItem[];
   linesByItemId: Map<string, CartLine>;
 };
 
 /** The running total of the cart beside the expected total of the list. */
 export function TripSummary({
+  isLoading,
   items,
   linesByItemId,
 }: TripSummaryProps): ReactNode {
@@ -35,12 +38,10 @@ export function TripSummary({
     <Card style={styles.card}>
       <View style={styles.totals}>
         <View>
-          <Text
-            variant={hasPrices ? "caption" : "row"}
-            color={hasPrices ? "secondaryText" : "text"}
-          >
+          <Text variant="caption" color="secondaryText">
             {progress}
           </Text>
+          {isLoading && <Skeleton height={SPACING.xxl} />}
           {hasPrices && (
             <Price
               size="lg"

@@ -1,5 +1,4 @@
 import { describeProduct } from "../products/describe-product";
-import { normalizeText } from "../text";
 import { createFreeTextSubject } from "./free-text";
 import { getPieceGrams, getPurchaseQuantity } from "./item-amount";
 import type {
@@ -56,9 +55,9 @@ export function keepAsText({
   note,
   typedText,
 }: ItemContent): ItemContent {
-  const isNoteTyped = normalizeText(typedText ?? "").includes(
-    normalizeText(note ?? ""),
-  );
+  const isNoteTyped = (typedText ?? "")
+    .toLowerCase()
+    .includes((note ?? "").toLowerCase());
   const content = { checked, ...(!isNoteTyped && { note }) };
   return typedText
     ? { ...content, subject: createFreeTextSubject(typedText), qty: 1 }

@@ -1,7 +1,8 @@
 import { sumBy } from "es-toolkit";
 
 import type { CartLine } from "../estimates/cart-line";
-import { multiplyPrice } from "../primitives";
+import { isCurrentPrice } from "../prices/price";
+import { type LocalDate, multiplyPrice } from "../primitives";
 import { normalizeText } from "../text";
 import type { BreakdownLine } from "./comparison";
 import { getPurchaseQuantity } from "./item-amount";
@@ -18,6 +19,7 @@ export type TripTotal = {
 export function priceTripItems(
   items: ListItem[],
   storeLines: BreakdownLine[],
+  today: LocalDate,
 ): Map<string, CartLine> {
   return new Map(
     items.flatMap(({ id, subject, qty }) => {
@@ -25,16 +27,12 @@ export function priceTripItems(
       if (!line || subject.type === "freeText") return [];
       const quantity = getPurchaseQuantity(subject, qty, line.product);
       if (quantity === null) return [];
-      return [
-        [
-          id,
-          {
-            ...line,
-            quantity,
-            totalCents: multiplyPrice(quantity, line.unitPriceCents),
-          },
-        ],
-      ];
+      // A saved copy can outlive its prices.
+      const isOutdated =
+        line.lastPrice && !isCurrentPrice(line.lastPrice, today);
+      const source = isOutdated ? "older" : line.source;
+      const totalCents = multiplyPrice(quantity, line.unitPriceCents);
+      return [[id, { ...line, source, quantity, totalCents }]];
     }),
   );
 }

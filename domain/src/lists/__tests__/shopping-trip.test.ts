@@ -39,7 +39,7 @@ function buildRiceLine(overrides: Partial<BreakdownLine> = {}): BreakdownLine {
 
 function sumList(text: string, lines: BreakdownLine[]) {
   const { items } = buildTypedList(text);
-  return sumTripItems(items, priceTripItems(items, lines));
+  return sumTripItems(items, priceTripItems(items, lines, "2027-03-20"));
 }
 
 test("a quantity that changed after the prices arrived is priced in whole packs", () => {
@@ -54,6 +54,12 @@ test("a total with an estimated price is not exact", () => {
   expect(sumList("arroz", [buildRiceLine({ source: "level" })]).isExact).toBe(
     false,
   );
+});
+
+test("a saved price that is no longer current is not exact", () => {
+  const lastPrice = { unitPriceCents: 600, observedAt: "2027-03-01" };
+
+  expect(sumList("arroz", [buildRiceLine({ lastPrice })]).isExact).toBe(false);
 });
 
 test("a total counts the items that it leaves out", () => {
