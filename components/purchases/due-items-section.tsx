@@ -41,10 +41,7 @@ export function DueItemsSection({
       <Row
         key={history.key}
         title={canonicalName}
-        subtitle={joinDetails(
-          rhythm,
-          t("due.last", { age: formatAge(history.purchases[0].date) }),
-        )}
+        subtitle={joinDetails(rhythm, formatAge(history.purchases[0].date))}
         leading={<ProductIcon category={category} />}
         trailingControl={
           <IconButton

@@ -1,6 +1,6 @@
 import type { ProductCategory } from "@notinha/domain/products/product";
 import type { DueItem } from "@notinha/domain/purchases/due-items";
-import { findPriceChange } from "@notinha/domain/purchases/price-changes";
+import { listLatestPriceChanges } from "@notinha/domain/purchases/price-changes";
 import { filterByQuery } from "@notinha/domain/search/filter-by-query";
 import { uniq } from "es-toolkit";
 import { type ReactNode, useDeferredValue, useMemo, useState } from "react";
@@ -28,7 +28,8 @@ import { SearchField } from "../ui/search-field";
 import { Section, SectionHeader } from "../ui/section";
 
 const MAX_QUERY_LENGTH = 100;
-const MAX_SECTION_ROW_COUNT = 4;
+const MAX_CHANGE_COUNT = 3;
+const MAX_DUE_ITEM_COUNT = 5;
 
 export function ProductsTab({
   toolbar,
@@ -37,7 +38,7 @@ export function ProductsTab({
   const { t } = useTranslation(["purchases", "common"]);
   const remote = usePurchaseMonths();
   const { products } = usePurchaseHistory();
-  const dueItems = useDueItems().slice(0, MAX_SECTION_ROW_COUNT);
+  const dueItems = useDueItems().slice(0, MAX_DUE_ITEM_COUNT);
   const latestList = useLists().data?.[0] ?? null;
   const addToList = useAddToList();
   const [text, setText] = useState("");
@@ -54,9 +55,9 @@ export function ProductsTab({
           ),
     [products, query, category],
   );
-  const changedProducts = products
-    .filter((history) => findPriceChange(history))
-    .slice(0, MAX_SECTION_ROW_COUNT);
+  const changedProducts = listLatestPriceChanges(products)
+    .slice(0, MAX_CHANGE_COUNT)
+    .map(({ history }) => history);
   const addItems = (items: DueItem[]): boolean => addToList(latestList, items);
 
   const overview = (

@@ -13,6 +13,7 @@ import { getChangeColor, PaidPrice } from "./paid-price";
 import { ProductIcon } from "../ui/product-icon";
 import { Row } from "../ui/row";
 import { Sparkline } from "../ui/sparkline";
+import { Text } from "../ui/text";
 
 const SPARKLINE_PURCHASE_COUNT = 8;
 
@@ -35,10 +36,14 @@ export function PurchasedProductRow({
   return (
     <Row
       title={product.canonicalName}
-      subtitle={joinDetails(
-        formatAge(latest.date),
-        latest.store && latest.store.name,
-      )}
+      subtitle={
+        <Text variant="caption" color="secondaryText" numberOfLines={1}>
+          {joinDetails(
+            formatAge(latest.date),
+            latest.store && latest.store.name,
+          )}
+        </Text>
+      }
       leading={<ProductIcon category={product.category} />}
       trailing={
         <View style={styles.trailing}>

@@ -135,6 +135,6 @@ export const BAR_CHART_SIZES = {
 } as const;
 
 export const SPARKLINE_SIZES = {
-  row: { width: 52, height: 24 },
+  row: { width: 40, height: 24 },
   card: { width: 120, height: 48 },
 } as const;

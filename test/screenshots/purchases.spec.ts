@@ -16,6 +16,9 @@ test("My purchases", async ({ app, page, capture }) => {
   await capture("purchases-due");
 
   await page.getByRole("searchbox").fill("arroz");
+  await page
+    .getByText(/Tudo o que|Everything you/)
+    .waitFor({ state: "hidden" });
   await pressButton(page, /^Arroz/);
   await page.getByText(/Última compra|Last bought/).waitFor();
   await capture("purchase");

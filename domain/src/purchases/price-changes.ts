@@ -51,3 +51,15 @@ export function listReceiptPriceChanges(
     ["desc"],
   );
 }
+
+/** Returns each product's last change: the newest first, and of one day the largest. */
+export function listLatestPriceChanges(
+  products: ProductHistory[],
+): PriceChange[] {
+  const changes = products.flatMap((history) => findPriceChange(history) ?? []);
+  return orderBy(
+    changes,
+    [({ purchase }) => purchase.date, ({ rate }) => Math.abs(rate)],
+    ["desc", "desc"],
+  );
+}

@@ -35,7 +35,6 @@ export const purchasesEn = {
     everyDays_other: "every {{count}} days",
     everyWeeks_one: "every week",
     everyWeeks_other: "every {{count}} weeks",
-    last: "last {{age}}",
     add: "Add {{name}} to the list",
     addAll: "Add all {{itemCount}} to the list",
   },

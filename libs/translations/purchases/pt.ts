@@ -37,7 +37,6 @@ export const purchasesPt: typeof purchasesEn = {
     everyDays_other: "a cada {{count}} dias",
     everyWeeks_one: "toda semana",
     everyWeeks_other: "a cada {{count}} semanas",
-    last: "última {{age}}",
     add: "Pôr {{name}} na lista",
     addAll: "Pôr os {{itemCount}} na lista",
   },
