@@ -1,7 +1,10 @@
 import type { ProductCategory } from "@notinha/domain/products/product";
 import { Image } from "expo-image";
 import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { SvgXml } from "react-native-svg";
 
+import { findPicture } from "@/libs/pictures/find-picture";
 import type { AccentName } from "@/libs/theme/accents";
 import type { TileSize } from "@/libs/theme/tokens";
 
@@ -38,20 +41,32 @@ const CATEGORY_TILES: Record<
   other: { icon: "basket", accent: "teal" },
 };
 
+const PICTURE_SIZE = "86%";
+
 type ProductIconProps = {
   category: ProductCategory;
+  /** A product's name or a kind, which chooses the picture. */
+  name?: string;
   imageUrl?: string | null;
   size?: TileSize;
 };
 
 export function ProductIcon({
   category,
+ name,
   imageUrl,
   size = "md",
 }: ProductIconProps): ReactNode {
   const [failedUrl, setFailedUrl] = useState<string | null>(null);
-  if (!imageUrl || imageUrl === failedUrl)
-    return <IconTile {...CATEGORY_TILES[category]} size={size} />;
+  if (!imageUrl || imageUrl === failedUrl) {
+    const picture = name && findPicture(name);
+    if (!picture) return <IconTile {...CATEGORY_TILES[category]} size={size} />;
+    return (
+      <View aria-hidden style={[getTileShape(size), styles.picture]}>
+        <SvgXml xml={picture} width={PICTURE_SIZE} height={PICTURE_SIZE} />
+      </View>
+    );
+  }
   return (
     <Image
       aria-hidden
@@ -62,3 +77,5 @@ export function ProductIcon({
     />
   );
 }
+
+const styles = StyleSheet.create({ picture: { alignItems: "center", justifyContent: "center" } });

@@ -41,11 +41,7 @@ const CREDITS = [
     accent: "blue",
   },
   {
-    key: "reading",
-    name: "PaddleOCR",
-    url: "https://github.com/PaddlePaddle/PaddleOCR",
-    icon: "text-recognition",
-    accent: "orange",
+key: "pictures", name: "Fluent Emoji", url: "https://github.com/microsoft/fluentui-emoji", icon: "food-apple", accent: "orange",
   },
   {
     key: "icons",

@@ -164,7 +164,7 @@ export const accountsEn = {
     mapTiles: "Map tiles",
     mapData: "Map data and store locations · ODbL",
     addresses: "Neighbourhoods and postal codes · ODbL",
-    reading: "Text recognition · Apache 2.0",
+    pictures: "Pictures · MIT",
     icons: "Icons · Apache 2.0",
   },
   signOut: {

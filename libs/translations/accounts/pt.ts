@@ -166,7 +166,7 @@ export const accountsPt: typeof accountsEn = {
     mapTiles: "Imagens do mapa",
     mapData: "Dados do mapa e locais de mercados · ODbL",
     addresses: "Bairros e CEPs · ODbL",
-    reading: "Leitura de texto · Apache 2.0",
+    pictures: "Figuras · MIT",
     icons: "Ícones · Apache 2.0",
   },
   signOut: {
