@@ -132,6 +132,7 @@ export function AlertForm({
         <Row
           leading={
             <ProductIcon
+              name={product.canonicalName}
               category={product.category}
               imageUrl={product.imageUrl}
             />

@@ -40,7 +40,7 @@ export function AlertRow({
       <Row
         leading={
           target.type === "product" ? (
-            <ProductIcon category={target.category} />
+            <ProductIcon name={target.name} category={target.category} />
           ) : (
             <IconTile icon="format-list-checks" accent="green" />
           )

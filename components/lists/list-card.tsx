@@ -8,7 +8,6 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/ui/card";
-import { ProductIcon } from "@/components/ui/product-icon";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
@@ -20,6 +19,7 @@ import { SIZES, SPACING } from "@/libs/theme/tokens";
 
 import { ListMenu } from "./list-menu";
 import { MemberAvatars } from "./member-avatars";
+import { SubjectIcon } from "./subject-icon";
 
 const MAX_PREVIEW_ITEM_COUNT = 3;
 
@@ -32,7 +32,7 @@ function ItemPreview({
   const { formatQuantity } = useFormat();
   return (
     <View style={styles.line}>
-      <ProductIcon category={subject.category} size="sm" />
+      <SubjectIcon subject={subject} size="sm" />
       <Text variant="subhead" numberOfLines={1} style={styles.flexible}>
         {getSubjectName(subject)}
       </Text>

@@ -92,6 +92,7 @@ export function ActiveFilter({
           onPress={() => router.push(`/product/${product.id}`)}
         >
           <ProductIcon
+            name={product.canonicalName}
             category={product.category}
             imageUrl={product.imageUrl}
             size="sm"

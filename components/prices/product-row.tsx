@@ -99,6 +99,7 @@ export function ProductRow({
       leading={
         !isNarrow && (
           <ProductIcon
+            name={product.canonicalName}
             category={product.category}
             imageUrl={product.imageUrl}
           />

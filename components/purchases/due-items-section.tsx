@@ -42,7 +42,7 @@ export function DueItemsSection({
         key={history.key}
         title={canonicalName}
         subtitle={joinDetails(rhythm, formatAge(history.purchases[0].date))}
-        leading={<ProductIcon category={category} />}
+        leading={<ProductIcon name={canonicalName} category={category} />}
         trailingControl={
           <IconButton
             variant="plain"

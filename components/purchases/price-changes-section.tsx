@@ -46,7 +46,12 @@ export function PriceChangesSection({
               ),
               date: formatDate(previous.date),
             })}
-            leading={<ProductIcon category={history.product.category} />}
+            leading={
+              <ProductIcon
+                name={history.product.canonicalName}
+                category={history.product.category}
+              />
+            }
             trailing={
               <PaidPrice
                 cents={purchase.unitPriceCents}

@@ -44,7 +44,9 @@ export function PurchasedProductRow({
           )}
         </Text>
       }
-      leading={<ProductIcon category={product.category} />}
+      leading={
+        <ProductIcon name={product.canonicalName} category={product.category} />
+      }
       trailing={
         <View style={styles.trailing}>
           {change && !isNarrow && (

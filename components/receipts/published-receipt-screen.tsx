@@ -58,7 +58,7 @@ function PublishedLineRow({
           isPrivate={!line.shared}
         />
       }
-      leading={<ProductIcon category={line.category} />}
+      leading={<ProductIcon name={line.productName} category={line.category} />}
       trailing={<Price size="sm" cents={getPaidCents(line)} />}
       trailingControl={
         <IconButton

@@ -69,7 +69,7 @@ function SavingsRow({
     <Row
       title={item.productName}
       subtitle={`${joinDetails(formatStoreLabel(store), distance)}\n${prices}`}
-      leading={<ProductIcon category={item.category} />}
+      leading={<ProductIcon name={item.productName} category={item.category} />}
       onPress={() => router.push(`/product/${item.productId}`)}
     >
       <Badge

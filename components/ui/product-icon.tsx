@@ -53,7 +53,7 @@ type ProductIconProps = {
 
 export function ProductIcon({
   category,
- name,
+  name,
   imageUrl,
   size = "md",
 }: ProductIconProps): ReactNode {
@@ -78,4 +78,6 @@ export function ProductIcon({
   );
 }
 
-const styles = StyleSheet.create({ picture: { alignItems: "center", justifyContent: "center" } });
+const styles = StyleSheet.create({
+  picture: { alignItems: "center", justifyContent: "center" },
+});

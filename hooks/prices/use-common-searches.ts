@@ -2,14 +2,14 @@ import { useTranslation } from "react-i18next";
 
 /** Each `query` is Portuguese in both languages, as the names on receipts are. */
 const COMMON_SEARCHES = [
-  { key: "rice", query: "arroz", icon: "rice", accent: "amber" },
-  { key: "beans", query: "feijão", icon: "seed", accent: "brown" },
-  { key: "milk", query: "leite", icon: "cup", accent: "blue" },
-  { key: "coffee", query: "café", icon: "coffee", accent: "brown" },
-  { key: "eggs", query: "ovos", icon: "egg", accent: "orange" },
-  { key: "chicken", query: "frango", icon: "food-drumstick", accent: "red" },
-  { key: "oil", query: "óleo", icon: "bottle-tonic", accent: "green" },
-  { key: "sugar", query: "açúcar", icon: "spoon-sugar", accent: "pink" },
+  { key: "rice", query: "arroz" },
+  { key: "beans", query: "feijão" },
+  { key: "milk", query: "leite" },
+  { key: "coffee", query: "café" },
+  { key: "eggs", query: "ovos" },
+  { key: "chicken", query: "frango" },
+  { key: "oil", query: "óleo" },
+  { key: "sugar", query: "açúcar" },
 ] as const;
 
 type CommonSearch = (typeof COMMON_SEARCHES)[number] & { label: string };

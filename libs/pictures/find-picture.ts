@@ -10,14 +10,29 @@ const elementsByEmoji: Record<string, string> = emojiElements;
 
 export const PICTURES_BY_KIND = new Map(
   [
-    ...Object.entries(KINDS_BY_EMOJI).map(([emoji, kinds]) => ({ kinds, elements: elementsByEmoji[emoji] })),
-    ...Object.entries(DRAWINGS_BY_KINDS).map(([kinds, elements]) => ({ kinds, elements: [elements].flat().join("") })),
-  ].flatMap(({ kinds, elements }) => kinds.split(", ").map((kind) => [kind, `<svg viewBox="0 0 32 32">${elements}</svg>`])),
+    ...Object.entries(KINDS_BY_EMOJI).map(([emoji, kinds]) => ({
+      kinds,
+      elements: elementsByEmoji[emoji],
+    })),
+    ...Object.entries(DRAWINGS_BY_KINDS).map(([kinds, elements]) => ({
+      kinds,
+      elements: [elements].flat().join(""),
+    })),
+  ].flatMap(({ kinds, elements }) =>
+    kinds
+      .split(", ")
+      .map((kind) => [kind, `<svg viewBox="0 0 32 32">${elements}</svg>`]),
+  ),
 );
 
 function findKindPicture(kind: Kind | null): string | null {
-  return kind && (PICTURES_BY_KIND.get(kind.label) ?? findKindPicture(kind.broaderKind));
+  return (
+    kind &&
+    (PICTURES_BY_KIND.get(kind.label) ?? findKindPicture(kind.broaderKind))
+  );
 }
 
 /** Returns the SVG for the kind that `name` surely names. Null is better than a wrong picture. */
-export const findPicture = memoize((name: string): string | null => findKindPicture(findBaseKind(name)));
+export const findPicture = memoize((name: string): string | null =>
+  findKindPicture(findBaseKind(name)),
+);

@@ -41,7 +41,11 @@ const CREDITS = [
     accent: "blue",
   },
   {
-key: "pictures", name: "Fluent Emoji", url: "https://github.com/microsoft/fluentui-emoji", icon: "food-apple", accent: "orange",
+    key: "pictures",
+    name: "Fluent Emoji",
+    url: "https://github.com/microsoft/fluentui-emoji",
+    icon: "food-apple",
+    accent: "orange",
   },
   {
     key: "icons",

@@ -36,10 +36,10 @@ function Drawing(): ReactNode {
         </G>
       </Svg>
       <View style={[styles.product, styles.coffee]}>
-        <ProductIcon category="coffee" size="lg" />
+        <ProductIcon category="coffee" name="Café" size="lg" />
       </View>
       <View style={[styles.product, styles.produce]}>
-        <ProductIcon category="produce" size="lg" />
+        <ProductIcon category="produce" name="Tomate" size="lg" />
       </View>
       <View style={styles.tag}>
         <Price cents={SHELF_PRICE_CENTS} size="lg" color="onHighlight" />

@@ -41,7 +41,11 @@ export function BreakdownRow({
   const unitPrice = formatUnitPrice(line.unitPriceCents, product.unit);
   return (
     <Row
-      leading={!isNarrow && <ProductIcon {...product} size="md" />}
+      leading={
+        !isNarrow && (
+          <ProductIcon name={product.canonicalName} {...product} size="md" />
+        )
+      }
       title={product.canonicalName}
       subtitle={joinDetails(
         isCurrent ? `${quantity} × ${unitPrice}` : amount,

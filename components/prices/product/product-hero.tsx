@@ -33,6 +33,7 @@ export function ProductHero({ product, prices }: ProductPrices): ReactNode {
     <Hero
       renderIcon={(size) => (
         <ProductIcon
+          name={product.canonicalName}
           category={product.category}
           imageUrl={product.imageUrl}
           size={size}

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
-import { IconTile } from "@/components/ui/icon-tile";
+import { ProductIcon } from "@/components/ui/product-icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { useCommonSearches } from "@/hooks/prices/use-common-searches";
@@ -21,13 +21,13 @@ export function CommonSearches({
       style={styles.scrollView}
       contentContainerStyle={styles.tiles}
     >
-      {commonSearches.map(({ query, label, icon, accent }) => (
+      {commonSearches.map(({ query, label }) => (
         <Touchable
           key={query}
           style={styles.tile}
           onPress={() => onSelect(query)}
         >
-          <IconTile icon={icon} accent={accent} size="lg" />
+          <ProductIcon name={query} category="other" size="lg" />
           <Text
             variant="captionStrong"
             maxFontSizeMultiplier={MAX_FONT_SCALES.large}

@@ -76,7 +76,13 @@ export function ShelfProduct({
         <ProductHero {...productPrices} />
       ) : (
         <Hero
-          renderIcon={(size) => <ProductIcon {...product} size={size} />}
+          renderIcon={(size) => (
+            <ProductIcon
+              name={product.canonicalName}
+              {...product}
+              size={size}
+            />
+          )}
           title={product.canonicalName}
           subtitle={t(`common:categories.${product.category}`)}
         />

@@ -76,7 +76,13 @@ export function ProductField({
               key={suggestion.productId}
               isCompact
               title={suggestion.productName}
-              leading={<ProductIcon category={suggestion.category} size="sm" />}
+              leading={
+                <ProductIcon
+                  name={suggestion.canonicalName}
+                  category={suggestion.category}
+                  size="sm"
+                />
+              }
               onPress={() => chooseSuggestion(suggestion)}
             />
           ))}

@@ -55,7 +55,7 @@ export function ReviewLineRow(props: ReviewLineProps): ReactNode {
           privateReason={line.privateReason}
         />
       }
-      leading={<ProductIcon category={line.category} />}
+      leading={<ProductIcon name={line.productName} category={line.category} />}
       // The key keeps a recycled cell's switch from animating to the next line's value.
       trailingControl={<ShareSwitch key={line.id} {...props} />}
       accessibilityHint={t("line.editTitle")}

@@ -3,7 +3,9 @@ import { getKindByLabel } from "@notinha/domain/products/vocabulary/lexicon";
 import { findPicture, PICTURES_BY_KIND } from "../find-picture";
 
 test("every picture belongs to a kind of the vocabulary", () => {
-  expect([...PICTURES_BY_KIND.keys()].filter((label) => !getKindByLabel(label))).toEqual([]);
+  expect(
+    [...PICTURES_BY_KIND.keys()].filter((label) => !getKindByLabel(label)),
+  ).toEqual([]);
 });
 
 test.each([
