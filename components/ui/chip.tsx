@@ -14,6 +14,8 @@ type ChipProps = {
   label: string;
   onPress: () => void;
   icon?: IconName;
+  /** A picture in place of `icon`. */
+  leading?: ReactNode;
   trailing?: ReactNode;
   isSelected?: boolean;
   /** Has the colours of a selected chip without its accessibility state. */
@@ -27,6 +29,7 @@ export function Chip({
   label,
   onPress,
   icon,
+  leading,
   trailing,
   isSelected,
   isSuggested,
@@ -56,6 +59,7 @@ export function Chip({
           },
         ]}
       >
+        {leading}
         {icon && <Icon name={icon} size="sm" color={color} />}
         <Text variant="label" color={color} style={styles.label}>
           {label}

@@ -78,7 +78,7 @@ export function ProductField({
               title={suggestion.productName}
               leading={
                 <ProductIcon
-                  name={suggestion.canonicalName}
+                  name={suggestion.productName}
                   category={suggestion.category}
                   size="sm"
                 />
