@@ -6,6 +6,7 @@ import { Chip, ChipScroller } from "@/components/ui/chip";
 import { Icon } from "@/components/ui/icon";
 import { useItemActions } from "@/hooks/lists/use-item-actions";
 import { useDueItems } from "@/hooks/purchases/use-due-items";
+import { SubjectIcon } from "./subject-icon";
 
 /** What the user usually buys about now, one tap from the list. */
 export function DueItemChips({ listId }: { listId: string }): ReactNode {
@@ -24,6 +25,7 @@ export function DueItemChips({ listId }: { listId: string }): ReactNode {
             key={key}
             variant="surface"
             label={name}
+leading={<SubjectIcon subject={subject} size="sm" />}
             accessibilityLabel={t("detail.addDueItem", { name })}
             trailing={<Icon name="plus" size="sm" color="primary" />}
             onPress={() => addItem(listId, subject, qty)}

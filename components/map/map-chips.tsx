@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { Chip } from "@/components/ui/chip";
+import { ProductIcon } from "@/components/ui/product-icon";
 import { useCommonSearches } from "@/hooks/prices/use-common-searches";
 import { usePriceLabels } from "@/hooks/prices/use-price-labels";
 import { useUser } from "@/hooks/accounts/use-user";
@@ -49,11 +50,11 @@ export function MapChips({
         onPress={() => router.push("/city")}
       />
       {showsSearches &&
-        commonSearches.map(({ query, label, icon }) => (
+        commonSearches.map(({ query, label }) => (
           <Chip
             key={query}
             variant="glass"
-            icon={icon}
+            leading={<ProductIcon name={query} category="other" size="sm" />}
             label={label}
             accessibilityLabel={t("searchLabel", { label })}
             onPress={() => onSelectKind(findBaseKind(query)?.label ?? query)}
