@@ -16,6 +16,30 @@ const APP_LAYERS = [
 ];
 const APP_DIRECTORIES = APP_LAYERS.flat();
 
+/** Each directory of `functions/src` imports only from the ones before it. */
+const FUNCTION_FEATURES = [
+  "core",
+  "web",
+  "notifications",
+  "accounts",
+  "premium",
+  "imports",
+  "index-queue",
+  "stores",
+  "products",
+  "prices",
+  "map",
+  "spending",
+  "reading",
+  "receipts",
+  "purchases",
+  "alerts",
+  "lists",
+  "indexing",
+  "privacy",
+  "moderation",
+].map((feature) => `functions/src/${feature}`);
+
 function createZone(targets, sources) {
   return {
     target: targets.map((directory) => `./${directory}`),
@@ -25,6 +49,9 @@ function createZone(targets, sources) {
 }
 
 const importZones = [
+  ...FUNCTION_FEATURES.slice(0, -1).map((feature, index) =>
+    createZone([feature], FUNCTION_FEATURES.slice(index + 1)),
+  ),
   ...APP_LAYERS.slice(1).map((layer, index) =>
     createZone(layer, APP_LAYERS.slice(0, index + 1).flat()),
   ),
@@ -117,6 +144,20 @@ module.exports = defineConfig([
           object: "Date",
           property: "now",
           message: "Take the current time as a parameter.",
+        },
+      ],
+    },
+  },
+  {
+    files: ["functions/src/**"],
+    ignores: TEST_FILES,
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            "CallExpression > MemberExpression[property.name='update']:not([object.type='CallExpression'][object.callee.name=/^create(Hash|Hmac)$/])",
+          message: "Firestore's update skips validation. Use updateDocument.",
         },
       ],
     },

@@ -25,7 +25,7 @@ export function DueItemChips({ listId }: { listId: string }): ReactNode {
             key={key}
             variant="surface"
             label={name}
-leading={<SubjectIcon subject={subject} size="sm" />}
+            leading={<SubjectIcon subject={subject} size="sm" />}
             accessibilityLabel={t("detail.addDueItem", { name })}
             trailing={<Icon name="plus" size="sm" color="primary" />}
             onPress={() => addItem(listId, subject, qty)}

@@ -1,5 +1,5 @@
 import { revokeSessions } from "@notinha/functions/accounts/revoke-sessions";
-import { requireUser } from "@notinha/functions/core/require-user";
+import { requireUser } from "@notinha/functions/core/users";
 import { runMaintenanceTasks } from "@notinha/functions/run-maintenance";
 
 import type { DevServices } from "../functions/dev-services";

@@ -1,3 +1,4 @@
+import { getUserCollection } from "@notinha/functions/core/users";
 import { randomUUID } from "node:crypto";
 
 import {
@@ -5,7 +6,6 @@ import {
   type User,
   type UserSettings,
 } from "@notinha/domain/accounts/user";
-import { getUserCollection } from "@notinha/functions/accounts/collections";
 import type { FunctionServices } from "@notinha/functions/core/services";
 
 import { SEED_CITY } from "../seed/city";

@@ -1,8 +1,8 @@
-import type {
-  AccountServices,
-  MailSender,
-} from "@notinha/functions/accounts/services";
 import { createGatewaySmsSender } from "@notinha/functions/accounts/smtp";
+import {
+  type AccountServices,
+  type MailSender,
+} from "@notinha/functions/core/service-types/accounts";
 
 export function createAccountStandIns(mailSender: MailSender): AccountServices {
   return {

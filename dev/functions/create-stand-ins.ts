@@ -1,6 +1,6 @@
+import type { MailSender } from "@notinha/functions/core/service-types/accounts";
 import { join } from "node:path";
 
-import type { MailSender } from "@notinha/functions/accounts/services";
 import type { FunctionServices } from "@notinha/functions/core/services";
 
 import { createAccountStandIns } from "./accounts";

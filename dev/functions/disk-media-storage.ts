@@ -2,7 +2,7 @@ import { existsSync } from "node:fs";
 import { mkdir, readFile, rm, writeFile } from "node:fs/promises";
 import { dirname, join } from "node:path";
 
-import type { MediaStorage } from "@notinha/functions/receipts/media/media-storage";
+import type { MediaStorage } from "@notinha/functions/core/service-types/media-storage";
 
 export function createDiskMediaStorage(directory: string): MediaStorage {
   return {

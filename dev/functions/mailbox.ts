@@ -1,6 +1,5 @@
+import type { Mail } from "@notinha/functions/core/service-types/accounts";
 import { join } from "node:path";
-
-import type { Mail } from "@notinha/functions/accounts/services";
 
 import { appendJsonLine, readJsonLines } from "./json-lines";
 

@@ -1,6 +1,5 @@
+import type { ModerationServices } from "@notinha/functions/core/service-types/moderation";
 import { join } from "node:path";
-
-import type { ModerationServices } from "@notinha/functions/moderation/services";
 
 import { PROJECT_ID } from "../stack/addresses";
 

@@ -1,10 +1,10 @@
 import { join } from "node:path";
 
 import type {
+  NotificationServices,
   PushMessage,
   PushSender,
-} from "@notinha/functions/notifications/push-sender";
-import type { NotificationServices } from "@notinha/functions/notifications/services";
+} from "@notinha/functions/core/service-types/notifications";
 
 import { appendJsonLine, readJsonLines } from "./json-lines";
 

@@ -3,7 +3,7 @@ import {
   type SubscriptionState,
   subscriptionStateSchema,
 } from "@notinha/domain/premium/subscription";
-import type { PremiumServices } from "@notinha/functions/premium/services";
+import type { PremiumServices } from "@notinha/functions/core/service-types/premium";
 
 /** The billing fake's token is the subscription's state as unsigned JSON. */
 async function parseFakeToken(token: string): Promise<SubscriptionState> {

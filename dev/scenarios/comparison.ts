@@ -1,8 +1,8 @@
 import { getBrasiliaDate } from "@notinha/domain/calendar";
 import type { ItemContent } from "@notinha/domain/lists/list-item";
 import { describeProduct } from "@notinha/domain/products/describe-product";
-import { getUserCollection } from "@notinha/functions/accounts/collections";
 import { updateDocumentIfExists } from "@notinha/functions/core/collection";
+import { getUserCollection } from "@notinha/functions/core/users";
 import type { FunctionServices } from "@notinha/functions/core/services";
 import { listStoresInCity } from "@notinha/functions/stores/store-cells";
 import { zipWith } from "es-toolkit";

@@ -1,6 +1,6 @@
+import type { Mail } from "@notinha/functions/core/service-types/accounts";
 import { once } from "node:events";
 
-import type { Mail } from "@notinha/functions/accounts/services";
 import { simpleParser } from "mailparser";
 import { SMTPServer } from "smtp-server";
 

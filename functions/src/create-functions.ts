@@ -18,9 +18,8 @@ import { createWebApp } from "./create-web-app";
 import { runOperation } from "./dispatch-operation";
 import { syncMemberName } from "./lists/sync-member-name";
 import { processMergeJob } from "./moderation/run-action";
-import { markReceiptIndexed } from "./receipts/mark-receipt-indexed";
 import { createMediaApp } from "./receipts/media/create-media-app";
-import { processIndexingJob } from "./prices/indexing-jobs";
+import { processIndexingJob } from "./indexing/indexing-jobs";
 import { moveProductFamily } from "./prices/sync-kind-cells";
 import { processDeletionJob } from "./privacy/delete-account";
 import { processReadingJob } from "./receipts/process-receipt";
@@ -104,8 +103,7 @@ export function createFunctions(
         memory: "1GiB",
         timeoutSeconds: JOB_TIMEOUT_SECONDS,
       },
-      ({ params }) =>
-        processIndexingJob(getServices(), params.jobId, markReceiptIndexed),
+      ({ params }) => processIndexingJob(getServices(), params.jobId),
     ),
     resumeMerge: onDocumentCreated(
       {

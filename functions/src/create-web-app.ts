@@ -2,7 +2,7 @@ import express, { type Express } from "express";
 
 import type { FunctionServices } from "./core/services";
 import { features } from "./features";
-import { createLinkRouter } from "./web/link-router";
+import { createLinkRouter } from "./link-router";
 import { sendNotFoundPage } from "./web/not-found-page";
 
 export function createWebApp(services: FunctionServices): Express {

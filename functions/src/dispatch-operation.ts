@@ -9,7 +9,7 @@ import { z } from "zod";
 
 import { parseInput } from "./core/callable";
 import { type Identity, requireCurrentSession } from "./core/identity";
-import { findUser, requireSignedInUser } from "./core/require-user";
+import { findUser, requireSignedInUser } from "./core/users";
 import type { FunctionServices } from "./core/services";
 import { operationHandlers } from "./features";
 import { requireModeratorRole } from "./moderation/role";

@@ -1,3 +1,5 @@
+import { getUserCollection } from "@notinha/functions/core/users";
+import type { Mail } from "@notinha/functions/core/service-types/accounts";
 import { randomUUID } from "node:crypto";
 import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
@@ -9,8 +11,6 @@ import type {
   OperationName,
   OperationOutput,
 } from "@notinha/domain/operations";
-import { getUserCollection } from "@notinha/functions/accounts/collections";
-import type { Mail } from "@notinha/functions/accounts/services";
 import type { FunctionServices } from "@notinha/functions/core/services";
 import { runOperation } from "@notinha/functions/dispatch-operation";
 import { deleteApp, initializeApp } from "firebase-admin/app";

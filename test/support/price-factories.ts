@@ -1,3 +1,4 @@
+import { getIndexingJobCollection } from "@notinha/functions/index-queue/collections";
 import { randomUUID } from "node:crypto";
 
 import { addLocalDays, getBrasiliaDate } from "@notinha/domain/calendar";
@@ -7,11 +8,8 @@ import type { ProductSummary } from "@notinha/domain/products/product";
 import type { StoreSummary } from "@notinha/domain/stores/store";
 import { requireData } from "@notinha/functions/core/collection";
 import type { FunctionServices } from "@notinha/functions/core/services";
-import {
-  getIndexingJobCollection,
-  getObservationCollection,
-} from "@notinha/functions/prices/collections";
-import { processIndexingJob } from "@notinha/functions/prices/indexing-jobs";
+import { getObservationCollection } from "@notinha/functions/prices/collections";
+import { processIndexingJob } from "@notinha/functions/indexing/indexing-jobs";
 import {
   prepareReceiptObservations,
   type Publication,

@@ -16,11 +16,6 @@ export const alertOperations = {
     input: z.object({ productId: idSchema, condition: alertConditionSchema }),
     output: emptySchema,
   },
-  setListAlert: {
-    access: "premium",
-    input: z.object({ listId: idSchema }),
-    output: emptySchema,
-  },
   /** Resuming needs Premium, and pausing does not. */
   setAlertActive: {
     access: "user",

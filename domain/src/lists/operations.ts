@@ -111,4 +111,9 @@ export const listOperations = {
     }),
     output: z.object({ suggestions: z.array(itemSuggestionSchema) }),
   },
+  setListAlert: {
+    access: "premium",
+    input: z.object({ listId: idSchema }),
+    output: emptySchema,
+  },
 } satisfies OperationContracts;

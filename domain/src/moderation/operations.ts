@@ -4,6 +4,7 @@ import { citySchema } from "../geography/area";
 import { emptySchema, type OperationContracts } from "../operation";
 import { historyPointSchema } from "../prices/history";
 import { observationSchema, reviewQueueSchema } from "../prices/observation";
+import { priceReportSchema, reportOutcomeSchema } from "../prices/operations";
 import { idSchema, localDateSchema, priceCentsSchema } from "../primitives";
 import { productNameSchema, productSummarySchema } from "../products/product";
 import {
@@ -187,5 +188,11 @@ export const moderationOperations = {
       actions: z.array(actionEntrySchema),
       nextCursor: cursorSchema,
     }),
+  },
+  reportPrice: {
+    access: "user",
+    changes: ["prices"],
+    input: priceReportSchema,
+    output: z.object({ outcome: reportOutcomeSchema }),
   },
 } satisfies OperationContracts;

@@ -90,7 +90,7 @@ export type PriceReport = z.infer<typeof priceReportSchema>;
  * - `alreadyReviewed`: a moderator restored the price after the caller's earlier report.
  * - `notShown`: the price was hidden, corrected or withdrawn meanwhile.
  */
-const reportOutcomeSchema = z.enum([
+export const reportOutcomeSchema = z.enum([
   "recorded",
   "alreadyReported",
   "alreadyReviewed",
@@ -162,11 +162,5 @@ export const priceOperations = {
       items: z.array(storeItemSchema),
       nextCursor: storeCursorSchema.nullable(),
     }),
-  },
-  reportPrice: {
-    access: "user",
-    changes: ["prices"],
-    input: priceReportSchema,
-    output: z.object({ outcome: reportOutcomeSchema }),
   },
 } satisfies OperationContracts;

@@ -1,7 +1,9 @@
 import { z } from "zod";
 
+import { radiusKmSchema } from "../geography/area";
 import type { OperationContracts } from "../operation";
-import { monthSchema } from "../primitives";
+import { idSchema, monthSchema } from "../primitives";
+import { receiptSavingsSchema } from "../spending/receipt-savings";
 import { purchaseMonthSchema } from "./purchase-month";
 
 export const MAX_PURCHASE_MONTH_COUNT = 120;
@@ -22,5 +24,11 @@ export const purchaseOperations = {
       /** Those of `months` that `knownMonths` lacks or has in another revision. */
       changedMonths: z.array(purchaseMonthSchema),
     }),
+  },
+  getReceiptSavings: {
+    access: "user",
+    dependsOn: ["prices", "spending"],
+    input: z.object({ receiptId: idSchema, radiusKm: radiusKmSchema }),
+    output: receiptSavingsSchema,
   },
 } satisfies OperationContracts;

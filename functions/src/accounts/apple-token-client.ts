@@ -3,12 +3,7 @@ import { milliseconds } from "date-fns";
 import * as logger from "firebase-functions/logger";
 import { importPKCS8, SignJWT } from "jose";
 import { z } from "zod";
-
-export type AppleTokenClient = {
-  /** Returns the refresh token for a single-use `authorizationCode`. */
-  exchangeCode: (authorizationCode: string) => Promise<string>;
-  revokeToken: (refreshToken: string) => Promise<void>;
-};
+import type { AppleTokenClient } from "../core/service-types/accounts";
 
 type AppleClientOptions = {
   baseUrl: string;

@@ -1,7 +1,6 @@
 import { CODE_LIFETIME_MINUTES } from "@notinha/domain/accounts/sign-in-code";
 import type { Language } from "@notinha/domain/primitives";
-
-import type { Mail } from "./services";
+import type { Mail } from "../core/service-types/accounts";
 
 const TEXTS = {
   pt: {

@@ -2,14 +2,11 @@ import {
   MAX_PASSKEY_COUNT,
   passkeySummarySchema,
 } from "@notinha/domain/accounts/passkey";
-import { userSchema } from "@notinha/domain/accounts/user";
 import { idSchema, timestampSchema } from "@notinha/domain/primitives";
 import type { Firestore, Query } from "firebase-admin/firestore";
 import { z } from "zod";
 
 import { defineCollection } from "../core/collection";
-
-export const getUserCollection = defineCollection("users", userSchema);
 
 /** One document per recipient, under the hash of the address, so a new code replaces the last. */
 export const getSignInCodeCollection = defineCollection(

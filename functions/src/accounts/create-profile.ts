@@ -4,7 +4,7 @@ import { AppError } from "@notinha/domain/errors";
 import type { UserRecord } from "firebase-admin/auth";
 
 import type { OperationHandler } from "../core/feature";
-import { getUserCollection } from "./collections";
+import { getUserCollection } from "../core/users";
 import { findAccount } from "./require-account";
 import { getSessionsValidFrom } from "./revoke-sessions";
 

@@ -9,7 +9,7 @@ import { listData } from "../core/collection";
 import type { OperationHandlers } from "../core/feature";
 import { createHashId } from "../core/hash";
 import { consumeRateLimit, type RateLimit } from "../core/rate-limit";
-import { requireUser } from "../core/require-user";
+import { requireUser } from "../core/users";
 import type { FunctionServices } from "../core/services";
 import { getPasskeyCollection, queryUserPasskeys } from "./collections";
 import { issueChallenge, redeemChallenge } from "./passkey-challenges";

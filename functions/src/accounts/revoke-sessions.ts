@@ -1,9 +1,9 @@
 import type { UserRecord } from "firebase-admin/auth";
 
 import { updateDocumentIfExists } from "../core/collection";
+import { getUserCollection } from "../core/users";
 import type { FunctionServices } from "../core/services";
 import { NO_PUSH_TOKEN } from "../notifications/push-tokens";
-import { getUserCollection } from "./collections";
 
 /** The time is Firebase Authentication's own, because it is compared with a token's `auth_time`. */
 export function getSessionsValidFrom({

@@ -1,6 +1,8 @@
 import { milliseconds } from "date-fns";
-
-import type { MailSender, SmsSender } from "./services";
+import {
+  type MailSender,
+  type SmsSender,
+} from "../core/service-types/accounts";
 
 /** Below the app's 15 s limit, so that the user is told that the code was not sent. */
 const SMTP_TIMEOUT_MS = milliseconds({ seconds: 10 });

@@ -1,12 +1,12 @@
 import { Router } from "express";
 
 import type { FunctionServices } from "../core/services";
+import type { AppIdentity } from "../core/service-types/accounts";
 import { getPageLanguage, sendPage } from "../web/page";
 import { HELP } from "./legal/help";
 import { PRIVACY_POLICY } from "./legal/privacy-policy";
 import { renderLegalDocument } from "./legal/legal-document";
 import { TERMS_OF_USE } from "./legal/terms-of-use";
-import type { AppIdentity } from "./services";
 
 /** The paths that open the app on iOS. `app.config.ts` claims the same ones on Android. */
 const APP_LINK_PATH_PREFIXES = ["/list/", "/product/", "/store/", "/receipt/"];

@@ -4,7 +4,7 @@ import type { AlertLocation } from "@notinha/domain/alerts/alert";
 import { getCellId } from "@notinha/domain/geography/cells";
 
 import { updateDocument } from "../core/collection";
-import { findUser } from "../core/require-user";
+import { findUser } from "../core/users";
 import type { FunctionServices } from "../core/services";
 import { queryUserAlerts } from "./collections";
 

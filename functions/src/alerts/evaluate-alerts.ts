@@ -10,7 +10,7 @@ import { Filter, type Firestore } from "firebase-admin/firestore";
 
 import { listData } from "../core/collection";
 import { iteratePages } from "../core/iterate-pages";
-import { findUser } from "../core/require-user";
+import { findUser } from "../core/users";
 import type { FunctionServices } from "../core/services";
 import { hasPremium } from "../premium/premium-status";
 import { getProductFamily } from "../prices/kind-cells";

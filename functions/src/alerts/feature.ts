@@ -4,14 +4,12 @@ import { createExpiryTask } from "../core/expiry";
 import type { Feature } from "../core/feature";
 import { createUpgradeTask } from "../core/upgrade-documents";
 import { getAlertCollection, getAlertCooldownCollection } from "./collections";
-import { setListAlert } from "./list-alerts";
 import { getAlertPrices, setProductAlert } from "./product-alerts";
 import { deleteAlert, setAlertActive } from "./update-alert";
 
 export const alertFeature: Feature<typeof alertOperations> = {
   handlers: {
     setProductAlert,
-    setListAlert,
     setAlertActive,
     deleteAlert,
     getAlertPrices,

@@ -6,7 +6,7 @@ import {
 import { AppError } from "@notinha/domain/errors";
 import type { Transaction } from "firebase-admin/firestore";
 
-import { requireUser } from "../core/require-user";
+import { requireUser } from "../core/users";
 import type { FunctionServices } from "../core/services";
 import { getAlertLocation } from "./alert-location";
 import { queryUserAlerts, getAlertReference } from "./collections";

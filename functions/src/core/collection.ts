@@ -8,6 +8,7 @@ import type {
   DocumentReference,
   DocumentSnapshot,
   Firestore,
+  FirestoreDataConverter,
   Transaction,
 } from "firebase-admin/firestore";
 import * as logger from "firebase-functions/logger";
@@ -19,25 +20,34 @@ export type CollectionGetter<Data> = {
   formatVersion: number;
 };
 
-/** Declares a collection whose documents are validated when written and read, and migrated to the version of `schema`. */
+/** Validates a document when it is written and read, and migrates it to the version of `schema`. */
+export function createConverter<Data extends object>(
+  schema: z.ZodType<Data>,
+): FirestoreDataConverter<Data> {
+  return {
+    toFirestore: (data: object) => ({
+      ...data,
+      ...schema.parse(data),
+      formatVersion: getFormatVersion(schema),
+    }),
+    fromFirestore: (snapshot) => parseStoredDocument(schema, snapshot),
+  };
+}
+
 export function defineCollection<Data extends object>(
   collectionId: string,
   schema: z.ZodType<Data>,
 ): CollectionGetter<Data> {
-  const formatVersion = getFormatVersion(schema);
+  const converter = createConverter(schema);
   function getCollection(
     parent: Firestore | DocumentReference,
   ): CollectionReference<Data> {
-    return parent.collection(collectionId).withConverter<Data>({
-      toFirestore: (data: object) => ({
-        ...data,
-        ...schema.parse(data),
-        formatVersion,
-      }),
-      fromFirestore: (snapshot) => parseStoredDocument(schema, snapshot),
-    });
+    return parent.collection(collectionId).withConverter(converter);
   }
-  return Object.assign(getCollection, { collectionId, formatVersion });
+  return Object.assign(getCollection, {
+    collectionId,
+    formatVersion: getFormatVersion(schema),
+  });
 }
 
 /** Returns undefined for a document that is missing, or that its schema refuses, which is logged. */

@@ -1,11 +1,11 @@
 import type { Auth } from "firebase-admin/auth";
 import type { Firestore } from "firebase-admin/firestore";
 
-import type { AccountServices } from "../accounts/services";
-import type { MediaStorage } from "../receipts/media/media-storage";
-import type { ModerationServices } from "../moderation/services";
-import type { NotificationServices } from "../notifications/services";
-import type { PremiumServices } from "../premium/services";
+import type { MediaStorage } from "./service-types/media-storage";
+import type { AccountServices } from "./service-types/accounts";
+import type { ModerationServices } from "./service-types/moderation";
+import type { NotificationServices } from "./service-types/notifications";
+import type { PremiumServices } from "./service-types/premium";
 
 export type Clock = {
   /** Returns milliseconds since the Unix epoch. */

@@ -8,7 +8,7 @@ import type { listOperations } from "@notinha/domain/lists/operations";
 import { advanceRevision } from "@notinha/domain/lists/shopping-list";
 
 import type { OperationHandler } from "../core/feature";
-import { requireUser } from "../core/require-user";
+import { requireUser } from "../core/users";
 import { countUserLists, saveList } from "./collections";
 import { getInviteReference, readInviteRecords } from "./invite-records";
 

@@ -8,7 +8,7 @@ import type { Auth } from "firebase-admin/auth";
 import { findAccount } from "../accounts/require-account";
 import type { OperationHandler } from "../core/feature";
 import { consumeRateLimit, type RateLimit } from "../core/rate-limit";
-import { requireUser } from "../core/require-user";
+import { requireUser } from "../core/users";
 import { sendNotification } from "../notifications/send-notification";
 import { requireMemberList } from "./collections";
 import { sendInviteMail } from "./invite-mail";

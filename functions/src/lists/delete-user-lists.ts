@@ -2,7 +2,7 @@ import { removeListEditor } from "@notinha/domain/lists/membership";
 import { advanceRevision } from "@notinha/domain/lists/shopping-list";
 import { without } from "es-toolkit";
 
-import { syncListAlerts } from "../alerts/list-alerts";
+import { syncListAlerts } from "./list-alerts";
 import { updateDocument } from "../core/collection";
 import { drainQuery } from "../core/drain-query";
 import type { FunctionServices } from "../core/services";

@@ -11,9 +11,9 @@ import {
 import { isEqual } from "es-toolkit";
 import type { Transaction } from "firebase-admin/firestore";
 
-import { syncListAlerts } from "../alerts/list-alerts";
+import { syncListAlerts } from "./list-alerts";
 import type { OperationHandler } from "../core/feature";
-import { requireUser } from "../core/require-user";
+import { requireUser } from "../core/users";
 import type { FunctionServices } from "../core/services";
 import { countUserLists, getListCollection, saveList } from "./collections";
 import { excludeFromInvites } from "./open-invites";

@@ -8,6 +8,7 @@ import { deleteOldInvites } from "./delete-old-invites";
 import { editList } from "./edit-list";
 import { createInviteRouter } from "./invite-page";
 import { describeInvite } from "./invite-records";
+import { setListAlert } from "./list-alerts";
 import { listReceivedInvites } from "./list-received-invites";
 import { listOpenInvites, revokeInvite } from "./open-invites";
 import { suggestListItems } from "./suggest-list-items";
@@ -18,6 +19,7 @@ const MAX_POPULAR_KIND_COUNT = 300;
 
 export const listFeature: Feature<typeof listOperations> = {
   handlers: {
+    setListAlert,
     editList,
     createInvite,
     getInvite: (services, user, link) =>

@@ -2,7 +2,7 @@ import { followProducts } from "@notinha/domain/lists/follow-products";
 import type { listOperations } from "@notinha/domain/lists/operations";
 import { advanceRevision } from "@notinha/domain/lists/shopping-list";
 
-import { syncListAlerts } from "../alerts/list-alerts";
+import { syncListAlerts } from "./list-alerts";
 import type { OperationHandler } from "../core/feature";
 import { loadCatalogIndex } from "../products/load-catalog";
 import { requireMemberList, saveList } from "./collections";

@@ -1,6 +1,6 @@
 import { advanceRevision } from "@notinha/domain/lists/shopping-list";
 
-import { findUser } from "../core/require-user";
+import { findUser } from "../core/users";
 import type { FunctionServices } from "../core/services";
 import { queryUserLists, saveList } from "./collections";
 

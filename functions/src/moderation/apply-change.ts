@@ -5,7 +5,7 @@ import type { FunctionServices } from "../core/services";
 import {
   mergeProductObservations,
   setObservationHidden,
-} from "../prices/update-observations";
+} from "./update-observations";
 import { markProductMerged, renameProduct } from "../products/update-product";
 import { updateStore } from "../stores/update-store";
 import { deleteNameReport, deleteQueuedName } from "./name-reports";

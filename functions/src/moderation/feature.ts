@@ -19,6 +19,7 @@ import {
   setPriceHidden,
 } from "./price-handlers";
 import { findProducts, mergeProducts, renameProduct } from "./product-handlers";
+import { reportPrice } from "./report-price";
 import {
   editStore,
   findCities,
@@ -28,6 +29,7 @@ import {
 
 export const moderationFeature: Feature<typeof moderationOperations> = {
   handlers: {
+    reportPrice,
     countQueuedPrices,
     listQueuedPrices,
     findPrices,

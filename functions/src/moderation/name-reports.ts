@@ -9,7 +9,7 @@ import { union } from "es-toolkit";
 import type { OperationHandler } from "../core/feature";
 import { consumeRateLimit } from "../core/rate-limit";
 import type { FunctionServices } from "../core/services";
-import { REPORT_RATE_LIMIT } from "../prices/report-price";
+import { REPORT_RATE_LIMIT } from "./report-price";
 import { getProductNameProposalCollection } from "../products/collections";
 import { getProducts } from "../products/get-products";
 import {

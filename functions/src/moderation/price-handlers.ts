@@ -10,7 +10,7 @@ import { getDailyMedians } from "@notinha/domain/prices/history";
 import type { Observation } from "@notinha/domain/prices/observation";
 import type { Firestore, Query } from "firebase-admin/firestore";
 
-import { getDocumentsById, requireData } from "../core/collection";
+import { getDocumentsById, listData, requireData } from "../core/collection";
 import type { OperationHandlers } from "../core/feature";
 import type { FunctionServices } from "../core/services";
 import { loadAreaStores, readDayPrices } from "../prices/area-prices";
@@ -146,10 +146,9 @@ export const getPriceContext: Handlers["getPriceContext"] = async (
     firstDate,
     lastDate,
     history: getDailyMedians(dayPrices.get(productId) ?? []),
-    storePrices: storeObservations.docs
+    storePrices: listData(storeObservations.docs)
       .filter(({ id }) => id !== observationId)
-      .slice(0, MAX_STORE_PRICE_COUNT)
-      .map((snapshot) => snapshot.data()),
+      .slice(0, MAX_STORE_PRICE_COUNT),
   };
 };
 

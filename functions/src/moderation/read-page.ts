@@ -1,6 +1,6 @@
 import type { CollectionReference, Query } from "firebase-admin/firestore";
 
-import { requireData } from "../core/collection";
+import { listData, requireData } from "../core/collection";
 
 export const PAGE_SIZE = 30;
 
@@ -19,7 +19,7 @@ export async function readPage<Data>(
   const { docs } = await pageQuery.get();
   const page = docs.slice(0, PAGE_SIZE);
   return {
-    documents: page.map((snapshot) => snapshot.data()),
+    documents: listData(page),
     nextCursor: docs.length > PAGE_SIZE ? (page.at(-1)?.id ?? null) : null,
   };
 }

@@ -1,13 +1,7 @@
 import { join } from "node:path";
 
+import type { ModerationServices } from "../core/service-types/moderation";
 import type { ProductionConfiguration } from "../production-configuration";
-
-export type ModerationServices = {
-  /** The built files of `admin/`. */
-  moderatorPageDirectory: string;
-  /** What the page passes to `initializeApp`. A Firebase API key identifies the project and is not a secret. */
-  firebaseOptions: { apiKey: string; projectId: string };
-};
 
 export function createModerationServices(
   configuration: ProductionConfiguration,

@@ -11,7 +11,10 @@ import { noop } from "es-toolkit";
 import { SignJWT } from "jose";
 
 import type { Clock } from "../core/services";
-import { PUSH_TIMEOUT_MS, type PushSender } from "./push-sender";
+import {
+  PUSH_TIMEOUT_MS,
+  type PushSender,
+} from "../core/service-types/notifications";
 
 type ApnsOptions = {
   baseUrl: string;

@@ -2,7 +2,10 @@ import { ANDROID_CHANNEL_ID } from "@notinha/domain/notifications/notification";
 import { z } from "zod";
 
 import type { GetAccessToken } from "../core/google-access-token";
-import { PUSH_TIMEOUT_MS, type PushSender } from "./push-sender";
+import {
+  PUSH_TIMEOUT_MS,
+  type PushSender,
+} from "../core/service-types/notifications";
 
 type FcmOptions = {
   baseUrl: string;

@@ -1,9 +1,8 @@
 import type { notificationOperations } from "@notinha/domain/notifications/operations";
 
-import { getUserCollection } from "../accounts/collections";
 import { updateDocument } from "../core/collection";
 import type { OperationHandler } from "../core/feature";
-import { findUser } from "../core/require-user";
+import { findUser, getUserCollection } from "../core/users";
 import type { FunctionServices } from "../core/services";
 
 export const NO_PUSH_TOKEN = { pushToken: null, pushPlatform: null };

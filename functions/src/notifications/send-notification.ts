@@ -13,7 +13,7 @@ import type { Transaction } from "firebase-admin/firestore";
 import * as logger from "firebase-functions/logger";
 
 import type { PreparedWrite } from "../core/collection";
-import { findUser } from "../core/require-user";
+import { findUser } from "../core/users";
 import type { FunctionServices } from "../core/services";
 import { getNotificationCollection } from "./collections";
 import { removePushToken } from "./push-tokens";

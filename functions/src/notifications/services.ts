@@ -1,15 +1,8 @@
-import type { PushPlatform } from "@notinha/domain/notifications/operations";
-
 import { createAccessTokenProvider } from "../core/google-access-token";
 import type { ProductionConfiguration } from "../production-configuration";
 import { createApnsSender } from "./apns-sender";
 import { createFcmSender } from "./fcm-sender";
-import type { PushSender } from "./push-sender";
-
-export type NotificationServices = {
-  /** Null for a platform that is not configured. */
-  pushSenders: Record<PushPlatform, PushSender | null>;
-};
+import type { NotificationServices } from "../core/service-types/notifications";
 
 export function createNotificationServices(
   configuration: ProductionConfiguration,

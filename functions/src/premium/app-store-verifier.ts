@@ -5,7 +5,7 @@ import type { SubscriptionState } from "@notinha/domain/premium/subscription";
 import { z } from "zod";
 
 import { requirePlanId } from "./plan-id";
-import type { AppStoreVerifier } from "./store-clients";
+import type { AppStoreVerifier } from "../core/service-types/premium";
 
 type AppStoreOptions = {
   bundleId: string;

@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import type { premiumOperations } from "@notinha/domain/premium/operations";
 
 import type { OperationHandler } from "../core/feature";
-import { requireUser } from "../core/require-user";
+import { requireUser } from "../core/users";
 import { getBillingAccountCollection } from "./collections";
 
 export const getBillingAccountToken: OperationHandler<

@@ -8,7 +8,7 @@ import {
   needsAcknowledgement,
   playSubscriptionSchema,
 } from "./google-play-subscription";
-import type { GooglePlayClient } from "./store-clients";
+import type { GooglePlayClient } from "../core/service-types/premium";
 
 type GooglePlayOptions = {
   baseUrl: string;

@@ -8,7 +8,7 @@ import {
 import type { Firestore, Transaction } from "firebase-admin/firestore";
 
 import { createHashId } from "../core/hash";
-import { findUser } from "../core/require-user";
+import { findUser } from "../core/users";
 import type { FunctionServices } from "../core/services";
 import {
   getBillingAccountCollection,

@@ -2,13 +2,7 @@ import { createAccessTokenProvider } from "../core/google-access-token";
 import type { ProductionConfiguration } from "../production-configuration";
 import { createAppStoreVerifier } from "./app-store-verifier";
 import { createGooglePlayClient } from "./google-play-client";
-import type { AppStoreVerifier, GooglePlayClient } from "./store-clients";
-
-export type PremiumServices = {
-  /** Null in a deployment for Android only. */
-  appStore: AppStoreVerifier | null;
-  googlePlay: GooglePlayClient;
-};
+import type { PremiumServices } from "../core/service-types/premium";
 
 export function createPremiumServices(
   configuration: ProductionConfiguration,

@@ -13,8 +13,9 @@ import type { Firestore, Transaction } from "firebase-admin/firestore";
 
 import { getDocumentsById } from "../core/collection";
 import type { FunctionServices } from "../core/services";
-import { getObservationCollection, type IndexingTaskOf } from "./collections";
-import { writeObservationJob } from "./job-writers";
+import { getObservationCollection } from "./collections";
+import type { IndexingTaskOf } from "../index-queue/collections";
+import { writeObservationJob } from "../index-queue/job-writers";
 import {
   buildSampleDocument,
   createSamples,

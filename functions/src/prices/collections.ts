@@ -7,7 +7,6 @@ import { isOutlier } from "@notinha/domain/prices/outliers";
 import { priceSchema } from "@notinha/domain/prices/price";
 import {
   idSchema,
-  localDateSchema,
   monthSchema,
   priceCentsSchema,
   timestampSchema,
@@ -21,7 +20,6 @@ import type {
 import { z } from "zod";
 
 import { defineCollection } from "../core/collection";
-import { jobStateSchema } from "../core/jobs";
 import { getStoreCollection } from "../stores/collections";
 
 /** Version 1 did not record whether a moderator or a confirmation showed an outlier, so none is hidden again. */
@@ -109,42 +107,3 @@ export function getStorePriceCollection(
 ): CollectionReference<StorePrice> {
   return getPriceSubcollection(getStoreCollection(firestore).doc(storeId));
 }
-
-const priceKeySchema = z.object({
-  productId: idSchema,
-  storeId: idSchema,
-  observedAt: localDateSchema,
-});
-export type PriceKey = z.infer<typeof priceKeySchema>;
-
-const indexingTaskSchema = z.discriminatedUnion("type", [
-  z.object({
-    type: z.literal("observations"),
-    observationIds: z.array(idSchema),
-    /** The receipt that is told when the job ends. */
-    receiptId: idSchema.nullable().default(null),
-    /** Where those observations were before a correction, a merge or their deletion. */
-    previousKeys: z.array(priceKeySchema),
-  }),
-  z.object({ type: z.literal("storeMove"), storeId: idSchema }),
-  z.object({
-    type: z.literal("productMerge"),
-    sourceProductId: idSchema,
-    targetProductId: idSchema,
-  }),
-]);
-export type IndexingTask = z.infer<typeof indexingTaskSchema>;
-export type IndexingTaskOf<Type> = Extract<IndexingTask, { type: Type }>;
-
-/** A job is written with the change that needs it, and deleted when the index is up to date. */
-export const getIndexingJobCollection = defineCollection(
-  "indexingJobs",
-  withMigrations(jobStateSchema.extend({ task: indexingTaskSchema }), [
-    ({ task, retryAt, retryCount }) => ({
-      task,
-      retryAt,
-      status: "ready",
-      attemptCount: retryCount,
-    }),
-  ]),
-);

@@ -2,7 +2,6 @@ import type { priceOperations } from "@notinha/domain/prices/operations";
 
 import type { Feature } from "../core/feature";
 import { createResumeTask } from "../core/jobs";
-import { getIndexingJobCollection } from "./collections";
 import { listPriceDrops } from "./list-price-drops";
 import { listStorePrices } from "./list-store-prices";
 import {
@@ -11,7 +10,7 @@ import {
   listCheaperEquivalents,
 } from "./product-prices";
 import { refreshCellSummaries } from "./refresh-cell-summaries";
-import { reportPrice } from "./report-price";
+import { getIndexingJobCollection } from "../index-queue/collections";
 import { searchProducts } from "./search-products";
 import { getShelfPrices } from "./shelf-prices";
 import { backfillKindCells } from "./sync-kind-cells";
@@ -24,7 +23,6 @@ export const priceFeature: Feature<typeof priceOperations> = {
     listCheaperEquivalents,
     listPriceDrops,
     listStorePrices,
-    reportPrice,
     searchProducts,
   },
   maintenanceTasks: [

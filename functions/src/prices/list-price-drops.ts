@@ -3,6 +3,7 @@ import type { priceOperations } from "@notinha/domain/prices/operations";
 import { getOldestCurrentDate } from "@notinha/domain/prices/price";
 import { chunk, keyBy, sortBy, uniqBy } from "es-toolkit";
 
+import { createConverter, listData } from "../core/collection";
 import type { OperationHandler } from "../core/feature";
 import type { FunctionServices } from "../core/services";
 import { getProducts } from "../products/get-products";
@@ -24,6 +25,7 @@ async function readCurrentDrops(
 ): Promise<StorePrice[]> {
   const { docs } = await firestore
     .collectionGroup(STORE_PRICE_COLLECTION_ID)
+    .withConverter(createConverter(storePriceSchema))
     .where("storeId", "in", storeIds)
     .where("isDrop", "==", true)
     .where(
@@ -34,7 +36,7 @@ async function readCurrentDrops(
     .orderBy("observedAt", "desc")
     .limit(MAX_QUERY_RESULT_COUNT)
     .get();
-  return docs.map((doc) => storePriceSchema.parse(doc.data()));
+  return listData(docs);
 }
 
 function getPriceRatio({

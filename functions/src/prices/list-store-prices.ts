@@ -6,6 +6,7 @@ import type {
 import { keyBy } from "es-toolkit";
 import { FieldPath } from "firebase-admin/firestore";
 
+import { listData } from "../core/collection";
 import type { OperationHandler } from "../core/feature";
 import type { FunctionServices } from "../core/services";
 import { getProducts } from "../products/get-products";
@@ -32,7 +33,7 @@ async function readPage(
   const { docs } = await (
     cursor ? query.startAfter(cursor.observedAt, cursor.productId) : query
   ).get();
-  const prices = docs.map((doc) => doc.data());
+  const prices = listData(docs);
   const products = await getProducts(
     services,
     prices.map(({ productId }) => productId),

@@ -11,7 +11,7 @@ import type { Transaction } from "firebase-admin/firestore";
 import { listData, type PreparedWrite } from "../core/collection";
 import type { FunctionServices } from "../core/services";
 import { getObservationCollection } from "./collections";
-import { writeObservationJob } from "./job-writers";
+import { writeObservationJob } from "../index-queue/job-writers";
 
 type SharedLine = {
   lineId: string;

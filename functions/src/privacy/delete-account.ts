@@ -1,7 +1,6 @@
 import type { privacyOperations } from "@notinha/domain/privacy/operations";
 import { milliseconds } from "date-fns";
 
-import { getUserCollection } from "../accounts/collections";
 import { deleteCredentials } from "../accounts/delete-credentials";
 import {
   getAlertCollection,
@@ -10,6 +9,7 @@ import {
 import { deleteMatchingDocuments } from "../core/delete-documents";
 import type { OperationHandler } from "../core/feature";
 import { addJob, runJob } from "../core/jobs";
+import { getUserCollection } from "../core/users";
 import type { FunctionServices } from "../core/services";
 import { deleteUserLists } from "../lists/delete-user-lists";
 import { getNotificationCollection } from "../notifications/collections";
@@ -19,7 +19,7 @@ import {
   getRewardProgressCollection,
   getSubscriptionCollection,
 } from "../premium/collections";
-import { anonymizeUserObservations } from "../prices/update-observations";
+import { anonymizeUserObservations } from "../prices/anonymize-observations";
 import { anonymizeUserProducts } from "../products/learned-matches";
 import {
   getReadingJobCollection,

@@ -18,7 +18,7 @@ import {
   requireData,
   requireOwnData,
 } from "../core/collection";
-import { requireUser } from "../core/require-user";
+import { requireUser } from "../core/users";
 import type { FunctionServices } from "../core/services";
 import { resolveProducts } from "../products/get-products";
 import { prepareSpendingChange } from "../spending/spending-change";

@@ -20,7 +20,7 @@ import { partition, zipWith } from "es-toolkit";
 import type { Transaction } from "firebase-admin/firestore";
 
 import { createHashId } from "../core/hash";
-import { findUser } from "../core/require-user";
+import { findUser } from "../core/users";
 import type { FunctionServices } from "../core/services";
 import { matchProducts } from "../products/match-products";
 import { matchStore } from "../stores/match-store";

@@ -10,7 +10,7 @@ import { isSubset, union } from "es-toolkit";
 import { requireOwnData } from "../core/collection";
 import type { OperationHandler } from "../core/feature";
 import { consumeRateLimit, type RateLimit } from "../core/rate-limit";
-import { requireUser } from "../core/require-user";
+import { requireUser } from "../core/users";
 import { getReceiptCollection, getUploadCollection } from "./collections";
 import { prepareExtension } from "./extend-receipt";
 import { enqueueReceipt } from "./reading-jobs";

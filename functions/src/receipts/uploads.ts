@@ -7,7 +7,7 @@ import { milliseconds } from "date-fns";
 import { Mutex, union, without } from "es-toolkit";
 
 import { consumeRateLimit, type RateLimit } from "../core/rate-limit";
-import { requireUser } from "../core/require-user";
+import { requireUser } from "../core/users";
 import type { FunctionServices } from "../core/services";
 import {
   getImageFilePath,
@@ -127,7 +127,8 @@ export async function deleteUploadedImage(
       throw new AppError("receiptStatusConflict", "A receipt uses the image");
     const upload = (await transaction.get(uploadReference)).data();
     if (upload?.userId === userId)
-      transaction.update(uploadReference, {
+      transaction.set(uploadReference, {
+        ...upload,
         imagePaths: without(upload.imagePaths, imagePath),
       });
   });

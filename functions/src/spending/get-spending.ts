@@ -3,6 +3,7 @@ import {
   type spendingOperations,
 } from "@notinha/domain/spending/operations";
 
+import { listData } from "../core/collection";
 import type { OperationHandler } from "../core/feature";
 import { getMonthlySpendingCollection } from "./collections";
 
@@ -14,5 +15,5 @@ export const getSpending: OperationHandler<
     .orderBy("month", "desc")
     .limit(MAX_SPENDING_MONTH_COUNT)
     .get();
-  return { months: snapshot.docs.map((document) => document.data()) };
+  return { months: listData(snapshot.docs) };
 };

@@ -8,7 +8,7 @@ import type { Firestore, Transaction } from "firebase-admin/firestore";
 
 import type { PreparedWrite } from "../core/collection";
 import type { FunctionServices } from "../core/services";
-import { writeStoreMoveJob } from "../prices/job-writers";
+import { writeStoreMoveJob } from "../index-queue/job-writers";
 import { getStoreCollection, type Store } from "./collections";
 import { prepareCellUpdate } from "./store-cells";
 

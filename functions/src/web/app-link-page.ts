@@ -2,8 +2,8 @@ import type { Language } from "@notinha/domain/primitives";
 import escapeHtml from "escape-html";
 import type { Response } from "express";
 
-import type { AppIdentity } from "../accounts/services";
 import { sendPage } from "./page";
+import type { AppIdentity } from "../core/service-types/accounts";
 
 const APP_SCHEME = "notinha";
 

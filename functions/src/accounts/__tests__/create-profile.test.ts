@@ -1,6 +1,6 @@
 import { setUpTestBackend } from "@/test/support/backend";
 
-import { requireUser } from "../../core/require-user";
+import { requireUser } from "../../core/users";
 
 const backend = setUpTestBackend();
 

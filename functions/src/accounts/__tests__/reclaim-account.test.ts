@@ -1,7 +1,7 @@
 import { addPasskey, signInWithCode } from "@/test/support/account-backend";
 import { setUpTestBackend } from "@/test/support/backend";
 
-import { requireUser } from "../../core/require-user";
+import { requireUser } from "../../core/users";
 
 const backend = setUpTestBackend();
 

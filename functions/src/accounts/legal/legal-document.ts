@@ -1,6 +1,5 @@
 import escapeHtml from "escape-html";
-
-import type { AccountServices } from "../services";
+import type { AccountServices } from "../../core/service-types/accounts";
 
 /** Paragraphs may contain `{operator}`, `{contact}` and `{deletionPage}`. */
 export type LegalDocument = {

@@ -14,7 +14,7 @@ import { listNotifications } from "@/test/support/notification-factories";
 import { grantPremium } from "@/test/support/premium-factories";
 import { setUpPriceBackend } from "@/test/support/price-backend";
 
-import { getUserCollection } from "../../accounts/collections";
+import { getUserCollection } from "../../core/users";
 import { syncAlertLocations } from "../alert-location";
 import { evaluateAlerts } from "../evaluate-alerts";
 

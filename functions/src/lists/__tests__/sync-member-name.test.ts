@@ -5,7 +5,7 @@ import {
   readList,
 } from "@/test/support/list-backend";
 
-import { getUserCollection } from "../../accounts/collections";
+import { getUserCollection } from "../../core/users";
 import { syncMemberName } from "../sync-member-name";
 
 const backend = setUpTestBackend();

@@ -7,7 +7,7 @@ import {
 import { setUpTestBackend } from "@/test/support/backend";
 import { listNotifications } from "@/test/support/notification-factories";
 
-import { requireUser } from "../../core/require-user";
+import { requireUser } from "../../core/users";
 import { sendNotification } from "../send-notification";
 
 jest.mock("firebase-functions/logger");

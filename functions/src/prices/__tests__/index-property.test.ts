@@ -18,21 +18,21 @@ import {
 
 import { listData } from "../../core/collection";
 import type { FunctionServices } from "../../core/services";
-import { updateStore } from "../../stores/update-store";
-import { getAreaPrices } from "../area-prices";
 import {
   getIndexingJobCollection,
-  getObservationCollection,
   type IndexingTask,
-} from "../collections";
-import { processIndexingJob } from "../indexing-jobs";
-import { writeIndexingJob } from "../job-writers";
+} from "../../index-queue/collections";
+import { updateStore } from "../../stores/update-store";
+import { getAreaPrices } from "../area-prices";
+import { getObservationCollection } from "../collections";
+import { processIndexingJob } from "../../indexing/indexing-jobs";
+import { writeIndexingJob } from "../../index-queue/job-writers";
 import { createSamples } from "../price-samples";
 import { INDEX_COLLECTION_IDS, rebuildPriceIndex } from "../rebuild-index";
 import {
   mergeProductObservations,
   setObservationHidden,
-} from "../update-observations";
+} from "../../moderation/update-observations";
 
 type Scenario = {
   services: FunctionServices;

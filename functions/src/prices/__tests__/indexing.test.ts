@@ -11,7 +11,7 @@ import { getPriceHistoryCollection } from "../collections";
 import {
   mergeProductObservations,
   setObservationHidden,
-} from "../update-observations";
+} from "../../moderation/update-observations";
 
 const backend = setUpPriceBackend();
 

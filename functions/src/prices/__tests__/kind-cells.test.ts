@@ -17,7 +17,7 @@ import {
 } from "../kind-cells";
 import { readKindPrices } from "../kind-prices";
 import { moveProductFamily } from "../sync-kind-cells";
-import { setObservationHidden } from "../update-observations";
+import { setObservationHidden } from "../../moderation/update-observations";
 
 const backend = setUpPriceBackend();
 

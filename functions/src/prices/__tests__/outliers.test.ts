@@ -8,11 +8,9 @@ import {
   setReceiptObservations,
 } from "@/test/support/price-factories";
 
+import { anonymizeUserObservations } from "../anonymize-observations";
 import { getSampleCollection } from "../price-samples";
-import {
-  anonymizeUserObservations,
-  setObservationHidden,
-} from "../update-observations";
+import { setObservationHidden } from "../../moderation/update-observations";
 
 const SAO_PAULO_CITY_ID = "3550308";
 

@@ -8,8 +8,8 @@ import {
   TEST_AREA,
 } from "@/test/support/price-factories";
 
-import { getIndexingJobCollection } from "../collections";
-import { setObservationHidden } from "../update-observations";
+import { getIndexingJobCollection } from "../../index-queue/collections";
+import { setObservationHidden } from "../../moderation/update-observations";
 
 const backend = setUpPriceBackend();
 const receipt = { receiptId: "receipt-1", userId: "user-1" };

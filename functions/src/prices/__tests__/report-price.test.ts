@@ -7,12 +7,12 @@ import { setUpPriceBackend } from "@/test/support/price-backend";
 import { getObservation } from "@/test/support/price-factories";
 
 import { markProductMerged } from "../../products/update-product";
-import { REPORT_RATE_LIMIT } from "../report-price";
+import { REPORT_RATE_LIMIT } from "../../moderation/report-price";
 import {
-  anonymizeUserObservations,
   mergeProductObservations,
   setObservationHidden,
-} from "../update-observations";
+} from "../../moderation/update-observations";
+import { anonymizeUserObservations } from "../anonymize-observations";
 
 const backend = setUpPriceBackend();
 

@@ -11,7 +11,7 @@ import { z } from "zod";
 
 import { parseInput } from "../../core/callable";
 import { getIdentity } from "../../core/identity";
-import { requireSignedInUser } from "../../core/require-user";
+import { requireSignedInUser } from "../../core/users";
 import type { FunctionServices } from "../../core/services";
 import { deleteUploadedImage, uploadImage } from "../uploads";
 import { getImageFilePath, getImagePath } from "./image-paths";

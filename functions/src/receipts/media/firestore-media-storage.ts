@@ -4,7 +4,7 @@ import { z } from "zod";
 import { defineCollection } from "../../core/collection";
 import { createHashId } from "../../core/hash";
 import { deleteMatchingDocuments } from "../../core/delete-documents";
-import type { MediaStorage } from "./media-storage";
+import type { MediaStorage } from "../../core/service-types/media-storage";
 
 const getMediaFileCollection = defineCollection(
   "mediaFiles",

@@ -1,7 +1,7 @@
 import { setUpTestBackend, TEST_CITY } from "@/test/support/backend";
 import { addStore } from "@/test/support/catalog-factories";
 
-import { getIndexingJobCollection } from "../../prices/collections";
+import { getIndexingJobCollection } from "../../index-queue/collections";
 import { anonymizeUserStores } from "../anonymize-user-stores";
 import { getPinVoteCollection, getStoreCollection } from "../collections";
 import { requireStore } from "../find-store";

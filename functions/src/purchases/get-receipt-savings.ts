@@ -1,6 +1,6 @@
 import { AppError } from "@notinha/domain/errors";
 import type { ReceiptLine } from "@notinha/domain/receipts/receipt";
-import type { spendingOperations } from "@notinha/domain/spending/operations";
+import type { purchaseOperations } from "@notinha/domain/purchases/operations";
 import { computeReceiptSavings } from "@notinha/domain/spending/receipt-savings";
 import { compact, uniq } from "es-toolkit";
 
@@ -34,7 +34,7 @@ async function resolveProducts(
 }
 
 export const getReceiptSavings: OperationHandler<
-  typeof spendingOperations.getReceiptSavings
+  typeof purchaseOperations.getReceiptSavings
 > = async (services, user, { receiptId, radiusKm }) => {
   const [receiptSnapshot, detailSnapshot] = await Promise.all([
     getReceiptCollection(services.firestore).doc(receiptId).get(),

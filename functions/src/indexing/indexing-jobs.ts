@@ -3,12 +3,13 @@ import { runJob } from "../core/jobs";
 import type { FunctionServices } from "../core/services";
 import {
   getIndexingJobCollection,
-  getObservationCollection,
   type IndexingTask,
   type IndexingTaskOf,
-} from "./collections";
+} from "../index-queue/collections";
+import { getObservationCollection } from "../prices/collections";
 import { indexMovedStore, indexObservations } from "./indexing-tasks";
-import { writeObservationJob } from "./job-writers";
+import { writeObservationJob } from "../index-queue/job-writers";
+import { markReceiptIndexed } from "../receipts/mark-receipt-indexed";
 
 const MERGE_PAGE_SIZE = 200;
 
@@ -59,14 +60,10 @@ function runTask(
 export function processIndexingJob(
   services: FunctionServices,
   jobId: string,
-  onReceiptIndexed?: (
-    services: FunctionServices,
-    receiptId: string,
-  ) => Promise<void>,
 ): Promise<void> {
   return runJob(services, getIndexingJobCollection, jobId, async (task) => {
     await runTask(services, task);
     if (task.type === "observations" && task.receiptId)
-      await onReceiptIndexed?.(services, task.receiptId);
+      await markReceiptIndexed(services, task.receiptId);
   });
 }

@@ -3,7 +3,7 @@ import {
   ANY_DROP,
   getKindFields,
 } from "@notinha/domain/alerts/alert";
-import type { alertOperations } from "@notinha/domain/alerts/operations";
+import type { listOperations } from "@notinha/domain/lists/operations";
 import { AppError } from "@notinha/domain/errors";
 import {
   isListMember,
@@ -15,10 +15,10 @@ import { uniq } from "es-toolkit";
 import { updateDocument } from "../core/collection";
 import type { OperationHandler } from "../core/feature";
 import type { FunctionServices } from "../core/services";
-import { getListCollection } from "../lists/collections";
+import { getListCollection } from "./collections";
 import { getProducts } from "../products/get-products";
-import { getAlertCollection } from "./collections";
-import { saveAlert } from "./save-alert";
+import { getAlertCollection } from "../alerts/collections";
+import { saveAlert } from "../alerts/save-alert";
 
 async function getListAlertFields(
   services: FunctionServices,
@@ -42,7 +42,7 @@ async function getListAlertFields(
 }
 
 export const setListAlert: OperationHandler<
-  typeof alertOperations.setListAlert
+  typeof listOperations.setListAlert
 > = async (services, user, { listId }) => {
   const { firestore } = services;
   await firestore.runTransaction(async (transaction) => {

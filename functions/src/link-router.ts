@@ -2,11 +2,11 @@ import { idSchema } from "@notinha/domain/primitives";
 import { compact } from "es-toolkit";
 import { Router } from "express";
 
-import type { FunctionServices } from "../core/services";
-import { getProducts } from "../products/get-products";
-import { getStoreCollection } from "../stores/collections";
-import { sendAppLinkPage } from "./app-link-page";
-import { getPageLanguage } from "./page";
+import type { FunctionServices } from "./core/services";
+import { getProducts } from "./products/get-products";
+import { getStoreCollection } from "./stores/collections";
+import { sendAppLinkPage } from "./web/app-link-page";
+import { getPageLanguage } from "./web/page";
 
 const TEXTS = {
   pt: {

@@ -3,16 +3,15 @@ import { AppError } from "@notinha/domain/errors";
 import { applyModeratorDecision } from "@notinha/domain/prices/observation";
 import { uniqBy } from "es-toolkit";
 
-import { listData, requireData, updateDocument } from "../core/collection";
-import { drainQuery } from "../core/drain-query";
+import { listData, requireData } from "../core/collection";
 import type { FunctionServices } from "../core/services";
-import { getFlagCollection, getObservationCollection } from "./collections";
-import { processIndexingJob } from "./indexing-jobs";
-import { writeIndexingJob, writeObservationJob } from "./job-writers";
-import { prepareSampleAnonymization } from "./price-samples";
-import { queryCoveredObservations } from "./queries";
-
-const ANONYMIZATION_PAGE_SIZE = 50;
+import { getObservationCollection } from "../prices/collections";
+import { processIndexingJob } from "../indexing/indexing-jobs";
+import {
+  writeIndexingJob,
+  writeObservationJob,
+} from "../index-queue/job-writers";
+import { queryCoveredObservations } from "../prices/queries";
 
 /** Applies a moderator's decision to every observation that it covers, and indexes them without waiting for the trigger. */
 export async function setObservationHidden(
@@ -63,38 +62,4 @@ export async function mergeProductObservations(
     }),
   );
   await processIndexingJob(services, jobId);
-}
-
-/** Unlinks the user's observations and deletes the user's flags. Prices, verdicts and flag counts stay. */
-export async function anonymizeUserObservations(
-  { firestore }: FunctionServices,
-  userId: string,
-): Promise<void> {
-  const pageQuery = getObservationCollection(firestore)
-    .where("userId", "==", userId)
-    .limit(ANONYMIZATION_PAGE_SIZE);
-  let observationCount: number;
-  do {
-    observationCount = await firestore.runTransaction(async (transaction) => {
-      const { docs } = await transaction.get(pageQuery);
-      const samples = await prepareSampleAnonymization(
-        firestore,
-        transaction,
-        userId,
-        docs.map((doc) => doc.data().productId),
-      );
-      samples.write();
-      for (const snapshot of docs)
-        updateDocument(transaction, snapshot, {
-          userId: null,
-          receiptId: null,
-          sourceLineId: null,
-        });
-      return docs.length;
-    });
-  } while (observationCount === ANONYMIZATION_PAGE_SIZE);
-  await drainQuery(
-    getFlagCollection(firestore).where("userId", "==", userId),
-    (transaction, { ref }) => transaction.delete(ref),
-  );
 }

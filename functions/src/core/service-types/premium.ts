@@ -17,3 +17,9 @@ export type GooglePlayClient = {
   ) => Promise<{ state: SubscriptionState; needsAcknowledgement: boolean }>;
   acknowledgeSubscription: (state: SubscriptionState) => Promise<void>;
 };
+
+export type PremiumServices = {
+  /** Null in a deployment for Android only. */
+  appStore: AppStoreVerifier | null;
+  googlePlay: GooglePlayClient;
+};

@@ -1,11 +1,11 @@
 import { getBrasiliaDate } from "@notinha/domain/calendar";
+import type { moderationOperations } from "@notinha/domain/moderation/operations";
 import {
   addFlags,
   isRejected,
   type Observation,
 } from "@notinha/domain/prices/observation";
 import type {
-  priceOperations,
   PriceReport,
   ReportOutcome,
 } from "@notinha/domain/prices/operations";
@@ -16,13 +16,16 @@ import { getDocumentsById, listData } from "../core/collection";
 import type { OperationHandler } from "../core/feature";
 import { createHashId } from "../core/hash";
 import { consumeRateLimit, type RateLimit } from "../core/rate-limit";
-import { requireUser } from "../core/require-user";
+import { requireUser } from "../core/users";
 import type { FunctionServices } from "../core/services";
 import { getProducts } from "../products/get-products";
-import { getFlagCollection, getObservationCollection } from "./collections";
-import { processIndexingJob } from "./indexing-jobs";
-import { writeObservationJob } from "./job-writers";
-import { queryCoveredObservations } from "./queries";
+import {
+  getFlagCollection,
+  getObservationCollection,
+} from "../prices/collections";
+import { processIndexingJob } from "../indexing/indexing-jobs";
+import { writeObservationJob } from "../index-queue/job-writers";
+import { queryCoveredObservations } from "../prices/queries";
 
 export const REPORT_RATE_LIMIT: RateLimit = {
   name: "reportPrice",
@@ -83,7 +86,7 @@ async function recordReport(
 }
 
 export const reportPrice: OperationHandler<
-  typeof priceOperations.reportPrice
+  typeof moderationOperations.reportPrice
 > = async (services, user, report) => {
   const { firestore } = services;
   await consumeRateLimit(services, REPORT_RATE_LIMIT, user.id);

@@ -1,4 +1,5 @@
 import type { NotificationText } from "@notinha/domain/notifications/notification-text";
+import type { PushPlatform } from "@notinha/domain/notifications/operations";
 import { milliseconds } from "date-fns";
 
 export const PUSH_TIMEOUT_MS = milliseconds({ seconds: 10 });
@@ -14,4 +15,9 @@ type PushResult = "sent" | "invalidToken";
 
 export type PushSender = {
   send: (token: string, message: PushMessage) => Promise<PushResult>;
+};
+
+export type NotificationServices = {
+  /** Null for a platform that is not configured. */
+  pushSenders: Record<PushPlatform, PushSender | null>;
 };

@@ -1,9 +1,11 @@
-import type { User } from "@notinha/domain/accounts/user";
+import { type User, userSchema } from "@notinha/domain/accounts/user";
 import { AppError } from "@notinha/domain/errors";
 import type { Firestore, Transaction } from "firebase-admin/firestore";
 
-import { getUserCollection } from "../accounts/collections";
+import { defineCollection } from "./collection";
 import { type Identity, requireCurrentSession } from "./identity";
+
+export const getUserCollection = defineCollection("users", userSchema);
 
 export async function findUser(
   firestore: Firestore,
