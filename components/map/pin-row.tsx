@@ -44,7 +44,11 @@ export function PinRow({
         <Price
           cents={price.unitPriceCents}
           unit={unit}
-          size={price.level === "cheapest" && !isNarrow ? "lg" : "md"}
+          size={
+            price.level === "cheapest" && !isNarrow && !price.productName
+              ? "lg"
+              : "md"
+          }
           color={isStale ? "secondaryText" : "text"}
         />
       }

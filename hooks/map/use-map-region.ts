@@ -31,8 +31,8 @@ const FOCUS_RADIUS_KM = 0.8;
 const MAX_UNMOVED_METERS = 50;
 /** The points that keep a pin clear of the side edges, of the card at the bottom, and with its own height of the controls. */
 const PIN_MARGINS = { horizontal: 72, bottom: 190, top: 64 };
-/** Centres the area between the controls and the ranking card, in points. */
-const RANKING_SHIFT = 100;
+/** Fits the area between the controls and the ranking card: how much the view widens, and how far it moves in points. */
+const RANKING_VIEW = { scale: 1.2, shift: 90 };
 
 /** The phone has the tiles of this view, so opening there also works without a connection. */
 const lastViewAtom = createPersistedAtom(
@@ -101,10 +101,9 @@ export function useMapRegion({
   const revealPin = useRevealPin(controlsBottom);
   const { width } = useWindowDimensions();
   const mapRef = useRef<MapHandle>(null);
-  const areaRegion = createRegion(area, area.radiusKm);
-  const rankingShift = hasRanking
-    ? (areaRegion.latDelta * RANKING_SHIFT) / width
-    : 0;
+  const { scale, shift } = hasRanking ? RANKING_VIEW : { scale: 1, shift: 0 };
+  const areaRegion = createRegion(area, area.radiusKm * scale);
+  const rankingShift = (areaRegion.latDelta * shift) / width;
   const overviewRegion = cheapestStore
     ? revealPin(areaRegion, cheapestStore)
     : { ...areaRegion, lat: areaRegion.lat - rankingShift };

@@ -8,6 +8,8 @@ import {
 
 /** A price differs from its store's level by about 17%, so fewer prices leave an error above 4%. */
 export const MIN_LEVEL_PRICE_COUNT = 15;
+/** A category starts from its store's level, which leaves about the same error with fewer prices. */
+const MIN_CATEGORY_PRICE_COUNT = 8;
 
 /** How a store's prices compare with the typical ones, as the natural logarithm of their ratio. */
 export type FittedLevel = {
@@ -34,10 +36,6 @@ export const storeLevelSchema = levelSchema.extend({
 });
 export type StoreLevel = z.infer<typeof storeLevelSchema>;
 
-function hasEnoughPrices(level?: FittedLevel): boolean {
-  return (level?.priceCount ?? 0) >= MIN_LEVEL_PRICE_COUNT;
-}
-
 function toLevel({
   logRatio,
   priceCount,
@@ -47,10 +45,10 @@ function toLevel({
 
 /** Returns null for a store with too few prices, and leaves out the categories with too few. */
 export function toStoreLevel(fitted: FittedStoreLevel): StoreLevel | null {
-  if (!hasEnoughPrices(fitted)) return null;
-  const categories = pickBy(fitted.categories, hasEnoughPrices) as Record<
-    ProductCategory,
-    FittedLevel
-  >;
+  if (fitted.priceCount < MIN_LEVEL_PRICE_COUNT) return null;
+  const categories = pickBy(
+    fitted.categories,
+    (level) => (level?.priceCount ?? 0) >= MIN_CATEGORY_PRICE_COUNT,
+  ) as Record<ProductCategory, FittedLevel>;
   return { ...toLevel(fitted), categories: mapValues(categories, toLevel) };
 }
