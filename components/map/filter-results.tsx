@@ -39,7 +39,7 @@ export function FilterResults({
         <RowGroup>
           <Row
             hasChevron
-            leading={<ProductIcon category={kind.category} />}
+            leading={<ProductIcon name={kind.label} category={kind.category} />}
             title={t("kind.title", { kind: kind.label })}
             subtitle={t("kind.message")}
             onPress={() => onSelect({ kind: kind.label })}

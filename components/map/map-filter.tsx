@@ -50,6 +50,7 @@ function KindLabel({
   return (
     <View style={styles.product}>
       <ProductIcon
+        name={kind}
         category={findBaseKind(kind)?.category ?? "other"}
         size="sm"
       />
