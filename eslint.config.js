@@ -163,7 +163,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ["*.js", "dev/*.js", "test/**/*.js"],
+    files: ["*.js", "dev/*.js", "functions/models/*.js", "test/**/*.js"],
     languageOptions: { globals: { __dirname: "readonly" } },
   },
 ]);

@@ -2,7 +2,6 @@ import {
   type CharacterProbabilities,
   COLUMN_GAP,
   createCertainText,
-  joinTexts,
   type RecognizedText,
 } from "@notinha/domain/reading/text-row";
 import { mean, range } from "es-toolkit";
@@ -11,74 +10,64 @@ import { mean, range } from "es-toolkit";
 export type DecodedText = RecognizedText & { pitch: number };
 
 type Glyph = {
-  character: string;
-  probabilities: CharacterProbabilities;
+  classIndex: number;
+  /** The log probability of each class. */
+  step: Float32Array;
   /** In steps. */
   position: number;
   isAfterSpace: boolean;
 };
 
-const BLANK = "";
 /** The recogniser's classes: the CTC blank, then `ALPHABET` of training/row_text.py. */
-export const CLASSES = [BLANK, ...String.fromCharCode(...range(32, 96)), "|"];
+export const CLASSES = ["", ...String.fromCharCode(...range(32, 96)), "|"];
+const BLANK_CLASS = 0;
+const SPACE_CLASS = 1;
 const MIN_ALTERNATIVE_LOG_PROBABILITY = Math.log(0.001);
 /** A space can be spread over several steps, and be the likeliest class at none. */
 const MIN_SPACE_PROBABILITY = 0.5;
 /** In pitches. */
 const MIN_COLUMN_ADVANCE = 4;
 
-function readStep(
-  output: Float32Array,
-  stepIndex: number,
-): CharacterProbabilities {
+function findBestClass(step: Float32Array): number {
+  let bestIndex = 0;
+  for (let index = 1; index < step.length; index++)
+    if ((step[index] ?? 0) > (step[bestIndex] ?? 0)) bestIndex = index;
+  return bestIndex;
+}
+
+function listAlternatives(step: Float32Array): CharacterProbabilities {
   const probabilities: Record<string, number> = {};
   CLASSES.forEach((character, classIndex) => {
-    const logProbability = output[stepIndex * CLASSES.length + classIndex] ?? 0;
+    const logProbability = step[classIndex] ?? 0;
     if (logProbability >= MIN_ALTERNATIVE_LOG_PROBABILITY)
       probabilities[character] = Math.exp(logProbability);
   });
   return probabilities;
 }
 
-function findBestCharacter(probabilities: CharacterProbabilities): string {
-  return Object.keys(probabilities).reduce(
-    (best, character) =>
-      (probabilities[character] ?? 0) > (probabilities[best] ?? 0)
-        ? character
-        : best,
-    BLANK,
-  );
-}
-
 /** Decodes by greedy CTC, leaving out the spaces. */
 function listGlyphs(output: Float32Array): Glyph[] {
   const glyphs: Glyph[] = [];
-  let previousCharacter = BLANK;
+  let previousClass = BLANK_CLASS;
   let spaceProbability = 0;
-  for (const stepIndex of range(output.length / CLASSES.length)) {
-    const probabilities = readStep(output, stepIndex);
-    const character = findBestCharacter(probabilities);
+  for (const position of range(output.length / CLASSES.length)) {
+    const offset = position * CLASSES.length;
+    const step = output.subarray(offset, offset + CLASSES.length);
+    const classIndex = findBestClass(step);
     const lastGlyph = glyphs.at(-1);
-    if (character === BLANK || character === " ") {
-      spaceProbability += probabilities[" "] ?? 0;
-    } else if (character !== previousCharacter || !lastGlyph) {
-      glyphs.push({
-        character,
-        probabilities,
-        position: stepIndex,
-        isAfterSpace: spaceProbability >= MIN_SPACE_PROBABILITY,
-      });
+    if (classIndex === BLANK_CLASS || classIndex === SPACE_CLASS) {
+      spaceProbability += Math.exp(step[SPACE_CLASS] ?? 0);
+    } else if (classIndex !== previousClass || !lastGlyph) {
+      const isAfterSpace = spaceProbability >= MIN_SPACE_PROBABILITY;
+      glyphs.push({ classIndex, step, position, isAfterSpace });
       spaceProbability = 0;
     } else {
       // A character that spans several steps is centred on them, and judged at the clearest.
       lastGlyph.position += 0.5;
-      if (
-        (probabilities[character] ?? 0) >
-        (lastGlyph.probabilities[character] ?? 0)
-      )
-        lastGlyph.probabilities = probabilities;
+      if ((step[classIndex] ?? 0) > (lastGlyph.step[classIndex] ?? 0))
+        lastGlyph.step = step;
     }
-    previousCharacter = character;
+    previousClass = classIndex;
   }
   return glyphs;
 }
@@ -93,15 +82,20 @@ export function decodeText(output: Float32Array): DecodedText {
       index === 0 || glyph.isAfterSpace ? [] : [getAdvance(glyph, index)],
     ),
   );
-  const parts = glyphs.flatMap((glyph, index) => {
-    const part = {
-      text: glyph.character,
-      probabilities: [glyph.probabilities],
-    };
-    if (index === 0) return [part];
+  const getSeparator = (glyph: Glyph, index: number) => {
     if (getAdvance(glyph, index) > MIN_COLUMN_ADVANCE * pitch)
-      return [createCertainText(COLUMN_GAP), part];
-    return glyph.isAfterSpace ? [createCertainText(" "), part] : [part];
+      return COLUMN_GAP;
+    return glyph.isAfterSpace ? " " : "";
+  };
+  let text = "";
+  const probabilities: CharacterProbabilities[] = [];
+  glyphs.forEach((glyph, index) => {
+    const separator = index === 0 ? "" : getSeparator(glyph, index);
+    text += separator + CLASSES[glyph.classIndex];
+    probabilities.push(
+      ...createCertainText(separator).probabilities,
+      listAlternatives(glyph.step),
+    );
   });
-  return { ...joinTexts(parts, ""), pitch };
+  return { text, probabilities, pitch };
 }

@@ -2,7 +2,7 @@ import { range, sumBy } from "es-toolkit";
 
 import type { GrayImage, Point } from "./gray-image";
 import { type PageView, renderView } from "./page-view";
-import { runModel } from "./run-model";
+import { runModel, WORKER_COUNT } from "./run-model";
 
 /** The middle and the height of the mask in one column of the detector's pixels. */
 export type MaskColumn = Point & { height: number };
@@ -21,7 +21,6 @@ type Component = { columns: MaskColumn[]; meanLogit: number };
 const SIDE_MULTIPLE = 16;
 /** Bounds the runtime's memory. */
 const MAX_TILE_PIXEL_COUNT = 400_000;
-const MIN_TILE_STRIDE = 128;
 const TILE_OVERLAP = 32;
 const MIN_TEXT_LOGIT = -0.2;
 const MIN_REGION_LOGIT = 0.7;
@@ -31,30 +30,33 @@ function roundSide(length: number): number {
   return Math.max(1, Math.round(length / SIDE_MULTIPLE)) * SIDE_MULTIPLE;
 }
 
-/** Runs the detector on overlapping horizontal tiles. */
+/** Runs the detector on overlapping horizontal tiles, of which each worker gets the same number. */
 async function computeLogitMap({
   data,
   width,
   height,
 }: GrayImage): Promise<LogitMap> {
-  const stride = roundSide(
-    Math.max(MIN_TILE_STRIDE, MAX_TILE_PIXEL_COUNT / width),
-  );
+  const tileCount =
+    WORKER_COUNT *
+    Math.ceil((width * height) / MAX_TILE_PIXEL_COUNT / WORKER_COUNT);
+  const stride = Math.ceil(height / tileCount / SIDE_MULTIPLE) * SIDE_MULTIPLE;
   const logits = new Float32Array(width * height);
-  for (const firstRow of range(0, height, stride)) {
-    const top = Math.max(0, firstRow - TILE_OVERLAP);
-    const bottom = Math.min(height, firstRow + stride + TILE_OVERLAP);
-    const output = await runModel("detector", {
-      data: data.subarray(top * width, bottom * width),
-      width,
-      height: bottom - top,
-    });
-    const start = (firstRow - top) * width;
-    logits.set(
-      output.subarray(start, start + stride * width),
-      firstRow * width,
-    );
-  }
+  await Promise.all(
+    range(0, height, stride).map(async (firstRow) => {
+      const top = Math.max(0, firstRow - TILE_OVERLAP);
+      const bottom = Math.min(height, firstRow + stride + TILE_OVERLAP);
+      const output = await runModel("detector", {
+        data: data.slice(top * width, bottom * width),
+        width,
+        height: bottom - top,
+      });
+      const start = (firstRow - top) * width;
+      logits.set(
+        output.subarray(start, start + stride * width),
+        firstRow * width,
+      );
+    }),
+  );
   return { data: logits, width, height };
 }
 

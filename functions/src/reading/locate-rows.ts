@@ -101,11 +101,13 @@ export async function locateRows(
   view: PageView,
   boxes: TextBox[],
 ): Promise<Page> {
-  const probe = await probeText(view, boxes);
-  const flippedProbe = await probeText(
-    flipView(view),
-    boxes.map((box) => flipBox(box, view)),
-  );
+  const [probe, flippedProbe] = await Promise.all([
+    probeText(view, boxes),
+    probeText(
+      flipView(view),
+      boxes.map((box) => flipBox(box, view)),
+    ),
+  ]);
   const upright =
     probe.legibility >= flippedProbe.legibility ? probe : flippedProbe;
   return {

@@ -29,18 +29,17 @@ async function openHeic(bytes: Buffer): Promise<Sharp> {
 
 /** Gives up quality before size, because the reader needs pixels more than it needs quality. */
 async function encodeWithinByteLimit(
-  source: Sharp,
+  openPixels: () => Sharp,
   width: number,
   quality = WEBP_QUALITY,
 ): Promise<Buffer> {
-  const image = await source
-    .clone()
+  const image = await openPixels()
     .resize({ width: Math.max(1, Math.floor(width)) })
     .webp({ quality, effort: WEBP_EFFORT })
     .toBuffer();
   if (image.length < MAX_STORED_IMAGE_BYTES) return image;
   return encodeWithinByteLimit(
-    source,
+    openPixels,
     quality === WEBP_QUALITY ? width : width * RETRY_SCALE,
     REDUCED_WEBP_QUALITY,
   );
@@ -65,11 +64,11 @@ export async function normalizeImage(
     .resize({ width: Math.max(1, Math.floor(width * scale)) })
     .raw()
     .toBuffer({ resolveWithObject: true });
-  const pixels = sharp(data, { raw: info });
+  // `clone` would copy the pixels.
+  const openPixels = () => sharp(data, { raw: info });
   const [image, thumbnail] = await Promise.all([
-    encodeWithinByteLimit(pixels, info.width),
-    pixels
-      .clone()
+    encodeWithinByteLimit(openPixels, info.width),
+    openPixels()
       .resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE, { position: "top" })
       .webp({ effort: WEBP_EFFORT })
       .toBuffer(),

@@ -57,16 +57,19 @@ export function sampleColumns(
   const { photo, step } = view;
   const width = columnTops.length;
   const data = new Uint8Array(width * height);
-  const [deltaX, deltaY] = [-pixelHeight * step.y, pixelHeight * step.x];
-  columnTops.forEach((top, column) => {
-    const { x, y } = getPhotoPoint(view, top);
-    for (let row = 0; row < height; row++)
+  const deltaX = -pixelHeight * step.y;
+  const deltaY = pixelHeight * step.x;
+  const tops = columnTops.map((top) => getPhotoPoint(view, top));
+  const xs = Float64Array.from(tops, ({ x }) => x);
+  const ys = Float64Array.from(tops, ({ y }) => y);
+  // Row by row, because a long photo's columns do not fit the processor's cache.
+  for (let row = 0; row < height; row++)
+    for (let column = 0; column < width; column++)
       data[row * width + column] = samplePixel(
         photo,
-        x + row * deltaX,
-        y + row * deltaY,
+        (xs[column] ?? 0) + row * deltaX,
+        (ys[column] ?? 0) + row * deltaY,
       );
-  });
   return { data, width, height };
 }
 

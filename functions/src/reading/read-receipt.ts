@@ -13,7 +13,12 @@ import type {
 } from "@notinha/domain/reading/receipt-reading";
 import type { TextRow } from "@notinha/domain/reading/text-row";
 
-import { decodeGrayImage, type GrayImage, openGrayImage } from "./gray-image";
+import {
+  decodeGrayImage,
+  type GrayImage,
+  openGrayImage,
+  renderGrayImage,
+} from "./gray-image";
 import { readEnlargedQrCode, readQrCode } from "./read-qr-code";
 import { recognizePhoto, type PassSettings } from "./recognize-photo";
 
@@ -21,19 +26,21 @@ type Photo = RecognizedPhoto & { image: GrayImage; imageIndex: number };
 
 const FIRST_PASS: PassSettings = {
   coarsePixelCount: 300_000,
-  detectionScale: 0.45,
+  detectionScale: 0.38,
   heightFactor: 2.65,
-  pitch: 11.6,
+  pitch: 11,
 };
 /** Finds smaller text, separates rows that touch and crops them differently, at twice the cost. */
 const SECOND_PASS: PassSettings = {
   coarsePixelCount: 900_000,
-  detectionScale: 0.58,
+  detectionScale: 0.54,
   heightFactor: 2.3,
   pitch: 12.4,
 };
 /** On sharp's scale. A photo without text is of something else when it is this sharp, and otherwise blurred. */
 const MIN_SHARPNESS = 1.5;
+/** The mean grey level of a screenshot in dark mode is below this. */
+const MAX_DARK_LEVEL = 80;
 
 /** The QR code is near the end of the receipt, so only the last two photos are searched. */
 async function findEnlargedQrCode(photos: Photo[]): Promise<QrFields | null> {
@@ -42,6 +49,14 @@ async function findEnlargedQrCode(photos: Photo[]): Promise<QrFields | null> {
     if (qrFields) return qrFields;
   }
   return null;
+}
+
+/** The models read only dark text on a light background. */
+async function negateIfDark(image: GrayImage): Promise<GrayImage> {
+  const { channels } = await openGrayImage(image).stats();
+  return channels.every(({ mean }) => mean < MAX_DARK_LEVEL)
+    ? renderGrayImage(openGrayImage(image).negate())
+    : image;
 }
 
 async function explainAbsentText(photos: Photo[]): Promise<ReadingResult> {
@@ -69,9 +84,14 @@ async function readPurchase(
   }
   if (isFinalInterpretation(interpretation)) return interpretation.result;
 
+  const isRefused = "failReason" in interpretation.result;
   const secondRows: TextRow[][] = [];
   for (const { image, imageIndex } of photos) {
-    const rows = await recognizePhoto(image, imageIndex, SECOND_PASS);
+    const rows = await recognizePhoto(
+      isRefused ? await negateIfDark(image) : image,
+      imageIndex,
+      SECOND_PASS,
+    );
     if (!rows) return { failReason: "tooManyLines" };
     secondRows.push(rows);
   }

@@ -1,11 +1,12 @@
 import type { TextRow } from "@notinha/domain/reading/text-row";
-import { sumBy } from "es-toolkit";
+import { mapAsync, sumBy } from "es-toolkit";
 
 import type { GrayImage } from "./gray-image";
 import { detectBoxes, locateRows } from "./locate-rows";
 import { measureText } from "./measure-text";
 import { type RowStyle, recognizeRow } from "./recognize-text";
 import { getRowRegion } from "./row-region";
+import { WORKER_COUNT } from "./run-model";
 import { straightenPage } from "./straighten-page";
 import { getBoxWidth } from "./text-box";
 
@@ -22,6 +23,8 @@ export type PassSettings = RowStyle & {
  * takes 1 to 1.5. A receipt of 150 two-row items has about 13,000.
  */
 const MAX_TEXT_LENGTH = 24_000;
+/** More than the workers, so that none is idle while this thread crops and decodes. */
+const MAX_PENDING_ROW_COUNT = 2 * WORKER_COUNT;
 
 /** Returns the rows of the photo at `imageIndex` from top to bottom, or null when it exceeds the work budget. */
 export async function recognizePhoto(
@@ -38,11 +41,12 @@ export async function recognizePhoto(
   if (textLength > MAX_TEXT_LENGTH) return null;
 
   const page = await locateRows(view, boxes);
-  const rows: TextRow[] = [];
-  for (const boxRow of page.rows)
-    rows.push({
+  return mapAsync(
+    page.rows,
+    async (boxRow) => ({
       ...(await recognizeRow(page, boxRow, settings)),
       region: getRowRegion(page.view, boxRow, imageIndex),
-    });
-  return rows;
+    }),
+    { concurrency: MAX_PENDING_ROW_COUNT },
+  );
 }

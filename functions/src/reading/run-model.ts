@@ -1,36 +1,45 @@
-import { memoize } from "es-toolkit";
-import { InferenceSession, Tensor } from "onnxruntime-node";
+import { once } from "node:events";
+import { Worker } from "node:worker_threads";
+
+import { Semaphore } from "es-toolkit";
 
 import type { GrayImage } from "./gray-image";
 
 /** The files in `functions/models`, which `training/` produces. */
 type ModelName = "detector" | "recognizer";
 
-/** The function has two vCPUs. */
-const THREAD_COUNT = 2;
+export type InferenceRequest = { modelName: ModelName; image: GrayImage };
 
-const loadSession = memoize((modelName: ModelName) => {
-  // The runtime reads this when it creates its first session.
+/** One for each of the function's vCPUs. onnxruntime-node blocks the calling thread. */
+export const WORKER_COUNT = 2;
+
+const workerSemaphore = new Semaphore(WORKER_COUNT);
+const idleWorkers: Worker[] = [];
+
+function startWorker(): Worker {
+  // The native runtime reads the process's environment, which a worker cannot change.
   process.env.ORT_DISABLE_TELEMETRY = "1";
-  return InferenceSession.create(require.resolve(`#models/${modelName}.onnx`), {
-    intraOpNumThreads: THREAD_COUNT,
-    // A memory pattern is kept for each input size, and nearly every input has a new size.
-    enableMemPattern: false,
-    // A spinning thread would take the core on which images are resized.
-    extra: { session: { intra_op: { allow_spinning: "0" } } },
+  return new Worker(require.resolve("#models/inference-worker.js"), {
+    execArgv: [],
   });
-});
+}
 
-/** Returns the values of the model's output tensor. */
+/** Returns the values of the model's output tensor. A worker that fails is replaced at the next call. */
 export async function runModel(
   modelName: ModelName,
-  { data, width, height }: GrayImage,
+  image: GrayImage,
 ): Promise<Float32Array> {
-  const session = await loadSession(modelName);
-  const { output } = await session.run({
-    image: new Tensor(new Float32Array(data), [1, 1, height, width]),
-  });
-  if (!(output?.data instanceof Float32Array))
-    throw new Error(`The ${modelName} model has no float32 tensor "output"`);
-  return output.data;
+  await workerSemaphore.acquire();
+  try {
+    const worker = idleWorkers.pop() ?? startWorker();
+    worker.ref();
+    worker.postMessage({ modelName, image } satisfies InferenceRequest);
+    const [output] = await once(worker, "message");
+    // An idle worker must not keep the process alive.
+    worker.unref();
+    idleWorkers.push(worker);
+    return output;
+  } finally {
+    workerSemaphore.release();
+  }
 }

@@ -44,3 +44,18 @@ it("rejects a truncated photo", async () => {
   const photo = await createPhoto().toBuffer();
   await expect(normalizeImage(photo.subarray(0, 400))).rejects.toThrow();
 });
+
+it("releases the memory of progressive JPEGs that declare 52 MP", async () => {
+  const photo = await createPhoto()
+    .jpeg({ progressive: true, chromaSubsampling: "4:4:4" })
+    .toBuffer();
+  const frameHeaderOffset = photo.indexOf(Buffer.from([0xff, 0xc2]));
+  photo.writeUInt16BE(7200, frameHeaderOffset + 5);
+  photo.writeUInt16BE(7200, frameHeaderOffset + 7);
+  const initialBytes = process.memoryUsage.rss();
+
+  await normalizeImage(photo);
+  await normalizeImage(Buffer.from(photo));
+
+  expect(process.memoryUsage.rss() - initialBytes).toBeLessThan(400_000_000);
+});

@@ -70,6 +70,8 @@ it("reads a receipt whose rows touch", async () => {
 
 it.each<[string, (photo: Buffer) => Promise<Buffer>]>([
   ["sideways", (photo) => sharp(photo).rotate(90).toBuffer()],
+  ["at 45°", (photo) => sharp(photo).rotate(45).toBuffer()],
+  ["in dark mode", (photo) => sharp(photo).negate().toBuffer()],
   ["upside down", (photo) => sharp(photo).rotate(180).toBuffer()],
   [
     "rotated by EXIF",
