@@ -43,7 +43,11 @@ export function BreakdownRow({
     <Row
       leading={
         !isNarrow && (
-          <ProductIcon name={product.canonicalName} {...product} size="md" />
+          <ProductIcon
+            name={product.canonicalName}
+            category={product.category}
+            imageUrl={product.imageUrl}
+          />
         )
       }
       title={product.canonicalName}

@@ -68,13 +68,15 @@ export async function listProductOffers(
   const today = getBrasiliaDate(services.clock.getTime());
   const areaStores = await loadAreaStores(services, area);
   const cellCount = Math.max(Object.keys(areaStores.storesByCellId).length, 1);
-  const remainingKeys = uniq(products.map(getDocumentKey));
   const bestPrices = new Map<string, ProductOffer["bestPrice"]>();
   let remainingReadCount = MAX_PRICE_READ_COUNT;
 
   while ([...bestPrices.values()].filter(Boolean).length < pricedCount) {
     const keyCount = Math.max(Math.floor(remainingReadCount / cellCount), 0);
-    const keys = remainingKeys.splice(0, keyCount);
+    const nextProducts = products
+      .filter(({ id }) => !bestPrices.has(id))
+      .slice(0, pricedCount);
+    const keys = uniq(nextProducts.map(getDocumentKey)).slice(0, keyCount);
     if (keys.length === 0) break;
     const { prices, readCount } = await readProductPrices(
       services.firestore,
