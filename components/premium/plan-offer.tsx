@@ -2,6 +2,8 @@ import type { PlanId } from "@notinha/domain/premium/plans";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ComparisonPreview } from "@/components/lists/comparison/comparison-preview";
+import { useLists } from "@/hooks/lists/use-lists";
 import {
   useBillingRequest,
   useIsPaymentPending,
@@ -31,6 +33,7 @@ export function PlanOffer(): ReactNode {
   const getErrorMessage = useErrorMessage();
   const formatPlanPrice = usePlanPriceFormat();
   const { isPremium } = usePremium();
+  const latestList = useLists().data?.find(({ items }) => items.length > 0);
   const plansQuery = usePlans();
   const request = useBillingRequest();
   const outcome = useIsPaymentPending() ? "pending" : request.data;
@@ -108,6 +111,7 @@ export function PlanOffer(): ReactNode {
           <PlanStatusRow />
         </RowGroup>
       )}
+      {latestList && <ComparisonPreview list={latestList} />}
       {renderPlans()}
       <Section title={t("paywall.earnIt")}>
         <RewardProgressCard variant="offer" />

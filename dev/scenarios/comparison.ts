@@ -1,3 +1,4 @@
+import type { User } from "@notinha/domain/accounts/user";
 import { getBrasiliaDate } from "@notinha/domain/calendar";
 import type { ItemContent } from "@notinha/domain/lists/list-item";
 import { describeProduct } from "@notinha/domain/products/describe-product";
@@ -79,19 +80,38 @@ async function ensureSparseCity(services: FunctionServices): Promise<void> {
   );
 }
 
+/** Moves the user to the seed's second city, and returns the id of their weekly list. */
+async function addWeeklyList(
+  services: FunctionServices,
+  user: User,
+): Promise<string> {
+  await ensureSparseCity(services);
+  await updateDocumentIfExists(
+    getUserCollection(services.firestore).doc(user.id),
+    { homeCity: SPARSE_SEED_CITY },
+  );
+  return addList(
+    services,
+    user,
+    "Compra da semana",
+    WEEKLY_ROWS.map(createKindItem),
+  );
+}
+
 export const comparisonScenarios = {
   fewPrices: {
     title: "Estimate: a weekly list in Ponta Grossa, with 10 receipts a week",
     async run(services, user) {
-      await ensureSparseCity(services);
       await grantPremium(services, user.id);
-      await updateDocumentIfExists(
-        getUserCollection(services.firestore).doc(user.id),
-        { homeCity: SPARSE_SEED_CITY },
-      );
-      const items = WEEKLY_ROWS.map(createKindItem);
-      const listId = await addList(services, user, "Compra da semana", items);
+      const listId = await addWeeklyList(services, user);
       return { path: `/comparison/${listId}`, listId };
+    },
+  },
+
+  lockedComparison: {
+    title: "Estimate: the same list without Premium",
+    async run(services, user) {
+      return { path: `/comparison/${await addWeeklyList(services, user)}` };
     },
   },
 

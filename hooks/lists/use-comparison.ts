@@ -1,6 +1,7 @@
 import type {
   Comparison,
   ComparisonItem,
+  ComparisonPreview,
   ComparisonView,
 } from "@notinha/domain/lists/comparison";
 import { selectOwnPrices } from "@notinha/domain/lists/own-prices";
@@ -78,4 +79,14 @@ export function useCartBreakdown(
 ): RemoteData<OperationOutput<"getCartBreakdown">> {
   const input = useComparisonInput(items);
   return useOperationQuery("getCartBreakdown", { ...input, storeIds, view });
+}
+
+export function useComparisonPreview(
+  items: ComparisonItem[],
+): RemoteData<ComparisonPreview> {
+  const input = useComparisonInput(items);
+  return useOperationQuery(
+    "previewComparison",
+    items.length > 0 ? input : null,
+  );
 }

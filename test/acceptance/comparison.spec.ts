@@ -101,3 +101,18 @@ test("the best store opens in shopping mode", async ({ app, page }) => {
 
   await expect(page.getByRole("checkbox")).toHaveCount(3);
 });
+
+test("the locked comparison shows the saving and not the store", async ({
+  app,
+  page,
+}) => {
+  const user = await createUser();
+  const { path } = await runScenario("lockedComparison", user);
+
+  await app.signIn(user, path);
+
+  await expect(
+    page.getByText(/^One store should cost ≈\sR\$\s\d+/),
+  ).toBeVisible();
+  await expect(page.getByText(/Campos Gerais/)).toBeHidden();
+});

@@ -95,3 +95,15 @@ test("the user's own prices", async ({ app, page, capture }) => {
   await waitForText(page, /Pelas suas compras|From your own/);
   await capture("estimate-own-prices");
 });
+
+test("the preview for a free user", async ({ app, page, capture }) => {
+  const user = await createUser();
+  const { path } = await runScenario("lockedComparison", user);
+  await app.signIn(user, path);
+  await waitForText(page, /Um mercado deve|One store should/);
+  await capture("comparison-preview");
+
+  await pressLastButton(page, /Conhecer o Premium|See Premium/);
+  await waitForText(page, /Assinar|Subscribe/);
+  await capture("paywall-preview");
+});

@@ -16,6 +16,7 @@ import { RemoteFallback } from "@/components/ui/remote-content";
 import { Screen } from "@/components/ui/screen";
 import { usePremium } from "@/hooks/premium/use-premium";
 
+import { ComparisonPreview } from "./comparison-preview";
 import { ComparisonSkeleton } from "./comparison-skeleton";
 import { ExcludedItems } from "./excluded-items";
 
@@ -43,7 +44,7 @@ function selectItems(list: ShoppingList, scope?: string): ComparedList {
       };
 }
 
-function PremiumRequiredState(): ReactNode {
+function PremiumRequiredState({ list }: { list: ShoppingList }): ReactNode {
   const { t } = useTranslation("comparison");
   const router = useRouter();
   const { entitlements } = usePremium();
@@ -52,16 +53,19 @@ function PremiumRequiredState(): ReactNode {
       <RemoteFallback remote={entitlements} skeleton={<ComparisonSkeleton />} />
     );
   return (
-    <EmptyState
-      illustration="map"
-      icon="crown"
-      title={t("premiumTitle")}
-      message={t("premiumMessage")}
-      action={{
-        label: t("premiumAction"),
-        onPress: () => router.push("/paywall"),
-      }}
-    />
+    <>
+      <ComparisonPreview list={list} />
+      <EmptyState
+        illustration="map"
+        icon="crown"
+        title={t("premiumTitle")}
+        message={t("premiumMessage")}
+        action={{
+          label: t("premiumAction"),
+          onPress: () => router.push("/paywall"),
+        }}
+      />
+    </>
   );
 }
 
@@ -103,7 +107,7 @@ export function ComparisonGate({
             {isPremium ? (
               <NoProductsState list={list} />
             ) : (
-              <PremiumRequiredState />
+              <PremiumRequiredState list={list} />
             )}
           </Screen>
         );

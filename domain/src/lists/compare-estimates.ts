@@ -1,10 +1,11 @@
-import { isNotNil, median } from "es-toolkit";
+import { isNotNil, medianBy } from "es-toolkit";
 
 import type { CartLine } from "../estimates/cart-line";
 import type { EstimatedCart } from "../estimates/estimate-carts";
 import { findStorePair } from "./compare-carts";
 import type {
   ComparisonItem,
+  ComparisonPreview,
   EstimatedComparison,
   EstimatedStore,
   NearbyStore,
@@ -15,6 +16,7 @@ import { getItemId } from "./list-item";
 /** A smaller estimated saving is not worth a second store. */
 const MIN_PAIR_SAVING_CENTS = 200;
 const MIN_PAIR_SAVING_SHARE = 0.02;
+const PREVIEW_STEP_CENTS = 500;
 
 type NearbyCart = NearbyStore & Omit<EstimatedCart<unknown>, "store">;
 
@@ -22,6 +24,12 @@ export function countPrices(lines: CartLine[]): EstimatedStore["priceCounts"] {
   const current = lines.filter(({ source }) => source === "current").length;
   const older = lines.filter(({ source }) => source === "older").length;
   return { current, older, estimated: lines.length - current - older };
+}
+
+function getTypicalTotalCents(carts: { totalCents: number }[]): number | null {
+  return carts.length > 1
+    ? Math.round(medianBy(carts, ({ totalCents }) => totalCents))
+    : null;
 }
 
 function findEstimatedPair(carts: NearbyCart[]): StorePair | null {
@@ -40,7 +48,6 @@ export function compareEstimates(
   carts: NearbyCart[],
 ): EstimatedComparison {
   const reliableCarts = carts.filter((cart) => cart.hasEnoughEvidence);
-  const totals = reliableCarts.map(({ totalCents }) => totalCents);
   return {
     ranking: carts.map(({ lines, ...cart }) => ({
       ...cart,
@@ -49,7 +56,24 @@ export function compareEstimates(
     unpricedItemIds: items
       .filter((_item, index) => !carts[0]?.lines[index])
       .map(({ subject }) => getItemId(subject)),
-    typicalTotalCents: totals.length > 1 ? Math.round(median(totals)) : null,
+    typicalTotalCents: getTypicalTotalCents(reliableCarts),
     bestPair: findEstimatedPair(reliableCarts),
+  };
+}
+
+/** `carts` are in the order of `estimateCarts`. */
+export function createPreview(
+  carts: EstimatedCart<unknown>[],
+): ComparisonPreview {
+  const reliableCarts = carts.filter((cart) => cart.hasEnoughEvidence);
+  const typicalCents = getTypicalTotalCents(reliableCarts);
+  const savingCents = (typicalCents ?? 0) - (carts[0]?.totalCents ?? 0);
+  return {
+    storeCount: reliableCarts.length,
+    pricedItemCount: carts[0]?.lines.filter(isNotNil).length ?? 0,
+    savingCents:
+      typicalCents === null
+        ? null
+        : savingCents - (savingCents % PREVIEW_STEP_CENTS),
   };
 }

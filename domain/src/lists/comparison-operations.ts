@@ -7,6 +7,7 @@ import { centsSchema, idSchema } from "../primitives";
 import { saleUnitSchema } from "../products/product";
 import {
   comparisonItemSchema,
+  comparisonPreviewSchema,
   comparisonSchema,
   comparisonViewSchema,
   storeBreakdownSchema,
@@ -55,6 +56,12 @@ export const comparisonOperations = {
     dependsOn: ["prices", "stores"],
     input: comparisonInputSchema.extend({ storeId: idSchema }),
     output: storeBreakdownSchema,
+  },
+  previewComparison: {
+    access: "user",
+    dependsOn: ["prices", "stores"],
+    input: comparisonInputSchema,
+    output: comparisonPreviewSchema,
   },
   compareStores: {
     access: "premium",

@@ -87,6 +87,16 @@ export const comparisonSchema = z.object({
 });
 export type Comparison = z.infer<typeof comparisonSchema>;
 
+/** What a free user may know of an estimate: no store, and no total. */
+export const comparisonPreviewSchema = z.object({
+  /** The stores with enough evidence. */
+  storeCount: z.int(),
+  pricedItemCount: z.int(),
+  /** The best store's saving against the typical total, rounded down. Null with fewer than two such stores. */
+  savingCents: centsSchema.nullable(),
+});
+export type ComparisonPreview = z.infer<typeof comparisonPreviewSchema>;
+
 export const comparisonViewSchema = z.enum(["estimate", "current"]);
 export type ComparisonView = z.infer<typeof comparisonViewSchema>;
 

@@ -85,6 +85,18 @@ export const comparisonEn = {
   premiumTitle: "Find where the whole list costs least",
   premiumMessage: "The comparison is part of Premium.",
   premiumAction: "See Premium",
+  preview: {
+    title: "Your list “{{listName}}”",
+    saving: "One store should cost {{price}} less than typical",
+    noSaving: "Little to save on it today",
+    basis_one:
+      "{{storeCount}} stores within {{radiusKm}} km, with a price for its item. Premium ranks them.",
+    basis_other:
+      "{{storeCount}} stores within {{radiusKm}} km, with prices for {{pricedItemCount}} of {{count}} items. Premium ranks them.",
+    fewPricesTitle: "Too few prices to compare yet",
+    fewPricesMessage:
+      "Premium could not compare stores for it within {{radiusKm}} km today. Each scanned receipt helps.",
+  },
   breakdown: {
     title: "Item by item",
     pairTitle: "What to buy where",

@@ -88,6 +88,18 @@ export const comparisonPt: typeof comparisonEn = {
   premiumTitle: "Descubra onde a lista toda sai mais barata",
   premiumMessage: "A comparação faz parte do Premium.",
   premiumAction: "Conhecer o Premium",
+  preview: {
+    title: "Sua lista “{{listName}}”",
+    saving: "Um mercado deve sair {{price}} abaixo do típico",
+    noSaving: "Hoje há pouco a economizar nela",
+    basis_one:
+      "{{storeCount}} mercados em até {{radiusKm}} km, com preço para o item. O Premium mostra a ordem.",
+    basis_other:
+      "{{storeCount}} mercados em até {{radiusKm}} km, com preços para {{pricedItemCount}} de {{count}} itens. O Premium mostra a ordem.",
+    fewPricesTitle: "Ainda há poucos preços para comparar",
+    fewPricesMessage:
+      "Hoje o Premium não conseguiria comparar mercados para ela em até {{radiusKm}} km. Cada nota escaneada ajuda.",
+  },
   breakdown: {
     title: "Item por item",
     pairTitle: "O que comprar em cada um",

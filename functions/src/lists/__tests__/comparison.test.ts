@@ -342,6 +342,42 @@ describe("the estimate", () => {
     });
   });
 
+  test("gives a free user a rounded saving and no store", async () => {
+    const items = await addSparsePrices();
+
+    const preview = await backend.callOperation(
+      await backend.addUser(),
+      "previewComparison",
+      {
+        items: items.map((item) => ({ ...item, qty: 10 })),
+        area,
+      },
+    );
+
+    expect(preview).toEqual({
+      storeCount: 2,
+      pricedItemCount: 2,
+      savingCents: expect.any(Number),
+    });
+    expect(preview.savingCents).toBeGreaterThan(0);
+    expect(preview.savingCents % 500).toBe(0);
+  });
+
+  test("previews no saving in an area without prices", async () => {
+    const items = [createAnyBrandItem(buildProduct())];
+
+    const preview = await backend.callOperation(user, "previewComparison", {
+      items,
+      area,
+    });
+
+    expect(preview).toEqual({
+      storeCount: 0,
+      pricedItemCount: 0,
+      savingCents: null,
+    });
+  });
+
   test("is free at one chosen store", async () => {
     const items = await addSparsePrices();
 

@@ -15,6 +15,7 @@ export const COMPARISON_ROWS = {
     ANY_USER,
     (fixture) => ({ ...createCartInput(fixture), storeId: fixture.store.id }),
   ],
+  previewComparison: [ANY_USER, createCartInput],
   compareStores: [
     PREMIUM,
     (fixture) => ({ ...createCartInput(fixture), pageIndex: 0 }),
