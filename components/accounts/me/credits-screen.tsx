@@ -40,6 +40,7 @@ const CREDITS = [
     icon: "mailbox",
     accent: "blue",
   },
+{ key: "products", name: "Open Food Facts", url: "https://world.openfoodfacts.org", icon: "barcode", accent: "teal" },
   {
     key: "pictures",
     name: "Fluent Emoji",

@@ -22,7 +22,7 @@ const MAX_MONTH_RECEIPT_COUNT = 1000;
 /** Below Firestore's 1 MiB. It holds about 30,000 lines; a larger month is derived on each request. */
 const MAX_CONTENT_LENGTH = 1_000_000;
 
-export type MonthKey = { userId: string; month: string; revision: string };
+type MonthKey = { userId: string; month: string; revision: string };
 
 async function readPurchaseMonth(
   firestore: Firestore,

@@ -4,6 +4,7 @@ export const purchasesEn = {
   search: "Search what you bought",
   everything: "Everything you bought",
   allCategories: "All",
+packCount_one: "{{count}} unit", packCount_other: "{{count}} units",
   youPaid: "You paid",
   allPurchases: "See all {{purchaseCount}} purchases",
   unknownStore: "Store",

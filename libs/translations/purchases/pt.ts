@@ -6,6 +6,7 @@ export const purchasesPt: typeof purchasesEn = {
   search: "Buscar no que você comprou",
   everything: "Tudo o que você comprou",
   allCategories: "Tudo",
+packCount_one: "{{count}} unidade", packCount_other: "{{count}} unidades",
   youPaid: "Você pagou",
   allPurchases: "Ver as {{purchaseCount}} compras",
   unknownStore: "Mercado",
