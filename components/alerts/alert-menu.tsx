@@ -10,46 +10,47 @@ import { ActionMenu, type MenuAction } from "../ui/action-menu";
 
 type AlertMenuProps = { alert: Alert; isVisible: boolean; onClose: () => void };
 
+export function useConfirmAlertDeletion(): (alert: Alert) => Promise<void> {
+  const { t } = useTranslation(["alerts", "common"]);
+  const { requestConfirmation } = useServices();
+  const deleteAlert = useDeleteAlert();
+  return async (alert) => {
+    const isConfirmed = await requestConfirmation({
+      title: t("deleteTitle"),
+      message: t("deleteMessage", { name: alert.target.name }),
+      confirmLabel: t("common:delete"),
+      cancelLabel: t("common:cancel"),
+      isDestructive: true,
+    });
+    if (isConfirmed) deleteAlert(alert);
+  };
+}
+
 export function AlertMenu({
   alert,
   isVisible,
   onClose,
 }: AlertMenuProps): ReactNode {
   const { t } = useTranslation(["alerts", "common"]);
-  const { requestConfirmation } = useServices();
   const router = useRouter();
-  const deleteAlert = useDeleteAlert();
+  const confirmDeletion = useConfirmAlertDeletion();
   const { type, id, name } = alert.target;
-
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t("deleteTitle"),
-      message: t("deleteMessage", { name }),
-      confirmLabel: t("common:delete"),
-      cancelLabel: t("common:cancel"),
-      isDestructive: true,
-    });
-    if (isConfirmed) deleteAlert(alert);
-  }
 
   const targetActions: MenuAction[] =
     type === "list"
       ? [
           {
             label: t("viewList"),
-            icon: "format-list-checks",
             onPress: () => router.push(`/list/${id}`),
           },
         ]
       : [
           {
             label: t("viewProduct"),
-            icon: "tag-outline",
             onPress: () => router.push(`/product/${id}`),
           },
           {
             label: t("edit"),
-            icon: "pencil-outline",
             onPress: () => router.push(`/set-alert?productId=${id}`),
           },
         ];
@@ -62,9 +63,8 @@ export function AlertMenu({
         ...targetActions,
         {
           label: t("delete"),
-          icon: "trash-can-outline",
           isDestructive: true,
-          onPress: confirmDeletion,
+          onPress: () => confirmDeletion(alert),
         },
       ]}
     />

@@ -10,7 +10,7 @@ import { useArea } from "@/hooks/accounts/use-user";
 import { useFormat } from "@/hooks/ui/use-format";
 import { useOpenTab } from "@/hooks/ui/use-open-tab";
 
-import { AlertMenu } from "./alert-menu";
+import { AlertMenu, useConfirmAlertDeletion } from "./alert-menu";
 import { AlertRow } from "./alert-row";
 import { RecentTriggers } from "./recent-triggers";
 import { PushPermissionBanner } from "../notifications/push-permission-banner";
@@ -18,6 +18,7 @@ import { Banner } from "../ui/banner";
 import { EmptyState } from "../ui/empty-state";
 import { ListScreen } from "../ui/list-screen";
 import { Footnote } from "../ui/section";
+import { SwipeToRemove } from "../ui/swipe-to-remove";
 
 /** Shows what blocks the delivery of alerts: a lapsed Premium or a missing push permission. */
 function DeliveryBanner(): ReactNode {
@@ -46,6 +47,7 @@ export function AlertsScreen(): ReactNode {
   const { radiusKm } = useArea();
   const alerts = useAlerts();
   const prices = useAlertPrices();
+  const confirmDeletion = useConfirmAlertDeletion();
   const [menu, setMenu] = useState<{ alert: Alert; isVisible: boolean } | null>(
     null,
   );
@@ -78,12 +80,14 @@ export function AlertsScreen(): ReactNode {
         ]}
         getKey={({ id }) => id}
         renderItem={(alert) => (
-          <AlertRow
-            key={alert.id}
-            alert={alert}
-            bestPrice={prices.data?.prices[alert.target.id]}
-            onPress={() => setMenu({ alert, isVisible: true })}
-          />
+          <SwipeToRemove onRemove={() => confirmDeletion(alert)}>
+            <AlertRow
+              key={alert.id}
+              alert={alert}
+              bestPrice={prices.data?.prices[alert.target.id]}
+              onPress={() => setMenu({ alert, isVisible: true })}
+            />
+          </SwipeToRemove>
         )}
         empty={
           <EmptyState

@@ -14,9 +14,11 @@ import { RowGroup } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
 import { IconButton } from "@/components/ui/icon-button";
 import { ListScreen } from "@/components/ui/list-screen";
+import { SwipeToRemove } from "@/components/ui/swipe-to-remove";
 import { Touchable } from "@/components/ui/touchable";
 import { useChecklist } from "@/hooks/lists/use-checklist";
 import { useUnsentItemIds } from "@/hooks/lists/use-edit-status";
+import { useItemActions } from "@/hooks/lists/use-item-actions";
 import { useItemEntry } from "@/hooks/lists/use-item-entry";
 import { useLowestPrices } from "@/hooks/lists/use-lowest-prices";
 import { usePriceCaption } from "@/hooks/lists/use-price-caption";
@@ -74,6 +76,7 @@ function ListDetail({ list }: { list: ShoppingList }): ReactNode {
   const prices = useLowestPrices(list);
   const getPriceCaption = usePriceCaption(prices);
   const unsentItemIds = useUnsentItemIds(list.id);
+  const { removeItems } = useItemActions();
   const listId = list.id;
   const isSuggesting = entry.text.trim() !== "";
   const hasItems = list.items.length > 0;
@@ -82,13 +85,15 @@ function ListDetail({ list }: { list: ShoppingList }): ReactNode {
 
   function renderItem(item: ListItem): ReactNode {
     return (
-      <ItemRow
-        item={item}
-        priceCaption={getPriceCaption(item)}
-        isUnsent={unsentItemIds.has(item.id)}
-        onToggle={toggleItem}
-        onEdit={editItem}
-      />
+      <SwipeToRemove onRemove={() => removeItems(list.id, [item])}>
+        <ItemRow
+          item={item}
+          priceCaption={getPriceCaption(item)}
+          isUnsent={unsentItemIds.has(item.id)}
+          onToggle={toggleItem}
+          onEdit={editItem}
+        />
+      </SwipeToRemove>
     );
   }
 

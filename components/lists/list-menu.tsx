@@ -43,37 +43,30 @@ export function ListMenu({
   const actions = compact<MenuAction | false>([
     {
       label: t("menu.rename"),
-      icon: "pencil-outline",
       onPress: () => router.push(`/list-name?listId=${list.id}`),
     },
     {
       label: t("menu.members"),
-      icon: "account-multiple-outline",
       onPress: () => router.push(`/list-members?listId=${list.id}`),
     },
     list.items.length > 0 && {
       label: t("shopping.start"),
-      icon: "cart-outline",
       onPress: () => router.push(`/shop/${list.id}`),
     },
     list.items.length > 0 && {
       label: t("menu.copyAsText"),
-      icon: "content-copy",
       onPress: () => shareText(formatListText(list)).catch(showError),
     },
     checkedItems.length > 0 && {
       label: t("menu.uncheckAll"),
-      icon: "checkbox-multiple-blank-circle-outline",
       onPress: () => setItemsChecked(list.id, checkedItems, false),
     },
     checkedItems.length > 0 && {
       label: t("menu.removeChecked"),
-      icon: "cart-remove",
       onPress: () => removeItems(list.id, checkedItems),
     },
     {
       label: t(isOwner ? "menu.delete" : "menu.leave"),
-      icon: isOwner ? "trash-can-outline" : "exit-to-app",
       isDestructive: true,
       onPress: removeList,
     },

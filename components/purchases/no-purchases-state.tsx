@@ -10,7 +10,7 @@ export function NoPurchasesState(): ReactNode {
   const openTab = useOpenTab();
   return (
     <EmptyState
-      illustration="chart"
+      illustration="purchases"
       title={t("empty.title")}
       message={t("empty.message")}
       action={{

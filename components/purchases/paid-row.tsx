@@ -32,7 +32,9 @@ export function PaidRow({
       title={storeName}
       subtitle={joinDetails(
         formatDate(purchase.date, "medium"),
-        unit === "un" ? t("packCount", { count: purchase.qty }) : formatQuantity(purchase.qty, unit),
+        unit === "un"
+          ? t("packCount", { count: purchase.qty })
+          : formatQuantity(purchase.qty, unit),
       )}
       leading={<StoreAvatar name={storeName} />}
       trailing={

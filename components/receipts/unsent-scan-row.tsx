@@ -56,19 +56,16 @@ export function UnsentScanRow({ scan }: { scan: UnsentScan }): ReactNode {
   );
   const retryAction: MenuAction = {
     label: t("common:retry"),
-    icon: "refresh",
     onPress: () => retryScan(scan),
   };
   const actions: MenuAction[] = [
     ...(status === "rejected" ? [retryAction] : []),
     {
       label: t("photo.view"),
-      icon: "image-outline",
       onPress: () => setIsPhotoVisible(true),
     },
     {
       label: t("discard.action"),
-      icon: "trash-can-outline",
       isDestructive: true,
       async onPress() {
         if (await confirmRemoval("discard")) discardScan(scan);

@@ -184,3 +184,51 @@ export function drawMagnifier(): ReactNode {
     </>
   );
 }
+
+export function drawBell(): ReactNode {
+  return (
+    <>
+      <Circle cx={100} cy={150} r={14} fill={colors.primary} />
+      <Path
+        d="M100 38c28 0 42 22 42 48c0 28 8 38 16 48a8 8 0 0 1 -6 12H48a8 8 0 0 1 -6 -12c8 -10 16 -20 16 -48c0 -26 14 -48 42 -48z"
+        fill={colors.surface}
+      />
+      <Path
+        d="M100 76v40m-17 -16l17 17l17 -17"
+        fill="none"
+        stroke={colors.primary}
+        strokeWidth={8}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+    </>
+  );
+}
+
+export function drawBag(): ReactNode {
+  return (
+    <>
+      <Rect
+        x={104}
+        y={30}
+        width={24}
+        height={70}
+        rx={12}
+        fill={colors.warningAccent}
+        transform="rotate(14 116 65)"
+      />
+      <Circle cx={80} cy={70} r={20} fill={colors.primary} />
+      <Path
+        d="M50 74h100l6 78a10 10 0 0 1 -10 10H54a10 10 0 0 1 -10 -10z"
+        fill={colors.surface}
+      />
+      <Path
+        d="M78 98a22 22 0 0 0 44 0"
+        fill="none"
+        stroke={colors.separator}
+        strokeWidth={7}
+        strokeLinecap="round"
+      />
+    </>
+  );
+}

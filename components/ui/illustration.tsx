@@ -7,6 +7,8 @@ import { RADII, SHADOWS, SIZES, SPACING } from "@/libs/theme/tokens";
 
 import { Icon, type IconName } from "./icon";
 import {
+  drawBag,
+  drawBell,
   drawChart,
   drawChecklist,
   drawCloud,
@@ -25,9 +27,10 @@ const ILLUSTRATIONS = {
   published: { draw: drawReceipt, icon: "check-bold" },
   list: { draw: drawChecklist, icon: "cart" },
   map: { draw: drawMap, icon: "storefront" },
-  search: { draw: drawChecklist, icon: "magnify" },
+  search: { draw: drawMagnifier, icon: "tag" },
   chart: { draw: drawChart, icon: "tag" },
-  alert: { draw: drawChart, icon: "bell" },
+  alert: { draw: drawBell, icon: "tag" },
+  purchases: { draw: drawBag, icon: "history" },
   offline: { draw: drawCloud, icon: "wifi-off" },
   error: { draw: drawReceipt, icon: "alert" },
   notFound: { draw: drawMagnifier, icon: "help" },

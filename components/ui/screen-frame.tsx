@@ -17,8 +17,9 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { usePullToRefresh } from "@/hooks/ui/use-pull-to-refresh";
 import { createStyleHook, useTheme } from "@/libs/theme/theme";
 import { SPACING, TYPOGRAPHY } from "@/libs/theme/tokens";
+import { useServices } from "@/services/services-context";
 
-import { type HeaderProps, LargeTitle, ScreenHeader } from "./screen-header";
+import { type HeaderProps, ScreenHeader } from "./screen-header";
 
 export type ScreenFrameProps = HeaderProps & {
   /** Replaces the large title of a `stack` screen. */
@@ -35,6 +36,7 @@ type ScrollArea = {
   footerHeight: number;
   scrollProps: {
     onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
+    contentInsetAdjustmentBehavior: "automatic" | "never";
     scrollEventThrottle: number;
     keyboardShouldPersistTaps: "handled";
     keyboardDismissMode: "interactive";
@@ -64,7 +66,9 @@ export function ScreenFrame({
   const [footerHeight, setFooterHeight] = useState(0);
   const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
   const pullToRefresh = usePullToRefresh(() => onRefresh?.());
-  const hasLargeTitle = variant === "stack";
+  const { controls } = useServices();
+  // iOS collapses a large title only above a scroll view that comes first in the screen.
+  const hasLargeTitle = variant === "stack" && !hero && !toolbar;
   // Pulling a sheet down closes it.
   const canRefresh = onRefresh !== undefined && variant !== "sheet";
 
@@ -72,23 +76,27 @@ export function ScreenFrame({
     <View style={styles.screen}>
       <ScreenHeader
         variant={variant}
-        title={hasLargeTitle && !isScrolledPastTitle ? undefined : title}
+        title={hero && !isScrolledPastTitle ? undefined : title}
+        hasLargeTitle={hasLargeTitle}
+        isScrolled={isScrolledPastTitle}
         {...headerProps}
       />
       {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
-      <View
-        style={[styles.divider, isScrolledPastTitle && styles.visibleDivider]}
-      />
+      {!hasLargeTitle && (
+        <View
+          style={[styles.divider, isScrolledPastTitle && styles.visibleDivider]}
+        />
+      )}
       {renderScrollArea({
         largeTitle:
-          hasLargeTitle &&
-          (hero ?? (title ? <LargeTitle>{title}</LargeTitle> : null)),
+          hasLargeTitle && title ? <controls.LargeTitle title={title} /> : hero,
         footerHeight: footer ? footerHeight : 0,
         scrollProps: {
           onScroll: ({ nativeEvent }) =>
             setIsScrolledPastTitle(
               nativeEvent.contentOffset.y > TYPOGRAPHY.title.lineHeight,
             ),
+          contentInsetAdjustmentBehavior: hasLargeTitle ? "automatic" : "never",
           scrollEventThrottle: 32,
           keyboardShouldPersistTaps: "handled",
           // The numeric keypad of iOS has no key that closes it.

@@ -4,15 +4,17 @@ import { Platform, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useGoBack } from "@/hooks/ui/use-go-back";
-import { MAX_FONT_SCALES, SIZES, SPACING } from "@/libs/theme/tokens";
+import { SPACING } from "@/libs/theme/tokens";
+import type { NavigationBarProps } from "@/services/controls/types";
+import { useServices } from "@/services/services-context";
 
 import { IconButton } from "./icon-button";
 import { Text } from "./text";
 
 export type HeaderProps = {
   /**
-   * - `stack`: a back button, and a large title that moves into the bar on scroll.
-   * - `compact`: a back button and a title in the bar.
+   * - `stack`: the platform's bar, with a large title where it has one.
+   * - `compact`: the platform's bar.
    * - `tab`: a large title beside the actions.
    * - `sheet`: a heading beside a close button.
    * - `modal`: the actions on the left and a close button on the right.
@@ -20,16 +22,16 @@ export type HeaderProps = {
   variant?: "stack" | "compact" | "tab" | "sheet" | "modal";
   title?: string;
   actions?: ReactNode;
-  /** Replaces what the back or close button does. */
-  onClose?: () => void;
 };
 
 export function ScreenHeader({
   variant = "stack",
   title,
   actions,
-  onClose,
-}: HeaderProps): ReactNode {
+  hasLargeTitle = false,
+  isScrolled = false,
+}: HeaderProps & Partial<NavigationBarProps>): ReactNode {
+  const { controls } = useServices();
   const { t } = useTranslation();
   const goBack = useGoBack();
   const insets = useSafeAreaInsets();
@@ -40,7 +42,7 @@ export function ScreenHeader({
     ? SPACING.xl
     : Math.max(insets.top, SPACING.md) + SPACING.xs;
   const closeButton = (
-    <IconButton icon="close" label={t("close")} onPress={onClose ?? goBack} />
+    <IconButton icon="close" label={t("close")} onPress={goBack} />
   );
 
   if (variant === "tab" || variant === "sheet") {
@@ -60,43 +62,21 @@ export function ScreenHeader({
     );
   }
 
-  const isModal = variant === "modal";
-  return (
-    <View style={[styles.bar, { paddingTop }]}>
-      <View style={styles.side}>
-        {isModal ? (
-          actions
-        ) : (
-          <IconButton
-            icon="chevron-left"
-            label={t("back")}
-            onPress={onClose ?? goBack}
-          />
-        )}
+  if (variant === "modal")
+    return (
+      <View style={[styles.bar, styles.modalBar, { paddingTop }]}>
+        <View>{actions}</View>
+        {closeButton}
       </View>
-      {title !== undefined && (
-        <Text
-          role="heading"
-          variant="headline"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_FONT_SCALES.large}
-          style={styles.centeredTitle}
-        >
-          {title}
-        </Text>
-      )}
-      <View style={[styles.side, styles.trailingSide]}>
-        {isModal ? closeButton : actions}
-      </View>
-    </View>
-  );
-}
+    );
 
-export function LargeTitle({ children }: { children: string }): ReactNode {
   return (
-    <Text role="heading" variant="title">
-      {children}
-    </Text>
+    <controls.NavigationBar
+      title={title}
+      actions={actions}
+      hasLargeTitle={hasLargeTitle}
+      isScrolled={isScrolled}
+    />
   );
 }
 
@@ -109,14 +89,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.gutter,
     paddingBottom: SPACING.sm,
   },
-  side: {
-    flexGrow: 1,
-    minWidth: SIZES.touchTarget,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: SPACING.sm,
-  },
-  trailingSide: { justifyContent: "flex-end" },
+  modalBar: { justifyContent: "space-between" },
   leadingTitle: { flex: 1 },
-  centeredTitle: { flexShrink: 1 },
 });

@@ -1,18 +1,7 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 import { playSelectionHaptic } from "@/libs/haptics";
-import { createStyleHook } from "@/libs/theme/theme";
-import {
-  MAX_FONT_SCALES,
-  RADII,
-  SHADOWS,
-  SIZES,
-  SPACING,
-} from "@/libs/theme/tokens";
-
-import { Text } from "./text";
-import { Touchable } from "./touchable";
+import { useServices } from "@/services/services-context";
 
 type SegmentedControlProps<Value> = {
   options: { value: Value; label: string }[];
@@ -20,59 +9,20 @@ type SegmentedControlProps<Value> = {
   onValueChange: (value: Value) => void;
 };
 
-export function SegmentedControl<Value extends string | number>({
+export function SegmentedControl<Value>({
   options,
   value,
   onValueChange,
 }: SegmentedControlProps<Value>): ReactNode {
-  const styles = useStyles();
+  const { controls } = useServices();
   return (
-    <View role="tablist" style={styles.track}>
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            role="tab"
-            aria-selected={isSelected}
-            hitSlop={{ top: SPACING.sm, bottom: SPACING.sm }}
-            style={[styles.segment, isSelected && styles.selected]}
-            onPress={() => {
-              playSelectionHaptic();
-              onValueChange(option.value);
-            }}
-          >
-            <Text
-              variant="label"
-              color={isSelected ? "text" : "onFill"}
-              align="center"
-              maxFontSizeMultiplier={MAX_FONT_SCALES.large}
-            >
-              {option.label}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </View>
+    <controls.SegmentedControl
+      labels={options.map(({ label }) => label)}
+      selectedIndex={options.findIndex((option) => option.value === value)}
+      onSelect={(index) => {
+        playSelectionHaptic();
+        onValueChange(options[index]?.value ?? value);
+      }}
+    />
   );
 }
-
-const useStyles = createStyleHook((colors) => ({
-  track: {
-    minHeight: SIZES.touchTarget,
-    flexDirection: "row",
-    padding: SPACING.xs,
-    borderRadius: RADII.large,
-    backgroundColor: colors.fill,
-  },
-  segment: {
-    flex: 1,
-    justifyContent: "center",
-    padding: SPACING.xs,
-    borderRadius: RADII.large,
-  },
-  selected: {
-    backgroundColor: colors.selectedSegment,
-    boxShadow: SHADOWS.control,
-  },
-}));

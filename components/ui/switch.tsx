@@ -1,83 +1,18 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
-import Animated, {
-  useAnimatedStyle,
-  withTiming,
-} from "react-native-reanimated";
 
 import { playSelectionHaptic } from "@/libs/haptics";
-import { createStyleHook } from "@/libs/theme/theme";
-import {
-  DURATIONS_MS,
-  OPACITIES,
-  RADII,
-  SHADOWS,
-  SIZES,
-  SPACING,
-} from "@/libs/theme/tokens";
+import type { SwitchProps } from "@/services/controls/types";
+import { useServices } from "@/services/services-context";
 
-import { Touchable } from "./touchable";
-
-const THUMB_TRAVEL = SIZES.switchWidth - SIZES.switchThumb - 2 * SPACING.xxs;
-
-type SwitchProps = {
-  label: string;
-  value: boolean;
-  onValueChange: (value: boolean) => void;
-  isDisabled?: boolean;
-};
-
-/** `label` is for screen readers. */
-export function Switch({
-  label,
-  value,
-  onValueChange,
-  isDisabled = false,
-}: SwitchProps): ReactNode {
-  const styles = useStyles();
-  const thumbPosition = useAnimatedStyle(() => ({
-    transform: [
-      {
-        translateX: withTiming(value ? THUMB_TRAVEL : 0, {
-          duration: DURATIONS_MS.fast,
-        }),
-      },
-    ],
-  }));
+export function Switch({ onValueChange, ...props }: SwitchProps): ReactNode {
+  const { controls } = useServices();
   return (
-    <Touchable
-      role="switch"
-      aria-label={label}
-      aria-checked={value}
-      disabled={isDisabled}
-      style={[styles.touchTarget, isDisabled && styles.disabled]}
-      onPress={() => {
+    <controls.Switch
+      {...props}
+      onValueChange={(value) => {
         playSelectionHaptic();
-        onValueChange(!value);
+        onValueChange(value);
       }}
-    >
-      <View style={[styles.track, value && styles.activeTrack]}>
-        <Animated.View style={[styles.thumb, thumbPosition]} />
-      </View>
-    </Touchable>
+    />
   );
 }
-
-const useStyles = createStyleHook((colors) => ({
-  touchTarget: { minHeight: SIZES.touchTarget, justifyContent: "center" },
-  disabled: { opacity: OPACITIES.disabled },
-  track: {
-    width: SIZES.switchWidth,
-    padding: SPACING.xxs,
-    borderRadius: RADII.full,
-    backgroundColor: colors.separator,
-  },
-  activeTrack: { backgroundColor: colors.primary },
-  thumb: {
-    width: SIZES.switchThumb,
-    height: SIZES.switchThumb,
-    borderRadius: RADII.full,
-    backgroundColor: colors.onAccent,
-    boxShadow: SHADOWS.control,
-  },
-}));

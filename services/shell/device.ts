@@ -4,11 +4,13 @@ import { deviceLocation } from "./location";
 import { NativeStackNavigator } from "./native-stack-navigator";
 import { NativeTabNavigator } from "./native-tab-navigator";
 import type { ShellServices } from "./types";
+import { nativeControls } from "../controls/device";
 
 export function createShellServices(): ShellServices {
   return {
     TabNavigator: NativeTabNavigator,
     StackNavigator: NativeStackNavigator,
+    controls: nativeControls,
     location: deviceLocation,
     setNativeAppearance: (appearance) =>
       Appearance.setColorScheme(

@@ -1,6 +1,8 @@
 import type { Coordinates } from "@notinha/domain/geography/area";
 import type { ComponentType } from "react";
 
+import type { Controls } from "../controls/types";
+
 export type TabName = "index" | "search" | "scan" | "lists" | "me";
 
 export type TabNavigatorProps = { tabs: { name: TabName; label: string }[] };
@@ -34,6 +36,7 @@ export type ShellServices = {
   /** Inside a tab, the bottom safe-area inset includes whatever the tab bar covers. */
   TabNavigator: ComponentType<TabNavigatorProps>;
   StackNavigator: ComponentType<StackNavigatorProps>;
+  controls: Controls;
   location: LocationService;
   /** Sets the scheme of the platform's own views: tab bar, sheets, dialogs and keyboard. */
   setNativeAppearance: (appearance: "system" | "light" | "dark") => void;

@@ -1,3 +1,4 @@
+import { drawnControls } from "@/dev/services/controls/browser";
 import { PillTabNavigator } from "@/dev/services/shell/pill-tab-navigator";
 import { NativeStackNavigator } from "@/services/shell/native-stack-navigator";
 import type {
@@ -24,6 +25,7 @@ export function createTestShellServices(): ShellServices {
   return {
     TabNavigator: PillTabNavigator,
     StackNavigator: NativeStackNavigator,
+    controls: drawnControls,
     location: createTestLocation("granted"),
     setNativeAppearance: jest.fn(),
     openSettings: jest.fn(async () => {}),

@@ -40,7 +40,13 @@ const CREDITS = [
     icon: "mailbox",
     accent: "blue",
   },
-{ key: "products", name: "Open Food Facts", url: "https://world.openfoodfacts.org", icon: "barcode", accent: "teal" },
+  {
+    key: "products",
+    name: "Open Food Facts",
+    url: "https://world.openfoodfacts.org",
+    icon: "barcode",
+    accent: "teal",
+  },
   {
     key: "pictures",
     name: "Fluent Emoji",

@@ -80,17 +80,14 @@ export function NearbyPrices({
     return [
       {
         label: t("product.openStore"),
-        icon: "storefront-outline",
         onPress: () => router.push(`/store/${store.id}`),
       },
       {
         label: t("directions"),
-        icon: "directions",
         onPress: () => openDirections(store),
       },
       {
         label: t("report.title"),
-        icon: "flag-outline",
         isDestructive: true,
         onPress: () => router.push({ pathname: "/report-price", params }),
       },

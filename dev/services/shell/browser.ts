@@ -5,6 +5,7 @@ import type { ShellServices } from "@/services/shell/types";
 import { openPanel } from "../../panel/panel-state";
 import { SEED_CITY } from "../../seed/city";
 import { getSwitches, requestPermission } from "../../switches";
+import { drawnControls } from "../controls/browser";
 import { PillTabNavigator } from "./pill-tab-navigator";
 import { SheetStackNavigator } from "./sheet-stack-navigator";
 
@@ -18,6 +19,7 @@ export function createBrowserShellServices(): ShellServices {
   return {
     TabNavigator: PillTabNavigator,
     StackNavigator: SheetStackNavigator,
+    controls: drawnControls,
     location: {
       getPermission: async () => getSwitches().locationPermission,
       requestPermission: async () => requestPermission("locationPermission"),

@@ -164,7 +164,7 @@ export const accountsEn = {
     mapTiles: "Map tiles",
     mapData: "Map data and store locations · ODbL",
     addresses: "Neighbourhoods and postal codes · ODbL",
-products: "Product names, where imported · ODbL",
+    products: "Product names, where imported · ODbL",
     pictures: "Pictures · MIT",
     icons: "Icons · Apache 2.0",
   },

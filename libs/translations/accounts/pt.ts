@@ -166,7 +166,7 @@ export const accountsPt: typeof accountsEn = {
     mapTiles: "Imagens do mapa",
     mapData: "Dados do mapa e locais de mercados · ODbL",
     addresses: "Bairros e CEPs · ODbL",
-products: "Nomes de produtos, quando importados · ODbL",
+    products: "Nomes de produtos, quando importados · ODbL",
     pictures: "Figuras · MIT",
     icons: "Ícones · Apache 2.0",
   },
