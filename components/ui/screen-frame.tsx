@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useState } from "react";
 import {
   type NativeScrollEvent,
   type NativeSyntheticEvent,
+  Platform,
   RefreshControl,
   type RefreshControlProps,
   StyleSheet,
@@ -68,12 +69,14 @@ export function ScreenFrame({
   const pullToRefresh = usePullToRefresh(() => onRefresh?.());
   const { controls } = useServices();
   // iOS collapses a large title only above a scroll view that comes first in the screen.
-  const hasLargeTitle = variant === "stack" && !hero && !toolbar;
+  const hasLargeTitle =
+    variant === "stack" && title !== undefined && !hero && !toolbar;
   // Pulling a sheet down closes it.
   const canRefresh = onRefresh !== undefined && variant !== "sheet";
 
   return (
-    <View style={styles.screen}>
+    // A flattened view would hide the scroll view from the native header.
+    <View collapsable={false} style={styles.screen}>
       <ScreenHeader
         variant={variant}
         title={hero && !isScrolledPastTitle ? undefined : title}
@@ -88,8 +91,11 @@ export function ScreenFrame({
         />
       )}
       {renderScrollArea({
-        largeTitle:
-          hasLargeTitle && title ? <controls.LargeTitle title={title} /> : hero,
+        largeTitle: hasLargeTitle ? (
+          <controls.LargeTitle title={title} />
+        ) : (
+          hero
+        ),
         footerHeight: footer ? footerHeight : 0,
         scrollProps: {
           onScroll: ({ nativeEvent }) =>
@@ -115,7 +121,12 @@ export function ScreenFrame({
             flexGrow: isKeyboardVisible ? 0 : 1,
             paddingHorizontal: SPACING.gutter,
             paddingTop: SPACING.xs,
-            paddingBottom: SPACING.lg + (footer ? 0 : bottomInset),
+            // The automatic inset of iOS includes the home indicator.
+            paddingBottom:
+              SPACING.lg +
+              (footer || (hasLargeTitle && Platform.OS === "ios")
+                ? 0
+                : bottomInset),
           },
         },
       })}

@@ -24,6 +24,8 @@ export function SwipeToRemove({
   return (
     <Swipeable
       ref={swipeable}
+      // A drag to the right belongs to the system's back gesture.
+      dragOffsetFromLeftEdge={Number.MAX_SAFE_INTEGER}
       rightThreshold={ACTION_WIDTH}
       childrenContainerStyle={styles.row}
       renderRightActions={() => (

@@ -7,6 +7,9 @@ import { SPACING } from "@/libs/theme/tokens";
 
 import type { NavigationBarProps } from "./types";
 
+const HAS_GLASS_BAR =
+  Platform.OS === "ios" && parseInt(Platform.Version, 10) >= 26;
+
 /** Shows the native stack's header for as long as it is mounted: the same route can go on to a camera, which has none. */
 export function NativeNavigationBar({
   title = "",
@@ -22,12 +25,10 @@ export function NativeNavigationBar({
       headerBackButtonDisplayMode: "minimal",
       headerShadowVisible: false,
       headerTintColor: colors.text,
-      // On iOS a background colour would cover the large title.
+      // In a glass bar, a background colour would cover the large title.
       headerStyle: {
         backgroundColor:
-          hasLargeTitle && Platform.OS === "ios"
-            ? undefined
-            : colors.background,
+          hasLargeTitle && HAS_GLASS_BAR ? undefined : colors.background,
       },
       headerRight: actions
         ? () => <View style={styles.actions}>{actions}</View>

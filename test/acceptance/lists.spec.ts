@@ -190,3 +190,17 @@ test("feature: list from receipt has its items with their lowest prices", async 
   await expect(page.getByRole("checkbox")).toHaveCount(3);
   await expect(getButton(page, /Arroz Branco.*you paid R\$/)).toBeVisible();
 });
+
+test("an item is removed by a swipe", async ({ app, page }) => {
+  const user = await createIsolatedUser({ language: "en" });
+  await app.signIn(user, (await runScenario("smartList", user)).path);
+  await expect(page.getByRole("checkbox")).toHaveCount(3);
+  const { y, height } = await page.getByRole("checkbox").first().boundingBox();
+
+  await page.mouse.move(330, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(100, y + height / 2, { steps: 10 });
+  await page.mouse.up();
+
+  await expect(page.getByRole("checkbox")).toHaveCount(2);
+});

@@ -143,3 +143,17 @@ test("feature: a lapse pauses an alert", async ({ app, page }) => {
   await expect(page.getByText("Your alerts are paused")).toBeVisible();
   await expect(page.getByRole("switch", { name: /Leite/ })).not.toBeChecked();
 });
+
+test("a subscriber who reaches the goal is told that the subscription still charges", async ({
+  app,
+  page,
+}) => {
+  const user = await createIsolatedUser({ language: "en" });
+  await runScenario("premiumWithAlerts", user);
+  await runScenario("oneReceiptBeforeReward", user);
+  await app.signIn(user, (await runScenario("secondReceipt", user)).path);
+
+  await pressButton(page, /^Publish/);
+
+  await expect(page.getByText(/keeps charging until you cancel/)).toBeVisible();
+});

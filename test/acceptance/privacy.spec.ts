@@ -11,6 +11,7 @@ import {
 } from "../support/browser/receipt-steps";
 import {
   callControl,
+  callOperation,
   createIsolatedUser,
   createUser,
   runScenario,
@@ -77,4 +78,17 @@ test("the export is one archive with the profile, the receipt lines and the phot
   expect(Object.keys(files)).toContainEqual(
     expect.stringMatching(/photo-1\.webp$/),
   );
+});
+
+test("deleting an account names the members who lose a shared list", async ({
+  app,
+  page,
+}) => {
+  const member = await createUser({ displayName: "Zuleica" });
+  const { listId, code, inviter } = await runScenario("listInvite", member);
+  await callOperation(member, "acceptInvite", { listId, code });
+
+  await app.signIn(inviter, "/delete-account");
+
+  await expect(page.getByText("Also for Zuleica.")).toBeVisible();
 });

@@ -10,7 +10,12 @@ import {
 import { getButton, pressButton } from "../support/browser/buttons";
 import { expect, test } from "../support/browser/fixtures";
 import { READING_TIMEOUT_MS } from "../support/browser/receipt-steps";
-import { callControl, createUser } from "../support/control";
+import {
+  callControl,
+  createIsolatedUser,
+  createUser,
+  runScenario,
+} from "../support/control";
 
 test("the next user of the phone gets nothing of an unsent change", async ({
   app,
@@ -80,4 +85,26 @@ test("a password reset elsewhere keeps the unsent scan, and Sign-in says why it 
   await expect(getButton(page, /Ready to review/)).toBeVisible({
     timeout: READING_TIMEOUT_MS,
   });
+});
+
+test("signing out warns about an unsent list change", async ({ app, page }) => {
+  const user = await createIsolatedUser({ language: "en" });
+  await app.signIn(user, (await runScenario("smartList", user)).path);
+  await page.getByRole("checkbox").first().waitFor();
+  await app.setSwitches({ isOnline: false });
+  await page.getByRole("checkbox").first().click();
+  await pressButton(page, "Back");
+
+  await expect(await requestSignOut(page)).toContainText(
+    "1 list change that hasn't been sent",
+  );
+});
+
+test("the first city screen offers to sign out", async ({ app, page }) => {
+  await app.signIn(await createUser({ homeCity: null }));
+
+  await pressButton(page, "Sign out");
+  await confirmSignOut(page.getByRole("alertdialog"));
+
+  await expect(getButton(page, "Continue with e-mail")).toBeVisible();
 });

@@ -60,3 +60,21 @@ test.each(earlierSamples)(
     );
   },
 );
+
+test.each(["", "\u200b"])(
+  "a version 1 receipt line named %j opens under its printed text",
+  (productName) => {
+    const sample = samples.find(
+      ({ collectionId, formatVersion }) =>
+        collectionId === "receiptDetails" && formatVersion === 1,
+    );
+    const line = { ...sample.fields.lines[0], productName };
+
+    const { lines } = openSample({
+      ...sample,
+      fields: { ...sample.fields, lines: [line] },
+    });
+
+    expect(lines).toMatchObject([{ productName: line.rawText }]);
+  },
+);

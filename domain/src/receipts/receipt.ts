@@ -8,13 +8,18 @@ import {
   monthSchema,
   timestampSchema,
 } from "../primitives";
-import { productMatchSchema } from "../products/product";
+import {
+  MAX_PRODUCT_NAME_LENGTH,
+  productMatchSchema,
+} from "../products/product";
 import { businessTypeSchema } from "../reading/business-type";
 import {
   lineReadingSchema,
   readingFailReasonSchema,
 } from "../reading/receipt-reading";
+import { type Migration, withMigrations } from "../stored-format";
 import { printedStoreSchema, storeMatchSchema } from "../stores/store";
+import { cleanText } from "../text";
 import { fingerprintsSchema } from "./fingerprints";
 import { privateReasonSchema } from "./private-reason";
 
@@ -108,26 +113,45 @@ export const receiptLineSchema = lineFieldsSchema.extend({
 });
 export type ReceiptLine = z.infer<typeof receiptLineSchema>;
 
-/** `receiptDetails/{id}`: exists for ready and published receipts. */
-export const receiptDetailSchema = z.object({
-  id: idSchema,
-  userId: idSchema,
-  taxId: z.string().nullable(),
-  /** What the header says of the store. Null for a receipt that was read before headers were kept. */
-  printedStore: printedStoreSchema.nullable().default(null),
-  purchaseTime: localTimeSchema.nullable(),
-  /** The month inside the access key, which the purchase date must be in. */
-  accessKeyMonth: monthSchema.nullable(),
-  adjustmentCents: z.int(),
-  hasMissingSection: z.boolean(),
-  /** Null for a receipt that was read before the reader reported it. */
-  businessType: businessTypeSchema.nullable().default(null),
-  /** Publishing it replaces a part of the same receipt that the owner published before. */
-  replacesPart: z.boolean().default(false),
-  /** The user changed a purchase date that was read and possible. */
-  isRedated: z.boolean().default(false),
-  lines: z.array(receiptLineSchema),
+const namedLinesSchema = z.array(
+  z.looseObject({ productName: z.string(), rawText: z.string() }),
+);
+
+/** Version 1 accepted a product name without a visible character. */
+const nameInvisibleProducts: Migration = (detail) => ({
+  ...detail,
+  lines: namedLinesSchema.parse(detail.lines).map((line) => ({
+    ...line,
+    productName:
+      cleanText(line.productName) ||
+      cleanText(line.rawText).slice(0, MAX_PRODUCT_NAME_LENGTH) ||
+      "?",
+  })),
 });
+
+/** `receiptDetails/{id}`: exists for ready and published receipts. */
+export const receiptDetailSchema = withMigrations(
+  z.object({
+    id: idSchema,
+    userId: idSchema,
+    taxId: z.string().nullable(),
+    /** What the header says of the store. Null for a receipt that was read before headers were kept. */
+    printedStore: printedStoreSchema.nullable().default(null),
+    purchaseTime: localTimeSchema.nullable(),
+    /** The month inside the access key, which the purchase date must be in. */
+    accessKeyMonth: monthSchema.nullable(),
+    adjustmentCents: z.int(),
+    hasMissingSection: z.boolean(),
+    /** Null for a receipt that was read before the reader reported it. */
+    businessType: businessTypeSchema.nullable().default(null),
+    /** Publishing it replaces a part of the same receipt that the owner published before. */
+    replacesPart: z.boolean().default(false),
+    /** The user changed a purchase date that was read and possible. */
+    isRedated: z.boolean().default(false),
+    lines: z.array(receiptLineSchema),
+  }),
+  [nameInvisibleProducts],
+);
 export type ReceiptDetail = z.infer<typeof receiptDetailSchema>;
 
 /** A ready or published receipt with its lines. */
