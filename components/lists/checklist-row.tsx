@@ -7,6 +7,7 @@ import { Icon } from "@/components/ui/icon";
 import { Row } from "@/components/ui/row";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { useSubjectName } from "@/hooks/lists/use-subject-name";
 import { useIsLayoutNarrow } from "@/hooks/ui/use-is-layout-narrow";
 import { SIZES, SPACING } from "@/libs/theme/tokens";
 
@@ -35,6 +36,7 @@ export function ChecklistRow({
   onEdit,
 }: ChecklistRowProps): ReactNode {
   const { t } = useTranslation("lists");
+  const getSubjectName = useSubjectName();
   const isNarrow = useIsLayoutNarrow();
   const { subject, checked } = item;
 
@@ -45,7 +47,7 @@ export function ChecklistRow({
         <Touchable
           role="checkbox"
           aria-checked={checked}
-          aria-label={title}
+          aria-label={getSubjectName(subject)}
           style={styles.checkbox}
           onPress={() => onToggle(item)}
         >

@@ -1,3 +1,4 @@
+import { splitProductName } from "@notinha/domain/lists/list-text";
 import { isEqual } from "es-toolkit";
 import { memo, type ReactNode } from "react";
 
@@ -21,13 +22,16 @@ export const ItemRow = memo(function ItemRow({
   ...rowProps
 }: ItemRowProps): ReactNode {
   const getItemLabels = useItemLabels();
-  const { checked, note } = rowProps.item;
+  const { subject, checked, note } = rowProps.item;
   const { name, amount } = getItemLabels(rowProps.item);
+  // Without its size, a product's name mostly fits on one line.
+  const title =
+    subject.type === "product" ? splitProductName(name) : { name, size: "" };
   return (
     <ChecklistRow
       {...rowProps}
-      title={name}
-      caption={joinDetails(note, priceCaption.text)}
+      title={title.name}
+      caption={joinDetails(title.size, note, priceCaption.text)}
       isCaptionHighlighted={priceCaption.isPriceDrop && !checked}
       trailing={<AmountPill amount={amount} />}
     />

@@ -7,7 +7,7 @@ import { RowGroup } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Row } from "@/components/ui/row";
 import { useItemLabels } from "@/hooks/lists/use-item-labels";
-import { SPACING } from "@/libs/theme/tokens";
+import { SPACING, TILE_SIZES } from "@/libs/theme/tokens";
 
 import { AmountPill } from "./amount-pill";
 import { SubjectIcon } from "./subject-icon";
@@ -62,7 +62,11 @@ export function TypedItemPreview({
       )}
       <Row
         isDense
-        leading={<Icon name="pencil-outline" color="secondaryText" />}
+        leading={
+          <View style={styles.icon}>
+            <Icon name="pencil-outline" color="secondaryText" />
+          </View>
+        }
         title={t(isUnderstood ? "detail.addAsText" : "detail.addFreeText", {
           text,
         })}
@@ -75,5 +79,6 @@ export function TypedItemPreview({
 }
 
 const styles = StyleSheet.create({
+  icon: { width: TILE_SIZES.sm, alignItems: "center" },
   trailing: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
 });

@@ -10,6 +10,17 @@ import type { ShoppingList } from "./shopping-list";
 /** Writes a stored kind as a shopper would: "Suco de Uva" for "Suco Uva". */
 export const formatKindName = memoize(formatProductName);
 
+/** Splits "Café Serra Alta 500 g" before its size, which is empty when the name ends with none. */
+export function splitProductName(productName: string): {
+  name: string;
+  size: string;
+} {
+  const [name = "", size = ""] = productName.split(
+    / (?=[\d,]+ (?:k?g|ml|L|un)$)/,
+  );
+  return { name, size };
+}
+
 export function getSubjectTitle(subject: ListSubject): string {
   switch (subject.type) {
     case "product":

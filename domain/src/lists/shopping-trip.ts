@@ -6,6 +6,7 @@ import { type LocalDate, multiplyPrice } from "../primitives";
 import { normalizeText } from "../text";
 import type { BreakdownLine } from "./comparison";
 import { getPurchaseQuantity } from "./item-amount";
+import { splitProductName } from "./list-text";
 import type { ListItem } from "./shopping-list";
 
 export type TripTotal = {
@@ -57,7 +58,7 @@ export function getDistinctWords(
   itemName: string,
 ): string {
   const itemWords = new Set(itemName.split(/\s/).map(normalizeText));
-  const [name = "", size = ""] = productName.split(/ (?=[\d,]+ \p{L}+$)/u);
+  const { name, size } = splitProductName(productName);
   const words = name
     .split(" ")
     .filter((word) => !itemWords.has(normalizeText(word)));
