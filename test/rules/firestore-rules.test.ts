@@ -85,6 +85,7 @@ const READERS: Record<string, Role[]> = {
   storeNameProposals: NOBODY,
   stores: NOBODY,
   subscriptions: NOBODY,
+  withdrawnRejections: NOBODY,
 };
 
 const OWNED_DOCUMENT = {

@@ -117,6 +117,21 @@ export function isRejected({ hiddenReason }: Observation): boolean {
   return hiddenReason === "flags" || hiddenReason === "moderator";
 }
 
+/** Why reports or a moderator hid an observation. */
+export const rejectionSchema = observationSchema.pick({
+  hiddenReason: true,
+  flags: true,
+  flagReasons: true,
+  reviewQueues: true,
+});
+
+export function restoreRejection(
+  observation: Observation,
+  rejection: z.infer<typeof rejectionSchema>,
+): Observation {
+  return { ...observation, ...rejection, hidden: true };
+}
+
 /** Applies the owner's correction of anything but the product and the amount. Reports and a rejection stay. */
 export function correctObservation(
   stored: Observation,

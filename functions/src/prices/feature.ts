@@ -1,5 +1,6 @@
 import type { priceOperations } from "@notinha/domain/prices/operations";
 
+import { createExpiryTask } from "../core/expiry";
 import type { Feature } from "../core/feature";
 import { createResumeTask } from "../core/jobs";
 import { listPriceDrops } from "./list-price-drops";
@@ -14,6 +15,7 @@ import { getIndexingJobCollection } from "../index-queue/collections";
 import { searchProducts } from "./search-products";
 import { getShelfPrices } from "./shelf-prices";
 import { backfillKindCells } from "./sync-kind-cells";
+import { getWithdrawnRejectionCollection } from "./withdrawn-rejections";
 
 export const priceFeature: Feature<typeof priceOperations> = {
   handlers: {
@@ -29,5 +31,6 @@ export const priceFeature: Feature<typeof priceOperations> = {
     createResumeTask(getIndexingJobCollection),
     backfillKindCells,
     refreshCellSummaries,
+    createExpiryTask(getWithdrawnRejectionCollection),
   ],
 };

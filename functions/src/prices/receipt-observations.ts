@@ -5,13 +5,20 @@ import {
 } from "@notinha/domain/prices/observation";
 import type { LocalDate } from "@notinha/domain/primitives";
 import { MAX_RECEIPT_LINE_COUNT } from "@notinha/domain/reading/receipt-reading";
-import { differenceWith, isEqual, sortBy, uniqBy } from "es-toolkit";
+import {
+  differenceBy,
+  differenceWith,
+  isEqual,
+  sortBy,
+  uniqBy,
+} from "es-toolkit";
 import type { Transaction } from "firebase-admin/firestore";
 
 import { listData, type PreparedWrite } from "../core/collection";
 import type { FunctionServices } from "../core/services";
 import { getObservationCollection } from "./collections";
 import { writeObservationJob } from "../index-queue/job-writers";
+import { prepareWithdrawnRejections } from "./withdrawn-rejections";
 
 type SharedLine = {
   lineId: string;
@@ -75,18 +82,25 @@ export async function prepareReceiptObservations(
       .limit(MAX_RECEIPT_LINE_COUNT),
   );
   const stored = listData(docs);
-  const observations = publication
+  const built = publication
     ? buildObservations(services, receiptId, publication, stored)
     : [];
+  const withdrawn = differenceBy(stored, built, ({ id }) => id);
+  const rejections = await prepareWithdrawnRejections(
+    services,
+    transaction,
+    built,
+    withdrawn,
+  );
+  const observations = rejections.result;
   const changed = differenceWith(observations, stored, isEqual);
   const obsolete = differenceWith(stored, observations, isEqual);
-  const changedIds = new Set(changed.map(({ id }) => id));
 
   return {
     result: observations,
     write() {
-      for (const { id } of obsolete)
-        if (!changedIds.has(id)) transaction.delete(collection.doc(id));
+      rejections.write();
+      for (const { id } of withdrawn) transaction.delete(collection.doc(id));
       for (const observation of changed)
         transaction.set(collection.doc(observation.id), observation);
       if (changed.length > 0 || obsolete.length > 0)

@@ -180,3 +180,22 @@ test("an edited price cannot make a printed price an outlier", async () => {
 
   expect(await backend.listShownPrices()).toEqual([1000]);
 });
+
+test("an outlier that version 1 showed is not hidden again", async () => {
+  const { services } = backend;
+  await addPricesAtNewStores([1000, 1000]);
+  const { isApproved, ...outlier } = await backend.addPrice(300);
+  await services.firestore.doc(`priceObservations/${outlier.id}`).set({
+    ...outlier,
+    hidden: false,
+    hiddenReason: null,
+    formatVersion: 1,
+  });
+  await getSampleCollection(services.firestore)
+    .doc(backend.product.id)
+    .delete();
+
+  await addPricesAtNewStores([1000]);
+
+  expect(await isHidden(outlier)).toBe(false);
+});

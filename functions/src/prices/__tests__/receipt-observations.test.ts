@@ -78,6 +78,43 @@ test("a correction of the store does not undo a moderator's decision", async () 
   expect(await backend.listShownPrices()).toEqual([]);
 });
 
+describe("a price that a moderator hid", () => {
+  beforeEach(async () => {
+    const { id } = await backend.addPrice(499, receipt);
+    await setObservationHidden(backend.services, id, true);
+  });
+
+  test("stays hidden when it is unshared and shared again", async () => {
+    await setReceiptObservations(backend.services, receipt.receiptId, null);
+
+    expect(await backend.addPrice(499, receipt)).toMatchObject({
+      hiddenReason: "moderator",
+    });
+  });
+
+  test("stays hidden when its amount is changed and changed back", async () => {
+    await backend.addPrice(549, receipt);
+
+    expect(await backend.addPrice(499, receipt)).toMatchObject({
+      hiddenReason: "moderator",
+    });
+  });
+
+  test("stays hidden when its receipt is deleted and scanned again", async () => {
+    await setReceiptObservations(backend.services, receipt.receiptId, null);
+
+    expect(
+      await backend.addPrice(499, { ...receipt, receiptId: "receipt-2" }),
+    ).toMatchObject({ hiddenReason: "moderator" });
+  });
+
+  test("shows with a corrected amount", async () => {
+    await backend.addPrice(549, receipt);
+
+    expect(await backend.listShownPrices()).toEqual([549]);
+  });
+});
+
 test("an unchanged receipt writes no indexing job", async () => {
   const { services, product, store } = backend;
   await backend.addPrice(499, receipt);
