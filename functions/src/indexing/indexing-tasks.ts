@@ -18,7 +18,7 @@ import { getStorePriceCollection } from "../prices/collections";
 import { type IndexedPair, indexPair } from "../prices/index-pair";
 import { getProductFamily } from "../prices/kind-cells";
 import type { PriceChange } from "../prices/price-change";
-import { removeUnusedProduct } from "../prices/remove-unused-product";
+import { removeUnusedProduct } from "./remove-unused-product";
 import { removeUnusedStore } from "../prices/remove-unused-store";
 
 const CONCURRENT_FAMILY_COUNT = 10;

@@ -1,5 +1,8 @@
+import { ANY_DROP } from "@notinha/domain/alerts/alert";
+
 import { TEST_DATE } from "@/test/support/backend";
 import { addStore } from "@/test/support/catalog-factories";
+import { grantPremium } from "@/test/support/premium-factories";
 import { setUpPriceBackend } from "@/test/support/price-backend";
 import {
   processPendingJobs,
@@ -147,6 +150,16 @@ describe("after a withdrawal", () => {
 
   test("a product and a store that nothing else uses are gone", async () => {
     expect(await withdrawAndList()).toMatchObject({ results: [], stores: [] });
+  });
+
+  test("a product that an alert watches stays", async () => {
+    await grantPremium(backend.services, backend.user.id);
+    await backend.callOperation(backend.user, "setProductAlert", {
+      productId: backend.product.id,
+      condition: ANY_DROP,
+    });
+
+    expect((await withdrawAndList()).results).toHaveLength(1);
   });
 
   test("a product and a store with another price stay", async () => {

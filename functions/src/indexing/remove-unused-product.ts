@@ -1,8 +1,9 @@
+import { getAlertCollection } from "../alerts/collections";
 import type { FunctionServices } from "../core/services";
 import { prepareProductRemoval } from "../products/remove-product";
-import { getObservationCollection } from "./collections";
+import { getObservationCollection } from "../prices/collections";
 
-/** Takes a product that no observation names out of the catalogue. */
+/** Takes a product that no observation names and no alert watches out of the catalogue. */
 export function removeUnusedProduct(
   services: FunctionServices,
   productId: string,
@@ -15,6 +16,12 @@ export function removeUnusedProduct(
         .limit(1),
     );
     if (!observations.empty) return;
+    const alerts = await transaction.get(
+      getAlertCollection(firestore)
+        .where("productIds", "array-contains", productId)
+        .limit(1),
+    );
+    if (!alerts.empty) return;
     const removal = await prepareProductRemoval(
       services,
       transaction,
