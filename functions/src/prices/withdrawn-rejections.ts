@@ -55,7 +55,7 @@ export async function prepareWithdrawnRejections(
     createHashId("withdrawnRejections", userId),
   );
   const stored = findData(await transaction.get(reference))?.rejections ?? {};
-  const rejections = omit(stored, observations.map(getPriceKey));
+  const rejections: typeof stored = omit(stored, observations.map(getPriceKey));
   for (const observation of withdrawn.filter(isRejected))
     rejections[getPriceKey(observation)] = rejectionSchema.parse(observation);
 
