@@ -102,6 +102,9 @@ export const getShelfPrices: OperationHandler<
     productPrices: product && describeProductPrices(product, prices, today),
     productReferences: selectReferences(prices, today),
     kindReferences: selectReferences(measurePrices, today),
-    kindOffers: listCheapestOffers(kindProducts, today),
+    kindOffers: listCheapestOffers(
+      kindProducts.filter((other) => other.product.id !== product?.id),
+      today,
+    ),
   };
 };

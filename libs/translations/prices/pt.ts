@@ -134,7 +134,7 @@ export const pricesPt: typeof pricesEn = {
     ownBasis:
       "Há poucos preços deste produto em até {{radius}}, então a base é a sua última compra.",
     tooFew:
-      "Há poucos preços em até {{radius}} para dizer. São precisos três dos últimos 30 dias.",
+      "Há poucos preços em até {{radius}} para dizer. São necessários três dos últimos 30 dias.",
     privacy: "O preço que você digita não é publicado.",
     nearby: "Por perto",
   },

@@ -157,16 +157,16 @@ test("restoring an outlier shows it", async () => {
 });
 
 test("the next page continues after a price that was decided meanwhile", async () => {
-  const ids = await Promise.all(
-    range(PAGE_SIZE + 1).map((index) =>
-      publishPrice(backend.services, {
+  const ids = [];
+  for (const index of range(PAGE_SIZE + 1))
+    ids.push(
+      await publishPrice(backend.services, {
         product,
         store,
         unitPriceCents: 2590 + index,
         edited: true,
       }),
-    ),
-  );
+    );
   const { nextCursor } = await listQueue("edited");
   await setHidden(String(nextCursor), true);
 

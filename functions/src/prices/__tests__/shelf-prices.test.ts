@@ -27,6 +27,14 @@ test("a barcode gives its product's prices", async () => {
   });
 });
 
+test("a product is not offered as its own alternative", async () => {
+  await backend.addPrice(2590);
+
+  expect(
+    await getShelfPrices({ type: "product", productId: backend.product.id }),
+  ).toMatchObject({ kindOffers: [] });
+});
+
 test("an unknown barcode gives no product", async () => {
   expect(
     await getShelfPrices({ type: "barcode", barcode: BARCODE }),
