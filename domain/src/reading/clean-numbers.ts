@@ -14,7 +14,7 @@ const SUPERFLUOUS_CHARACTERS = [
 ];
 
 /** A full column touches the next. */
-const LOST_SPACES = [
+const MISSING_SPACES = [
   // Between the description and a weight: `TOMATE0,586 KG`.
   /(?<=[A-Z]{3})(?=\d[.,]\d{3} ?K[G9])/g,
   // Between a short code and the description: `421TOMATE`.
@@ -30,13 +30,13 @@ const IGNORED_FIELDS = [
   new RegExp(`(?<=\\d ?${UNIT})00\\d\\d(?= |X)`, "g"),
   // `#CEST#NCM#`.
   /[#*]+\d[\w. ]{6,10}#\d[\w. ]{7,11}#/g,
-  // The currency sign, column separators, and specks from the rows above and below.
+  // The currency sign, column separators, and noise from the rows above and below.
   /R\$|\bRS(?= ?-?\d)|[=|_]|(?<=\d)'(?=\w)/g,
   // Labels such as `Qtde.:`, `UN:`, `Vl. Unit.:` and `Vl. Total`.
   /\b[QO0][TI]DE?\b[.:]*|\b(?:UN|UNIT|TOTAL|^COD(?:IGO)?)\.?:|\b[VU][LIT1]?R?[. ]+(?:UN[I1]T|T[O0]TAL)\b[.,:]*/g,
 ];
 
-const LOST_SEPARATORS = [
+const MISSING_SEPARATORS = [
   // A weight: `0 272KG`.
   /(?<=(?:^| )0) (?=\d{2,3} ?K[G9])/g,
   // A price: `X4 90`, but not a truncated size before the quantity, as in `6X2 12 CX X`.
@@ -46,14 +46,14 @@ const LOST_SEPARATORS = [
 ];
 
 /** `1.OO0UN` or `1,S9`. */
-const NUMBER_WITH_LOOKALIKES =
+const NUMBER_WITH_LETTERS =
   /(?<![A-WYZ\d.,])[\dOISB]{1,4}[.,][\dOQDUCISBZ]{2,4}?(?=$|[^A-Z\d]|UN|K[G9]|X)/g;
 /** `TUN` or `I X`. */
 const MISREAD_ONE = /(?<=^| )[ILT](?= ?UN\b| X )/g;
 
 /** Repairs the spelling of numbers, and blanks the fields that are neither description nor amounts. */
 export function cleanNumbers(source: RecognizedText): RecognizedText {
-  const { text, probabilities } = LOST_SPACES.reduce(
+  const { text, probabilities } = MISSING_SPACES.reduce(
     insertSpaces,
     SUPERFLUOUS_CHARACTERS.reduce(removeMatches, source),
   );
@@ -63,12 +63,12 @@ export function cleanNumbers(source: RecognizedText): RecognizedText {
       result.replace(pattern, (match) => " ".repeat(match.length)),
     text,
   )
-    .replace(NUMBER_WITH_LOOKALIKES, (match) =>
+    .replace(NUMBER_WITH_LETTERS, (match) =>
       countDigits(match) > 0 ? restoreDigits(match) : match,
     )
     .replace(MISREAD_ONE, "1");
   return {
-    text: LOST_SEPARATORS.reduce(
+    text: MISSING_SEPARATORS.reduce(
       (result, pattern) => result.replace(pattern, ","),
       respelledText,
     ),

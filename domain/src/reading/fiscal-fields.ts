@@ -53,7 +53,7 @@ function listKeyTexts(rows: ClassifiedRow[]): string[] {
       .map(({ text }) => text)
       .join("");
     const characters = (row.text + continuation).replace(/[^A-Z\d]/g, "");
-    // The key can follow a label or a speck that was read as a digit.
+    // The key can follow a label or noise that was read as a digit.
     const firstDigitIndex = Math.max(0, characters.search(/\d{4}/));
     return uniq([0, firstDigitIndex, firstDigitIndex + 1]).flatMap((start) =>
       listKeySpellings(characters.slice(start, start + ACCESS_KEY_LENGTH)),

@@ -8,7 +8,7 @@ import {
   listPlausibleTokens,
   parseCents,
 } from "./number-tokens";
-import { mentionsCancellation } from "./row-kind";
+import { hasCancellationLabel } from "./row-kind";
 
 type Adjustment = { discountCents: number; isCancelled: boolean };
 
@@ -91,7 +91,7 @@ export function resolveAdjustments(
       ),
       isCancelled:
         reversedIndexes.includes(index) ||
-        [...block.rows, ...rows].some(({ text }) => mentionsCancellation(text)),
+        [...block.rows, ...rows].some(({ text }) => hasCancellationLabel(text)),
     };
   });
 }

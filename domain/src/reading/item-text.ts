@@ -27,7 +27,7 @@ const CODE_PATTERNS = [
   /\( ?C[O0]D(?:[I1]G[O0])?\W*(\w+) ?\)?/d,
   // 13 or 14 digits after an item number that was misread, or that counts up on too few items.
   /^\W*\S{1,4} (\d{13,14})(?= [A-Z])/d,
-  // 13 or 14 digits with stray spaces, where the last is not the first of the description.
+  // 13 or 14 digits with extra spaces, where the last is not the first of the description.
   /^\W*((?:\d ?){12,13}\d)(?!\d|[A-Z]{1,2}\b)(?<! \d)/d,
   // A code with a suffix: `1234567.0`.
   /^\W*(\d{5,})[. ]0 /d,

@@ -50,7 +50,7 @@ function isClearSingleAmount({
  * Some layouts print a single unit with only its total. Where another single unit has its quantity
  * and price, a line without either has lost them, and its total may be that of several units.
  */
-function hasLostFactors(
+function hasMissingFactors(
   { assignment }: LineCandidate,
   choices: (LineCandidate | null)[],
 ): boolean {
@@ -72,7 +72,7 @@ export function rateLine(
   sumCheck: SumCheck,
   allChoices: (LineCandidate | null)[],
 ): number {
-  if (hasLostFactors(choice, allChoices)) return 0.5;
+  if (hasMissingFactors(choice, allChoices)) return 0.5;
   if (sumCheck === "agrees") {
     if (choice.isVerified) return CONFIRMED_CONFIDENCE;
     const sameTotalAlternatives = candidates.filter(

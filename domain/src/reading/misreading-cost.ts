@@ -15,8 +15,8 @@ const MAX_SUBSTITUTION_COST = 5;
 const DOUBT_DISCOUNT = 2;
 /** Below 1 because the recogniser is overconfident. */
 const ODDS_WEIGHT = 0.6;
-const LOST_DIGIT_COST = 4.5;
-const LOST_SEPARATOR_COST = 1;
+const MISSING_DIGIT_COST = 4.5;
+const MISSING_SEPARATOR_COST = 1;
 const EXTRA_CHARACTER_COST = 4.5;
 const TRAILING_SYMBOL_COST = 0.7;
 /** The cost of a token that has nothing to do with the value. */
@@ -48,11 +48,11 @@ function computeEditCost(token: NumberToken, expected: string): number {
   if (token.text === expected) return 0;
   if (distance(token.text, expected) > MAX_EDIT_COUNT)
     return UNRELATED_TOKEN_COST;
-  const getLostCost = (character: string) =>
-    character === "," ? LOST_SEPARATOR_COST : LOST_DIGIT_COST;
+  const getMissingCost = (character: string) =>
+    character === "," ? MISSING_SEPARATOR_COST : MISSING_DIGIT_COST;
   let costs = [0];
   for (const character of expected)
-    costs.push((costs.at(-1) ?? 0) + getLostCost(character));
+    costs.push((costs.at(-1) ?? 0) + getMissingCost(character));
   for (const [tokenIndex, actual] of [...token.text].entries()) {
     const previousCosts = costs;
     costs = [(previousCosts[0] ?? 0) + EXTRA_CHARACTER_COST];
@@ -66,7 +66,7 @@ function computeEditCost(token: NumberToken, expected: string): number {
               token.probabilities[tokenIndex],
             ),
           (previousCosts[index + 1] ?? 0) + EXTRA_CHARACTER_COST,
-          (costs[index] ?? 0) + getLostCost(character),
+          (costs[index] ?? 0) + getMissingCost(character),
         ),
       );
     }

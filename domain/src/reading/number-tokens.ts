@@ -33,7 +33,7 @@ const TIMES_SIGN_AFTER = new RegExp(
 /** `2X ARROZ`, at the start of a row. */
 const TIMES_SIGN_BEFORE_DESCRIPTION = /^ ?X [A-Z]{3}/;
 const SIZE_AFTER = /^(?:X\d+(?![\d.,])|(?:K?G|ML|L)\b)/;
-/** Printers add a symbol after the amount, and the paper's edge adds specks. */
+/** Printers add a symbol after the amount, and the paper's edge adds noise. */
 const ROW_END = /^(?!K[G9]|ML|UN|L)[^\d ]{0,2}(?: +\S)? *$/;
 const TIMES_SIGN_BEFORE = new RegExp(
   `(?:^|[ \\d.]|${UNIT})[X*][ -]*(?:${UNIT} +)?$`,

@@ -113,7 +113,7 @@ function listSingleItemRepairs(
 }
 
 /**
- * Lists the items that an alternative repair changes otherwise. A repair without strong evidence absorbs
+ * Lists the items that an alternative repair changes otherwise. A repair without strong evidence can cancel
  * any other misreading, so after it the sum confirms no item that does not multiply as it was read.
  */
 function listUnconfirmedIndexes(

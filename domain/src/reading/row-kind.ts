@@ -113,12 +113,12 @@ const INLINE_DISCOUNT = /^\W*\d.*X ?\d+[.,]\d\d.*DESC/;
 /** A discount that is printed like an item: `001 DESCONTO ARROZ`. */
 const CODED_DISCOUNT = /^[\d\W]+DESC[O0]NT[O0]\b/;
 const TRAILING_AMOUNT = /(R[$S])?\W*\d[\d\W]*.?$/;
-/** `TOTAL` as `foldText` returns it, with one stray character at either end. */
+/** `TOTAL` as `foldText` returns it, with one extra character at either end. */
 const FOLDED_TOTAL_LABEL = /^.?I[OU]IAI.?$/;
 /** 0 and 1 are left out, because letters and column separators are read as them. */
 const NUMBER = /[2-9]\d|\d[2-9]/;
 
-export function mentionsCancellation(text: string): boolean {
+export function hasCancellationLabel(text: string): boolean {
   return CANCELLATION.test(text);
 }
 
@@ -152,7 +152,7 @@ function isTotal({ text, folded }: Row): boolean {
 
 /** The first rule that matches decides. */
 const RULES: [RowKind, (row: Row) => boolean][] = [
-  ["cancellation", ({ text }) => mentionsCancellation(text)],
+  ["cancellation", ({ text }) => hasCancellationLabel(text)],
   [
     "note",
     ({ text, folded }) =>

@@ -127,7 +127,7 @@ export function findStoreFields(issuerRows: ClassifiedRow[]): {
       !addressTexts.includes(text) &&
       (addressStart === -1 || index < addressStart || scoreName(text) >= 2),
   );
-  // Logos and advertisements come first, so the row above the address wins a tie.
+  // Logos and advertisements come first, so the row above the address is preferred in a tie.
   const name = maxBy(
     nameTexts,
     (text) =>

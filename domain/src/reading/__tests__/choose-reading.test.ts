@@ -7,7 +7,7 @@ import type { ReceiptReading } from "../receipt-reading";
 const ACCESS_KEY = "35270111222333000181650010000123451123456798";
 
 /** The first pass has the more confident line, so it is chosen. */
-function chooseAmong(
+function chooseBetweenPasses(
   chosen: Partial<ReceiptReading>,
   other: Partial<ReceiptReading>,
 ) {
@@ -31,19 +31,19 @@ function chooseAmong(
 }
 
 test("another pass's total is taken when the chosen lines add up to it", () => {
-  expect(chooseAmong({ totalCents: null }, { totalCents: 499 })).toMatchObject({
+  expect(chooseBetweenPasses({ totalCents: null }, { totalCents: 499 })).toMatchObject({
     totalCents: 499,
   });
 });
 
 test("another pass's total is ignored when the chosen lines contradict it", () => {
-  expect(chooseAmong({ totalCents: null }, { totalCents: 4990 })).toMatchObject(
+  expect(chooseBetweenPasses({ totalCents: null }, { totalCents: 4990 })).toMatchObject(
     { totalCents: null },
   );
 });
 
 test("another pass's key is taken when it has the chosen CNPJ and month", () => {
-  expect(chooseAmong({}, { accessKey: ACCESS_KEY })).toMatchObject({
+  expect(chooseBetweenPasses({}, { accessKey: ACCESS_KEY })).toMatchObject({
     accessKey: ACCESS_KEY,
   });
 });
@@ -51,7 +51,7 @@ test("another pass's key is taken when it has the chosen CNPJ and month", () => 
 test.each([{ taxId: "12ABC34501DE35" }, { purchaseDate: "2026-12-09" }])(
   "another pass's key is ignored when the chosen reading has %j",
   (fields) => {
-    expect(chooseAmong(fields, { accessKey: ACCESS_KEY })).toMatchObject({
+    expect(chooseBetweenPasses(fields, { accessKey: ACCESS_KEY })).toMatchObject({
       accessKey: null,
     });
   },

@@ -20,7 +20,7 @@ it.each([
   ["leading zeros", "421 ARROZ 0002 UN X 0004,99 000009,98"],
   ["a pack size after the unit", "421 ARROZ 2 UN0001 4,99 9,98"],
   ["a U that was read as 0", "421 ARROZ 20N X 4,99 9,98"],
-  ["specks beside the times sign", "421 ARROZ 2UN.X.4,99 9,98"],
+  ["noise beside the times sign", "421 ARROZ 2UN.X.4,99 9,98"],
   ["misread labels", "421 ARROZ QTDE.: 2 UN: UN V1. UNIT.: 4,99  9,98"],
   ["a hyphen after the code", "421-ARROZ 2 UN 4,99 9,98"],
 ])("reads an item with %s", (_, row) => {

@@ -122,7 +122,7 @@ it("marks a line that does not multiply when no total can decide", () => {
 
 it.each([
   ["a valid GTIN", "07891234567895", "7891234567895"],
-  ["a GTIN with a stray space", "789123456 7895", "7891234567895"],
+  ["a GTIN with an extra space", "789123456 7895", "7891234567895"],
   ["a GTIN with one doubtful digit", "78912[83]4567895", "7891234567895"],
   ["a GTIN with a misread prefix", "7B91234567895", "7891234567895"],
   ["a GTIN with an error that no doubt locates", "7891284567895", null],
