@@ -5,8 +5,6 @@ import { UNIT } from "./units";
 const SUPERFLUOUS_CHARACTERS = [
   // The space in `2, 19` or `2 ,19`.
   /(?<=\d[.,]) (?=\d{2})|(?<=\d) (?=[.,]\d{2})/g,
-  // The second separator in `2.,19`.
-  /(?<=\d[.,])[.,]/g,
   // The point in `1.070,20`.
   /(?<=(?<![\d.,])[1-9]\d{0,2})\.(?=\d{3},\d{2}(?!\d))/g,
   // The zeros after the fourth decimal in `4,990000`, and after the second in a total of `9,9800`.
@@ -17,8 +15,8 @@ const SUPERFLUOUS_CHARACTERS = [
 const MISSING_SPACES = [
   // Between the description and a weight: `TOMATE0,586 KG`.
   /(?<=[A-Z]{3})(?=\d[.,]\d{3} ?K[G9])/g,
-  // Between a short code and the description: `421TOMATE`.
-  /(?<=^(?:\d{1,3} )?\d{3,7})(?=[A-Z]{5})/g,
+  // Between a code and the description: `421TOMATE`.
+  /(?<=^(?:\d{1,3} )?\d{3,})(?=[A-Z]{5})/g,
 ];
 
 const IGNORED_FIELDS = [
@@ -37,8 +35,6 @@ const IGNORED_FIELDS = [
 ];
 
 const MISSING_SEPARATORS = [
-  // A weight: `0 272KG`.
-  /(?<=(?:^| )0) (?=\d{2,3} ?K[G9])/g,
   // A price: `X4 90`, but not a truncated size before the quantity, as in `6X2 12 CX X`.
   /(?<=X ?\d{1,3})[ :](?=\d{2}(?: |$))(?!.* X )(?!\d\d [A-Z]{2} )/g,
   // An amount at the end of the row: `4 74` or `4:74`, but not the size in `TOTAL 12 90G`.

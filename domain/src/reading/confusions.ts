@@ -28,7 +28,6 @@ export function isFrequentConfusion(actual: string, expected: string): boolean {
 const MISREAD_WEIGHT = /^\d*K[96]$/;
 /** A leading digit, unless it is the 1 of a word such as `1TALIANO`. */
 const SIZE_START = /^(?!1[A-Z]{4})[1-9]/;
-const DIGIT_INSIDE_WORD = /^[A-Z]{2,}[568][A-Z]{2,}$/;
 
 /** Replaces each letter that resembles a digit with that digit. */
 export function restoreDigits(text: string): string {
@@ -40,9 +39,7 @@ export function restoreDigits(text: string): string {
 
 function restoreWordLetters(word: string): string {
   if (MISREAD_WEIGHT.test(word)) return word.replace(/.$/, "G");
-  if (SIZE_START.test(word))
-    return word.replace(/(?<=\d)O+(?=\d*(G|ML)$)/, restoreDigits);
-  if (DIGIT_INSIDE_WORD.test(word)) return word.replace(/\d/, foldConfusions);
+  if (SIZE_START.test(word)) return word;
   if (!/[A-Z]/.test(word) || /[2-9]|\d\d/.test(word)) return word;
   return word.replace(/0|1(?=[A-Z]{2})/g, foldConfusions);
 }

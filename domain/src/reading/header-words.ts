@@ -14,17 +14,13 @@ const WORDS_BY_FOLDED_TEXT = new Map(
     .map((word) => [foldText(word), word]),
 );
 const MISREAD_LEGAL_FORM = /[ .]+L[TI][DOU][AR]?\b/;
-/** No state's code starts with N or H. */
-const MISREAD_STATE_CODE = /(?<=[-/,] ?)[NH](?=[AGST]\b(?:$| *[-,\d]))/;
 
-/** Respells the common words of a header row, such as `SUPERNERCADOS`, and a state code such as `NG`. */
+/** Respells the common words of a header row, such as `SUPERNERCADOS`. */
 export function respellHeaderWords(text: string): string {
   return text
     .replace(
       /\b[A-Z][A-Z\d]+\b/g,
       (word) => WORDS_BY_FOLDED_TEXT.get(foldText(word)) ?? word,
     )
-    .replace(/(?<=[AEIOU])[NH](?=[BP][AEIOULR])/g, "M")
-    .replace(MISREAD_LEGAL_FORM, " LTDA")
-    .replace(MISREAD_STATE_CODE, "M");
+    .replace(MISREAD_LEGAL_FORM, " LTDA");
 }

@@ -20,7 +20,7 @@ export type ItemText = {
 
 /** `001 `, `[OO1] ` or `1 `, or the digits joined to the front of a GTIN. */
 const SEQUENCE_NUMBER =
-  /^\W*([\dOUGDILJ]{3}|\d{1,4}|[TIL](?= \d{4}))(?:[^\w,]+|(?=\d{13,14}\b))/;
+  /^\W*([\dODILT]{3}|\d{1,4}|[TIL](?= \d{4}))(?:[^\w,]+|(?=\d{13,14}\b))/;
 /** Tried in order. The first group is the code. */
 const CODE_PATTERNS = [
   // `(Código: 123)`.
@@ -31,14 +31,10 @@ const CODE_PATTERNS = [
   /^\W*((?:\d ?){12,13}\d)(?!\d|[A-Z]{1,2}\b)(?<! \d)/d,
   // A code with a suffix: `1234567.0`.
   /^\W*(\d{5,})[. ]0 /d,
-  // A long code that may be joined to the description.
-  /^\W*((?:\d ?){12}\d|\d{8,})(?![\dA-Z]{0,4}\d)/d,
   // A long code with misread digits, in two parts or in one.
   /^\W*(?=(?:\S*?\d){6})(\S{4,9} \d{5,9}|\S+)(?: |$)/d,
   // A short code: `421`, `AB-12-3`, `7`, or `3O` for 30.
   /^\W*([A-Z]*-?\d[\d-]*\d|\d(?= [A-Z])|\dO)(?: |$|-(?=[A-Z]{3}))/d,
-  // A short code with misread digits: `D014OL`.
-  /^\W*(?=(?:\S*?\d){3})([\dOQDUILSB]{5,})(?= [A-Z])/d,
   // A long code after the description.
   /(?<!\S)(\d{8,14})(?!\S)/d,
 ];
@@ -48,10 +44,6 @@ const ALWAYS_DOUBTFUL_CHARACTERS = /[^A-Z]|[OUVMNH]/g;
 const TAX_CODES = /(?: +(?:[FIN][1I]|T\d\d))+(?: +[AT])? *$/;
 /** `(1234567)`, a second code after the description. */
 const EXTRA_CODES = /\( ?\d{6,} ?\)/g;
-/** The 6 of `5006` or `3956`. */
-const MISREAD_GRAM_SIGN = /(?<= [1-9]\d?[05])6(?= |$)/;
-/** What remains of `1,000UN X` when the quantity was misread. */
-const TRAILING_UNIT = new RegExp(`(?:^| )[\\d.,]* ?${UNIT} ?X *$`);
 /** `1 UN` or `UN`. `1KG` and `1L` are sizes. */
 const TRAILING_QUANTITY = new RegExp(
   ` +(?:1(?:[.,]0+)? ?(?:${COUNT_UNIT})\\b[^A-Z]*|1 ?X|UN) *$`,
@@ -90,8 +82,7 @@ function removeAmounts(
   ].filter((token) => token !== null);
   const parts = rows.map((row, rowIndex) => {
     const rowTokens = tokens.filter((token) => token.rowIndex === rowIndex);
-    if (rowTokens.length === 0)
-      return removeMatches(row, / {2}\d+[.,]\d\d\S?$/g);
+    if (rowTokens.length === 0) return row;
     const part = removeRowAmounts(
       row,
       rowTokens.map((token) => token.start),
@@ -103,7 +94,7 @@ function removeAmounts(
 
 export function parseSequenceNumber(text: string): number | null {
   const digits = SEQUENCE_NUMBER.exec(text)?.[1];
-  return digits ? Number(restoreDigits(digits.replace(/^[GJ]/, "0"))) : null;
+  return digits ? Number(restoreDigits(digits)) : null;
 }
 
 function extractCode(source: RecognizedText): {
@@ -123,16 +114,12 @@ function extractCode(source: RecognizedText): {
 }
 
 function normalizeDescription(text: string, hasQuantity: boolean): string {
-  const description = text
-    .replace(EXTRA_CODES, "")
-    .replace(TAX_CODES, "")
-    .replace(TRAILING_UNIT, "");
+  const description = text.replace(EXTRA_CODES, "").replace(TAX_CODES, "");
   return restoreLetters(
     hasQuantity ? description : description.replace(TRAILING_QUANTITY, ""),
   )
     .replace(/^\W+|[^\w%)]+$/g, "")
     .replace(/[\s_]+/g, " ")
-    .replace(MISREAD_GRAM_SIGN, "G")
     .slice(0, MAX_LINE_TEXT_LENGTH);
 }
 

@@ -7,7 +7,6 @@ import {
   localDateSchema,
   localTimeSchema,
 } from "../primitives";
-import { repairDigits } from "./repair-digits";
 import {
   listCharacterConfidences,
   type RecognizedText,
@@ -24,7 +23,6 @@ type PurchaseTime = {
 type DateCandidate = {
   date: LocalDate;
   time: string | null;
-  dayText: RecognizedText;
   weight: number;
 };
 
@@ -56,9 +54,7 @@ function listDateCandidates(row: RecognizedText): DateCandidate[] {
       ...listCharacterConfidences(removeMatches(dateText, /\D/g)),
     );
     const weight = confidence * (time ? 2 : 1) * (year.length === 4 ? 2 : 1);
-    return date
-      ? [{ date, time, dayText: sliceText(dateText, 0, 2), weight }]
-      : [];
+    return date ? [{ date, time, weight }] : [];
   });
 }
 
@@ -75,24 +71,6 @@ function correctMonth(
     : candidate;
 }
 
-/** A day that has not come yet is misread if the recogniser had an earlier one as its alternative. */
-function correctFutureDay(
-  candidate: DateCandidate,
-  latestDate: LocalDate,
-): DateCandidate {
-  if (candidate.date <= latestDate) return candidate;
-  const formatDate = (day: string) => `${getMonth(candidate.date)}-${day}`;
-  const day = repairDigits(
-    candidate.dayText,
-    (digits) =>
-      localDateSchema.safeParse(formatDate(digits)).success &&
-      formatDate(digits) <= latestDate,
-  );
-  return day
-    ? { ...candidate, date: formatDate(day), weight: candidate.weight / 4 }
-    : candidate;
-}
-
 /** Chooses the date that the rows print most clearly, preferring the key's month and the past. */
 export function findPurchaseTime(
   rows: TextRow[],
@@ -104,10 +82,7 @@ export function findPurchaseTime(
   const candidates = rows
     .flatMap(listDateCandidates)
     .map((candidate) =>
-      correctFutureDay(
-        keyMonth ? correctMonth(candidate, keyMonth) : candidate,
-        latestDate,
-      ),
+      keyMonth ? correctMonth(candidate, keyMonth) : candidate,
     );
   const plausibleCandidates = candidates.filter(
     ({ date }) =>

@@ -1,7 +1,6 @@
 import { sortBy, sumBy, uniq } from "es-toolkit";
 
 import { findCandidateWithTotal, type LineCandidate } from "./line-candidates";
-import { parseCents } from "./number-tokens";
 import type { ParsedItem } from "./parse-items";
 import { listAdjustments, type Totals } from "./totals";
 
@@ -179,17 +178,8 @@ export function reconcileItems(
     ].flat(),
   );
   const [repair, ...alternatives] = sortBy(repairs, ["cost"]);
-  if (!repair || repair.cost > MAX_REPAIR_COST) {
-    const discountCents = sumDiscounts(items, choices);
-    const sumCents = sumLineTotals(choices);
-    const paidCents = totals.paymentToken && parseCents(totals.paymentToken);
-    return {
-      ...unrepaired,
-      isReconciled: listAdjustments(totals, discountCents).some(
-        (adjustment) => paidCents === sumCents + adjustment,
-      ),
-    };
-  }
+  if (!repair || repair.cost > MAX_REPAIR_COST)
+    return { ...unrepaired, isReconciled: false };
   return {
     choices: choices.map(
       (choice, index) => repair.replacements.get(index) ?? choice,

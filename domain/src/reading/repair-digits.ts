@@ -1,7 +1,6 @@
 import { maxBy, sortBy, sumBy } from "es-toolkit";
 
-import { restoreDigits } from "./confusions";
-import type { CharacterProbabilities, RecognizedText } from "./text-row";
+import type { RecognizedText } from "./text-row";
 
 type Spelling = { digits: string; probability: number };
 
@@ -14,25 +13,12 @@ const MIN_POSTERIOR = 0.9;
 /** A repair that is this much less likely than the text as read is a coincidence. */
 const MIN_RELATIVE_PROBABILITY = 0.004;
 
-function getDigitProbability(
-  digit: string,
-  probabilities: CharacterProbabilities,
-): number {
-  return (
-    sumBy(Object.entries(probabilities), ([character, probability]) => {
-      if (character === digit) return probability;
-      if (!/[^\d ]/.test(character)) return 0;
-      // A letter is probably the digit that it resembles, and can be any other.
-      return probability * (restoreDigits(character) === digit ? 0.5 : 0.05);
-    }) + UNLISTED_PROBABILITY
-  );
-}
-
 function listSpellings({ probabilities }: RecognizedText): Spelling[] {
   return probabilities.reduce<Spelling[]>(
     (spellings, alternatives) => {
       const extensions = DIGITS.flatMap((digit) => {
-        const digitProbability = getDigitProbability(digit, alternatives);
+        const digitProbability =
+          (alternatives[digit] ?? 0) + UNLISTED_PROBABILITY;
         return spellings.map(({ digits, probability }) => ({
           digits: digits + digit,
           probability: probability * digitProbability,

@@ -94,10 +94,7 @@ function findAddressStart(texts: string[]): number {
   return streetIndex === -1
     ? texts.findIndex(
         (text, index) =>
-          index > 0 &&
-          STREET_NUMBER.test(text) &&
-          scoreName(text) < 2 &&
-          !/^C?[NMH]P/.test(text),
+          index > 0 && STREET_NUMBER.test(text) && scoreName(text) < 2,
       )
     : streetIndex;
 }

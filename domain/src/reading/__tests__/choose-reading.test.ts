@@ -31,15 +31,17 @@ function chooseBetweenPasses(
 }
 
 test("another pass's total is taken when the chosen lines add up to it", () => {
-  expect(chooseBetweenPasses({ totalCents: null }, { totalCents: 499 })).toMatchObject({
+  expect(
+    chooseBetweenPasses({ totalCents: null }, { totalCents: 499 }),
+  ).toMatchObject({
     totalCents: 499,
   });
 });
 
 test("another pass's total is ignored when the chosen lines contradict it", () => {
-  expect(chooseBetweenPasses({ totalCents: null }, { totalCents: 4990 })).toMatchObject(
-    { totalCents: null },
-  );
+  expect(
+    chooseBetweenPasses({ totalCents: null }, { totalCents: 4990 }),
+  ).toMatchObject({ totalCents: null });
 });
 
 test("another pass's key is taken when it has the chosen CNPJ and month", () => {
@@ -51,7 +53,9 @@ test("another pass's key is taken when it has the chosen CNPJ and month", () => 
 test.each([{ taxId: "12ABC34501DE35" }, { purchaseDate: "2026-12-09" }])(
   "another pass's key is ignored when the chosen reading has %j",
   (fields) => {
-    expect(chooseBetweenPasses(fields, { accessKey: ACCESS_KEY })).toMatchObject({
+    expect(
+      chooseBetweenPasses(fields, { accessKey: ACCESS_KEY }),
+    ).toMatchObject({
       accessKey: null,
     });
   },
