@@ -23,9 +23,9 @@ export function usePhotoSource(): PhotoSource {
   const { gallery, imageProcessor, requestConfirmation } = useServices();
   const getErrorMessage = useErrorMessage();
 
-  function showProblem(message: string, description?: string): void {
+  function showProblem(message: string): void {
     playErrorHaptic();
-    toast.error(message, { description });
+    toast.error(message);
   }
 
   async function confirmBlurryPhotos(
@@ -76,10 +76,10 @@ export function usePhotoSource(): PhotoSource {
       const causes = [
         ...new Set(errors.map(getErrorMessage)),
         ...limitMessages,
-      ].join("\n");
+      ].join(" ");
       const count = uris.length - photos.length;
       if (count > 0 && uris.length === 1) showProblem(causes);
-      else if (count > 0) showProblem(t("photosLeftOut", { count }), causes);
+      else if (count > 0) showProblem(t("photosLeftOut", { count, causes }));
       return confirmBlurryPhotos(photos);
     },
   };

@@ -22,7 +22,7 @@ async function selectSample(app: AppDriver, photo: string): Promise<void> {
 }
 
 const SHUTTER = /^(Tirar foto|Take photo)$/;
-const ADD_PHOTO = /^(Adicionar uma foto|Add a photo)$/;
+const ADD_PHOTO = /^(Adicionar foto|Add a photo)$/;
 const CLOSE = /^(Fechar|Close)$/;
 
 test("scan", async ({ app, page, capture }) => {

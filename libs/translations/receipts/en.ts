@@ -173,7 +173,7 @@ export const receiptsEn = {
     replacesPartMessage: "This one replaces it, so nothing counts twice.",
     missingSectionTitle: "Part of the receipt is missing",
     missingSectionMessage:
-      "Some items are in none of the photos. Photograph them, type them in, or publish the rest.",
+      "Photograph the missing items, or publish only these.",
   },
   doubts: {
     reading: {

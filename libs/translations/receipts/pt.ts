@@ -175,7 +175,7 @@ export const receiptsPt: typeof receiptsEn = {
     replacesPartMessage: "Esta entra no lugar dela, e nada conta duas vezes.",
     missingSectionTitle: "Faltou um pedaço da nota",
     missingSectionMessage:
-      "Alguns itens não aparecem em nenhuma foto. Fotografe, digite ou publique o resto.",
+      "Fotografe os itens que faltam ou publique só estes.",
   },
   doubts: {
     reading: {

@@ -56,8 +56,8 @@ export const scanEn = {
     failedMessage: "Close other apps that use it and try again.",
   },
   barcodeHint: "Point at the barcode",
-  photosLeftOut_one: "One photo was left out",
-  photosLeftOut_other: "{{count}} photos were left out",
+  photosLeftOut_one: "One photo was left out. {{causes}}",
+  photosLeftOut_other: "{{count}} photos were left out. {{causes}}",
   captureFailed: "The photo couldn't be taken. Try again.",
   errors: {
     imageFormatUnsupported:

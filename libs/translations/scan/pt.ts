@@ -4,7 +4,7 @@ export const scanPt: typeof scanEn = {
   myReceipts: "Minhas notas",
   myReceiptsPending: "Minhas notas, pendentes: {{pendingCount}}",
   takePhoto: "Tirar foto",
-  addPhoto: "Adicionar uma foto",
+  addPhoto: "Adicionar foto",
   gallery: "Escolher da galeria",
   captions: { gallery: "Galeria", longReceipt: "Nota longa" },
   torchOn: "Ligar a lanterna",
@@ -59,8 +59,8 @@ export const scanPt: typeof scanEn = {
     failedMessage: "Feche outros apps que usam a câmera e tente de novo.",
   },
   barcodeHint: "Aponte para o código de barras",
-  photosLeftOut_one: "Uma foto ficou de fora",
-  photosLeftOut_other: "{{count}} fotos ficaram de fora",
+  photosLeftOut_one: "Uma foto ficou de fora. {{causes}}",
+  photosLeftOut_other: "{{count}} fotos ficaram de fora. {{causes}}",
   captureFailed: "Não deu para tirar a foto. Tente de novo.",
   errors: {
     imageFormatUnsupported:
