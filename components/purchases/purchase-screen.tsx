@@ -119,7 +119,8 @@ export function PurchaseScreen(): ReactNode {
   const history = usePurchaseHistory().productsByKey.get(key);
   return (
     <ListScreen
-      title={history?.product.canonicalName ?? t("title")}
+      title={history?.product.canonicalName}
+hero={history && <Text role="heading" variant="heading">{history.product.canonicalName}</Text>}
       remote={remote}
       listHeader={history && <SummaryCard history={history} />}
       sections={[

@@ -1,3 +1,4 @@
+import { retry } from "es-toolkit";
 import { randomUUID } from "node:crypto";
 
 import type { User } from "@notinha/domain/accounts/user";
@@ -69,7 +70,8 @@ export async function addReadyReceipt(
     { status: "processing" },
     photographedPurchase,
   );
-  await saveReading(services, receipt, reading);
+  // As its job would: other tests in the same project can hold the emulator's locks for too long.
+  await retry(() => saveReading(services, receipt, reading), { retries: 2 });
   return receipt.id;
 }
 

@@ -15,18 +15,19 @@ export function writeIndexingJob(
   return addJob(services, transaction, getIndexingJobCollection, task);
 }
 
-/** `previousObservations` are the versions from before a correction, a merge or a deletion. */
+/** `previousObservations` are the versions from before a correction, a merge or a deletion. `receiptId` names a receipt whose owner awaits the job. */
 export function writeObservationJob(
   services: FunctionServices,
   transaction: Transaction,
   observations: Observation[],
   previousObservations: Observation[] = [],
+  receiptId: string | null = null,
 ): string {
   const allVersions = [...observations, ...previousObservations];
   return writeIndexingJob(services, transaction, {
     type: "observations",
     observationIds: uniq(allVersions.map(({ id }) => id)),
-    receiptId: allVersions[0]?.receiptId ?? null,
+    receiptId,
     previousKeys: previousObservations.map(
       ({ productId, storeId, observedAt }) => ({
         productId,
