@@ -120,7 +120,13 @@ export function PurchaseScreen(): ReactNode {
   return (
     <ListScreen
       title={history?.product.canonicalName}
-hero={history && <Text role="heading" variant="heading">{history.product.canonicalName}</Text>}
+      hero={
+        history && (
+          <Text role="heading" variant="heading">
+            {history.product.canonicalName}
+          </Text>
+        )
+      }
       remote={remote}
       listHeader={history && <SummaryCard history={history} />}
       sections={[

@@ -1,3 +1,4 @@
+import { getProductNameProposalCollection } from "@notinha/functions/products/collections";
 import assert from "node:assert";
 import { randomUUID } from "node:crypto";
 
@@ -177,6 +178,15 @@ export async function addActiveAccount(backend: TestBackend) {
   const product = await addProduct(services, {
     canonicalName: "Arroz Agulhinha Vale 5 kg",
   });
+  await getProductNameProposalCollection(services.firestore)
+    .doc("proposal")
+    .set({
+      id: "proposal",
+      productId: product.id,
+      userId: user.id,
+      name: "Arroz da Fazenda 5 kg",
+      createdAt: services.clock.getTime(),
+    });
   const passkeyId = await addCredentials(backend, user);
   const purchaseToken = await addSubscription(backend, user);
 

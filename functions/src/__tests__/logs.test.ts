@@ -120,5 +120,7 @@ test("a missing photo is logged without its path", async () => {
   // The platform logs what a trigger throws.
   const reading = runReadingJobs(backend.services, async () => buildReading());
 
-  await expect(reading).rejects.toMatchObject({ message: expect.not.stringMatching(`user-ana|${receiptId}`) });
+  await expect(reading).rejects.toMatchObject({
+    message: expect.not.stringMatching(`user-ana|${receiptId}`),
+  });
 });

@@ -104,7 +104,13 @@ export async function prepareReceiptObservations(
       for (const observation of changed)
         transaction.set(collection.doc(observation.id), observation);
       if (changed.length > 0 || obsolete.length > 0)
-        writeObservationJob(services, transaction, changed, obsolete, receiptId);
+        writeObservationJob(
+          services,
+          transaction,
+          changed,
+          obsolete,
+          receiptId,
+        );
     },
   };
 }

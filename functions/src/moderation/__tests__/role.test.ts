@@ -9,7 +9,8 @@ import { setModeratorRole } from "../role";
 
 const backend = setUpTestBackend();
 
-const { reportName, reportPrice, ...moderatorOperations } = moderationOperations;
+const { reportName, reportPrice, ...moderatorOperations } =
+  moderationOperations;
 
 test.each(Object.keys(moderatorOperations) as OperationName[])(
   "%s is refused for a user without the role",
