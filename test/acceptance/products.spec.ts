@@ -54,7 +54,9 @@ test("feature: loose goods from two stores are one product, without a question",
     .click();
 
   await expect(getRow(page, /Atacado Sul.*12\.98/)).toBeVisible();
-  await expect(getRow(page, /Mercado Boa Vista.*9\.98/)).toBeVisible();
+  await expect(
+    getRow(page, /Mercado Boa Vista.*9\.98.*Cheapest/),
+  ).toBeVisible();
 });
 
 test("Search lists the named kind before what is made of it", async ({
