@@ -15,7 +15,7 @@ export function usePriceCaption(
   prices: LowestPrices,
 ): (item: ListItem) => PriceCaption {
   const { t } = useTranslation("lists");
-  const { formatUnitPrice } = useFormat();
+  const { formatPricePerMeasure, formatUnitPrice } = useFormat();
   const getPaidPrice = usePaidPrice();
   const isPriceDrop = usePriceDropCheck();
 
@@ -28,12 +28,18 @@ export function usePriceCaption(
         price: formatUnitPrice(offer.unitPriceCents, subject.unit),
       });
     if (!estimate) return estimate === null ? t("noPrice") : "";
-    const { cents, unit } = (subject.type === "anyBrand" &&
-      estimate.measurePrice) || {
+    const measurePrice =
+      subject.type === "anyBrand" ? estimate.measurePrice : null;
+    const { cents, unit } = measurePrice ?? {
       cents: estimate.typicalCents / qty,
       unit: subject.unit,
     };
-    return t("aboutPrice", { price: formatUnitPrice(cents, unit) });
+    // The price of one egg or roll would read as that of the pack.
+    const price =
+      measurePrice?.unit === "un"
+        ? formatPricePerMeasure(cents, { amount: 1, unit: "un" })
+        : formatUnitPrice(cents, unit);
+    return t("aboutPrice", { price });
   }
 
   return (item) => {
