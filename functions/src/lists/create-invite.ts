@@ -70,15 +70,7 @@ export const createInvite: OperationHandler<
   // A retry delivers again, because the first attempt may have failed after the write.
   if (!recipient) return {};
   const recipientId = await findVerifiedUserId(auth, recipient.email);
-  if (!recipientId) {
-    const link = { listId, code };
-    await sendInviteMail(services, {
-      email: recipient.email,
-      inviter: user,
-      listName: list.name,
-      link,
-    });
-  } else if (!isListMember(list, recipientId)) {
+  if (recipientId && !isListMember(list, recipientId)) {
     await sendNotification(services, {
       id: inviteReference.id,
       userId: recipientId,
@@ -89,5 +81,12 @@ export const createInvite: OperationHandler<
       listName: list.name,
     });
   }
+  // An account gets the mail too, or else a failing mail server would reveal which addresses have one.
+  await sendInviteMail(services, {
+    email: recipient.email,
+    inviter: user,
+    listName: list.name,
+    link: { listId, code },
+  });
   return {};
 };

@@ -191,3 +191,14 @@ describe("an invite to an address without an account", () => {
     expect(await readStoredInvites()).not.toContain(EMAIL);
   });
 });
+
+test("a failing mail server gives an address with an account the same error", async () => {
+  const { id } = await backend.addUser();
+  jest
+    .spyOn(backend.services.mailSender, "sendMail")
+    .mockRejectedValueOnce(new Error("SMTP timeout"));
+
+  await expect(
+    createInviteLink(backend, await addListOwner(backend), `${id}@example.com`),
+  ).rejects.toMatchObject({ code: "inviteDeliveryFailed" });
+});
