@@ -17,8 +17,8 @@ import {
 import { decodeKindCell, getProductFamily } from "./kind-cells";
 import { readKindCells } from "./kind-prices";
 
-/** Leaves 10 of an operation's 40 reads for the profile, the catalogue and the store cells. */
-const MAX_PRICE_READ_COUNT = 30;
+/** Leaves 14 of an operation's 40 reads for the profile, the catalogue and the store cells. */
+const MAX_PRICE_READ_COUNT = 26;
 
 /** Products of one family share their documents. A product without a kind has its own. */
 function getDocumentKey(product: ProductSummary): string {

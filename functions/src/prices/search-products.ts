@@ -45,11 +45,16 @@ export const searchProducts: OperationHandler<
     listOffers(candidates),
     ({ product }) => product.kind,
   ).flatMap((group) => sortOffers(group, today));
+  const ranking = rankKindOffers(
+    listOffers(kindProducts),
+    kindQuery?.size ?? null,
+    today,
+  );
   return {
     results: results.slice(0, MAX_RESULT_COUNT),
-    kindOffers: kindQuery && {
-      kind: kindQuery.kind,
-      offers: rankKindOffers(listOffers(kindProducts), kindQuery.size, today),
-    },
+    kindOffers:
+      kindQuery && ranking.length > 0
+        ? { kind: kindQuery.kind, offers: ranking }
+        : null,
   };
 };
