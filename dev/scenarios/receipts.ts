@@ -157,7 +157,7 @@ export const receiptScenarios = {
   rareProductReceipt: {
     title: "Review: one product that no other receipt has",
     async run(services, user) {
-      const items = createItems([["GELEIA DE JABUTICABA 320G", 1890]]);
+      const items = createItems([["GELEIA DE MORANGO BOSQUEIRA 320G", 1890]]);
       const purchase = createOwnPurchase(services, user, items);
       const receiptId = await addReadyReceipt(
         services,

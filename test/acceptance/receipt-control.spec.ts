@@ -58,7 +58,7 @@ test("feature: withdraw a receipt, with its prices, its product and its store", 
 
   await deleteReceipt(page);
 
-  await expectNoPublicTrace(neighbor, "jabuticaba");
+  await expectNoPublicTrace(neighbor, "bosqueira");
   await expectNoPublicTrace(neighbor, "Boa Vista");
   await app.navigate("/receipts?tab=published");
   await expect(page.getByText("No receipts published yet")).toBeVisible();
