@@ -69,14 +69,14 @@ export function expectNoPublicTrace(
   word: string,
 ): Promise<void> {
   const area = areaSchema.parse(getUserArea(user));
-  return expect
-    .poll(async () =>
-      JSON.stringify([
-        await listNearbyPrices(user),
-        await callOperation(user, "searchProducts", { query: word, area }),
-      ]),
-    )
-    .not.toMatch(new RegExp(word, "i"));
+  // `toPass` also retries when a store leaves the map between two of the calls.
+  return expect(async () => {
+    const responses = [
+      await listNearbyPrices(user),
+      await callOperation(user, "searchProducts", { query: word, area }),
+    ];
+    expect(JSON.stringify(responses)).not.toMatch(new RegExp(word, "i"));
+  }).toPass({ timeout: milliseconds({ seconds: 30 }) });
 }
 
 /** A trigger indexes the prices after publication, and a screen that opens earlier caches their absence. */
