@@ -114,5 +114,5 @@ test("the locked comparison shows the saving and not the store", async ({
   await expect(
     page.getByText(/^One store should cost ≈\sR\$\s\d+/),
   ).toBeVisible();
-  await expect(page.getByText(/Campos Gerais/)).toBeHidden();
+  await expect(page.getByText("Likely to cost least")).toBeHidden();
 });
