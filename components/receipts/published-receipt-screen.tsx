@@ -45,6 +45,7 @@ function PublishedLineRow({
 }): ReactNode {
   const { t } = useTranslation("receipts");
   const router = useRouter();
+  const isNarrow = useIsLayoutNarrow();
   const { productId, productName } = line;
   const openLineSheet = (): void =>
     router.push(`/receipt-line?receiptId=${receiptId}&lineId=${line.id}`);
@@ -58,7 +59,11 @@ function PublishedLineRow({
           isPrivate={!line.shared}
         />
       }
-      leading={<ProductIcon name={line.productName} category={line.category} />}
+      leading={
+        !isNarrow && (
+          <ProductIcon name={line.productName} category={line.category} />
+        )
+      }
       trailing={<Price size="sm" cents={getPaidCents(line)} />}
       trailingControl={
         <IconButton
