@@ -197,10 +197,17 @@ test("an item is removed by a swipe", async ({ app, page }) => {
   await expect(page.getByRole("checkbox")).toHaveCount(3);
   const { y, height } = await page.getByRole("checkbox").first().boundingBox();
 
-  await page.mouse.move(330, y + height / 2);
-  await page.mouse.down();
-  await page.mouse.move(100, y + height / 2, { steps: 10 });
-  await page.mouse.up();
+  // A touch, because a browser ends a mouse drag with a click.
+  const session = await page.context().newCDPSession(page);
+  for (const x of [330, 280, 230, 180, 130])
+    await session.send("Input.dispatchTouchEvent", {
+      type: x === 330 ? "touchStart" : "touchMove",
+      touchPoints: [{ x, y: y + height / 2 }],
+    });
+  await session.send("Input.dispatchTouchEvent", {
+    type: "touchEnd",
+    touchPoints: [],
+  });
 
   await expect(page.getByRole("checkbox")).toHaveCount(2);
 });

@@ -150,8 +150,9 @@ test("a subscriber who reaches the goal is told that the subscription still char
 }) => {
   const user = await createIsolatedUser({ language: "en" });
   await runScenario("premiumWithAlerts", user);
+  const { path } = await runScenario("secondReceipt", user);
   await runScenario("oneReceiptBeforeReward", user);
-  await app.signIn(user, (await runScenario("secondReceipt", user)).path);
+  await app.signIn(user, path);
 
   await pressButton(page, /^Publish/);
 
