@@ -31,6 +31,9 @@ const TRADE_WORDS = defineKeywords(
 const LEGAL_FORM = /\b(L[TI][DO][AR]|S[./] ?A|EIRELI|EPP|ME|CIA|COMPANHIA)\b/;
 const STREET_TYPE =
   /(?:^|[,-] )\W*(RU[A8]|R|A[VUY]|A.ENIDA|ROD|RODOVIA|[EI]ST|ESTR|ESTRADA|TV|TRAV|TRAVESSA|PRACA|PCA|AL|ALAMEDA|LARGO|QUADRA|QD|SITIO|BR)[ .:]/;
+/** Brasília's addresses have a sector and a block instead of a street: `SHIN QI 2`, `CLS 405` or `QNM 18`. */
+const FEDERAL_DISTRICT_BLOCK =
+  /^(?:S[A-Z]{2,4} Q[A-Z]{0,5}|S[QH][A-Z]{1,3}|S?C[LR]{1,2}[NS]W?|E?Q[NSIE][A-Z]?)\W{1,2}\d/;
 const STATE_AT_END =
   /[-,/] ?(?:A[CLMP]|BA|CE|DF|ES|GO|M[AGST]|P[ABEIR]|R[JNORS]|S[CEP]|TO)$/;
 const POSTAL_CODE = /\d\d\.?\d{3}-?\d{3}/;
@@ -40,10 +43,11 @@ const OTHER_FIELDS = [
   /(C?[NMH]P ?J?\W*)?\w\w[. ]+\w{3}[. ]+\w{3} ?[/7.] ?\w{3} ?\w ?- ?\w\w|C[NMH]P ?J\W*[\d\W]*/g,
   /(\b[I1TL]\.? ?[EFM]\b|\bE(?=:)|INSC\w*\.?( EST\w*)?)[.: ]*(\d[\d. /-]{5,}|ISENTO)/g,
   /\b(TEL\w*|F[O0]NE)\b.*|\(\d\d ?\) ?\d{4,5}-?\d{4}/g,
+  /\S*\d{9,}\S*/g,
   /^\W*E[NMH]D(EREC[O0])? ?[.:]+|_/g,
 ];
 const TRANSACTION_FIELD =
-  /\d\d\/\d\d\/\d\d|\d\d:\d\d|\b(C[O0]{2}|PD[VU]|CAIXA|OPERADOR)\b|E.[TI]RA[TI][O0] N|L[O0]JA[^\w ]|WWW\.|HTTP/;
+  /\d\d\/\d\d\/\d\d|\d\d:\d\d|\b(C[O0]{2}|P[DO0][VU]|CAIXA|OPERADOR)\b|E.[TI]RA[TI][O0] N|L[O0]JA[^\w ]|WWW\.|HTTP/;
 
 /** Returns the header rows that are about the issuer: those before the title, the buyer and the items. */
 export function selectIssuerRows(headerRows: ClassifiedRow[]): ClassifiedRow[] {
@@ -89,7 +93,9 @@ function scoreName(text: string): number {
 
 function findAddressStart(texts: string[]): number {
   const streetIndex = texts.findIndex(
-    (text) => STREET_TYPE.test(text) && !LEGAL_FORM.test(text),
+    (text) =>
+      (STREET_TYPE.test(text) || FEDERAL_DISTRICT_BLOCK.test(text)) &&
+      !LEGAL_FORM.test(text),
   );
   return streetIndex === -1
     ? texts.findIndex(
@@ -99,13 +105,21 @@ function findAddressStart(texts: string[]): number {
     : streetIndex;
 }
 
+/** Returns the row that ends with the city and its state, which can be printed above the street or without one. */
+function findLocality(texts: string[]): string | undefined {
+  return texts.find(
+    (text, index) =>
+      index > 0 && STATE_AT_END.test(text) && scoreName(text) < 2,
+  );
+}
+
 export function findStoreFields(issuerRows: ClassifiedRow[]): {
   storeName: string | null;
   address: string | null;
 } {
   const texts = listIssuerTexts(issuerRows);
   const addressStart = findAddressStart(texts);
-  const addressTexts =
+  const streetTexts =
     addressStart === -1
       ? []
       : takeWhile(
@@ -118,6 +132,9 @@ export function findStoreFields(issuerRows: ClassifiedRow[]): {
               scoreName(text) < 2 &&
               countDigits(text) <= MAX_LOCALITY_DIGIT_COUNT),
         );
+  const addressTexts = streetTexts.some((text) => STATE_AT_END.test(text))
+    ? streetTexts
+    : compact([...streetTexts, findLocality(texts)]);
   const nameTexts = texts.filter(
     (text, index) =>
       /[A-Z]{4}/.test(text) &&

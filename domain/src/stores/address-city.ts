@@ -49,28 +49,38 @@ function listEndings(text: string): Ending[] {
     });
 }
 
+/** Returns a pattern for the names that `ending` abbreviates, as "S J Campos" does, or null when it has no initial. */
+function createInitialsPattern({ name, hasSeparator }: Ending): RegExp | null {
+  if (hasSeparator || !/\b[a-z] /.test(name)) return null;
+  const source = name
+    .replace(/\b[a-z](?= )/g, "$&[a-z]*")
+    .replaceAll(" ", " (?:d[aeo]s? )?");
+  return new RegExp(`^${source}$`);
+}
+
 /** Returns the cities that may end `text`, the most likely first. */
 function listEndingCities(text: string, stateId: string | null): CitySplit[] {
   const maxErrorRate = stateId ? MAX_ERROR_RATE_IN_STATE : MAX_ERROR_RATE;
   const cities = listIndexedCities().filter(({ city }) =>
     city.id.startsWith(stateId ?? ""),
   );
-  const matches = listEndings(text).flatMap(
-    ({ name, remainder, hasSeparator }) =>
-      cities.flatMap(({ city, normalizedName }) => {
-        const { length } = normalizedName;
-        const maxErrorCount = Math.floor((length - 1) * maxErrorRate);
-        if (Math.abs(name.length - length) > maxErrorCount) return [];
-        const errorCount = distance(name, normalizedName);
-        if (errorCount > maxErrorCount) return [];
-        // "Vila Nova - Campinas" is not a misread "Nova Campina".
-        const isDoubtful = hasSeparator && errorCount > 0;
-        const score = isDoubtful
-          ? -errorCount
-          : length - ERROR_COST * errorCount;
-        return { city, remainder, score };
-      }),
-  );
+  const matches = listEndings(text).flatMap((ending) => {
+    const { name, remainder, hasSeparator } = ending;
+    const initialsPattern = stateId ? createInitialsPattern(ending) : null;
+    return cities.flatMap(({ city, normalizedName }) => {
+      if (initialsPattern?.test(normalizedName))
+        return { city, remainder, score: name.length };
+      const { length } = normalizedName;
+      const maxErrorCount = Math.floor((length - 1) * maxErrorRate);
+      if (Math.abs(name.length - length) > maxErrorCount) return [];
+      const errorCount = distance(name, normalizedName);
+      if (errorCount > maxErrorCount) return [];
+      // "Vila Nova - Campinas" is not a misread "Nova Campina".
+      const isDoubtful = hasSeparator && errorCount > 0;
+      const score = isDoubtful ? -errorCount : length - ERROR_COST * errorCount;
+      return { city, remainder, score };
+    });
+  });
   const bestScore = maxBy(matches, ({ score }) => score)?.score;
   return matches.filter(({ score }) => score === bestScore);
 }

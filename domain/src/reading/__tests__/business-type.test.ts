@@ -23,6 +23,7 @@ test.each([
   ["DROGARIA PRADO LTDA", "pharmacy"],
   ["PRADOFARMA LTDA", "pharmacy"],
   ["LANCHONETE PRADO LTDA", "foodService"],
+  ["PETISCARIA DO PRADO", "foodService"],
   ["AUTO POSTO PRADO LTDA", "fuel"],
   ["PRADO CALCADOS LTDA", "other"],
 ])("classifies the issuer %s by its trade", (name, expected) => {

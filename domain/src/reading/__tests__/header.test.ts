@@ -58,6 +58,25 @@ describe("the store", () => {
     expect(reading.address).toBe("AV. BRASIL, 10 - CENTRO, MARINGA - PR");
   });
 
+  it.each([
+    [
+      ["CENTRO, MARINGA - PR", "AV. BRASIL, 10"],
+      "AV. BRASIL, 10, CENTRO, MARINGA - PR",
+    ],
+    [["CLS 405 BLOCO B", "BRASILIA - DF"], "CLS 405 BLOCO B, BRASILIA - DF"],
+    [["SHIN QI 2 LOTE A", "BRASILIA - DF"], "SHIN QI 2 LOTE A, BRASILIA - DF"],
+    [["AV. BRASIL, 10, MARINGA", "IR19012345678"], "AV. BRASIL, 10, MARINGA"],
+  ])("with the rows %j has the address %s", (rows, address) => {
+    expect(readWithRows(["MERCADO SOL", ...rows])).toMatchObject({
+      storeName: "MERCADO SOL",
+      address,
+    });
+  });
+
+  it("does not take a misread checkout number for its address", () => {
+    expect(readWithRows(["MERCADO SOL", "VENDA POV 012"]).address).toBeNull();
+  });
+
   it("has its common words respelled", () => {
     expect(
       readWithRows([

@@ -69,6 +69,18 @@ test.each([
   });
 });
 
+test.each([
+  ["RUA UM, 8 - CENTRO - S. J. DOS CAMPOS - SP", "São José dos Campos"],
+  ["RUA UM, 8 - CENTRO - S B CAMPO/SP", "São Bernardo do Campo"],
+  ["RUA UM, 8 - CENTRO - B. HORIZONTE - MG", "Belo Horizonte"],
+  ["RUA UM, 8 - CENTRO - S. J. PINHAIS - PR", "São José dos Pinhais"],
+])("expands the initials of the city in %s", (printedAddress, name) => {
+  expect(readPrintedAddress(printedAddress, HINTS)).toMatchObject({
+    address: "Rua Um, 8 - Centro",
+    city: { name },
+  });
+});
+
 test("any text gives a valid address", () => {
   fc.assert(
     fc.property(fc.string({ unit: "grapheme", maxLength: 400 }), (text) => {
