@@ -93,6 +93,7 @@ function startsNewItem(
   row: ClassifiedRow,
   followingRows: ClassifiedRow[],
   { rows }: ItemBlock,
+  areAmountsLast: boolean,
 ): boolean {
   const isPriced = rows.some(({ hasAmount }) => hasAmount);
   const isCoded = rows.some(({ startsWithCode }) => startsWithCode);
@@ -104,7 +105,9 @@ function startsNewItem(
   if (!isPriced) return false;
   if (!row.hasAmount)
     return (
-      row.hasDescription && isDescribed && leadsToBareAmounts(followingRows)
+      row.hasDescription &&
+      (isDescribed || areAmountsLast) &&
+      leadsToBareAmounts(followingRows)
     );
   if (row.hasDescription)
     return isDescribed && (!row.hasUnitPrice || hasUnitPrice || !isCoded);
@@ -117,6 +120,9 @@ function startsNewItem(
 
 export function groupItemRows(itemRows: ClassifiedRow[]): ItemBlock[] {
   const rows = itemRows.filter((row) => isAdjustment(row) || isItemText(row));
+  // The last item shows the layout, since the first can be cut off by the photo's edge.
+  const areAmountsLast =
+    rows.findLast((row) => !isAdjustment(row))?.hasAmount ?? false;
   const blocks: ItemBlock[] = [];
   for (const [index, row] of rows.entries()) {
     const block = blocks.at(-1);
@@ -125,7 +131,7 @@ export function groupItemRows(itemRows: ClassifiedRow[]): ItemBlock[] {
       index + 1 + MAX_DESCRIPTION_ROW_COUNT,
     );
     if (isAdjustment(row)) block?.adjustmentRows.push(row);
-    else if (!block || startsNewItem(row, followingRows, block))
+    else if (!block || startsNewItem(row, followingRows, block, areAmountsLast))
       blocks.push({ rows: [row], adjustmentRows: [] });
     // Whatever follows an adjustment without starting an item explains the adjustment.
     else if (

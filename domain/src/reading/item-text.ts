@@ -29,6 +29,8 @@ const CODE_PATTERNS = [
   /^\W*\S{1,4} (\d{13,14})(?= [A-Z])/d,
   // 13 or 14 digits with extra spaces, where the last is not the first of the description.
   /^\W*((?:\d ?){12,13}\d)(?!\d|[A-Z]{1,2}\b)(?<! \d)/d,
+  // A shorter code after such an item number.
+  /^\W*(?=\S*\d)\S{1,3} (\d{5,12})(?= [A-Z])/d,
   // A code with a suffix: `1234567.0`.
   /^\W*(\d{5,})[. ]0 /d,
   // A long code with misread digits, in two parts or in one.
@@ -44,6 +46,8 @@ const ALWAYS_DOUBTFUL_CHARACTERS = /[^A-Z]|[OUVMNH]/g;
 const TAX_CODES = /(?: +(?:[FIN][1I]|T\d\d))+(?: +[AT])? *$/;
 /** `(1234567)`, a second code after the description. */
 const EXTRA_CODES = /\( ?\d{6,} ?\)/g;
+/** Printers flag an item with `*&`, whose asterisk is read as X. */
+const LEADING_SYMBOLS = /^\W*(?:X&\W*)?/;
 /** `1 UN` or `UN`. `1KG` and `1L` are sizes. */
 const TRAILING_QUANTITY = new RegExp(
   ` +(?:1(?:[.,]0+)? ?(?:${COUNT_UNIT})\\b[^A-Z]*|1 ?X|UN) *$`,
@@ -118,7 +122,8 @@ function normalizeDescription(text: string, hasQuantity: boolean): string {
   return restoreLetters(
     hasQuantity ? description : description.replace(TRAILING_QUANTITY, ""),
   )
-    .replace(/^\W+|[^\w%)]+$/g, "")
+    .replace(LEADING_SYMBOLS, "")
+    .replace(/[^\w%)]+$/, "")
     .replace(/[\s_]+/g, " ")
     .slice(0, MAX_LINE_TEXT_LENGTH);
 }

@@ -107,6 +107,8 @@ const SAVINGS_NOTE = /\bECONOMIA\b|^\W*DE\b.*\d.*\bPOR\b(?!.*DESC)/;
 /** A row about an item's taxes: `NCM: 10063021` or `IBS 0,01 CBS 0,09`. */
 const TAX_NOTE =
   /^\W*(?:NC[MNH]|CF[O0]P|CEST|IBS|CBS|IC[MNH]S|[UV]A?L\w*\W+TRIB)\b/;
+/** The law that requires the tax estimate, whose citation can wrap onto the row of the amount. */
+const TAX_LAW = /\b12[.,]?741 ?\//;
 const SHORT_DISCOUNT_LABEL = /^\W*DE?SC(?:T[O0])?\b/;
 /** `2 UN X 4,99 DESCONTO 1,00 8,98` is the row of an item's amounts. */
 const INLINE_DISCOUNT = /^\W*\d.*X ?\d+[.,]\d\d.*DESC/;
@@ -156,7 +158,10 @@ const RULES: [RowKind, (row: Row) => boolean][] = [
   [
     "note",
     ({ text, folded }) =>
-      NOTES.isFoundIn(folded) || SAVINGS_NOTE.test(text) || TAX_NOTE.test(text),
+      NOTES.isFoundIn(folded) ||
+      SAVINGS_NOTE.test(text) ||
+      TAX_NOTE.test(text) ||
+      TAX_LAW.test(text),
   ],
   [
     "itemCount",

@@ -99,3 +99,36 @@ it("marks single amounts that give one barcode two prices", () => {
     Math.max(...reading.lines.map((line) => line.confidence)),
   ).toBeLessThan(MIN_READING_CONFIDENCE);
 });
+
+it.each(["00]", "V02", "47"])(
+  "finds a short code after the item number %s",
+  (itemNumber) => {
+    const reading = readBody([
+      `${itemNumber}  5512340 COUVE 1 UN X 3,50  3,50`,
+      "TOTAL  3,50",
+    ]);
+    expect(reading.lines).toMatchObject([
+      { code: "5512340", rawText: "COUVE" },
+    ]);
+  },
+);
+
+it.each([
+  ["X& BROA DE MILHO", "BROA DE MILHO"],
+  ["X SALADA", "X SALADA"],
+])("reads the description %s as %s", (printedText, rawText) => {
+  const reading = readBody([
+    `421 ${printedText} 1 UN X 9,00  9,00`,
+    "TOTAL  9,00",
+  ]);
+  expect(reading.lines).toMatchObject([{ rawText }]);
+});
+
+it("ignores a tax estimate that wraps above the totals", () => {
+  const reading = readBody([
+    "421 ARROZ 2 UN X 4,99  9,98",
+    "TRIBUTOS APROXIMADOS CONFORME A LEI",
+    "FEDERAL 12.741/12 R$ 1,80",
+  ]);
+  expect(reading.lines).toMatchObject([{ rawText: "ARROZ" }]);
+});

@@ -304,3 +304,16 @@ it("ignores an item that the footer repeats", () => {
   ]);
   expect(reading.lines).toHaveLength(1);
 });
+
+it("does not give the amounts of an item without a description to the next item", () => {
+  const reading = readBody([
+    "2 UN X 4,99  9,98",
+    "17 TOMATE",
+    "0,586 KG X 6,99  4,10",
+    "TOTAL  14,08",
+  ]);
+  expect(reading.lines).toMatchObject([
+    { rawText: "", lineTotalCents: 998 },
+    { rawText: "TOMATE", lineTotalCents: 410 },
+  ]);
+});
