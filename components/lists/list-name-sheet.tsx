@@ -42,7 +42,7 @@ type NameFormProps = {
 };
 
 function NameForm({
-  form: { control, handleSubmit, setValue },
+  form: { control, handleSubmit },
   title,
   submitLabel,
   onSubmit,
@@ -75,7 +75,7 @@ function NameForm({
             key={name}
             variant="surface"
             label={name}
-            onPress={() => setValue("name", name, { shouldValidate: true })}
+            onPress={() => onSubmit({ name })}
           />
         ))}
       </ChipRow>

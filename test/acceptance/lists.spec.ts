@@ -211,3 +211,13 @@ test("an item is removed by a swipe", async ({ app, page }) => {
 
   await expect(page.getByRole("checkbox")).toHaveCount(2);
 });
+
+test("a suggested name creates the list in one tap", async ({ app, page }) => {
+  await app.signIn(await createUser(), "/lists");
+  await pressButton(page, "Create list");
+
+  await pressButton(page, "Barbecue");
+
+  await expect(page.getByRole("heading", { name: "Barbecue" })).toBeVisible();
+  await expect(page.getByRole("searchbox", { name: "Add item" })).toBeVisible();
+});

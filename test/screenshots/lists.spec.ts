@@ -33,10 +33,9 @@ test("the first list", async ({ app, page, capture }) => {
   await capture("lists-empty");
 
   await pressLastButton(page, /Criar lista|Create list/);
-  await pressLastButton(page, /Churrasco|Barbecue/);
   await capture("list-name");
 
-  await pressLastButton(page, /Criar lista|Create list/);
+  await pressLastButton(page, /Churrasco|Barbecue/);
   await waitForText(page, /O que falta em casa\?|missing at home\?/);
   await capture("list-empty");
 
