@@ -69,3 +69,23 @@ test("a shelf price gets no verdict from two prices", async ({ app, page }) => {
   await expect(page.getByText(/^Too few prices within/)).toBeVisible();
   await expect(page.getByText("Good price", { exact: true })).toBeHidden();
 });
+
+test("the shelf price field shows every digit at 200% text size", async ({
+  app,
+  page,
+}) => {
+  const user = await createIsolatedUser();
+  const { productId } = await runScenario("twoCurrentPrices", user);
+  await app.signIn(user);
+  await app.setSwitches({ fontScale: 2 });
+  await app.open(`/shelf-price?productId=${productId}`);
+  const input = page.getByLabel("Shelf price");
+
+  await input.fill("122,90");
+
+  expect(
+    await input.evaluate(
+      ({ scrollWidth, clientWidth }) => scrollWidth - clientWidth,
+    ),
+  ).toBe(0);
+});

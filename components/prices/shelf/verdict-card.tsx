@@ -10,7 +10,7 @@ import {
 } from "@notinha/domain/prices/shelf-price";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
@@ -133,6 +133,7 @@ export function VerdictCard({
   const styles = useStyles();
   const { formatAmount } = useFormat();
   const { radius } = usePriceLabels();
+  const { fontScale } = useWindowDimensions();
   const [text, setText] = useState("");
   const priceCents = parsePriceInput(text);
   const basis = selectShelfBasis(
@@ -153,7 +154,7 @@ export function VerdictCard({
         {t("shelf.price")}
       </Text>
       <View style={styles.spacedRow}>
-        <View style={styles.field}>
+        <View style={[styles.field, { width: SIZES.priceField * fontScale }]}>
           <Text variant="headline">{CURRENCY_SYMBOL}</Text>
           <Input
             aria-label={t("shelf.price")}
@@ -210,7 +211,7 @@ const useStyles = createStyleHook((colors) => ({
     gap: SPACING.sm,
   },
   field: {
-    width: SIZES.priceField,
+    maxWidth: "100%",
     minHeight: SIZES.button,
     flexDirection: "row",
     alignItems: "center",
