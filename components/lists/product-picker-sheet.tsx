@@ -1,10 +1,13 @@
-import { getSearchText } from "@notinha/domain/lists/free-text";
 import {
   type ComparableSubject,
   MAX_FREE_TEXT_LENGTH,
 } from "@notinha/domain/lists/list-item";
 import { replaceSubject } from "@notinha/domain/lists/replace-subject";
 import type { ListItem } from "@notinha/domain/lists/shopping-list";
+import {
+  getSearchText,
+  parseFreeTextItem,
+} from "@notinha/domain/lists/typed-items";
 import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -14,6 +17,7 @@ import { Sheet } from "@/components/ui/screen";
 import { SearchField } from "@/components/ui/search-field";
 import { useItemActions } from "@/hooks/lists/use-item-actions";
 import { useItemSuggestions } from "@/hooks/lists/use-item-suggestions";
+import { usePurchaseHabits } from "@/hooks/lists/use-purchase-habits";
 import { useGoBack } from "@/hooks/ui/use-go-back";
 import { playImpactHaptic } from "@/libs/haptics";
 
@@ -30,6 +34,7 @@ function ProductPicker({
   const { t } = useTranslation("lists");
   const goBack = useGoBack();
   const { updateItem } = useItemActions();
+  const habits = usePurchaseHabits();
   const [text, setText] = useState(() => getSearchText(item.subject));
   const search = useItemSuggestions(text);
   const hasNoResult =
@@ -39,7 +44,8 @@ function ProductPicker({
     !search.error;
 
   function selectSubject(subject: ComparableSubject): void {
-    if (!updateItem(listId, item, replaceSubject(item, subject))) return;
+    const content = replaceSubject(parseFreeTextItem(item, habits), subject);
+    if (!updateItem(listId, item, content)) return;
     playImpactHaptic();
     goBack();
   }

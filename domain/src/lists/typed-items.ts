@@ -1,6 +1,7 @@
 import { compact } from "es-toolkit";
 
 import { MAX_QUANTITY, MIN_QUANTITY, roundQuantity } from "../primitives";
+import { describeProduct } from "../products/describe-product";
 import { formatPackSize } from "../products/pack-size";
 import type { PackSize } from "../products/product";
 import { cleanText, truncateText } from "../text";
@@ -10,6 +11,7 @@ import { getBaseKind, isLooseKind } from "./item-kind";
 import {
   type AnyBrandSubject,
   type ItemContent,
+  type ListSubject,
   MAX_FREE_TEXT_LENGTH,
   MAX_NOTE_LENGTH,
 } from "./list-item";
@@ -174,6 +176,33 @@ export function createTypedItems(
   if (entries.length === 0 && !/\S\s*\n\s*\S/.test(text))
     return createFreeTextItems(text, 1, false);
   return entries.flatMap((entry) => createEntryItems(entry, habits));
+}
+
+/** Returns a free-text `item` as the kind and amount that its text names. An item with its own `qty` is unchanged. */
+export function parseFreeTextItem(
+  item: ItemContent,
+  habits: PurchaseHabits,
+): ItemContent {
+  if (item.subject.type !== "freeText" || item.qty !== 1) return item;
+  const [parsedItem, ...otherItems] = createTypedItems(
+    item.subject.freeText,
+    habits,
+  );
+  return parsedItem && otherItems.length === 0
+    ? { ...item, subject: parsedItem.subject, qty: parsedItem.qty }
+    : item;
+}
+
+/** Returns the query that finds replacements for `subject`: a product's kind finds its other brands. */
+export function getSearchText(subject: ListSubject): string {
+  switch (subject.type) {
+    case "product":
+      return describeProduct(subject.name, subject.unit).kind ?? subject.name;
+    case "anyBrand":
+      return subject.kind;
+    case "freeText":
+      return getSuggestionQuery(subject.freeText);
+  }
 }
 
 /** Returns what to search the catalogue for while one item is typed: its name and size, without its count. */

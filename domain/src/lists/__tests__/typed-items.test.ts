@@ -2,10 +2,15 @@ import fc from "fast-check";
 
 import { buildKindSubject, buildList } from "@/test/support/list-factories";
 
+import { createFreeTextSubject } from "../free-text";
 import { getItemId, itemContentSchema, mergeAllItems } from "../list-item";
 import { formatListText } from "../list-text";
 import { keepAsText, replaceSubject } from "../replace-subject";
-import { createTypedItems } from "../typed-items";
+import {
+  createTypedItems,
+  getSearchText,
+  parseFreeTextItem,
+} from "../typed-items";
 import { NO_HABITS, type PurchaseHabits } from "../usual-purchase";
 
 function createItem(text: string, habits: Partial<PurchaseHabits> = {}) {
@@ -105,6 +110,41 @@ test("ten rolls are half a kilogram of a bread that is weighed", () => {
   } as const;
 
   expect(replaceSubject(createItem("10 pão francês"), bread).qty).toBe(0.5);
+});
+
+describe("choosing a product for free text", () => {
+  const potato = {
+    type: "product",
+    productId: "potato",
+    name: "Batata Inglesa",
+    category: "produce",
+    unit: "kg",
+  } as const;
+
+  function buildFreeTextItem(text: string, qty = 1) {
+    return { subject: createFreeTextSubject(text), qty, checked: false };
+  }
+
+  test("searches for the name without its amount", () => {
+    expect(getSearchText(createFreeTextSubject("2 kg de batata"))).toBe(
+      "batata",
+    );
+  });
+
+  test.each([
+    ["2 kg de batata", 2],
+    ["meio quilo de batata", 0.5],
+  ])("keeps the amount that %s names", (text, expectedQty) => {
+    const item = parseFreeTextItem(buildFreeTextItem(text), NO_HABITS);
+
+    expect(replaceSubject(item, potato).qty).toBe(expectedQty);
+  });
+
+  test("keeps a quantity that the user set", () => {
+    const item = buildFreeTextItem("batata", 3);
+
+    expect(parseFreeTextItem(item, NO_HABITS)).toEqual(item);
+  });
 });
 
 test("keeping an item as text restores what was typed", () => {
