@@ -45,7 +45,10 @@ export function ItemComposer({ listId, entry }: ItemComposerProps): ReactNode {
   const { addItems } = useItemActions();
   const showUndoToast = useUndoToast();
   const habits = usePurchaseHabits();
-  const barcodeLookup = useBarcodeLookup(addScannedSubject);
+  const barcodeLookup = useBarcodeLookup(
+    addScannedSubject,
+    t("detail.barcodeUnknown"),
+  );
   const [isScanning, setIsScanning] = useState(false);
   const inputRef = useRef<TextInput>(null);
   const text = entry.text.trim();

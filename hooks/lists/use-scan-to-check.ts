@@ -21,7 +21,10 @@ export function useScanToCheck(
   const { t } = useTranslation("lists");
   const { addItems, setItemsChecked } = useItemActions();
   const history = usePurchaseHistory();
-  const { lookUpBarcode, isLoading } = useBarcodeLookup(checkProduct);
+  const { lookUpBarcode, isLoading } = useBarcodeLookup(
+    checkProduct,
+    t("shopping.barcodeUnknown"),
+  );
 
   function offerProduct(subject: ProductSubject): void {
     const toastId = toast(t("shopping.notListed", { name: subject.name }), {

@@ -4,6 +4,7 @@ import { listSampleItems } from "@/dev/samples/receipt-samples";
 
 import { scanBarcode } from "../support/browser/barcode-steps";
 import { getButton, pressButton } from "../support/browser/buttons";
+import type { AppDriver } from "../support/browser/app-driver";
 import { expect, test } from "../support/browser/fixtures";
 import { publishPrices } from "../support/browser/receipt-steps";
 import { createIsolatedUser, runScenario } from "../support/control";
@@ -12,8 +13,19 @@ import { PASTED_LIST } from "../support/pasted-list";
 // Each scenario indexes about 200 prices.
 test.slow();
 
+const UNKNOWN_BARCODE = "7899999000022";
+
 function getCheckbox(page: Page, name: RegExp): Locator {
   return page.getByRole("checkbox", { name }).last();
+}
+
+async function startTripWithoutStore(app: AppDriver): Promise<void> {
+  const user = await createIsolatedUser();
+  const { path } = await runScenario("splitShopping", user);
+  await app.signIn(user, path);
+  await app.setSwitches({ cameraPermission: "granted" });
+  await pressButton(app.page, "Shopping mode");
+  await pressButton(app.page, "Shop without choosing a store");
 }
 
 test("feature: pasted list prices 25 everyday rows with no further tap", async ({
@@ -73,4 +85,25 @@ test("feature: shopping mode checks a list off at one store, and the receipt cle
   await pressButton(page, "Clear");
 
   await expect(secondApp.page.getByRole("checkbox")).toHaveCount(6);
+});
+
+test("shopping mode opens the shelf price scanner", async ({ app, page }) => {
+  await startTripWithoutStore(app);
+
+  await pressButton(page, "Is this price good?");
+  await scanBarcode(page, UNKNOWN_BARCODE);
+
+  await expect(page.getByLabel("What is it?")).toBeVisible();
+});
+
+test("an unknown barcode in shopping mode points to the checklist", async ({
+  app,
+  page,
+}) => {
+  await startTripWithoutStore(app);
+
+  await getButton(page, "Scan a barcode").last().click();
+  await scanBarcode(page, UNKNOWN_BARCODE);
+
+  await expect(page.getByText(/Check the item off the list/)).toBeVisible();
 });

@@ -46,7 +46,8 @@ function ShoppingTrip({
   storeId,
   onChangeStore,
 }: ShoppingTripProps): ReactNode {
-  const { t } = useTranslation(["lists", "common"]);
+  const { t } = useTranslation(["lists", "common", "prices"]);
+  const router = useRouter();
   const user = useUser();
   const isFocused = useIsFocused();
   const { sections, toggleItem, editItem } = useChecklist(list);
@@ -79,11 +80,18 @@ function ShoppingTrip({
       variant="compact"
       title={cart.data ? formatStoreLabel(cart.data.store) : list.name}
       actions={
-        <IconButton
-          icon="store-outline"
-          label={t("shopping.changeStore")}
-          onPress={onChangeStore}
-        />
+        <>
+          <IconButton
+            icon="scale-balance"
+            label={t("prices:shelf.title")}
+            onPress={() => router.push("/shelf-price")}
+          />
+          <IconButton
+            icon="store-outline"
+            label={t("shopping.changeStore")}
+            onPress={onChangeStore}
+          />
+        </>
       }
       toolbar={
         list.items.length > 0 && (

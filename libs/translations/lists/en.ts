@@ -118,6 +118,8 @@ export const listsEn = {
     finish: "Done: scan the receipt",
     checked: "In the cart: {{name}}",
     alreadyChecked: "Already in the cart: {{name}}",
+    barcodeUnknown:
+      "We don't know this barcode yet. Check the item off the list.",
     notListed: "Not on the list: {{name}}",
     pricesFailedTitle: "The prices didn't load",
     pricesFailedMessage: "You can still check off your list.",

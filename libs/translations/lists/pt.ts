@@ -121,6 +121,7 @@ export const listsPt: typeof listsEn = {
     finish: "Terminei: escanear a nota",
     checked: "No carrinho: {{name}}",
     alreadyChecked: "Já está no carrinho: {{name}}",
+    barcodeUnknown: "Ainda não conhecemos este código. Marque o item na lista.",
     notListed: "Não está na lista: {{name}}",
     pricesFailedTitle: "Os preços não carregaram",
     pricesFailedMessage: "Você ainda pode marcar a sua lista.",
