@@ -18,7 +18,7 @@ import { getStorePriceCollection } from "../prices/collections";
 import { type IndexedPair, indexPair } from "../prices/index-pair";
 import { getProductFamily } from "../prices/kind-cells";
 import type { PriceChange } from "../prices/price-change";
-import { removeUnusedProduct } from "./remove-unused-product";
+import { removeUnusedProducts } from "./remove-unused-product";
 import { removeUnusedStore } from "../prices/remove-unused-store";
 
 const CONCURRENT_FAMILY_COUNT = 10;
@@ -121,8 +121,10 @@ export async function indexObservations(
   }
   for (const storeId of uniq(previousKeys.map((key) => key.storeId)))
     await removeUnusedStore(services, storeId);
-  for (const productId of uniq(previousKeys.map((key) => key.productId)))
-    await removeUnusedProduct(services, productId);
+  await removeUnusedProducts(
+    services,
+    uniq(previousKeys.map((key) => key.productId)),
+  );
   await signalPriceChange(services.firestore, stores);
 }
 

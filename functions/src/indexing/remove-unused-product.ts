@@ -1,10 +1,12 @@
 import { getAlertCollection } from "../alerts/collections";
+import { getDocumentsById } from "../core/collection";
 import type { FunctionServices } from "../core/services";
 import { prepareProductRemoval } from "../products/remove-product";
 import { getObservationCollection } from "../prices/collections";
+import { getSampleCollection } from "../prices/price-samples";
 
 /** Takes a product that no observation names and no alert watches out of the catalogue. */
-export function removeUnusedProduct(
+function removeUnusedProduct(
   services: FunctionServices,
   productId: string,
 ): Promise<void> {
@@ -29,4 +31,17 @@ export function removeUnusedProduct(
     );
     removal.write();
   });
+}
+
+/** Call it after the outlier check: a product that still has samples then has observations, and needs no transaction. */
+export async function removeUnusedProducts(
+  services: FunctionServices,
+  productIds: string[],
+): Promise<void> {
+  const samples = await getDocumentsById(
+    getSampleCollection(services.firestore),
+    productIds,
+  );
+  for (const productId of productIds)
+    if (!samples.has(productId)) await removeUnusedProduct(services, productId);
 }

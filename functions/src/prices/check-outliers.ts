@@ -140,7 +140,7 @@ async function checkBatch(
   return [...observations.map(writeVerdict), ...rejudged];
 }
 
-/** Returns a batch for each product that has a sample of one of the task's deleted, corrected or merged observations. */
+/** Returns batches of the products that have a sample of one of the task's deleted, corrected or merged observations. */
 async function listRemovalBatches(
   firestore: Firestore,
   { observationIds, previousKeys }: IndexingTaskOf<"observations">,
@@ -149,11 +149,12 @@ async function listRemovalBatches(
     getSampleCollection(firestore),
     previousKeys.map(({ productId }) => productId),
   );
-  return [...documents].map(([productId, { samples }]) => ({
-    observationIds: samples
+  return chunk([...documents], BATCH_OBSERVATION_COUNT).map((entries) => ({
+    observationIds: entries
+      .flatMap(([, { samples }]) => samples)
       .map((text) => decodeSample(text).id)
       .filter((id) => observationIds.includes(id)),
-    formerProductIds: [productId],
+    formerProductIds: entries.map(([productId]) => productId),
   }));
 }
 
