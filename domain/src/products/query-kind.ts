@@ -32,3 +32,13 @@ export function partitionByQueryKind<Result>(
   );
   return direct.length > 0 ? [direct, related] : [related, []];
 }
+
+/** Returns the products that can be among `resultCount` results. Direct ones are listed first, so enough of them exclude the related ones. */
+export function selectResultCandidates<Product extends { kind: string | null }>(
+  query: string,
+  products: Product[],
+  resultCount: number,
+): Product[] {
+  const [direct] = partitionByQueryKind(query, products, ({ kind }) => kind);
+  return direct.length >= resultCount ? direct : products;
+}

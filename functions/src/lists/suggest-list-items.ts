@@ -11,15 +11,19 @@ import { getCurrentPriceCents, sortOffers } from "@notinha/domain/prices/offer";
 import type { ProductOffer } from "@notinha/domain/prices/operations";
 import type { LocalDate } from "@notinha/domain/primitives";
 import type { ProductSummary } from "@notinha/domain/products/product";
-import { partitionByQueryKind } from "@notinha/domain/products/query-kind";
+import {
+  partitionByQueryKind,
+  selectResultCandidates,
+} from "@notinha/domain/products/query-kind";
+import { searchProductKinds } from "@notinha/domain/products/search-kinds";
 import { compact, keyBy, partition, uniqBy, zipWith } from "es-toolkit";
 
 import type { OperationHandler } from "../core/feature";
 import { listProductOffers } from "../prices/product-offers";
+import { loadCatalogIndex } from "../products/load-catalog";
 import {
   listEquivalentProducts,
-  searchCatalog,
-  searchKinds,
+  searchCatalogIndex,
 } from "../products/search-catalog";
 
 const MAX_ANY_BRAND_COUNT = 3;
@@ -97,15 +101,17 @@ function isSameChoice(
 export const suggestListItems: OperationHandler<
   typeof listOperations.suggestListItems
 > = async (services, _user, { query, area }) => {
-  const [kinds, candidates] = await Promise.all([
-    searchKinds(services, query),
-    searchCatalog(services, query, MAX_CANDIDATE_COUNT),
-  ]);
-  const subjects = kinds
-    .slice(0, MAX_ANY_BRAND_COUNT)
-    .map((kind): AnyBrandSubject => ({ type: "anyBrand", ...kind }));
-  const equivalentsBySubject = await Promise.all(
-    subjects.map((subject) => listEquivalentProducts(services, subject)),
+  const catalog = await loadCatalogIndex(services);
+  const candidates = selectResultCandidates(
+    query,
+    await searchCatalogIndex(services, catalog, query, MAX_CANDIDATE_COUNT),
+    MAX_PRODUCT_COUNT,
+  );
+  const subjects = searchProductKinds(catalog, query, MAX_ANY_BRAND_COUNT).map(
+    (kind): AnyBrandSubject => ({ type: "anyBrand", ...kind }),
+  );
+  const equivalentsBySubject = subjects.map((subject) =>
+    listEquivalentProducts(catalog, subject),
   );
   const priorityProducts = uniqBy(
     [

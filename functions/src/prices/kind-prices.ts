@@ -1,4 +1,5 @@
 import { getKindFamily, isKindIncluded } from "@notinha/domain/lists/item-kind";
+import type { CatalogIndex } from "@notinha/domain/products/catalog-index";
 import type { ProductSummary } from "@notinha/domain/products/product";
 import { groupBy, uniq } from "es-toolkit";
 import type { Firestore } from "firebase-admin/firestore";
@@ -38,12 +39,11 @@ export function readKindCells(
   return findSparseDocuments(getKindCellCollection(firestore), uniq(ids));
 }
 
-/** Returns every product that `kind` includes, from memory. */
-export async function listIncludedProducts(
-  services: FunctionServices,
+/** Returns every product that `kind` includes. */
+export function listIncludedProducts(
+  catalog: CatalogIndex,
   kind: string,
-): Promise<ProductSummary[]> {
-  const catalog = await loadCatalogIndex(services);
+): ProductSummary[] {
   const family = getKindFamily(kind);
   return catalog
     .listKinds()

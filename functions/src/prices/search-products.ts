@@ -9,11 +9,15 @@ import type {
   ProductOffer,
 } from "@notinha/domain/prices/operations";
 import type { ProductSummary } from "@notinha/domain/products/product";
-import { partitionByQueryKind } from "@notinha/domain/products/query-kind";
+import {
+  partitionByQueryKind,
+  selectResultCandidates,
+} from "@notinha/domain/products/query-kind";
 import { uniqBy } from "es-toolkit";
 
 import type { OperationHandler } from "../core/feature";
-import { searchCatalog } from "../products/search-catalog";
+import { loadCatalogIndex } from "../products/load-catalog";
+import { searchCatalogIndex } from "../products/search-catalog";
 import { listIncludedProducts } from "./kind-prices";
 import { listProductOffers } from "./product-offers";
 
@@ -25,10 +29,15 @@ export const searchProducts: OperationHandler<
 > = async (services, _user, { query, area }) => {
   const today = getBrasiliaDate(services.clock.getTime());
   const kindQuery = parseKindQuery(query);
-  const [candidates, kindProducts] = await Promise.all([
-    searchCatalog(services, query, MAX_CANDIDATE_COUNT),
-    kindQuery ? listIncludedProducts(services, kindQuery.kind) : [],
-  ]);
+  const catalog = await loadCatalogIndex(services);
+  const candidates = selectResultCandidates(
+    query,
+    await searchCatalogIndex(services, catalog, query, MAX_CANDIDATE_COUNT),
+    MAX_RESULT_COUNT,
+  );
+  const kindProducts = kindQuery
+    ? listIncludedProducts(catalog, kindQuery.kind)
+    : [];
   // The kind's products share their documents, so all of them cost the reads of one.
   const offers = await listProductOffers(
     services,

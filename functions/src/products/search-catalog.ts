@@ -8,7 +8,6 @@ import type {
   ProductKind,
   ProductSummary,
 } from "@notinha/domain/products/product";
-import { searchProductKinds } from "@notinha/domain/products/search-kinds";
 import { searchProductNames } from "@notinha/domain/products/search-names";
 
 import type { FunctionServices } from "../core/services";
@@ -17,7 +16,6 @@ import { toProductSummary } from "./get-products";
 import { getBarcodeKeyId } from "./learned-matches";
 import { loadCatalogIndex } from "./load-catalog";
 
-const MAX_KIND_RESULT_COUNT = 5;
 const BARCODE_PATTERN = /^\d{8,14}$/;
 
 /** A product's other barcodes are those that two users confirmed. */
@@ -39,12 +37,12 @@ async function findByBarcode(
 }
 
 /** Searches by barcode or, as the user types, by name. Best first. */
-export async function searchCatalog(
+export async function searchCatalogIndex(
   services: FunctionServices,
+  index: CatalogIndex,
   query: string,
   limit: number,
 ): Promise<ProductSummary[]> {
-  const index = await loadCatalogIndex(services);
   const digits = query.replace(/\s/g, "");
   if (!BARCODE_PATTERN.test(digits))
     return searchProductNames(index, query, limit).map(toProductSummary);
@@ -52,34 +50,25 @@ export async function searchCatalog(
   return product ? [toProductSummary(product)] : [];
 }
 
-export async function searchKinds(
+/** Loading the index costs a read, so a caller that already has it uses `searchCatalogIndex`. */
+export async function searchCatalog(
   services: FunctionServices,
   query: string,
-): Promise<ProductKind[]> {
-  return searchProductKinds(
-    await loadCatalogIndex(services),
-    query,
-    MAX_KIND_RESULT_COUNT,
-  );
-}
-
-/** Returns the kind's products in every size, from memory. */
-export async function listProductsOfKind(
-  services: FunctionServices,
-  kind: string,
+  limit: number,
 ): Promise<ProductSummary[]> {
-  return (await loadCatalogIndex(services))
-    .listProductsOfKind(kind)
-    .map(toProductSummary);
+  const index = await loadCatalogIndex(services);
+  return searchCatalogIndex(services, index, query, limit);
 }
 
-/** Returns the products that can replace each other, from memory. */
-export async function listEquivalentProducts(
-  services: FunctionServices,
+/** Returns the products that can replace each other. */
+export function listEquivalentProducts(
+  index: CatalogIndex,
   { kind, size, unit }: Pick<ProductKind, "kind" | "size" | "unit">,
-): Promise<ProductSummary[]> {
-  const products = await listProductsOfKind(services, kind);
-  return products.filter(
-    (product) => product.unit === unit && areSizesEqual(product.size, size),
-  );
+): ProductSummary[] {
+  return index
+    .listProductsOfKind(kind)
+    .filter(
+      (product) => product.unit === unit && areSizesEqual(product.size, size),
+    )
+    .map(toProductSummary);
 }

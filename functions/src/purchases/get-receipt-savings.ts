@@ -8,7 +8,7 @@ import { requireData, requireOwnData } from "../core/collection";
 import type { OperationHandler } from "../core/feature";
 import type { FunctionServices } from "../core/services";
 import { getAreaPricesOnDate } from "../prices/area-prices";
-import { getProducts } from "../products/get-products";
+import { loadCatalogIndex } from "../products/load-catalog";
 import {
   getReceiptCollection,
   getReceiptDetailCollection,
@@ -23,9 +23,9 @@ async function resolveProducts(
   services: FunctionServices,
   lines: ReceiptLine[],
 ): Promise<ReceiptLine[]> {
-  const products = await getProducts(services, listProductIds(lines));
+  const catalog = await loadCatalogIndex(services);
   return lines.map((line) => {
-    const product = line.productId ? products.get(line.productId) : undefined;
+    const product = line.productId ? catalog.getProduct(line.productId) : null;
     return {
       ...line,
       productId: product?.unit === line.unit ? product.id : null,

@@ -6,7 +6,7 @@ import { addProduct, buildProduct } from "@/test/support/catalog-factories";
 import { readCatalogSnapshot, writeCatalogSnapshot } from "../catalog-snapshot";
 import { getCatalogPageCollection, writeProduct } from "../collections";
 import { getProducts } from "../get-products";
-import { refreshCatalogSnapshot } from "../load-catalog";
+import { loadCatalogIndex, refreshCatalogSnapshot } from "../load-catalog";
 import { rebuildSearchIndex } from "../rebuild-catalog";
 import { listEquivalentProducts, searchCatalog } from "../search-catalog";
 import { markProductMerged, renameProduct } from "../update-product";
@@ -51,7 +51,8 @@ test("equivalents have the same kind and size, and any brand", async () => {
       addProduct(backend.services, { canonicalName }),
     ),
   );
-  const equivalents = await listEquivalentProducts(backend.services, {
+  const index = await loadCatalogIndex(backend.services);
+  const equivalents = listEquivalentProducts(index, {
     ...italac,
     kind: "Leite Integral",
   });
