@@ -9,7 +9,6 @@ import { productSummarySchema } from "../products/product";
  * other stores, or only the typical price and the store's price `level`.
  */
 const priceSourceSchema = z.enum(["current", "older", "chain", "level"]);
-export type PriceSource = z.infer<typeof priceSourceSchema>;
 
 /** What to buy for one item at one store. `quantity` counts whole packs, or kilograms or litres of loose goods. */
 export const cartLineSchema = z.object({

@@ -10,7 +10,6 @@ const priceKeySchema = z.object({
   storeId: idSchema,
   observedAt: localDateSchema,
 });
-export type PriceKey = z.infer<typeof priceKeySchema>;
 
 const indexingTaskSchema = z.discriminatedUnion("type", [
   z.object({

@@ -18,7 +18,7 @@ import { getStorePriceCollection } from "../prices/collections";
 import { type IndexedPair, indexPair } from "../prices/index-pair";
 import { getProductFamily } from "../prices/kind-cells";
 import type { PriceChange } from "../prices/price-change";
-import { removeUnusedProducts } from "./remove-unused-product";
+import { removeUnusedProducts } from "./remove-unused-products";
 import { removeUnusedStore } from "../prices/remove-unused-store";
 
 const CONCURRENT_FAMILY_COUNT = 10;

@@ -70,7 +70,7 @@ describe("after a member is removed, a spare invite", () => {
     expect(invite.status).toBe("valid");
   });
 
-  test("forgets that member when the account is deleted", async () => {
+  test("removes that member's id when the account is deleted", async () => {
     const { member } = await removeInvitedMember();
 
     await deleteUserLists(backend.services, member.id);
