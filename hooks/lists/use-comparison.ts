@@ -1,5 +1,5 @@
 import type {
-  Comparison,
+  StoreComparison,
   ComparisonItem,
   ComparisonPreview,
   ComparisonView,
@@ -35,7 +35,7 @@ export function useComparisonInput(
 /** The rankings in `data` have all the pages loaded so far. */
 export function useComparison(
   items: ComparisonItem[],
-): RemoteData<Comparison> & {
+): RemoteData<StoreComparison> & {
   isLoadingNextPage: boolean;
   loadNextPage: () => void;
 } {

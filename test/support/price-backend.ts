@@ -8,7 +8,7 @@ import { setUpTestBackend, type TestBackend } from "./backend";
 import { addProduct, addStore } from "./catalog-factories";
 import { addPrice, type PriceOptions, TEST_AREA } from "./price-factories";
 
-type PriceBackend = TestBackend & {
+export type PriceBackend = TestBackend & {
   user: User;
   product: ProductSummary;
   store: StoreSummary;

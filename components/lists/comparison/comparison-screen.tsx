@@ -1,5 +1,5 @@
 import {
-  type Comparison,
+  type StoreComparison,
   type ComparisonView,
   comparisonViewSchema,
   getDefaultView,
@@ -26,7 +26,7 @@ import { ExcludedItems } from "./excluded-items";
 import { ScopeChips } from "./scope-chips";
 import { ShopButton } from "./shop-button";
 
-const EMPTY_COMPARISON: Comparison = {
+const EMPTY_COMPARISON: StoreComparison = {
   current: { ranking: [], savingCents: null, bestPair: null },
   estimate: {
     ranking: [],

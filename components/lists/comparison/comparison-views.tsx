@@ -1,4 +1,7 @@
-import type { Comparison, NearbyStore } from "@notinha/domain/lists/comparison";
+import type {
+  StoreComparison,
+  NearbyStore,
+} from "@notinha/domain/lists/comparison";
 import type { StoreSummary } from "@notinha/domain/stores/store";
 import { partition } from "es-toolkit";
 import type { ReactNode } from "react";
@@ -28,7 +31,7 @@ export type ViewContent = {
 };
 
 type ViewInput = ComparedList & {
-  comparison: Comparison;
+  comparison: StoreComparison;
   onOpen: (stores: NearbyStore[]) => void;
 };
 

@@ -8,7 +8,7 @@ import { saleUnitSchema } from "../products/product";
 import {
   comparisonItemSchema,
   comparisonPreviewSchema,
-  comparisonSchema,
+  storeComparisonSchema,
   comparisonViewSchema,
   storeBreakdownSchema,
 } from "./comparison";
@@ -69,7 +69,7 @@ export const comparisonOperations = {
     input: comparisonInputSchema.extend({
       pageIndex: z.int().min(0).max(1000),
     }),
-    output: comparisonSchema,
+    output: storeComparisonSchema,
   },
   getCartBreakdown: {
     access: "premium",

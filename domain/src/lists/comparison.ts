@@ -78,14 +78,14 @@ const estimatedComparisonSchema = z.object({
 export type EstimatedComparison = z.infer<typeof estimatedComparisonSchema>;
 
 /** Both rankings are paged together. */
-export const comparisonSchema = z.object({
+export const storeComparisonSchema = z.object({
   current: currentComparisonSchema,
   estimate: estimatedComparisonSchema,
   /** Whether the estimate rests on the user's own purchases, whose stores and products may be private. */
   isFromOwnPrices: z.boolean(),
   nextPageIndex: z.int().nullable(),
 });
-export type Comparison = z.infer<typeof comparisonSchema>;
+export type StoreComparison = z.infer<typeof storeComparisonSchema>;
 
 /** What a free user may know of an estimate: no store, and no total. */
 export const comparisonPreviewSchema = z.object({
@@ -119,7 +119,7 @@ export function getComparisonItems(items: ItemContent[]): ComparisonItem[] {
 
 /** Comparison opens on current prices when a store has one for every item. */
 export function getDefaultView(
-  { current }: Comparison,
+  { current }: StoreComparison,
   itemCount: number,
 ): ComparisonView {
   const isCovered = current.ranking[0]?.pricedItemCount === itemCount;
