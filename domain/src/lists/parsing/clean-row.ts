@@ -1,12 +1,15 @@
-import { cleanText, normalizeText } from "../../text";
-import {
-  ITEM_SECTION_WORDS,
-  SECTION_WORDS,
-  TALK_WORDS,
-} from "../vocabulary/heading-words";
+import { cleanText } from "../../text";
+import { isSectionName, isTitle } from "./headings";
 
 /** A row without its marks. `text` keeps its emoji, which only free text needs. */
-export type Row = { text: string; isChecked: boolean };
+type CleanRow = { text: string; isChecked: boolean };
+
+/** `boundary` is a blank line, a rule or a title, and `section` an aisle's name that has no heading's mark. */
+type Line = CleanRow & {
+  role: "boundary" | "heading" | "section" | "item";
+  hasBullet: boolean;
+  isEmphasized: boolean;
+};
 
 /** "[12/11/26, 09:15] Mãe: " and "12/11/2026 09:15 - Mãe: ", as WhatsApp copies and exports messages. */
 const CHAT_PREFIX_PATTERN =
@@ -18,66 +21,70 @@ const CHECKED_PATTERN = /^[^\p{L}\d]*(?:[[(] ?x ?[\])]|☒|~[^~]+~)/iu;
 const ORDINAL_PATTERN =
   /^(?:\d{1,3}[º°]? ?(?:\.(?!\d)|\))|[a-z]\)|\d{1,3}[º°]|\d{1,3} (?=[\d.,]+ ?\p{L}+ de )) ?-? ?/iu;
 const LEADING_NUMBER_PATTERN = /^(\d{1,3}) ?([-–—] ?(?=\D)| (?=\p{L}))/u;
+/** A number with two decimals and no unit is a price too, unless it multiplies one: "4,00 x 1,70 = 6,80". */
 const PRICE_PATTERN =
-  /R\$ ?\d[\d.,]*|\d[\d.,]* reais|(?<=\p{L}) \d+,\d\d(?=$|[,;] )/giu;
-const TRAILING_MARK_PATTERN = /(?:[ .]ok|[ .;,!✓✔✅\uFE0F-])+$/iu;
+  /(?:[x×=@] ?)?(?:R?\$ ?\d[\d.,]*(?:-\d[\d.,]*)?|\d[\d.,]{0,8} (?:reais|contos?)|(?<=[ (:])\d+[.,]\d\d(?=$|[,;] | ?[=)/]| cada))(?:\/\p{L}+| cada)?/giu;
+const TRAILING_MARK_PATTERN = /(?:[ .]ok|[ .:;,!✓✔✅\uFE0F-])+$/iu;
 /** Fewer rows that count 1, 2, 3 may well be quantities. */
 const MIN_UNMARKED_NUMBERING_LENGTH = 4;
 
-export function isSmallTalk(text: string): boolean {
-  const words = normalizeText(text).split(" ");
-  return words.every((word) => TALK_WORDS.has(word));
+/** The bars of a table's row only separate its cells, and others separate items. */
+function replaceBars(line: string): string {
+  return line.startsWith("|")
+    ? line.replaceAll("|", " ")
+    : line.replace(/ ?\| ?(?=\p{L}{3})/gu, ", ").replaceAll("|", " ");
 }
 
-function isSectionName(words: string[]): boolean {
-  const sectionWords = words.filter((word) => !TALK_WORDS.has(word));
-  return (
-    sectionWords.every((word) => SECTION_WORDS.has(word)) &&
-    (sectionWords.length === 0 ||
-      sectionWords.some((word) => !ITEM_SECTION_WORDS.has(word)))
-  );
+function getRole(line: string, text: string, hasColon: boolean): Line["role"] {
+  const isBlank = !/[\p{L}\p{Extended_Pictographic}]/u.test(text);
+  const hasBullet = BULLET_PATTERN.test(line);
+  if (isBlank || (!hasBullet && isTitle(text))) return "boundary";
+  if (hasColon || /^#|^[=_-]{2,}.*[=_-]{2,}$/.test(line)) return "heading";
+  return !hasBullet && isSectionName(text) ? "section" : "item";
 }
 
-/** Returns whether `text` only names a list or a part of one, or is small talk. */
-export function isHeadingText(text: string): boolean {
-  const words = normalizeText(text)
-    .split(" ")
-    .filter((word) => /[a-z]/.test(word));
-  return (
-    words.length > 0 &&
-    (/^list(a|inha)$/.test(words[0] ?? "") || isSectionName(words))
-  );
-}
-
-/** A bullet makes an item of a section's name: "- frutas" is something to buy. */
-function isHeading(line: string, text: string): boolean {
-  if (/^#|^[=_-]{2,}.*[=_-]{2,}$/.test(line) || text.endsWith(":")) return true;
-  if (!/[\p{L}\p{Extended_Pictographic}]/u.test(text)) return true;
-  return !BULLET_PATTERN.test(line) && isHeadingText(text);
-}
-
-function cleanLine(rawLine: string): Row[] {
-  const line = cleanText(rawLine.replaceAll("|", " ")).replace(
+function readLine(rawLine: string): Line {
+  const line = cleanText(replaceBars(rawLine.trim())).replace(
     CHAT_PREFIX_PATTERN,
     "",
   );
-  const text = line
+  const content = line
     .replace(BULLET_PATTERN, "")
     .replace(/[*_~]+/g, " ")
     .trim()
     .replace(ORDINAL_PATTERN, "")
-    .replace(BULLET_PATTERN, "")
+    .replace(BULLET_PATTERN, "");
+  const text = content
     .replace(PRICE_PATTERN, "")
+    .replace(/\( ?\)/g, "")
     .replace(TRAILING_MARK_PATTERN, "")
     .replace(/ +/g, " ")
     .trim();
-  return isHeading(line, text)
-    ? []
-    : [{ text, isChecked: CHECKED_PATTERN.test(line) }];
+  return {
+    text,
+    isChecked: CHECKED_PATTERN.test(line),
+    role: getRole(line, text, /:[ .-]*$/.test(content)),
+    hasBullet: BULLET_PATTERN.test(line),
+    isEmphasized: /^[*_]/.test(line) || !/\p{Ll}/u.test(line),
+  };
+}
+
+/** Aisles are headings when the layout sets one of them off. Otherwise "frutas" and "verduras" are things to buy. */
+function hasSectionHeadings(lines: Line[]): boolean {
+  return lines.some(({ role, isEmphasized }, index) => {
+    const previous = lines[index - 1];
+    const next = lines[index + 1];
+    const isSetOff =
+      !previous ||
+      previous.role === "boundary" ||
+      next?.hasBullet === true ||
+      (isEmphasized && next?.isEmphasized === false);
+    return role === "section" && isSetOff;
+  });
 }
 
 /** "1 - café, 2 - leite" numbers the rows, and "2 - café, 2 - leite" gives quantities. */
-function hasRowNumbers(rows: Row[]): boolean {
+function hasRowNumbers(rows: CleanRow[]): boolean {
   const matches = rows.flatMap(({ text }) => {
     const match = LEADING_NUMBER_PATTERN.exec(text);
     return match
@@ -95,11 +102,13 @@ function hasRowNumbers(rows: Row[]): boolean {
 }
 
 /** Returns the rows of `text` that hold items, without bullets, check boxes, row numbers and prices. */
-export function cleanRows(text: string): Row[] {
-  const rows = text.split(/[\r\n\u2028\u2029]+/).flatMap(cleanLine);
+export function cleanRows(text: string): CleanRow[] {
+  const lines = text.split(/\r\n|[\r\n\u2028\u2029]/).map(readLine);
+  const itemRoles = hasSectionHeadings(lines) ? ["item"] : ["item", "section"];
+  const rows = lines.filter(({ role }) => itemRoles.includes(role));
   const replacement = hasRowNumbers(rows) ? "" : "$1 ";
   return rows.map((row) => ({
-    ...row,
+    isChecked: row.isChecked,
     text: row.text.replace(LEADING_NUMBER_PATTERN, replacement),
   }));
 }

@@ -18,13 +18,14 @@ const NO_QUANTITY: WrittenQuantity = {
   countUnit: null,
   size: null,
 };
+const KINDS_WITH_CUTS = ["Carne", "Frango"];
 const MIN_GRAM_COUNT = 100;
 const WEIGHED_CATEGORIES: ProductCategory[] = ["deli", "meat", "fish"];
 
 const EMOJI_PATTERN =
   /[\p{Extended_Pictographic}\u{1F3FB}-\u{1F3FF}\u200D\uFE0F]/gu;
 const REQUEST_PATTERN =
-  /^(?:(?:oi|ol[áa]|amor|bom dia|boa tarde|boa noite|por favor|e|ah|tamb[ée]m|tbm?|mais|eu|me|pode|n[ãa]o esque[cç](?:e|a|er)(?: d[eoa]s?)?|lembrar? de|(?:preciso|precisa|precisamos)(?: de)?|tem que|quero|queria|(?:t[áa] |est[áa] )?falta(?:m|ndo)?|acabou|acabaram|compr(?:ar|a|e)|traz(?:er)?|traga|peg(?:ar|a|ue)|levar|[oa]s?|uns|umas|algum|alguma|alguns|algumas|um pouco de)[,!:]? )+/iu;
+  /^(?:(?:oi|ol[áa]|amor|bom dia|boa tarde|boa noite|por favor|e|ah|tamb[ée]m|tbm?|mais|eu|me|pode|n[ãa]o esque[cç](?:e|a|er)(?: d[eoa]s?)?|lembrar? de|(?:preciso|precisa|precisamos)(?: de)?|tem que|quero|queria|(?:t[áa] |est[áa] )?(?:falta(?:m|ndo)?|acabando)|(?:estamos|tamos?|estou|t[ôo]|ficamos) sem|v(?:[êe]|er) se tem|se (?:der|puder|tiver|achar)|repor|acabou|acabaram|compr(?:ar|a|e)|traz(?:er)?|traga|peg(?:ar|a|ue)|levar|[oa]s?|uns|umas|algum|alguma|alguns|algumas|um pouco de)[,!:]? )+/iu;
 const COURTESY_PATTERN = / (?:por favor|pfv?r?|tamb[ée]m|tbm?|a gosto)$/iu;
 /** What follows the name in brackets, or after a dash, a colon or "ou". */
 const REMARK_PATTERN =
@@ -38,21 +39,23 @@ function splitRemarks(name: string): { head: string; remarks: string[] } {
   return { head: name.replace(REMARK_PATTERN, " "), remarks: compact(remarks) };
 }
 
-/** A remark may narrow the kind, as in "carne (maminha)" and "leite - desnatado". */
+/** A remark may narrow the kind, as in "carne (maminha)", "molho (tomate)" and "leite - desnatado". */
 function readNamedKind(name: string): Pick<WrittenEntry, "kind" | "note"> {
   const { head, remarks } = splitRemarks(name);
+  const [firstRemark = "", ...otherRemarks] = remarks;
+  const fullName = `${head} ${firstRemark}`;
+  if (firstRemark && isWholeName(fullName))
+    return { kind: readKind(fullName), note: otherRemarks.join(", ") };
   const kind = readKind(head);
   if (!kind) return { kind, note: "" };
-  const [firstRemark = "", ...otherRemarks] = remarks;
-  const narrowerKind = [
-    readKind(`${head} ${firstRemark}`),
-    readKind(firstRemark),
-  ].find(
+  const remarkKinds = firstRemark ? [fullName, firstRemark].map(readKind) : [];
+  const narrowerKind = remarkKinds.find(
     (candidate) =>
       candidate?.category === kind.category &&
       candidate.kind !== kind.kind &&
       candidate.details === kind.details &&
-      (candidate.kind.startsWith(kind.baseKind) || kind.baseKind === "Carne"),
+      (candidate.kind.startsWith(kind.baseKind) ||
+        KINDS_WITH_CUTS.includes(kind.baseKind)),
   );
   return {
     kind: narrowerKind ?? kind,
@@ -84,21 +87,22 @@ function createFreeTextEntry(
   };
 }
 
-/** "300 de mussarela" is how people ask for grams at the counter. */
-function readCountAsGrams(
-  quantity: WrittenQuantity,
-  { category }: WrittenKind,
-): WrittenQuantity {
-  const { count, countUnit, size } = quantity;
+/** "300 de mussarela" and "mussarela 300" are how people ask for grams at the counter. */
+function readNumberAsGrams(entry: WrittenEntry): WrittenEntry {
+  const { kind, count, countUnit, size, note } = entry;
+  const amount = count ?? (/^\d{3}$/.test(note) ? Number(note) : 0);
   const isWeight =
-    count !== null &&
-    count >= MIN_GRAM_COUNT &&
+    amount >= MIN_GRAM_COUNT &&
     !countUnit &&
     !size &&
-    WEIGHED_CATEGORIES.includes(category);
-  return isWeight
-    ? { count: null, countUnit: null, size: { amount: count, unit: "g" } }
-    : quantity;
+    WEIGHED_CATEGORIES.some((category) => category === kind?.category);
+  if (!isWeight) return entry;
+  return {
+    ...entry,
+    count: null,
+    size: { amount, unit: "g" },
+    note: count === null ? "" : note,
+  };
 }
 
 export function parseEntry(text: string): WrittenEntry {
@@ -115,6 +119,6 @@ export function parseEntry(text: string): WrittenEntry {
     : splitQuantity(request);
   const { kind, note } = readNamedKind(name.replace(/^[-–—:=] ?|^de /i, ""));
   return kind
-    ? { ...readCountAsGrams(quantity, kind), text, name, kind, note }
+    ? readNumberAsGrams({ ...quantity, text, name, kind, note })
     : createFreeTextEntry(text, quantity);
 }

@@ -1,7 +1,10 @@
 import { readWords } from "../../products/read-words";
 import { MAX_FREE_TEXT_LENGTH } from "../list-item";
-import { cleanRows, isHeadingText, isSmallTalk } from "./clean-row";
+import { cleanRows } from "./clean-row";
+import { isSectionName, isSmallTalk, isTitle } from "./headings";
 import { parseEntry, type WrittenEntry } from "./parse-entry";
+import { isWholeName } from "./read-kind";
+import { parseSibling } from "./parse-sibling";
 import { splitRun } from "./split-run";
 import { joinCompoundNumbers } from "./written-quantity";
 
@@ -12,7 +15,10 @@ export const MAX_LIST_TEXT_LENGTH = 16_000;
 
 /** Captures what separates items, outside brackets, numbers and "c/". */
 const SEPARATOR_PATTERN =
-  /((?:(?<!\d),|,(?!\d)|[;!?+•]|(?<=\p{L}{3})\. |(?<!\d|\b[cps])\/| e (?!mei[oa](?: de|$)|1\/2)| & ) ?)(?![^(]{0,120}\))/iu;
+  /((?:(?<!\d),|,(?!\d)|[;!?+•·]|(?<=\p{L}{3})\. |(?<!\d|\b[cps])\/| e (?!mei[oa](?: de|$)|1\/2)| & ) ?)(?![^(]{0,120}\))/iu;
+
+/** Between two names, a dash begins a remark: "detergente - Limpol". */
+const MIN_DASHED_ITEM_COUNT = 3;
 
 const REMARK_START_PATTERN =
   /^(?:se|que|mas|ou|pra|para|sem|com|d[eoa]s?|bem|s[óo]|n[ãa]o|qualquer|aquel[ea]s?|[oa] mais) /i;
@@ -24,12 +30,18 @@ function isDescription(
 ): boolean {
   if (count === null && size === null)
     return readWords(name).every(
-      ({ role }) => role !== "unknown" && role !== "kind",
+      ({ role, text }) =>
+        text.length === 1 || (role !== "unknown" && role !== "kind"),
     );
   return (
-    previous.count === null &&
+    (count === null || previous.count === null) &&
     parseEntry(`${previous.text} ${name}`).note === previous.note
   );
+}
+
+/** The full stop of "pap. higiênico" ends no sentence. */
+function isAbbreviation({ name }: WrittenEntry, separator: string): boolean {
+  return separator.startsWith(".") && !name.includes(" ") && !isWholeName(name);
 }
 
 /** Returns whether `entry` belongs to `previous`, as in "biscoito água e sal" and "café torrado e moído". */
@@ -40,6 +52,7 @@ function isContinuation(
 ): boolean {
   if (previous.text.length + entry.text.length > MAX_FREE_TEXT_LENGTH)
     return false;
+  if (isAbbreviation(previous, separator)) return true;
   const isConjunction = /[e&]/i.test(separator);
   if (!previous.kind) return !entry.kind && isConjunction;
   if (!entry.kind)
@@ -66,20 +79,31 @@ function isContinuation(
 function removeLabel(text: string): string {
   const [, label = "", afterColon, enclosed] =
     /^([^:(]+)(?:: ?(.+)|\(([^()]+)\))$/.exec(text) ?? [];
-  return isHeadingText(label) ? (afterColon ?? enclosed ?? text) : text;
+  const isHeading = isTitle(label) || isSectionName(label);
+  return isHeading ? (afterColon ?? enclosed ?? text) : text;
+}
+
+function replaceItemDashes(text: string): string {
+  const parts = text.split(/ [-–—] /);
+  const areItems =
+    parts.length >= MIN_DASHED_ITEM_COUNT &&
+    parts.every((part) => parseEntry(part).kind);
+  return areItems ? parts.join(", ") : text;
 }
 
 function parseRow(rowText: string): WrittenEntry[] {
-  const text = joinCompoundNumbers(removeLabel(rowText));
+  const text = replaceItemDashes(joinCompoundNumbers(removeLabel(rowText)));
   const parts = text.split(SEPARATOR_PATTERN);
   const entries: WrittenEntry[] = [];
   for (let index = 0; index < parts.length; index += 2) {
     const part = parts[index]?.trim() ?? "";
     if (part === "") continue;
-    const separator = parts[index - 1] ?? "";
+    const separator = `${parts[index - 1]?.trimEnd() ?? ""} `;
     const entry = parseEntry(part);
     const previous = entries.at(-1);
-    if (previous && isContinuation(previous, separator, entry))
+    const sibling = previous && parseSibling(previous, part);
+    if (sibling) entries.push(sibling);
+    else if (previous && isContinuation(previous, separator, entry))
       entries.splice(-1, 1, parseEntry(previous.text + separator + part));
     else entries.push(entry);
   }

@@ -55,6 +55,9 @@ const LABELS_BY_NAME = new Map([
 const CUT_PATTERN =
   /^(bifes?|iscas?|tiras?|cubos?|medalh(?:ão|ões|ao|oes)) de (.+)/i;
 
+/** "Sem sementes" and "para o bolo" describe something else. */
+const MODIFIER_PATTERN = /^(?:sem|com|para|pr[ao]) /i;
+
 function splitWords(name: string): string[] {
   const words =
     name
@@ -168,6 +171,7 @@ export function isWholeName(text: string): boolean {
 
 /** Reads an item's name, without its quantity. Returns null unless the kind is clear: a wrong kind is worse than none. */
 export function readKind(name: string): WrittenKind | null {
+  if (MODIFIER_PATTERN.test(name)) return null;
   const { words, kind } = parseDescription(
     replaceLeadingName(splitWords(name.replace(CUT_PATTERN, "$2 em $1"))),
   );

@@ -6,6 +6,7 @@ import { normalizeText } from "../../text";
 import {
   BUNDLE_WORDS,
   CANNED_GOODS,
+  NUMBERED_NAME_WORDS,
   NUMBERS_BY_WORD,
   PACK_WORDS,
   PIECE_WORDS,
@@ -41,7 +42,7 @@ const AND_HALF = String.raw`( e (?:mei[oa]|1/2)${END})?`;
 const APPROXIMATELY =
   "(?:(?:com )?(?:cerca de|aprox[a-z.]*|mais ou menos|un?s|umas) )?";
 const OF = "(?: d[eoa]s?(?= ))?";
-const MEASURE_UNIT = `(k[gl]?s?|(?:qu|k)ilo(?:grama)?s?|gr?s?|gramas?|mls?|l|lts?(?!s?${CANNED_GOODS})|litros?)`;
+const MEASURE_UNIT = `(k[gl]?s?|(?:qu|k)ilo(?:grama)?s?|g[rm]?s?|gramas?|mls?|l|lts?(?!s?${CANNED_GOODS})|litros?)`;
 
 function createPattern(source: string): RegExp {
   return new RegExp(source, "iu");
@@ -51,8 +52,10 @@ const COMPOUND_NUMBER_PATTERN = new RegExp(
   `${START}(?:cento|${WHOLE_NUMBER_WORDS})(?: e (?:${WHOLE_NUMBER_WORDS}))+${END}`,
   "giu",
 );
+const KILOS_AND_GRAMS_PATTERN =
+  /(?<=^|\D )(\d{1,2}) ?(?:kg|quilos?) e (\d{3})(?: ?(?:g|gr|gramas))?(?= de |$)/gi;
 const MEASURE_PATTERN = createPattern(
-  String.raw`(?:${START}|(?<=\p{L}{3}|\dx))(?:de )?${APPROXIMATELY}${NUMBER}${AND_HALF} ?(?:de )?${MEASURE_UNIT}${END}\.?${AND_HALF}(?: cada${END})?${OF}`,
+  String.raw`(?:${START}|(?<=\p{L}{3}|\dx))(?:de |com )?${APPROXIMATELY}${NUMBER}${AND_HALF} ?(?:de )?${MEASURE_UNIT}${END}\.?${AND_HALF}(?: cada${END})?${OF}`,
 );
 const DOZEN_PATTERN = createPattern(
   String.raw`${START}(?:${NUMBER} ?)?(d[uú]zias?|dzs?|dezenas?|centos?)${END}\.?${AND_HALF}${OF}`,
@@ -77,8 +80,12 @@ const MULTIPLIER_PATTERN = createPattern(
 const LEADING_NUMBER_PATTERN = createPattern(
   String.raw`^${APPROXIMATELY}\(?${NUMBER}\)?(?![\d%º°ª])(?: ?(?:a|ou|-) ?\d+(?= ))?${OF}`,
 );
+/** "Ovos — 30 ovos" and "melancia: 1 grande". */
+const REMARK_NUMBER_PATTERN = createPattern(
+  String.raw`(?<= [-–—] |: )(${DIGITS})(?= \p{L})(?! (?:${NUMBERED_NAME_WORDS}))`,
+);
 const TRAILING_NUMBER_PATTERN = createPattern(
-  String.raw`\( ?(${DIGITS}) ?\)|(?<!(?:tipo|tamanho|tam|n[uú]mero|fps|rap|em|\bn[º°o]?)\.?) (${DIGITS})[ .]*$`,
+  String.raw`\( ?${APPROXIMATELY}(${DIGITS}) ?\)|(?<!(?:tipo|tamanho|tam|n[uú]mero|fps|rap|em|\bn[º°o]?)\.?) (${DIGITS})[ .]*$`,
 );
 
 function parseNumber(text: string): number {
@@ -92,14 +99,19 @@ function parseNumber(text: string): number {
   );
 }
 
-/** Writes "duzentos e cinquenta" as 250, so that its "e" separates no items. */
+function sumNumberWords(compound: string): string {
+  const numbers = compound
+    .split(/ e /i)
+    .map((word) => (/^cento$/i.test(word) ? 100 : parseNumber(word)));
+  return String(sum(numbers));
+}
+
+/** Writes "duzentos e cinquenta", "1 e 1/2" and "1 kg e 200" as one number, so that their "e" separates no items. */
 export function joinCompoundNumbers(text: string): string {
-  return text.replace(COMPOUND_NUMBER_PATTERN, (compound) => {
-    const numbers = compound
-      .split(/ e /i)
-      .map((word) => (/^cento$/i.test(word) ? 100 : parseNumber(word)));
-    return String(sum(numbers));
-  });
+  return text
+    .replace(COMPOUND_NUMBER_PATTERN, sumNumberWords)
+    .replace(/(?<=\d) e (?=\d\/\d)/g, " ")
+    .replace(KILOS_AND_GRAMS_PATTERN, "$1,$2 kg");
 }
 
 function splitMatch<Value>(
@@ -172,6 +184,9 @@ function splitCount(text: string): Split<Count> {
       createCount(Number(before ?? after), null),
     ),
     splitMatch(text, LEADING_NUMBER_PATTERN, ([, number = ""]) =>
+      createCount(parseNumber(number), null),
+    ),
+    splitMatch(text, REMARK_NUMBER_PATTERN, ([, number = ""]) =>
       createCount(parseNumber(number), null),
     ),
     splitMatch(text, TRAILING_NUMBER_PATTERN, ([, enclosed, last = ""]) =>

@@ -10,6 +10,7 @@ const NAMES_BY_LABEL = {
   Achocolatado: "chocolate de caixinha",
   "Achocolatado em Pó": "nescau em pó, toddy em pó",
   Açúcar: "açúcar branco",
+  "Água Mineral": "água normal, água comum, água potável, água de beber",
   "Água Mineral com Gás": "água gás, água gaseificada",
   "Água Sanitária": "cândida, qboa, kiboa, quiboa, água de lavadeira",
   Alface: "folha de alface",
@@ -19,7 +20,9 @@ const NAMES_BY_LABEL = {
   "Asa de Frango": "asinha, asinha de frango",
   Azeite: "óleo de oliva",
   Batata: "batata comum",
-  "Batata Pré-Frita": "batata para fritar, batata frita congelada",
+  "Batata Pré-Frita":
+    "batata para fritar, batata frita congelada, batata frita de air fryer, batata de air fryer",
+  "Batata Chips": "batata ruffles, batata lays, batata pringles",
   "Biscoito Cream Cracker":
     "creme cracker, biscoito de sal, bolacha de sal, biscoito salgado, bolacha salgada",
   "Biscoito Maisena": "biscoito maizena, bolacha maizena",
@@ -46,7 +49,8 @@ const NAMES_BY_LABEL = {
   Cuscuz: "massa de cuscuz",
   Desodorante: "desod",
   Detergente: "deterg, detergente de louça, sabão de louça",
-  "Enxaguante Bucal": "enxaguante, listerine, enxaguatório",
+  "Enxaguante Bucal":
+    "enxaguante, antisséptico bocal, enxaguante bocal, listerine, enxaguatório",
   Esponja:
     "bucha, bucha de louça, esponja de louça, esponja de pia, esponja de lavar louça",
   "Esponja de Aço": "bom bril",
@@ -63,7 +67,7 @@ const NAMES_BY_LABEL = {
   Frango: "galinha",
   Inseticida:
     "veneno de barata, veneno de mosquito, mata inseto, mata mosquito, mata barata",
-  Iogurte: "danone, yogurt, iorgute, iogute, yogurte",
+  Iogurte: "danone, yogurt, iogorte, iorgute, iogute, yogurte",
   Ketchup: "catchup, catchupe, quetchup",
   "Leite Condensado": "leite moça",
   "Leite em Pó": "leite ninho, ninho",
@@ -80,7 +84,7 @@ const NAMES_BY_LABEL = {
   "Mistura para Bolo": "bolo de caixinha, bolo de pacote, massa pronta de bolo",
   "Molho de Tomate": "molho pronto, molho vermelho",
   Odorizador: "cheirinho",
-  Óleo: "óleo de cozinha, óleo comum, óleo normal, óleo vegetal",
+  Óleo: "óleo de cozinha, óleo comum, óleo normal, óleo vegetal, óleo para fritar, óleo de fritura",
   "Óleo de Soja": "olho de soja",
   Ovo: "ovo de galinha",
   "Palito de Dente": "palito",

@@ -26,6 +26,11 @@ export const PIECE_WORDS = createAlternatives(`
   unidade, unid, und, uni, un, u, rolo, cabe[çc]a, ma[çc]o, p[ée](?!s? de (?:porco|galinha|frango|mo)), pe[çc]a, espiga(?!s? de milho),
   ramo, molho(?=s? de (?:coentro|cebolinha|salsa|salsinha|cheiro|couve|r[úu]cula|agri|espinafre|hortel|manjeric)), par, pare`);
 
+/** The number before these is part of a name: "4 queijos", "3 Corações". */
+export const NUMBERED_NAME_WORDS = createAlternatives(
+  "queijo, cora[çc][õo]e, gr[ãa]o, l[âa]mina, cereai, em \\d",
+);
+
 /** Before these, "lt" is a can and not a litre. */
 export const CANNED_GOODS =
   " de (?:milho|ervilha|seleta|atum|sardinha|extrato|molho|creme de leite|leite (?:cond|mo[çc]a|em p|ninho))";

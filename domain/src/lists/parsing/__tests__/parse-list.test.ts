@@ -46,3 +46,32 @@ test("a ticked or struck row is checked", () => {
     true,
   ]);
 });
+
+test("an aisle among the items is something to buy", () => {
+  const entries = parseList("arroz\nfrutas\nverduras\nleite");
+
+  expect(entries.map(({ text }) => text)).toEqual([
+    "arroz",
+    "frutas",
+    "verduras",
+    "leite",
+  ]);
+});
+
+test.each([
+  ["opens the list", "Lista\nMercearia\narroz\nCarnes\nfrango"],
+  ["follows a blank line", "arroz\n\nCarnes\nfrango"],
+  ["precedes a bullet", "- arroz\nCarnes\n- frango"],
+  ["is in capitals", "arroz\nCARNES\nfrango"],
+])("aisles are headings when one %s", (_layout, text) => {
+  expect(describeEntries(text)).toBe("Arroz; Frango");
+});
+
+test("a second variant after one noun is a second item", () => {
+  const entries = parseList("feijão preto e carioca");
+
+  expect(entries.map(({ kind }) => kind?.kind)).toEqual([
+    "Feijão Preto",
+    "Feijão Carioca",
+  ]);
+});
