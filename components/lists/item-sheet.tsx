@@ -10,6 +10,7 @@ import {
 import { getSubjectTitle } from "@notinha/domain/lists/list-text";
 import { keepAsText } from "@notinha/domain/lists/replace-subject";
 import type { ListItem } from "@notinha/domain/lists/shopping-list";
+import { parseFreeTextItem } from "@notinha/domain/lists/typed-items";
 import { formatPackSize } from "@notinha/domain/products/pack-size";
 import { useLocalSearchParams, useRouter } from "expo-router";
 import type { ReactNode } from "react";
@@ -22,6 +23,8 @@ import { FormField } from "@/components/ui/form-field";
 import { PreferenceRow } from "@/components/ui/preference-row";
 import { Sheet } from "@/components/ui/screen";
 import { useItemActions } from "@/hooks/lists/use-item-actions";
+import { useItemLabels } from "@/hooks/lists/use-item-labels";
+import { usePurchaseHabits } from "@/hooks/lists/use-purchase-habits";
 import { useLanguage } from "@/hooks/ui/use-language";
 import { useUnsavedChangesGuard } from "@/hooks/ui/use-unsaved-changes-guard";
 import { joinDetails } from "@/libs/format/join-details";
@@ -42,6 +45,8 @@ function ItemEditor({
   const { t } = useTranslation(["lists", "common"]);
   const router = useRouter();
   const { updateItem, removeItems } = useItemActions();
+  const getItemLabels = useItemLabels();
+  const habits = usePurchaseHabits();
   const language = useLanguage();
   const { subject, typedText } = item;
   const kindSubject = subject.type === "anyBrand" ? subject : null;
@@ -61,15 +66,27 @@ function ItemEditor({
     handleSubmit,
     formState: { isDirty },
   } = form;
-  const [name, unit] = useWatch({ control, name: ["name", "unit"] });
+  const {
+    name = "",
+    unit = subject.unit,
+    ...otherFields
+  } = useWatch({ control });
+  const { data: values } = itemFormSchema.safeParse({
+    name,
+    unit,
+    ...otherFields,
+  });
+  const [parsedItem, ...otherParsedItems] = values
+    ? parseFreeTextItem(applyItemForm(item, values), habits)
+    : [];
 
   /** Saves the form, then calls `onSaved` with the item's id, which derives from its subject. */
   function saveItem(
     onSaved: (itemId: string) => void,
     convertItem?: (content: ItemContent) => ItemContent,
   ): void {
-    void handleSubmit((values) => {
-      const editedContent = applyItemForm(item, values);
+    void handleSubmit((submittedValues) => {
+      const editedContent = applyItemForm(item, submittedValues);
       const content = convertItem?.(editedContent) ?? editedContent;
       if ((isDirty || convertItem) && !updateItem(listId, item, content))
         return;
@@ -138,6 +155,16 @@ function ItemEditor({
             onPress={() =>
               saveItem(() => router.replace(`/product/${subject.productId}`))
             }
+          />
+        )}
+        {parsedItem && otherParsedItems.length === 0 && (
+          <PreferenceRow
+            icon="auto-fix"
+            accent="green"
+            title={t("item.readAs", {
+              name: getItemLabels(parsedItem).summary,
+            })}
+            onPress={() => saveItem(closeSheet, () => parsedItem)}
           />
         )}
         <PreferenceRow

@@ -12,6 +12,7 @@ import { Text } from "@/components/ui/text";
 import type { LowestPrices } from "@/hooks/lists/use-lowest-prices";
 import { usePremiumAction } from "@/hooks/premium/use-premium-action";
 import { useIsLayoutNarrow } from "@/hooks/ui/use-is-layout-narrow";
+import { useIsTextLarge } from "@/hooks/ui/use-is-text-large";
 import { SPACING } from "@/libs/theme/tokens";
 
 export function ListFooter({
@@ -25,6 +26,7 @@ export function ListFooter({
   const router = useRouter();
   const runWithPremium = usePremiumAction();
   const isNarrow = useIsLayoutNarrow();
+  const isTextLarge = useIsTextLarge();
   const itemCount = list.items.length;
   const estimates = list.items.flatMap(
     ({ id }) => prices.getEstimate(id) ?? [],
@@ -33,7 +35,7 @@ export function ListFooter({
 
   return (
     <View style={isNarrow ? styles.stacked : styles.inline}>
-      <View style={isNarrow && styles.inline}>
+      <View style={isNarrow && styles.total}>
         <Text variant="caption" color="secondaryText">
           {pricedCount > 0 && pricedCount < itemCount
             ? t("detail.pricedCount", { pricedCount, itemCount })
@@ -55,7 +57,7 @@ export function ListFooter({
           onPress={() => router.push(`/shop/${list.id}`)}
         />
         <Button
-          label={t("detail.compare")}
+          label={t(isTextLarge ? "detail.compareShort" : "detail.compare")}
           style={styles.flexible}
           onPress={() =>
             runWithPremium(() => router.push(`/comparison/${list.id}`))
@@ -68,6 +70,13 @@ export function ListFooter({
 
 const styles = StyleSheet.create({
   inline: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  total: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: SPACING.sm,
+  },
   stacked: { gap: SPACING.xs },
   flexible: { flex: 1 },
 });

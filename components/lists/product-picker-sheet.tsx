@@ -44,7 +44,8 @@ function ProductPicker({
     !search.error;
 
   function selectSubject(subject: ComparableSubject): void {
-    const content = replaceSubject(parseFreeTextItem(item, habits), subject);
+    const [parsedItem = item] = parseFreeTextItem(item, habits);
+    const content = replaceSubject(parsedItem, subject);
     if (!updateItem(listId, item, content)) return;
     playImpactHaptic();
     goBack();

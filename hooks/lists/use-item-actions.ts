@@ -22,8 +22,12 @@ import { useUndoToast } from "./use-undo-toast";
 export type Addition = { items: ItemContent[]; undo: () => void };
 
 type ItemActions = {
-  /** Adds all of `items` in one edit, or returns null when it was refused. */
-  addItems: (listId: string, items: ItemContent[]) => Addition | null;
+  /** Adds all of `items` and removes `replacedItems` in one edit, or returns null when it was refused. */
+  addItems: (
+    listId: string,
+    items: ItemContent[],
+    replacedItems?: ListItem[],
+  ) => Addition | null;
   addItem: (
     listId: string,
     subject: ListSubject,
@@ -65,10 +69,12 @@ export function useItemActions(): ItemActions {
     function addItems(
       listId: string,
       addedItems: ItemContent[],
+      replacedItems: ListItem[] = [],
     ): Addition | null {
       const previousItems = getItems(listId);
       const items = mergeAllItems(previousItems, addedItems);
-      if (!writeItems(listId, items)) return null;
+      const replacedIds = replacedItems.map(({ id }) => id);
+      if (!writeItems(listId, items, replacedIds)) return null;
       const itemIds = items.map(({ subject }) => getItemId(subject));
       const raisedItems = previousItems.filter(({ id }) =>
         itemIds.includes(id),
@@ -77,7 +83,11 @@ export function useItemActions(): ItemActions {
         itemIds,
         raisedItems.map(({ id }) => id),
       );
-      return { items, undo: () => writeItems(listId, raisedItems, newItemIds) };
+      const restoredItems = [...raisedItems, ...replacedItems];
+      return {
+        items,
+        undo: () => writeItems(listId, restoredItems, newItemIds),
+      };
     }
 
     return {

@@ -19,6 +19,8 @@ export function usePurchaseHabits(): PurchaseHabits {
     { staleTime: POPULAR_KINDS_STALE_TIME_MS },
   );
   const history = usePurchaseHistory();
-  const own = useMemo(() => listOwnKinds(history), [history]);
-  return { own, nearby: data?.kinds ?? [] };
+  return useMemo(
+    () => ({ own: listOwnKinds(history), nearby: data?.kinds ?? [] }),
+    [history, data],
+  );
 }

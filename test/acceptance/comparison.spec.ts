@@ -1,10 +1,15 @@
+import { randomUUID } from "node:crypto";
+
 import { getButton, pressButton } from "../support/browser/buttons";
 import { expect, test } from "../support/browser/fixtures";
 import {
+  callOperation,
   createIsolatedUser,
   createUser,
   runScenario,
 } from "../support/control";
+import { buildCreateEdit } from "../support/list-factories";
+import { PASTED_LIST } from "../support/pasted-list";
 
 test("feature: estimated comparison names a store from 10 receipts a week", async ({
   app,
@@ -28,6 +33,24 @@ test("feature: estimated comparison names a store from 10 receipts a week", asyn
   await pressButton(page, /^Likely to cost least/);
   await expect(page.getByText("Estimated total")).toBeVisible();
   await expect(getButton(page, /was R\$.* ago/).first()).toBeVisible();
+});
+
+test("the pasted list gets a store in the city with 10 receipts a week", async ({
+  app,
+  page,
+}) => {
+  const user = await createUser();
+  await runScenario("fewPrices", user);
+  const edit = buildCreateEdit([], randomUUID());
+  await callOperation(user, "editList", edit);
+  await app.signIn(user, `/list/${edit.listId}`);
+  await page.getByRole("searchbox", { name: "Add item" }).fill(PASTED_LIST);
+
+  await pressButton(page, "Find cheapest store");
+
+  await expect(getButton(page, /^Likely to cost least/)).toHaveText(
+    /For 2[34] of the list’s 25 items/,
+  );
 });
 
 test("a comparison can leave out what is in the cart", async ({

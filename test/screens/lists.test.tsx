@@ -1,55 +1,24 @@
-import { randomUUID } from "node:crypto";
-
 import type { ItemContent } from "@notinha/domain/lists/list-item";
 import { MAX_LIST_ITEM_COUNT } from "@notinha/domain/lists/shopping-list";
-import { createTypedItems } from "@notinha/domain/lists/typed-items";
-import { NO_HABITS } from "@notinha/domain/lists/usual-purchase";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { range } from "es-toolkit";
 
 import { Touchable } from "@/components/ui/touchable";
-import type { Services } from "@/services/services";
 
-import {
-  callOperation,
-  createIsolatedUser,
-  createUser,
-  runScenario,
-} from "../support/control";
-import {
-  buildCreateEdit,
-  buildEdit,
-  buildFreeTextItem,
-} from "../support/list-factories";
+import { callOperation, createUser, runScenario } from "../support/control";
+import { buildEdit, buildFreeTextItem } from "../support/list-factories";
 import { renderApp } from "../support/render-app";
+import { renderList, submitText } from "../support/render-list";
 
 // Each row renders one checkbox, so the calls of Touchable count the rows' renders.
 jest.mock("@/components/ui/touchable", () => ({
   Touchable: jest.fn(jest.requireActual("@/components/ui/touchable").Touchable),
 }));
 
-async function renderList(items: ItemContent[], services?: Partial<Services>) {
-  const user = await createUser({ language: "en" });
-  const listId = randomUUID();
-  await callOperation(user, "editList", buildCreateEdit(items, listId));
-  const renderedServices = await renderApp({
-    user,
-    path: `/list/${listId}`,
-    services,
-  });
-  await screen.findByLabelText("Add item");
-  return { user, listId, services: renderedServices };
-}
-
 function buildFullList(): ItemContent[] {
   return range(MAX_LIST_ITEM_COUNT).map((index) =>
     buildFreeTextItem(`item ${index}`),
   );
-}
-
-function submitText(text: string): void {
-  fireEvent.changeText(screen.getByLabelText("Add item"), text);
-  fireEvent(screen.getByLabelText("Add item"), "submitEditing");
 }
 
 function listRenderedRowNames(): string[] {
@@ -147,41 +116,6 @@ test("Lists shows an invite that the user has not opened", async () => {
   ).toBeOnTheScreen();
 });
 
-test("Enter adds what the text means", async () => {
-  await renderList([]);
-
-  submitText("2 leites");
-
-  expect(
-    await screen.findByRole("checkbox", { name: /^Leite Integral 1\sL$/ }),
-  ).toBeOnTheScreen();
-});
-
-test("one Undo takes back a whole paste", async () => {
-  await renderList([{ ...buildFreeTextItem("ice"), qty: 6 }]);
-  fireEvent.changeText(
-    screen.getByLabelText("Add item"),
-    "- arroz\n- feijão\n- ice",
-  );
-  await screen.findByText("3 items added");
-
-  fireEvent.press(screen.getByText("Undo"));
-
-  await waitFor(() => expect(screen.getAllByRole("checkbox")).toHaveLength(1));
-  expect(screen.getByText("6")).toBeOnTheScreen();
-});
-
-test("an understood item can be kept as the text that was typed", async () => {
-  await renderList(createTypedItems("nescau grande", NO_HABITS));
-  fireEvent.press(await screen.findByText(/^Achocolatado/));
-
-  fireEvent.press(await screen.findByText("Keep as plain text"));
-
-  expect(
-    await screen.findByRole("checkbox", { name: "nescau grande" }),
-  ).toBeOnTheScreen();
-});
-
 test("a double tap checks one item", async () => {
   await renderList([buildFreeTextItem("first"), buildFreeTextItem("second")]);
   await screen.findByRole("checkbox", { name: "first" });
@@ -192,19 +126,4 @@ test("a double tap checks one item", async () => {
   await screen.findByText("In the cart");
   expect(screen.getByRole("checkbox", { name: "first" })).toBeChecked();
   expect(screen.getByRole("checkbox", { name: "second" })).not.toBeChecked();
-});
-
-test("the suggestions of an earlier word leave with that word", async () => {
-  const user = await createIsolatedUser({ language: "en" });
-  const { path } = await runScenario("ricePrices", user);
-  await renderApp({ user, path });
-  fireEvent.changeText(
-    await screen.findByLabelText("Add item"),
-    "arroz pampeano",
-  );
-  await screen.findByText(/^Arroz Branco Pampeano/);
-
-  fireEvent.changeText(screen.getByLabelText("Add item"), "tomate");
-
-  expect(screen.queryByText(/^Arroz Branco Pampeano/)).toBeNull();
 });

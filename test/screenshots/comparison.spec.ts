@@ -74,7 +74,7 @@ test("comparisons without a complete store", async ({ app, page, capture }) => {
   await waitForText(page, /o que comparar|Nothing to compare/);
   await capture("comparison-no-products");
 
-  await pressLastButton(page, /picanha/);
+  await pressLastButton(page, /^picanha/);
   await page.getByRole("searchbox").last().fill("arroz branco");
   await pressLastButton(page, /Arroz Branco 5/);
   await waitForText(page, /Ainda sem preços|No prices nearby yet/);

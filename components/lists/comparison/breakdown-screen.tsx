@@ -89,8 +89,10 @@ function Breakdown({
           <BreakdownSummary
             stores={stores}
             view={view}
+            range={breakdown.data?.range ?? null}
             isPublic={isPublic}
             itemCount={items.length}
+            listItemCount={list.items.length}
           />
         )
       }

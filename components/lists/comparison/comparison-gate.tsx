@@ -19,6 +19,7 @@ import { usePremium } from "@/hooks/premium/use-premium";
 import { ComparisonPreview } from "./comparison-preview";
 import { ComparisonSkeleton } from "./comparison-skeleton";
 import { ExcludedItems } from "./excluded-items";
+import { FreeTextOffer } from "./free-text-offer";
 
 export type ComparedList = {
   list: ShoppingList;
@@ -54,6 +55,7 @@ function PremiumRequiredState({ list }: { list: ShoppingList }): ReactNode {
     );
   return (
     <>
+      <FreeTextOffer listId={list.id} items={list.items} />
       <ComparisonPreview list={list} />
       <EmptyState
         illustration="map"
@@ -73,6 +75,7 @@ function NoProductsState({ list }: { list: ShoppingList }): ReactNode {
   const { t } = useTranslation("comparison");
   return (
     <>
+      <FreeTextOffer listId={list.id} items={list.items} />
       <EmptyState
         illustration="search"
         title={t("noProductsTitle")}

@@ -17,12 +17,14 @@ import { SegmentedControl } from "@/components/ui/segmented-control";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { useArea } from "@/hooks/accounts/use-user";
 import { useComparison } from "@/hooks/lists/use-comparison";
+import { useIsLayoutNarrow } from "@/hooks/ui/use-is-layout-narrow";
 import { useOpenTab } from "@/hooks/ui/use-open-tab";
 
 import { type ComparedList, ComparisonGate } from "./comparison-gate";
 import { ComparisonSkeleton } from "./comparison-skeleton";
 import { useCurrentView, useEstimateView } from "./comparison-views";
 import { ExcludedItems } from "./excluded-items";
+import { FreeTextOffer } from "./free-text-offer";
 import { ScopeChips } from "./scope-chips";
 import { ShopButton } from "./shop-button";
 
@@ -64,6 +66,7 @@ function StoreRanking(comparedList: ComparedList): ReactNode {
   const { list, items, listItems, scope } = comparedList;
   const { t } = useTranslation("comparison");
   const router = useRouter();
+  const isNarrow = useIsLayoutNarrow();
   const remote = useComparison(items);
   const comparison = remote.data ?? EMPTY_COMPARISON;
   const [chosenView, setChosenView] = useState<ComparisonView | null>(null);
@@ -102,6 +105,7 @@ function StoreRanking(comparedList: ComparedList): ReactNode {
       listHeader={
         <>
           <ScopeChips list={list} scope={scope} />
+          <FreeTextOffer listId={list.id} items={listItems} />
           {hasPrices && (
             <>
               {summary}
@@ -128,7 +132,11 @@ function StoreRanking(comparedList: ComparedList): ReactNode {
           <ShopButton
             listId={list.id}
             storeId={shopStore.id}
-            label={t("shopAt", { storeName: shopStore.name })}
+            label={
+              isNarrow
+                ? t("shopThere")
+                : t("shopAt", { storeName: shopStore.name })
+            }
           />
         )
       }

@@ -1,6 +1,7 @@
-import type {
-  StoreComparison,
-  NearbyStore,
+import {
+  isSavingRepresentative,
+  type NearbyStore,
+  type StoreComparison,
 } from "@notinha/domain/lists/comparison";
 import type { StoreSummary } from "@notinha/domain/stores/store";
 import { partition } from "es-toolkit";
@@ -18,7 +19,7 @@ import { RankedStoreRow } from "./ranked-store-row";
 import { StorePairRow } from "./store-pair-row";
 import { UnpricedItems } from "./unpriced-items";
 
-export type StoreRow = { storeId: string; content: ReactNode };
+type RankingEntry = { storeId: string; content: ReactNode };
 
 /** What one view puts into the Comparison screen. */
 export type ViewContent = {
@@ -26,7 +27,7 @@ export type ViewContent = {
   shopStore: StoreSummary | null;
   summary: ReactNode;
   notes: ReactNode;
-  sections: { key: string; title?: string; items: StoreRow[] }[];
+  sections: { key: string; title?: string; items: RankingEntry[] }[];
   footnote: string;
 };
 
@@ -37,6 +38,7 @@ type ViewInput = ComparedList & {
 
 export function useCurrentView({
   comparison: { current },
+  list,
   items,
   listItems,
   onOpen,
@@ -49,7 +51,7 @@ export function useCurrentView({
     ranking,
     ({ pricedItemCount }) => pricedItemCount === itemCount,
   );
-  const listRows = (stores: typeof ranking): StoreRow[] =>
+  const listRows = (stores: typeof ranking): RankingEntry[] =>
     stores.map((rankedStore) => ({
       storeId: rankedStore.store.id,
       content: (
@@ -68,7 +70,8 @@ export function useCurrentView({
       <CurrentSummary
         comparison={current}
         itemCount={itemCount}
-        listItemCount={listItems.length}
+        listItemCount={list.items.length}
+        showsSaving={isSavingRepresentative(itemCount, listItems.length)}
         onOpen={onOpen}
       />
     ),
@@ -85,7 +88,7 @@ export function useCurrentView({
       {
         key: "complete",
         title:
-          itemCount === listItems.length
+          itemCount === list.items.length
             ? t("current.complete")
             : t("current.completeForPart", { count: itemCount }),
         items: listRows(completeStores),
@@ -105,6 +108,7 @@ export function useCurrentView({
 
 export function useEstimateView({
   comparison: { estimate, isFromOwnPrices },
+  list,
   items,
   listItems,
   onOpen,
@@ -117,7 +121,7 @@ export function useEstimateView({
     ranking,
     ({ hasEnoughEvidence }) => hasEnoughEvidence,
   );
-  const listRows = (stores: typeof ranking): StoreRow[] =>
+  const listRows = (stores: typeof ranking): RankingEntry[] =>
     stores.map((estimatedStore) => ({
       storeId: estimatedStore.store.id,
       content: (
@@ -135,7 +139,8 @@ export function useEstimateView({
       <EstimateSummary
         estimate={estimate}
         itemCount={itemCount}
-        listItemCount={listItems.length}
+        listItemCount={list.items.length}
+        showsSaving={isSavingRepresentative(itemCount, listItems.length)}
         onOpen={onOpen}
       />
     ),

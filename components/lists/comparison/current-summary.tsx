@@ -16,15 +16,13 @@ import { joinDetails } from "@/libs/format/join-details";
 
 import { BestStoreCard } from "./best-store-card";
 
-/** A saving on less of the list than this says nothing about the list. */
-const MIN_SAVING_ITEM_SHARE = 0.5;
-
 type CurrentSummaryProps = {
   comparison: CurrentComparison;
   /** The items that have a product or a kind. */
   itemCount: number;
-  /** Those and the free-text items. */
+  /** All of the list's items. */
   listItemCount: number;
+  showsSaving: boolean;
   onOpen: (stores: NearbyStore[]) => void;
 };
 
@@ -33,6 +31,7 @@ export function CurrentSummary({
   comparison: { ranking, savingCents },
   itemCount,
   listItemCount,
+  showsSaving,
   onOpen,
 }: CurrentSummaryProps): ReactNode {
   const { t } = useTranslation(["comparison", "common"]);
@@ -53,7 +52,6 @@ export function CurrentSummary({
   }
 
   const isWholeList = itemCount === listItemCount;
-  const showsSaving = itemCount >= listItemCount * MIN_SAVING_ITEM_SHARE;
   return (
     <BestStoreCard
       tag={<Tag label={t("common:cheapest")} />}

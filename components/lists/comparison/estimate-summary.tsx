@@ -18,13 +18,15 @@ import { RADII } from "@/libs/theme/tokens";
 
 import { BestStoreCard } from "./best-store-card";
 import { PriceCountBar } from "./price-count-bar";
+import { useRangeLabel } from "./range-bar";
 
 type EstimateSummaryProps = {
   estimate: EstimatedComparison;
   /** The items that the totals include. */
   itemCount: number;
-  /** Those, the free-text items and the ones without a price. */
+  /** All of the list's items. */
   listItemCount: number;
+  showsSaving: boolean;
   onOpen: (stores: NearbyStore[]) => void;
 };
 
@@ -33,11 +35,13 @@ export function EstimateSummary({
   estimate: { ranking, typicalTotalCents },
   itemCount,
   listItemCount,
+  showsSaving,
   onOpen,
 }: EstimateSummaryProps): ReactNode {
   const { t } = useTranslation("comparison");
   const { radiusKm } = useArea();
-  const { formatEstimate, formatWholeReais } = useFormat();
+  const { formatEstimate } = useFormat();
+  const getRangeLabel = useRangeLabel();
   const getStoreDetails = useStoreDetails(ranking);
   const [best] = ranking;
   if (!best?.hasEnoughEvidence) {
@@ -74,15 +78,12 @@ export function EstimateSummary({
             color="onBrand"
           />
           <Text variant="subhead" color="onBrandSecondary">
-            {t("estimate.range", {
-              min: formatWholeReais(best.minTotalCents),
-              max: formatWholeReais(best.maxTotalCents),
-            })}
+            {getRangeLabel(best)}
           </Text>
         </View>
       }
       saving={
-        savingCents > 0
+        savingCents > 0 && showsSaving
           ? {
               label: t("estimate.belowTypical"),
               amount: formatEstimate(savingCents),

@@ -14,13 +14,14 @@ import { Text } from "@/components/ui/text";
 import { useStoreDetails } from "@/hooks/lists/use-store-details";
 import { useFormat } from "@/hooks/ui/use-format";
 import { useIsLayoutNarrow } from "@/hooks/ui/use-is-layout-narrow";
+import { useIsTextLarge } from "@/hooks/ui/use-is-text-large";
 import { joinDetails } from "@/libs/format/join-details";
 import { roundToReais } from "@/libs/format/numbers";
 import type { ColorName } from "@/libs/theme/palette";
-import { TILE_SIZES } from "@/libs/theme/tokens";
+import { SPACING, TILE_SIZES } from "@/libs/theme/tokens";
 
 import { usePriceCountLabel } from "./price-count-bar";
-import { RangeBar } from "./range-bar";
+import { RangeBar, useRangeLabel } from "./range-bar";
 
 type EstimatedStoreRowProps = {
   estimatedStore: EstimatedStore;
@@ -37,6 +38,8 @@ export function EstimatedStoreRow({
   const { formatWholeReais } = useFormat();
   const getStoreDetails = useStoreDetails(ranking);
   const getPriceCountLabel = usePriceCountLabel();
+  const getRangeLabel = useRangeLabel();
+  const isTextLarge = useIsTextLarge();
   const isNarrow = useIsLayoutNarrow();
   const { store, totalCents, priceCounts, hasEnoughEvidence } = estimatedStore;
   const [best = estimatedStore] = ranking;
@@ -60,47 +63,59 @@ export function EstimatedStoreRow({
     <Row
       leading={!isNarrow && <StoreAvatar name={store.name} />}
       title={store.name}
-      subtitle={joinDetails(
-        getStoreDetails(estimatedStore),
-        t("coverage", {
-          pricedItemCount: seenCount,
-          itemCount: seenCount + priceCounts.estimated,
-        }),
-      )}
+      subtitle={getStoreDetails(estimatedStore)}
       trailing={
-        <View style={styles.total}>
+        <View style={!isTextLarge && styles.total}>
           <Price
             cents={totalCents}
             precision="whole"
             color={hasEnoughEvidence ? "text" : "secondaryText"}
           />
-          <Text variant="caption" color="secondaryText">
+          <Text
+            variant="caption"
+            color="secondaryText"
+            align="right"
+            style={!isTextLarge && styles.verdict}
+          >
             {verdict.label}
           </Text>
         </View>
       }
       onPress={onPress}
     >
-      <RangeBar
-        range={estimatedStore}
-        scale={[
-          Math.min(...ranking.map((other) => other.minTotalCents)),
-          Math.max(...ranking.map((other) => other.maxTotalCents)),
-        ]}
-        color={verdict.color}
-        label={joinDetails(
-          t("estimate.range", {
-            min: formatWholeReais(estimatedStore.minTotalCents),
-            max: formatWholeReais(estimatedStore.maxTotalCents),
-          }),
-          getPriceCountLabel(priceCounts),
-        )}
-      />
+      <View style={styles.evidence}>
+        <RangeBar
+          range={estimatedStore}
+          scale={[
+            Math.min(...ranking.map((other) => other.minTotalCents)),
+            Math.max(...ranking.map((other) => other.maxTotalCents)),
+          ]}
+          color={verdict.color}
+          label={joinDetails(
+            getRangeLabel(estimatedStore),
+            getPriceCountLabel(priceCounts),
+          )}
+        />
+        <Text
+          variant="caption"
+          color="secondaryText"
+          align="right"
+          style={styles.coverage}
+        >
+          {t("coverage", {
+            pricedItemCount: seenCount,
+            itemCount: seenCount + priceCounts.estimated,
+          })}
+        </Text>
+      </View>
     </Row>
   );
 }
 
+// Equal widths in every row give the range bars one scale.
 const styles = StyleSheet.create({
-  // An equal width in every row gives the range bars one scale.
   total: { minWidth: TILE_SIZES.xl, alignItems: "flex-end" },
+  verdict: { maxWidth: TILE_SIZES.xl },
+  evidence: { flexDirection: "row", alignItems: "center", gap: SPACING.xs },
+  coverage: { minWidth: TILE_SIZES.md },
 });

@@ -1,8 +1,10 @@
 import type { TotalRange } from "@notinha/domain/lists/comparison";
 import { clamp } from "es-toolkit";
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { useFormat } from "@/hooks/ui/use-format";
 import type { ColorName } from "@/libs/theme/palette";
 import { createStyleHook, useTheme } from "@/libs/theme/theme";
 import { OPACITIES, RADII, SIZES, SPACING } from "@/libs/theme/tokens";
@@ -14,6 +16,17 @@ type RangeBarProps = {
   color: ColorName;
   label: string;
 };
+
+/** Returns a function that gives "Entre R$ 229 e R$ 254". */
+export function useRangeLabel(): (range: TotalRange) => string {
+  const { t } = useTranslation("comparison");
+  const { formatWholeReais } = useFormat();
+  return ({ minTotalCents, maxTotalCents }) =>
+    t("estimate.range", {
+      min: formatWholeReais(minTotalCents),
+      max: formatWholeReais(maxTotalCents),
+    });
+}
 
 /** A store's range as a band on a track, with a dot at its estimate. */
 export function RangeBar({
@@ -52,8 +65,8 @@ const DOT_SIZE = SIZES.progressBar + SPACING.xxs;
 
 const useStyles = createStyleHook((colors) => ({
   track: {
+    flex: 1,
     height: DOT_SIZE,
-    marginTop: SPACING.xxs,
     borderRadius: RADII.full,
     backgroundColor: colors.fill,
   },

@@ -10,6 +10,7 @@ import { Price } from "@/components/ui/price";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Skeleton } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
+import { useIsLayoutNarrow } from "@/hooks/ui/use-is-layout-narrow";
 import { SPACING } from "@/libs/theme/tokens";
 
 type TripSummaryProps = {
@@ -25,6 +26,7 @@ export function TripSummary({
   linesByItemId,
 }: TripSummaryProps): ReactNode {
   const { t } = useTranslation("lists");
+  const isNarrow = useIsLayoutNarrow();
   const checkedItems = items.filter(({ checked }) => checked);
   const cart = sumTripItems(checkedItems, linesByItemId);
   const expected = sumTripItems(items, linesByItemId);
@@ -51,7 +53,7 @@ export function TripSummary({
           )}
         </View>
         {hasPrices && (
-          <View style={styles.expected}>
+          <View style={isNarrow ? styles.stackedExpected : styles.expected}>
             <Text variant="caption" color="secondaryText">
               {expected.unpricedCount === 0
                 ? t("shopping.wholeList")
@@ -83,4 +85,11 @@ const styles = StyleSheet.create({
     columnGap: SPACING.md,
   },
   expected: { alignItems: "flex-end" },
+  stackedExpected: {
+    width: "100%",
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+  },
 });

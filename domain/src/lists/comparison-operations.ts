@@ -11,6 +11,7 @@ import {
   storeComparisonSchema,
   comparisonViewSchema,
   storeBreakdownSchema,
+  totalRangeSchema,
 } from "./comparison";
 import { ownPricesSchema } from "./own-prices";
 import { MAX_LIST_ITEM_COUNT } from "./shopping-list";
@@ -80,6 +81,8 @@ export const comparisonOperations = {
     }),
     output: z.object({
       stores: z.array(storeBreakdownSchema),
+      /** Of the sum of `stores`. Null for current prices. */
+      range: totalRangeSchema.nullable(),
       isFromOwnPrices: z.boolean(),
     }),
   },

@@ -12,6 +12,8 @@ import {
 /** Keeps a response below 100 KB, even when every name and address has the maximum length. */
 export const RANKING_PAGE_SIZE = 50;
 
+const MIN_SAVING_ITEM_SHARE = 0.5;
+
 export const comparisonItemSchema = z.object({
   subject: comparableSubjectSchema,
   qty: quantitySchema,
@@ -47,7 +49,7 @@ const currentComparisonSchema = z.object({
 });
 export type CurrentComparison = z.infer<typeof currentComparisonSchema>;
 
-const totalRangeSchema = z.object({
+export const totalRangeSchema = z.object({
   totalCents: centsSchema,
   minTotalCents: centsSchema,
   maxTotalCents: centsSchema,
@@ -124,6 +126,14 @@ export function getDefaultView(
 ): ComparisonView {
   const isCovered = current.ranking[0]?.pricedItemCount === itemCount;
   return isCovered ? "current" : "estimate";
+}
+
+/** A saving on less than half of the items says nothing about the list. */
+export function isSavingRepresentative(
+  comparedItemCount: number,
+  itemCount: number,
+): boolean {
+  return comparedItemCount >= itemCount * MIN_SAVING_ITEM_SHARE;
 }
 
 /** Returns whether each total is within the other's range. */

@@ -32,7 +32,8 @@ export function getSubjectTitle(subject: ListSubject): string {
   }
 }
 
-function formatItemRow({ subject, qty, checked, note }: ItemContent): string {
+/** Writes an item in the form that `parseList` reads. */
+export function formatItemText({ subject, qty, note }: ItemContent): string {
   const isCounted = subject.unit === "un";
   const size = isCounted
     ? subject.type === "anyBrand" && subject.size
@@ -40,7 +41,6 @@ function formatItemRow({ subject, qty, checked, note }: ItemContent): string {
   const hasCount =
     isCounted && (qty !== 1 || (subject.type === "anyBrand" && !subject.size));
   return compact([
-    checked ? "- [x]" : "-",
     hasCount && `${String(qty).replace(".", ",")} ×`,
     getSubjectTitle(subject),
     size && (size.unit === "un" ? `com ${size.amount}` : formatPackSize(size)),
@@ -48,10 +48,11 @@ function formatItemRow({ subject, qty, checked, note }: ItemContent): string {
   ]).join(" ");
 }
 
-/** Writes a list as plain text, in the form that `parseList` reads. */
 export function formatListText({ name, items }: ShoppingList): string {
   const rows = groupItems(items).flatMap((group) =>
-    group.items.map(formatItemRow),
+    group.items.map(
+      (item) => `${item.checked ? "- [x]" : "-"} ${formatItemText(item)}`,
+    ),
   );
   return [`${name}:`, ...rows].join("\n");
 }

@@ -15,6 +15,7 @@ import {
   MAX_FREE_TEXT_LENGTH,
   MAX_NOTE_LENGTH,
 } from "./list-item";
+import { formatItemText } from "./list-text";
 import { type ListEntry, parseList } from "./parsing/parse-list";
 import type { WrittenQuantity } from "./parsing/written-quantity";
 import {
@@ -178,19 +179,16 @@ export function createTypedItems(
   return entries.flatMap((entry) => createEntryItems(entry, habits));
 }
 
-/** Returns a free-text `item` as the kind and amount that its text names. An item with its own `qty` is unchanged. */
+/** Returns the kinds and amounts that a free-text `item` names, or none unless all of its text is understood. */
 export function parseFreeTextItem(
   item: ItemContent,
   habits: PurchaseHabits,
-): ItemContent {
-  if (item.subject.type !== "freeText" || item.qty !== 1) return item;
-  const [parsedItem, ...otherItems] = createTypedItems(
-    item.subject.freeText,
-    habits,
-  );
-  return parsedItem && otherItems.length === 0
-    ? { ...item, subject: parsedItem.subject, qty: parsedItem.qty }
-    : item;
+): ItemContent[] {
+  if (item.subject.type !== "freeText") return [];
+  const parsedItems = createTypedItems(formatItemText(item), habits);
+  return parsedItems.some(({ subject }) => subject.type === "freeText")
+    ? []
+    : parsedItems.map((parsed) => ({ ...parsed, checked: item.checked }));
 }
 
 /** Returns the query that finds replacements for `subject`: a product's kind finds its other brands. */

@@ -8,12 +8,17 @@ import { getDistanceMeters } from "@notinha/domain/geography/distance";
 import {
   createBreakdown,
   splitCart,
-  type StoreLines,
 } from "@notinha/domain/lists/compare-carts";
+import type {
+  ComparisonItem,
+  StoreBreakdown,
+  TotalRange,
+} from "@notinha/domain/lists/comparison";
 import type { comparisonOperations } from "@notinha/domain/lists/comparison-operations";
+import { getItemId } from "@notinha/domain/lists/list-item";
 import type { AreaStore } from "@notinha/domain/stores/store";
 import { isStoreInArea } from "@notinha/domain/stores/store-area";
-import { uniq } from "es-toolkit";
+import { sumBy, uniq } from "es-toolkit";
 
 import type { OperationHandlers } from "../core/feature";
 import { requireStore } from "../stores/find-store";
@@ -33,16 +38,41 @@ function requireAreaStore({ stores }: ListPrices, storeId: string): AreaStore {
   return store;
 }
 
-function listEstimatedLines(
+/** Each store's range covers the items that it was assigned, and the first store's those without a price too. */
+function estimateBreakdown(
   prices: ListPrices,
   stores: AreaStore[],
-  area: Area,
-): StoreLines[] {
+  { items, area }: { items: ComparisonItem[]; area: Area },
+): { stores: StoreBreakdown[]; range: TotalRange } {
   const estimators = createItemEstimators(prices);
-  return stores.map((store) => ({
-    ...estimateCart(estimators, store, prices.levels),
-    distanceMeters: getDistanceMeters(area, store),
-  }));
+  const breakdowns = splitCart(
+    items,
+    stores.map((store) => ({
+      ...estimateCart(estimators, store, prices.levels),
+      distanceMeters: getDistanceMeters(area, store),
+    })),
+  );
+  const secondItemIds = breakdowns[1]?.lines.map(({ itemId }) => itemId) ?? [];
+  const storeIndexes = items.map(({ subject }) =>
+    secondItemIds.includes(getItemId(subject)) ? 1 : 0,
+  );
+  const carts = stores.map((store, storeIndex) =>
+    estimateCart(
+      estimators.filter(
+        (_estimator, index) => storeIndexes[index] === storeIndex,
+      ),
+      store,
+      prices.levels,
+    ),
+  );
+  return {
+    stores: breakdowns,
+    range: {
+      totalCents: sumBy(carts, (cart) => cart.totalCents),
+      minTotalCents: sumBy(carts, (cart) => cart.minTotalCents),
+      maxTotalCents: sumBy(carts, (cart) => cart.maxTotalCents),
+    },
+  };
 }
 
 /** Reads the whole area, so that its totals equal those of `compareStores`. */
@@ -56,9 +86,15 @@ export const getCartBreakdown: Handlers["getCartBreakdown"] = async (
   const prices =
     view === "current" ? shared : selectEstimatePrices(shared, input);
   const stores = uniq(storeIds).map((id) => requireAreaStore(prices, id));
-  const listLines = view === "current" ? listCurrentLines : listEstimatedLines;
+  const breakdown =
+    view === "current"
+      ? {
+          stores: splitCart(items, listCurrentLines(prices, stores, area)),
+          range: null,
+        }
+      : estimateBreakdown(prices, stores, input);
   return {
-    stores: splitCart(items, listLines(prices, stores, area)),
+    ...breakdown,
     isFromOwnPrices: prices !== shared,
   };
 };

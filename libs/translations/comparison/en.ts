@@ -3,6 +3,7 @@ export const comparisonEn = {
   scanReceipt: "Scan a receipt",
   seeItems: "See item by item",
   shopAt: "Shop at {{storeName}}",
+  shopThere: "Shop there",
   shopHere: "Shop here",
   coverage: "{{pricedItemCount}}/{{itemCount}}",
   coverageLabel: "{{pricedItemCount}}/{{itemCount}} items",
@@ -77,6 +78,13 @@ export const comparisonEn = {
     count_other: "{{count}} items were left out",
     chooseProduct: "Choose a product to compare",
   },
+  freeText: {
+    title_one: "{{count}} text item can be compared",
+    title_other: "{{count}} text items can be compared",
+    include: "Include",
+    included_one: "{{count}} item included",
+    included_other: "{{count}} items included",
+  },
   noPricesTitle: "No prices nearby yet",
   noPricesMessage:
     "Nobody shared these items within {{radiusKm}} km in the last 2 months, so there is nothing to estimate from.",
@@ -109,7 +117,7 @@ export const comparisonEn = {
   },
   sources: {
     current: "seen {{age}}",
-    older: "was {{price}} {{age}}",
+    older: "was {{price}}, {{age}}",
     chain: "estimated from the chain’s other stores",
     level: "estimated from the store’s price level",
   },

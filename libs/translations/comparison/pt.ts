@@ -5,6 +5,7 @@ export const comparisonPt: typeof comparisonEn = {
   scanReceipt: "Escanear nota",
   seeItems: "Ver item por item",
   shopAt: "Comprar no {{storeName}}",
+  shopThere: "Comprar lá",
   shopHere: "Comprar aqui",
   coverage: "{{pricedItemCount}}/{{itemCount}}",
   coverageLabel: "{{pricedItemCount}}/{{itemCount}} itens",
@@ -78,6 +79,13 @@ export const comparisonPt: typeof comparisonEn = {
     count_one: "{{count}} item ficou de fora",
     count_other: "{{count}} itens ficaram de fora",
     chooseProduct: "Escolher produto para comparar",
+  },
+  freeText: {
+    title_one: "{{count}} item em texto pode ser comparado",
+    title_other: "{{count}} itens em texto podem ser comparados",
+    include: "Incluir",
+    included_one: "{{count}} item incluído",
+    included_other: "{{count}} itens incluídos",
   },
   noPricesTitle: "Ainda sem preços por perto",
   noPricesMessage:

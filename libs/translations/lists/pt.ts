@@ -98,6 +98,7 @@ export const listsPt: typeof listsEn = {
     emptyMessage:
       "Escreva do seu jeito, como “2 leites” ou “meio quilo de carne”, ou cole a lista inteira.",
     compare: "Achar o mais barato",
+    compareShort: "Comparar",
     notFoundTitle: "Esta lista não está disponível",
     notFoundMessage: "Ela foi excluída ou você não participa mais dela.",
     removed_one: "Item removido",
@@ -159,6 +160,7 @@ export const listsPt: typeof listsEn = {
     note: "Observação",
     notePlaceholder: "Bem madura, ou a marca que prefere",
     noteInvalid: "A observação é longa demais.",
+    readAs: "Usar como {{name}}",
     keepAsText: "Deixar só como texto",
     changeProduct: "Trocar produto ou marca",
     seePrices: "Ver preços por perto",
@@ -206,12 +208,11 @@ export const listsPt: typeof listsEn = {
     rules: "Cada convite vale para uma pessoa, por 7 dias.",
     emailLabel: "Ou convide por e-mail",
     emailPlaceholder: "nome@exemplo.com",
-    emailHint: "A pessoa recebe uma notificação ou um e-mail com o link.",
+    emailHint: "A pessoa recebe o link, mesmo que ainda não tenha conta.",
     emailInvalid: "Digite um e-mail válido.",
     send: "Enviar convite",
     sentTitle: "Convite enviado",
-    sentMessage:
-      "{{email}} vai receber uma notificação ou um e-mail com o link.",
+    sentMessage: "{{email}} vai receber um e-mail com o link.",
   },
   openInvites: {
     title: "Convites em aberto",

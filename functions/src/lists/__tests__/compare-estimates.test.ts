@@ -61,6 +61,61 @@ test("the breakdown has the ranking's total and each price's source", async () =
   ]);
 });
 
+test("a store's breakdown has the ranking's range", async () => {
+  const items = [
+    ...(await addSparsePrices()),
+    buildProductItem(buildProduct()),
+  ];
+  const { estimate } = await backend.compareStores(items);
+
+  const { range } = await backend.callOperation(
+    backend.user,
+    "getCartBreakdown",
+    {
+      items,
+      area,
+      storeIds: ["first"],
+      view: "estimate",
+    },
+  );
+
+  expect(
+    estimate.ranking.find(({ store }) => store.id === "first"),
+  ).toMatchObject(range);
+});
+
+test("an estimated pair splits the list, and its range includes its total", async () => {
+  const rice = await backend.addProduct("Arroz Branco Camil 5 kg");
+  const coffee = await backend.addProduct("Café Pilão 500 g");
+  await backend.addPrices([
+    ["first", rice, 2_000, "2027-03-10"],
+    ["first", coffee, 2_800],
+    ["second", rice, 2_800],
+    ["second", coffee, 2_000, "2027-03-10"],
+  ]);
+  const items = [buildProductItem(rice), buildProductItem(coffee)];
+  const { bestPair } = (await backend.compareStores(items)).estimate;
+
+  const { stores, range } = await backend.callOperation(
+    backend.user,
+    "getCartBreakdown",
+    {
+      items,
+      area,
+      storeIds: ["first", "second"],
+      view: "estimate",
+    },
+  );
+
+  expect(stores).toMatchObject([
+    { lines: [{ product: { id: rice.id } }] },
+    { lines: [{ product: { id: coffee.id } }] },
+  ]);
+  expect(range.totalCents).toBe(bestPair.totalCents);
+  expect(range.minTotalCents).toBeLessThan(range.totalCents);
+  expect(range.maxTotalCents).toBeGreaterThan(range.totalCents);
+});
+
 test("the estimate uses no edited price", async () => {
   const product = await backend.addProduct("Arroz Branco Camil 5 kg");
   const store = await addStore(backend.services);
