@@ -10,6 +10,11 @@ import {
 } from "./compare-profiles";
 import type { Evidence } from "./evidence-weights";
 import type { Term, TermRole } from "./match-profile";
+import {
+  hasIdentityConflict,
+  isSameDescription,
+  isUnusualVariant,
+} from "./product-identity";
 import { measureSizes } from "./size-evidence";
 
 function hasRole(...roles: TermRole[]): (term: Term) => boolean {
@@ -49,10 +54,10 @@ function getTrigramCoverage({ line, product }: Comparison): number {
 
 function measureSharedTerms(comparison: Comparison) {
   const { line, product } = comparison;
-  const lineTerms = line.terms.filter((term) => !isMinorTerm(term));
-  const lineWords = lineTerms.filter(({ role }) => role !== "number");
+  const lineWords = line.terms.filter(
+    (term) => !isMinorTerm(term) && term.role !== "number",
+  );
   return {
-    lineCoverage: getCoverage(lineTerms),
     productCoverage: getCoverage(
       product.terms.filter((term) => !isMinorTerm(term)),
     ),
@@ -62,19 +67,13 @@ function measureSharedTerms(comparison: Comparison) {
       ...product.terms.map((term) => term.similarity * getSharedRarity(term)),
     ),
     sharedRareTerms: sumBy(lineWords, (term) => getSharedRarity(term) ** 2),
-    sharedBrand: Math.max(
-      0,
-      ...product.terms
-        .filter(hasRole("brand", "manufacturer"))
-        .map(getSharedRarity),
-    ),
     sharedUnknownWords: sumBy(
       product.terms.filter(hasRole("unknown")),
       (term) => term.rarity * getSharedRarity(term),
     ),
-    sharedVariants: sumBy(
-      line.terms.filter(hasRole("variant")),
-      getSharedRarity,
+    sharedVariants: Math.log2(
+      1 +
+        sumBy(line.terms.filter(hasRole("variant")), (term) => term.similarity),
     ),
     sharedDetails: sumBy(
       line.terms.filter(hasRole("optional", "container", "number")),
@@ -96,29 +95,18 @@ function measureMissingTerms({ line, product }: Comparison) {
     lineFullyMatched: Number(line.missingTerms.every(isMinorTerm)),
     lineOnlyRarestTerm: Math.max(0, ...catalogWords.map(getMissingRarity)),
     productOnlyBrand: countMissing(product.terms.filter(hasRole("brand"))),
-    productOnlyDiet: Number(
-      product.missingTerms.some(({ group }) => group === "diet"),
-    ),
+    lineOnlyVariant: Number(line.missingTerms.some(isUnusualVariant)),
+    productOnlyVariant: Number(product.missingTerms.some(isUnusualVariant)),
     productWithoutKind: Number(product.kind === null),
     productOnlyDetails: sumBy(
       product.missingTerms.filter(isMinorTerm),
       ({ rarity }) => rarity,
     ),
-    productOnlyWords: sumBy(
-      product.terms.filter(hasRole("unknown", "variant")),
-      getMissingRarity,
-    ),
   };
 }
 
-/** "Tradicional" and "Original" name the product that has no special flavour. */
-function isTraditional(terms: Term[]): boolean {
-  return terms.some(({ text }) => text === "tradicional");
-}
-
 function measureConflicts(comparison: Comparison) {
-  const { line, product } = comparison;
-  const hasVariantConflict = line.missingTerms.some(
+  const hasVariantConflict = comparison.line.missingTerms.some(
     ({ group }) =>
       group && hasConflict(comparison, (term) => term.group === group),
   );
@@ -127,14 +115,9 @@ function measureConflicts(comparison: Comparison) {
       !hasSharedName(comparison) && hasConflict(comparison, isName),
     ),
     variantConflict: Number(hasVariantConflict),
-    traditionalConflict: Number(
-      (isTraditional(line.terms) &&
-        product.missingTerms.some(hasRole("variant"))) ||
-        (isTraditional(product.terms) &&
-          line.missingTerms.some(hasRole("variant"))),
-    ),
     numberConflict: Number(hasConflict(comparison, hasRole("number"))),
     containerConflict: Number(hasConflict(comparison, hasRole("container"))),
+    identityConflict: Number(hasIdentityConflict(comparison)),
   };
 }
 
@@ -174,6 +157,7 @@ function measureBrands(comparison: Comparison) {
 export function measureEvidence(comparison: Comparison): Evidence {
   return {
     baseline: 1,
+    sameDescription: Number(isSameDescription(comparison)),
     ...measureSharedTerms(comparison),
     ...measureMissingTerms(comparison),
     ...measureConflicts(comparison),

@@ -19,7 +19,7 @@ const USUAL_VARIANT_TERMS = new Set(
   USUAL_VARIANTS.map((label) => getTerms(label).join(" ")),
 );
 
-function isUnusualVariant({ role, text }: Term): boolean {
+export function isUnusualVariant({ role, text }: Term): boolean {
   return role === "variant" && !USUAL_VARIANT_TERMS.has(text);
 }
 
@@ -39,14 +39,15 @@ function areKindsRelated(first: Kind, second: Kind): boolean {
   return isNarrower || areKindsInterchangeable(first, second);
 }
 
-/** True when `profile` has the words of the other side's kind, and its own kind is in doubt. */
-function mayHaveKindOf(
-  profile: ComparedProfile,
-  other: ComparedProfile,
-): boolean {
+function hasMissingKind({ missingTerms }: ComparedProfile): boolean {
+  return missingTerms.some(({ role }) => role === "kind");
+}
+
+/** True when a kind is in doubt, and one side has the words of the other's: "Frutilac Morango" is a "Bebida Láctea Morango". */
+function isKindMisread({ line, product }: Comparison): boolean {
   return (
-    !profile.isKindCertain &&
-    !other.missingTerms.some(({ role }) => role === "kind")
+    !(line.isKindCertain && product.isKindCertain) &&
+    !(hasMissingKind(line) && hasMissingKind(product))
   );
 }
 
@@ -55,9 +56,7 @@ function hasOtherKind(comparison: Comparison): boolean {
   const { line, product, sizeRelation } = comparison;
   if (!line.kind || !product.kind || line.kind === product.kind) return false;
   const mayBeSameKind =
-    areKindsRelated(line.kind, product.kind) ||
-    mayHaveKindOf(line, product) ||
-    mayHaveKindOf(product, line);
+    areKindsRelated(line.kind, product.kind) || isKindMisread(comparison);
   return !(
     mayBeSameKind &&
     hasSharedName(comparison) &&
@@ -87,15 +86,27 @@ function hasUnsharedBrand(profile: ComparedProfile): boolean {
   );
 }
 
-function hasOtherBrand(comparison: Comparison): boolean {
-  const { line, product, sizeRelation } = comparison;
+/** Goods without a weight or volume print a dose or a count instead. */
+function hasPrintedAmount({ line, sizeRelation }: Comparison): boolean {
+  return (
+    sizeRelation === "equal" ||
+    sizeRelation === "lineOnly" ||
+    line.terms.some(
+      (term) => term.role === "number" && !line.missingTerms.includes(term),
+    )
+  );
+}
+
+/** True when the brand or the product line differs, or one side omits it. */
+export function hasOtherBrand(comparison: Comparison): boolean {
+  const { line, product } = comparison;
   if (hasUnsharedBrand(product)) return true;
   if (hasUnsharedBrand(line) || !hasSharedName(comparison))
     return (
       hasMissingTerm(comparison, isName) && !isBrandShownByBarcode(comparison)
     );
-  // A word on one side only may name another product line, unless the line also gives a size.
-  return sizeRelation === "equal" || sizeRelation === "lineOnly"
+  // A word on one side only may name another product line, unless the line also gives an amount.
+  return hasPrintedAmount(comparison)
     ? hasConflict(comparison, isName)
     : hasMissingTerm(comparison, (term) => isName(term) && !isBrand(term));
 }
@@ -158,17 +169,6 @@ export function isUnrelatedProduct(comparison: Comparison): boolean {
   if (!line.kind || !product.kind || line.kind === product.kind) return false;
   return (
     !areKindsRelated(line.kind, product.kind) && !hasSharedName(comparison)
-  );
-}
-
-/** True when the sizes are equal, and each side has every name and number of the other. */
-export function isCompleteMatch(comparison: Comparison): boolean {
-  return (
-    comparison.sizeRelation === "equal" &&
-    !hasMissingTerm(
-      comparison,
-      (term) => isName(term) || term.role === "number",
-    )
   );
 }
 

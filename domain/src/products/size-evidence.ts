@@ -3,7 +3,6 @@ import type { Evidence } from "./evidence-weights";
 
 type SizeEvidence = Pick<
   Evidence,
-  | "otherPackCount"
   | "lineOnlyVolume"
   | "productOnlySize"
   | "differentSize"
@@ -33,7 +32,6 @@ export function measureSizes(comparison: Comparison): SizeEvidence {
   const isDifferent = sizeRelation === "different";
   const sizeGap = computeSizeGap(comparison);
   return {
-    otherPackCount: Number(sizeRelation === "otherPack"),
     lineOnlyVolume: Number(sizeRelation === "lineOnly" && lineUnit === "ml"),
     productOnlySize: Number(sizeRelation === "productOnly"),
     differentSize: Number(isDifferent),
