@@ -28,6 +28,8 @@ import { uploadImage } from "@notinha/functions/receipts/uploads";
 import { once, sortBy, sumBy } from "es-toolkit";
 import sharp from "sharp";
 
+import { createAccessKey } from "@/dev/receipt-generator/identifiers";
+
 import {
   TEST_CITY,
   TEST_DATE,
@@ -74,6 +76,12 @@ export function buildReading(
     lines,
     ...overrides,
   };
+}
+
+export function buildKeyedReading(receiptNumber: number): ReceiptReading {
+  return buildReading({
+    accessKey: createAccessKey("11222333000181", TEST_DATE, receiptNumber),
+  });
 }
 
 export async function getReceipt(
