@@ -205,7 +205,7 @@ export function drawBell(): ReactNode {
   );
 }
 
-export function drawBag(): ReactNode {
+export function drawShoppingBag(): ReactNode {
   return (
     <>
       <Rect

@@ -7,7 +7,7 @@ import { RADII, SHADOWS, SIZES, SPACING } from "@/libs/theme/tokens";
 
 import { Icon, type IconName } from "./icon";
 import {
-  drawBag,
+  drawShoppingBag,
   drawBell,
   drawChart,
   drawChecklist,
@@ -30,7 +30,7 @@ const ILLUSTRATIONS = {
   search: { draw: drawMagnifier, icon: "tag" },
   chart: { draw: drawChart, icon: "tag" },
   alert: { draw: drawBell, icon: "tag" },
-  purchases: { draw: drawBag, icon: "history" },
+  purchases: { draw: drawShoppingBag, icon: "history" },
   offline: { draw: drawCloud, icon: "wifi-off" },
   error: { draw: drawReceipt, icon: "alert" },
   notFound: { draw: drawMagnifier, icon: "help" },

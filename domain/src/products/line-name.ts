@@ -6,7 +6,7 @@ import { parseDescription } from "./parse-description";
 import type { SaleUnit } from "./product";
 import { FALLBACK_NAME } from "./product-name";
 import { respellProductName } from "./respell-name";
-import { agreesWithPrint, createNeutralName } from "./typed-name";
+import { agreesWithPrint, createNeutralProductName } from "./typed-name";
 
 /** `importedName` is the operator's catalogue's name for the barcode. `rawText` is empty for a line that a user added. */
 export type NamedLine = {
@@ -68,7 +68,7 @@ export function decidePublicName(
     typedKind !== null && typedKind !== findBaseKind(printedName ?? "");
   if (printedName && !isOtherProduct)
     return { name: printedName, readings, proposedName: name };
-  const neutralName = createNeutralName(name);
+  const neutralName = createNeutralProductName(name);
   return {
     name: neutralName,
     readings: [createReading(neutralName, "print")],

@@ -109,7 +109,7 @@ function isSameReading(first: NameReading, second: NameReading): boolean {
 }
 
 /** Returns the few best of `readings` and `reading`, best first. */
-export function addReading(
+export function addNameReading(
   readings: NameReading[],
   reading: NameReading,
 ): NameReading[] {

@@ -5,7 +5,7 @@ import { withMigrations } from "../stored-format";
 import { cleanText } from "../text";
 import { describeProduct } from "./describe-product";
 import {
-  addReading,
+  addNameReading,
   chooseName,
   createReading,
   type NameReading,
@@ -83,6 +83,6 @@ export function improveName(
       : [createReading(product.canonicalName, "stored")];
   return deriveProduct({
     ...product,
-    readings: newReadings.reduce(addReading, readings),
+    readings: newReadings.reduce(addNameReading, readings),
   });
 }

@@ -35,7 +35,7 @@ export function agreesWithPrint(name: string, rawText: string): boolean {
 }
 
 /** Returns the kind, brand, variants and size of a typed name, without the words that the vocabulary lacks. */
-export function createNeutralName(name: string): string {
+export function createNeutralProductName(name: string): string {
   const { words, size, isKindCertain } = parseDescription(name);
   const labels = words
     .filter(({ role, isKindName }) =>

@@ -2,7 +2,7 @@ import { orderBy } from "es-toolkit";
 
 import type { ProductHistory, Purchase } from "./purchase-history";
 
-export type PriceChange = {
+export type PurchasePriceChange = {
   history: ProductHistory;
   purchase: Purchase;
   previous: Purchase;
@@ -17,7 +17,7 @@ const MIN_CHANGE_RATE = 0.005;
 export function findPriceChange(
   history: ProductHistory,
   index = 0,
-): PriceChange | null {
+): PurchasePriceChange | null {
   const purchase = history.purchases[index];
   const previous = history.purchases[index + 1];
   if (!purchase || !previous) return null;
@@ -31,7 +31,7 @@ export function findPriceChange(
 export function listReceiptPriceChanges(
   products: ProductHistory[],
   receiptId: string,
-): PriceChange[] {
+): PurchasePriceChange[] {
   const changes = products.flatMap(
     (history) =>
       findPriceChange(
@@ -55,7 +55,7 @@ export function listReceiptPriceChanges(
 /** Returns each product's last change: the newest first, and of one day the largest. */
 export function listLatestPriceChanges(
   products: ProductHistory[],
-): PriceChange[] {
+): PurchasePriceChange[] {
   const changes = products.flatMap((history) => findPriceChange(history) ?? []);
   return orderBy(
     changes,

@@ -4,7 +4,7 @@ import { findCandidateWithTotal, type LineCandidate } from "./line-candidates";
 import type { ParsedItem } from "./parse-items";
 import { listAdjustments, type Totals } from "./totals";
 
-export type Reconciliation = {
+export type ItemReconciliation = {
   /** The chosen reading of each item, or null when it has none. */
   choices: (LineCandidate | null)[];
   /** The line totals add up to an amount printed in the totals. */
@@ -164,7 +164,7 @@ export function isExactSum(items: ParsedItem[], totals: Totals): boolean {
 export function reconcileItems(
   items: ParsedItem[],
   totals: Totals,
-): Reconciliation {
+): ItemReconciliation {
   const choices = listTopCandidates(items);
   const unrepaired = { choices, isRepaired: false, unconfirmedIndexes: [] };
   const sumChanges = listSumChanges(items, totals);

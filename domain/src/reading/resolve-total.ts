@@ -4,7 +4,7 @@ import { getAmountCost } from "./misreading-cost";
 import { type NumberToken, parseCents } from "./number-tokens";
 import type { ParsedItem } from "./parse-items";
 import {
-  type Reconciliation,
+  type ItemReconciliation,
   sumDiscounts,
   sumLineTotals,
 } from "./reconcile-items";
@@ -67,7 +67,7 @@ function choosePayableCents(
 export function resolveTotal(
   totals: Totals,
   items: ParsedItem[],
-  { choices, isReconciled }: Reconciliation,
+  { choices, isReconciled }: ItemReconciliation,
 ): ResolvedTotal {
   const grossCents = sumLineTotals(choices);
   const discountCents = sumDiscounts(items, choices);

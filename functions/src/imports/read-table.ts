@@ -16,7 +16,7 @@ type Table<Row> = { rows: Row[]; rowErrors: RowError[] };
 type Header = { delimiter: string; rowIndex: number; keys: string[] };
 
 /** A byte-order mark decides. Without one, Excel writes Windows-1252. */
-export function decodeText(bytes: Buffer): string {
+export function decodeFile(bytes: Buffer): string {
   return decodeBuffer(bytes, {
     defaultEncoding: isUtf8(bytes) ? "utf-8" : "windows-1252",
   });
@@ -79,7 +79,7 @@ export function readTable<Schema extends z.ZodObject>(
   bytes: Buffer,
   rowSchema: Schema,
 ): Table<z.output<Schema>> {
-  const text = decodeText(bytes).normalize().replace(/\r\n?/g, "\n");
+  const text = decodeFile(bytes).normalize().replace(/\r\n?/g, "\n");
   const columnNames = Object.keys(rowSchema.shape);
   const header = findHeader(
     text,

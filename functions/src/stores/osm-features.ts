@@ -6,7 +6,7 @@ import { compact } from "es-toolkit";
 import { z } from "zod";
 
 import type { RowError } from "../imports/import-report";
-import { decodeText } from "../imports/read-table";
+import { decodeFile } from "../imports/read-table";
 
 /** A grocery store as OpenStreetMap has it. */
 export type MappedStore = Coordinates & {
@@ -119,7 +119,7 @@ function parseFeatures(bytes: Buffer): unknown[] {
   try {
     return z
       .object({ features: z.array(z.unknown()) })
-      .parse(JSON.parse(decodeText(bytes))).features;
+      .parse(JSON.parse(decodeFile(bytes))).features;
   } catch (cause) {
     const reason =
       cause instanceof SyntaxError ? cause.message : "it has no features array";
