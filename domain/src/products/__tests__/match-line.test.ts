@@ -29,6 +29,14 @@ test("a line without a brand is offered each brand, and none is likely", () => {
   ).toMatchObject([{ isLikely: false }, { isLikely: false }]);
 });
 
+test("the only product of a kind is not likely when the line names no brand", () => {
+  expect(
+    listCandidates("CAFE TORR MOIDO 500G", [
+      "Café Torrado e Moído Bule Forte 500 g",
+    ]),
+  ).toMatchObject([{ isLikely: false }]);
+});
+
 test("the one product that completes a truncated line is likely", () => {
   expect(
     listCandidates("IOG BATAVO MORANGO", [

@@ -101,6 +101,16 @@ test.each([
     "CALDO MAGGI CARNE 57G",
     "Caldo de Carne Maggi 57 g (6 un)",
   ],
+  [
+    "a flavour that was read as the kind",
+    "BEB LACTEA LACTOBEM MORANGO 120G",
+    "Lactobem Morango 120 g",
+  ],
+  [
+    "a maker beside an equal count",
+    "NEVRALGON 20 COMP LABORSUL",
+    "Nevralgon 20 Comprimidos",
+  ],
 ])("a name that differs only in %s is matched", (_case, rawText, name) => {
   expect(getAutomaticMatch(rawText, createIndex([name]))).toBe(name);
 });
