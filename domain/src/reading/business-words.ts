@@ -1,5 +1,5 @@
 import type { BusinessType } from "./business-type";
-import { foldText } from "./keywords";
+import { defineKeywords, foldText } from "./keywords";
 
 /** Folded words with a space at each word boundary. `names` are in the issuer's name, `items` in descriptions, and `labels` elsewhere. */
 type BusinessWords = Record<"names" | "labels" | "items", string[]>;
@@ -22,14 +22,15 @@ export const BUSINESS_WORDS: Record<BusinessType, BusinessWords> = {
     names: parseWords(`
       *MERCADO*, SUPERM*, HIPERM*, SUPER, HIPER, MERCADINHO, MERCEARIA, MERCANTIL, *MARKET, ATACAD*, ATACAREJO,
       HORTIFRUT*, SACOLAO, QUITANDA, VAREJAO, FRUTARIA, FRUTAS, ACOUGUE, CARNES, PEIXARIA, EMPORIO, ARMAZEM,
-      CEREAIS, LATICINIOS, GENEROS ALIM*, PRODUTOS ALIM*, PROD ALIM*, COMESTIVEIS`),
+      CEREAIS, LATICINIOS, GENEROS ALIM*, PRODUTOS ALIM*, PROD ALIM*, COMESTIVEIS, MERCADAO, MINI BOX, MINIBOX,
+      PADARIA, PANIFIC*, FRIOS`),
     labels: parseWords("SUPERMERCADO*, HIPERMERCADO*, ATACADISTA"),
     items: [],
   },
   pharmacy: {
-    names: parseWords(
-      "*FARMA, *PHARMA, FARMAC*, DROGA*, DROG, MEDICAMENTOS, MANIPULACAO, HOMEOPAT*",
-    ),
+    names: parseWords(`
+      *FARMA, *PHARMA, FARMAC*, FARMAIS, *DROGA*, DROG, MEDICAMENTOS, MANIPULACAO, HOMEOPAT*, PANVEL, DIMED,
+      EMPREENDIMENTOS PAGUE MENOS`),
     labels: parseWords(
       "FARMAC*, DROGARIA*, MEDICAMENTO*, CRF, CRM, PMC, PBM, ANVISA",
     ),
@@ -42,7 +43,9 @@ export const BUSINESS_WORDS: Record<BusinessType, BusinessWords> = {
       RESTAUR*, REST, LANCH*, PIZZA*, CHURRASC*, BAR, BOTECO, BOTEQUIM, CHOPERIA, CHOPP, PUB, CAFE, CAFETERIA,
       COFFEE, BISTRO, CANTINA, PASTELARIA, SORVET*, GELATERIA, *BURGER*, *BURGUER*, GRILL, SUSHI*, TEMAKERIA,
       ESFIHARIA, ROTISSERI*, REFEICOES, GASTRONOMIA, COZINHA, BUFFET, FAST FOOD, ALIMENTACAO, DOCERIA,
-      PETISC*, GALETERIA, ESPETINHO*, TAPIOCARIA, CREPERIA, ACAITERIA, MARMITARIA, TRATTORIA`),
+      PETISC*, GALETERIA, ESPETINHO*, TAPIOCARIA, CREPERIA, ACAITERIA, MARMITARIA, TRATTORIA, STEAKHOUSE,
+      MCDONALD*, MC DONALD*, ARCOS DOURADOS, BK BRASIL, ZAMP, SUBWAY, HABIB*, BOBS, GIRAFFAS, SPOLETO, OUTBACK,
+      MADERO, STARBUCKS, KFC`),
     labels: parseWords(
       "MESA, GARCOM, GARCON, COMANDA, GORJETA, COUVERT, TAXA DE SERVICO, PARA VIAGEM, BOM APETITE",
     ),
@@ -67,10 +70,37 @@ export const BUSINESS_WORDS: Record<BusinessType, BusinessWords> = {
       MAGAZINE, DEPARTAMENTO*, VARIEDADES, UTILIDADES, BAZAR, PRESENTES, MODA, MODAS, CONFECC*, VESTUARIO, ROUPAS,
       CALCADOS, TECIDOS, ARMARINHO*, ESPORT*, BRINQUEDOS, LIVRARIA*, PAPELARIA, INFORMATICA, ELETRO*, MOVEIS,
       DECORAC*, CONSTRUC*, BRICOLAGEM, FERRAGE*, TINTAS, AUTOPECAS, PECAS, PNEUS, OTICA*, JOALHERIA, COSMETICOS,
-      PERFUMARIA, PET, PETSHOP, AGROPEC*, FLORICULTURA, ESTACIONAMENTO*, CINEMA*, HOTEL, ACESSORIOS, BIJUT*`),
+      PERFUMARIA, PET, PETSHOP, AGROPEC*, FLORICULTURA, ESTACIONAMENTO*, CINEMA*, HOTEL, ACESSORIOS, BIJUT*,
+      EMBALAGENS, DESCARTAVEIS, FESTAS, FERRAMENTAS, MATERIAIS, ELETRICA, RACAO, RACOES, PESCA, FLORES, IMPORTADOS,
+      FASHION, BEAUTY, BELEZA, TELEFONIA, CELULARES, RIACHUELO, RENNER, MARISA, HAVAN, LEROY, KALUNGA, CENTAURO`),
     labels: parseWords("ETIQUETA*"),
     items: parseWords(`
       CAMISA, CAMISETA, BLUSA, CALCA, BERMUDA, VESTIDO, JAQUETA, TENIS, SAPATO, LIVRO, INGRESSO, PARAFUSO,
-      CIMENTO, TINTA`),
+      CIMENTO, TINTA, PARAF, BUCHA, BROCA, ARGAMASSA, ABRACADEIRA`),
   },
 };
+
+const COMPANY_WORDS = defineKeywords(
+  "MERCADO",
+  "DROGARIA",
+  "FARMACIA",
+  "COMERCI",
+  "DISTRIBUI",
+  "ALIMENTOS",
+);
+
+export function containsWord(texts: string[], foldedWords: string[]): boolean {
+  return texts.some((text) => {
+    const foldedText = ` ${text.split(/\W+/).map(foldText).join(" ")} `;
+    return foldedWords.some((word) => foldedText.includes(word));
+  });
+}
+
+export function hasGrocerWord(text: string): boolean {
+  return containsWord([text], BUSINESS_WORDS.grocery.names);
+}
+
+/** True for a text with a word that marks a company's name and is rare in an address. */
+export function hasTradeWord(text: string): boolean {
+  return COMPANY_WORDS.isFoundIn(foldText(text)) || hasGrocerWord(text);
+}

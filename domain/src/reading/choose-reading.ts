@@ -1,7 +1,8 @@
-import { orderBy, sumBy } from "es-toolkit";
+import { maxBy, orderBy, sumBy } from "es-toolkit";
 
 import { getMonth } from "../calendar";
 import { getAccessKeyMonth, getAccessKeyTaxId } from "../fiscal/access-key";
+import { describePrintedStore } from "../stores/printed-store";
 import type { Interpretation } from "./interpret-rows";
 import {
   MIN_READING_CONFIDENCE,
@@ -14,19 +15,25 @@ const RECONCILED_SCORE = 1000;
 /** The user checks two lines of a long receipt sooner than it is read again. */
 const MAX_DOUBTFUL_SHARE = 0.025;
 
+/** Clear print scores about 0.99. */
+const MIN_STORE_SCORE = 0.95;
+
+/** Scores from 0 to 1 how well the store's name and address were read. An address without a city halves the score. */
+function scoreStore({ result, storeConfidence }: Interpretation): number {
+  if ("failReason" in result) return 0;
+  const { cityId } = describePrintedStore(result, null).printedStore;
+  return cityId ? storeConfidence : storeConfidence / 2;
+}
+
 /** False when locating the rows again could give a better result. */
-export function isFinalInterpretation({
-  result,
-  isReconciled,
-}: Interpretation): boolean {
+export function isFinalInterpretation(interpretation: Interpretation): boolean {
+  const { result, isReconciled } = interpretation;
   // One misread amount can make a short receipt look like a summary or a slip.
   if ("failReason" in result) return result.failReason === "tooManyLines";
-  const isHeaderIncomplete = [
-    result.taxId,
-    result.storeName,
-    result.address,
-    result.purchaseDate,
-  ].includes(null);
+  const isHeaderIncomplete =
+    result.taxId === null ||
+    result.purchaseDate === null ||
+    scoreStore(interpretation) < MIN_STORE_SCORE;
   const endsBeforeTotals =
     result.totalCents === null && result.hasMissingSection;
   const doubtfulLines = result.lines.filter(
@@ -79,13 +86,7 @@ function completeReading(
     ...reading,
     ...(reading.totalCents === null &&
       isTotalConsistent && { totalCents, adjustmentCents, hasMissingSection }),
-    // A pass that missed the address saw the header worse.
-    storeName:
-      (reading.address === null && other.address !== null
-        ? other.storeName
-        : null) ??
-      reading.storeName ??
-      other.storeName,
+    storeName: reading.storeName ?? other.storeName,
     address: reading.address ?? other.address,
     taxId: reading.taxId ?? other.taxId,
     accessKey:
@@ -100,15 +101,27 @@ function completeReading(
   };
 }
 
-/** Takes the best interpretation of one receipt, and each field that it lacks from the best other that agrees with it. */
+/**
+ * Takes the best interpretation of one receipt, and each field that it lacks from the best other that agrees with it.
+ * The store's name and address come from the interpretation that read them best.
+ */
 export function chooseReading(
   interpretations: Interpretation[],
 ): ReadingResult {
-  return orderBy(interpretations, [scoreInterpretation], ["desc"])
+  const ranked = orderBy(interpretations, [scoreInterpretation], ["desc"]);
+  const reading = ranked
     .map(({ result }) => result)
     .reduce((better, other) =>
       "failReason" in better || "failReason" in other
         ? better
         : completeReading(better, other),
     );
+  const store = maxBy(ranked, scoreStore)?.result;
+  if ("failReason" in reading || !store || "failReason" in store)
+    return reading;
+  return {
+    ...reading,
+    storeName: store.storeName ?? reading.storeName,
+    address: store.address ?? reading.address,
+  };
 }

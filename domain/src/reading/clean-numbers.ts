@@ -24,8 +24,9 @@ const IGNORED_FIELDS = [
   /(?<!\S)\d{0,2}T ?\d{1,2}[.,]\d{2}\S?|(?<![\d.,])(?!(?<= {2})\S+$)\d{1,3}[.,]\d{2} ?%/g,
   // A tax amount in parentheses, before the line total.
   /\( ?\d*[.,]?\d+ ?\)\*?(?=.*\d)/g,
-  // The pack size that some systems append to the unit: `1 UN0001`.
+  // The pack size or the digit that some systems append to the unit: `1 UN0001` or `1 PCT9`.
   new RegExp(`(?<=\\d ?${UNIT})00\\d\\d(?= |X)`, "g"),
+  new RegExp(`(?<=(?:\\d|UN:) ?(?=[A-Z]{2})${UNIT})\\d(?= +[X\\dVU]|X)`, "g"),
   // `#CEST#NCM#`.
   /[#*]+\d[\w. ]{6,10}#\d[\w. ]{7,11}#/g,
   // The currency sign, column separators, and noise from the rows above and below.

@@ -2,18 +2,21 @@ import { maxBy, meanBy } from "es-toolkit";
 
 import { parseDescription } from "../products/parse-description";
 import type { ProductCategory } from "../products/product";
+import { isKnownGrocer } from "../stores/chain-names";
 import { type BusinessType, businessTypeSchema } from "./business-type";
-import { BUSINESS_WORDS } from "./business-words";
-import { foldText } from "./keywords";
+import { BUSINESS_WORDS, containsWord } from "./business-words";
 import type { LineReading } from "./receipt-reading";
 import type { Sections } from "./split-sections";
-import { listIssuerTexts, selectIssuerRows } from "./store-fields";
 
+/** `nameTexts` has no address, since a street or a shopping centre can be named after any trade. */
+type Issuer = { nameTexts: string[]; taxId: string | null };
 type Line = Pick<LineReading, "rawText" | "unit" | "barcode">;
 
 /** A trade in the name outweighs the lines, which score at most 1, since pharmacies and petrol stations sell groceries too. */
 const NAME_SCORE = 1.1;
 const LABEL_SCORE = 0.6;
+/** Less than the lines, since a chain of grocers runs petrol stations and pharmacies under the same CNPJ root. */
+const CHAIN_SCORE = 0.6;
 /** A grocer's receipt has a few lines of any type, so a type needs more than this to beat `other`. */
 const DEFAULT_SCORE = 0.25;
 /** How strongly a category shows a grocer, where it is less than 1: other businesses sell these too. */
@@ -24,13 +27,6 @@ const CATEGORY_SCORES: Partial<Record<ProductCategory, number>> = {
   household: 0.2,
 };
 const MEDICINE_DOSE = /\d ?MC?G\b/;
-
-function containsWord(texts: string[], foldedWords: string[]): boolean {
-  return texts.some((text) => {
-    const foldedText = ` ${text.split(/\W+/).map(foldText).join(" ")} `;
-    return foldedWords.some((word) => foldedText.includes(word));
-  });
-}
 
 /** Returns the type of business that sells `line`, and how strongly the line shows it. */
 function classifyLine(line: Line): { type: BusinessType; score: number } {
@@ -54,17 +50,14 @@ function classifyLine(line: Line): { type: BusinessType; score: number } {
 /** Classifies the issuer by the trade in its name, the labels that its trade prints, and what it sold. */
 export function findBusinessType(
   { headerRows, footerRows }: Sections,
-  address: string | null,
+  { nameTexts, taxId }: Issuer,
   lines: Line[],
 ): BusinessType {
-  // A street or a shopping centre can be named after any trade.
-  const nameTexts = listIssuerTexts(selectIssuerRows(headerRows)).filter(
-    (text) => !address?.includes(text),
-  );
   const labelTexts = [...headerRows, ...footerRows].map(({ text }) => text);
   const lineTypes = lines.map(classifyLine);
   const scoreType = (type: BusinessType) =>
     (containsWord(nameTexts, BUSINESS_WORDS[type].names) ? NAME_SCORE : 0) +
+    (type === "grocery" && isKnownGrocer(taxId) ? CHAIN_SCORE : 0) +
     (containsWord(labelTexts, BUSINESS_WORDS[type].labels) ? LABEL_SCORE : 0) +
     (meanBy(lineTypes, (line) => (line.type === type ? line.score : 0)) || 0) +
     (type === "other" ? DEFAULT_SCORE : 0);

@@ -1,3 +1,7 @@
+import { once } from "es-toolkit";
+
+import { listIndexedCities } from "../cities/cities";
+import { restoreLetters } from "./confusions";
 import { foldText } from "./keywords";
 
 /** Words of store names and addresses that have letters which the recogniser confuses. */
@@ -6,21 +10,42 @@ const COMMON_WORDS = `
   ALIMENTOS ALIMENTICIOS COMESTIVEIS COMERCIO COMERCIAL COMPANHIA COM DISTRIBUIDORA DISTRIBUICAO
   DEPARTAMENTOS HORTIFRUTI IRMAOS VAREJO LTDA AV AVENIDA RODOVIA TRAVESSA ALAMEDA VILA JARDIM CENTRO
   NOVA NOVO BOM BOA VISTA CAMPO SANTA SANTO SAO RUA BAIRRO LOJA LOJAS CENTER DOUTOR PRESIDENTE
-  GOVERNADOR NOVEMBRO SETEMBRO ANTONIO MARIA MIGUEL MANOEL PAULO ALVES OLIVEIRA SILVA MARTINS GOMES
+  GOVERNADOR NOVEMBRO SETEMBRO ANTONIO MIGUEL MANOEL PAULO ALVES OLIVEIRA SILVA MARTINS GOMES
 `;
 const WORDS_BY_FOLDED_TEXT = new Map(
   COMMON_WORDS.trim()
     .split(/\s+/)
     .map((word) => [foldText(word), word]),
 );
-const MISREAD_LEGAL_FORM = /[ .]+L[TI][DOU][AR]?\b/;
+const MISREAD_LIMITED_COMPANY = /[ .]+(?:L[TI][DOU][AR]?|[|1IE]TDA|LTD[I4])\b/;
+const MISREAD_CORPORATION = / [S58$][.,] ?[ANM41]\b\W*$/;
+
+const getPlaceWords = once(
+  () =>
+    new Set([
+      ...WORDS_BY_FOLDED_TEXT.values(),
+      ...listIndexedCities().flatMap(({ normalizedName }) =>
+        normalizedName.toUpperCase().split(" "),
+      ),
+    ]),
+);
+
+/** True when a printer broke the row inside a word: `PORTO ALEG` and `RE - RS`. */
+export function isSplitWord(upperText: string, lowerText: string): boolean {
+  const [start] = /[A-Z]+$/.exec(upperText) ?? [];
+  const [end] = /^[A-Z]+/.exec(lowerText) ?? [];
+  if (!start || !end) return false;
+  const words = getPlaceWords();
+  return words.has(start + end) && !(words.has(start) && words.has(end));
+}
 
 /** Respells the common words of a header row, such as `SUPERNERCADOS`. */
 export function respellHeaderWords(text: string): string {
-  return text
+  return restoreLetters(text)
     .replace(
       /\b[A-Z][A-Z\d]+\b/g,
       (word) => WORDS_BY_FOLDED_TEXT.get(foldText(word)) ?? word,
     )
-    .replace(MISREAD_LEGAL_FORM, " LTDA");
+    .replace(MISREAD_LIMITED_COMPANY, " LTDA")
+    .replace(MISREAD_CORPORATION, " S.A.");
 }

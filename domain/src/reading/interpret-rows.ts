@@ -4,6 +4,7 @@ import { buildLine } from "./build-line";
 import { classifyRow } from "./classify-row";
 import { findFailReason } from "./fail-reason";
 import { findBusinessType } from "./find-business-type";
+import { joinCenteredRows } from "./join-centered-rows";
 import {
   markConflictingPrices,
   rateLine,
@@ -16,6 +17,7 @@ import { reconcileItems } from "./reconcile-items";
 import { removeNotes } from "./remove-notes";
 import { resolveTotal } from "./resolve-total";
 import { splitSections } from "./split-sections";
+import { findStoreFields } from "./store-fields";
 import type { TextRow } from "./text-row";
 import { parseTotals } from "./totals";
 
@@ -27,6 +29,8 @@ export type Interpretation = {
   isSumConfirmed: boolean;
   /** A QR code would add the access key, or may add the total. */
   needsQrCode: boolean;
+  /** The recogniser's confidence in the store's name and address. */
+  storeConfidence: number;
 };
 
 function createFailure(failReason: ReadingFailReason): Interpretation {
@@ -35,6 +39,7 @@ function createFailure(failReason: ReadingFailReason): Interpretation {
     isReconciled: false,
     isSumConfirmed: false,
     needsQrCode: false,
+    storeConfidence: 0,
   };
 }
 
@@ -45,7 +50,9 @@ export function interpretRows(
   today: LocalDate,
 ): Interpretation {
   const sections = splitSections(
-    textRows.filter((row) => row.text !== "").map(classifyRow),
+    joinCenteredRows(
+      textRows.filter((row) => row.text !== "").map(classifyRow),
+    ),
   );
   const header = readHeader(sections, qrFields, today);
   const parsedItems = parseItems(sections.itemRows);
@@ -90,10 +97,13 @@ export function interpretRows(
   });
   if (lines.length === 0) return createFailure("unreadable");
   const isSumConfirmed = isReconciled && isConfirmed && !isRepaired;
+  const store = findStoreFields(sections.headerRows);
   return {
     result: {
+      storeName: store.storeName,
+      address: store.address,
       ...header,
-      businessType: findBusinessType(sections, header.address, lines),
+      businessType: findBusinessType(sections, { ...header, ...store }, lines),
       totalCents,
       adjustmentCents,
       hasMissingSection,
@@ -104,5 +114,6 @@ export function interpretRows(
     needsQrCode:
       isAccessKeyExpected(sections) &&
       (header.accessKey === null || !isReconciled),
+    storeConfidence: store.confidence,
   };
 }

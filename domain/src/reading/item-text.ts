@@ -36,7 +36,7 @@ const CODE_PATTERNS = [
   // A long code with misread digits, in two parts or in one.
   /^\W*(?=(?:\S*?\d){6})(\S{4,9} \d{5,9}|\S+)(?: |$)/d,
   // A short code: `421`, `AB-12-3`, `7`, or `3O` for 30.
-  /^\W*([A-Z]*-?\d[\d-]*\d|\d(?= [A-Z])|\dO)(?: |$|-(?=[A-Z]{3}))/d,
+  /^\W*([A-Z]*-?\d[\dO-]*\d|\d(?= [A-Z])|\dO)(?: |$|-(?=[A-Z]{3}))/d,
   // A long code after the description.
   /(?<!\S)(\d{8,14})(?!\S)/d,
 ];

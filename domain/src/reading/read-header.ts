@@ -3,25 +3,20 @@ import { isValidCnpj } from "../fiscal/cnpj";
 import type { QrFields } from "../fiscal/qr-payload";
 import type { LocalDate } from "../primitives";
 import { findAccessKey, findTaxId } from "./fiscal-fields";
+import { selectIssuerRows } from "./issuer-rows";
 import { findPurchaseTime } from "./purchase-time";
 import type { ReceiptReading } from "./receipt-reading";
 import type { Sections } from "./split-sections";
-import { findStoreFields, selectIssuerRows } from "./store-fields";
 
 export type Header = Pick<
   ReceiptReading,
-  | "storeName"
-  | "address"
-  | "taxId"
-  | "accessKey"
-  | "purchaseDate"
-  | "purchaseTime"
+  "taxId" | "accessKey" | "purchaseDate" | "purchaseTime"
 >;
 
 /** The counters of an ECF, the fiscal printer that preceded the access key. */
 const ECF_COUNTER = /\bCCF ?:/;
 
-/** Reads the fields that identify the store and the purchase, wherever they are printed. */
+/** Reads the fields that identify the issuer and the purchase, wherever they are printed. */
 export function readHeader(
   { headerRows, footerRows }: Sections,
   qrFields: QrFields | null,
@@ -37,7 +32,6 @@ export function readHeader(
     today,
   );
   return {
-    ...findStoreFields(issuerRows),
     taxId:
       keyTaxId && isValidCnpj(keyTaxId)
         ? keyTaxId

@@ -43,11 +43,16 @@ function choosePayableCents(
   if (qrTotalCents !== null) return qrTotalCents;
   if (impliedPayableCents !== null) return impliedPayableCents;
   const tokens = compact([payableToken, paymentToken]);
+  // A total whose label is illegible is confirmed by the lines, or by an equal payment.
   if (!payableToken)
     return (
       [...tokens.map(parseCents), ...totals.printedCents].find((cents) =>
         expectedCents.includes(cents),
-      ) ?? null
+      ) ??
+      tokens
+        .map(parseCents)
+        .find((cents) => totals.printedCents.includes(cents)) ??
+      null
     );
   const getCost = (cents: number) =>
     getTokenCost(payableToken, cents) +

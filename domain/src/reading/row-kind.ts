@@ -33,6 +33,8 @@ const COLUMN_HEADINGS = [
   ["UNIT", "VL UN", "PRECO"],
   ["TOTAL", "VL TOT", "VL ITEM", "VALOR", "PESO"],
 ].map((phrases) => defineKeywords(...phrases));
+/** What a narrow column wraps of the SAT heading `(VL TR R$)* VL ITEM R$`. */
+const WRAPPED_HEADING = /^(?:\W*VL ?(?:TR|ITEM)(?: R\$)?)+\W*$/;
 const CONSUMER_LABELS = defineKeywords(
   "CONSUMIDOR",
   "CPF",
@@ -119,6 +121,9 @@ const TRAILING_AMOUNT = /(R[$S])?\W*\d[\d\W]*.?$/;
 const FOLDED_TOTAL_LABEL = /^.?I[OU]IAI.?$/;
 /** 0 and 1 are left out, because letters and column separators are read as them. */
 const NUMBER = /[2-9]\d|\d[2-9]/;
+/** Its digits would fold into letters, so that the end of `/0001-01 INSC.` resembled `QTD ITENS`. */
+const LONG_NUMBER = /\d[\d./-]{4,}/g;
+const UNFOLDED_DIGIT = "2";
 
 export function hasCancellationLabel(text: string): boolean {
   return CANCELLATION.test(text);
@@ -132,6 +137,7 @@ function isHeading({ text, folded, hasAmount }: Row): boolean {
   if (hasAmount || NUMBER.test(text)) return false;
   return (
     SECTION_HEADINGS.isFoundIn(folded) ||
+    WRAPPED_HEADING.test(text) ||
     COLUMN_HEADINGS.filter((heading) => heading.isFoundIn(folded)).length >= 2
   );
 }
@@ -199,6 +205,7 @@ const RULES: [RowKind, (row: Row) => boolean][] = [
 
 /** Classifies a row by its label. */
 export function findRowKind(text: string, hasAmount: boolean): RowKind {
-  const row = { text, folded: foldText(text), hasAmount };
+  const folded = foldText(text.replace(LONG_NUMBER, UNFOLDED_DIGIT));
+  const row = { text, folded, hasAmount };
   return RULES.find(([, isMatch]) => isMatch(row))?.[0] ?? "other";
 }

@@ -1,4 +1,5 @@
 import type { ClassifiedRow } from "./classify-row";
+import { hasCnpj } from "./fiscal-fields";
 import { findLastAmount } from "./number-tokens";
 import type { RowKind } from "./row-kind";
 
@@ -45,15 +46,26 @@ function isTotalsStart(rows: ClassifiedRow[], index: number): boolean {
   return !isLoyaltyDiscount && !hasItemAfter;
 }
 
+/** A name or a street can resemble column headings, but those are printed below the CNPJ and the title. */
+function findHeadingIndex(rows: ClassifiedRow[], pricedIndex: number): number {
+  const issuerEnd = rows.findLastIndex(
+    (row, index) =>
+      index < pricedIndex && (row.kind === "title" || hasCnpj(row)),
+  );
+  return rows.findIndex(
+    (row, index) => index > issuerEnd && row.kind === "heading",
+  );
+}
+
 function findItemsStart(rows: ClassifiedRow[]): number {
+  const pricedIndex = rows.findIndex(isPricedItemRow);
+  const headingIndex = findHeadingIndex(rows, pricedIndex);
   // A later heading belongs to the footer or to another slip.
-  const headingIndex = rows.findIndex((row) => row.kind === "heading");
   if (
     headingIndex !== -1 &&
     rows.slice(0, headingIndex).filter(isPricedItemRow).length <= 1
   )
     return headingIndex + 1;
-  const pricedIndex = rows.findIndex(isPricedItemRow);
   if (pricedIndex === -1) return rows.length;
   const windowStart = Math.max(0, pricedIndex + 1 - MAX_ITEM_ROW_COUNT);
   const codeOffset = rows

@@ -1,10 +1,10 @@
 import type { SaleUnit } from "../products/product";
 
-/** Includes common misreadings, and the digit that some systems append, as in `UND9`. */
-const WEIGHT_UNIT = /K[GQ96]\d?|KILO|QUILO/.source;
+/** Includes common misreadings. */
+const WEIGHT_UNIT = /K[GQ96]|KILO|QUILO/.source;
 const VOLUME_UNIT = /LTS?|LITRO|L/.source;
 export const COUNT_UNIT =
-  /[UV][NMH](?:ID|D|I)?\d?|P[CT][TE]?|PAC|CXA?|FDO?|BD?J|BD|BANDEJ|GFA?|DZ|FRA?|TP|SC|SH|VD|EV|CJ|LA|PO|RL|TB|KT|MC|GL|BL|CT/
+  /[UV][NMH](?:ID|D|I)?|P[CT][TE]?|PAC|CXA?|FDO?|BD?J|BD|BANDEJ|GFA?|DZ|FRA?|TP|SC|SH|VD|EV|CJ|LT?A|EMB|PO|RL|TB|KT|MC|GL|BL|CT/
     .source;
 
 /** The source of a pattern that matches a unit of sale. */

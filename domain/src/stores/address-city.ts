@@ -5,6 +5,7 @@ import { getCapital, listIndexedCities } from "../cities/cities";
 import type { City } from "../geography/area";
 import { getDistanceMeters } from "../geography/distance";
 import { STATES } from "../geography/states";
+import { foldConfusions } from "../reading/confusions";
 import { normalizeText } from "../text";
 import { expandPlaceAbbreviations } from "./place-words";
 
@@ -58,6 +59,14 @@ function createInitialsPattern({ name, hasSeparator }: Ending): RegExp | null {
   return new RegExp(`^${source}$`);
 }
 
+/** A letter that the recogniser confuses with the right one is half an error. Above `maxCount`, the count is inexact. */
+function countErrors(readName: string, name: string, maxCount: number): number {
+  const editCount = distance(readName, name);
+  if (editCount > 2 * maxCount) return editCount;
+  const foldName = (text: string): string => foldConfusions(text.toUpperCase());
+  return (editCount + distance(foldName(readName), foldName(name))) / 2;
+}
+
 /** Returns the cities that may end `text`, the most likely first. */
 function listEndingCities(text: string, stateId: string | null): CitySplit[] {
   const maxErrorRate = stateId ? MAX_ERROR_RATE_IN_STATE : MAX_ERROR_RATE;
@@ -71,9 +80,9 @@ function listEndingCities(text: string, stateId: string | null): CitySplit[] {
       if (initialsPattern?.test(normalizedName))
         return { city, remainder, score: name.length };
       const { length } = normalizedName;
-      const maxErrorCount = Math.floor((length - 1) * maxErrorRate);
+      const maxErrorCount = (length - 1) * maxErrorRate;
       if (Math.abs(name.length - length) > maxErrorCount) return [];
-      const errorCount = distance(name, normalizedName);
+      const errorCount = countErrors(name, normalizedName, maxErrorCount);
       if (errorCount > maxErrorCount) return [];
       // "Vila Nova - Campinas" is not a misread "Nova Campina".
       const isDoubtful = hasSeparator && errorCount > 0;
@@ -146,7 +155,7 @@ function listShortenedTexts(address: string): string[] {
   const separators = [...address.matchAll(SEPARATOR_PATTERN)].reverse();
   return [
     address,
-    address.replace(/[^\p{L}\d]+[\p{L}\d]{1,2}$/u, ""),
+    address.replace(/(?:[^\p{L}\d]+[\p{L}\d$]{1,2}){1,2}$/u, ""),
     ...separators.map(({ index }) => address.slice(0, index)),
   ];
 }

@@ -35,19 +35,29 @@ const STREET_TYPES = new Map(
     pc: "praça",
     pca: "praça",
     lgo: "largo",
+    // Misreadings.
+    v: "avenida",
+    ay: "avenida",
+    roa: "rua",
+    kua: "rua",
+    ist: "estrada",
   }),
 );
 
 const CEP_PATTERN = /(?<![\d(])(\d{2})\.?(\d{3}) ?-? ?\d{3}(?!\d)/;
+/** The postal code, the country, the filler "Não informado", and whatever follows a phone number or a tax id. */
 const CONTACT_PATTERN =
-  /\bcep\W*\d[\d.-]*|\b\d{2}\.?\d{3} ?-? ?\d{3}\b|\bcep\b|[,-] ?brasil\W*$|(\b(fone|tel|telefone|fax|cnpj|ie|im)\b|\(\d{2,3}\)).*$/gi;
+  /\bcep\W*\d[\d.-]*|\b\d{2}\.?\d{3} ?-? ?\d{3}\b|\bcep\b|[,-] ?brasil\W*$|\bn\w\w inf\w{4,7}\b|(\b(fone|tel|telefone|fax|cnpj|ie|im)\b|\(\d{2,3}\)).*$/gi;
 const COMPLEMENT_PATTERN =
-  /\b(lojas?|ljs?|sala|bloco|bl|box|lote|lt|quadra|qd|galp[aã]o|piso|andar)\b\W*(\d+\w?|[a-z])\b|\b(t[eé]rreo|bairro(?!\s+(alto|novo|d[aeo]s?)\b))\b:?/gi;
+  /\b(lojas?|ljs?|sala|sl|bloco|bl|box|lote|lt|quadra|qd|galp[aã]o|piso|andar|anexo|km)\b\W*(\d+\w?|[a-z])\b( (\d+|[ae])\b)*|\([^,)]*\)?|\b(t[eé]rreo|fundos|bai.?ro(?!\s+(alto|novo|d[aeo]s?)\b))\b:?/gi;
 
-/** A number is part of the street's name in "Rua 25 de Março", "Rua 7" and "BR 116". */
+/** A number is part of the street's name in "Rua 25 de Março", "Rua 7", "BR 116" and Brasília's "QI 25". */
 const HOUSE_NUMBER_PATTERN =
-  /^(\S+\s+[^,]*?[^\s,]|[^\s,]+(?=\s*,))(?<!\b(?:br|km))[\s,-]+(?:n[º°or]?\.?\s*)?(\d{1,2}\.\d{3}|\d{1,5}|s\/?n[º°]?)(?:-?[a-z])?(?![\p{L}\d])(?!\s+de\s)(.*)$/iu;
+  /^([^,]*\d(?=,\s*\d{1,5}\s*(?:[,-]|$))|\S+\s+[^,]*?[^\s,]|[^\s,]+(?=\s*,)|(?!rua|avenida|alameda|rodovia|estrada|travessa|quadra)\p{L}{5,})(?<!\b(?:br|km|q[a-z]{1,2}))[\s,-]+(?:n[º°or]?[.:]?\s*)?(\d{1,2}\.\d{3}|\d{1,5}|s\/?n[º°]?)(?:-?[a-z])?(?![\p{L}\d])(?!\s+de\s)(.*)$/iu;
 
+const BRANCH_PREFIX_PATTERN = /^(loja|lj|filial)\W*\d+\W+/i;
+/** On a highway without a house number, the kilometre belongs to the street. */
+const COMMA_BEFORE_KILOMETER_PATTERN = /(?<=^\D+),(?= km\W*\d)/i;
 const SEPARATOR_PATTERN = /,|\s-|-\s/;
 
 /** Separates words from numbers, and reads a letter that stands for a digit. A house number's suffix is never O or I. */
@@ -78,8 +88,8 @@ function findNeighborhood(text: string): string {
 /** Splits an address that has no city, such as a store's. */
 export function parseAddress(text: string): Address {
   const address = trimPunctuation(
-    trimPunctuation(text).replace(/^\p{L}+\.?/u, (word) =>
-      expandAbbreviations(word, STREET_TYPES),
+    trimPunctuation(text).replace(/^(\p{L}+)(?: ?[.:]+)?/u, (_, word: string) =>
+      expandAbbreviations(`${word} `, STREET_TYPES),
     ),
   );
   const match = HOUSE_NUMBER_PATTERN.exec(address);
@@ -123,10 +133,10 @@ export function readPrintedAddress(
   hints: Omit<CityHints, "cepRegion">,
 ): { address: string; city: City | null } {
   const text = trimPunctuation(
-    repairNumbers(collapseWhitespace(printedAddress)).replace(
-      CONTACT_PATTERN,
-      " ",
-    ),
+    repairNumbers(collapseWhitespace(printedAddress))
+      .replace(BRANCH_PREFIX_PATTERN, "")
+      .replace(COMMA_BEFORE_KILOMETER_PATTERN, "")
+      .replace(CONTACT_PATTERN, " "),
   );
   const cepPrefix = findCepPrefix(printedAddress);
   const split = splitCity(text, {

@@ -1,10 +1,10 @@
-import { normalizeText } from "../text";
 import { listDistinctiveWords } from "./store-name";
 import { getChainId } from "./tax-id";
 import { findLegalName } from "./trade-names";
 
 /** Large grocery companies by the root of their CNPJ, with a name that fits all of their stores. */
 const NAMES_BY_CHAIN_ID = new Map([
+  ["00063960", "WMB Supermercados do Brasil"],
   ["01157555", "Tenda Atacado"],
   ["01928075", "DMA Distribuidora"],
   ["01937635", "Sonda Supermercados"],
@@ -17,6 +17,7 @@ const NAMES_BY_CHAIN_ID = new Map([
   ["04972092", "Oba Hortifruti"],
   ["05800256", "Roldão Atacadista"],
   ["06057223", "Assaí Atacadista"],
+  ["09477652", "SDB Comércio de Alimentos"],
   ["17745613", "Supermercado Bahamas"],
   ["33130543", "Supermercados Guanabara"],
   ["33304981", "Supermercados Mundial"],
@@ -31,18 +32,25 @@ const NAMES_BY_CHAIN_ID = new Map([
   ["83646984", "Angeloni"],
   ["83648477", "Giassi"],
   ["93015006", "Zaffari"],
+  ["93209765", "WMS Supermercados do Brasil"],
 ]);
 
-/** A CNPJ has check digits and a name has none, so a large company's name replaces a reading that lacks it or a banner. */
+export function isKnownGrocer(taxId: string | null): boolean {
+  return NAMES_BY_CHAIN_ID.has(getChainId(taxId) ?? "");
+}
+
+/** A CNPJ has check digits and a name has none, so a large company's name replaces a reading that is no banner and does not begin with it. */
 export function applyChainName(
   readName: string | null,
   taxId: string | null,
 ): string | null {
   const chainName = NAMES_BY_CHAIN_ID.get(getChainId(taxId) ?? "");
   if (!chainName || !readName) return chainName ?? readName;
-  const readWords = normalizeText(readName).split(" ");
+  const readWords = listDistinctiveWords(readName);
   const namesChain =
     findLegalName(readName) !== null ||
-    listDistinctiveWords(chainName).every((word) => readWords.includes(word));
+    listDistinctiveWords(chainName).every(
+      (word, index) => word === readWords[index],
+    );
   return namesChain ? readName : chainName;
 }

@@ -13,6 +13,14 @@ const PLACE_SPELLINGS = indexSpellings(`
   Econômico Preço Ótimo Único Líder Fácil Hortifrúti Assaí Atacadão Zé Pérola Gêneros Alimentícios
   Depósito Comestíveis Mamãe Empório Açaí Março Armazém Conveniência Varejão Sacolão Farmacêuticos
   Universitária Jaraguá Mercês Portão Sítio Cívico Botânico Amâncio Cássia Nápoles Petrópolis Estação
+  Cristóvão Clóvis Hélio Emílio Eugênio Jerônimo Aurélio Virgílio Olímpio Osório Plínio Vinícius Tarcísio Rômulo
+  Afrânio Américo Aloísio Basílio Benício Célio Dário Estêvão Fabrício Hermínio Hipólito Horácio Maurício Otacílio
+  Patrício Sílvio Teófilo Valério Antônia Cândida Cláudia Emília Eugênia Júlia Lídia Márcia Patrícia Luísa Inês
+  Simões Falcão Galvão Leão Brandão Proença Valença Bragança Assunção Brás Cambuí Itaúna Pajuçara Irajá
+  Grajaú Andaraí Gávea Maré Santarém Tupã Guaíra Goiânia Maceió Piçarras Paranaguá Tietê Jaçanã
+  Tremembé Sumaré Açores Colônia Califórnia Flórida México
+  Voluntários Funcionários Operários Bancários Expedicionários Ferroviários Acácias Hortênsias Nações
+  McDonalds SHIS SHIN SIA SIG QI QE EQN EQS QNA QNE QNO QSA QSE
 `);
 
 const PLACE_ABBREVIATIONS = new Map(
@@ -46,14 +54,19 @@ const PLACE_ABBREVIATIONS = new Map(
     pq: "parque",
     cj: "conjunto",
     conj: "conjunto",
+    st: "setor",
+    lot: "loteamento",
+    distr: "distrito",
   }),
 );
 
 export function formatPlaceName(text: string): string {
   return upperFirst(
-    text.replace(/[\p{L}\d]+/gu, (word) =>
-      formatTitleWord(word, PLACE_SPELLINGS),
-    ),
+    text
+      .replace(/(?<=\p{L}\.)(?=\p{L}{2})/gu, " ")
+      .replace(/[\p{L}\d]+/gu, (word) => formatTitleWord(word, PLACE_SPELLINGS))
+      // The initial in "F E Maciel" is not a conjunction.
+      .replace(/(?<=^\p{L}\.? )e\b/u, "E"),
   );
 }
 

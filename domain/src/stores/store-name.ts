@@ -8,10 +8,14 @@ import { MAX_STORE_NAME_LENGTH } from "./store";
 import { findLegalName, findTradeName } from "./trade-names";
 
 const MIN_NAME_SIMILARITY = 0.8;
+/** Initials alone, such as "JW", do not read as a store. */
+const MIN_SHORT_NAME_LENGTH = 4;
 
 /** The legal form, and the branch number or anything else after it. */
 const LEGAL_FORM_PATTERN =
   /[\s,.-]+((e|&)\s*cia\b|sociedade\b|ltda?\b|limitada\b|s\s?[./]\s?a\b|sa\W*$|eireli\b|epp\b|mei?\W*$|cnpj\b|(lj|loja|filial)\W*\d).*$/i;
+
+const BRANCH_CODE_PATTERN = /\s-\s(\p{L}{2,3}|\d+)$/u;
 
 /** The line of business that follows the name, as in "Comércio de Alimentos". */
 const ACTIVITY_PATTERN =
@@ -84,11 +88,13 @@ function getDistinctiveText(name: string): string {
 
 /** Removes the legal form and the line of business. Returns null when no letter remains. */
 function shortenLegalName(printedName: string): string | null {
-  const companyName = respellStoreTypes(
-    collapseWhitespace(printedName),
-  ).replace(LEGAL_FORM_PATTERN, "");
+  const companyName = respellStoreTypes(collapseWhitespace(printedName))
+    .replace(BRANCH_CODE_PATTERN, "")
+    .replace(LEGAL_FORM_PATTERN, "");
   const shortName = companyName.replace(ACTIVITY_PATTERN, "");
-  const isShortNameEnough = getDistinctiveText(shortName).length >= 2;
+  const isShortNameEnough =
+    shortName.length >= MIN_SHORT_NAME_LENGTH &&
+    getDistinctiveText(shortName).length >= 2;
   const name = collapseWhitespace(
     expandAbbreviations(
       isShortNameEnough ? shortName : companyName,

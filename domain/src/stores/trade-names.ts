@@ -71,6 +71,11 @@ const CHAINS: Chain[] = [
   },
   { legalName: "Sendas Distribuidora", tradeName: "Assaí Atacadista" },
   {
+    legalName: "WMB Supermercados do Brasil",
+    tradeName: null,
+    banners: ["Sam's Club"],
+  },
+  {
     legalName: "WMS Supermercados do Brasil",
     tradeName: null,
     banners: ["Atacadão", "Nacional"],

@@ -5,10 +5,11 @@ function readBusinessType({
   address = "RUA DAS ACACIAS, 120, CENTRO, CAMPINAS - SP",
   descriptions = ["ARTIGO 12"],
   footer = "VOLTE SEMPRE",
+  taxId = "11.222.333/0001-81",
 }) {
   return readTexts([
     name,
-    "CNPJ: 11.222.333/0001-81",
+    `CNPJ: ${taxId}`,
     address,
     "DOCUMENTO AUXILIAR DA NOTA FISCAL DE CONSUMIDOR ELETRONICA",
     HEADING_ROW,
@@ -20,10 +21,12 @@ function readBusinessType({
 
 test.each([
   ["MINIMERCADO PRADO LTDA", "grocery"],
+  ["PANIFICADORA PRADO LTDA", "grocery"],
   ["DROGARIA PRADO LTDA", "pharmacy"],
   ["PRADOFARMA LTDA", "pharmacy"],
   ["LANCHONETE PRADO LTDA", "foodService"],
   ["PETISCARIA DO PRADO", "foodService"],
+  ["ARCOS DOURADOS COMERCIO DE ALIMENTOS", "foodService"],
   ["AUTO POSTO PRADO LTDA", "fuel"],
   ["PRADO CALCADOS LTDA", "other"],
 ])("classifies the issuer %s by its trade", (name, expected) => {
@@ -63,4 +66,16 @@ test("a trade in the street's name is ignored", () => {
   expect(
     readBusinessType({ address: "RUA DO MERCADO, 120, CENTRO, CAMPINAS - SP" }),
   ).toBe("other");
+});
+
+test.each([
+  ["ARTIGO 12", "grocery"],
+  ["GASOLINA COMUM", "fuel"],
+])("a large grocer's CNPJ with the line %s is %s", (description, expected) => {
+  expect(
+    readBusinessType({
+      taxId: "45.543.915/0001-81",
+      descriptions: [description],
+    }),
+  ).toBe(expected);
 });

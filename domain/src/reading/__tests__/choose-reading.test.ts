@@ -10,6 +10,7 @@ const ACCESS_KEY = "35270111222333000181650010000123451123456798";
 function chooseBetweenPasses(
   chosen: Partial<ReceiptReading>,
   other: Partial<ReceiptReading>,
+  storeConfidences = [1, 1],
 ) {
   return chooseReading(
     [chosen, other].map((fields, index) => ({
@@ -26,6 +27,7 @@ function chooseBetweenPasses(
       isReconciled: false,
       isSumConfirmed: false,
       needsQrCode: false,
+      storeConfidence: storeConfidences[index],
     })),
   );
 }
@@ -60,3 +62,24 @@ test.each([{ taxId: "12ABC34501DE35" }, { purchaseDate: "2026-12-09" }])(
     });
   },
 );
+
+test("the store is that of the pass that read it more clearly", () => {
+  expect(
+    chooseBetweenPasses(
+      { storeName: "MERCADO SDL" },
+      { storeName: "MERCADO SOL" },
+      [0.9, 0.99],
+    ),
+  ).toMatchObject({ storeName: "MERCADO SOL" });
+});
+
+test("an address that names a city is preferred to a clearer one that does not", () => {
+  const address = "RUA UM, 9, CENTRO, BAURU - SP";
+  expect(
+    chooseBetweenPasses(
+      { address: "RUA UM, 9, CENTRO" },
+      { address },
+      [0.99, 0.9],
+    ),
+  ).toMatchObject({ address });
+});

@@ -132,3 +132,11 @@ it("ignores a tax estimate that wraps above the totals", () => {
   ]);
   expect(reading.lines).toMatchObject([{ rawText: "ARROZ" }]);
 });
+
+test("a digit after the unit is neither a quantity nor a part of the description", () => {
+  const { lines } = readBody([
+    "MILHO PIPOCA (CODIGO: AR001998)  VL. TOTAL",
+    "QTDE.:1  UN: PCT9  VL. UNIT.: 2,99  2,99",
+  ]);
+  expect(lines).toMatchObject([{ rawText: "MILHO PIPOCA", qty: 1 }]);
+});

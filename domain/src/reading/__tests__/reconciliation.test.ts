@@ -147,3 +147,13 @@ it("takes the unread amount of an only item from the total", () => {
     readBody(["1 78905016 LEITE 1UN F1  468G", "TOTAL  4,68"]).lines,
   ).toMatchObject([{ lineTotalCents: 468 }]);
 });
+
+test("a total with an illegible label is taken when the payment repeats it", () => {
+  const reading = readBody([
+    "1234 ARROZ 2 UN X 4,99  9,98",
+    "QTD. TOTAL DE ITENS  2",
+    "VALAR TOTEL R$  15,98",
+    "CARTAO DE CREDITO  15,98",
+  ]);
+  expect(reading.totalCents).toBe(1598);
+});

@@ -50,6 +50,20 @@ test.each([
   });
 });
 
+test.each([
+  ["RUA: DAS FLORES N: 12 - BAIRO: CENTRO", "Rua das Flores, 12 - Centro"],
+  ["V DAS FLORES, 12 - NAO INFORMADO", "Avenida das Flores, 12"],
+  ["LJ 0462 - AV. BRASIL, 12", "Avenida Brasil, 12"],
+  ["AV. BRASIL, 12 LJ 1 A 1 E 2", "Avenida Brasil, 12"],
+  ["AV. BRASIL, 12 - COLONIA (ZONA SUL)", "Avenida Brasil, 12 - Colônia"],
+  ["ANGOLA 513, CENTRO", "Angola, 513 - Centro"],
+  ["ROD RS 129, 5125 - CENTRO", "Rodovia RS 129, 5125 - Centro"],
+  ["ROD. ANHANGUERA, KM 44", "Rodovia Anhanguera KM 44"],
+  ["SHIS QI 25, LAGO SUL", "SHIS QI 25 - Lago Sul"],
+])("writes %s as %s", (printedAddress, expected) => {
+  expect(readPrintedAddress(printedAddress, HINTS).address).toBe(expected);
+});
+
 test.each(["AV BRASIL, 500 LOJA 2 - BOA VISTA", "Rua Sao Paulo, 12"])(
   "%s names no city",
   (printedAddress) => {

@@ -59,6 +59,7 @@ test.each([
     "Campinas",
   ],
   ["a misread state code", "RUA UM, 9, CENTRO - LONDRINA - FR", "Londrina"],
+  ["confusable letters", "RUA UM, 9, CENTRO, PAOLISIA - PE", "Paulista"],
   ["an abbreviated name", "RUA UM, 9, CENTRO - STO ANDRE - SP", "Santo André"],
   [
     "text after the city",
@@ -134,6 +135,7 @@ test("a misread DE is not the Federal District", () => {
 test.each([
   ["an unread name", null, "06057223000171", "Assaí Atacadista"],
   ["a misread name", "C0NDDR SUPER CENTER", "76189406000126", "Condor"],
+  ["a stray letter", "M DIA BRASIL", "03476811023100", "Dia"],
   ["its own name", "CARREFOUR EXPRESS", "45543915000181", "Carrefour Express"],
   ["one of its banners", "Prezunic", "39346861000161", "Prezunic"],
 ])(
