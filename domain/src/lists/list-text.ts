@@ -44,7 +44,7 @@ export function formatItemText({ subject, qty, note }: ItemContent): string {
     hasCount && `${String(qty).replace(".", ",")} ×`,
     getSubjectTitle(subject),
     size && (size.unit === "un" ? `com ${size.amount}` : formatPackSize(size)),
-    note && `(${note})`,
+    note && `(obs.: ${note})`,
   ]).join(" ");
 }
 

@@ -3,13 +3,10 @@ import { compact } from "es-toolkit";
 import { MAX_QUANTITY, MIN_QUANTITY, roundQuantity } from "../primitives";
 import { describeProduct } from "../products/describe-product";
 import { formatPackSize } from "../products/pack-size";
-import type { PackSize } from "../products/product";
 import { cleanText, truncateText } from "../text";
 import { createFreeTextSubject } from "./free-text";
-import { getPieceGrams } from "./item-amount";
 import { getBaseKind, isLooseKind } from "./item-kind";
 import {
-  type AnyBrandSubject,
   type ItemContent,
   type ListSubject,
   MAX_FREE_TEXT_LENGTH,
@@ -17,20 +14,8 @@ import {
 } from "./list-item";
 import { formatItemText } from "./list-text";
 import { type ListEntry, parseList } from "./parsing/parse-list";
-import type { WrittenQuantity } from "./parsing/written-quantity";
-import {
-  findUsualPurchase,
-  type PurchaseHabits,
-  type UsualPurchase,
-} from "./usual-purchase";
-
-type Amount = Pick<AnyBrandSubject, "size" | "unit"> & { qty: number };
-
-/** Cans and one-litre cartons come wrapped by the dozen, and larger bottles by the half dozen. */
-const BUNDLE_PACK_COUNTS = { small: 12, large: 6 };
-const MAX_SMALL_PACK_AMOUNT = 1_000;
-/** The smallest pack of toilet paper. Fewer "unidades" are packs. */
-const MIN_ROLL_COUNT = 4;
+import { findUsualPurchase, type PurchaseHabits } from "./usual-purchase";
+import { findContainerSize, getWrittenAmount } from "./written-amount";
 
 /** The litres of a bin bag and the millilitres of a cup are not an amount to buy. */
 const CONTAINER_KINDS = new Set([
@@ -49,64 +34,6 @@ const FREE_TEXT_PART_PATTERN = new RegExp(
   String.raw`[^]{1,${MAX_FREE_TEXT_LENGTH}}(?= |$)|[^]{1,${MAX_FREE_TEXT_LENGTH}}(?![\uDC00-\uDFFF])`,
   "g",
 );
-
-function createPieceAmount(qty: number): Amount {
-  return { size: null, unit: "un", qty };
-}
-
-function createLooseAmount({ amount, unit }: PackSize, count: number): Amount {
-  if (unit === "un") return createPieceAmount(amount * count);
-  return {
-    size: null,
-    unit: unit === "g" ? "kg" : "l",
-    qty: (amount * count) / 1_000,
-  };
-}
-
-/** "10 pães" counts pieces, and "2 bandejas de morango" the usual amount twice. */
-function getLooseAmount(
-  { count, countUnit, size }: WrittenQuantity,
-  kind: string,
-  usualAmount: PackSize,
-): Amount {
-  if (size) return createLooseAmount(size, count ?? 1);
-  if (count === null || countUnit === "portion")
-    return createLooseAmount(usualAmount, 1);
-  const hasPieces = usualAmount.unit === "un" || getPieceGrams(kind) !== null;
-  return hasPieces && countUnit !== "pack"
-    ? createPieceAmount(count)
-    : createLooseAmount(usualAmount, count);
-}
-
-/** "2 papel higiênico" counts packs, and "12 rolos de papel higiênico" what they hold. */
-function getPackedAmount(
-  { count, countUnit, size }: WrittenQuantity,
-  usualSize: PackSize | null,
-): Amount {
-  if (
-    count !== null &&
-    !size &&
-    countUnit === "piece" &&
-    usualSize?.unit === "un" &&
-    count >= MIN_ROLL_COUNT
-  )
-    return createPieceAmount(count);
-  const packSize = size ?? usualSize;
-  const isLargePack = (packSize?.amount ?? 0) > MAX_SMALL_PACK_AMOUNT;
-  const isBundle =
-    countUnit === "bundle" && packSize !== null && packSize.unit !== "un";
-  const bundleCount = isBundle
-    ? BUNDLE_PACK_COUNTS[isLargePack ? "large" : "small"]
-    : 1;
-  const packCount = countUnit === "portion" ? 1 : (count ?? 1);
-  return { size: packSize, unit: "un", qty: packCount * bundleCount };
-}
-
-function getAmount(quantity: WrittenQuantity, usual: UsualPurchase): Amount {
-  return usual.isPacked
-    ? getPackedAmount(quantity, usual.size)
-    : getLooseAmount(quantity, usual.kind, usual.size);
-}
 
 /** Text past the length limit continues in further items, so that none is lost. */
 export function createFreeTextItems(
@@ -135,15 +62,16 @@ function createEntryItems(
       entry.name,
       entry.name === text ? 1 : (entry.count ?? 1),
       checked,
-    );
+    ).map((item) => ({ ...item, ...(entry.note && { note: entry.note }) }));
 
-  const usual = findUsualPurchase(writtenKind.kind, habits);
+  const size = entry.size ?? findContainerSize(writtenKind.kind, text);
+  const usual = findUsualPurchase(writtenKind.kind, habits, size);
   const capacity =
     CONTAINER_KINDS.has(writtenKind.baseKind) && entry.size?.unit === "ml"
       ? entry.size
       : null;
-  const { qty, ...amount } = getAmount(
-    capacity ? { ...entry, size: null } : entry,
+  const { qty, ...amount } = getWrittenAmount(
+    { ...entry, size: capacity ? null : size },
     usual,
   );
   const note =

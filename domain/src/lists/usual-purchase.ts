@@ -37,21 +37,31 @@ function findIncluded<Purchase extends { kind: string }>(
   return purchases.find((purchase) => isKindIncluded(kind, purchase.kind));
 }
 
-/** Sliced bread is not bought like rolls, so only another variety of the same sort of goods lends its size. */
 function findDefault(
   purchases: DefaultPurchase[],
   kind: string,
 ): DefaultPurchase | undefined {
   const baseLabel = getBaseKind(kind)?.label ?? kind;
-  return (
-    findIncluded(purchases, kind) ??
-    findIncluded(purchases, baseLabel) ??
-    purchases.find(
-      (purchase) =>
-        getKindFamily(purchase.kind) === getKindFamily(kind) &&
-        isLooseKind(purchase.kind) === isLooseKind(kind),
-    )
-  );
+  return findIncluded(purchases, kind) ?? findIncluded(purchases, baseLabel);
+}
+
+/** Sliced bread is not bought like rolls, so only another variety of the same sort of goods lends its amount. */
+function findDefaultAmount(kind: string): PackSize | undefined {
+  const purchase =
+    findDefault(DEFAULT_LOOSE_PURCHASES, kind) ??
+    DEFAULT_LOOSE_PURCHASES.find(
+      (other) =>
+        getKindFamily(other.kind) === getKindFamily(kind) &&
+        isLooseKind(other.kind) === isLooseKind(kind),
+    );
+  return purchase?.size;
+}
+
+function findDefaultPackSize(kind: string): PackSize | undefined {
+  const purchase =
+    findDefault(DEFAULT_PACK_PURCHASES, kind) ??
+    DEFAULT_PACK_PURCHASES.find((other) => other.kind === getKindFamily(kind));
+  return purchase?.size;
 }
 
 /**
@@ -64,7 +74,7 @@ function chooseKind(
 ): string {
   const defaultKind =
     findIncluded(
-      [...DEFAULT_PACK_PURCHASES, ...DEFAULT_LOOSE_PURCHASES],
+      [...DEFAULT_LOOSE_PURCHASES, ...DEFAULT_PACK_PURCHASES],
       writtenKind,
     )?.kind ?? writtenKind;
   const nearbyPurchase =
@@ -73,8 +83,7 @@ function chooseKind(
   return (ownPurchase ?? nearbyPurchase)?.kind ?? defaultKind;
 }
 
-/** Fills in what `writtenKind` leaves open from the user's purchases, then those nearby, then the vocabulary. */
-export function findUsualPurchase(
+function completePurchase(
   writtenKind: string,
   habits: PurchaseHabits,
 ): UsualPurchase {
@@ -83,7 +92,7 @@ export function findUsualPurchase(
     habits,
   );
   const ownPurchase = findIncluded(habits.own, kind);
-  const defaultAmount = findDefault(DEFAULT_LOOSE_PURCHASES, kind)?.size;
+  const defaultAmount = findDefaultAmount(kind);
   if (defaultAmount || isLooseKind(kind)) {
     const ownAmount =
       ownPurchase && getItemAmount(ownPurchase, ownPurchase.qty);
@@ -93,11 +102,23 @@ export function findUsualPurchase(
       size: ownAmount ?? defaultAmount ?? DEFAULT_LOOSE_AMOUNT,
     };
   }
-  const defaultSize = findDefault(DEFAULT_PACK_PURCHASES, kind)?.size;
+  const defaultSize = findDefaultPackSize(kind);
   const nearbySize = defaultSize && findIncluded(habits.nearby, kind)?.size;
   return {
     kind,
     isPacked: true,
     size: ownPurchase?.size ?? nearbySize ?? defaultSize ?? null,
   };
+}
+
+/** Fills in what `writtenKind` leaves open from the user's purchases, then those nearby, then the vocabulary. */
+export function findUsualPurchase(
+  writtenKind: string,
+  habits: PurchaseHabits,
+  writtenSize: PackSize | null,
+): UsualPurchase {
+  const usual = completePurchase(writtenKind, habits);
+  // "Achocolatado 200 ml" and "sabão 3 L" are not the usual powder.
+  const isOtherForm = writtenSize?.unit === "ml" && usual.size?.unit === "g";
+  return isOtherForm ? { ...usual, kind: writtenKind } : usual;
 }

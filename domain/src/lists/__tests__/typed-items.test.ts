@@ -45,7 +45,21 @@ test.each([
   ["meia dúzia de ovos", "anyBrand:ovo:un", 6],
   ["1 bandeja com 30 ovos", "anyBrand:ovo:un", 30],
   ["2 papel higiênico", "anyBrand:papel higienico:12un", 2],
-  ["papel higiênico 16 rolos", "anyBrand:papel higienico:un", 16],
+  ["papel higiênico 16 rolos", "anyBrand:papel higienico:16un", 1],
+  ["2 papel higiênico 4 rolos", "anyBrand:papel higienico:4un", 2],
+  ["8 pães de hambúrguer", "anyBrand:pao de hamburguer:8un", 1],
+  ["2 pão de hambúrguer", "anyBrand:pao de hamburguer:200g", 2],
+  ["queijo prato", "anyBrand:queijo prato:kg", 0.3],
+  ["espaguete", "anyBrand:macarrao espaguete:500g", 1],
+  ["20 morangos", "anyBrand:morango:kg", 0.4],
+  ["6 latas de coca", "anyBrand:refrigerante cola:350ml", 6],
+  ["2 galões de água", "anyBrand:agua mineral:20000ml", 2],
+  ["1 caixa de cerveja", "anyBrand:cerveja:350ml", 12],
+  ["1 caixa de leite c/ 12", "anyBrand:leite integral:1000ml", 12],
+  ["cartela de ovos", "anyBrand:ovo:un", 30],
+  ["6 toddynhos", "anyBrand:achocolatado:200ml", 6],
+  ["arroz integral", "anyBrand:arroz integral:1000g", 1],
+  ["leite sem lactose", "anyBrand:leite zero lactose:1000ml", 1],
   ["2 xícaras de açúcar", "anyBrand:acucar:1000g", 1],
   ["2 camisetas", "text:camisetas", 2],
   ["dipirona 500mg", "text:dipirona 500mg", 1],
@@ -61,6 +75,8 @@ test.each([
   ["banana bem madura", "bem madura"],
   ["tomate (para molho)", "para molho"],
   ["saco de lixo 50l", "50 L"],
+  ["pilha aaa", "AAA"],
+  ["leite obs: 2 da Ana", "2 da Ana"],
 ])("%s keeps “%s” as its note", (text, note) => {
   expect(createItem(text).note).toBe(note);
 });
@@ -177,7 +193,7 @@ test("a row past the length limit loses no word", () => {
 
 test("a list that is copied as text and pasted has the same items", () => {
   const text =
-    "2 leites\n[x] 10 pães\n1,5 kg de tomate (bem maduro)\nsuco de uva\n2 papel higiênico\novos\n3 camisetas";
+    "2 leites\n[x] 10 pães\n1,5 kg de tomate (bem maduro)\nsuco de uva\n2 papel higiênico\novos\n3 camisetas\nálcool 70\n10 fatias de presunto\n8 rolos de papel higiênico\ncortina (obs: 2 m)";
   const list = buildList(createTypedItems(text, NO_HABITS));
 
   const pastedItems = createTypedItems(formatListText(list), NO_HABITS);

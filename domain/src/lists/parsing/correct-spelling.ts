@@ -7,6 +7,7 @@ import {
   PHRASES_BY_ABBREVIATION,
   PHRASES_BY_SPELLING,
 } from "../../products/vocabulary/lexicon";
+import { STOP_WORDS } from "../../search/filter-by-query";
 import { isTypoOf, singularizeWord } from "../../search/word-similarity";
 import { COLLOQUIAL_NAMES } from "../vocabulary/colloquial-names";
 
@@ -52,6 +53,8 @@ const KNOWN_WORDS = new Set([
   ...WORDS,
   ...PHRASES_BY_SPELLING.keys(),
   ...LOOKALIKE_WORDS,
+  ...STOP_WORDS,
+  "sem",
 ]);
 const WORDS_BY_SOUND = new Map(Object.entries(groupBy(WORDS, getPhoneticKey)));
 

@@ -1,5 +1,7 @@
+import { compact } from "es-toolkit";
+
 import { readWords } from "../../products/read-words";
-import { MAX_FREE_TEXT_LENGTH } from "../list-item";
+import { MAX_FREE_TEXT_LENGTH, MAX_NOTE_LENGTH } from "../list-item";
 import { cleanRows } from "./clean-row";
 import { isSectionName, isSmallTalk, isTitle } from "./headings";
 import { parseEntry, type WrittenEntry } from "./parse-entry";
@@ -19,6 +21,8 @@ const SEPARATOR_PATTERN =
 
 /** Between two names, a dash begins a remark: "detergente - Limpol". */
 const MIN_DASHED_ITEM_COUNT = 3;
+
+const NOTE_PATTERN = /^(.+?),? (?:\(obs\.?: ?(.+)\)|(?:- )?obs\.?: ?(.+))$/i;
 
 const REMARK_START_PATTERN =
   /^(?:se|que|mas|ou|pra|para|sem|com|d[eoa]s?|bem|s[óo]|n[ãa]o|qualquer|aquel[ea]s?|[oa] mais) /i;
@@ -113,9 +117,21 @@ function parseRow(rowText: string): WrittenEntry[] {
     : [parseEntry(rowText)];
 }
 
+/** What follows "obs.:" is a note on the row's last item, whatever numbers and names it has. */
+function parseAnnotatedRow(rowText: string): WrittenEntry[] {
+  const [, text = rowText, enclosed, trailing] =
+    NOTE_PATTERN.exec(rowText) ?? [];
+  const entries = parseRow(text);
+  const last = entries.at(-1);
+  const note = compact([last?.note, enclosed ?? trailing]).join(", ");
+  if (text !== rowText && note.length > MAX_NOTE_LENGTH)
+    return parseRow(rowText);
+  return entries.map((entry) => (entry === last ? { ...entry, note } : entry));
+}
+
 /** Reads a typed or pasted list. Headings and separators give no entry, and what is not understood is free text. */
 export function parseList(text: string): ListEntry[] {
   return cleanRows(text).flatMap(({ text: rowText, isChecked }) =>
-    parseRow(rowText).map((entry) => ({ ...entry, isChecked })),
+    parseAnnotatedRow(rowText).map((entry) => ({ ...entry, isChecked })),
   );
 }

@@ -58,6 +58,9 @@ const CUT_PATTERN =
 /** "Sem sementes" and "para o bolo" describe something else. */
 const MODIFIER_PATTERN = /^(?:sem|com|para|pr[ao]) /i;
 
+/** Of nappies, gloves and batteries. */
+const SIZE_CODE_PATTERN = /^(?:rn|p|m|x*g{1,2}|a{2,3})$/i;
+
 function splitWords(name: string): string[] {
   const words =
     name
@@ -147,6 +150,13 @@ function formatKind(kind: Kind, words: Word[]): string {
     : (describeProduct(name, "un").kind ?? kind.label);
 }
 
+function formatDetail({ role, label, printed }: Word): string {
+  if (role === "brand") return label;
+  return SIZE_CODE_PATTERN.test(printed)
+    ? printed.toUpperCase()
+    : printed.toLowerCase();
+}
+
 function formatDetails(kind: Kind, words: Word[]): string {
   const details = words.filter(
     (word) => !word.isKindName && !isComparedVariant(word, kind),
@@ -155,11 +165,7 @@ function formatDetails(kind: Kind, words: Word[]): string {
     dropWhile(details, ({ text }) => /^(de|e|em)$/.test(text)),
     isConnector,
   );
-  return trimmedDetails
-    .map(({ role, label, printed }) =>
-      role === "brand" ? label : printed.toLowerCase(),
-    )
-    .join(" ");
+  return trimmedDetails.map(formatDetail).join(" ");
 }
 
 /** Returns whether all of `text` is one name, even if it begins like a quantity: "3 Corações", "Meio da Asa". */

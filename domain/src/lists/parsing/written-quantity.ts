@@ -63,6 +63,9 @@ const DOZEN_PATTERN = createPattern(
 const PACK_CONTENT_PATTERN = createPattern(
   String.raw`${START}(?:com|c/|de) ?(\d{1,3})(?: ?(?:${PIECE_WORDS})${END}|(?= ovos| ?$))`,
 );
+const PIECE_COUNT_PATTERN = createPattern(
+  String.raw`(?<=\p{L} )(\d{1,3}) ?(?:${PIECE_WORDS})$`,
+);
 const COUNT_UNIT_PATTERNS = Object.entries({
   bundle: BUNDLE_WORDS,
   pack: PACK_WORDS,
@@ -171,6 +174,10 @@ function parseDozens([
   );
 }
 
+function parsePieceCount([, count]: RegExpExecArray): PackSize | null {
+  return Number(count) > 0 ? { amount: Number(count), unit: "un" } : null;
+}
+
 /** Takes the first count that `text` has, from the most explicit form to the least. */
 function splitCount(text: string): Split<Count> {
   const splits = [
@@ -198,17 +205,20 @@ function splitCount(text: string): Split<Count> {
   return splits.find(({ value }) => value) ?? { value: null, remainder: text };
 }
 
+/** Takes "com 12", and the "12 rolos" of "2 papel higiênico 12 rolos", where another number counts the packs. */
+function splitPackContent(text: string): Split<PackSize> {
+  const pieces = splitMatch(text, PIECE_COUNT_PATTERN, parsePieceCount);
+  const hasPackCount = LEADING_NUMBER_PATTERN.test(pieces.remainder);
+  const content = splitMatch(text, PACK_CONTENT_PATTERN, parsePieceCount);
+  return !content.value && hasPackCount ? pieces : content;
+}
+
 /** Separates the quantity of one item from its name, wherever in `text` it stands. */
 export function splitQuantity(
   text: string,
 ): WrittenQuantity & { name: string } {
   const measure = splitMatch(text, MEASURE_PATTERN, parseMeasure);
-  const content = splitMatch(
-    measure.remainder,
-    PACK_CONTENT_PATTERN,
-    ([, count]): PackSize | null =>
-      Number(count) > 0 ? { amount: Number(count), unit: "un" } : null,
-  );
+  const content = splitPackContent(measure.remainder);
   const { value, remainder } = splitCount(content.remainder);
   const quantity = { count: null, countUnit: null, ...value, name: remainder };
   if (!content.value) return { ...quantity, size: measure.value };

@@ -8,7 +8,8 @@ const PIECE_WEIGHTS = `
   Filé de Frango 200, Filé de Peito 250, Filé de Tilápia 130, Frango 2200, Gengibre 100, Goiaba 170, Inhame 150,
   Jiló 50, Kiwi 90, Laranja 180, Limão 90, Linguiça 100, Maçã 150, Maçã Verde 170, Mamão 900, Mamão Formosa 1600,
   Mamão Papaia 500, Mandioca 500, Manga 450, Maracujá 180, Melancia 8000, Melão 1600, Morango 250, Nabo 250,
-  Nectarina 110, Paio 180, Pão 50, Pão Doce 60, Pão Francês 50, Pão de Queijo 40, Peito de Frango 600, Peixe 500,
+  Nectarina 110, Paio 180, Pão 50, Pão Doce 60, Pão Francês 50, Pão de Queijo 40,
+  Hambúrguer 56, Pão de Hambúrguer 50, Pão de Hot Dog 50, Peito de Frango 600, Peixe 500,
   Pepino 220, Pera 170, Pêssego 120, Picanha 1200, Pimentão 180, Pitaia 400, Repolho 1300, Rúcula 150, Salsa 80,
   Salsicha 50, Sobrecoxa 170, Sonho 80, Tangerina 150, Tomate 130, Uva 500`;
 
@@ -18,3 +19,9 @@ export const PIECE_GRAMS_BY_KIND = new Map(
     return [words.slice(0, -1).join(" "), Number(words.at(-1))];
   }),
 );
+
+/** The weight of one fruit, of the kinds whose piece is a tray. */
+export const BERRY_GRAMS_BY_KIND = new Map([
+  ["Morango", 20],
+  ["Tomate Cereja", 12],
+]);
