@@ -26,6 +26,7 @@ import { useItemLabels } from "@/hooks/lists/use-item-labels";
 import { useItemSuggestions } from "@/hooks/lists/use-item-suggestions";
 import { usePurchaseHabits } from "@/hooks/lists/use-purchase-habits";
 import { useUndoToast } from "@/hooks/lists/use-undo-toast";
+import { useIsTextLarge } from "@/hooks/ui/use-is-text-large";
 import { playImpactHaptic } from "@/libs/haptics";
 import { SPACING } from "@/libs/theme/tokens";
 
@@ -50,6 +51,7 @@ export function ItemComposer({ listId, entry }: ItemComposerProps): ReactNode {
     t("detail.barcodeUnknown"),
   );
   const [isScanning, setIsScanning] = useState(false);
+  const isTextLarge = useIsTextLarge();
   const inputRef = useRef<TextInput>(null);
   const text = entry.text.trim();
   const typedItems = createTypedItems(text, habits);
@@ -108,7 +110,9 @@ export function ItemComposer({ listId, entry }: ItemComposerProps): ReactNode {
         numberOfLines={1}
         value={entry.text}
         aria-label={t("detail.addItem")}
-        placeholder={t("detail.addItemPlaceholder")}
+        placeholder={t(
+          isTextLarge ? "detail.addItem" : "detail.addItemPlaceholder",
+        )}
         returnKeyType="next"
         submitBehavior="submit"
         style={styles.input}

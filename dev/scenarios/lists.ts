@@ -161,7 +161,7 @@ export const listScenarios = {
         createItem(apple, 1.5),
         createItem(milk, 12),
         createItem(oil),
-        createNote("cheiro-verde"),
+        createNote("presente da vó"),
         { ...createItem(detergent, 3), checked: true },
       ]);
       const partner = await createTestUser(services, {

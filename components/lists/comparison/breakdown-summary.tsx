@@ -17,6 +17,7 @@ import { Row } from "@/components/ui/row";
 import { Footnote } from "@/components/ui/section";
 import { useStoreDetails } from "@/hooks/lists/use-store-details";
 import { useFormat } from "@/hooks/ui/use-format";
+import { useIsLayoutNarrow } from "@/hooks/ui/use-is-layout-narrow";
 import { joinDetails } from "@/libs/format/join-details";
 import { SPACING } from "@/libs/theme/tokens";
 
@@ -49,6 +50,7 @@ export function BreakdownSummary({
   const getStoreDetails = useStoreDetails(stores);
   const getPriceCountLabel = usePriceCountLabel();
   const getRangeLabel = useRangeLabel();
+  const isNarrow = useIsLayoutNarrow();
   const lines = stores.flatMap((breakdown) => breakdown.lines);
   const isPair = stores.length > 1;
   const isEstimate = view === "estimate";
@@ -81,7 +83,7 @@ export function BreakdownSummary({
         {stores.map((breakdown) => (
           <Row
             key={breakdown.store.id}
-            leading={<StoreAvatar name={breakdown.store.name} />}
+            leading={!isNarrow && <StoreAvatar name={breakdown.store.name} />}
             title={breakdown.store.name}
             subtitle={describeStore(breakdown)}
             trailing={

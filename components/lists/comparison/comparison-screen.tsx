@@ -105,7 +105,6 @@ function StoreRanking(comparedList: ComparedList): ReactNode {
       listHeader={
         <>
           <ScopeChips list={list} scope={scope} />
-          <FreeTextOffer listId={list.id} items={listItems} />
           {hasPrices && (
             <>
               {summary}
@@ -121,6 +120,7 @@ function StoreRanking(comparedList: ComparedList): ReactNode {
               <ExcludedItems listId={list.id} items={listItems} isCollapsible />
             </>
           )}
+          <FreeTextOffer listId={list.id} items={listItems} />
         </>
       }
       sections={sections}
@@ -134,7 +134,7 @@ function StoreRanking(comparedList: ComparedList): ReactNode {
             storeId={shopStore.id}
             label={
               isNarrow
-                ? t("shopThere")
+                ? t("shopAtBest")
                 : t("shopAt", { storeName: shopStore.name })
             }
           />

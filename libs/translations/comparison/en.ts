@@ -3,7 +3,7 @@ export const comparisonEn = {
   scanReceipt: "Scan a receipt",
   seeItems: "See item by item",
   shopAt: "Shop at {{storeName}}",
-  shopThere: "Shop there",
+  shopAtBest: "Shop at our pick",
   shopHere: "Shop here",
   coverage: "{{pricedItemCount}}/{{itemCount}}",
   coverageLabel: "{{pricedItemCount}}/{{itemCount}} items",

@@ -5,7 +5,7 @@ export const comparisonPt: typeof comparisonEn = {
   scanReceipt: "Escanear nota",
   seeItems: "Ver item por item",
   shopAt: "Comprar no {{storeName}}",
-  shopThere: "Comprar lá",
+  shopAtBest: "Comprar no indicado",
   shopHere: "Comprar aqui",
   coverage: "{{pricedItemCount}}/{{itemCount}}",
   coverageLabel: "{{pricedItemCount}}/{{itemCount}} itens",
