@@ -120,7 +120,7 @@ function SummaryCard({
   );
   return (
     <ReceiptCard>
-      <ReceiptStoreRow receiptId={id} store={store} />
+      <ReceiptStoreRow detail={detail} store={store} />
       {store && sharedLineCount > 0 && (
         <CardStrip>
           <PinChip receiptId={id} selection={{ store, pin: null }} />

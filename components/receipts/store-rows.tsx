@@ -1,4 +1,6 @@
+import type { ReceiptDetail } from "@notinha/domain/receipts/receipt";
 import type { StoreSelection } from "@notinha/domain/receipts/review/review-draft";
+import { findIssuerState } from "@notinha/domain/stores/printed-store";
 import type { StoreMatch } from "@notinha/domain/stores/store";
 import { useRouter } from "expo-router";
 import type { ReactNode } from "react";
@@ -16,10 +18,10 @@ import { Row } from "../ui/row";
 
 /** The receipt's store, with the button that changes it. */
 export function ReceiptStoreRow({
-  receiptId,
+  detail,
   store,
 }: {
-  receiptId: string;
+  detail: ReceiptDetail;
   store: StoreMatch | null;
 }): ReactNode {
   const { t } = useTranslation("receipts");
@@ -30,11 +32,17 @@ export function ReceiptStoreRow({
     store ? "store.changeLabel" : "store.chooseLabel",
   );
   const openStoreSheet = (): void =>
-    router.push(`/receipt-store?receiptId=${receiptId}`);
+    router.push(`/receipt-store?receiptId=${detail.id}`);
+  const [missingTitle, missingMessage] = findIssuerState(detail)
+    ? [
+        detail.printedStore?.name ?? t("store.missingTitle"),
+        t("store.cityMissing"),
+      ]
+    : [t("store.missingTitle"), t("store.missingMessage")];
   return (
     <Row
-      title={store?.name ?? t("store.missingTitle")}
-      subtitle={store ? formatStoreAddress(store) : t("store.missingMessage")}
+      title={store?.name ?? missingTitle}
+      subtitle={store ? formatStoreAddress(store) : missingMessage}
       leading={
         store ? (
           <StoreAvatar name={store.name} />

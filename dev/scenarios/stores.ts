@@ -30,6 +30,7 @@ import type { Scenarios } from "./scenario";
 
 const LEVEL_PRODUCT_COUNT = 16;
 const UNUSED_STORE_INDEX = 9;
+const TRIP_STORE_INDEX = 8;
 
 /** The last store has too few prices for a level. */
 const LEVEL_STORES = [
@@ -131,6 +132,29 @@ export const storeScenarios = {
         ...createSampleReading(purchase),
         storeName: null,
         purchaseTime: format(purchaseTime, "HH:mm:ss"),
+      });
+      return { path: `/receipt/${receiptId}` };
+    },
+  },
+
+  receiptWithoutCity: {
+    title: "Review: a store in another state, with an unread city",
+    async run(services, user) {
+      const purchase = createPurchase(
+        {
+          ...createSampleStore(
+            SEED_CITY,
+            "Mercado Maré Alta",
+            TRIP_STORE_INDEX,
+          ),
+          address: "Rua dos Coqueiros, 85, Centro - BA",
+        },
+        getBrasiliaDate(services.clock.getTime()),
+        listSampleItems(0, 3),
+      );
+      const receiptId = await addReadyReceipt(services, user, {
+        ...createSampleReading(purchase),
+        address: "Rua dos Coqueiros, 85",
       });
       return { path: `/receipt/${receiptId}` };
     },

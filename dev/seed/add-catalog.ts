@@ -41,6 +41,7 @@ export async function addSeedStore(
         name,
         address: streetAddress,
         cityId,
+        stateId: null,
         cepPrefix: null,
       },
       receiptId: SEED_ID,

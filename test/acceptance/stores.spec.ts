@@ -2,7 +2,11 @@ import type { Page } from "@playwright/test";
 
 import { getButton, pressButton } from "../support/browser/buttons";
 import { expect, test } from "../support/browser/fixtures";
-import { createIsolatedUser, runScenario } from "../support/control";
+import {
+  createIsolatedUser,
+  createUser,
+  runScenario,
+} from "../support/control";
 
 function getPin(page: Page, name: RegExp) {
   return page.getByTestId("map").getByRole("button", { name });
@@ -99,4 +103,19 @@ test("at the store, one tap pins it, and no name is needed", async ({
   await pressButton(page, "I'm at the store now");
 
   await expect(getButton(page, "Location confirmed")).toBeVisible();
+});
+
+test("a receipt from another state with an unread city needs no typing", async ({
+  app,
+  page,
+}) => {
+  const user = await createUser();
+  await app.signIn(user, (await runScenario("receiptWithoutCity", user)).path);
+  await expect(page.getByText("Only the city is missing")).toBeVisible();
+
+  await pressButton(page, "Choose store");
+  await pressButton(page, "Salvador, BA");
+
+  await expect(page.getByText(/Rua dos Coqueiros, 85.*Salvador/)).toBeVisible();
+  await expect(getButton(page, "Change store")).toBeVisible();
 });

@@ -37,3 +37,18 @@ test("a store in Review", async ({ app, page, capture }) => {
   await pressButton(page, /Editar nome|Edit name/);
   await capture("review-correct-store");
 });
+
+test("a store without a city in Review", async ({ app, page, capture }) => {
+  const user = await createUser();
+  await app.signIn(user, (await runScenario("receiptWithoutCity", user)).path);
+  await expect(page.getByText(/Falta só a cidade|Only the city/)).toBeVisible();
+  await capture("review-city-missing");
+
+  await pressButton(page, /Escolher mercado|Choose store/);
+  await expect(page.getByText("Salvador", { exact: true })).toBeVisible();
+  await capture("review-store-city");
+
+  await pressButton(page, "Salvador, BA");
+  await expect(page.getByText(/Coqueiros.*Salvador/)).toBeVisible();
+  await capture("review-city-chosen");
+});

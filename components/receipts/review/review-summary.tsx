@@ -98,7 +98,7 @@ export function ReviewSummary({
     <>
       <ReceiptCard>
         <ReceiptStoreRow
-          receiptId={receipt.id}
+          detail={detail}
           store={storeSelection?.store ?? null}
         />
         {(date ?? storeSelection) && (

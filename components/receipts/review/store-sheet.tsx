@@ -1,4 +1,5 @@
 import { MAX_STORE_QUERY_LENGTH } from "@notinha/domain/stores/operations";
+import { findIssuerState } from "@notinha/domain/stores/printed-store";
 import type { StoreSummary } from "@notinha/domain/stores/store";
 import { useLocalSearchParams, useRouter } from "expo-router";
 import { type ReactNode, useState } from "react";
@@ -15,6 +16,7 @@ import {
 import { useArea } from "@/hooks/accounts/use-user";
 import { useGoBack } from "@/hooks/ui/use-go-back";
 
+import { StoreCityPicker } from "./store-city-picker";
 import { StoreForm } from "./store-form";
 import { StoreAvatar } from "../../ui/avatar";
 import { Button } from "../../ui/button";
@@ -143,11 +145,25 @@ export function StoreSheet({ content }: { content: ReadReceipt }): ReactNode {
   const selector = useStoreSelector(content);
   const userArea = useArea();
   const { form, storeName = "" } = useLocalSearchParams<StoreSheetParams>();
-  if (!form) return <StorePicker selector={selector} />;
+  const [isSearchingStores, setIsSearchingStores] = useState(false);
+  // The sheet keeps its content while it closes on a chosen city.
+  const [state] = useState(
+    selector.selection ? null : findIssuerState(content.detail),
+  );
+  const { printedStore, taxId } = content.detail;
+  if (!form)
+    return state && !isSearchingStores ? (
+      <StoreCityPicker
+        state={state}
+        printedStore={printedStore}
+        selector={selector}
+        onSearchStores={() => setIsSearchingStores(true)}
+      />
+    ) : (
+      <StorePicker selector={selector} />
+    );
 
   const currentStore = selector.selection?.store;
-  const { printedStore, taxId } = content.detail;
-  // A header that lacks only its city starts the form, so that nothing but the city is asked.
   const printedTexts = currentStore ? null : printedStore;
   const newStore = {
     name: storeName || (printedTexts?.name ?? ""),

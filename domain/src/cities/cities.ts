@@ -46,6 +46,14 @@ export function getCapital(stateId: string): City | null {
   return capitalId ? getCity(capitalId) : null;
 }
 
+/** Returns the capital, then the other cities of the state by name. */
+export function listStateCities(stateId: string): City[] {
+  return sortBy(
+    listIndexedCities().filter(({ city }) => city.id.startsWith(stateId)),
+    [({ city }) => getCapitalRank(city), "normalizedName"],
+  ).map(({ city }) => city);
+}
+
 function matchesWords(
   { city, normalizedName }: IndexedCity,
   queryWords: string[],

@@ -1,7 +1,7 @@
 import { findNearestCity, getCapital, getCity } from "../cities/cities";
 import type { City, Coordinates } from "../geography/area";
 import { getDistanceMeters } from "../geography/distance";
-import { findCepRegion } from "../geography/states";
+import { findCepRegion, type State, STATES } from "../geography/states";
 import type { ReceiptReading } from "../reading/receipt-reading";
 import { findCepPrefix, readPrintedAddress } from "./address";
 import { FEDERAL_DISTRICT_ID } from "./address-city";
@@ -73,10 +73,23 @@ export function describePrintedStore(
       ),
       address,
       cityId: printedCity?.id ?? null,
+      stateId: stateId ?? findCepRegion(cepPrefix ?? "")?.stateId ?? null,
       cepPrefix,
     },
     city: printedCity ?? keepInState(guessCity(cepPrefix, cepCenter, homeCity)),
   };
+}
+
+/** Returns the state of a store that a tax id identifies, so that at most its city has to be asked. */
+export function findIssuerState({
+  taxId,
+  printedStore,
+}: {
+  taxId: string | null;
+  printedStore: PrintedStore | null;
+}): State | null {
+  if (!taxId) return null;
+  return STATES.find(({ id }) => id === printedStore?.stateId) ?? null;
 }
 
 /** For a ready receipt that was stored without its header: a proposed new store was built from the header alone. */
@@ -88,6 +101,7 @@ export function recoverPrintedStore(
         name: store.name,
         address: store.address,
         cityId: null,
+        stateId: null,
         cepPrefix: null,
       }
     : null;

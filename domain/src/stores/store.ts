@@ -43,6 +43,8 @@ export const printedStoreSchema = z.object({
   address: storeAddressSchema,
   /** Null when the receipt does not show the city. */
   cityId: idSchema.nullable(),
+  /** The IBGE code of the access key's state, or else of the CEP's. */
+  stateId: z.string().length(2).nullable().default(null),
   cepPrefix: z.string().length(5).nullable(),
 });
 export type PrintedStore = z.infer<typeof printedStoreSchema>;

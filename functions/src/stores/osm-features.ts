@@ -31,10 +31,12 @@ const GROCERY_SHOP_TYPES = [
 ] as const;
 
 const tagSchema = z.union([z.string(), z.number().transform(String)]).nullish();
-const positionSchema = z.tuple(
-  [pinSchema.shape.lng, pinSchema.shape.lat],
-  z.number(),
-);
+const positionSchema = z
+  .tuple([z.number(), z.number()], z.number())
+  .refine(
+    ([lng, lat]) => pinSchema.safeParse({ lat, lng }).success,
+    "Expected [longitude, latitude] inside Brazil",
+  );
 const ringSchema = z.array(positionSchema).min(1);
 
 const geometrySchema = z.discriminatedUnion("type", [

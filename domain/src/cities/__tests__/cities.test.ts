@@ -3,6 +3,7 @@ import {
   findNearestCity,
   getCity,
   listIndexedCities,
+  listStateCities,
   searchCities,
 } from "../cities";
 
@@ -44,4 +45,12 @@ test("the nearest city to Praça da Sé is São Paulo", () => {
 
 test("an unknown id has no city", () => {
   expect(getCity("0000000")).toBeNull();
+});
+
+test("a state's cities begin with its capital, and then follow the alphabet", () => {
+  expect(
+    listStateCities("12")
+      .slice(0, 3)
+      .map(({ name }) => name),
+  ).toEqual(["Rio Branco", "Acrelândia", "Assis Brasil"]);
 });

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 
 import { getCity } from "../../cities/cities";
-import { describePrintedStore } from "../printed-store";
+import { describePrintedStore, findIssuerState } from "../printed-store";
 import { printedStoreSchema } from "../store";
 
 const CURITIBA_ID = "4106902";
@@ -145,3 +145,14 @@ test.each([
     expect(describePrintedStore(header, null).printedStore.name).toBe(expected);
   },
 );
+
+test.each([
+  ["its key", "11222333000181", "29", "BA"],
+  ["its CEP without a key", "11222333000181", null, "SP"],
+  ["nothing without a tax id", null, null, undefined],
+])("an issuer's state comes from %s", (_case, taxId, stateId, expected) => {
+  const { printedStore } = describeAddress("RUA UM, 9, CEP 13084-640", {
+    stateId,
+  });
+  expect(findIssuerState({ taxId, printedStore })?.code).toBe(expected);
+});
