@@ -1,7 +1,11 @@
 import { isNotNil, meanBy, sortBy, sumBy, uniqBy } from "es-toolkit";
 
 import type { LocalDate } from "../primitives";
-import { fitStoreLevels, UNKNOWN_STORE_LEVEL } from "./fit-store-levels";
+import {
+  type ChainStore,
+  fitStoreLevels,
+  UNKNOWN_STORE_LEVEL,
+} from "./fit-store-levels";
 import {
   createItemEstimator,
   type EstimatedLine,
@@ -16,8 +20,6 @@ import { type FittedStoreLevel, MIN_LEVEL_PRICE_COUNT } from "./store-level";
 const RANGE = { below: 1, above: 1.7 };
 /** The share of the items that a recommendation needs prices for: at the store itself, unless its level is known. */
 export const MIN_PRICED_SHARE = 0.5;
-
-type ChainStore = { id: string; chainId: string | null };
 
 export type EstimateInput<Store extends ChainStore> = {
   /** For each item, the products that serve it. */
@@ -56,7 +58,7 @@ export function fitOptionLevels(
           unitPriceCents,
         })),
     })),
-    new Map(stores.map(({ id, chainId }) => [id, chainId])),
+    stores,
   );
 }
 

@@ -1,14 +1,18 @@
 import { clamp, groupBy, mapValues, meanBy, sumBy } from "es-toolkit";
 
 import type { ProductCategory } from "../products/product";
+import type { AreaStore } from "../stores/store";
+import { normalizeText } from "../text";
 import type { FittedStoreLevel } from "./store-level";
 
 /*
- * log price = product level + store level + noise, and a store's level = its chain's + its own part.
- * The deviations below are those of the natural logarithm, rounded from three months of shelf prices at
- * 65 supermarkets. That of a category is assumed.
+ * log price = product level + store level + noise, and a store's level = its format's + its chain's + its own part.
+ * The constants are natural logarithms, rounded from the shelf prices that docs/comparison.md describes. The
+ * deviation of a category is assumed.
  */
-const CHAIN_DEVIATION = 0.08;
+const CASH_AND_CARRY_LEVEL = -0.1;
+const CASH_AND_CARRY_PATTERN = /\b(atacad\w+|atacarejo|assai)\b/;
+const CHAIN_DEVIATION = 0.05;
 const BRANCH_DEVIATION = 0.02;
 const CATEGORY_DEVIATION = 0.07;
 const NOISE_DEVIATION = 0.2;
@@ -29,6 +33,9 @@ export type ProductSamples = {
   prices: { storeId: string; unitPriceCents: number }[];
 };
 
+export type ChainStore = Pick<AreaStore, "id" | "name" | "chainId">;
+
+type Branch = { id: string; chainId: string; formatLevel: number };
 type Residual = { storeId: string; category: ProductCategory; value: number };
 type Level = Omit<FittedStoreLevel, "categories">;
 
@@ -56,26 +63,37 @@ function listResiduals(
   });
 }
 
-/** Shrinks each branch's mean residual toward the chain's, and the chain's toward typical. A branch without prices has its chain's level. */
-function fitChain(branches: [string, Residual[]][]): [string, Level][] {
-  const means = branches.map(([storeId, residuals]) => {
-    const variance =
-      BRANCH_DEVIATION ** 2 + NOISE_DEVIATION ** 2 / residuals.length;
-    const mean = residuals.length && meanBy(residuals, ({ value }) => value);
-    return { storeId, priceCount: residuals.length, mean, variance };
+function getFormatLevel({ name }: ChainStore): number {
+  return CASH_AND_CARRY_PATTERN.test(normalizeText(name))
+    ? CASH_AND_CARRY_LEVEL
+    : 0;
+}
+
+/** Shrinks each branch's mean residual toward the chain's, and the chain's toward its format's level. A branch without prices has its chain's level. */
+function fitChain(
+  branches: Branch[],
+  residualsByStoreId: Record<string, Residual[]>,
+): [string, Level][] {
+  const means = branches.map(({ id, formatLevel }) => {
+    const residuals = residualsByStoreId[id] ?? [];
+    const priceCount = residuals.length;
+    const variance = BRANCH_DEVIATION ** 2 + NOISE_DEVIATION ** 2 / priceCount;
+    const mean =
+      priceCount && meanBy(residuals, ({ value }) => value - formatLevel);
+    return { id, formatLevel, priceCount, mean, variance };
   });
   const chainVariance =
     1 / (CHAIN_DEVIATION ** -2 + sumBy(means, ({ variance }) => 1 / variance));
   const chainLevel =
     chainVariance * sumBy(means, ({ mean, variance }) => mean / variance);
-  return means.map(({ storeId, priceCount, mean, variance }) => {
+  return means.map(({ id, formatLevel, priceCount, mean, variance }) => {
     const ownShare = BRANCH_DEVIATION ** 2 / variance;
     const standardError = Math.sqrt(
       (1 - ownShare) * BRANCH_DEVIATION ** 2 +
         (1 - ownShare) ** 2 * chainVariance,
     );
-    const logRatio = chainLevel + ownShare * (mean - chainLevel);
-    return [storeId, { logRatio, standardError, priceCount }];
+    const logRatio = formatLevel + chainLevel + ownShare * (mean - chainLevel);
+    return [id, { logRatio, standardError, priceCount }];
   });
 }
 
@@ -95,18 +113,18 @@ function fitCategories(
   );
 }
 
-/**
- * Returns the level of each store whose chain shares a product with another store, by store id.
- * `chainIds` has every store's chain, or null for an independent store.
- */
+/** Returns the level of each store whose chain shares a product with another store, by store id. */
 export function fitStoreLevels(
   products: ProductSamples[],
-  chainIds: Map<string, string | null>,
+  stores: ChainStore[],
 ): Map<string, FittedStoreLevel> {
   const sharedProducts = products.filter(({ prices }) => prices.length > 1);
-  const chains = Object.values(
-    groupBy([...chainIds.keys()], (id) => chainIds.get(id) ?? id),
-  );
+  const branches = stores.map((store) => ({
+    id: store.id,
+    chainId: store.chainId ?? store.id,
+    formatLevel: getFormatLevel(store),
+  }));
+  const chains = Object.values(groupBy(branches, ({ chainId }) => chainId));
   let levels = new Map<string, Level>();
   let residualsByStoreId: Record<string, Residual[]> = {};
   for (let pass = 0; pass < PASS_COUNT; pass++) {
@@ -115,9 +133,9 @@ export function fitStoreLevels(
       ({ storeId }) => storeId,
     );
     levels = new Map(
-      chains.flatMap((storeIds) =>
-        storeIds.some((id) => id in residualsByStoreId)
-          ? fitChain(storeIds.map((id) => [id, residualsByStoreId[id] ?? []]))
+      chains.flatMap((chain) =>
+        chain.some(({ id }) => id in residualsByStoreId)
+          ? fitChain(chain, residualsByStoreId)
           : [],
       ),
     );

@@ -6,24 +6,23 @@ import type { LocalDate } from "../primitives";
 import type { CartLine } from "./cart-line";
 
 /*
- * log price = product level + store level + residual. In three months of shelf prices at 65 supermarkets, the
- * residual has a variance of 0.03. It correlates by 0.7 with the store's own of a week earlier and 0.5 with that of
- * two months earlier, and by 0.6 and 0.3 with another branch's. docs/comparison.md has the measured accuracy.
+ * log price = product level + store level + residual. The constants are fitted to the shelf prices that
+ * docs/comparison.md describes.
  */
 const RESIDUAL_VARIANCE = 0.03;
-const OWN_CORRELATION = { initial: 0.88, final: 0.45, decayDayCount: 25 };
+const OWN_CORRELATION = { initial: 0.92, final: 0.3, decayDayCount: 22 };
 /** Against a weight of 1 for a residual of zero. */
-const BRANCH_WEIGHT = { initial: 1.3, final: 0.45, decayDayCount: 12 };
-const TYPICAL_PRICE_WEIGHT = { initial: 1, final: 0, decayDayCount: 40 };
+const BRANCH_WEIGHT = { initial: 0.8, final: 0.45, decayDayCount: 10 };
+const TYPICAL_PRICE_WEIGHT = { initial: 1, final: 0, decayDayCount: 70 };
 /** The part of the residual's variance that a chain's branches have in common. */
 const CHAIN_VARIANCE_SHARE = 0.6;
-const MAX_BRANCH_RESIDUAL = 0.5;
+const MAX_BRANCH_RESIDUAL = 0.25;
 
 type Decay = { initial: number; final: number; decayDayCount: number };
 
 /** `chainId` is the store's own id when it belongs to no known chain. `logRatio` is its price level. */
 export type LeveledStore = { id: string; chainId: string; logRatio: number };
-export type PriceSample = DatedPrice & { store: LeveledStore };
+type StorePrice = DatedPrice & { store: LeveledStore };
 
 /** `variance` is that of the price's logarithm. */
 export type PriceEstimate = Pick<
@@ -43,20 +42,20 @@ const getAgeCounter = memoize((today: LocalDate) =>
 
 /** `samples` has the product's latest price at each of one or more stores. */
 export function createProductEstimator(
-  samples: PriceSample[],
+  samples: StorePrice[],
   today: LocalDate,
 ): ProductEstimator {
-  function applyDecay(decay: Decay, { observedAt }: PriceSample): number {
+  function applyDecay(decay: Decay, { observedAt }: StorePrice): number {
     const age = getAgeCounter(today)(observedAt);
     const remainingShare = Math.exp(-age / decay.decayDayCount);
     return decay.final + (decay.initial - decay.final) * remainingShare;
   }
-  const getLeveledLog = ({ unitPriceCents, store }: PriceSample): number =>
+  const getLeveledLog = ({ unitPriceCents, store }: StorePrice): number =>
     Math.log(unitPriceCents) - store.logRatio;
 
   // Branches repeat each other, so a chain counts for less than as many independent stores.
   const branchCounts = countBy(samples, ({ store }) => store.chainId);
-  const getTypicalWeight = (sample: PriceSample): number =>
+  const getTypicalWeight = (sample: StorePrice): number =>
     applyDecay(TYPICAL_PRICE_WEIGHT, sample) /
     (1 + (branchCounts[sample.store.chainId] ?? 0));
   const productLevel =

@@ -100,7 +100,7 @@ async function fitLevels(
       category: prices[0]?.product.category ?? "other",
       prices,
     })),
-    new Map(stores.map(({ id, chainId }) => [id, chainId])),
+    stores,
   );
   const entries = stores.flatMap((store): LevelEntry[] => {
     const level = levels.get(store.id);

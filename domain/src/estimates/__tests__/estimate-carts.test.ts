@@ -21,6 +21,7 @@ function estimate(
     optionsByItem,
     stores: ["a", "b", "c"].map((id) => ({
       id,
+      name: id,
       chainId: chainIds[id] ?? null,
     })),
     levels: new Map(Object.entries(levels)),
