@@ -1,4 +1,5 @@
 import type { Language } from "@notinha/domain/primitives";
+import { toDisplayMeasure } from "@notinha/domain/products/pack-size";
 import type { PackSize, SaleUnit } from "@notinha/domain/products/product";
 import type { LocationPrecision } from "@notinha/domain/stores/store";
 import { memoize } from "es-toolkit";
@@ -8,7 +9,7 @@ import { i18n } from "../i18n/i18n";
 export const CURRENCY_SYMBOL = "R$";
 const CENTS_PER_REAL = 100;
 const NO_BREAK_SPACE = "\u00A0";
-const UNIT_SYMBOLS = { un: "un", kg: "kg", l: "L", g: "g", ml: "ml" };
+const UNIT_SYMBOLS = { un: "un", kg: "kg", l: "L" };
 
 // Constructing a NumberFormat takes milliseconds on Hermes, and a list formats hundreds of prices.
 const getNumberFormats = memoize((language: Language) => ({
@@ -109,13 +110,9 @@ export function formatQuantity(
 }
 
 /** "500 g", "1,5 L" or "12 un". */
-export function formatPackSize(
-  language: Language,
-  { amount, unit }: PackSize,
-): string {
-  if (unit === "un" || amount < 1000)
-    return formatMeasure(language, amount, UNIT_SYMBOLS[unit]);
-  return formatQuantity(language, amount / 1000, unit === "g" ? "kg" : "l");
+export function formatPackSize(language: Language, size: PackSize): string {
+  const { value, symbol } = toDisplayMeasure(size);
+  return formatMeasure(language, value, symbol);
 }
 
 /** "850 m" or "2,1 km". An approximate location gives "~2 km", and one known only by its city gives no figure. */

@@ -9,10 +9,21 @@ export function areSizesEqual(
   return first?.unit === second?.unit && first?.amount === second?.amount;
 }
 
+/** Returns a size in the unit that it is written in: kilograms and litres from 1,000 g and ml. */
+export function toDisplayMeasure({ amount, unit }: PackSize): {
+  value: number;
+  symbol: string;
+} {
+  if (unit === "un" || amount < BASE_UNITS_PER_MEASURE)
+    return { value: amount, symbol: unit };
+  return {
+    value: Math.round(amount) / BASE_UNITS_PER_MEASURE,
+    symbol: unit === "g" ? "kg" : "L",
+  };
+}
+
 /** Writes a size as a Brazilian label does: "395 g", "1,5 L", "12 un". */
-export function formatPackSize({ amount, unit }: PackSize): string {
-  const isLarge = unit !== "un" && amount >= BASE_UNITS_PER_MEASURE;
-  const value = isLarge ? Math.round(amount) / BASE_UNITS_PER_MEASURE : amount;
-  const largeUnit = unit === "g" ? "kg" : "L";
-  return `${String(value).replace(".", ",")} ${isLarge ? largeUnit : unit}`;
+export function formatPackSize(size: PackSize): string {
+  const { value, symbol } = toDisplayMeasure(size);
+  return `${String(value).replace(".", ",")} ${symbol}`;
 }
