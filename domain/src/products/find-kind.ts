@@ -1,37 +1,26 @@
-import { groupBy, sortBy } from "es-toolkit";
-import { distance } from "fastest-levenshtein";
-
-import { singularizeWord } from "../search/word-similarity";
-import type { PackSize } from "./product";
-import type { Word } from "./read-words";
-import { AMBIGUOUS_ABBREVIATION_PATTERN } from "./vocabulary/abbreviations";
-import { FOOD_KINDS } from "./vocabulary/food-kinds";
-import { KINDS_BY_SIZE_UNIT, TYPICAL_VARIANTS } from "./vocabulary/kinds";
+import { guessImpliedKind, includesKind, listBrandKinds } from "./brand-clues";
+import { guessHead, readMisreadHead } from "./guess-noun";
 import {
-  getKindByLabel,
-  getPhraseKey,
-  getTerms,
-  type Kind,
-  KIND_WORD_READINGS,
-  type KindName,
-  KIND_NAMES,
-  WORD_SPELLINGS,
-} from "./vocabulary/lexicon";
+  type KindClues,
+  type KindMatch,
+  matchKind,
+  fitsSize,
+} from "./match-kind";
+import type { PackSize } from "./product";
+import { readHead } from "./read-noun";
+import type { Word } from "./read-words";
+import { findTypicalVariant } from "./typical-variant";
+import { FOOD_KINDS } from "./vocabulary/food-kinds";
+import {
+  CATEGORIES_BY_CLASS_NOUN,
+  KINDS_BY_SIZE_UNIT,
+  VAGUE_KINDS,
+} from "./vocabulary/kinds";
+import { getKindByLabel, type Kind } from "./vocabulary/lexicon";
 import { isPlausibleSize } from "./vocabulary/size-ranges";
 
-const MIN_TRUNCATED_HEAD_LENGTH = 5;
-const MIN_TRUNCATED_MODIFIER_LENGTH = 3;
-const MIN_DISTANT_MODIFIER_LENGTH = 4;
-const MIN_MISREAD_LENGTH = 6;
+const NO_CLUES: KindClues = { brandKinds: [] };
 
-/** `words` are the description's words that name the kind; there are none when a brand implies it. */
-export type KindMatch = { kind: Kind; words: Word[] };
-
-type KindClues = { impliedKind?: Kind; size?: PackSize };
-
-const KIND_NAMES_BY_HEAD = new Map(
-  Object.entries(groupBy(KIND_NAMES, ({ terms }) => terms[0] ?? "")),
-);
 const BRAND_ADJECTIVES = new Set([
   "bom",
   "boa",
@@ -44,132 +33,6 @@ const BRAND_ADJECTIVES = new Set([
   "sao",
   "rei",
 ]);
-const HEAD_TERMS = [...KIND_NAMES_BY_HEAD.keys()];
-
-/** Another first or last letter makes another word, as in "rolinho", "bolinho" and "bolinha". */
-function isMisreading(text: string, term: string): boolean {
-  return (
-    text.length >= MIN_MISREAD_LENGTH &&
-    text[0] === term[0] &&
-    text.at(-1) === term.at(-1) &&
-    !WORD_SPELLINGS.has(text) &&
-    distance(text, term) === 1
-  );
-}
-
-/** Returns the first words of kinds that `word` can stand for, likeliest first. */
-function listHeadTerms({ text, role, isAbbreviated }: Word): string[] {
-  const [term = ""] = getTerms(text);
-  const readings = KIND_WORD_READINGS.get(text);
-  if (readings) return readings;
-  if (KIND_NAMES_BY_HEAD.has(term)) return [term];
-  const isIncomplete = role === "unknown" || isAbbreviated;
-  if (!isIncomplete || text.length < MIN_TRUNCATED_HEAD_LENGTH) return [];
-  return HEAD_TERMS.filter(
-    (head) => head.startsWith(text) || isMisreading(term, head),
-  );
-}
-
-/** The shortest truncations begin too many brands to count anywhere but beside the kind's previous word. */
-function isModifier(
-  { text, role }: Word,
-  term: string,
-  isAdjacent: boolean,
-): boolean {
-  if (singularizeWord(text) === term) return role !== "brand" || isAdjacent;
-  if (role === "brand" || text.length === 1) return false;
-  if (KIND_WORD_READINGS.get(text)?.includes(term)) return true;
-  const minLength = isAdjacent
-    ? MIN_TRUNCATED_MODIFIER_LENGTH
-    : MIN_DISTANT_MODIFIER_LENGTH;
-  return (
-    role === "unknown" &&
-    text.length >= minLength &&
-    (term.startsWith(text) || isMisreading(text, term))
-  );
-}
-
-function matchKindName(
-  { kind, terms }: KindName,
-  head: Word,
-  laterWords: Word[],
-): KindMatch | null {
-  const headTerms = getTerms(head.text);
-  if (headTerms.length > 1)
-    return headTerms.join() === terms.join() ? { kind, words: [head] } : null;
-  const words = [head];
-  for (const term of terms.slice(1)) {
-    const unusedWords = laterWords.filter((word) => !words.includes(word));
-    const adjacentIndex = unusedWords.findIndex(
-      ({ role }) => role !== "connector",
-    );
-    const word = unusedWords.find((unusedWord, index) =>
-      isModifier(unusedWord, term, index === adjacentIndex),
-    );
-    if (!word) return null;
-    words.push(word);
-  }
-  return { kind, words };
-}
-
-/** Returns the kind's typical variant that `word` names or begins: "CAR" could be anything, but after "FEIJAO" it is "Carioca". */
-export function findTypicalVariant(
-  { text, role, meaning }: Word,
-  kind: Kind,
-): string | undefined {
-  if (role === "brand" || text.length < MIN_TRUNCATED_MODIFIER_LENGTH)
-    return undefined;
-  return TYPICAL_VARIANTS.get(kind.label)?.find((variant) =>
-    role === "variant"
-      ? variant === meaning
-      : role !== "kind" && getPhraseKey(variant).startsWith(text),
-  );
-}
-
-/** True when the next word continues the kind's name or is one of its typical variants. */
-function isSupportedByNextWord(
-  { kind, words }: KindMatch,
-  [nextWord]: Word[],
-): boolean {
-  if (!nextWord) return false;
-  return words.length > 1
-    ? words[1] === nextWord
-    : findTypicalVariant(nextWord, kind) !== undefined;
-}
-
-/**
- * Prefers the kind that uses most words, then the nearest words, then one that a brand implies, then one that
- * has the size and a typical variant, then the likeliest reading.
- */
-function findKindAt(
-  head: Word,
-  laterWords: Word[],
-  { impliedKind, size }: KindClues,
-): KindMatch | null {
-  const matches = listHeadTerms(head)
-    .flatMap((term) => KIND_NAMES_BY_HEAD.get(term) ?? [])
-    .flatMap((name) => matchKindName(name, head, laterWords) ?? [])
-    .filter(
-      (match) =>
-        !AMBIGUOUS_ABBREVIATION_PATTERN.test(head.text) ||
-        isSupportedByNextWord(match, laterWords),
-    );
-  const [best] = sortBy(matches, [
-    ({ words }) => -words.length,
-    ({ words }) => Math.max(...words.map((word) => laterWords.indexOf(word))),
-    ({ kind }) => Number(kind !== impliedKind),
-    ({ kind }) => Number(kind.category !== impliedKind?.category),
-    ({ kind }) => Number(size !== undefined && !isPlausibleSize(kind, size)),
-    ({ kind }) =>
-      Number(!laterWords.some((word) => findTypicalVariant(word, kind))),
-  ]);
-  if (!best) return null;
-  const isNarrowedByBrand =
-    best.words.length === 1 &&
-    impliedKind &&
-    listHeadTerms(head).includes(getTerms(impliedKind.label)[0] ?? "");
-  return isNarrowedByBrand ? { ...best, kind: impliedKind } : best;
-}
 
 /** In "Café Vale do Sol" and "Café Bom Grão", the last noun ends a brand and says nothing of the kind. */
 export function omitBrandEndings(words: Word[]): Word[] {
@@ -198,33 +61,126 @@ function isFlavorOfBrand(
   );
 }
 
-/** In "Carne Bovina Acém" and "Peixe Tilápia", a later noun names the narrower kind. */
-function narrowKind(match: KindMatch, laterWords: Word[]): KindMatch {
+function isMemberOfClass(kind: Kind, classKind: Kind): boolean {
+  return (
+    CATEGORIES_BY_CLASS_NOUN.get(classKind.label)?.includes(kind.category) ??
+    false
+  );
+}
+
+/** In "Carne Bovina Acém" and "Bebida Néctar", a later noun names the narrower kind. In "Bebida Sprite", the brand does. */
+function narrowKind(
+  match: KindMatch,
+  laterWords: Word[],
+  { impliedKind }: KindClues,
+): KindMatch {
   const narrowerMatch = laterWords
     .map((word, index) =>
       word.role === "brand"
         ? null
-        : findKindAt(word, laterWords.slice(index + 1), {}),
+        : matchKind(
+            word,
+            readHead(word),
+            laterWords.slice(index + 1),
+            NO_CLUES,
+          ),
     )
-    .find((laterMatch) => laterMatch?.kind.broaderKind === match.kind);
-  return narrowerMatch
-    ? { ...narrowerMatch, words: [...match.words, ...narrowerMatch.words] }
-    : match;
+    .find(
+      (laterMatch, index) =>
+        laterMatch &&
+        (laterMatch.kind.broaderKind === match.kind ||
+          (index === 0 &&
+            laterWords[0]?.role !== "variant" &&
+            isMemberOfClass(laterMatch.kind, match.kind))),
+    );
+  if (narrowerMatch)
+    return {
+      ...narrowerMatch,
+      words: [...match.words, ...narrowerMatch.words],
+    };
+  const isNamedByBrand =
+    impliedKind &&
+    VAGUE_KINDS.has(match.kind.label) &&
+    isMemberOfClass(impliedKind, match.kind);
+  return isNamedByBrand ? { ...match, kind: impliedKind } : match;
+}
+
+/** A first word that the vocabulary lacks is most likely the noun, misread or contracted. An initial fits too many kinds of a brand. */
+function guessKind(
+  head: Word,
+  laterWords: Word[],
+  clues: KindClues,
+): KindMatch | null {
+  const brandKinds = head.text.length > 1 ? clues.brandKinds : [];
+  return (
+    matchKind(head, readMisreadHead(head), laterWords, clues) ??
+    matchKind(head, guessHead(head), laterWords, { ...clues, brandKinds })
+  );
+}
+
+/** After a brand that stands for a kind, a cut word begins anything: "NESCAFE COLOMB" is not a "Colomba". */
+function contradictsBrand(
+  { kind, words: [head] }: KindMatch,
+  earlierWords: Word[],
+  clues: KindClues,
+): boolean {
+  return (
+    head?.role === "unknown" &&
+    !includesKind(clues.brandKinds, kind) &&
+    earlierWords.some(
+      ({ impliedKind }) =>
+        impliedKind && impliedKind.category !== kind.category,
+    )
+  );
+}
+
+/** Without a noun, a brand and a variant that is no flavour name the kind: "UNIAO REFINADO 1KG". */
+function findKindByVariant(
+  words: Word[],
+  { brandKinds, size }: KindClues,
+): Kind | undefined {
+  if (words[0]?.role !== "brand") return undefined;
+  const variants = words.filter(
+    ({ role, group }) => role === "variant" && group !== "flavor",
+  );
+  return brandKinds.find(
+    (kind) =>
+      fitsSize(kind, size) &&
+      variants.some((word) => findTypicalVariant(word, kind)),
+  );
 }
 
 /** Portuguese puts the head noun first, so the earliest noun decides: "Chocolate ao Leite" is chocolate. */
 function findLeadingKind(words: Word[], size?: PackSize): KindMatch | null {
-  const impliedKind = words.find((word) => word.impliedKind)?.impliedKind;
+  const impliedKind = (
+    words.find(({ role, impliedKind }) => role === "brand" && impliedKind) ??
+    words.find((word) => word.impliedKind)
+  )?.impliedKind;
+  const clues = { impliedKind, brandKinds: listBrandKinds(words), size };
   for (const [index, word] of words.entries()) {
     const isLaterLetter = index > 0 && word.text.length === 1;
     const isConnector = word.role === "connector" && word.text.length > 1;
     if (word.role === "brand" || isConnector || isLaterLetter) continue;
     const laterWords = omitBrandEndings(words.slice(index + 1));
-    const match = findKindAt(word, laterWords, { impliedKind, size });
-    if (match && !isFlavorOfBrand(match, words.slice(0, index)))
-      return narrowKind(match, laterWords);
+    const readings = readHead(word);
+    const match =
+      matchKind(word, readings, laterWords, clues) ??
+      (index === 0 && !readings.isSure
+        ? guessKind(word, laterWords, clues)
+        : null);
+    const earlierWords = words.slice(0, index);
+    if (
+      match &&
+      !isFlavorOfBrand(match, earlierWords) &&
+      !contradictsBrand(match, earlierWords, clues)
+    )
+      return narrowKind(match, laterWords, clues);
   }
-  return impliedKind ? { kind: impliedKind, words: [] } : null;
+  const kind =
+    impliedKind ??
+    findKindByVariant(words, clues) ??
+    (words[0] && guessImpliedKind(words[0]));
+  return kind ? { kind, words: [] } : null;
 }
 
 export function findKind(words: Word[], size?: PackSize): KindMatch | null {

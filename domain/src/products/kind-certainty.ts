@@ -1,4 +1,5 @@
-import { type KindMatch, omitBrandEndings } from "./find-kind";
+import { omitBrandEndings } from "./find-kind";
+import type { KindMatch } from "./match-kind";
 import type { PrintedSize } from "./printed-size";
 import type { Word } from "./read-words";
 import { GENERIC_KINDS } from "./vocabulary/kinds";
@@ -19,7 +20,7 @@ export function isLeadingNoun(
   const headIndex = words.findIndex((word) =>
     head ? word === head : word.impliedKind,
   );
-  const earlierWords = words.slice(0, headIndex);
+  const earlierWords = words.slice(0, Math.max(headIndex, 0));
   const followsUnknownWord = earlierWords.some(
     ({ role, text }) =>
       (role === "unknown" || role === "kind") && text.length > MAX_CODE_LENGTH,
@@ -62,6 +63,7 @@ export function hasOtherNoun(words: Word[], kind: Kind): boolean {
   // "Bife de Alcatra".
   const isOtherNoun = ({ role, meaning }: Word, index: number, all: Word[]) =>
     role === "kind" &&
+    (getKindByLabel(meaning)?.category ?? "pharmacy") !== "pharmacy" &&
     all[index + 1]?.role !== "unknown" &&
     getTerms(meaning).some((term) => !kindTerms.includes(term)) &&
     !(kind.isLoose && getKindByLabel(meaning)?.category === kind.category);

@@ -22,7 +22,7 @@ function isKnownWord({ role, text }: Word): boolean {
   return role !== "unknown" || WORD_SPELLINGS.has(text);
 }
 
-function isPronounceable({ text }: Word): boolean {
+export function isPronounceable({ text }: Word): boolean {
   return text.length >= MIN_WORD_LENGTH && PRONOUNCEABLE_PATTERN.test(text);
 }
 

@@ -1,26 +1,21 @@
-import { findKind, findTypicalVariant, type KindMatch } from "./find-kind";
+import { findKind } from "./find-kind";
 import { hasOtherNoun, isLeadingNoun } from "./kind-certainty";
+import type { KindMatch } from "./match-kind";
 import { type PrintedSize, splitPrintedSize } from "./printed-size";
-import type { ProductCategory } from "./product";
+import { readHead } from "./read-noun";
 import { readWords, type Word } from "./read-words";
+import { resolveWords } from "./resolve-words";
+import { DEPARTMENT_CODES } from "./vocabulary/abbreviations";
+import { GENERIC_KINDS, VAGUE_KINDS } from "./vocabulary/kinds";
+import { getPhraseKey, type Kind } from "./vocabulary/lexicon";
 import {
-  TYPICAL_VARIANTS,
-  UNFLAVORED_KINDS,
-  VAGUE_KINDS,
-} from "./vocabulary/kinds";
-import {
-  getPhraseKey,
-  type Kind,
-  PHRASES_BY_SPELLING,
-} from "./vocabulary/lexicon";
-import { isPlausibleSize } from "./vocabulary/size-ranges";
+  getUsualUnit,
+  hasUsualUnit,
+  isPlausibleSize,
+} from "./vocabulary/size-ranges";
 
-const COLORED_CATEGORIES: ProductCategory[] = [
-  "produce",
-  "sweets",
-  "alcohol",
-  "condiments",
-];
+/** A size that lost its unit, or the end of it, to the printer's column: "600", "750M". */
+const UNITLESS_SIZE_PATTERN = /^[1-9]\d\dm?$/;
 
 /** A receipt line or a product's name, read with the vocabulary. The words that name the kind are merged into one. */
 export type Description = {
@@ -66,53 +61,44 @@ function mergeKindWords(words: Word[], match: KindMatch): Word[] {
   });
 }
 
-function completeTypicalVariant(word: Word, kind: Kind): Word {
-  const phrase = PHRASES_BY_SPELLING.get(
-    getPhraseKey(findTypicalVariant(word, kind) ?? ""),
-  );
-  return phrase && word.role !== "variant"
-    ? { ...word, ...phrase, isAbbreviated: true }
-    : word;
+/** A code that also abbreviates a noun stays before a flavour: "RF IOG" is yoghurt, but "RF LARANJA" is a soft drink. */
+function omitDepartmentCode(words: Word[]): Word[] {
+  const [code, noun] = words;
+  if (!code || !noun || !DEPARTMENT_CODES.has(code.text)) return words;
+  const isFlavor = noun.role === "variant" && readHead(code).isSure;
+  return readHead(noun).isSure && !isFlavor ? words.slice(1) : words;
 }
 
-function toUnknownWord({ printed, text }: Word): Word {
-  return {
-    label: printed,
-    meaning: printed,
-    role: "unknown",
-    printed,
-    text,
-    isAbbreviated: false,
-  };
-}
-
-/**
- * True for a word that spells like a variant which the kind does not come in, and so belongs to a brand: the colour of
- * "Arroz Serra Azul", or an abbreviation such as "MANT" on goods without flavours.
- */
-function isBrandPart(
-  { group, meaning, isAbbreviated }: Word,
-  previousWord: Word | undefined,
+/** Takes the one number of three digits for the size, when the kind has only one unit: "COCA-COLA PET 600". */
+function splitUnitlessSize(
+  words: Word[],
   kind: Kind,
-): boolean {
-  if (TYPICAL_VARIANTS.get(kind.label)?.includes(meaning)) return false;
-  if (isAbbreviated)
-    return (
-      group === "flavor" &&
-      (kind.category === "produce" || UNFLAVORED_KINDS.has(kind.label))
-    );
-  return (
-    group === "color" &&
-    previousWord?.role === "unknown" &&
-    !COLORED_CATEGORIES.includes(kind.category)
+): Pick<Description, "words" | "size"> {
+  const unit = getUsualUnit(kind);
+  const [word, ...otherWords] = words.filter(
+    ({ role, text, printed }, index) =>
+      index > 0 &&
+      role === "number" &&
+      UNITLESS_SIZE_PATTERN.test(text) &&
+      !printed.includes("%"),
   );
+  if (!unit || !word || otherWords.length > 0) return { words, size: null };
+  const item = { amount: parseInt(word.text, 10), unit };
+  return isPlausibleSize(kind, item)
+    ? {
+        words: words.filter((other) => other !== word),
+        size: { item, packCount: 1 },
+      }
+    : { words, size: null };
 }
 
 export function parseDescription(text: string): Description {
   const { size, remainder } = splitPrintedSize(text);
   // Beside a size, LT is a can, unless it leads and is "leite". Without a size it may be a litre.
-  const printedWords = readWords(
-    size ? remainder.replace(/(?<=\p{L}.*)\blt\b/giu, "lata") : remainder,
+  const printedWords = omitDepartmentCode(
+    readWords(
+      size ? remainder.replace(/(?<=\p{L}.*)\blt\b/giu, "lata") : remainder,
+    ),
   );
   const match = findKind(printedWords, size?.item);
   if (!match)
@@ -122,16 +108,20 @@ export function parseDescription(text: string): Description {
   // Loose goods name the flavour of many other goods, so with such a size the noun is in doubt, and not the size.
   const isFlavor = kind.isLoose && !isSizePlausible;
   const isLeading = !isFlavor && isLeadingNoun(printedWords, match, size);
-  const words = (isLeading ? mergeKindWords(printedWords, match) : printedWords)
-    .map((word, index, allWords) =>
-      isBrandPart(word, allWords[index - 1], kind) ? toUnknownWord(word) : word,
-    )
-    .map((word) => completeTypicalVariant(word, kind));
+  const words = resolveWords(
+    isLeading ? mergeKindWords(printedWords, match) : printedWords,
+    kind,
+  );
+  const isKindCertain =
+    isLeading &&
+    !VAGUE_KINDS.has(kind.label) &&
+    !hasOtherNoun(words, kind) &&
+    !(size && GENERIC_KINDS.has(kind.label) && !hasUsualUnit(kind, size.item));
   return {
     words,
     kind: isFlavor ? null : kind,
-    isKindCertain:
-      isLeading && !VAGUE_KINDS.has(kind.label) && !hasOtherNoun(words, kind),
+    isKindCertain,
     size: isLeading && !isSizePlausible ? null : size,
+    ...(isKindCertain && !size && splitUnitlessSize(words, kind)),
   };
 }

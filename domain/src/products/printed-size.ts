@@ -27,11 +27,15 @@ const MEASURE_PATTERN = new RegExp(
   "giu",
 );
 const COUNT_PATTERN = new RegExp(
-  String.raw`(?:(?:\bc\s?/|(?<=\b(?:cx|fd|pct)\s?)/|\bcom\s|\b(?:fd|fardo)\s)\s*(\d{1,3})(?:\s*${COUNT_UNIT}|(?![\p{L}\d.,%]))|(?<![\d.,])(\d{1,3})\s*${COUNT_UNIT}|\b(d[uú]zia|dz)\b)`,
+  String.raw`(?:(?:\bc\s?/|\bc\s?(?=\d\d?\b|\d+u)|(?<=\b(?:cx|fd|pct)\s?)/|\bcom\s|\b(?:fd|fardo)\s)\s*(\d{1,3})(?:\s*${COUNT_UNIT}|(?![\p{L}\d.,%]))|(?<![\d.,])(\d{1,3})\s*${COUNT_UNIT}|\b(d[uú]zia|dz)\b)`,
   "iu",
 );
 
-/** Repairs "5OOG" and "IKG", and the comma that some printers drop from "1,5L". "T 1 5KG" is five kilograms. */
+/** "L12 P11": twelve for the price of eleven. */
+const OFFER_PATTERN =
+  /\bl(?:v|eve)? ?(\d\d?) ?p(?:g|ague)? ?\d\d?(?!\d)(?: ?un\b)?/i;
+
+/** Repairs "5OOG" and "IKG", and the comma that some printers drop from "1,5L" and "37,5G". "T 1 5KG" is five kilograms. */
 function repairAmounts(text: string): string {
   return text
     .replace(/\b\d[\dO]*O[\dO]*(?=\s?(kg|gr?|ml)\b)/gi, (amount) =>
@@ -42,7 +46,8 @@ function repairAmounts(text: string): string {
     .replace(
       /(?<!\b(?:t|tp|tipo)\s?)\b([1-3]) (\d(?=lt?\b)|[346-9](?=kg\b))/gi,
       "$1,$2",
-    );
+    )
+    .replace(/(?<![\d.,])(\d\d) (\d)(?=gr?\b)/gi, "$1,$2");
 }
 
 function parseMeasure(amountText: string, unitText: string): PackSize | null {
@@ -103,10 +108,19 @@ function applyCount(
     : { ...size, pieceCount: count };
 }
 
+/** An offer gives the count of goods that have no other size. */
+function rewriteOffer(text: string, size: PrintedSize | null): string {
+  const remainder = text.replace(OFFER_PATTERN, " ");
+  return size || COUNT_PATTERN.test(remainder)
+    ? remainder
+    : text.replace(OFFER_PATTERN, " $1 un ");
+}
+
 /** Returns the size in a description, and the description without it. */
 export function splitPrintedSize(description: string): SizeSplit {
   const text = repairAmounts(description);
-  const { size, remainder } = splitMultipack(text) ?? splitMeasure(text);
+  const { size, remainder: rest } = splitMultipack(text) ?? splitMeasure(text);
+  const remainder = rewriteOffer(rest, size);
   const match = COUNT_PATTERN.exec(remainder);
   const count = match?.[3] ? DOZEN : Number(match?.[1] ?? match?.[2]);
   if (!match || !count) return { size, remainder };

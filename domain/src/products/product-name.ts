@@ -8,13 +8,21 @@ import {
 
 import { parseDescription } from "./parse-description";
 import { formatPrintedSize } from "./printed-size";
-import { MAX_PRODUCT_NAME_LENGTH } from "./product";
+import { MAX_PRODUCT_NAME_LENGTH, type ProductCategory } from "./product";
 import type { Word } from "./read-words";
 import { ADJECTIVE_FLAVORS } from "./vocabulary/descriptors";
 import { KINDS_NAMED_BY_FLAVOR } from "./vocabulary/kinds";
-import { inflectForKind, type Kind } from "./vocabulary/lexicon";
+import { getTerms, inflectForKind, type Kind } from "./vocabulary/lexicon";
 
 export const FALLBACK_NAME = "Produto";
+
+const MAX_CUT_WORD_LENGTH = 2;
+const CATEGORIES_WITH_LETTER_CODES: ProductCategory[] = [
+  "baby",
+  "eggs",
+  "household",
+  "pharmacy",
+];
 
 /** Outside groceries a single abbreviated word may mean anything, so it is expanded only beside a known kind. */
 function expandWord(word: Word, kind: Kind | null): string {
@@ -38,6 +46,43 @@ function removeRepeatedWords(words: Word[]): Word[] {
       word.role !== "variant" ||
       word.meaning !== otherWords[index - 1]?.meaning,
   );
+}
+
+/** True for what is left of a word that the kind's label already has, as the "D" of "CR D COLGATE". */
+function repeatsKind({ role, text, isAbbreviated }: Word, kind: Kind): boolean {
+  return (
+    role === "unknown" &&
+    !isAbbreviated &&
+    getTerms(kind.label).some((term) => term.startsWith(text))
+  );
+}
+
+/** True for the start of a last word that the printer cut. A letter may also be a size or a type: "Fralda G", "Tipo A". */
+function isCutWord(
+  word: Word,
+  previousWord: Word | undefined,
+  kind: Kind,
+): boolean {
+  return (
+    word.role === "unknown" &&
+    !word.isAbbreviated &&
+    word.text.length <= MAX_CUT_WORD_LENGTH &&
+    previousWord?.text !== "tipo" &&
+    !CATEGORIES_WITH_LETTER_CODES.includes(kind.category)
+  );
+}
+
+function removeFragments(words: Word[], kind: Kind): Word[] {
+  const kindIndex = words.findIndex(({ isKindName }) => isKindName);
+  return words.filter((word, index) => {
+    const isInitial = word.text.length === 1;
+    const isRepetition =
+      repeatsKind(word, kind) && (!isInitial || index === kindIndex + 1);
+    return (
+      !isRepetition &&
+      !(index === words.length - 1 && isCutWord(word, words[index - 1], kind))
+    );
+  });
 }
 
 /** Puts the kind before its brand, and the container last, beside the size. */
@@ -69,7 +114,7 @@ function needsPreposition(word: Word, previousWord: Word | undefined): boolean {
   );
 }
 
-/** Writes a printed description as a shopper would. It never completes a brand. */
+/** Writes a printed description as a shopper would.  */
 export function formatProductName(rawText: string): string {
   const {
     words: printedWords,
@@ -81,7 +126,11 @@ export function formatProductName(rawText: string): string {
     dropRightWhile(
       // A leading number is a code that the reader left in the description.
       dropWhile(
-        removeRepeatedWords(printedWords),
+        removeRepeatedWords(
+          kind && isKindCertain
+            ? removeFragments(printedWords, kind)
+            : printedWords,
+        ),
         ({ role }) => role === "number" && kind !== null,
       ),
       ({ role }) => role === "connector",

@@ -27,13 +27,17 @@ export type Word = Phrase & {
   isKindName?: true;
 };
 
+/** A dose or dimensions: "500mg", "30m", "30cmx7,5m". */
+const MEASURE_PATTERN =
+  /^(?:[\d.,]+(?:[cm]?m)?x)*[\d.,]+(?:[km]?g|mcg|ml|[cm]?m)?$/i;
+
 const PREPOSITIONS: Record<string, string> = { c: "com", s: "sem", p: "para" };
 
 const COMPLETABLE_SPELLINGS = [...PHRASES_BY_SPELLING].filter(
   ([, { role, label }]) =>
     role !== "brand" &&
     label.length > MIN_COMPLETED_LENGTH + 1 &&
-    !label.includes(" "),
+    !/[ -]/.test(label),
 );
 
 function isKnownWord(text: string): boolean {
@@ -45,8 +49,7 @@ function isKnownWord(text: string): boolean {
 }
 
 function formatToken({ printed }: Token): string {
-  const dose = /^([\d.,]+)(g|kg|mg|mcg|ml|mm|cm)$/i.exec(printed);
-  if (dose) return `${dose[1]}${dose[2]?.toLowerCase()}`;
+  if (MEASURE_PATTERN.test(printed)) return printed.toLowerCase();
   return formatTitleWord(printed.replace("/", ""), WORD_SPELLINGS);
 }
 
@@ -107,7 +110,7 @@ function findPhrase(tokens: Token[]): Word | null {
   return createWord({ ...singular, label }, tokens, true);
 }
 
-/** Completes a truncated descriptor when only one begins that way. A brand is never completed. */
+/** Completes a truncated descriptor when only one begins that way.  */
 function completeWord(token: Token): Word | null {
   if (token.text.length < MIN_COMPLETED_LENGTH || isKnownWord(token.text))
     return null;

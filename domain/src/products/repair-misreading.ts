@@ -25,7 +25,7 @@ function getConfusionKey(word: string): string {
   return foldConfusions(word.toUpperCase()).toLowerCase();
 }
 
-const KNOWN_WORDS = new Set([
+export const KNOWN_WORDS = new Set([
   ...PHRASES_BY_SPELLING.keys(),
   ...PHRASES_BY_ABBREVIATION.keys(),
   ...KIND_WORD_READINGS.keys(),

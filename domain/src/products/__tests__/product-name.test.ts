@@ -21,6 +21,16 @@ test.each([
   ["12300 SUCO UVA 1L L4P3", "Suco de Uva 1 L"],
   ["OVO LAR C/12", "Ovo Lar 12 un"],
   ["JOGO CAMA INF", "Jogo Cama Inf"],
+  ["BISC MARIL MAIZ 170G", "Biscoito Maisena Marilan 170 g"],
+  ["CREME LEITE ITALAC TR", "Creme de Leite Italac"],
+  ["CR D COLGATE 90G", "Creme Dental Colgate 90 g"],
+  ["FRALDA PAMPERS G", "Fralda Pampers G"],
+  ["LEITE TIPO A", "Leite Tipo A"],
+  ["HF UVA RUBI 500G", "Uva Rubi 500 g"],
+  ["SAB DOVE L+P-", "Sabonete Dove"],
+  ["PAPEL HIG NEVE FD 30M C/12", "Papel Higiênico Neve Folha Dupla 30m 12 un"],
+  ["FOLHA ALUM WYDA 30CMX7,5M", "Papel-Alumínio Wyda 30cmx7,5m"],
+  ["CANUDO DE PAPEL REF: 6197-D", "Canudo de Papel"],
 ])("%s is named %s", (rawText, expectedName) => {
   expect(formatProductName(rawText)).toBe(expectedName);
 });

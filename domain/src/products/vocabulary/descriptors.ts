@@ -7,52 +7,62 @@
 export const VARIANT_GROUPS = {
   type: `
     Integral|int|integ|intg|integr|inte, Desnatado/a|desn|desnat|desna,
-    Semidesnatado/a|semi|semid|semidesn|semidesnat|semi desn|semi desnat|semi des|s desn|s desnatado,
+    Semidesnatado/a|semi|s des|semid|semidesn|semidesnat|semi desn|semi desnat|semi des|s desn|s desnatado,
     Parboilizado|parb|parbo|parboil|parbol|parbolizado|parborizado, Arbóreo, Carioca|carioquinha, Fradinho,
-    Refinado/a|refin, Cristal|crist, Demerara, Mascavo,
-    Extra Virgem|ext virgem|ex virgem|ext virg|extra virg|ex virg|ext vir|ex vir|e virgem|e v, Virgem, Grego,
-    Angus, Primeira|1a, Segunda|2a, Caipira|caip, Bovino/a|bov, Suíno/a|suin|sui=Porco,
-    Extra Forte|ext forte|ex forte|extra fort|e forte|ext fort|ex fort|ext for|extra f,
+    Refinado/a|refin, Rajado, Cristal|crist, Demerara, Mascavo,
+    Extra Virgem|ext virgem|ex virgem|ext virg|extra virg|ex virg|ext vir|ex vir|e virgem|e v, Virgem, Grego, Angus,
+    Cabernet Sauvignon|cabernet|cab sauv|cab sauvignon, Carménère, Chardonnay|chard, Malbec, Merlot,
+    Sauvignon Blanc|sauv blanc|sauv bl, Tannat, Primeira|1a, Segunda|2a, Caipira|caip, Bovino/a|bov,
+    Suíno/a|suin|sui=Porco, Extra Forte|ext forte|ex forte|extra fort|e forte|ext fort|ex fort|ext for|extra f,
     Meio Amargo|m amargo|meio amar|meio amarg|meio am|m amar|m amarg, Amargo, Tinto|tto, Rosé, Puro Malte|p malte,
-    Duplo Malte|d malte, Malzbier|malzb, Escuro/a, Weiss, Bock, Noturno/a=Noite, IPA, Azedo, Aerossol|aero|aer|aerosol, Roll-on, Folha Dupla|f dupla|fd dupla|fl dupla,
-    Folha Simples|f simples, Folha Tripla|f tripla`,
+    Duplo Malte|d malte, Malzbier|malzb, Escuro/a, Weiss, Bock, Noturno/a=Noite, IPA, Azedo, Aerossol|aero|aer|aerosol,
+    Roll-on, Folha Dupla|f dupla|f dupl|f dup|fd dupla|fl dupla, Folha Simples|f simples, Folha Tripla|f tripla`,
   color: `
-    Branco/a|bco|bca|bc|branc|bran, Preto/a|pto|pta|prt, Vermelho/a|verm|vm|vmo, Verde|vde|vds, Amarelo/a, Roxo/a, Azul`,
+    Branco/a|bco|bca|bc|branc|bran, Preto/a|pto|pta|prt|pret, Vermelho/a|verm|vm|vmo, Verde|vde|vds, Amarelo/a, Roxo/a,
+    Azul`,
   form: `
-    Ralado/a|ral, Sólido/a, Fatiado/a|fat, Defumado/a|def, Cozido/a|coz, Temperado/a, Concentrado/a|conc, Seco/a, Suave,
-    Refil, Desidratado/a|desid, Assado/a, Frito/a, Descascado/a, Picado/a`,
+    Ralado/a|ral, Sólido/a, Fatiado/a|fat|ft, Defumado/a|def, Cozido/a|coz, Temperado/a|temp, Concentrado/a|conc,
+    Seco/a, Suave|sv, Refil, Desidratado/a|desid, Assado/a, Frito/a, Descascado/a, Picado/a`,
   flavor: `
-    Abacate, Abacaxi|abac|abx|abacax, Abóbora, Açaí, Acerola, Alecrim, Alho, Ameixa|amei|ameix, Amêndoa,
-    Amendoim|amend, Amora, Arroz, Atum, Aveia, Avelã, Azeitona, Bacon, Banana|ban, Barbecue|bbq, Baunilha|baun|bauni,
-    Blueberry=Mirtilo, Brigadeiro|brig, Brócolis, Cacau, Café, Caju, Calabresa|calab, Camarão, Camomila, Canela,
-    Capim-Limão|capim lim, Cappuccino, Caramelo|caram, Carne, Castanha|cast, Catupiry, Cebola|ceb, Cenoura, Cereja, Cheddar,
+    Abacate, Abacaxi|abac|abx|abacax, Abóbora, Açaí, Acerola, Alecrim, Alho, Ameixa|amei|ameix, Amêndoa, Amendoim|amend,
+    Amora, Arroz, Atum, Aveia, Avelã, Azeitona, Bacon, Banana|ban, Barbecue|bbq, Baunilha|baun|bauni, Blueberry=Mirtilo,
+    Brigadeiro|brig, Brócolis, Cacau, Café, Caju, Calabresa|calab, Camarão, Camomila, Canela, Capim-Limão|capim lim,
+    Cappuccino, Caramelo|caram, Carne, Castanha|cast, Catupiry, Cebola|ceb, Cenoura|cen, Cereja, Cheddar,
     Chocolate|choc|choco, Churrasco|churr|chur, Citrus, Coco, Cola, Costela, Cranberry, Cupuaçu, Damasco,
     Doce de Leite|doce leite|d leite, Erva-Cidreira|cidreira, Erva-Doce, Ervas, Espinafre, Eucalipto|euc|eucal, Feijão,
-    Figo, Flocos, Floral, Framboesa|framb, Frango|fg|frg|fgo|fran, Frutas Amarelas|frut amar|fr amar,
-    Frutas Cítricas|frut citr|fr citr,
+    Figo, Flocos, Floral, Framboesa|framb, Frango|fg|frg|fgo|fran|frang, Frutas Amarelas|frut amar|fr amar,
+    Frutas Cítricas|frut citr|fr citr|fr citricas,
     Frutas Vermelhas|frut verm|f vermelhas|fr verm|frutas verm|frut vermelhas|fr vermelhas|f verm|frutas ver|frut ver|frt verm,
     Galinha|gal|galin, Gengibre, Goiaba|goi|goia, Graviola, Groselha, Guaraná|guar, Hibisco, Hortelã|hort, Jabuticaba,
-    Kiwi, Laranja|lar|larj|lara|laran, Lavanda, Legumes|leg, Leite|lte, Lichia, Limão|lim, Maçã, Maçã Verde, Mamão,
-    Mandioca, Manga, Manjericão, Manteiga|mant, Maracujá|marac|mrc|maracu, Mel, Melancia, Melão, Menta, Milho,
-    Morango|mor|mrg|morg|mora|moran|mgo, Napolitano|napol, Neutro, Nozes, Óleo, Orégano, Paçoca, Palmito,
-    Parmesão|parm, Peixe, Pera, Pêssego|pess|pesse, Picanha, Picante, Pimenta|pim, Pinho, Pistache, Pitaia|pitaya,
-    Pizza, Presunto|pres, Quatro Queijos|4 queijos|4 queijo|4 qjos|4 qjo|4 queij|4q, Queijo|qjo|qj|queij,
-    Requeijão|req|requeij, Salmão, Salsa, Tamarindo, Tangerina|tange|tanger=Mexerica, Tomate|tom, Tubaína, Tutti-Frutti, Uva`,
-  salt: "Com Sal|c sal|c s, Sem Sal|s sal|s s",
-  gas: "Com Gás|c gas|c g, Sem Gás|s gas|s g",
+    Kiwi, Laranja|lar|larj|lara|laran, Lavanda|lavan, Legumes|leg, Leite|lte, Lichia, Limão|lim, Maçã, Maçã Verde,
+    Mamão, Mandioca, Manga, Manjericão, Manteiga|mant, Maracujá|marac|mrc|maracu, Mel, Melancia, Melão, Menta, Milho,
+    Morango|mor|mrg|morg|mora|moran|mgo, Napolitano|napol, Sem Sabor|s sabor, Neutro|neu|neut, Nozes, Óleo, Orégano,
+    Paçoca, Palmito, Parmesão|parm, Peixe, Pera, Pêssego|pess|pesse, Picanha, Picante, Pimenta|pim, Pinho, Pistache,
+    Pitaia|pitaya, Pizza, Presunto|pres, Quatro Queijos|4 queijos|4 queijo|4 qjos|4 qjo|4 queij|4q, Queijo|qjo|qj|queij,
+    Requeijão|req|requeij, Salmão, Salsa, Tamarindo, Tangerina|tange|tanger=Mexerica, Tomate|tom, Tubaína, Tutti-Frutti,
+    Uva`,
+  salt: "Com Sal|c sal|csal|c s, Sem Sal|s sal|ssal|s s",
+  gas: "Com Gás|c gas|cgas|c g, Sem Gás|s gas|sgas|s g",
   yeast: "Com Fermento|c ferm|c fer, Sem Fermento|s ferm|s fer",
-  bone: "Com Osso|c osso, Sem Osso|s osso",
-  pit: "Com Caroço|c caroco|c car, Sem Caroço|s caroco|s car",
-  wings: "Com Abas|c abas|c ab, Sem Abas|s abas|s ab",
+  bone: "Com Osso|c osso|c o|cosso, Sem Osso|s osso|s o|sosso",
+  pit: "Com Caroço|c caroco|c car, Sem Caroço|s caroco|s caroc|s car|sem caroc",
+  seed: "Sem Semente|s semente|s sement|sem sement|s sem|ssemente",
+  wings: "Com Abas|c abas|c aba|c ab, Sem Abas|s abas|s aba|s ab",
   audience:
     "Infantil|inf=Kids, Adulto|adt, Masculino|masc, Feminino|fem, Cães|cao, Gatos, Filhotes",
   /** These are always printed, so a description without them names the regular product. */
   diet: `
-    Zero|zer=Zero Açúcar|zero acuc|z acuc=Sem Açúcar|s acucar|s acuc|s ac|sem acuc=Diet=Sugar Free=Zero Adição de Açúcar=Baixa Caloria|baixa cal|b cal, Light|ligth|lgt,
-    Zero Lactose|zero lac|zero lact|z lactose|z lac|0 lactose=Sem Lactose|s lactose|s lact|s lac, Descafeinado|descaf|decaf,
+    Zero|zer=Zero Açúcar|zero acuc|z acuc=Sem Açúcar|s acucar|sacucar|s acuc|s ac|sem acuc=Diet=Sugar Free=Zero Adição de Açúcar=Baixa Caloria|baixa cal|b cal,
+    Light|ligth|lgt,
+    Zero Lactose|zl|z lact|zero lac|zero lact|z lactose|z lac|0 lactose=Sem Lactose|s lactose|s lact|s lac,
+    Descafeinado|descaf|decaf,
     Sem Álcool|s alcool|s alc|sem alc=Zero Álcool|zero alc|0 alc|0 alcool|0 0|0 0 alc|0 0 alcool, Orgânico/a|org`,
 };
-export type VariantGroup = keyof typeof VARIANT_GROUPS;
+export type VariantGroup = keyof typeof VARIANT_GROUPS | "grade";
+
+/** Sizes in words. They are optional, so that loose goods stay one product, but two of them exclude each other. */
+export const GRADE_WORDS =
+  "Mini, Pequeno/a|peq|pq, Médio/a, Grande|gde|gd|grd, Jumbo";
 
 /** Containers. Two different ones make a different product; a description often names none. */
 export const CONTAINER_WORDS = `
@@ -61,27 +71,45 @@ export const CONTAINER_WORDS = `
 /** Words that one chain prints and another omits for the same product. */
 export const OPTIONAL_WORDS = `
   Tradicional|trad|trd|tra|tradic|tradi=Original|orig|origin=Clássico/a|class=Regular, Tipo 1|t1|tp1|t 1|tp 1,
-  UHT=Longa Vida|l vida|lv|l v, Natural|nat, Sabor|sbr|sb, Cremoso/a|crem, Líquido/a|liq, Pó,
-  Instantâneo/a|inst|instant, Torrado/a|torr, Moído/a, Fresco/a, Congelado/a|cong, Resfriado/a|resf, Gelado/a|gelad, Granel|gnel|grnl,
-  Especial|esp, Forte|fort, Extra|ext, Fino/a, Longo, Agulhinha, Inteiro/a, Pronto/a, Nacional|nac, Importado/a|imp,
-  Pilsen, Pacote|pct|pac, Caixa|cx|cxa, Bandeja|bdj|bj|bd|band, Pote|pt, Frasco|fr, Tetra Pak|tp, Fardo|fd, Pack,
-  Almofada|almof, Vácuo, Embalagem|emb, Novo/a, Grande|gde, Pequeno/a|peq, Médio/a,
-  Sortido/a|sort, Adoçado/a, Salgado/a, Sêmola, Comprimidos|cp|cpr|cpd, Gotas|gts, Crocante|croc, Premium|prem,
-  Econômico/a|econ, Caseiro/a, Pasteurizado/a, Cartela, Comum, Conserva, Multi, Pouch, Squeeze, Display, Fatias, Pedaço|pedac,
-  Recheio, Retornável|ret|retorn, Triturado/a, Tamanho|tam, Mini, Kit, Avulso/a, Solto/a,
-  Diversos|div, Maço, Peça, Graúdo/a, Miúdo/a, Selecionado/a|selec, Hidropônico/a, Lavado/a, Saco, Sacola, Copo, Mais`;
+  UHT=Longa Vida|l vida|lv|l v, Natural|nat, Sabor|sbr|sb, Cremoso/a|crem, Líquido/a|liq|lq, Pó,
+  Instantâneo/a|inst|instant, Torrado/a|torr, Moído/a, Fresco/a, Congelado/a|cong, Resfriado/a|resf, Gelado/a|gelad,
+  Granel|gnel|grnl, Especial|esp, Forte|fort, Extra|ext, Fino/a, Longo, Agulhinha, Inteiro/a, Pronto/a, Nacional|nac,
+  Importado/a|imp|impo|import, Pilsen, Lager, Sleek, Parcialmente Desnatado|parc desn|parc desnat|parc desnatado,
+  Saquinhos|saq, Pacote|pct|pac, Caixa|cx|cxa, Bandeja|bdj|bdja|bj|bd|band, Pote|pt, Frasco|frc, Tetra Pak|tp, Fardo|fd,
+  Pack, Almofada|almof|alm, Vácuo|vac, Embalagem, Novo/a, Sortido/a|sort, Adoçado/a, Salgado/a, Sêmola|semol=Semolado,
+  Comprimidos|cp|cpr|cpd, Gotas|gts, Crocante|croc, Premium|prem, Econômico/a|econ, Caseiro/a, Pasteurizado/a, Cartela,
+  Comum, Conserva, Multi, Pouch, Squeeze|sqz, Display, Fatias, Pedaço|pedac|ped|pd, Recheio, Retornável|ret|retorn,
+  Triturado/a, Tamanho|tam, Kit, Avulso/a, Solto/a, Diversos|div, Maço, Peça, Graúdo/a, Miúdo/a, Selecionado/a|selec,
+  Hidropônico/a|hidrop, Lavado/a|lavad, Saco, Sacola, Copo, Mais, Longo Fino|lf, IQF, Galão|gl, Rolo|rl`;
+
+/** Other words of descriptions, which have no role but are written out. */
+export const PLAIN_WORDS = `
+  Aconchego, Alcalina|alcal, Antibacteriano|antibac|antib|antibact, Anticáries|antic, Antitártaro, Argentino/a|arg,
+  Artesanal|artes, Assa Fácil, Bolonhesa|bolonh, Branqueador, Campestre, Cereais, Chileno/a|chil, Cítrico/a|citr,
+  Completo/a|compl, Cozinha, Cubos, Descartável|desc|descart, Desfiado/a|desf, Dianteiro|diant, Fibras, Fininha,
+  Flocos Finos|f finos|ff, Frescor, Gourmet|gourm, Hidratação, Intenso/a, Invisible|invis, Italiano/a, Jasmim, Magro/a,
+  Maltado, Marinho, Mastigável|mastig, Mimoso, Misto/a, Moscatel, Nutrição, Perfumado/a|perf, Pérola, Português|port,
+  Primavera, Proteção, Químico|quim, Reconstrução, Reservado, Resistente, Restauração, Sem Capa|s capa,
+  Sem Casca|s casca, Com Casca|c casca, Sem Pele|s pele, Com Pele|c pele, Sem Glúten|s gluten, Santa|sta, Silvestre,
+  Traseiro|tras, Tripla Ação|t acao|trip acao, Tropical, Vegano/a`;
 
 /** Sale units and advertising, which say nothing in a product's name. */
 export const OMITTED_WORDS = new Set([
   "un",
   "und",
   "unid",
+  "uni",
+  "unit",
+  "unitario",
+  "promocional",
+  "kgs",
   "unidade",
   "unidades",
   "kg",
   "pc",
   "pce",
   "cada",
+  "emb",
   "promo",
   "promocao",
   "oferta",
@@ -112,16 +140,20 @@ export const ADJECTIVE_FLAVORS = new Set([
 
 /** Other words of product names that have an accent or resemble a kind. */
 export const ACCENTED_WORDS = `
-  Ácido Águia Alívio Cárie Diária Diário Império Lámen Recém Xerém Aço Acrílico Alcoólica Alcoólico Alérgico Amazônia Antibactéria Antisséptico Árabe Arábica Aromático Ativação
-  Atlântico Automático Avó Balsâmico Básico Bebê Bebês Botânico Braço Búfala Cabeça Caçarola Caçula Calça Cálcio Cozinha Tortinha
-  Califórnia Câmera Capitão Cápsulas Cardápio Cerâmica Chinês Cítrica Cítricas Cítrico Cítricos Colágeno Criança
-  Crianças Dália Dr Delícia Delícias Descartáveis Dietético Dinâmico Dúzia Econômica Econômico Elástico Elétrica Elétrico
-  Energética Específico Esperança Estética Exótico Fácil Família Fantástico Flexível Flúor Força Fotográfico Francês
-  Frigorífico Galão Gaúcha Gaúcho Genérico Glúten Goiás Graça Grão Grãos Grátis Hambúrgueres Hialurônico Higiênica
-  Higiênico Holandês Iguaçu Índia Íntimo Itália Jabá Japonês João José Laço Lança Lápis Látex Lático Lençol Lilás Lírio
-  Louça Louças Macadâmia Maçãs Maciço Maço Mãe Mágica Mágico Magnésio Mamãe Máquina Máxima Máximo Média Médio
-  Mediterrâneo Metálico México Mr Mínimo Música Oceânico Óculos Ômega Orquídea Ótimo Pães Papéis Paraná Pastéis Pé Peça
-  Peças Pedaço Pedaços Pérola Pés Pétalas Plástica Plástico Poço Português Potássio Prática Prático Prêmio Probiótico
-  Proteção Químico Rápida Rápido Reciclável Relógio Roça Rústica Rústico Sabiá Sanduíche São Saúde Sensíveis Sensível
-  Silício Sintético Sódio Suíça Suíço Tábua Tênis Terapêutico Térmica Térmico Típico Tônico Três Úmida Úmido Único
-  Vênus Vitamínico Vitória Vovó Vovô Xícara`;
+  AA AAA PET Vi Ácido Águia Alívio Cárie Diária Diário Império Lámen Recém Xerém Aço Acrílico Alcoólica Alcoólico
+  Alérgico Amazônia Antibactéria Antisséptico Árabe Arábica Aromático Ativação Atlântico Automático Avó Balsâmico Básico
+  Bebê Bebês Botânico Braço Búfala Cabeça Caçarola Caçula Calça Cálcio Cozinha Tortinha Califórnia Câmera Capitão
+  Cápsulas Cardápio Cerâmica Chinês Cítrica Cítricas Cítrico Cítricos Colágeno Criança Crianças Dália Dr Delícia
+  Delícias Descartáveis Dietético Dinâmico Dúzia Econômica Econômico Elástico Elétrica Elétrico Energética Específico
+  Esperança Estética Exótico Fácil Família Fantástico Flexível Flúor Força Fotográfico Francês Frigorífico Galão Gaúcha
+  Gaúcho Genérico Glúten Goiás Graça Grão Grãos Grátis Hambúrgueres Hialurônico Higiênica Higiênico Holandês Iguaçu
+  Índia Íntimo Itália Jabá Japonês João José Laço Lança Lápis Látex Lático Lençol Lilás Lírio Louça Louças Macadâmia
+  Maçãs Maciço Maço Mãe Mágica Mágico Magnésio Mamãe Máquina Máxima Máximo Média Médio Mediterrâneo Metálico México Mr
+  Mínimo Música Oceânico Óculos Ômega Orquídea Ótimo Pães Papéis Paraná Pastéis Pé Peça Peças Pedaço Pedaços Pérola Pés
+  Pétalas Plástica Plástico Poço Português Potássio Prática Prático Prêmio Probiótico Proteção Químico Rápida Rápido
+  Reciclável Relógio Roça Rústica Rústico Sabiá Sanduíche São Saúde Sensíveis Sensível Silício Sintético Sódio Suíça
+  Suíço Tábua Tênis Terapêutico Térmica Térmico Típico Tônico Três Úmida Úmido Único Vênus Vitamínico Vitória Vovó Vovô
+  Xícara Animais Arranjo Chácara Coelho Marca Pegador Pinça Pino Piranha Porta Rolinho Têmpera Tomada Tricô Alicate
+  Bandana Bocal Bomba Caminho Cartão Centro Combo Corda Corrente Disco Ducha Gancho Leiteira Miolo Mouse Olho Palheta
+  Placa Rainha Renovador Saladeira Solvente Tinta Trio Glass Moringa Pausa Regador Serve Water Alma Boca Cabo Colorido
+  Fruit Gold Master Mattel Spritz Stevia Margarida Cortina`;

@@ -30,6 +30,18 @@ export const IS_LOOSE_BY_KIND = new Map([
 /** Nouns that say too little for one product to replace another. */
 export const VAGUE_KINDS = new Set(["Bebida", "Creme"]);
 
+/** Nouns that name a class of goods, with the categories of its members, one of which may follow: "BEB NECTAR", "DOCE PACOCA". */
+export const CATEGORIES_BY_CLASS_NOUN = new Map<string, ProductCategory[]>([
+  ["Bebida", ["beverages", "alcohol", "dairy", "coffee"]],
+
+  ["Carne", ["meat"]],
+  ["Doce", ["sweets"]],
+  ["Filé", ["meat", "fish"]],
+  ["Massa", ["pasta"]],
+  ["Peixe", ["fish"]],
+  ["Salgado", ["bakery"]],
+]);
+
 /** Packaged kinds that come in no flavours. */
 export const UNFLAVORED_KINDS = new Set(
   `Açúcar, Arroz, Farinha de Trigo, Feijão, Fubá, Óleo de Soja, Ovo, Papel Higiênico, Sal`.split(
@@ -39,7 +51,7 @@ export const UNFLAVORED_KINDS = new Set(
 
 /** Nouns that begin the names of unrelated goods, as in "Creme de Parafina", so that another noun leaves the kind in doubt. */
 export const GENERIC_KINDS = new Set(
-  `Água Mineral, Bife, Calda, Carne, Cera, Cereal, Doce, Espetinho, Farinha, Filé, Frango, Leite, Massa, Milho, Óleo, Ovo,
+  `Água Mineral, Bife, Calda, Carne, Cera, Cereal, Doce, Espetinho, Extrato de Tomate, Farinha, Filé, Frango, Leite, Massa, Milho, Óleo, Ovo,
   Pano, Pastilha, Peixe, Sal, Salgado, Soja`.split(/,\s+/),
 );
 
@@ -100,6 +112,18 @@ export const KINDS_BY_VARIANT = new Map([
   ["Guaraná", "Refrigerante"],
   ["Calabresa", "Linguiça"],
   ["Cheddar", "Queijo"],
+  ["Grego", "Iogurte"],
+  ["Parboilizado", "Arroz"],
+  ["Sêmola", "Macarrão"],
+  ["Extra Virgem", "Azeite"],
+  ["Puro Malte", "Cerveja"],
+  ["Cabernet Sauvignon", "Vinho"],
+  ["Carménère", "Vinho"],
+  ["Chardonnay", "Vinho"],
+  ["Malbec", "Vinho"],
+  ["Merlot", "Vinho"],
+  ["Sauvignon Blanc", "Vinho"],
+  ["Tinto", "Vinho"],
 ]);
 
 /** Kinds that come as a powder and as a liquid, which the unit of the size tells apart. */
@@ -108,6 +132,8 @@ export const KINDS_BY_SIZE_UNIT = new Map<
   Partial<Record<PackSize["unit"], string>>
 >([
   ["Achocolatado", { g: "Achocolatado em Pó" }],
+  ["Sabão", { ml: "Sabão Líquido" }],
+  ["Sabonete", { ml: "Sabonete Líquido" }],
   ["Lava-Roupas", { g: "Sabão em Pó", ml: "Sabão Líquido" }],
   ["Refresco", { g: "Refresco em Pó" }],
   ["Suco", { g: "Refresco em Pó" }],
@@ -130,20 +156,29 @@ export const INTERCHANGEABLE_KINDS = [
   ["Chocolate", "Bombom", "Confeito"],
 ];
 
-/** The variants that a staple comes in, which three letters are enough to name. */
+/** The variants that a staple comes in, which three letters or their initials are enough to name. */
 export const TYPICAL_VARIANTS = new Map([
   ["Açúcar", ["Cristal", "Refinado", "Demerara", "Mascavo"]],
+  ["Absorvente", ["Com Abas", "Sem Abas", "Noturno", "Suave"]],
+  ["Água Mineral", ["Com Gás", "Sem Gás"]],
   ["Arroz", ["Branco", "Parboilizado", "Integral"]],
   ["Azeite", ["Extra Virgem", "Virgem"]],
   ["Azeitona", ["Verde", "Preto", "Com Caroço", "Sem Caroço", "Fatiado"]],
   ["Cebola", ["Branco", "Amarelo", "Roxo"]],
+  ["Desinfetante", ["Lavanda", "Eucalipto", "Pinho", "Floral"]],
+  ["Desodorante", ["Aerossol", "Roll-on"]],
+  ["Detergente", ["Neutro", "Limão", "Coco", "Maçã"]],
   ["Feijão", ["Carioca", "Preto", "Branco", "Fradinho"]],
   ["Iogurte", ["Grego", "Desnatado", "Morango"]],
   ["Leite", ["Integral", "Desnatado", "Semidesnatado"]],
+  ["Leite Condensado", ["Integral", "Semidesnatado"]],
   ["Leite em Pó", ["Integral", "Desnatado"]],
   ["Linguiça", ["Calabresa", "Defumado", "Suíno"]],
   ["Ovo", ["Branco", "Vermelho", "Caipira"]],
+  ["Papel Higiênico", ["Folha Dupla", "Folha Simples", "Folha Tripla"]],
+  ["Páprica", ["Defumado", "Picante"]],
   ["Pimentão", ["Verde", "Vermelho", "Amarelo"]],
+  ["Sal", ["Refinado"]],
   ["Suco", ["Laranja", "Uva", "Maracujá", "Pêssego", "Goiaba", "Caju"]],
   ["Vinho", ["Tinto", "Branco", "Seco", "Suave"]],
 ]);

@@ -1,14 +1,18 @@
+import { groupBy, uniq } from "es-toolkit";
+
 import { STOP_WORDS } from "../../search/filter-by-query";
 import { singularizeWord } from "../../search/word-similarity";
 import { indexSpellings } from "../../spelling";
 import { normalizeText } from "../../text";
 import type { ProductCategory } from "../product";
 import { ABBREVIATIONS } from "./abbreviations";
-import { BRANDS_BY_KIND, OTHER_BRANDS } from "./brands";
+import { BRANDS_BY_KIND, BRANDS_BY_KINDS, OTHER_BRANDS } from "./brands";
 import {
   ACCENTED_WORDS,
   CONTAINER_WORDS,
+  GRADE_WORDS,
   OPTIONAL_WORDS,
+  PLAIN_WORDS,
   VARIANT_GROUPS,
   type VariantGroup,
 } from "./descriptors";
@@ -177,15 +181,49 @@ function parsePhrases(
   });
 }
 
+const BRAND_GROUPS = Object.entries(BRANDS_BY_KINDS).map(([labels, text]) => ({
+  kinds: splitEntries(labels).map(requireKind),
+  entries: parsePhrases(text, { role: "brand" }),
+}));
+
+const IMPLYING_BRAND_GROUPS = Object.entries(BRANDS_BY_KIND).map(
+  ([label, text]) => ({
+    kinds: [requireKind(label)],
+    entries: parsePhrases(text, {
+      role: "brand",
+      impliedKind: requireKind(label),
+    }),
+  }),
+);
+
+/** The kinds that each brand makes, by its label. */
+export const KINDS_BY_BRAND = new Map(
+  Object.entries(
+    groupBy(
+      [...BRAND_GROUPS, ...IMPLYING_BRAND_GROUPS].flatMap(
+        ({ kinds, entries }) =>
+          entries.map(({ phrase }) => ({ brand: phrase.label, kinds })),
+      ),
+      ({ brand }) => brand,
+    ),
+  ).map(([brand, groups]) => [
+    brand,
+    uniq(groups.flatMap(({ kinds }) => kinds)),
+  ]),
+);
+
+/** Of two entries with one spelling, the later counts. */
 const PHRASE_ENTRIES = [
+  ...parsePhrases(PLAIN_WORDS, { role: "unknown" }),
   ...parsePhrases(OPTIONAL_WORDS, { role: "optional" }),
+  ...parsePhrases(GRADE_WORDS, { role: "optional", group: "grade" }),
   ...parsePhrases(CONTAINER_WORDS, { role: "container" }),
   ...Object.entries(VARIANT_GROUPS).flatMap(([group, text]) =>
     parsePhrases(text, { role: "variant", group: group as VariantGroup }),
   ),
   ...parsePhrases(OTHER_BRANDS, { role: "brand" }),
-  ...Object.entries(BRANDS_BY_KIND).flatMap(([label, text]) =>
-    parsePhrases(text, { role: "brand", impliedKind: requireKind(label) }),
+  ...[...BRAND_GROUPS, ...IMPLYING_BRAND_GROUPS].flatMap(
+    ({ entries }) => entries,
   ),
 ];
 

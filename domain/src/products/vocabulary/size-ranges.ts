@@ -30,13 +30,32 @@ const KINDS_BY_SIZE_RANGE: [SizeRange, string][] = [
   ],
   [
     [100, 5000],
-    "Azeite, Café, Creme de Leite, Leite Condensado, Leite em Pó, Manteiga, Margarina, Molho de Tomate, Pão de Forma, Requeijão",
+    "Azeite, Creme de Leite, Leite Condensado, Leite em Pó, Manteiga, Margarina, Molho de Tomate, Pão de Forma, Requeijão",
   ],
+  [[40, 5000], "Café"],
   [[40, 600], "Sabonete, Desodorante"],
   [[80, 2000], "Sabão em Barra"],
   [[5, 120], "Refresco em Pó"],
   [[18, 400], "Creme Dental"],
+  [[8, 1000], "Gelatina"],
 ];
+
+/** Kinds that are always measured in one unit. */
+const KINDS_BY_UNIT = {
+  ml: `Água de Coco, Água Mineral, Água Sanitária, Amaciante, Azeite, Cachaça, Cerveja, Desinfetante, Energético, Leite,
+    Leite de Coco, Néctar, Óleo, Refrigerante, Sabão Líquido, Sabonete Líquido, Shampoo, Suco, Vinagre, Vinho`,
+  g: `Achocolatado em Pó, Açúcar, Arroz, Aveia, Biscoito, Café, Chocolate, Coco Ralado, Creme de Leite, Creme Dental,
+    Extrato de Tomate, Farofa, Feijão, Flocão, Gelatina, Leite Condensado, Leite em Pó, Macarrão, Manteiga, Margarina,
+    Molho de Tomate, Pão, Queijo, Refresco em Pó, Requeijão, Sabão em Pó, Sabonete, Salgadinho`,
+};
+
+const UNITS_BY_KIND = new Map(
+  (["g", "ml"] as const).flatMap((unit) =>
+    KINDS_BY_UNIT[unit]
+      .split(/,\s+/)
+      .map((label) => [requireKind(label).label, unit] as const),
+  ),
+);
 
 const SIZE_RANGES_BY_KIND = new Map(
   KINDS_BY_SIZE_RANGE.flatMap(([range, labels]) =>
@@ -56,4 +75,13 @@ export function isPlausibleSize(
   const [min, max] = getKindEntry(SIZE_RANGES_BY_KIND, kind) ??
     SIZE_RANGES_BY_CATEGORY[kind.category] ?? [0, Infinity];
   return amount >= min && amount <= max;
+}
+
+export function getUsualUnit(kind: Kind): "g" | "ml" | undefined {
+  return getKindEntry(UNITS_BY_KIND, kind);
+}
+
+/** False when the size belongs to another kind: milk of 750 g is a powder. */
+export function hasUsualUnit(kind: Kind, { unit }: PackSize): boolean {
+  return unit === "un" || unit === (getUsualUnit(kind) ?? unit);
 }

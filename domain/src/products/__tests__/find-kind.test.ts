@@ -1,0 +1,101 @@
+import fc from "fast-check";
+
+import { findBaseKind } from "../describe-product";
+import { formatProductName } from "../product-name";
+
+/** Products store the kind of their name, so the name must keep it. */
+const findLabel = (rawText: string) =>
+  findBaseKind(formatProductName(rawText))?.label ?? null;
+
+test.each([
+  ["ESCOVA ORAL B INDICATOR", "Escova Dental"],
+  ["MOLHO FUGINI 300G", "Molho de Tomate"],
+  ["CR COLG 90G", "Creme Dental"],
+  ["SAB LIQ ARIE 2L", "Sabão Líquido"],
+  ["LEITE NINHO 750G", "Leite em Pó"],
+  ["LEITE NINHO 1L", "Leite"],
+  ["FARINHA YOKI 500G", "Farinha"],
+  ["MIST PUDIM ROYAL 50G", "Pudim"],
+  ["BEB SPRITE 269ML", "Refrigerante"],
+])("the brand in %s makes its noun %s", (rawText, label) => {
+  expect(findLabel(rawText)).toBe(label);
+});
+
+test.each([
+  ["UNIAO REFINADO 1KG", "Açúcar"],
+  ["BATAVO GREGO 450G", "Iogurte"],
+  ["DORITON NACHO 140G", "Salgadinho"],
+  ["NESCAFE COLOMB 40G", "Café Solúvel"],
+])("%s, without a noun, is %s", (rawText, label) => {
+  expect(findLabel(rawText)).toBe(label);
+});
+
+test.each([
+  ["RF.IOG.ITAMBE", "Iogurte"],
+  ["PAD PAO FRANCES KG", "Pão Francês"],
+  ["RF LARANJA 2L", "Refrigerante"],
+  ["BEB NECTAR MORANGO 1L", "Néctar"],
+  ["PEIXE SARDINHA KG", "Sardinha"],
+])("with its department or class, %s is %s", (rawText, label) => {
+  expect(findLabel(rawText)).toBe(label);
+});
+
+test.each([
+  ["a contraction beside a brand", "RQJ VIGOR 200G", "Requeijão"],
+  [
+    "a contraction before the name's next word",
+    "PPL HIGIENICO",
+    "Papel Higiênico",
+  ],
+  ["a lost first letter", "OMATE KG", "Tomate"],
+  ["a letter that looks alike", "BETERRAEA KG", "Beterraba"],
+  ["a lost inner letter", "MANDOCA KG", "Mandioca"],
+  ["a sign for a letter", "MAN!EIGA 200G", "Manteiga"],
+  ["a wrong letter beside a brand", "SOCO MAGUARY 1L", "Suco"],
+  ["a misread second word", "PAO FRAACES KG", "Pão Francês"],
+  ["a lost space", "PAOFRANCES KG", "Pão Francês"],
+  ["a stray space", "QUEI JO PRATO KG", "Queijo Prato"],
+])("reads %s", (_case, rawText, label) => {
+  expect(findLabel(rawText)).toBe(label);
+});
+
+test.each([
+  ["a contraction without a clue", "RQJ 200G"],
+  ["an ambiguous abbreviation without a clue", "GEL ANTI SEP 50G"],
+  ["a word with another first letter than a noun", "FAQUEIRO INOX"],
+  ["a word with another last letter than a noun", "CESTA BASICA"],
+  ["a diminutive that resembles a noun", "PRATINHO AZUL"],
+  ["a generic noun in the wrong unit", "LEITE BOB 480G"],
+])("%s has no kind", (_case, rawText) => {
+  expect(findLabel(rawText)).toBeNull();
+});
+
+test("a brand that resembles a kind's second word leaves the kind as it is", () => {
+  expect(findLabel("ERVILHA HORTA VIVA 170G")).toBe("Ervilha");
+});
+
+test("one wrong letter in a noun never gives another kind beside its brand", () => {
+  const product = fc.constantFrom(
+    ["REQUEIJAO", "VIGOR 200G"],
+    ["MACARRAO", "BARILLA 500G"],
+    ["DETERGENTE", "YPE 500ML"],
+    ["BISCOITO", "MARILAN 350G"],
+  );
+  const letter = fc.constantFrom(..."ABCDEFGHIJLMNOPRSTUV");
+  fc.assert(
+    fc.property(
+      product,
+      fc.nat(),
+      letter,
+      ([noun, rest], offset, wrongLetter) => {
+        const index = offset % noun.length;
+        const misreadNoun =
+          noun.slice(0, index) + wrongLetter + noun.slice(index + 1);
+        expect([findLabel(`${noun} ${rest}`), null]).toContain(
+          findLabel(`${misreadNoun} ${rest}`),
+        );
+      },
+    ),
+    { seed: 1, numRuns: 200 },
+  );
+});
