@@ -1,65 +1,97 @@
-import { maxBy, range } from "es-toolkit";
+import { maxBy, orderBy } from "es-toolkit";
 
-import { WORD_SPELLINGS } from "../products/vocabulary/lexicon";
+import {
+  KIND_NAMES,
+  KIND_WORD_READINGS,
+  PHRASES_BY_ABBREVIATION,
+  WORD_SPELLINGS,
+} from "../products/vocabulary/lexicon";
+import {
+  createSpellingModel,
+  type SpellingModel,
+  WORD_BOUNDARY,
+} from "./spelling-model";
 import type { CharacterProbabilities, RecognizedText } from "./text-row";
 
-/** `likelihood` is relative to that of the characters as they were read. */
-type Spelling = { text: string; likelihood: number };
+/** `likelihood` is the recogniser's probability of `text`, and `prior` the spelling model's. */
+type Spelling = { text: string; likelihood: number; prior: number };
 
-const KNOWN_WORDS = new Set(
-  [...WORD_SPELLINGS.keys()].map((word) => word.toUpperCase()),
-);
-const KNOWN_PREFIXES = new Set(
-  [...KNOWN_WORDS].flatMap((word) =>
-    range(word.length).map((index) => word.slice(0, index + 1)),
-  ),
-);
-/** Four characters or more, of which at most one is a digit, so that no amount, size or code is respelled. */
-const WORD_PATTERN = /\b(?=\w{4})[A-Z]*\d?[A-Z]*\b/g;
-/** On real photos, 0.1 corrects fewer words, and 0.002 begins to replace correct ones. */
-const MIN_LIKELIHOOD = 0.02;
+/** Each word from the first with two letters in a row. What precedes that, or has five digits, is a code. */
+const WORD_PATTERN =
+  /\b(?<=[A-Z]{2}.*|(?=\w*[A-Z]{2}))(?!(?:[A-Z]*\d){5})[A-Z\d]+\b/g;
+/** On real photos, 0.45 corrects fewer words, and 1 begins to replace correct ones. */
+const PRIOR_WEIGHT = 0.7;
+const BEAM_WIDTH = 8;
+const LETTER_AND_DIGIT_COUNT = 36;
 
-function findKnownSpelling(
+/** Sizes, counts and units, each about as often as descriptions have it. 9 is any digit but zero. */
+const SIZE_SHAPES = `
+  900G 900G 990G 990G 990G 999G 90G 99G 9G 900GR 990GR 9KG 9KG 9KG 900ML 900ML 990ML 990ML 999ML 90ML 9L 9L 9LT
+  9UN 99UN 90UN 90M 9X9 99X9 9X90G L9P9 L99P99 T9 N9 9 9 9 99 99 90 90 900 990 999 KG KG KG UN UN UND PCT CX LT C S P
+`;
+const SIZE_WEIGHT = 5;
+
+const PRODUCT_SPELLING_MODEL = createSpellingModel(() => [
+  ...WORD_SPELLINGS.keys(),
+  ...KIND_NAMES.flatMap(({ terms }) => terms),
+  ...KIND_WORD_READINGS.keys(),
+  ...PHRASES_BY_ABBREVIATION.keys(),
+  SIZE_SHAPES.repeat(SIZE_WEIGHT),
+]);
+
+function scoreSpelling({ likelihood, prior }: Spelling): number {
+  return likelihood * prior ** PRIOR_WEIGHT;
+}
+
+/** A word can also be arbitrary characters, as initials and models are, so the prior says little about a short one. */
+function completeSpelling(spelling: Spelling, model: SpellingModel): Spelling {
+  const { text, prior } = spelling;
+  const arbitraryPrior = LETTER_AND_DIGIT_COUNT ** -text.length;
+  return {
+    ...spelling,
+    prior: prior * model(text, WORD_BOUNDARY) + arbitraryPrior,
+  };
+}
+
+function findLikeliestSpelling(
   probabilities: CharacterProbabilities[],
+  model: SpellingModel,
 ): string | undefined {
-  let spellings: Spelling[] = [{ text: "", likelihood: 1 }];
+  let spellings: Spelling[] = [{ text: "", likelihood: 1, prior: 1 }];
   for (const alternatives of probabilities) {
-    const maxProbability = Math.max(...Object.values(alternatives));
-    spellings = spellings
-      .flatMap(({ text, likelihood }) =>
-        Object.entries(alternatives).map(([character, probability]) => ({
+    const extendedSpellings = Object.entries(alternatives)
+      .filter(([character]) => /[A-Z\d]/.test(character))
+      .flatMap(([character, probability]) =>
+        spellings.map(({ text, likelihood, prior }) => ({
           text: text + character,
-          likelihood: (likelihood * probability) / maxProbability,
+          likelihood: likelihood * probability,
+          prior: prior * model(text, character),
         })),
-      )
-      .filter(
-        ({ text, likelihood }) =>
-          likelihood >= MIN_LIKELIHOOD && KNOWN_PREFIXES.has(text),
       );
+    spellings = orderBy(extendedSpellings, [scoreSpelling], ["desc"]).slice(
+      0,
+      BEAM_WIDTH,
+    );
   }
   return maxBy(
-    spellings.filter(
-      ({ text }) =>
-        text.length === probabilities.length && KNOWN_WORDS.has(text),
-    ),
-    ({ likelihood }) => likelihood,
+    spellings.map((spelling) => completeSpelling(spelling, model)),
+    scoreSpelling,
   )?.text;
 }
 
-/**
- * Replaces an unknown word of a description with one of the product vocabulary, when the recogniser found that one
- * nearly as likely. The beginning of a known word is an abbreviation, and stays.
- */
-export function respellWords({
-  text,
-  probabilities,
-}: RecognizedText): RecognizedText {
+/** Chooses among the recogniser's alternatives for each character, by how `model` expects words to be spelled. */
+export function respellWords(
+  { text, probabilities }: RecognizedText,
+  model = PRODUCT_SPELLING_MODEL,
+): RecognizedText {
   return {
-    text: text.replace(WORD_PATTERN, (word, index: number) =>
-      KNOWN_PREFIXES.has(word)
-        ? word
-        : (findKnownSpelling(probabilities.slice(index, index + word.length)) ??
-          word),
+    text: text.replace(
+      WORD_PATTERN,
+      (word, index: number) =>
+        findLikeliestSpelling(
+          probabilities.slice(index, index + word.length),
+          model,
+        ) ?? word,
     ),
     probabilities,
   };
