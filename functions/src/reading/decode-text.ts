@@ -2,12 +2,17 @@ import {
   type CharacterProbabilities,
   COLUMN_GAP,
   createCertainText,
+  listCharacterConfidences,
   type RecognizedText,
 } from "@notinha/domain/reading/text-row";
-import { mean, range } from "es-toolkit";
+import { mean, range, sumBy } from "es-toolkit";
 
-/** `pitch` is the mean advance between the characters of a word, in steps. It is NaN when no word has two. */
-export type DecodedText = RecognizedText & { pitch: number };
+export type DecodedText = RecognizedText & {
+  /** The mean advance between the characters of a word, in steps. It is NaN when no word has two. */
+  pitch: number;
+  /** Where each character of `text` but the spaces is, as a fraction of the crop's width. */
+  positionsByIndex: Map<number, number>;
+};
 
 type Glyph = {
   classIndex: number;
@@ -89,13 +94,21 @@ export function decodeText(output: Float32Array): DecodedText {
   };
   let text = "";
   const probabilities: CharacterProbabilities[] = [];
+  const positionsByIndex = new Map<number, number>();
+  const stepCount = output.length / CLASSES.length;
   glyphs.forEach((glyph, index) => {
     const separator = index === 0 ? "" : getSeparator(glyph, index);
     text += separator + CLASSES[glyph.classIndex];
+    positionsByIndex.set(text.length - 1, (glyph.position + 0.5) / stepCount);
     probabilities.push(
       ...createCertainText(separator).probabilities,
       listAlternatives(glyph.step),
     );
   });
-  return { text, probabilities, pitch };
+  return { text, probabilities, pitch, positionsByIndex };
+}
+
+/** About the number of clear characters. A mean confidence would favour a reading that misses a faint one. */
+export function rateLegibility(text: RecognizedText): number {
+  return sumBy(listCharacterConfidences(text), (confidence) => confidence ** 4);
 }

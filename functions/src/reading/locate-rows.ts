@@ -1,7 +1,7 @@
-import { listCharacterConfidences } from "@notinha/domain/reading/text-row";
 import { clamp, median, sortBy, sumBy } from "es-toolkit";
 
 import { type CropStyle, STEP_WIDTH } from "./crop-text";
+import { rateLegibility } from "./decode-text";
 import { detectTextRegions } from "./detect-text";
 import { type BoxRow, groupRows } from "./group-rows";
 import { flipView, type PageView } from "./page-view";
@@ -75,10 +75,7 @@ async function probeText(view: PageView, boxes: TextBox[]): Promise<Probe> {
   return {
     view,
     boxes,
-    legibility: sumBy(
-      texts.flatMap(listCharacterConfidences),
-      (confidence) => confidence ** 4,
-    ),
+    legibility: sumBy(texts, rateLegibility),
     characterWidth: clamp(
       (pitch * STEP_WIDTH) / PROBE_STYLE.scale || 0,
       MIN_CHARACTER_WIDTH,

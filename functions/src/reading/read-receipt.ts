@@ -21,21 +21,23 @@ import {
 } from "./gray-image";
 import { readEnlargedQrCode, readQrCode } from "./read-qr-code";
 import { recognizePhoto, type PassSettings } from "./recognize-photo";
+import type { RowStyle } from "./recognize-text";
 
 type Photo = RecognizedPhoto & { image: GrayImage; imageIndex: number };
+
+const LOOSE_CROP: RowStyle = { heightFactor: 2.65, pitch: 11 };
+const TIGHT_CROP: RowStyle = { heightFactor: 2.3, pitch: 12.4 };
 
 const FIRST_PASS: PassSettings = {
   coarsePixelCount: 300_000,
   detectionScale: 0.38,
-  heightFactor: 2.65,
-  pitch: 11,
+  rowStyles: [LOOSE_CROP, TIGHT_CROP],
 };
 /** Finds smaller text, separates rows that touch and crops them differently, at twice the cost. */
 const SECOND_PASS: PassSettings = {
   coarsePixelCount: 900_000,
   detectionScale: 0.54,
-  heightFactor: 2.3,
-  pitch: 12.4,
+  rowStyles: [TIGHT_CROP, LOOSE_CROP],
 };
 /** On sharp's scale. A photo without text is of something else when it is this sharp, and otherwise blurred. */
 const MIN_SHARPNESS = 1.5;

@@ -4,18 +4,19 @@ import { mapAsync, sumBy } from "es-toolkit";
 import type { GrayImage } from "./gray-image";
 import { detectBoxes, locateRows } from "./locate-rows";
 import { measureText } from "./measure-text";
-import { type RowStyle, recognizeRow } from "./recognize-text";
+import { type RowStyles, recognizeRow } from "./recognize-text";
 import { getRowRegion } from "./row-region";
 import { WORKER_COUNT } from "./run-model";
 import { straightenPage } from "./straighten-page";
 import { getBoxWidth } from "./text-box";
 
 /** The settings of one pass over a photo. */
-export type PassSettings = RowStyle & {
+export type PassSettings = {
   /** The size at which the text's direction and size are measured. */
   coarsePixelCount: number;
   /** The size at which rows are detected, relative to the straightened page. */
   detectionScale: number;
+  rowStyles: RowStyles;
 };
 
 /**
@@ -44,7 +45,7 @@ export async function recognizePhoto(
   return mapAsync(
     page.rows,
     async (boxRow) => ({
-      ...(await recognizeRow(page, boxRow, settings)),
+      ...(await recognizeRow(page, boxRow, settings.rowStyles)),
       region: getRowRegion(page.view, boxRow, imageIndex),
     }),
     { concurrency: MAX_PENDING_ROW_COUNT },

@@ -4,12 +4,13 @@ import {
   joinTexts,
   type RecognizedText,
 } from "@notinha/domain/reading/text-row";
-import { inRange } from "es-toolkit";
+import { sumBy } from "es-toolkit";
 
 import { type CropStyle, cropText, STEP_WIDTH } from "./crop-text";
 import { type DecodedText, decodeText } from "./decode-text";
 import type { BoxRow } from "./group-rows";
 import type { Page } from "./locate-rows";
+import { mergeTexts } from "./merge-texts";
 import type { PageView } from "./page-view";
 import { runModel } from "./run-model";
 import type { TextBox } from "./text-box";
@@ -17,11 +18,12 @@ import type { TextBox } from "./text-box";
 /** `heightFactor` is the crop's height in mask thicknesses, and `pitch` a character's width in the crop, in pixels. */
 export type RowStyle = { heightFactor: number; pitch: number };
 
-/** A box is cropped again when its font is this much narrower or wider than the page's. */
-const MIN_RELATIVE_PITCH = 0.85;
-const MAX_RELATIVE_PITCH = 1.3;
+/** A box is cropped in the first style, and also in the second when it is doubtful. */
+export type RowStyles = [RowStyle, RowStyle];
+
 /** Below this, a box is a stain or a pattern of the background. */
 const MIN_TEXT_CONFIDENCE = 0.5;
+const MIN_CLEAR_PROBABILITY = 0.8;
 
 export async function recognizeBox(
   view: PageView,
@@ -31,26 +33,49 @@ export async function recognizeBox(
   return decodeText(await runModel("recognizer", cropText(view, box, style)));
 }
 
-async function recognizeAtPitch(
+/** Many fonts print O and 0 alike, so a choice between those two is no doubt. */
+function hasDoubtfulCharacter({
+  text,
+  probabilities,
+}: RecognizedText): boolean {
+  return [...text.matchAll(/[A-Z\d]/g)].some(({ 0: character, index }) => {
+    const lookalikes = /[O0]/.test(character) ? ["O", "0"] : [character];
+    const probability = sumBy(
+      lookalikes,
+      (lookalike) => probabilities[index]?.[lookalike] ?? 0,
+    );
+    return probability < MIN_CLEAR_PROBABILITY;
+  });
+}
+
+async function recognizeInStyles(
   { view, characterWidth }: Page,
   box: TextBox,
-  { heightFactor, pitch }: RowStyle,
+  [firstStyle, secondStyle]: RowStyles,
 ): Promise<RecognizedText> {
-  const scale = pitch / characterWidth;
-  const text = await recognizeBox(view, box, { heightFactor, scale });
-  const relativePitch = (text.pitch * STEP_WIDTH) / pitch || 1;
-  return inRange(relativePitch, MIN_RELATIVE_PITCH, MAX_RELATIVE_PITCH)
-    ? text
-    : recognizeBox(view, box, { heightFactor, scale: scale / relativePitch });
+  const scale = firstStyle.pitch / characterWidth;
+  const firstText = await recognizeBox(view, box, {
+    heightFactor: firstStyle.heightFactor,
+    scale,
+  });
+  if (!hasDoubtfulCharacter(firstText)) return firstText;
+  // The box's font can be narrower or wider than the page's.
+  const boxCharacterWidth =
+    (firstText.pitch * STEP_WIDTH) / scale || characterWidth;
+  const secondText = await recognizeBox(view, box, {
+    heightFactor: secondStyle.heightFactor,
+    scale: secondStyle.pitch / boxCharacterWidth,
+  });
+  return mergeTexts(firstText, secondText);
 }
 
 export async function recognizeRow(
   page: Page,
   row: BoxRow,
-  style: RowStyle,
+  styles: RowStyles,
 ): Promise<RecognizedText> {
   const parts = await Promise.all(
-    row.map((box) => recognizeAtPitch(page, box, style)),
+    row.map((box) => recognizeInStyles(page, box, styles)),
   );
   return joinTexts(
     parts.filter((part) => getMeanConfidence(part) >= MIN_TEXT_CONFIDENCE),

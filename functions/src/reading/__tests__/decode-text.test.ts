@@ -1,15 +1,7 @@
 import fc from "fast-check";
 
-import { CLASSES, decodeText } from "../decode-text";
-
-/** Builds the recogniser's output from each step's probabilities. The key "" is the CTC blank. */
-function buildOutput(steps) {
-  return Float32Array.from(
-    steps.flatMap((step) =>
-      CLASSES.map((character) => Math.log(step[character] ?? 0)),
-    ),
-  );
-}
+import { decodeText } from "../decode-text";
+import { buildOutput } from "./build-output";
 
 /** `~` is a blank step. */
 function decodeSteps(characters) {
