@@ -3,11 +3,14 @@
 import unicodedata
 from dataclasses import dataclass
 from pathlib import Path
+from random import Random
 
 import cv2
 import numpy as np
 from numpy.typing import NDArray
 from PIL import Image, ImageDraw, ImageFont
+
+from stroke_font import choose_style, draw_skeleton, read_skeletons
 
 Ink = NDArray[np.float32]
 Glyphs = dict[str, Ink]
@@ -16,6 +19,7 @@ CELL_WIDTH = 16
 CELL_HEIGHT = 48
 CAPITAL_TOP = 10
 CAPITAL_HEIGHT = 28
+CAPITAL_BOTTOM = CAPITAL_TOP + CAPITAL_HEIGHT
 CHARACTERS = "".join(map(chr, range(32, 127))) + "ÁÀÂÃÇÉÊÍÓÔÕÚáàâãçéêíóôõúºª»«¤÷±°"
 UNASSIGNED_CHARACTER = "\u0378"
 
@@ -23,6 +27,7 @@ FONT_DIRECTORY = Path("/usr/share/fonts")
 OUTLINE_SIZE = 64
 BITMAP_SIZES = range(6, 41)
 DOT_SIZE = 6
+INVENTED_FONT_COUNT = 500
 
 DOT_MATRIX_PATTERNS = "X11/misc/[56]x[789].pcf.gz X11/misc/6x1[023].pcf.gz X11/misc/clR6x1[02].pcf.gz"
 BITMAP_PATTERNS = """
@@ -54,6 +59,7 @@ class FontLibrary:
     monospace: list[Glyphs]
     proportional: list[Glyphs]
     dot_matrix: list[Glyphs]
+    invented: list[Glyphs]
 
 
 def open_font(path: Path) -> ImageFont.FreeTypeFont:
@@ -108,13 +114,37 @@ def load_fonts(patterns: str, pixel_shape: Ink) -> list[Glyphs]:
     return sorted((load_glyphs(path, pixel_shape) for path in paths), key=measure_weight)
 
 
+def invent_font(random: Random, skeletons: dict[str, list[str]], base_font: Glyphs) -> Glyphs:
+    """Takes the accents, and the characters that have no skeleton, from `base_font`."""
+    style = choose_style(random, CELL_WIDTH, CAPITAL_TOP, CAPITAL_HEIGHT)
+    glyphs = base_font | {
+        character: draw_skeleton(random.choice(variants), style, CELL_WIDTH, CELL_HEIGHT)
+        for character, variants in skeletons.items()
+    }
+    for character in filter(str.isupper, CHARACTERS):
+        letter = unicodedata.normalize("NFD", character)[0]
+        if letter != character:
+            glyphs[character] = base_font[character].copy()
+            glyphs[character][CAPITAL_TOP:CAPITAL_BOTTOM] = glyphs[letter][CAPITAL_TOP:CAPITAL_BOTTOM]
+    return glyphs
+
+
+def invent_fonts(base_fonts: list[Glyphs]) -> list[Glyphs]:
+    random = Random(0)
+    skeletons = read_skeletons()
+    fonts = (invent_font(random, skeletons, random.choice(base_fonts)) for _ in range(INVENTED_FONT_COUNT))
+    return sorted(fonts, key=measure_weight)
+
+
 def load_font_library() -> FontLibrary:
     offsets = np.linspace(-1, 1, DOT_SIZE)
     dot = np.clip(2.6 - 2.2 * np.hypot(*np.meshgrid(offsets, offsets)), 0, 1).astype(np.float32)
     pixel = np.ones((1, 1), np.float32)
+    bitmap_fonts = load_fonts(BITMAP_PATTERNS, np.ones_like(dot))
     return FontLibrary(
-        bitmap=load_fonts(BITMAP_PATTERNS, np.ones_like(dot)),
+        bitmap=bitmap_fonts,
         monospace=load_fonts(MONOSPACE_PATTERNS, pixel),
         proportional=load_fonts(PROPORTIONAL_PATTERNS, pixel),
         dot_matrix=load_fonts(DOT_MATRIX_PATTERNS, dot),
+        invented=invent_fonts(bitmap_fonts),
     )

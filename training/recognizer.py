@@ -19,6 +19,18 @@ HIDDEN_SIZE = 128
 ROW_WIDTHS = [32, 64, 128, 192, 256, 320, 448]
 ROW_WIDTH_WEIGHTS = [1, 5, 12, 25, 30, 17, 10]
 BATCH_COLUMN_COUNT = 7168
+# Per character. A row with this loss has half the weight of a legible one.
+ILLEGIBLE_LOSS = 0.4
+
+
+class ResidualConvolution(nn.Module):
+    def __init__(self, channel_count: int) -> None:
+        super().__init__()
+        self.convolution = create_convolution(channel_count, channel_count)
+
+    def forward(self, features: torch.Tensor) -> torch.Tensor:
+        update: torch.Tensor = self.convolution(features)
+        return features + update
 
 
 class Recognizer(Network):
@@ -32,6 +44,7 @@ class Recognizer(Network):
             create_convolution(16, 48, (2, 2)),
             create_convolution(48, 64, (1, 2)),
             create_convolution(64, 96, (2, 1)),
+            ResidualConvolution(96),
             create_convolution(96, FEATURE_COUNT, kernel=(4, 1), padding=(0, 0)),
         )
         self.lstm = nn.LSTM(FEATURE_COUNT, HIDDEN_SIZE, bidirectional=True)
@@ -45,14 +58,15 @@ class Recognizer(Network):
         return torch.log_softmax(self.classifier(torch.cat([context, features], 2)), 2)
 
     def compute_loss(self, batch: Batch) -> torch.Tensor:
-        """Returns the CTC loss per character."""
+        """Returns the CTC loss per character, compressed so that illegible rows do not dominate the gradient."""
         images, classes, label_lengths = batch
         output = self(images)
         output_lengths = torch.full_like(label_lengths, len(output))
-        loss = nn.functional.ctc_loss(
-            output, classes, output_lengths, label_lengths, reduction="sum", zero_infinity=True
+        losses = nn.functional.ctc_loss(
+            output, classes, output_lengths, label_lengths, reduction="none", zero_infinity=True
         )
-        return loss / len(classes)
+        scales = ILLEGIBLE_LOSS * label_lengths.clamp(min=10)
+        return (scales * torch.log1p(losses / scales)).sum() / len(classes)
 
     def list_hidden_matrices(self) -> list[nn.Parameter]:
         return [weight for weight in [*self.convolutions[1:].parameters(), *self.lstm.parameters()] if weight.ndim > 1]

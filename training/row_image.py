@@ -5,11 +5,11 @@ from random import Random
 import cv2
 import numpy as np
 
-from fonts import CAPITAL_HEIGHT, CAPITAL_TOP, CELL_HEIGHT, CELL_WIDTH, FontLibrary, Glyphs, Ink
+from fonts import CAPITAL_BOTTOM, CAPITAL_HEIGHT, CAPITAL_TOP, CELL_HEIGHT, CELL_WIDTH, FontLibrary, Glyphs, Ink
 
 CROP_HEIGHT = 32
 PAGE_HEIGHT = 3 * CELL_HEIGHT
-CAPITAL_BOTTOM = CAPITAL_TOP + CAPITAL_HEIGHT
+MAX_WEBP_PIXEL_COUNT = 5_000
 
 
 def resize_image(image: Ink, width: int, height: int) -> Ink:
@@ -40,12 +40,13 @@ def reshape_glyph(random: Random, glyph: Ink) -> Ink:
 def choose_glyphs(random: Random, library: FontLibrary, text: str) -> Glyphs:
     """Invents a font for `text` from fonts of similar weight."""
     [fonts] = random.choices(
-        [library.bitmap, library.monospace, library.proportional, library.dot_matrix], [45, 33, 19, 3]
+        [library.invented, library.bitmap, library.monospace, library.proportional, library.dot_matrix],
+        [36, 25, 19, 18, 2],
     )
     font_index = random.randrange(len(fonts))
     similar_fonts = fonts[max(0, font_index - 10) : font_index + 10]
     mixing_rate = random.choice([0, 0, 0.3, 0.7])
-    reshaping_rate = random.choice([0, 0.7])
+    reshaping_rate = random.choice([0, 0, 0.7])
     # Some printers widen a heading by spacing its letters.
     spacing_width = random.randint(5, 16) if random.random() < 0.03 else random.choice([0, 0, 0, 0, 1, 2, 3])
     spacing = np.zeros((CELL_HEIGHT, spacing_width), np.float32)
@@ -55,6 +56,9 @@ def choose_glyphs(random: Random, library: FontLibrary, text: str) -> Glyphs:
         glyph = font["O" if character == "0" and random.random() < 0.3 else character]
         if character.isalnum() and not character.islower() and random.random() < reshaping_rate:
             glyph = reshape_glyph(random, glyph)
+        # Some printers put the whole comma below the baseline, where the crop can cut it.
+        if character in ",." and random.random() < 0.2:
+            glyph = np.roll(glyph, random.randint(1, 4), axis=0)
         glyphs[character] = np.hstack([glyph, spacing])
     return glyphs
 
@@ -95,6 +99,10 @@ def print_row(random: Random, ink: Ink) -> Ink:
         if random.random() < 0.3:
             ink += create_smooth_noise(random, ink, 2, 2) * random.uniform(0.03, 0.14)
         ink = np.clip((ink - threshold) * random.uniform(1.8, 4) + 0.5, 0, 1)
+    if random.random() < 0.2:
+        # A dot is darker when the head is still hot from the one above, so horizontal strokes fade first.
+        stems = cv2.morphologyEx(ink, cv2.MORPH_OPEN, np.ones((random.randint(4, 7), 1), np.uint8))
+        ink = ink + (np.asarray(stems, np.float32) - ink) * random.uniform(0.2, 0.65)
     if random.random() < 0.45:
         period = random.choice([2, 3, 4, 6, 15, 50])
         fading = create_smooth_noise(random, ink, period, random.choice([period, 80]))
@@ -113,14 +121,26 @@ def print_row(random: Random, ink: Ink) -> Ink:
     return ink
 
 
+def shake_image(random: Random, ink: Ink, length: float) -> Ink:
+    """Adds motion blur in a random direction, over `length` pixels."""
+    radius = int(length / 2) + 1
+    angle = random.uniform(0, np.pi)
+    offsets = np.linspace(-length / 2, length / 2, 12)[:, None] * [np.sin(angle), np.cos(angle)]
+    kernel = np.zeros((2 * radius + 1, 2 * radius + 1), np.float32)
+    np.add.at(kernel, tuple((offsets + radius).round().astype(int).T), 1 / len(offsets))
+    return np.asarray(cv2.filter2D(ink, -1, kernel), np.float32)
+
+
 def project_row(random: Random, ink: Ink) -> Ink:
-    """Returns the crop's area at the resolution of a photo, out of focus and slightly askew."""
-    # In pixels of the photo. Below a pitch of about 4, people cannot read a row either.
-    pitch = random.uniform(3.8, 8) if random.random() < 0.38 else random.uniform(8, 16)
+    """Returns the crop's area at the resolution of a photo, out of focus, creased and slightly askew."""
+    # In pixels of the photo. Below a pitch of about 3, people cannot read a row either.
+    pitch = random.triangular(3, 8, 6) if random.random() < 0.42 else random.uniform(7, 16)
     scale_x = pitch / CELL_WIDTH
-    scale_y = max(6.5, pitch * random.triangular(0.9, 2.5, 1.8)) / CAPITAL_HEIGHT
+    scale_y = max(6, pitch * random.triangular(0.9, 2.5, 1.8)) / CAPITAL_HEIGHT
     sigma = random.triangular(0.35, 0.35 + 0.11 * pitch, 0.45)
     ink = blur_image(ink, sigma / scale_x, sigma * random.uniform(0.8, 1.3) / scale_y)
+    if pitch > 6 and random.random() < 0.14:
+        ink = shake_image(random, ink, random.uniform(3, 7))
     source_height = CAPITAL_HEIGHT / random.triangular(0.42, 0.95, 0.68)
     width, height = max(4, round(ink.shape[1] * scale_x)), round(source_height * scale_y)
     x = np.linspace(0, ink.shape[1] - 1, width, dtype=np.float32)[None, :]
@@ -128,7 +148,18 @@ def project_row(random: Random, ink: Ink) -> Ink:
     wave = np.sin(x / random.uniform(25, 150) + random.uniform(0, 6.3)) * random.triangular(0, 4, 0)
     center = ink.shape[0] / 2 + random.gauss(0.5, 1.7) + wave
     map_x = x + y * random.gauss(0, 0.07)
-    return np.asarray(cv2.remap(ink, map_x, y + center, cv2.INTER_LINEAR, borderMode=cv2.BORDER_REPLICATE), np.float32)
+    map_y = y + center
+    if random.random() < 0.3:
+        period = max(2, round(pitch * random.uniform(1, 6)))
+        amplitude = random.uniform(0.2, 0.75) * (period / pitch) ** 0.6
+        map_x += create_smooth_noise(random, map_x, period, height) * amplitude
+        map_y += create_smooth_noise(random, map_y, period, height) * amplitude
+    return np.asarray(cv2.remap(ink, map_x, map_y, cv2.INTER_LINEAR, borderMode=cv2.BORDER_REPLICATE), np.float32)
+
+
+def compress_image(image: Ink, extension: str, quality_flag: int, quality: int) -> Ink:
+    _, encoded = cv2.imencode(extension, np.clip(image, 0, 255).round().astype(np.uint8), [quality_flag, quality])
+    return np.asarray(cv2.imdecode(encoded, cv2.IMREAD_GRAYSCALE), np.float32)
 
 
 def photograph_ink(random: Random, ink: Ink, contrast: float) -> Ink:
@@ -144,14 +175,25 @@ def photograph_ink(random: Random, ink: Ink, contrast: float) -> Ink:
     image += create_noise(random, image.shape[1], image.shape[0]) * contrast * random.triangular(0, 10, 1)
     if random.random() < 0.35:
         image += (image - blur_image(image, 1.3, 1.3)) * random.uniform(0.3, 1.8)
-    pixels = np.clip(image, 0, 255).astype(np.uint8)
     if random.random() < 0.6:
-        _, jpeg = cv2.imencode(".jpg", pixels, [cv2.IMWRITE_JPEG_QUALITY, random.randint(35, 92)])
-        return np.asarray(cv2.imdecode(jpeg, cv2.IMREAD_GRAYSCALE), np.float32)
-    return pixels.astype(np.float32)
+        image = compress_image(image, ".jpg", cv2.IMWRITE_JPEG_QUALITY, random.randint(35, 92))
+    return np.clip(image, 0, 255).round()
+
+
+def cover_edge(random: Random, image: Ink) -> Ink:
+    """Shows the dark background beyond the paper's left or right edge."""
+    height, width = image.shape
+    edge = height * random.uniform(0.05, 0.3) + np.linspace(-1, 1, height)[:, None] * random.uniform(-0.2, 0.2) * height
+    darkness = np.clip(edge - np.arange(width), 0, 1)[:, :: random.choice([-1, 1])]
+    return np.asarray(image * (1 - darkness * random.uniform(0.4, 0.9)), np.float32)
 
 
 def render_row(random: Random, library: FontLibrary, text: str, width: int) -> Ink:
     ink = project_row(random, print_row(random, typeset_row(random, library, text)))
     image = photograph_ink(random, ink / (0.2 + 0.8 * ink.max()), random.triangular(0.15, 1, 0.75))
+    if random.random() < 0.04:
+        image = cover_edge(random, image)
+    # Photos are stored as WebP, which smooths faint strokes away. Its encoder is too slow for every row.
+    if image.size < MAX_WEBP_PIXEL_COUNT and random.random() < 0.6:
+        image = compress_image(image, ".webp", cv2.IMWRITE_WEBP_QUALITY, random.randint(50, 85))
     return resize_image(image, width, CROP_HEIGHT)

@@ -31,7 +31,7 @@ def read_vocabulary(file_pattern: str) -> list[str]:
     """Returns the entries in the string literals of the matching TypeScript files."""
     source = "".join(path.read_text() for path in sorted(VOCABULARY_DIRECTORY.glob(file_pattern)))
     code = re.sub(r"/\*.*?\*/|//.*?\n|import .*?;", "", source, flags=re.DOTALL)
-    literals = ",".join(re.findall(r'[`"]([^`"]*)[`"]', code))
+    literals = ",".join(re.findall(r'[`"]([^`"]*)[`"]', code)).replace("/a", "")
     return [entry.strip() for entry in re.split(r"[,|();=\n]", literals) if entry.strip()]
 
 
@@ -50,6 +50,7 @@ class TextGenerator:
             "kind": read_vocabulary("*food-kinds.ts"),
             "brand": read_vocabulary("brands.ts"),
             "descriptor": read_vocabulary("descriptors.ts"),
+            "abbreviation": re.findall(r"(\w+)=", (VOCABULARY_DIRECTORY / "abbreviations.ts").read_text()),
             "word": [word for word in words if len(word) < 10],
             "proper": [word for word in words if word[0].isupper()],
         }
@@ -79,7 +80,7 @@ class TextGenerator:
     def generate_description(self, random: Random) -> str:
         """Abbreviates and truncates a product's name as points of sale do."""
         name = self.expand_symbol(random, "<product>")
-        if random.random() < 0.3:
+        if random.random() < 0.15:
             name = re.sub(r"\d", lambda _: random.choice(string.digits), name)
         abbreviation_rate = random.choice([0, 0.3, 0.6])
         separator = random.choice([" "] * 8 + [".", ". "])

@@ -2,12 +2,14 @@
 
 import argparse
 import copy
+import tempfile
 import time
 from pathlib import Path
 
 import cv2
 import torch
-from torch.utils.data import DataLoader, Dataset
+from torch import distributed
+from torch.utils.data import Dataset
 
 from detector import Detector, PageBatches
 from fonts import load_font_library
@@ -23,6 +25,8 @@ WARMUP_STEP_COUNT = 60
 DECAY_SHARE = 0.7
 AVERAGING_RATE = 0.005
 CHECKPOINT_INTERVAL = 250
+# Each takes one batch a step. Threads scale worse on operations this small.
+PROCESS_COUNT = 2
 
 
 def parse_arguments() -> argparse.Namespace:
@@ -61,13 +65,14 @@ def train_model(
         average.load_state_dict(average_state)
         adam.load_state_dict(adam_state)
 
-    steps = range(first_step, step_count)
-    loader = DataLoader(batches, batch_size=None, sampler=steps, num_workers=1, prefetch_factor=8)
+    rank = distributed.get_rank()
     losses: list[float] = []
-    for step, batch in zip(steps, loader, strict=True):
-        loss = model.compute_loss(batch)
+    for step in range(first_step, step_count):
+        loss = model.compute_loss(batches[step * PROCESS_COUNT + rank])
         model.zero_grad()
-        loss.backward()
+        (loss / PROCESS_COUNT).backward()
+        for weight in model.parameters():
+            distributed.all_reduce(weight.grad)
         torch.nn.utils.clip_grad_norm_(model.parameters(), 1)
         learning_rate = compute_learning_rate(step, step_count)
         adam.param_groups[0]["lr"] = learning_rate
@@ -75,7 +80,7 @@ def train_model(
         muon.update_weights(learning_rate)
         update_average(average, model)
         losses.append(loss.item())
-        if (step + 1) % CHECKPOINT_INTERVAL == 0 or step + 1 == step_count:
+        if rank == 0 and ((step + 1) % CHECKPOINT_INTERVAL == 0 or step + 1 == step_count):
             print(f"{time.strftime('%X')} step {step + 1} loss {sum(losses) / len(losses):.4f}", flush=True)
             losses.clear()
             states = (step + 1, model.state_dict(), average.state_dict(), adam.state_dict(), muon.velocities)
@@ -83,9 +88,8 @@ def train_model(
             average.export_onnx(onnx_path)
 
 
-def main() -> None:
-    arguments = parse_arguments()
-    arguments.checkpoint_directory.mkdir(exist_ok=True)
+def run_process(rank: int, arguments: argparse.Namespace, rendezvous_path: Path) -> None:
+    distributed.init_process_group("gloo", rendezvous_path.as_uri(), rank=rank, world_size=PROCESS_COUNT)
     torch.manual_seed(arguments.seed)
     torch.set_num_threads(1)
     torch.set_flush_denormal(True)
@@ -99,6 +103,13 @@ def main() -> None:
         arguments.checkpoint_directory / f"{arguments.model}.pt",
         arguments.output_directory / f"{arguments.model}.onnx",
     )
+
+
+def main() -> None:
+    arguments = parse_arguments()
+    arguments.checkpoint_directory.mkdir(exist_ok=True)
+    with tempfile.TemporaryDirectory() as directory:
+        torch.multiprocessing.spawn(run_process, (arguments, Path(directory) / "rendezvous"), PROCESS_COUNT)
 
 
 if __name__ == "__main__":
