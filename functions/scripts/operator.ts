@@ -10,6 +10,7 @@ import {
   formatImportReport,
   type ImportReport,
 } from "../src/imports/import-report";
+import { mergeLooseGoods } from "../src/moderation/merge-loose-goods";
 import { setModeratorRole } from "../src/moderation/role";
 import { rebuildPriceIndex } from "../src/prices/rebuild-index";
 import { importCatalog } from "../src/products/catalog-entries";
@@ -30,7 +31,7 @@ const USAGE = `Usage: npm run operator -- --project PROJECT_ID COMMAND
   import-cep-prefixes FILE    Imports CEP prefix centres from a CSV or TSV file
   import-stores FILE          Imports supermarkets from OpenStreetMap GeoJSON
   rebuild-price-index         Derives the price index again from the observations
-  rebuild-search-index        Reads the products again with the present vocabulary, and writes their snapshot
+  rebuild-search-index        Reads the products again with the present vocabulary, and merges equal loose goods
   rebuild-store-cells         Writes the map's cells again from the stores`;
 
 function parseEmail(text: string | undefined): string {
@@ -52,6 +53,8 @@ async function runImport(
 
 /** Runs the command against the default Firebase app, and returns its report. */
 async function runCommand([name, argument]: string[]): Promise<string> {
+  const firestore = getFirestore();
+  const services = { firestore, clock: { getTime: Date.now } };
   switch (name) {
     case "grant-moderator":
       await setModeratorRole(getAuth(), parseEmail(argument), true);
@@ -60,34 +63,27 @@ async function runCommand([name, argument]: string[]): Promise<string> {
       await setModeratorRole(getAuth(), parseEmail(argument), false);
       return "Revoked, with immediate effect.";
     case "import-catalog":
-      return runImport(argument, (bytes) =>
-        importCatalog(getFirestore(), bytes),
-      );
+      return runImport(argument, (bytes) => importCatalog(firestore, bytes));
     case "import-neighborhoods":
       return runImport(argument, (bytes) =>
-        importNeighborhoods(getFirestore(), bytes),
+        importNeighborhoods(firestore, bytes),
       );
     case "import-cep-prefixes":
       return runImport(argument, (bytes) =>
-        importCepPrefixes(getFirestore(), bytes),
+        importCepPrefixes(firestore, bytes),
       );
     case "import-stores":
-      return runImport(argument, (bytes) =>
-        importStores(
-          { firestore: getFirestore(), clock: { getTime: Date.now } },
-          bytes,
-        ),
-      );
+      return runImport(argument, (bytes) => importStores(services, bytes));
     case "rebuild-price-index":
-      await rebuildPriceIndex({
-        firestore: getFirestore(),
-        clock: { getTime: Date.now },
-      });
+      await rebuildPriceIndex(services);
       return "Rebuilt the price index.";
-    case "rebuild-search-index":
-      return `Indexed ${await rebuildSearchIndex({ firestore: getFirestore() })} products.`;
+    case "rebuild-search-index": {
+      const productCount = await rebuildSearchIndex(services);
+      const duplicateCount = await mergeLooseGoods(services);
+      return `Indexed ${productCount} products, and merged ${duplicateCount} duplicates of loose goods.`;
+    }
     case "rebuild-store-cells":
-      return `Listed ${await rebuildStoreCells(getFirestore())} stores.`;
+      return `Listed ${await rebuildStoreCells(firestore)} stores.`;
     default:
       throw new Error(USAGE);
   }

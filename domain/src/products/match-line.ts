@@ -1,9 +1,8 @@
-import { minBy } from "es-toolkit";
-
 import type { CatalogIndex, CatalogProduct } from "./catalog-index";
 import { guessCategory } from "./describe-product";
 import { type NamedLine, proposeLineName } from "./line-name";
 import { findLooseGoods } from "./loose-goods";
+import { listLooseProducts } from "./loose-products";
 import { matchText, type TextMatch } from "./match-text";
 import { MIN_MATCH_CONFIDENCE, type ProductMatch } from "./product";
 
@@ -50,16 +49,7 @@ export function matchLooseGoods(
 ): ProductMatch | null {
   const goods = findLooseGoods(line);
   if (!goods) return null;
-  const products = index
-    .listProductsOfKind(goods.kind)
-    .filter(
-      ({ canonicalName, barcode, unit }) =>
-        unit === line.unit &&
-        findLooseGoods({ rawText: canonicalName, barcode, unit }) !== null,
-    )
-    .sort((first, second) => first.id.localeCompare(second.id));
-  // Earlier releases made one product of each spelling. All new prices go to the one with the plainest name.
-  const product = minBy(products, ({ canonicalName }) => canonicalName.length);
+  const [product] = listLooseProducts(index, goods.kind, line.unit);
   return product
     ? createProductMatch(product)
     : createNewProductMatch(line, []);

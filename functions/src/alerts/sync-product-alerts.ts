@@ -50,7 +50,7 @@ function updateAlert(
 
 /** Updates the alerts of a product that was renamed or merged into another. */
 export async function syncProductAlerts(
-  services: FunctionServices,
+  services: Pick<FunctionServices, "firestore">,
   productId: string,
 ): Promise<void> {
   const product = (await getProducts(services, [productId])).get(productId);

@@ -17,7 +17,7 @@ export function writeIndexingJob(
 
 /** `previousObservations` are the versions from before a correction, a merge or a deletion. `receiptId` names a receipt whose owner awaits the job. */
 export function writeObservationJob(
-  services: FunctionServices,
+  services: Pick<FunctionServices, "firestore" | "clock">,
   transaction: Transaction,
   observations: Observation[],
   previousObservations: Observation[] = [],

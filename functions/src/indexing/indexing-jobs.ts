@@ -1,4 +1,3 @@
-import { listData, updateDocument } from "../core/collection";
 import { runJob } from "../core/jobs";
 import type { FunctionServices } from "../core/services";
 import {
@@ -6,37 +5,17 @@ import {
   type IndexingTask,
   type IndexingTaskOf,
 } from "../index-queue/collections";
-import { getObservationCollection } from "../prices/collections";
 import { indexMovedStore, indexObservations } from "./indexing-tasks";
-import { writeObservationJob } from "../index-queue/job-writers";
+import { reassignObservationPage } from "./reassign-observations";
 import { markReceiptIndexed } from "../receipts/mark-receipt-indexed";
 
-const MERGE_PAGE_SIZE = 200;
-
-/** Reassigns one page at a time, each with a job of its own, so that an interrupted merge resumes where it stopped. */
+/** Each page has a job of its own, so that an interrupted merge resumes where it stopped. */
 async function mergeProduct(
   services: FunctionServices,
-  { sourceProductId, targetProductId }: IndexingTaskOf<"productMerge">,
+  task: IndexingTaskOf<"productMerge">,
 ): Promise<void> {
-  const pageQuery = getObservationCollection(services.firestore)
-    .where("productId", "==", sourceProductId)
-    .limit(MERGE_PAGE_SIZE);
   while (true) {
-    const jobId = await services.firestore.runTransaction(
-      async (transaction) => {
-        const { docs } = await transaction.get(pageQuery);
-        if (docs.length === 0) return null;
-        for (const snapshot of docs)
-          updateDocument(transaction, snapshot, { productId: targetProductId });
-        const observations = listData(docs);
-        return writeObservationJob(
-          services,
-          transaction,
-          observations,
-          observations,
-        );
-      },
-    );
+    const jobId = await reassignObservationPage(services, task);
     if (!jobId) return;
     await processIndexingJob(services, jobId);
   }

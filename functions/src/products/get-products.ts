@@ -52,7 +52,7 @@ export async function resolveProducts(
 
 /** Reads one document for each id, and does not load the index. */
 export async function getProducts(
-  { firestore }: FunctionServices,
+  { firestore }: Pick<FunctionServices, "firestore">,
   ids: string[],
 ): Promise<Map<string, ProductSummary>> {
   const products = await resolveProducts(firestore, ids);

@@ -54,7 +54,7 @@ export async function renameProduct(
 
 /** From now on the source's id, barcode and learned matches lead to the target. Repeating a merge changes nothing. */
 export function markProductMerged(
-  { firestore }: FunctionServices,
+  { firestore }: Pick<FunctionServices, "firestore">,
   sourceId: string,
   targetId: string,
 ): Promise<void> {

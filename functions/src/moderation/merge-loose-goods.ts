@@ -1,0 +1,54 @@
+import {
+  listSplitLooseGoods,
+  type SplitLooseGoods,
+} from "@notinha/domain/products/loose-products";
+import { deriveProduct } from "@notinha/domain/products/stored-product";
+import { sumBy } from "es-toolkit";
+
+import { syncProductAlerts } from "../alerts/sync-product-alerts";
+import type { FunctionServices } from "../core/services";
+import { reassignObservationPage } from "../indexing/reassign-observations";
+import { loadCatalogIndex } from "../products/load-catalog";
+import { changeProduct, markProductMerged } from "../products/update-product";
+
+type OperatorServices = Pick<FunctionServices, "firestore" | "clock">;
+
+/** The target takes the plain name, because "Cebola Nac" would misname the other stores' onions. */
+async function markDuplicates(
+  services: OperatorServices,
+  { name, targetId, duplicateIds }: SplitLooseGoods,
+): Promise<void> {
+  await changeProduct(services.firestore, targetId, (product) =>
+    product.isNameFinal
+      ? product
+      : deriveProduct({ ...product, canonicalName: name, readings: [] }),
+  );
+  await syncProductAlerts(services, targetId);
+  for (const duplicateId of duplicateIds)
+    await markProductMerged(services, duplicateId, targetId);
+}
+
+/** Visits every merged product, so that a second run completes an interrupted one. */
+async function completeMerges(services: OperatorServices): Promise<void> {
+  const index = await loadCatalogIndex(services);
+  for (const { id, mergedIntoId } of index.listProducts()) {
+    const target = mergedIntoId && index.getProduct(mergedIntoId);
+    if (!target) continue;
+    const merge = { sourceProductId: id, targetProductId: target.id };
+    while (await reassignObservationPage(services, merge));
+    await syncProductAlerts(services, id);
+  }
+}
+
+/**
+ * Merges the products that are the same loose goods, and returns the number of duplicates. The observations have moved
+ * when it returns, so a rebuild of the price index may follow at once; the deployed functions index them meanwhile.
+ */
+export async function mergeLooseGoods(
+  services: OperatorServices,
+): Promise<number> {
+  const splitGoods = listSplitLooseGoods(await loadCatalogIndex(services));
+  for (const goods of splitGoods) await markDuplicates(services, goods);
+  await completeMerges(services);
+  return sumBy(splitGoods, ({ duplicateIds }) => duplicateIds.length);
+}
