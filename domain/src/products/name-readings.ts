@@ -1,9 +1,10 @@
-import { maxBy, sortBy } from "es-toolkit";
+import { sortBy } from "es-toolkit";
 import { z } from "zod";
 
 import { normalizeText } from "../text";
 import { countLettersByLegibility } from "./legibility";
 import { type Description, parseDescription } from "./parse-description";
+import { formatPrintedSize } from "./printed-size";
 import { formatProductName } from "./product-name";
 import { respellProductName } from "./respell-name";
 
@@ -92,10 +93,32 @@ function scoreReading(reading: NameReading): number {
   );
 }
 
-/** Returns the name of the best reading, and of the earliest among equals. */
+/** Returns the best reading first, and the earliest first among equals. */
+function rankReadings(readings: NameReading[]): NameReading[] {
+  const scores = new Map(readings.map((each) => [each, scoreReading(each)]));
+  return sortBy(readings, [(each) => -(scores.get(each) ?? 0)]);
+}
+
+/** The price per kilogram needs a weight or volume, which a catalogue often lacks and a long print cuts off. */
+function completeSize(
+  reading: NameReading,
+  others: NameReading[],
+): NameReading {
+  const isCompletable =
+    reading.source === "print" || reading.source === "import";
+  if (!isCompletable || parseDescription(reading.text).size) return reading;
+  const size = others
+    .map(({ text }) => parseDescription(text).size)
+    .find((otherSize) => otherSize && otherSize.item.unit !== "un");
+  return size
+    ? { ...reading, text: `${reading.text} ${formatPrintedSize(size)}` }
+    : reading;
+}
+
+/** Returns the name of the best reading, with another's size if it has none. */
 export function chooseName(readings: NameReading[]): string | null {
-  const best = maxBy(readings, scoreReading);
-  return best ? formatReading(best) : null;
+  const [best, ...others] = rankReadings(readings);
+  return best ? formatReading(completeSize(best, others)) : null;
 }
 
 /** A product has one entry in the operator's catalogue, and one name that users agreed on last. */
@@ -119,9 +142,5 @@ export function addNameReading(
   const allReadings = same
     ? readings.map((other) => (other === same ? updated : other))
     : [...readings, reading];
-  const scores = new Map(allReadings.map((each) => [each, scoreReading(each)]));
-  return sortBy(allReadings, [(each) => -(scores.get(each) ?? 0)]).slice(
-    0,
-    MAX_READING_COUNT,
-  );
+  return rankReadings(allReadings).slice(0, MAX_READING_COUNT);
 }

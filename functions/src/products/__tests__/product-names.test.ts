@@ -214,6 +214,14 @@ describe("an imported catalogue", () => {
     ]);
   });
 
+  test("takes the printed size when its row has none", async () => {
+    await importRows(`${barcode}\tgranola tradicional\tCampo Sereno\t`);
+
+    expect(await publish("GRANOLA CMP 800G", { barcode })).toMatchObject({
+      canonicalName: IMPORTED_NAME,
+    });
+  });
+
   test("adds nothing to Search", async () => {
     await importRows(ROW);
 
