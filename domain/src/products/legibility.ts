@@ -8,10 +8,16 @@ import { WORD_SPELLINGS } from "./vocabulary/lexicon";
 const MIN_WORD_LENGTH = 4;
 const MIN_LEGIBLE_LETTER_SHARE = 0.6;
 
+/** Beside a known kind, this many stray characters mean that other columns or noise ran into the description. */
+const MIN_NOISE_LENGTH = 12;
+
+/** An amount with a unit or a suffix. Any other word with a digit is a code or a misreading. */
+const AMOUNT_PATTERN = /^[1-9]\d{0,3}( \d{1,2})?[a-z]{0,5}$|^\d+x\d+[a-z]{0,2}$/;
+
 const ONSET =
-  "(?:[bcdfgptv][lr]|[clnstpw]h|[qg]u|s[cklmnpt]r?|[b-df-gj-np-tv-z])";
-const NUCLEUS = "(?:[aeiouy]|[aeiou]{2}|[aeo]i[ao]|uai|ao|oe)";
-const CODA = "(?:ns|[nrl][dkt]|ck|ff|ll|tt|ss|sh|[bcdfgklmnprstxz])";
+  "(?:[bcdfgptv][lr]|[clnstpw]h|[qg]u|s[cklmnptw]r?|[b-df-gj-np-tv-z])";
+const NUCLEUS = "(?:[aeiouy]|[aeiou]{2}|[aeo][wy]|[aeo]i[ao]|uai|ao|oe)";
+const CODA = "(?:n[gs]|[nrl][dkt]|[nr]?[cs]h|ck|ff|ll|tt|ss|[bcdfgklmnprstxz])";
 
 /** Syllables of Portuguese and of its usual loanwords. An h begins a word or follows a consonant. */
 const PRONOUNCEABLE_PATTERN = new RegExp(
@@ -26,8 +32,9 @@ export function isPronounceable({ text }: Word): boolean {
   return text.length >= MIN_WORD_LENGTH && PRONOUNCEABLE_PATTERN.test(text);
 }
 
+/** An abbreviation counts as the word that it stands for. */
 function countLetters(words: Word[]): number {
-  return sumBy(words, ({ text }) => text.replace(/[^a-z]/g, "").length);
+  return sumBy(words, ({ label }) => label.replace(/\P{L}/gu, "").length);
 }
 
 /** Splits the letters of a description by whether their word is in the vocabulary, could be a word, or is neither. */
@@ -45,14 +52,21 @@ export function countLettersByLegibility({ words }: Description): {
   };
 }
 
-/** True when a shopper could not tell from the description what was bought. */
+function countCodeCharacters({ words }: Description): number {
+  return sumBy(words, ({ role, text }) =>
+    role === "number" && !AMOUNT_PATTERN.test(text) ? text.length : 0,
+  );
+}
+
+/** True when a shopper could not tell from the description what was bought, or would take it for a fault. */
 export function isIllegible(description: Description): boolean {
-  if (description.isKindCertain) return false;
   const { knownCount, pronounceableCount, garbledCount } =
     countLettersByLegibility(description);
   const legibleCount = knownCount + pronounceableCount;
-  return (
-    legibleCount < MIN_WORD_LENGTH ||
-    legibleCount / (legibleCount + garbledCount) < MIN_LEGIBLE_LETTER_SHARE
-  );
+  const noiseCount = garbledCount + countCodeCharacters(description);
+  const isMostlyNoise =
+    legibleCount / (legibleCount + noiseCount) < MIN_LEGIBLE_LETTER_SHARE;
+  return description.isKindCertain
+    ? isMostlyNoise && noiseCount >= MIN_NOISE_LENGTH
+    : isMostlyNoise || legibleCount < MIN_WORD_LENGTH;
 }

@@ -21,6 +21,7 @@ export type PrivateReason = z.infer<typeof privateReasonSchema>;
 type AssessedLine = Pick<
   ReceiptLine,
   | "rawText"
+  | "barcode"
   | "productId"
   | "productName"
   | "category"
@@ -50,8 +51,12 @@ export function getPrivateReason(
   const named = classifyDescription(line.productName);
   if (printed.isFee || named.isFee) return "fee";
   if (hasTokenPrice(line)) return "tokenPrice";
-  if (printed.isIllegible && line.productId === null && !line.isRenamed)
-    return "illegible";
+  // The operator's catalogue gives a barcode a legible name, whatever the print.
+  const hasOtherName =
+    line.productId !== null ||
+    line.isRenamed ||
+    (line.barcode !== null && !named.isIllegible);
+  if (printed.isIllegible && !hasOtherName) return "illegible";
   if (
     printed.isHealthItem ||
     named.isHealthItem ||

@@ -50,3 +50,19 @@ test("an illegible line of a known product can be shared", () => {
 
   expect(getPrivateReason(line, "grocery")).toBeNull();
 });
+
+test.each([
+  ["Açúcar Refinado União 1 kg", null],
+  ["Acjchr Unifo Hefihaoo", "illegible"],
+])(
+  "an illegible line whose barcode is named %s has the reason %s",
+  (productName, expected) => {
+    const line = {
+      ...buildUnmatchedLine("ACJCHR UNIFO HEFIHAOO"),
+      barcode: "7891910000197",
+      productName,
+    };
+
+    expect(getPrivateReason(line, "grocery")).toBe(expected);
+  },
+);
