@@ -6,8 +6,8 @@ import { listLooseProducts } from "./loose-products";
 import { matchText, type TextMatch } from "./match-text";
 import { MIN_MATCH_CONFIDENCE, type ProductMatch } from "./product";
 
-/** Below this confidence a candidate is not worth a question. */
-const MIN_CANDIDATE_CONFIDENCE = 0.05;
+/** Below this confidence a candidate is not worth a question: between 0.05 and this, a third were right. */
+const MIN_CANDIDATE_CONFIDENCE = 0.08;
 
 export function createProductMatch({
   id,
@@ -55,6 +55,20 @@ export function matchLooseGoods(
     : createNewProductMatch(line, []);
 }
 
+/** A product without a barcode is known only by its description, so the same one is that product, however short. */
+function findSameProduct(
+  line: NamedLine,
+  textMatches: TextMatch[],
+): CatalogProduct | undefined {
+  const products = textMatches
+    .filter(({ product, isSame }) => isSame && product.barcode === null)
+    .map(({ product }) => product);
+  const name = proposeLineName(line);
+  return products.length === 1
+    ? products[0]
+    : products.find(({ canonicalName }) => canonicalName === name);
+}
+
 /** Matches a line by its text alone, or else proposes a new product with the candidates that the line does not contradict. */
 export function matchLineText(
   index: CatalogIndex,
@@ -71,9 +85,11 @@ export function matchLineText(
     !hasOtherBarcode(best.product)
   )
     return createProductMatch(best.product);
+  const sameProduct = findSameProduct(line, textMatches);
+  if (sameProduct) return createProductMatch(sameProduct);
   const candidates = textMatches.filter(
-    ({ product, confidence, isPlausible }) =>
-      isPlausible &&
+    ({ product, confidence, isSame, isPlausible }) =>
+      (isSame || isPlausible) &&
       confidence >=
         (hasOtherBarcode(product)
           ? MIN_MATCH_CONFIDENCE

@@ -36,6 +36,8 @@ const UNRELATED_PRODUCT_FACTOR = 0.04;
 export type TextMatch = {
   product: CatalogProduct;
   confidence: number;
+  /** True when the two differ only in spelling, order and optional words. */
+  isSame: boolean;
   /** False when the line shows another brand, size, kind or variant, or too little to tell. */
   isPlausible: boolean;
   /** True when the line names the brand, and the product is likelier than all others and a new one together. */
@@ -69,8 +71,8 @@ export function rankCandidates(
     .map(({ product, comparison, odds }) => ({
       product,
       confidence: computeConfidence(comparison, odds / totalOdds),
-      isPlausible:
-        isSameDescription(comparison) || isPlausibleCandidate(comparison),
+      isSame: isSameDescription(comparison),
+      isPlausible: isPlausibleCandidate(comparison),
       isLikely: odds > totalOdds / 2 && !hasOtherBrand(comparison),
     }));
 }

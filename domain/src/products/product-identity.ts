@@ -32,6 +32,10 @@ function isVariantOrName(term: Term): boolean {
   return term.group !== null || isName(term);
 }
 
+function isSignificant(term: Term): boolean {
+  return isVariantOrName(term) || term.role === "kind";
+}
+
 function areKindsRelated(first: Kind, second: Kind): boolean {
   const isNarrower =
     first.label.startsWith(`${second.label} `) ||
@@ -121,13 +125,32 @@ function hasExtraPieces({ line, product }: Comparison): boolean {
   );
 }
 
+/** Goods with neither a barcode nor a size are mostly sold by the piece, so a line with a size is a pack of them. */
+function hasOmittedSize({ line, product, sizeRelation }: Comparison): boolean {
+  if (sizeRelation === "productOnly") return product.size?.item.unit !== "un";
+  return (
+    sizeRelation === "lineOnly" &&
+    product.barcode === null &&
+    line.size?.item.unit !== "un"
+  );
+}
+
+/** Without an amount, too little shows that "Refeição" is not "Talher de Refeição". */
+function hasOmittedNoun(comparison: Comparison): boolean {
+  return (
+    !hasPrintedAmount(comparison) &&
+    hasMissingTerm(comparison, ({ role }) => role === "kind")
+  );
+}
+
 /** True when a size, kind, variant or brand differs or is missing from the line, whatever the score. Only a user can then match the two. */
 export function hasIdentityConflict(comparison: Comparison): boolean {
-  const { product, sizeRelation } = comparison;
+  const { sizeRelation } = comparison;
   return (
     sizeRelation === "different" ||
     sizeRelation === "otherPack" ||
-    (sizeRelation === "productOnly" && product.size?.item.unit !== "un") ||
+    hasOmittedSize(comparison) ||
+    hasOmittedNoun(comparison) ||
     hasExtraPieces(comparison) ||
     hasOtherKind(comparison) ||
     hasOtherBrand(comparison) ||
@@ -141,15 +164,14 @@ export function hasIdentityConflict(comparison: Comparison): boolean {
 /** A line that names no brand may be of any, but only an equal size makes the question worth asking. */
 function mayHaveSameBrand(comparison: Comparison): boolean {
   const { line, sizeRelation } = comparison;
-  if (hasSharedName(comparison))
-    return !hasConflict(comparison, isName) && !line.missingTerms.some(isBrand);
+  if (hasSharedName(comparison)) return !line.missingTerms.some(isBrand);
   return (
     sizeRelation === "equal" &&
     !line.missingTerms.some((term) => isBrand(term) || term.role === "unknown")
   );
 }
 
-/** True when the two differ at most in what the line omits, so that a user may be asked whether they are one. */
+/** True when the two differ at most in what one of them omits, so that a user may be asked whether they are one. */
 export function isPlausibleCandidate(comparison: Comparison): boolean {
   const { line, sizeRelation } = comparison;
   return (
@@ -158,7 +180,7 @@ export function isPlausibleCandidate(comparison: Comparison): boolean {
     !hasOtherKind(comparison) &&
     mayHaveSameBrand(comparison) &&
     !line.missingTerms.some(({ group }) => group === "diet") &&
-    !hasConflict(comparison, ({ group }) => group !== null) &&
+    !hasConflict(comparison, isSignificant) &&
     !hasConflict(comparison, ({ role }) => role === "number")
   );
 }

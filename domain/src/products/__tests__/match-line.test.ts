@@ -2,10 +2,20 @@ import { findLooseGoods } from "../loose-goods";
 import { matchLineText } from "../match-line";
 import { createIndex } from "./create-index";
 
-function listCandidates(rawText: string, names: string[]) {
+function matchLine(rawText: string, names: string[]) {
   const line = { rawText, barcode: null, unit: "un", importedName: null };
-  return matchLineText(createIndex(names), line).candidates;
+  return matchLineText(createIndex(names), line);
 }
+
+function listCandidates(rawText: string, names: string[]) {
+  return matchLine(rawText, names).candidates;
+}
+
+test("a line is the product of its own name, beside others that are spelled alike", () => {
+  const names = ["Moedas de Chocolate", "Moeda Chocolate", "Moedas Chocolate"];
+
+  expect(matchLine("MOEDA CHOCOLATE", names).productId).toBe("Moeda Chocolate");
+});
 
 test.each([
   ["brand", "ARR CAHIL LF T1 5KG", "Arroz Branco Campo Sereno 5 kg"],
@@ -19,6 +29,8 @@ test.each([
     "Leite Condensado Italac 200 g",
   ],
   ["flavour", "IOG BATAVO COCO 170G", "Iogurte Batavo Morango 170 g"],
+  ["unknown flavour", "REFRIG KUAT GENGIBIRRA 2L", "Refrigerante Kuat Uva 2 L"],
+  ["unknown noun", "XILINDRO AMERICANO", "Café Americano"],
 ])("a product of another %s is no candidate", (_case, rawText, name) => {
   expect(listCandidates(rawText, [name])).toEqual([]);
 });

@@ -57,6 +57,8 @@ test.each([
   ["pack", "CERV SKOL 12X350ML", "Cerveja Skol 350 ml"],
   ["number of pieces", "SAB DOVE 90G C/6", "Sabonete Dove 90 g"],
   ["unprinted size", "REFRIG COCA COLA", "Refrigerante Coca-Cola 2 L"],
+  ["size than by the piece", "BUBBALOO MORANGO 300G", "Bubbaloo Morango"],
+  ["noun", "PROMOCIONAL", "Carne Moída Promocional"],
   ["flavour", "IOG BATAVO COCO 170G", "Iogurte Batavo Morango 170 g"],
   [
     "ingredient",
