@@ -139,7 +139,50 @@ test("review", async ({ app, page, capture }) => {
   );
   await waitForText(page, /Onde fica|Where is/);
   await capture("review-pin");
+
+  await pressButton(page, /Aproxime|Zoom in to/);
+  await expect(page.getByText(/Aproxime|Zoom in to/)).toBeHidden();
+  await capture("review-pin-zoomed");
 });
+
+for (const fontScale of [1, 2])
+  test(`review sheets at font scale ${fontScale}`, async ({
+    app,
+    page,
+    capture,
+  }) => {
+    const user = await createUser();
+    const { path } = await runScenario("readyReceipt", user);
+    const receiptId = path.split("/").at(-1);
+    await app.signIn(user, "/credits");
+    await app.setSwitches({ fontScale });
+    await app.open(path);
+    await waitForText(page, /Está certo|It's right/);
+    await page.getByText(/É um destes|one of these/).scrollIntoViewIfNeeded();
+    await capture(`review-question-${fontScale}x`);
+
+    await pressButton(page, /^(Outro|Another)$/);
+    await waitForText(page, /Na nota|On the receipt/);
+    await capture(`review-line-candidates-${fontScale}x`);
+    await pressButton(page, CLOSE);
+
+    await app.navigate(`/receipt-line?receiptId=${receiptId}&lineId=added`);
+    await pressButton(page, /^(Salvar|Save)$/);
+    await capture(`review-line-invalid-${fontScale}x`);
+
+    await app.open(`/receipt-store?receiptId=${receiptId}`);
+    await expect(page.getByRole("radio").first()).toBeVisible();
+    await capture(`review-store-current-${fontScale}x`);
+
+    await page.getByPlaceholder(/mercado ou rua|name or street/).fill("zzz");
+    await expect(page.getByRole("radio")).toHaveCount(0);
+    await capture(`review-store-empty-${fontScale}x`);
+
+    await app.setSwitches({ isOnline: false });
+    await page.getByPlaceholder(/mercado ou rua|name or street/).fill("feira");
+    await waitForText(page, /conexão|offline/i);
+    await capture(`review-store-offline-${fontScale}x`);
+  });
 
 test("incomplete review", async ({ app, page, capture }) => {
   const user = await createUser();

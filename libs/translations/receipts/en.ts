@@ -172,8 +172,7 @@ export const receiptsEn = {
     replacesPartTitle: "You already published part of this receipt",
     replacesPartMessage: "This one replaces it, so nothing counts twice.",
     missingSectionTitle: "Part of the receipt is missing",
-    missingSectionMessage:
-      "Photograph the missing items, or publish only these.",
+    missingSectionMessage: "Add it, or publish as it is.",
   },
   doubts: {
     reading: {
@@ -240,7 +239,7 @@ export const receiptsEn = {
     name: "Store name",
     nameInvalid: "Enter the store's name.",
     address: "Address",
-    addressPlaceholder: "Street, number and neighbourhood",
+    addressPlaceholder: "Street, number, district",
     addressInvalid: "Use at most 200 characters.",
     city: "City",
     cityInvalid: "Pick a city from the list.",

@@ -173,9 +173,8 @@ export const receiptsPt: typeof receiptsEn = {
     alreadyCountedMessage: "Ela já contou em um mês anterior.",
     replacesPartTitle: "Você já publicou uma parte desta nota",
     replacesPartMessage: "Esta entra no lugar dela, e nada conta duas vezes.",
-    missingSectionTitle: "Faltou um pedaço da nota",
-    missingSectionMessage:
-      "Fotografe os itens que faltam ou publique só estes.",
+    missingSectionTitle: "Faltou um pedaço",
+    missingSectionMessage: "Complete a nota ou publique assim.",
   },
   doubts: {
     reading: {
