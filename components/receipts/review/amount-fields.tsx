@@ -6,7 +6,7 @@ import { saleUnitSchema } from "@notinha/domain/products/product";
 import type { ReactNode } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { CURRENCY_SYMBOL } from "@/libs/format/numbers";
 import { SPACING } from "@/libs/theme/tokens";
@@ -17,6 +17,9 @@ import { FormField } from "../../ui/form-field";
 import { Price } from "../../ui/price";
 import { Row } from "../../ui/row";
 import { SegmentedControl } from "../../ui/segmented-control";
+
+/** The width of the longest label at the default text size. With larger text the fields wrap. */
+const MIN_FIELD_WIDTH = 110;
 
 /** A line's unit, quantity and unit price, with the total that they give. */
 export function AmountFields({
@@ -33,6 +36,8 @@ export function AmountFields({
     control,
     name: ["qty", "unitPriceCents"],
   });
+  const { fontScale } = useWindowDimensions();
+  const fieldStyle = { flexGrow: 1, flexBasis: MIN_FIELD_WIDTH * fontScale };
   const totalCents = Math.round(
     (parseQuantityInput(qtyText) ?? 0) * (parsePriceInput(priceText) ?? 0),
   );
@@ -48,7 +53,7 @@ export function AmountFields({
         onValueChange={setUnit}
       />
       <View style={styles.pair}>
-        <View style={styles.field}>
+        <View style={fieldStyle}>
           <FormField
             control={control}
             name="qty"
@@ -58,7 +63,7 @@ export function AmountFields({
             selectTextOnFocus
           />
         </View>
-        <View style={styles.field}>
+        <View style={fieldStyle}>
           <FormField
             control={control}
             name="unitPriceCents"
@@ -82,6 +87,5 @@ export function AmountFields({
 }
 
 const styles = StyleSheet.create({
-  pair: { flexDirection: "row", gap: SPACING.md },
-  field: { flex: 1 },
+  pair: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.md },
 });

@@ -12,7 +12,8 @@ const MIN_LEGIBLE_LETTER_SHARE = 0.6;
 const MIN_NOISE_LENGTH = 12;
 
 /** An amount with a unit or a suffix. Any other word with a digit is a code or a misreading. */
-const AMOUNT_PATTERN = /^[1-9]\d{0,3}( \d{1,2})?[a-z]{0,5}$|^\d+x\d+[a-z]{0,2}$/;
+const AMOUNT_PATTERN =
+  /^[1-9]\d{0,3}( \d{1,2})?[a-z]{0,5}$|^\d+x\d+[a-z]{0,2}$/;
 
 const ONSET =
   "(?:[bcdfgptv][lr]|[clnstpw]h|[qg]u|s[cklmnptw]r?|[b-df-gj-np-tv-z])";
