@@ -180,7 +180,7 @@ for (const fontScale of [1, 2])
 
     await app.setSwitches({ isOnline: false });
     await page.getByPlaceholder(/mercado ou rua|name or street/).fill("feira");
-    await waitForText(page, /Sem internet|offline/);
+    await waitForText(page, /sem internet|offline/);
     await capture(`review-store-offline-${fontScale}x`);
   });
 
