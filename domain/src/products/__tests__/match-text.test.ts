@@ -58,7 +58,7 @@ test.each([
   ["number of pieces", "SAB DOVE 90G C/6", "Sabonete Dove 90 g"],
   ["unprinted size", "REFRIG COCA COLA", "Refrigerante Coca-Cola 2 L"],
   ["size than by the piece", "BUBBALOO MORANGO 300G", "Bubbaloo Morango"],
-  ["noun", "PROMOCIONAL", "Carne Moída Promocional"],
+  ["noun", "FESTANCA", "Paçoca Festanca"],
   ["flavour", "IOG BATAVO COCO 170G", "Iogurte Batavo Morango 170 g"],
   [
     "ingredient",
