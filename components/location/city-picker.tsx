@@ -1,4 +1,7 @@
-import { searchCities } from "@notinha/domain/cities/cities";
+import {
+  MAX_CITY_QUERY_LENGTH,
+  searchCities,
+} from "@notinha/domain/cities/cities";
 import type { City } from "@notinha/domain/geography/area";
 import { type ReactNode, useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -19,8 +22,6 @@ import { ListScreen } from "../ui/list-screen";
 import { Row } from "../ui/row";
 import { SearchField } from "../ui/search-field";
 import { Text } from "../ui/text";
-
-const MAX_QUERY_LENGTH = 100;
 
 type CityPickerProps = {
   variant: "tab" | "sheet";
@@ -66,7 +67,7 @@ function CityPicker({
           onChangeText={setText}
           placeholder={t("city.search")}
           autoCapitalize="words"
-          maxLength={MAX_QUERY_LENGTH}
+          maxLength={MAX_CITY_QUERY_LENGTH}
         />
       }
       listHeader={

@@ -1,4 +1,8 @@
-import { listStateCities, searchCities } from "@notinha/domain/cities/cities";
+import {
+  listStateCities,
+  MAX_CITY_QUERY_LENGTH,
+  searchCities,
+} from "@notinha/domain/cities/cities";
 import type { City } from "@notinha/domain/geography/area";
 import type { State } from "@notinha/domain/geography/states";
 import type { PrintedStore } from "@notinha/domain/stores/store";
@@ -68,6 +72,7 @@ export function StoreCityPicker({
           onChangeText={setText}
           placeholder={t("accounts:city.search")}
           autoCapitalize="words"
+          maxLength={MAX_CITY_QUERY_LENGTH}
         />
       }
       sections={[
