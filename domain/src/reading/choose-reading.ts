@@ -16,7 +16,7 @@ const RECONCILED_SCORE = 1000;
 const MAX_DOUBTFUL_SHARE = 0.025;
 
 /** Clear print scores about 0.99. */
-const MIN_STORE_SCORE = 0.95;
+const MIN_STORE_SCORE = 0.9;
 
 /** Scores from 0 to 1 how well the store's name and address were read. An address without a city halves the score. */
 function scoreStore({ result, storeConfidence }: Interpretation): number {

@@ -2,40 +2,55 @@ import { once } from "es-toolkit";
 
 import { listIndexedCities } from "../cities/cities";
 import { restoreLetters } from "./confusions";
+import { COMMON_HEADER_WORDS, HEADER_WORDS } from "./header-vocabulary";
 import { foldText } from "./keywords";
+import { respellWords } from "./respell-words";
+import { createSpellingModel } from "./spelling-model";
+import type { RecognizedText } from "./text-row";
 
-/** Words of store names and addresses that have letters which the recogniser confuses. */
-const COMMON_WORDS = `
-  SUPERMERCADO SUPERMERCADOS HIPERMERCADO MINIMERCADO MERCADO MERCADINHO MERCEARIA ATACADISTA ATACADO
-  ALIMENTOS ALIMENTICIOS COMESTIVEIS COMERCIO COMERCIAL COMPANHIA COM DISTRIBUIDORA DISTRIBUICAO
-  DEPARTAMENTOS HORTIFRUTI IRMAOS VAREJO LTDA AV AVENIDA RODOVIA TRAVESSA ALAMEDA VILA JARDIM CENTRO
-  NOVA NOVO BOM BOA VISTA CAMPO SANTA SANTO SAO RUA BAIRRO LOJA LOJAS CENTER DOUTOR PRESIDENTE
-  GOVERNADOR NOVEMBRO SETEMBRO ANTONIO MIGUEL MANOEL PAULO ALVES OLIVEIRA SILVA MARTINS GOMES
-`;
 const WORDS_BY_FOLDED_TEXT = new Map(
-  COMMON_WORDS.trim()
+  COMMON_HEADER_WORDS.trim()
     .split(/\s+/)
     .map((word) => [foldText(word), word]),
 );
 const MISREAD_LIMITED_COMPANY = /[ .]+(?:L[TI][DOU][AR]?|[|1IE]TDA|LTD[I4])\b/;
 const MISREAD_CORPORATION = / [S58$][.,] ?[ANM41]\b\W*$/;
 
-const getPlaceWords = once(
+/** A word with fewer letters may be a number, a state or an initial, of which the spelling model knows nothing. */
+const LONG_WORD = /\b(?=(?:\d*[A-Z]){3})[A-Z\d]{4,}\b/g;
+
+const LISTED_WORDS = COMMON_HEADER_WORDS + HEADER_WORDS;
+/** Headers have these words more often than any city's. */
+const LISTED_WORD_WEIGHT = 2;
+
+const getKnownWords = once(
   () =>
     new Set([
-      ...WORDS_BY_FOLDED_TEXT.values(),
+      ...LISTED_WORDS.trim().split(/\s+/),
       ...listIndexedCities().flatMap(({ normalizedName }) =>
         normalizedName.toUpperCase().split(" "),
       ),
     ]),
 );
+const SPELLING_MODEL = createSpellingModel(() => [
+  ...getKnownWords(),
+  LISTED_WORDS.repeat(LISTED_WORD_WEIGHT),
+]);
+
+/** Chooses among the recogniser's alternatives for the letters of a header row. */
+export function respellDoubtfulWords(row: RecognizedText): string {
+  const { text } = respellWords(row, SPELLING_MODEL);
+  return row.text.replace(LONG_WORD, ({ length }, index: number) =>
+    text.slice(index, index + length),
+  );
+}
 
 /** True when a printer broke the row inside a word: `PORTO ALEG` and `RE - RS`. */
 export function isSplitWord(upperText: string, lowerText: string): boolean {
   const [start] = /[A-Z]+$/.exec(upperText) ?? [];
   const [end] = /^[A-Z]+/.exec(lowerText) ?? [];
   if (!start || !end) return false;
-  const words = getPlaceWords();
+  const words = getKnownWords();
   return words.has(start + end) && !(words.has(start) && words.has(end));
 }
 

@@ -3,7 +3,7 @@ import { takeWhile } from "es-toolkit";
 import type { ClassifiedRow } from "./classify-row";
 import { countDigits } from "./confusions";
 import { hasCnpj } from "./fiscal-fields";
-import { respellHeaderWords } from "./header-words";
+import { respellDoubtfulWords, respellHeaderWords } from "./header-words";
 import { getMeanConfidence } from "./text-row";
 
 /** A header row without its registration numbers and labels. `text` is empty when it cannot be a name or an address. */
@@ -55,7 +55,7 @@ export function selectIssuerRows(headerRows: ClassifiedRow[]): ClassifiedRow[] {
 function removeOtherFields(row: ClassifiedRow): string {
   const text = OTHER_FIELDS.reduce(
     (result, pattern) => result.replace(pattern, " "),
-    row.text,
+    respellDoubtfulWords(row),
   );
   return TRANSACTION_FIELD.test(text)
     ? ""

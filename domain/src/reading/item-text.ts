@@ -32,7 +32,7 @@ const CODE_PATTERNS = [
   // A shorter code after such an item number.
   /^\W*(?=\S*\d)\S{1,3} (\d{5,12})(?= [A-Z])/d,
   // A code with a suffix: `1234567.0`.
-  /^\W*(\d{5,})[. ]0 /d,
+  /^\W*(\d{5,})[. ][0O] /d,
   // A long code with misread digits, in two parts or in one.
   /^\W*(?=(?:\S*?\d){6})(\S{4,9} \d{5,9}|\S+)(?: |$)/d,
   // A short code: `421`, `AB-12-3`, `7`, or `3O` for 30.

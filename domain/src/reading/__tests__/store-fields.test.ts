@@ -188,3 +188,18 @@ test.each([
 ])("reads an address with %s", (_case, rows, expected) => {
   expect(readWithRows(["MERCADO SOL", ...rows]).address).toBe(expected);
 });
+
+test("a doubtful letter takes the alternative that spells a likely word", () => {
+  expect(
+    readWithRows(["MERCADO RIBE[LI]RO", "RUA MIGUE[IL] TEIXEIRA, 9"]),
+  ).toMatchObject({
+    storeName: "MERCADO RIBEIRO",
+    address: "RUA MIGUEL TEIXEIRA, 9",
+  });
+});
+
+test("a doubtful digit of a house number is not respelled", () => {
+  expect(readWithRows(["MERCADO SOL", "RUA UM, [8B][0O]"]).address).toBe(
+    "RUA UM, 80",
+  );
+});
