@@ -48,7 +48,7 @@ class TextGenerator:
         word_lists = {
             "corpus": [line.split("\t")[0] for line in corpus_path.read_text().splitlines()[1:]],
             "kind": read_vocabulary("*food-kinds.ts"),
-            "brand": read_vocabulary("brands.ts"),
+            "brand": read_vocabulary("*brands.ts"),
             "descriptor": read_vocabulary("descriptors.ts"),
             "abbreviation": re.findall(r"(\w+)=", (VOCABULARY_DIRECTORY / "abbreviations.ts").read_text()),
             "word": [word for word in words if len(word) < 10],

@@ -19,7 +19,7 @@ from recognizer import Recognizer, RowBatches
 from row_text import TextGenerator
 
 REPOSITORY_DIRECTORY = Path(__file__).parent.parent
-STEP_COUNTS = {"recognizer": 15_000, "detector": 9_000}
+STEP_COUNTS = {"recognizer": 23_000, "detector": 4_500}
 PEAK_LEARNING_RATE = 0.004
 WARMUP_STEP_COUNT = 60
 DECAY_SHARE = 0.7
