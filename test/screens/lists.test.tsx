@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import type { ItemContent } from "@notinha/domain/lists/list-item";
 import { MAX_LIST_ITEM_COUNT } from "@notinha/domain/lists/shopping-list";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
@@ -5,8 +7,18 @@ import { range } from "es-toolkit";
 
 import { Touchable } from "@/components/ui/touchable";
 
-import { callOperation, createUser, runScenario } from "../support/control";
-import { buildEdit, buildFreeTextItem } from "../support/list-factories";
+import {
+  callOperation,
+  createIsolatedUser,
+  createUser,
+  runScenario,
+} from "../support/control";
+import {
+  buildEdit,
+  buildFreeTextItem,
+  buildItem,
+  buildProductSubject,
+} from "../support/list-factories";
 import { renderApp } from "../support/render-app";
 import { renderList, submitText } from "../support/render-list";
 
@@ -126,4 +138,27 @@ test("a double tap checks one item", async () => {
   await screen.findByText("In the cart");
   expect(screen.getByRole("checkbox", { name: "first" })).toBeChecked();
   expect(screen.getByRole("checkbox", { name: "second" })).not.toBeChecked();
+});
+
+test("the owner revokes an open invite", async () => {
+  const { user, listId } = await renderList([]);
+  const invite = { listId, code: randomUUID(), email: null };
+  await callOperation(user, "createInvite", invite);
+  fireEvent.press(screen.getByRole("button", { name: "Invite" }));
+
+  fireEvent.press(await screen.findByLabelText("Revoke: Invite link"));
+
+  await waitFor(() => expect(screen.queryByText("Open invites")).toBeNull());
+});
+
+test("an opened list takes its products' current names", async () => {
+  const user = await createIsolatedUser();
+  const { productId } = await runScenario("everyPriceLevel", user);
+  const subject = { ...buildProductSubject(productId), name: "Old name" };
+
+  await renderList([buildItem(productId, { subject })]);
+
+  expect(
+    await screen.findByRole("checkbox", { name: /^(?!Old name)./ }),
+  ).toBeOnTheScreen();
 });
