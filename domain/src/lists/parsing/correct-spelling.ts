@@ -2,6 +2,7 @@ import { groupBy, uniq } from "es-toolkit";
 import { distance } from "fastest-levenshtein";
 
 import {
+  getPhraseKey,
   KIND_NAMES,
   KIND_WORD_READINGS,
   PHRASES_BY_ABBREVIATION,
@@ -41,11 +42,19 @@ function getPhoneticKey(word: string): string {
 const NAME_WORDS = uniq(
   [...KIND_NAMES, ...COLLOQUIAL_NAMES].flatMap(({ terms }) => terms),
 );
-const WORDS = uniq([
+const PHRASES = [...PHRASES_BY_SPELLING];
+/** Brands are left out, because many are one letter from a common word: "secador" is not the soap Senador. */
+const SLIP_WORDS = uniq([
   ...NAME_WORDS,
-  ...[...PHRASES_BY_SPELLING]
-    .filter(([, { role, impliedKind }]) => role === "variant" || impliedKind)
-    .map(([spelling]) => spelling),
+  ...PHRASES.filter(([, { role }]) => role === "variant").map(
+    ([spelling]) => spelling,
+  ),
+]);
+const WORDS = uniq([
+  ...SLIP_WORDS,
+  ...PHRASES.filter(([, { impliedKind }]) => impliedKind).map(
+    ([spelling]) => spelling,
+  ),
 ]);
 /** Other things that people buy, which would pass for a misspelled grocery. */
 const LOOKALIKE_WORDS = ["carrinho", "linha", "mouse", "tablet"];
@@ -103,7 +112,7 @@ function isSlip(word: string, candidate: string): boolean {
 
 function findSlip(word: string): string | undefined {
   if (word.length < MIN_TYPO_LENGTH) return undefined;
-  const candidates = WORDS.filter((candidate) => isSlip(word, candidate));
+  const candidates = SLIP_WORDS.filter((candidate) => isSlip(word, candidate));
   return uniq(candidates.map(getPhoneticKey)).length === 1
     ? candidates[0]
     : undefined;
@@ -133,4 +142,13 @@ export function isNameWord(word: string): boolean {
   const isAbbreviation =
     KIND_WORD_READINGS.has(word) || PHRASES_BY_ABBREVIATION.has(word);
   return isAbbreviation || NAME_WORDS.includes(singularizeWord(word));
+}
+
+/** False for a word that only the receipts' reader takes for a brand, as it takes "secador" for a misread "Senador". */
+export function isBrandText(text: string): boolean {
+  return [text, singularizeWord(text)].some(
+    (spelling) =>
+      PHRASES_BY_SPELLING.has(getPhraseKey(spelling)) ||
+      PHRASES_BY_ABBREVIATION.has(spelling),
+  );
 }

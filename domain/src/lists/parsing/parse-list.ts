@@ -113,7 +113,7 @@ function parseRow(rowText: string): WrittenEntry[] {
   }
   const items = entries.flatMap(splitRun);
   return items.some(({ kind }) => kind)
-    ? items.filter((item) => item.kind ?? !isSmallTalk(item.text))
+    ? items.filter((item) => isWholeName(item.text) || !isSmallTalk(item.text))
     : [parseEntry(rowText)];
 }
 

@@ -18,7 +18,7 @@ import {
   KINDS_WITH_ANY_COMPLEMENT,
   AMBIGUOUS_KINDS,
 } from "../vocabulary/complements";
-import { correctSpelling, isNameWord } from "./correct-spelling";
+import { correctSpelling, isBrandText, isNameWord } from "./correct-spelling";
 
 /** `kind` is `baseKind` with the variants that were written. `details` are the other words, such as a brand. */
 export type WrittenKind = {
@@ -107,8 +107,11 @@ function findHeadIndex(words: Word[], kind: Kind): number {
       ({ role }) =>
         role === "brand" || role === "container" || role === "optional",
     );
+  const headText = words[headIndex]?.text ?? "";
   const isSpelled =
-    nameIndex < 0 || isNameWord(words[nameIndex]?.text.split(" ")[0] ?? "");
+    nameIndex < 0
+      ? isBrandText(headText)
+      : isNameWord(headText.split(" ")[0] ?? "");
   return isLeading && isSpelled ? headIndex : -1;
 }
 

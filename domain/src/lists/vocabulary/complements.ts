@@ -5,7 +5,7 @@ function createKindSet(labels: string): Set<string> {
 /** Kinds that stay what they are whatever follows "de": "Chá de Boldo", "Vela de Aniversário". */
 export const KINDS_WITH_ANY_COMPLEMENT = createKindSet(`
   Absorvente, Amaciante, Aparelho de Barbear, Azeite, Bala, Biscoito, Bolo, Bombom, Caldo, Carvão, Cerveja, Chá, Chocolate, Condicionador,
-  Creme Dental, Desinfetante, Desodorante, Detergente, Esponja, Gelatina, Geleia, Guardanapo, Hambúrguer, Iogurte,
+  Creme Dental, Desinfetante, Desodorante, Detergente, Esponja, Feijão, Gelatina, Geleia, Guardanapo, Hambúrguer, Iogurte,
   Lâmpada, Lasanha, Limpador, Luva, Linguiça, Macarrão, Macarrão Instantâneo, Mistura para Bolo, Papel Higiênico, Patê, Picolé, Pilha,
   Pizza, Polpa de Fruta, Ração, Refresco em Pó, Refrigerante, Sabão em Barra, Sabão em Pó, Sabão Líquido, Sabonete,
   Saco de Lixo, Salgadinho, Shampoo, Sopa, Sorvete, Suco, Tempero, Torta, Vassoura, Vela, Vinagre, Vinho`);
