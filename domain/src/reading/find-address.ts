@@ -11,11 +11,11 @@ const MAX_ADDRESS_ROW_COUNT = 4;
 const MAX_LOCALITY_DIGIT_COUNT = 13;
 
 const STREET_TYPE =
-  /(?:^|[,-] )\W*(RU[A8]|R|A[VUY]|A.ENIDA|ROD|RODOVIA|[EI]ST|ESTR|ESTRADA|TV|TRAV|TRAVESSA|PRACA|PCA|AL|ALAMEDA|LARGO|QUADRA|QD|SITIO|BR)[ .:]/;
+  /(?:^|[,-] )\W*([RBK]U[A8]|ROA|R|A[VUY]|A.ENIDA|ROD|RODOVIA|[EI]ST|ESTR|ESTRADA|TV|TRAV|TRAVESSA|PRACA|PCA|AL|ALAMEDA|LARGO|QUADRA|QD|SITIO|BR)[ .:]/;
 /** Brasília's addresses have a sector and a block instead of a street: `SHIN QI 2`, `CLS 405` or `QNM 18`. */
 const FEDERAL_DISTRICT_BLOCK =
   /^(?:S[A-Z]{2,4} Q[A-Z]{0,5}|S[QH][A-Z]{1,3}|S?C[LR]{1,2}[NS]W?|E?Q[NSIE][A-Z]?)\W{1,2}\d/;
-const STREET_NUMBER = /[A-Z]{2}[, ]+(NO?\W? ?)?\d{1,5}\b|\bS\/N\b/;
+const STREET_NUMBER = /(?!KG)[A-Z]{2}[, ]+(NO?\W? ?)?\d{1,5}\b|\bS\/N\b/;
 const POSTAL_CODE = /\bCEP\W*\d|\b\d\d\.?\d{3}-\d{3}\b|^\d{8}\b/;
 /** The state's code ends the row, or only the postal code follows it. */
 const STATE_AT_END = new RegExp(

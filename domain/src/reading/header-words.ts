@@ -37,12 +37,13 @@ const SPELLING_MODEL = createSpellingModel(() => [
   LISTED_WORDS.repeat(LISTED_WORD_WEIGHT),
 ]);
 
-/** Chooses among the recogniser's alternatives for the letters of a header row. */
+/** Replaces a doubtful word with a known one among its alternatives. A surname that is spelled unusually stays as read. */
 export function respellDoubtfulWords(row: RecognizedText): string {
   const { text } = respellWords(row, SPELLING_MODEL);
-  return row.text.replace(LONG_WORD, ({ length }, index: number) =>
-    text.slice(index, index + length),
-  );
+  return row.text.replace(LONG_WORD, (word, index: number) => {
+    const spelling = text.slice(index, index + word.length);
+    return getKnownWords().has(spelling) ? spelling : word;
+  });
 }
 
 /** True when a printer broke the row inside a word: `PORTO ALEG` and `RE - RS`. */
@@ -58,7 +59,7 @@ export function isSplitWord(upperText: string, lowerText: string): boolean {
 export function respellHeaderWords(text: string): string {
   return restoreLetters(text)
     .replace(
-      /\b[A-Z][A-Z\d]+\b/g,
+      /\b\d?[A-Z][A-Z\d]+\b/g,
       (word) => WORDS_BY_FOLDED_TEXT.get(foldText(word)) ?? word,
     )
     .replace(MISREAD_LIMITED_COMPANY, " LTDA")

@@ -29,7 +29,9 @@ const OTHER_FIELDS = [
   /\S*\d{9,}\S*/g,
   /^\W*E[NMH]D(EREC[O0])? ?[.:]+|_/g,
   // A mark in the margin. `R` is a street.
-  /^(?:[^R]|\S{0,2}[^\w\s.]) {2}/g,
+  /^(?:[^R]|(?=\S*[^\w\s.])\S{1,5}) {2}/g,
+  // Asterisks before the name, of which some are read as X or K.
+  /^(?=[XK ]*[*>]|X X)[XK*> ]+(?= )/g,
 ];
 const TRANSACTION_FIELD =
   /\d\d\/\d\d\/\d\d|\d\d:\d\d|\b(C[O0]{2}|P[DO0][VU]|CAIXA|OPERADOR)\b|E.[TI]RA[TI][O0] N|L[O0]JA[^\w ]|WWW\.|HTTP|\.GOV\b/;

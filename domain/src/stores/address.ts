@@ -39,6 +39,7 @@ const STREET_TYPES = new Map(
     v: "avenida",
     ay: "avenida",
     roa: "rua",
+    bua: "rua",
     kua: "rua",
     ist: "estrada",
   }),
@@ -53,7 +54,7 @@ const COMPLEMENT_PATTERN =
 
 /** A number is part of the street's name in "Rua 25 de Março", "Rua 7", "BR 116" and Brasília's "QI 25". */
 const HOUSE_NUMBER_PATTERN =
-  /^([^,]*\d(?=,\s*\d{1,5}\s*(?:[,-]|$))|\S+\s+[^,]*?[^\s,]|[^\s,]+(?=\s*,)|(?!rua|avenida|alameda|rodovia|estrada|travessa|quadra)\p{L}{5,})(?<!\b(?:br|km|q[a-z]{1,2}))[\s,-]+(?:n[º°or]?[.:]?\s*)?(\d{1,2}\.\d{3}|\d{1,5}|s\/?n[º°]?)(?:-?[a-z])?(?![\p{L}\d])(?!\s+de\s)(.*)$/iu;
+  /^([^,]*\d(?=,\s*\d{1,5}\s*(?:[,-]|$))|\S+\s+[^,]*?[^\s,]|[^\s,]+(?=\s*,)|(?!rua|avenida|alameda|rodovia|estrada|travessa|quadra)\p{L}{5,})(?<!\b(?:br|km|q[a-z]{1,2}))[\s,-]+(?:n[º°orp]?[.:]?\s*)?(\d{1,2}\.\d{3}|\d{1,5}|s\/?n[º°]?)(?:-?[a-z])?(?![\p{L}\d])(?!\s+de\s)(.*)$/iu;
 
 const BRANCH_PREFIX_PATTERN = /^(loja|lj|filial)\W*\d+\W+/i;
 /** On a highway without a house number, the kilometre belongs to the street. */

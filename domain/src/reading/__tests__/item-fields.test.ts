@@ -140,3 +140,8 @@ test("a digit after the unit is neither a quantity nor a part of the description
   ]);
   expect(lines).toMatchObject([{ rawText: "MILHO PIPOCA", qty: 1 }]);
 });
+
+test("a code's suffix that is read as a letter is not a part of the description", () => {
+  const { lines } = readBody(["5550123 O ARROZ 2 UN X 4,99  9,98"]);
+  expect(lines).toMatchObject([{ rawText: "ARROZ" }]);
+});

@@ -121,6 +121,7 @@ describe("the store's name", () => {
 
   it.each([
     ["a mark in the margin", ["M  PRADO LTDA"]],
+    ["misread asterisks", ["K** X PRADO LTDA"]],
     [
       "a label whose number wraps",
       [`${CNPJ_ROW} INSC. ESTADUAL:`, "9024667704", "PRADO LTDA"],
@@ -201,5 +202,11 @@ test("a doubtful letter takes the alternative that spells a likely word", () => 
 test("a doubtful digit of a house number is not respelled", () => {
   expect(readWithRows(["MERCADO SOL", "RUA UM, [8B][0O]"]).address).toBe(
     "RUA UM, 80",
+  );
+});
+
+test("an unusual name is not respelled into another unknown word", () => {
+  expect(readWithRows(["MERCADO [UV]EHARA", ADDRESS_ROW]).storeName).toBe(
+    "MERCADO UEHARA",
   );
 });
