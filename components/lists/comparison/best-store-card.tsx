@@ -50,7 +50,7 @@ export function BestStoreCard({
           </Text>
         </View>
         <View style={styles.row}>
-          {total}
+          <View style={styles.total}>{total}</View>
           {saving && (
             <View style={styles.saving}>
               <Text variant="caption" color="onBrand" align="right">
@@ -76,6 +76,7 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     gap: SPACING.sm,
   },
+  total: { flexShrink: 1 },
   saving: { marginLeft: "auto" },
   link: { flexDirection: "row", alignItems: "center" },
 });

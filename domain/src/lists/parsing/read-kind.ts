@@ -95,7 +95,7 @@ function isConnector({ role }: Word): boolean {
 }
 
 /** An unknown word before the name is the real head, as in "Capa de Botijão". Only a brand may come first. */
-function findHeadIndex(words: Word[], kind: Kind): number {
+function findHeadIndex(text: string, words: Word[], kind: Kind): number {
   const nameIndex = words.findIndex(({ isKindName }) => isKindName);
   const headIndex =
     nameIndex >= 0
@@ -108,10 +108,11 @@ function findHeadIndex(words: Word[], kind: Kind): number {
         role === "brand" || role === "container" || role === "optional",
     );
   const headText = words[headIndex]?.text ?? "";
+  const [headWord = ""] = headText.split(" ");
+  // The receipts' reader repairs misread letters, which a typed word has none of: "touro" is not "louro".
+  const isWritten = normalizeText(text).split(" ").includes(headWord);
   const isSpelled =
-    nameIndex < 0
-      ? isBrandText(headText)
-      : isNameWord(headText.split(" ")[0] ?? "");
+    nameIndex < 0 ? isBrandText(headText) : isWritten && isNameWord(headWord);
   return isLeading && isSpelled ? headIndex : -1;
 }
 
@@ -181,11 +182,12 @@ export function isWholeName(text: string): boolean {
 /** Reads an item's name, without its quantity. Returns null unless the kind is clear: a wrong kind is worse than none. */
 export function readKind(name: string): WrittenKind | null {
   if (MODIFIER_PATTERN.test(name)) return null;
-  const { words, kind } = parseDescription(
-    replaceLeadingName(splitWords(name.replace(CUT_PATTERN, "$2 em $1"))),
+  const text = replaceLeadingName(
+    splitWords(name.replace(CUT_PATTERN, "$2 em $1")),
   );
+  const { words, kind } = parseDescription(text);
   if (!kind) return null;
-  const headIndex = findHeadIndex(words, kind);
+  const headIndex = findHeadIndex(text, words, kind);
   if (headIndex < 0 || hasOtherMeaning(kind, words.slice(headIndex + 1)))
     return null;
   return {

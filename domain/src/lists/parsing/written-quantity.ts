@@ -41,6 +41,8 @@ const WHOLE_NUMBER_WORDS = [...NUMBERS_BY_WORD]
 const AND_HALF = String.raw`( e (?:mei[oa]|1/2)${END})?`;
 const APPROXIMATELY =
   "(?:(?:com )?(?:cerca de|aprox[a-z.]*|mais ou menos|un?s|umas) )?";
+/** Of "3 a 5", the first number counts. */
+const RANGE_END = String.raw`(?: ?(?:a|ou|-) ?\d+(?= ))?`;
 const OF = "(?: d[eoa]s?(?= ))?";
 const MEASURE_UNIT = `(k[gl]?s?|(?:qu|k)ilo(?:grama)?s?|g[rm]?s?|gramas?|mls?|l|lts?(?!s?${CANNED_GOODS})|litros?)`;
 
@@ -74,14 +76,14 @@ const COUNT_UNIT_PATTERNS = Object.entries({
 }).map(([countUnit, words]) => ({
   countUnit: countUnit as CountUnit,
   pattern: createPattern(
-    String.raw`(?:${START}${APPROXIMATELY}${NUMBER} ?|^(?=\S+ d[eoa] ))(?:${words})${END}\.?${OF}`,
+    String.raw`(?:${START}${APPROXIMATELY}${NUMBER}${RANGE_END} ?|^(?=\S+ d[eoa] ))(?:${words})${END}\.?${OF}`,
   ),
 }));
 const MULTIPLIER_PATTERN = createPattern(
   String.raw`${START}(?:(\d{1,3}) ?[x×]|(?:[x×]|qtde?\.?:?|quantidade:?) ?(\d{1,3}))${END}`,
 );
 const LEADING_NUMBER_PATTERN = createPattern(
-  String.raw`^${APPROXIMATELY}\(?${NUMBER}\)?(?![\d%º°ª])(?: ?(?:a|ou|-) ?\d+(?= ))?${OF}`,
+  String.raw`^${APPROXIMATELY}\(?${NUMBER}\)?(?![\d%º°ª])${RANGE_END}${OF}`,
 );
 /** "Ovos — 30 ovos" and "melancia: 1 grande". */
 const REMARK_NUMBER_PATTERN = createPattern(

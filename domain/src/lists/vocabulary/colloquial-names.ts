@@ -81,7 +81,7 @@ const NAMES_BY_LABEL = {
     "leite de amêndoa, leite de aveia, leite de arroz, leite de castanha",
   "Lenço Umedecido": "lencinho, lencinho umedecido, lenço de bebê",
   "Limpa-Vidros": "limpador de vidro",
-  Macarrão: "macarronada",
+  Macarrão: "macarronada, massa de sopa",
   "Macarrão Espaguete": "spaghetti",
   "Macarrão Instantâneo": "nissin miojo",
   "Milho de Pipoca": "pipoca de panela",
@@ -115,6 +115,7 @@ const NAMES_BY_LABEL = {
   "Refresco em Pó":
     "suco de pacotinho, suco de saquinho, suco de pacote, suco tang",
   Refrigerante: "refri",
+  "Refrigerante Cola": "coquinha",
   Requeijão: "catupiry",
   "Sabão em Barra": "barra de sabão, pedra de sabão",
   "Sabão em Pó": "omo, sabão de roupa, sabão de máquina",
@@ -126,6 +127,7 @@ const NAMES_BY_LABEL = {
   Suco: "suco de caixinha",
   Tangerina: "mimosa, laranja cravo",
   "Tira-Manchas": "vanish",
+  Tapioca: "farinha de tapioca",
   Tortilha: "rap 10",
 };
 

@@ -40,7 +40,7 @@ export const PACK_WORDS = createAlternatives(`
   pacote, pacotinho, pacot[ãa]o, pcte, pct, pac, pc, p[çc]t, pt, caixa(?!s? de (?:som|ferramenta)), caixinha, cx, cxa, lata(?!s? de lixo), latinha, lat[ãa]o, lat[õo]e,
   garrafa(?!s? t[ée]rmica), garrafinha, garraf[ãa]o, grf, gal[ãa]o, gal[õo]e, vidro, vidrinho, pote, potinho, frasco, tubo, sach[êe], envelope,
   saco(?!s? (?:de |para |pra |p/ ?)?(?:lixo|freezer|congel|alimento|pl[áa]stico|zip)), saquinho, bandeja, bdj, bdja, cartela, pente(?=s? de ovo),
-  cacho, penca, barra(?!s? de (?:cerea|prote|sab[ãa]o))(?=s? de| *$), tablete, embalagem, embalagen, refil(?= de), refi(?=s de), bisnaga(?=s? de),
+  cacho, penca, barra(?!s? de (?:cerea|prote|sab[ãa]o))(?=s? de|s?$), tablete, embalagem, embalagen, refil(?= de), refi(?=s de), bisnaga(?=s? de),
   long ?neck, copo(?=s? de requeij), peda[çc]o`);
 
 /** Several packs that are sold wrapped together. */

@@ -11,6 +11,11 @@ import { buildStore } from "@/test/support/store-factories";
 const backend = setUpComparisonBackend();
 const area = TEST_AREA;
 
+function getBreakdown(items, storeIds: string[]) {
+  const input = { items, area, storeIds, view: "estimate" } as const;
+  return backend.callOperation(backend.user, "getCartBreakdown", input);
+}
+
 async function addSparsePrices() {
   const rice = await backend.addProduct("Arroz Branco Camil 5 kg");
   const coffee = await backend.addProduct("Café Pilão 500 g");
@@ -42,16 +47,7 @@ test("the breakdown has the ranking's total and each price's source", async () =
   const items = await addSparsePrices();
   const { estimate } = await backend.compareStores(items);
 
-  const { stores } = await backend.callOperation(
-    backend.user,
-    "getCartBreakdown",
-    {
-      items,
-      area,
-      storeIds: ["first"],
-      view: "estimate",
-    },
-  );
+  const { stores } = await getBreakdown(items, ["first"]);
 
   expect(stores).toMatchObject([
     {
@@ -68,16 +64,7 @@ test("a store's breakdown has the ranking's range", async () => {
   ];
   const { estimate } = await backend.compareStores(items);
 
-  const { range } = await backend.callOperation(
-    backend.user,
-    "getCartBreakdown",
-    {
-      items,
-      area,
-      storeIds: ["first"],
-      view: "estimate",
-    },
-  );
+  const { range } = await getBreakdown(items, ["first"]);
 
   expect(
     estimate.ranking.find(({ store }) => store.id === "first"),
@@ -96,16 +83,7 @@ test("an estimated pair splits the list, and its range includes its total", asyn
   const items = [buildProductItem(rice), buildProductItem(coffee)];
   const { bestPair } = (await backend.compareStores(items)).estimate;
 
-  const { stores, range } = await backend.callOperation(
-    backend.user,
-    "getCartBreakdown",
-    {
-      items,
-      area,
-      storeIds: ["first", "second"],
-      view: "estimate",
-    },
-  );
+  const { stores, range } = await getBreakdown(items, ["first", "second"]);
 
   expect(stores).toMatchObject([
     { lines: [{ product: { id: rice.id } }] },
