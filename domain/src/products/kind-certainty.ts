@@ -6,11 +6,22 @@ import { GENERIC_KINDS } from "./vocabulary/kinds";
 import { getKindByLabel, getTerms, type Kind } from "./vocabulary/lexicon";
 
 const MAX_CODE_LENGTH = 2;
+const MAX_BRAND_WORD_COUNT = 3;
 const COMPLEMENT_PREPOSITIONS = ["de", "a", "ao"];
 
+/** Several words count only before a noun in full: "Canto de Minas Iogurte", but not "Bule Térmico Esmalt". */
+function isUnknownBrand(words: Word[], head: Word | undefined): boolean {
+  const maxWordCount = head?.role === "kind" ? MAX_BRAND_WORD_COUNT : 1;
+  return (
+    words.length <= maxWordCount &&
+    words.at(-1)?.role === "unknown" &&
+    words.every(({ role }) => role === "unknown" || role === "connector")
+  );
+}
+
 /**
- * True when no unknown noun precedes the kind, as one does in "Medalhão Gorgonzola" and "Porta Sabonete". An unknown
- * word is taken for a brand when a packaged kind that is no flavour follows it, with a weight or volume.
+ * True when no unknown noun precedes the kind, as one does in "Medalhão Gorgonzola" and "Porta Sabonete". Unknown
+ * words are taken for a brand when a packaged kind that is no flavour follows them, with a weight or volume.
  */
 export function isLeadingNoun(
   words: Word[],
@@ -27,8 +38,7 @@ export function isLeadingNoun(
   );
   if (!followsUnknownWord) return true;
   return (
-    headIndex === 1 &&
-    words[0]?.role === "unknown" &&
+    isUnknownBrand(earlierWords, head) &&
     size !== null &&
     size.item.unit !== "un" &&
     !kind.isLoose &&

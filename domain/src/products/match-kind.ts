@@ -6,7 +6,7 @@ import { type HeadReadings, isModifier, KIND_NAMES_BY_HEAD } from "./read-noun";
 import type { Word } from "./read-words";
 import { findTypicalVariant } from "./typical-variant";
 import { getTerms, type Kind, type KindName } from "./vocabulary/lexicon";
-import { hasUsualUnit, isPlausibleSize } from "./vocabulary/size-ranges";
+import { isUsualSize, isPlausibleSize } from "./vocabulary/size-ranges";
 
 /** `words` are the description's words that name the kind; there are none when a brand implies it. */
 export type KindMatch = { kind: Kind; words: Word[] };
@@ -50,7 +50,7 @@ function matchKindName(
 }
 
 export function fitsSize(kind: Kind, size: PackSize | undefined): boolean {
-  return !size || (isPlausibleSize(kind, size) && hasUsualUnit(kind, size));
+  return !size || (isPlausibleSize(kind, size) && isUsualSize(kind, size));
 }
 
 /** True when the next word continues the kind's name or is one of its typical variants, or a brand makes the kind that it names. */

@@ -10,7 +10,7 @@ import { GENERIC_KINDS, VAGUE_KINDS } from "./vocabulary/kinds";
 import { getPhraseKey, type Kind } from "./vocabulary/lexicon";
 import {
   getUsualUnit,
-  hasUsualUnit,
+  isUsualSize,
   isPlausibleSize,
 } from "./vocabulary/size-ranges";
 
@@ -116,7 +116,7 @@ export function parseDescription(text: string): Description {
     isLeading &&
     !VAGUE_KINDS.has(kind.label) &&
     !hasOtherNoun(words, kind) &&
-    !(size && GENERIC_KINDS.has(kind.label) && !hasUsualUnit(kind, size.item));
+    !(size && GENERIC_KINDS.has(kind.label) && !isUsualSize(kind, size.item));
   return {
     words,
     kind: isFlavor ? null : kind,

@@ -70,6 +70,17 @@ test.each([
   expect(findLabel(rawText)).toBeNull();
 });
 
+test.each([
+  ["SAB BARRA FLORAL 85G", "Sabonete"],
+  ["SAB BARRA NEUTRO 5X200G", "Sabão em Barra"],
+])("the size of %s makes it %s", (rawText, label) => {
+  expect(findLabel(rawText)).toBe(label);
+});
+
+test("an unknown brand of several words may come before the noun", () => {
+  expect(findLabel("RECANTO DO VALE IOGURTE 170G")).toBe("Iogurte");
+});
+
 test("a brand that resembles a kind's second word leaves the kind as it is", () => {
   expect(findLabel("ERVILHA HORTA VIVA 170G")).toBe("Ervilha");
 });

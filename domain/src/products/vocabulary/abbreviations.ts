@@ -21,8 +21,8 @@ export const ABBREVIATIONS = `
   cat=ketchup catch=ketchup catchup=ketchup ceb=cebola cebol=cebola/cebolinha cen=cenoura ceno=cenoura cer=cereal
   cere=cereal cerea=cereal cerv=cerveja cev=cerveja ch=chocolate/cha champ=champignon/champanhe champagne=champanhe
   chant=chantilly chic=chiclete chicl=chiclete chiclets=chiclete cho=chocolate choc=chocolate choco=chocolate
-  chocol=chocolate chocottone=chocotone cig=cigarro cob=cobertura cobert=cobertura cog=cogumelo colh=colher
-  colon=colonia color=colorau/coloracao comp=composto cond=condicionador/condensado conden=condensado
+  chocol=chocolate chocottone=chocotone cig=cigarro co=condicionador cob=cobertura cobert=cobertura cog=cogumelo
+  colh=colher colon=colonia color=colorau/coloracao comp=composto cond=condicionador/condensado conden=condensado
   condic=condicionador condim=condimento conf=confeito cong=congelada cons=conserva cont=contra cook=cookie cora=coracao
   cost=costela cox=coxao/coxa/coxinha cp=copo cr=creme cra=cracker crac=cracker crack=cracker craker=cracker cre=creme
   crem=creme crist=cristalizada cristal=cristalizada crm=creme cv=cerveja cx=coxa/coxao dc=doce dce=doce
@@ -72,14 +72,14 @@ export const ABBREVIATIONS = `
   rq=requeijao s=suco/sabao sab=sabonete/sabao sabo=sabonete/sabao sabon=sabonete sabt=sabonete sac=saco/sacola
   salg=salgadinho salgad=salgadinho/salgado sals=salsicha salsi=salsicha san=sanitaria/sanitario sand=sanduiche/sandalia
   sanit=sanitaria/sanitario sap=saponaceo sapon=saponaceo sard=sardinha sas=sassami sass=sassami sb=sabao/sabonete
-  sbn=sabonete sbt=sabonete sc=saco scoxa=sobrecoxa sh=shampoo sha=shampoo sham=shampoo shamp=shampoo shoyo=shoyu
-  shp=shampoo snacks=snack sob=sobremesa/sobrecoxa sobcoxa=sobrecoxa sobcx=sobrecoxa sobr=sobremesa/sobrecoxa
-  sobrec=sobrecoxa sobrecx=sobrecoxa sobrem=sobremesa sol=soluvel/solar solu=soluvel soluv=soluvel sor=sorvete
-  sorv=sorvete sorve=sorvete spag=espaguete spaghetti=espaguete spaghettini=espaguete spaguetti=espaguete su=suco
-  suc=suco sui=suino/suina suin=suino/suina supl=suplemento t=toalha tab=tablete tabl=tablete talh=talharim
-  tanger=tangerina tap=tapioca/tapete tapi=tapioca tem=tempero temp=tempero term=termica tint=tintura tlh=toalha
-  toa=toalha toal=toalha tol=toalha tom=tomate toma=tomate tomat=tomate ton=tonica torr=torrada torrad=torrada
-  tosc=toscana tr=trigo trat=tratamento trig=trigo ume=umedecido/umedecida umed=umedecido/umedecida
+  sbcoxa=sobrecoxa sbn=sabonete sbt=sabonete sc=saco scoxa=sobrecoxa sh=shampoo sha=shampoo sham=shampoo shamp=shampoo
+  shoyo=shoyu shp=shampoo snacks=snack sob=sobremesa/sobrecoxa sobcoxa=sobrecoxa sobcx=sobrecoxa
+  sobr=sobremesa/sobrecoxa sobrec=sobrecoxa sobrecx=sobrecoxa sobrem=sobremesa sol=soluvel/solar solu=soluvel
+  soluv=soluvel sor=sorvete sorv=sorvete sorve=sorvete spag=espaguete spaghetti=espaguete spaghettini=espaguete
+  spaguetti=espaguete su=suco suc=suco sui=suino/suina suin=suino/suina supl=suplemento t=toalha tab=tablete
+  tabl=tablete talh=talharim tanger=tangerina tap=tapioca/tapete tapi=tapioca tem=tempero temp=tempero term=termica
+  tint=tintura tlh=toalha toa=toalha toal=toalha tol=toalha tom=tomate toma=tomate tomat=tomate ton=tonica torr=torrada
+  torrad=torrada tosc=toscana tr=trigo trat=tratamento trig=trigo ume=umedecido/umedecida umed=umedecido/umedecida
   umedec=umedecido/umedecida v=vinho vass=vassoura vd=verde vde=verde veg=vegetal vg=vinagre vh=vinho vho=vinho
   vin=vinho vina=vinagre vinag=vinagre vinh=vinho vit=vitamina vn=vinho vnh=vinho vod=vodka waf=wafer wafers=wafer
   waffer=wafer wh=whisky whisk=whisky whiskey=whisky wisky=whisky xampu=shampoo xpe=xarope yog=iogurte yogurt=iogurte
@@ -87,7 +87,7 @@ export const ABBREVIATIONS = `
 
 /** Initials, and abbreviations that often stand for something else. They count only beside a clue: "L FERM", "GEL ROYAL". */
 export const AMBIGUOUS_ABBREVIATION_PATTERN =
-  /^([a-z]|am|bb|bi|cat|ch|cp|cx|ext|fd|fl|fr|gel|gran|ham|lp|lv|pane|pap|pt|ric|sac|sob|vg|wh)$/;
+  /^([a-z]|am|bb|bi|cat|ch|co|cp|cx|ext|fd|fl|fr|gel|gran|ham|lp|lv|pane|pap|pt|ric|sac|sob|vg|wh)$/;
 
 /** The departments that some chains print before a description: "HF UVA", "PAD PAO FRANCES". */
 export const DEPARTMENT_CODES = new Set(
@@ -108,5 +108,6 @@ export const PHRASE_EXPANSIONS: [RegExp, string][] = [
   [/^c[. ] ?cheese\b/i, "cream cheese"],
   [/^temp(ero)?\.? verde\b/i, "cheiro verde"],
   [/^c[. ]?d\b/i, "creme dental"],
+  [/^esc(ova)?[. ] ?d\b/i, "escova dental"],
   [/^mai[sz]ena(?=\s*(\d|$))/i, "amido de milho Maizena"],
 ];

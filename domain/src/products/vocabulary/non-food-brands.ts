@@ -1,6 +1,6 @@
 /** Brands of everything but food and drink, after the kinds that they make. brands.ts describes the notation. */
 export const NON_FOOD_BRANDS_BY_KINDS: Record<string, string> = {
-  "Detergente, Lava-Roupas, Sabão em Pó, Sabão Líquido, Sabão, Amaciante, Desinfetante, Água Sanitária, Limpador, Esponja": `
+  "Detergente, Lava-Roupas, Sabão em Pó, Sabão Líquido, Sabão, Sabão em Barra,  Amaciante, Desinfetante, Água Sanitária, Limpador, Esponja": `
     Assim, Atol, Barbarex, Bem-Te-Vi|btv, Brilux, Girando Sol, Minuano, Triex, Urca, Ypê, Zupp`,
   "Sabão em Pó, Sabão Líquido": "Ala, Ariel, Brilhante, Omo, Surf, Tixan",
   "Água Sanitária, Desinfetante": "Clorito, Dragão, Olimpo",
@@ -26,7 +26,7 @@ export const NON_FOOD_BRANDS_BY_KINDS: Record<string, string> = {
   "Sabonete, Sabonete Líquido, Desodorante, Hidratante, Shampoo, Condicionador, Creme para Pentear": `
     Avon, Davene, Dove, Eudora, Flor de Ypê|flor ype, Giovanna Baby, Monange, Neutrogena, Nivea, Palmolive, Paixão,
     Rexona`,
-  "Sabonete, Sabonete Líquido, Shampoo, Condicionador, Talco, Colônia":
+  "Sabonete, Sabonete Líquido, Shampoo, Condicionador, Talco":
     "Baruel, Granado, Johnson's, Lillo, Xuxinha",
   "Shampoo, Condicionador, Creme para Pentear, Creme de Tratamento, Máscara Capilar, Tintura": `
     Bio Extratus, Dabelle, Elseve, Embelleze, Garnier, Inoar, Kanechom, Kolene, L'Oréal, Neutrox, Niely, Novex, Pantene,
@@ -36,6 +36,7 @@ export const NON_FOOD_BRANDS_BY_KINDS: Record<string, string> = {
   "Fralda, Lenço Umedecido, Creme para Assaduras": `
     Babysec, Cremer, Huggies, Pampers, Piquitucho, Pom Pom, Turma da Mônica`,
   "Algodão, Hastes Flexíveis": "Apolo, Cottonbaby, Topz",
+  Sandália: "Havaianas, Ipanema",
   Pilha: "Panasonic",
   "Pote Plástico": "Plasútil, Plasvale, Sanremo",
 };

@@ -26,7 +26,7 @@ const KINDS_BY_SIZE_RANGE: [SizeRange, string][] = [
   ],
   [
     [150, 20_000],
-    "Água Mineral, Água Sanitária, Amaciante, Cerveja, Desinfetante, Detergente, Leite, Macarrão, Óleo de Soja, Refrigerante, Sabão Líquido, Vinagre, Vinho",
+    "Água Mineral, Água Sanitária, Amaciante, Cerveja, Desinfetante, Detergente, Leite, Óleo de Soja, Refrigerante, Sabão Líquido, Vinagre, Vinho",
   ],
   [
     [100, 5000],
@@ -48,6 +48,9 @@ const KINDS_BY_UNIT = {
     Extrato de Tomate, Farofa, Feijão, Flocão, Gelatina, Leite Condensado, Leite em Pó, Macarrão, Manteiga, Margarina,
     Molho de Tomate, Pão, Queijo, Refresco em Pó, Requeijão, Sabão em Pó, Sabonete, Salgadinho`,
 };
+
+/** A heavier bar is laundry soap, which the same abbreviation names. */
+const MAX_USUAL_AMOUNTS_BY_KIND = new Map([["Sabonete", 180]]);
 
 const UNITS_BY_KIND = new Map(
   (["g", "ml"] as const).flatMap((unit) =>
@@ -82,6 +85,8 @@ export function getUsualUnit(kind: Kind): "g" | "ml" | undefined {
 }
 
 /** False when the size belongs to another kind: milk of 750 g is a powder. */
-export function hasUsualUnit(kind: Kind, { unit }: PackSize): boolean {
-  return unit === "un" || unit === (getUsualUnit(kind) ?? unit);
+export function isUsualSize(kind: Kind, { amount, unit }: PackSize): boolean {
+  if (unit === "un") return true;
+  const maxAmount = MAX_USUAL_AMOUNTS_BY_KIND.get(kind.label) ?? Infinity;
+  return unit === (getUsualUnit(kind) ?? unit) && amount <= maxAmount;
 }
