@@ -2,7 +2,7 @@ import { type AlignedTerm, alignTerms } from "./align-terms";
 import { type CompanyUsage, listCompanyUsages } from "./compare-companies";
 import type { MatchProfile, Term } from "./match-profile";
 import { areSizesEqual } from "./pack-size";
-import { getTotalSize } from "./printed-size";
+import { getTotalSize, type PrintedSize } from "./printed-size";
 import { MIN_MATCHED_SIMILARITY } from "./printed-term-similarity";
 import type { GetRarity, TermStatistics } from "./term-statistics";
 import { INTERCHANGEABLE_KINDS } from "./vocabulary/kinds";
@@ -35,6 +35,14 @@ function hasBareAmount(profile: MatchProfile, other: MatchProfile): boolean {
   );
 }
 
+/** "C/10" is not "15 g (15 un)". */
+function haveOtherCounts(...sizes: PrintedSize[]): boolean {
+  const [first, second] = sizes.map(({ item, pieceCount }) =>
+    item.unit === "un" ? item.amount : pieceCount,
+  );
+  return first !== undefined && second !== undefined && first !== second;
+}
+
 function compareSizes(line: MatchProfile, product: MatchProfile): SizeRelation {
   if (hasBareAmount(line, product) || hasBareAmount(product, line))
     return "equal";
@@ -44,7 +52,7 @@ function compareSizes(line: MatchProfile, product: MatchProfile): SizeRelation {
     return "equal";
   const [lineItem, productItem] = [line.size.item, product.size.item];
   if ((lineItem.unit === "un") !== (productItem.unit === "un"))
-    return "unknown";
+    return haveOtherCounts(line.size, product.size) ? "otherPack" : "unknown";
   // Chains print the same yoghurt or ice cream in grams or in millilitres, so only the amounts are compared.
   if (lineItem.amount !== productItem.amount) return "different";
   return line.size.packCount === product.size.packCount ? "equal" : "otherPack";

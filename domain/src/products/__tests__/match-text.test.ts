@@ -56,6 +56,7 @@ test.each([
   ["size", "CAFE PILAO 250G", "Café Pilão 500 g"],
   ["pack", "CERV SKOL 12X350ML", "Cerveja Skol 350 ml"],
   ["number of pieces", "SAB DOVE 90G C/6", "Sabonete Dove 90 g"],
+  ["count", "CHA HORTELA LEAO C/10", "Chá de Hortelã Leão 15 g (15 un)"],
   ["unprinted size", "REFRIG COCA COLA", "Refrigerante Coca-Cola 2 L"],
   ["size than by the piece", "BUBBALOO MORANGO 300G", "Bubbaloo Morango"],
   ["noun", "FESTANCA", "Paçoca Festanca"],
