@@ -64,7 +64,12 @@ export function isIllegible(description: Description): boolean {
   const { knownCount, pronounceableCount, garbledCount } =
     countLettersByLegibility(description);
   const legibleCount = knownCount + pronounceableCount;
-  const noiseCount = garbledCount + countCodeCharacters(description);
+  // After a kind and a brand, unknown words are mostly contractions: "FRALDA PAMPERS CONFSEC PCTAO".
+  const isIdentified =
+    description.isKindCertain &&
+    description.words.some(({ role }) => role === "brand");
+  const noiseCount =
+    countCodeCharacters(description) + (isIdentified ? 0 : garbledCount);
   const isMostlyNoise =
     legibleCount / (legibleCount + noiseCount) < MIN_LEGIBLE_LETTER_SHARE;
   return description.isKindCertain

@@ -11,6 +11,7 @@ test.each([
 
 test.each([
   ["abbreviations", "LTE L V BH INT 1L"],
+  ["contractions after its brand", "FRALDA HUGGIES SUPRCR PCTAO XXG"],
   ["English words", "SWEET ONION RING"],
   ["one stray number", "MANGA PALMER 17784"],
 ])("a description with %s is legible", (_case, text) => {
