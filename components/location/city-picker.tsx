@@ -1,9 +1,6 @@
-import {
-  MAX_CITY_QUERY_LENGTH,
-  searchCities,
-} from "@notinha/domain/cities/cities";
+import { searchCities } from "@notinha/domain/cities/cities";
 import type { City } from "@notinha/domain/geography/area";
-import { type ReactNode, useDeferredValue, useMemo, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
 
@@ -12,15 +9,13 @@ import { useUser } from "@/hooks/accounts/use-user";
 import { useGoBack } from "@/hooks/ui/use-go-back";
 import { playSelectionHaptic } from "@/libs/haptics";
 
+import { CityList } from "./city-list";
 import { LocationDeniedBanner } from "./location-denied-banner";
 import { SignOutButton } from "../accounts/sign-out-button";
 import { RowGroup } from "../ui/card";
-import { EmptyState } from "../ui/empty-state";
 import { Icon } from "../ui/icon";
 import { IconTile } from "../ui/icon-tile";
-import { ListScreen } from "../ui/list-screen";
 import { Row } from "../ui/row";
-import { SearchField } from "../ui/search-field";
 import { Text } from "../ui/text";
 
 type CityPickerProps = {
@@ -41,10 +36,6 @@ function CityPicker({
   const { t } = useTranslation("accounts");
   const { homeCity } = useUser();
   const { isLocating, locateUser, selectCity } = useLocation();
-  const [text, setText] = useState("");
-  const query = useDeferredValue(text.trim());
-  const cities = useMemo(() => searchCities(query), [query]);
-  const isSearching = query !== "";
 
   function chooseCity(city: City): void {
     playSelectionHaptic();
@@ -57,48 +48,30 @@ function CityPicker({
   }
 
   return (
-    <ListScreen
+    <CityList
       variant={variant}
       title={title}
-      footer={!isSearching && footer}
-      toolbar={
-        <SearchField
-          value={text}
-          onChangeText={setText}
-          placeholder={t("city.search")}
-          autoCapitalize="words"
-          maxLength={MAX_CITY_QUERY_LENGTH}
-        />
+      footer={footer}
+      header={
+        <>
+          {message !== undefined && (
+            <Text color="secondaryText">{message}</Text>
+          )}
+          <LocationDeniedBanner />
+          <RowGroup>
+            <Row
+              title={t("location.use")}
+              titleColor="primary"
+              subtitle={t("location.optional")}
+              leading={<IconTile icon="crosshairs-gps" accent="green" />}
+              trailing={isLocating && <ActivityIndicator />}
+              onPress={chooseLocation}
+            />
+          </RowGroup>
+        </>
       }
-      listHeader={
-        !isSearching && (
-          <>
-            {message !== undefined && (
-              <Text color="secondaryText">{message}</Text>
-            )}
-            <LocationDeniedBanner />
-            <RowGroup>
-              <Row
-                title={t("location.use")}
-                titleColor="primary"
-                subtitle={t("location.optional")}
-                leading={<IconTile icon="crosshairs-gps" accent="green" />}
-                trailing={isLocating && <ActivityIndicator />}
-                onPress={chooseLocation}
-              />
-            </RowGroup>
-          </>
-        )
-      }
-      sections={[
-        {
-          key: "cities",
-          title: isSearching ? undefined : t("city.capitals"),
-          items: cities,
-        },
-      ]}
-      getKey={(city) => city.id}
-      renderItem={(city) => (
+      suggestions={{ title: t("city.capitals"), items: searchCities("") }}
+      renderCity={(city) => (
         <Row
           isCompact
           accessibilityLabel={`${city.name}, ${city.stateCode}`}
@@ -115,14 +88,6 @@ function CityPicker({
           onPress={() => chooseCity(city)}
         />
       )}
-      empty={
-        <EmptyState
-          illustration="map"
-          icon="help"
-          title={t("city.noResults")}
-          message={t("city.noResultsHint")}
-        />
-      }
     />
   );
 }

@@ -1,13 +1,9 @@
-import {
-  listStateCities,
-  MAX_CITY_QUERY_LENGTH,
-  searchCities,
-} from "@notinha/domain/cities/cities";
+import { listStateCities } from "@notinha/domain/cities/cities";
 import type { City } from "@notinha/domain/geography/area";
 import type { State } from "@notinha/domain/geography/states";
 import type { PrintedStore } from "@notinha/domain/stores/store";
 import { createNeutralName } from "@notinha/domain/stores/store-texts";
-import { type ReactNode, useDeferredValue, useMemo, useState } from "react";
+import { type ReactNode, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
 
@@ -17,11 +13,9 @@ import {
 } from "@/hooks/receipts/use-store-selection";
 import { useGoBack } from "@/hooks/ui/use-go-back";
 
+import { CityList } from "../../location/city-list";
 import { Button } from "../../ui/button";
-import { EmptyState } from "../../ui/empty-state";
-import { ListScreen } from "../../ui/list-screen";
 import { Row } from "../../ui/row";
-import { SearchField } from "../../ui/search-field";
 import { Text } from "../../ui/text";
 
 type StoreCityPickerProps = {
@@ -38,15 +32,10 @@ export function StoreCityPicker({
   selector,
   onSearchStores,
 }: StoreCityPickerProps): ReactNode {
-  const { t } = useTranslation(["receipts", "accounts"]);
+  const { t } = useTranslation("receipts");
   const goBack = useGoBack();
   const geocodeMutation = useGeocodeStore();
-  const [text, setText] = useState("");
-  const query = useDeferredValue(text.trim());
-  const cities = useMemo(
-    () => (query ? searchCities(query) : listStateCities(state.id)),
-    [query, state.id],
-  );
+  const cities = useMemo(() => listStateCities(state.id), [state.id]);
   const isSaving = geocodeMutation.isPending || selector.isSaving;
 
   function chooseCity(city: City): void {
@@ -63,23 +52,11 @@ export function StoreCityPicker({
   }
 
   return (
-    <ListScreen
+    <CityList
       variant="sheet"
       title={t("store.cityTitle")}
-      toolbar={
-        <SearchField
-          value={text}
-          onChangeText={setText}
-          placeholder={t("accounts:city.search")}
-          autoCapitalize="words"
-          maxLength={MAX_CITY_QUERY_LENGTH}
-        />
-      }
-      sections={[
-        { key: "cities", title: query ? undefined : state.name, items: cities },
-      ]}
-      getKey={({ id }) => id}
-      renderItem={(city) => (
+      suggestions={{ title: state.name, items: cities }}
+      renderCity={(city) => (
         <Row
           isCompact
           accessibilityLabel={`${city.name}, ${city.stateCode}`}
@@ -94,14 +71,6 @@ export function StoreCityPicker({
           onPress={() => chooseCity(city)}
         />
       )}
-      empty={
-        <EmptyState
-          illustration="map"
-          icon="help"
-          title={t("accounts:city.noResults")}
-          message={t("accounts:city.noResultsHint")}
-        />
-      }
       footer={
         <Button
           variant="secondary"

@@ -14,7 +14,6 @@ export type CityRow = [
 
 export type IndexedCity = { city: City; normalizedName: string };
 
-export const MAX_CITY_QUERY_LENGTH = 100;
 const MAX_CITY_RESULT_COUNT = 30;
 
 /** The state capitals, most populous first. They rank before other cities, because the data has no population. */
