@@ -7,7 +7,7 @@ import {
   fitsSize,
 } from "./match-kind";
 import type { PackSize } from "./product";
-import { readHead } from "./read-noun";
+import { completeHead, readHead } from "./read-noun";
 import type { Word } from "./read-words";
 import { findTypicalVariant } from "./typical-variant";
 import { FOOD_KINDS } from "./vocabulary/food-kinds";
@@ -118,6 +118,27 @@ function guessKind(
   );
 }
 
+/** Reads the first word, which is the noun unless it is a brand. A brand of other goods overrules it: "FLAN ALKLIN" is a flannel. */
+function matchFirstWord(
+  head: Word,
+  laterWords: Word[],
+  clues: KindClues,
+): KindMatch | null {
+  const readings = readHead(head);
+  const match = matchKind(head, readings, laterWords, clues);
+  if (!match)
+    return readings.isSure ? null : guessKind(head, laterWords, clues);
+  const isOfOtherBrand =
+    match.words.length === 1 &&
+    laterWords.some(({ role }) => role === "brand") &&
+    clues.brandKinds.every(({ category }) => category !== match.kind.category);
+  return (
+    (isOfOtherBrand &&
+      matchKind(head, completeHead(head), laterWords, clues)) ||
+    match
+  );
+}
+
 /** After a brand that stands for a kind, a cut word begins anything: "NESCAFE COLOMB" is not a "Colomba". */
 function contradictsBrand(
   { kind, words: [head] }: KindMatch,
@@ -162,12 +183,10 @@ function findLeadingKind(words: Word[], size?: PackSize): KindMatch | null {
     const isConnector = word.role === "connector" && word.text.length > 1;
     if (word.role === "brand" || isConnector || isLaterLetter) continue;
     const laterWords = omitBrandEndings(words.slice(index + 1));
-    const readings = readHead(word);
     const match =
-      matchKind(word, readings, laterWords, clues) ??
-      (index === 0 && !readings.isSure
-        ? guessKind(word, laterWords, clues)
-        : null);
+      index === 0
+        ? matchFirstWord(word, laterWords, clues)
+        : matchKind(word, readHead(word), laterWords, clues);
     const earlierWords = words.slice(0, index);
     if (
       match &&

@@ -2,9 +2,11 @@ import { omitBrandEndings } from "./find-kind";
 import type { KindMatch } from "./match-kind";
 import type { PrintedSize } from "./printed-size";
 import type { Word } from "./read-words";
+import { FOOD_KINDS } from "./vocabulary/food-kinds";
 import { GENERIC_KINDS } from "./vocabulary/kinds";
 import { getKindByLabel, getTerms, type Kind } from "./vocabulary/lexicon";
 
+const PETS = ["Cães", "Gatos"];
 const MAX_CODE_LENGTH = 2;
 const MAX_BRAND_WORD_COUNT = 3;
 const COMPLEMENT_PREPOSITIONS = ["de", "a", "ao"];
@@ -63,6 +65,8 @@ export function hasOtherNoun(words: Word[], kind: Kind): boolean {
   // "Biscoito Dog Chow" is pet food, and "Leite Aptamil" is infant formula.
   const brandCategory = words.find(({ impliedKind }) => impliedKind)
     ?.impliedKind?.category;
+  const isForPets = words.some(({ meaning }) => PETS.includes(meaning));
+  if (isForPets && kind.category in FOOD_KINDS) return true;
   const isSpecialFood =
     brandCategory === "pet" ||
     (brandCategory === "baby" && GENERIC_KINDS.has(kind.label));

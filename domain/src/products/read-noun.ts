@@ -60,6 +60,14 @@ export function readHead(word: Word): HeadReadings {
   return { terms, isSure: terms.length > 0 };
 }
 
+/** Returns every noun that `word` begins, whatever it means by itself. */
+export function completeHead({ text }: Word): HeadReadings {
+  return {
+    terms: HEAD_TERMS.filter((head) => head.startsWith(text)),
+    isSure: false,
+  };
+}
+
 /** True for adjectives that differ only in gender, which descriptions often get wrong: "toalha umedecido". */
 function isSameWord(text: string, term: string): boolean {
   return (

@@ -17,6 +17,9 @@ test.each([
   ["FARINHA YOKI 500G", "Farinha"],
   ["MIST PUDIM ROYAL 50G", "Pudim"],
   ["BEB SPRITE 269ML", "Refrigerante"],
+  ["FLAN ALKLIN 28X38", "Flanela"],
+  ["LASANHA PETYBON 200G", "Massa para Lasanha"],
+  ["LASANHA SADIA 600G", "Lasanha"],
 ])("the brand in %s makes its noun %s", (rawText, label) => {
   expect(findLabel(rawText)).toBe(label);
 });
@@ -66,6 +69,7 @@ test.each([
   ["a word with another last letter than a noun", "CESTA BASICA"],
   ["a diminutive that resembles a noun", "PRATINHO AZUL"],
   ["a generic noun in the wrong unit", "LEITE BOB 480G"],
+  ["food for pets", "ARROZ CAES 5KG"],
 ])("%s has no kind", (_case, rawText) => {
   expect(findLabel(rawText)).toBeNull();
 });

@@ -22,16 +22,16 @@ export const ABBREVIATIONS = `
   cere=cereal cerea=cereal cerv=cerveja cev=cerveja ch=chocolate/cha champ=champignon/champanhe champagne=champanhe
   chant=chantilly chic=chiclete chicl=chiclete chiclets=chiclete cho=chocolate choc=chocolate choco=chocolate
   chocol=chocolate chocottone=chocotone cig=cigarro co=condicionador cob=cobertura cobert=cobertura cog=cogumelo
-  colh=colher colon=colonia color=colorau/coloracao comp=composto cond=condicionador/condensado conden=condensado
-  condic=condicionador condim=condimento conf=confeito cong=congelada cons=conserva cont=contra cook=cookie cora=coracao
-  cost=costela cox=coxao/coxa/coxinha cp=copo cr=creme cra=cracker crac=cracker crack=cracker craker=cracker cre=creme
-  crem=creme crist=cristalizada cristal=cristalizada crm=creme cv=cerveja cx=coxa/coxao dc=doce dce=doce
-  den=dental/dente dent=dental/dente deo=desodorante des=desodorante desc=descartavel descart=descartavel
-  deseng=desengordurante desf=desinfetante desid=desidratada/desidratado desin=desinfetante desinf=desinfetante
-  deso=desodorante desod=desodorante/desodorizador desodor=desodorante/desodorizador det=detergente dete=detergente
-  deterg=detergente dsd=desodorante dsf=desinfetante dt=detergente dtl=dental edp=perfume edt=perfume emp=empanado
-  ener=energetico energ=energetico enx=enxaguante enxag=enxaguante enxg=enxaguante erv=ervilha ervi=ervilha esc=escova
-  esco=escova esm=esmalte esp=esponja/espaguete espa=espaguete espag=espaguete espagueti=espaguete
+  colh=colher colon=colonia color=colorau/coloracao comp=composto cond=condicionador/condensado/condimento
+  conden=condensado condic=condicionador condim=condimento conf=confeito cong=congelada cons=conserva cont=contra
+  cook=cookie cora=coracao cost=costela cox=coxao/coxa/coxinha cp=copo cr=creme cra=cracker crac=cracker crack=cracker
+  craker=cracker cre=creme crem=creme crist=cristalizada cristal=cristalizada crm=creme cv=cerveja cx=coxa/coxao dc=doce
+  dce=doce den=dental/dente dent=dental/dente deo=desodorante des=desodorante/desinfetante desc=descartavel
+  descart=descartavel deseng=desengordurante desf=desinfetante desid=desidratada/desidratado desin=desinfetante
+  desinf=desinfetante deso=desodorante desod=desodorante/desodorizador desodor=desodorante/desodorizador det=detergente
+  dete=detergente deterg=detergente dsd=desodorante dsf=desinfetante dt=detergente dtl=dental edp=perfume edt=perfume
+  emp=empanado ener=energetico energ=energetico enx=enxaguante enxag=enxaguante enxg=enxaguante erv=ervilha ervi=ervilha
+  esc=escova esco=escova esm=esmalte esp=esponja/espaguete/especiaria espa=espaguete espag=espaguete espagueti=espaguete
   espaguetinho=espaguete espec=especiaria espon=esponja esponj=esponja espum=espumante ess=essencia ext=extrato
   extr=extrato extrat=extrato f=farinha/feijao/file far=farinha fari=farinha farin=farinha faro=farofa farof=farofa
   fd=fralda fda=fralda fei=feijao feij=feijao feija=feijao fer=fermento/fermentado ferm=fermento/fermentado
@@ -53,12 +53,12 @@ export const ABBREVIATIONS = `
   m=molho/macarrao mac=macarrao/maca macar=macarrao macarao=macarrao macarr=macarrao mai=maionese maio=maionese
   maion=maionese maiz=maisena maizena=maisena mam=mamao mand=mandioca mant=manteiga mante=manteiga marg=margarina
   marga=margarina marsh=marshmallow marshmallows=marshmallow masc=mascara/mascar mascr=mascara mass=massa milh=milho
-  min=mineral/minas miner=mineral mist=mistura mlh=molho mn=minas moid=moida mol=molho molh=molho mort=mortadela
-  mortad=mortadela most=mostarda mozarela=mussarela mozz=mussarela mozzarela=mussarela mozzarella=mussarela msa=massa
-  muc=mussarela mucar=mussarela mucarela=mussarela muffins=muffin mult=multiuso/multi mus=mussarela musc=musculo
-  muss=mussarela mussa=mussarela mussar=mussarela mussarella=mussarela muzarela=mussarela muzz=mussarela
-  muzzarela=mussarela nec=nectar nect=nectar nug=nuggets nugg=nuggets nugget=nuggets odor=odorizador ol=oleo
-  oreg=oregano p=pao/papel/peito pad=padrao pal=palha/palito palm=palmito pane=panetone panet=panetone
+  min=mineral/minas miner=mineral mist=mistura mlh=molho mn=minas moid=moida mol=molho molh=molho morang=morango/moranga
+  mort=mortadela mortad=mortadela most=mostarda mozarela=mussarela mozz=mussarela mozzarela=mussarela
+  mozzarella=mussarela msa=massa muc=mussarela mucar=mussarela mucarela=mussarela muffins=muffin mult=multiuso/multi
+  mus=mussarela musc=musculo muss=mussarela mussa=mussarela mussar=mussarela mussarella=mussarela muzarela=mussarela
+  muzz=mussarela muzzarela=mussarela nec=nectar nect=nectar nug=nuggets nugg=nuggets nugget=nuggets odor=odorizador
+  ol=oleo oreg=oregano p=pao/papel/peito pad=padrao pal=palha/palito palm=palmito pane=panetone panet=panetone
   panettone=panetone pap=papel/paprica papr=paprica paraf=parafuso parm=parmesao parmes=parmesao
   past=pasta/pastilha/pastel ped=pedra peit=peito pent=pentear pern=pernil pic=picole pickles=picle pim=pimenta
   pime=pimenta piment=pimenta/pimentao pip=pipoca pipo=pipoca pipoc=pipoca pir=pirulito pirul=pirulito piz=pizza

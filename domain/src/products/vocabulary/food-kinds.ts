@@ -94,7 +94,7 @@ export const FOOD_KINDS = {
     Macarrão Padre-Nosso; Macarrão Conchinha; Macarrão Fettuccine|fettuccine|fettuccini;
     Macarrão Gravata|farfalle|macarrao farfalle; Macarrão Rigatoni; Macarrão Cabelo de Anjo),
     Macarrão Instantâneo|miojo|lamen|macarrao lamen|macarrao miojo|massa instantanea, Massa, Massa Folhada,
-    Massa para Lasanha|macarrao lasanha, Massa para Pastel, Massa para Pizza, Nhoque|gnocchi, Ravióli,
+    Massa para Lasanha|macarrao lasanha|lasanha massa, Massa para Pastel, Massa para Pizza, Nhoque|gnocchi, Ravióli,
     Rondelli|rondele|rondelle, Talharim, Tortellini, Yakisoba`,
   pantry: `
     Abacaxi em Calda, Açúcar, Açúcar de Confeiteiro|glacucar|acucar impalpavel, Adoçante, Alcaparra, Alga|nori,

@@ -42,9 +42,9 @@ const KINDS_BY_SIZE_RANGE: [SizeRange, string][] = [
 
 /** Kinds that are always measured in one unit. */
 const KINDS_BY_UNIT = {
-  ml: `Água de Coco, Água Mineral, Água Sanitária, Amaciante, Azeite, Cachaça, Cerveja, Desinfetante, Energético, Leite,
+  ml: `Água de Coco, Água Mineral, Água Sanitária, Amaciante, Azeite, Cachaça, Cerveja, Condicionador, Desinfetante, Energético, Leite,
     Leite de Coco, Néctar, Óleo, Refrigerante, Sabão Líquido, Sabonete Líquido, Shampoo, Suco, Vinagre, Vinho`,
-  g: `Achocolatado em Pó, Açúcar, Arroz, Aveia, Biscoito, Café, Chocolate, Coco Ralado, Creme de Leite, Creme Dental,
+  g: `Achocolatado em Pó, Açúcar, Arroz, Aveia, Azeitona, Biscoito, Café, Chocolate, Coco Ralado, Creme de Leite, Creme Dental,
     Extrato de Tomate, Farofa, Feijão, Flocão, Gelatina, Leite Condensado, Leite em Pó, Macarrão, Manteiga, Margarina,
     Molho de Tomate, Pão, Queijo, Refresco em Pó, Requeijão, Sabão em Pó, Sabonete, Salgadinho`,
 };
