@@ -6,6 +6,7 @@ import {
   upperFirst,
 } from "es-toolkit";
 
+import { normalizeText } from "../text";
 import { parseDescription } from "./parse-description";
 import { formatPrintedSize } from "./printed-size";
 import { MAX_PRODUCT_NAME_LENGTH, type ProductCategory } from "./product";
@@ -72,16 +73,14 @@ function isCutWord(
   );
 }
 
-function removeFragments(words: Word[], kind: Kind): Word[] {
+function removeFragments(words: Word[], kind: Kind, rawText: string): Word[] {
   const kindIndex = words.findIndex(({ isKindName }) => isKindName);
   return words.filter((word, index) => {
     const isInitial = word.text.length === 1;
     const isRepetition =
       repeatsKind(word, kind) && (!isInitial || index === kindIndex + 1);
-    return (
-      !isRepetition &&
-      !(index === words.length - 1 && isCutWord(word, words[index - 1], kind))
-    );
+    const endsLine = index === words.length - 1 && normalizeText(rawText).endsWith(` ${word.text}`);
+    return !isRepetition && !(endsLine && isCutWord(word, words[index - 1], kind));
   });
 }
 
@@ -128,7 +127,7 @@ export function formatProductName(rawText: string): string {
       dropWhile(
         removeRepeatedWords(
           kind && isKindCertain
-            ? removeFragments(printedWords, kind)
+            ? removeFragments(printedWords, kind, rawText)
             : printedWords,
         ),
         ({ role }) => role === "number" && kind !== null,
