@@ -79,8 +79,12 @@ function removeFragments(words: Word[], kind: Kind, rawText: string): Word[] {
     const isInitial = word.text.length === 1;
     const isRepetition =
       repeatsKind(word, kind) && (!isInitial || index === kindIndex + 1);
-    const endsLine = index === words.length - 1 && normalizeText(rawText).endsWith(` ${word.text}`);
-    return !isRepetition && !(endsLine && isCutWord(word, words[index - 1], kind));
+    const endsLine =
+      index === words.length - 1 &&
+      normalizeText(rawText).endsWith(` ${word.text}`);
+    return (
+      !isRepetition && !(endsLine && isCutWord(word, words[index - 1], kind))
+    );
   });
 }
 

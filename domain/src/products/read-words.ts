@@ -6,7 +6,6 @@ import { splitTokens, type Token } from "./split-tokens";
 import {
   KIND_NOUNS,
   KIND_WORD_READINGS,
-  KIND_WORD_SPELLINGS,
   type Phrase,
   PHRASES_BY_ABBREVIATION,
   PHRASES_BY_SPELLING,
@@ -43,7 +42,7 @@ const COMPLETABLE_SPELLINGS = [...PHRASES_BY_SPELLING].filter(
 function isKnownWord(text: string): boolean {
   return (
     PHRASES_BY_SPELLING.has(text) ||
-    KIND_WORD_SPELLINGS.has(text) ||
+    WORD_SPELLINGS.has(text) ||
     KIND_WORD_READINGS.has(text)
   );
 }

@@ -12,7 +12,8 @@ export const BRANDS_BY_KIND: Record<string, string> = {
   Adoçante: "Adocyl, Assugrin, Finn, Stevita, Zero-Cal",
   "Água de Coco": "Kero Coco",
   "Água Mineral": `
-    Acquíssima, Água da Pedra, Bonafont, Ibirá, Indaiá, Lindoya, Minalba, Perrier, Pureza Vital, Santa Joana, São Lourenço`,
+    Acquíssima, Água da Pedra, Bonafont, Ibirá, Indaiá, Lindoya, Minalba, Perrier, Pureza Vital, Santa Joana,
+    São Lourenço`,
   "Água Sanitária": "Brilux, Qboa, Super Cândida, Super Globo",
   Amaciante: "Amacitel, Baby Soft, Comfort, Downy, Fofo, Mon Bijou",
   Amendoim: "Amíndus, Crokíssimo, Mendorato",
@@ -22,7 +23,8 @@ export const BRANDS_BY_KIND: Record<string, string> = {
   "Areia para Gatos": "Pipicat",
   Azeite: "Borges, Carbonell, Cocinero, Filippo Berio",
   Bala: `
-    7 Belo|7belo, Butter Toffees|butter toffee, Dadinho, Docile, Fini, Freegells, Fruittella, Gomets, Gomutcho, Halls, Haribo, Icekiss, Jubes, Mentos, Skittles, Tic Tac`,
+    7 Belo|7belo, Butter Toffees|butter toffee, Dadinho, Docile, Fini, Freegells, Fruittella, Gomets, Gomutcho, Halls,
+    Haribo, Icekiss, Jubes, Mentos, Skittles, Tic Tac`,
   "Barra de Cereal": "Nutry",
   "Barra de Frutas": "Supino",
   "Batata Chips": "Lay's, Pringles, Ruffles, Sensações, Stax",
@@ -31,7 +33,9 @@ export const BRANDS_BY_KIND: Record<string, string> = {
     "51 Ice, Keep Cooler, Skol Beats, Smirnoff Ice|smirn ice|smirnof ice",
   "Bebida Láctea": "Shefinha",
   Biscoito: `
-    Amori, Belvita, Bocadinho, Bono, Calipso, Chocolícia, Chocooky, Club Social, Crocantíssimo, Gulosos, Negresco, Nikito, Oreo, Passatempo, Piraquê, Pit Stop, Salclic, Teens, Tortinhas, Tortini, Tostines, Trakinas, Treloso, Triunfo, Tucs`,
+    Amori, Belvita, Bocadinho, Bono, Calipso, Chocolícia, Chocooky, Club Social, Crocantíssimo, Gulosos, Negresco,
+    Nikito, Oreo, Passatempo, Piraquê, Pit Stop, Salclic, Teens, Tortinhas, Tortini, Tostines, Trakinas, Treloso,
+    Triunfo, Tucs`,
   Bisnaguinha: "Bisnaguito",
   Bolinho: "Ana Maria",
   Bombom:
@@ -44,13 +48,17 @@ export const BRANDS_BY_KIND: Record<string, string> = {
   "Cereal Infantil": "Arrozina, Cremogema, Mucilon, Neston",
   "Cereal Matinal": "Cheerios, Corn Sugar, Froot Loops, Snow Flakes, Sucrilhos",
   Cerveja: `
-    Amstel, Baden Baden, Beck's, Bohemia, Brahma, Budweiser|budw, Caracu, Colorado, Corona, Devassa, Eisenbahn, Estrella Galicia, Glacial, Heineken|heinek, Itaipava, Kaiser, Lagunitas, Lokal, Michelob, Patagonia, Petra, Praya, Schin, Serramalte, Skol, Spaten, Stella Artois|stella|stel art, Therezópolis`,
+    Amstel, Baden Baden, Beck's, Bohemia, Brahma, Budweiser|budw, Caracu, Colorado, Corona, Devassa, Eisenbahn,
+    Estrella Galicia, Glacial, Heineken|heinek, Itaipava, Kaiser, Lagunitas, Lokal, Michelob, Patagonia, Petra, Praya,
+    Schin, Serramalte, Skol, Spaten, Stella Artois|stella|stel art, Therezópolis`,
   "Chá Mate": "Matte Leão",
   Chiclete:
     "Big Big, Bubbaloo|bubaloo, Buzzy, Chiclets, Clorets, Plutonita, Poosh, Topline, Trident",
   Chinelo: "Havaianas, Rider",
   Chocolate: `
-    5Star, Alpino, Baton, Bib's, Bis, Charge, Chocotrio, Chokito, Diamante Negro, Galak, Hershey's|hershey, Kinder, KitKat|k kat, Lacta, Laka, Lindt, Lollo, M&M's|m m, Milka, Moranguete, Neugebauer, Prestígio, Sensação, Snickers, Stikadinho, Suflair, Talento, Toblerone, Tortuguita, Trento, Twix`,
+    5Star, Alpino, Baton, Bib's, Bis, Charge, Chocotrio, Chokito, Diamante Negro, Galak, Hershey's|hershey, Kinder,
+    KitKat|k kat, Lacta, Laka, Lindt, Lollo, M&M's|m m, Milka, Moranguete, Neugebauer, Prestígio, Sensação, Snickers,
+    Stikadinho, Suflair, Talento, Toblerone, Tortuguita, Trento, Twix`,
   Cigarro: "Chesterfield, Dunhill, Lucky Strike, Marlboro, Rothmans",
   Conhaque: "Domecq, Dreher",
   "Cream Cheese": "Philadelphia",
@@ -103,17 +111,20 @@ export const BRANDS_BY_KIND: Record<string, string> = {
   "Protetor Solar": "Anthelios, Cenoura & Bronze, Sundown",
   "Queijo Processado": "Polenguinho",
   Ração: `
-    Cat Chow, Dog Chow, Foster, Friskies, Golden Special, GranPlus, Kitekat, Magnus, Pedigree, Premier Pet, Purina, Quatree, Special Cat, Special Dog, Whiskas`,
+    Cat Chow, Dog Chow, Foster, Friskies, Golden Special, GranPlus, Kitekat, Magnus, Pedigree, Premier Pet, Purina,
+    Quatree, Special Cat, Special Dog, Whiskas`,
   "Refresco em Pó": "Clight, Frisco, Ki-Suco, Mid, Tang, Trink",
   Refrigerante: `
-    Cini, Coca-Cola|coca|c cola, Convenção, Dolly, Fanta, Fruki, Guarapan, H2OH, Itubaína, Kuat, Mate Couro, Mineirinho, Pepsi, Refriko, São Geraldo, Schweppes, Sprite, Sukita`,
+    Cini, Coca-Cola|coca|c cola, Convenção, Dolly, Fanta, Fruki, Guarapan, H2OH, Itubaína, Kuat, Mate Couro, Mineirinho,
+    Pepsi, Refriko, São Geraldo, Schweppes, Sprite, Sukita`,
   Repelente: "Autan, Exposis, Off Family, Off Kids, Repelex",
   Rum: "Bacardi, Montilla",
   Sabonete: "Albany, Even, Francis, Lifebuoy, Lux, Phebo, Protex, Senador",
   "Saco de Lixo": "Dover-Roll, Embalixo",
   Salame: "Salamitos",
   Salgadinho: `
-    Baconzitos, Cebolitos, Cheetos, Doritos, Eqlibri, Fandangos, Fofura, Kró, Miliopã, Mitbit, Pingo d'Ouro, Pipoteca, Pippo's, Skiny, Stiksy, Torcida, Yokitos`,
+    Baconzitos, Cebolitos, Cheetos, Doritos, Eqlibri, Fandangos, Fofura, Kró, Miliopã, Mitbit, Pingo d'Ouro, Pipoteca,
+    Pippo's, Skiny, Stiksy, Torcida, Yokitos`,
   Saponáceo: "Radium",
   Shampoo:
     "Clear Men, Darling, Elseve, Head & Shoulders|head e shoulders|h shoulders, Pantene, Seda, TRESemmé",
@@ -121,7 +132,8 @@ export const BRANDS_BY_KIND: Record<string, string> = {
   "Sobremesa Láctea": "Chandelle, Danette",
   Sorvete: "Ben & Jerry's, Cornetto, Häagen-Dazs, Jundiá, Kibon, Magnum",
   Suco: `
-    AdeS, Dafruta, Del Valle|d valle|del vale|dvalle, Do Bem, Kapo, Maguary, Prats, Skinka, Su Fresh, Tampico, Tanjal, Tial`,
+    AdeS, Dafruta, Del Valle|d valle|del vale|dvalle, Do Bem, Kapo, Maguary, Prats, Skinka, Su Fresh, Tampico, Tanjal,
+    Tial`,
   Talco: "Tenys Pé",
   Tempero: "Ajinomoto, Fondor, Knorr, Maggi, Sazón",
   Tintura: "Biocolor, Casting, Cor & Ton, Imédia, Koleston, Maxton, Nutrisse",
@@ -129,10 +141,13 @@ export const BRANDS_BY_KIND: Record<string, string> = {
   Torrada: "Magic Toast",
   Tortilha: "Rap 10",
   Uísque: `
-    Ballantine's, Black Label, Chivas, Jack Daniel's|j daniel|j daniels, Johnnie Walker|j walker, Natu Nobilis, Old Parr, Passport, Red Label, White Horse`,
+    Ballantine's, Black Label, Chivas, Jack Daniel's|j daniel|j daniels, Johnnie Walker|j walker, Natu Nobilis,
+    Old Parr, Passport, Red Label, White Horse`,
   Vermute: "Cinzano, Martini",
   Vinho: `
-    Almadén, Cantina da Serra, Casal Garcia, Casillero del Diablo, Chalise, Chilano, Concha y Toro, Dom Bosco, Gato Negro, Marcus James, Mioranza, Pérgola, Periquita, Quinta do Morgado|q morgado, Salton, Sangue de Boi, Santa Carolina, Tarapacá`,
+    Almadén, Cantina da Serra, Casal Garcia, Casillero del Diablo, Chalise, Chilano, Concha y Toro, Dom Bosco,
+    Gato Negro, Marcus James, Mioranza, Pérgola, Periquita, Quinta do Morgado|q morgado, Salton, Sangue de Boi,
+    Santa Carolina, Tarapacá`,
   Vodca: "Absolut, Askov, Orloff, Smirnoff",
 };
 
@@ -147,8 +162,8 @@ export const BRANDS_BY_KINDS: Record<string, string> = {
 
 /** Brands that say nothing of the kind, such as the chains' own. */
 export const OTHER_BRANDS = `
-  Bom Gosto, Bom Sabor, Bulnez, Buriti, Carrefour|crf|crfo, Dona Elza, Great Value, Manamel, Member's Mark, Nutribom,
-  Qualitá, Quero Mais, Santa Rita, Taeq, Tia Rosa, Tramontina`;
+  3M, Bom Gosto, Bom Sabor, Bulnez, Buriti, Carrefour|crf|crfo, Dona Elza, Great Value, Manamel, Member's Mark,
+  Nutribom, Qualitá, Quero Mais, Santa Rita, Taeq, Tia Rosa, Tramontina`;
 
 /** Soft drinks whose brand stands for their flavour. */
 export const FLAVORS_BY_BRAND = new Map([

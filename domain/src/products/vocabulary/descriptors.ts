@@ -156,4 +156,4 @@ export const ACCENTED_WORDS = `
   Xícara Animais Arranjo Chácara Coelho Marca Pegador Pinça Pino Piranha Porta Rolinho Têmpera Tomada Tricô Alicate
   Bandana Bocal Bomba Caminho Cartão Centro Combo Corda Corrente Disco Ducha Gancho Leiteira Miolo Mouse Olho Palheta
   Placa Rainha Renovador Saladeira Solvente Tinta Trio Glass Moringa Pausa Regador Serve Water Alma Boca Cabo Colorido
-  Fruit Gold Master Mattel Spritz Stevia Carmem Carmen Margarida Cortina`;
+  Fruit Gold Master Mattel Spritz Stevia Carmem Carmen Nutri Margarida Cortina`;
