@@ -143,7 +143,7 @@ export function addQuantities(first: number, second: number): number {
   return Math.min(roundQuantity(first + second), MAX_QUANTITY);
 }
 
-function joinNotes(first = "", second = ""): string {
+export function joinNotes(first = "", second = ""): string {
   const notes = first.includes(second) ? [first] : compact([first, second]);
   return truncateText(notes.join(", "), MAX_NOTE_LENGTH);
 }

@@ -8,6 +8,7 @@ import { createFreeTextSubject } from "./free-text";
 import { getBaseKind, isLooseKind } from "./item-kind";
 import {
   type ItemContent,
+  joinNotes,
   type ListSubject,
   MAX_FREE_TEXT_LENGTH,
   MAX_NOTE_LENGTH,
@@ -62,7 +63,7 @@ function createEntryItems(
       entry.name,
       entry.name === text ? 1 : (entry.count ?? 1),
       checked,
-    ).map((item) => ({ ...item, ...(entry.note && { note: entry.note }) }));
+    );
 
   const size = entry.size ?? findContainerSize(writtenKind.kind, text);
   const usual = findUsualPurchase(writtenKind.kind, habits, size);
@@ -104,7 +105,13 @@ export function createTypedItems(
   const entries = parseList(text);
   if (entries.length === 0 && !/\S\s*\n\s*\S/.test(text))
     return createFreeTextItems(text, 1, false);
-  return entries.flatMap((entry) => createEntryItems(entry, habits));
+  return entries.flatMap((entry) =>
+    createEntryItems(entry, habits).map((item) =>
+      entry.annotation
+        ? { ...item, note: joinNotes(item.note, entry.annotation) }
+        : item,
+    ),
+  );
 }
 
 /** Returns the kinds and amounts that a free-text `item` names, or none unless all of its text is understood. */

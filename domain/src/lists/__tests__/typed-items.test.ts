@@ -75,6 +75,7 @@ test.each([
   ["banana bem madura", "bem madura"],
   ["tomate (para molho)", "para molho"],
   ["saco de lixo 50l", "50 L"],
+  ["dipirona (obs: genérico)", "genérico"],
   ["pilha aaa", "AAA"],
   ["leite obs: 2 da Ana", "2 da Ana"],
 ])("%s keeps “%s” as its note", (text, note) => {

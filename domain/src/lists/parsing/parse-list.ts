@@ -1,5 +1,3 @@
-import { compact } from "es-toolkit";
-
 import { readWords } from "../../products/read-words";
 import { MAX_FREE_TEXT_LENGTH, MAX_NOTE_LENGTH } from "../list-item";
 import { cleanRows } from "./clean-row";
@@ -10,7 +8,8 @@ import { parseSibling } from "./parse-sibling";
 import { splitRun } from "./split-run";
 import { joinCompoundNumbers } from "./written-quantity";
 
-export type ListEntry = WrittenEntry & { isChecked: boolean };
+type AnnotatedEntry = WrittenEntry & { annotation?: string };
+export type ListEntry = AnnotatedEntry & { isChecked: boolean };
 
 /** About 80 characters for each item of a full list. */
 export const MAX_LIST_TEXT_LENGTH = 16_000;
@@ -117,16 +116,15 @@ function parseRow(rowText: string): WrittenEntry[] {
     : [parseEntry(rowText)];
 }
 
-/** What follows "obs.:" is a note on the row's last item, whatever numbers and names it has. */
-function parseAnnotatedRow(rowText: string): WrittenEntry[] {
-  const [, text = rowText, enclosed, trailing] =
-    NOTE_PATTERN.exec(rowText) ?? [];
-  const entries = parseRow(text);
-  const last = entries.at(-1);
-  const note = compact([last?.note, enclosed ?? trailing]).join(", ");
-  if (text !== rowText && note.length > MAX_NOTE_LENGTH)
-    return parseRow(rowText);
-  return entries.map((entry) => (entry === last ? { ...entry, note } : entry));
+/** What follows "obs.:" is about the row's last item, whatever numbers and names it has. */
+function parseAnnotatedRow(rowText: string): AnnotatedEntry[] {
+  const [, text = "", enclosed, trailing] = NOTE_PATTERN.exec(rowText) ?? [];
+  const annotation = enclosed ?? trailing ?? "";
+  const entries = annotation ? parseRow(text) : [];
+  const last = entries.pop();
+  return last && annotation.length <= MAX_NOTE_LENGTH
+    ? [...entries, { ...last, annotation }]
+    : parseRow(rowText);
 }
 
 /** Reads a typed or pasted list. Headings and separators give no entry, and what is not understood is free text. */
