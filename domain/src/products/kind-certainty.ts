@@ -3,7 +3,11 @@ import type { KindMatch } from "./match-kind";
 import type { PrintedSize } from "./printed-size";
 import type { Word } from "./read-words";
 import { FOOD_KINDS } from "./vocabulary/food-kinds";
-import { GENERIC_KINDS } from "./vocabulary/kinds";
+import {
+  GENERIC_KINDS,
+  KINDS_NEEDING_VARIANT,
+  VAGUE_KINDS,
+} from "./vocabulary/kinds";
 import { getKindByLabel, getTerms, type Kind } from "./vocabulary/lexicon";
 
 const PETS = ["Cães", "Gatos"];
@@ -46,6 +50,14 @@ export function isLeadingNoun(
     !kind.isLoose &&
     (modifiers.length > 0 ||
       (head?.role !== "variant" && !GENERIC_KINDS.has(kind.label)))
+  );
+}
+
+export function isVagueKind(words: Word[], { label }: Kind): boolean {
+  return (
+    VAGUE_KINDS.has(label) ||
+    (KINDS_NEEDING_VARIANT.has(label) &&
+      !words.some(({ role }) => role === "variant"))
   );
 }
 

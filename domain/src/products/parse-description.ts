@@ -1,12 +1,12 @@
 import { findKind } from "./find-kind";
-import { hasOtherNoun, isLeadingNoun } from "./kind-certainty";
+import { hasOtherNoun, isLeadingNoun, isVagueKind } from "./kind-certainty";
 import type { KindMatch } from "./match-kind";
 import { type PrintedSize, splitPrintedSize } from "./printed-size";
 import { readHead } from "./read-noun";
 import { readWords, type Word } from "./read-words";
 import { resolveWords } from "./resolve-words";
 import { DEPARTMENT_CODES } from "./vocabulary/abbreviations";
-import { GENERIC_KINDS, VAGUE_KINDS } from "./vocabulary/kinds";
+import { GENERIC_KINDS } from "./vocabulary/kinds";
 import { getPhraseKey, type Kind } from "./vocabulary/lexicon";
 import {
   getUsualUnit,
@@ -114,7 +114,7 @@ export function parseDescription(text: string): Description {
   );
   const isKindCertain =
     isLeading &&
-    !VAGUE_KINDS.has(kind.label) &&
+    !isVagueKind(words, kind) &&
     !hasOtherNoun(words, kind) &&
     !(size && GENERIC_KINDS.has(kind.label) && !isUsualSize(kind, size.item));
   return {

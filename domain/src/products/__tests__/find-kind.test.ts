@@ -14,7 +14,6 @@ test.each([
   ["SAB LIQ ARIE 2L", "Sabão Líquido"],
   ["LEITE NINHO 750G", "Leite em Pó"],
   ["LEITE NINHO 1L", "Leite"],
-  ["FARINHA YOKI 500G", "Farinha"],
   ["MIST PUDIM ROYAL 50G", "Pudim"],
   ["BEB SPRITE 269ML", "Refrigerante"],
   ["FLAN ALKLIN 28X38", "Flanela"],
@@ -78,6 +77,14 @@ test.each([
   ["SAB BARRA FLORAL 85G", "Sabonete"],
   ["SAB BARRA NEUTRO 5X200G", "Sabão em Barra"],
 ])("the size of %s makes it %s", (rawText, label) => {
+  expect(findLabel(rawText)).toBe(label);
+});
+
+test.each([
+  ["FARINHA YOKI 500G", null],
+  ["MOLHO VAL SACHE 300G", null],
+  ["FARINHA INTEGRAL 1KG", "Farinha"],
+])("a noun that needs a variant gives %s the kind %s", (rawText, label) => {
   expect(findLabel(rawText)).toBe(label);
 });
 

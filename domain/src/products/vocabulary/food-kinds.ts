@@ -113,7 +113,7 @@ export const FOOD_KINDS = {
     Pepino em Conserva|picles, Pêssego em Calda, Polenta|polentina, Polpa de Tomate, Polvilho, Purê, Sagu, Sal,
     Sal Grosso|sal de parrilla|sal parrila, Seleta de Legumes|seleta|dueto, Sopa|sopao, Tahine,
     Tapioca|goma de tapioca|goma de mandioca|goma hidratada|goma fresca|massa de tapioca, Tomate Pelado|tomate pelati,
-    Tomate Seco, Tremoço, Tucupi, Uva Passa|passas`,
+    Tomate Seco, Tremoço, Tucupi, Banana Passa, Uva Passa|passas`,
   condiments: `
     Açafrão, Alecrim Desidratado, Alho em Pó, Alho Frito, Alho Triturado|alho picado|pasta de alho, Amaciante de Carne,
     Anis, Caldo, Canela, Cardamomo, Cebola em Pó|cebola desidratada, Chimichurri,

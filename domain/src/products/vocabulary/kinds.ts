@@ -30,10 +30,12 @@ export const IS_LOOSE_BY_KIND = new Map([
 /** Nouns that say too little for one product to replace another. */
 export const VAGUE_KINDS = new Set(["Bebida", "Creme"]);
 
+/** Nouns that are a kind only with a variant: "Molho Picante" is one, but any sauce does not replace another. */
+export const KINDS_NEEDING_VARIANT = new Set(["Farinha", "Molho"]);
+
 /** Nouns that name a class of goods, with the categories of its members, one of which may follow: "BEB NECTAR", "DOCE PACOCA". */
 export const CATEGORIES_BY_CLASS_NOUN = new Map<string, ProductCategory[]>([
   ["Bebida", ["beverages", "alcohol", "dairy", "coffee"]],
-
   ["Carne", ["meat"]],
   ["Doce", ["sweets"]],
   ["Filé", ["meat", "fish"]],
