@@ -13,7 +13,7 @@ export const EVIDENCE_WEIGHTS = {
   sharedUnknownWords: 0.5,
   sharedVariants: 0.7,
   sharedDetails: 0.9,
-  lineFullyMatched: 0.6,
+  lineFullyMatched: 0.5,
   lineOnlyRarestTerm: -0.7,
   productOnlyBrand: -0.3,
   lineOnlyVariant: -0.5,
