@@ -23,7 +23,7 @@ const MAX_MATCH_COUNT = 3;
 /** Keeps a product that differs in size, kind, variant or brand below the threshold. */
 const OTHER_PRODUCT_FACTOR = MIN_MATCH_CONFIDENCE * 0.9;
 
-/** The probability from which a match is automatic. Cross-validated, a third of the matches between 0.6 and this were wrong. */
+/** The probability from which a match is automatic. Cross-validated, a quarter of the matches between 0.6 and this were wrong. */
 const MIN_AUTOMATIC_PROBABILITY = 0.75;
 
 /** Maps `MIN_AUTOMATIC_PROBABILITY` to `MIN_MATCH_CONFIDENCE`. */
