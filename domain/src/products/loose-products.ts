@@ -5,11 +5,7 @@ import { findLooseGoods, type LooseGoods } from "./loose-goods";
 import { type SaleUnit, saleUnitSchema } from "./product";
 
 /** Several products of the same loose goods, which `name` names. */
-export type SplitLooseGoods = {
-  name: string;
-  targetId: string;
-  duplicateIds: string[];
-};
+export type SplitLooseGoods = { name: string; productIds: string[] };
 
 function findProductGoods({
   canonicalName,
@@ -37,11 +33,10 @@ export function listLooseProducts(
 export function listSplitLooseGoods(index: CatalogIndex): SplitLooseGoods[] {
   return index.listKinds().flatMap((kind) =>
     saleUnitSchema.options.flatMap((unit) => {
-      const [target, ...duplicates] = listLooseProducts(index, kind, unit);
-      const goods = target && findProductGoods(target);
-      if (!goods || duplicates.length === 0) return [];
-      const duplicateIds = duplicates.map(({ id }) => id);
-      return { name: goods.name, targetId: target.id, duplicateIds };
+      const products = listLooseProducts(index, kind, unit);
+      const goods = products[0] && findProductGoods(products[0]);
+      if (!goods || products.length === 1) return [];
+      return { name: goods.name, productIds: products.map(({ id }) => id) };
     }),
   );
 }
