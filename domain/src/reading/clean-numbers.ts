@@ -1,5 +1,5 @@
 import { countDigits, restoreDigits } from "./confusions";
-import { insertSpaces, type RecognizedText, removeMatches } from "./text-row";
+import { insertText, type RecognizedText, removeMatches } from "./text-row";
 import { UNIT } from "./units";
 
 const SUPERFLUOUS_CHARACTERS = [
@@ -18,6 +18,9 @@ const MISSING_SPACES = [
   // Between a code and the description: `421TOMATE`.
   /(?<=^(?:\d{1,3} )?\d{3,})(?=[A-Z]{5})/g,
 ];
+
+/** The end of a whole price, which the tax portals print without decimals: `Vl. Unit.: 28`. */
+const MISSING_DECIMALS = /(?<=UN[I1]T[.,]?: *\d{1,3})(?=$| {2}| \d+,)/g;
 
 const IGNORED_FIELDS = [
   // A tax rate: `T18,00%`, `06T03,20%`, `12,00%`. In the last column, `%` is a misread symbol.
@@ -50,9 +53,14 @@ const MISREAD_ONE = /(?<=^| )[ILT](?= ?UN\b| X )/g;
 
 /** Repairs the spelling of numbers, and blanks the fields that are neither description nor amounts. */
 export function cleanNumbers(source: RecognizedText): RecognizedText {
-  const { text, probabilities } = MISSING_SPACES.reduce(
-    insertSpaces,
+  const spacedText = MISSING_SPACES.reduce(
+    (result, pattern) => insertText(result, pattern, " "),
     SUPERFLUOUS_CHARACTERS.reduce(removeMatches, source),
+  );
+  const { text, probabilities } = insertText(
+    spacedText,
+    MISSING_DECIMALS,
+    ",00",
   );
   // The replacements keep the length, so that the probabilities stay aligned.
   const respelledText = IGNORED_FIELDS.reduce(

@@ -67,17 +67,18 @@ export function getMeanConfidence(recognizedText: RecognizedText): number {
   );
 }
 
-/** Inserts a space at every match of the global `pattern`, which matches no characters. */
-export function insertSpaces(
+/** Inserts `text` at every match of the global `pattern`, which matches no characters. */
+export function insertText(
   source: RecognizedText,
   pattern: RegExp,
+  text: string,
 ): RecognizedText {
   const indexes = [...source.text.matchAll(pattern)].map(({ index }) => index);
   return joinTexts(
     [0, ...indexes].map((start, partIndex) =>
       sliceText(source, start, indexes[partIndex]),
     ),
-    " ",
+    text,
   );
 }
 

@@ -145,3 +145,12 @@ test("a code's suffix that is read as a letter is not a part of the description"
   const { lines } = readBody(["5550123 O ARROZ 2 UN X 4,99  9,98"]);
   expect(lines).toMatchObject([{ rawText: "ARROZ" }]);
 });
+
+test.each([
+  ["QTDE.: 0,2  UN: UN  VL. UNIT.: 24  4,80", 0.2, 2_400],
+  ["QTDE.:0,148  UN: KG  VL. UNIT.: 28  4,14", 0.148, 2_800],
+  ["QTDE.:1,5 UN: KG VL. UNIT.: 120 180,00", 1.5, 12_000],
+])("the whole number in %s is the price", (row, qty, unitPriceCents) => {
+  const { lines } = readBody(["QUEIJO KG (CODIGO: 81)  VL. TOTAL", row]);
+  expect(lines).toMatchObject([{ qty, unitPriceCents }]);
+});
