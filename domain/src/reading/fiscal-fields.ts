@@ -21,11 +21,13 @@ const CNPJ_PATTERN =
   /(?=(\w{2})[.,:]?(\w{3})[.,:]?(\w{3})([/71.,]?)(\w{4})[-.,:]?(\w{2}))/dg;
 const CNPJ_LABEL_END = /(?:[NMH]P.?|PJ|MF)\W*$/;
 const KEY_FRAGMENT = /(?<![A-Z\d])(?:[A-Z\d]{4}[ .]*){4,}[A-Z\d]*/;
+/** The state, the year and month, the CNPJ and the model. */
+const KEY_START = /^\d{6}(.{14})(?:55|59|65)/d;
 const MAX_KEY_ROW_COUNT = 3;
 const MIN_KEY_FRAGMENT_DIGIT_COUNT = 16;
 
 /** Letters are legal in positions 7 to 18, so they are replaced there only when the checksums confirm it. */
-function listKeySpellings(text: string): string[] {
+function listKeySpellings({ text }: RecognizedText): string[] {
   return [
     restoreDigits(text),
     restoreDigits(text.slice(0, 6)) +
@@ -45,36 +47,45 @@ function findKeyRows(rows: ClassifiedRow[]): ClassifiedRow[] {
 }
 
 /** Lists the texts that start with an access key, which may continue on the next row. */
-function listKeyTexts(rows: ClassifiedRow[]): string[] {
+function listKeyTexts(rows: ClassifiedRow[]): RecognizedText[] {
   return findKeyRows(rows).flatMap((row) => {
     const rowIndex = rows.indexOf(row);
-    const continuation = rows
-      .slice(rowIndex + 1, rowIndex + MAX_KEY_ROW_COUNT)
-      .map(({ text }) => text)
-      .join("");
-    const characters = (row.text + continuation).replace(/[^A-Z\d]/g, "");
+    const characters = removeMatches(
+      joinTexts(rows.slice(rowIndex, rowIndex + MAX_KEY_ROW_COUNT), ""),
+      /[^A-Z\d]/g,
+    );
     // The key can follow a label or noise that was read as a digit.
-    const firstDigitIndex = Math.max(0, characters.search(/\d{4}/));
-    return uniq([0, firstDigitIndex, firstDigitIndex + 1]).flatMap((start) =>
-      listKeySpellings(characters.slice(start, start + ACCESS_KEY_LENGTH)),
+    const firstDigitIndex = Math.max(0, characters.text.search(/\d{4}/));
+    return uniq([0, firstDigitIndex, firstDigitIndex + 1]).map((start) =>
+      sliceText(characters, start, start + ACCESS_KEY_LENGTH),
     );
   });
 }
 
 export function findAccessKey(rows: ClassifiedRow[]): string | null {
   return (
-    listKeyTexts(rows).find(
-      (key) => isValidAccessKey(key) && isValidCnpj(getAccessKeyTaxId(key)),
-    ) ?? null
+    listKeyTexts(rows)
+      .flatMap(listKeySpellings)
+      .find(
+        (key) => isValidAccessKey(key) && isValidCnpj(getAccessKeyTaxId(key)),
+      ) ?? null
   );
 }
 
 /** Lists the valid CNPJs inside whatever resembles an access key, even one that fails its own check digit. */
 export function listKeyTaxIds(rows: ClassifiedRow[]): string[] {
   return listKeyTexts(rows)
-    .filter((key) => /^\d{6}.{14}(55|59|65)/.test(key))
+    .flatMap(listKeySpellings)
+    .filter((key) => KEY_START.test(key))
     .map(getAccessKeyTaxId)
     .filter(isValidCnpj);
+}
+
+function listKeyCnpjTexts(rows: ClassifiedRow[]): RecognizedText[] {
+  return listKeyTexts(rows).flatMap((key) => {
+    const span = KEY_START.exec(restoreDigits(key.text))?.indices?.[1];
+    return span ? sliceText(key, ...span) : [];
+  });
 }
 
 /** Lists the runs of 14 characters that follow the label or are punctuated like a CNPJ. */
@@ -119,7 +130,7 @@ export function findTaxId(
   ];
   return (
     spellings.find(isValidCnpj) ??
-    cnpjTexts
+    [...cnpjTexts, ...listKeyCnpjTexts(keySectionRows)]
       .map((text) => repairDigits(text, isValidCnpj))
       .find((cnpj) => cnpj !== null) ??
     null

@@ -51,6 +51,11 @@ describe("the CNPJ", () => {
   it("comes from the access key when the header is not in the photo", () => {
     expect(readWithRows([], [ACCESS_KEY]).taxId).toBe("11222333000181");
   });
+
+  it("is repaired inside an access key with a doubtful digit", () => {
+    const misreadKey = ACCESS_KEY.replace("11222333", "11222[83]33");
+    expect(readWithRows([], [misreadKey]).taxId).toBe("11222333000181");
+  });
 });
 
 describe("the access key", () => {
