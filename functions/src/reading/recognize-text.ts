@@ -23,7 +23,8 @@ export type RowStyles = [RowStyle, RowStyle];
 
 /** Below this, a box is a stain or a pattern of the background. */
 const MIN_TEXT_CONFIDENCE = 0.5;
-const MIN_CLEAR_PROBABILITY = 0.8;
+/** On real photos, 0.8 reads no better and takes longer. */
+const MIN_CLEAR_PROBABILITY = 0.6;
 
 export async function recognizeBox(
   view: PageView,
