@@ -94,6 +94,7 @@ function completeReading(
       (other.accessKey && isKeyConsistent(reading, other.accessKey)
         ? other.accessKey
         : null),
+    misreadKeyStateId: reading.misreadKeyStateId ?? other.misreadKeyStateId,
     purchaseDate,
     purchaseTime:
       reading.purchaseTime ??

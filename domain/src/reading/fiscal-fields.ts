@@ -6,6 +6,7 @@ import {
   isValidAccessKey,
 } from "../fiscal/access-key";
 import { isValidCnpj } from "../fiscal/cnpj";
+import { STATES } from "../geography/states";
 import type { ClassifiedRow } from "./classify-row";
 import { countDigits, restoreDigits } from "./confusions";
 import { repairDigits } from "./repair-digits";
@@ -72,13 +73,20 @@ export function findAccessKey(rows: ClassifiedRow[]): string | null {
   );
 }
 
-/** Lists the valid CNPJs inside whatever resembles an access key, even one that fails its own check digit. */
-export function listKeyTaxIds(rows: ClassifiedRow[]): string[] {
+/** Lists whatever resembles an access key, even one that fails its check digit. */
+function listUncheckedKeys(rows: ClassifiedRow[]): string[] {
   return listKeyTexts(rows)
     .flatMap(listKeySpellings)
-    .filter((key) => KEY_START.test(key))
-    .map(getAccessKeyTaxId)
-    .filter(isValidCnpj);
+    .filter((key) => KEY_START.test(key));
+}
+
+export function listKeyTaxIds(rows: ClassifiedRow[]): string[] {
+  return listUncheckedKeys(rows).map(getAccessKeyTaxId).filter(isValidCnpj);
+}
+
+export function findKeyStateId(rows: ClassifiedRow[]): string | undefined {
+  const keys = listUncheckedKeys(rows);
+  return STATES.find(({ id }) => keys.some((key) => key.startsWith(id)))?.id;
 }
 
 function listKeyCnpjTexts(rows: ClassifiedRow[]): RecognizedText[] {

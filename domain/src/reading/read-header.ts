@@ -2,7 +2,7 @@ import { getAccessKeyMonth, getAccessKeyTaxId } from "../fiscal/access-key";
 import { isValidCnpj } from "../fiscal/cnpj";
 import type { QrFields } from "../fiscal/qr-payload";
 import type { LocalDate } from "../primitives";
-import { findAccessKey, findTaxId } from "./fiscal-fields";
+import { findAccessKey, findKeyStateId, findTaxId } from "./fiscal-fields";
 import { selectIssuerRows } from "./issuer-rows";
 import { findPurchaseTime } from "./purchase-time";
 import type { ReceiptReading } from "./receipt-reading";
@@ -10,7 +10,7 @@ import type { Sections } from "./split-sections";
 
 export type Header = Pick<
   ReceiptReading,
-  "taxId" | "accessKey" | "purchaseDate" | "purchaseTime"
+  "taxId" | "accessKey" | "misreadKeyStateId" | "purchaseDate" | "purchaseTime"
 >;
 
 /** The counters of an ECF, the fiscal printer that preceded the access key. */
@@ -37,6 +37,7 @@ export function readHeader(
         ? keyTaxId
         : findTaxId(issuerRows, rows),
     accessKey,
+    misreadKeyStateId: accessKey ? undefined : findKeyStateId(rows),
     purchaseDate: qrFields?.purchaseDate ?? printedTime.purchaseDate,
     purchaseTime: qrFields?.purchaseTime ?? printedTime.purchaseTime,
   };

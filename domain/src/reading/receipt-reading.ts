@@ -50,6 +50,8 @@ export const receiptReadingSchema = z.object({
   /** Surcharges minus discounts that are printed on the whole receipt and on no line. */
   adjustmentCents: z.int(),
   accessKey: z.string().nullable(),
+  /** The state code that begins an access key whose other digits were misread. No check digit confirms it. */
+  misreadKeyStateId: z.string().optional(),
   /** True when the total, its absence or the item numbers show that part of the receipt is in no photo. */
   hasMissingSection: z.boolean(),
   lines: z.array(lineReadingSchema).max(MAX_RECEIPT_LINE_COUNT),

@@ -14,7 +14,7 @@ const MAX_HOME_CEP_METERS = 15_000;
 
 export type PrintedHeader = Pick<
   ReceiptReading,
-  "storeName" | "taxId" | "address" | "accessKey"
+  "storeName" | "taxId" | "address" | "accessKey" | "misreadKeyStateId"
 >;
 
 /** Returns the city that the CEP or the key's state leaves no doubt about. */
@@ -48,7 +48,7 @@ function guessCity(
 
 /**
  * Reads the store that `header` describes. `city` is the printed one, or else a guess from the imported centre of the
- * CEP prefix or from the user's city. It is never in another state than the access key.
+ * CEP prefix or from the user's city. It is never in another state than the access key. A misread key only rules out the user's city.
  */
 export function describePrintedStore(
   header: PrintedHeader,
@@ -58,7 +58,11 @@ export function describePrintedStore(
   const stateId = header.accessKey?.slice(0, 2) ?? null;
   const keepInState = (city: City | null): City | null =>
     city?.id.startsWith(stateId ?? "") ? city : null;
-  const homeCity = keepInState(homeCityId ? getCity(homeCityId) : null);
+  const homeCity = homeCityId?.startsWith(
+    stateId ?? header.misreadKeyStateId ?? "",
+  )
+    ? getCity(homeCityId)
+    : null;
   const cepPrefix = findCepPrefix(header.address ?? "");
   const { address, city } = readPrintedAddress(header.address ?? "", {
     nearbyCity: homeCity,
@@ -73,7 +77,11 @@ export function describePrintedStore(
       ),
       address,
       cityId: printedCity?.id ?? null,
-      stateId: stateId ?? findCepRegion(cepPrefix ?? "")?.stateId ?? null,
+      stateId:
+        stateId ??
+        findCepRegion(cepPrefix ?? "")?.stateId ??
+        header.misreadKeyStateId ??
+        null,
       cepPrefix,
     },
     city: printedCity ?? keepInState(guessCity(cepPrefix, cepCenter, homeCity)),

@@ -86,6 +86,11 @@ describe("the access key", () => {
     });
   });
 
+  it("gives its state when its check digit fails", () => {
+    const reading = readWithRows([], [ACCESS_KEY.replace(/8$/, "1")]);
+    expect(reading.misreadKeyStateId).toBe("35");
+  });
+
   it("is null when its check digit fails", () => {
     expect(
       readWithRows(HEADER_ROWS, [ACCESS_KEY.replace(/8$/, "1")]).accessKey,

@@ -156,3 +156,26 @@ test.each([
   });
   expect(findIssuerState({ taxId, printedStore })?.code).toBe(expected);
 });
+
+describe("a misread key of another state", () => {
+  const header = {
+    storeName: null,
+    taxId: "11222333000181",
+    address: null,
+    accessKey: null,
+    misreadKeyStateId: "29",
+  };
+
+  test("asks for a city of that state instead of taking the user's", () => {
+    expect(describePrintedStore(header, CURITIBA_ID)).toMatchObject({
+      city: null,
+      printedStore: { stateId: "29" },
+    });
+  });
+
+  test("does not overrule a printed city", () => {
+    const address = "RUA UM, 9, CENTRO, NATAL - RN";
+    const { city } = describePrintedStore({ ...header, address }, CURITIBA_ID);
+    expect(city?.name).toBe("Natal");
+  });
+});
