@@ -156,7 +156,7 @@ export const FOOD_KINDS = {
     Néctar, Refresco, Refresco em Pó|suco em po|po para refresco, Refrigerante|bebida gaseificada|soda limonada,
     Suco|bebida de fruta, Xarope de Fruta|xarope de guarana|xarope de groselha`,
   alcohol: `
-    Aperitivo, Bebida Ice|bebida alcoolica|ice, Cachaça|aguardente|pinga|caninha, Catuaba, Cerveja, Chope|chopp,
+    Aperitivo, Bebida Ice|bebida alcoolica, Cachaça|aguardente|pinga|caninha, Catuaba, Cerveja, Chope|chopp,
     Conhaque, Coquetel, Espumante|champanhe|prosecco|vinho espumante, Frisante|lambrusco, Gin, Licor, Rum, Sangria,
     Saquê|sake, Sidra, Tequila, Uísque|whisky, Vermute, Vinho, Vodca|vodka`,
 };
