@@ -12,7 +12,7 @@ import type { FittedStoreLevel } from "./store-level";
  */
 const CASH_AND_CARRY_LEVEL = -0.1;
 const CASH_AND_CARRY_PATTERN = /\b(atacad\w+|atacarejo|assai)\b/;
-const CHAIN_DEVIATION = 0.05;
+const CHAIN_DEVIATION = 0.06;
 const BRANCH_DEVIATION = 0.02;
 const CATEGORY_DEVIATION = 0.07;
 const NOISE_DEVIATION = 0.2;
