@@ -117,7 +117,7 @@ function needsPreposition(word: Word, previousWord: Word | undefined): boolean {
   );
 }
 
-/** Writes a printed description as a shopper would.  */
+/** Writes a printed description as a shopper would. */
 export function formatProductName(rawText: string): string {
   const {
     words: printedWords,

@@ -61,9 +61,7 @@ function splitJoinedWords(printed: string): string[] {
     -1,
   ).find(
     (length) =>
-      length >= MIN_PART_LENGTH &&
-      isNoun(text.slice(0, length)) &&
-      KNOWN_WORDS.has(text.slice(length)),
+      isNoun(text.slice(0, length)) && KNOWN_WORDS.has(text.slice(length)),
   );
   return index && !resemblesNoun(text)
     ? [printed.slice(0, index), printed.slice(index)]

@@ -63,21 +63,19 @@ function listKeyTexts(rows: ClassifiedRow[]): RecognizedText[] {
   });
 }
 
-export function findAccessKey(rows: ClassifiedRow[]): string | null {
-  return (
-    listKeyTexts(rows)
-      .flatMap(listKeySpellings)
-      .find(
-        (key) => isValidAccessKey(key) && isValidCnpj(getAccessKeyTaxId(key)),
-      ) ?? null
-  );
-}
-
 /** Lists whatever resembles an access key, even one that fails its check digit. */
 function listUncheckedKeys(rows: ClassifiedRow[]): string[] {
   return listKeyTexts(rows)
     .flatMap(listKeySpellings)
     .filter((key) => KEY_START.test(key));
+}
+
+export function findAccessKey(rows: ClassifiedRow[]): string | null {
+  return (
+    listUncheckedKeys(rows).find(
+      (key) => isValidAccessKey(key) && isValidCnpj(getAccessKeyTaxId(key)),
+    ) ?? null
+  );
 }
 
 export function listKeyTaxIds(rows: ClassifiedRow[]): string[] {
