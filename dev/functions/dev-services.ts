@@ -3,11 +3,11 @@ import { loadConfiguration } from "@notinha/functions/core/configuration";
 import type { FunctionServices } from "@notinha/functions/core/services";
 import { initializeApp } from "firebase-admin/app";
 import { getAuth } from "firebase-admin/auth";
-import { getFirestore } from "firebase-admin/firestore";
 import { z } from "zod";
 
 import { getPorts, getWebUrl, PROJECT_ID } from "../stack/addresses";
 import { createStandIns } from "./create-stand-ins";
+import { createEmulatorFirestore } from "./emulator-firestore";
 import { createFileClock } from "./file-clock";
 
 export type DevServices = FunctionServices & { dataDirectory: string };
@@ -30,7 +30,7 @@ export function createDevServices(): DevServices {
   );
   return {
     ...createStandIns(dataDirectory, mailSender),
-    firestore: getFirestore(app),
+    firestore: createEmulatorFirestore(app),
     auth: getAuth(app),
     clock: createFileClock(dataDirectory),
     webUrl: getWebUrl({ host: "localhost", port }),

@@ -15,9 +15,9 @@ import type { FunctionServices } from "@notinha/functions/core/services";
 import { runOperation } from "@notinha/functions/dispatch-operation";
 import { deleteApp, initializeApp } from "firebase-admin/app";
 import { getAuth } from "firebase-admin/auth";
-import { getFirestore } from "firebase-admin/firestore";
 
 import { createStandIns } from "@/dev/functions/create-stand-ins";
+import { createEmulatorFirestore } from "@/dev/functions/emulator-firestore";
 import { SEED_CITY } from "@/dev/seed/city";
 
 export const TEST_TIME = Date.parse("2027-03-20T12:00:00-03:00");
@@ -56,7 +56,7 @@ export function createTestBackend(): TestBackend {
     ...createStandIns(dataDirectory, {
       sendMail: async (mail) => void sentMail.push(mail),
     }),
-    firestore: getFirestore(app),
+    firestore: createEmulatorFirestore(app),
     auth: getAuth(app),
     clock: { getTime: () => currentTime },
     webUrl: "https://notinha.example",
