@@ -82,6 +82,37 @@ test.each([
   expect(createItem(text).note).toBe(note);
 });
 
+test.each([
+  ["5 reais de pão", "pão", "5 reais"],
+  ["cinco reais de pão", "pão", "cinco reais"],
+  ["R$ 10 de carne moída", "carne moída", "R$ 10"],
+  ["10 conto de queijo", "queijo", "10 conto"],
+  ["1 real de bala", "bala", "1 real"],
+  ["café até 20 reais", "café", "até 20 reais"],
+  ["tomate R$ 7,99/kg", "tomate", "R$ 7,99/kg"],
+  ["2 leites, R$ 4,99 cada", "2 leites", "R$ 4,99 cada"],
+  ["pão (obs.: 5 reais)", "pão", "5 reais"],
+])("%s is %s with the note “%s”", (text, plainText, note) => {
+  const { subject, qty } = createItem(plainText);
+
+  expect(createTypedItems(text, NO_HABITS)).toMatchObject([
+    { subject, qty, note },
+  ]);
+});
+
+test("each item of a row keeps its own amount of money", () => {
+  const items = createTypedItems("5 reais de pão e R$ 10 de queijo", NO_HABITS);
+
+  expect(items.map(({ note }) => note)).toEqual(["5 reais", "R$ 10"]);
+});
+
+test("free text keeps its amount of money", () => {
+  expect(createItem("30 reais de figurinha")).toMatchObject({
+    subject: { freeText: "30 reais de figurinha" },
+    qty: 1,
+  });
+});
+
 test("what is bought nearby comes before the vocabulary's default", () => {
   const blackBeans = buildPackedKind("Feijão Preto", 500);
 

@@ -1,5 +1,6 @@
 import { cleanText } from "../../text";
 import { isSectionName, isTitle } from "./headings";
+import { CURRENCY_WORD, splitMoney } from "./written-money";
 
 /** A row without its marks. `text` keeps its emoji, which only free text needs. */
 type CleanRow = { text: string; isChecked: boolean };
@@ -20,10 +21,10 @@ const CHECKED_PATTERN = /^[^\p{L}\d]*(?:[[(] ?x ?[\])]|☒|~[^~]+~)/iu;
 /** "1.", "1)", "a)", "1º", and a number that another quantity follows: "3 500 g de tomate". */
 const ORDINAL_PATTERN =
   /^(?:\d{1,3}[º°]? ?(?:\.(?!\d)|\))|[a-z]\)|\d{1,3}[º°]|\d{1,3} (?=[\d.,]+ ?\p{L}+ de )) ?-? ?/iu;
-const LEADING_NUMBER_PATTERN = /^(\d{1,3}) ?([-–—] ?(?=\D)| (?=\p{L}))/u;
-/** A number with two decimals and no unit is a price too, unless it multiplies one: "4,00 x 1,70 = 6,80". */
-const PRICE_PATTERN =
-  /(?:[x×=@] ?)?(?:R?\$ ?\d[\d.,]*(?:-\d[\d.,]*)?|\d[\d.,]{0,8} (?:reais|contos?)|(?<=[ (:])\d+[.,]\d\d(?=$|[,;] | ?[=)/]| cada))(?:\/\p{L}+| cada)?/giu;
+const LEADING_NUMBER_PATTERN = new RegExp(
+  String.raw`^(\d{1,3}) ?([-–—] ?(?=\D)| (?!${CURRENCY_WORD})(?=\p{L}))`,
+  "iu",
+);
 const TRAILING_MARK_PATTERN = /(?:[ .]ok|[ .:;,!✓✔✅\uFE0F-])+$/iu;
 /** Fewer rows that count 1, 2, 3 may well be quantities. */
 const MIN_UNMARKED_NUMBERING_LENGTH = 4;
@@ -55,7 +56,6 @@ function readLine(rawLine: string): Line {
     .replace(ORDINAL_PATTERN, "")
     .replace(BULLET_PATTERN, "");
   const text = content
-    .replace(PRICE_PATTERN, "")
     .replace(/\( ?\)/g, "")
     .replace(TRAILING_MARK_PATTERN, "")
     .replace(/ +/g, " ")
@@ -63,7 +63,7 @@ function readLine(rawLine: string): Line {
   return {
     text,
     isChecked: CHECKED_PATTERN.test(line),
-    role: getRole(line, text, /:[ .-]*$/.test(content)),
+    role: getRole(line, splitMoney(text).remainder, /:[ .-]*$/.test(content)),
     hasBullet: BULLET_PATTERN.test(line),
     isEmphasized: /^[*_]/.test(line) || !/\p{Ll}/u.test(line),
   };
@@ -101,7 +101,7 @@ function hasRowNumbers(rows: CleanRow[]): boolean {
   );
 }
 
-/** Returns the rows of `text` that hold items, without bullets, check boxes, row numbers and prices. */
+/** Returns the rows of `text` that hold items, without bullets, check boxes and row numbers. */
 export function cleanRows(text: string): CleanRow[] {
   const lines = text.split(/\r\n|[\r\n\u2028\u2029]/).map(readLine);
   const itemRoles = hasSectionHeadings(lines) ? ["item"] : ["item", "section"];

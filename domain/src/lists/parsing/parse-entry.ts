@@ -3,6 +3,7 @@ import { compact } from "es-toolkit";
 import type { ProductCategory } from "../../products/product";
 import { MAX_FREE_TEXT_LENGTH } from "../list-item";
 import { isWholeName, readKind, type WrittenKind } from "./read-kind";
+import { splitMoney } from "./written-money";
 import { splitQuantity, type WrittenQuantity } from "./written-quantity";
 
 /** One item, as it was written. Without `kind` it is free text, which `name` holds. */
@@ -108,7 +109,8 @@ function readNumberAsGrams(entry: WrittenEntry): WrittenEntry {
 export function parseEntry(text: string): WrittenEntry {
   if (text.length > MAX_FREE_TEXT_LENGTH)
     return createFreeTextEntry(text, NO_QUANTITY);
-  const request = text
+  const { amounts, remainder } = splitMoney(text);
+  const request = remainder
     .replace(EMOJI_PATTERN, " ")
     .replace(/ +/g, " ")
     .trim()
@@ -118,7 +120,7 @@ export function parseEntry(text: string): WrittenEntry {
     ? { ...NO_QUANTITY, name: request }
     : splitQuantity(request);
   const { kind, note } = readNamedKind(name.replace(/^[-–—:=] ?|^de /i, ""));
-  return kind
-    ? readNumberAsGrams({ ...quantity, text, name, kind, note })
-    : createFreeTextEntry(text, quantity);
+  if (!kind) return createFreeTextEntry(text, quantity);
+  const entry = readNumberAsGrams({ ...quantity, text, name, kind, note });
+  return { ...entry, note: compact([entry.note, ...amounts]).join(", ") };
 }

@@ -6,6 +6,7 @@ import { parseEntry, type WrittenEntry } from "./parse-entry";
 import { isWholeName } from "./read-kind";
 import { parseSibling } from "./parse-sibling";
 import { splitRun } from "./split-run";
+import { splitMoney } from "./written-money";
 import { joinCompoundNumbers } from "./written-quantity";
 
 type AnnotatedEntry = WrittenEntry & { annotation?: string };
@@ -56,6 +57,7 @@ function isContinuation(
   if (previous.text.length + entry.text.length > MAX_FREE_TEXT_LENGTH)
     return false;
   if (isAbbreviation(previous, separator)) return true;
+  if (splitMoney(entry.text).remainder === "") return true;
   const isConjunction = /[e&]/i.test(separator);
   if (!previous.kind) return !entry.kind && isConjunction;
   if (!entry.kind)
