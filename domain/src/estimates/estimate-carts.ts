@@ -97,6 +97,30 @@ function getDeviationCents(lines: EstimatedLine[], levelError: number): number {
   return Math.sqrt(lineVariance + levelErrorCents ** 2);
 }
 
+/** Returns the total of a store's `lines` and its range. A null line is an item without a price. */
+export function sumEstimatedLines(
+  lines: (EstimatedLine | null)[],
+  level: FittedStoreLevel = UNKNOWN_STORE_LEVEL,
+): Pick<
+  EstimatedCart<unknown>,
+  "totalCents" | "minTotalCents" | "maxTotalCents"
+> {
+  const pricedLines = lines.filter(isNotNil);
+  const totalCents = sumBy(pricedLines, (line) => line.totalCents);
+  const deviationCents = getDeviationCents(pricedLines, level.standardError);
+  const unpricedCents =
+    pricedLines.length &&
+    (lines.length - pricedLines.length) *
+      meanBy(pricedLines, (line) => line.totalCents);
+  return {
+    totalCents,
+    minTotalCents: Math.round(totalCents - RANGE.below * deviationCents),
+    maxTotalCents: Math.round(
+      totalCents + RANGE.above * deviationCents + unpricedCents,
+    ),
+  };
+}
+
 export function estimateCart<Store extends ChainStore>(
   estimators: (ItemEstimator | null)[],
   store: Store,
@@ -108,12 +132,6 @@ export function estimateCart<Store extends ChainStore>(
     (estimator) => estimator?.estimateLine(leveledStore) ?? null,
   );
   const pricedLines = lines.filter(isNotNil);
-  const totalCents = sumBy(pricedLines, (line) => line.totalCents);
-  const deviationCents = getDeviationCents(pricedLines, level.standardError);
-  const unpricedCents =
-    pricedLines.length &&
-    (lines.length - pricedLines.length) *
-      meanBy(pricedLines, (line) => line.totalCents);
   const ownPriceCount = pricedLines.filter(({ lastPrice }) => lastPrice).length;
   const evidenceCount =
     level.priceCount >= MIN_LEVEL_PRICE_COUNT
@@ -122,11 +140,7 @@ export function estimateCart<Store extends ChainStore>(
   return {
     store,
     lines,
-    totalCents,
-    minTotalCents: Math.round(totalCents - RANGE.below * deviationCents),
-    maxTotalCents: Math.round(
-      totalCents + RANGE.above * deviationCents + unpricedCents,
-    ),
+    ...sumEstimatedLines(lines, level),
     hasEnoughEvidence: evidenceCount >= lines.length * MIN_PRICED_SHARE,
   };
 }

@@ -2,6 +2,7 @@ import { AppError } from "@notinha/domain/errors";
 import {
   createItemEstimators,
   estimateCart,
+  sumEstimatedLines,
 } from "@notinha/domain/estimates/estimate-carts";
 import type { Area } from "@notinha/domain/geography/area";
 import { getDistanceMeters } from "@notinha/domain/geography/distance";
@@ -45,32 +46,27 @@ function estimateBreakdown(
   { items, area }: { items: ComparisonItem[]; area: Area },
 ): { stores: StoreBreakdown[]; range: TotalRange } {
   const estimators = createItemEstimators(prices);
-  const breakdowns = splitCart(
-    items,
-    stores.map((store) => ({
-      ...estimateCart(estimators, store, prices.levels),
-      distanceMeters: getDistanceMeters(area, store),
-    })),
-  );
+  const carts = stores.map((store) => ({
+    ...estimateCart(estimators, store, prices.levels),
+    distanceMeters: getDistanceMeters(area, store),
+  }));
+  const breakdowns = splitCart(items, carts);
   const secondItemIds = breakdowns[1]?.lines.map(({ itemId }) => itemId) ?? [];
   const storeIndexes = items.map(({ subject }) =>
     secondItemIds.includes(getItemId(subject)) ? 1 : 0,
   );
-  const carts = stores.map((store, storeIndex) =>
-    estimateCart(
-      estimators.filter(
-        (_estimator, index) => storeIndexes[index] === storeIndex,
-      ),
-      store,
-      prices.levels,
+  const ranges = carts.map(({ store, lines }, storeIndex) =>
+    sumEstimatedLines(
+      lines.filter((_line, index) => storeIndexes[index] === storeIndex),
+      prices.levels.get(store.id),
     ),
   );
   return {
     stores: breakdowns,
     range: {
-      totalCents: sumBy(carts, (cart) => cart.totalCents),
-      minTotalCents: sumBy(carts, (cart) => cart.minTotalCents),
-      maxTotalCents: sumBy(carts, (cart) => cart.maxTotalCents),
+      totalCents: sumBy(ranges, (range) => range.totalCents),
+      minTotalCents: sumBy(ranges, (range) => range.minTotalCents),
+      maxTotalCents: sumBy(ranges, (range) => range.maxTotalCents),
     },
   };
 }
