@@ -3,7 +3,7 @@ import type {
   ItemContent,
 } from "@notinha/domain/lists/list-item";
 import { MAX_LIST_TEXT_LENGTH } from "@notinha/domain/lists/parsing/parse-list";
-import { replaceSubject } from "@notinha/domain/lists/replace-subject";
+import { applySuggestion } from "@notinha/domain/lists/replace-subject";
 import {
   createFreeTextItems,
   createTypedItems,
@@ -151,9 +151,7 @@ export function ItemComposer({ listId, entry }: ItemComposerProps): ReactNode {
         {...suggestions}
         onSelect={(subject) =>
           addTypedItems(
-            typedItems.map(({ note, ...item }) =>
-              replaceSubject(item, subject),
-            ),
+            typedItems.map((item) => applySuggestion(item, subject)),
           )
         }
       />

@@ -1,4 +1,5 @@
 import { describeProduct } from "../products/describe-product";
+import { filterByQuery } from "../search/filter-by-query";
 import { createFreeTextSubject } from "./free-text";
 import { getPieceGrams, getPurchaseQuantity } from "./item-amount";
 import type {
@@ -45,6 +46,20 @@ export function replaceSubject(
   if (isPieceCount && subject.type === "anyBrand" && !subject.size)
     return { ...content, subject: { ...subject, unit: "un" } };
   return { ...content, qty: getPurchaseQuantity(source, qty, target) ?? 1 };
+}
+
+/** Returns `typedItem` as the suggested `subject`. Its note loses the parts that only searched for that name. */
+export function applySuggestion(
+  typedItem: ItemContent,
+  subject: ComparableSubject,
+): ItemContent {
+  const note = typedItem.note
+    ?.split(", ")
+    .filter(
+      (part) => filterByQuery([subject], part, getSubjectTitle).length === 0,
+    )
+    .join(", ");
+  return replaceSubject({ ...typedItem, note }, subject);
 }
 
 /** Undoes the understanding of an item. What was typed already holds the quantity. */

@@ -4,12 +4,17 @@ import {
   buildFreeTextItem,
   buildKindSubject,
   buildList,
+  buildProductSubject,
 } from "@/test/support/list-factories";
 
 import { createFreeTextSubject } from "../free-text";
 import { getItemId, itemContentSchema, mergeAllItems } from "../list-item";
 import { formatListText } from "../list-text";
-import { keepAsText, replaceSubject } from "../replace-subject";
+import {
+  applySuggestion,
+  keepAsText,
+  replaceSubject,
+} from "../replace-subject";
 import {
   createTypedItems,
   getSearchText,
@@ -77,6 +82,10 @@ test.each([
   ["saco de lixo 50l", "50 L"],
   ["dipirona (obs: genérico)", "genérico"],
   ["pilha aaa", "AAA"],
+  ["queijo da serra", "da serra"],
+  ["assucar para festa", "para festa"],
+  ["sabonete da Lia", "da Lia"],
+  ["suco grande 2l", "grande"],
   ["leite obs: 2 da Ana", "2 da Ana"],
 ])("%s keeps “%s” as its note", (text, note) => {
   expect(createItem(text).note).toBe(note);
@@ -162,6 +171,19 @@ test("ten rolls are half a kilogram of a bread that is weighed", () => {
   } as const;
 
   expect(replaceSubject(createItem("10 pão francês"), bread).qty).toBe(0.5);
+});
+
+test.each([
+  ["café serra al", undefined],
+  ["20 reais de café", "20 reais"],
+  ["café serra alta (obs.: para a vó)", "para a vó"],
+])("a suggestion for %s leaves the note %p", (text, note) => {
+  const coffee = {
+    ...buildProductSubject("coffee"),
+    name: "Café Serra Alta 500 g",
+  };
+
+  expect(applySuggestion(createItem(text), coffee).note).toBe(note);
 });
 
 describe("free text", () => {

@@ -62,15 +62,17 @@ const MODIFIER_PATTERN = /^(?:sem|com|para|pr[ao]) /i;
 const SIZE_CODE_PATTERN = /^(?:rn|p|m|x*g{1,2}|a{2,3})$/i;
 
 function splitWords(name: string): string[] {
-  const words =
+  return (
     name
       .replace(/['’`´]/g, "")
-      .match(/\b[cps]\/|[\p{L}\d]+(?:[.,]\d+)?%?/giu) ?? [];
-  return words.map((word, index) => {
-    const preposition =
-      index < words.length - 1 && PREPOSITION_SPELLINGS[word.toLowerCase()];
-    return preposition || (correctSpelling(normalizeText(word)) ?? word);
-  });
+      .match(/\b[cps]\/|[\p{L}\d]+(?:[.,]\d+)?%?/giu) ?? []
+  );
+}
+
+function correctWord(word: string, index: number, words: string[]): string {
+  const preposition =
+    index < words.length - 1 && PREPOSITION_SPELLINGS[word.toLowerCase()];
+  return preposition || (correctSpelling(normalizeText(word)) ?? word);
 }
 
 /** Writes the longest name that `words` begin with as the vocabulary does. */
@@ -154,14 +156,26 @@ function formatKind(kind: Kind, words: Word[]): string {
     : (describeProduct(name, "un").kind ?? kind.label);
 }
 
-function formatDetail({ role, label, printed }: Word): string {
-  if (role === "brand") return label;
+/** Corrections serve only to find the kind, so a detail stays as typed: "serra" is not "cera", nor "da Lia" the brand Dália. */
+function formatDetail(
+  { role, label, printed, text }: Word,
+  typedWords: string[],
+): string {
+  const typedWord = typedWords.find(
+    (word) => correctSpelling(normalizeText(word)) === text,
+  );
+  if (typedWord) return typedWord;
+  if (role === "brand") return printed.includes(" ") ? printed : label;
   return SIZE_CODE_PATTERN.test(printed)
     ? printed.toUpperCase()
     : printed.toLowerCase();
 }
 
-function formatDetails(kind: Kind, words: Word[]): string {
+function formatDetails(
+  kind: Kind,
+  words: Word[],
+  typedWords: string[],
+): string {
   const details = words.filter(
     (word) => !word.isKindName && !isComparedVariant(word, kind),
   );
@@ -169,7 +183,7 @@ function formatDetails(kind: Kind, words: Word[]): string {
     dropWhile(details, ({ text }) => /^(de|e|em)$/.test(text)),
     isConnector,
   );
-  return trimmedDetails.map(formatDetail).join(" ");
+  return trimmedDetails.map((word) => formatDetail(word, typedWords)).join(" ");
 }
 
 /** Returns whether all of `text` is one name, even if it begins like a quantity: "3 Corações", "Meio da Asa". */
@@ -182,9 +196,8 @@ export function isWholeName(text: string): boolean {
 /** Reads an item's name, without its quantity. Returns null unless the kind is clear: a wrong kind is worse than none. */
 export function readKind(name: string): WrittenKind | null {
   if (MODIFIER_PATTERN.test(name)) return null;
-  const text = replaceLeadingName(
-    splitWords(name.replace(CUT_PATTERN, "$2 em $1")),
-  );
+  const typedWords = splitWords(name.replace(CUT_PATTERN, "$2 em $1"));
+  const text = replaceLeadingName(typedWords.map(correctWord));
   const { words, kind } = parseDescription(text);
   if (!kind) return null;
   const headIndex = findHeadIndex(text, words, kind);
@@ -194,7 +207,7 @@ export function readKind(name: string): WrittenKind | null {
     baseKind: kind.label,
     kind: formatKind(kind, words),
     category: kind.category,
-    details: formatDetails(kind, words),
+    details: formatDetails(kind, words, typedWords),
     endsWithFlavor: words.at(-1)?.group === "flavor" && words.length > 1,
   };
 }

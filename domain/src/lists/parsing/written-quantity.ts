@@ -57,7 +57,7 @@ const COMPOUND_NUMBER_PATTERN = new RegExp(
 const KILOS_AND_GRAMS_PATTERN =
   /(?<=^|\D )(\d{1,2}) ?(?:kg|quilos?) e (\d{3})(?: ?(?:g|gr|gramas))?(?= de |$)/gi;
 const MEASURE_PATTERN = createPattern(
-  String.raw`(?:${START}|(?<=\p{L}{3}|\dx))(?:de |com )?${APPROXIMATELY}${NUMBER}${AND_HALF} ?(?:de )?${MEASURE_UNIT}${END}\.?${AND_HALF}(?: cada${END})?${OF}`,
+  String.raw`(?:${START}|(?<=\p{L}{3}|\dx)(?=\d))(?:de |com )?${APPROXIMATELY}${NUMBER}${AND_HALF} ?(?:de )?${MEASURE_UNIT}${END}\.?${AND_HALF}(?: cada${END})?${OF}`,
 );
 const DOZEN_PATTERN = createPattern(
   String.raw`${START}(?:${NUMBER} ?)?(d[uú]zias?|dzs?|dezenas?|centos?)${END}\.?${AND_HALF}${OF}`,
