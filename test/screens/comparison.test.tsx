@@ -60,6 +60,22 @@ test("the estimate's breakdown has a range", async () => {
   expect(screen.getByText(/^Between R\$/)).toBeOnTheScreen();
 });
 
+test("a partial breakdown says how many of the list's items its total covers", async () => {
+  await renderComparison("partialPrices", [buildFreeTextItem("sofá")]);
+  fireEvent.press(await screen.findByText("This week’s prices"));
+
+  fireEvent.press(await screen.findByText("Super Ipê"));
+
+  await screen.findByText("Partial total");
+  expect(screen.getByText("For 2 of the list’s 4 items")).toBeOnTheScreen();
+});
+
+test("an estimate without current prices says what it counts", async () => {
+  await renderComparison("ownPrices");
+
+  expect(await screen.findByText(/^\d+ older prices/)).toBeOnTheScreen();
+});
+
 test("the pair names the branch of each store", async () => {
   await renderComparison("splitShopping");
 

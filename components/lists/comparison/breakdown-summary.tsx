@@ -57,10 +57,9 @@ export function BreakdownSummary({
   const isComplete = lines.length === itemCount;
   const precision = isEstimate ? "whole" : "exact";
   const currentTitle = isComplete ? "total" : "partialTotal";
-  const coveredCount = isEstimate ? lines.length : itemCount;
   const basis = joinDetails(
-    coveredCount < listItemCount &&
-      t("partOfList", { count: coveredCount, itemCount: listItemCount }),
+    lines.length < listItemCount &&
+      t("partOfList", { count: lines.length, itemCount: listItemCount }),
     isEstimate && getPriceCountLabel(countPrices(lines)),
   );
 

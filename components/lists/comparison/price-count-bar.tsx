@@ -16,13 +16,16 @@ const SEGMENTS = [
 
 type PriceCounts = EstimatedStore["priceCounts"];
 
-/** Returns a function that gives "17 preços da semana · 4 antigos · 3 estimados". */
+/** Returns a function that gives "17 preços da semana · 4 antigos · 3 estimados". Only the first count names the noun. */
 export function usePriceCountLabel(): (counts: PriceCounts) => string {
   const { t } = useTranslation("comparison");
   return (counts) =>
     joinDetails(
-      ...SEGMENTS.filter(({ key }) => counts[key] > 0).map(({ key }) =>
-        t(`estimate.${key}Count`, { count: counts[key] }),
+      ...SEGMENTS.filter(({ key }) => counts[key] > 0).map(({ key }, index) =>
+        t(`estimate.${key}Count`, {
+          count: counts[key],
+          context: index === 0 ? "first" : undefined,
+        }),
       ),
     );
 }
