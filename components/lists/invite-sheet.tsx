@@ -13,6 +13,7 @@ import { z } from "zod";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { RowGroup } from "@/components/ui/card";
+import { ErrorBanner } from "@/components/ui/error-banner";
 import { FormField } from "@/components/ui/form-field";
 import { Row } from "@/components/ui/row";
 import { Sheet } from "@/components/ui/screen";
@@ -77,6 +78,7 @@ function InviteForm({ list }: { list: ShoppingList }): ReactNode {
       {!isOnline && (
         <Banner icon="cloud-off-outline" title={t("invite.offline")} />
       )}
+      <ErrorBanner error={sender.shareError} />
       <Section footnote={t("invite.rules")}>
         <Button
           icon="share-variant"
@@ -99,6 +101,7 @@ function InviteForm({ list }: { list: ShoppingList }): ReactNode {
         returnKeyType="send"
         onSubmitEditing={() => submitEmail()}
       />
+      <ErrorBanner error={sender.sendError} />
       <Button
         variant="secondary"
         icon="send"

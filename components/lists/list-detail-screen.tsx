@@ -16,6 +16,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { ListScreen } from "@/components/ui/list-screen";
 import { SwipeToRemove } from "@/components/ui/swipe-to-remove";
 import { Touchable } from "@/components/ui/touchable";
+import { useIsOnline } from "@/hooks/core/use-is-online";
 import { useChecklist } from "@/hooks/lists/use-checklist";
 import { useUnsentItemIds } from "@/hooks/lists/use-edit-status";
 import { useItemActions } from "@/hooks/lists/use-item-actions";
@@ -36,6 +37,7 @@ import { ListFooter } from "./list-footer";
 import { ListLoader } from "./list-loader";
 import { ListMenu } from "./list-menu";
 import { MemberAvatars } from "./member-avatars";
+import { PriceErrorBanner } from "./price-error-banner";
 
 const MAX_HEADER_AVATAR_COUNT = 2;
 
@@ -71,6 +73,7 @@ function ListActions({ list }: { list: ShoppingList }): ReactNode {
 
 function ListDetail({ list }: { list: ShoppingList }): ReactNode {
   const { t } = useTranslation(["lists", "common"]);
+  const isOnline = useIsOnline();
   const entry = useItemEntry();
   const { sections, toggleItem, editItem } = useChecklist(list);
   const prices = useLowestPrices(list);
@@ -117,6 +120,9 @@ function ListDetail({ list }: { list: ShoppingList }): ReactNode {
         <>
           <ItemComposer listId={listId} entry={entry} />
           {!isSuggesting && <EditStatusBanners listId={listId} />}
+          {!isSuggesting && isOnline && prices.hasFailed && (
+            <PriceErrorBanner onRetry={prices.refetch} />
+          )}
           {!isSuggesting && <DueItemChips listId={listId} />}
           {!isSuggesting && (entry.isActive || !hasItems) && (
             <CommonSearches onSelect={entry.setText} />

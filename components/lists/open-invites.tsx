@@ -3,8 +3,8 @@ import type { ShoppingList } from "@notinha/domain/lists/shopping-list";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { Banner } from "@/components/ui/banner";
 import { RowGroup } from "@/components/ui/card";
-import { ErrorBanner } from "@/components/ui/error-banner";
 import { IconButton } from "@/components/ui/icon-button";
 import { IconTile } from "@/components/ui/icon-tile";
 import { Row } from "@/components/ui/row";
@@ -14,7 +14,7 @@ import {
   useOperationMutation,
   useOperationQuery,
 } from "@/hooks/core/use-operation";
-import { useErrorToast } from "@/hooks/ui/use-error-message";
+import { useErrorMessage, useErrorToast } from "@/hooks/ui/use-error-message";
 import { useFormat } from "@/hooks/ui/use-format";
 import { joinDetails } from "@/libs/format/join-details";
 import { useServices } from "@/services/services-context";
@@ -81,15 +81,25 @@ function OpenInviteRow({
 
 /** The invites that nobody has accepted yet: all of them for the owner, and an editor's own. */
 export function OpenInvites({ list }: { list: ShoppingList }): ReactNode {
-  const { t } = useTranslation("lists");
+  const { t } = useTranslation(["lists", "common"]);
+  const getErrorMessage = useErrorMessage();
   // Another person can accept an invite at any time, so the result is not cached.
-  const { data, error } = useOperationQuery(
+  const { data, error, refetch } = useOperationQuery(
     "listOpenInvites",
     list.revision > 0 ? { listId: list.id } : null,
     { gcTime: 0 },
   );
   if (!data?.invites.length)
-    return <ErrorBanner error={error} title={t("openInvites.failed")} />;
+    return (
+      error && (
+        <Banner
+          icon="alert-circle-outline"
+          title={t("openInvites.failed")}
+          message={getErrorMessage(error)}
+          action={{ label: t("common:retry"), onPress: refetch }}
+        />
+      )
+    );
   return (
     <Section title={t("openInvites.title")}>
       <RowGroup>

@@ -15,8 +15,10 @@ import { useSaveSeenInvite } from "./use-pending-invites";
 type InviteSender = {
   shareInvite: () => void;
   isSharing: boolean;
+  shareError: Error | null;
   sendInvite: (email: string, onSent: () => void) => void;
   isSending: boolean;
+  sendError: Error | null;
   /** The address of the last invite that was sent. */
   sentEmail: string | null;
 };
@@ -43,7 +45,6 @@ export function useInviteSender(list: ShoppingList): InviteSender {
           unconfirmedCodes.current.delete(email);
           onCreated(code);
         },
-        onError: showError,
       },
     );
   }
@@ -58,8 +59,10 @@ export function useInviteSender(list: ShoppingList): InviteSender {
   return {
     shareInvite: () => createInvite(null, shareCode),
     isSharing: linkInvite.isPending,
+    shareError: linkInvite.error,
     sendInvite: (email, onSent) => createInvite(email, () => onSent()),
     isSending: emailInvite.isPending,
+    sendError: emailInvite.error,
     sentEmail: emailInvite.isSuccess ? emailInvite.variables.email : null,
   };
 }

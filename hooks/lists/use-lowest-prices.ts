@@ -24,6 +24,8 @@ type PricesByItemKey = Record<string, ItemPrices>;
 export type LowestPrices = {
   getLowestOffer: (itemId: string) => CartLine | null | undefined;
   getEstimate: (itemId: string) => ItemPrices["estimate"] | undefined;
+  /** True when the lookup failed and no earlier prices are cached. */
+  hasFailed: boolean;
   refetch: () => unknown;
 };
 
@@ -51,11 +53,13 @@ export function useLowestPrices(list: ShoppingList): LowestPrices {
     return zipObject(items.map(getItemKey), itemPrices);
   }
 
-  const { data, dataUpdatedAt, isFetching, refetch } = useQuery({
-    queryKey,
-    queryFn: () => fetchPrices(listItems),
-    enabled: listItems.length > 0,
-  });
+  const { data, dataUpdatedAt, isFetching, isLoadingError, refetch } = useQuery(
+    {
+      queryKey,
+      queryFn: () => fetchPrices(listItems),
+      enabled: listItems.length > 0,
+    },
+  );
   const { mutate: addPrices } = useMutation({
     mutationFn: fetchPrices,
     onSuccess: (prices) =>
@@ -83,6 +87,7 @@ export function useLowestPrices(list: ShoppingList): LowestPrices {
     ]),
   );
   return {
+    hasFailed: isLoadingError,
     refetch,
     getLowestOffer(itemId) {
       const offer = pricesByItemId.get(itemId)?.lowestOffer;

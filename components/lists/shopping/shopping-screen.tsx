@@ -21,6 +21,7 @@ import { useStoreCart } from "@/hooks/lists/use-store-cart";
 
 import { EditStatusBanners } from "../edit-status-banners";
 import { ListLoader } from "../list-loader";
+import { PriceErrorBanner } from "../price-error-banner";
 import { ShoppingFooter } from "./shopping-footer";
 import { ShoppingRow } from "./shopping-row";
 import { StoreChooser } from "./store-chooser";
@@ -107,12 +108,7 @@ function ShoppingTrip({
           {isFocused && <KeepAwake />}
           <EditStatusBanners listId={list.id} />
           {cart.error && !cart.data && (
-            <Banner
-              icon="alert-circle-outline"
-              title={t("shopping.pricesFailedTitle")}
-              message={t("shopping.pricesFailedMessage")}
-              action={{ label: t("common:retry"), onPress: cart.refetch }}
-            />
+            <PriceErrorBanner onRetry={cart.refetch} />
           )}
           {cart.data?.lines.length === 0 && (
             <Banner
