@@ -4,6 +4,7 @@ import { parseGlobalGtin } from "../fiscal/gtin";
 import { getQueryWords } from "../search/filter-by-query";
 import { createTextSchema } from "../text";
 import { describeProduct } from "./describe-product";
+import { parseDescription } from "./parse-description";
 import { formatPrintedSize, splitPrintedSize } from "./printed-size";
 import { formatProductName } from "./product-name";
 
@@ -38,10 +39,15 @@ export const catalogRowSchema = z.object({
 
 type CatalogRow = Record<"name" | "brand" | "quantity", string>;
 
-/** Returns the name with the quantity, unless it has its own. A count of pieces does not replace a weight. */
+/**
+ * Returns the name with the quantity, unless it has a plausible one of its own. A count of pieces does not replace a
+ * weight, and a quantity without a unit counts when the kind has only one.
+ */
 export function appendQuantity({ name, quantity }: CatalogRow): string {
-  const { size } = splitPrintedSize(quantity);
-  const nameSize = splitPrintedSize(name).size;
+  const size = /^\d+$/.test(quantity)
+    ? parseDescription(`${name} ${quantity}`).size
+    : splitPrintedSize(quantity).size;
+  const nameSize = parseDescription(name).size;
   const needsSize =
     size &&
     (!nameSize || (nameSize.item.unit === "un" && size.item.unit === "g"));

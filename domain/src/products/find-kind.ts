@@ -52,8 +52,8 @@ function isFlavorOfBrand(
   const isNoun = head?.role === "kind" || head?.role === "unknown";
   const followsBrand = earlierWords.at(-1)?.role === "brand";
   const isFood = kind.category in FOOD_KINDS;
-  if (modifiers.length > 0 || (isNoun && (followsBrand || !isFood)))
-    return false;
+  const hasModifier = modifiers.some(({ role }) => role !== "container");
+  if (hasModifier || (isNoun && (followsBrand || !isFood))) return false;
   return earlierWords.some(
     ({ role, impliedKind }) =>
       (impliedKind !== undefined && impliedKind !== kind) ||

@@ -1,14 +1,23 @@
+import { includesKind, listBrandKinds } from "./brand-clues";
 import { omitBrandEndings } from "./find-kind";
-import type { KindMatch } from "./match-kind";
+import { isEllipticalName, type KindMatch } from "./match-kind";
 import type { PrintedSize } from "./printed-size";
 import type { Word } from "./read-words";
 import { FOOD_KINDS } from "./vocabulary/food-kinds";
 import {
+  FLAVOR_KINDS,
+  FLAVORED_CATEGORIES,
   GENERIC_KINDS,
   KINDS_NEEDING_VARIANT,
   VAGUE_KINDS,
 } from "./vocabulary/kinds";
-import { getKindByLabel, getTerms, type Kind } from "./vocabulary/lexicon";
+import {
+  getKindByLabel,
+  getPhraseKey,
+  getTerms,
+  type Kind,
+  PHRASES_BY_SPELLING,
+} from "./vocabulary/lexicon";
 
 const PETS = ["Cães", "Gatos"];
 const MAX_CODE_LENGTH = 2;
@@ -22,6 +31,15 @@ function isUnknownBrand(words: Word[], head: Word | undefined): boolean {
     words.length <= maxWordCount &&
     words.at(-1)?.role === "unknown" &&
     words.every(({ role }) => role === "unknown" || role === "connector")
+  );
+}
+
+/** A product line may stand between a brand and a noun that it makes: "Seara Gourmet Linguiça". */
+function isBrandLine(words: Word[], kind: Kind): boolean {
+  return (
+    words[0]?.role === "brand" &&
+    words.every(({ role }) => role !== "kind") &&
+    includesKind(listBrandKinds(words), kind)
   );
 }
 
@@ -43,13 +61,16 @@ export function isLeadingNoun(
       (role === "unknown" || role === "kind") && text.length > MAX_CODE_LENGTH,
   );
   if (!followsUnknownWord) return true;
+  const isNoun =
+    modifiers.length > 0 ||
+    (head?.role !== "variant" && !GENERIC_KINDS.has(kind.label));
+  if (!isNoun) return false;
+  if (head && isBrandLine(earlierWords, kind)) return true;
   return (
     isUnknownBrand(earlierWords, head) &&
     size !== null &&
     size.item.unit !== "un" &&
-    !kind.isLoose &&
-    (modifiers.length > 0 ||
-      (head?.role !== "variant" && !GENERIC_KINDS.has(kind.label)))
+    !kind.isLoose
   );
 }
 
@@ -61,14 +82,33 @@ export function isVagueKind(words: Word[], { label }: Kind): boolean {
   );
 }
 
-/** "Leite de Búfala" is not milk as a shopper means it, and "Frango à Parmegiana" is a dish. */
+/** "Leite de Búfala" is not milk as a shopper means it, "Frango à Parmegiana" is a dish, and "Coxa de Peru" no chicken's. */
 function hasUnknownComplement(words: Word[], kind: Kind): boolean {
   const kindIndex = words.findIndex(({ meaning }) => meaning === kind.label);
-  const [preposition, complement] = words.slice(kindIndex + 1);
+  const [noun, preposition, complement] = words.slice(Math.max(kindIndex, 0));
+  if (
+    noun &&
+    kind.isLoose &&
+    isEllipticalName(noun) &&
+    /^d[aeo]$/.test(preposition?.text ?? "")
+  )
+    return complement?.role === "kind" || complement?.group === "flavor";
   return (
     COMPLEMENT_PREPOSITIONS.includes(preposition?.text ?? "") &&
     complement?.role === "unknown" &&
     complement.text.length > MAX_CODE_LENGTH
+  );
+}
+
+/** True when a brand of flavoured goods shows that the noun is their flavour: "Uva Royal", "Churros Moça". */
+export function namesFlavor(words: Word[], kind: Kind): boolean {
+  const isFlavor =
+    FLAVOR_KINDS.has(kind.label) ||
+    (kind.category === "produce" &&
+      PHRASES_BY_SPELLING.get(getPhraseKey(kind.label))?.group === "flavor");
+  if (!isFlavor) return false;
+  return listBrandKinds(words.filter(({ role }) => role === "brand")).some(
+    ({ category }) => FLAVORED_CATEGORIES.includes(category),
   );
 }
 

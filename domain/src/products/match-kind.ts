@@ -49,6 +49,11 @@ function matchKindName(
   return { kind, words };
 }
 
+/** True when the kind's label has more words than the description names it with: "Extrato" for "Extrato de Tomate". */
+export function isEllipticalName({ isKindName, text, label }: Word): boolean {
+  return isKindName === true && getTerms(text).length < getTerms(label).length;
+}
+
 export function fitsSize(kind: Kind, size: PackSize | undefined): boolean {
   return !size || (isPlausibleSize(kind, size) && isUsualSize(kind, size));
 }
@@ -114,7 +119,14 @@ export function matchKind(
       (match) => readings.isSure || isSupported(match, laterWords, clues),
     );
   const match = selectBestMatch(matches, laterWords, clues) ?? null;
-  if (match && (match.words.length > 1 || head.text.includes(" ")))
+  // Produce has no such brand, so in "BATATA RUFFLES CEBOLA E SALSA" the later words are flavours.
+  const isBrandedProduce =
+    clues.impliedKind && match?.kind.category === "produce";
+  if (
+    match &&
+    !isBrandedProduce &&
+    (match.words.length > 1 || head.text.includes(" "))
+  )
     return match;
   // In "MIST PUDIM ROYAL" and "DOCE PACOCA", the next noun says more than the brand.
   const brandKind = findBrandKind(

@@ -1,5 +1,10 @@
 import { findKind } from "./find-kind";
-import { hasOtherNoun, isLeadingNoun, isVagueKind } from "./kind-certainty";
+import {
+  hasOtherNoun,
+  isLeadingNoun,
+  isVagueKind,
+  namesFlavor,
+} from "./kind-certainty";
 import type { KindMatch } from "./match-kind";
 import { type PrintedSize, splitPrintedSize } from "./printed-size";
 import { readHead } from "./read-noun";
@@ -106,7 +111,8 @@ export function parseDescription(text: string): Description {
   const { kind } = match;
   const isSizePlausible = !size || isPlausibleSize(kind, size.item);
   // Loose goods name the flavour of many other goods, so with such a size the noun is in doubt, and not the size.
-  const isFlavor = kind.isLoose && !isSizePlausible;
+  const isFlavor =
+    (kind.isLoose && !isSizePlausible) || namesFlavor(printedWords, kind);
   const isLeading = !isFlavor && isLeadingNoun(printedWords, match, size);
   const words = resolveWords(
     isLeading ? mergeKindWords(printedWords, match) : printedWords,

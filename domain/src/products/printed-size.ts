@@ -1,4 +1,4 @@
-import { round } from "es-toolkit";
+import { maxBy, round } from "es-toolkit";
 
 import { formatPackSize } from "./pack-size";
 import type { PackSize } from "./product";
@@ -15,11 +15,11 @@ const MAX_BASE_AMOUNT = 1_000_000;
 const DOZEN = 12;
 
 const AMOUNT = String.raw`(\d+(?:[.,]\d+)?)`;
-const MEASURE_UNIT = String.raw`(kgs?|k|quilos?|gramas?|grs?|gms?|g|mls?|litros?|lts?|l)(?![\p{L}\d+])`;
-const COUNT_UNIT = String.raw`(?:unidades?|unids?|und?s?|u|rolos|rls?|ovos|saches|sachês)(?![\p{L}\d])`;
+const MEASURE_UNIT = String.raw`(kgs?|k|quilos?|gram[ao]s?|grs?|gms?|g|mls?|litros?|lts?|l(?!\+))(?![\p{L}\d])`;
+const COUNT_UNIT = String.raw`(?:unidades?|unids?|und?s?|u|rolos|rls?|(?<=\d)r|pcs|ovos|saches|sachês)(?![\p{L}\d])`;
 
 const MULTIPACK_PATTERN = new RegExp(
-  String.raw`(?<![\d.,])(\d{1,3})\s*[x×]\s*${AMOUNT}\s*${MEASURE_UNIT}`,
+  String.raw`(?<![\d.,])(\d{1,3})\s*[x×*]\s*${AMOUNT}\s*${MEASURE_UNIT}`,
   "iu",
 );
 const MEASURE_PATTERN = new RegExp(
@@ -34,6 +34,19 @@ const COUNT_PATTERN = new RegExp(
 /** "L12 P11": twelve for the price of eleven. */
 const OFFER_PATTERN =
   /\bl(?:v|eve)? ?(\d\d?) ?p(?:g|ague)? ?\d\d?(?!\d)(?: ?un\b)?/i;
+
+/** "LV500 PG450ML": 500 ml for the price of 450. Either amount may lack its unit. */
+const MEASURE_OFFER_PATTERN =
+  /\bl(?:v|eve)? ?(\d+(?:[.,]\d+)?) ?(kg?|gr?|ml|lt?)? ?p(?:g|ague)? ?(\d+(?:[.,]\d+)?) ?(kg?|gr?|ml|lt?)?\b/i;
+
+/** A parenthesis that breaks down the size before it, or names its case: "480 g (16 x 30 g)", "11G (36X11G)". */
+const SIZE_NOTE_PATTERN = new RegExp(
+  String.raw`(?<=\d\s*${MEASURE_UNIT}.*)\([^()]*[x×*+][^()]*\d\s*${MEASURE_UNIT}\)`,
+  "iu",
+);
+
+/** The supplier's case after a weight: "38GX56". */
+const CASE_SUFFIX_PATTERN = /(?<=\d(?:k?g|gr))(?:x\d+)+\b/i;
 
 /** Repairs "5OOG" and "IKG", and the comma that some printers drop from "1,5L" and "37,5G". "T 1 5KG" is five kilograms. */
 function repairAmounts(text: string): string {
@@ -50,13 +63,36 @@ function repairAmounts(text: string): string {
     .replace(/(?<![\d.,])(\d\d) (\d)(?=gr?\b)/gi, "$1,$2");
 }
 
+function parseAmount(text: string): number {
+  return Number(text.replace(",", "."));
+}
+
+function rewriteMeasureOffer(
+  offer: string,
+  amount: string,
+  unit: string | undefined,
+  paidAmount: string,
+  paidUnit: string | undefined,
+): string {
+  if (unit) return amount + unit;
+  return paidUnit && parseAmount(amount) > parseAmount(paidAmount)
+    ? amount + paidUnit
+    : offer;
+}
+
+/** Removes the amounts that are not the size of the pack on sale. */
+function omitOtherAmounts(text: string): string {
+  return text
+    .replace(CASE_SUFFIX_PATTERN, "")
+    .replace(SIZE_NOTE_PATTERN, " ")
+    .replace(MEASURE_OFFER_PATTERN, rewriteMeasureOffer);
+}
+
 function parseMeasure(amountText: string, unitText: string): PackSize | null {
   const isLarge = /^[kql]/i.test(unitText);
   const hasThousandsPoint = !isLarge && /^[1-9]\.\d{3}$/.test(amountText);
-  const amount = Number(
-    hasThousandsPoint
-      ? amountText.replace(".", "")
-      : amountText.replace(",", "."),
+  const amount = parseAmount(
+    hasThousandsPoint ? amountText.replace(".", "") : amountText,
   );
   // No can or bottle holds this many litres: in "350 LT", LT is the can and 350 its millilitres.
   const isCan = /^lt/i.test(unitText) && amount >= MIN_CAN_MILLILITERS;
@@ -81,13 +117,24 @@ function splitMultipack(text: string): SizeSplit | null {
   };
 }
 
+/** Before a weight, a digit and LT are a stage and a can, not litres: "NAN 2 LT 400G". */
+const FALSE_LITERS_PATTERN = /^\d\s*lt?\b.*\d\s*g/i;
+
+/** Of several measures the largest is the size, and the others are doses or gifts: "250ML 15G PROTEINA". */
 function splitMeasure(text: string): SizeSplit {
-  const match = [...text.matchAll(MEASURE_PATTERN)].at(-1);
-  const item = match && parseMeasure(match[1] ?? "", match[2] ?? "");
-  if (!match || !item) return { size: null, remainder: text };
+  const measures = [...text.matchAll(MEASURE_PATTERN)].flatMap((match) => {
+    const [printed, amountText = "", unitText = ""] = match;
+    const item = parseMeasure(amountText, unitText);
+    return item && !FALSE_LITERS_PATTERN.test(text.slice(match.index))
+      ? [{ printed, item }]
+      : [];
+  });
+  const largest = maxBy(measures, ({ item }) => item.amount);
+  if (!largest) return { size: null, remainder: text };
+  const { printed, item } = largest;
   // Some descriptions print the size twice.
   const remainder = text.replace(MEASURE_PATTERN, (measure) =>
-    measure === match[0] ? " " : measure,
+    measure === printed ? " " : measure,
   );
   return { size: { item, packCount: 1 }, remainder };
 }
@@ -118,7 +165,7 @@ function rewriteOffer(text: string, size: PrintedSize | null): string {
 
 /** Returns the size in a description, and the description without it. */
 export function splitPrintedSize(description: string): SizeSplit {
-  const text = repairAmounts(description);
+  const text = omitOtherAmounts(repairAmounts(description));
   const { size, remainder: rest } = splitMultipack(text) ?? splitMeasure(text);
   const remainder = rewriteOffer(rest, size);
   const match = COUNT_PATTERN.exec(remainder);

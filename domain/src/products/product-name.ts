@@ -6,7 +6,9 @@ import {
   upperFirst,
 } from "es-toolkit";
 
+import { singularizeWord } from "../search/word-similarity";
 import { normalizeText } from "../text";
+import { isEllipticalName } from "./match-kind";
 import { parseDescription } from "./parse-description";
 import { formatPrintedSize } from "./printed-size";
 import { MAX_PRODUCT_NAME_LENGTH, type ProductCategory } from "./product";
@@ -117,6 +119,19 @@ function needsPreposition(word: Word, previousWord: Word | undefined): boolean {
   );
 }
 
+/** True for a whole noun that the kind's label would give another meaning: "Extrato de Própolis", "Polpa de Caju". */
+function keepsPrintedNoun(
+  word: Word,
+  nextWord: Word | undefined,
+  isKindCertain: boolean,
+): boolean {
+  return (
+    isEllipticalName(word) &&
+    getTerms(word.label)[0] === singularizeWord(word.text) &&
+    (!isKindCertain || (nextWord?.text === "de" && word.label.includes(" de ")))
+  );
+}
+
 /** Writes a printed description as a shopper would. */
 export function formatProductName(rawText: string): string {
   const {
@@ -141,6 +156,8 @@ export function formatProductName(rawText: string): string {
     isKindCertain,
   );
   const labels = words.map((word, index) => {
+    if (keepsPrintedNoun(word, words[index + 1], isKindCertain))
+      return word.printed;
     const label = formatWord(word, kind);
     return needsPreposition(word, words[index - 1]) ? `de ${label}` : label;
   });

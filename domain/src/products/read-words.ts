@@ -116,7 +116,7 @@ function completeWord(token: Token): Word | null {
   const [first, ...others] = COMPLETABLE_SPELLINGS.filter(([spelling]) =>
     spelling.startsWith(token.text),
   ).map(([, phrase]) => phrase);
-  return first && others.every((phrase) => phrase === first)
+  return first && others.every(({ meaning }) => meaning === first.meaning)
     ? createWord(first, [token], true)
     : null;
 }

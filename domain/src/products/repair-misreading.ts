@@ -3,6 +3,7 @@ import { groupBy } from "es-toolkit";
 import { foldConfusions, isFrequentConfusion } from "../reading/confusions";
 import { singularizeWord } from "../search/word-similarity";
 import {
+  KIND_NOUNS,
   KIND_WORD_READINGS,
   KIND_WORD_SPELLINGS,
   KIND_NAMES,
@@ -71,7 +72,8 @@ function replaceInnerDigits(word: string): string {
 /** Returns the one known word that OCR may have misread as `word`, such as "cerv" for "ceru". `word` is normalised. */
 export function repairMisreading(word: string): string {
   const isWord = word.length >= MIN_WORD_LENGTH && WORD_PATTERN.test(word);
-  if (!isWord || KNOWN_WORDS.has(word)) return word;
+  if (!isWord || KNOWN_WORDS.has(word) || KIND_NOUNS.has(singularizeWord(word)))
+    return word;
   const [knownWord, ...otherKnownWords] = (
     KNOWN_WORDS_BY_CONFUSION_KEY.get(getConfusionKey(word)) ?? []
   ).filter((candidate) => isLikelyMisreading(word, candidate));

@@ -2,6 +2,7 @@ import { includesKind, listBrands } from "./brand-clues";
 import type { ProductCategory } from "./product";
 import type { Word } from "./read-words";
 import { findTypicalVariant } from "./typical-variant";
+import { findCategorySpelling } from "./vocabulary/category-abbreviations";
 import { TYPICAL_VARIANTS, UNFLAVORED_KINDS } from "./vocabulary/kinds";
 import {
   getPhraseKey,
@@ -44,6 +45,17 @@ function toUnknownWord({ printed, text }: Word): Word {
     printed,
     text,
     isAbbreviated: false,
+  };
+}
+
+function expandForCategory(word: Word, { category }: Kind): Word {
+  const spelling = findCategorySpelling(word.text, category);
+  if (!spelling || word.isKindName) return word;
+  return {
+    ...toUnknownWord({ ...word, printed: spelling }),
+    ...PHRASES_BY_SPELLING.get(getPhraseKey(spelling)),
+    printed: word.printed,
+    isAbbreviated: getPhraseKey(spelling) !== word.text,
   };
 }
 
@@ -101,5 +113,6 @@ export function resolveWords(words: Word[], kind: Kind): Word[] {
       isBrandPart(word, words[index - 1], kind) ? toUnknownWord(word) : word,
     )
     .map((word) => completeTypicalVariant(word, kind))
+    .map((word) => expandForCategory(word, kind))
     .map((word) => (hasBrand ? word : completeBrand(word, kind)));
 }

@@ -1,6 +1,7 @@
 import { range } from "es-toolkit";
 
 import { STOP_WORDS } from "../search/filter-by-query";
+import { singularizeWord } from "../search/word-similarity";
 import { normalizeText } from "../text";
 import { isOneEditFrom } from "./misreading-cost";
 import { KNOWN_WORDS, repairMisreading } from "./repair-misreading";
@@ -41,13 +42,19 @@ function repairWord(printed: string): string {
   return repairedText === text ? printed : repairedText;
 }
 
-function isNoun(text: string): boolean {
-  return KIND_NOUNS.has(text) || KIND_WORD_READINGS.has(text);
-}
-
 function resemblesNoun(text: string): boolean {
   return [...KIND_NOUNS].some(
     (noun) => noun.startsWith(text) || isOneEditFrom(text, noun),
+  );
+}
+
+/** An abbreviation before a noun is most often the start of one word: "DESLORATADINA", "BATAVINHO". */
+function areJoinedWords(first: string, second: string): boolean {
+  return (
+    KNOWN_WORDS.has(second) &&
+    (KIND_NOUNS.has(first) ||
+      (KIND_WORD_READINGS.has(first) &&
+        !KIND_NOUNS.has(singularizeWord(second))))
   );
 }
 
@@ -59,12 +66,17 @@ function splitJoinedWords(printed: string): string[] {
     text.length - MIN_PART_LENGTH,
     MIN_PART_LENGTH - 1,
     -1,
-  ).find(
-    (length) =>
-      isNoun(text.slice(0, length)) && KNOWN_WORDS.has(text.slice(length)),
-  );
+  ).find((length) => areJoinedWords(text.slice(0, length), text.slice(length)));
   return index && !resemblesNoun(text)
     ? [printed.slice(0, index), printed.slice(index)]
+    : [printed];
+}
+
+/** Splits a digit from the known word after it: "4QUEIJOS". Before other letters, it may be a misread one. */
+function splitLeadingDigit(printed: string): string[] {
+  const [, digit, word = ""] = /^(\d)(\p{L}{3,})$/u.exec(printed) ?? [];
+  return digit && KNOWN_WORDS.has(normalizeText(word))
+    ? [digit, word]
     : [printed];
 }
 
@@ -110,6 +122,7 @@ export function splitTokens(description: string): Token[] {
     .flatMap((printed, index) =>
       index === 0 ? splitJoinedWords(printed) : printed,
     )
+    .flatMap(splitLeadingDigit)
     .flatMap((printed) => printed.split(ATTACHED_NUMBER_PATTERN))
     .map((printed) => ({
       printed,

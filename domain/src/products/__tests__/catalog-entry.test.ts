@@ -33,3 +33,12 @@ test.each([
 ])("%s of the brand %s is named %s", (name, brand, expected) => {
   expect(formatCatalogName({ name, brand, quantity: "1000g" })).toBe(expected);
 });
+
+test.each([
+  ["Cerveja Skol", "473", "Cerveja Skol 473 ml"],
+  ["Iogurte Vigor", "170", "Iogurte Vigor"],
+  ["Yakult", "6 x 80 g", "Yakult 6 × 80 g"],
+  ["Iogurte YoPRO 15g", "250g", "Iogurte YoPRO 15g 250 g"],
+])("%s with the quantity %s is named %s", (name, quantity, expected) => {
+  expect(formatCatalogName({ name, brand: "", quantity })).toBe(expected);
+});

@@ -71,6 +71,16 @@ describe("sizes", () => {
     ["CHOC BIS 37 5G", 37.5, "g"],
     ["COCA COLA PET 600", 600, "ml"],
     ["VINAGRE CASTELO 750M", 750, "ml"],
+    ["CHEETOS 38GX56", 38, "g"],
+    ["CALDO MAGGI 57G (10X57G)", 57, "g"],
+    ["WAFER 480 g (16 x 30 g)", 480, "g"],
+    ["VEJA LV500 PG450ML", 500, "ml"],
+    ["OMO LV1K PG800G", 1000, "g"],
+    ["BEB LACTEA 250ML 15G PROT", 250, "ml"],
+    ["RUFFLES 100G+10G", 100, "g"],
+    ["NAN 2 LT 400G", 400, "g"],
+    ["PAPEL HIG 4R 30M", 4, "un"],
+    ["SACO LIXO 50L", 50_000, "ml"],
   ])("%s holds %d %s", (rawText, amount, unit) => {
     expect(describePrinted(rawText).size).toEqual({ amount, unit });
   });
@@ -146,6 +156,10 @@ describe("kinds", () => {
     "PORTA SABONETE",
     "FRANGO A PARMEGIANA KG",
     "BISCOITO DOG CHOW",
+    "UVA ROYAL",
+    "MORANGO ITAMBE 320G",
+    "CHURROS MOCA 210G",
+    "CORACAO DE ALCACHOFRA",
   ])("%s can replace no other product", (rawText) => {
     expect(describePrinted(rawText).kind).toBeNull();
   });

@@ -19,6 +19,8 @@ test.each([
   ["FLAN ALKLIN 28X38", "Flanela"],
   ["LASANHA PETYBON 200G", "Massa para Lasanha"],
   ["LASANHA SADIA 600G", "Lasanha"],
+  ["BATATA RUFFLES CEBOLA E SALSA 76G", "Batata Chips"],
+  ["SAND HAV TOP 37/38", "Sandália"],
 ])("the brand in %s makes its noun %s", (rawText, label) => {
   expect(findLabel(rawText)).toBe(label);
 });
@@ -28,6 +30,9 @@ test.each([
   ["BATAVO GREGO 450G", "Iogurte"],
   ["DORITON NACHO 140G", "Salgadinho"],
   ["NESCAFE COLOMB 40G", "Café Solúvel"],
+  ["NESCAFE DOLCE GUSTO 170G", "Café em Cápsula"],
+  ["MUCILON MILHO SACHE 180G", "Cereal Infantil"],
+  ["KIT KAT CHURROS", "Chocolate"],
 ])("%s, without a noun, is %s", (rawText, label) => {
   expect(findLabel(rawText)).toBe(label);
 });
@@ -36,6 +41,7 @@ test.each([
   ["RF.IOG.ITAMBE", "Iogurte"],
   ["PAD PAO FRANCES KG", "Pão Francês"],
   ["RF LARANJA 2L", "Refrigerante"],
+  ["BOMB CHICLE TOPLINE", "Chiclete"],
   ["BEB NECTAR MORANGO 1L", "Néctar"],
   ["PEIXE SARDINHA KG", "Sardinha"],
 ])("with its department or class, %s is %s", (rawText, label) => {
@@ -90,6 +96,14 @@ test.each([
 
 test("an unknown brand of several words may come before the noun", () => {
   expect(findLabel("RECANTO DO VALE IOGURTE 170G")).toBe("Iogurte");
+});
+
+test("a plural is not repaired to another noun", () => {
+  expect(findLabel("BALOES 50UN")).toBe("Balão");
+});
+
+test("a product line may stand between a brand and its noun", () => {
+  expect(findLabel("SEARA GOURMET LINGUICA 500G")).toBe("Linguiça");
 });
 
 test("a brand that resembles a kind's second word leaves the kind as it is", () => {

@@ -39,6 +39,44 @@ test.each([
 });
 
 test.each([
+  "Extrato de Própolis 30 ml",
+  "Coração do Queijo Parmesão",
+  "Polpa de Maracujá 100 g",
+  "Petit Gâteau de Chocolate",
+  "Desloratadina 5mg",
+  "Cerveja Stella Artois Pure Gold",
+  "Arroz Camil Reserva Especial",
+  "Salgadinho Cheetos Lua",
+
+  "Shake Baunilha",
+])("the whole name %s stays as it is", (name) => {
+  expect(formatProductName(name)).toBe(name);
+});
+
+test.each([
+  ["SOB FRIMESA CHOC", "Sobremesa Láctea Frimesa Chocolate"],
+  ["SH SEDA S.O.S", "Shampoo Seda SOS"],
+  ["IOG ZR LACT", "Iogurte Zero Lactose"],
+  ["CAFE PILAO VCO", "Café Pilão Vácuo"],
+  ["BISC SCHAR S/GLU", "Biscoito Schär sem Glúten"],
+  ["LASANHA 4QUEIJO", "Lasanha de Quatro Queijos"],
+])("the abbreviations of %s give %s", (rawText, expectedName) => {
+  expect(formatProductName(rawText)).toBe(expectedName);
+});
+
+test.each([
+  ["MAIONESE SC", "Maionese Sachê"],
+  ["VH TT SC", "Vinho Tinto Seco"],
+  ["RACAO GATOS AD CAST", "Ração Gatos Adulto Castrado"],
+  ["LIMP VEJA COZ", "Limpador Veja Cozinha"],
+  ["SOBRECOXA LAR", "Sobrecoxa Lar"],
+  ["PAO S/G", "Pão sem Glúten"],
+  ["AMAC DOWNY INT", "Amaciante Downy Int"],
+])("the category decides that %s is %s", (rawText, expectedName) => {
+  expect(formatProductName(rawText)).toBe(expectedName);
+});
+
+test.each([
   ["U for V", "UINHO TTO 750ML", "Vinho Tinto 750 ml"],
   ["U for V in an abbreviation", "CERU SKOL", "Cerveja Skol"],
   ["H for M", "HARG QUALY", "Margarina Qualy"],

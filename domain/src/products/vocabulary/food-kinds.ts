@@ -25,7 +25,7 @@ export const FOOD_KINDS = {
     Rúcula, Salsa|salsinha, Sálvia, Sapoti, Seriguela, Taioba, Tâmara, Tamarindo,
     Tangerina|mexerica|bergamota|ponkan|ponca|poncan|pokan|pocan|murcote|murcott|morgote|mexirica,
     Tomate|tomate salada (Tomate Cereja|tomatinho; Tomate Grape|tomatinho grape|sweet grape;
-    Tomate Italiano|tomate saladete; Tomate Caqui), Tomilho, Umbu, Uva (Uva Crimson; Uva Itália; Uva Niágara;
+    Tomate Italiano|tomate saladete; Tomate Caqui), Tomilho, Umbu, Uva (Uva Crimson; Uva Ísis; Uva Itália; Uva Niágara;
     Uva Red Globe; Uva Rubi; Uva Thompson; Uva Vitória), Vagem`,
   meat: `
     Barriga Suína, Bisteca, Bucho|dobradinha, Carne (Acém; Agulha Bovina; Bananinha Bovina; Alcatra; Bife;
@@ -65,31 +65,32 @@ export const FOOD_KINDS = {
     Chantilly|creme chantilly|chanty|chantymix|chantmix, Coalhada, Composto Lácteo,
     Cream Cheese|queijo cream cheese|cheese cream, Creme Culinário, Creme de Leite, Creme de Queijo, Creme de Ricota,
     Creme Vegetal, Flan, Iogurte, Kefir, Leite, Leite Condensado, Leite de Cabra, Leite de Soja,
-    Leite em Pó|leite instantaneo, Leite Fermentado|fermentado, Leite Vegetal, Manteiga, Margarina, Mistura Láctea,
-    Nata, Petit Suisse|queijo petit suisse|queijo petit|petit, Requeijão|mistura requeijao|queijo requeijao,
-    Sobremesa Láctea`,
+    Leite em Pó|leite instantaneo, Leite Fermentado|fermentado,
+    Leite Vegetal|leite de amendoa|leite de aveia|leite de castanha, Manteiga, Margarina,
+    Mistura Láctea|mistura condensada, Nata, Petit Suisse|queijo petit suisse|queijo petit|petit,
+    Requeijão|mistura requeijao|queijo requeijao, Sobremesa Láctea`,
   eggs: "Ovo|ovo de galinha, Ovo de Codorna",
   bakery: `
     Arroz à Grega, Arroz Carreteiro, Beijinho, Bolinha de Queijo, Bolinho, Bolo, Brigadeiro, Broa, Broinha, Brownie,
-    Bruschetta, Calzone, Canja, Cheesecake, Chineque, Chipa, Chocotone, Churros, Colomba, Coxinha, Croissant, Croquete,
-    Cuca, Cueca Virada, Cupcake, Curau, Donut, Empada|empadinha, Empadão, Empanada, Enroladinho|enrolado,
-    Esfiha|esfirra, Feijão Tropeiro, Focaccia, Folhado, Grissini, Mousse, Muffin, Pamonha, Panetone,
-    Pão|paozinho (Baguete|pao baguete; Bisnaguinha|bisnaga|pao bisnaguinha; Pão Australiano; Pão Brioche|brioche;
-    Pão Caseiro; Pão Ciabatta|ciabatta; Pão de Batata; Pão de Centeio; Pão de Forma; Pão de Hambúrguer;
-    Pão de Hot Dog|pao cachorro quente|pao hotdog|pao dog|pao dogao; Pão de Leite; Pão de Milho; Pão Doce;
-    Pão Francês|pao de sal|cacetinho|pao cacetinho|pao carioquinha|pao careca; Pão Italiano; Pão Sírio|pao arabe;
-    Pão Sovado), Pão de Alho, Pão de Mel, Pão de Queijo, Pastel, Pavê, Petit Four, Pretzel, Queijadinha, Quiche,
-    Quindim, Risole|risoli|rissole, Rocambole, Rosca, Salada, Salada de Frutas, Salgado, Salpicão, Sanduíche, Sonho,
-    Sushi|uramaki|hossomaki|niguiri|temaki, Suspiro|merengue, Tabule, Torrada|torradinha, Torta|torteleta,
-    Tortilha|tortilla|wrap|massa tortilha|pao tortilha, Waffle`,
+    Bruschetta, Calzone, Canja, Cheesecake, Chineque, Chipa, Chocotone, Churros, Colomba|bolo de pascoa, Coxinha,
+    Croissant, Croquete, Cuca, Cueca Virada, Cupcake, Curau, Donut, Empada|empadinha, Empadão, Empanada,
+    Enroladinho|enrolado, Esfiha|esfirra, Feijão Tropeiro, Focaccia, Folhado, Grissini, Mousse, Muffin, Pamonha,
+    Panetone, Pão|paozinho (Baguete|pao baguete; Bisnaguinha|bisnaga|pao bisnaguinha; Pão Australiano;
+    Pão Brioche|brioche; Pão Caseiro; Pão Ciabatta|ciabatta; Pão de Batata; Pão de Centeio; Pão de Forma;
+    Pão de Hambúrguer; Pão de Hot Dog|pao cachorro quente|pao hotdog|pao dog|pao dogao; Pão de Leite; Pão de Milho;
+    Pão Doce; Pão Francês|pao de sal|cacetinho|pao cacetinho|pao carioquinha|pao careca; Pão Italiano;
+    Pão Sírio|pao arabe; Pão Sovado), Pão de Alho, Pão de Mel, Pão de Queijo, Pastel, Pavê, Petit Four, Petit Gâteau,
+    Pretzel, Queijadinha, Quiche, Quindim, Risole|risoli|rissole, Rocambole, Rosca, Salada, Salada de Frutas, Salgado,
+    Salpicão, Sanduíche, Sonho, Sushi|uramaki|hossomaki|niguiri|temaki, Suspiro|merengue, Tabule, Torrada|torradinha,
+    Torta|torteleta, Tortilha|tortilla|wrap|massa tortilha|pao tortilha, Waffle`,
   grains: `
     Amaranto, Arroz, Aveia|aveia em flocos|flocos de aveia, Canjica|milho canjica, Canjiquinha|quirera|quirerinha|xerem,
-    Cereal, Cereal Matinal|corn flakes, Cevadinha, Chia|semente de chia, Farelo, Farelo de Aveia, Fava, Feijão,
-    Gergelim, Granola, Grão-de-Bico, Lentilha, Linhaça|semente de linhaca, Milho, Milho de Pipoca, Mingau,
+    Cereal, Cereal Matinal|corn flakes, Cevadinha, Chia|semente de chia, Farelo, Farelo de Aveia|aveia farelo, Fava,
+    Feijão, Gergelim, Granola, Grão-de-Bico, Lentilha, Linhaça|semente de linhaca, Milho, Milho de Pipoca, Mingau,
     Proteína de Soja|proteina texturizada|carne de soja|pts, Quinoa, Risoto, Semente, Soja, Trigo para Quibe`,
   pasta: `
     Canelone|canelloni, Capeletti|capelete|cappelletti|capeleti,
-    Macarrão|massa com ovos|massa de semola|massa grano duro (Macarrão Espaguete|espaguete|massa espaguete;
+    Macarrão|massa alimenticia|massa com ovos|massa de semola|massa grano duro (Macarrão Espaguete|espaguete|massa espaguete;
     Macarrão Parafuso|massa parafuso|parafuso macarrao|fusilli; Macarrão Penne|penne|massa penne; Macarrão Ave-Maria;
     Macarrão Padre-Nosso; Macarrão Conchinha; Macarrão Fettuccine|fettuccine|fettuccini;
     Macarrão Gravata|farfalle|macarrao farfalle; Macarrão Rigatoni; Macarrão Cabelo de Anjo),
@@ -101,12 +102,13 @@ export const FOOD_KINDS = {
     Ameixa em Calda, Ameixa Seca|ameixa sem caroco|ameixa preta seca, Amido de Milho|amido, Azeite|azeite de oliva,
     Azeite de Dendê, Azeitona, Banha, Bicarbonato de Sódio|bicarbonato, Carne em Conserva, Cereja em Calda,
     Champignon|cogumelo champignon, Chucrute, Coco Ralado|coco r|coco ral|coco flocos, Corante, Creme de Cebola,
-    Cuscuz|cuscus|couscous, Damasco, Emulsificante, Ervilha, Essência, Extrato de Tomate|extrato, Farinha,
-    Farinha de Amêndoa, Farinha de Arroz, Farinha de Aveia, Farinha de Banana, Farinha de Chia, Farinha de Coco,
-    Farinha de Linhaça, Farinha de Mandioca, Farinha de Milho, Farinha de Rosca, Farinha de Trigo|trigo, Farinha Láctea,
-    Farinha Panko|panko, Farofa, Fécula (Fécula de Batata; Fécula de Mandioca), Feijoada, Fermento|po royal,
-    Fermento Biológico, Figo em Calda, Flocão|flocao de milho|flocos de milho, Flocão de Arroz, Frutas Cristalizadas,
-    Frutas Secas|mix de frutas, Fubá, Funghi, Glucose, Gordura Vegetal, Homus|hommus, Leite de Coco, Mel, Melado,
+    Cuscuz|cuscus|couscous, Damasco, Emulsificante, Ervilha, Essência|aroma artificial|aroma de baunilha,
+    Extrato de Tomate|extrato, Farinha, Farinha de Amêndoa, Farinha de Arroz, Farinha de Aveia, Farinha de Banana,
+    Farinha de Chia, Farinha de Coco, Farinha de Linhaça, Farinha de Mandioca, Farinha de Milho, Farinha de Rosca,
+    Farinha de Trigo|trigo, Farinha Láctea, Farinha Panko|panko, Farofa, Fécula (Fécula de Batata; Fécula de Mandioca),
+    Feijoada, Fermento|po royal, Fermento Biológico|fermento instantaneo|fermento seco, Figo em Calda,
+    Flocão|flocao de milho|flocos de milho, Flocão de Arroz, Frutas Cristalizadas, Frutas Secas|mix de frutas, Fubá,
+    Funghi, Glucose, Gordura Vegetal, Homus|hommus, Leite de Coco, Mel, Melado,
     Milho Verde|milho em conserva|milho lata|milho sache, Mistura para Bolo|massa para bolo|mistura para brownie,
     Mistura para Pão, Mistura para Pão de Queijo, Molho de Tomate, Óleo (Óleo de Algodão; Óleo de Canola;
     Óleo de Girassol; Óleo de Milho; Óleo de Soja), Óleo Composto, Óleo de Coco, Palmito, Passata, Pasta Americana,
@@ -134,7 +136,7 @@ export const FOOD_KINDS = {
     Batata Chips|batata frita|batata ondulada|chips de batata, Batata Palha|palha batata,
     Biscoito|bolacha (Biscoito Água e Sal; Biscoito Amanteigado; Biscoito Champanhe;
     Biscoito Cream Cracker|cream cracker|biscoito cracker; Biscoito de Polvilho|peta; Biscoito Maisena; Biscoito Maria;
-    Biscoito Recheado|recheado biscoito; Biscoito Wafer|wafer; Cookie|biscoito cookie; Rosquinha;
+    Biscoito Recheado|biscoito recheio|recheado biscoito; Biscoito Wafer|wafer; Cookie|biscoito cookie; Rosquinha;
     Sequilho|biscoito sequilho), Castanha (Castanha de Caju; Castanha-do-Pará|castanha do brasil), Chips, Macadâmia,
     Mix de Castanhas|mix nuts|mix de nozes, Nozes, Pipoca|pipoquinha|popcorn|pop corn,
     Pipoca de Micro-ondas|pipoca microondas, Pipoca Doce, Pistache, Salgadinho, Snack, Torresmo|pururuca`,
@@ -147,16 +149,18 @@ export const FOOD_KINDS = {
     Pé de Moça, Pé de Moleque, Pingo de Leite, Pirulito, Pudim, Rapadura, Sobremesa, Torrone, Trufa`,
   frozen: `
     Açaí, Almôndega, Anéis de Cebola, Batata Pré-Frita|batata congelada|batata palito|batata frita congelada,
-    Empanado|chicken (Nuggets; Steak de Frango|steak), Escondidinho, Geladinho|gelinho|sacole, Gelo, Hambúrguer,
-    Hot Pocket, Lasanha, Medalhão de Frango, Panqueca, Picolé, Pizza, Polpa de Fruta|polpa, Quibe,
-    Sorvete|gelato|sorbet|sundae, Strogonoff|estrogonofe, Tirinha de Frango|tiras de frango|iscas de frango`,
+    Empanado|chicken (Nuggets; Steak de Frango|steak), Escondidinho, Geladinho|gelinho|sacole, Gelo,
+    Hambúrguer|chicken hamburguer, Hot Pocket, Lasanha, Medalhão de Frango, Panqueca, Picolé, Pizza,
+    Polpa de Fruta|polpa, Quibe, Sorvete|gelato|sorbet|sundae, Strogonoff|estrogonofe,
+    Tirinha de Frango|tiras de frango|iscas de frango`,
   beverages: `
     Água de Coco, Água Mineral|agua, Água Saborizada, Água Tônica|tonica|refrigerante tonica, Bebida,
-    Chá Gelado|ice tea, Energético|bebida energetica|energy drink, Groselha, Isotônico|bebida isotonica, Kombucha,
-    Néctar, Refresco, Refresco em Pó|suco em po|po para refresco, Refrigerante|bebida gaseificada|soda limonada,
-    Suco|bebida de fruta, Xarope de Fruta|xarope de guarana|xarope de groselha`,
+    Chá Gelado|ice tea, Energético|bebida energetica|energy drink, Groselha, Isotônico|bebida isotonica|repositor,
+    Kombucha, Néctar, Refresco, Refresco em Pó|suco em po|po para refresco,
+    Refrigerante|bebida gaseificada|soda limonada, Suco|bebida de fruta,
+    Xarope de Fruta|xarope de guarana|xarope de groselha`,
   alcohol: `
-    Aperitivo, Bebida Ice|bebida alcoolica, Cachaça|aguardente|pinga|caninha, Catuaba, Cerveja, Chope|chopp,
+    Aperitivo, Bebida Ice|bebida alcoolica|vodka ice, Cachaça|aguardente|pinga|caninha, Catuaba, Cerveja, Chope|chopp,
     Conhaque, Coquetel, Espumante|champanhe|prosecco|vinho espumante, Frisante|lambrusco, Gin, Licor, Rum, Sangria,
     Saquê|sake, Sidra, Tequila, Uísque|whisky, Vermute, Vinho, Vodca|vodka`,
 };

@@ -57,6 +57,16 @@ export const GENERIC_KINDS = new Set(
   Pano, Pastilha, Peixe, Sal, Salgado, Soja`.split(/,\s+/),
 );
 
+/** Sweets that, like fruit, are also the flavour of many packaged goods. */
+export const FLAVOR_KINDS = new Set(["Beijinho", "Brigadeiro", "Churros"]);
+
+/** The categories whose goods are often described by their brand and flavour alone. */
+export const FLAVORED_CATEGORIES: ProductCategory[] = [
+  "beverages",
+  "dairy",
+  "sweets",
+];
+
 /** The variant that a kind has when its description names none. */
 export const DEFAULT_VARIANTS = new Map([["Arroz", "Branco"]]);
 
@@ -67,47 +77,66 @@ export const USUAL_VARIANTS_BY_KIND = new Map([
   ["Água de Coco", ["Integral"]],
   ["Alface", ["Verde"]],
   ["Alho", ["Branco", "Roxo"]],
+  ["Almôndega", ["Bovino", "Carne"]],
+  ["Amaciante", ["Concentrado"]],
+  ["Atum", ["Óleo"]],
+  ["Aveia", ["Integral", "Flocos"]],
   ["Azeitona", ["Verde"]],
   ["Bacon", ["Defumado"]],
   ["Batata", ["Branco"]],
   ["Bisteca", ["Suíno"]],
+  ["Canjica", ["Milho"]],
   ["Carne", ["Bovino"]],
   ["Cebola", ["Amarelo", "Branco"]],
+  ["Chiclete", ["Zero"]],
   ["Chocolate", ["Leite"]],
+  ["Chocotone", ["Chocolate"]],
   ["Confeito", ["Chocolate", "Leite"]],
+  ["Desodorante", ["Feminino"]],
+  ["Empanado", ["Frango"]],
   ["Ervilha", ["Verde"]],
   ["Farofa", ["Mandioca", "Temperado"]],
+  ["Fermento Biológico", ["Seco"]],
+  ["Fiambre", ["Bovino"]],
+  ["Fórmula Infantil", ["Infantil"]],
   ["Frango", ["Frango"]],
+  ["Granola", ["Integral"]],
+  ["Hambúrguer", ["Bovino", "Carne"]],
+  ["Inseticida", ["Aerossol"]],
   ["Iogurte", ["Integral"]],
   ["Leite Condensado", ["Integral", "Semidesnatado"]],
-  ["Leite Fermentado", ["Desnatado"]],
   ["Leite em Pó", ["Integral"]],
+  ["Leite Fermentado", ["Desnatado"]],
   ["Limão", ["Verde"]],
   ["Linguiça", ["Cozido", "Suíno"]],
   ["Lombo", ["Suíno"]],
+  ["Manteiga", ["Primeira"]],
   ["Melão", ["Amarelo"]],
+  ["Mostarda", ["Amarelo"]],
+  ["Odorizador", ["Aerossol"]],
+  ["Ovo de Páscoa", ["Chocolate", "Leite"]],
+  ["Papel Higiênico", ["Neutro"]],
+  ["Papinha", ["Infantil"]],
+  ["Pasta de Amendoim", ["Integral"]],
   ["Pernil", ["Suíno"]],
   ["Presunto", ["Cozido"]],
+  ["Protetor Diário", ["Sem Abas"]],
   ["Refrigerante", ["Com Gás"]],
   ["Repolho", ["Branco", "Verde"]],
+  ["Sabonete", ["Suave"]],
+  ["Salgadinho", ["Assado", "Milho"]],
+  ["Sardinha", ["Óleo"]],
+  ["Spray Fixador", ["Aerossol"]],
+  ["Suco", ["Integral", "Tinto"]],
   ["Tomate", ["Vermelho"]],
 ]);
 
 /** Kinds whose pack always holds several pieces, so that a count beside the weight never means several packs. */
-export const KINDS_SOLD_IN_PIECES = new Set([
-  "Adoçante",
-  "Bisnaguinha",
-  "Café em Cápsula",
-  "Caldo",
-  "Chá",
-  "Chá Mate",
-  "Chiclete",
-  "Massa para Pizza",
-  "Pão de Hambúrguer",
-  "Pão de Hot Dog",
-  "Salsicha",
-  "Tempero",
-]);
+export const KINDS_SOLD_IN_PIECES = new Set(
+  `Adoçante, Bisnaguinha, Café em Cápsula, Caldo, Chá, Chá Mate, Chiclete, Esponja de Aço, Flan, Hambúrguer, Iogurte,
+  Leite Fermentado, Massa para Pizza, Pão de Hambúrguer, Pão de Hot Dog, Petit Suisse, Sabão em Barra, Salsicha,
+  Sobremesa Láctea, Tempero`.split(/,\s+/),
+);
 
 /** Variants that name their kind when nothing else does, as in "Guaraná Antarctica". */
 export const KINDS_BY_VARIANT = new Map([
@@ -125,7 +154,9 @@ export const KINDS_BY_VARIANT = new Map([
   ["Malbec", "Vinho"],
   ["Merlot", "Vinho"],
   ["Sauvignon Blanc", "Vinho"],
+  ["Pinot Noir", "Vinho"],
   ["Tinto", "Vinho"],
+  ["Roll-on", "Desodorante"],
 ]);
 
 /** Kinds that come as a powder and as a liquid, which the unit of the size tells apart. */
@@ -141,7 +172,7 @@ export const KINDS_BY_SIZE_UNIT = new Map<
   ["Suco", { g: "Refresco em Pó" }],
 ]);
 
-/** Legally distinct kinds whose names stores use interchangeably. */
+/** Distinct kinds whose names stores use for one product. */
 export const INTERCHANGEABLE_KINDS = [
   ["Suco", "Néctar", "Refresco", "Refresco em Pó", "Bebida", "Bebida de Soja"],
   ["Iogurte", "Leite Fermentado", "Bebida Láctea"],
@@ -156,6 +187,35 @@ export const INTERCHANGEABLE_KINDS = [
   ["Milho de Pipoca", "Pipoca", "Pipoca de Micro-ondas"],
   ["Cereal", "Cereal Matinal", "Barra de Cereal"],
   ["Chocolate", "Bombom", "Confeito"],
+  ["Alvejante", "Tira-Manchas"],
+  ["Aromatizador", "Odorizador"],
+  ["Bala", "Pastilha", "Drops", "Gelatina"],
+  ["Barra de Cereal", "Barra de Castanhas", "Barra de Frutas"],
+  ["Batata Chips", "Salgadinho", "Snack", "Chips"],
+  ["Bebida de Soja", "Leite de Soja"],
+  ["Bebida Vegetal", "Leite Vegetal"],
+  ["Bolo", "Bolinho"],
+  ["Bolo", "Mistura para Bolo"],
+  ["Café", "Café Solúvel"],
+  ["Caldo", "Tempero"],
+  ["Cereal Infantil", "Mingau"],
+  ["Chá", "Chá Mate", "Chá Gelado"],
+  ["Chinelo", "Sandália"],
+  ["Creme de Tratamento", "Máscara Capilar"],
+  ["Inseticida", "Repelente"],
+  ["Iogurte", "Petit Suisse", "Sobremesa Láctea", "Sobremesa", "Flan"],
+  [
+    "Limpador",
+    "Limpador Multiuso",
+    "Desengordurante",
+    "Desinfetante",
+    "Saponáceo",
+  ],
+  ["Margarina", "Creme Vegetal"],
+  ["Panetone", "Chocotone"],
+  ["Picolé", "Sorvete"],
+  ["Ração", "Petisco", "Bifinho"],
+  ["Sabão", "Sabão em Barra", "Sabão de Coco"],
 ];
 
 /** The variants that a staple comes in, which three letters or their initials are enough to name. */

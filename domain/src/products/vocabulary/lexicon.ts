@@ -13,6 +13,7 @@ import {
   GRADE_WORDS,
   OPTIONAL_WORDS,
   PLAIN_WORDS,
+  UNACCENTED_WORDS,
   VARIANT_GROUPS,
   type VariantGroup,
 } from "./descriptors";
@@ -58,7 +59,7 @@ export type Phrase = {
 };
 
 const FEMININE_NOUN_PATTERN =
-  /^(\S+[aã]|Alface|Carne|Couve|Maionese)(?!\p{L})/u;
+  /^(?!(?:Lava|Limpa|Lustra|Passa|Tira)-)(\S+[aã]|Alface|Carne|Couve|Maionese)(?!\p{L})/u;
 
 /** Returns the singular, unaccented words of `text` that carry meaning. */
 export function getTerms(text: string): string[] {
@@ -274,4 +275,5 @@ export const WORD_SPELLINGS = new Map([
   ),
   ...indexSpellings(ACCENTED_WORDS),
   ...KIND_WORD_SPELLINGS,
+  ...indexSpellings(UNACCENTED_WORDS),
 ]);

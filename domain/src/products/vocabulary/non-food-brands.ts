@@ -1,16 +1,19 @@
 /** Brands of everything but food and drink, after the kinds that they make. brands.ts describes the notation. */
 export const NON_FOOD_BRANDS_BY_KINDS: Record<string, string> = {
   "Detergente, Lava-Roupas, Sabão em Pó, Sabão Líquido, Sabão, Sabão em Barra,  Amaciante, Desinfetante, Água Sanitária, Limpador, Esponja": `
-    Assim, Atol, Barbarex, Bem-Te-Vi|btv, Brilux, Girando Sol, Minuano, Triex, Urca, Ypê, Zupp`,
+    Aquafast, Assim, Atol, Barbarex, Bem-Te-Vi|btv, Brilux, Girando Sol|girando s|girando, Gota Limpa, Limpebem,
+    Minuano, Saif, Triex, Urca, Ypê, Zavaski, Zupp`,
   "Sabão em Pó, Sabão Líquido": "Ala, Ariel, Brilhante, Omo, Surf, Tixan",
   "Água Sanitária, Desinfetante": "Clorito, Dragão, Olimpo",
   "Gel Sanitário, Pastilha Sanitária, Pedra Sanitária, Limpador":
     "Harpic, Pato",
-  "Limpador, Cera, Lustra-Móveis": "Brilho Fácil, Coala, Destac, Poliflor, Vim",
+  "Limpador, Cera, Lustra-Móveis":
+    "Brilho Fácil, Coala, Destac, Ingleza, Poliflor, Vim",
   Detergente: "Finish",
   Álcool: "Asseptgel, Coperalcool, Zulu",
   "Esponja, Pano, Pano Multiuso, Flanela, Luva, Vassoura, Rodo, Escova de Lavar": `
-    Alklin, Bettanin|bett, Brilhus, Flash Limp, Limppano, Noviça, Scotch-Brite|s brite|scot brite|sc brite, Tinindo`,
+    Alklin, Bettanin|bett, Brilhus, Esfrelux, Flash Limp, Limppano, Noviça, Panosul,
+    Scotch-Brite|s brite|scot brite|sc brite, Tinindo`,
   "Escova Dental, Escova de Lavar, Vassoura": "Condor",
   "Papel Higiênico": `
     Cotton, Fofinho, Mili, Mirafiori, Neve, Paloma, Personal, Santher, Sublime, Velud`,
@@ -22,21 +25,26 @@ export const NON_FOOD_BRANDS_BY_KINDS: Record<string, string> = {
     "Copaza, Copobras, Coposul, Cristalcopo, Strawplast",
   "Palito de Dente, Fósforo, Prendedor": "Fiat Lux, Gina, Paraná",
   "Creme Dental, Escova Dental, Fio Dental, Enxaguante Bucal": `
-    Close-Up, Colgate, Oral-B, Sensodyne, Sorriso`,
+    Bitufo, Close-Up, Colgate, Curaprox, Dentalclean, Dentil, Kess, Oral-B, Powerdent, Sensodyne, Sorriso`,
   "Sabonete, Sabonete Líquido, Desodorante, Hidratante, Shampoo, Condicionador, Creme para Pentear": `
-    Avon, Davene, Dove, Eudora, Flor de Ypê|flor ype, Giovanna Baby, Monange, Neutrogena, Nivea, Palmolive, Paixão,
-    Rexona`,
+    Avon, Davene, Dove, Eudora, Flor de Ypê|flor ype, Giovanna Baby, Monange, Muriel, Neutrogena, Nivea, Paixão,
+    Palmolive, Rexona`,
   "Sabonete, Sabonete Líquido, Shampoo, Condicionador, Talco":
-    "Baruel, Granado, Johnson's, Lillo, Xuxinha",
+    "Baruel, Granado, Johnson's, Lillo, Trá Lá Lá, Xuxinha",
   "Shampoo, Condicionador, Creme para Pentear, Creme de Tratamento, Máscara Capilar, Tintura": `
-    Bio Extratus, Dabelle, Elseve, Embelleze, Garnier, Inoar, Kanechom, Kolene, L'Oréal, Neutrox, Niely, Novex, Pantene,
-    Salon Line, Seda, Skala, TRESemmé`,
+    Bio Extratus, Dabelle, Elseve, Embelleze, Garnier, Haskell, Inoar, Kanechom, Kolene, L'Oréal, Natuhair, Neutrox,
+    Niely, Novex, Pantene, Salon Line|s line, Seda, Skafe, Skala, Tok Bothânico, TRESemmé`,
   "Aparelho de Barbear, Espuma de Barbear, Lâmina de Barbear, Desodorante": `
     Bic, Bozzano, Gillette, Mach3, Prestobarba`,
   "Fralda, Lenço Umedecido, Creme para Assaduras": `
     Babysec, Cremer, Huggies, Pampers, Piquitucho, Pom Pom, Turma da Mônica`,
   "Algodão, Hastes Flexíveis": "Apolo, Cottonbaby, Topz",
-  Sandália: "Havaianas, Ipanema",
+  Sandália: "Cartago, Havaianas, Ipanema",
   Pilha: "Panasonic",
   "Pote Plástico": "Plasútil, Plasvale, Sanremo",
+  "Acetona, Água Oxigenada": "Beira Alta, Farmax",
+  Aromatizador: "Aromasil",
+  "Chupeta, Mamadeira": "Kuka, Lillo, Lolly",
+  "Limpador Multiuso": "Uau, Veja, Ypê",
+  "Assadeira, Copo, Taça, Tigela": "Duralex, Marinex, Nadir",
 };

@@ -13,6 +13,7 @@ const SIZE_RANGES_BY_CATEGORY: Partial<Record<ProductCategory, SizeRange>> = {
   grains: [15, 30_000],
   pasta: [30, 5000],
   frozen: [20, 20_000],
+  beverages: [5, 25_000],
   alcohol: [40, 50_000],
   cleaning: [8, 25_000],
   personalCare: [1, 5000],
@@ -26,12 +27,14 @@ const KINDS_BY_SIZE_RANGE: [SizeRange, string][] = [
   ],
   [
     [150, 20_000],
-    "Água Mineral, Água Sanitária, Amaciante, Cerveja, Desinfetante, Detergente, Leite, Óleo de Soja, Refrigerante, Sabão Líquido, Vinagre, Vinho",
+    "Água Mineral, Água Sanitária, Cerveja, Detergente, Leite, Óleo de Soja, Refrigerante, Sabão Líquido, Vinagre, Vinho",
   ],
   [
     [100, 5000],
     "Azeite, Creme de Leite, Leite Condensado, Leite em Pó, Manteiga, Margarina, Molho de Tomate, Pão de Forma, Requeijão",
   ],
+  [[100, 20_000], "Amaciante, Desinfetante"],
+  [[1000, 300_000], "Saco de Lixo"],
   [[40, 5000], "Café"],
   [[40, 600], "Sabonete, Desodorante"],
   [[80, 2000], "Sabão em Barra"],
@@ -42,11 +45,18 @@ const KINDS_BY_SIZE_RANGE: [SizeRange, string][] = [
 
 /** Kinds that are always measured in one unit. */
 const KINDS_BY_UNIT = {
-  ml: `Água de Coco, Água Mineral, Água Sanitária, Amaciante, Azeite, Cachaça, Cerveja, Condicionador, Desinfetante, Energético, Leite,
-    Leite de Coco, Néctar, Óleo, Refrigerante, Sabão Líquido, Sabonete Líquido, Shampoo, Suco, Vinagre, Vinho`,
-  g: `Achocolatado em Pó, Açúcar, Arroz, Aveia, Azeitona, Biscoito, Café, Chocolate, Coco Ralado, Creme de Leite, Creme Dental,
-    Extrato de Tomate, Farofa, Feijão, Flocão, Gelatina, Leite Condensado, Leite em Pó, Macarrão, Manteiga, Margarina,
-    Molho de Tomate, Pão, Queijo, Refresco em Pó, Requeijão, Sabão em Pó, Sabonete, Salgadinho`,
+  ml: `
+    Água de Coco, Água Mineral, Água Sanitária, Água Tônica, Amaciante, Azeite, Bebida Ice, Cachaça, Cerveja,
+    Chá Gelado, Colônia, Condicionador, Desinfetante, Energético, Enxaguante Bucal, Espumante, Gin, Isotônico, Leite,
+    Leite de Coco, Licor, Limpador, Lustra-Móveis, Molho Shoyu, Néctar, Óleo, Refrigerante, Sabão Líquido,
+    Sabonete Líquido, Shampoo, Suco, Uísque, Vinagre, Vinho, Vodca`,
+  g: `
+    Achocolatado em Pó, Açúcar,  Arroz, Atum, Aveia, Azeitona, Batata Chips, Batata Palha, Biscoito, Bolo,
+    Café, Cereal Matinal, Chocolate, Coco Ralado, Cream Cheese, Creme de Leite, Creme Dental, Doce de Leite, Ervilha,
+    Extrato de Tomate, Farofa, Feijão, Flocão, Fubá, Gelatina, Geleia, Goiabada,  Hambúrguer, Ketchup, Lasanha,
+    Leite Condensado, Leite em Pó,  Macarrão, Maionese, Manteiga, Margarina, Milho Verde, Mistura para Bolo,
+    Molho de Tomate,  Mostarda, Panetone, Pão, Pizza,  Queijo, Refresco em Pó, Requeijão,
+    Sabão em Pó, Sabonete, Salgadinho,  Sardinha, Tapioca, Torrada`,
 };
 
 /** A heavier bar is laundry soap, which the same abbreviation names. */
@@ -55,6 +65,7 @@ const MAX_USUAL_AMOUNTS_BY_KIND = new Map([["Sabonete", 180]]);
 const UNITS_BY_KIND = new Map(
   (["g", "ml"] as const).flatMap((unit) =>
     KINDS_BY_UNIT[unit]
+      .trim()
       .split(/,\s+/)
       .map((label) => [requireKind(label).label, unit] as const),
   ),
