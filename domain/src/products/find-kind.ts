@@ -13,6 +13,7 @@ import { findTypicalVariant } from "./typical-variant";
 import { FOOD_KINDS } from "./vocabulary/food-kinds";
 import {
   CATEGORIES_BY_CLASS_NOUN,
+  FLAVOR_KINDS,
   KINDS_BY_SIZE_UNIT,
   VAGUE_KINDS,
 } from "./vocabulary/kinds";
@@ -44,7 +45,7 @@ export function omitBrandEndings(words: Word[]): Word[] {
   });
 }
 
-/** The noun after a brand is a flavour in "Fanta Laranja" and "Ypê Coco", but the kind in "Italac Leite". */
+/** The noun after a brand is a flavour in "Fanta Laranja" and "Ypê Coco", but the kind in "Italac Leite" and "Nescau Cereal". */
 function isFlavorOfBrand(
   { kind, words: [head, ...modifiers] }: KindMatch,
   earlierWords: Word[],
@@ -53,7 +54,8 @@ function isFlavorOfBrand(
   const followsBrand = earlierWords.at(-1)?.role === "brand";
   const isFood = kind.category in FOOD_KINDS;
   const hasModifier = modifiers.some(({ role }) => role !== "container");
-  if (hasModifier || (isNoun && (followsBrand || !isFood))) return false;
+  const namesGoods = hasModifier || (isNoun && (followsBrand || !isFood));
+  if (namesGoods && !FLAVOR_KINDS.has(kind.label)) return false;
   return earlierWords.some(
     ({ role, impliedKind }) =>
       (impliedKind !== undefined && impliedKind !== kind) ||
@@ -74,6 +76,7 @@ function narrowKind(
   laterWords: Word[],
   { impliedKind }: KindClues,
 ): KindMatch {
+  const nextIndex = laterWords.findIndex(({ role }) => role !== "brand");
   const narrowerMatch = laterWords
     .map((word, index) =>
       word.role === "brand"
@@ -89,8 +92,8 @@ function narrowKind(
       (laterMatch, index) =>
         laterMatch &&
         (laterMatch.kind.broaderKind === match.kind ||
-          (index === 0 &&
-            laterWords[0]?.role !== "variant" &&
+          (index === nextIndex &&
+            laterWords[index]?.role !== "variant" &&
             isMemberOfClass(laterMatch.kind, match.kind))),
     );
   if (narrowerMatch)

@@ -2,10 +2,10 @@ import { includesKind, listBrandKinds } from "./brand-clues";
 import { omitBrandEndings } from "./find-kind";
 import { isEllipticalName, type KindMatch } from "./match-kind";
 import type { PrintedSize } from "./printed-size";
+import type { ProductCategory } from "./product";
 import type { Word } from "./read-words";
 import { FOOD_KINDS } from "./vocabulary/food-kinds";
 import {
-  FLAVOR_KINDS,
   FLAVORED_CATEGORIES,
   GENERIC_KINDS,
   KINDS_NEEDING_VARIANT,
@@ -20,6 +20,9 @@ import {
 } from "./vocabulary/lexicon";
 
 const PETS = ["Cães", "Gatos"];
+const PRESERVE_WORDS = ["Calda", "Chips", "Conserva", "Lata", "Sachê", "Vidro"];
+/** The categories whose nouns are more often a flavour than the goods, beside a brand of something else. */
+const FLAVOR_NOUN_CATEGORIES: ProductCategory[] = ["bakery", "deli", "produce"];
 const MAX_CODE_LENGTH = 2;
 const MAX_BRAND_WORD_COUNT = 3;
 const COMPLEMENT_PREPOSITIONS = ["de", "a", "ao"];
@@ -82,17 +85,10 @@ export function isVagueKind(words: Word[], { label }: Kind): boolean {
   );
 }
 
-/** "Leite de Búfala" is not milk as a shopper means it, "Frango à Parmegiana" is a dish, and "Coxa de Peru" no chicken's. */
+/** "Leite de Búfala" is not milk as a shopper means it, and "Frango à Parmegiana" is a dish. */
 function hasUnknownComplement(words: Word[], kind: Kind): boolean {
   const kindIndex = words.findIndex(({ meaning }) => meaning === kind.label);
-  const [noun, preposition, complement] = words.slice(Math.max(kindIndex, 0));
-  if (
-    noun &&
-    kind.isLoose &&
-    isEllipticalName(noun) &&
-    /^d[aeo]$/.test(preposition?.text ?? "")
-  )
-    return complement?.role === "kind" || complement?.group === "flavor";
+  const [preposition, complement] = words.slice(kindIndex + 1);
   return (
     COMPLEMENT_PREPOSITIONS.includes(preposition?.text ?? "") &&
     complement?.role === "unknown" &&
@@ -100,15 +96,42 @@ function hasUnknownComplement(words: Word[], kind: Kind): boolean {
   );
 }
 
-/** True when a brand of flavoured goods shows that the noun is their flavour: "Uva Royal", "Churros Moça". */
-export function namesFlavor(words: Word[], kind: Kind): boolean {
+/** True when another complement takes the place of the label's: "Coxa de Peru" is no "Coxa de Frango". */
+function replacesComplement(words: Word[], kind: Kind): boolean {
+  const nounIndex = words.findIndex(isEllipticalName);
+  if (nounIndex < 0 || !kind.label.includes(" de ")) return false;
+  const [preposition, complement] = words.slice(nounIndex + 1);
+  return (
+    /^d[aeo]$/.test(preposition?.text ?? "") &&
+    (complement?.role === "kind" || complement?.group === "flavor")
+  );
+}
+
+function listBrandCategories(words: Word[]): ProductCategory[] {
+  return listBrandKinds(words.filter(({ role }) => role === "brand")).map(
+    ({ category }) => category,
+  );
+}
+
+/** True when a brand of other, flavoured goods shows that the noun is their flavour: "Uva Royal", "Bacon Torcida". */
+export function namesFlavor(words: Word[], { label, category }: Kind): boolean {
   const isFlavor =
-    FLAVOR_KINDS.has(kind.label) ||
-    (kind.category === "produce" &&
-      PHRASES_BY_SPELLING.get(getPhraseKey(kind.label))?.group === "flavor");
+    FLAVOR_NOUN_CATEGORIES.includes(category) &&
+    PHRASES_BY_SPELLING.get(getPhraseKey(label))?.group === "flavor";
   if (!isFlavor) return false;
-  return listBrandKinds(words.filter(({ role }) => role === "brand")).some(
-    ({ category }) => FLAVORED_CATEGORIES.includes(category),
+  const brandCategories = listBrandCategories(words);
+  return (
+    !brandCategories.includes(category) &&
+    brandCategories.some((other) => FLAVORED_CATEGORIES.includes(other))
+  );
+}
+
+/** Preserves do not replace fresh produce: "Beterraba em Conserva", "Aspargo La Violetera", "Mandioca Chips". */
+function isPreserved(words: Word[], { category }: Kind): boolean {
+  return (
+    category === "produce" &&
+    (words.some(({ meaning }) => PRESERVE_WORDS.includes(meaning)) ||
+      listBrandCategories(words).includes("pantry"))
   );
 }
 
@@ -134,7 +157,9 @@ export function hasOtherNoun(words: Word[], kind: Kind): boolean {
     getTerms(meaning).some((term) => !kindTerms.includes(term)) &&
     !(kind.isLoose && getKindByLabel(meaning)?.category === kind.category);
   return (
+    isPreserved(words, kind) ||
     hasUnknownComplement(words, kind) ||
+    replacesComplement(words, kind) ||
     omitBrandEndings(words).some(isOtherNoun)
   );
 }

@@ -11,7 +11,7 @@ import { readHead } from "./read-noun";
 import { readWords, type Word } from "./read-words";
 import { resolveWords } from "./resolve-words";
 import { DEPARTMENT_CODES } from "./vocabulary/abbreviations";
-import { GENERIC_KINDS } from "./vocabulary/kinds";
+import { GENERIC_KINDS, KINDS_NAMED_BY_INGREDIENT } from "./vocabulary/kinds";
 import { getPhraseKey, type Kind } from "./vocabulary/lexicon";
 import {
   getUsualUnit,
@@ -51,7 +51,10 @@ function createKindWord({ kind, words }: KindMatch): Word {
 
 /** Puts the kind's label in place of its words, of their repetitions and of the prepositions before them. */
 function mergeKindWords(words: Word[], match: KindMatch): Word[] {
-  const [head, ...modifiers] = match.words;
+  const keepsFlavor = KINDS_NAMED_BY_INGREDIENT.has(match.kind.label);
+  const [head, ...modifiers] = match.words.filter(
+    ({ group }, index) => !(keepsFlavor && index > 0 && group === "flavor"),
+  );
   if (!head) return words;
   const isMerged = (word: Word | undefined) =>
     word !== undefined &&

@@ -45,8 +45,8 @@ const SIZE_NOTE_PATTERN = new RegExp(
   "iu",
 );
 
-/** The supplier's case after a weight: "38GX56". */
-const CASE_SUFFIX_PATTERN = /(?<=\d(?:k?g|gr))(?:x\d+)+\b/i;
+/** The supplier's case after a weight: "38GX56". Fewer than 20 may be the pack on sale. */
+const CASE_SUFFIX_PATTERN = /(?<=\d(?:k?g|gr))x(?:[2-9]\d|\d{3})(?:x\d+)*\b/i;
 
 /** Repairs "5OOG" and "IKG", and the comma that some printers drop from "1,5L" and "37,5G". "T 1 5KG" is five kilograms. */
 function repairAmounts(text: string): string {
@@ -90,9 +90,9 @@ function omitOtherAmounts(text: string): string {
 
 function parseMeasure(amountText: string, unitText: string): PackSize | null {
   const isLarge = /^[kql]/i.test(unitText);
-  const hasThousandsPoint = !isLarge && /^[1-9]\.\d{3}$/.test(amountText);
+  const hasThousandsSeparator = !isLarge && /^[1-9][.,]\d{3}$/.test(amountText);
   const amount = parseAmount(
-    hasThousandsPoint ? amountText.replace(".", "") : amountText,
+    hasThousandsSeparator ? amountText.replace(/[.,]/, "") : amountText,
   );
   // No can or bottle holds this many litres: in "350 LT", LT is the can and 350 its millilitres.
   const isCan = /^lt/i.test(unitText) && amount >= MIN_CAN_MILLILITERS;

@@ -101,8 +101,12 @@ function findPhrase(tokens: Token[]): Word | null {
     );
   const abbreviated = PHRASES_BY_ABBREVIATION.get(text);
   if (abbreviated) return createWord(abbreviated, tokens, true);
+  // A whole word is no abbreviation's plural: "Goiás" is not "Goiaba".
+  const isWhole = tokens.some(
+    (token) => token.text.endsWith("s") && WORD_SPELLINGS.has(token.text),
+  );
   const singular = PHRASES_BY_ABBREVIATION.get(singularizeWord(text));
-  if (!singular) return null;
+  if (!singular || isWhole) return null;
   const label = singular.hasFeminineForm
     ? `${singular.label}s`
     : singular.label;

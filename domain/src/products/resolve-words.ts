@@ -37,6 +37,13 @@ function completeTypicalVariant(word: Word, kind: Kind): Word {
     : word;
 }
 
+/** "SEM" is cut from "Semidesnatado" only where no word follows it. */
+function isPreposition({ role }: Word, nextWord: Word | undefined): boolean {
+  return (
+    role === "connector" && nextWord !== undefined && nextWord.role !== "number"
+  );
+}
+
 function toUnknownWord({ printed, text }: Word): Word {
   return {
     label: printed,
@@ -112,7 +119,11 @@ export function resolveWords(words: Word[], kind: Kind): Word[] {
     .map((word, index) =>
       isBrandPart(word, words[index - 1], kind) ? toUnknownWord(word) : word,
     )
-    .map((word) => completeTypicalVariant(word, kind))
+    .map((word, index) =>
+      isPreposition(word, words[index + 1])
+        ? word
+        : completeTypicalVariant(word, kind),
+    )
     .map((word) => expandForCategory(word, kind))
     .map((word) => (hasBrand ? word : completeBrand(word, kind)));
 }

@@ -11,6 +11,7 @@ import {
   KIND_NOUNS,
   KIND_WORD_READINGS,
   KIND_WORD_SPELLINGS,
+  WORD_SPELLINGS,
 } from "./vocabulary/lexicon";
 
 /** `text` is the normalised form of `printed`. */
@@ -42,9 +43,10 @@ function repairWord(printed: string): string {
   return repairedText === text ? printed : repairedText;
 }
 
-function resemblesNoun(text: string): boolean {
-  return [...KIND_NOUNS].some(
-    (noun) => noun.startsWith(text) || isOneEditFrom(text, noun),
+function resemblesOneWord(text: string): boolean {
+  return (
+    [...WORD_SPELLINGS.keys()].some((word) => word.startsWith(text)) ||
+    [...KIND_NOUNS].some((noun) => isOneEditFrom(text, noun))
   );
 }
 
@@ -67,7 +69,7 @@ function splitJoinedWords(printed: string): string[] {
     MIN_PART_LENGTH - 1,
     -1,
   ).find((length) => areJoinedWords(text.slice(0, length), text.slice(length)));
-  return index && !resemblesNoun(text)
+  return index && !resemblesOneWord(text)
     ? [printed.slice(0, index), printed.slice(index)]
     : [printed];
 }

@@ -62,6 +62,7 @@ describe("sizes", () => {
     ["CERV 12X350ML C/12", 4200, "ml"],
     ["CAFE 5OOG", 500, "g"],
     ["FILE 1.200G", 1200, "g"],
+    ["SUCO 1,350ML", 1350, "ml"],
     ["ARROZ T 1 5KG", 5000, "g"],
     ["PAO 200G C/4", 200, "g"],
     ["MIOJO 85G CX/50", 4250, "g"],
@@ -92,12 +93,14 @@ describe("sizes", () => {
     },
   );
 
-  test.each(["IOG BATAVO 125", "PAO INTEGRAL 100%", "FILTRO DE PAPEL 103"])(
-    "the number in %s is not surely a size",
-    (rawText) => {
-      expect(describePrinted(rawText).size).toBeNull();
-    },
-  );
+  test.each([
+    "IOG BATAVO 125",
+    "PAO INTEGRAL 100%",
+    "YAKULT 80GX6",
+    "FILTRO DE PAPEL 103",
+  ])("the number in %s is not surely a size", (rawText) => {
+    expect(describePrinted(rawText).size).toBeNull();
+  });
 
   test("a product sold by weight has no pack size", () => {
     expect(describeProduct("Queijo Mussarela 4 kg", "kg").size).toBeNull();
@@ -133,6 +136,7 @@ describe("kinds", () => {
     ["CEBOLA ROXA KG", "Cebola Roxa", "produce"],
     ["ALCATRA BOV RESF KG", "Alcatra", "meat"],
     ["CARNE BOV ACEM KG", "Acém", "meat"],
+    ["CORACAO DE GALINHA KG", "Coração de Frango", "meat"],
     ["REF FRUTADO UVA 25G", "Refresco em Pó Uva", "beverages"],
     ["AZEIT EXT VIRG 500ML", "Azeite Extra Virgem", "pantry"],
     ["CX BOMBOM GAROTO 250G", "Bombom", "sweets"],
@@ -160,6 +164,8 @@ describe("kinds", () => {
     "MORANGO ITAMBE 320G",
     "CHURROS MOCA 210G",
     "CORACAO DE ALCACHOFRA",
+    "CORACAO DE PALMEIRA",
+    "COXA DE PERU KG",
   ])("%s can replace no other product", (rawText) => {
     expect(describePrinted(rawText).kind).toBeNull();
   });

@@ -21,6 +21,9 @@ test.each([
   ["LASANHA SADIA 600G", "Lasanha"],
   ["BATATA RUFFLES CEBOLA E SALSA 76G", "Batata Chips"],
   ["SAND HAV TOP 37/38", "Sandália"],
+  ["POLPA NESTLE MORANGO 540G", "Iogurte"],
+  ["GELATINA FINI 90G", "Bala"],
+  ["PEPINO HEMMER 300G", "Pepino em Conserva"],
 ])("the brand in %s makes its noun %s", (rawText, label) => {
   expect(findLabel(rawText)).toBe(label);
 });
@@ -33,6 +36,8 @@ test.each([
   ["NESCAFE DOLCE GUSTO 170G", "Café em Cápsula"],
   ["MUCILON MILHO SACHE 180G", "Cereal Infantil"],
   ["KIT KAT CHURROS", "Chocolate"],
+  ["TORCIDA PAO DE ALHO 60G", "Salgadinho"],
+  ["REXONA SEM PERFUME 50ML", "Desodorante"],
 ])("%s, without a noun, is %s", (rawText, label) => {
   expect(findLabel(rawText)).toBe(label);
 });
@@ -44,6 +49,7 @@ test.each([
   ["BOMB CHICLE TOPLINE", "Chiclete"],
   ["BEB NECTAR MORANGO 1L", "Néctar"],
   ["PEIXE SARDINHA KG", "Sardinha"],
+  ["TEMP KITANO COMINHO 20G", "Cominho"],
 ])("with its department or class, %s is %s", (rawText, label) => {
   expect(findLabel(rawText)).toBe(label);
 });
@@ -75,6 +81,10 @@ test.each([
   ["a diminutive that resembles a noun", "PRATINHO AZUL"],
   ["a generic noun in the wrong unit", "LEITE BOB 480G"],
   ["food for pets", "ARROZ CAES 5KG"],
+  ["preserved produce", "BETERRABA CONS 300G"],
+  ["produce of a brand of preserves", "ASPARGO QUERO 200G"],
+  ["a potato in a snack's size", "BATATA FREETAZ 45G"],
+  ["a flavour before its brand", "BACON TORCIDA 60G"],
 ])("%s has no kind", (_case, rawText) => {
   expect(findLabel(rawText)).toBeNull();
 });

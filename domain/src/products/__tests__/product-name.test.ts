@@ -49,12 +49,17 @@ test.each([
   "Salgadinho Cheetos Lua",
 
   "Shake Baunilha",
+  "Chicken Thighs",
+  "Picolé Frutos de Goiás",
+  "Azeitona Recheada com Pimentão",
 ])("the whole name %s stays as it is", (name) => {
   expect(formatProductName(name)).toBe(name);
 });
 
 test.each([
   ["SOB FRIMESA CHOC", "Sobremesa Láctea Frimesa Chocolate"],
+  ["BEB DE AMENDOA 1L", "Bebida Vegetal de Amêndoa 1 L"],
+  ["LEITE COND SEM 395G", "Leite Condensado Semidesnatado 395 g"],
   ["SH SEDA S.O.S", "Shampoo Seda SOS"],
   ["IOG ZR LACT", "Iogurte Zero Lactose"],
   ["CAFE PILAO VCO", "Café Pilão Vácuo"],
@@ -70,6 +75,7 @@ test.each([
   ["RACAO GATOS AD CAST", "Ração Gatos Adulto Castrado"],
   ["LIMP VEJA COZ", "Limpador Veja Cozinha"],
   ["SOBRECOXA LAR", "Sobrecoxa Lar"],
+  ["PIMENTAO VD KG", "Pimentão Verde"],
   ["PAO S/G", "Pão sem Glúten"],
   ["AMAC DOWNY INT", "Amaciante Downy Int"],
 ])("the category decides that %s is %s", (rawText, expectedName) => {

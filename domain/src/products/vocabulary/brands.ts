@@ -30,8 +30,8 @@ export const BRANDS_BY_KIND: Record<string, string> = {
   "Barra de Cereal": "Nutry",
   "Barra de Frutas": "Supino",
   "Batata Chips": "Lay's, Pringles, Ruffles, Sensações, Stax",
-  "Batata Pré-Frita": "Bem Brasil, McCain",
-  "Bebida de Soja": "Mais Vita, Sollys",
+  "Batata Pré-Frita": "Bem Brasil, McCain, Smiles",
+  "Bebida de Soja": "Sollys",
   "Bebida Ice":
     "51 Ice|ice 51, Keep Cooler, Skol Beats, Smirnoff Ice|smirn ice|smirnof ice",
   "Bebida Láctea": "Shefinha",
@@ -50,7 +50,7 @@ export const BRANDS_BY_KIND: Record<string, string> = {
     3 Corações|tres coracoes|tres cor|3 cor|3 cora|3 corac|3corac|3c, Baggio, Caboclo, Café do Ponto,  L'Or,
     Melitta, Orfeu, Pilão`,
   "Café em Cápsula":
-    "Dolce Gusto|d gusto|d gust=Nescafé Dolce Gusto|nescafe d gusto|nescafe d gust, Nespresso",
+    "Dolce Gusto|d gusto|d gust=Nescafé Dolce Gusto|nescafe dolce|nescafe dolce g|nescafe d gusto|nescafe d gust, Nespresso",
   "Café Solúvel": "Nescafé",
   "Cereal Infantil": "Arrozina, Cremogema, Mucilon, Neston",
   "Cereal Matinal": "Cheerios, Corn Sugar, Froot Loops, Snow Flakes, Sucrilhos",
@@ -65,8 +65,8 @@ export const BRANDS_BY_KIND: Record<string, string> = {
   Chinelo: "Havaianas|hav, Rider",
   Chocolate: `
     5Star, Alpino, Baton, Bib's, Bis, Charge, Chocotrio, Chokito, Diamante Negro, Galak, Hershey's|hershey, Kinder,
-    KitKat|k kat, Lacta, Laka, Lindt, Lollo, M&M's|m m, Milka, Moranguete, Neugebauer, Prestígio, Sensação, Snickers,
-    Stikadinho, Suflair, Talento, Toblerone, Tortuguita, Trento, Twix`,
+    Kinder Ovo, KitKat|k kat, Lacta, Laka, Lindt, Lollo, M&M's|m m, Milka, Moranguete, Neugebauer, Prestígio, Sensação,
+    Snickers, Stikadinho, Suflair, Talento, Toblerone, Tortuguita, Trento, Twix`,
   Cigarro: "Chesterfield, Dunhill, Lucky Strike, Marlboro, Rothmans",
   Confeito: "Disqueti",
   Conhaque: "Domecq, Dreher",
@@ -132,7 +132,8 @@ export const BRANDS_BY_KIND: Record<string, string> = {
     Mineirinho, Pepsi, Refriko, São Geraldo, Schweppes, Sprite, Sukita`,
   Repelente: "Autan, Exposis, Off Family, Off Kids, Repelex",
   Rum: "Bacardi, Montilla",
-  Sabonete: "Albany, Even, Francis, Lifebuoy, Lux, Phebo, Protex, Senador",
+  Sabonete:
+    "Albany, Dettol, Even, Francis, Lifebuoy, Lux, Phebo, Protex, Senador",
   "Sabonete Íntimo": "Dermacyd",
   "Saco de Lixo": "Dover-Roll, Embalixo",
   Salame: "Salamitos",

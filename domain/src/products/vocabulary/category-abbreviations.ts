@@ -29,6 +29,7 @@ const SPELLINGS_BY_CATEGORIES: [ProductCategory[], string][] = [
   ],
   [["bakery", "grains", "pasta", "snacks"], "Sem Glúten|s g"],
   [["meat", "fish", "frozen", "deli", "eggs"], "Lar|lar"],
+  [["produce"], "Verde|vd"],
   [["fish", "produce"], "Descascado|desc"],
   [["alcohol"], "Tinto|tt, Seco|sc"],
 

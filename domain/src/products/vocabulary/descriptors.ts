@@ -15,10 +15,10 @@ export const VARIANT_GROUPS = {
     Merlot, Sauvignon Blanc|sauv blanc|sauv bl, Tannat, Pinot Noir, Brut, Primeira|1a, Segunda|2a, Caipira|caip,
     Bovino/a|bov, Suíno/a|suin|sui=Porco,
     Extra Forte|ext forte|ex forte|extra fort|e forte|ext fort|ex fort|ext for|extra f,
-    Meio Amargo|m amargo|meio amar|meio amarg|meio am|m amar|m amarg, Amargo, Tinto|tto, Rosé, Puro Malte|p malte,
-    Duplo Malte|d malte, Malzbier|malzb, Escuro/a, Weiss, Bock, Noturno/a=Noite, IPA, Azedo, Aerossol|aero|aer|aerosol,
-    Roll-on|rolon|rol on, Folha Dupla|f d|f dupla|f dupl|f dup|fd dupla|fl dupla, Folha Simples|f s|f simples,
-    Folha Tripla|f tripla`,
+    Meio Amargo|semi amargo|m amargo|meio amar|meio amarg|meio am|m amar|m amarg, Amargo, Tinto|tto, Rosé,
+    Puro Malte|p malte, Duplo Malte|d malte, Malzbier|malzb, Escuro/a, Weiss, Bock, Noturno/a=Noite, IPA, Azedo,
+    Aerossol|aero|aer|aerosol, Roll-on|rolon|rol on, Folha Dupla|f d|f dupla|f dupl|f dup|fd dupla|fl dupla,
+    Folha Simples|f s|f simples, Folha Tripla|f tripla`,
   color: `
     Branco/a|bco|bca|bc|branc|bran, Preto/a|pto|pta|prt|pret, Vermelho/a|verm|vm|vmo, Verde|vde|vds, Amarelo/a, Roxo/a,
     Azul`,
@@ -81,7 +81,7 @@ export const OPTIONAL_WORDS = `
   Parcialmente Desnatado|parc desn|parc desnat|parc desnatado, Saquinhos|saq, Pacote|pct|pac, Caixa|cx|cxa,
   Bandeja|bdj|bdja|bj|bd|band, Pote|pt, Frasco|frc, Tetra Pak|tp, Fardo|fd, Pack, Almofada|almof|alm, Vácuo|vac|vco,
   Embalagem, Novo/a, Sortido/a|sort, Adoçado/a, Salgado/a, Sêmola|semol=Semolado, Comprimidos|cp|cpr|cpd, Gotas|gts,
-  Crocante|croc, Premium|prem, Econômico/a|econ, Caseiro/a, Pasteurizado/a, Cartela|ct, Comum, Conserva, Multi,
+  Crocante|croc, Premium|prem, Econômico/a|econ, Caseiro/a, Pasteurizado/a, Cartela|ct, Comum, Conserva|cons, Multi,
   Pouch|pch, Squeeze|sqz, Display, Fatias, Pedaço|pedac|ped|pd, Recheio, Retornável|ret|retorn, Triturado/a,
   Tamanho|tam, Kit, Avulso/a, Solto/a, Diversos|div, Maço, Peça, Graúdo/a, Miúdo/a, Selecionado/a|selec,
   Hidropônico/a|hidrop, Lavado/a|lavad, Saco, Sacola, Copo, Mais, Longo Fino|lf, IQF, Galão|gl, Rolo|rl`;
@@ -169,7 +169,7 @@ export const ACCENTED_WORDS = `
   Panda Chupa Clips Chip Lance Pista Torre Pinta Cacao Reserva Prime Natura Hidro Malta Chile Prima Fatia Mosca Garra
   Hidra Hidrata Milk Secador Torres Frutta Beta Jundiaí Pescados Presidente Arco Mega Crema Guarda Maciez Reparação
   Verão Sertão Tradição Seleção Equilíbrio Sedução Buquê Unicórnio Química Ceramidas Açúcares Karitê Empório Bordô Manhã
-  Raças Sênior Rícino Mãos Multigrãos Antônio Grelha Hydra Pro`;
+  Raças Sênior Rícino Mãos Multigrãos Antônio Grelha Hydra Pro Aromas Dura Grand Matura`;
 
 /** Words that spell like a kind, but seldom are one after the noun: "Pure Gold" has no "Purê". */
 export const UNACCENTED_WORDS = "Pure Sua";

@@ -86,7 +86,7 @@ export const FOOD_BRANDS_BY_KINDS: Record<string, string> = {
     "Frisabor, Frosty, Fruttare, Kibon, Marvi, Paviloche, Sorvebom, Yopa",
   "Suco, Néctar": `
     Aliança, Campo Largo, Garibaldi, Jandaia, Maratá, Natural One, Naturalle, Serigy, Superbom`,
-  "Bebida de Soja": "AdeS",
+  "Bebida de Soja": "AdeS, Mais Vita",
   "Água Mineral": "Bioleve, Crystal",
   "Cerveja, Refrigerante": "Antarctica|antartica|antarc|antart, Schin",
   Cerveja: "Conti, Império",
@@ -101,4 +101,6 @@ export const FOOD_BRANDS_BY_KINDS: Record<string, string> = {
     "Atlhetica, Dux, Integralmédica, Max Titanium",
   "Café em Cápsula": "Nescafé",
   "Vinho, Espumante": "Freixenet, Perini, Saint Germain|st germain",
+  "Pepino em Conserva, Champignon, Palmito":
+    "Bom Princípio, Cepêra, Hemmer, La Violetera, Mastroiani, Petry, Raiola, Rivoli, Vale Fértil",
 };

@@ -34,8 +34,9 @@ export const FOOD_KINDS = {
     Entrecôte|ancho; Filé Mignon|mignon|file migno; Fraldinha|vazio; Lagarto|posta branca|tatu bovino; Maminha; Músculo;
     Ossobuco; Paleta; Patinho; Peito Bovino|ponta de peito|maca de peito; Picanha; Ponta de Agulha), Carne de Sol,
     Carne Seca|charque|jerked|jerked beef|jaba, Carpaccio, Carré, Chester|ave fiesta, Copa Lombo,
-    Coração de Frango|coracao|coracaozinho, Cordeiro|carneiro, Costelinha, Espetinho, Fígado, Filé,
-    Frango|galeto (Asa de Frango|asa; Coxa de Frango|coxa; Coxa e Sobrecoxa|coxa sobrecoxa frango|file coxa sobrecoxa;
+    Coração de Frango|coracao|coracao de galinha|coracaozinho, Cordeiro|carneiro, Costelinha, Espetinho, Fígado, Filé,
+    Frango|galeto (Asa de Frango|asa|asa de galinha; Coxa de Frango|coxa|coxa de galinha;
+    Coxa e Sobrecoxa|coxa sobrecoxa frango|file coxa sobrecoxa;
     Coxinha da Asa|coxinha asa frango|coxa asa|drumet|drumete; Filé de Frango;
     Filé de Peito|frango file peito|file peito frango; Filezinho|filezinho peito; Frango a Passarinho;
     Meio da Asa|tulipa|tulipa frango|meio asa frango; Peito de Frango|frango peito;
@@ -61,11 +62,11 @@ export const FOOD_KINDS = {
     Salsicha|vina, Salsichão, Tofu`,
   dairy: `
     Bebida de Soja|suco de soja|alimento de soja, Bebida Láctea,
-    Bebida Vegetal|bebida de amendoa|bebida de aveia|bebida de arroz|bebida de castanha,
+    Bebida Vegetal|bebida base coco|bebida de amendoa|bebida de aveia|bebida de arroz|bebida de castanha,
     Chantilly|creme chantilly|chanty|chantymix|chantmix, Coalhada, Composto Lácteo,
-    Cream Cheese|queijo cream cheese|cheese cream, Creme Culinário, Creme de Leite, Creme de Queijo, Creme de Ricota,
-    Creme Vegetal, Flan, Iogurte, Kefir, Leite, Leite Condensado, Leite de Cabra, Leite de Soja,
-    Leite em Pó|leite instantaneo, Leite Fermentado|fermentado,
+    Cream Cheese|queijo cream cheese|cheese cream|creme cheese, Creme Culinário, Creme de Leite, Creme de Queijo,
+    Creme de Ricota, Creme Vegetal, Flan, Iogurte|polpa iogurte, Kefir, Leite, Leite Condensado, Leite de Cabra,
+    Leite de Soja, Leite em Pó|leite instantaneo, Leite Fermentado|fermentado,
     Leite Vegetal|leite de amendoa|leite de aveia|leite de castanha, Manteiga, Margarina,
     Mistura Láctea|mistura condensada, Nata, Petit Suisse|queijo petit suisse|queijo petit|petit,
     Requeijão|mistura requeijao|queijo requeijao, Sobremesa Láctea`,
@@ -85,9 +86,10 @@ export const FOOD_KINDS = {
     Torta|torteleta, Tortilha|tortilla|wrap|massa tortilha|pao tortilha, Waffle`,
   grains: `
     Amaranto, Arroz, Aveia|aveia em flocos|flocos de aveia, Canjica|milho canjica, Canjiquinha|quirera|quirerinha|xerem,
-    Cereal, Cereal Matinal|corn flakes, Cevadinha, Chia|semente de chia, Farelo, Farelo de Aveia|aveia farelo, Fava,
-    Feijão, Gergelim, Granola, Grão-de-Bico, Lentilha, Linhaça|semente de linhaca, Milho, Milho de Pipoca, Mingau,
-    Proteína de Soja|proteina texturizada|carne de soja|pts, Quinoa, Risoto, Semente, Soja, Trigo para Quibe`,
+    Cereal, Cereal Matinal|corn flakes|flocos de milho com acucar, Cevadinha, Chia|semente de chia, Farelo,
+    Farelo de Aveia|aveia farelo, Fava, Feijão, Gergelim, Granola, Grão-de-Bico, Lentilha, Linhaça|semente de linhaca,
+    Milho, Milho de Pipoca, Mingau, Proteína de Soja|proteina texturizada|carne de soja|pts, Quinoa, Risoto, Semente,
+    Soja, Trigo para Quibe`,
   pasta: `
     Canelone|canelloni, Capeletti|capelete|cappelletti|capeleti,
     Macarrão|massa alimenticia|massa com ovos|massa de semola|massa grano duro (Macarrão Espaguete|espaguete|massa espaguete;
@@ -101,19 +103,20 @@ export const FOOD_KINDS = {
     Abacaxi em Calda, Açúcar, Açúcar de Confeiteiro|glacucar|acucar impalpavel, Adoçante, Alcaparra, Alga|nori,
     Ameixa em Calda, Ameixa Seca|ameixa sem caroco|ameixa preta seca, Amido de Milho|amido, Azeite|azeite de oliva,
     Azeite de Dendê, Azeitona, Banha, Bicarbonato de Sódio|bicarbonato, Carne em Conserva, Cereja em Calda,
-    Champignon|cogumelo champignon, Chucrute, Coco Ralado|coco r|coco ral|coco flocos, Corante, Creme de Cebola,
-    Cuscuz|cuscus|couscous, Damasco, Emulsificante, Ervilha, Essência|aroma artificial|aroma de baunilha,
-    Extrato de Tomate|extrato, Farinha, Farinha de Amêndoa, Farinha de Arroz, Farinha de Aveia, Farinha de Banana,
-    Farinha de Chia, Farinha de Coco, Farinha de Linhaça, Farinha de Mandioca, Farinha de Milho, Farinha de Rosca,
-    Farinha de Trigo|trigo, Farinha Láctea, Farinha Panko|panko, Farofa, Fécula (Fécula de Batata; Fécula de Mandioca),
-    Feijoada, Fermento|po royal, Fermento Biológico|fermento instantaneo|fermento seco, Figo em Calda,
-    Flocão|flocao de milho|flocos de milho, Flocão de Arroz, Frutas Cristalizadas, Frutas Secas|mix de frutas, Fubá,
-    Funghi, Glucose, Gordura Vegetal, Homus|hommus, Leite de Coco, Mel, Melado,
-    Milho Verde|milho em conserva|milho lata|milho sache, Mistura para Bolo|massa para bolo|mistura para brownie,
-    Mistura para Pão, Mistura para Pão de Queijo, Molho de Tomate, Óleo (Óleo de Algodão; Óleo de Canola;
-    Óleo de Girassol; Óleo de Milho; Óleo de Soja), Óleo Composto, Óleo de Coco, Palmito, Passata, Pasta Americana,
-    Pepino em Conserva|picles, Pêssego em Calda, Polenta|polentina, Polpa de Tomate, Polvilho, Purê, Sagu, Sal,
-    Sal Grosso|sal de parrilla|sal parrila, Seleta de Legumes|seleta|dueto, Sopa|sopao, Tahine,
+    Champignon|cogumelo champignon|cogumelo em conserva, Chucrute, Coco Ralado|coco r|coco ral|coco flocos, Corante,
+    Creme de Cebola, Cuscuz|cuscus|couscous, Damasco, Emulsificante, Ervilha,
+    Essência|aroma artificial|aroma de baunilha, Extrato de Tomate|extrato, Farinha, Farinha de Amêndoa,
+    Farinha de Arroz, Farinha de Aveia, Farinha de Banana, Farinha de Chia, Farinha de Coco, Farinha de Linhaça,
+    Farinha de Mandioca, Farinha de Milho, Farinha de Rosca, Farinha de Trigo|trigo, Farinha Láctea,
+    Farinha Panko|panko, Farofa, Fécula (Fécula de Batata; Fécula de Mandioca), Feijoada, Fermento|po royal,
+    Fermento Biológico|fermento instantaneo|fermento seco, Figo em Calda, Flocão|flocao de milho|flocos de milho,
+    Flocão de Arroz, Frutas Cristalizadas, Frutas Secas|mix de frutas, Fubá, Funghi, Glucose, Gordura Vegetal,
+    Homus|hommus, Leite de Coco, Mel, Melado, Milho Verde|milho em conserva|milho lata|milho sache,
+    Mistura para Bolo|massa para bolo|mistura para brownie, Mistura para Pão, Mistura para Pão de Queijo,
+    Molho de Tomate, Óleo (Óleo de Algodão; Óleo de Canola; Óleo de Girassol; Óleo de Milho; Óleo de Soja),
+    Óleo Composto, Óleo de Coco, Palmito, Passata, Pasta Americana, Pepino em Conserva|picles, Pêssego em Calda,
+    Polenta|polentina, Polpa de Tomate, Polvilho, Purê, Sagu, Sal, Sal Grosso|sal de parrilla|sal parrila,
+    Seleta de Legumes|seleta|dueto, Sopa|sopao, Tahine,
     Tapioca|goma de tapioca|goma de mandioca|goma hidratada|goma fresca|massa de tapioca, Tomate Pelado|tomate pelati,
     Tomate Seco, Tremoço, Tucupi, Banana Passa, Uva Passa|passas`,
   condiments: `
@@ -141,17 +144,18 @@ export const FOOD_KINDS = {
     Mix de Castanhas|mix nuts|mix de nozes, Nozes, Pipoca|pipoquinha|popcorn|pop corn,
     Pipoca de Micro-ondas|pipoca microondas, Pipoca Doce, Pistache, Salgadinho, Snack, Torresmo|pururuca`,
   sweets: `
-    Alfajor, Ambrosia, Arroz Doce, Bala|jujuba, Bananada|bananinha, Bombom, Calda, Chiclete|goma de mascar|chicle,
-    Chocolate|barra de chocolate|tablete, Cobertura, Cocada, Compota, Confeito, Creme de Avelã, Doce|docinho,
-    Doce de Abóbora, Doce de Leite|dc leite, Drops, Fondant, Gelatina|po gelatina, Geleia|chimia|schmier,
-    Geleia de Mocotó, Goiabada|doce de goiaba, Goiabinha, Granulado|chocolate granulado, Mandolate, Maria-Mole,
-    Marmelada, Marrom Glacê, Marshmallow, Ovo de Páscoa|pascoa ovo, Paçoca|pacoquinha, Pasta de Amendoim, Pastilha,
-    Pé de Moça, Pé de Moleque, Pingo de Leite, Pirulito, Pudim, Rapadura, Sobremesa, Torrone, Trufa`,
+    Alfajor, Ambrosia, Arroz Doce, Bala|jujuba|gelatina bala, Bananada|bananinha, Bombom, Calda,
+    Chiclete|goma de mascar|chicle, Chocolate|barra de chocolate|tablete, Cobertura, Cocada, Compota, Confeito,
+    Creme de Avelã, Doce|docinho, Doce de Abóbora, Doce de Leite|dc leite, Drops, Fondant, Gelatina|po gelatina,
+    Geleia|chimia|schmier, Geleia de Mocotó, Goiabada|doce de goiaba, Goiabinha, Granulado|chocolate granulado,
+    Mandolate, Maria-Mole, Marmelada, Marrom Glacê, Marshmallow, Ovo de Páscoa|pascoa ovo, Paçoca|pacoquinha,
+    Pasta de Amendoim, Pastilha, Pé de Moça, Pé de Moleque, Pingo de Leite, Pirulito, Pudim, Rapadura, Sobremesa,
+    Torrone, Trufa`,
   frozen: `
     Açaí, Almôndega, Anéis de Cebola, Batata Pré-Frita|batata congelada|batata palito|batata frita congelada,
-    Empanado|chicken (Nuggets; Steak de Frango|steak), Escondidinho, Geladinho|gelinho|sacole, Gelo,
-    Hambúrguer|chicken hamburguer, Hot Pocket, Lasanha, Medalhão de Frango, Panqueca, Picolé, Pizza,
-    Polpa de Fruta|polpa, Quibe, Sorvete|gelato|sorbet|sundae, Strogonoff|estrogonofe,
+    Empanado|chicken empanado (Nuggets|chicken nuggets; Steak de Frango|steak), Escondidinho,
+    Geladinho|gelinho|sacole, Gelo, Hambúrguer|chicken hamburguer, Hot Pocket, Lasanha, Medalhão de Frango, Panqueca,
+    Picolé, Pizza, Polpa de Fruta|polpa, Quibe, Sorvete|gelato|sorbet|sundae, Strogonoff|estrogonofe,
     Tirinha de Frango|tiras de frango|iscas de frango`,
   beverages: `
     Água de Coco, Água Mineral|agua, Água Saborizada, Água Tônica|tonica|refrigerante tonica, Bebida,

@@ -42,6 +42,7 @@ export const CATEGORIES_BY_CLASS_NOUN = new Map<string, ProductCategory[]>([
   ["Massa", ["pasta"]],
   ["Peixe", ["fish"]],
   ["Salgado", ["bakery"]],
+  ["Tempero", ["condiments"]],
 ]);
 
 /** Packaged kinds that come in no flavours. */
@@ -57,13 +58,19 @@ export const GENERIC_KINDS = new Set(
   Pano, Pastilha, Peixe, Sal, Salgado, Soja`.split(/,\s+/),
 );
 
-/** Sweets that, like fruit, are also the flavour of many packaged goods. */
-export const FLAVOR_KINDS = new Set(["Beijinho", "Brigadeiro", "Churros"]);
+/** Kinds that, like fruit, are also the flavour, the scent or an ingredient of many branded goods. */
+export const FLAVOR_KINDS = new Set(
+  `Beijinho, Brigadeiro, Calda, Castanha de Caju, Castanha-do-Pará, Chantilly, Chia, Churros, Cloro, Frutas Secas,
+  Gergelim, Pão de Alho, Peito de Peru, Pepperoni, Perfume, Sal, Salada de Frutas, Soja, Torta`.split(
+    /,\s+/,
+  ),
+);
 
 /** The categories whose goods are often described by their brand and flavour alone. */
 export const FLAVORED_CATEGORIES: ProductCategory[] = [
   "beverages",
   "dairy",
+  "snacks",
   "sweets",
 ];
 
@@ -79,7 +86,6 @@ export const USUAL_VARIANTS_BY_KIND = new Map([
   ["Alho", ["Branco", "Roxo"]],
   ["Almôndega", ["Bovino", "Carne"]],
   ["Amaciante", ["Concentrado"]],
-  ["Atum", ["Óleo"]],
   ["Aveia", ["Integral", "Flocos"]],
   ["Azeitona", ["Verde"]],
   ["Bacon", ["Defumado"]],
@@ -127,7 +133,7 @@ export const USUAL_VARIANTS_BY_KIND = new Map([
   ["Salgadinho", ["Assado", "Milho"]],
   ["Sardinha", ["Óleo"]],
   ["Spray Fixador", ["Aerossol"]],
-  ["Suco", ["Integral", "Tinto"]],
+  ["Suco", ["Tinto"]],
   ["Tomate", ["Vermelho"]],
 ]);
 
@@ -156,6 +162,7 @@ export const KINDS_BY_VARIANT = new Map([
   ["Sauvignon Blanc", "Vinho"],
   ["Pinot Noir", "Vinho"],
   ["Tinto", "Vinho"],
+  ["Brut", "Espumante"],
   ["Roll-on", "Desodorante"],
 ]);
 
@@ -172,7 +179,7 @@ export const KINDS_BY_SIZE_UNIT = new Map<
   ["Suco", { g: "Refresco em Pó" }],
 ]);
 
-/** Distinct kinds whose names stores use for one product. */
+/** Distinct kinds whose names stores use for one product. Kinds that one brand sells in one size do not belong here. */
 export const INTERCHANGEABLE_KINDS = [
   ["Suco", "Néctar", "Refresco", "Refresco em Pó", "Bebida", "Bebida de Soja"],
   ["Iogurte", "Leite Fermentado", "Bebida Láctea"],
@@ -196,7 +203,6 @@ export const INTERCHANGEABLE_KINDS = [
   ["Bebida Vegetal", "Leite Vegetal"],
   ["Bolo", "Bolinho"],
   ["Bolo", "Mistura para Bolo"],
-  ["Café", "Café Solúvel"],
   ["Caldo", "Tempero"],
   ["Cereal Infantil", "Mingau"],
   ["Chá", "Chá Mate", "Chá Gelado"],
@@ -204,15 +210,12 @@ export const INTERCHANGEABLE_KINDS = [
   ["Creme de Tratamento", "Máscara Capilar"],
   ["Inseticida", "Repelente"],
   ["Iogurte", "Petit Suisse", "Sobremesa Láctea", "Sobremesa", "Flan"],
-  [
-    "Limpador",
-    "Limpador Multiuso",
-    "Desengordurante",
-    "Desinfetante",
-    "Saponáceo",
-  ],
+  ["Limpador", "Saponáceo"],
   ["Margarina", "Creme Vegetal"],
-  ["Panetone", "Chocotone"],
+  ["Bebida Láctea", "Cappuccino"],
+  ["Empanado", "Tirinha de Frango"],
+  ["Espumante", "Sidra"],
+  ["Queijo Parmesão", "Queijo Parmesão Ralado", "Queijo Ralado"],
   ["Picolé", "Sorvete"],
   ["Ração", "Petisco", "Bifinho"],
   ["Sabão", "Sabão em Barra", "Sabão de Coco"],
@@ -243,6 +246,14 @@ export const TYPICAL_VARIANTS = new Map([
   ["Sal", ["Refinado"]],
   ["Suco", ["Laranja", "Uva", "Maracujá", "Pêssego", "Goiaba", "Caju"]],
   ["Vinho", ["Tinto", "Branco", "Seco", "Suave"]],
+]);
+
+/** Kinds that are also named by what they are made of, which stays their flavour: "Leite de Amêndoa". */
+export const KINDS_NAMED_BY_INGREDIENT = new Set([
+  "Bebida Vegetal",
+  "Essência",
+  "Leite Vegetal",
+  "Xarope de Fruta",
 ]);
 
 /** Kinds whose flavour follows "de", as in "Suco de Uva". */

@@ -47,4 +47,5 @@ export const NON_FOOD_BRANDS_BY_KINDS: Record<string, string> = {
   "Chupeta, Mamadeira": "Kuka, Lillo, Lolly",
   "Limpador Multiuso": "Uau, Veja, Ypê",
   "Assadeira, Copo, Taça, Tigela": "Duralex, Marinex, Nadir",
+  "Passa-Roupas": "Comfort",
 };

@@ -13,7 +13,7 @@ export const NON_FOOD_KINDS = {
     Lustra-Móveis|brilha moveis, Naftalina,
     Odorizador|purificador de ar|eliminador de odores|neutralizador de odores|desodorizador|odorizante, Pano,
     Pano de Chão|saco alvejado|saco de chao|saco xadrez, Pano de Prato|pano de copa, Pano Multiuso|pano reutilizavel,
-    Passa-Roupas|facilitador de passar, Pastilha Sanitária|pastilha adesiva,
+    Passa-Roupas|passa facil|facilitador de passar, Pastilha Sanitária|pastilha adesiva,
     Pedra Sanitária|desodorizador sanitario|bloco sanitario, Perfumador de Roupas|perfume de roupa|agua perfumada,
     Querosene, Raticida, Removedor, Sabão, Sabão de Coco,
     Sabão em Barra|sabao em pedra|sabao glicerinado|sabao em tablete, Sabão em Pasta|pasta cristal|pasta de brilho,
@@ -53,7 +53,8 @@ export const NON_FOOD_KINDS = {
   pet: `
     Alpiste, Areia para Gatos|areia sanitaria|areia higienica|granulado sanitario, Bifinho, Osso para Cães,
     Petisco|snack para caes|snack para gatos|biscoito para caes,
-    Ração|alimento para caes|alimento para gatos|sache para caes|sache para gatos, Tapete Higiênico`,
+    Ração|alimento para caes|alimento para gatos|alimento para passaros|sache para caes|sache para gatos,
+    Tapete Higiênico`,
   household: `
     Abridor, Acendedor, Assadeira, Avental, Bacia, Balão|bexiga, Balde, Bateria, Borracha, Cabide, Caderno, Caneca,
     Caneta, Canudo, Carvão, Cesto, Chinelo, Cigarro, Coador, Colher, Copo, Copo Descartável, Escorredor, Espátula,

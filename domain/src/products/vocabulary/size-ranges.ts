@@ -35,6 +35,8 @@ const KINDS_BY_SIZE_RANGE: [SizeRange, string][] = [
   ],
   [[100, 20_000], "Amaciante, Desinfetante"],
   [[1000, 300_000], "Saco de Lixo"],
+  [[200, 50_000], "Batata, Batata Baroa"],
+  [[1, 400], "Esponja"],
   [[40, 5000], "Café"],
   [[40, 600], "Sabonete, Desodorante"],
   [[80, 2000], "Sabão em Barra"],
