@@ -68,6 +68,7 @@ test.each([
   ["a wrong letter beside a brand", "SOCO MAGUARY 1L", "Suco"],
   ["a misread second word", "PAO FRAACES KG", "Pão Francês"],
   ["a lost space", "PAOFRANCES KG", "Pão Francês"],
+  ["a lost space before GRANEL", "BANANA PRATAGRANEL", "Banana Prata"],
   ["a stray space", "QUEI JO PRATO KG", "Queijo Prato"],
 ])("reads %s", (_case, rawText, label) => {
   expect(findLabel(rawText)).toBe(label);

@@ -116,6 +116,7 @@ export const PHRASE_EXPANSIONS: [RegExp, string][] = [
   [/^c[. ]?d\b/i, "creme dental"],
   [/^(esc(ova)?[. ] ?|e)d\b/i, "escova dental"],
   [/^(?=mini chicken|chicken (crispy|supreme))/i, "empanado "],
+  [/(?<=\p{L}{3})granel\b/giu, " granel"],
   [/^cpp\b/i, "creme para pentear"],
   [/^mai[sz]ena(?=\s*(\d|$))/i, "amido de milho Maizena"],
 ];
