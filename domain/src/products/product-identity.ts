@@ -13,8 +13,6 @@ import { USUAL_VARIANTS } from "./vocabulary/descriptors";
 import { KINDS_SOLD_IN_PIECES } from "./vocabulary/kinds";
 import { getTerms, type Kind } from "./vocabulary/lexicon";
 
-const MIN_BRAND_OWNER_SHARE = 0.6;
-
 const USUAL_VARIANT_TERMS = new Set(
   USUAL_VARIANTS.map((label) => getTerms(label).join(" ")),
 );
@@ -27,13 +25,17 @@ function isBrand({ role }: Term): boolean {
   return role === "brand";
 }
 
+function isKindTerm({ role }: Term): boolean {
+  return role === "kind";
+}
+
 /** Includes the usual variants, which may be omitted but not replaced. */
 function isVariantOrName(term: Term): boolean {
   return term.group !== null || isName(term);
 }
 
 function isSignificant(term: Term): boolean {
-  return isVariantOrName(term) || term.role === "kind";
+  return isVariantOrName(term) || isKindTerm(term);
 }
 
 function areKindsRelated(first: Kind, second: Kind): boolean {
@@ -43,40 +45,32 @@ function areKindsRelated(first: Kind, second: Kind): boolean {
   return isNarrower || areKindsInterchangeable(first, second);
 }
 
-function hasMissingKind({ missingTerms }: ComparedProfile): boolean {
-  return missingTerms.some(({ role }) => role === "kind");
-}
-
-/** True when a kind is in doubt, and one side has the words of the other's: "Frutilac Morango" is a "Bebida Láctea Morango". */
-function isKindMisread({ line, product }: Comparison): boolean {
-  return (
-    !(line.isKindCertain && product.isKindCertain) &&
-    !(hasMissingKind(line) && hasMissingKind(product))
-  );
-}
-
-/** "Leite Moça 395 g" is "Leite Condensado Moça 395 g", but only its brand and size show that. */
+/**
+ * One product is often named with two kinds: "Leite Moça" is "Leite Condensado Moça", and "Frutilac Morango" is a
+ * "Bebida Láctea Morango". Only a shared brand and an amount show that, and not when each side has its own noun.
+ */
 function hasOtherKind(comparison: Comparison): boolean {
-  const { line, product, sizeRelation } = comparison;
+  const { line, product } = comparison;
   if (!line.kind || !product.kind || line.kind === product.kind) return false;
   const mayBeSameKind =
-    areKindsRelated(line.kind, product.kind) || isKindMisread(comparison);
+    areKindsRelated(line.kind, product.kind) ||
+    !hasConflict(comparison, isKindTerm);
   return !(
     mayBeSameKind &&
     hasSharedName(comparison) &&
-    sizeRelation === "equal"
+    hasPrintedAmount(comparison)
   );
 }
 
-/** True when the product's name has no brand, and its barcode is from the owner of every name on the line. */
+/** True when the product's name has no known brand, and its barcode's company makes the brands on the line. */
 function isBrandShownByBarcode({
   product,
   companyUsages,
 }: Comparison): boolean {
   return (
-    !product.terms.some(isName) &&
-    companyUsages.length > 0 &&
-    companyUsages.every(({ ownShare }) => ownShare >= MIN_BRAND_OWNER_SHARE)
+    !product.hasKnownBrand &&
+    companyUsages.some(({ ownShare }) => ownShare > 0) &&
+    companyUsages.every(({ term, ownShare }) => ownShare > 0 || !isBrand(term))
   );
 }
 
@@ -139,7 +133,7 @@ function hasOmittedSize({ line, product, sizeRelation }: Comparison): boolean {
 function hasOmittedNoun(comparison: Comparison): boolean {
   return (
     !hasPrintedAmount(comparison) &&
-    hasMissingTerm(comparison, ({ role }) => role === "kind")
+    hasMissingTerm(comparison, isKindTerm)
   );
 }
 
