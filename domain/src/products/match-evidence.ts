@@ -25,10 +25,6 @@ function getSharedRarity({ similarity, rarity }: AlignedTerm): number {
   return similarity * rarity;
 }
 
-function getMissingRarity({ similarity, rarity }: AlignedTerm): number {
-  return (1 - similarity) * rarity;
-}
-
 function getCoverage(terms: AlignedTerm[]): number {
   return (
     sumBy(terms, getSharedRarity) / (sumBy(terms, ({ rarity }) => rarity) || 1)
@@ -83,21 +79,11 @@ function measureSharedTerms(comparison: Comparison) {
 }
 
 function measureMissingTerms({ line, product }: Comparison) {
-  // A term that at most one product has is more often noise than a name.
-  const catalogWords = line.terms.filter(
-    (term) =>
-      !isMinorTerm(term) &&
-      term.role !== "number" &&
-      term.text.length > 3 &&
-      term.rarity < 1,
-  );
   return {
     lineFullyMatched: Number(line.missingTerms.every(isMinorTerm)),
-    lineOnlyRarestTerm: Math.max(0, ...catalogWords.map(getMissingRarity)),
     productOnlyBrand: countMissing(product.terms.filter(hasRole("brand"))),
     lineOnlyVariant: Number(line.missingTerms.some(isUnusualVariant)),
     productOnlyVariant: Number(product.missingTerms.some(isUnusualVariant)),
-    productWithoutKind: Number(product.kind === null),
     productOnlyDetails: sumBy(
       product.missingTerms.filter(isMinorTerm),
       ({ rarity }) => rarity,
@@ -106,11 +92,15 @@ function measureMissingTerms({ line, product }: Comparison) {
 }
 
 function measureConflicts(comparison: Comparison) {
-  const hasVariantConflict = comparison.line.missingTerms.some(
+  const { line, product } = comparison;
+  const hasVariantConflict = line.missingTerms.some(
     ({ group }) =>
       group && hasConflict(comparison, (term) => term.group === group),
   );
   return {
+    kindConflict: Number(
+      line.isKindCertain && product.isKindCertain && line.kind !== product.kind,
+    ),
     nameConflict: Number(
       !hasSharedName(comparison) && hasConflict(comparison, isName),
     ),
@@ -136,7 +126,7 @@ function hasBrandConflict(comparison: Comparison): boolean {
 }
 
 function measureBrands(comparison: Comparison) {
-  const { companyUsages, sizeRelation } = comparison;
+  const { companyUsages } = comparison;
   const ownShare = Math.max(0, ...companyUsages.map((usage) => usage.ownShare));
   const otherShares = companyUsages
     .filter((usage) => usage.ownShare === 0)
@@ -144,9 +134,7 @@ function measureBrands(comparison: Comparison) {
   const isNameShared = hasSharedName(comparison);
   return {
     sharedName: Number(isNameShared),
-    sharedNameAndSize: Number(
-      sizeRelation === "equal" && (isNameShared || ownShare > 0),
-    ),
+    confirmedBrand: Number(isNameShared || ownShare > 0),
     nameOfSameCompany: ownShare,
     nameOfOtherCompany: Math.max(0, ...otherShares),
     brandConflict: Number(hasBrandConflict(comparison)),

@@ -2,12 +2,8 @@ import { sortBy, sumBy } from "es-toolkit";
 
 import type { CatalogIndex, CatalogProduct } from "./catalog-index";
 import type { Comparison } from "./compare-profiles";
-import {
-  computeOdds,
-  type Evidence,
-  EVIDENCE_WEIGHTS,
-} from "./evidence-weights";
-import { type Candidate, findCandidates } from "./find-candidates";
+import { computeOdds } from "./evidence-weights";
+import { findCandidates } from "./find-candidates";
 import { measureEvidence } from "./match-evidence";
 import { MIN_MATCH_CONFIDENCE, type SaleUnit } from "./product";
 import {
@@ -55,14 +51,15 @@ function computeConfidence(
   return probability ** CONFIDENCE_EXPONENT;
 }
 
-/** Returns the likeliest of one line's candidates first, each with the confidence that it is the line's product. */
-export function rankCandidates(
-  shortlist: Candidate[],
-  weights: Evidence,
+/** Returns the products that a printed description may name, likeliest first, each with the confidence that it does. */
+export function matchText(
+  index: CatalogIndex,
+  rawText: string,
+  unit: SaleUnit,
 ): TextMatch[] {
-  const candidates = shortlist.map((candidate) => ({
+  const candidates = findCandidates(index, rawText, unit).map((candidate) => ({
     ...candidate,
-    odds: computeOdds(measureEvidence(candidate.comparison), weights),
+    odds: computeOdds(measureEvidence(candidate.comparison)),
   }));
   // The odds are against a product that the catalogue lacks.
   const totalOdds = 1 + sumBy(candidates, ({ odds }) => odds);
@@ -75,13 +72,4 @@ export function rankCandidates(
       isPlausible: isPlausibleCandidate(comparison),
       isLikely: odds > totalOdds / 2 && !hasOtherBrand(comparison),
     }));
-}
-
-/** Returns the products that a printed description may name, likeliest first. */
-export function matchText(
-  index: CatalogIndex,
-  rawText: string,
-  unit: SaleUnit,
-): TextMatch[] {
-  return rankCandidates(findCandidates(index, rawText, unit), EVIDENCE_WEIGHTS);
 }

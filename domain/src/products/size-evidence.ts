@@ -3,7 +3,7 @@ import type { Evidence } from "./evidence-weights";
 
 type SizeEvidence = Pick<
   Evidence,
-  | "lineOnlyVolume"
+  | "equalSize"
   | "productOnlySize"
   | "differentSize"
   | "differentVolume"
@@ -22,7 +22,7 @@ function computeSizeGap({ line, product, sizeRelation }: Comparison): number {
   return Math.min(1, Math.abs(Math.log(ratio)));
 }
 
-/** An equal size is the baseline. Volumes have their own features, because drinks come in many sizes that rarely change. */
+/** Volumes have their own feature, because drinks come in many sizes that rarely change. */
 export function measureSizes(comparison: Comparison): SizeEvidence {
   const { line, product, sizeRelation } = comparison;
   const [lineUnit, productUnit] = [
@@ -32,7 +32,7 @@ export function measureSizes(comparison: Comparison): SizeEvidence {
   const isDifferent = sizeRelation === "different";
   const sizeGap = computeSizeGap(comparison);
   return {
-    lineOnlyVolume: Number(sizeRelation === "lineOnly" && lineUnit === "ml"),
+    equalSize: Number(sizeRelation === "equal"),
     productOnlySize: Number(sizeRelation === "productOnly"),
     differentSize: Number(isDifferent),
     differentVolume: Number(
