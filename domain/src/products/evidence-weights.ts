@@ -24,7 +24,6 @@ export const EVIDENCE_WEIGHTS = {
   variantConflict: -1.8,
   numberConflict: -0.6,
   containerConflict: -1.9,
-  identityConflict: -0.1,
   nameOfSameCompany: 0.5,
   nameOfOtherCompany: -1.4,
   equalSize: 1,

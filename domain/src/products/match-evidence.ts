@@ -10,11 +10,7 @@ import {
 } from "./compare-profiles";
 import type { Evidence } from "./evidence-weights";
 import type { Term, TermRole } from "./match-profile";
-import {
-  hasIdentityConflict,
-  isSameDescription,
-  isUnusualVariant,
-} from "./product-identity";
+import { isSameDescription, isUnusualVariant } from "./product-identity";
 import { measureSizes } from "./size-evidence";
 
 function hasRole(...roles: TermRole[]): (term: Term) => boolean {
@@ -107,7 +103,6 @@ function measureConflicts(comparison: Comparison) {
     variantConflict: Number(hasVariantConflict),
     numberConflict: Number(hasConflict(comparison, hasRole("number"))),
     containerConflict: Number(hasConflict(comparison, hasRole("container"))),
-    identityConflict: Number(hasIdentityConflict(comparison)),
   };
 }
 

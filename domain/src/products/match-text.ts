@@ -7,7 +7,8 @@ import { findCandidates } from "./find-candidates";
 import { measureEvidence } from "./match-evidence";
 import { MIN_MATCH_CONFIDENCE, type SaleUnit } from "./product";
 import {
-  hasIdentityConflict,
+  classifyDifference,
+  type Difference,
   hasOtherBrand,
   isPlausibleCandidate,
   isSameDescription,
@@ -16,15 +17,15 @@ import {
 
 const MAX_MATCH_COUNT = 3;
 
-/** Keeps a product that differs in size, kind, variant or brand below the threshold. */
-const OTHER_PRODUCT_FACTOR = MIN_MATCH_CONFIDENCE * 0.9;
-
-/** The probability from which a match is automatic. Cross-validated, a quarter of the matches between 0.6 and this were wrong. */
-const MIN_AUTOMATIC_PROBABILITY = 0.75;
-
-/** Maps `MIN_AUTOMATIC_PROBABILITY` to `MIN_MATCH_CONFIDENCE`. */
-const CONFIDENCE_EXPONENT =
-  Math.log(MIN_MATCH_CONFIDENCE) / Math.log(MIN_AUTOMATIC_PROBABILITY);
+/**
+ * The probability from which a match is automatic, which a contradiction never reaches. On the fitted rows, about a
+ * quarter of the matches just below each threshold are wrong.
+ */
+const MIN_AUTOMATIC_PROBABILITIES: Record<Difference, number> = {
+  none: 0.73,
+  omission: 0.87,
+  contradiction: 1.1,
+};
 
 /** Keeps an unrelated product below the confidence at which candidates are offered. */
 const UNRELATED_PRODUCT_FACTOR = 0.04;
@@ -46,9 +47,10 @@ function computeConfidence(
 ): number {
   if (isUnrelatedProduct(comparison))
     return probability * UNRELATED_PRODUCT_FACTOR;
-  if (hasIdentityConflict(comparison))
-    return probability * OTHER_PRODUCT_FACTOR;
-  return probability ** CONFIDENCE_EXPONENT;
+  const threshold = MIN_AUTOMATIC_PROBABILITIES[classifyDifference(comparison)];
+  return probability >= threshold
+    ? probability
+    : (probability / threshold) * MIN_MATCH_CONFIDENCE;
 }
 
 /** Returns the products that a printed description may name, likeliest first, each with the confidence that it does. */

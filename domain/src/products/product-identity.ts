@@ -13,6 +13,9 @@ import { USUAL_VARIANTS } from "./vocabulary/descriptors";
 import { KINDS_SOLD_IN_PIECES } from "./vocabulary/kinds";
 import { getTerms, type Kind } from "./vocabulary/lexicon";
 
+/** How a line differs from a product in size, kind, variant or brand. */
+export type Difference = "none" | "omission" | "contradiction";
+
 const USUAL_VARIANT_TERMS = new Set(
   USUAL_VARIANTS.map((label) => getTerms(label).join(" ")),
 );
@@ -30,8 +33,16 @@ function isKindTerm({ role }: Term): boolean {
 }
 
 /** Includes the usual variants, which may be omitted but not replaced. */
+function isVariant({ group }: Term): boolean {
+  return group !== null;
+}
+
+function isDiet({ role, group }: Term): boolean {
+  return role === "variant" && group === "diet";
+}
+
 function isVariantOrName(term: Term): boolean {
-  return term.group !== null || isName(term);
+  return isVariant(term) || isName(term);
 }
 
 function isSignificant(term: Term): boolean {
@@ -132,27 +143,52 @@ function hasOmittedSize({ line, product, sizeRelation }: Comparison): boolean {
 /** Without an amount, too little shows that "Refeição" is not "Talher de Refeição". */
 function hasOmittedNoun(comparison: Comparison): boolean {
   return (
-    !hasPrintedAmount(comparison) &&
-    hasMissingTerm(comparison, isKindTerm)
+    !hasPrintedAmount(comparison) && hasMissingTerm(comparison, isKindTerm)
   );
 }
 
-/** True when a size, kind, variant or brand differs or is missing from the line, whatever the score. Only a user can then match the two. */
-export function hasIdentityConflict(comparison: Comparison): boolean {
+/** A line may omit a flavour, but not its size or a diet, and two numbers or containers exclude each other. */
+function hasDetailConflict(comparison: Comparison): boolean {
   const { sizeRelation } = comparison;
   return (
     sizeRelation === "different" ||
     sizeRelation === "otherPack" ||
     hasOmittedSize(comparison) ||
-    hasOmittedNoun(comparison) ||
     hasExtraPieces(comparison) ||
-    hasOtherKind(comparison) ||
-    hasOtherBrand(comparison) ||
-    hasMissingTerm(comparison, isUnusualVariant) ||
-    hasConflict(comparison, isVariantOrName) ||
+    hasMissingTerm(comparison, isDiet) ||
     hasConflict(comparison, ({ role }) => role === "number") ||
     hasConflict(comparison, ({ role }) => role === "container")
   );
+}
+
+/** True when a kind, brand or variant differs, or one side omits it. */
+function hasWordDifference(comparison: Comparison): boolean {
+  return (
+    hasOmittedNoun(comparison) ||
+    hasOtherKind(comparison) ||
+    hasOtherBrand(comparison) ||
+    hasMissingTerm(comparison, isUnusualVariant) ||
+    hasConflict(comparison, isVariantOrName)
+  );
+}
+
+/**
+ * An `omission` leaves something unconfirmed. It counts as a `contradiction` beside a product without a barcode, because
+ * only its words tell such a product from its siblings.
+ */
+export function classifyDifference(comparison: Comparison): Difference {
+  if (hasDetailConflict(comparison)) return "contradiction";
+  if (!hasWordDifference(comparison))
+    return comparison.sizeRelation === "lineOnly" ||
+      comparison.sizeRelation === "unknown"
+      ? "omission"
+      : "none";
+  const hasKnownWordConflict = [isKindTerm, isBrand, isVariant].some(
+    (predicate) => hasConflict(comparison, predicate),
+  );
+  return hasKnownWordConflict || comparison.product.barcode === null
+    ? "contradiction"
+    : "omission";
 }
 
 /** A line that names no brand may be of any, but only an equal size makes the question worth asking. */
@@ -173,7 +209,7 @@ export function isPlausibleCandidate(comparison: Comparison): boolean {
     sizeRelation !== "otherPack" &&
     !hasOtherKind(comparison) &&
     mayHaveSameBrand(comparison) &&
-    !line.missingTerms.some(({ group }) => group === "diet") &&
+    !line.missingTerms.some(isDiet) &&
     !hasConflict(comparison, isSignificant) &&
     !hasConflict(comparison, ({ role }) => role === "number")
   );
@@ -196,6 +232,6 @@ export function isSameDescription(comparison: Comparison): boolean {
   return (
     hasSameSize &&
     !hasMissingTerm(comparison, (term) => !isMinorTerm(term)) &&
-    !hasIdentityConflict(comparison)
+    classifyDifference(comparison) !== "contradiction"
   );
 }
