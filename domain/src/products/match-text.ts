@@ -14,17 +14,19 @@ import {
   isSameDescription,
   isUnrelatedProduct,
 } from "./product-identity";
+import { MIN_REFERENCE_PRODUCT_COUNT } from "./term-statistics";
 
 const MAX_MATCH_COUNT = 3;
 
-/**
- * The probability from which a match is automatic, which a contradiction never reaches. On the fitted rows, about a
- * quarter of the matches just below each threshold are wrong.
- */
+/** No probability reaches this threshold. */
+const UNREACHABLE_PROBABILITY = 1.1;
+
+/** The probability from which a match is automatic. On the fitted rows, a fifth of the matches just below are wrong. */
 const MIN_AUTOMATIC_PROBABILITIES: Record<Difference, number> = {
-  none: 0.73,
-  omission: 0.87,
-  contradiction: 1.1,
+  none: 0.75,
+  unconfirmedSize: 0.88,
+  omittedWord: 0.88,
+  contradiction: UNREACHABLE_PROBABILITY,
 };
 
 /** Keeps an unrelated product below the confidence at which candidates are offered. */
@@ -41,13 +43,22 @@ export type TextMatch = {
   isLikely: boolean;
 };
 
+/** In a small catalogue every word is rare and most siblings are absent, so nothing makes up for an omitted word. */
+function getThreshold(index: CatalogIndex, difference: Difference): number {
+  const isSmallCatalog = index.positionCount < MIN_REFERENCE_PRODUCT_COUNT;
+  return isSmallCatalog && difference === "omittedWord"
+    ? UNREACHABLE_PROBABILITY
+    : MIN_AUTOMATIC_PROBABILITIES[difference];
+}
+
 function computeConfidence(
+  index: CatalogIndex,
   comparison: Comparison,
   probability: number,
 ): number {
   if (isUnrelatedProduct(comparison))
     return probability * UNRELATED_PRODUCT_FACTOR;
-  const threshold = MIN_AUTOMATIC_PROBABILITIES[classifyDifference(comparison)];
+  const threshold = getThreshold(index, classifyDifference(comparison));
   return probability >= threshold
     ? probability
     : (probability / threshold) * MIN_MATCH_CONFIDENCE;
@@ -69,7 +80,7 @@ export function matchText(
     .slice(0, MAX_MATCH_COUNT)
     .map(({ product, comparison, odds }) => ({
       product,
-      confidence: computeConfidence(comparison, odds / totalOdds),
+      confidence: computeConfidence(index, comparison, odds / totalOdds),
       isSame: isSameDescription(comparison),
       isPlausible: isPlausibleCandidate(comparison),
       isLikely: odds > totalOdds / 2 && !hasOtherBrand(comparison),

@@ -14,7 +14,8 @@ import { KINDS_SOLD_IN_PIECES } from "./vocabulary/kinds";
 import { getTerms, type Kind } from "./vocabulary/lexicon";
 
 /** How a line differs from a product in size, kind, variant or brand. */
-export type Difference = "none" | "omission" | "contradiction";
+export type Difference =
+  "none" | "unconfirmedSize" | "omittedWord" | "contradiction";
 
 const USUAL_VARIANT_TERMS = new Set(
   USUAL_VARIANTS.map((label) => getTerms(label).join(" ")),
@@ -37,8 +38,9 @@ function isVariant({ group }: Term): boolean {
   return group !== null;
 }
 
-function isDiet({ role, group }: Term): boolean {
-  return role === "variant" && group === "diet";
+/** A flavour is often cut from a line. Without "Integral" or "Com Gás", a line names the plain product. */
+function isDefiningVariant(term: Term): boolean {
+  return isUnusualVariant(term) && term.group !== "flavor";
 }
 
 function isVariantOrName(term: Term): boolean {
@@ -56,20 +58,25 @@ function areKindsRelated(first: Kind, second: Kind): boolean {
   return isNarrower || areKindsInterchangeable(first, second);
 }
 
-/**
- * One product is often named with two kinds: "Leite Moça" is "Leite Condensado Moça", and "Frutilac Morango" is a
- * "Bebida Láctea Morango". Only a shared brand and an amount show that, and not when each side has its own noun.
- */
-function hasOtherKind(comparison: Comparison): boolean {
+/** True when a kind is in doubt, and one side has the words of the other's: "Frutilac Morango" is a "Bebida Láctea Morango". */
+function isKindMisread(comparison: Comparison): boolean {
   const { line, product } = comparison;
+  return (
+    !(line.isKindCertain && product.isKindCertain) &&
+    !hasConflict(comparison, isKindTerm)
+  );
+}
+
+/** "Leite Moça 395 g" is "Leite Condensado Moça 395 g", but only its brand and size show that. */
+function hasOtherKind(comparison: Comparison): boolean {
+  const { line, product, sizeRelation } = comparison;
   if (!line.kind || !product.kind || line.kind === product.kind) return false;
   const mayBeSameKind =
-    areKindsRelated(line.kind, product.kind) ||
-    !hasConflict(comparison, isKindTerm);
+    areKindsRelated(line.kind, product.kind) || isKindMisread(comparison);
   return !(
     mayBeSameKind &&
     hasSharedName(comparison) &&
-    hasPrintedAmount(comparison)
+    sizeRelation === "equal"
   );
 }
 
@@ -147,7 +154,7 @@ function hasOmittedNoun(comparison: Comparison): boolean {
   );
 }
 
-/** A line may omit a flavour, but not its size or a diet, and two numbers or containers exclude each other. */
+/** True when the size, a defining variant, a number or the container differs, or the line omits the size. */
 function hasDetailConflict(comparison: Comparison): boolean {
   const { sizeRelation } = comparison;
   return (
@@ -155,7 +162,7 @@ function hasDetailConflict(comparison: Comparison): boolean {
     sizeRelation === "otherPack" ||
     hasOmittedSize(comparison) ||
     hasExtraPieces(comparison) ||
-    hasMissingTerm(comparison, isDiet) ||
+    hasMissingTerm(comparison, isDefiningVariant) ||
     hasConflict(comparison, ({ role }) => role === "number") ||
     hasConflict(comparison, ({ role }) => role === "container")
   );
@@ -172,23 +179,18 @@ function hasWordDifference(comparison: Comparison): boolean {
   );
 }
 
-/**
- * An `omission` leaves something unconfirmed. It counts as a `contradiction` beside a product without a barcode, because
- * only its words tell such a product from its siblings.
- */
+/** Only its words tell a product without a barcode from its siblings, so there an omitted word is a contradiction. */
 export function classifyDifference(comparison: Comparison): Difference {
+  const { product, sizeRelation } = comparison;
   if (hasDetailConflict(comparison)) return "contradiction";
   if (!hasWordDifference(comparison))
-    return comparison.sizeRelation === "lineOnly" ||
-      comparison.sizeRelation === "unknown"
-      ? "omission"
-      : "none";
+    return sizeRelation === "equal" ? "none" : "unconfirmedSize";
   const hasKnownWordConflict = [isKindTerm, isBrand, isVariant].some(
     (predicate) => hasConflict(comparison, predicate),
   );
-  return hasKnownWordConflict || comparison.product.barcode === null
+  return hasKnownWordConflict || product.barcode === null
     ? "contradiction"
-    : "omission";
+    : "omittedWord";
 }
 
 /** A line that names no brand may be of any, but only an equal size makes the question worth asking. */
@@ -209,7 +211,7 @@ export function isPlausibleCandidate(comparison: Comparison): boolean {
     sizeRelation !== "otherPack" &&
     !hasOtherKind(comparison) &&
     mayHaveSameBrand(comparison) &&
-    !line.missingTerms.some(isDiet) &&
+    !line.missingTerms.some(({ group }) => group === "diet") &&
     !hasConflict(comparison, isSignificant) &&
     !hasConflict(comparison, ({ role }) => role === "number")
   );

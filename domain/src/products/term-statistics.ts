@@ -4,7 +4,7 @@ import type { CatalogIndex } from "./catalog-index";
 import { getPrintedTermSimilarity } from "./printed-term-similarity";
 
 /** A small catalogue makes every term look common, so rarity is measured against at least this many products. */
-const MIN_REFERENCE_PRODUCT_COUNT = 3000;
+export const MIN_REFERENCE_PRODUCT_COUNT = 3000;
 
 /** A truncation to three letters, or anything closer. */
 const MIN_SAME_WORD_SIMILARITY = 0.75;

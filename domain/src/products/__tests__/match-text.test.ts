@@ -1,5 +1,8 @@
+import { range } from "es-toolkit";
+
 import { MIN_MATCH_CONFIDENCE } from "../product";
 import { matchText } from "../match-text";
+import { MIN_REFERENCE_PRODUCT_COUNT } from "../term-statistics";
 import { createIndex } from "./create-index";
 
 const INDEX = createIndex([
@@ -145,4 +148,41 @@ test("a line without words has no candidates", () => {
 test("two products that the line names equally well are left to the user", () => {
   const index = createIndex(["Refresco Tang 25 g", "Tang Refresco 25 g"]);
   expect(getAutomaticMatch("REFRESCO TANG 25G", index)).toBeNull();
+});
+
+describe("an omitted word", () => {
+  const BARCODE = "7896111100011";
+  const CEREAL = "Cereal Matinal Superbom Skarchitos 240 g";
+  const UNRELATED_NAMES = range(MIN_REFERENCE_PRODUCT_COUNT).map(
+    (count) => `Vela ${count} un`,
+  );
+  const createLargeIndex = (name, barcodes = [BARCODE]) =>
+    createIndex([name, ...UNRELATED_NAMES], "un", barcodes);
+
+  test("is matched when the rest of the line singles out a product of a large catalogue", () => {
+    expect(
+      getAutomaticMatch("CEREAL MAT SKARCHITOS 240G", createLargeIndex(CEREAL)),
+    ).toBe(CEREAL);
+  });
+
+  test("is not matched in a small catalogue", () => {
+    const index = createIndex([CEREAL], "un", [BARCODE]);
+    expect(getAutomaticMatch("CEREAL MAT SKARCHITOS 240G", index)).toBeNull();
+  });
+
+  test("is not matched to a product without a barcode", () => {
+    const index = createLargeIndex(CEREAL, []);
+    expect(getAutomaticMatch("CEREAL MAT SKARCHITOS 240G", index)).toBeNull();
+  });
+
+  test.each([
+    ["ARROZ CAMIL 1KG", "Arroz Integral Camil 1 kg"],
+    ["ARROZ CAMIL INTEGRAL 1KG", "Arroz Camil 1 kg"],
+    ["AGUA MIN CRYSTAL 500ML", "Água Mineral Crystal com Gás 500 ml"],
+    ["COCA COLA 2L", "Coca-Cola Zero 2 L"],
+    ["REFRIG COCA COLA", "Refrigerante Coca-Cola 2 L"],
+    ["SH DOVE BABY 200ML", "Dove Baby Condicionador 200 ml"],
+  ])("never makes %s the product %s", (rawText, name) => {
+    expect(getAutomaticMatch(rawText, createLargeIndex(name))).toBeNull();
+  });
 });
