@@ -121,6 +121,14 @@ export function parseEntry(text: string): WrittenEntry {
     : splitQuantity(request);
   const { kind, note } = readNamedKind(name.replace(/^[-–—:=] ?|^de /i, ""));
   if (!kind) return createFreeTextEntry(text, quantity);
-  const entry = readNumberAsGrams({ ...quantity, text, name, kind, note });
+  const size = quantity.size ?? kind.impliedSize;
+  const entry = readNumberAsGrams({
+    ...quantity,
+    size,
+    text,
+    name,
+    kind,
+    note,
+  });
   return { ...entry, note: compact([entry.note, ...amounts]).join(", ") };
 }

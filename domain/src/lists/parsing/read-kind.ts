@@ -2,7 +2,7 @@ import { dropRightWhile, dropWhile, range } from "es-toolkit";
 
 import { describeProduct } from "../../products/describe-product";
 import { parseDescription } from "../../products/parse-description";
-import type { ProductCategory } from "../../products/product";
+import type { PackSize, ProductCategory } from "../../products/product";
 import type { Word } from "../../products/read-words";
 import { FLAVORS_BY_BRAND } from "../../products/vocabulary/brands";
 import {
@@ -26,6 +26,8 @@ export type WrittenKind = {
   kind: string;
   category: ProductCategory;
   details: string;
+  /** A number in the name whose unit the kind implies: "café 500", "coca 600". */
+  impliedSize: PackSize | null;
   /** True when the last word is a flavour, which "e" may continue: "pizza de presunto e queijo". */
   endsWithFlavor: boolean;
 };
@@ -198,7 +200,7 @@ export function readKind(name: string): WrittenKind | null {
   if (MODIFIER_PATTERN.test(name)) return null;
   const typedWords = splitWords(name.replace(CUT_PATTERN, "$2 em $1"));
   const text = replaceLeadingName(typedWords.map(correctWord));
-  const { words, kind } = parseDescription(text);
+  const { words, kind, size } = parseDescription(text);
   if (!kind) return null;
   const headIndex = findHeadIndex(text, words, kind);
   if (headIndex < 0 || hasOtherMeaning(kind, words.slice(headIndex + 1)))
@@ -208,6 +210,7 @@ export function readKind(name: string): WrittenKind | null {
     kind: formatKind(kind, words),
     category: kind.category,
     details: formatDetails(kind, words, typedWords),
+    impliedSize: size?.item ?? null,
     endsWithFlavor: words.at(-1)?.group === "flavor" && words.length > 1,
   };
 }
