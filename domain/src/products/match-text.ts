@@ -21,11 +21,11 @@ const MAX_MATCH_COUNT = 3;
 /** No probability reaches this threshold. */
 const UNREACHABLE_PROBABILITY = 1.1;
 
-/** The probability from which a match is automatic. On the fitted rows, a fifth of the matches just below are wrong. */
+/** The probability from which a match is automatic. On the fitted rows, about a quarter of the matches just below are wrong. */
 const MIN_AUTOMATIC_PROBABILITIES: Record<Difference, number> = {
   none: 0.75,
-  unconfirmedSize: 0.88,
-  omittedWord: 0.88,
+  unconfirmedSize: 0.83,
+  omittedWord: 0.83,
   contradiction: UNREACHABLE_PROBABILITY,
 };
 
