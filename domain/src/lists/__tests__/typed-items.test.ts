@@ -118,6 +118,15 @@ test("each item of a row keeps its own amount of money", () => {
   expect(items.map(({ note }) => note)).toEqual(["5 reais", "R$ 10"]);
 });
 
+test.each([
+  ["arroz R$ 20 feijão R$ 8", 2],
+  ["arroz feijão leite 20 reais", 3],
+  ["feijão preto e carioca R$ 8", 2],
+  ["arroz\n2 pilas\nfeijão", 3],
+])("%j holds %d items", (text, itemCount) => {
+  expect(createTypedItems(text, NO_HABITS)).toHaveLength(itemCount);
+});
+
 test("free text keeps its amount of money", () => {
   expect(createItem("30 reais de figurinha")).toMatchObject({
     subject: { freeText: "30 reais de figurinha" },

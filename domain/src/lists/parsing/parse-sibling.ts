@@ -1,5 +1,6 @@
 import { readWords } from "../../products/read-words";
 import { parseEntry, type WrittenEntry } from "./parse-entry";
+import { splitMoney } from "./written-money";
 import { splitQuantity } from "./written-quantity";
 
 /** A product has one type or colour, while two flavours may well share a pack. */
@@ -15,7 +16,7 @@ export function parseSibling(
 ): WrittenEntry | null {
   const [noun, ...modifiers] = previous.name.split(" ");
   if (!previous.kind || modifiers.length === 0) return null;
-  const { name, count } = splitQuantity(text);
+  const { name, count } = splitQuantity(splitMoney(text).remainder);
   const isOtherVariant =
     readWords(name).length === 1 &&
     endsWithExclusiveVariant(name) &&

@@ -9,6 +9,7 @@ import { normalizeText } from "../../text";
 import { getKindFamily } from "../item-kind";
 import { parseEntry, type WrittenEntry } from "./parse-entry";
 import { isWholeName } from "./read-kind";
+import { splitMoney } from "./written-money";
 
 /** A count, a measure and a name of three words: "2 pacotes de creme de leite". */
 const MAX_ITEM_WORD_COUNT = 6;
@@ -32,7 +33,10 @@ function findLeadingEntry(words: string[]): WrittenEntry | undefined {
     .map((leadingWords) => parseEntry(leadingWords.join(" ")))
     .find(
       ({ kind, name, text }) =>
-        kind && isWholeName(name) && text.endsWith(name) && !text.includes("("),
+        kind &&
+        isWholeName(name) &&
+        splitMoney(text).remainder.endsWith(name) &&
+        !text.includes("("),
     );
 }
 

@@ -2,7 +2,7 @@ import { NUMBERS_BY_WORD } from "../vocabulary/quantity-words";
 
 const AMOUNT = String.raw`\d(?:[\d.,]{0,10}\d)?`;
 const NUMBER_WORD = `(?<!\\p{L})(?:${[...NUMBERS_BY_WORD.keys()].join("|")})`;
-export const CURRENCY_WORD = String.raw`(?:reais|real|contos?|pilas?|centavos)(?!\p{L})`;
+export const CURRENCY_WORD = String.raw`(?:reais|real|contos?|pila|centavos)(?!\p{L})`;
 
 const MONEY_FORMS = [
   String.raw`R?\$ ?${AMOUNT}(?:-${AMOUNT})?`,
