@@ -35,6 +35,9 @@ const COUNT_PATTERN = new RegExp(
 const OFFER_PATTERN =
   /\bl(?:v|eve)? ?(\d\d?) ?p(?:g|ague)? ?\d\d?(?!\d)(?: ?un\b)?/i;
 
+/** In "L12 P10 LT", LT is the can and not ten litres. */
+const CAN_OFFER_PATTERN = new RegExp(`(${OFFER_PATTERN.source}) lt\\b`, "i");
+
 /** "LV500 PG450ML": 500 ml for the price of 450. Either amount may lack its unit. */
 const MEASURE_OFFER_PATTERN =
   /\bl(?:v|eve)? ?(\d+(?:[.,]\d+)?) ?(kg?|gr?|ml|lt?)? ?p(?:g|ague)? ?(\d+(?:[.,]\d+)?) ?(kg?|gr?|ml|lt?)?\b/i;
@@ -42,6 +45,12 @@ const MEASURE_OFFER_PATTERN =
 /** A parenthesis that breaks down the size before it, or names its case: "480 g (16 x 30 g)", "11G (36X11G)". */
 const SIZE_NOTE_PATTERN = new RegExp(
   String.raw`(?<=\d\s*${MEASURE_UNIT}.*)\([^()]*[x×*+][^()]*\d\s*${MEASURE_UNIT}\)`,
+  "iu",
+);
+
+/** What a powder or a concentrate makes: "25G FAZ 1L". */
+const YIELD_PATTERN = new RegExp(
+  String.raw`\b(?:faz|rende)\s*${AMOUNT}\s*${MEASURE_UNIT}`,
   "iu",
 );
 
@@ -85,6 +94,8 @@ function omitOtherAmounts(text: string): string {
   return text
     .replace(CASE_SUFFIX_PATTERN, "")
     .replace(SIZE_NOTE_PATTERN, " ")
+    .replace(YIELD_PATTERN, " ")
+    .replace(CAN_OFFER_PATTERN, "$1 lata")
     .replace(MEASURE_OFFER_PATTERN, rewriteMeasureOffer);
 }
 
@@ -118,7 +129,7 @@ function splitMultipack(text: string): SizeSplit | null {
 }
 
 /** Before a weight, a digit and LT are a stage and a can, not litres: "NAN 2 LT 400G". */
-const FALSE_LITERS_PATTERN = /^\d\s*lt?\b.*\d\s*g/i;
+const FALSE_LITERS_PATTERN = /^\d\s*lt?\b.*\d\s*gr?\b/i;
 
 /** Of several measures the largest is the size, and the others are doses or gifts: "250ML 15G PROTEINA". */
 function splitMeasure(text: string): SizeSplit {

@@ -37,10 +37,13 @@ function completeTypicalVariant(word: Word, kind: Kind): Word {
     : word;
 }
 
-/** "SEM" is cut from "Semidesnatado" only where no word follows it. */
+/** "SEM" is cut from "Semidesnatado" where nothing, a number or a brand follows it. */
 function isPreposition({ role }: Word, nextWord: Word | undefined): boolean {
   return (
-    role === "connector" && nextWord !== undefined && nextWord.role !== "number"
+    role === "connector" &&
+    nextWord !== undefined &&
+    nextWord.role !== "number" &&
+    nextWord.role !== "brand"
   );
 }
 

@@ -80,6 +80,9 @@ describe("sizes", () => {
     ["BEB LACTEA 250ML 15G PROT", 250, "ml"],
     ["RUFFLES 100G+10G", 100, "g"],
     ["NAN 2 LT 400G", 400, "g"],
+    ["CERV SKOL L12 P10 LT 350ML", 350, "ml"],
+    ["LEITE 1L A2 GARRAFA", 1000, "ml"],
+    ["REFRESCO TANG 25G FAZ 1L", 25, "g"],
     ["PAPEL HIG 4R 30M", 4, "un"],
     ["SACO LIXO 50L", 50_000, "ml"],
   ])("%s holds %d %s", (rawText, amount, unit) => {

@@ -59,6 +59,7 @@ test.each([
 test.each([
   ["SOB FRIMESA CHOC", "Sobremesa Láctea Frimesa Chocolate"],
   ["BEB DE AMENDOA 1L", "Bebida Vegetal de Amêndoa 1 L"],
+  ["LEITE UHT SEM PIRACANJUBA 1L", "Leite UHT Semidesnatado Piracanjuba 1 L"],
   ["LEITE COND SEM 395G", "Leite Condensado Semidesnatado 395 g"],
   ["SH SEDA S.O.S", "Shampoo Seda SOS"],
   ["IOG ZR LACT", "Iogurte Zero Lactose"],
