@@ -24,8 +24,8 @@ const UNREACHABLE_PROBABILITY = 1.1;
 /** The probability from which a match is automatic. On the fitted rows, about a quarter of the matches just below are wrong. */
 const MIN_AUTOMATIC_PROBABILITIES: Record<Difference, number> = {
   none: 0.75,
-  unconfirmedSize: 0.83,
-  omittedWord: 0.83,
+  unconfirmedSize: 0.8,
+  omittedWord: 0.8,
   contradiction: UNREACHABLE_PROBABILITY,
 };
 

@@ -34,17 +34,13 @@ function isKindTerm({ role }: Term): boolean {
 }
 
 /** Includes the usual variants, which may be omitted but not replaced. */
-function isVariant({ group }: Term): boolean {
-  return group !== null;
+function isVariantOrName(term: Term): boolean {
+  return term.group !== null || isName(term);
 }
 
 /** A flavour is often cut from a line. Without "Integral" or "Com Gás", a line names the plain product. */
 function isDefiningVariant(term: Term): boolean {
   return isUnusualVariant(term) && term.group !== "flavor";
-}
-
-function isVariantOrName(term: Term): boolean {
-  return isVariant(term) || isName(term);
 }
 
 function isSignificant(term: Term): boolean {
@@ -179,18 +175,26 @@ function hasWordDifference(comparison: Comparison): boolean {
   );
 }
 
-/** Only its words tell a product without a barcode from its siblings, so there an omitted word is a contradiction. */
-export function classifyDifference(comparison: Comparison): Difference {
-  const { product, sizeRelation } = comparison;
-  if (hasDetailConflict(comparison)) return "contradiction";
-  if (!hasWordDifference(comparison))
-    return sizeRelation === "equal" ? "none" : "unconfirmedSize";
-  const hasKnownWordConflict = [isKindTerm, isBrand, isVariant].some(
-    (predicate) => hasConflict(comparison, predicate),
+/**
+ * True when the line names the brand, and has no variant or word in place of the product's. Only its words tell a
+ * product without a barcode from its siblings, so none may be omitted there.
+ */
+function isOmission(comparison: Comparison): boolean {
+  const { line, product } = comparison;
+  return (
+    product.barcode !== null &&
+    (hasSharedName(comparison) || isBrandShownByBarcode(comparison)) &&
+    !line.missingTerms.some(isUnusualVariant) &&
+    !hasConflict(comparison, isKindTerm) &&
+    !hasConflict(comparison, isVariantOrName)
   );
-  return hasKnownWordConflict || product.barcode === null
-    ? "contradiction"
-    : "omittedWord";
+}
+
+export function classifyDifference(comparison: Comparison): Difference {
+  if (hasDetailConflict(comparison)) return "contradiction";
+  if (hasWordDifference(comparison))
+    return isOmission(comparison) ? "omittedWord" : "contradiction";
+  return comparison.sizeRelation === "equal" ? "none" : "unconfirmedSize";
 }
 
 /** A line that names no brand may be of any, but only an equal size makes the question worth asking. */

@@ -180,6 +180,9 @@ describe("an omitted word", () => {
     ["ARROZ CAMIL INTEGRAL 1KG", "Arroz Camil 1 kg"],
     ["AGUA MIN CRYSTAL 500ML", "Água Mineral Crystal com Gás 500 ml"],
     ["COCA COLA 2L", "Coca-Cola Zero 2 L"],
+    ["COCA COLA CAFE 220ML", "Coca-Cola 220 ml"],
+    ["FEIJAO PRETO 1KG", "Feijão Preto Kicaldo 1 kg"],
+    ["NAN SUPREME 1 800G", "Nan Comfor 1 800 g"],
     ["REFRIG COCA COLA", "Refrigerante Coca-Cola 2 L"],
     ["SH DOVE BABY 200ML", "Dove Baby Condicionador 200 ml"],
   ])("never makes %s the product %s", (rawText, name) => {
