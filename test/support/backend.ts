@@ -96,6 +96,9 @@ export function createTestBackend(): TestBackend {
       }) as Promise<never>;
     },
     async dispose() {
+      // An operation can fail before its parallel reads start. `terminate` waits only for started reads, and makes
+      // the others unhandled rejections, so one more round trip lets them start.
+      await services.firestore.doc("teardown/barrier").get();
       await services.firestore.terminate();
       await deleteApp(app);
       rmSync(dataDirectory, { recursive: true, force: true });
