@@ -118,7 +118,7 @@ function InviteForm({ list }: { list: ShoppingList }): ReactNode {
           message={t("invite.sentMessage", { email: sender.sentEmail })}
         />
       )}
-      <OpenInvites list={list} />
+      {isOnline && <OpenInvites list={list} />}
     </Sheet>
   );
 }

@@ -96,6 +96,10 @@ test("a shared list", async ({ app, page, capture }) => {
   await page.keyboard.press("Enter");
   await waitForText(page, /Convite enviado|Invite sent/);
   await capture("list-invite");
+  await app.setSwitches({ isOnline: false });
+  await waitForText(page, /precisa de internet|needs a connection/);
+  await capture("list-invite-offline");
+  await app.setSwitches({ isOnline: true });
   await goBack(page);
 
   await page.getByRole("checkbox", { name: /Maçã/ }).hover();
