@@ -22,7 +22,7 @@ const MINOR_TERM_WEIGHT = 0.3;
 const EQUAL_SIZE_BONUS = 0.3;
 const EXTRA_TERM_PENALTY = 0.03;
 
-export type Candidate = { product: CatalogProduct; comparison: Comparison };
+type Candidate = { product: CatalogProduct; comparison: Comparison };
 
 /** A word that the vocabulary knows is looked up; any other may be a truncation or a misreading of many. */
 function scoreSimilarTerms(

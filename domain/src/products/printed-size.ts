@@ -39,8 +39,10 @@ const OFFER_PATTERN =
 const CAN_OFFER_PATTERN = new RegExp(`(${OFFER_PATTERN.source}) lt\\b`, "i");
 
 /** "LV500 PG450ML": 500 ml for the price of 450. Either amount may lack its unit. */
-const MEASURE_OFFER_PATTERN =
-  /\bl(?:v|eve)? ?(\d+(?:[.,]\d+)?) ?(kg?|gr?|ml|lt?)? ?p(?:g|ague)? ?(\d+(?:[.,]\d+)?) ?(kg?|gr?|ml|lt?)?\b/i;
+const MEASURE_OFFER_PATTERN = new RegExp(
+  String.raw`\bl(?:v|eve)? ?${AMOUNT} ?(kg?|gr?|ml|lt?)? ?p(?:g|ague)? ?${AMOUNT} ?(kg?|gr?|ml|lt?)?\b`,
+  "i",
+);
 
 /** A parenthesis that breaks down the size before it, or names its case: "480 g (16 x 30 g)", "11G (36X11G)". */
 const SIZE_NOTE_PATTERN = new RegExp(

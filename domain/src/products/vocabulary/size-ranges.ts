@@ -53,12 +53,12 @@ const KINDS_BY_UNIT = {
     Leite de Coco, Licor, Limpador, Lustra-Móveis, Molho Shoyu, Néctar, Óleo, Refrigerante, Sabão Líquido,
     Sabonete Líquido, Shampoo, Suco, Uísque, Vinagre, Vinho, Vodca`,
   g: `
-    Achocolatado em Pó, Açúcar,  Arroz, Atum, Aveia, Azeitona, Batata Chips, Batata Palha, Biscoito, Bolo,
+    Achocolatado em Pó, Açúcar, Arroz, Atum, Aveia, Azeitona, Batata Chips, Batata Palha, Biscoito, Bolo,
     Café, Cereal Matinal, Chocolate, Coco Ralado, Cream Cheese, Creme de Leite, Creme Dental, Doce de Leite, Ervilha,
-    Extrato de Tomate, Farofa, Feijão, Flocão, Fubá, Gelatina, Geleia, Goiabada,  Hambúrguer, Ketchup, Lasanha,
-    Leite Condensado, Leite em Pó,  Macarrão, Maionese, Manteiga, Margarina, Milho Verde, Mistura para Bolo,
-    Molho de Tomate,  Mostarda, Panetone, Pão, Pizza,  Queijo, Refresco em Pó, Requeijão,
-    Sabão em Pó, Sabonete, Salgadinho,  Sardinha, Tapioca, Torrada`,
+    Extrato de Tomate, Farofa, Feijão, Flocão, Fubá, Gelatina, Geleia, Goiabada, Hambúrguer, Ketchup, Lasanha,
+    Leite Condensado, Leite em Pó, Macarrão, Maionese, Manteiga, Margarina, Milho Verde, Mistura para Bolo,
+    Molho de Tomate, Mostarda, Panetone, Pão, Pizza, Queijo, Refresco em Pó, Requeijão,
+    Sabão em Pó, Sabonete, Salgadinho, Sardinha, Tapioca, Torrada`,
 };
 
 /** A heavier bar is laundry soap, which the same abbreviation names. */
